@@ -1,0 +1,86 @@
+// An invoice's arithmetic and states.
+import {
+  compareAmounts,
+  isPositive,
+  multiply,
+  percentOf,
+  subtract,
+  sumAmounts,
+  sumField,
+  ZERO,
+} from './money.js';
+
+export const INVOICE_STATUS_NAMES = {
+  draft: 'Draft',
+  sent: 'Sent',
+  partially_paid: 'Partially paid',
+  paid: 'Paid',
+  void: 'Void',
+};
+
+export const PAYMENT_METHOD_NAMES = {
+  cash: 'Cash',
+  check: 'Check',
+  card: 'Card',
+  bank_transfer: 'Bank transfer',
+  other: 'Other',
+};
+
+// Tax is taken once, on the subtotal.
+export const priceLines = (lines, taxRatePct) => {
+  const priced = lines.map(line => ({
+    ...line,
+    lineTotal: multiply(line.qty, line.unitPrice),
+  }));
+  const subtotal = sumField(priced, 'lineTotal');
+  const tax = percentOf(subtotal, taxRatePct);
+  return {lines: priced, subtotal, tax, total: sumAmounts([subtotal, tax])};
+};
+
+export const isUnpaid = invoice =>
+  invoice.status === 'sent' || invoice.status === 'partially_paid';
+
+export const isBilled = invoice =>
+  isUnpaid(invoice) || invoice.status === 'paid';
+
+export const isOverdue = (invoice, today) =>
+  isUnpaid(invoice) && invoice.dueDate < today;
+
+// Sent on a device, and not yet numbered by the server.
+export const isWaitingToSend = invoice => isBilled(invoice) && !invoice.number;
+
+export const outstandingOf = invoices =>
+  sumField(invoices.filter(isUnpaid), 'balance');
+
+// The balance and status that a sent invoice's payments give it.
+export const standingOf = (invoice, payments) => {
+  if (invoice.status === 'void') {
+    return {status: 'void', balance: ZERO};
+  }
+  const balance = subtract(invoice.total, sumField(payments, 'amount'));
+  if (!isPositive(balance)) {
+    return {status: 'paid', balance};
+  }
+  const untouched = compareAmounts(balance, invoice.total) === 0;
+  return {status: untouched ? 'sent' : 'partially_paid', balance};
+};
+
+export const formatInvoiceNumber = sequence =>
+  `INV-${String(sequence).padStart(4, '0')}`;
+
+const pick = (record, fields) =>
+  Object.fromEntries(fields.map(field => [field, record[field]]));
+
+// The details that sending freezes into an invoice.
+export const partiesOf = ({business, customer, job}) => ({
+  business: pick(business, [
+    'name',
+    'phone',
+    'address',
+    'country',
+    'taxNumber',
+    'paymentInstructions',
+  ]),
+  customer: pick(customer, ['name', 'phoneE164', 'email', 'address']),
+  job: pick(job, ['title', 'address']),
+});

@@ -1,0 +1,36 @@
+// A job's states, and what is left to bill on it.
+import {isBilled, isUnpaid} from './invoicing.js';
+
+export const JOB_STATUS_NAMES = {
+  lead: 'Lead',
+  scheduled: 'Scheduled',
+  in_progress: 'In progress',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+};
+
+export const OPEN_JOB_STATUSES = ['lead', 'scheduled', 'in_progress'];
+
+export const NEXT_JOB_STATUS = {
+  lead: 'scheduled',
+  scheduled: 'in_progress',
+  in_progress: 'completed',
+};
+
+export const isOpenJob = job => OPEN_JOB_STATUSES.includes(job.status);
+
+export const mayMoveJob = (from, to) =>
+  from === to ||
+  NEXT_JOB_STATUS[from] === to ||
+  (to === 'cancelled' && from !== 'completed');
+
+export const isToBeInvoiced = (job, invoices) =>
+  job.status === 'completed' &&
+  !job.noInvoiceNeeded &&
+  !invoices.some(isBilled);
+
+// Nothing is left to do, to send or to collect.
+export const isSettled = (job, invoices) =>
+  !isOpenJob(job) &&
+  !isToBeInvoiced(job, invoices) &&
+  !invoices.some(invoice => invoice.status === 'draft' || isUnpaid(invoice));

@@ -1,0 +1,19 @@
+// Bounds on what a request may hold, set well above real use.
+export const LIMITS = {
+  name: 200,
+  address: 500,
+  email: 254,
+  password: 200,
+  longText: 20000,
+  lineDescription: 10000,
+  invoiceLines: 200,
+  amount: '9999999999.99',
+  quantity: '9999999',
+  assignees: 200,
+  batchWrites: 2000,
+  pageSize: 200,
+  bodyBytes: 1024 * 1024,
+  fileBytes: 25 * 1024 * 1024,
+  firstYear: 1970,
+  lastYear: 2199,
+};

@@ -1,0 +1,98 @@
+// Adding, editing, moving and deleting documents.
+import {dayOf} from '../calendar.js';
+import {demand} from '../permissions.js';
+import {fieldRefusal} from '../refusals.js';
+import {documentEditSchema, documentSchema} from '../schemas/documents.js';
+import {addExpense} from './expenses.js';
+import {derivedId, needJobToRecordOn} from './shared.js';
+
+// A document on a job belongs to that job's customer.
+function* file(books, {id, jobId, customerId}) {
+  if (jobId) {
+    const job = yield* needJobToRecordOn(books, jobId);
+    books.change('documents', id, {customerId: job.customerId});
+  } else if (customerId) {
+    demand(books.member, 'runJobs');
+    yield* books.need('customers', customerId);
+  }
+}
+
+function* addReceiptExpense(books, document, expense) {
+  if (document.kind !== 'receipt') {
+    throw fieldRefusal('expense', 'Only a receipt has an expense.');
+  }
+  const id = expense.id ?? derivedId(document.id, 'expense');
+  if (yield* books.find('expenses', id)) {
+    throw fieldRefusal('expense.id', 'Another expense has that id.');
+  }
+  yield* addExpense(books, id, {
+    ...expense,
+    date: expense.date ?? dayOf(books.at, books.business.timeZone),
+    jobId: document.jobId,
+    documentId: document.id,
+  });
+}
+
+function* create(books, id, {expense, ...body}) {
+  if (body.officeOnly) {
+    demand(books.member, 'runJobs');
+  }
+  const isNote = body.kind === 'note';
+  const document = books.add('documents', {
+    id,
+    title: '',
+    ...body,
+    mimeType: isNote ? 'text/plain' : (body.mimeType ?? ''),
+    sizeBytes: body.sizeBytes ?? 0,
+    uploadState: isNote ? 'uploaded' : 'pending',
+    createdBy: books.member.id,
+  });
+  yield* file(books, document);
+  if (expense) {
+    yield* addReceiptExpense(books, document, expense);
+  }
+}
+
+function* needOwnDocument(books, id) {
+  const document = yield* books.need('documents', id);
+  if (document.createdBy !== books.member.id) {
+    demand(books.member, 'runJobs');
+  }
+  return document;
+}
+
+function* update(books, id, body) {
+  const before = yield* needOwnDocument(books, id);
+  const document = books.edit('documents', id, body);
+  if (document.officeOnly !== before.officeOnly) {
+    demand(books.member, 'runJobs');
+  }
+  const moved = document.jobId !== before.jobId;
+  if (moved || document.customerId !== before.customerId) {
+    yield* file(books, document);
+  }
+  if (moved) {
+    for (const expense of yield* books.where('expenses', {documentId: id})) {
+      books.change('expenses', expense.id, {jobId: document.jobId});
+    }
+  }
+}
+
+// Money that was spent stays spent when its receipt goes.
+export function* removeDocument(books, id) {
+  for (const expense of yield* books.where('expenses', {documentId: id})) {
+    books.change('expenses', expense.id, {documentId: null});
+  }
+  books.remove('documents', id);
+}
+
+function* remove(books, id) {
+  yield* needOwnDocument(books, id);
+  yield* removeDocument(books, id);
+}
+
+export const documentOperations = {
+  create: {ability: 'work', schema: documentSchema, run: create},
+  update: {ability: 'work', schema: documentEditSchema, run: update},
+  delete: {ability: 'work', run: remove},
+};

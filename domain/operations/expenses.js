@@ -1,0 +1,34 @@
+// Recording, correcting and deleting expenses.
+import {expenseSchema} from '../schemas/documents.js';
+import {needJobToRecordOn} from './shared.js';
+
+function* checkLinks(books, expense, before = {}) {
+  if (expense.jobId && expense.jobId !== before.jobId) {
+    yield* needJobToRecordOn(books, expense.jobId);
+  }
+  if (expense.documentId && expense.documentId !== before.documentId) {
+    yield* books.need('documents', expense.documentId);
+  }
+}
+
+export function* addExpense(books, id, body) {
+  const createdBy = books.member.id;
+  const expense = books.add('expenses', {note: '', ...body, id, createdBy});
+  yield* checkLinks(books, expense);
+}
+
+function* update(books, id, body) {
+  const before = yield* books.need('expenses', id);
+  yield* checkLinks(books, books.edit('expenses', id, body), before);
+}
+
+function* remove(books, id) {
+  yield* books.need('expenses', id);
+  books.remove('expenses', id);
+}
+
+export const expenseOperations = {
+  create: {ability: 'work', schema: expenseSchema, run: addExpense},
+  update: {ability: 'work', schema: expenseSchema, run: update},
+  delete: {ability: 'work', run: remove},
+};

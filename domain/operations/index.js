@@ -1,0 +1,83 @@
+// Every write that works offline, by name (`jobs.create`, `invoices.send`).
+// The server's routes and the device's queue are both made from this table.
+//
+// A step is `{op, id, body}`. A write is one or more steps, saved whole or not at all.
+import {KINDS} from '../kinds.js';
+import {demand} from '../permissions.js';
+import {parseWith} from '../schemas/fields.js';
+import {businessOperations} from './business.js';
+import {customerOperations} from './customers.js';
+import {documentOperations} from './documents.js';
+import {expenseOperations} from './expenses.js';
+import {invoiceOperations} from './invoices.js';
+import {jobOperations} from './jobs.js';
+import {memberOperations} from './members.js';
+import {paymentOperations} from './payments.js';
+import {timeEntryOperations} from './timeEntries.js';
+import {visitOperations} from './visits.js';
+
+const BY_KIND = {
+  business: businessOperations,
+  members: memberOperations,
+  customers: customerOperations,
+  jobs: jobOperations,
+  visits: visitOperations,
+  timeEntries: timeEntryOperations,
+  documents: documentOperations,
+  expenses: expenseOperations,
+  invoices: invoiceOperations,
+  payments: paymentOperations,
+};
+
+const routeOf = (kind, verb) => {
+  const {path} = KINDS[kind];
+  const one = kind === 'business' ? path : `${path}/:id`;
+  const standard = {
+    create: {method: 'POST', path, status: 201},
+    update: {method: 'PATCH', path: one, status: 200},
+    delete: {method: 'DELETE', path: one, status: 204},
+  };
+  return (
+    standard[verb] ?? {method: 'POST', path: `${one}/${verb}`, status: 200}
+  );
+};
+
+export const OPERATIONS = Object.fromEntries(
+  Object.entries(BY_KIND).flatMap(([kind, verbs]) =>
+    Object.entries(verbs).map(([verb, {schema, ...rule}]) => [
+      `${kind}.${verb}`,
+      {
+        kind,
+        verb,
+        schema: verb === 'update' ? schema.partial() : schema,
+        ...routeOf(kind, verb),
+        ...rule,
+      },
+    ]),
+  ),
+);
+
+// Checks the role, then gives the step with a clean body.
+export const readStep = (member, {op, id, body}) => {
+  const {ability, schema} = OPERATIONS[op];
+  demand(member, ability);
+  return {op, id, body: schema ? parseWith(schema, body) : {}};
+};
+
+export function* runStep(books, {op, id, body}) {
+  const {kind, verb, run} = OPERATIONS[op];
+  // A create of a record that is already there is a repeat.
+  if (verb !== 'create' || !(yield* books.find(kind, id))) {
+    yield* run(books, id, body);
+  }
+}
+
+// The HTTP request that a step stands for.
+export const requestOf = ({op, id, body}, updatedAt) => {
+  const {method, path, verb} = OPERATIONS[op];
+  return {
+    method,
+    path: path.replace(':id', id),
+    body: {...body, ...(verb === 'create' && {id}), updatedAt},
+  };
+};

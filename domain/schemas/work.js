@@ -1,0 +1,66 @@
+// What customers, jobs, visits, time entries and members take.
+import {JOB_STATUS_NAMES} from '../jobStatus.js';
+import {LIMITS} from '../limits.js';
+import {ZERO} from '../money.js';
+import {ROLES} from '../permissions.js';
+import {
+  amountField,
+  choiceField,
+  degreesField,
+  emailField,
+  flagField,
+  idField,
+  instantField,
+  listField,
+  plainText,
+  recordOf,
+  textField,
+} from './fields.js';
+
+export const customerSchema = recordOf({
+  name: textField().required("Enter the customer's name."),
+  phoneE164: textField(40),
+  email: emailField(),
+  address: textField(LIMITS.address),
+  notes: plainText(LIMITS.longText),
+  archived: flagField(),
+});
+
+export const jobSchema = recordOf({
+  customerId: idField().required('Choose a customer.'),
+  title: textField().required('Give the job a title.'),
+  description: plainText(LIMITS.longText),
+  address: plainText(LIMITS.address),
+  latitude: degreesField(90),
+  longitude: degreesField(180),
+  status: choiceField(Object.keys(JOB_STATUS_NAMES)).nonNullable(
+    'Choose a status.',
+  ),
+  quotedAmount: amountField().transform(amount => amount ?? ZERO),
+  assigneeIds: listField(
+    idField().required('Choose a person.'),
+    LIMITS.assignees,
+  ),
+  noInvoiceNeeded: flagField(),
+});
+
+export const visitSchema = recordOf({
+  jobId: idField().required('Choose a job.'),
+  assigneeId: idField().required('Choose who goes.'),
+  startAt: instantField().required('Choose when it starts.'),
+  endAt: instantField().required('Choose when it ends.'),
+  notes: plainText(2000),
+});
+
+export const timeEntrySchema = recordOf({
+  memberId: idField().nonNullable('Choose a person.'),
+  jobId: idField(),
+  startAt: instantField().required('Choose when it started.'),
+  endAt: instantField(),
+  note: plainText(2000),
+});
+
+export const memberSchema = recordOf({
+  name: textField().required('Enter a name.'),
+  role: choiceField(ROLES).required('Choose a role.'),
+});
