@@ -1,0 +1,115 @@
+// Cards: plain, titled, and the dashboard's figure.
+import {View} from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import styled from 'styled-components/native';
+import {useLook} from '~theme';
+import {IconTile} from './marks';
+import {Row, Touch} from './layout';
+import {Icon, Text} from './Text';
+
+export const Card = ({
+  onPress,
+  label,
+  selected,
+  edge,
+  fill = 'card',
+  gap = 8,
+  padding = 14,
+  grow,
+  style,
+  ...rest
+}) => {
+  const {colors, shadows} = useLook();
+  const surface = [
+    {
+      gap,
+      padding,
+      borderRadius: 12,
+      backgroundColor: colors[fill],
+      boxShadow: selected ? `0px 0px 0px 2px ${colors.primary}` : shadows.card,
+    },
+    edge && {borderLeftWidth: 4, borderLeftColor: colors[edge] ?? edge},
+    grow && {flex: 1, minWidth: 0},
+    style,
+  ];
+  return onPress ? (
+    <Touch
+      label={label}
+      aria-current={selected || undefined}
+      onPress={onPress}
+      style={surface}
+      {...rest}
+    />
+  ) : (
+    <View
+      role={label && 'group'}
+      aria-label={label}
+      style={surface}
+      {...rest}
+    />
+  );
+};
+
+export const TitledCard = ({title, link, right, children, ...rest}) => (
+  <Card label={title} {...rest}>
+    <Row>
+      <Text grow role="heading" aria-level={2} variant="subheading">
+        {title}
+      </Text>
+      {right}
+      {link && (
+        <CornerLink label={link.label} onPress={() => link.onPress()}>
+          <Text variant="small" color="muted">
+            {link.label}
+          </Text>
+          <Icon icon={ChevronRight} size={14} color="muted" />
+        </CornerLink>
+      )}
+    </Row>
+    {children}
+  </Card>
+);
+
+// A figure that has not loaded shows a dash, never 0.
+export const FigureCard = ({
+  label,
+  value,
+  note,
+  noteColor = 'muted',
+  valueColor,
+  icon,
+  ...rest
+}) => (
+  <Card
+    grow
+    gap={0}
+    label={[label, value, note].filter(part => part === 0 || part).join(', ')}
+    {...rest}>
+    <Row gap={4}>
+      <Text grow variant="small" color="muted">
+        {label}
+      </Text>
+      {icon && <IconTile icon={icon} size={30} />}
+    </Row>
+    <Text
+      variant={String(value).length > 10 ? 'heading' : 'title'}
+      color={valueColor}>
+      {value ?? '–'}
+    </Text>
+    {!!note && (
+      <Text variant="small" color={noteColor}>
+        {note}
+      </Text>
+    )}
+  </Card>
+);
+
+const CornerLink = styled(Touch)`
+  min-height: 44px;
+  min-width: 44px;
+  margin: -10px 0;
+  flex-direction: row;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 2px;
+`;

@@ -1,0 +1,163 @@
+// Draws the current toast and question.
+import {useCallback, useEffect, useId, useSyncExternalStore} from 'react';
+import {AccessibilityInfo, ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import styled from 'styled-components/native';
+import {DialogLayer} from '~native/DialogLayer';
+import {paint, useLook} from '~theme';
+import {hideToast, openOutlet, readNotices, watchNotices} from '~utils/notices';
+import {Button} from './Button';
+import {Stack} from './layout';
+import {IconTile} from './marks';
+import {Text} from './Text';
+
+const Toast = ({toast}) => {
+  const {message, action, tone} = toast;
+  const {colors, shadows} = useLook();
+  const {bottom} = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.tone ? 8000 : 4000,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const act = () => {
+    hideToast();
+    return action.onPress();
+  };
+
+  return (
+    <ToastArea style={{bottom: bottom + 88}}>
+      <ToastBox
+        role={tone === 'danger' ? 'alert' : 'status'}
+        style={{
+          boxShadow: shadows.floating,
+          borderLeftColor: colors[tone ?? 'accent'],
+        }}>
+        <ToastText>
+          <Text>{message}</Text>
+        </ToastText>
+        {action && <Button variant="link" label={action.label} onPress={act} />}
+      </ToastBox>
+    </ToastArea>
+  );
+};
+
+const Question = ({
+  title,
+  message,
+  tone = 'info',
+  icon,
+  choices,
+  cancel = 'Cancel',
+  answer,
+}) => {
+  const dismiss = useCallback(() => answer(null), [answer]);
+  return (
+    <DialogLayer label={title} onClose={dismiss}>
+      <Scrim>
+        <Dialog>
+          <ScrollView contentContainerStyle={DIALOG_CONTENT}>
+            <Stack align="center" gap={8}>
+              <IconTile
+                round
+                size={56}
+                tone={tone}
+                icon={
+                  icon ?? (tone === 'info' ? CircleQuestionMark : TriangleAlert)
+                }
+              />
+              <Text role="heading" variant="heading" align="center">
+                {title}
+              </Text>
+              {!!message && (
+                <Text color="muted" align="center">
+                  {message}
+                </Text>
+              )}
+            </Stack>
+            <Stack gap={8}>
+              {choices.map(({label, value, variant}) => (
+                <Button
+                  key={label}
+                  label={label}
+                  variant={variant}
+                  onPress={() => answer(value)}
+                />
+              ))}
+              {!!cancel && (
+                <Button variant="outline" label={cancel} onPress={dismiss} />
+              )}
+            </Stack>
+          </ScrollView>
+        </Dialog>
+      </Scrim>
+    </DialogLayer>
+  );
+};
+
+export const NoticeOutlet = () => {
+  const id = useId();
+  const {questions, toast, outlets} = useSyncExternalStore(
+    watchNotices,
+    readNotices,
+  );
+  useEffect(() => openOutlet(id), [id]);
+
+  if (outlets[outlets.length - 1] !== id) {
+    return null;
+  }
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {questions.length > 0 && <Question {...questions[0]} />}
+    </>
+  );
+};
+
+const DIALOG_CONTENT = {padding: 20, gap: 18};
+
+// Only a toast's button takes taps, so a toast never blocks what is under it.
+const ToastArea = styled.View.attrs({pointerEvents: 'box-none'})`
+  position: absolute;
+  left: 16px;
+  right: 16px;
+  align-items: center;
+`;
+
+const ToastBox = styled.View.attrs({pointerEvents: 'box-none'})`
+  width: 100%;
+  max-width: 480px;
+  flex-direction: row;
+  align-items: center;
+  border-left-width: 4px;
+  border-radius: 12px;
+  background-color: ${paint('card')};
+`;
+
+const ToastText = styled.View.attrs({pointerEvents: 'none'})`
+  flex: 1;
+  padding: 14px;
+`;
+
+const Scrim = styled.View`
+  flex: 1;
+  padding: 20px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${paint('scrim')};
+`;
+
+const Dialog = styled.View`
+  width: 100%;
+  max-width: 340px;
+  max-height: 100%;
+  border-radius: 20px;
+  background-color: ${paint('card')};
+`;

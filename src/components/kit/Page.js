@@ -1,0 +1,104 @@
+// A whole screen: header, banners, a pinned toolbar, the body, and a footer that stays above the keyboard.
+import {useContext} from 'react';
+import {KeyboardAvoidingView, ScrollView, StatusBar} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {paint, useLook} from '~theme';
+import {StatusBanners} from './accountStatus';
+import {Stack} from './layout';
+import {PageHeader} from './PageHeader';
+import {PaneContext} from './TwoPane';
+import {usePullToRefresh} from './usePullToRefresh';
+
+export const Page = ({
+  banners = true,
+  toolbar,
+  footer,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  maxWidth = 840,
+  children,
+  ...header
+}) => {
+  const {left, right, bottom} = useSafeAreaInsets();
+  const inDetailPane = useContext(PaneContext) === 'detail';
+  const refreshControl = usePullToRefresh(onRefresh);
+  const column = {
+    width: '100%',
+    maxWidth: maxWidth ?? undefined,
+    alignSelf: 'center',
+  };
+  const sides = {paddingLeft: left, paddingRight: right};
+
+  return (
+    <Ground behavior="padding">
+      <PageHeader {...header} />
+      <Stack grow gap={0} style={[sides, !footer && {paddingBottom: bottom}]}>
+        {banners && !inDetailPane && <StatusBanners style={column} />}
+        {toolbar && (
+          <Stack gap={8} style={[column, TOOLBAR]}>
+            {toolbar}
+          </Stack>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[column, BODY]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack grow gap={0} style={column}>
+            {children}
+          </Stack>
+        )}
+      </Stack>
+      {footer && (
+        <Footer style={[sides, {paddingBottom: bottom}]}>
+          <Stack gap={8} style={[column, FOOTER]}>
+            {footer}
+          </Stack>
+        </Footer>
+      )}
+    </Ground>
+  );
+};
+
+// A screen with no header, for signing in and for starting up.
+export const PlainPage = ({maxWidth = 440, children}) => {
+  const {top, bottom} = useSafeAreaInsets();
+  const {dark} = useLook();
+  return (
+    <Ground behavior="padding">
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{marginTop: top}}
+        contentContainerStyle={[
+          BODY,
+          CENTRED,
+          {maxWidth, paddingBottom: bottom + 16},
+        ]}>
+        {children}
+      </ScrollView>
+    </Ground>
+  );
+};
+
+const BODY = {flexGrow: 1, padding: 16, paddingTop: 12, gap: 12};
+const CENTRED = {width: '100%', alignSelf: 'center', justifyContent: 'center'};
+const TOOLBAR = {paddingHorizontal: 16, paddingTop: 10};
+const FOOTER = {paddingHorizontal: 16, paddingVertical: 10};
+
+const Ground = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${paint('page')};
+`;
+
+const Footer = styled.View`
+  border-top-width: 1px;
+  border-top-color: ${paint('border')};
+  background-color: ${paint('card')};
+`;

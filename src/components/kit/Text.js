@@ -1,0 +1,40 @@
+// Text and icons in the theme's type and colours. `color` is a theme colour's name, or a value from the theme.
+import {Text as PlainText} from 'react-native';
+import {useLook} from '~theme';
+
+export const Text = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  grow,
+  style,
+  ...rest
+}) => {
+  const {type, colors} = useLook();
+  return (
+    <PlainText
+      {...rest}
+      style={[
+        type[variant],
+        {color: colors[color] ?? color, textAlign: align},
+        grow && GROW,
+        style,
+      ]}
+    />
+  );
+};
+
+export const Icon = ({icon: Glyph, size = 20, color = 'text'}) => {
+  const {colors} = useLook();
+  return (
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colors[color] ?? color}
+      style={FIXED}
+    />
+  );
+};
+
+const GROW = {flex: 1};
+const FIXED = {flexShrink: 0};

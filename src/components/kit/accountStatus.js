@@ -1,0 +1,101 @@
+// The header's cloud, and the banners for a read-only business and for no signal.
+import {useNavigation, useRoute} from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import styled from 'styled-components/native';
+import {useAccount} from '~hooks/useAccount';
+import {useSyncStatus} from '~hooks/useSyncStatus';
+import {countOf} from '~utils/countOf';
+import {HeaderButton} from './Button';
+import {Stack} from './layout';
+import {Banner} from './states';
+
+const CLOUDS = {
+  synced: {icon: CloudCheck, label: 'Sync: up to date'},
+  sending: {icon: CloudUpload, label: 'Sync: sending'},
+  offline: {icon: CloudOff, label: 'Sync: offline'},
+  attention: {
+    icon: CloudAlert,
+    label: 'Sync: needs attention',
+    color: 'accent',
+  },
+};
+
+export const SyncCloud = () => {
+  const navigation = useNavigation();
+  const {name} = useRoute();
+  const {stage} = useAccount();
+  const {state} = useSyncStatus();
+  return (
+    stage === 'ready' &&
+    name !== 'Unsent' && (
+      <HeaderButton
+        {...CLOUDS[state]}
+        onPress={() => navigation.navigate('Unsent')}
+      />
+    )
+  );
+};
+
+// Why nothing can be changed, with the way out for the one person who has it.
+export const useReadOnlyNotice = () => {
+  const navigation = useNavigation();
+  const {can, owner} = useAccount();
+  return can('manageSubscription')
+    ? {
+        message: 'Read-only. Subscribe to make changes again.',
+        action: {
+          label: 'Subscribe',
+          onPress: () => navigation.navigate('Subscription'),
+        },
+      }
+    : {message: `Read-only. Ask ${owner?.name ?? 'the owner'} to subscribe.`};
+};
+
+export const StatusBanners = ({style}) => {
+  const navigation = useNavigation();
+  const {name} = useRoute();
+  const {stage, readOnly} = useAccount();
+  const {state, unsent} = useSyncStatus();
+  const {message, action} = useReadOnlyNotice();
+  const offline = state === 'offline' && name !== 'Unsent';
+
+  if (stage !== 'ready' || !(readOnly || offline)) {
+    return null;
+  }
+  return (
+    <Banners gap={8} style={style}>
+      {readOnly && (
+        <Banner
+          icon={Lock}
+          message={message}
+          action={name !== 'Subscription' && action}
+        />
+      )}
+      {offline && (
+        <Banner
+          icon={WifiOff}
+          message={
+            unsent
+              ? `Offline. ${countOf(unsent, 'item')} saved on this phone.`
+              : 'Offline. Your work is saved on this phone.'
+          }
+          action={
+            unsent > 0 && {
+              label: 'View',
+              onPress: () => navigation.navigate('Unsent'),
+            }
+          }
+        />
+      )}
+    </Banners>
+  );
+};
+
+const Banners = styled(Stack)`
+  padding: 12px 16px 0;
+`;

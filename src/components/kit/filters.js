@@ -1,0 +1,197 @@
+// Ways to narrow what a screen shows: chips, underlined tabs and search.
+import {useEffect, useRef} from 'react';
+import {ScrollView} from 'react-native';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import styled from 'styled-components/native';
+import {paint, useLook} from '~theme';
+import {IconButton} from './Button';
+import {Row, Touch} from './layout';
+import {Icon, Text} from './Text';
+
+const withCount = (label, count) =>
+  count === undefined ? label : `${label} ${count}`;
+
+export const Chip = ({
+  label,
+  count,
+  selected,
+  tone = 'neutral',
+  icon,
+  onPress,
+  ...rest
+}) => {
+  const {colors, tones} = useLook();
+  const {tint, text} = selected
+    ? {tint: colors.primary, text: colors.onPrimary}
+    : tones[tone];
+  return (
+    <ChipTarget
+      label={withCount(label, count)}
+      onPress={() => onPress()}
+      {...rest}>
+      <ChipFace style={{backgroundColor: tint}}>
+        {icon && <Icon icon={icon} size={16} color={text} />}
+        <Text variant="label" color={text}>
+          {withCount(label, count)}
+        </Text>
+      </ChipFace>
+    </ChipTarget>
+  );
+};
+
+export const Chips = ({options, value, onChange, label, wrap, ref}) => {
+  const chips = (
+    <Row role="radiogroup" aria-label={label} wrap={wrap} style={CHIP_GAPS}>
+      {options.map(({value: own, ...chip}, index) => (
+        <Chip
+          key={String(own)}
+          ref={index ? undefined : ref}
+          role="radio"
+          aria-checked={own === value}
+          selected={own === value}
+          label={chip.label}
+          count={chip.count}
+          icon={chip.icon}
+          tone={chip.tone}
+          onPress={() => onChange(own)}
+        />
+      ))}
+    </Row>
+  );
+  return wrap ? chips : <Sideways>{chips}</Sideways>;
+};
+
+export const UnderlineTabs = ({options, value, onChange, label}) => {
+  const scroller = useRef(null);
+  const offsets = useRef({});
+  const reveal = () =>
+    scroller.current?.scrollTo({
+      x: Math.max(0, (offsets.current[value] ?? 0) - 110),
+    });
+  useEffect(reveal, [value]);
+
+  return (
+    <TabStrip>
+      <Sideways ref={scroller}>
+        <Row gap={0} role="tablist" aria-label={label}>
+          {options.map(tab => {
+            const active = tab.value === value;
+            const measure = ({nativeEvent}) => {
+              offsets.current[tab.value] = nativeEvent.layout.x;
+              reveal();
+            };
+            return (
+              <Tab
+                key={tab.value}
+                role="tab"
+                aria-selected={active}
+                $active={active}
+                onLayout={measure}
+                onPress={() => onChange(tab.value)}>
+                <Text variant="medium" color={active ? 'text' : 'muted'}>
+                  {withCount(tab.label, tab.count)}
+                </Text>
+              </Tab>
+            );
+          })}
+        </Row>
+      </Sideways>
+    </TabStrip>
+  );
+};
+
+export const SearchBox = ({
+  value,
+  onChange,
+  label = 'Search',
+  placeholder = label,
+  ...rest
+}) => {
+  const {colors, type} = useLook();
+  return (
+    <Row gap={0}>
+      <SearchInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={type.body}
+        {...rest}
+      />
+      <SearchMark>
+        <Icon icon={Search} size={18} color="muted" />
+      </SearchMark>
+      {!!value && (
+        <ClearButton icon={X} label="Clear" onPress={() => onChange('')} />
+      )}
+    </Row>
+  );
+};
+
+const CHIP_GAPS = {columnGap: 8, rowGap: 0};
+
+const Sideways = styled(ScrollView).attrs({
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+})`
+  flex-grow: 0;
+  flex-shrink: 1;
+`;
+
+const ChipTarget = styled(Touch)`
+  min-width: 44px;
+  max-width: 300px;
+  padding: 4px 0;
+`;
+
+const ChipFace = styled.View`
+  min-height: 36px;
+  padding: 4px 12px;
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  border-radius: 10px;
+`;
+
+const TabStrip = styled.View`
+  border-bottom-width: 1px;
+  border-bottom-color: ${paint('border')};
+`;
+
+const Tab = styled(Touch)`
+  min-height: 44px;
+  padding: 0 10px;
+  justify-content: center;
+  border-bottom-width: 2px;
+  border-bottom-color: ${({$active, theme}) => ($active ? theme.colors.primary : 'transparent')};
+`;
+
+const SearchInput = styled.TextInput`
+  flex: 1;
+  min-width: 0;
+  min-height: 46px;
+  padding: 0 44px;
+  border: 1px solid ${paint('border')};
+  border-radius: 23px;
+  color: ${paint('text')};
+  background-color: ${paint('card')};
+`;
+
+const SearchMark = styled.View`
+  position: absolute;
+  left: 16px;
+  pointer-events: none;
+`;
+
+const ClearButton = styled(IconButton)`
+  position: absolute;
+  right: 2px;
+`;

@@ -1,0 +1,72 @@
+// What all fields share: their link to the form, their box, and the label above with the error below.
+import {useLayoutEffect, useRef} from 'react';
+import {getIn} from 'formik';
+import {useLook} from '~theme';
+import {Stack} from '../layout';
+import {Text} from '../Text';
+import {samePath, useForm} from './Form';
+
+// Errors wait for the first try at saving: one that appeared on blur would move the control being tapped.
+export const useFormField = (name, onChange) => {
+  const {values, tried, problems, controls, setFieldValue} = useForm();
+  const path = samePath(name);
+  const ref = useRef(null);
+
+  useLayoutEffect(() => {
+    const registered = controls.current;
+    registered.set(path, ref);
+    return () => registered.delete(path);
+  }, [controls, path]);
+
+  return {
+    ref,
+    value: getIn(values, name),
+    error: tried ? problems.get(path) : undefined,
+    setValue: value => {
+      setFieldValue(name, value);
+      onChange?.(value);
+    },
+  };
+};
+
+export const useInputStyles = error => {
+  const {colors, type} = useLook();
+  return {
+    boxStyle: {
+      minHeight: 48,
+      paddingLeft: 12,
+      paddingRight: 12,
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderRadius: 10,
+      borderColor: error ? colors.danger : colors.outline,
+      backgroundColor: colors.card,
+    },
+    textStyle: {
+      fontFamily: type.input.fontFamily,
+      fontSize: type.input.fontSize,
+      color: colors.text,
+    },
+  };
+};
+
+export const Field = ({label, hint, error, grow, children}) => (
+  <Stack gap={4} grow={grow}>
+    {!!label && (
+      <Text aria-hidden variant="label">
+        {label}
+      </Text>
+    )}
+    {children}
+    {!!error && (
+      <Text role="alert" variant="small" color="danger">
+        {error}
+      </Text>
+    )}
+    {!error && !!hint && (
+      <Text variant="small" color="muted">
+        {hint}
+      </Text>
+    )}
+  </Stack>
+);

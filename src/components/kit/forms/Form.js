@@ -1,0 +1,180 @@
+// Formik with the app's rules for saving: one save at a time, errors at their fields, and contents kept on failure.
+import {createContext, useContext, useRef, useState} from 'react';
+import {FormikProvider, getIn, useFormik, yupToFormErrors} from 'formik';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {Button} from '../Button';
+import {Banner} from '../states';
+
+const SavingContext = createContext(null);
+
+// Formik's own state and helpers, with `submit(intent)` and `saving`.
+export const useForm = () => useContext(SavingContext);
+
+// Formik nests errors like the values. Fields go by paths such as lines[0].qty.
+const byPath = (errors, path = '') =>
+  typeof errors === 'string'
+    ? [[path, errors]]
+    : Object.entries(errors ?? {}).flatMap(([key, inner]) =>
+        byPath(
+          inner,
+          Array.isArray(errors)
+            ? `${path}[${key}]`
+            : [path, key].filter(Boolean).join('.'),
+        ),
+      );
+
+export const samePath = name => name.replace(/\.(\d+)(?=\.|$)/g, '[$1]');
+
+const schemaErrors = (schema, body) => {
+  try {
+    schema?.validateSync(body, {abortEarly: false});
+    return {};
+  } catch (error) {
+    if (error.name !== 'ValidationError') {
+      throw error;
+    }
+    // A rule about the whole form has no path of its own.
+    const inner = (error.inner.length ? error.inner : [error]).map(
+      ({path, message}) => ({path: path || 'form', message}),
+    );
+    return yupToFormErrors({inner});
+  }
+};
+
+export const Form = ({
+  initialValues,
+  schema,
+  prepare = values => values,
+  onSubmit,
+  children,
+}) => {
+  const formik = useFormik({
+    initialValues,
+    validate: values =>
+      schemaErrors(
+        typeof schema === 'function' ? schema(values) : schema,
+        prepare(values),
+      ),
+  });
+  const controls = useRef(new Map());
+  const savingNow = useRef(false);
+  const [saving, setSaving] = useState(false);
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState(null);
+
+  const focusFirst = paths => {
+    const first = [...controls.current.keys()].find(path =>
+      paths.includes(path),
+    );
+    controls.current.get(first)?.current?.focus?.();
+  };
+
+  const save = async (values, intent) => {
+    const invalid = byPath(await formik.validateForm(values));
+    if (invalid.length) {
+      focusFirst(invalid.map(([path]) => path));
+      return;
+    }
+    await onSubmit(prepare(values), {
+      intent,
+      values,
+      initialValues: formik.initialValues,
+    });
+    formik.resetForm({values});
+    setTried(false);
+  };
+
+  const submit = async intent => {
+    if (savingNow.current) {
+      return;
+    }
+    const {values} = formik;
+    savingNow.current = true;
+    setSaving(true);
+    setTried(true);
+    setFailure(null);
+    try {
+      await save(values, intent);
+    } catch (error) {
+      const fields = Object.entries(error.fields ?? {}).map(
+        ([path, message]) => [samePath(path), message],
+      );
+      setFailure({
+        message: error.message || 'This could not be saved.',
+        fields,
+        values,
+        intent,
+      });
+      focusFirst(fields.map(([path]) => path));
+    } finally {
+      savingNow.current = false;
+      setSaving(false);
+    }
+  };
+
+  // A refused field keeps its message until it is changed.
+  const refused = (failure?.fields ?? []).filter(
+    ([path]) => getIn(failure.values, path) === getIn(formik.values, path),
+  );
+  const problems = new Map([...refused, ...byPath(formik.errors)]);
+  const form = {
+    ...formik,
+    submit,
+    saving,
+    savingNow,
+    tried,
+    failure,
+    problems,
+    controls,
+  };
+
+  return (
+    <FormikProvider value={formik}>
+      <SavingContext value={form}>
+        {typeof children === 'function' ? children(form) : children}
+      </SavingContext>
+    </FormikProvider>
+  );
+};
+
+// Says why the save did not happen, including any problem that has no field on screen.
+export const FormFailure = () => {
+  const {tried, failure, problems, controls, submit} = useForm();
+  if (!tried || !(failure || problems.size)) {
+    return null;
+  }
+  const placed = [...problems]
+    .filter(([path]) => controls.current.has(path))
+    .map(([, message]) => message);
+  const unplaced = [...problems]
+    .filter(([path]) => !controls.current.has(path))
+    .map(([, message]) => message);
+  const reasons = new Set(
+    [failure?.message, ...unplaced].filter(
+      message => message && !placed.includes(message),
+    ),
+  );
+  return (
+    <Banner
+      tone="danger"
+      icon={CircleAlert}
+      message={[...reasons].join('\n') || 'Check the marked fields.'}
+      action={
+        failure && {label: 'Retry', onPress: () => submit(failure.intent)}
+      }
+    />
+  );
+};
+
+export const SubmitButton = ({label = 'Save', intent, ...rest}) => {
+  const {submit, saving} = useForm();
+  return (
+    <Button
+      variant="main"
+      label={label}
+      aria-disabled={saving}
+      onPress={() => submit(intent)}
+      {...rest}
+    />
+  );
+};

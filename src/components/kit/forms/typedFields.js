@@ -1,0 +1,131 @@
+// Fields that are typed into.
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import {readTypedDecimal} from '~domain/typedNumbers';
+import {useLook} from '~theme';
+import {IconButton} from '../Button';
+import {Field, useFormField, useInputStyles} from './Field';
+import {useForm} from './Form';
+
+const VERBATIM = {autoCapitalize: 'none', autoCorrect: false};
+const KINDS = {
+  text: {},
+  name: {autoCapitalize: 'words', autoCorrect: false},
+  email: {...VERBATIM, inputMode: 'email'},
+  phone: {inputMode: 'tel'},
+  integer: {inputMode: 'numeric'},
+  url: {...VERBATIM, inputMode: 'url'},
+  password: {...VERBATIM, autoComplete: 'current-password'},
+  newPassword: {...VERBATIM, autoComplete: 'new-password'},
+};
+
+const Input = ({label, hint, error, grow, accessory, style, ...input}) => {
+  const {colors} = useLook();
+  const {boxStyle, textStyle} = useInputStyles(error);
+  return (
+    <Field {...{label, hint, error, grow}}>
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          style={[
+            boxStyle,
+            textStyle,
+            input.multiline && TALL,
+            accessory && BESIDE_ACCESSORY,
+            style,
+          ]}
+          {...input}
+        />
+        {accessory}
+      </View>
+    </Field>
+  );
+};
+
+export const TextField = ({
+  name,
+  kind = 'text',
+  onChange,
+  submitOnEnter,
+  ...rest
+}) => {
+  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const {submit} = useForm();
+  const [revealed, setRevealed] = useState(false);
+  const secret = kind === 'password' || kind === 'newPassword';
+  return (
+    <Input
+      ref={ref}
+      value={String(value ?? '')}
+      error={error}
+      onChangeText={setValue}
+      secureTextEntry={secret && !revealed}
+      onSubmitEditing={submitOnEnter ? () => submit() : undefined}
+      accessory={
+        secret && (
+          <IconButton
+            icon={revealed ? EyeOff : Eye}
+            label={revealed ? 'Hide typing' : 'Show typing'}
+            onPress={() => setRevealed(!revealed)}
+            style={ACCESSORY}
+          />
+        )
+      }
+      {...KINDS[kind]}
+      {...rest}
+    />
+  );
+};
+
+const DECIMAL_MARK = new Intl.NumberFormat().format(1.5).includes(',')
+  ? ','
+  : '.';
+
+// Pads to `places` and never rounds, so that the field shows exactly what will be saved.
+const showDecimal = (value, places) => {
+  const [, whole, fraction = ''] = /^(-?\d+)(?:\.(\d+))?$/.exec(value) ?? [];
+  return whole
+    ? [whole, fraction.padEnd(places, '0')].filter(Boolean).join(DECIMAL_MARK)
+    : value;
+};
+
+// The form holds the canonical decimal, or the raw text when it is unreadable, so that the schema names the fault.
+export const DecimalField = ({name, places = 0, signed, onChange, ...rest}) => {
+  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const [typed, setTyped] = useState(null);
+  const stored = String(value ?? '');
+  const understood = showDecimal(stored, places);
+  const text = typed?.stored === stored ? typed.text : understood;
+
+  const type = next => {
+    const read = next.trim() && (readTypedDecimal(next, DECIMAL_MARK) ?? next);
+    setTyped({text: next, stored: read});
+    setValue(read);
+  };
+
+  return (
+    <Input
+      ref={ref}
+      value={text}
+      error={error}
+      selectTextOnFocus
+      keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
+      onChangeText={type}
+      onBlur={() => setTyped(null)}
+      {...rest}
+    />
+  );
+};
+
+const TALL = {
+  minHeight: 96,
+  paddingTop: 12,
+  paddingBottom: 12,
+  textAlignVertical: 'top',
+};
+const BESIDE_ACCESSORY = {paddingRight: 48};
+const ACCESSORY = {position: 'absolute', top: 2, right: 2};

@@ -1,0 +1,141 @@
+// What a screen says in place of its content, or above it.
+import {Component} from 'react';
+import {ActivityIndicator} from 'react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import styled from 'styled-components/native';
+import {useLook} from '~theme';
+import {showingFailure} from '~utils/notices';
+import {Button} from './Button';
+import {Card} from './Card';
+import {Touch} from './layout';
+import {IconTile} from './marks';
+import {Icon, Text} from './Text';
+
+export const Banner = ({message, tone = 'warning', icon, action}) => {
+  const {tint, text} = useLook().tones[tone];
+  return (
+    <Strip
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={{backgroundColor: tint}}>
+      {icon && <Icon icon={icon} size={18} color={text} />}
+      <StripText grow variant="small" color={text}>
+        {message}
+      </StripText>
+      {action && (
+        <StripAction
+          label={action.label}
+          onPress={() => showingFailure(action.onPress)}>
+          <Text variant="strong" color={text}>
+            {action.label}
+          </Text>
+        </StripAction>
+      )}
+    </Strip>
+  );
+};
+
+export const BlankState = ({icon, tone, title, message, action, children}) => (
+  <Middle>
+    {icon && <IconTile round icon={icon} tone={tone} size={56} />}
+    {!!title && (
+      <Text variant="subheading" align="center">
+        {title}
+      </Text>
+    )}
+    {!!message && (
+      <Explanation color="muted" align="center">
+        {message}
+      </Explanation>
+    )}
+    {action && <Button {...action} />}
+    {children}
+  </Middle>
+);
+
+export const LoadingState = ({message = 'Loading…', children}) => {
+  const {colors} = useLook();
+  return (
+    <Middle>
+      <ActivityIndicator
+        aria-label={message}
+        size="large"
+        color={colors.primary}
+      />
+      <Explanation color="muted" align="center">
+        {message}
+      </Explanation>
+      {children}
+    </Middle>
+  );
+};
+
+export const ErrorState = ({
+  title = 'This could not be loaded',
+  error,
+  message = error?.message,
+  onRetry,
+}) => (
+  <BlankState
+    icon={CircleAlert}
+    tone="danger"
+    title={title}
+    message={message}
+    action={onRetry && {label: 'Retry', onPress: onRetry}}
+  />
+);
+
+// A section that throws while drawing leaves the rest of the screen standing.
+export class SectionBoundary extends Component {
+  state = {failed: false};
+
+  static getDerivedStateFromError() {
+    return {failed: true};
+  }
+
+  render() {
+    const {name = 'This part', fallback, children} = this.props;
+    if (!this.state.failed) {
+      return children;
+    }
+    const failure = (
+      <ErrorState
+        title={`${name} could not be shown`}
+        message="Your saved work is safe."
+        onRetry={() => this.setState({failed: false})}
+      />
+    );
+    return fallback ? fallback(failure) : <Card>{failure}</Card>;
+  }
+}
+
+const Strip = styled.View`
+  min-height: 44px;
+  padding: 0 12px;
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+  border-radius: 10px;
+`;
+
+const StripText = styled(Text)`
+  padding: 8px 0;
+`;
+
+const StripAction = styled(Touch)`
+  min-height: 44px;
+  min-width: 44px;
+  align-items: flex-end;
+  justify-content: center;
+`;
+
+const Middle = styled.View`
+  flex-grow: 1;
+  padding: 28px 16px;
+  align-items: center;
+  justify-content: center;
+  gap: 10px;
+`;
+
+const Explanation = styled(Text)`
+  max-width: 340px;
+`;

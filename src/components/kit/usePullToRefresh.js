@@ -1,0 +1,22 @@
+// The pull-to-refresh control for a scrolling body, spinning until onRefresh settles.
+import {useState} from 'react';
+import {RefreshControl} from 'react-native';
+import {useLook} from '~theme';
+import {showingFailure} from '~utils/notices';
+
+export const usePullToRefresh = onRefresh => {
+  const {colors} = useLook();
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = async () => {
+    setRefreshing(true);
+    await showingFailure(onRefresh);
+    setRefreshing(false);
+  };
+  return onRefresh ? (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={colors.muted}
+    />
+  ) : undefined;
+};

@@ -1,0 +1,82 @@
+// The system's date or time picker. Values are 'YYYY-MM-DD' and 'HH:mm', with no time zone.
+import {useState} from 'react';
+import {Keyboard, Platform, Pressable, Text} from 'react-native';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import moment from 'moment';
+
+const MODES = {
+  date: {
+    stored: 'YYYY-MM-DD',
+    prompt: 'Choose a date',
+    display: 'inline',
+    shown: {weekday: 'short', year: 'numeric', month: 'short', day: 'numeric'},
+  },
+  time: {
+    stored: 'HH:mm',
+    prompt: 'Choose a time',
+    display: 'spinner',
+    shown: {hour: 'numeric', minute: '2-digit'},
+  },
+};
+
+// A time sits on a day when no clocks change, so that every time exists.
+const toDate = (mode, value) =>
+  value
+    ? moment(mode === 'time' ? `2001-01-10T${value}` : value).toDate()
+    : new Date();
+
+export const DateTimeInput = ({
+  mode,
+  value,
+  onChange,
+  label,
+  boxStyle,
+  textStyle,
+  ref,
+}) => {
+  const [open, setOpen] = useState(false);
+  const {stored, prompt, display, shown} = MODES[mode];
+  const inline = Platform.OS === 'ios';
+  const date = toDate(mode, value);
+  const text = value
+    ? new Intl.DateTimeFormat(undefined, shown).format(date)
+    : prompt;
+
+  const toggle = () => {
+    Keyboard.dismiss();
+    // iOS reports only changes, so the value that it opens on has to count as chosen.
+    if (inline && !open && !value) {
+      onChange(moment(date).format(stored));
+    }
+    setOpen(!open);
+  };
+
+  const choose = (_, chosen) => {
+    setOpen(inline && mode === 'time');
+    onChange(moment(chosen).format(stored));
+  };
+
+  return (
+    <>
+      <Pressable
+        ref={ref}
+        role="button"
+        aria-label={label}
+        aria-valuetext={text}
+        aria-expanded={open}
+        onPress={toggle}
+        style={boxStyle}>
+        <Text style={textStyle}>{text}</Text>
+      </Pressable>
+      {open && (
+        <DateTimePicker
+          mode={mode}
+          value={date}
+          display={inline ? display : 'default'}
+          onValueChange={choose}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+};

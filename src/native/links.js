@@ -1,0 +1,14 @@
+// Hands over to the phone's own apps. Each rejects when no app can take it.
+import {Linking} from 'react-native';
+import {mailAddress, phoneAddress} from '~utils/contactAddresses';
+
+const open = (address, failure) =>
+  Linking.openURL(address).catch(cause => {
+    throw new Error(failure, {cause});
+  });
+
+export const callNumber = phone =>
+  open(phoneAddress(phone), 'This device cannot make calls.');
+export const writeEmail = email =>
+  open(mailAddress(email), 'This device has no mail app.');
+export const openSystemSettings = () => Linking.openSettings();

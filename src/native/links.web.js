@@ -1,0 +1,11 @@
+// Hands over to the computer's own apps.
+import {mailAddress, phoneAddress} from '~utils/contactAddresses';
+
+export const callNumber = async phone =>
+  window.location.assign(phoneAddress(phone));
+export const writeEmail = async email =>
+  window.location.assign(mailAddress(email));
+
+export const openSystemSettings = async () => {
+  throw new Error('Change this in the site settings, beside the address bar.');
+};

@@ -1,0 +1,11 @@
+// tel: and mailto: addresses from what people typed.
+
+// A comma makes the dialler pause before an extension. "(0)" is not dialled after a country code.
+export const phoneAddress = phone =>
+  `tel:${phone
+    .replace(/^(\s*\+\d+\s*)\(0\)/, '$1')
+    .replace(/(ext\w*|x|#)\W*(?=\d)/i, ',')
+    .replace(/[^\d+,]/g, '')}`;
+
+export const mailAddress = email =>
+  `mailto:${encodeURIComponent(email.trim()).replace('%40', '@')}`;

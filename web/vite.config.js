@@ -1,0 +1,92 @@
+// Builds the phone app's source for a browser.
+import {fileURLToPath} from 'node:url';
+import babel from '@babel/core';
+import {defineConfig} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
+
+const fromRoot = path => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+const FOLDERS =
+  'assets components config hooks native redux routes screens services sync theme utils'.split(
+    ' ',
+  );
+const EXTENSIONS = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
+const ANIMATION_IMPORT =
+  /from ['"]react-native-(reanimated|worklets|gesture-handler)/;
+const WORKLET_DIRECTIVE = /['"]worklet['"];/;
+
+// Babel is slow, so it sees only the files that can hold worklets.
+const worklets = () => ({
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {id: /\.js$/, code: [ANIMATION_IMPORT, WORKLET_DIRECTIVE]},
+    async handler(source, filename) {
+      if (filename.includes('/node_modules/')) {
+        return null;
+      }
+      const {code} = await babel.transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        parserOpts: {plugins: ['jsx']},
+        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+      });
+      return {code, map: null};
+    },
+  },
+});
+
+const offlineStart = () =>
+  VitePWA({
+    injectRegister: 'script-defer',
+    manifest: {
+      name: 'Contractor Field Service',
+      short_name: 'Field Service',
+      theme_color: '#10375C',
+      background_color: '#F7F9FC',
+      icons: [{src: 'icon.svg', sizes: 'any', type: 'image/svg+xml'}],
+    },
+    workbox: {
+      globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+      maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+      navigateFallback: 'index.html',
+      inlineWorkboxRuntime: true,
+      clientsClaim: true,
+    },
+  });
+
+export default defineConfig(({mode}) => ({
+  root: fromRoot('web'),
+  base: '/app/',
+  plugins: [worklets(), offlineStart()],
+  define: {global: 'globalThis', __DEV__: mode === 'development'},
+  resolve: {
+    extensions: EXTENSIONS,
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {
+        find: /^moment-timezone$/,
+        replacement:
+          'moment-timezone/builds/moment-timezone-with-data-10-year-range.js',
+      },
+      // moment-timezone requires this build, and two copies would not share zones.
+      {find: /^moment$/, replacement: 'moment/moment.js'},
+      {find: '~domain', replacement: fromRoot('domain')},
+      ...FOLDERS.map(name => ({
+        find: `~${name}`,
+        replacement: fromRoot(`src/${name}`),
+      })),
+    ],
+  },
+  build: {
+    outDir: fromRoot('dist/app'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: {
+      moduleTypes: {'.js': 'jsx'},
+      transform: {jsx: {runtime: 'automatic'}},
+    },
+  },
+}));
