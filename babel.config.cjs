@@ -1,0 +1,29 @@
+// Each folder of src/ is imported as ~folder, and the shared rules as ~domain.
+const APP_FOLDERS = [
+  'assets',
+  'components',
+  'config',
+  'hooks',
+  'native',
+  'redux',
+  'routes',
+  'screens',
+  'services',
+  'sync',
+  'theme',
+  'utils',
+];
+
+const alias = {
+  ...Object.fromEntries(APP_FOLDERS.map(name => [`~${name}`, `./src/${name}`])),
+  '~domain': './domain',
+};
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', {cwd: __dirname, alias}],
+    // Must stay last.
+    'react-native-worklets/plugin',
+  ],
+};

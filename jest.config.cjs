@@ -1,0 +1,60 @@
+// The app's tests run once as iOS and once as Android. The sync engine has no
+// React in it, so its tests run once, in plain Node.
+const path = require('node:path');
+const preset = require('@react-native/jest-preset');
+
+const packageFolder = name => path.join(__dirname, 'node_modules', name);
+
+// Packages that are published as ES modules, JSX or Flow.
+const UNCOMPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/testing/jest'],
+  transform: {...preset.transform, '\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // Node's HTTP adapter, so that a test can reach a real server.
+    '^axios$': `${packageFolder('axios')}/dist/node/axios.cjs`,
+    '^uuid$': `${packageFolder('uuid')}/dist/cjs/index.js`,
+    '^lucide-react-native/icons/(.*)$': `${packageFolder('lucide-react-native')}/dist/cjs/icons/$1.js`,
+  },
+};
+
+const phoneProject = platform => ({
+  ...preset,
+  ...shared,
+  displayName: platform,
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  resolver: '<rootDir>/testing/jest/resolver.cjs',
+  setupFiles: [...preset.setupFiles, '<rootDir>/testing/jest/libraries.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/jest/patience.js'],
+  testMatch: ['**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/src/sync/'],
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    phoneProject('ios'),
+    phoneProject('android'),
+    {
+      ...shared,
+      displayName: 'sync',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/src/sync/**/*.test.js'],
+    },
+  ],
+};

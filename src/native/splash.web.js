@@ -1,0 +1,2 @@
+// In a browser, React's first render replaces the page's placeholder.
+export const hideSplash = async () => {};

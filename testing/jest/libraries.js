@@ -1,0 +1,42 @@
+// Replaces the native half of each library: with its own mock where it ships
+// one, and otherwise with a stand-in from standIns/.
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+import '../../node_modules/@react-native-documents/picker/jest/build/jest/setup';
+
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@bam.tech/react-native-image-resizer', () =>
+  require('./standIns/imageResizer'),
+);
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('./standIns/fileSystem'),
+);
+jest.mock('react-native-keychain', () => require('./standIns/keychain'));
+jest.mock('react-native-maps', () => require('./standIns/maps'));
+
+jest.mock('react-native-bootsplash', () => ({hide: jest.fn(async () => {})}));
+// A test sets API_URL or GOOGLE_MAPS_API_KEY on this object.
+jest.mock('react-native-config', () => ({}));
+// Node has crypto.getRandomValues already.
+jest.mock('react-native-get-random-values', () => ({}));
+// A test answers for the user with mockResolvedValueOnce({assets: [...]}).
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(async () => ({didCancel: true})),
+  launchImageLibrary: jest.fn(async () => ({didCancel: true})),
+}));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({success: true, message: ''})),
+}));
