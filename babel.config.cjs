@@ -22,6 +22,8 @@ const alias = {
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    // React Native's preset cannot compile `export * as name from` without it.
+    '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', {cwd: __dirname, alias}],
     // Must stay last.
     'react-native-worklets/plugin',

@@ -89,6 +89,8 @@ export default [
         {argsIgnorePattern: '^_', ignoreRestSiblings: true},
       ],
       'no-unreachable': 'error',
+      // As a warning it would not run under --quiet, and JSX would count as no use.
+      'react/jsx-uses-vars': 'error',
       'no-dupe-keys': 'error',
       'prefer-const': 'error',
       // `void promise` and `== null` are both deliberate.

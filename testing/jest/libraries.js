@@ -40,3 +40,22 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('react-native-share', () => ({
   open: jest.fn(async () => ({success: true, message: ''})),
 }));
+
+// Android's dialogs are answered with @react-native-community/datetimepicker/jest,
+// which leaves their four native modules to us.
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => ({open: jest.fn(), dismiss: jest.fn()}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker',
+  () => ({open: jest.fn(), dismiss: jest.fn()}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({open: jest.fn(), dismiss: jest.fn()}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({open: jest.fn(), dismiss: jest.fn()}),
+);

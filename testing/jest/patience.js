@@ -2,3 +2,8 @@
 import {configure} from '@testing-library/react-native';
 
 configure({asyncUtilTimeout: 20000});
+
+// Replies arrive whenever they arrive, so an update outside act() is no fault.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

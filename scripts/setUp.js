@@ -1,0 +1,5 @@
+// The first half of `npm start`.
+import {buildIfNeeded, installIfNeeded} from './readiness.js';
+
+await installIfNeeded();
+await buildIfNeeded();
