@@ -2,6 +2,7 @@
 import {useMemo, useState} from 'react';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import {fold, matchesQuery, readQuery} from '~domain/search';
 import {Button} from './Button';
 import {SearchBox} from './filters';
 import {Stack} from './layout';
@@ -13,28 +14,19 @@ import {Icon} from './Text';
 
 const SHORT_LIST = 8;
 
-// Without case, accents or punctuation, so that "5550142" finds "555-0142".
-const simplify = text =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f().'’+-]/g, '')
-    .toLowerCase();
-
 const useMatches = (options, query) => {
   const searching = query.trim() !== '';
   const texts = useMemo(
     () =>
       searching &&
       options.map(({label, detail, keywords}) =>
-        simplify([label, detail, keywords].join(' ')),
+        fold([label, detail, keywords].join(' ')),
       ),
     [options, searching],
   );
-  const words = simplify(query).split(/\s+/);
+  const readings = readQuery(query);
   return searching
-    ? options.filter((_, index) =>
-        words.every(word => texts[index].includes(word)),
-      )
+    ? options.filter((_, index) => matchesQuery(readings, texts[index]))
     : options;
 };
 

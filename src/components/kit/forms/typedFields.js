@@ -84,6 +84,7 @@ export const TextField = ({
 const DECIMAL_MARK = new Intl.NumberFormat().format(1.5).includes(',')
   ? ','
   : '.';
+const AS_SHOWN = new RegExp(`^-?\\d*[${DECIMAL_MARK}]?\\d*$`);
 
 // Pads to `places` and never rounds, so that the field shows exactly what will be saved.
 const showDecimal = (value, places) => {
@@ -94,28 +95,42 @@ const showDecimal = (value, places) => {
 };
 
 // The form holds the canonical decimal, or the raw text when it is unreadable, so that the schema names the fault.
-export const DecimalField = ({name, places = 0, signed, onChange, ...rest}) => {
+export const DecimalField = ({
+  name,
+  places = 0,
+  signed,
+  hint,
+  onChange,
+  ...rest
+}) => {
   const {ref, value, error, setValue} = useFormField(name, onChange);
-  const [typed, setTyped] = useState(null);
+  const [lastTyped, setLastTyped] = useState(null);
   const stored = String(value ?? '');
+  const typed = lastTyped?.stored === stored ? lastTyped : null;
   const understood = showDecimal(stored, places);
-  const text = typed?.stored === stored ? typed.text : understood;
 
-  const type = next => {
-    const read = next.trim() && (readTypedDecimal(next, DECIMAL_MARK) ?? next);
-    setTyped({text: next, stored: read});
-    setValue(read);
+  const type = text => {
+    const read = readTypedDecimal(text, DECIMAL_MARK);
+    const next = read ?? text.trim();
+    setLastTyped({
+      text,
+      stored: next,
+      editing: true,
+      reworded: read && !AS_SHOWN.test(text),
+    });
+    setValue(next);
   };
 
   return (
     <Input
       ref={ref}
-      value={text}
+      value={typed?.editing ? typed.text : understood}
       error={error}
       selectTextOnFocus
+      hint={typed?.reworded ? `Read as ${understood}` : hint}
       keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
       onChangeText={type}
-      onBlur={() => setTyped(null)}
+      onBlur={() => setLastTyped(typed && {...typed, editing: false})}
       {...rest}
     />
   );

@@ -1,0 +1,45 @@
+// The app's providers, around its routes.
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  ErrorState,
+  LoadingState,
+  NoticeOutlet,
+  PlainPage,
+  SectionBoundary,
+} from '~components/kit';
+import {DeviceProvider} from '~hooks/useDevice';
+import {AppRoutes} from '~routes/AppRoutes';
+import {LookProvider} from '~theme';
+
+const alone = content => <PlainPage>{content}</PlainPage>;
+
+const renderFailure = (error, retry) =>
+  alone(
+    <ErrorState
+      title="The app could not start"
+      error={error}
+      onRetry={retry}
+    />,
+  );
+
+const App = () => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <LookProvider>
+        <StatusBar barStyle="light-content" />
+        <SectionBoundary name="The app" fallback={alone}>
+          <DeviceProvider
+            fallback={alone(<LoadingState />)}
+            renderFailure={renderFailure}>
+            <AppRoutes />
+          </DeviceProvider>
+        </SectionBoundary>
+        <NoticeOutlet />
+      </LookProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+export default App;

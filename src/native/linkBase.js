@@ -1,0 +1,2 @@
+// What comes before a screen's path in a link.
+export const linkBase = {prefixes: ['fieldservice://']};

@@ -1,0 +1,56 @@
+// Where the tab bar, the rail and the drawer lead, for each role.
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Clock from 'lucide-react-native/icons/clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Settings from 'lucide-react-native/icons/settings';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import {findRoute} from './routeTable';
+
+const dashboard = {name: 'Dashboard', label: 'Dashboard', icon: LayoutGrid};
+const schedule = {name: 'Schedule', label: 'Schedule', icon: Calendar};
+const jobs = {name: 'Jobs', label: 'Jobs', icon: Briefcase};
+const timeClock = {name: 'TimeClock', label: 'Time clock', icon: Clock};
+
+const TECHNICIAN_BAR = [
+  dashboard,
+  schedule,
+  jobs,
+  timeClock,
+  {name: 'Settings', label: 'Profile', icon: User},
+];
+const OFFICE_BAR = [
+  dashboard,
+  schedule,
+  jobs,
+  {name: 'Customers', label: 'Customers', icon: Users},
+];
+const RAIL_OR_DRAWER = [
+  {name: 'Invoices', label: 'Invoices', icon: Receipt},
+  timeClock,
+  {name: 'Reports', label: 'Reports', icon: ChartLine},
+];
+const DRAWER = [
+  {name: 'Team', label: 'Team', icon: HardHat},
+  {name: 'Subscription', label: 'Subscription', icon: CreditCard},
+  {name: 'Settings', label: 'Settings', icon: Settings},
+];
+
+export const destinationsFor = ({can, wide}) => {
+  const open = list =>
+    list.filter(({name}) => {
+      const route = findRoute(name);
+      return route && can(route.needs ?? 'work');
+    });
+  if (!can('runJobs')) {
+    return {bar: open(TECHNICIAN_BAR), drawer: null};
+  }
+  return wide
+    ? {bar: open([...OFFICE_BAR, ...RAIL_OR_DRAWER]), drawer: open(DRAWER)}
+    : {bar: open(OFFICE_BAR), drawer: open([...RAIL_OR_DRAWER, ...DRAWER])};
+};

@@ -1,0 +1,2 @@
+// The screens of the billing feature. routeTable.js describes an entry.
+export default [];

@@ -1,0 +1,2 @@
+// The screens of the customers feature. routeTable.js describes an entry.
+export default [];

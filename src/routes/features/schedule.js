@@ -1,0 +1,2 @@
+// The screens of the schedule feature. routeTable.js describes an entry.
+export default [];

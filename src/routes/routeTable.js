@@ -1,0 +1,57 @@
+// Every screen, gathered from a file a feature. An entry has:
+//   name, component  the route's name and what it draws
+//   path             its link, such as 'jobs/:id'
+//   kind             'tab' (beside the tab bar), 'screen' (above it; the default),
+//                    or 'worker' (invisible, mounted while signed in)
+//   title            the browser tab's title
+//   needs            the ability that opens it
+//   writes           true when it cannot be used while the business is read-only
+//   stages           the account stages that have it (['ready'] by default), or 'any'.
+//                    A stage opens on the first entry that lists it
+//   options          extra React Navigation options
+import account from './features/account';
+import billing from './features/billing';
+import customers from './features/customers';
+import dashboard from './features/dashboard';
+import documents from './features/documents';
+import jobs from './features/jobs';
+import reports from './features/reports';
+import schedule from './features/schedule';
+import settings from './features/settings';
+import subscription from './features/subscription';
+import sync from './features/sync';
+import team from './features/team';
+import time from './features/time';
+
+const entries = [
+  account,
+  billing,
+  customers,
+  dashboard,
+  documents,
+  jobs,
+  reports,
+  schedule,
+  settings,
+  subscription,
+  sync,
+  team,
+  time,
+]
+  .flat()
+  .map(entry => ({kind: 'screen', stages: ['ready'], ...entry}));
+
+export const tabRoutes = entries.filter(({kind}) => kind === 'tab');
+export const workerRoutes = entries.filter(({kind}) => kind === 'worker');
+export const stackRoutes = entries.filter(
+  ({kind}) => kind !== 'tab' && kind !== 'worker',
+);
+
+export const findRoute = name => entries.find(entry => entry.name === name);
+
+export const stackRoutesAt = stage => [
+  ...stackRoutes.filter(
+    ({stages}) => stages !== 'any' && stages.includes(stage),
+  ),
+  ...stackRoutes.filter(({stages}) => stages === 'any'),
+];
