@@ -31,3 +31,10 @@ body {
 #root {
   display: flex;
 }
+
+/* A covered screen keeps its layout, as on a phone. With none, a list measures its rows as 0 high and draws them all. */
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -85,6 +85,7 @@ export default defineConfig(({mode}) => ({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
+      checks: {moduleLevelDirective: false},
       moduleTypes: {'.js': 'jsx'},
       transform: {jsx: {runtime: 'automatic'}},
     },

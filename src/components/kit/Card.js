@@ -85,11 +85,11 @@ export const FigureCard = ({
     gap={0}
     label={[label, value, note].filter(part => part === 0 || part).join(', ')}
     {...rest}>
-    <Row gap={4}>
+    <Row gap={0}>
       <Text grow variant="small" color="muted">
         {label}
       </Text>
-      {icon && <IconTile icon={icon} size={30} />}
+      {icon && <CornerIcon><IconTile icon={icon} size={28} /></CornerIcon>}
     </Row>
     <Text
       variant={String(value).length > 10 ? 'heading' : 'title'}
@@ -112,4 +112,9 @@ const CornerLink = styled(Touch)`
   align-items: center;
   justify-content: flex-end;
   gap: 2px;
+`;
+
+const CornerIcon = styled.View`
+  margin: -8px -8px 2px 0;
+  align-self: flex-start;
 `;
