@@ -89,7 +89,11 @@ export const FigureCard = ({
       <Text grow variant="small" color="muted">
         {label}
       </Text>
-      {icon && <CornerIcon><IconTile icon={icon} size={28} /></CornerIcon>}
+      {icon && (
+        <CornerIcon>
+          <IconTile icon={icon} size={28} />
+        </CornerIcon>
+      )}
     </Row>
     <Text
       variant={String(value).length > 10 ? 'heading' : 'title'}

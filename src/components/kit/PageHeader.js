@@ -28,7 +28,8 @@ export const PageHeader = ({
   const stacked = useNavigationState(
     state => state.type === 'stack' && state.routes[0].key !== key,
   );
-  const inDetailPane = useContext(PaneContext) === 'detail';
+  const pane = useContext(PaneContext);
+  const inDetailPane = pane === 'detail';
   const {short} = useLayout();
   const {top, left, right} = useSafeAreaInsets();
   const goBack = onBack ?? (stacked && !inDetailPane && navigation.goBack);
@@ -37,6 +38,7 @@ export const PageHeader = ({
 
   return (
     <Bar
+      $pane={pane}
       style={{
         paddingTop: top + padding,
         paddingBottom: padding,
@@ -80,7 +82,8 @@ export const PageHeader = ({
 };
 
 const Bar = styled(Row)`
-  border-radius: 0 0 18px 18px;
+  border-bottom-left-radius: ${({$pane}) => ($pane === 'detail' ? 0 : 18)}px;
+  border-bottom-right-radius: ${({$pane}) => ($pane === 'list' ? 0 : 18)}px;
   background-color: ${paint('header')};
 `;
 

@@ -8,7 +8,7 @@ import {SearchBox} from './filters';
 import {Stack} from './layout';
 import {List} from './List';
 import {ListRow} from './rows';
-import {Sheet} from './Sheet';
+import {afterClosing, Sheet} from './Sheet';
 import {BlankState} from './states';
 import {Icon} from './Text';
 
@@ -59,7 +59,7 @@ export const PickerPanel = ({
 
   const add = () => {
     onClose();
-    return addNew.onPress(query.trim());
+    afterClosing(() => addNew.onPress(query.trim()));
   };
 
   const renderRow = option => {
@@ -110,7 +110,7 @@ export const PickerPanel = ({
           <List
             data={matches}
             extraData={value}
-            gap={0}
+            gap={6}
             keyExtractor={option => String(option.value)}
             renderRow={renderRow}
             empty={empty}

@@ -101,8 +101,10 @@ export const Sheet = ({
 };
 
 // iOS cannot open a camera, a share sheet or another sheet until this one has gone.
-const afterClosing = action =>
-  Platform.OS === 'ios' ? setTimeout(action, 300) : action();
+export const afterClosing = action =>
+  Platform.OS === 'ios'
+    ? setTimeout(() => showingFailure(action), 300)
+    : showingFailure(action);
 
 export const ActionSheet = ({actions, ...sheet}) => (
   <Sheet {...sheet}>
@@ -117,7 +119,7 @@ export const ActionSheet = ({actions, ...sheet}) => (
           chevron={false}
           onPress={() => {
             sheet.onClose();
-            afterClosing(() => showingFailure(onPress));
+            afterClosing(onPress);
           }}
         />
       ))}

@@ -47,7 +47,7 @@ export const BlankState = ({icon, tone, title, message, action, children}) => (
         {message}
       </Explanation>
     )}
-    {action && <Button {...action} />}
+    {action && <NextStep {...action} />}
     {children}
   </Middle>
 );
@@ -134,6 +134,12 @@ const Middle = styled.View`
   align-items: center;
   justify-content: center;
   gap: 10px;
+`;
+
+const NextStep = styled(Button)`
+  min-width: 140px;
+  margin-top: 4px;
+  padding: 6px 20px;
 `;
 
 const Explanation = styled(Text)`

@@ -8,7 +8,7 @@ import {samePath, useForm} from './Form';
 
 // Errors wait for the first try at saving: one that appeared on blur would move the control being tapped.
 export const useFormField = (name, onChange) => {
-  const {values, tried, problems, controls, setFieldValue} = useForm();
+  const {values, problems, controls, setFieldValue} = useForm();
   const path = samePath(name);
   const ref = useRef(null);
 
@@ -21,7 +21,7 @@ export const useFormField = (name, onChange) => {
   return {
     ref,
     value: getIn(values, name),
-    error: tried ? problems.get(path) : undefined,
+    error: problems.get(path),
     setValue: value => {
       setFieldValue(name, value);
       onChange?.(value);

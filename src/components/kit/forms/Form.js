@@ -1,7 +1,8 @@
 // Formik with the app's rules for saving: one save at a time, errors at their fields, and contents kept on failure.
 import {createContext, useContext, useRef, useState} from 'react';
-import {FormikProvider, getIn, useFormik, yupToFormErrors} from 'formik';
+import {FormikProvider, getIn, useFormik} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {ValidationError} from 'yup';
 import {Button} from '../Button';
 import {Banner} from '../states';
 
@@ -10,34 +11,21 @@ const SavingContext = createContext(null);
 // Formik's own state and helpers, with `submit(intent)` and `saving`.
 export const useForm = () => useContext(SavingContext);
 
-// Formik nests errors like the values. Fields go by paths such as lines[0].qty.
-const byPath = (errors, path = '') =>
-  typeof errors === 'string'
-    ? [[path, errors]]
-    : Object.entries(errors ?? {}).flatMap(([key, inner]) =>
-        byPath(
-          inner,
-          Array.isArray(errors)
-            ? `${path}[${key}]`
-            : [path, key].filter(Boolean).join('.'),
-        ),
-      );
-
+// Problems go by paths such as lines[0].qty, which may also be written lines.0.qty.
 export const samePath = name => name.replace(/\.(\d+)(?=\.|$)/g, '[$1]');
 
-const schemaErrors = (schema, body) => {
+const schemaProblems = (schema, body) => {
   try {
     schema?.validateSync(body, {abortEarly: false});
-    return {};
+    return [];
   } catch (error) {
-    if (error.name !== 'ValidationError') {
+    if (!ValidationError.isError(error)) {
       throw error;
     }
-    // A rule about the whole form has no path of its own.
-    const inner = (error.inner.length ? error.inner : [error]).map(
-      ({path, message}) => ({path: path || 'form', message}),
-    );
-    return yupToFormErrors({inner});
+    // Reversed, so that a field's first problem is the one that a Map keeps.
+    return (error.inner.length ? error.inner : [error])
+      .map(({path, message}) => [path, message])
+      .reverse();
   }
 };
 
@@ -50,12 +38,15 @@ export const Form = ({
 }) => {
   const formik = useFormik({
     initialValues,
-    validate: values =>
-      schemaErrors(
-        typeof schema === 'function' ? schema(values) : schema,
-        prepare(values),
-      ),
+    validateOnChange: false,
+    validateOnBlur: false,
   });
+  // Formik's own validation turns '' into undefined and can lag behind the values, so the schema is asked directly.
+  const check = values =>
+    schemaProblems(
+      typeof schema === 'function' ? schema(values) : schema,
+      prepare(values),
+    );
   const controls = useRef(new Map());
   const savingNow = useRef(false);
   const [saving, setSaving] = useState(false);
@@ -70,7 +61,7 @@ export const Form = ({
   };
 
   const save = async (values, intent) => {
-    const invalid = byPath(await formik.validateForm(values));
+    const invalid = check(values);
     if (invalid.length) {
       focusFirst(invalid.map(([path]) => path));
       return;
@@ -116,7 +107,10 @@ export const Form = ({
   const refused = (failure?.fields ?? []).filter(
     ([path]) => getIn(failure.values, path) === getIn(formik.values, path),
   );
-  const problems = new Map([...refused, ...byPath(formik.errors)]);
+  const problems = new Map([
+    ...refused,
+    ...(tried ? check(formik.values) : []),
+  ]);
   const form = {
     ...formik,
     submit,

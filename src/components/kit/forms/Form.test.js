@@ -1,0 +1,95 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {object} from 'yup';
+import {amountField, textField} from '~domain/schemas/fields';
+import {LookProvider} from '~theme';
+import {Form, FormFailure, SubmitButton} from './Form';
+import {DecimalField, TextField} from './typedFields';
+
+const schema = object({
+  name: textField().required('Enter a name.'),
+  amount: amountField(),
+});
+
+const show = (onSubmit, rules = schema) =>
+  render(
+    <LookProvider>
+      <Form
+        initialValues={{name: 'Ada', amount: '', lines: [{qty: '1'}]}}
+        schema={rules}
+        onSubmit={onSubmit}>
+        <TextField name="name" label="Name" />
+        <DecimalField name="amount" label="Amount" places={2} />
+        <DecimalField name="lines.0.qty" label="Quantity" />
+        <FormFailure />
+        <SubmitButton />
+      </Form>
+    </LookProvider>,
+  );
+
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const press = name =>
+  act(async () => fireEvent.press(screen.getByRole('button', {name})));
+
+test.each([
+  ['1,250.5', '1250.5', '1250.50'],
+  ['$ 80', '80', '80.00'],
+  ['123,00', '123.00', '123.00'],
+])('reads %s as %s and shows %s', async (typed, saved, shown) => {
+  const onSubmit = jest.fn();
+  show(onSubmit);
+  await type('Amount', typed);
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue(typed);
+  expect(screen.getByText(`Read as ${shown}`)).toBeOnTheScreen();
+  fireEvent(screen.getByLabelText('Amount'), 'blur');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue(shown);
+  await press('Save');
+  expect(onSubmit.mock.calls[0][0].amount).toBe(saved);
+});
+
+test('names bad input at its field and saves nothing', async () => {
+  const onSubmit = jest.fn();
+  show(onSubmit);
+  await type('Name', ' ');
+  await type('Amount', '12..5');
+  await press('Save');
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number, like 1250.50.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12..5');
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+test('shows a problem that has no field on screen', async () => {
+  show(jest.fn(), schema.shape({jobId: textField().required('Choose a job.')}));
+  await press('Save');
+  expect(screen.getByText('Choose a job.')).toBeOnTheScreen();
+});
+
+test('keeps the contents of a refused save, and retries it', async () => {
+  const refusal = Object.assign(new Error('Not saved.'), {
+    fields: {'lines[0].qty': 'Too many.'},
+  });
+  const onSubmit = jest.fn().mockRejectedValueOnce(refusal);
+  show(onSubmit);
+  await press('Save');
+  await type('Name', 'Grace');
+  expect(screen.getByText('Not saved.')).toBeOnTheScreen();
+  expect(screen.getByText('Too many.')).toBeOnTheScreen();
+  await type('Quantity', '2');
+  expect(screen.queryByText('Too many.')).toBeNull();
+  await press('Retry');
+  expect(onSubmit.mock.calls[1][0]).toEqual({
+    name: 'Grace',
+    amount: '',
+    lines: [{qty: '2'}],
+  });
+  expect(screen.queryByText('Not saved.')).toBeNull();
+});
+
+test('saves once when Save is pressed twice', async () => {
+  const onSubmit = jest.fn(() => new Promise(() => {}));
+  show(onSubmit);
+  await press('Save');
+  await press('Save');
+  expect(onSubmit).toHaveBeenCalledTimes(1);
+});
