@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FieldService</string>
+    <string name="app_name">Field Service</string>
 </resources>
