@@ -1,0 +1,131 @@
+// `npm run check:phones`: every step of a phone build that needs no SDK.
+import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {filesUnder, inProject, readJson, readText, ROOT} from '../project.js';
+import {isGuarded} from './guardedUses.js';
+import {missingGlobalsByFile} from './missingGlobals.js';
+
+const PLATFORMS = ['android', 'ios'];
+const HERMESC = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+const output = fs.mkdtempSync(path.join(os.tmpdir(), 'phones-'));
+process.on('exit', () => fs.rmSync(output, {recursive: true}));
+
+const run = (program, args) =>
+  execFileSync(program, args, {
+    cwd: ROOT,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    maxBuffer: Infinity,
+  });
+const reactNative = (...args) =>
+  run(process.execPath, ['node_modules/react-native/cli.js', ...args]);
+const megabytes = file => `${(fs.statSync(file).size / 1e6).toFixed(1)} MB`;
+
+const step = (name, check) => {
+  try {
+    console.log(`ok      ${name}: ${check()}`);
+    return true;
+  } catch (error) {
+    console.error(`FAILED  ${name}\n${error.message}\n${error.stdout ?? ''}`);
+    process.exitCode = 1;
+    return false;
+  }
+};
+
+const {dependencies, devDependencies} = readJson('package.json');
+const nativeLibraries = Object.keys({...dependencies, ...devDependencies})
+  .filter(name => name !== 'react-native')
+  .filter(name =>
+    fs
+      .readdirSync(inProject('node_modules', name))
+      .some(file => file.endsWith('.podspec')),
+  );
+
+const autolink = () => {
+  const linked = JSON.parse(reactNative('config')).dependencies;
+  for (const platform of PLATFORMS) {
+    const skipped = nativeLibraries.filter(
+      name => !linked[name]?.platforms[platform],
+    );
+    assert.deepEqual(skipped, [], `Not linked on ${platform}: ${skipped}`);
+  }
+  return `${nativeLibraries.length} libraries on both platforms`;
+};
+
+const generateCode = () => {
+  reactNative('codegen', '--platform', 'all', '--outputPath', output);
+  const specs = nativeLibraries
+    .map(
+      name => readJson(`node_modules/${name}/package.json`).codegenConfig?.name,
+    )
+    .filter(Boolean);
+  for (const folder of ['android', 'build/generated/ios']) {
+    const files = filesUnder(path.join(output, folder));
+    const skipped = specs.filter(
+      spec => !files.some(file => file.includes(`/${spec}`)),
+    );
+    assert.deepEqual(skipped, [], `No code in ${folder} for: ${skipped}`);
+  }
+  return `${specs.length} specs on both platforms`;
+};
+
+const makeBundle = (platform, bundle) => {
+  reactNative(
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    // As in a release build, where Hermes does the minifying.
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundle}`,
+    `--sourcemap-output=${bundle}.map`,
+    `--assets-dest=${bundle}.assets`,
+    `--max-workers=${Math.min(os.availableParallelism(), 4)}`,
+  );
+  return megabytes(bundle);
+};
+
+const compile = bundle => {
+  run(inProject('node_modules/hermes-compiler/hermesc', HERMESC), [
+    '-emit-binary',
+    '-O',
+    '-w',
+    `-out=${bundle}.hbc`,
+    bundle,
+  ]);
+  return `${megabytes(`${bundle}.hbc`)} of bytecode`;
+};
+
+const checkGlobals = bundle => {
+  const uses = missingGlobalsByFile(
+    readText(bundle),
+    readJson(`${bundle}.map`),
+  );
+  const unguarded = uses.filter(use => !isGuarded(use));
+  assert.ok(
+    unguarded.length === 0,
+    [
+      'Phones lack these. Avoid them, or list a guarded use in scripts/phones/guardedUses.js.',
+      ...unguarded.map(({name, file}) => `  ${name} in ${file}`),
+    ].join('\n'),
+  );
+  return `none missing, ${uses.length} guarded uses`;
+};
+
+step('autolinking', autolink);
+step('codegen', generateCode);
+for (const platform of PLATFORMS) {
+  const bundle = path.join(output, `${platform}.bundle`);
+  if (step(`${platform} bundle`, () => makeBundle(platform, bundle))) {
+    step(`${platform} Hermes`, () => compile(bundle));
+    step(`${platform} globals`, () => checkGlobals(bundle));
+  }
+}
