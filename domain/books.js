@@ -35,7 +35,6 @@ export class Books {
     this.at = now;
     this.deciding = deciding;
     this.stored.set(slot('business', business.id), business);
-    this.stored.set(slot('members', member.id), member);
   }
 
   get business() {

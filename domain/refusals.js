@@ -22,12 +22,14 @@ export const REFUSALS = {
 };
 
 export class Refusal extends Error {
-  constructor(code, message, {fields, retryAfter} = {}) {
+  constructor(code, message, {fields, retryAfter, step} = {}) {
     super(message ?? REFUSALS[code][1]);
     this.code = code;
     this.status = REFUSALS[code]?.[0];
     this.fields = fields;
     this.retryAfter = retryAfter;
+    // Which write of a batch was refused.
+    this.step = step;
   }
 }
 

@@ -1,0 +1,40 @@
+// Limits that must hold across processes, so they are counted in the database.
+import {addMs, msBetween} from '../../domain/calendar.js';
+import {Refusal} from '../../domain/refusals.js';
+
+export const throttle = async (db, now, key, {times, ms}) => {
+  const fresh = {count: 1, endsAt: addMs(now, ms)};
+  const {count, endsAt} = await db
+    .insertInto('throttles')
+    .values({key, ...fresh})
+    .onConflict(conflict =>
+      conflict.column('key').doUpdateSet(eb => {
+        const ifEnded = (then, otherwise) =>
+          eb
+            .case()
+            .when('throttles.endsAt', '<=', now)
+            .then(then)
+            .else(otherwise)
+            .end();
+        return {
+          count: ifEnded(1, eb('throttles.count', '+', 1)),
+          endsAt: ifEnded(fresh.endsAt, eb.ref('throttles.endsAt')),
+        };
+      }),
+    )
+    .returning(['count', 'endsAt'])
+    .executeTakeFirstOrThrow();
+  if (count > times) {
+    const retryAfter = Math.ceil(msBetween(now, endsAt) / 1000);
+    const wait =
+      retryAfter > 90
+        ? `${Math.ceil(retryAfter / 60)} minutes`
+        : `${retryAfter} seconds`;
+    throw new Refusal('rate_limited', `Please try again in ${wait}.`, {
+      retryAfter,
+    });
+  }
+};
+
+export const clearThrottle = (db, key) =>
+  db.deleteFrom('throttles').where('key', '=', key).execute();

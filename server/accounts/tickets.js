@@ -1,0 +1,37 @@
+// Secrets that stand for a user for one purpose: the links in mail, and the
+// token with which "Check your email" waits.
+import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar.js';
+import {hashToken, newToken} from './secrets.js';
+
+const LIFETIMES = {confirm: 7 * DAY_MS, pending: 7 * DAY_MS, reset: HOUR_MS};
+
+export const issueTicket = async (tx, now, userId, purpose) => {
+  const token = newToken();
+  const expiresAt = addMs(now, LIFETIMES[purpose]);
+  await tx
+    .insertInto('tickets')
+    .values({hash: hashToken(token), userId, purpose, expiresAt})
+    .execute();
+  return token;
+};
+
+export const holderOf = (db, now, token, purpose) =>
+  db
+    .selectFrom('tickets')
+    .innerJoin('users', 'users.id', 'tickets.userId')
+    .selectAll('users')
+    .where('hash', '=', hashToken(token))
+    .where('purpose', '=', purpose)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+export const endTicketBy = (db, token, expiresAt) =>
+  db
+    .updateTable('tickets')
+    .set({expiresAt})
+    .where('hash', '=', hashToken(token))
+    .where('expiresAt', '>', expiresAt)
+    .execute();
+
+export const voidTickets = (tx, userId) =>
+  tx.deleteFrom('tickets').where('userId', '=', userId).execute();

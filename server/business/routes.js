@@ -1,0 +1,87 @@
+// Setting up a business, and reading it. Changing it is a domain operation.
+import {randomUUID} from 'node:crypto';
+import {Books} from '../../domain/books.js';
+import {newBusiness} from '../../domain/operations/business.js';
+import {present} from '../../domain/permissions.js';
+import {Refusal} from '../../domain/refusals.js';
+import {businessSetupSchema} from '../../domain/schemas/accounts.js';
+import {parseWith} from '../../domain/schemas/fields.js';
+import {joinBusiness, userWith} from '../accounts/users.js';
+import {businessById, toRow} from '../db/records.js';
+import {write} from '../http/write.js';
+
+const alreadyMember = () =>
+  new Refusal('invalid', 'You already belong to a business.');
+
+const setUp = async ({db, clock}, request) => {
+  const details = parseWith(businessSetupSchema, request.body);
+  const user = await userWith(db, 'id', request.caller.userId);
+  const now = clock.now();
+  const {confirmedAt} = user;
+  const business = newBusiness({id: randomUUID(), details, confirmedAt, now});
+  const owner = new Books({business, now}).add('members', {
+    id: randomUUID(),
+    userId: user.id,
+    name: user.name ?? user.email.split('@')[0],
+    email: user.email,
+    role: 'owner',
+    status: 'active',
+    invitedAt: now,
+  });
+  await db.transaction().execute(async tx => {
+    if (!(await joinBusiness(tx, user, owner))) {
+      throw alreadyMember();
+    }
+    await tx
+      .insertInto('business')
+      .values({...toRow('business', business), counter: 0})
+      .execute();
+    await tx.insertInto('members').values(toRow('members', owner)).execute();
+    await tx
+      .insertInto('writes')
+      .values({
+        businessId: business.id,
+        counter: 0,
+        memberId: owner.id,
+        key: request.headers['idempotency-key']?.slice(0, 200) || null,
+        request: `${request.method} ${request.url}`,
+        results: JSON.stringify([{kind: 'business', id: business.id}]),
+        touched: '{}',
+        at: now,
+      })
+      .execute();
+  });
+  return present(owner, 'business', business, now);
+};
+
+export const businessRoutes = (app, server) => {
+  app.post(
+    '/business',
+    {
+      config: {
+        access: 'user',
+        status: 201,
+        summary: 'Set up a business and start its trial',
+        body: businessSetupSchema,
+      },
+    },
+    async (request, reply) => {
+      // For a member, only a repeat of the call that set it up can succeed.
+      const [business] = request.caller.isActive
+        ? await write(server, request, reply, () =>
+            Promise.reject(alreadyMember()),
+          )
+        : [await setUp(server, request)];
+      return reply.code(201).send(business);
+    },
+  );
+
+  app.get(
+    '/business',
+    {config: {summary: "The caller's business"}},
+    async ({caller: {member}}) => {
+      const business = await businessById(server.db, member.businessId);
+      return present(member, 'business', business, server.clock.now());
+    },
+  );
+};

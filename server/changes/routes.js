@@ -1,0 +1,116 @@
+// The change feed, and older records for a device that asks for them.
+import {JOB_PARTS, KINDS} from '../../domain/kinds.js';
+import {
+  integerField,
+  parseWith,
+  recordOf,
+  textField,
+} from '../../domain/schemas/fields.js';
+import {demandActive, findCaller} from '../http/caller.js';
+import {LIST_QUERIES, listRecords} from '../records/list.js';
+import {needVisible} from '../records/sight.js';
+import {readCursor, writeCursor} from './cursor.js';
+import {logPage} from './log.js';
+import {Parcel} from './parcel.js';
+import {workingSetPage} from './workingSet.js';
+
+const LONGEST_WAIT_SECONDS = 55;
+
+const feedQuery = recordOf({since: textField(), wait: integerField(0, 1e6)});
+
+const headOf = (db, {businessId}) =>
+  db
+    .selectFrom(['business', 'installation'])
+    .select(['counter', 'generation'])
+    .where('business.id', '=', businessId)
+    .executeTakeFirstOrThrow();
+
+// The head is read first, so rows may be newer than the cursor, never older.
+const feedPage = async (server, member, since, head) => {
+  const cursor = readCursor(since, head, member);
+  const loading = !cursor || !!cursor.place;
+  const {changes, removed, place, counter} = loading
+    ? {
+        counter: (cursor ?? head).counter,
+        ...(await workingSetPage(server, member, cursor?.place ?? [0, ''])),
+      }
+    : await logPage(server, member, cursor.counter, head.counter);
+  return {
+    cursor: writeCursor(head.generation, member, counter, place),
+    counter,
+    generation: head.generation,
+    reset: !cursor,
+    loading: !!place,
+    more: !!place || counter < head.counter,
+    now: server.clock.now(),
+    changes,
+    removed,
+  };
+};
+
+const sendCompressed = (reply, body) => {
+  reply.type('application/json').compress(JSON.stringify(body));
+  return reply;
+};
+
+export const changeRoutes = (app, server) => {
+  const {db, watcher} = server;
+
+  app.get(
+    '/changes',
+    {config: {summary: 'What changed since a cursor', query: feedQuery}},
+    async (request, reply) => {
+      const {since, wait} = parseWith(feedQuery, request.query);
+      let {member} = request.caller;
+      let head = await headOf(db, member);
+      const cursor = readCursor(since, head, member);
+      if (wait && cursor?.counter === head.counter && !cursor.place) {
+        const ms = Math.min(wait, LONGEST_WAIT_SECONDS) * 1000;
+        await watcher.waitPast(member.businessId, head.counter, ms, reply.raw);
+        if (reply.raw.destroyed) {
+          return reply.send();
+        }
+        const caller = await findCaller(server, request);
+        demandActive(caller);
+        member = caller.member;
+        head = await headOf(db, member);
+      }
+      return sendCompressed(reply, await feedPage(server, member, since, head));
+    },
+  );
+
+  for (const kind of ['jobs', ...JOB_PARTS]) {
+    const {path, noun} = KINDS[kind];
+    const withWholeJobs = load => async (request, reply) => {
+      const {member} = request.caller;
+      const {counter} = await headOf(db, member);
+      const {records, nextCursor = null} = await load(member, request);
+      const parcel = new Parcel(server, member);
+      parcel.add(kind, records);
+      await parcel.addWholeJobs(
+        records.map(record => (kind === 'jobs' ? record.id : record.jobId)),
+      );
+      const {changes} = await parcel.wrap();
+      return sendCompressed(reply, {counter, changes, nextCursor});
+    };
+
+    app.get(
+      `/history${path}`,
+      {
+        config: {
+          summary: `List each ${noun} with its whole job`,
+          query: LIST_QUERIES[kind],
+        },
+      },
+      withWholeJobs((member, {query}) => listRecords(db, member, kind, query)),
+    );
+
+    app.get(
+      `/history${path}/:id`,
+      {config: {summary: `Get one ${noun} with its whole job`}},
+      withWholeJobs(async (member, {params}) => ({
+        records: [await needVisible(db, member, kind, params.id)],
+      })),
+    );
+  }
+};

@@ -1,0 +1,86 @@
+// A device's first load, a page at a time. `place` is `[part, last id sent]`.
+import {OPEN_JOB_STATUSES} from '../../domain/jobStatus.js';
+import {isOffice, mayRead} from '../../domain/permissions.js';
+import {DATING_FIELDS, recentSince} from '../../domain/workingSet.js';
+import {fetchRecords} from '../db/records.js';
+import {selectVisible} from '../records/sight.js';
+import {Parcel} from './parcel.js';
+
+const JOBS_A_PAGE = 250;
+const ROWS_A_PAGE = 2500;
+
+// Each part adds a page to the parcel, and gives the last id if there is more.
+const rowsPart =
+  (kind, narrow = query => query) =>
+  async (parcel, afterId) => {
+    const {db, member} = parcel;
+    if (!mayRead(member, kind)) {
+      return null;
+    }
+    const query = narrow(selectVisible(db, member, kind), parcel)
+      .where('id', '>', afterId)
+      .orderBy('id')
+      .limit(ROWS_A_PAGE);
+    const records = parcel.add(kind, await fetchRecords(kind, query));
+    return records.length === ROWS_A_PAGE ? records.at(-1).id : null;
+  };
+
+const withNoJob = query => query.where('jobId', 'is', null);
+
+// A technician's own time and receipts are theirs, whatever job they are on.
+const looseAndRecent =
+  kind =>
+  (query, {member, now}) => {
+    const dated = DATING_FIELDS[kind];
+    return (isOffice(member) ? withNoJob(query) : query).where(eb =>
+      eb(dated, '>=', recentSince(now)).or(dated, 'is', null),
+    );
+  };
+
+const heldJobs = async (parcel, afterId) => {
+  const {db, member, now} = parcel;
+  const jobs = selectVisible(db, member, 'jobs', ['id']);
+  const since = recentSince(now);
+  const unsettled = jobs.where('settled', '=', 0);
+  const rows = await (
+    isOffice(member)
+      ? unsettled
+      : unsettled.where(eb =>
+          eb('status', 'in', OPEN_JOB_STATUSES).or('touchedOn', '>=', since),
+        )
+  )
+    .unionAll(jobs.where('settled', '=', 1).where('touchedOn', '>=', since))
+    .execute();
+  const left = rows.map(row => row.id).filter(id => id > afterId);
+  const page = left.sort().slice(0, JOBS_A_PAGE);
+  await parcel.addWholeJobs(page);
+  return left.length > page.length ? page.at(-1) : null;
+};
+
+// A technician gets a customer only with one of their jobs.
+const officeOnly = part => (parcel, afterId) =>
+  isOffice(parcel.member) ? part(parcel, afterId) : null;
+
+const PARTS = [
+  rowsPart('business'),
+  rowsPart('members'),
+  rowsPart('invites'),
+  officeOnly(rowsPart('customers')),
+  heldJobs,
+  rowsPart('timeEntries', looseAndRecent('timeEntries')),
+  rowsPart('expenses', looseAndRecent('expenses')),
+  rowsPart('documents', looseAndRecent('documents')),
+  rowsPart('invoices', withNoJob),
+  rowsPart('payments', withNoJob),
+];
+
+export const workingSetPage = async (server, member, [firstPart, firstId]) => {
+  const parcel = new Parcel(server, member);
+  let place = null;
+  for (let part = firstPart; part < PARTS.length && !place; part += 1) {
+    const lastId = await PARTS[part](parcel, part === firstPart ? firstId : '');
+    place = lastId && [part, lastId];
+  }
+  const {changes} = await parcel.wrap();
+  return {changes, removed: {}, place};
+};

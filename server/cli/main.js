@@ -1,0 +1,22 @@
+#!/usr/bin/env node
+// The command line: serving, and the operator's commands.
+import fs from 'node:fs';
+import {program} from 'commander';
+import {readSettings} from '../settings.js';
+import {serve} from './serve.js';
+
+const {name, version, description} = JSON.parse(
+  fs.readFileSync(new URL('../../package.json', import.meta.url)),
+);
+
+program.name(name).version(version).description(description);
+
+program
+  .command('serve', {isDefault: true})
+  .description('serve the API and the app')
+  .action(() => serve(readSettings(process.env)));
+
+await program.parseAsync().catch(error => {
+  console.error(error.message || error.code);
+  process.exitCode = 1;
+});

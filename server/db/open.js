@@ -1,0 +1,44 @@
+// Opens SQLite, or PostgreSQL when DATABASE_URL is set, and brings it up to date.
+import fs from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
+import pg from 'pg';
+import {migrate} from './migrate.js';
+
+export const sqliteFileIn = dataDir => path.join(dataDir, 'database.sqlite');
+
+const sqliteDialect = dataDir => {
+  const database = new Sqlite(sqliteFileIn(dataDir));
+  database.pragma('journal_mode = WAL');
+  // WAL alone does not sync at commit.
+  database.pragma('synchronous = FULL');
+  return new SqliteDialect({database});
+};
+
+// Counters and counts stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const postgresDialect = (connectionString, log) => {
+  const pool = new pg.Pool({connectionString, connectionTimeoutMillis: 10000});
+  pool.on('error', error => log.error(`Database: ${error.message}`));
+  // A connection that breaks while in use fails its query; it must not end the process.
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({pool});
+};
+
+export const openDatabase = async ({dataDir, databaseUrl}, log = console) => {
+  fs.mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  const db = new Kysely({
+    dialect: databaseUrl
+      ? postgresDialect(databaseUrl, log)
+      : sqliteDialect(dataDir),
+  });
+  try {
+    await migrate(db, {isPostgres: !!databaseUrl});
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+};

@@ -1,0 +1,103 @@
+// Records to rows and back, and the queries that every kind shares.
+// Each kind has a table of the same name, with a column a field.
+import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
+import {isSearchable, searchTextOf} from '../../domain/search.js';
+
+// Both databases limit how many values one statement may hold.
+const IDS_A_QUERY = 5000;
+
+const byKind = build =>
+  Object.fromEntries(KIND_NAMES.map(kind => [kind, build(KINDS[kind].fields)]));
+
+const fieldsOfType = type =>
+  byKind(fields => Object.keys(fields).filter(name => fields[name] === type));
+
+const FIELDS = byKind(Object.keys);
+const JSON_FIELDS = fieldsOfType('json');
+const FLAG_FIELDS = fieldsOfType('boolean');
+
+export const toColumn = (kind, field, value) => {
+  const type = KINDS[kind].fields[field];
+  if (type === 'json') {
+    return value === null ? null : JSON.stringify(value);
+  }
+  return type === 'boolean' ? Number(value) : value;
+};
+
+export const toRow = (kind, record, fields = FIELDS[kind]) => {
+  const row = {};
+  for (const field of fields) {
+    row[field] = toColumn(kind, field, record[field]);
+  }
+  if (isSearchable(kind)) {
+    row.searchText = searchTextOf(kind, record);
+  }
+  return row;
+};
+
+export const fromRow = (kind, row) => {
+  for (const field of JSON_FIELDS[kind]) {
+    row[field] &&= JSON.parse(row[field]);
+  }
+  for (const field of FLAG_FIELDS[kind]) {
+    row[field] = row[field] === 1;
+  }
+  return row;
+};
+
+const ownerColumn = kind => (kind === 'business' ? 'id' : 'businessId');
+
+// Every read of records starts here, so none can forget the business.
+export const selectRecords = (db, businessId, kind, fields = FIELDS[kind]) =>
+  db.selectFrom(kind).select(fields).where(ownerColumn(kind), '=', businessId);
+
+export const fetchRecords = async (kind, query) =>
+  (await query.execute()).map(row => fromRow(kind, row));
+
+export const whereCriteria = (query, kind, criteria) =>
+  Object.entries(criteria).reduce((narrowed, [field, wanted]) => {
+    if (wanted === null) {
+      return narrowed.where(field, 'is', null);
+    }
+    return wanted.from
+      ? narrowed.where(field, '>=', wanted.from)
+      : narrowed.where(field, '=', toColumn(kind, field, wanted));
+  }, query);
+
+export const recordsWhere = (db, businessId, kind, criteria = {}) =>
+  fetchRecords(
+    kind,
+    whereCriteria(selectRecords(db, businessId, kind), kind, criteria),
+  );
+
+export const recordById = async (db, businessId, kind, id) =>
+  (await recordsWhere(db, businessId, kind, {id}))[0];
+
+export const businessById = (db, id) => recordById(db, id, 'business', id);
+
+export const recordsAmong = async (db, businessId, kind, field, values) => {
+  const wanted = [...new Set(values)].filter(Boolean);
+  const pages = [];
+  for (let start = 0; start < wanted.length; start += IDS_A_QUERY) {
+    const some = wanted.slice(start, start + IDS_A_QUERY);
+    const query = selectRecords(db, businessId, kind).where(field, 'in', some);
+    pages.push(await fetchRecords(kind, query));
+  }
+  return pages.flat();
+};
+
+export const storeChange = (tx, businessId, {kind, id, before, after}) => {
+  if (!before) {
+    return tx.insertInto(kind).values(toRow(kind, after)).execute();
+  }
+  const edited = field => after[field] !== before[field];
+  const statement = after
+    ? tx
+        .updateTable(kind)
+        .set(toRow(kind, after, ['id', ...FIELDS[kind].filter(edited)]))
+    : tx.deleteFrom(kind);
+  return statement
+    .where(ownerColumn(kind), '=', businessId)
+    .where('id', '=', id)
+    .execute();
+};

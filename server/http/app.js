@@ -1,0 +1,55 @@
+// The Fastify app: what every request goes through, and the list of features.
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import {LIMITS} from '../../domain/limits.js';
+import {accountRoutes} from '../accounts/routes.js';
+import {businessRoutes} from '../business/routes.js';
+import {changeRoutes} from '../changes/routes.js';
+import {readRoutes} from '../records/readRoutes.js';
+import {writeRoutes} from '../records/writeRoutes.js';
+import {teamRoutes} from '../team/routes.js';
+import {authenticate} from './caller.js';
+import {answerError, answerUnknownRoute} from './errors.js';
+import {describeRoutes} from './openapi.js';
+import {siteRoutes} from './site.js';
+
+const FEATURES = [
+  siteRoutes,
+  accountRoutes,
+  businessRoutes,
+  teamRoutes,
+  readRoutes,
+  writeRoutes,
+  changeRoutes,
+];
+
+// Clients name JSON as the type even when they send no body.
+const allowEmptyJson = app => {
+  const parse = app.getDefaultJsonParser('remove', 'ignore');
+  app.addContentTypeParser(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => (body ? parse(request, body, done) : done(null)),
+  );
+};
+
+export const buildApp = async server => {
+  const onError = answerError(server);
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    frameworkErrors: onError,
+    return503OnClosing: false,
+  });
+  allowEmptyJson(app);
+  app.setErrorHandler(onError);
+  app.setNotFoundHandler(answerUnknownRoute);
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', authenticate(server));
+  // Only routes that call `reply.compress` are compressed.
+  await app.register(compress, {global: false, encodings: ['gzip']});
+  await describeRoutes(app);
+  for (const feature of FEATURES) {
+    await app.register(async scope => feature(scope, server));
+  }
+  return app;
+};

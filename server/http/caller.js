@@ -1,0 +1,76 @@
+// Finds out who is calling. Membership and role are read at every request.
+//
+// A route's `config.access` is 'public', 'user' (signed in) or, by default,
+// 'member'. `config.ability` names what a read needs.
+import {demand} from '../../domain/permissions.js';
+import {Refusal} from '../../domain/refusals.js';
+import {hashToken} from '../accounts/secrets.js';
+
+export const bearerOf = request =>
+  request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+export const findCaller = async ({db, clock}, request) => {
+  const token = bearerOf(request);
+  const row =
+    token &&
+    (await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('members', join =>
+        join
+          .onRef('members.businessId', '=', 'users.businessId')
+          .onRef('members.id', '=', 'users.memberId'),
+      )
+      .select([
+        'sessions.userId',
+        'sessions.family',
+        'members.id',
+        'members.businessId',
+        'members.name',
+        'members.role',
+        'members.status',
+      ])
+      .where('accessHash', '=', hashToken(token))
+      .where('accessExpiresAt', '>', clock.now())
+      .executeTakeFirst());
+  if (!row) {
+    throw new Refusal('unauthenticated');
+  }
+  const {userId, family, ...member} = row;
+  // A device says whose work it holds, so that none reaches a business joined since.
+  const expectedId = request.headers['member-id'] ?? member.id;
+  return {
+    userId,
+    family,
+    member: member.id ? member : null,
+    isActive: member.status === 'active' && member.id === expectedId,
+  };
+};
+
+export const demandActive = ({member, isActive}) => {
+  if (!member) {
+    throw new Refusal('forbidden', 'Set up your business first.');
+  }
+  if (!isActive) {
+    throw new Refusal('removed');
+  }
+};
+
+export const authenticate = server => async request => {
+  const {access = 'member', ability} = request.routeOptions.config;
+  if (access === 'public' || request.is404) {
+    return;
+  }
+  request.caller = await findCaller(server, request);
+  // A repeated write succeeds before any refusal, so `write` checks these itself.
+  const mayBeRepeat =
+    request.method !== 'GET' &&
+    request.caller.member &&
+    request.headers['idempotency-key'];
+  if (access === 'member' && !mayBeRepeat) {
+    demandActive(request.caller);
+    if (ability) {
+      demand(request.caller.member, ability);
+    }
+  }
+};

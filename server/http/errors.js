@@ -1,0 +1,38 @@
+// Turns whatever went wrong into `{code, message, fields}`.
+import {Refusal} from '../../domain/refusals.js';
+
+const asRefusal = (error, request, log) => {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.statusCode === 413) {
+    return new Refusal('too_large');
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal(
+      'invalid',
+      `The request could not be read: ${error.message}`,
+    );
+  }
+  // The route's pattern, never its address, which may hold a link's token.
+  log.error(`${request.method} ${request.routeOptions?.url}: ${error.stack}`);
+  return new Refusal('server_error');
+};
+
+export const answerError =
+  ({log}) =>
+  (error, request, reply) => {
+    const {status, code, message, fields, retryAfter, step} = asRefusal(
+      error,
+      request,
+      log,
+    );
+    if (retryAfter) {
+      reply.header('Retry-After', retryAfter);
+    }
+    reply.code(status).send({code, message, fields, retryAfter, step});
+  };
+
+export const answerUnknownRoute = () => {
+  throw new Refusal('not_found', 'There is nothing at this address.');
+};

@@ -1,0 +1,148 @@
+// The one way that a business's records change.
+import {Books} from '../../domain/books.js';
+import {keepUp} from '../../domain/operations/upkeep.js';
+import {demand, present} from '../../domain/permissions.js';
+import {fieldRefusal, Refusal} from '../../domain/refusals.js';
+import {isReadOnly} from '../../domain/subscription.js';
+import {describeChanges} from '../changes/describe.js';
+import {fromRow, recordsWhere, storeChange} from '../db/records.js';
+import {runEffects} from '../records/effects.js';
+import {demandActive} from './caller.js';
+
+const KEY_LENGTH = 200;
+
+// Runs a domain rule, answering its reads from the database.
+const ruleRunner = (db, businessId) => async rule => {
+  let step = rule.next();
+  while (!step.done) {
+    const {kind, criteria} = step.value;
+    step = rule.next(await recordsWhere(db, businessId, kind, criteria));
+  }
+  return step.value;
+};
+
+// Raising the counter locks the row, which puts a business's writes in order.
+const takeTurn = async (tx, businessId) =>
+  fromRow(
+    'business',
+    await tx
+      .updateTable('business')
+      .set(({eb}) => ({counter: eb('counter', '+', 1)}))
+      .where('id', '=', businessId)
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+
+const earlierWrite = (tx, member, key) =>
+  tx
+    .selectFrom('writes')
+    .select(['counter', 'request', 'results'])
+    .where('businessId', '=', member.businessId)
+    .where('memberId', '=', member.id)
+    .where('key', '=', key)
+    .executeTakeFirst();
+
+// One transaction: the counter, `work`, its changes and their line in the log.
+// `work({books, tx, run})` gives the `{kind, id}` of each record to answer with.
+// `answer` turns those into the reply, and also serves a repeat of `key`.
+export const commit = async (
+  server,
+  {member, key = null, request, answer = () => undefined},
+  work,
+) => {
+  const {businessId} = member;
+  const outcome = await server.db.transaction().execute(async tx => {
+    const business = await takeTurn(tx, businessId);
+    const now = server.clock.now();
+    const books = new Books({business, member, now, deciding: true});
+    const context = {books, tx, run: ruleRunner(tx, businessId)};
+    const earlier = key && (await earlierWrite(tx, member, key));
+    if (earlier) {
+      if (earlier.request !== request) {
+        throw fieldRefusal(
+          'Idempotency-Key',
+          'That Idempotency-Key was used for a different request.',
+        );
+      }
+      const records = await answer(context, JSON.parse(earlier.results));
+      return {counter: earlier.counter, records};
+    }
+    const results = (await work(context)) ?? [];
+    await context.run(keepUp(books));
+    const {changes} = books;
+    for (const change of changes) {
+      await storeChange(tx, businessId, change);
+    }
+    const afterwards = await runEffects(server, context);
+    await tx
+      .insertInto('writes')
+      .values({
+        businessId,
+        counter: business.counter,
+        memberId: member.id,
+        key,
+        request,
+        results: JSON.stringify(results),
+        touched: JSON.stringify(describeChanges(changes, now)),
+        at: now,
+      })
+      .execute();
+    const records = await answer(context, results);
+    return {counter: business.counter, records, afterwards};
+  });
+  server.watcher.announce(businessId, outcome.counter);
+  await outcome.afterwards?.();
+  return outcome;
+};
+
+// A record that is gone, or out of the caller's sight, answers with its id alone.
+function* showResults(books, results, isActive) {
+  const records = [];
+  for (const {kind, id} of results) {
+    const record = isActive && (yield* books.find(kind, id));
+    const visible = record && (yield* books.isVisible(kind, record));
+    records.push(
+      visible ? present(books.member, kind, record, books.now) : {id},
+    );
+  }
+  return records;
+}
+
+// A member's write over HTTP: the repeat check, then membership, read-only and
+// role (the route's `config.ability`). Gives the records to answer with.
+export const write = async (server, request, reply, work) => {
+  const {caller} = request;
+  const {ability, evenReadOnly} = request.routeOptions.config;
+  const key = request.headers['idempotency-key'] || null;
+  if (key?.length > KEY_LENGTH) {
+    throw fieldRefusal(
+      'Idempotency-Key',
+      `Use at most ${KEY_LENGTH} characters.`,
+    );
+  }
+  const {counter, records} = await commit(
+    server,
+    {
+      member: caller.member,
+      key,
+      request: `${request.method} ${request.url}`,
+      answer: ({books, run}, results) =>
+        run(showResults(books, results, caller.isActive)),
+    },
+    context => {
+      demandActive(caller);
+      if (
+        !evenReadOnly &&
+        isReadOnly(context.books.business, context.books.now)
+      ) {
+        throw new Refusal('read_only');
+      }
+      if (ability) {
+        demand(caller.member, ability);
+      }
+      return work(context);
+    },
+  );
+  reply.header('Change-Counter', counter);
+  return records;
+};

@@ -1,0 +1,38 @@
+// Where a finished message goes: to SMTP, or to a file in the mail folder.
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import nodemailer from 'nodemailer';
+
+const SMTP_PATIENCE_MS = 30000;
+
+const smtpSender = url => {
+  const transport = nodemailer.createTransport({
+    url,
+    connectionTimeout: SMTP_PATIENCE_MS,
+    socketTimeout: SMTP_PATIENCE_MS,
+  });
+  return message => transport.sendMail(message);
+};
+
+const folderSender = ({settings, log}) => {
+  const transport = nodemailer.createTransport({
+    streamTransport: true,
+    buffer: true,
+  });
+  const folder = path.join(settings.dataDir, 'mail');
+  return async (message, {id, createdAt}) => {
+    const file = path.join(folder, `${createdAt.replace(/\D/g, '')}-${id}`);
+    await fs.mkdir(folder, {recursive: true});
+    const {message: bytes} = await transport.sendMail(message);
+    await fs.writeFile(`${file}.part`, bytes, {flush: true});
+    await fs.rename(`${file}.part`, `${file}.eml`);
+    // A deployed server's log must hold no link.
+    const shown = (settings.isLocal && message.link) || `${file}.eml`;
+    log.info(`Mail for ${message.to.address}: ${shown}`);
+  };
+};
+
+export const createSender = server =>
+  server.settings.smtpUrl
+    ? smtpSender(server.settings.smtpUrl)
+    : folderSender(server);

@@ -1,0 +1,35 @@
+// List and get, for every kind of record.
+import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
+import {present} from '../../domain/permissions.js';
+import {LIST_QUERIES, listRecords} from './list.js';
+import {needVisible} from './sight.js';
+
+export const LISTED_KINDS = KIND_NAMES.filter(kind => kind !== 'business');
+
+export const readRoutes = (app, {db}) => {
+  for (const kind of LISTED_KINDS) {
+    const {path, noun} = KINDS[kind];
+
+    app.get(
+      path,
+      {config: {summary: `List each ${noun}`, query: LIST_QUERIES[kind]}},
+      async ({caller: {member}, query}) => {
+        const {records, nextCursor} = await listRecords(
+          db,
+          member,
+          kind,
+          query,
+        );
+        const items = records.map(record => present(member, kind, record));
+        return {items, nextCursor};
+      },
+    );
+
+    app.get(
+      `${path}/:id`,
+      {config: {summary: `Get one ${noun}`}},
+      async ({caller: {member}, params}) =>
+        present(member, kind, await needVisible(db, member, kind, params.id)),
+    );
+  }
+};

@@ -1,0 +1,99 @@
+// A real server in this process, on a database of its own, with a clock that a
+// test can move. TEST_DATABASE_URL puts it on PostgreSQL.
+import {randomUUID} from 'node:crypto';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+import {readSettings} from '../server/settings.js';
+import {startServer} from '../server/start.js';
+
+const onCluster = async statement => {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+};
+
+// The settings (`env`) of an empty installation, and the way to `remove` it.
+export const makeInstallation = async () => {
+  const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'field-service-'));
+  const env = {PORT: '0', DATA_DIR: dataDir};
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  if (process.env.TEST_DATABASE_URL) {
+    await onCluster(`create database ${name}`);
+    const url = new URL(process.env.TEST_DATABASE_URL);
+    url.pathname = name;
+    env.DATABASE_URL = url.href;
+  }
+  const remove = async () => {
+    fs.rmSync(dataDir, {recursive: true, force: true});
+    if (env.DATABASE_URL) {
+      await onCluster(`drop database ${name} with (force)`);
+    }
+  };
+  return {env, remove};
+};
+
+// It keeps ticking after it is set.
+const movableClock = startAt => {
+  let offset = 0;
+  const clock = {
+    now: () => new Date(Date.now() + offset).toISOString(),
+    advance: ms => {
+      offset += ms;
+    },
+    set: instant => {
+      offset = Date.parse(instant) - Date.now();
+    },
+  };
+  if (startAt) {
+    clock.set(startAt);
+  }
+  return clock;
+};
+
+export const startTestServer = async ({env, startAt} = {}) => {
+  const installation = await makeInstallation();
+  const clock = movableClock(startAt);
+  const logged = [];
+  const log = {
+    info: line => logged.push(line),
+    error: line => {
+      logged.push(line);
+      console.error(line);
+    },
+  };
+  const settings = {
+    ...readSettings({...installation.env, ...env}),
+    ...(process.env.TEST_APP_DIR && {appDir: process.env.TEST_APP_DIR}),
+  };
+  let running = await startServer(settings, {clock, log});
+  const {url} = running;
+  const halt = async () => {
+    await running?.stop();
+    running = null;
+  };
+  return {
+    url,
+    clock,
+    logged,
+    settings,
+    dataDir: settings.dataDir,
+    get server() {
+      return running.server;
+    },
+    get app() {
+      return running.app;
+    },
+    // `halt` and `resume` keep the data and the address.
+    halt,
+    resume: async () => {
+      const port = Number(new URL(url).port);
+      running = await startServer({...settings, port}, {clock, log});
+    },
+    stop: async () => {
+      await halt();
+      await installation.remove();
+    },
+  };
+};

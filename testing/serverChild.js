@@ -1,0 +1,12 @@
+// The other end of serverProcess.js.
+import {startTestServer} from './server.js';
+
+const site = await startTestServer(JSON.parse(process.argv[2]));
+const calls = {...site.clock, halt: site.halt, resume: site.resume};
+
+process.on('message', async ({name, value}) => {
+  await calls[name](value);
+  process.send({});
+});
+process.on('disconnect', site.stop);
+process.send({url: site.url, dataDir: site.dataDir});

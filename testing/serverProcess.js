@@ -1,0 +1,30 @@
+// A test server in a process of its own, for Jest, which cannot load the server.
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+
+export const startServerProcess = async (options = {}) => {
+  const child = fork(
+    path.resolve('testing/serverChild.js'),
+    [JSON.stringify(options)],
+    {
+      execArgv: [],
+    },
+  );
+  const [{url, dataDir}] = await once(child, 'message');
+  const ask = name => async value => {
+    child.send({name, value});
+    await once(child, 'message');
+  };
+  return {
+    url,
+    dataDir,
+    clock: {advance: ask('advance'), set: ask('set')},
+    halt: ask('halt'),
+    resume: ask('resume'),
+    stop: async () => {
+      child.disconnect();
+      await once(child, 'exit');
+    },
+  };
+};
