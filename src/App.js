@@ -1,4 +1,5 @@
 // The app's providers, around its routes.
+import {useEffect} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import {
   SectionBoundary,
 } from '~components/kit';
 import {DeviceProvider} from '~hooks/useDevice';
+import {hideSplash} from '~native/splash';
 import {AppRoutes} from '~routes/AppRoutes';
 import {LookProvider} from '~theme';
 
@@ -24,22 +26,28 @@ const renderFailure = (error, retry) =>
     />,
   );
 
-const App = () => (
-  <GestureHandlerRootView>
-    <SafeAreaProvider>
-      <LookProvider>
-        <StatusBar barStyle="light-content" />
-        <SectionBoundary name="The app" fallback={alone}>
-          <DeviceProvider
-            fallback={alone(<LoadingState />)}
-            renderFailure={renderFailure}>
-            <AppRoutes />
-          </DeviceProvider>
-        </SectionBoundary>
-        <NoticeOutlet />
-      </LookProvider>
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
-);
+const App = () => {
+  useEffect(() => {
+    hideSplash();
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <LookProvider>
+          <StatusBar barStyle="light-content" />
+          <SectionBoundary name="The app" fallback={alone}>
+            <DeviceProvider
+              fallback={alone(<LoadingState />)}
+              renderFailure={renderFailure}>
+              <AppRoutes />
+            </DeviceProvider>
+          </SectionBoundary>
+          <NoticeOutlet />
+        </LookProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
 
 export default App;

@@ -46,6 +46,13 @@ const useButton = (variant, onPress) => {
   return {press, waiting, surface, ink: colors[ink]};
 };
 
+// `true` shares out the spare room. A number is a share of the whole row.
+const growing = grow => ({
+  flexGrow: Number(grow),
+  flexShrink: 1,
+  flexBasis: grow === true ? 'auto' : 0,
+});
+
 export const Button = ({
   label,
   variant = 'primary',
@@ -63,15 +70,7 @@ export const Button = ({
       label={label}
       aria-busy={working}
       onPress={working ? undefined : press}
-      style={[
-        surface,
-        grow && {
-          flexGrow: Number(grow),
-          flexShrink: 1,
-          flexBasis: grow === true ? 'auto' : 0,
-        },
-        style,
-      ]}
+      style={[surface, grow && growing(grow), style]}
       {...rest}>
       {working ? (
         <ActivityIndicator aria-hidden size={18} color={ink} />

@@ -11,9 +11,10 @@ export const PaneContext = createContext(null);
 
 export const TwoPane = ({list, detail, placeholder}) => {
   const {wide, width} = useLayout();
+  const listWidth = width < 1000 ? 320 : 380;
   return (
     <Panes grow gap={0} align="stretch">
-      <Stack grow={!wide} style={wide && {width: width < 1000 ? 320 : 380}}>
+      <Stack grow={!wide} style={wide && {width: listWidth}}>
         <PaneContext value={wide ? 'list' : null}>
           <InsetsWithout edge={wide && 'right'}>{list}</InsetsWithout>
         </PaneContext>

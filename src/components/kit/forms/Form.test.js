@@ -29,7 +29,9 @@ const show = (onSubmit, rules = schema) =>
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const press = name =>
-  act(async () => fireEvent.press(screen.getByRole('button', {name})));
+  act(async () => {
+    fireEvent.press(screen.getByRole('button', {name}));
+  });
 
 test.each([
   ['1,250.5', '1250.5', '1250.50'],
