@@ -4,6 +4,7 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import {sql} from 'kysely';
 import pg from 'pg';
 import {readSettings} from '../server/settings.js';
 import {startServer} from '../server/start.js';
@@ -85,6 +86,7 @@ export const startTestServer = async ({env, startAt} = {}) => {
     get app() {
       return running.app;
     },
+    sql: async text => (await sql.raw(text).execute(running.server.db)).rows,
     // `halt` and `resume` keep the data and the address.
     halt,
     resume: async () => {

@@ -2,7 +2,12 @@
 import {startTestServer} from './server.js';
 
 const site = await startTestServer(JSON.parse(process.argv[2]));
-const calls = {...site.clock, halt: site.halt, resume: site.resume};
+const calls = {
+  ...site.clock,
+  halt: site.halt,
+  resume: site.resume,
+  sql: site.sql,
+};
 
 process.on('message', async ({name, value}) => {
   await calls[name](value);

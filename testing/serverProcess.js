@@ -20,6 +20,7 @@ export const startServerProcess = async (options = {}) => {
     url,
     dataDir,
     clock: {advance: ask('advance'), set: ask('set')},
+    sql: ask('sql'),
     halt: ask('halt'),
     resume: ask('resume'),
     stop: async () => {

@@ -1,0 +1,33 @@
+// Who is signed in, and what they may do.
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {can} from '~domain/permissions';
+import {subscriptionStateAt} from '~domain/subscription';
+import {useClock} from './useNow';
+import {useBusiness, useRecord, useView} from './useRecords';
+
+export const useAccount = () => {
+  const account = useSelector(state => state.account);
+  const business = useBusiness();
+  const member = useRecord('members', account.memberId);
+  const owner = useView(({tables}) => tables.members.by('role', 'owner')[0]);
+  const subscriptionState = useClock(
+    now => business && subscriptionStateAt(business, now),
+  );
+
+  return useMemo(() => {
+    const readOnly = subscriptionState === 'expired';
+    const allowed = ability => !!member && can(member, ability);
+    return {
+      ...account,
+      member,
+      business,
+      owner,
+      loaded: !!business,
+      subscriptionState,
+      readOnly,
+      can: allowed,
+      canChange: ability => !readOnly && allowed(ability),
+    };
+  }, [account, member, business, owner, subscriptionState]);
+};

@@ -1,0 +1,15 @@
+// Gives `money(amount)`: the business's currency, written the device's way.
+import {useCallback} from 'react';
+import {formatMoney} from '~domain/money';
+import {useView} from './useRecords';
+
+const {locale} = new Intl.NumberFormat().resolvedOptions();
+
+export const useMoney = () => {
+  const own = useView(({tables}) => tables.business.all[0]?.currency ?? 'USD');
+  return useCallback(
+    (amount, {currency = own, places} = {}) =>
+      formatMoney(amount, currency, {locale, places}),
+    [own],
+  );
+};

@@ -1,0 +1,40 @@
+// Brings records from outside the working set into the tables, a page at a time.
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {MINUTE_MS} from '~domain/calendar';
+import {useDevice} from './useDevice';
+import {useRecord} from './useRecords';
+
+// `filters` are those of the kind's list in the API. The screen goes on reading
+// the tables, so it shows what it has while this loads or fails.
+export const useOlderRecords = (kind, filters, {enabled = true} = {}) => {
+  const device = useDevice();
+  const query = useInfiniteQuery({
+    queryKey: ['older', kind, filters],
+    queryFn: ({pageParam}) =>
+      device.session.older.fetch(kind, {...filters, cursor: pageParam}),
+    initialPageParam: undefined,
+    getNextPageParam: nextCursor => nextCursor,
+    staleTime: 10 * MINUTE_MS,
+    gcTime: 10 * MINUTE_MS,
+    enabled,
+  });
+  return {
+    loading: query.isFetching,
+    error: query.error,
+    hasMore: query.hasNextPage,
+    loadMore: () =>
+      query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+    retry: query.refetch,
+  };
+};
+
+// One job, or one record under a job, fetched if this device does not hold it.
+export const useRecordOrFetch = (kind, id) => {
+  const record = useRecord(kind, id);
+  const {loading, error, retry} = useOlderRecords(
+    kind,
+    {id},
+    {enabled: !!id && !record},
+  );
+  return {record, loading, error, retry};
+};

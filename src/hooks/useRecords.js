@@ -1,0 +1,25 @@
+// Reading records. They come from this device, unsent work included.
+import {useSyncExternalStore} from 'react';
+import {useDevice} from './useDevice';
+
+// `select` must give something that stays the same object while nothing changes.
+export const useView = select => {
+  const {view} = useDevice();
+  return useSyncExternalStore(view.subscribe, () => select(view.get()));
+};
+
+// Every table, by kind. It renders again at any change; prefer the hooks below.
+export const useTables = () => useView(({tables}) => tables);
+
+// A table has `.all`, `.get(id)` and `.by(field, value)`. Copy before you sort.
+export const useTable = kind => useView(({tables}) => tables[kind]);
+
+export const useRecord = (kind, id) =>
+  useView(({tables}) => tables[kind].get(id));
+
+export const useRelated = (kind, field, value) =>
+  useView(({tables}) => tables[kind].by(field, value));
+
+export const useBusiness = () => useView(({tables}) => tables.business.all[0]);
+
+export const useIsUnsent = id => useView(({unsentIds}) => unsentIds.has(id));

@@ -1,0 +1,40 @@
+// How syncing stands, for the header's cloud and the banners.
+import {useSyncExternalStore} from 'react';
+import {useSelector} from 'react-redux';
+import {selectWrites} from '~redux/outbox';
+import {queueOf} from '~sync/queue';
+import {useDevice} from './useDevice';
+
+// `{waiting, refused}`; each of `refused` is `{write, dependents}`.
+export const useQueue = () =>
+  useSelector(state => queueOf(selectWrites(state)));
+
+const stateOf = ({refused, offered, offline, unsent}) => {
+  if (refused || offered) {
+    return 'attention';
+  }
+  if (offline) {
+    return 'offline';
+  }
+  return unsent ? 'sending' : 'synced';
+};
+
+export const useSyncStatus = () => {
+  const {cache, refresh} = useDevice();
+  const {trouble, hold, offered} = useSelector(state => state.connection);
+  const queue = useQueue();
+  const syncedAt = useSyncExternalStore(
+    cache.subscribe,
+    () => cache.get().syncedAt,
+  );
+  const counts = {
+    unsent: queue.waiting.length,
+    refused: queue.refused.reduce(
+      (sum, group) => sum + 1 + group.dependents.length,
+      0,
+    ),
+    offered,
+    offline: !!trouble || hold?.code === 'offline',
+  };
+  return {...counts, state: stateOf(counts), trouble, hold, syncedAt, refresh};
+};

@@ -1,0 +1,43 @@
+// Each member's queue of writes, in the order that they were made.
+//
+// A write is `{key, at, steps, userId}`. Once the server has answered, it also
+// has `sent: {counter, generation}` or `refusal: {code, message, fields}`.
+import {createSlice} from '@reduxjs/toolkit';
+
+const NO_WRITES = [];
+
+const onQueue =
+  change =>
+  (state, {payload: {memberId, ...details}}) => ({
+    ...state,
+    [memberId]: change(state[memberId] ?? NO_WRITES, details),
+  });
+
+const CHANGES = {
+  writeQueued: (writes, {write}) => [...writes, write],
+  writeChanged: (writes, {key, fields}) =>
+    writes.map(write => (write.key === key ? {...write, ...fields} : write)),
+  writesRemoved: (writes, {keys}) => {
+    const gone = new Set(keys);
+    return writes.filter(write => !gone.has(write.key));
+  },
+  // What was refused may have needed the very records that these bring back.
+  writesBroughtBack: (writes, {earlier}) => [
+    ...earlier.filter(({key}) => !writes.some(write => write.key === key)),
+    ...writes.map(write => ({...write, refusal: null})),
+  ],
+};
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: {},
+  reducers: Object.fromEntries(
+    Object.entries(CHANGES).map(([name, change]) => [name, onQueue(change)]),
+  ),
+});
+
+export const {writeQueued, writeChanged, writesRemoved, writesBroughtBack} =
+  outboxSlice.actions;
+
+export const selectWrites = (state, memberId = state.account.memberId) =>
+  state.outbox[memberId] ?? NO_WRITES;

@@ -1,0 +1,120 @@
+// Keeps the stored slices on disk. A change is written first and shown second,
+// so nothing on screen is ever unsaved, and a failed write changes nothing.
+import {createPersistoid, getStoredState} from 'redux-persist';
+import {v4 as newId} from 'uuid';
+import {reducer, STORED_NAMES, STORED_STATE_ADOPTED} from './store';
+
+export const STATE_FORMAT = 1;
+
+// Android cannot read a row of more than 2 MB.
+const PIECE_LENGTH = 250000;
+const HEAD_KEY = 'state/head';
+
+const pieceKeys = count =>
+  Array.from({length: count}, (_, index) => `state/${index}`);
+
+// Never cuts between the two halves of an emoji, which storage would mangle.
+const cutIntoPieces = text => {
+  const pieces = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + PIECE_LENGTH;
+    end += /[\ud800-\udbff]/.test(text.charAt(end - 1)) ? 1 : 0;
+    pieces.push(text.slice(start, end));
+    start = end;
+  }
+  return pieces;
+};
+
+export const createPersistence = ({store, storage, tabs}) => {
+  let head = {revision: null, pieces: 0};
+
+  const readPieces = async ({pieces}) => {
+    const found = await storage.getMany(pieceKeys(pieces));
+    return pieceKeys(pieces)
+      .map(key => found[key])
+      .join('');
+  };
+
+  // `setMany` is one transaction. Pieces past the new end are blanked in it.
+  const writePieces = async text => {
+    const pieces = cutIntoPieces(text);
+    const next = {
+      format: STATE_FORMAT,
+      revision: newId(),
+      pieces: pieces.length,
+    };
+    const entries = pieceKeys(Math.max(pieces.length, head.pieces)).map(
+      (key, index) => [key, pieces[index] ?? ''],
+    );
+    await storage.setMany({
+      ...Object.fromEntries(entries),
+      [HEAD_KEY]: JSON.stringify(next),
+    });
+    head = next;
+  };
+
+  // Throws if the state cannot be read, so that it is never written over.
+  const catchUp = async () => {
+    const stored = JSON.parse(await storage.getItem(HEAD_KEY));
+    if (!stored || stored.revision === head.revision) {
+      return;
+    }
+    if (stored.format > STATE_FORMAT) {
+      throw new Error(
+        'A newer version of the app saved this work. Update the app.',
+      );
+    }
+    const payload = await getStoredState({
+      key: 'state',
+      storage: {getItem: () => readPieces(stored)},
+    });
+    if (!payload) {
+      throw new Error('The work saved on this device could not be read.');
+    }
+    head = stored;
+    store.dispatch({type: STORED_STATE_ADOPTED, payload});
+  };
+
+  const write = async state => {
+    let failure;
+    const persistoid = createPersistoid({
+      key: 'state',
+      whitelist: STORED_NAMES,
+      storage: {setItem: (_key, text) => writePieces(text)},
+      // `flush` resolves even when the write failed.
+      writeFailHandler: error => {
+        failure = error;
+      },
+    });
+    persistoid.update(state);
+    await persistoid.flush();
+    if (failure) {
+      throw new Error(
+        'This could not be saved. Free some space on this device and try again.',
+        {
+          cause: failure,
+        },
+      );
+    }
+  };
+
+  // `decide(state)` gives the action, or a list of them, or nothing. It sees
+  // what other tabs have stored, and nothing else changes the state meanwhile.
+  const commit = decide =>
+    tabs.lock('state', async () => {
+      await catchUp();
+      const actions = [await decide(store.getState())].flat().filter(Boolean);
+      if (!actions.length) {
+        return;
+      }
+      const next = actions.reduce(reducer, store.getState());
+      await write(next);
+      const payload = Object.fromEntries(
+        STORED_NAMES.map(name => [name, next[name]]),
+      );
+      store.dispatch({type: STORED_STATE_ADOPTED, payload});
+      tabs.announce();
+    });
+
+  return {commit, load: () => tabs.lock('state', catchUp)};
+};

@@ -1,0 +1,49 @@
+// The calls that carry a member's records up and down.
+import {KINDS} from '~domain/kinds';
+import {requestOf} from '~domain/operations';
+import {jsonOf} from './accountApi';
+import {noAnswer} from './http';
+
+const SLACK_SECONDS = 20;
+// A first load over a weak signal is slow, not stalled.
+const DOWNLOAD_SECONDS = 180;
+
+export const createRecordsApi = (http, memberId) => ({
+  // Gives the write's counter.
+  send: async ({key, at, steps}, signal) => {
+    const writes = steps.map(step => requestOf(step, at));
+    const {method, path, body} =
+      writes.length > 1
+        ? {method: 'POST', path: '/batch', body: {writes}}
+        : writes[0];
+    const {headers} = await http.asMember(memberId, {
+      method,
+      url: path,
+      data: method === 'DELETE' ? undefined : body,
+      headers: {'Idempotency-Key': key},
+      signal,
+    });
+    if (!headers['change-counter']) {
+      throw noAnswer();
+    }
+    return Number(headers['change-counter']);
+  },
+
+  changes: ({since, wait}, signal) =>
+    http
+      .asMember(memberId, {
+        url: '/changes',
+        params: {since, wait},
+        timeout: 1000 * (wait ? wait + SLACK_SECONDS : DOWNLOAD_SECONDS),
+        signal,
+      })
+      .then(jsonOf),
+
+  history: (kind, {id, ...params}) =>
+    http
+      .asMember(memberId, {
+        url: `/history${KINDS[kind].path}${id ? `/${id}` : ''}`,
+        params,
+      })
+      .then(jsonOf),
+});

@@ -1,0 +1,99 @@
+// Everything that runs outside React, put together for one device.
+// `parts` are its abilities: {baseUrl, storage, secrets, tabs, onConnectionChance}.
+// Tests may also give `deviceTime`, an axios `adapter`, and `pacing` for backoff.
+import {QueryClient} from '@tanstack/react-query';
+import {toInstant} from '~domain/calendar';
+import {membershipEnded, signInExpired} from '~redux/account';
+import {connectionNoted} from '~redux/connection';
+import {createPersistence} from '~redux/persistence';
+import {createAppStore} from '~redux/store';
+import {createHttp} from '~services/http';
+import {createAccount} from './account';
+import {createCache} from './cache';
+import {createOutbox} from './outbox';
+import {startSession} from './session';
+import {createView} from './view';
+
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        networkMode: 'always',
+        retry: false,
+        structuralSharing: false,
+      },
+    },
+  });
+
+export const openDevice = async parts => {
+  const store = createAppStore();
+  const device = {deviceTime: Date.now, ...parts, store, session: null};
+  const {commit, load} = createPersistence(device);
+
+  const onShutOut = async (code, memberId) => {
+    await commit(({account}) => {
+      const isCurrent =
+        account.user && (!memberId || memberId === account.memberId);
+      return (
+        isCurrent && (code === 'removed' ? membershipEnded() : signInExpired())
+      );
+    });
+  };
+
+  device.commit = commit;
+  // This device's clock, corrected by the server's.
+  device.now = () =>
+    toInstant(device.deviceTime() + store.getState().clock.offsetMs);
+  device.queryClient = createQueryClient();
+  device.http = createHttp({...parts, onShutOut});
+  device.cache = createCache(device);
+  device.view = createView(device);
+  device.outbox = createOutbox(device);
+  device.account = createAccount(device);
+  device.refresh = async () => device.session?.refresh();
+
+  const switchTo = async memberId => {
+    const ended = device.session;
+    device.session = null;
+    await ended?.end();
+    store.dispatch(connectionNoted({trouble: null, hold: null, offered: 0}));
+    if (ended || !memberId) {
+      // A cache that could not be cleared is still never opened for anyone else.
+      await device.cache.clear().catch(() => {});
+    }
+    if (memberId) {
+      await device.cache.open(memberId);
+      device.session = startSession(device, memberId);
+    }
+  };
+
+  let followed;
+  let switching = Promise.resolve();
+  const followAccount = () => {
+    const {memberId} = store.getState().account;
+    if (memberId !== followed) {
+      followed = memberId;
+      switching = switching.then(() => switchTo(memberId));
+    }
+  };
+  // Resolves once the session matches the account.
+  device.settled = () => switching;
+
+  await load();
+  followAccount();
+  await switching;
+  const stops = [
+    store.subscribe(followAccount),
+    // A failure to read shows at the next save, which reads again.
+    parts.tabs.onAnnounce(() => load().catch(() => {})),
+    parts.onConnectionChance(() => device.refresh()),
+  ];
+
+  device.close = async () => {
+    stops.forEach(stop => stop());
+    await switching;
+    await device.session?.end();
+  };
+  return device;
+};

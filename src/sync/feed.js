@@ -1,0 +1,103 @@
+// Pulls the server's changes into the cache, waiting on the server between them.
+import {clockCorrected} from '~redux/clock';
+import {connectionNoted} from '~redux/connection';
+import {startLoop} from './loop';
+import {troubleOf} from './replay';
+import {editsOf} from './table';
+
+const WAIT_SECONDS = 25;
+const CLOCK_SLACK_MS = 1000;
+
+export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
+  const {store, commit, cache, deviceTime, pacing} = device;
+  let request = null;
+  let mayWait = false;
+  let askers = [];
+  // A first load gathers here, so that the old records show until it is whole.
+  let load = null;
+
+  // The server read its clock at some moment between our asking and its answer.
+  const correctClock = async (serverNow, askedAt) => {
+    const {offsetMs} = store.getState().clock;
+    const least = Date.parse(serverNow) - deviceTime();
+    const most = Date.parse(serverNow) - askedAt;
+    if (offsetMs < least - CLOCK_SLACK_MS || offsetMs > most + CLOCK_SLACK_MS) {
+      await commit(() => clockCorrected(least));
+    }
+  };
+
+  const absorb = async page => {
+    const {cursor, counter, generation, now} = page;
+    let edits = editsOf(page);
+    load = page.reset ? {edits: {}} : load;
+    if (load) {
+      for (const [kind, entries] of Object.entries(edits)) {
+        load.edits[kind] = (load.edits[kind] ?? []).concat(entries);
+      }
+      load.cursor = cursor;
+      edits = load.edits;
+    }
+    if (!page.loading) {
+      const afresh = !!load;
+      load = null;
+      const head = {memberId, cursor, counter, generation, syncedAt: now};
+      await cache.change(() => !signal.aborted && {edits, afresh, ...head});
+    }
+  };
+
+  const pull = async () => {
+    request = new AbortController();
+    const askedAt = deviceTime();
+    const since = load?.cursor ?? cache.get().cursor ?? undefined;
+    const wait = mayWait ? WAIT_SECONDS : undefined;
+    const page = await api.changes({since, wait}, request.signal);
+    await correctClock(page.now, askedAt);
+    await absorb(page);
+    return page;
+  };
+
+  const step = async () => {
+    const answered = askers;
+    askers = [];
+    mayWait &&= !answered.length;
+    try {
+      const page = await pull();
+      const recovered = !!store.getState().connection.trouble;
+      store.dispatch(connectionNoted({trouble: null}));
+      mayWait = !page.more;
+      if (page.more) {
+        askers.push(...answered.splice(0));
+      } else {
+        await onCaughtUp({recovered, page});
+      }
+    } catch (error) {
+      mayWait = false;
+      if (!request.signal.aborted) {
+        store.dispatch(connectionNoted({trouble: troubleOf(error)}));
+        throw error;
+      }
+    } finally {
+      answered.forEach(resolve => resolve());
+    }
+    return true;
+  };
+
+  signal.addEventListener('abort', () => {
+    request?.abort();
+    askers.forEach(resolve => resolve());
+  });
+  const loop = startLoop(step, signal, pacing);
+
+  // Asks the server now. Resolves when it has answered or failed.
+  const wake = () =>
+    new Promise(resolve => {
+      askers.push(resolve);
+      // A request that is only waiting may be on a connection that has died.
+      if (mayWait) {
+        request.abort();
+      }
+      loop.wake();
+    });
+
+  return {wake, done: loop.done};
+};

@@ -1,0 +1,60 @@
+// Runs background work again and again, with jittered backoff when it fails.
+
+const FIRST_DELAY_MS = 500;
+const LONGEST_DELAY_MS = 30000;
+
+export const backoffMs = failures =>
+  Math.min(FIRST_DELAY_MS * 2 ** failures, LONGEST_DELAY_MS) *
+  (0.5 + Math.random() / 2);
+
+// `step()` gives true to go again at once, or false to rest until woken.
+// `nudge` wakes a resting loop; `wake` also cuts a backoff short.
+export const startLoop = (step, signal, {delayFor = backoffMs} = {}) => {
+  let resume = null;
+  let resting = false;
+  let woken = false;
+
+  const pause = ms =>
+    new Promise(resolve => {
+      const timer = ms === undefined ? undefined : setTimeout(resolve, ms);
+      resting = ms === undefined;
+      resume = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+    });
+
+  const wake = () => {
+    woken = true;
+    resume?.();
+  };
+  let nudged = false;
+  const nudge = () => {
+    nudged = true;
+    if (resting) {
+      resume();
+    }
+  };
+  signal.addEventListener('abort', wake);
+
+  const run = async () => {
+    let failures = 0;
+    while (!signal.aborted) {
+      woken = nudged = resting = false;
+      try {
+        const more = await step();
+        failures = 0;
+        if (!more && !woken && !nudged) {
+          await pause();
+        }
+      } catch {
+        // A step tells the user of its own failure before it throws.
+        if (!woken) {
+          await pause(delayFor(failures++));
+        }
+      }
+    }
+  };
+
+  return {wake, nudge, done: run()};
+};

@@ -1,0 +1,101 @@
+// Saving a write, and what a user can do about one that was refused.
+import {v4 as newId} from 'uuid';
+import {LIMITS} from '~domain/limits';
+import {OPERATIONS, readStep} from '~domain/operations';
+import {Refusal} from '~domain/refusals';
+import {isReadOnly} from '~domain/subscription';
+import {
+  selectWrites,
+  writeChanged,
+  writeQueued,
+  writesRemoved,
+} from '~redux/outbox';
+import {Overlay} from './overlay';
+import {queueOf} from './queue';
+
+export const createOutbox = ({commit, view, now}) => {
+  // Gives the clean steps, or throws what the server would answer.
+  const rehearse = (state, given, at) => {
+    const {loaded, tables} = view.get();
+    const {memberId} = state.account;
+    if (!loaded) {
+      throw new Refusal('unauthenticated');
+    }
+    if (isReadOnly(tables.business.all[0], now())) {
+      throw new Refusal('read_only');
+    }
+    if (given.length > LIMITS.batchWrites) {
+      throw new Refusal(
+        'too_large',
+        `Save at most ${LIMITS.batchWrites} changes at once.`,
+      );
+    }
+    const steps = given.map(step =>
+      readStep(tables.members.get(memberId), step),
+    );
+    new Overlay(tables, memberId).apply({at, steps});
+    return steps;
+  };
+
+  // An edit comes after every edit that the user could see, whatever the clock says.
+  const stampFor = steps => {
+    const {tables} = view.get();
+    const seen = steps.map(
+      ({op, id}) => tables[OPERATIONS[op].kind].get(id)?.updatedAt ?? '',
+    );
+    return [now(), ...seen].sort().pop();
+  };
+
+  // Resolves once the write is on disk. Its steps are saved whole or not at all,
+  // together with any other redux actions in `alongside`. Null steps are skipped.
+  const save = (given, {alongside = []} = {}) =>
+    commit(state => {
+      const wanted = [given].flat().filter(Boolean);
+      if (!wanted.length) {
+        return alongside;
+      }
+      const at = stampFor(wanted);
+      const {memberId, user} = state.account;
+      const write = {
+        key: newId(),
+        at,
+        steps: rehearse(state, wanted, at),
+        userId: user.id,
+      };
+      return [writeQueued({memberId, write}), ...alongside];
+    });
+
+  const onRefused = (key, decide) =>
+    commit(state => {
+      const group = queueOf(selectWrites(state)).refused.find(
+        ({write}) => write.key === key,
+      );
+      return (
+        group && decide(state, {memberId: state.account.memberId, key}, group)
+      );
+    });
+
+  const retry = key =>
+    onRefused(key, (_state, target) =>
+      writeChanged({...target, fields: {refusal: null}}),
+    );
+
+  // Sends a refused write again with other steps. What waited for it follows.
+  const revise = (key, steps) =>
+    onRefused(key, (state, target, {write}) =>
+      writeChanged({
+        ...target,
+        fields: {refusal: null, steps: rehearse(state, steps, write.at)},
+      }),
+    );
+
+  const discard = key =>
+    onRefused(key, (_state, {memberId}, {write, dependents}) =>
+      writesRemoved({
+        memberId,
+        keys: [write, ...dependents].map(each => each.key),
+      }),
+    );
+
+  return {save, retry, revise, discard};
+};

@@ -1,0 +1,72 @@
+// Applies queued writes to tables, by the same rules that the server will use.
+import {Books, meets} from '~domain/books';
+import {runStep} from '~domain/operations';
+import {keepUp} from '~domain/operations/upkeep';
+import {Refusal} from '~domain/refusals';
+import {editTables} from './table';
+
+export class Overlay {
+  edits = {};
+
+  constructor(tables, memberId) {
+    this.base = tables;
+    this.memberId = memberId;
+    this.businessId = tables.business.all[0].id;
+  }
+
+  get(kind, id) {
+    return this.edits[kind]?.has(id)
+      ? this.edits[kind].get(id)
+      : this.base[kind].get(id);
+  }
+
+  read({kind, criteria}) {
+    if (criteria.id) {
+      return [this.get(kind, criteria.id)].filter(Boolean);
+    }
+    const edited = this.edits[kind] ?? new Map();
+    const [field, value] = Object.entries(criteria)[0] ?? [];
+    const table = this.base[kind];
+    const candidates =
+      field && !value?.from ? table.by(field, value) : table.all;
+    return [
+      ...candidates.filter(({id}) => !edited.has(id)),
+      ...edited.values(),
+    ].filter(record => record && meets(record, criteria));
+  }
+
+  run(rule) {
+    let step = rule.next();
+    while (!step.done) {
+      step = rule.next(this.read(step.value));
+    }
+  }
+
+  // Throws the Refusal that the server would give. `lenient` passes over such a
+  // step instead: a queued write may already have had its effect.
+  apply({at, steps}, {lenient = false} = {}) {
+    for (const step of steps) {
+      const books = new Books({
+        business: this.get('business', this.businessId),
+        member: this.get('members', this.memberId),
+        now: at,
+      });
+      try {
+        this.run(runStep(books, step));
+        this.run(keepUp(books));
+      } catch (error) {
+        if (lenient && error instanceof Refusal) {
+          continue;
+        }
+        throw error;
+      }
+      for (const {kind, id, after} of books.changes) {
+        (this.edits[kind] ??= new Map()).set(id, after);
+      }
+    }
+  }
+
+  get tables() {
+    return editTables(this.base, this.edits);
+  }
+}

@@ -1,0 +1,93 @@
+// Sends the queued writes, one at a time and in order.
+import {connectionNoted} from '~redux/connection';
+import {selectWrites, writeChanged, writesRemoved} from '~redux/outbox';
+import {startLoop} from './loop';
+import {isAbsorbed, queueOf} from './queue';
+
+// These are about the account or the moment, not the write, so it keeps its place.
+const HOLDS = ['read_only', 'unauthenticated', 'removed', 'rate_limited'];
+
+export const isRefusedForGood = error =>
+  error.status < 500 && !HOLDS.includes(error.code);
+
+export const troubleOf = ({code, message}) => ({
+  code: code ?? 'device',
+  message,
+});
+
+export const startReplay = ({store, commit, cache, tabs, pacing}, session) => {
+  const {memberId, api, signal, sentLog} = session;
+  const queue = () => queueOf(selectWrites(store.getState(), memberId));
+
+  const afterRefusal = ({key, steps}, {code, message, fields, step = 0}) => {
+    // What was to be deleted has already gone.
+    if (code === 'not_found' && steps[step].op.endsWith('.delete')) {
+      const rest = steps.filter((_, index) => index !== step);
+      return rest.length
+        ? writeChanged({memberId, key, fields: {steps: rest}})
+        : writesRemoved({memberId, keys: [key]});
+    }
+    return writeChanged({
+      memberId,
+      key,
+      fields: {refusal: {code, message, fields, step}},
+    });
+  };
+
+  const sendNext = async () => {
+    const [write] = queue().waiting;
+    const {generation} = cache.get();
+    if (!write || !generation || signal.aborted) {
+      return false;
+    }
+    const action = await api.send(write, signal).then(
+      counter =>
+        writeChanged({
+          memberId,
+          key: write.key,
+          fields: {sent: {counter, generation}},
+        }),
+      error =>
+        isRefusedForGood(error)
+          ? afterRefusal(write, error)
+          : Promise.reject(error),
+    );
+    await commit(() => action);
+    return true;
+  };
+
+  // A sent write stays applied until the feed has brought its effect.
+  const retireAbsorbed = async () => {
+    const confirmed = cache.get();
+    const absorbed = confirmed.cursor
+      ? queue().sent.filter(write => isAbsorbed(write, confirmed))
+      : [];
+    if (absorbed.length) {
+      await sentLog.keep(absorbed);
+      await commit(() =>
+        writesRemoved({memberId, keys: absorbed.map(write => write.key)}),
+      );
+    }
+  };
+
+  const noteHold = hold => {
+    if (!signal.aborted && (hold || store.getState().connection.hold)) {
+      store.dispatch(connectionNoted({hold}));
+    }
+  };
+
+  const step = () =>
+    tabs.lock('replay', async () => {
+      try {
+        await retireAbsorbed();
+        const more = await sendNext();
+        noteHold(null);
+        return more;
+      } catch (error) {
+        noteHold(troubleOf(error));
+        throw error;
+      }
+    });
+
+  return startLoop(step, signal, pacing);
+};

@@ -1,0 +1,69 @@
+// A week of the writes that the server acknowledged. After the server is restored
+// from a backup, this device may hold their only copy.
+import {addDays} from '~domain/calendar';
+import {connectionNoted} from '~redux/connection';
+import {writesBroughtBack} from '~redux/outbox';
+
+const KEPT_DAYS = 7;
+
+// A key is `sent/<member>/<generation>/<day sent>/<counter>`.
+const partsOf = key => {
+  const [, , generation, day] = key.split('/');
+  return {generation, day};
+};
+
+export const createSentLog = (
+  {storage, store, commit, cache, now},
+  memberId,
+) => {
+  const prefix = `sent/${memberId}/`;
+  const keys = async () =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+  const offeredKeys = async () =>
+    (await keys()).filter(
+      key => partsOf(key).generation !== cache.get().generation,
+    );
+
+  const keep = writes =>
+    storage.setMany(
+      Object.fromEntries(
+        writes.map(({sent, ...write}) => [
+          `${prefix}${sent.generation}/${now().slice(0, 10)}/${String(sent.counter).padStart(15, '0')}`,
+          JSON.stringify(write),
+        ]),
+      ),
+    );
+
+  // Drops what is old, and counts what a restore may have lost. That is kept
+  // until the user has answered.
+  const review = async () => {
+    const oldest = addDays(now().slice(0, 10), -KEPT_DAYS);
+    const offered = new Set(await offeredKeys());
+    await storage.removeMany(
+      (await keys()).filter(
+        key => !offered.has(key) && partsOf(key).day < oldest,
+      ),
+    );
+    store.dispatch(connectionNoted({offered: offered.size}));
+  };
+
+  const dismissOffer = async () => {
+    await storage.removeMany(await offeredKeys());
+    await review();
+  };
+
+  // They go under their old keys, so one that the backup does have is not doubled.
+  const sendAgain = async () => {
+    const found = (await offeredKeys()).sort();
+    const stored = await storage.getMany(found);
+    const earlier = found
+      .map(key => JSON.parse(stored[key]))
+      .sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
+    await commit(() => writesBroughtBack({memberId, earlier}));
+    await dismissOffer();
+  };
+
+  const clear = async () => storage.removeMany(await keys());
+
+  return {keep, review, sendAgain, dismissOffer, clear};
+};

@@ -1,0 +1,50 @@
+// The background work of one signed-in member. It ends when they sign out.
+import {createRecordsApi} from '~services/recordsApi';
+import {startFeed} from './feed';
+import {createOlderRecords} from './olderRecords';
+import {startReplay} from './replay';
+import {createSentLog} from './sentLog';
+
+export const startSession = (device, memberId) => {
+  const {store, cache, http} = device;
+  const ending = new AbortController();
+  const session = {
+    memberId,
+    signal: ending.signal,
+    api: createRecordsApi(http, memberId),
+    sentLog: createSentLog(device, memberId),
+  };
+  session.older = createOlderRecords(device, session);
+
+  // Each has `nudge` (something changed) and `wake` (worth trying now).
+  const senders = [startReplay(device, session)];
+  const wakeSenders = () => senders.forEach(sender => sender.wake());
+  const nudgeSenders = () => senders.forEach(sender => sender.nudge());
+
+  let reviewedGeneration = null;
+  const feed = startFeed(device, session, async ({recovered, page}) => {
+    // A changed business may be one that has just subscribed.
+    if (recovered || page.changes.business) {
+      wakeSenders();
+    }
+    await session.older.evict();
+    if (reviewedGeneration !== page.generation) {
+      await session.sentLog.review();
+      reviewedGeneration = page.generation;
+    }
+  });
+
+  const stops = [store.subscribe(nudgeSenders), cache.subscribe(nudgeSenders)];
+
+  return Object.assign(session, {
+    refresh: () => {
+      wakeSenders();
+      return feed.wake();
+    },
+    end: () => {
+      stops.forEach(stop => stop());
+      ending.abort();
+      return Promise.all([feed, ...senders].map(loop => loop.done));
+    },
+  });
+};

@@ -1,0 +1,61 @@
+// What the screens show: the confirmed records with the queued writes applied.
+import {selectWrites} from '~redux/outbox';
+import {Overlay} from './overlay';
+import {idsMadeBy, isAbsorbed, queueOf} from './queue';
+import {EMPTY_TABLES} from './table';
+
+const NOT_LOADED = {loaded: false, tables: EMPTY_TABLES, unsentIds: new Set()};
+
+const startsWith = (writes, first) =>
+  first.every((write, index) => writes[index]?.steps === write.steps);
+
+export const createView = ({store, cache}) => {
+  let last = {};
+
+  const build = (confirmed, writes) => {
+    const {sent, waiting} = queueOf(writes);
+    const applied = [
+      ...sent.filter(write => !isAbsorbed(write, confirmed)),
+      ...waiting,
+    ];
+    // A save only adds to the end of the queue, so only that write is applied.
+    const continues =
+      last.base === confirmed.tables && startsWith(applied, last.applied);
+    const fresh = continues ? applied.slice(last.applied.length) : applied;
+    let tables = continues ? last.view.tables : confirmed.tables;
+    if (fresh.length) {
+      const overlay = new Overlay(tables, confirmed.memberId);
+      fresh.forEach(write => overlay.apply(write, {lenient: true}));
+      tables = overlay.tables;
+    }
+    const unsentIds = new Set(
+      waiting.flatMap(write => [
+        ...write.steps.map(step => step.id),
+        ...idsMadeBy(write),
+      ]),
+    );
+    const view = {loaded: true, tables, unsentIds};
+    return {confirmed, writes, base: confirmed.tables, applied, view};
+  };
+
+  const get = () => {
+    const state = store.getState();
+    const confirmed = cache.get();
+    if (!confirmed.cursor || confirmed.memberId !== state.account.memberId) {
+      last = {};
+      return NOT_LOADED;
+    }
+    const writes = selectWrites(state);
+    if (last.confirmed !== confirmed || last.writes !== writes) {
+      last = build(confirmed, writes);
+    }
+    return last.view;
+  };
+
+  const subscribe = listener => {
+    const stops = [store.subscribe(listener), cache.subscribe(listener)];
+    return () => stops.forEach(stop => stop());
+  };
+
+  return {get, subscribe};
+};
