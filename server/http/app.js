@@ -23,13 +23,12 @@ const FEATURES = [
   changeRoutes,
 ];
 
-// Clients name JSON as the type even when they send no body.
-const allowEmptyJson = app => {
+// Clients name all sorts of types when they send no body. Any body is read as JSON.
+const readBodiesAsJson = app => {
   const parse = app.getDefaultJsonParser('remove', 'ignore');
-  app.addContentTypeParser(
-    'application/json',
-    {parseAs: 'string'},
-    (request, body, done) => (body ? parse(request, body, done) : done(null)),
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', {parseAs: 'string'}, (request, body, done) =>
+    body ? parse(request, body, done) : done(null),
   );
 };
 
@@ -40,7 +39,7 @@ export const buildApp = async server => {
     frameworkErrors: onError,
     return503OnClosing: false,
   });
-  allowEmptyJson(app);
+  readBodiesAsJson(app);
   app.setErrorHandler(onError);
   app.setNotFoundHandler(answerUnknownRoute);
   app.decorateRequest('caller', null);

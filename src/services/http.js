@@ -63,7 +63,10 @@ export const createHttp = ({baseUrl, secrets, tabs, adapter, onShutOut}) => {
       const {data} = await callWith(refreshToken, {
         method: 'POST',
         url: '/auth/refresh',
-      });
+      }).catch(error =>
+        // Any other failure says nothing about the call that is waiting on this.
+        Promise.reject(error.code === 'unauthenticated' ? error : noAnswer()),
+      );
       return tabs.lock('tokens', async () => {
         // A sign-out, or another sign-in, while this was on its way stands.
         if (
