@@ -1,10 +1,9 @@
 // Drives the browser build in Chromium, by touch, against a test server.
 import assert from 'node:assert/strict';
-import fs from 'node:fs';
-import path from 'node:path';
 import {after, afterEach, before} from 'node:test';
 import {chromium} from 'playwright-core';
 import {PASSWORD} from './api.js';
+import {findChromium} from './findChromium.js';
 import {startTestServer} from './server.js';
 
 export const SCREENS = {
@@ -13,16 +12,6 @@ export const SCREENS = {
   tablet: {width: 820, height: 1180},
   tabletOnSide: {width: 1180, height: 820},
 };
-
-export const findChromium = () =>
-  process.env.CHROMIUM ??
-  process.env.PATH.split(path.delimiter)
-    .flatMap(folder =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-        path.join(folder, name),
-      ),
-    )
-    .find(file => fs.existsSync(file));
 
 export const launchBrowser = () =>
   chromium.launch({
