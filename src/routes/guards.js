@@ -20,7 +20,7 @@ import {goHome} from './navigation';
 const HOME = {label: 'Go to the start', onPress: goHome};
 
 export const FirstLoad = () => {
-  const {state, refresh} = useSyncStatus();
+  const {offline, refresh} = useSyncStatus();
   const signOut = useSignOut();
   const ways = (
     <>
@@ -30,7 +30,7 @@ export const FirstLoad = () => {
   );
   return (
     <PlainPage>
-      {state === 'offline' ? (
+      {offline ? (
         <BlankState
           icon={CloudOff}
           title="The server cannot be reached"

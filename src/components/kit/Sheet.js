@@ -12,7 +12,7 @@ import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
 import {useLayout} from '~hooks/useLayout';
 import {paint} from '~theme';
-import {showingFailure} from '~utils/notices';
+import {readNotices, showingFailure} from '~utils/notices';
 import {IconButton} from './Button';
 import {Row, Stack} from './layout';
 import {NoticeOutlet} from './NoticeOutlet';
@@ -20,6 +20,12 @@ import {ListRow} from './rows';
 import {Text} from './Text';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+// Android's back button reaches the sheet even when a question covers it.
+const closeTopmost = onClose => {
+  const [question] = readNotices().questions;
+  return question ? question.answer(null) : onClose();
+};
 
 // The dimmed ground of a sheet or the drawer. A tap on it closes them.
 export const Overlay = ({label, onClose, style, children}) => (
@@ -29,7 +35,7 @@ export const Overlay = ({label, onClose, style, children}) => (
     navigationBarTranslucent
     aria-label={label}
     supportedOrientations={ORIENTATIONS}
-    onRequestClose={onClose}>
+    onRequestClose={() => closeTopmost(onClose)}>
     <SafeAreaProvider>
       <Scrim behavior="padding" style={style}>
         <Pressable

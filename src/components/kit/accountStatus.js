@@ -60,9 +60,9 @@ export const StatusBanners = ({style}) => {
   const navigation = useNavigation();
   const {name} = useRoute();
   const {stage, readOnly} = useAccount();
-  const {state, unsent} = useSyncStatus();
+  const {offline: unreachable, unsent} = useSyncStatus();
   const {message, action} = useReadOnlyNotice();
-  const offline = state === 'offline' && name !== 'Unsent';
+  const offline = unreachable && name !== 'Unsent';
 
   if (stage !== 'ready' || !(readOnly || offline)) {
     return null;
