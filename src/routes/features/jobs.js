@@ -1,2 +1,6 @@
 // The screens of the jobs feature. routeTable.js describes an entry.
-export default [];
+import {JobPage} from '~screens/jobs/JobPage';
+
+export default [
+  {name: 'Job', path: 'jobs/:id', title: 'Job', component: JobPage},
+];

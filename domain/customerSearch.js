@@ -1,0 +1,41 @@
+// Finding customers, and spotting one who is about to be added twice.
+import {fold, matchesQuery, readQuery, searchTextOf} from './search.js';
+
+const nameKeys = new WeakMap();
+const keyOf = name => fold(name).trim().replace(/\s+/g, ' ');
+
+const nameKey = customer => {
+  if (!nameKeys.has(customer)) {
+    nameKeys.set(customer, keyOf(customer.name));
+  }
+  return nameKeys.get(customer);
+};
+
+// Folded names compare as plain text, which is far quicker than a collator.
+export const sortedByName = customers =>
+  [...customers].sort((a, b) => {
+    const [left, right] = [nameKey(a), nameKey(b)];
+    return Number(left > right) - Number(left < right);
+  });
+
+export const searchCustomers = (customers, query) => {
+  const readings = readQuery(query);
+  return customers.filter(customer =>
+    matchesQuery(readings, searchTextOf('customers', customer)),
+  );
+};
+
+// A shorter run of digits would match the ends of strangers' numbers.
+const LOCAL_NUMBER_DIGITS = 7;
+
+// Those with this number, then those with this name.
+export const lookalikesOf = (customers, {name, phone}) => {
+  const [, [digits = ''] = []] = readQuery(phone);
+  const key = keyOf(name);
+  const samePhone =
+    digits.length < LOCAL_NUMBER_DIGITS
+      ? []
+      : customers.filter(customer => customer.phoneE164?.endsWith(digits));
+  const sameName = customers.filter(customer => nameKey(customer) === key);
+  return [...new Set([...samePhone, ...sameName])];
+};

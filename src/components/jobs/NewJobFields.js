@@ -1,0 +1,101 @@
+// Who a new job is for, what it is and where. Typing a name finds a customer or
+// makes one, so a new caller needs no extra screen. newJob.js has the rest.
+import {useMemo} from 'react';
+import {CustomerMatches} from '~components/customers/CustomerMatches';
+import {useContactLine} from '~components/customers/useContactLine';
+import {
+  Button,
+  Card,
+  Field,
+  ListRow,
+  TextField,
+  useForm,
+} from '~components/kit';
+import {
+  lookalikesOf,
+  searchCustomers,
+  sortedByName,
+} from '~domain/customerSearch';
+import {useTable} from '~hooks/useRecords';
+
+const ChosenCustomer = ({customer, onClear}) => {
+  const contactLine = useContactLine();
+  return (
+    <Field label="Customer">
+      <Card label="Customer" padding={10}>
+        <ListRow
+          title={customer?.name ?? 'This customer was deleted'}
+          subtitle={customer && contactLine(customer)}
+          right={<Button variant="link" label="Change" onPress={onClear} />}
+        />
+      </Card>
+    </Field>
+  );
+};
+
+const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
+  const {customerName, customerPhone} = useForm().values;
+  const {all} = useTable('customers');
+  const sorted = useMemo(() => sortedByName(all), [all]);
+  const found = useMemo(
+    () => (customerName.trim() ? searchCustomers(sorted, customerName) : []),
+    [sorted, customerName],
+  );
+  const samePhone = useMemo(
+    () => lookalikesOf(sorted, {name: '', phone: customerPhone}),
+    [sorted, customerPhone],
+  );
+  return (
+    <>
+      <TextField
+        name="customerName"
+        label="Customer"
+        kind="name"
+        placeholder="Find a customer, or type a new name"
+        autoFocus={autoFocus}
+        hint={customerName.trim() && !found.length && 'A new customer'}
+      />
+      <CustomerMatches
+        title="Choose a customer, or carry on to add a new one"
+        customers={found}
+        onChoose={onChoose}
+      />
+      <TextField name="customerPhone" label="Phone" kind="phone" />
+      <CustomerMatches
+        title="This number is already a customer's"
+        customers={samePhone}
+        onChoose={onChoose}
+      />
+      {askEmail && (
+        <TextField name="customerEmail" label="Email" kind="email" />
+      )}
+    </>
+  );
+};
+
+export const NewJobFields = ({autoFocus, askEmail}) => {
+  const {values, setValues} = useForm();
+  const chosen = useTable('customers').get(values.customerId);
+
+  // The address follows the customer until the user types their own.
+  const choose = customer => {
+    const untouched = ['', chosen?.address].includes(values.address);
+    setValues({
+      ...values,
+      customerId: customer?.id ?? null,
+      address: untouched ? (customer?.address ?? '') : values.address,
+    });
+  };
+
+  return (
+    <>
+      {values.customerId ? (
+        <ChosenCustomer customer={chosen} onClear={() => choose(null)} />
+      ) : (
+        <TypedCustomer onChoose={choose} {...{autoFocus, askEmail}} />
+      )}
+      <TextField name="title" label="Job title" />
+      <TextField name="address" label="Job address" kind="name" />
+    </>
+  );
+};

@@ -1,0 +1,36 @@
+// Jobs as a picker's options: open ones first, the newest on top.
+import {useMemo} from 'react';
+import {isOpenJob, JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {useTable} from '~hooks/useRecords';
+import {newestFirst} from '~utils/newestFirst';
+
+const optionOf = (job, customer) => ({
+  value: job.id,
+  label: job.title,
+  detail: [
+    customer?.name,
+    job.address,
+    !isOpenJob(job) && JOB_STATUS_NAMES[job.status],
+  ]
+    .filter(Boolean)
+    .join(' · '),
+  keywords: customer?.phoneE164,
+});
+
+const notCancelled = job => job.status !== 'cancelled';
+
+// The `chosen` job is offered even when `filter` would leave it out.
+export const useJobOptions = ({filter = notCancelled, chosen, none} = {}) => {
+  const jobs = useTable('jobs');
+  const customers = useTable('customers');
+  return useMemo(
+    () => [
+      ...(none ? [{value: null, label: none}] : []),
+      ...jobs.all
+        .filter(job => job.id === chosen || filter(job))
+        .sort((a, b) => isOpenJob(b) - isOpenJob(a) || newestFirst(a, b))
+        .map(job => optionOf(job, customers.get(job.customerId))),
+    ],
+    [jobs, customers, filter, chosen, none],
+  );
+};

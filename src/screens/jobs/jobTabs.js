@@ -1,0 +1,17 @@
+// The job's tabs, in order. A tab's component gets `{job}`, and owns its
+// scrolling body and its footer. `needs` is the ability that shows it.
+import {JobOverview} from './JobOverview';
+
+export const jobTabs = [
+  {value: 'overview', label: 'Overview', component: JobOverview},
+
+  // schedule
+
+  // time
+
+  // documents
+
+  // costs
+
+  // billing
+];
