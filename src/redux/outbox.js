@@ -2,7 +2,7 @@
 //
 // A write is `{key, at, steps, userId}`. Once the server has answered, it also
 // has `sent: {counter, generation}` or `refusal: {code, message, fields}`.
-import {createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice} from '@reduxjs/toolkit';
 
 const NO_WRITES = [];
 
@@ -38,6 +38,9 @@ export const outboxSlice = createSlice({
 
 export const {writeQueued, writeChanged, writesRemoved, writesBroughtBack} =
   outboxSlice.actions;
+
+// The user gave up the writes that would have made `{memberId, ids}`.
+export const recordsAbandoned = createAction('outbox/recordsAbandoned');
 
 export const selectWrites = (state, memberId = state.account.memberId) =>
   state.outbox[memberId] ?? NO_WRITES;

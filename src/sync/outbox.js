@@ -5,13 +5,14 @@ import {OPERATIONS, readStep} from '~domain/operations';
 import {Refusal} from '~domain/refusals';
 import {isReadOnly} from '~domain/subscription';
 import {
+  recordsAbandoned,
   selectWrites,
   writeChanged,
   writeQueued,
   writesRemoved,
 } from '~redux/outbox';
 import {Overlay} from './overlay';
-import {queueOf} from './queue';
+import {idsMadeBy, queueOf} from './queue';
 
 export const createOutbox = ({commit, view, now}) => {
   // Gives the clean steps, or throws what the server would answer.
@@ -89,13 +90,19 @@ export const createOutbox = ({commit, view, now}) => {
       }),
     );
 
+  const dropping = (memberId, writes) => [
+    writesRemoved({memberId, keys: writes.map(write => write.key)}),
+    recordsAbandoned({memberId, ids: writes.flatMap(idsMadeBy)}),
+  ];
+
   const discard = key =>
     onRefused(key, (_state, {memberId}, {write, dependents}) =>
-      writesRemoved({
-        memberId,
-        keys: [write, ...dependents].map(each => each.key),
-      }),
+      dropping(memberId, [write, ...dependents]),
     );
 
-  return {save, retry, revise, discard};
+  // For a membership that has ended, whose work can never be sent.
+  const discardAllOf = memberId =>
+    commit(state => dropping(memberId, selectWrites(state, memberId)));
+
+  return {save, retry, revise, discard, discardAllOf};
 };
