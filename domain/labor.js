@@ -1,5 +1,7 @@
-// Labor rates over time, and shifts that need a second look.
+// Labor rates over time, what time costs, and shifts that need a second look.
+import Big from 'big.js';
 import {dayOf, HOUR_MS, msBetween} from './calendar.js';
+import {toAmount} from './money.js';
 
 export const LONG_SHIFT_HOURS = 16;
 
@@ -17,3 +19,18 @@ export const withLaborRate = (laborRates, from, rate) => [
   ...laborRates.filter(period => !period.from || period.from < from),
   {from, rate},
 ];
+
+export const costOfTime = (ms, rate) =>
+  toAmount(Big(rate).times(ms).div(HOUR_MS));
+
+// The part of a closed entry that lies in a span, or null. `end` is exclusive.
+export const partWithin = ({startAt, endAt}, {start, end}) => {
+  if (startAt >= end || (endAt <= start && startAt < start)) {
+    return null;
+  }
+  const part = {
+    startAt: startAt > start ? startAt : start,
+    endAt: endAt < end ? endAt : end,
+  };
+  return {...part, ms: msBetween(part.startAt, part.endAt)};
+};

@@ -14,6 +14,7 @@ export const LIMITS = {
   pageSize: 200,
   bodyBytes: 1024 * 1024,
   fileBytes: 25 * 1024 * 1024,
+  reportYears: 10,
   firstYear: 1970,
   lastYear: 2199,
 };

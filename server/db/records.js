@@ -75,12 +75,23 @@ export const recordById = async (db, businessId, kind, id) =>
 
 export const businessById = (db, id) => recordById(db, id, 'business', id);
 
-export const recordsAmong = async (db, businessId, kind, field, values) => {
+export const recordsAmong = async (
+  db,
+  businessId,
+  kind,
+  field,
+  values,
+  fields,
+) => {
   const wanted = [...new Set(values)].filter(Boolean);
   const pages = [];
   for (let start = 0; start < wanted.length; start += IDS_A_QUERY) {
     const some = wanted.slice(start, start + IDS_A_QUERY);
-    const query = selectRecords(db, businessId, kind).where(field, 'in', some);
+    const query = selectRecords(db, businessId, kind, fields).where(
+      field,
+      'in',
+      some,
+    );
     pages.push(await fetchRecords(kind, query));
   }
   return pages.flat();

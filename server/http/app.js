@@ -7,6 +7,7 @@ import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
+import {reportRoutes} from '../reports/routes.js';
 import {teamRoutes} from '../team/routes.js';
 import {authenticate} from './caller.js';
 import {answerError, answerUnknownRoute} from './errors.js';
@@ -21,6 +22,7 @@ const FEATURES = [
   readRoutes,
   writeRoutes,
   changeRoutes,
+  reportRoutes,
 ];
 
 // Clients name all sorts of types when they send no body. Any body is read as JSON.

@@ -76,7 +76,7 @@ const TABLES = {
   ]),
   timeEntries: record(
     'memberId! jobId startAt! endAt note! laborRate:decimal! flagged:integer!',
-    ['jobId endAt', 'memberId endAt', 'endAt'],
+    ['jobId endAt', 'memberId endAt', 'endAt', 'flagged endAt'],
   ),
   documents: record(
     `jobId customerId kind! title! body officeOnly:integer! storageKey mimeType!

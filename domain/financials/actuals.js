@@ -1,0 +1,56 @@
+// What a period brought in and cost: its payments, expenses and labor.
+import Big from 'big.js';
+import {dayOf, spanOfDays} from '../calendar.js';
+import {costOfTime, partWithin} from '../labor.js';
+import {subtract, sumAmounts, sumField, toAmount} from '../money.js';
+import {isWithin} from './periods.js';
+import {groupedBy} from './rows.js';
+
+// For payments, which are the revenue, and for expenses.
+export const datedRows = (records, period) =>
+  records
+    .filter(record => isWithin(record.date, period))
+    .map(record => ({
+      record,
+      jobId: record.jobId,
+      day: record.date,
+      amount: record.amount,
+    }));
+
+// Closed entries, each cut at the period's edges and then rounded to the cent.
+export const laborRows = (timeEntries, {from, to}, zone) => {
+  const span = spanOfDays(from, to, zone);
+  return timeEntries.flatMap(record => {
+    const part = record.endAt && partWithin(record, span);
+    return part
+      ? {
+          record,
+          jobId: record.jobId,
+          day: dayOf(part.startAt, zone),
+          ms: part.ms,
+          amount: costOfTime(part.ms, record.laborRate),
+        }
+      : [];
+  });
+};
+
+const taxInPayments = ({tax, total}, payments) =>
+  toAmount(Big(sumField(payments, 'amount')).times(tax).div(total));
+
+// The tax in all that was paid by the period's end, less that in what was paid
+// before it. However an invoice is paid, its parts then sum to its tax.
+export const taxInRevenue = ({invoices, payments}, period) => {
+  const paymentsOf = groupedBy(payments, 'invoiceId');
+  return sumAmounts(
+    invoices.flatMap(invoice => {
+      const paid = paymentsOf(invoice.id).filter(({date}) => date <= period.to);
+      const earlier = paid.filter(({date}) => date < period.from);
+      return paid.length > earlier.length
+        ? subtract(
+            taxInPayments(invoice, paid),
+            taxInPayments(invoice, earlier),
+          )
+        : [];
+    }),
+  );
+};

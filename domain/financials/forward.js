@@ -1,0 +1,77 @@
+// What is still to come, as of now: money owed, work booked and what it will cost.
+import {dayOf, daysBetween, msBetween} from '../calendar.js';
+import {isBilled, isUnpaid} from '../invoicing.js';
+import {isOpenJob, isToBeInvoiced} from '../jobStatus.js';
+import {costOfTime, laborRateAt} from '../labor.js';
+import {isPositive, subtract, sumField} from '../money.js';
+import {groupedBy} from './rows.js';
+
+export const unpaidRows = invoices =>
+  invoices.filter(isUnpaid).map(record => ({
+    record,
+    jobId: record.jobId,
+    day: record.dueDate,
+    amount: record.balance,
+  }));
+
+export const AGE_BANDS = [
+  {key: 'notDue', name: 'Not yet due', lastDay: 0},
+  {key: 'to30', name: '1–30 days overdue', lastDay: 30},
+  {key: 'to60', name: '31–60 days overdue', lastDay: 60},
+  {key: 'over60', name: 'Over 60 days overdue', lastDay: Infinity},
+];
+
+export const ageBandOf = (dueDate, today) =>
+  AGE_BANDS.find(({lastDay}) => daysBetween(dueDate, today) <= lastDay).key;
+
+// Scheduled or in progress, with no invoice. Drafts and voids do not count.
+export const bookedJobs = ({jobs, invoices}) => {
+  const billed = new Set(invoices.filter(isBilled).map(({jobId}) => jobId));
+  return jobs.filter(
+    ({id, status}) =>
+      (status === 'scheduled' || status === 'in_progress') && !billed.has(id),
+  );
+};
+
+// A job's quote and its future visits are dated by its last visit, if it has one.
+export const bookedRows = ({business, visits, ...records}, now) => {
+  const visitsOf = groupedBy(visits, 'jobId');
+  const rate = laborRateAt(business, now);
+  const quoted = [];
+  const futureLabor = [];
+  for (const job of bookedJobs(records)) {
+    const own = visitsOf(job.id);
+    const last = own
+      .map(visit => visit.startAt)
+      .sort()
+      .pop();
+    const place = {jobId: job.id, day: last && dayOf(last, business.timeZone)};
+    quoted.push({...place, record: job, amount: job.quotedAmount});
+    for (const record of own.filter(visit => visit.startAt > now)) {
+      const ms = msBetween(record.startAt, record.endAt);
+      futureLabor.push({...place, record, ms, amount: costOfTime(ms, rate)});
+    }
+  }
+  return {quoted, futureLabor};
+};
+
+// What the projection leaves out: the rest of a part-billed open job's quote
+// (before tax), and the quotes of finished jobs that are still to be invoiced.
+export const notYetInvoicedRows = ({jobs, invoices}) => {
+  const billedOn = groupedBy(invoices.filter(isBilled), 'jobId');
+  return jobs
+    .filter(job =>
+      isOpenJob(job)
+        ? billedOn(job.id).length
+        : isToBeInvoiced(job, billedOn(job.id)),
+    )
+    .map(record => ({
+      record,
+      jobId: record.id,
+      amount: subtract(
+        record.quotedAmount,
+        sumField(billedOn(record.id), 'subtotal'),
+      ),
+    }))
+    .filter(row => isPositive(row.amount));
+};

@@ -1,0 +1,99 @@
+// A period's figures. The dashboard and `GET /reports` both come from here.
+//
+// `records` is `{business, jobs, visits, timeEntries, expenses, invoices, payments}`,
+// with plain arrays that may hold more than the period needs.
+import {addDays, daysBetween} from '../calendar.js';
+import {compareAmounts, subtract, sumAmounts, ZERO} from '../money.js';
+import {datedRows, laborRows, taxInRevenue} from './actuals.js';
+import {bookedRows, notYetInvoicedRows, unpaidRows} from './forward.js';
+import {heldWithin} from './periods.js';
+import {groupedBy, totalOf} from './rows.js';
+
+const MOST_POINTS = 366;
+
+const eachTerm = (terms, change) =>
+  Object.fromEntries(
+    Object.entries(terms).map(([term, value]) => [term, change(value, term)]),
+  );
+
+// The rows behind each of the six terms of the projected profit.
+export const termRowsOf = (records, period, now) => ({
+  revenue: datedRows(records.payments, period),
+  expenses: datedRows(records.expenses, period),
+  labor: laborRows(records.timeEntries, period, records.business.timeZone),
+  unpaid: unpaidRows(records.invoices),
+  ...bookedRows(records, now),
+});
+
+const withProfit = ({revenue, expenses, labor}) => ({
+  revenue,
+  expenses,
+  labor,
+  profit: subtract(revenue, expenses, labor),
+});
+
+const withProjection = ({unpaid, quoted, futureLabor, ...actuals}) => {
+  const figures = withProfit(actuals);
+  const expected = sumAmounts([figures.profit, unpaid, quoted]);
+  return {...figures, projectedProfit: subtract(expected, futureLabor)};
+};
+
+export const figuresOf = termRows => {
+  const totals = eachTerm(termRows, totalOf);
+  return {...totals, ...withProjection(totals)};
+};
+
+// Running totals, with a point a day. Past a year the points are spread out.
+const seriesOf = (termRows, period) => {
+  const days = daysBetween(period.from, period.to) + 1;
+  const step = Math.ceil(days / MOST_POINTS);
+  const pointOf = ({day = period.to}) =>
+    Math.floor(daysBetween(period.from, heldWithin(day, period)) / step);
+  const rowsAt = eachTerm(termRows, rows =>
+    groupedBy(
+      rows.map(row => ({amount: row.amount, point: pointOf(row)})),
+      'point',
+    ),
+  );
+  let totals = eachTerm(termRows, () => ZERO);
+  return Array.from({length: Math.ceil(days / step)}, (_, point) => {
+    totals = eachTerm(totals, (total, term) =>
+      sumAmounts([total, totalOf(rowsAt[term](point))]),
+    );
+    const date = addDays(period.from, Math.min((point + 1) * step, days) - 1);
+    return {date, ...withProjection(totals)};
+  });
+};
+
+// The most profitable first, and last "No job", so that the table sums to the profit.
+const jobTableOf = ({revenue, expenses, labor}, jobs) => {
+  const rowsOn = eachTerm({revenue, expenses, labor}, rows =>
+    groupedBy(rows, 'jobId'),
+  );
+  const lineOf = ({id, title}) => ({
+    jobId: id,
+    title,
+    ...withProfit(eachTerm(rowsOn, rowsOf => totalOf(rowsOf(id)))),
+  });
+  const lines = jobs
+    .filter(job => Object.values(rowsOn).some(rowsOf => rowsOf(job.id).length))
+    .map(lineOf)
+    .sort(
+      (a, b) =>
+        compareAmounts(b.profit, a.profit) || (a.jobId < b.jobId ? -1 : 1),
+    );
+  return [...lines, lineOf({id: null, title: 'No job'})];
+};
+
+export const reportOf = (records, period, now) => {
+  const termRows = termRowsOf(records, period, now);
+  return {
+    ...period,
+    currency: records.business.currency,
+    ...figuresOf(termRows),
+    revenueTax: taxInRevenue(records, period),
+    notYetInvoiced: totalOf(notYetInvoicedRows(records)),
+    series: seriesOf(termRows, period),
+    jobs: jobTableOf(termRows, records.jobs),
+  };
+};

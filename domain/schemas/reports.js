@@ -1,0 +1,27 @@
+// The period that a report is asked for.
+import {daysBetween} from '../calendar.js';
+import {LIMITS} from '../limits.js';
+import {dayField, recordOf} from './fields.js';
+
+const spanRule = (message, holds) => ({
+  message,
+  test: (to, {parent}) => {
+    const days = daysBetween(parent.from, to) + 1;
+    return Number.isNaN(days) || holds(days);
+  },
+});
+
+export const periodSchema = recordOf({
+  from: dayField().required('Choose the first day.'),
+  to: dayField()
+    .required('Choose the last day.')
+    .test(
+      spanRule('The last day cannot be before the first.', days => days > 0),
+    )
+    .test(
+      spanRule(
+        `A report covers at most ${LIMITS.reportYears} years.`,
+        days => days <= LIMITS.reportYears * 366,
+      ),
+    ),
+});

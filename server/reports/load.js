@@ -1,0 +1,81 @@
+// Loads the records that a period's report needs, and no others. Each query
+// runs on an index, so that the years around the period cost nothing.
+import {addMs, HOUR_MS, spanOfDays} from '../../domain/calendar.js';
+import {bookedJobs} from '../../domain/financials/forward.js';
+import {LONG_SHIFT_HOURS} from '../../domain/labor.js';
+import {
+  businessById,
+  fetchRecords,
+  recordsAmong,
+  selectRecords,
+} from '../db/records.js';
+
+const COLUMNS = {
+  jobs: ['id', 'title', 'status', 'quotedAmount', 'noInvoiceNeeded'],
+  visits: ['jobId', 'startAt', 'endAt'],
+  timeEntries: ['jobId', 'startAt', 'endAt', 'laborRate'],
+  expenses: ['jobId', 'date', 'amount'],
+  invoices: [
+    'id',
+    'jobId',
+    'status',
+    'dueDate',
+    'subtotal',
+    'tax',
+    'total',
+    'balance',
+  ],
+  payments: ['invoiceId', 'jobId', 'date', 'amount'],
+};
+
+const valuesOf = (records, field) => records.map(record => record[field]);
+
+const merged = (...lists) => [
+  ...new Map(lists.flat().map(record => [record.id, record])).values(),
+];
+
+export const loadForReport = async (db, businessId, {from, to}) => {
+  const find = (kind, narrow) =>
+    fetchRecords(
+      kind,
+      narrow(selectRecords(db, businessId, kind, COLUMNS[kind])),
+    );
+  const among = (kind, field, values) =>
+    recordsAmong(db, businessId, kind, field, values, COLUMNS[kind]);
+  const dated = query => query.where(eb => eb.between('date', from, to));
+
+  const business = await businessById(db, businessId);
+  const {start, end} = spanOfDays(from, to, business.timeZone);
+  // Only a flagged entry can start within the period and end later than this.
+  const reach = addMs(end, LONG_SHIFT_HOURS * HOUR_MS);
+  const timeEntries = [
+    ...(await find('timeEntries', query =>
+      query.where(eb => eb.between('endAt', start, reach)),
+    )),
+    ...(await find('timeEntries', query =>
+      query.where('flagged', '=', 1).where('endAt', '>', reach),
+    )),
+  ];
+  const expenses = await find('expenses', dated);
+  const paidIds = valuesOf(await find('payments', dated), 'invoiceId');
+  // An invoice's earlier payments decide how its tax is rounded.
+  const payments = await among('payments', 'invoiceId', paidIds);
+
+  // Every forward term belongs to a job that is not settled.
+  const unsettled = await find('jobs', query => query.where('settled', '=', 0));
+  const invoices = merged(
+    await among('invoices', 'jobId', valuesOf(unsettled, 'id')),
+    await among('invoices', 'id', paidIds),
+  );
+  const booked = bookedJobs({jobs: unsettled, invoices});
+  const visits = await among('visits', 'jobId', valuesOf(booked, 'id'));
+
+  const namedIds = valuesOf([timeEntries, expenses, payments].flat(), 'jobId');
+  // A settled job is here for its title: without its invoices it would look unbilled.
+  const named = (await among('jobs', 'id', namedIds)).map(({id, title}) => ({
+    id,
+    title,
+  }));
+  const jobs = merged(named, unsettled);
+  return {business, jobs, visits, timeEntries, expenses, invoices, payments};
+};
