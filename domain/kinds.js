@@ -112,6 +112,8 @@ export const KINDS = {
       startAt: text,
       endAt: text,
       notes: text,
+      seriesId: text,
+      repeat: json,
     },
   },
   timeEntries: {

@@ -6,11 +6,14 @@ import {ROLES} from '../permissions.js';
 import {
   amountField,
   choiceField,
+  clockTimeField,
+  dayField,
   degreesField,
   emailField,
   flagField,
   idField,
   instantField,
+  integerField,
   listField,
   plainText,
   recordOf,
@@ -44,12 +47,25 @@ export const jobSchema = recordOf({
   noInvoiceNeeded: flagField(),
 });
 
+// A repeating visit's rule, and where the rule puts this one. See schedule/repeats.js.
+const repeatSchema = recordOf({
+  unit: choiceField(['week', 'month']).required('Choose week or month.'),
+  every: integerField(1, 52).required('Say how often.'),
+  turn: integerField(0, 100000).required('Give its place in the series.'),
+  day: dayField().required('Give the planned day.'),
+  monthDay: integerField(1, 31).required('Give the day of the month.'),
+  time: clockTimeField().required('Give the planned time.'),
+  minutes: integerField(1, 1000000).required('Give the length.'),
+});
+
 export const visitSchema = recordOf({
   jobId: idField().required('Choose a job.'),
   assigneeId: idField().required('Choose who goes.'),
   startAt: instantField().required('Choose when it starts.'),
   endAt: instantField().required('Choose when it ends.'),
   notes: plainText(2000),
+  seriesId: idField(),
+  repeat: repeatSchema.nullable(),
 });
 
 export const timeEntrySchema = recordOf({

@@ -70,7 +70,7 @@ const TABLES = {
       noInvoiceNeeded:integer! settled:integer! touchedOn! searchText!`,
     ['customerId', 'status createdAt id', 'settled touchedOn'],
   ),
-  visits: record('jobId! assigneeId! startAt! endAt! notes!', [
+  visits: record('jobId! assigneeId! startAt! endAt! notes! seriesId repeat', [
     'jobId',
     'endAt',
   ]),

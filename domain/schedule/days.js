@@ -1,0 +1,93 @@
+// Which visits are on the schedule, and how they fall on its days.
+import {addDays, dayOf, startOfDay} from '../calendar.js';
+import {
+  byStart,
+  DAY_MINUTES,
+  daysFrom,
+  isWeekend,
+  minuteOn,
+} from './wallTime.js';
+
+// `jobs` is anything with `get(id)`. A cancelled job's visits leave the schedule.
+export const isOnSchedule = (visit, jobs) =>
+  (jobs.get(visit.jobId)?.status ?? 'cancelled') !== 'cancelled';
+
+// For each day, the part of every visit that touches it, earliest first. A piece
+// has its own `startAt` and `endAt`, and `from` and `to` as wall-clock minutes.
+export const piecesByDay = (visits, firstDay, count, zone) => {
+  const days = daysFrom(firstDay, count + 1);
+  const edges = days.map(day => startOfDay(day, zone));
+  const within = (list, start, end) =>
+    list.filter(visit => visit.startAt < end && visit.endAt > start);
+  const inRange = within(visits, edges[0], edges[count]).sort(byStart);
+
+  return new Map(
+    days.slice(0, count).map((day, index) => {
+      const [start, end] = [edges[index], edges[index + 1]];
+      const pieces = within(inRange, start, end).map(visit => {
+        const continues = visit.startAt < start;
+        const runsOn = visit.endAt > end;
+        return {
+          visit,
+          day,
+          continues,
+          runsOn,
+          startAt: continues ? start : visit.startAt,
+          endAt: runsOn ? end : visit.endAt,
+          from: continues ? 0 : minuteOn(day, visit.startAt, zone),
+          to: runsOn ? DAY_MINUTES : minuteOn(day, visit.endAt, zone),
+        };
+      });
+      return [day, pieces];
+    }),
+  );
+};
+
+// A shorter visit is drawn this long, so that it can be read and tapped.
+export const SHORTEST_DRAWN = 30;
+
+// Puts pieces that share time side by side: each gets its `lane` of `lanes`.
+export const sideBySide = pieces => {
+  const drawn = pieces
+    .map(piece => {
+      const top = Math.min(piece.from, DAY_MINUTES - SHORTEST_DRAWN);
+      return {...piece, top, bottom: Math.max(piece.to, top + SHORTEST_DRAWN)};
+    })
+    .sort((a, b) => a.top - b.top || b.bottom - a.bottom);
+
+  let laneEnds = [];
+  const groups = drawn.map(piece => {
+    if (laneEnds.every(end => end <= piece.top)) {
+      laneEnds = [];
+    }
+    const free = laneEnds.findIndex(end => end <= piece.top);
+    piece.lane = free < 0 ? laneEnds.length : free;
+    laneEnds[piece.lane] = piece.bottom;
+    return laneEnds;
+  });
+  return drawn.map((piece, index) => ({...piece, lanes: groups[index].length}));
+};
+
+// "Day 2 of 3" for a job worked on days in a row. A weekend does not break the run.
+export const placeInRun = (visit, jobVisits, zone) => {
+  const worked = new Set(
+    jobVisits
+      .filter(each => !each.seriesId && each.assigneeId === visit.assigneeId)
+      .map(each => dayOf(each.startAt, zone)),
+  );
+  const reach = direction => {
+    let count = 0;
+    let day = addDays(dayOf(visit.startAt, zone), direction);
+    while (worked.has(day) || isWeekend(day)) {
+      count += Number(worked.has(day));
+      day = addDays(day, direction);
+    }
+    return count;
+  };
+  if (visit.seriesId || worked.size < 2) {
+    return null;
+  }
+  const before = reach(-1);
+  const total = before + 1 + reach(1);
+  return total > 1 ? {number: before + 1, total} : null;
+};

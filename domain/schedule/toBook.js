@@ -1,0 +1,18 @@
+// The jobs that wait for a visit.
+import {DAY_MS, msBetween} from '../calendar.js';
+import {isOpenJob} from '../jobStatus.js';
+
+// Leads, and active jobs with no visit under way or to come, longest wait first.
+export const jobsToBook = (jobs, visitsOf, now) =>
+  jobs
+    .filter(isOpenJob)
+    .flatMap(job => {
+      const lastEnd = visitsOf(job.id).reduce(
+        (latest, visit) => (visit.endAt > latest ? visit.endAt : latest),
+        '',
+      );
+      const since = lastEnd || job.createdAt;
+      const days = Math.max(0, Math.floor(msBetween(since, now) / DAY_MS));
+      return lastEnd > now ? [] : [{id: job.id, job, since, days}];
+    })
+    .sort((a, b) => msBetween(b.since, a.since));

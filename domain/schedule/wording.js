@@ -1,0 +1,33 @@
+// How times, lengths and repeats are written.
+import {dayOf, formatDay, timeOf} from '../calendar.js';
+import {minuteOfTime, timeOfMinute} from './wallTime.js';
+
+// Built by hand, because a busy day writes hundreds of these at once.
+export const clockText = minute => {
+  const [hour, rest] = timeOfMinute(minute).split(':');
+  return `${Number(hour) % 12 || 12}:${rest} ${hour < 12 ? 'AM' : 'PM'}`;
+};
+
+export const startText = (instant, zone) =>
+  clockText(minuteOfTime(timeOf(instant, zone)));
+
+export const dayText = day => formatDay(day, 'ddd, MMM D');
+
+// "9:00 – 11:00 AM", "11:00 AM – 1:00 PM" or "11:00 PM – Wed 1:00 AM".
+export const timesText = ({startAt, endAt}, zone) => {
+  const [start, end] = [startAt, endAt].map(each => startText(each, zone));
+  const lastDay = dayOf(endAt, zone);
+  if (lastDay !== dayOf(startAt, zone)) {
+    return `${start} – ${formatDay(lastDay, 'ddd')} ${end}`;
+  }
+  const sameHalf = start.slice(-2) === end.slice(-2);
+  return `${sameHalf ? start.slice(0, -3) : start} – ${end}`;
+};
+
+export const whenText = (span, zone) =>
+  `${dayText(dayOf(span.startAt, zone))}, ${timesText(span, zone)}`;
+
+export const hoursText = hours => `${Number(hours.toFixed(2))} h`;
+
+export const repeatText = ({unit, every}) =>
+  every === 1 ? `Every ${unit}` : `Every ${every} ${unit}s`;
