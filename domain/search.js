@@ -17,7 +17,7 @@ const SEARCHED = {
     customer.address,
   ],
   jobs: job => [job.title, job.address],
-  documents: document => [document.title, document.body],
+  documents: document => [document.title, document.caption, document.body],
   invoices: invoice => [
     invoice.number,
     invoice.frozen?.customer.name,

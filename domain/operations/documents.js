@@ -1,4 +1,5 @@
 // Adding, editing, moving and deleting documents.
+import {notFound} from '../books.js';
 import {dayOf} from '../calendar.js';
 import {demand} from '../permissions.js';
 import {fieldRefusal} from '../refusals.js';
@@ -61,8 +62,39 @@ function* needOwnDocument(books, id) {
   return document;
 }
 
-function* update(books, id, body) {
+// Its creator may send a document's file even after losing sight of the document.
+export const demandUploader = (member, document) => {
+  if (document.createdBy !== member.id) {
+    demand(member, 'runJobs');
+  }
+  if (document.kind === 'note') {
+    throw fieldRefusal('file', 'A note has no file.');
+  }
+};
+
+// The same bytes again are a repeat. Other bytes never take their place.
+export function* attachFile(books, id, stored) {
+  const document = yield* books.find('documents', id);
+  if (!document) {
+    throw notFound('documents');
+  }
+  demandUploader(books.member, document);
+  if (document.checksum && document.checksum !== stored.checksum) {
+    throw fieldRefusal(
+      'file',
+      document.storageKey
+        ? 'This document already has a different file. Add a new document.'
+        : 'The file was damaged on the way. Send it again.',
+    );
+  }
+  books.change('documents', id, {...stored, uploadState: 'uploaded'});
+}
+
+function* update(books, id, {uploadState, ...body}) {
   const before = yield* needOwnDocument(books, id);
+  if (uploadState && before.uploadState !== 'uploaded') {
+    books.change('documents', id, {uploadState});
+  }
   const document = books.edit('documents', id, body);
   if (document.officeOnly !== before.officeOnly) {
     demand(books.member, 'runJobs');

@@ -4,6 +4,7 @@ import {
   amountField,
   choiceField,
   dayField,
+  field,
   flagField,
   idField,
   integerField,
@@ -40,17 +41,35 @@ export const expenseSchema = recordOf({
   documentId: idField(),
 });
 
-export const documentEditSchema = recordOf({
+export const PHOTO_LABEL_NAMES = {before: 'Before', after: 'After'};
+
+const description = recordOf({
   jobId: idField(),
   customerId: idField(),
   title: plainText(255),
   body: textField(LIMITS.longText),
+  caption: textField(LIMITS.address),
+  label: choiceField(Object.keys(PHOTO_LABEL_NAMES)),
   officeOnly: flagField(),
 });
 
-export const documentSchema = documentEditSchema.shape({
+// Only the arrival of its bytes makes a document `uploaded`.
+export const documentEditSchema = description.shape({
+  uploadState: choiceField(['pending', 'failed']),
+});
+
+export const documentSchema = description.shape({
   kind: choiceField(DOCUMENT_KINDS).required('Choose a kind of document.'),
   mimeType: textField(),
   sizeBytes: integerField(0, LIMITS.fileBytes),
+  checksum: field(
+    {type: 'string', description: "The file's SHA-256, in hex"},
+    {
+      read: value => value.toLowerCase(),
+      fault: value =>
+        !(typeof value === 'string' && /^[0-9a-f]{64}$/.test(value)) &&
+        'Give a SHA-256 in hex.',
+    },
+  ),
   expense: recordOf({...spending, id: idField(), date: dayField()}),
 });

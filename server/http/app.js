@@ -5,6 +5,7 @@ import {LIMITS} from '../../domain/limits.js';
 import {accountRoutes} from '../accounts/routes.js';
 import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
+import {fileRoutes} from '../files/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
 import {reportRoutes} from '../reports/routes.js';
@@ -23,6 +24,7 @@ const FEATURES = [
   writeRoutes,
   changeRoutes,
   reportRoutes,
+  fileRoutes,
 ];
 
 // Clients name all sorts of types when they send no body. Any body is read as JSON.

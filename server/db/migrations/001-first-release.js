@@ -79,8 +79,8 @@ const TABLES = {
     ['jobId endAt', 'memberId endAt', 'endAt', 'flagged endAt'],
   ),
   documents: record(
-    `jobId customerId kind! title! body officeOnly:integer! storageKey mimeType!
-      sizeBytes:integer! uploadState! createdBy! searchText!`,
+    `jobId customerId kind! title! body caption label officeOnly:integer!
+      checksum storageKey mimeType! sizeBytes:integer! uploadState! createdBy! searchText!`,
     ['jobId createdAt', 'customerId'],
   ),
   expenses: record(

@@ -1,0 +1,94 @@
+// Streams the `file` part of a request to disk, and says what arrived.
+import {createHash} from 'node:crypto';
+import fs from 'node:fs/promises';
+import {fileTypeFromFile} from 'file-type';
+import {MINUTE_MS} from '../../domain/calendar.js';
+import {fileTooLarge} from '../../domain/files.js';
+import {LIMITS} from '../../domain/limits.js';
+import {fieldRefusal} from '../../domain/refusals.js';
+
+// Up to here an oversize upload is read to its end, so that its sender hears the 413.
+const DRAINED_BYTES = 2 * LIMITS.fileBytes;
+const SILENCE_MS = 5 * MINUTE_MS;
+// Text has no signature to go by. These two are harmless whatever they hold.
+const TEXT_TYPES = ['text/plain', 'text/csv'];
+
+const noFile = () =>
+  fieldRefusal('file', 'Send one file as multipart, in a field named "file".');
+
+// A fault of the disk is ours. Any other is the request's.
+const asRefusal = error =>
+  error.syscall === 'write' || error.syscall === 'fsync' || error.status
+    ? error
+    : fieldRefusal('file', 'The file was cut short. Send it again.');
+
+const writePart = async (part, handle) => {
+  const hash = createHash('sha256');
+  let sizeBytes = 0;
+  for await (const chunk of part.file) {
+    hash.update(chunk);
+    sizeBytes += chunk.length;
+    await handle.writeFile(chunk);
+  }
+  if (part.file.truncated) {
+    throw fileTooLarge();
+  }
+  await handle.sync();
+  return {checksum: hash.digest('hex'), sizeBytes, claimed: part.mimetype};
+};
+
+const readParts = async (request, handle) => {
+  let arrived;
+  for await (const part of request.parts()) {
+    if (part.file && (part.fieldname !== 'file' || arrived)) {
+      part.file.resume();
+    } else if (part.file) {
+      arrived = await writePart(part, handle);
+    }
+  }
+  return arrived;
+};
+
+const guardConnection = ({raw}) => {
+  const {socket} = raw;
+  const before = socket.bytesRead;
+  raw.setTimeout(SILENCE_MS, () => raw.destroy());
+  // After the parser is attached, since a listener sets the body flowing.
+  raw.once('resume', () =>
+    raw.on('data', () => {
+      if (socket.bytesRead - before > DRAINED_BYTES) {
+        raw.destroy();
+      }
+    }),
+  );
+};
+
+export const receiveFile = async (request, reply, file) => {
+  if (!request.isMultipart()) {
+    throw noFile();
+  }
+  if (request.headers['content-length'] > DRAINED_BYTES) {
+    reply.header('Connection', 'close');
+    throw fileTooLarge();
+  }
+  guardConnection(request);
+  const handle = await fs.open(file, 'wx');
+  const arrived = await readParts(request, handle)
+    .catch(error => {
+      request.raw.unpipe().resume();
+      throw asRefusal(error);
+    })
+    .finally(() => handle.close());
+  if (!arrived) {
+    throw noFile();
+  }
+  const {claimed, ...facts} = arrived;
+  if (!facts.sizeBytes) {
+    throw fieldRefusal('file', 'That file is empty.');
+  }
+  const detected = await fileTypeFromFile(file).catch(() => null);
+  const plain = TEXT_TYPES.includes(claimed)
+    ? claimed
+    : 'application/octet-stream';
+  return {...facts, mimeType: detected?.mime ?? plain};
+};

@@ -1,0 +1,145 @@
+// Sending and fetching a document's file.
+import fs from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import contentDisposition from 'content-disposition';
+import {notFound} from '../../domain/books.js';
+import {HOUR_MS} from '../../domain/calendar.js';
+import {fileNameOf, isPicture} from '../../domain/files.js';
+import {LIMITS} from '../../domain/limits.js';
+import {attachFile, demandUploader} from '../../domain/operations/documents.js';
+import {Refusal} from '../../domain/refusals.js';
+import {choiceField, parseWith, recordOf} from '../../domain/schemas/fields.js';
+import {isReadOnly} from '../../domain/subscription.js';
+import {businessById, recordById} from '../db/records.js';
+import {demandActive} from '../http/caller.js';
+import {write} from '../http/write.js';
+import {recordIdFrom} from '../records/recordId.js';
+import {needVisible} from '../records/sight.js';
+import {receiveFile} from './receive.js';
+import {
+  moveIntoStore,
+  pathOf,
+  storageKeyOf,
+  sweepIncoming,
+  withTemporaryFile,
+} from './store.js';
+import {needThumbnail} from './thumbnails.js';
+
+const FILE_PATH = '/documents/:id/file';
+const downloadQuery = recordOf({size: choiceField(['thumb'])});
+
+// Refuses before a byte is stored. The write checks again, since an upload takes time.
+const needUploadable = async ({db, clock}, {caller, params}) => {
+  demandActive(caller);
+  const {member} = caller;
+  if (isReadOnly(await businessById(db, member.businessId), clock.now())) {
+    throw new Refusal('read_only');
+  }
+  const id = recordIdFrom('documents', params.id);
+  const found = await recordById(db, member.businessId, 'documents', id);
+  const document =
+    found?.createdBy === member.id
+      ? found
+      : await needVisible(db, member, 'documents', id);
+  demandUploader(member, document);
+  return document;
+};
+
+const upload = async (server, request, reply) => {
+  const document = await needUploadable(server, request);
+  const {businessId, id} = document;
+  await withTemporaryFile(server, async file => {
+    const arrived = await receiveFile(request, reply, file);
+    const storageKey = storageKeyOf(document, arrived.checksum);
+    await write(server, request, reply, async ({books, run}) => {
+      await run(attachFile(books, id, {...arrived, storageKey}));
+      await moveIntoStore(server, file, storageKey);
+    });
+  });
+  const stored = await recordById(server.db, businessId, 'documents', id);
+  if (!stored) {
+    throw notFound('documents');
+  }
+  const {storageKey, checksum, sizeBytes, mimeType, uploadState} = stored;
+  return {storageKey, checksum, sizeBytes, mimeType, uploadState};
+};
+
+const download = async (server, {caller, params, query}, reply) => {
+  const {size} = parseWith(downloadQuery, query);
+  const {db} = server;
+  const document = await needVisible(db, caller.member, 'documents', params.id);
+  if (!document.storageKey) {
+    throw new Refusal('not_found', 'This file has not been uploaded yet.');
+  }
+  const key = size
+    ? await needThumbnail(server, document)
+    : document.storageKey;
+  const served = size ? {...document, mimeType: 'image/jpeg'} : document;
+  const disposition = contentDisposition(fileNameOf(served), {
+    type: isPicture(served) ? 'inline' : 'attachment',
+    fallback: fileNameOf(served).replace(/[^ -~]/g, '_'),
+  });
+  const handle = await fs.open(pathOf(server, key)).catch(error => {
+    throw error.code === 'ENOENT'
+      ? new Refusal('not_found', 'This file is missing from the server.')
+      : error;
+  });
+  return reply
+    .headers({
+      'Content-Type': served.mimeType,
+      'Content-Length': (await handle.stat()).size,
+      'Content-Disposition': disposition,
+      'Content-Security-Policy': "default-src 'none'; sandbox",
+      'X-Content-Type-Options': 'nosniff',
+      'Cache-Control': 'private, no-store',
+    })
+    .send(handle.createReadStream());
+};
+
+export const fileRoutes = async (app, server) => {
+  // Any other body is left unread, and the handler says what was wanted.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  await app.register(multipart, {
+    throwFileSizeLimit: false,
+    limits: {fileSize: LIMITS.fileBytes, fieldSize: 1024, parts: 20},
+  });
+
+  const arriving = new Set();
+  const sweep = () =>
+    sweepIncoming(server).catch(error => server.log.error(error.stack));
+  const sweeper = setInterval(sweep, HOUR_MS).unref();
+  app.addHook('onReady', sweep);
+  // A slow upload must not hold up a restart. Its sender tries again.
+  app.addHook('preClose', async () => {
+    clearInterval(sweeper);
+    arriving.forEach(raw => raw.complete || raw.destroy());
+  });
+
+  app.post(
+    FILE_PATH,
+    {
+      config: {
+        summary: "Upload a document's file: multipart, in a field named file",
+        ability: 'work',
+      },
+    },
+    (request, reply) => {
+      arriving.add(request.raw);
+      return upload(server, request, reply).finally(() =>
+        arriving.delete(request.raw),
+      );
+    },
+  );
+
+  app.get(
+    FILE_PATH,
+    {
+      config: {
+        summary: "Download a document's file, or a picture's thumbnail",
+        query: downloadQuery,
+      },
+    },
+    (request, reply) => download(server, request, reply),
+  );
+};

@@ -1,0 +1,61 @@
+// A picture's thumbnail, made when it is first asked for.
+import fs from 'node:fs/promises';
+import sharp from 'sharp';
+import {isPicture} from '../../domain/files.js';
+import {LIMITS} from '../../domain/limits.js';
+import {Refusal} from '../../domain/refusals.js';
+import {
+  isStored,
+  pathOf,
+  removeStored,
+  thumbnailKeyOf,
+  withTemporaryFile,
+} from './store.js';
+
+// A small file can unpack to gigabytes. This admits a 50-megapixel camera.
+const MOST_PIXELS = 52e6;
+
+sharp.cache(false);
+
+const noThumbnail = () =>
+  new Refusal('not_found', 'This document has no thumbnail.');
+
+const draw = source =>
+  sharp(source, {limitInputPixels: MOST_PIXELS, autoOrient: true})
+    .resize(LIMITS.thumbnailSide, LIMITS.thumbnailSide, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({background: 'white'})
+    .jpeg({quality: 75})
+    .toBuffer()
+    .catch(() => Promise.reject(noThumbnail()));
+
+// One at a time, so that they never take every thread that reads and writes files.
+let turn = Promise.resolve();
+
+const make = async (server, storageKey, key) => {
+  const drawing = turn.then(() => draw(pathOf(server, storageKey)));
+  turn = drawing.catch(() => {});
+  const bytes = await drawing;
+  await withTemporaryFile(server, async file => {
+    await fs.writeFile(file, bytes, {flush: true});
+    await fs.rename(file, pathOf(server, key));
+  });
+  // The document may have been deleted meanwhile.
+  if (!(await isStored(server, storageKey))) {
+    await removeStored(server, storageKey);
+  }
+};
+
+// Gives the thumbnail's key.
+export const needThumbnail = async (server, document) => {
+  if (!isPicture(document)) {
+    throw noThumbnail();
+  }
+  const key = thumbnailKeyOf(document.storageKey);
+  if (!(await isStored(server, key))) {
+    await make(server, document.storageKey, key);
+  }
+  return key;
+};
