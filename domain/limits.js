@@ -14,12 +14,9 @@ export const LIMITS = {
   pageSize: 200,
   bodyBytes: 1024 * 1024,
   fileBytes: 25 * 1024 * 1024,
-<<<<<<< HEAD
   reportYears: 10,
-=======
   pictureSide: 2048,
   thumbnailSide: 400,
->>>>>>> d292fed (Store, serve and remove a document's file)
   firstYear: 1970,
   lastYear: 2199,
 };
