@@ -52,6 +52,33 @@ export const isWaitingToSend = invoice => isBilled(invoice) && !invoice.number;
 export const outstandingOf = invoices =>
   sumField(invoices.filter(isUnpaid), 'balance');
 
+// A quote is before tax, so it is set against subtotals.
+export const billedOf = invoices =>
+  sumField(invoices.filter(isBilled), 'subtotal');
+
+export const leftToBill = (job, invoices) => {
+  const left = subtract(job.quotedAmount ?? ZERO, billedOf(invoices));
+  return isPositive(left) ? left : ZERO;
+};
+
+export const inDateOrder = payments =>
+  [...payments].sort((a, b) =>
+    `${a.date}${a.createdAt}` < `${b.date}${b.createdAt}` ? -1 : 1,
+  );
+
+// How much of each payment an invoice can take, oldest first, without being overpaid.
+export const fitPayments = (payments, balance) => {
+  let room = balance;
+  return inDateOrder(payments)
+    .map(payment => {
+      const amount =
+        compareAmounts(payment.amount, room) > 0 ? room : payment.amount;
+      room = subtract(room, amount);
+      return {payment, amount};
+    })
+    .filter(({amount}) => isPositive(amount));
+};
+
 // The balance and status that a sent invoice's payments give it.
 export const standingOf = (invoice, payments) => {
   if (invoice.status === 'void') {
@@ -84,3 +111,6 @@ export const partiesOf = ({business, customer, job}) => ({
   customer: pick(customer, ['name', 'phoneE164', 'email', 'address']),
   job: pick(job, ['title', 'address']),
 });
+
+// A draft shows today's details, and a sent invoice those that it froze.
+export const partiesOn = records => records.invoice.frozen ?? partiesOf(records);

@@ -150,7 +150,7 @@ function* send(books, id, {email, expectedTotal}) {
     books.change('invoices', id, {
       delivery: {to, state: 'queued', at: books.at},
     });
-    books.effects.push({type: 'emailInvoice', invoiceId: id, to});
+    books.effects.push({type: 'emailInvoice', invoiceId: id, to, at: books.at});
   }
 }
 

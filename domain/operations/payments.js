@@ -60,7 +60,12 @@ function* update(books, id, body) {
       to: target.number,
     });
   } else if (payment.amount !== amount) {
-    yield* settleAgainstInvoice(books, payment);
+    // Part of what a void invoice holds may be refunded or moved.
+    const drawnDown =
+      source.status === 'void' && compareAmounts(payment.amount, amount) < 0;
+    if (!drawnDown) {
+      yield* settleAgainstInvoice(books, payment);
+    }
     logOnInvoice(books, source.id, {
       event: 'payment_changed',
       amount,

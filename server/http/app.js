@@ -6,6 +6,7 @@ import {accountRoutes} from '../accounts/routes.js';
 import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
 import {fileRoutes} from '../files/routes.js';
+import {invoiceRoutes} from '../invoices/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
 import {reportRoutes} from '../reports/routes.js';
@@ -23,6 +24,7 @@ const FEATURES = [
   readRoutes,
   writeRoutes,
   changeRoutes,
+  invoiceRoutes,
   reportRoutes,
   fileRoutes,
 ];

@@ -1,6 +1,7 @@
-// Each type of mail. `compose(server, mail)` gives a nodemailer message; an
-// optional `report(server, mail, outcome)` hears how delivery went.
+// Each type of mail. `compose(server, mail)` gives a nodemailer message, or null
+// to drop it; an optional `report(server, mail, outcome)` hears how delivery went.
 import {INVITE_DAYS} from '../../domain/seats.js';
+import {invoiceLetter} from '../invoices/letter.js';
 
 // Plain text only, so that a user's words can never be markup.
 const linkLetter = (screen, words) => ({
@@ -13,6 +14,7 @@ const linkLetter = (screen, words) => ({
 });
 
 export const LETTERS = {
+  emailInvoice: invoiceLetter,
   confirm: linkLetter('confirm', () => ({
     subject: 'Confirm your email address',
     before: 'Open this link to confirm your address and start your free trial:',

@@ -44,6 +44,9 @@ export const createMailer = server => {
   const attempt = async mail => {
     try {
       const message = await LETTERS[mail.type].compose(server, mail);
+      if (!message) {
+        return {state: 'dropped'};
+      }
       const to = {address: mail.recipient};
       const messageId = `<${mail.id}@${new URL(server.publicUrl).hostname}>`;
       await send({from: settings.mailFrom, messageId, ...message, to}, mail);

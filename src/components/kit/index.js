@@ -19,7 +19,7 @@ export {
   WhenInput,
 } from './forms/chosenFields';
 export {Field, useFormField} from './forms/Field';
-export {Form, FormFailure, SubmitButton, useForm} from './forms/Form';
+export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
 export {FormPage, FormSheet} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';
 export {InsetsWithout} from './InsetsWithout';

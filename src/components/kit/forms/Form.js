@@ -1,5 +1,5 @@
 // Formik with the app's rules for saving: one save at a time, errors at their fields, and contents kept on failure.
-import {createContext, useContext, useRef, useState} from 'react';
+import {createContext, useContext, useMemo, useRef, useState} from 'react';
 import {FormikProvider, getIn, useFormik} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {ValidationError} from 'yup';
@@ -158,6 +158,21 @@ export const FormFailure = () => {
       }
     />
   );
+};
+
+// Spares a long form's other rows at each keystroke. Fields inside it are drawn again only when
+// the values or problems under `names` change, as long as `children` is a memoised component.
+export const FormPart = ({names, children}) => {
+  const form = useForm();
+  const seen = JSON.stringify([
+    names.map(name => [name, getIn(form.values, name)]),
+    [...form.problems].filter(([path]) =>
+      names.some(name => path?.startsWith(name)),
+    ),
+  ]);
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const held = useMemo(() => form, [seen]);
+  return <SavingContext value={held}>{children}</SavingContext>;
 };
 
 export const SubmitButton = ({label = 'Save', intent, ...rest}) => {

@@ -1,0 +1,32 @@
+// An invoice's words, the same on the screen, in the PDF and in the email.
+import {formatDay} from './calendar.js';
+import {PAYMENT_METHOD_NAMES} from './invoicing.js';
+import {formatPhone} from './phoneNumbers.js';
+
+export const invoiceTitle = invoice =>
+  invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
+
+export const businessDetailsOf = ({business}) =>
+  [
+    business.address,
+    business.phone && formatPhone(business.phone, business.country),
+    business.taxNumber && `Tax number ${business.taxNumber}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+export const customerDetailsOf = ({customer, business}) =>
+  [
+    customer.address,
+    customer.phoneE164 && formatPhone(customer.phoneE164, business.country),
+    customer.email,
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+export const taxLabelOf = ({taxRatePct}) => `Tax (${taxRatePct}%)`;
+
+export const describePayment = ({date, method, reference}) =>
+  [formatDay(date), PAYMENT_METHOD_NAMES[method], reference]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,0 +1,220 @@
+// An invoice as a PDF. The device and the server both make it here.
+import {PageSizes, PDFDocument} from 'pdf-lib';
+import {formatDay} from '../calendar.js';
+import {safeFileName} from '../fileNames.js';
+import {
+  businessDetailsOf,
+  customerDetailsOf,
+  describePayment,
+  invoiceTitle,
+  taxLabelOf,
+} from '../invoiceWording.js';
+import {inDateOrder, partiesOn} from '../invoicing.js';
+import {formatMoney} from '../money.js';
+import {ink, PageFlow} from './pageFlow.js';
+import {createTypesetter, STAND_IN} from './typesetter.js';
+
+const LETTER_COUNTRIES = 'US CA MX PR GU VI PH CL CO CR DO GT NI PA SV VE BZ';
+
+const NAVY = ink('#10375C');
+const GREY = ink('#52627A');
+const WHITE = ink('#FFFFFF');
+const ORANGE = ink('#F2A154');
+const RULE = ink('#E2E8F0');
+const BAND = ink('#ECF6FF');
+const STAMP_INKS = {DRAFT: GREY, VOID: ink('#B91C1C'), PAID: ink('#166534')};
+
+const BODY = {weight: 'regular', size: 9.5, color: NAVY};
+const QUIET = {...BODY, color: GREY};
+const STRONG = {...BODY, weight: 'bold'};
+const LABEL = {weight: 'bold', size: 8, color: GREY};
+const SMALL = {...QUIET, size: 8};
+const LARGE = {...STRONG, size: 13};
+const HEADING = {...STRONG, size: 19};
+
+const PAD = 10;
+const GUTTER = 18;
+
+const stampOf = ({status, number}) =>
+  (status === 'void' && 'VOID') ||
+  (!number && 'DRAFT') ||
+  (status === 'paid' && 'PAID');
+
+const leftCell = (x, width, ...texts) => ({x, width, texts});
+const rightCell = (x, width, ...texts) => ({x, width, texts, right: true});
+
+const drawStamp = (flow, stamp) => {
+  const style = {...LARGE, color: WHITE};
+  const width = flow.widthOf(stamp, style) + 2 * PAD;
+  const x = flow.width - width;
+  flow.box(20, STAMP_INKS[stamp], x);
+  flow.row([leftCell(x + PAD, width, [stamp, style])]);
+  flow.skip(6);
+};
+
+const drawLetterhead = (flow, {invoice, parties}) => {
+  const side = 150;
+  const main = flow.width - side - GUTTER;
+  const x = flow.width - side;
+  const stamp = stampOf(invoice);
+  if (stamp) {
+    drawStamp(flow, stamp);
+  }
+  flow.row([
+    leftCell(0, main, [parties.business.name, HEADING]),
+    rightCell(x, side, ['INVOICE', HEADING]),
+  ]);
+  flow.row([
+    leftCell(0, main, [businessDetailsOf(parties), QUIET]),
+    rightCell(x, side, [invoice.number, {...STRONG, size: 11}]),
+  ]);
+  flow.skip(12);
+  flow.box(2.5, ORANGE);
+  flow.skip(20);
+};
+
+const drawParties = (flow, {invoice, parties}) => {
+  const {customer, job} = parties;
+  const side = 90;
+  const half = (flow.width - side) / 2;
+  const issued = invoice.issueDate ? formatDay(invoice.issueDate) : 'When sent';
+  flow.row([
+    leftCell(0, half - GUTTER, ['BILL TO', LABEL], [customer.name, STRONG], [customerDetailsOf(parties), QUIET]),
+    leftCell(half, half - GUTTER, ['JOB', LABEL], [job.title, STRONG], [job.address, QUIET]),
+    rightCell(2 * half, side, ['ISSUED', LABEL], [issued, STRONG], ['DUE', LABEL], [formatDay(invoice.dueDate), STRONG]),
+  ]);
+  flow.skip(22);
+};
+
+const drawLines = (flow, {invoice, money}) => {
+  const titles = ['DESCRIPTION', 'QTY', 'UNIT PRICE', 'AMOUNT'];
+  const rows = invoice.lines.map(line => [
+    line.description,
+    line.qty,
+    money(line.unitPrice, 4),
+    money(line.lineTotal),
+  ]);
+  // A column of figures is as wide as its longest, and the words get the rest.
+  let edge = flow.width - PAD;
+  const columns = [];
+  for (const at of [3, 2, 1]) {
+    const width = Math.max(
+      at > 1 ? 62 : 26,
+      ...rows.map(row => flow.widthOf(row[at], BODY) + 1),
+    );
+    columns[at] = rightCell(edge - width, width);
+    edge -= width + GUTTER;
+  }
+  columns[0] = leftCell(PAD, edge - PAD);
+  const drawRow = (texts, style) =>
+    flow.row(columns.map((cell, at) => ({...cell, texts: [[texts[at], style]]})));
+  const drawTitles = () => {
+    flow.box(24, NAVY);
+    flow.skip(6);
+    drawRow(titles, {...LABEL, color: WHITE});
+    flow.skip(13);
+  };
+
+  flow.needRoom(100);
+  drawTitles();
+  flow.onContinue = drawTitles;
+  for (const row of rows) {
+    drawRow(row, BODY);
+    flow.skip(6);
+    flow.box(0.75, RULE);
+    flow.skip(7);
+  }
+  flow.onContinue = null;
+};
+
+const drawTotals = (flow, {invoice, payments, money}) => {
+  const x = flow.width * 0.42;
+  const figures = flow.widthOf(money(invoice.total), LARGE) + GUTTER;
+  const split = flow.width - PAD - figures;
+  const drawSum = (label, amount, labelStyle, style) => {
+    flow.row([
+      leftCell(x + PAD, split - x - 2 * PAD, [label, labelStyle]),
+      rightCell(split, figures, [amount, style]),
+    ]);
+    flow.skip(4);
+  };
+
+  flow.needRoom(100 + 19 * Math.min(payments.length, 6));
+  flow.skip(2);
+  drawSum('Subtotal', money(invoice.subtotal), QUIET, BODY);
+  drawSum(taxLabelOf(invoice), money(invoice.tax), QUIET, BODY);
+  drawSum('Total', money(invoice.total), STRONG, STRONG);
+  for (const payment of inDateOrder(payments)) {
+    const amount = money(`-${payment.amount}`);
+    drawSum(`Paid ${describePayment(payment)}`, amount, QUIET, BODY);
+  }
+  flow.needRoom(40);
+  flow.skip(4);
+  flow.box(34, BAND, x);
+  flow.skip(7);
+  drawSum('Balance due', money(invoice.balance), LARGE, LARGE);
+  flow.skip(8);
+};
+
+const drawNote = (flow, label, text, style = BODY) => {
+  if (text) {
+    flow.skip(14);
+    flow.row([leftCell(0, flow.width, [label, LABEL], [text, style])]);
+  }
+};
+
+const drawFooters = (flow, {invoice, parties}) => {
+  const side = 100;
+  const text = [stampOf(invoice), invoice.number, parties.business.name]
+    .filter(Boolean)
+    .join(' · ');
+  flow.footers((number, count) => [
+    {...leftCell(0, flow.width - side - GUTTER), text, style: SMALL},
+    {
+      ...rightCell(flow.width - side, side),
+      text: `Page ${number} of ${count}`,
+      style: SMALL,
+    },
+  ]);
+};
+
+// `records` is `{invoice, payments, business, customer, job}`; the last three matter only
+// for a draft. Gives `{name, mimeType, bytes}`, and the `missing` letters that no font has.
+export const invoicePdf = async (records, fonts) => {
+  const {invoice, payments} = records;
+  const parties = partiesOn(records);
+  const {business, customer} = parties;
+  const money = (amount, places) =>
+    formatMoney(amount, invoice.currency, {places});
+  const content = {invoice, payments, parties, money};
+
+  const document = await PDFDocument.create({updateMetadata: false});
+  document.setTitle(invoiceTitle(invoice));
+  document.setAuthor(business.name);
+  const typesetter = await createTypesetter(document, fonts);
+  const onLetter = LETTER_COUNTRIES.split(' ').includes(business.country);
+  const size = onLetter ? PageSizes.Letter : PageSizes.A4;
+  const flow = new PageFlow(document, typesetter, size);
+
+  drawLetterhead(flow, content);
+  drawParties(flow, content);
+  drawLines(flow, content);
+  drawTotals(flow, content);
+  drawNote(flow, 'NOTES', invoice.notes);
+  if (invoice.status !== 'void') {
+    drawNote(flow, 'HOW TO PAY', business.paymentInstructions);
+  }
+  const missing = [...typesetter.missing];
+  if (missing.length) {
+    const notice = `Some characters could not be printed, and show as “${STAND_IN}”.`;
+    drawNote(flow, null, notice, SMALL);
+  }
+  drawFooters(flow, content);
+
+  return {
+    name: safeFileName(`${invoiceTitle(invoice)} ${customer.name}.pdf`),
+    mimeType: 'application/pdf',
+    bytes: await document.save(),
+    missing,
+  };
+};

@@ -1,0 +1,92 @@
+// The email that carries an invoice, and the note on the invoice of how it went.
+import parseAddresses from 'nodemailer/lib/addressparser';
+import {formatDay} from '../../domain/calendar.js';
+import {businessDetailsOf, invoiceTitle} from '../../domain/invoiceWording.js';
+import {isUnpaid} from '../../domain/invoicing.js';
+import {formatMoney} from '../../domain/money.js';
+import {recordById, recordsWhere} from '../db/records.js';
+import {commit} from '../http/write.js';
+import {storedInvoicePdf} from './pdf.js';
+
+const REASON_LENGTH = 200;
+
+const invoiceOf = (db, {businessId, details}) =>
+  recordById(db, businessId, 'invoices', details.invoiceId);
+
+const ownerOf = async (db, {businessId}) =>
+  (await recordsWhere(db, businessId, 'members', {role: 'owner'}))[0];
+
+const isLatest = ({delivery}, {recipient, details}) =>
+  delivery.to === recipient && delivery.at === details.at;
+
+// "Email again" replaces a mail to the same address that is still being retried.
+const isReplaced = (invoice, mail) =>
+  mail.attempts > 1 &&
+  invoice.delivery.to === mail.recipient &&
+  !isLatest(invoice, mail);
+
+// Plain text only, so that a user's words can never be markup.
+const wordsOf = invoice => {
+  const {business, customer, job} = invoice.frozen;
+  const money = amount => formatMoney(amount, invoice.currency);
+  const standing = isUnpaid(invoice)
+    ? `Balance due: ${money(invoice.balance)} by ${formatDay(invoice.dueDate)}`
+    : 'Paid in full. Thank you.';
+  const paragraphs = [
+    `Hello ${customer.name},`,
+    `${invoiceTitle(invoice)} for ${job.title} is attached.`,
+    `Total: ${money(invoice.total)}\n${standing}`,
+    isUnpaid(invoice) &&
+      business.paymentInstructions &&
+      `How to pay:\n${business.paymentInstructions}`,
+    'If you have a question, reply to this email.',
+    `${business.name}\n${businessDetailsOf(invoice.frozen)}`,
+  ];
+  return `${paragraphs.filter(Boolean).join('\n\n')}\n`;
+};
+
+const compose = async ({db, settings}, mail) => {
+  const invoice = await invoiceOf(db, mail);
+  if (!invoice || invoice.status === 'void' || isReplaced(invoice, mail)) {
+    return null;
+  }
+  const name = invoice.frozen.business.name.replace(/\s+/g, ' ');
+  const pdf = await storedInvoicePdf(db, invoice);
+  return {
+    from: {name, address: parseAddresses(settings.mailFrom)[0].address},
+    replyTo: {name, address: (await ownerOf(db, mail)).email},
+    subject: `${invoiceTitle(invoice)} from ${name}`,
+    text: wordsOf(invoice),
+    attachments: [
+      {filename: pdf.name, contentType: pdf.mimeType, content: pdf.bytes},
+    ],
+  };
+};
+
+// Only what was said about this address or message is shown. The rest is the operator's.
+const reasonOf = error =>
+  ['RCPT TO', 'DATA'].includes(error.command) && error.response
+    ? error.response.slice(0, REASON_LENGTH)
+    : 'The mail server is not available.';
+
+const report = async (server, mail, {state, error}) => {
+  const reason = error ? reasonOf(error) : null;
+  const isNews = invoice =>
+    invoice &&
+    isLatest(invoice, mail) &&
+    (invoice.delivery.state !== state || invoice.delivery.reason !== reason);
+  if (!isNews(await invoiceOf(server.db, mail))) {
+    return;
+  }
+  const member = await ownerOf(server.db, mail);
+  await commit(server, {member, request: 'mail'}, async ({books, run}) => {
+    const invoice = await run(books.find('invoices', mail.details.invoiceId));
+    if (isNews(invoice)) {
+      books.change('invoices', invoice.id, {
+        delivery: {...invoice.delivery, state, reason, reportedAt: books.now},
+      });
+    }
+  });
+};
+
+export const invoiceLetter = {compose, report};

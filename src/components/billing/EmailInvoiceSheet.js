@@ -1,0 +1,60 @@
+// Shows where an invoice is about to go, and asks when the customer has no address.
+import {useState} from 'react';
+import {Banner, FormSheet, SwitchField, Text, TextField} from '~components/kit';
+import {emailField, recordOf} from '~domain/schemas/fields';
+import {useInvoiceRecords} from '~hooks/useInvoice';
+import {useSendInvoice} from '~hooks/useInvoiceActions';
+import {useUnprintableNotice} from '~hooks/useInvoicePdf';
+import {useMoney} from '~hooks/useMoney';
+
+const addressSchema = recordOf({
+  email: emailField().required('Enter the address to send it to.'),
+});
+
+export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
+  // What is sent is the total that was on screen when this opened.
+  const [invoice] = useState(opened);
+  const records = useInvoiceRecords(invoice);
+  const unprintable = useUnprintableNotice(records);
+  const send = useSendInvoice();
+  const money = useMoney();
+  const {name, email: known} = records.customer;
+  const isNew = email => email.trim().toLowerCase() !== known;
+
+  const submit = async ({email, keep}) => {
+    if (await send(invoice, {email, keepAddress: keep && isNew(email)})) {
+      onClose();
+      onSent?.();
+    }
+  };
+
+  return (
+    <FormSheet
+      title="Email invoice"
+      subtitle={`${money(invoice.total)} · ${name}`}
+      initialValues={{email: known ?? invoice.delivery?.to ?? '', keep: !known}}
+      schema={addressSchema}
+      submitLabel="Send"
+      onSubmit={submit}
+      onClose={onClose}>
+      {({values}) => (
+        <>
+          <TextField
+            name="email"
+            kind="email"
+            label="Email address"
+            hint={known ? undefined : `${name} has no email address yet.`}
+            autoFocus={!known}
+            submitOnEnter
+          />
+          {isNew(values.email) && <SwitchField name="keep" label="Keep as this customer's address" />}
+          {unprintable && <Banner message={unprintable} />}
+          <Text variant="small" color="muted">
+            The PDF is attached, and replies go to the owner.
+            {invoice.status === 'draft' && ' Once sent, the invoice cannot be edited.'}
+          </Text>
+        </>
+      )}
+    </FormSheet>
+  );
+};

@@ -1,0 +1,82 @@
+// What needs saying above an invoice: that it is void, how its email went, and what its PDF cannot show.
+import {useNavigation} from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import {Banner} from '~components/kit';
+import {formatInstant} from '~domain/calendar';
+import {isWaitingToSend} from '~domain/invoicing';
+import {useUnprintableNotice} from '~hooks/useInvoicePdf';
+import {useBusiness, useIsUnsent, useRelated} from '~hooks/useRecords';
+
+const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
+  ({
+    queued: {
+      tone: 'info',
+      icon: Mail,
+      message: unsent ? `It will be emailed to ${to} once it reaches the server.` : `Emailing to ${to}…`,
+    },
+    sent: {
+      tone: 'success',
+      icon: MailCheck,
+      message: `Emailed to ${to} on ${formatInstant(reportedAt, timeZone, 'MMM D [at] h:mm A')}.`,
+    },
+    retrying: {
+      icon: MailWarning,
+      message: `Still trying to email ${to}. ${reason}`,
+    },
+    failed: {
+      tone: 'danger',
+      icon: MailWarning,
+      message: `Not delivered to ${to}. ${reason}`,
+    },
+    dropped: {
+      tone: 'neutral',
+      icon: Mail,
+      message: `Voided before it was emailed to ${to}.`,
+    },
+  })[state];
+
+const VoidNotice = ({invoice}) => {
+  const navigation = useNavigation();
+  const correction = useRelated('invoices', 'correctsInvoiceId', invoice.id).find(({status}) => status !== 'void');
+  return (
+    <Banner
+      tone="neutral"
+      icon={Ban}
+      message={`This invoice is void, and nothing is owed on it.${correction ? ` It is corrected by ${correction.number ?? 'a draft'}.` : ''}`}
+      action={correction && {label: 'Open', onPress: () => navigation.push('Invoice', {id: correction.id})}}
+    />
+  );
+};
+
+export const InvoiceNotices = ({records, onEmail}) => {
+  const {invoice} = records;
+  const {timeZone} = useBusiness();
+  const unsent = useIsUnsent(invoice.id);
+  const unprintable = useUnprintableNotice(records);
+  const {delivery} = invoice;
+  const isVoid = invoice.status === 'void';
+  const waiting = isWaitingToSend(invoice);
+  const pending = ['queued', 'retrying'].includes(delivery?.state);
+  return (
+    <>
+      {isVoid && <VoidNotice invoice={invoice} />}
+      {waiting && (
+        <Banner
+          icon={CloudUpload}
+          message={`It gets its number${delivery ? ` and goes to ${delivery.to}` : ''} once it reaches the server. Until then its PDF says DRAFT.`}
+        />
+      )}
+      {delivery && !waiting && !(isVoid && pending) && (
+        <Banner
+          {...deliveryNotice(delivery, {unsent, timeZone})}
+          action={delivery.state === 'failed' && onEmail && {label: 'Email again', onPress: onEmail}}
+        />
+      )}
+      {unprintable && <Banner message={unprintable} />}
+    </>
+  );
+};

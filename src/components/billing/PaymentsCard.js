@@ -1,0 +1,72 @@
+// Payments, with the ways to correct each one.
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import {Button, Fact, ListRow, PickerPanel, Row, Stack, TitledCard, UnsentPill, showToast} from '~components/kit';
+import {describePayment} from '~domain/invoiceWording';
+import {inDateOrder, isUnpaid} from '~domain/invoicing';
+import {useAccount} from '~hooks/useAccount';
+import {useMoney} from '~hooks/useMoney';
+import {usePaymentActions} from '~hooks/usePaymentActions';
+import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
+
+const FlaggedActions = ({payment, invoice}) => {
+  const money = useMoney();
+  const {move, remove} = usePaymentActions();
+  const [picking, setPicking] = useState(false);
+  const targets = useRelated('invoices', 'customerId', invoice.customerId).filter(isUnpaid);
+  const pick = () =>
+    targets.length
+      ? setPicking(true)
+      : showToast('Send this customer another invoice first, then move the payment to it.');
+  return (
+    <Row>
+      <Button grow variant="dangerOutline" label="Delete" onPress={() => remove(payment)} />
+      <Button grow label="Move" onPress={pick} />
+      {picking && (
+        <PickerPanel
+          title={`Move ${money(payment.amount)} to`}
+          options={targets.map(target => ({
+            value: target.id,
+            label: `${target.number ?? 'Waiting to send'} · ${target.frozen.job.title}`,
+            detail: `${money(target.balance)} due`,
+          }))}
+          onChange={id => move(payment, targets.find(target => target.id === id))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Row>
+  );
+};
+
+const PaymentRow = ({payment, showInvoice}) => {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const editable = useAccount().canChange('billing');
+  const unsent = useIsUnsent(payment.id);
+  const {id, invoiceId, flagged} = payment;
+  const invoice = useRecord('invoices', invoiceId);
+  return (
+    <Stack gap={6}>
+      <ListRow
+        title={money(payment.amount)}
+        subtitle={[showInvoice && invoice?.number, describePayment(payment)].filter(Boolean).join(' · ')}
+        right={unsent && <UnsentPill />}
+        onPress={editable ? () => navigation.navigate('PaymentForm', {invoiceId, id}) : undefined}>
+        <Fact icon={Flag} color="warning">
+          {flagged && 'On a void invoice. It counts as revenue until it is deleted.'}
+        </Fact>
+      </ListRow>
+      {flagged && editable && invoice && <FlaggedActions {...{payment, invoice}} />}
+    </Stack>
+  );
+};
+
+export const PaymentsCard = ({payments, showInvoice}) =>
+  payments.length > 0 && (
+    <TitledCard title="Payments" gap={4}>
+      {inDateOrder(payments).map(payment => (
+        <PaymentRow key={payment.id} {...{payment, showInvoice}} />
+      ))}
+    </TitledCard>
+  );

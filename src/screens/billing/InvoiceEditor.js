@@ -1,0 +1,151 @@
+// Writes a new invoice or changes a draft. Every action saves the draft first, so backing out loses nothing.
+import {useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import {EmailInvoiceSheet} from '~components/billing/EmailInvoiceSheet';
+import {TotalBand} from '~components/billing/TotalBand';
+import {Banner, BlankState, Card, FormPage, FormPart, Page, Row, SubmitButton, ValueLine, showToast, useForm} from '~components/kit';
+import {billedOf} from '~domain/invoicing';
+import {isPositive} from '~domain/money';
+import {useDevice} from '~hooks/useDevice';
+import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {useSharePdf} from '~hooks/useInvoicePdf';
+import {useLayout} from '~hooks/useLayout';
+import {useMoney} from '~hooks/useMoney';
+import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {useBusiness, useRecord, useRelated} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {createStep, editStep} from '~utils/steps';
+import {AwaitedRecord} from './AwaitedRecord';
+import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
+import {draftValues, editorSchema, invoiceBodyOf, newInvoiceValues, totalsOf} from './invoiceForm';
+import {LineFields} from './LineFields';
+
+const OTHER_ACTIONS = [
+  {label: 'Save draft', intent: 'draft'},
+  {label: 'Mark sent', intent: 'markSent'},
+  {label: 'Share PDF', intent: 'share'},
+];
+
+const QuoteNote = ({jobId}) => {
+  const money = useMoney();
+  const job = useRecord('jobs', jobId);
+  const billed = billedOf(useRelated('invoices', 'jobId', jobId));
+  const quoted = isPositive(job?.quotedAmount ?? 0) && ` of the ${money(job.quotedAmount)} quote`;
+  return isPositive(billed) && <Banner tone="info" message={`${money(billed)}${quoted || ''} is already invoiced, before tax.`} />;
+};
+
+const RunningTotal = () => {
+  const money = useMoney();
+  return <ValueLine strong label="Total" value={money(totalsOf(useForm().values).total)} />;
+};
+
+const DraftForm = ({draft, job}) => {
+  const navigation = useNavigation();
+  const {view} = useDevice();
+  const save = useSave();
+  const sharePdf = useSharePdf();
+  const {markSent} = useInvoiceActions();
+  const {short} = useLayout();
+  const business = useBusiness();
+  const customer = useRecord('customers', job?.customerId);
+  const earlier = useRelated('invoices', 'jobId', job?.id);
+  const draftId = useRef(draft?.id);
+  const [opening] = useState(() => (draft ? draftValues(draft) : newInvoiceValues(business, job, earlier)));
+  const [emailing, setEmailing] = useState(null);
+
+  const stored = () => view.get().tables.invoices.get(draftId.current);
+  const showInvoice = () => {
+    const below = navigation.getState().routes.at(-2);
+    const method = below?.name === 'Invoice' ? 'popTo' : 'replace';
+    navigation[method]('Invoice', {id: draftId.current});
+  };
+
+  const submit = async (values, {intent, initialValues}) => {
+    const body = invoiceBodyOf(values);
+    // A draft that someone deleted meanwhile is saved as a new one.
+    const step = stored()
+      ? editStep('invoices', draftId.current, invoiceBodyOf(initialValues), body)
+      : createStep('invoices', body);
+    await save(step);
+    draftId.current = step?.id ?? draftId.current;
+    // Sending is refused if someone else's edit has made it another total.
+    const seen = {...stored(), total: totalsOf(values).total};
+    if (intent === 'draft') {
+      showToast('Draft saved');
+      showInvoice();
+    } else if (intent === 'share') {
+      await sharePdf(draftId.current);
+    } else if (intent !== 'markSent') {
+      setEmailing(seen);
+    } else if (await markSent(seen)) {
+      showInvoice();
+    }
+  };
+
+  return (
+    <FormPage
+      title={draft ? 'Edit draft' : 'New invoice'}
+      subtitle={job && [customer?.name, job.title].filter(Boolean).join(' · ')}
+      initialValues={opening}
+      schema={editorSchema}
+      submitLabel="Email to customer"
+      extraActions={short ? [] : OTHER_ACTIONS}
+      summary={!short && <RunningTotal />}
+      onSubmit={submit}>
+      {({values}) => (
+        <>
+          {!job && <JobChoice />}
+          <QuoteNote jobId={values.jobId} />
+          <LineFields />
+          <Card>
+            <TotalBand invoice={totalsOf(values)} />
+          </Card>
+          <FormPart names={TERMS_FIELDS}>
+            <TermsFields />
+          </FormPart>
+          {short && (
+            <Row wrap>
+              {OTHER_ACTIONS.map(action => <SubmitButton key={action.label} grow variant="outline" {...action} />)}
+            </Row>
+          )}
+          {emailing && <EmailInvoiceSheet invoice={emailing} onClose={() => setEmailing(null)} onSent={showInvoice} />}
+        </>
+      )}
+    </FormPage>
+  );
+};
+
+const Locked = ({id}) => {
+  const navigation = useNavigation();
+  return (
+    <Page title="Invoice">
+      <BlankState
+        icon={Lock}
+        title="This invoice has been sent"
+        message="It can no longer be edited. Open it to void and correct it."
+        action={{label: 'Open the invoice', onPress: () => navigation.replace('Invoice', {id})}}
+      />
+    </Page>
+  );
+};
+
+// Given only a job, it opens that job's draft if there is one, unless `another` is set.
+const Opening = ({id, jobId, another}) => {
+  const invoice = useRecordOrFetch('invoices', id);
+  const wantedJobId = invoice.record?.jobId ?? jobId;
+  const job = useRecordOrFetch('jobs', wantedJobId);
+  const jobDraft = useRelated('invoices', 'jobId', jobId).find(({status}) => status === 'draft');
+  const awaited = [id && invoice, wantedJobId && job].find(found => found && !found.record);
+  // Held from the first sight of them, so that later changes never close the form.
+  const [opened, setOpened] = useState(null);
+  if (!opened && !awaited) {
+    setOpened({draft: invoice.record ?? (another ? null : jobDraft), job: job.record});
+  }
+  if (!opened) {
+    return <AwaitedRecord title="Invoice" {...awaited} />;
+  }
+  return opened.draft && opened.draft.status !== 'draft' ? <Locked id={id} /> : <DraftForm {...opened} />;
+};
+
+export const InvoiceEditor = ({route: {params}}) => <Opening key={JSON.stringify(params)} {...params} />;

@@ -1,0 +1,102 @@
+// One invoice, as a screen of its own or beside the list.
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Mail from 'lucide-react-native/icons/mail';
+import Share from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import {EmailInvoiceSheet} from '~components/billing/EmailInvoiceSheet';
+import {InvoiceLog} from '~components/billing/InvoiceLog';
+import {InvoiceNotices} from '~components/billing/InvoiceNotices';
+import {InvoicePaper} from '~components/billing/InvoicePaper';
+import {PaymentsCard} from '~components/billing/PaymentsCard';
+import {ActionSheet, Button, HeaderButton, LoadingState, Page, Row} from '~components/kit';
+import {isBilled, isUnpaid} from '~domain/invoicing';
+import {useAccount} from '~hooks/useAccount';
+import {useInvoiceRecords} from '~hooks/useInvoice';
+import {useInvoiceActions} from '~hooks/useInvoiceActions';
+import {useSharePdf} from '~hooks/useInvoicePdf';
+import {useMoney} from '~hooks/useMoney';
+import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {AwaitedRecord} from './AwaitedRecord';
+
+const HeldInvoice = ({invoice, onDeleted}) => {
+  const navigation = useNavigation();
+  const records = useInvoiceRecords(invoice);
+  const editable = useAccount().canChange('billing');
+  const {markSent, makeVoid, correct, deleteDraft} = useInvoiceActions();
+  const sharePdf = useSharePdf();
+  const money = useMoney();
+  const [sheet, setSheet] = useState(null);
+  const {id, number, status} = invoice;
+  const {parties, payments, customer, job} = records;
+  const isDraft = status === 'draft';
+  const billed = isBilled(invoice);
+
+  const close = () => setSheet(null);
+  const email = () => setSheet('email');
+  const edit = draftId => draftId && navigation.navigate('InvoiceEditor', {id: draftId});
+  const share = {label: 'Share PDF', icon: Share, onPress: () => sharePdf(id)};
+  const emailing = {label: invoice.delivery ? 'Email again' : 'Email to customer', icon: Mail, onPress: email};
+
+  const more = [
+    isDraft && {label: 'Mark sent', detail: 'When you hand it over yourself', icon: Check, onPress: () => markSent(invoice)},
+    isDraft && share,
+    isDraft && {label: 'Delete draft', icon: Trash, danger: true, onPress: async () => (await deleteDraft(invoice)) && onDeleted()},
+    billed && emailing,
+    !isDraft && job && {label: billed ? 'Void and correct' : 'Copy as a draft', detail: 'Start a new invoice from this one', icon: FilePen, onPress: async () => edit(await correct(invoice))},
+    billed && {label: 'Void', detail: 'Nothing will be owed on it', icon: Ban, danger: true, onPress: () => makeVoid(invoice)},
+  ].filter(Boolean);
+
+  const main =
+    editable &&
+    (isDraft
+      ? emailing
+      : isUnpaid(invoice) && {label: 'Record payment', onPress: () => navigation.navigate('PaymentForm', {invoiceId: id})});
+  const beside = editable && isDraft ? {label: 'Edit', onPress: () => edit(id)} : share;
+
+  if (!parties) {
+    return <Page title="Invoice"><LoadingState /></Page>;
+  }
+  return (
+    <Page
+      title={number ?? (isDraft ? 'Draft invoice' : 'Invoice')}
+      subtitle={`${isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total)} · ${parties.customer.name}`}
+      maxWidth={720}
+      actions={editable && more.length > 0 && <HeaderButton icon={Ellipsis} label="Invoice actions" onPress={() => setSheet('more')} />}
+      footer={
+        <Row wrap align="stretch">
+          <Button grow variant={main ? 'outline' : 'primary'} {...beside} />
+          {main && <Button grow variant="main" {...main} />}
+        </Row>
+      }>
+      <InvoiceNotices records={records} onEmail={editable && billed && email} />
+      {status === 'void' && <PaymentsCard payments={payments} />}
+      <InvoicePaper
+        {...{invoice, parties}}
+        onOpenCustomer={customer && (() => navigation.navigate('Customer', {id: customer.id}))}
+        onOpenJob={job && (() => navigation.navigate('Job', {id: job.id}))}
+      />
+      {status !== 'void' && <PaymentsCard payments={payments} />}
+      <InvoiceLog log={invoice.log} />
+      <ActionSheet open={sheet === 'more'} title={number ?? 'This invoice'} actions={more} onClose={close} />
+      {sheet === 'email' && <EmailInvoiceSheet invoice={invoice} onClose={close} />}
+    </Page>
+  );
+};
+
+export const InvoiceView = ({id, onDeleted}) => {
+  const found = useRecordOrFetch('invoices', id);
+  return found.record ? (
+    <HeldInvoice key={id} invoice={found.record} onDeleted={onDeleted} />
+  ) : (
+    <AwaitedRecord title="Invoice" {...found} />
+  );
+};
+
+export const InvoicePage = ({route, navigation}) => (
+  <InvoiceView id={route.params.id} onDeleted={navigation.goBack} />
+);

@@ -1,0 +1,77 @@
+// Records a payment, or corrects one.
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {Button, ChoiceField, DateField, DecimalField, FormPage, TextField, showToast} from '~components/kit';
+import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
+import {paymentSchema} from '~domain/schemas/billing';
+import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
+import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {usePaymentActions} from '~hooks/usePaymentActions';
+import {usePreference} from '~hooks/usePreference';
+import {useRecord} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {createStep, editStep} from '~utils/steps';
+import {AwaitedRecord} from './AwaitedRecord';
+
+const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({value, label}));
+
+const PaymentFields = ({invoice, payment}) => {
+  const navigation = useNavigation();
+  const save = useSave();
+  const money = useMoney();
+  const today = useToday();
+  const {remove} = usePaymentActions();
+  const [lastMethod, setLastMethod] = usePreference('paymentMethod', 'cash');
+
+  const submit = async (values, {initialValues}) => {
+    if (payment) {
+      await save(editStep('payments', payment.id, initialValues, values));
+    } else {
+      await save(createStep('payments', values));
+      setLastMethod(values.method);
+    }
+    showToast(payment ? 'Payment saved' : 'Payment recorded');
+    navigation.goBack();
+  };
+
+  return (
+    <FormPage
+      title={payment ? 'Edit payment' : 'Record payment'}
+      subtitle={[invoice.number, invoice.frozen?.customer.name].filter(Boolean).join(' · ')}
+      initialValues={{
+        invoiceId: invoice.id,
+        amount: payment?.amount ?? invoice.balance,
+        date: payment?.date ?? today,
+        method: payment?.method ?? lastMethod,
+        reference: payment?.reference ?? '',
+      }}
+      schema={paymentSchema}
+      submitLabel="Save payment"
+      onSubmit={submit}>
+      <DecimalField name="amount" label="Amount" places={2} hint={`${money(invoice.balance)} of ${money(invoice.total)} is due.`} />
+      <ChoiceField name="method" label="Paid by" options={METHODS} />
+      <DateField name="date" label="Date" />
+      <TextField name="reference" label="Reference" hint="A check or transfer number, if there is one." />
+      {payment && (
+        <Button variant="dangerOutline" label="Delete payment" onPress={async () => (await remove(payment)) && navigation.goBack()} />
+      )}
+    </FormPage>
+  );
+};
+
+export const PaymentForm = ({route}) => {
+  const {invoiceId, id} = route.params;
+  const found = useRecordOrFetch('invoices', invoiceId);
+  const live = useRecord('payments', id);
+  // Held, so that the form stays while it leaves after a delete.
+  const [payment, setPayment] = useState(live);
+  if (live && !payment) {
+    setPayment(live);
+  }
+  return found.record && (payment || !id) ? (
+    <PaymentFields invoice={found.record} payment={payment} />
+  ) : (
+    <AwaitedRecord title="Payment" {...found} />
+  );
+};

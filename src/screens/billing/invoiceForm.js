@@ -1,0 +1,72 @@
+// What the invoice editor holds, checks and saves.
+import {array, lazy, mixed} from 'yup';
+import {billedOf, leftToBill, priceLines} from '~domain/invoicing';
+import {isPositive, multiply} from '~domain/money';
+import {invoiceLineSchema, invoiceSchema} from '~domain/schemas/billing';
+
+let linesMade = 0;
+
+// `key` keeps a row's inputs with it when another row is removed.
+export const editorLine = ({description = '', qty = '1', unitPrice = ''} = {}) => {
+  linesMade += 1;
+  return {key: linesMade, description, qty, unitPrice};
+};
+
+// The job's quote, or what is left of it after earlier invoices.
+export const openingLine = (job, invoices) => {
+  if (!job) {
+    return editorLine();
+  }
+  const left = leftToBill(job, invoices);
+  const isRest = isPositive(left) && isPositive(billedOf(invoices));
+  return editorLine({
+    description: isRest ? `${job.title} (rest of the quote)` : job.title,
+    unitPrice: isPositive(left) ? left : '',
+  });
+};
+
+export const newInvoiceValues = (business, job, invoices) => ({
+  jobId: job?.id ?? '',
+  lines: [openingLine(job, invoices)],
+  taxRatePct: business.taxRatePct,
+  issueDate: '',
+  dueDate: '',
+  notes: '',
+});
+
+export const draftValues = draft => ({
+  jobId: draft.jobId,
+  lines: draft.lines.map(line => editorLine(line)),
+  taxRatePct: draft.taxRatePct,
+  issueDate: draft.issueDate ?? '',
+  dueDate: draft.dueDateChosen ? draft.dueDate : '',
+  notes: draft.notes,
+});
+
+const isBlank = ({description, qty, unitPrice}) =>
+  !description.trim() && !unitPrice && (qty === '' || qty === '1');
+
+export const invoiceBodyOf = values => ({
+  ...values,
+  lines: values.lines
+    .filter(line => !isBlank(line))
+    .map(({description, qty, unitPrice}) => ({description, qty, unitPrice})),
+});
+
+// Blank rows are passed over where they stand, so that each error lands on its own row.
+const skippingBlanks = invoiceSchema.shape({
+  lines: array(lazy(line => (isBlank(line) ? mixed() : invoiceLineSchema))),
+});
+
+export const editorSchema = ({lines}) => (lines.every(isBlank) ? invoiceSchema : skippingBlanks);
+
+// A DecimalField holds raw text while it cannot be read.
+const readable = value => (/^\d+(\.\d+)?$/.test(value) ? value : '0');
+
+export const lineTotalOf = ({qty, unitPrice}) => multiply(readable(qty), readable(unitPrice));
+
+export const totalsOf = ({lines, taxRatePct}) => {
+  const rate = readable(taxRatePct);
+  const priced = lines.map(({qty, unitPrice}) => ({qty: readable(qty), unitPrice: readable(unitPrice)}));
+  return {...priceLines(priced, rate), taxRatePct: rate};
+};
