@@ -113,4 +113,5 @@ export const partiesOf = ({business, customer, job}) => ({
 });
 
 // A draft shows today's details, and a sent invoice those that it froze.
-export const partiesOn = records => records.invoice.frozen ?? partiesOf(records);
+export const partiesOn = records =>
+  records.invoice.frozen ?? partiesOf(records);

@@ -79,9 +79,28 @@ const drawParties = (flow, {invoice, parties}) => {
   const half = (flow.width - side) / 2;
   const issued = invoice.issueDate ? formatDay(invoice.issueDate) : 'When sent';
   flow.row([
-    leftCell(0, half - GUTTER, ['BILL TO', LABEL], [customer.name, STRONG], [customerDetailsOf(parties), QUIET]),
-    leftCell(half, half - GUTTER, ['JOB', LABEL], [job.title, STRONG], [job.address, QUIET]),
-    rightCell(2 * half, side, ['ISSUED', LABEL], [issued, STRONG], ['DUE', LABEL], [formatDay(invoice.dueDate), STRONG]),
+    leftCell(
+      0,
+      half - GUTTER,
+      ['BILL TO', LABEL],
+      [customer.name, STRONG],
+      [customerDetailsOf(parties), QUIET],
+    ),
+    leftCell(
+      half,
+      half - GUTTER,
+      ['JOB', LABEL],
+      [job.title, STRONG],
+      [job.address, QUIET],
+    ),
+    rightCell(
+      2 * half,
+      side,
+      ['ISSUED', LABEL],
+      [issued, STRONG],
+      ['DUE', LABEL],
+      [formatDay(invoice.dueDate), STRONG],
+    ),
   ]);
   flow.skip(22);
 };
@@ -107,7 +126,9 @@ const drawLines = (flow, {invoice, money}) => {
   }
   columns[0] = leftCell(PAD, edge - PAD);
   const drawRow = (texts, style) =>
-    flow.row(columns.map((cell, at) => ({...cell, texts: [[texts[at], style]]})));
+    flow.row(
+      columns.map((cell, at) => ({...cell, texts: [[texts[at], style]]})),
+    );
   const drawTitles = () => {
     flow.box(24, NAVY);
     flow.skip(6);

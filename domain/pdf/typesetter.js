@@ -10,11 +10,16 @@ export const STAND_IN = '?';
 const EMBEDDING = {subset: true, features: {liga: false, dlig: false}};
 const INVISIBLE = /[\p{Cc}\p{Cf}\uFE00-\uFE0F]/gu;
 const RIGHT_TO_LEFT = /[\u0590-\u065F\u066E-\u06EF\uFB1D-\uFDFF]/;
+const SHAPED = /[\u0590-\u1CFF\uFB1D-\uFEFC]/;
 // A right-to-left stretch is shaped apart from the figures beside it.
 const PIECES = new RegExp(`(${RIGHT_TO_LEFT.source}+| )`);
 
 const tidy = paragraph =>
-  paragraph.replace(/\s/g, ' ').replace(INVISIBLE, '').replace(/ +/g, ' ').trim();
+  paragraph
+    .replace(/\s/g, ' ')
+    .replace(INVISIBLE, '')
+    .replace(/ +/g, ' ')
+    .trim();
 
 const embed = async (document, file) => {
   const font = await document.embedFont(file, EMBEDDING);
@@ -44,7 +49,10 @@ const inReadingOrder = runs => {
       run.text === ' '
         ? isTurned(runs[index - 1]) || isTurned(runs[index + 1])
         : isTurned(run);
-    const edge = turned && run.text === ' ' && !isTurned(runs[0]) &&
+    const edge =
+      turned &&
+      run.text === ' ' &&
+      !isTurned(runs[0]) &&
       isTurned(runs[index - 1]) !== isTurned(runs[index + 1]);
     const backwards = !!turned && !edge;
     if (stretches.at(-1)?.backwards !== backwards) {
@@ -56,6 +64,19 @@ const inReadingOrder = runs => {
     stretch => stretch.runs,
   );
 };
+
+// Plain neighbours in one font are drawn at once, which keeps the file small.
+const joined = runs =>
+  runs.reduce((all, run) => {
+    const last = all.at(-1);
+    if (last?.font === run.font && !SHAPED.test(last.text + run.text)) {
+      last.text += run.text;
+      last.width += run.width;
+    } else {
+      all.push({...run});
+    }
+    return all;
+  }, []);
 
 export const createTypesetter = async (document, fonts) => {
   document.registerFontkit(fontkit);
@@ -120,7 +141,7 @@ export const createTypesetter = async (document, fonts) => {
       .split(/\r\n|[\r\n\u2028\u2029]/)
       .flatMap(paragraph => wrapParagraph(tidy(paragraph), style, width))
       .map(runs => ({
-        runs: inReadingOrder(runs),
+        runs: joined(inReadingOrder(runs)),
         width: widthOfRuns(runs),
         style,
       }));

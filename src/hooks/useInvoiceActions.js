@@ -33,8 +33,11 @@ export const useSendInvoice = () => {
       title: 'Move the payments?',
       message: [
         `${money(paid)} was paid on ${old.number ?? 'the void invoice'}.`,
-        over !== ZERO && `This invoice can take ${money(moved)}, and the other ${money(over)} stays flagged there.`,
-      ].filter(Boolean).join(' '),
+        over !== ZERO &&
+          `This invoice can take ${money(moved)}, and the other ${money(over)} stays flagged there.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
       choices: [
         {label: `Move ${money(moved)}`, value: 'move', variant: 'primary'},
         {label: 'Send without moving', value: 'leave', variant: 'outline'},
@@ -44,13 +47,17 @@ export const useSendInvoice = () => {
   };
 
   return async (invoice, {email, keepAddress} = {}) => {
-    const moves = invoice.status === 'draft' ? await askAboutPayments(invoice) : [];
+    const moves =
+      invoice.status === 'draft' ? await askAboutPayments(invoice) : [];
     if (!moves) {
       return false;
     }
     await save([
       keepAddress && updateStep('customers', invoice.customerId, {email}),
-      actionStep('invoices.send', invoice.id, {email, expectedTotal: invoice.total}),
+      actionStep('invoices.send', invoice.id, {
+        email,
+        expectedTotal: invoice.total,
+      }),
       ...moves,
     ]);
     return true;
@@ -65,7 +72,8 @@ export const useInvoiceActions = () => {
   const markSent = async invoice =>
     (await confirmAction({
       title: `Send for ${money(invoice.total)}?`,
-      message: 'It gets its number and can no longer be edited. Nothing is emailed.',
+      message:
+        'It gets its number and can no longer be edited. Nothing is emailed.',
       action: 'Mark sent',
     })) && send(invoice);
 
@@ -74,9 +82,12 @@ export const useInvoiceActions = () => {
       title: `Void ${invoice.number ?? 'this invoice'}?`,
       message: [
         'Nothing will be owed on it. This cannot be undone.',
-        invoice.balance !== invoice.total && `The ${money(subtract(invoice.total, invoice.balance))} already paid is kept, for you to move or delete.`,
+        invoice.balance !== invoice.total &&
+          `The ${money(subtract(invoice.total, invoice.balance))} already paid is kept, for you to move or delete.`,
         next,
-      ].filter(Boolean).join(' '),
+      ]
+        .filter(Boolean)
+        .join(' '),
       action,
       danger: true,
     });
@@ -90,7 +101,14 @@ export const useInvoiceActions = () => {
   // Gives the id of the copy, or null.
   const correct = async invoice => {
     const standing = invoice.status !== 'void';
-    if (standing && !(await agreesToVoid(invoice, 'Void and correct', 'A copy opens as a draft.'))) {
+    if (
+      standing &&
+      !(await agreesToVoid(
+        invoice,
+        'Void and correct',
+        'A copy opens as a draft.',
+      ))
+    ) {
       return null;
     }
     const copy = correctionStep(invoice);

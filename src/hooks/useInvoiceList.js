@@ -41,13 +41,18 @@ export const useInvoiceList = (filter, query) => {
       chips: Object.entries(INVOICE_FILTERS).map(([value, each]) => ({
         value,
         label: each.label,
-        count: each.older ? undefined : all.filter(invoice => each.keeps(invoice, today)).length,
+        count: each.older
+          ? undefined
+          : all.filter(invoice => each.keeps(invoice, today)).length,
       })),
     }),
     [all, today],
   );
 
-  const kept = useMemo(() => order(all.filter(invoice => keeps(invoice, today))), [all, keeps, order, today]);
+  const kept = useMemo(
+    () => order(all.filter(invoice => keeps(invoice, today))),
+    [all, keeps, order, today],
+  );
 
   const invoices = useMemo(() => {
     const readings = readQuery(query);
@@ -57,7 +62,9 @@ export const useInvoiceList = (filter, query) => {
         textOf('customers', customers.get(invoice.customerId)),
         textOf('jobs', jobs.get(invoice.jobId)),
       ].join('\n');
-    return query.trim() ? kept.filter(invoice => matchesQuery(readings, wordsOf(invoice))) : kept;
+    return query.trim()
+      ? kept.filter(invoice => matchesQuery(readings, wordsOf(invoice)))
+      : kept;
   }, [kept, query, customers, jobs]);
 
   return {...summary, invoices, older: olderFilters && older};

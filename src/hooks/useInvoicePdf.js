@@ -36,7 +36,12 @@ const UNUSUAL = /[^ -\u024F\u0386-\u045F\u1EA0-\u1EF9\u2010-\u2026€]/g;
 // A sentence when the PDF's fonts lack some of this invoice's characters, else null.
 export const useUnprintableNotice = records => {
   const {invoice, parties, payments} = records;
-  const text = JSON.stringify([parties, invoice.lines, invoice.notes, payments]);
+  const text = JSON.stringify([
+    parties,
+    invoice.lines,
+    invoice.notes,
+    payments,
+  ]);
   const unusual = [...new Set(text.match(UNUSUAL))].join('');
   const {data: missing} = useQuery({
     queryKey: ['unprintable', unusual],

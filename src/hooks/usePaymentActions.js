@@ -31,7 +31,8 @@ export const usePaymentActions = () => {
   const remove = async payment => {
     const agreed = await confirmAction({
       title: `Delete this ${money(payment.amount)} payment?`,
-      message: "It leaves your revenue, and the invoice's history shows who deleted it.",
+      message:
+        "It leaves your revenue, and the invoice's history shows who deleted it.",
       action: 'Delete payment',
       danger: true,
     });

@@ -1,6 +1,10 @@
 // The PDF's fonts, from the files that are bundled with the app.
 import {Platform} from 'react-native';
-import {MainBundlePath, readFile, readFileAssets} from '@dr.pogodin/react-native-fs';
+import {
+  MainBundlePath,
+  readFile,
+  readFileAssets,
+} from '@dr.pogodin/react-native-fs';
 import {readFaces} from '~domain/pdf/faces';
 
 export const loadPdfFonts = () =>

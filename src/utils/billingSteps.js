@@ -9,10 +9,18 @@ export const moveSteps = (moves, invoiceId) =>
     return amount === payment.amount
       ? [updateStep('payments', id, {invoiceId})]
       : [
-          updateStep('payments', id, {amount: subtract(payment.amount, amount)}),
+          updateStep('payments', id, {
+            amount: subtract(payment.amount, amount),
+          }),
           createStep('payments', {invoiceId, amount, date, method, reference}),
         ];
   });
 
 export const correctionStep = ({id, jobId, lines, taxRatePct, notes}) =>
-  createStep('invoices', {jobId, lines, taxRatePct, notes, correctsInvoiceId: id});
+  createStep('invoices', {
+    jobId,
+    lines,
+    taxRatePct,
+    notes,
+    correctsInvoiceId: id,
+  });

@@ -47,11 +47,14 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
             autoFocus={!known}
             submitOnEnter
           />
-          {isNew(values.email) && <SwitchField name="keep" label="Keep as this customer's address" />}
+          {isNew(values.email) && (
+            <SwitchField name="keep" label="Keep as this customer's address" />
+          )}
           {unprintable && <Banner message={unprintable} />}
           <Text variant="small" color="muted">
             The PDF is attached, and replies go to the owner.
-            {invoice.status === 'draft' && ' Once sent, the invoice cannot be edited.'}
+            {invoice.status === 'draft' &&
+              ' Once sent, the invoice cannot be edited.'}
           </Text>
         </>
       )}

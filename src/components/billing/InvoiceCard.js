@@ -43,7 +43,9 @@ export const InvoiceCard = memo(({invoice, selected, onOpen}) => {
           </Text>
         </Stack>
         <Stack gap={0} align="flex-end">
-          <Text variant="subheading" color={status === 'void' ? 'muted' : 'text'}>
+          <Text
+            variant="subheading"
+            color={status === 'void' ? 'muted' : 'text'}>
             {money(isUnpaid(invoice) ? balance : total)}
           </Text>
           {status === 'partially_paid' && (
@@ -55,7 +57,9 @@ export const InvoiceCard = memo(({invoice, selected, onOpen}) => {
       </Row>
       <Row wrap>
         <Stack style={DATING}>
-          <Fact icon={CalendarClock} color={isOverdue(invoice, today) ? 'danger' : 'muted'}>
+          <Fact
+            icon={CalendarClock}
+            color={isOverdue(invoice, today) ? 'danger' : 'muted'}>
             {datingOf(invoice, today)}
           </Fact>
         </Stack>
@@ -63,10 +67,14 @@ export const InvoiceCard = memo(({invoice, selected, onOpen}) => {
         <InvoicePill invoice={invoice} />
       </Row>
       <Fact icon={MailWarning} color="danger">
-        {isUnpaid(invoice) && invoice.delivery?.state === 'failed' && 'The email was not delivered'}
+        {isUnpaid(invoice) &&
+          invoice.delivery?.state === 'failed' &&
+          'The email was not delivered'}
       </Fact>
       <Fact icon={Flag} color="warning">
-        {status === 'void' && payments.length > 0 && `${countOf(payments.length, 'payment')} to move or delete`}
+        {status === 'void' &&
+          payments.length > 0 &&
+          `${countOf(payments.length, 'payment')} to move or delete`}
       </Fact>
     </Card>
   );

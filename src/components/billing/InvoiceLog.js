@@ -7,8 +7,10 @@ import {useBusiness} from '~hooks/useRecords';
 const WORDS = {
   voided: amount => `Voided for ${amount}`,
   payment_deleted: amount => `Payment of ${amount} deleted`,
-  payment_moved: (amount, to) => `Payment of ${amount} moved to ${to ?? 'another invoice'}`,
-  payment_changed: (amount, to, money) => `Payment of ${amount} changed to ${money(to)}`,
+  payment_moved: (amount, to) =>
+    `Payment of ${amount} moved to ${to ?? 'another invoice'}`,
+  payment_changed: (amount, to, money) =>
+    `Payment of ${amount} changed to ${money(to)}`,
 };
 
 export const InvoiceLog = ({log}) => {

@@ -16,7 +16,9 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
     queued: {
       tone: 'info',
       icon: Mail,
-      message: unsent ? `It will be emailed to ${to} once it reaches the server.` : `Emailing to ${to}…`,
+      message: unsent
+        ? `It will be emailed to ${to} once it reaches the server.`
+        : `Emailing to ${to}…`,
     },
     sent: {
       tone: 'success',
@@ -41,13 +43,22 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
 
 const VoidNotice = ({invoice}) => {
   const navigation = useNavigation();
-  const correction = useRelated('invoices', 'correctsInvoiceId', invoice.id).find(({status}) => status !== 'void');
+  const correction = useRelated(
+    'invoices',
+    'correctsInvoiceId',
+    invoice.id,
+  ).find(({status}) => status !== 'void');
   return (
     <Banner
       tone="neutral"
       icon={Ban}
       message={`This invoice is void, and nothing is owed on it.${correction ? ` It is corrected by ${correction.number ?? 'a draft'}.` : ''}`}
-      action={correction && {label: 'Open', onPress: () => navigation.push('Invoice', {id: correction.id})}}
+      action={
+        correction && {
+          label: 'Open',
+          onPress: () => navigation.push('Invoice', {id: correction.id}),
+        }
+      }
     />
   );
 };
@@ -73,7 +84,10 @@ export const InvoiceNotices = ({records, onEmail}) => {
       {delivery && !waiting && !(isVoid && pending) && (
         <Banner
           {...deliveryNotice(delivery, {unsent, timeZone})}
-          action={delivery.state === 'failed' && onEmail && {label: 'Email again', onPress: onEmail}}
+          action={
+            delivery.state === 'failed' &&
+            onEmail && {label: 'Email again', onPress: onEmail}
+          }
         />
       )}
       {unprintable && <Banner message={unprintable} />}

@@ -12,9 +12,15 @@ const Block = ({label, title, detail, onPress}) => {
   const Frame = onPress ? Touch : Stack;
   return (
     <Frame onPress={onPress} style={BLOCK}>
-      <Text variant="tag" color="muted">{label}</Text>
+      <Text variant="tag" color="muted">
+        {label}
+      </Text>
       {!!title && <Text variant="strong">{title}</Text>}
-      {!!detail && <Text variant="small" color={title ? 'muted' : 'text'}>{detail}</Text>}
+      {!!detail && (
+        <Text variant="small" color={title ? 'muted' : 'text'}>
+          {detail}
+        </Text>
+      )}
     </Frame>
   );
 };
@@ -22,23 +28,41 @@ const Block = ({label, title, detail, onPress}) => {
 export const InvoicePaper = ({invoice, parties, onOpenCustomer, onOpenJob}) => {
   const money = useMoney();
   const {business, customer, job} = parties;
-  const instructions = invoice.status !== 'void' && business.paymentInstructions;
+  const instructions =
+    invoice.status !== 'void' && business.paymentInstructions;
   return (
     <Card label="Invoice" padding={16} gap={12}>
       <Stack gap={0}>
         <Row spread wrap>
-          <Text variant="heading" style={SHRINKS}>{business.name}</Text>
+          <Text variant="heading" style={SHRINKS}>
+            {business.name}
+          </Text>
           <InvoicePill invoice={invoice} />
         </Row>
-        <Text variant="small" color="muted">{businessDetailsOf(parties)}</Text>
+        <Text variant="small" color="muted">
+          {businessDetailsOf(parties)}
+        </Text>
       </Stack>
       <OrangeRule />
       <Row wrap gap={12} align="flex-start">
-        <Block label="Bill to" title={customer.name} detail={customerDetailsOf(parties)} onPress={onOpenCustomer} />
-        <Block label="Job" title={job.title} detail={job.address} onPress={onOpenJob} />
+        <Block
+          label="Bill to"
+          title={customer.name}
+          detail={customerDetailsOf(parties)}
+          onPress={onOpenCustomer}
+        />
+        <Block
+          label="Job"
+          title={job.title}
+          detail={job.address}
+          onPress={onOpenJob}
+        />
       </Row>
       <Row wrap gap={12} align="flex-start">
-        <Block label="Issued" title={invoice.issueDate ? formatDay(invoice.issueDate) : 'When sent'} />
+        <Block
+          label="Issued"
+          title={invoice.issueDate ? formatDay(invoice.issueDate) : 'When sent'}
+        />
         <Block label="Due" title={formatDay(invoice.dueDate)} />
       </Row>
       <LineBox>
@@ -58,13 +82,27 @@ export const InvoicePaper = ({invoice, parties, onOpenCustomer, onOpenJob}) => {
         ))}
       </LineBox>
       <TotalBand invoice={invoice} />
-      {!!invoice.notes && <Row><Block label="Notes" detail={invoice.notes} /></Row>}
-      {!!instructions && <Row><Block label="How to pay" detail={instructions} /></Row>}
+      {!!invoice.notes && (
+        <Row>
+          <Block label="Notes" detail={invoice.notes} />
+        </Row>
+      )}
+      {!!instructions && (
+        <Row>
+          <Block label="How to pay" detail={instructions} />
+        </Row>
+      )}
     </Card>
   );
 };
 
-const BLOCK = {flexGrow: 1, flexShrink: 1, flexBasis: 130, minHeight: 44, gap: 0};
+const BLOCK = {
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: 130,
+  minHeight: 44,
+  gap: 0,
+};
 const LINE = {paddingHorizontal: 12, paddingVertical: 10};
 const SHRINKS = {flexShrink: 1};
 

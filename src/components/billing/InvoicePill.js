@@ -1,6 +1,10 @@
 // Where an invoice stands, in a word or two.
 import {Pill} from '~components/kit';
-import {INVOICE_STATUS_NAMES, isOverdue, isWaitingToSend} from '~domain/invoicing';
+import {
+  INVOICE_STATUS_NAMES,
+  isOverdue,
+  isWaitingToSend,
+} from '~domain/invoicing';
 import {useToday} from '~hooks/useNow';
 
 const TONES = {
@@ -19,6 +23,9 @@ export const InvoicePill = ({invoice}) => {
   return isOverdue(invoice, today) ? (
     <Pill label="Overdue" tone="danger" />
   ) : (
-    <Pill label={INVOICE_STATUS_NAMES[invoice.status]} tone={TONES[invoice.status]} />
+    <Pill
+      label={INVOICE_STATUS_NAMES[invoice.status]}
+      tone={TONES[invoice.status]}
+    />
   );
 };

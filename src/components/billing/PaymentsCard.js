@@ -2,7 +2,17 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import {Button, Fact, ListRow, PickerPanel, Row, Stack, TitledCard, UnsentPill, showToast} from '~components/kit';
+import {
+  Button,
+  Fact,
+  ListRow,
+  PickerPanel,
+  Row,
+  Stack,
+  TitledCard,
+  UnsentPill,
+  showToast,
+} from '~components/kit';
 import {describePayment} from '~domain/invoiceWording';
 import {inDateOrder, isUnpaid} from '~domain/invoicing';
 import {useAccount} from '~hooks/useAccount';
@@ -14,14 +24,25 @@ const FlaggedActions = ({payment, invoice}) => {
   const money = useMoney();
   const {move, remove} = usePaymentActions();
   const [picking, setPicking] = useState(false);
-  const targets = useRelated('invoices', 'customerId', invoice.customerId).filter(isUnpaid);
+  const targets = useRelated(
+    'invoices',
+    'customerId',
+    invoice.customerId,
+  ).filter(isUnpaid);
   const pick = () =>
     targets.length
       ? setPicking(true)
-      : showToast('Send this customer another invoice first, then move the payment to it.');
+      : showToast(
+          'Send this customer another invoice first, then move the payment to it.',
+        );
   return (
     <Row>
-      <Button grow variant="dangerOutline" label="Delete" onPress={() => remove(payment)} />
+      <Button
+        grow
+        variant="dangerOutline"
+        label="Delete"
+        onPress={() => remove(payment)}
+      />
       <Button grow label="Move" onPress={pick} />
       {picking && (
         <PickerPanel
@@ -31,7 +52,12 @@ const FlaggedActions = ({payment, invoice}) => {
             label: `${target.number ?? 'Waiting to send'} · ${target.frozen.job.title}`,
             detail: `${money(target.balance)} due`,
           }))}
-          onChange={id => move(payment, targets.find(target => target.id === id))}
+          onChange={id =>
+            move(
+              payment,
+              targets.find(target => target.id === id),
+            )
+          }
           onClose={() => setPicking(false)}
         />
       )}
@@ -50,14 +76,23 @@ const PaymentRow = ({payment, showInvoice}) => {
     <Stack gap={6}>
       <ListRow
         title={money(payment.amount)}
-        subtitle={[showInvoice && invoice?.number, describePayment(payment)].filter(Boolean).join(' · ')}
+        subtitle={[showInvoice && invoice?.number, describePayment(payment)]
+          .filter(Boolean)
+          .join(' · ')}
         right={unsent && <UnsentPill />}
-        onPress={editable ? () => navigation.navigate('PaymentForm', {invoiceId, id}) : undefined}>
+        onPress={
+          editable
+            ? () => navigation.navigate('PaymentForm', {invoiceId, id})
+            : undefined
+        }>
         <Fact icon={Flag} color="warning">
-          {flagged && 'On a void invoice. It counts as revenue until it is deleted.'}
+          {flagged &&
+            'On a void invoice. It counts as revenue until it is deleted.'}
         </Fact>
       </ListRow>
-      {flagged && editable && invoice && <FlaggedActions {...{payment, invoice}} />}
+      {flagged && editable && invoice && (
+        <FlaggedActions {...{payment, invoice}} />
+      )}
     </Stack>
   );
 };

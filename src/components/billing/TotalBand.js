@@ -21,7 +21,11 @@ export const TotalBand = ({invoice}) => {
         )}
       </Sums>
       <Band>
-        <ValueLine strong label={sent ? 'Balance due' : 'Total'} value={money(sent ? balance : total)} />
+        <ValueLine
+          strong
+          label={sent ? 'Balance due' : 'Total'}
+          value={money(sent ? balance : total)}
+        />
       </Band>
     </Stack>
   );

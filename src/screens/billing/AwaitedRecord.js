@@ -6,7 +6,11 @@ export const AwaitedRecord = ({title, loading, error, retry}) => (
     {loading ? (
       <LoadingState />
     ) : (
-      <ErrorState title="This could not be opened" message={error?.message ?? 'It may have been deleted.'} onRetry={retry} />
+      <ErrorState
+        title="This could not be opened"
+        message={error?.message ?? 'It may have been deleted.'}
+        onRetry={retry}
+      />
     )}
   </Page>
 );

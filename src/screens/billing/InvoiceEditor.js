@@ -4,7 +4,19 @@ import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import {EmailInvoiceSheet} from '~components/billing/EmailInvoiceSheet';
 import {TotalBand} from '~components/billing/TotalBand';
-import {Banner, BlankState, Card, FormPage, FormPart, Page, Row, SubmitButton, ValueLine, showToast, useForm} from '~components/kit';
+import {
+  Banner,
+  BlankState,
+  Card,
+  FormPage,
+  FormPart,
+  Page,
+  Row,
+  SubmitButton,
+  ValueLine,
+  showToast,
+  useForm,
+} from '~components/kit';
 import {billedOf} from '~domain/invoicing';
 import {isPositive} from '~domain/money';
 import {useDevice} from '~hooks/useDevice';
@@ -18,7 +30,13 @@ import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
 import {AwaitedRecord} from './AwaitedRecord';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
-import {draftValues, editorSchema, invoiceBodyOf, newInvoiceValues, totalsOf} from './invoiceForm';
+import {
+  draftValues,
+  editorSchema,
+  invoiceBodyOf,
+  newInvoiceValues,
+  totalsOf,
+} from './invoiceForm';
 import {LineFields} from './LineFields';
 
 const OTHER_ACTIONS = [
@@ -31,13 +49,28 @@ const QuoteNote = ({jobId}) => {
   const money = useMoney();
   const job = useRecord('jobs', jobId);
   const billed = billedOf(useRelated('invoices', 'jobId', jobId));
-  const quoted = isPositive(job?.quotedAmount ?? 0) && ` of the ${money(job.quotedAmount)} quote`;
-  return isPositive(billed) && <Banner tone="info" message={`${money(billed)}${quoted || ''} is already invoiced, before tax.`} />;
+  const quoted =
+    isPositive(job?.quotedAmount ?? 0) &&
+    ` of the ${money(job.quotedAmount)} quote`;
+  return (
+    isPositive(billed) && (
+      <Banner
+        tone="info"
+        message={`${money(billed)}${quoted || ''} is already invoiced, before tax.`}
+      />
+    )
+  );
 };
 
 const RunningTotal = () => {
   const money = useMoney();
-  return <ValueLine strong label="Total" value={money(totalsOf(useForm().values).total)} />;
+  return (
+    <ValueLine
+      strong
+      label="Total"
+      value={money(totalsOf(useForm().values).total)}
+    />
+  );
 };
 
 const DraftForm = ({draft, job}) => {
@@ -51,7 +84,9 @@ const DraftForm = ({draft, job}) => {
   const customer = useRecord('customers', job?.customerId);
   const earlier = useRelated('invoices', 'jobId', job?.id);
   const draftId = useRef(draft?.id);
-  const [opening] = useState(() => (draft ? draftValues(draft) : newInvoiceValues(business, job, earlier)));
+  const [opening] = useState(() =>
+    draft ? draftValues(draft) : newInvoiceValues(business, job, earlier),
+  );
   const [emailing, setEmailing] = useState(null);
 
   const stored = () => view.get().tables.invoices.get(draftId.current);
@@ -65,7 +100,12 @@ const DraftForm = ({draft, job}) => {
     const body = invoiceBodyOf(values);
     // A draft that someone deleted meanwhile is saved as a new one.
     const step = stored()
-      ? editStep('invoices', draftId.current, invoiceBodyOf(initialValues), body)
+      ? editStep(
+          'invoices',
+          draftId.current,
+          invoiceBodyOf(initialValues),
+          body,
+        )
       : createStep('invoices', body);
     await save(step);
     draftId.current = step?.id ?? draftId.current;
@@ -106,10 +146,23 @@ const DraftForm = ({draft, job}) => {
           </FormPart>
           {short && (
             <Row wrap>
-              {OTHER_ACTIONS.map(action => <SubmitButton key={action.label} grow variant="outline" {...action} />)}
+              {OTHER_ACTIONS.map(action => (
+                <SubmitButton
+                  key={action.label}
+                  grow
+                  variant="outline"
+                  {...action}
+                />
+              ))}
             </Row>
           )}
-          {emailing && <EmailInvoiceSheet invoice={emailing} onClose={() => setEmailing(null)} onSent={showInvoice} />}
+          {emailing && (
+            <EmailInvoiceSheet
+              invoice={emailing}
+              onClose={() => setEmailing(null)}
+              onSent={showInvoice}
+            />
+          )}
         </>
       )}
     </FormPage>
@@ -124,7 +177,10 @@ const Locked = ({id}) => {
         icon={Lock}
         title="This invoice has been sent"
         message="It can no longer be edited. Open it to void and correct it."
-        action={{label: 'Open the invoice', onPress: () => navigation.replace('Invoice', {id})}}
+        action={{
+          label: 'Open the invoice',
+          onPress: () => navigation.replace('Invoice', {id}),
+        }}
       />
     </Page>
   );
@@ -135,17 +191,30 @@ const Opening = ({id, jobId, another}) => {
   const invoice = useRecordOrFetch('invoices', id);
   const wantedJobId = invoice.record?.jobId ?? jobId;
   const job = useRecordOrFetch('jobs', wantedJobId);
-  const jobDraft = useRelated('invoices', 'jobId', jobId).find(({status}) => status === 'draft');
-  const awaited = [id && invoice, wantedJobId && job].find(found => found && !found.record);
+  const jobDraft = useRelated('invoices', 'jobId', jobId).find(
+    ({status}) => status === 'draft',
+  );
+  const awaited = [id && invoice, wantedJobId && job].find(
+    found => found && !found.record,
+  );
   // Held from the first sight of them, so that later changes never close the form.
   const [opened, setOpened] = useState(null);
   if (!opened && !awaited) {
-    setOpened({draft: invoice.record ?? (another ? null : jobDraft), job: job.record});
+    setOpened({
+      draft: invoice.record ?? (another ? null : jobDraft),
+      job: job.record,
+    });
   }
   if (!opened) {
     return <AwaitedRecord title="Invoice" {...awaited} />;
   }
-  return opened.draft && opened.draft.status !== 'draft' ? <Locked id={id} /> : <DraftForm {...opened} />;
+  return opened.draft && opened.draft.status !== 'draft' ? (
+    <Locked id={id} />
+  ) : (
+    <DraftForm {...opened} />
+  );
 };
 
-export const InvoiceEditor = ({route: {params}}) => <Opening key={JSON.stringify(params)} {...params} />;
+export const InvoiceEditor = ({route: {params}}) => (
+  <Opening key={JSON.stringify(params)} {...params} />
+);

@@ -1,7 +1,13 @@
 // The editor's fields above and below its lines.
 import {memo, useRef} from 'react';
 import {JobPickerField} from '~components/jobs/JobPickerField';
-import {Card, DateField, DecimalField, TextField, useForm} from '~components/kit';
+import {
+  Card,
+  DateField,
+  DecimalField,
+  TextField,
+  useForm,
+} from '~components/kit';
 import {addDays, formatDay} from '~domain/calendar';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';
@@ -34,9 +40,24 @@ export const TermsFields = memo(() => {
   return (
     <Card gap={12}>
       <DecimalField name="taxRatePct" label="Tax rate (%)" />
-      <DateField clearable name="issueDate" label="Issue date" hint={!issueDate && 'Left empty, it is the day you send it.'} />
-      <DateField clearable name="dueDate" label="Due date" hint={!dueDate && `Left empty, it follows your terms: ${usual}.`} />
-      <TextField multiline name="notes" label="Notes" hint="The customer sees these." />
+      <DateField
+        clearable
+        name="issueDate"
+        label="Issue date"
+        hint={!issueDate && 'Left empty, it is the day you send it.'}
+      />
+      <DateField
+        clearable
+        name="dueDate"
+        label="Due date"
+        hint={!dueDate && `Left empty, it follows your terms: ${usual}.`}
+      />
+      <TextField
+        multiline
+        name="notes"
+        label="Notes"
+        hint="The customer sees these."
+      />
     </Card>
   );
 });

@@ -3,7 +3,15 @@ import {useCallback, useState} from 'react';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {InvoiceCard} from '~components/billing/InvoiceCard';
-import {Banner, BlankState, Button, Chips, HeaderButton, List, Page, SearchBox, TwoPane} from '~components/kit';
+import {
+  BlankState,
+  Chips,
+  HeaderButton,
+  List,
+  Page,
+  SearchBox,
+  TwoPane,
+} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useInvoiceList} from '~hooks/useInvoiceList';
@@ -11,13 +19,7 @@ import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {INVOICE_FILTERS} from '~utils/invoiceLists';
 import {InvoiceView} from './InvoiceView';
-
-const Older = ({older}) =>
-  older.error ? (
-    <Banner tone="neutral" message="Older invoices need a connection." action={{label: 'Retry', onPress: older.retry}} />
-  ) : (
-    older.hasMore && <Button variant="link" label="Show older invoices" busy={older.loading} onPress={older.loadMore} />
-  );
+import {OlderInvoices} from './OlderInvoices';
 
 export const InvoiceList = ({route, navigation}) => {
   const asked = route.params?.filter;
@@ -34,7 +36,10 @@ export const InvoiceList = ({route, navigation}) => {
     id => (wide ? setChosenId(id) : navigation.navigate('Invoice', {id})),
     [wide, navigation],
   );
-  const create = {label: 'New invoice', onPress: () => navigation.navigate('InvoiceEditor')};
+  const create = {
+    label: 'New invoice',
+    onPress: () => navigation.navigate('InvoiceEditor'),
+  };
   const searching = query.trim() !== '';
 
   const list = (
@@ -45,22 +50,46 @@ export const InvoiceList = ({route, navigation}) => {
       actions={editable && <HeaderButton main icon={Plus} {...create} />}
       toolbar={
         <>
-          <SearchBox value={query} onChange={setQuery} label="Search invoices" placeholder="Number, customer or job" />
-          <Chips label="Show" options={chips} value={filter} onChange={next => navigation.setParams({filter: next})} />
+          <SearchBox
+            value={query}
+            onChange={setQuery}
+            label="Search invoices"
+            placeholder="Number, customer or job"
+          />
+          <Chips
+            label="Show"
+            options={chips}
+            value={filter}
+            onChange={next => navigation.setParams({filter: next})}
+          />
         </>
       }>
       <List
         data={invoices}
         extraData={wide && chosenId}
         onRefresh={refresh}
-        renderRow={invoice => <InvoiceCard invoice={invoice} selected={wide && invoice.id === chosenId} onOpen={open} />}
-        footer={older && <Older older={older} />}
+        renderRow={invoice => (
+          <InvoiceCard
+            invoice={invoice}
+            selected={wide && invoice.id === chosenId}
+            onOpen={open}
+          />
+        )}
+        footer={older && <OlderInvoices older={older} />}
         empty={
           <BlankState
             icon={Receipt}
-            title={searching ? `Nothing matches “${query.trim()}”` : INVOICE_FILTERS[filter].none}
+            title={
+              searching
+                ? `Nothing matches “${query.trim()}”`
+                : INVOICE_FILTERS[filter].none
+            }
             message={older?.loading && 'Looking through older invoices…'}
-            action={searching ? {label: 'Clear search', onPress: () => setQuery('')} : editable && {...create, label: 'Write an invoice'}}
+            action={
+              searching
+                ? {label: 'Clear search', onPress: () => setQuery('')}
+                : editable && {...create, label: 'Write an invoice'}
+            }
           />
         }
       />
@@ -70,8 +99,17 @@ export const InvoiceList = ({route, navigation}) => {
   return (
     <TwoPane
       list={list}
-      detail={chosenId && <InvoiceView id={chosenId} onDeleted={() => setChosenId(null)} />}
-      placeholder={<BlankState icon={Receipt} message="Choose an invoice to see it here." />}
+      detail={
+        chosenId && (
+          <InvoiceView id={chosenId} onDeleted={() => setChosenId(null)} />
+        )
+      }
+      placeholder={
+        <BlankState
+          icon={Receipt}
+          message="Choose an invoice to see it here."
+        />
+      }
     />
   );
 };

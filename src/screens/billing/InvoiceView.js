@@ -13,7 +13,14 @@ import {InvoiceLog} from '~components/billing/InvoiceLog';
 import {InvoiceNotices} from '~components/billing/InvoiceNotices';
 import {InvoicePaper} from '~components/billing/InvoicePaper';
 import {PaymentsCard} from '~components/billing/PaymentsCard';
-import {ActionSheet, Button, HeaderButton, LoadingState, Page, Row} from '~components/kit';
+import {
+  ActionSheet,
+  Button,
+  HeaderButton,
+  LoadingState,
+  Page,
+  Row,
+} from '~components/kit';
 import {isBilled, isUnpaid} from '~domain/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceRecords} from '~hooks/useInvoice';
@@ -38,35 +45,79 @@ const HeldInvoice = ({invoice, onDeleted}) => {
 
   const close = () => setSheet(null);
   const email = () => setSheet('email');
-  const edit = draftId => draftId && navigation.navigate('InvoiceEditor', {id: draftId});
+  const edit = draftId =>
+    draftId && navigation.navigate('InvoiceEditor', {id: draftId});
   const share = {label: 'Share PDF', icon: Share, onPress: () => sharePdf(id)};
-  const emailing = {label: invoice.delivery ? 'Email again' : 'Email to customer', icon: Mail, onPress: email};
+  const emailing = {
+    label: invoice.delivery ? 'Email again' : 'Email to customer',
+    icon: Mail,
+    onPress: email,
+  };
 
   const more = [
-    isDraft && {label: 'Mark sent', detail: 'When you hand it over yourself', icon: Check, onPress: () => markSent(invoice)},
+    isDraft && {
+      label: 'Mark sent',
+      detail: 'When you hand it over yourself',
+      icon: Check,
+      onPress: () => markSent(invoice),
+    },
     isDraft && share,
-    isDraft && {label: 'Delete draft', icon: Trash, danger: true, onPress: async () => (await deleteDraft(invoice)) && onDeleted()},
+    isDraft && {
+      label: 'Delete draft',
+      icon: Trash,
+      danger: true,
+      onPress: async () => (await deleteDraft(invoice)) && onDeleted(),
+    },
     billed && emailing,
-    !isDraft && job && {label: billed ? 'Void and correct' : 'Copy as a draft', detail: 'Start a new invoice from this one', icon: FilePen, onPress: async () => edit(await correct(invoice))},
-    billed && {label: 'Void', detail: 'Nothing will be owed on it', icon: Ban, danger: true, onPress: () => makeVoid(invoice)},
+    !isDraft &&
+      job && {
+        label: billed ? 'Void and correct' : 'Copy as a draft',
+        detail: 'Start a new invoice from this one',
+        icon: FilePen,
+        onPress: async () => edit(await correct(invoice)),
+      },
+    billed && {
+      label: 'Void',
+      detail: 'Nothing will be owed on it',
+      icon: Ban,
+      danger: true,
+      onPress: () => makeVoid(invoice),
+    },
   ].filter(Boolean);
 
   const main =
     editable &&
     (isDraft
       ? emailing
-      : isUnpaid(invoice) && {label: 'Record payment', onPress: () => navigation.navigate('PaymentForm', {invoiceId: id})});
-  const beside = editable && isDraft ? {label: 'Edit', onPress: () => edit(id)} : share;
+      : isUnpaid(invoice) && {
+          label: 'Record payment',
+          onPress: () => navigation.navigate('PaymentForm', {invoiceId: id}),
+        });
+  const beside =
+    editable && isDraft ? {label: 'Edit', onPress: () => edit(id)} : share;
 
   if (!parties) {
-    return <Page title="Invoice"><LoadingState /></Page>;
+    return (
+      <Page title="Invoice">
+        <LoadingState />
+      </Page>
+    );
   }
   return (
     <Page
       title={number ?? (isDraft ? 'Draft invoice' : 'Invoice')}
       subtitle={`${isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total)} · ${parties.customer.name}`}
       maxWidth={720}
-      actions={editable && more.length > 0 && <HeaderButton icon={Ellipsis} label="Invoice actions" onPress={() => setSheet('more')} />}
+      actions={
+        editable &&
+        more.length > 0 && (
+          <HeaderButton
+            icon={Ellipsis}
+            label="Invoice actions"
+            onPress={() => setSheet('more')}
+          />
+        )
+      }
       footer={
         <Row wrap align="stretch">
           <Button grow variant={main ? 'outline' : 'primary'} {...beside} />
@@ -77,13 +128,22 @@ const HeldInvoice = ({invoice, onDeleted}) => {
       {status === 'void' && <PaymentsCard payments={payments} />}
       <InvoicePaper
         {...{invoice, parties}}
-        onOpenCustomer={customer && (() => navigation.navigate('Customer', {id: customer.id}))}
+        onOpenCustomer={
+          customer && (() => navigation.navigate('Customer', {id: customer.id}))
+        }
         onOpenJob={job && (() => navigation.navigate('Job', {id: job.id}))}
       />
       {status !== 'void' && <PaymentsCard payments={payments} />}
       <InvoiceLog log={invoice.log} />
-      <ActionSheet open={sheet === 'more'} title={number ?? 'This invoice'} actions={more} onClose={close} />
-      {sheet === 'email' && <EmailInvoiceSheet invoice={invoice} onClose={close} />}
+      <ActionSheet
+        open={sheet === 'more'}
+        title={number ?? 'This invoice'}
+        actions={more}
+        onClose={close}
+      />
+      {sheet === 'email' && (
+        <EmailInvoiceSheet invoice={invoice} onClose={close} />
+      )}
     </Page>
   );
 };

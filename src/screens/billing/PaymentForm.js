@@ -1,7 +1,15 @@
 // Records a payment, or corrects one.
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {Button, ChoiceField, DateField, DecimalField, FormPage, TextField, showToast} from '~components/kit';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  DecimalField,
+  FormPage,
+  TextField,
+  showToast,
+} from '~components/kit';
 import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
 import {paymentSchema} from '~domain/schemas/billing';
 import {useMoney} from '~hooks/useMoney';
@@ -14,7 +22,10 @@ import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
 import {AwaitedRecord} from './AwaitedRecord';
 
-const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({value, label}));
+const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 const PaymentFields = ({invoice, payment}) => {
   const navigation = useNavigation();
@@ -38,7 +49,9 @@ const PaymentFields = ({invoice, payment}) => {
   return (
     <FormPage
       title={payment ? 'Edit payment' : 'Record payment'}
-      subtitle={[invoice.number, invoice.frozen?.customer.name].filter(Boolean).join(' · ')}
+      subtitle={[invoice.number, invoice.frozen?.customer.name]
+        .filter(Boolean)
+        .join(' · ')}
       initialValues={{
         invoiceId: invoice.id,
         amount: payment?.amount ?? invoice.balance,
@@ -49,12 +62,25 @@ const PaymentFields = ({invoice, payment}) => {
       schema={paymentSchema}
       submitLabel="Save payment"
       onSubmit={submit}>
-      <DecimalField name="amount" label="Amount" places={2} hint={`${money(invoice.balance)} of ${money(invoice.total)} is due.`} />
+      <DecimalField
+        name="amount"
+        label="Amount"
+        places={2}
+        hint={`${money(invoice.balance)} of ${money(invoice.total)} is due.`}
+      />
       <ChoiceField name="method" label="Paid by" options={METHODS} />
       <DateField name="date" label="Date" />
-      <TextField name="reference" label="Reference" hint="A check or transfer number, if there is one." />
+      <TextField
+        name="reference"
+        label="Reference"
+        hint="A check or transfer number, if there is one."
+      />
       {payment && (
-        <Button variant="dangerOutline" label="Delete payment" onPress={async () => (await remove(payment)) && navigation.goBack()} />
+        <Button
+          variant="dangerOutline"
+          label="Delete payment"
+          onPress={async () => (await remove(payment)) && navigation.goBack()}
+        />
       )}
     </FormPage>
   );

@@ -7,7 +7,11 @@ import {invoiceLineSchema, invoiceSchema} from '~domain/schemas/billing';
 let linesMade = 0;
 
 // `key` keeps a row's inputs with it when another row is removed.
-export const editorLine = ({description = '', qty = '1', unitPrice = ''} = {}) => {
+export const editorLine = ({
+  description = '',
+  qty = '1',
+  unitPrice = '',
+} = {}) => {
   linesMade += 1;
   return {key: linesMade, description, qty, unitPrice};
 };
@@ -58,15 +62,20 @@ const skippingBlanks = invoiceSchema.shape({
   lines: array(lazy(line => (isBlank(line) ? mixed() : invoiceLineSchema))),
 });
 
-export const editorSchema = ({lines}) => (lines.every(isBlank) ? invoiceSchema : skippingBlanks);
+export const editorSchema = ({lines}) =>
+  lines.every(isBlank) ? invoiceSchema : skippingBlanks;
 
 // A DecimalField holds raw text while it cannot be read.
 const readable = value => (/^\d+(\.\d+)?$/.test(value) ? value : '0');
 
-export const lineTotalOf = ({qty, unitPrice}) => multiply(readable(qty), readable(unitPrice));
+export const lineTotalOf = ({qty, unitPrice}) =>
+  multiply(readable(qty), readable(unitPrice));
 
 export const totalsOf = ({lines, taxRatePct}) => {
   const rate = readable(taxRatePct);
-  const priced = lines.map(({qty, unitPrice}) => ({qty: readable(qty), unitPrice: readable(unitPrice)}));
+  const priced = lines.map(({qty, unitPrice}) => ({
+    qty: readable(qty),
+    unitPrice: readable(unitPrice),
+  }));
   return {...priceLines(priced, rate), taxRatePct: rate};
 };

@@ -1,5 +1,6 @@
 // The job's tabs, in order. A tab's component gets `{job}`, and owns its
 // scrolling body and its footer. `needs` is the ability that shows it.
+import {JobBillingTab} from '../billing/JobBillingTab';
 import {JobOverview} from './JobOverview';
 
 export const jobTabs = [
@@ -13,5 +14,10 @@ export const jobTabs = [
 
   // costs
 
-  // billing
+  {
+    value: 'billing',
+    label: 'Billing',
+    component: JobBillingTab,
+    needs: 'billing',
+  },
 ];
