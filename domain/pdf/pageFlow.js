@@ -58,12 +58,12 @@ export class PageFlow {
         this.font = run.font;
         this.page.setFont(run.font);
       }
-        this.page.drawText(run.text, {
-          x,
-          y,
-          size: style.size,
-          color: style.color,
-        });
+      this.page.drawText(run.text, {
+        x,
+        y,
+        size: style.size,
+        color: style.color,
+      });
       x += run.width;
     }
   }
