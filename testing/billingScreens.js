@@ -1,0 +1,46 @@
+// Steps on the invoice screens that several browser tests take.
+import fs from 'node:fs/promises';
+import {button, input} from './browser.js';
+import {pdfText} from './pdfText.js';
+
+export const lineCard = (page, number) =>
+  page.getByRole('group', {name: `Line ${number}`, exact: true});
+
+export const fillLine = async (page, number, [description, qty, price]) => {
+  const line = lineCard(page, number);
+  await input(line, 'Description').fill(description);
+  await input(line, 'Quantity').fill(qty);
+  await input(line, 'Unit price').fill(price);
+};
+
+// Waits until the totals on screen read so, such as `{Subtotal: '$349.99'}`.
+export const seeTotals = async (page, figures) => {
+  const totals = page.getByRole('group', {name: 'Totals'});
+  for (const [label, value] of Object.entries(figures)) {
+    await totals.filter({hasText: `${label}${value}`}).waitFor();
+  }
+};
+
+export const answer = (page, label) => button(page.getByRole('dialog').last(), label).tap();
+
+export const invoiceAction = async (page, label) => {
+  await button(page, 'Invoice actions').tap();
+  await answer(page, label);
+};
+
+export const recordPayment = async (page, amount) => {
+  await button(page, 'Record payment').tap();
+  await input(page, 'Amount').fill(amount);
+  await button(page, 'Save payment').tap();
+};
+
+export const sharedPdf = async page => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share PDF').tap(),
+  ]);
+  return {
+    name: download.suggestedFilename(),
+    text: pdfText(await fs.readFile(await download.path())),
+  };
+};
