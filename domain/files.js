@@ -1,4 +1,5 @@
 // What the app and the server agree on about a document's file.
+import {safeFileName} from './fileNames.js';
 import {LIMITS} from './limits.js';
 import {Refusal} from './refusals.js';
 
@@ -39,18 +40,25 @@ export const titleOf = ({title, kind}) => title || KIND_TITLES[kind];
 
 // A name that any system can save, with the extension that opens it.
 export const fileNameOf = document => {
-  const name = [...titleOf(document)]
-    .map(letter =>
-      letter < ' ' || '\\/:*?"<>|'.includes(letter) ? '-' : letter,
-    )
-    .join('')
-    .replace(/^\.+/, '');
-  const [, stem, given] = name.match(/^(.*?)(?:\.([a-z0-9]{1,8}))?$/is);
+  const title = titleOf(document);
   const known = EXTENSIONS[document.mimeType];
-  const fits = !known || known.includes(given?.toLowerCase());
-  const [base, extension] = fits ? [stem, given] : [name, known[0]];
-  // File systems allow 255 bytes, and a letter can take four.
-  return [[...base].slice(0, 60).join('') || 'File', extension]
-    .filter(Boolean)
-    .join('.');
+  const fits =
+    !known || known.some(end => title.toLowerCase().endsWith(`.${end}`));
+  return safeFileName(fits ? title : `${title}.${known[0]}`);
 };
+
+export const HEAD_LENGTH = 12;
+
+const SIGNATURES = {
+  'image/jpeg': /^\xff\xd8\xff/,
+  'image/png': /^\x89PNG/,
+  'image/gif': /^GIF8/,
+  'image/webp': /^RIFF[^]{4}WEBP/,
+  'image/heic': /^[^]{4}ftyp(hei[cx]|hev[cx]|mif1|msf1)/,
+  'image/avif': /^[^]{4}ftypavif/,
+  'application/pdf': /^%PDF/,
+};
+
+// By a file's first bytes, a letter each. Pickers call a HEIC picture a JPEG.
+export const typeByHead = head =>
+  Object.keys(SIGNATURES).find(type => SIGNATURES[type].test(head));

@@ -15,6 +15,7 @@ export const LIMITS = {
   bodyBytes: 1024 * 1024,
   fileBytes: 25 * 1024 * 1024,
   reportYears: 10,
+  largeFileBytes: 2 * 1024 * 1024,
   pictureSide: 2048,
   thumbnailSide: 400,
   firstYear: 1970,

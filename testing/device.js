@@ -6,6 +6,7 @@ import {openDevice} from '~sync/device';
 import {queueOf} from '~sync/queue';
 import {createLocks} from '~utils/locks';
 import {PASSWORD} from './api';
+import {memoryFiles} from './memoryFiles';
 import {waitFor} from './waitFor';
 
 // Set `broken.read` or `broken.write` to make the disk fail.
@@ -36,7 +37,7 @@ export const memoryStorage = (rows = new Map()) => {
 // What survives a restart, and the network. `link.fault(config)` may give
 // 'drop' (the request is lost) or 'lose' (its reply is).
 export const makeHardware = site => {
-  const link = {online: true, fault: () => null, requests: []};
+  const link = {online: true, metered: false, fault: () => null, requests: []};
   const chances = new Set();
   const neighbours = new Set();
   const real = axios.getAdapter('http');
@@ -72,6 +73,8 @@ export const makeHardware = site => {
     baseUrl: site.url,
     adapter,
     storage: memoryStorage(),
+    files: memoryFiles(adapter),
+    isMetered: async () => link.metered,
     secrets: {
       read: async () => tokens,
       write: async next => {

@@ -80,7 +80,7 @@ test('a file comes back byte for byte, and a repeat stores nothing more', async 
   assert.equal(headers['content-type'], 'image/jpeg');
   assert.match(
     headers['content-disposition'],
-    /^inline; filename="O'Neil -Pipes- - _____.jpg"/,
+    /^inline; filename="O'Neil Pipes _____.jpg"/,
   );
 });
 

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {selectWrites} from '~redux/outbox';
 import {queueOf} from '~sync/queue';
 import {useDevice} from './useDevice';
+import {useUploads} from './useUploads';
 
 // `{waiting, refused}`; each of `refused` is `{write, dependents}`.
 export const useQueue = () =>
@@ -27,11 +28,15 @@ export const useSyncStatus = () => {
     cache.subscribe,
     () => cache.get().syncedAt,
   );
+  // A file whose document is still queued is counted with that write.
+  const {items} = useUploads();
+  const files = items.filter(item => !item.awaitsWrite);
+  const failedFiles = files.filter(item => item.failure).length;
   const counts = {
-    unsent: queue.waiting.length,
+    unsent: queue.waiting.length + files.length - failedFiles,
     refused: queue.refused.reduce(
       (sum, group) => sum + 1 + group.dependents.length,
-      0,
+      failedFiles,
     ),
     offered,
     offline: !!trouble || hold?.code === 'offline',

@@ -21,3 +21,9 @@ export const onConnectionChance = listener => {
     foreground.remove();
   };
 };
+
+// Mobile data, or another phone's hotspot.
+export const isMetered = async () => {
+  const {type, details} = await NetInfo.fetch();
+  return type === 'cellular' || !!details?.isConnectionExpensive;
+};

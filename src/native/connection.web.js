@@ -6,3 +6,6 @@ export const onConnectionChance = listener => {
   return () =>
     EVENTS.forEach(name => window.removeEventListener(name, listener));
 };
+
+// Only a phone's browser says that it is on mobile data.
+export const isMetered = async () => navigator.connection?.type === 'cellular';

@@ -5,14 +5,26 @@ import {clockSlice} from './clock';
 import {connectionSlice} from './connection';
 import {outboxSlice} from './outbox';
 import {preferencesSlice} from './preferences';
+import {transfersSlice} from './transfers';
+import {uploadsSlice} from './uploads';
 
-const STORED_SLICES = [accountSlice, clockSlice, outboxSlice, preferencesSlice];
+const STORED_SLICES = [
+  accountSlice,
+  clockSlice,
+  outboxSlice,
+  preferencesSlice,
+  uploadsSlice,
+];
 
 export const STORED_NAMES = STORED_SLICES.map(slice => slice.name);
 
 export const STORED_STATE_ADOPTED = 'storedStateAdopted';
 
-const combined = combineSlices(...STORED_SLICES, connectionSlice);
+const combined = combineSlices(
+  ...STORED_SLICES,
+  connectionSlice,
+  transfersSlice,
+);
 
 export const reducer = (state, action) =>
   action.type === STORED_STATE_ADOPTED

@@ -1,5 +1,6 @@
 // Everything that runs outside React, put together for one device.
-// `parts` are its abilities: {baseUrl, storage, secrets, tabs, onConnectionChance}.
+// `parts` are its abilities: {baseUrl, storage, secrets, tabs, files, isMetered,
+// onConnectionChance}.
 // Tests may also give `deviceTime`, an axios `adapter`, and `pacing` for backoff.
 import {QueryClient} from '@tanstack/react-query';
 import {toInstant} from '~domain/calendar';
@@ -10,6 +11,9 @@ import {createAppStore} from '~redux/store';
 import {createHttp} from '~services/http';
 import {createAccount} from './account';
 import {createCache} from './cache';
+import {createCapture} from './files/capture';
+import {createShelf} from './files/shelf';
+import {createUploads} from './files/uploads';
 import {createOutbox} from './outbox';
 import {startSession} from './session';
 import {createView} from './view';
@@ -50,6 +54,9 @@ export const openDevice = async parts => {
   device.cache = createCache(device);
   device.view = createView(device);
   device.outbox = createOutbox(device);
+  device.shelf = createShelf(device);
+  device.capture = createCapture(device);
+  device.uploads = createUploads(device);
   device.account = createAccount(device);
   device.refresh = async () => device.session?.refresh();
 
@@ -61,6 +68,7 @@ export const openDevice = async parts => {
     if (ended || !memberId) {
       // A cache that could not be cleared is still never opened for anyone else.
       await device.cache.clear().catch(() => {});
+      await device.shelf.clearCopies().catch(() => {});
     }
     if (memberId) {
       await device.cache.open(memberId);

@@ -11,6 +11,7 @@ import {
   writeQueued,
   writesRemoved,
 } from '~redux/outbox';
+import {selectUploads, uploadsRemoved} from '~redux/uploads';
 import {Overlay} from './overlay';
 import {idsMadeBy, queueOf} from './queue';
 
@@ -102,7 +103,13 @@ export const createOutbox = ({commit, view, now}) => {
 
   // For a membership that has ended, whose work can never be sent.
   const discardAllOf = memberId =>
-    commit(state => dropping(memberId, selectWrites(state, memberId)));
+    commit(state => [
+      ...dropping(memberId, selectWrites(state, memberId)),
+      uploadsRemoved({
+        memberId,
+        ids: selectUploads(state, memberId).map(({id}) => id),
+      }),
+    ]);
 
   return {save, retry, revise, discard, discardAllOf};
 };

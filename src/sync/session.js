@@ -1,9 +1,12 @@
 // The background work of one signed-in member. It ends when they sign out.
+import {createFilesApi} from '~services/filesApi';
 import {createRecordsApi} from '~services/recordsApi';
 import {startFeed} from './feed';
 import {createOlderRecords} from './olderRecords';
 import {startReplay} from './replay';
 import {createSentLog} from './sentLog';
+import {startShelfKeeper} from './files/shelfKeeper';
+import {startUploader} from './files/uploader';
 
 export const startSession = (device, memberId) => {
   const {store, cache, http} = device;
@@ -12,12 +15,17 @@ export const startSession = (device, memberId) => {
     memberId,
     signal: ending.signal,
     api: createRecordsApi(http, memberId),
+    filesApi: createFilesApi(device, memberId),
     sentLog: createSentLog(device, memberId),
   };
   session.older = createOlderRecords(device, session);
 
   // Each has `nudge` (something changed) and `wake` (worth trying now).
-  const senders = [startReplay(device, session)];
+  const senders = [
+    startReplay(device, session),
+    startUploader(device, session),
+    startShelfKeeper(device, session),
+  ];
   const wakeSenders = () => senders.forEach(sender => sender.wake());
   const nudgeSenders = () => senders.forEach(sender => sender.nudge());
 

@@ -1,5 +1,6 @@
 // The device that the app is running on, with its real abilities.
-import {onConnectionChance} from '~native/connection';
+import {isMetered, onConnectionChance} from '~native/connection';
+import {files} from '~native/files';
 import {secrets} from '~native/secrets';
 import {serverAddress} from '~native/serverAddress';
 import {storage} from '~native/storage';
@@ -12,5 +13,7 @@ export const openThisDevice = () =>
     storage,
     secrets,
     tabs,
+    files,
+    isMetered,
     onConnectionChance,
   });

@@ -1,8 +1,11 @@
 // react-native-fs, on a temporary folder of the real disk.
 import {Buffer} from 'node:buffer';
+import {createHash} from 'node:crypto';
 import fs from 'node:fs';
+import http from 'node:http';
 import os from 'node:os';
 import path from 'node:path';
+import {buffer} from 'node:stream/consumers';
 
 const device = fs.mkdtempSync(
   path.join(process.env.TEST_DEVICES ?? os.tmpdir(), 'device-'),
@@ -65,3 +68,28 @@ export const readdir = jest.fn(async parent => fs.readdirSync(onDisk(parent)));
 export const readDir = jest.fn(async parent =>
   Promise.all((await readdir(parent)).map(name => stat(`${parent}/${name}`))),
 );
+
+export const touch = jest.fn(async (file, time) =>
+  fs.utimesSync(onDisk(file), time, time),
+);
+export const hash = jest.fn(async (file, algorithm) =>
+  createHash(algorithm)
+    .update(fs.readFileSync(onDisk(file)))
+    .digest('hex'),
+);
+export const getFSInfo = jest.fn(async () => ({freeSpace: 1e10}));
+
+// Like the real one, it resolves on a refusal too, and then writes no file.
+export const downloadFile = jest.fn(({fromUrl, toFile, headers}) => ({
+  jobId: 1,
+  promise: new Promise((resolve, reject) =>
+    http.get(fromUrl, {headers, agent: false}, resolve).on('error', reject),
+  ).then(async response => {
+    const bytes = await buffer(response);
+    if (response.statusCode === 200) {
+      fs.writeFileSync(toFile, bytes);
+    }
+    return {statusCode: response.statusCode};
+  }),
+}));
+export const stopDownload = jest.fn();

@@ -1,0 +1,44 @@
+// The files that are still only on this device.
+import {useMemo} from 'react';
+import {shallowEqual, useSelector} from 'react-redux';
+import {selectUnsentUploads, selectUploadsById} from '~sync/files/uploadList';
+import {useDevice} from './useDevice';
+
+export {WIFI_ONLY} from '~sync/files/uploadList';
+
+// `pending` and `failed` are counts. The other names are the actions of sync/files/uploads.js.
+export const useUploads = () => {
+  const {uploads} = useDevice();
+  const items = useSelector(selectUnsentUploads);
+  return useMemo(() => {
+    const failed = items.filter(item => item.failure).length;
+    return {items, pending: items.length - failed, failed, ...uploads};
+  }, [items, uploads]);
+};
+
+// One document's upload from this device. It renders again only for that one.
+export const useUpload = id =>
+  useSelector(state => {
+    const upload = selectUploadsById(state).get(id);
+    return {
+      queued: !!upload,
+      failure: upload?.failure?.message,
+      awaitsWifi: upload?.awaitsWifi,
+      progress: state.transfers.progress[id],
+      snag: state.transfers.snags[id],
+      justSent:
+        !upload &&
+        !!state.uploads[state.account.memberId]?.some(each => each.id === id),
+    };
+  }, shallowEqual);
+
+// The present run of uploads: how many are `finished`, and how far the rest have come.
+export const useUploadRun = () =>
+  useSelector(({transfers: {finished, progress}}) => {
+    const shares = Object.values(progress);
+    return {
+      finished,
+      running: shares.length,
+      underWay: shares.reduce((sum, share) => sum + share, 0),
+    };
+  }, shallowEqual);

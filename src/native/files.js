@@ -1,0 +1,127 @@
+// The phone's files. A stored file is known by its name, since iOS moves the app's
+// folder at each update. A source is the path of a temporary file.
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import * as disk from '@dr.pogodin/react-native-fs';
+import {v4 as newId} from 'uuid';
+import {HEAD_LENGTH} from '~domain/files';
+import {diskFull} from '~utils/fileFaults';
+
+// Not the cache folder, which the system empties when it likes.
+const FOLDER = `${disk.DocumentDirectoryPath}/job-files`;
+const SPARE_BYTES = 30 * 1024 * 1024;
+const SILENCE_MS = 30000;
+
+// iOS takes an address with no extension for a PNG in the app's bundle.
+const EXTENSION = '.bin';
+const pathOf = name => `${FOLDER}/${name}${EXTENSION}`;
+const uriOf = path => `file://${encodeURI(path)}`;
+
+const discard = async path => {
+  if (await disk.exists(path)) {
+    await disk.unlink(path);
+  }
+};
+
+const touch = name => disk.touch(pathOf(name), new Date());
+
+const download = async ({url, headers, signal}) => {
+  const source = `${disk.CachesDirectoryPath}/${newId()}`;
+  let giveUp;
+  const cutOff = new Promise((_resolve, reject) => {
+    giveUp = () => reject(new Error('The download was cut off.'));
+  });
+  const {jobId, promise} = disk.downloadFile({
+    fromUrl: url,
+    toFile: source,
+    headers,
+    cacheable: false,
+    connectionTimeout: SILENCE_MS,
+    readTimeout: SILENCE_MS,
+    // On iOS a download that could be resumed never settles, and only calls this.
+    resumable: giveUp,
+  });
+  signal.addEventListener('abort', giveUp);
+  try {
+    const {statusCode} = await Promise.race([promise, cutOff]);
+    return {status: statusCode, source};
+  } catch (error) {
+    disk.stopDownload(jobId);
+    await discard(source);
+    throw error;
+  } finally {
+    signal.removeEventListener('abort', giveUp);
+  }
+};
+
+export const files = {
+  list: async () =>
+    ((await disk.exists(FOLDER)) ? await disk.readDir(FOLDER) : []).map(
+      file => ({
+        name: file.name.replace(EXTENSION, ''),
+        sizeBytes: Number(file.size),
+        at: file.mtime.getTime(),
+      }),
+    ),
+
+  find: async name =>
+    (await disk.exists(pathOf(name))) ? uriOf(pathOf(name)) : null,
+
+  // A rename, so that the file is there whole or not at all. iOS never renames over a file.
+  keep: async (source, name) => {
+    await disk.mkdir(FOLDER);
+    if (!(await disk.exists(pathOf(name)))) {
+      await disk.moveFile(source, pathOf(name));
+    }
+    await touch(name);
+  },
+
+  touch,
+  remove: name => discard(pathOf(name)),
+  // The system clears temporary files in the end.
+  release: source => discard(source).catch(() => {}),
+  // The named copies that were made for sharing and opening.
+  clearHandedOut: () => discard(`${disk.CachesDirectoryPath}/shared`),
+
+  // Asked first, because the resizer crashes on iOS when it cannot write.
+  demandRoom: async bytes => {
+    if ((await disk.getFSInfo()).freeSpace < bytes + SPARE_BYTES) {
+      throw diskFull();
+    }
+  },
+
+  inspect: async source => {
+    const sizeBytes = Number((await disk.stat(source)).size);
+    const head = sizeBytes
+      ? await disk.read(source, HEAD_LENGTH, 0, 'base64')
+      : '';
+    return {sizeBytes, head: atob(head)};
+  },
+
+  checksum: source => disk.hash(source, 'sha256'),
+
+  // With no rotation of ours, both platforms turn the pixels by the EXIF
+  // orientation. Without `keepMeta` they write no tags, so the location goes.
+  shrink: async (source, {side, quality, format}) => {
+    const {path} = await ImageResizer.createResizedImage(
+      uriOf(source),
+      side,
+      side,
+      format === 'image/png' ? 'PNG' : 'JPEG',
+      quality,
+      0,
+      null,
+      false,
+      {mode: 'contain', onlyScaleDown: true},
+    );
+    return path;
+  },
+
+  // React Native's own networking sends it, since Android's react-native-fs cannot stop an upload.
+  formPart: async (name, mimeType) => ({
+    uri: uriOf(pathOf(name)),
+    name: 'file',
+    type: mimeType || 'application/octet-stream',
+  }),
+
+  download,
+};

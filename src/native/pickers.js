@@ -1,0 +1,78 @@
+// The phone's camera, photo library and file picker. Each gives a list, empty when
+// the user cancels, of `{name, mimeType, sizeBytes, open}`. `open()` gives a path.
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {v4 as newId} from 'uuid';
+import {pickerFault} from '~utils/fileFaults';
+
+const FAULTS = {permission: 'denied', camera_unavailable: 'unavailable'};
+
+// The iOS picker holds every chosen picture in memory at once.
+const PICTURES_AT_ONCE = 50;
+
+// Pickers escape their addresses, and react-native-fs does not unescape them.
+const pathOf = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+const picturesIn = ({errorCode, assets = []}, what) => {
+  if (errorCode) {
+    throw pickerFault(FAULTS[errorCode], what);
+  }
+  // Their names are made up, and the type of a HEIC is given as JPEG.
+  return assets.map(({uri, fileSize}) => ({
+    mimeType: 'image/jpeg',
+    sizeBytes: fileSize,
+    open: async () => pathOf(uri),
+  }));
+};
+
+// iOS shows a denied camera as a black screen and reports a cancel, so it is asked
+// first. Android hands over to its camera app, which needs no permission of ours.
+export const fromCamera = async () => {
+  const answer =
+    Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA));
+  if (answer && answer !== RESULTS.GRANTED) {
+    throw pickerFault(
+      answer === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied',
+      'camera',
+    );
+  }
+  return picturesIn(
+    await launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'}),
+    'camera',
+  );
+};
+
+export const fromLibrary = async ({many}) =>
+  picturesIn(
+    await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: many ? PICTURES_AT_ONCE : 1,
+    }),
+    'library',
+  );
+
+// Android gives a content:// address, which only the picker can copy.
+const copyOf = async ({uri, name}) => {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: newId()}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') {
+    throw new Error(`${name ?? 'That file'} could not be read.`);
+  }
+  return pathOf(copy.localUri);
+};
+
+export const fromFiles = async ({many}) => {
+  const chosen = await pick({allowMultiSelection: many}).catch(error =>
+    error.code === errorCodes.OPERATION_CANCELED ? [] : Promise.reject(error),
+  );
+  return chosen.map(file => ({
+    name: file.name,
+    mimeType: file.type,
+    sizeBytes: file.size,
+    open: () => copyOf(file),
+  }));
+};

@@ -1,0 +1,53 @@
+// Each member's files that the server has yet to confirm, oldest first.
+//
+// An upload is `{id, at, userId, document}`: the document's id, and the body that
+// created it, whose checksum names the stored file. Once the server has answered,
+// it also has `sent: {counter, generation}` or `failure: {code, message}`.
+import {createSlice} from '@reduxjs/toolkit';
+import {recordsAbandoned} from './outbox';
+
+const NO_UPLOADS = [];
+
+const onUploads =
+  change =>
+  (state, {payload}) => ({
+    ...state,
+    [payload.memberId]: change(state[payload.memberId] ?? NO_UPLOADS, payload),
+  });
+
+const without = onUploads((uploads, {ids}) =>
+  uploads.filter(({id}) => !ids.includes(id)),
+);
+
+export const uploadsSlice = createSlice({
+  name: 'uploads',
+  initialState: {},
+  reducers: {
+    uploadQueued: onUploads((uploads, {upload}) => [
+      ...uploads.filter(({id}) => id !== upload.id),
+      upload,
+    ]),
+    uploadsChanged: onUploads((uploads, {ids, fields}) =>
+      uploads.map(upload =>
+        ids.includes(upload.id) ? {...upload, ...fields} : upload,
+      ),
+    ),
+    uploadsRemoved: without,
+  },
+  extraReducers: builder => builder.addCase(recordsAbandoned, without),
+});
+
+export const {uploadQueued, uploadsChanged, uploadsRemoved} =
+  uploadsSlice.actions;
+
+export const selectUploads = (state, memberId = state.account.memberId) =>
+  state.uploads[memberId] ?? NO_UPLOADS;
+
+// Every member's, signed in or not.
+export const selectUnsentChecksums = state =>
+  new Set(
+    Object.values(state.uploads)
+      .flat()
+      .filter(upload => !upload.sent)
+      .map(upload => upload.document.checksum),
+  );

@@ -1,0 +1,187 @@
+// Keeps the device's files in step with its records: closes finished uploads,
+// queues again what a restored server lacks, fetches ahead, and makes room.
+import {lruMemoize} from '@reduxjs/toolkit';
+import {DAY_MS} from '~domain/calendar';
+import {
+  selectUnsentChecksums,
+  selectUploads,
+  uploadQueued,
+  uploadsRemoved,
+} from '~redux/uploads';
+import {startLoop} from '../loop';
+import {isAbsorbed} from '../queue';
+import {COPIES_CAP_BYTES, filesAhead} from './filesAhead';
+import {checksumIn} from './shelf';
+import {selectReadyUploads} from './uploadList';
+
+// A file with no record may be one that a restored server will ask for again,
+// for as long as sent writes are remembered.
+const STRAY_MS = 8 * DAY_MS;
+
+export const startShelfKeeper = (device, {memberId, signal}) => {
+  const {store, commit, cache, view, shelf, deviceTime, pacing} = device;
+  const {capBytes = COPIES_CAP_BYTES} = pacing ?? {};
+  const queue = () => selectUploads(store.getState(), memberId);
+  const revived = new Set();
+  const asked = new Set();
+  const wantedFor = lruMemoize(filesAhead);
+  let loaded = false;
+  let unsent = selectUnsentChecksums(store.getState());
+
+  const isRecorded = checksum =>
+    view.get().tables.documents.by('checksum', checksum).length > 0;
+
+  const retire = async confirmed => {
+    const isOver = upload => {
+      const record = confirmed.tables.documents.get(upload.id);
+      return upload.sent
+        ? isAbsorbed(upload, confirmed)
+        : record?.storageKey && record.checksum === upload.document.checksum;
+    };
+    const ids = queue()
+      .filter(isOver)
+      .map(({id}) => id);
+    if (ids.length) {
+      await commit(() => uploadsRemoved({memberId, ids}));
+    }
+  };
+
+  // Once for each database, so that a cache that lags cannot cause a loop.
+  const revive = async ({generation, tables}) => {
+    const queued = new Map(queue().map(upload => [upload.id, upload]));
+    const lacking = tables.documents
+      .by('storageKey', null)
+      .filter(
+        ({id, checksum, createdBy}) =>
+          createdBy === memberId &&
+          shelf.has(checksum) &&
+          view.get().tables.documents.get(id) &&
+          (!queued.has(id) || queued.get(id).failure?.code === 'not_found') &&
+          !revived.has(`${generation}/${id}`),
+      );
+    if (lacking.length) {
+      const userId = store.getState().account.user?.id;
+      await commit(() =>
+        lacking.map(
+          ({
+            id,
+            createdAt,
+            kind,
+            title,
+            jobId,
+            checksum,
+            mimeType,
+            sizeBytes,
+          }) => {
+            const document = {
+              kind,
+              title,
+              jobId,
+              checksum,
+              mimeType,
+              sizeBytes,
+            };
+            const upload = {
+              id,
+              at: createdAt,
+              userId,
+              document,
+              ...queued.get(id),
+              failure: null,
+            };
+            return uploadQueued({memberId, upload});
+          },
+        ),
+      );
+      lacking.forEach(({id}) => revived.add(`${generation}/${id}`));
+    }
+  };
+
+  // A discarded file goes at once. One that the server confirmed stays as a copy.
+  const dropDiscarded = async () => {
+    const before = unsent;
+    unsent = selectUnsentChecksums(store.getState());
+    const sent = new Set(queue().map(upload => upload.document.checksum));
+    const gone = [...before].filter(
+      checksum =>
+        !unsent.has(checksum) && !sent.has(checksum) && !isRecorded(checksum),
+    );
+    if (gone.length) {
+      await shelf.removeCopies(copies =>
+        copies.filter(({name}) => gone.includes(checksumIn(name))),
+      );
+    }
+  };
+
+  const surplusAmong = (copies, wanted) => {
+    const mayBeAskedFor = store.getState().connection.offered > 0;
+    const isStray = ({name, at}) =>
+      at < deviceTime() - STRAY_MS &&
+      !mayBeAskedFor &&
+      !isRecorded(checksumIn(name));
+    let room = capBytes;
+    return copies
+      .sort(
+        (left, right) =>
+          wanted.has(right.name) - wanted.has(left.name) || right.at - left.at,
+      )
+      .filter(copy => isStray(copy) || (room -= copy.sizeBytes) < 0);
+  };
+
+  const makeRoom = async wanted => {
+    const copies = shelf
+      .all()
+      .filter(({name}) => !unsent.has(checksumIn(name)));
+    if (surplusAmong(copies, wanted).length) {
+      await shelf.removeCopies(current => surplusAmong(current, wanted));
+    }
+  };
+
+  const fetchNext = async wanted => {
+    const state = store.getState();
+    if (state.connection.trouble || selectReadyUploads(state).length) {
+      return false;
+    }
+    const missing = [...wanted.values()].filter(
+      ({name}) => !shelf.has(name) && !asked.has(name),
+    );
+    const metered = missing.length > 0 && (await device.isMetered());
+    const next = missing.find(({large}) => !large || !metered);
+    if (next) {
+      await shelf.obtain(next.document, next.size).catch(error => {
+        if (error.code !== 'not_found') {
+          throw error;
+        }
+      });
+      // Fetched once a session at most, so that a full shelf never churns.
+      asked.add(next.name);
+    }
+    return !!next;
+  };
+
+  let tidied = {};
+  const step = async () => {
+    const confirmed = cache.get();
+    if (!view.get().loaded || confirmed.memberId !== memberId) {
+      return false;
+    }
+    if (!loaded) {
+      await shelf.reload();
+      loaded = true;
+    }
+    const {uploads} = store.getState();
+    const {documents, visits, jobs} = confirmed.tables;
+    const hour = device.now().slice(0, 13);
+    const wanted = wantedFor(documents, visits, jobs, hour, capBytes);
+    if (tidied.confirmed !== confirmed || tidied.uploads !== uploads) {
+      await dropDiscarded();
+      await retire(confirmed);
+      await revive(confirmed);
+      await makeRoom(wanted);
+      tidied = {confirmed, uploads};
+    }
+    return fetchNext(wanted);
+  };
+
+  return startLoop(step, signal, pacing);
+};

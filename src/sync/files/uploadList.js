@@ -1,0 +1,60 @@
+// Where each of a member's uploads stands, for the uploader and for the screens.
+import {createSelector} from '@reduxjs/toolkit';
+import {LIMITS} from '~domain/limits';
+import {selectWrites} from '~redux/outbox';
+import {selectPreference} from '~redux/preferences';
+import {selectUploads} from '~redux/uploads';
+import {idsMadeBy, queueOf} from '../queue';
+
+export const WIFI_ONLY = 'largeUploadsOnWifiOnly';
+
+export const isLarge = ({sizeBytes}) => sizeBytes > LIMITS.largeFileBytes;
+
+// The write that each unsent record waits for: `{}`, or the refused one.
+const unsentRecords = writes => {
+  const {waiting, refused} = queueOf(writes);
+  const ids = new Map(waiting.flatMap(idsMadeBy).map(id => [id, {}]));
+  for (const {write, dependents} of refused) {
+    [write, ...dependents].flatMap(idsMadeBy).forEach(id => ids.set(id, write));
+  }
+  return ids;
+};
+
+// The uploads that are not sent yet, each with `awaitsWrite`, `awaitsWifi`, and
+// `failure`, which may be that of a refused write, whose key is `refusedKey`.
+export const selectUnsentUploads = createSelector(
+  [
+    state => selectUploads(state),
+    state => selectWrites(state),
+    state => state.transfers.metered && !!selectPreference(state, WIFI_ONLY),
+  ],
+  (uploads, writes, sparing) => {
+    const unsent = uploads.length ? unsentRecords(writes) : null;
+    return uploads
+      .filter(upload => !upload.sent)
+      .map(upload => {
+        const write = unsent.get(upload.id);
+        return {
+          ...upload,
+          awaitsWrite: !!write,
+          awaitsWifi: sparing && isLarge(upload.document),
+          failure: write ? write.refusal : upload.failure,
+          refusedKey: write?.key,
+        };
+      });
+  },
+);
+
+export const selectUploadsById = createSelector(
+  [selectUnsentUploads],
+  uploads => new Map(uploads.map(upload => [upload.id, upload])),
+);
+
+export const selectReadyUploads = createSelector(
+  [selectUnsentUploads],
+  uploads =>
+    uploads.filter(
+      ({awaitsWrite, awaitsWifi, failure}) =>
+        !awaitsWrite && !awaitsWifi && !failure,
+    ),
+);

@@ -1,0 +1,159 @@
+// Sends the queued files, two at a time, each after the write that made its document.
+import {Refusal} from '~domain/refusals';
+import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
+import {uploadsChanged} from '~redux/uploads';
+import {startLoop} from '../loop';
+import {isRefusedForGood, troubleOf} from '../replay';
+import {nameOf} from './shelf';
+import {selectReadyUploads, selectUnsentUploads} from './uploadList';
+
+const LANES = [1, 2];
+const STALL_MS = 45000;
+const MOST_STALL_FACTOR = 6;
+// After this many tries an upload lets the others go first.
+const TRIES_A_TURN = 3;
+
+export const startUploader = (device, {memberId, filesApi, signal}) => {
+  const {store, commit, cache, tabs, files, shelf, pacing} = device;
+  const {stallMs = STALL_MS} = pacing ?? {};
+  // The way to stop each upload that is under way.
+  const running = new Map();
+  const tries = new Map();
+  const stalls = new Map();
+
+  const ready = () =>
+    store.getState().account.memberId === memberId && !signal.aborted
+      ? selectReadyUploads(store.getState())
+      : [];
+  const isReady = id => ready().some(upload => upload.id === id);
+
+  const rank = ({id, document}) =>
+    2 * Math.floor((tries.get(id) ?? 0) / TRIES_A_TURN) +
+    (document.kind === 'receipt' ? 0 : 1);
+
+  // Any progress at all buys more time. The last bytes can sit unseen in the
+  // system's buffers on a weak signal, so each stall makes the next wait longer.
+  const send = async (upload, stopper) => {
+    const {id} = upload;
+    if (!(await files.find(nameOf(upload.document)))) {
+      throw new Refusal('not_found', 'The file is no longer on this phone.');
+    }
+    const factor = stalls.get(id) ?? 1;
+    let watchdog;
+    let over = false;
+    const onProgress = progress => {
+      clearTimeout(watchdog);
+      if (!over) {
+        watchdog = setTimeout(() => {
+          stalls.set(id, Math.min(factor + 1, MOST_STALL_FACTOR));
+          stopper.abort();
+        }, stallMs * factor);
+        store.dispatch(transferMoved({id, progress}));
+      }
+    };
+    onProgress(0);
+    try {
+      return await filesApi.upload(upload, {
+        signal: stopper.signal,
+        onProgress,
+      });
+    } finally {
+      over = true;
+      clearTimeout(watchdog);
+    }
+  };
+
+  const attempt = async (upload, stopper) => {
+    const {id} = upload;
+    const note = fields =>
+      commit(() => uploadsChanged({memberId, ids: [id], fields}));
+    const {generation} = cache.get();
+    const outcome = {id};
+    try {
+      const counter = await send(upload, stopper);
+      await shelf.touch(nameOf(upload.document));
+      await note({sent: {counter, generation}});
+      outcome.finished = true;
+    } catch (error) {
+      if (!isRefusedForGood(error)) {
+        tries.set(id, (tries.get(id) ?? 0) + 1);
+        outcome.snag = error.code !== 'offline' && error.message;
+        throw error;
+      }
+      await note({failure: troubleOf(error)});
+      // Only so that the office can see it. This device's list is what counts.
+      filesApi.reportFailure(id, signal).catch(() => {});
+    } finally {
+      store.dispatch(transferEnded(outcome));
+    }
+  };
+
+  const noteNetwork = async () =>
+    store.dispatch(transfersNoted({metered: await device.isMetered()}));
+
+  const sendNext = async () => {
+    const [upload] = ready()
+      .filter(({id}) => !running.has(id))
+      .sort((left, right) => rank(left) - rank(right));
+    if (!upload) {
+      return false;
+    }
+    const stopper = new AbortController();
+    running.set(upload.id, stopper);
+    try {
+      await tabs.lock(`upload/${upload.id}`, async () => {
+        await noteNetwork();
+        // Another tab may have sent it while this one waited.
+        await commit(() => null);
+        if (isReady(upload.id)) {
+          await attempt(upload, stopper);
+        }
+      });
+    } finally {
+      running.delete(upload.id);
+    }
+    return true;
+  };
+
+  const lanes = LANES.map(lane =>
+    startLoop(
+      async () =>
+        ready().length > 0 &&
+        !!cache.get().generation &&
+        tabs.lock(`upload lane ${lane}`, sendNext),
+      signal,
+      pacing,
+    ),
+  );
+  signal.addEventListener('abort', () => running.forEach(each => each.abort()));
+
+  let known = [];
+  const nudge = () => {
+    const state = store.getState();
+    const now = ready();
+    if (now !== known) {
+      const before = new Set(known.map(({id}) => id));
+      known = now;
+      // One that was discarded, or must now wait for Wi-Fi, stops at once.
+      running.forEach((stopper, id) => isReady(id) || stopper.abort());
+      // A new file never waits out another's backoff.
+      if (now.some(({id}) => !before.has(id))) {
+        lanes.forEach(lane => lane.wake());
+      }
+    }
+    lanes.forEach(lane => lane.nudge());
+    const isIdle = selectUnsentUploads(state).every(upload => upload.failure);
+    if (isIdle && state.transfers.finished) {
+      store.dispatch(transfersNoted({finished: 0}));
+    }
+  };
+
+  const wake = () => {
+    tries.clear();
+    // Each upload asks again, and reports a failure to answer.
+    noteNetwork().catch(() => {});
+    lanes.forEach(lane => lane.wake());
+  };
+
+  return {wake, nudge, done: Promise.all(lanes.map(lane => lane.done))};
+};
