@@ -4,6 +4,8 @@ import 'react-native-get-random-values';
 import 'react-native-gesture-handler';
 import {AppRegistry} from 'react-native';
 import App from './src/App';
+import {catchReminderTapsInBackground} from './src/native/reminders';
 import {name} from './app.json';
 
+catchReminderTapsInBackground();
 AppRegistry.registerComponent(name, () => App);

@@ -21,14 +21,14 @@ function* update(books, id, body) {
   books.edit('customers', id, withPhoneRead(books, body));
 }
 
+export const whyCustomerStays = (name, kind) =>
+  `${name} has ${kind}, so they cannot be deleted. Archive them instead.`;
+
 function* remove(books, id) {
   const {name} = yield* books.need('customers', id);
   for (const kind of ['jobs', 'invoices']) {
     if ((yield* books.where(kind, {customerId: id})).length) {
-      throw new Refusal(
-        'delete_blocked',
-        `${name} has ${kind}, so they cannot be deleted. Archive them instead.`,
-      );
+      throw new Refusal('delete_blocked', whyCustomerStays(name, kind));
     }
   }
   for (const document of yield* books.where('documents', {customerId: id})) {

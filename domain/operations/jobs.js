@@ -93,18 +93,23 @@ function* update(books, id, {status, ...body}) {
   }
 }
 
+// Why a job with these invoices cannot be deleted, if it cannot.
+export const whyJobStays = invoices => {
+  const blocker = invoices.find(invoice => invoice.status !== 'void');
+  return (
+    blocker &&
+    (blocker.status === 'draft'
+      ? "Delete this job's draft invoice first."
+      : "Void this job's invoices first.")
+  );
+};
+
 function* remove(books, id) {
   yield* books.need('jobs', id);
   const under = {jobId: id};
-  const invoices = yield* books.where('invoices', under);
-  const blocker = invoices.find(invoice => invoice.status !== 'void');
-  if (blocker) {
-    throw new Refusal(
-      'delete_blocked',
-      blocker.status === 'draft'
-        ? "Delete this job's draft invoice first."
-        : "Void this job's invoices first.",
-    );
+  const obstacle = whyJobStays(yield* books.where('invoices', under));
+  if (obstacle) {
+    throw new Refusal('delete_blocked', obstacle);
   }
   // Hours worked, invoice numbers and revenue outlive the job.
   for (const kind of ['timeEntries', 'invoices', 'payments']) {

@@ -79,10 +79,17 @@ export const withinDays = (query, kind, {from, to}, timeZone) => {
 };
 
 // A technician searches only the fields that they may read.
-const searchedText = (member, kind) =>
+const ownText = (member, kind) =>
   kind === 'customers' && !readableFields(member, kind).includes('email')
     ? sql`lower(name) || ' ' || coalesce("phoneE164", '')`
     : sql.ref('searchText');
+
+// A job is also found by its customer.
+const searchedText = (member, kind) =>
+  kind === 'jobs'
+    ? sql`"searchText" || ' ' || (select ${ownText(member, 'customers')} from customers
+        where customers."businessId" = jobs."businessId" and customers.id = jobs."customerId")`
+    : ownText(member, kind);
 
 const matching = (text, q) => eb =>
   eb.or(

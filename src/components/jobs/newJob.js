@@ -24,23 +24,25 @@ export const newJobSchema = ({customerId}) =>
     address: jobSchema.fields.address,
   });
 
+// Gives the job's `customerId`, and the `step` that makes them when they are new.
+export const customerFrom = (values, business) => {
+  if (values.customerId) {
+    return {customerId: values.customerId, step: null};
+  }
+  const phone = values.customerPhone.trim();
+  const step = createStep('customers', {
+    name: values.customerName,
+    phoneE164: phone && toE164(phone, business.country, 'customerPhone'),
+    email: values.customerEmail,
+    address: values.address,
+  });
+  return {customerId: step.id, step};
+};
+
 // Gives `{jobId, steps}`. `more` holds any other fields of the job.
 export const newJobSteps = (values, business, more) => {
-  const {customerId, customerName, customerEmail, title, address} = values;
-  const phone = values.customerPhone.trim();
-  const customer =
-    !customerId &&
-    createStep('customers', {
-      name: customerName,
-      phoneE164: phone && toE164(phone, business.country, 'customerPhone'),
-      email: customerEmail,
-      address,
-    });
-  const job = createStep('jobs', {
-    customerId: customerId ?? customer.id,
-    title,
-    address,
-    ...more,
-  });
-  return {jobId: job.id, steps: customer ? [customer, job] : [job]};
+  const {customerId, step} = customerFrom(values, business);
+  const {title, address} = values;
+  const job = createStep('jobs', {customerId, title, address, ...more});
+  return {jobId: job.id, steps: [step, job].filter(Boolean)};
 };

@@ -1,8 +1,8 @@
 // Jobs as a picker's options: open ones first, the newest on top.
 import {useMemo} from 'react';
+import {sortedJobs} from '~domain/jobFilters';
 import {isOpenJob, JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {useTable} from '~hooks/useRecords';
-import {newestFirst} from '~utils/newestFirst';
 
 const optionOf = (job, customer) => ({
   value: job.id,
@@ -26,10 +26,9 @@ export const useJobOptions = ({filter = notCancelled, chosen, none} = {}) => {
   return useMemo(
     () => [
       ...(none ? [{value: null, label: none}] : []),
-      ...jobs.all
-        .filter(job => job.id === chosen || filter(job))
-        .sort((a, b) => isOpenJob(b) - isOpenJob(a) || newestFirst(a, b))
-        .map(job => optionOf(job, customers.get(job.customerId))),
+      ...sortedJobs(
+        jobs.all.filter(job => job.id === chosen || filter(job)),
+      ).map(job => optionOf(job, customers.get(job.customerId))),
     ],
     [jobs, customers, filter, chosen, none],
   );

@@ -22,6 +22,7 @@ export {Field, useFormField} from './forms/Field';
 export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
 export {FormPage, FormSheet} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';
+export {HeaderMenu} from './HeaderMenu';
 export {InsetsWithout} from './InsetsWithout';
 export {Divider, Row, Stack, Touch} from './layout';
 export {List} from './List';

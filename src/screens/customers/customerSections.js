@@ -1,9 +1,10 @@
 // The cards on a customer's page, in order. Each component gets `{customer}`
 // and is drawn inside the page's scrolling body.
 import {CustomerInvoices} from '../billing/CustomerInvoices';
+import {CustomerJobs} from './CustomerJobs';
 
 export const customerSections = [
-  // jobs
+  {name: 'Jobs', component: CustomerJobs},
 
   {name: 'Invoices', component: CustomerInvoices},
 

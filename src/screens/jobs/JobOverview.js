@@ -1,13 +1,66 @@
-// A job's first tab.
-import {Card, Text} from '~components/kit';
-import {JobStatusPill} from '~components/jobs/JobStatusPill';
+// A job's first tab. A technician gets it with no money and nothing to edit.
+import {useNavigation} from '@react-navigation/native';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import {ContactButtons} from '~components/customers/ContactButtons';
 import {JobTabBody} from '~components/jobs/JobTabBody';
+import {Card, Fact, ListRow, TitledCard} from '~components/kit';
+import {formatPin, pinOf} from '~domain/coordinates';
+import {formatPhone} from '~domain/phoneNumbers';
+import {useAccount} from '~hooks/useAccount';
+import {useRecord} from '~hooks/useRecords';
+import {canShowMap, PinMap} from '~native/PinMap';
+import {JobSummary} from './JobSummary';
+import {NextSteps} from './NextSteps';
 
-export const JobOverview = ({job}) => (
-  <JobTabBody>
-    <Card>
-      <Text variant="subheading">{job.title}</Text>
-      <JobStatusPill job={job} />
+const JobCustomer = ({customer}) => {
+  const {business, can} = useAccount();
+  const {navigate} = useNavigation();
+  const {id, name, phoneE164} = customer;
+  return (
+    <Card label="Customer">
+      <ListRow
+        icon={User}
+        title={name}
+        subtitle={phoneE164 && formatPhone(phoneE164, business.country)}
+        onPress={can('runJobs') && (() => navigate('Customer', {id}))}
+      />
+      <ContactButtons
+        customer={customer}
+        callVariant={can('runJobs') ? 'outline' : 'main'}
+      />
     </Card>
-  </JobTabBody>
-);
+  );
+};
+
+const JobPlace = ({job, editable}) => {
+  const {navigate} = useNavigation();
+  const pin = pinOf(job);
+  const link = editable && {
+    label: pin ? 'Move pin' : 'Set a pin',
+    onPress: () => navigate('JobPin', {id: job.id}),
+  };
+  return (
+    !!(pin || editable) && (
+      <TitledCard title="Location" link={link}>
+        {pin && canShowMap() && <PinMap pin={pin} centre={pin} height={180} />}
+        <Fact icon={MapPin}>{job.address || 'No address yet'}</Fact>
+        <Fact icon={Crosshair}>{pin && formatPin(pin)}</Fact>
+      </TitledCard>
+    )
+  );
+};
+
+export const JobOverview = ({job}) => {
+  const editable = useAccount().canChange('runJobs');
+  const customer = useRecord('customers', job.customerId);
+  return (
+    <JobTabBody>
+      <JobSummary job={job} />
+      {editable && <NextSteps job={job} />}
+      {customer && <JobCustomer customer={customer} />}
+      <JobPlace {...{job, editable}} />
+    </JobTabBody>
+  );
+};

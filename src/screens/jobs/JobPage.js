@@ -3,11 +3,12 @@ import {Page, SectionBoundary, UnderlineTabs} from '~components/kit';
 import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {JobMenu} from './JobMenu';
 import {jobTabs} from './jobTabs';
 import {MissingJob} from './MissingJob';
 
-export const JobDetail = ({id, tab, onTab}) => {
-  const {can} = useAccount();
+export const JobDetail = ({id, tab, onTab, onDeleted}) => {
+  const {can, canChange} = useAccount();
   const {record: job, ...fetching} = useRecordOrFetch('jobs', id);
   if (!job) {
     return <MissingJob {...fetching} />;
@@ -19,6 +20,7 @@ export const JobDetail = ({id, tab, onTab}) => {
       scroll={false}
       maxWidth={null}
       title={job.title}
+      actions={canChange('runJobs') && <JobMenu {...{job, onTab, onDeleted}} />}
       subtitle={[JOB_STATUS_NAMES[job.status], job.address]
         .filter(Boolean)
         .join(' · ')}>
@@ -40,5 +42,6 @@ export const JobPage = ({route: {params}, navigation}) => (
     id={params.id}
     tab={params.tab}
     onTab={tab => navigation.setParams({tab})}
+    onDeleted={navigation.goBack}
   />
 );

@@ -1,0 +1,28 @@
+// Which reminders a phone should be holding for one person's visits.
+import {addMs, MINUTE_MS} from './calendar.js';
+import {isOnSchedule} from './schedule/days.js';
+import {whenText} from './schedule/wording.js';
+
+// iOS keeps 64 pending notifications and drops the rest without a word.
+export const MOST_REMINDERS = 60;
+
+// A reminder stays in the plan until its visit starts, so that one which Android
+// delivers late is not withdrawn first. Its id changes whenever its time does.
+export const planReminders = ({visits, jobs, leadMinutes, now, timeZone}) =>
+  visits
+    .filter(visit => visit.startAt > now && isOnSchedule(visit, jobs))
+    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))
+    .slice(0, MOST_REMINDERS)
+    .map(visit => {
+      const job = jobs.get(visit.jobId);
+      const at = addMs(visit.startAt, -leadMinutes * MINUTE_MS);
+      return {
+        id: `${visit.id}@${at}`,
+        at,
+        jobId: job.id,
+        title: job.title,
+        body: [whenText(visit, timeZone), job.address]
+          .filter(Boolean)
+          .join(' · '),
+      };
+    });

@@ -1,0 +1,132 @@
+// Local notifications, which the system delivers with the app closed and no signal.
+import {Platform} from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import {createLocks} from '~utils/locks';
+
+const CHANNEL = {
+  id: 'visits',
+  name: 'Visit reminders',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+// notifee throws on a time that has passed by the moment it is asked.
+const SOONEST_MS = 2000;
+
+const lock = createLocks();
+const inTurn = work => lock('reminders', work);
+
+// `allowed` is whether notifications show; `exact`, whether they show on the minute.
+const accessOf = async ({authorizationStatus, android}) => ({
+  allowed:
+    authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL.id)),
+  exact:
+    Platform.OS !== 'android' ||
+    android.alarm !== AndroidNotificationSetting.DISABLED,
+});
+
+const readAccess = () => notifee.getNotificationSettings().then(accessOf);
+
+// Android reads a notification's text as HTML.
+const asPlainText = text =>
+  Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+
+const notificationOf = ({id, title, body, jobId}) => ({
+  id,
+  title: asPlainText(title),
+  body: asPlainText(body),
+  data: {jobId},
+  ios: {sound: 'default'},
+  android: {
+    channelId: CHANNEL.id,
+    smallIcon: 'ic_notification',
+    pressAction: {id: 'default'},
+  },
+});
+
+// Without the alarm permission notifee drops an exact trigger and reports success.
+const triggerOf = (timestamp, exact) => ({
+  type: TriggerType.TIMESTAMP,
+  timestamp,
+  alarmManager: {
+    type: exact
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+  },
+});
+
+// Leaves the system holding these and no others. `now()` is the corrected clock.
+// Each is set afresh, because Android forgets its alarms on a force stop.
+const hold = (planned, now) =>
+  inTurn(async () => {
+    const {allowed, exact} = await readAccess();
+    const wanted = allowed ? planned : [];
+    const pending = await notifee.getTriggerNotificationIds();
+    const stale = pending.filter(id => !wanted.some(each => each.id === id));
+    if (stale.length) {
+      await notifee.cancelTriggerNotifications(stale);
+    }
+    if (wanted.length) {
+      await notifee.createChannel(CHANNEL);
+    }
+    for (const reminder of wanted) {
+      const waitMs = Date.parse(reminder.at) - Date.parse(now());
+      if (waitMs >= SOONEST_MS) {
+        await notifee.createTriggerNotification(
+          notificationOf(reminder),
+          triggerOf(Date.now() + waitMs, exact),
+        );
+      }
+    }
+  });
+
+// A tap waits here until the app has a screen to open.
+const taps = {waiting: null, listener: null, launchRead: false};
+
+const deliver = notification => {
+  const jobId = notification?.data?.jobId ?? taps.waiting;
+  taps.waiting = taps.listener ? null : jobId;
+  if (jobId) {
+    taps.listener?.(jobId);
+  }
+};
+
+const onEvent = async ({type, detail}) => {
+  if (type === EventType.PRESS) {
+    deliver(detail.notification);
+  }
+};
+
+const onTap = listener => {
+  taps.listener = listener;
+  const stop = notifee.onForegroundEvent(onEvent);
+  const launch = taps.launchRead ? null : notifee.getInitialNotification();
+  taps.launchRead = true;
+  Promise.resolve(launch).then(opened => deliver(opened?.notification));
+  return () => {
+    taps.listener = null;
+    stop();
+  };
+};
+
+// notifee needs this before the app starts.
+export const catchReminderTapsInBackground = () =>
+  notifee.onBackgroundEvent(onEvent);
+
+export const reminders = {
+  readAccess,
+  askForAccess: () => notifee.requestPermission().then(accessOf),
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  hold,
+  clear: () => inTurn(() => notifee.cancelAllNotifications()),
+  onTap,
+};

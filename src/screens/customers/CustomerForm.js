@@ -1,0 +1,84 @@
+// Adds or edits a customer.
+import {useMemo} from 'react';
+import {CustomerMatches} from '~components/customers/CustomerMatches';
+import {FormPage, TextField, useForm} from '~components/kit';
+import {lookalikesOf} from '~domain/customerSearch';
+import {formatPhone} from '~domain/phoneNumbers';
+import {customerSchema} from '~domain/schemas/work';
+import {useLastKnown} from '~hooks/useLastKnown';
+import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {createStep, editStep} from '~utils/steps';
+import {MissingCustomer} from './MissingCustomer';
+
+const valuesOf = ({name, phoneE164, email, address, notes}, country) => ({
+  name: name ?? '',
+  phoneE164: phoneE164 ? formatPhone(phoneE164, country) : '',
+  email: email ?? '',
+  address: address ?? '',
+  notes: notes ?? '',
+});
+
+// Only a hint: two customers may share a name or a number.
+const Lookalikes = ({onChoose}) => {
+  const {values, saving} = useForm();
+  const {name, phoneE164: phone} = values;
+  const {all} = useTable('customers');
+  const found = useMemo(
+    () => lookalikesOf(all, {name, phone}),
+    [all, name, phone],
+  );
+  return (
+    !saving && (
+      <CustomerMatches
+        title="You may have this customer already"
+        customers={found}
+        onChoose={onChoose}
+      />
+    )
+  );
+};
+
+export const CustomerForm = ({route: {params: {id} = {}}, navigation}) => {
+  const {country} = useBusiness();
+  const customer = useLastKnown(id, useRecord('customers', id));
+  const save = useSave();
+  if (id && !customer) {
+    return <MissingCustomer />;
+  }
+
+  const add = async values => {
+    const step = createStep('customers', values);
+    await save(step);
+    navigation.replace('Customer', {id: step.id});
+  };
+
+  const edit = async (values, {initialValues}) => {
+    await save(editStep('customers', id, initialValues, values));
+    navigation.goBack();
+  };
+
+  return (
+    <FormPage
+      title={id ? 'Edit customer' : 'New customer'}
+      initialValues={valuesOf(customer ?? {}, country)}
+      schema={customerSchema}
+      onSubmit={id ? edit : add}>
+      <TextField name="name" label="Name" kind="name" autoFocus={!id} />
+      <TextField name="phoneE164" label="Phone" kind="phone" />
+      {!id && (
+        <Lookalikes
+          onChoose={other => navigation.navigate('Customer', {id: other.id})}
+        />
+      )}
+      <TextField name="email" label="Email" kind="email" />
+      <TextField name="address" label="Address" kind="name" />
+      <TextField
+        multiline
+        name="notes"
+        label="Notes"
+        hint="For the office. Technicians never see these."
+      />
+    </FormPage>
+  );
+};

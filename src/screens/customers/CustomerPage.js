@@ -1,0 +1,143 @@
+// One customer: a screen on a phone, and the right pane on a tablet.
+import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Receipt from 'lucide-react-native/icons/receipt';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {ContactButtons} from '~components/customers/ContactButtons';
+import {
+  Banner,
+  Fact,
+  FigureCard,
+  HeaderMenu,
+  Page,
+  Row,
+  SectionBoundary,
+  Text,
+  TitledCard,
+  UnsentPill,
+} from '~components/kit';
+import {formatInstant} from '~domain/calendar';
+import {formatPhone} from '~domain/phoneNumbers';
+import {useAccount} from '~hooks/useAccount';
+import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
+import {customerSections} from './customerSections';
+import {MissingCustomer} from './MissingCustomer';
+import {useBalanceOwed} from './useBalanceOwed';
+import {useCustomerActions} from './useCustomerActions';
+
+const Contact = ({customer, onEdit}) => {
+  const {country} = useBusiness();
+  const unsent = useIsUnsent(customer.id);
+  const {phoneE164, email, address, notes} = customer;
+  return (
+    <TitledCard
+      title="Contact"
+      right={unsent && <UnsentPill />}
+      link={onEdit && {label: 'Edit', onPress: onEdit}}>
+      <Fact icon={Phone} color="text">
+        {phoneE164 && formatPhone(phoneE164, country)}
+      </Fact>
+      <Fact icon={Mail} color="text">
+        {email}
+      </Fact>
+      <Fact icon={MapPin} color="text">
+        {address}
+      </Fact>
+      {!(phoneE164 || email || address) && (
+        <Text color="muted">No phone, email or address yet.</Text>
+      )}
+      <Fact icon={StickyNote}>{notes}</Fact>
+      <ContactButtons customer={customer} callVariant="main" />
+    </TitledCard>
+  );
+};
+
+const Balance = ({customer}) => {
+  const {balance, overdue} = useBalanceOwed(customer.id);
+  return (
+    <Row>
+      <FigureCard
+        icon={Receipt}
+        label="Outstanding balance"
+        value={balance}
+        note={overdue && `${overdue} overdue`}
+        noteColor="danger"
+      />
+    </Row>
+  );
+};
+
+const FoundCustomer = ({customer, onDeleted}) => {
+  const {business, canChange} = useAccount();
+  const {navigate} = useNavigation();
+  const {archive, unarchive, remove} = useCustomerActions(customer, onDeleted);
+  const editable = canChange('runJobs');
+  const edit = () => navigate('CustomerForm', {id: customer.id});
+  const restore = {
+    label: 'Unarchive',
+    icon: ArchiveRestore,
+    onPress: unarchive,
+  };
+  const actions = [
+    {label: 'Edit customer', icon: Pencil, onPress: edit},
+    customer.archived
+      ? restore
+      : {
+          label: 'Archive',
+          detail: 'Takes them off the list and keeps their history',
+          icon: Archive,
+          onPress: archive,
+        },
+    {label: 'Delete customer', icon: Trash, danger: true, onPress: remove},
+  ];
+
+  return (
+    <Page
+      title={customer.name}
+      subtitle={`Added ${formatInstant(customer.createdAt, business.timeZone, 'MMMM YYYY')}`}
+      actions={
+        editable && (
+          <HeaderMenu
+            label="Customer actions"
+            title={customer.name}
+            actions={actions}
+          />
+        )
+      }>
+      {customer.archived && (
+        <Banner
+          tone="neutral"
+          icon={Archive}
+          message="This customer is archived."
+          action={editable && restore}
+        />
+      )}
+      <Contact customer={customer} onEdit={editable && edit} />
+      <Balance customer={customer} />
+      {customerSections.map(({name, component: Section}) => (
+        <SectionBoundary key={name} name={name}>
+          <Section customer={customer} />
+        </SectionBoundary>
+      ))}
+    </Page>
+  );
+};
+
+export const CustomerDetail = ({id, onDeleted}) => {
+  const customer = useRecord('customers', id);
+  return customer ? (
+    <FoundCustomer {...{customer, onDeleted}} />
+  ) : (
+    <MissingCustomer />
+  );
+};
+
+export const CustomerPage = ({route: {params}, navigation}) => (
+  <CustomerDetail id={params.id} onDeleted={navigation.goBack} />
+);

@@ -1,0 +1,126 @@
+// Adds a job, with its customer if they are new, or edits one.
+import {CommonActions} from '@react-navigation/native';
+import {NewJobFields} from '~components/jobs/NewJobFields';
+import {
+  Avatar,
+  DecimalField,
+  FormPage,
+  PickerField,
+  TextField,
+} from '~components/kit';
+import {useDevice} from '~hooks/useDevice';
+import {usePeople} from '~hooks/usePeople';
+import {useBusiness, useRecord, useRelated} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {
+  blankJobValues,
+  jobFormSchema,
+  stepsToAdd,
+  stepsToEdit,
+  valuesOfJob,
+} from './jobFormRules';
+import {WithJob} from './WithJob';
+
+const AssigneesField = ({job}) => {
+  const {all} = usePeople();
+  const {now} = useDevice();
+  const booked = useRelated('visits', 'jobId', job?.id)
+    .filter(visit => visit.endAt > now())
+    .map(visit => visit.assigneeId);
+  const options = all
+    .filter(
+      ({id, status}) => status !== 'removed' || job?.assigneeIds.includes(id),
+    )
+    .map(({id, name, colorKey}) => ({
+      value: id,
+      label: name,
+      detail: booked.includes(id) && 'Has a visit to come, so stays on the job',
+      left: <Avatar {...{name, colorKey}} />,
+    }));
+  return (
+    <PickerField
+      multiple
+      name="assigneeIds"
+      label="Assigned to"
+      placeholder="Nobody yet"
+      options={options}
+    />
+  );
+};
+
+const JobFields = ({job, autoFocus}) => (
+  <>
+    <NewJobFields askEmail autoFocus={autoFocus} />
+    <DecimalField
+      name="quotedAmount"
+      label="Quoted amount"
+      hint="Before tax. Technicians never see it."
+      places={2}
+    />
+    <AssigneesField job={job} />
+    <TextField
+      multiline
+      name="description"
+      label="Description"
+      hint="Everyone on the job can read this."
+    />
+  </>
+);
+
+const AddJob = ({customerId, navigation}) => {
+  const business = useBusiness();
+  const customer = useRecord('customers', customerId);
+  const save = useSave();
+
+  // The job takes the form's place, so that booking leads back to it.
+  const submit = async (values, {intent}) => {
+    const {jobId, steps} = stepsToAdd(values, business);
+    await save(steps);
+    navigation.dispatch(state => {
+      const routes = [
+        ...state.routes.slice(0, -1),
+        {name: 'Job', params: {id: jobId}},
+        ...(intent === 'book' ? [{name: 'VisitForm', params: {jobId}}] : []),
+      ];
+      return CommonActions.reset({...state, routes, index: routes.length - 1});
+    });
+  };
+
+  return (
+    <FormPage
+      title="New job"
+      initialValues={blankJobValues(customer)}
+      schema={jobFormSchema}
+      extraActions={[{label: 'Save and book', intent: 'book'}]}
+      onSubmit={submit}>
+      <JobFields autoFocus />
+    </FormPage>
+  );
+};
+
+const EditJob = ({job, navigation}) => {
+  const business = useBusiness();
+  const save = useSave();
+  const submit = async (values, {initialValues}) => {
+    await save(stepsToEdit(job.id, initialValues, values, business));
+    navigation.goBack();
+  };
+  return (
+    <FormPage
+      title="Edit job"
+      initialValues={valuesOfJob(job)}
+      schema={jobFormSchema}
+      onSubmit={submit}>
+      <JobFields job={job} />
+    </FormPage>
+  );
+};
+
+export const JobForm = ({route: {params = {}}, navigation}) =>
+  params.id ? (
+    <WithJob id={params.id}>
+      {job => <EditJob {...{job, navigation}} />}
+    </WithJob>
+  ) : (
+    <AddJob customerId={params.customerId} navigation={navigation} />
+  );

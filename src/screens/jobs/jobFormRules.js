@@ -1,0 +1,43 @@
+// The job form's values, rules and steps.
+import {
+  customerFrom,
+  newJobSchema,
+  newJobSteps,
+  newJobValues,
+} from '~components/jobs/newJob';
+import {isPositive} from '~domain/money';
+import {jobSchema} from '~domain/schemas/work';
+import {editStep} from '~utils/steps';
+
+const detailsOf = ({description, assigneeIds, quotedAmount}) => ({
+  description,
+  assigneeIds,
+  quotedAmount,
+});
+
+export const blankJobValues = customer => ({
+  ...newJobValues(customer),
+  description: '',
+  assigneeIds: [],
+  quotedAmount: '',
+});
+
+export const valuesOfJob = job => ({
+  ...newJobValues({id: job.customerId, address: job.address}),
+  ...detailsOf(job),
+  title: job.title,
+  quotedAmount: isPositive(job.quotedAmount) ? job.quotedAmount : '',
+});
+
+export const jobFormSchema = values =>
+  newJobSchema(values).shape(detailsOf(jobSchema.fields));
+
+export const stepsToAdd = (values, business) =>
+  newJobSteps(values, business, detailsOf(values));
+
+export const stepsToEdit = (id, opened, values, business) => {
+  const {customerId, step} = customerFrom(values, business);
+  const {title, address} = values;
+  const edited = {customerId, title, address, ...detailsOf(values)};
+  return [step, editStep('jobs', id, opened, edited)];
+};

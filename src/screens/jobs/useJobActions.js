@@ -1,0 +1,100 @@
+// What the office can do to a job, each with its question and its toast.
+import {useNavigation} from '@react-navigation/native';
+import {askChoice, confirmAction, showToast} from '~components/kit';
+import {isToBeInvoiced, NEXT_JOB_STATUS} from '~domain/jobStatus';
+import {JOB_PARTS} from '~domain/kinds';
+import {useDevice} from '~hooks/useDevice';
+import {useMoney} from '~hooks/useMoney';
+import {useSave} from '~hooks/useSave';
+import {deleteStep, updateStep} from '~utils/steps';
+import {
+  cancellingQuestion,
+  completingQuestion,
+  deletingQuestion,
+} from './jobQuestions';
+
+export const useJobActions = job => {
+  const {view, now} = useDevice();
+  const navigation = useNavigation();
+  const save = useSave();
+  const money = useMoney();
+  const change = fields => updateStep('jobs', job.id, fields);
+
+  // Read at the tap, so that a question is never about stale records.
+  const readParts = () => {
+    const {tables} = view.get();
+    const parts = Object.fromEntries(
+      JOB_PARTS.map(kind => [kind, tables[kind].by('jobId', job.id)]),
+    );
+    return {
+      ...parts,
+      coming: parts.visits.filter(visit => visit.startAt > now()),
+      clockedIn: parts.timeEntries
+        .filter(entry => !entry.endAt)
+        .map(entry => tables.members.get(entry.memberId).name),
+      unbilled: isToBeInvoiced({...job, status: 'completed'}, parts.invoices),
+    };
+  };
+
+  const invoice = () => {
+    const draft = readParts().invoices.find(({status}) => status === 'draft');
+    navigation.navigate(
+      'InvoiceEditor',
+      draft ? {id: draft.id} : {jobId: job.id},
+    );
+  };
+
+  const complete = async () => {
+    const parts = readParts();
+    const choice = await askChoice(completingQuestion(parts));
+    if (!choice) {
+      return;
+    }
+    const cleared = choice === 'clear' ? parts.coming : [];
+    await save([
+      change({status: 'completed'}),
+      ...cleared.map(visit => deleteStep('visits', visit.id)),
+    ]);
+    if (choice === 'invoice') {
+      invoice();
+    }
+  };
+
+  const advance = () => {
+    const status = NEXT_JOB_STATUS[job.status];
+    return status === 'completed' ? complete() : save(change({status}));
+  };
+
+  const cancelNow = async () => {
+    await save(change({status: 'cancelled'}));
+    showToast('Job cancelled');
+  };
+
+  const cancel = async () =>
+    (await confirmAction(cancellingQuestion(readParts()))) && cancelNow();
+
+  const remove = async ({onDeleted, onBilling}) => {
+    const outcomes = {
+      billing: onBilling,
+      cancel: cancelNow,
+      delete: async () => {
+        await save(deleteStep('jobs', job.id));
+        onDeleted();
+        showToast('Job deleted');
+      },
+    };
+    const choice = await askChoice(deletingQuestion(job, readParts(), money));
+    await outcomes[choice]?.();
+  };
+
+  const needInvoice = () => save(change({noInvoiceNeeded: false}));
+
+  const needNoInvoice = async () => {
+    await save(change({noInvoiceNeeded: true}));
+    showToast('Marked as needing no invoice', {
+      action: {label: 'Undo', onPress: needInvoice},
+    });
+  };
+
+  return {advance, cancel, remove, invoice, needInvoice, needNoInvoice};
+};

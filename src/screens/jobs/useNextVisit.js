@@ -1,0 +1,16 @@
+// Words for a job's next visit, or the one under way. Nothing when there is none.
+import {whenText} from '~domain/schedule/wording';
+import {useClock} from '~hooks/useNow';
+import {useBusiness, useRelated} from '~hooks/useRecords';
+
+export const useNextVisit = job => {
+  const {timeZone} = useBusiness();
+  const visits = useRelated('visits', 'jobId', job.id);
+  const next = useClock(now =>
+    visits
+      .filter(visit => visit.endAt > now)
+      .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))
+      .at(0),
+  );
+  return next && job.status !== 'cancelled' ? whenText(next, timeZone) : null;
+};

@@ -1,0 +1,72 @@
+// Keeps the phone's reminders in step with the member's visits, and opens the job when one is tapped.
+import {useEffect, useMemo, useRef} from 'react';
+import Bell from 'lucide-react-native/icons/bell';
+import {confirmAction, showingFailure} from '~components/kit';
+import {planReminders} from '~domain/reminders';
+import {useAccount} from '~hooks/useAccount';
+import {useDevice} from '~hooks/useDevice';
+import {useNow} from '~hooks/useNow';
+import {useRelated, useTable} from '~hooks/useRecords';
+import {useReminderChoices} from '~hooks/useReminderChoices';
+import {reminders} from '~native/reminders';
+import {openScreen} from '~routes/navigation';
+
+const OFFER = {
+  icon: Bell,
+  title: 'Remind you before your visits?',
+  message:
+    'This phone can tell you 30 minutes ahead, even with no signal. You can change the time in your settings.',
+  action: 'Remind me',
+  cancel: 'No thanks',
+};
+
+const usePlan = leadMinutes => {
+  const {memberId, business} = useAccount();
+  const visits = useRelated('visits', 'assigneeId', memberId);
+  const jobs = useTable('jobs');
+  const now = useNow();
+  const {timeZone} = business;
+  return useMemo(
+    () => planReminders({visits, jobs, leadMinutes, now, timeZone}),
+    [visits, jobs, leadMinutes, now, timeZone],
+  );
+};
+
+const KeepReminders = () => {
+  const {memberId} = useAccount();
+  const {now, store} = useDevice();
+  const {on, turn, leadMinutes, access} = useReminderChoices();
+  const plan = usePlan(leadMinutes);
+  const offered = useRef(false);
+
+  // As text, so that a change to other records does not set every alarm again.
+  const wanted = JSON.stringify(on ? plan : []);
+  useEffect(() => {
+    if (access) {
+      showingFailure(() => reminders.hold(JSON.parse(wanted), now));
+    }
+  }, [wanted, access, now]);
+
+  // Closing the app unmounts this too, and must leave the reminders alone.
+  useEffect(
+    () => () => {
+      if (store.getState().account.memberId !== memberId) {
+        showingFailure(reminders.clear);
+      }
+    },
+    [store, memberId],
+  );
+
+  useEffect(() => reminders.onTap(id => openScreen('Job', {id})), []);
+
+  useEffect(() => {
+    if (on === null && plan.length && !offered.current) {
+      offered.current = true;
+      showingFailure(async () => turn(await confirmAction(OFFER)));
+    }
+  });
+
+  return null;
+};
+
+export const ReminderWorker = () => reminders && <KeepReminders />;
