@@ -42,3 +42,14 @@ export const useUploadRun = () =>
       underWay: shares.reduce((sum, share) => sum + share, 0),
     };
   }, shallowEqual);
+
+// The files that this user left unsent in memberships that have ended.
+export const useFormerFiles = () =>
+  useSelector(
+    ({uploads, account}) =>
+      Object.entries(uploads)
+        .filter(([memberId]) => memberId !== account.memberId)
+        .flatMap(([, list]) => list)
+        .filter(({userId, sent}) => !sent && userId === account.user?.id),
+    shallowEqual,
+  );

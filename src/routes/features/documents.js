@@ -1,2 +1,54 @@
-// The screens of the documents feature. routeTable.js describes an entry.
-export default [];
+// Documents, expenses and the upload queue.
+import {OtherExpenses} from '~screens/documents/Costs';
+import {CustomerDocumentsPage} from '~screens/documents/CustomerDocuments';
+import {DocumentForm} from '~screens/documents/DocumentForm';
+import {DocumentPage} from '~screens/documents/DocumentPage';
+import {ExpenseForm} from '~screens/documents/ExpenseForm';
+import {PhotoJob} from '~screens/documents/PhotoJob';
+import {UploadsPage} from '~screens/documents/UploadsPage';
+
+export default [
+  {name: 'Uploads', path: 'uploads', title: 'Uploads', component: UploadsPage},
+  {
+    name: 'Document',
+    path: 'documents/:id',
+    title: 'Document',
+    component: DocumentPage,
+    // A swipe turns to the next picture.
+    options: {fullScreenGestureEnabled: false},
+  },
+  {
+    name: 'DocumentForm',
+    path: 'document-form/:id?',
+    title: 'Document',
+    component: DocumentForm,
+    writes: true,
+  },
+  {
+    name: 'ExpenseForm',
+    path: 'expense-form/:id?',
+    title: 'Expense',
+    component: ExpenseForm,
+    writes: true,
+  },
+  {
+    name: 'OtherExpenses',
+    path: 'other-expenses',
+    title: 'Other expenses',
+    component: OtherExpenses,
+  },
+  {
+    name: 'PhotoJob',
+    path: 'photo-job',
+    title: 'Which job?',
+    component: PhotoJob,
+    writes: true,
+  },
+  {
+    name: 'CustomerDocuments',
+    path: 'customer-documents/:id',
+    title: 'Documents',
+    component: CustomerDocumentsPage,
+    needs: 'runJobs',
+  },
+];

@@ -1,5 +1,6 @@
 // The cards on a customer's page, in order. Each component gets `{customer}`
 // and is drawn inside the page's scrolling body.
+import {CustomerDocumentsCard} from '../documents/CustomerDocuments';
 import {CustomerInvoices} from '../billing/CustomerInvoices';
 import {CustomerJobs} from './CustomerJobs';
 
@@ -8,5 +9,5 @@ export const customerSections = [
 
   {name: 'Invoices', component: CustomerInvoices},
 
-  // documents
+  {name: 'Documents', component: CustomerDocumentsCard},
 ];

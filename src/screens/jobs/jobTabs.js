@@ -1,5 +1,7 @@
 // The job's tabs, in order. A tab's component gets `{job}`, and owns its
 // scrolling body and its footer. `needs` is the ability that shows it.
+import {JobCostsTab} from '../documents/Costs';
+import {JobDocumentsTab} from '../documents/DocumentBrowser';
 import {JobBillingTab} from '../billing/JobBillingTab';
 import {JobOverview} from './JobOverview';
 
@@ -10,9 +12,9 @@ export const jobTabs = [
 
   // time
 
-  // documents
+  {value: 'documents', label: 'Documents', component: JobDocumentsTab},
 
-  // costs
+  {value: 'costs', label: 'Costs', component: JobCostsTab},
 
   {
     value: 'billing',

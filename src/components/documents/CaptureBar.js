@@ -1,0 +1,80 @@
+// The buttons that add to a job, or to a customer's own documents.
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import {ActionSheet, Button, Row} from '~components/kit';
+import {useCapture} from '~hooks/useCapture';
+
+// `place` is `{jobId}` or `{customerId}`.
+export const CaptureBar = ({place}) => {
+  const navigation = useNavigation();
+  const {addFrom, takeReceipt} = useCapture();
+  const [more, setMore] = useState(false);
+  const {jobId} = place;
+  return (
+    <Row wrap align="stretch">
+      <Button
+        grow
+        variant="main"
+        icon={Camera}
+        label="Photo"
+        onPress={() => addFrom('camera', place)}
+      />
+      {!!jobId && (
+        <Button
+          grow
+          variant="outline"
+          icon={Receipt}
+          label="Receipt"
+          onPress={() => takeReceipt(jobId)}
+        />
+      )}
+      <Button
+        grow
+        variant="outline"
+        icon={Plus}
+        label="More"
+        onPress={() => setMore(true)}
+      />
+      <ActionSheet
+        open={more}
+        title="Add a document"
+        onClose={() => setMore(false)}
+        actions={[
+          {
+            label: 'Pick photos',
+            detail: 'Several at once, from your library',
+            icon: Images,
+            onPress: () => addFrom('library', place),
+          },
+          {
+            label: 'Pick a file',
+            detail: 'A permit, a plan or a PDF, up to 25 MB',
+            icon: Paperclip,
+            onPress: () => addFrom('files', place),
+          },
+          {
+            label: 'Write a note',
+            icon: StickyNote,
+            onPress: () => navigation.navigate('DocumentForm', place),
+          },
+          jobId && {
+            label: 'Receipt from your photos',
+            icon: Receipt,
+            onPress: () => takeReceipt(jobId, 'library'),
+          },
+          jobId && {
+            label: 'Receipt from a file',
+            icon: Receipt,
+            onPress: () => takeReceipt(jobId, 'files'),
+          },
+        ]}
+      />
+    </Row>
+  );
+};

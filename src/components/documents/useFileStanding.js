@@ -1,0 +1,52 @@
+// Where a document's file is, in a pill's word and in a phrase.
+import {useAccount} from '~hooks/useAccount';
+import {useIsOnDevice} from '~hooks/useDocuments';
+import {useIsUnsent, useRecord} from '~hooks/useRecords';
+import {useUpload} from '~hooks/useUploads';
+
+const PENDING = {label: 'Pending', tone: 'warning'};
+const FAILED = {label: 'Failed', tone: 'danger'};
+
+const ownStanding = ({failure, progress, awaitsWifi, snag}) => {
+  if (failure) {
+    return {pill: FAILED, phrase: failure};
+  }
+  if (progress !== undefined) {
+    const label = `${Math.round(progress * 100)}%`;
+    return {pill: {label, tone: 'info'}, phrase: 'Uploading', progress};
+  }
+  return {
+    pill: PENDING,
+    phrase: awaitsWifi ? 'Waiting for Wi-Fi' : snag || 'Saved on this phone',
+  };
+};
+
+// Gives `{pill, phrase, progress, onDevice}`. An uploaded file has no pill.
+export const useFileStanding = document => {
+  const upload = useUpload(document.id);
+  const onDevice = useIsOnDevice(document);
+  const isUnsent = useIsUnsent(document.id);
+  const creator = useRecord('members', document.createdBy);
+  const {memberId} = useAccount();
+  if (upload.queued) {
+    return ownStanding(upload);
+  }
+  if (document.kind === 'note') {
+    return {pill: isUnsent ? PENDING : undefined};
+  }
+  if (document.uploadState === 'uploaded' || upload.justSent) {
+    return {
+      onDevice,
+      phrase: onDevice ? 'Uploaded · on this phone' : 'Uploaded',
+    };
+  }
+  const holder =
+    document.createdBy === memberId
+      ? 'your other device'
+      : `${creator?.name ?? 'someone'}’s phone`;
+  return {
+    pill: document.uploadState === 'failed' ? FAILED : PENDING,
+    phrase: `Still on ${holder}`,
+    elsewhere: true,
+  };
+};

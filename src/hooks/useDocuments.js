@@ -1,0 +1,150 @@
+// Reading documents and their files, and what can be done with them.
+import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {useSelector} from 'react-redux';
+import {fileNameOf} from '~domain/files';
+import {sumAmounts} from '~domain/money';
+import {openFile} from '~native/openFile';
+import {shareFiles} from '~native/share';
+import {countOf} from '~utils/countOf';
+import {askChoice, showToast} from '~utils/notices';
+import {useAccount} from './useAccount';
+import {useDevice} from './useDevice';
+import {useMoney} from './useMoney';
+import {useTable} from './useRecords';
+
+// Stamps have one form, so they compare as text.
+const latestFirst = (left, right) =>
+  `${left.createdAt}${left.id}` < `${right.createdAt}${right.id}` ? 1 : -1;
+
+// A job's documents, or a customer's own with those of all their jobs.
+export const useDocumentsOf = ({jobId, customerId}) => {
+  const documents = useTable('documents');
+  const jobs = useTable('jobs');
+  return useMemo(() => {
+    const ofJob = id => documents.by('jobId', id);
+    const ofCustomer = id => [
+      ...documents.by('customerId', id).filter(each => !each.jobId),
+      ...jobs.by('customerId', id).flatMap(job => ofJob(job.id)),
+    ];
+    const found = jobId ? ofJob(jobId) : customerId && ofCustomer(customerId);
+    return [...(found ?? [])].sort(latestFirst);
+  }, [documents, jobs, jobId, customerId]);
+};
+
+export const useIsOnDevice = ({checksum}) => {
+  const {shelf} = useDevice();
+  return useSyncExternalStore(shelf.subscribe, () => shelf.has(checksum));
+};
+
+// `{uri, error, retry}` for a file, or its thumbnail with the `size` 'thumb'.
+export const useFileUri = ({id, checksum, storageKey}, size) => {
+  const {shelf} = useDevice();
+  const offline = useSelector(state => !!state.connection.trouble);
+  const [attempt, setAttempt] = useState(0);
+  const [found, setFound] = useState({});
+
+  useEffect(() => {
+    let wanted = true;
+    const file = {id, checksum, storageKey};
+    shelf
+      .obtain(file, size, () => wanted)
+      // A picture can stand in for its own thumbnail.
+      .catch(error =>
+        size && shelf.has(checksum)
+          ? shelf.obtain(file)
+          : Promise.reject(error),
+      )
+      .then(
+        uri => wanted && setFound({checksum, uri}),
+        error => wanted && setFound({checksum, error}),
+      );
+    return () => {
+      wanted = false;
+    };
+  }, [shelf, id, checksum, storageKey, size, offline, attempt]);
+
+  // A list hands a tile to another picture as it scrolls.
+  const own = found.checksum === checksum ? found : {};
+  return {...own, retry: () => setAttempt(attempt + 1)};
+};
+
+const utf8Of = text =>
+  Uint8Array.from(encodeURIComponent(text).match(/%..|./g) ?? [], part =>
+    part.length > 1 ? parseInt(part.slice(1), 16) : part.charCodeAt(0),
+  );
+
+// `share(documents)` and `open(document)`, which fetch what this device lacks.
+export const useFileSharing = () => {
+  const {shelf} = useDevice();
+  const fileOf = async document => ({
+    name: fileNameOf(document),
+    mimeType: document.mimeType,
+    ...(document.kind === 'note'
+      ? {bytes: utf8Of(document.body ?? '')}
+      : {uri: await shelf.obtain(document)}),
+  });
+  const share = async documents => {
+    const files = [];
+    for (const document of documents) {
+      files.push(await fileOf(document));
+    }
+    await shareFiles(files);
+  };
+  return {share, open: async document => openFile(await fileOf(document))};
+};
+
+export const useDocumentChanges = () => {
+  const {uploads, view} = useDevice();
+  const {member, can, canChange} = useAccount();
+  const money = useMoney();
+
+  const mayChange = document =>
+    canChange('work') && (can('runJobs') || document.createdBy === member.id);
+
+  // Asks first. Resolves to whether they were deleted.
+  const remove = async documents => {
+    const {expenses} = view.get().tables;
+    const linked = documents.flatMap(({id}) => expenses.by('documentId', id));
+    const what =
+      documents.length > 1
+        ? countOf(documents.length, 'document')
+        : `this ${documents[0].kind}`;
+    const noun = linked.length > 1 ? 'expenses' : 'expense';
+    const choice = await askChoice({
+      title: `Delete ${what}?`,
+      tone: 'danger',
+      message: linked.length
+        ? `${money(sumAmounts(linked.map(each => each.amount)))} is recorded in costs. Should the ${noun} go too?`
+        : 'It goes from every device, and cannot be brought back.',
+      choices: [
+        {
+          label: linked.length ? `Delete and keep the ${noun}` : 'Delete',
+          value: 'alone',
+          variant: 'danger',
+        },
+        linked.length > 0 && {
+          label: `Delete the ${noun} too`,
+          value: 'both',
+          variant: 'dangerOutline',
+        },
+      ].filter(Boolean),
+    });
+    if (choice) {
+      await uploads.deleteDocuments(
+        documents.map(({id}) => id),
+        choice === 'both' ? linked.map(({id}) => id) : [],
+      );
+      showToast('Deleted');
+    }
+    return !!choice;
+  };
+
+  const move = async (ids, jobId) => {
+    for (const id of ids) {
+      await uploads.move(id, jobId);
+    }
+    showToast(`Moved to ${view.get().tables.jobs.get(jobId).title}`);
+  };
+
+  return {mayChange, remove, move};
+};

@@ -1,0 +1,185 @@
+// Expenses with their receipts and totals: a job's Costs tab, and those with no job.
+import {useMemo} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {Thumbnail} from '~components/documents/Thumbnail';
+import {useFileStanding} from '~components/documents/useFileStanding';
+import {JobTabBody} from '~components/jobs/JobTabBody';
+import {
+  BlankState,
+  Button,
+  Card,
+  Divider,
+  IconTile,
+  List,
+  Page,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  UnsentPill,
+  ValueLine,
+} from '~components/kit';
+import {formatDay} from '~domain/calendar';
+import {sumAmounts} from '~domain/money';
+import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
+import {useAccount} from '~hooks/useAccount';
+import {useCapture} from '~hooks/useCapture';
+import {useMoney} from '~hooks/useMoney';
+import {useOlderRecords} from '~hooks/useOlderRecords';
+import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
+import {OlderLine} from './OlderLine';
+
+const totalOf = expenses => sumAmounts(expenses.map(({amount}) => amount));
+const orderOf = ({date, createdAt}) => `${date}${createdAt}`;
+
+const ReceiptPill = ({receipt}) => {
+  const {pill} = useFileStanding(receipt);
+  return pill && <Pill {...pill} />;
+};
+
+const ExpenseCard = ({expense}) => {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const {canChange} = useAccount();
+  const receipt = useRecord('documents', expense.documentId);
+  const isUnsent = useIsUnsent(expense.id);
+  const category = EXPENSE_CATEGORY_NAMES[expense.category];
+  const title = expense.note || category;
+  const edit = () => navigation.navigate('ExpenseForm', {id: expense.id});
+  const see =
+    receipt && (() => navigation.navigate('Document', {id: receipt.id}));
+  return (
+    <Card
+      padding={12}
+      label={`${title}, ${money(expense.amount)}`}
+      onPress={canChange('work') ? edit : see}>
+      <Row gap={12}>
+        {receipt ? (
+          <Thumbnail document={receipt} size={48} />
+        ) : (
+          <IconTile icon={Wallet} size={48} />
+        )}
+        <Stack grow gap={0}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color="muted">
+            {[
+              expense.note && category,
+              formatDay(expense.date, 'MMM D'),
+              !receipt && 'No receipt',
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Stack>
+        <Stack gap={2} align="flex-end">
+          <Text variant="strong">{money(expense.amount)}</Text>
+          {receipt ? (
+            <ReceiptPill receipt={receipt} />
+          ) : (
+            isUnsent && <UnsentPill />
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+};
+
+const Totals = ({expenses}) => {
+  const money = useMoney();
+  const {can} = useAccount();
+  return (
+    <Card label="Totals">
+      <ValueLine
+        strong
+        label={can('runJobs') ? 'Total' : 'Your expenses'}
+        value={money(totalOf(expenses))}
+      />
+      <Divider />
+      {Object.entries(EXPENSE_CATEGORY_NAMES).map(([category, name]) => {
+        const within = expenses.filter(each => each.category === category);
+        return (
+          within.length > 0 && (
+            <ValueLine
+              key={category}
+              label={name}
+              value={money(totalOf(within))}
+            />
+          )
+        );
+      })}
+    </Card>
+  );
+};
+
+const CostList = ({jobId, footer}) => {
+  const navigation = useNavigation();
+  const {canChange} = useAccount();
+  const {pickReceipt} = useCapture();
+  const found = useRelated('expenses', 'jobId', jobId);
+  const expenses = useMemo(
+    () =>
+      [...found].sort((left, right) =>
+        orderOf(left) < orderOf(right) ? 1 : -1,
+      ),
+    [found],
+  );
+  const add = file =>
+    navigation.navigate('ExpenseForm', {...(jobId && {jobId}), ...file});
+  const bar = canChange('work') && (
+    <Row wrap align="stretch">
+      <Button
+        grow
+        variant="main"
+        icon={Camera}
+        label="Receipt"
+        onPress={() => pickReceipt('camera').then(file => file && add(file))}
+      />
+      <Button
+        grow
+        variant="outline"
+        icon={Plus}
+        label="Expense"
+        onPress={() => add()}
+      />
+    </Row>
+  );
+  return (
+    <JobTabBody scroll={false} footer={bar}>
+      <List
+        data={expenses}
+        gap={10}
+        renderRow={expense => <ExpenseCard expense={expense} />}
+        header={
+          expenses.length > 0 ? <Totals expenses={expenses} /> : undefined
+        }
+        footer={footer}
+        empty={
+          <BlankState
+            icon={Wallet}
+            title="No expenses yet"
+            message={bar && 'Snap a receipt, or add an expense that has none.'}
+          />
+        }
+      />
+    </JobTabBody>
+  );
+};
+
+export const JobCostsTab = ({job}) => <CostList jobId={job.id} />;
+
+export const OtherExpenses = () => (
+  <Page
+    scroll={false}
+    title="Other expenses"
+    subtitle="Costs that belong to no job">
+    <CostList
+      jobId={null}
+      footer={<OlderLine older={useOlderRecords('expenses', {})} />}
+    />
+  </Page>
+);

@@ -1,0 +1,74 @@
+// Writes a note, or edits any document's name, caption, label and who sees it.
+import {useNavigation} from '@react-navigation/native';
+import {
+  ChoiceField,
+  FormPage,
+  showToast,
+  SwitchField,
+  TextField,
+} from '~components/kit';
+import {documentEditSchema, PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
+import {useAccount} from '~hooks/useAccount';
+import {useSave} from '~hooks/useSave';
+import {createStep, editStep} from '~utils/steps';
+import {documentValues, noteSchema} from './forms';
+import {Found} from './Found';
+
+const LABELS = [['', 'None'], ...Object.entries(PHOTO_LABEL_NAMES)].map(
+  ([value, label]) => ({value, label}),
+);
+
+const Editor = ({document}) => {
+  const navigation = useNavigation();
+  const save = useSave();
+  const {can} = useAccount();
+  const {id, kind} = document;
+  const isNote = kind === 'note';
+
+  const submit = async (values, {initialValues}) => {
+    await save(
+      id
+        ? editStep('documents', id, initialValues, values)
+        : createStep('documents', {...document, ...values}),
+    );
+    showToast('Saved on this phone');
+    navigation.goBack();
+  };
+
+  return (
+    <FormPage
+      title={id ? `Edit ${kind}` : 'New note'}
+      submitLabel="Save"
+      initialValues={documentValues(document)}
+      schema={isNote ? noteSchema : documentEditSchema}
+      onSubmit={submit}>
+      {isNote ? (
+        <TextField name="body" label="Note" multiline autoFocus={!id} />
+      ) : (
+        <TextField name="caption" label="Caption" multiline />
+      )}
+      <TextField name="title" label="Title" />
+      {kind === 'photo' && (
+        <ChoiceField name="label" label="Label" options={LABELS} />
+      )}
+      {can('runJobs') && kind !== 'receipt' && (
+        <SwitchField
+          name="officeOnly"
+          label="Office only"
+          hint="Technicians will not see it."
+        />
+      )}
+    </FormPage>
+  );
+};
+
+export const DocumentForm = ({
+  route: {params: {id, jobId, customerId} = {}},
+}) =>
+  id ? (
+    <Found kind="documents" id={id}>
+      {document => <Editor document={document} />}
+    </Found>
+  ) : (
+    <Editor document={{kind: 'note', jobId, customerId}} />
+  );

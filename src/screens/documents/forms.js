@@ -1,0 +1,62 @@
+// What the document and expense forms hold, and the steps that they save.
+import {documentEditSchema} from '~domain/schemas/documents';
+import {editStep, updateStep} from '~utils/steps';
+
+export const noteSchema = documentEditSchema.shape({
+  body: documentEditSchema.fields.body.required('Write the note.'),
+});
+
+export const documentValues = ({title, body, caption, label, officeOnly}) => ({
+  title: title ?? '',
+  body: body ?? '',
+  caption: caption ?? '',
+  label: label ?? '',
+  officeOnly: !!officeOnly,
+});
+
+export const expenseValues = ({
+  amount = '',
+  category,
+  date,
+  note = '',
+  jobId = null,
+}) => ({
+  amount: amount.replace(/^-/, ''),
+  isReturn: amount.startsWith('-'),
+  category,
+  date,
+  note,
+  jobId,
+  file: null,
+});
+
+// A phone's number pad has no minus, so a return is a switch.
+export const expenseOfValues = ({
+  amount,
+  isReturn,
+  category,
+  date,
+  note,
+  jobId,
+}) => ({
+  amount: isReturn && /^\d/.test(amount) ? `-${amount}` : amount,
+  category,
+  date,
+  note,
+  jobId,
+});
+
+// A receipt follows its expense to another job, and takes its name unless it has its own.
+export const expenseEditSteps = (expense, opened, values, receipt) => {
+  const follows = {
+    ...(values.jobId !== opened.jobId && {jobId: values.jobId}),
+    ...(values.note !== opened.note &&
+      receipt?.title === opened.note && {title: values.note}),
+  };
+  return [
+    editStep('expenses', expense.id, opened, values),
+    receipt &&
+      Object.keys(follows).length > 0 &&
+      updateStep('documents', receipt.id, follows),
+  ];
+};

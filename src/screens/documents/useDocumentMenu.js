@@ -1,0 +1,86 @@
+// One document's actions, for its viewer and its page.
+import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Trash from 'lucide-react-native/icons/trash';
+import {useDocumentSummary} from '~components/documents/DocumentMarks';
+import {JobChoice} from '~components/documents/JobChoice';
+import {ActionSheet} from '~components/kit';
+import {formatInstant} from '~domain/calendar';
+import {titleOf} from '~domain/files';
+import {useDocumentChanges} from '~hooks/useDocuments';
+import {useBusiness, useRecord} from '~hooks/useRecords';
+import {useUpload} from '~hooks/useUploads';
+
+// `onGone` runs once the document has been deleted or moved. Draw `sheets`.
+export const useDocumentMenu = (document, onGone) => {
+  const navigation = useNavigation();
+  const {mayChange, remove, move} = useDocumentChanges();
+  const {expense, summary} = useDocumentSummary(document);
+  const {queued} = useUpload(document.id);
+  const creator = useRecord('members', document.createdBy);
+  const {timeZone} = useBusiness();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const edit = () => navigation.navigate('DocumentForm', {id: document.id});
+
+  const sheets = (
+    <>
+      <ActionSheet
+        open={sheet === 'menu'}
+        title={titleOf(document)}
+        onClose={close}
+        actions={[
+          {label: 'Edit details', icon: Pencil, onPress: edit},
+          expense && {
+            label: 'Edit the expense',
+            detail: summary,
+            icon: Receipt,
+            onPress: () => navigation.navigate('ExpenseForm', {id: expense.id}),
+          },
+          {
+            label: 'Move to another job',
+            icon: FolderInput,
+            onPress: () => setSheet('move'),
+          },
+          queued && {
+            label: 'See its upload',
+            icon: CloudUpload,
+            onPress: () => navigation.navigate('Uploads'),
+          },
+          {
+            label: 'Delete',
+            icon: Trash,
+            danger: true,
+            onPress: async () => (await remove([document])) && onGone(),
+          },
+        ]}
+      />
+      {sheet === 'move' && (
+        <JobChoice
+          current={document.jobId}
+          onChoose={jobId => move([document.id], jobId).then(onGone)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+
+  return {
+    editable: mayChange(document),
+    byline: [
+      formatInstant(document.createdAt, timeZone, 'MMM D, h:mm A'),
+      creator?.name,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    openMenu: () => setSheet('menu'),
+    edit,
+    expense,
+    summary,
+    sheets,
+  };
+};
