@@ -63,6 +63,7 @@ export const KINDS = {
       memberId: text,
       email: text,
       role: text,
+      invitedBy: text,
       tokenHash: text,
       expiresAt: text,
       acceptedAt: text,

@@ -64,7 +64,13 @@ const describeCaller = async ({db, clock}, {userId, member, isActive}) => {
   );
   const user = {id, email, name, confirmedAt, deletionRequestedAt};
   if (!isActive) {
-    return {user, member: null, business: null, removed: !!member};
+    return {
+      user,
+      member: null,
+      business: null,
+      removed: !!member,
+      now: clock.now(),
+    };
   }
   const {businessId} = member;
   const own = await recordById(db, businessId, 'members', member.id);

@@ -7,7 +7,7 @@ import {hashPassword, hashToken} from '../accounts/secrets.js';
 import {openSession} from '../accounts/sessions.js';
 import {voidTickets} from '../accounts/tickets.js';
 import {claimAddress, joinBusiness, userWith} from '../accounts/users.js';
-import {businessById} from '../db/records.js';
+import {businessById, recordById} from '../db/records.js';
 import {commit} from '../http/write.js';
 
 const needInvite = async (db, now, token) => {
@@ -29,9 +29,23 @@ const hasAccount = async (db, email) =>
   !!(await userWith(db, 'email', email))?.confirmedAt;
 
 export const previewInvite = async ({db, clock}, {token}) => {
-  const {businessId, email, role} = await needInvite(db, clock.now(), token);
-  const {name: businessName} = await businessById(db, businessId);
-  return {businessName, email, role, hasAccount: await hasAccount(db, email)};
+  const {businessId, memberId, invitedBy, email, role} = await needInvite(
+    db,
+    clock.now(),
+    token,
+  );
+  const nameOf = async id =>
+    (await recordById(db, businessId, 'members', id))?.name;
+  const name = await nameOf(memberId);
+  return {
+    businessName: (await businessById(db, businessId)).name,
+    inviterName: await nameOf(invitedBy),
+    // An invite that gave no name holds the address in its place.
+    name: name === email ? '' : name,
+    email,
+    role,
+    hasAccount: await hasAccount(db, email),
+  };
 };
 
 const wrongPassword = () =>

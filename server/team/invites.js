@@ -9,6 +9,7 @@ import {hashToken, newToken} from '../accounts/secrets.js';
 function* sendInvite(books, {id, email}) {
   const token = newToken();
   books.change('invites', id, {
+    invitedBy: books.member.id,
     tokenHash: hashToken(token),
     expiresAt: addMs(books.now, INVITE_DAYS * DAY_MS),
     acceptedAt: null,

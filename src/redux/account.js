@@ -26,7 +26,11 @@ export const accountSlice = createSlice({
       user: me.user,
       memberId: me.member?.id ?? null,
     }),
-    signedOut: () => SIGNED_OUT,
+    // `email` is offered in the next form.
+    signedOut: (_state, {payload: email}) => ({
+      ...SIGNED_OUT,
+      ...(email && {email}),
+    }),
     signInExpired: ({user}) => ({
       ...SIGNED_OUT,
       email: user?.email,

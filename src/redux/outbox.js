@@ -1,6 +1,6 @@
 // Each member's queue of writes, in the order that they were made.
 //
-// A write is `{key, at, steps, userId}`. Once the server has answered, it also
+// A write is `{key, at, steps, mentions, userId}`. Once the server has answered, it also
 // has `sent: {counter, generation}` or `refusal: {code, message, fields}`.
 import {createAction, createSlice} from '@reduxjs/toolkit';
 

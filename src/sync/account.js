@@ -1,5 +1,6 @@
 // Moves the account between its stages. These calls need a connection.
 import {confirmationAwaited, signedIn, signedOut} from '~redux/account';
+import {clockCorrected} from '~redux/clock';
 import {createAccountApi} from '~services/accountApi';
 
 const RESEND_SECONDS = 60;
@@ -16,7 +17,21 @@ export const createAccount = device => {
 
   const reload = async () => {
     const me = await api.me();
-    await commit(() => signedIn(me));
+    await commit(() => [
+      signedIn(me),
+      // Without a business there is no feed to correct the clock.
+      me.now && clockCorrected(Date.parse(me.now) - deviceTime()),
+    ]);
+    await device.settled();
+  };
+
+  // Notices what happened on another device, such as an invite accepted there.
+  // An answer that comes after a sign-out is dropped.
+  const recheck = async () => {
+    const me = await api.me();
+    await commit(
+      ({account}) => account.user?.id === me.user.id && signedIn(me),
+    );
     await device.settled();
   };
 
@@ -54,7 +69,11 @@ export const createAccount = device => {
       return false;
     }
     try {
-      await (accessToken ? reload() : enter(await api.signIn(proof)));
+      const tokens = !accessToken && (await api.signIn(proof));
+      if (current().stage !== 'confirming') {
+        return false;
+      }
+      await (tokens ? enter(tokens) : reload());
       unconfirmed = null;
       return true;
     } catch (error) {
@@ -86,17 +105,39 @@ export const createAccount = device => {
   };
 
   // Unsent work stays, for this member alone. Signing out works with no signal.
-  const signOut = async () => {
+  const signOut = async ({email} = {}) => {
     const {refreshToken} = await http.readTokens();
     const {session} = device;
     unconfirmed = null;
-    await commit(() => signedOut());
+    await commit(() => signedOut(email));
     await http.storeTokens({});
     await device.settled();
     await session?.sentLog.clear();
     if (refreshToken) {
       api.signOut(refreshToken).catch(() => {});
     }
+  };
+
+  // Whoever was signed in leaves first, so that their work never goes out under the new tokens.
+  const acceptInvite = async details => {
+    const tokens = await api.acceptInvite(details);
+    await signOut();
+    await enter(tokens);
+  };
+
+  // Signs in with the new password, unless someone else is signed in here.
+  // Gives whether it did.
+  const reset = async ({token, password}) => {
+    const {email} = await api.reset({token, password});
+    const {user} = current();
+    if (user && user.email !== email) {
+      return false;
+    }
+    // The link is used up, so a failure here must not look like a failed reset.
+    return signIn({email, password}).then(
+      () => true,
+      () => false,
+    );
   };
 
   return {
@@ -107,12 +148,13 @@ export const createAccount = device => {
     setUpBusiness,
     signOut,
     reload,
+    recheck,
     confirm: token => api.confirm({token}),
     forgot: api.forgot,
-    reset: api.reset,
+    reset,
     changePassword: api.changePassword,
-    requestDeletion: () => api.requestDeletion().then(reload),
+    requestDeletion: () => api.requestDeletion().then(recheck),
     previewInvite: token => api.previewInvite({token}),
-    acceptInvite: async details => enter(await api.acceptInvite(details)),
+    acceptInvite,
   };
 };

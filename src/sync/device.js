@@ -94,7 +94,13 @@ export const openDevice = async parts => {
   const stops = [
     store.subscribe(followAccount),
     // A failure to read shows at the next save, which reads again.
-    parts.tabs.onAnnounce(() => load().catch(() => {})),
+    // Another tab may have signed in as someone else, so the tokens come first.
+    parts.tabs.onAnnounce(() =>
+      device.http
+        .readTokens()
+        .then(load)
+        .catch(() => {}),
+    ),
     parts.onConnectionChance(() => device.refresh()),
   ];
 

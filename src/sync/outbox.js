@@ -13,10 +13,11 @@ import {
 } from '~redux/outbox';
 import {selectUploads, uploadsRemoved} from '~redux/uploads';
 import {Overlay} from './overlay';
+import {mentionsOf} from './mentions';
 import {idsMadeBy, queueOf} from './queue';
 
 export const createOutbox = ({commit, view, now}) => {
-  // Gives the clean steps, or throws what the server would answer.
+  // Gives the clean steps and what they mention, or throws what the server would answer.
   const rehearse = (state, given, at) => {
     const {loaded, tables} = view.get();
     const {memberId} = state.account;
@@ -35,8 +36,9 @@ export const createOutbox = ({commit, view, now}) => {
     const steps = given.map(step =>
       readStep(tables.members.get(memberId), step),
     );
-    new Overlay(tables, memberId).apply({at, steps});
-    return steps;
+    const overlay = new Overlay(tables, memberId);
+    overlay.apply({at, steps});
+    return {steps, mentions: mentionsOf(steps, overlay)};
   };
 
   // An edit comes after every edit that the user could see, whatever the clock says.
@@ -61,7 +63,7 @@ export const createOutbox = ({commit, view, now}) => {
       const write = {
         key: newId(),
         at,
-        steps: rehearse(state, wanted, at),
+        ...rehearse(state, wanted, at),
         userId: user.id,
       };
       return [writeQueued({memberId, write}), ...alongside];
@@ -82,14 +84,22 @@ export const createOutbox = ({commit, view, now}) => {
       writeChanged({...target, fields: {refusal: null}}),
     );
 
-  // Sends a refused write again with other steps. What waited for it follows.
-  const revise = (key, steps) =>
-    onRefused(key, (state, target, {write}) =>
-      writeChanged({
-        ...target,
-        fields: {refusal: null, steps: rehearse(state, steps, write.at)},
-      }),
-    );
+  // Sends a refused write again with other steps. What waited for it follows,
+  // except the writes in `replacing`, which the new steps take in.
+  const revise = (key, steps, {replacing = []} = {}) =>
+    onRefused(key, (state, target, {write}) => {
+      const fields = {refusal: null, ...rehearse(state, steps, write.at)};
+      const made = idsMadeBy(fields);
+      const {memberId} = target;
+      return [
+        writeChanged({...target, fields}),
+        writesRemoved({memberId, keys: replacing}),
+        recordsAbandoned({
+          memberId,
+          ids: idsMadeBy(write).filter(id => !made.includes(id)),
+        }),
+      ];
+    });
 
   const dropping = (memberId, writes) => [
     writesRemoved({memberId, keys: writes.map(write => write.key)}),

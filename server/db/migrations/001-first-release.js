@@ -57,7 +57,10 @@ const TABLES = {
   },
   members: record('userId name! email! role! status! invitedAt', []),
   invites: {
-    ...record('memberId! email! role! tokenHash! expiresAt! acceptedAt', []),
+    ...record(
+      'memberId! email! role! invitedBy tokenHash! expiresAt! acceptedAt',
+      [],
+    ),
     unique: ['tokenHash'],
   },
   customers: record(

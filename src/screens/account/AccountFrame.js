@@ -1,6 +1,14 @@
 // The one white card that every screen before the dashboard is drawn on.
 import Wrench from 'lucide-react-native/icons/wrench';
-import {Card, IconTile, PlainPage, Stack, Text} from '~components/kit';
+import {
+  Card,
+  FormFailure,
+  IconTile,
+  PlainPage,
+  Stack,
+  SubmitButton,
+  Text,
+} from '~components/kit';
 
 export const AccountFrame = ({
   icon = Wrench,
@@ -27,4 +35,15 @@ export const AccountFrame = ({
     </Card>
     {below}
   </PlainPage>
+);
+
+// The foot of a form that only the server can answer.
+export const SendToServer = ({label}) => (
+  <>
+    <FormFailure />
+    <SubmitButton label={label} />
+    <Text variant="caption" color="muted" align="center">
+      This needs a connection.
+    </Text>
+  </>
 );

@@ -1,38 +1,51 @@
 // Signing in with an email address and a password.
-import {
-  Banner,
-  Form,
-  FormFailure,
-  SubmitButton,
-  TextField,
-} from '~components/kit';
+import {Banner, Button, Form, TextField} from '~components/kit';
 import {signInSchema} from '~domain/schemas/accounts';
+import {TRIAL_DAYS} from '~domain/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
-import {AccountFrame} from './AccountFrame';
+import {AccountFrame, SendToServer} from './AccountFrame';
 
-export const SignIn = () => {
+export const SignIn = ({navigation}) => {
   const {account} = useDevice();
   const {email = '', expired} = useAccount();
   return (
-    <AccountFrame title="Field Service" message="Sign in to your business.">
+    <AccountFrame
+      title="Field Service"
+      message="Your jobs, schedule and invoices in one place."
+      below={
+        <Button
+          variant="outline"
+          label={`Start a free ${TRIAL_DAYS}-day trial`}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      }>
       {expired && (
-        <Banner message="Your sign-in has expired. Unsent work is still on this phone, and goes out when you sign in." />
+        <Banner message="Your sign-in has expired. Any unsent work is still on this phone, and goes out when you sign in." />
       )}
       <Form
         initialValues={{email, password: ''}}
         schema={signInSchema}
         onSubmit={account.signIn}>
-        <TextField name="email" label="Email" kind="email" />
+        <TextField
+          name="email"
+          label="Email"
+          kind="email"
+          autoComplete="email"
+        />
         <TextField
           name="password"
           label="Password"
           kind="password"
           submitOnEnter
         />
-        <FormFailure />
-        <SubmitButton label="Sign in" />
+        <SendToServer label="Sign in" />
       </Form>
+      <Button
+        variant="link"
+        label="Forgot password"
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
     </AccountFrame>
   );
 };

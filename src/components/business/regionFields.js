@@ -1,0 +1,60 @@
+// A business's time zone and currency, and what this device suggests for them.
+import {useMemo} from 'react';
+import moment from 'moment-timezone';
+import {PickerField, TextField, useForm} from '~components/kit';
+import {countryOfZone, zoneNamed} from '~domain/calendar';
+import {currencyOfCountry} from '~domain/currencies';
+import {useMoney} from '~hooks/useMoney';
+
+export const regionOfDevice = () => {
+  const {locale, timeZone: reported} =
+    new Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = zoneNamed(reported ?? '') ?? 'UTC';
+  const country = countryOfZone(timeZone) ?? /-([A-Z]{2})\b/.exec(locale)?.[1];
+  return {timeZone, currency: currencyOfCountry(country)};
+};
+
+const PLACE =
+  /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
+
+export const TimeZoneField = () => {
+  const {timeZone} = useForm().initialValues;
+  const options = useMemo(
+    () =>
+      [
+        ...new Set([
+          timeZone,
+          ...moment.tz.names().filter(name => PLACE.test(name)),
+        ]),
+      ].map(name => ({
+        value: name,
+        label: name.replaceAll('_', ' '),
+      })),
+    [timeZone],
+  );
+  return (
+    <PickerField
+      name="timeZone"
+      label="Time zone"
+      options={options}
+      hint="The schedule and reports use it on every device."
+    />
+  );
+};
+
+export const CurrencyField = () => {
+  const money = useMoney();
+  const currency = useForm().values.currency.trim().toUpperCase();
+  const example = /^[A-Z]{3}$/.test(currency)
+    ? `Amounts read ${money('1250', {currency})}.`
+    : 'Three letters, like USD.';
+  return (
+    <TextField
+      name="currency"
+      label="Currency"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      hint={`${example} It is fixed once money is recorded.`}
+    />
+  );
+};

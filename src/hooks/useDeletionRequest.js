@@ -1,0 +1,31 @@
+// Asks, after a warning that fits the role, for the account to be deleted.
+import {confirmAction, showToast} from '~utils/notices';
+import {useAccount} from './useAccount';
+import {useDevice} from './useDevice';
+
+export const useDeletionRequest = () => {
+  const {account} = useDevice();
+  const {user, member, business} = useAccount();
+  const requestedAt = user?.deletionRequestedAt;
+  const loss =
+    member?.role === 'owner'
+      ? `${business.name} goes with it, for the whole team: every customer, job, invoice and file.`
+      : 'Your name and email are erased. The hours and records that you made stay with the business.';
+
+  const request = async () => {
+    const agreed = await confirmAction({
+      title: 'Delete your account?',
+      message: `${loss} Whoever runs this service carries it out, and then it cannot be undone. This needs a connection.`,
+      action: 'Request deletion',
+      danger: true,
+    });
+    if (agreed) {
+      await account.requestDeletion();
+      showToast('Your request has been sent');
+    }
+  };
+  const label = requestedAt
+    ? 'Account deletion requested'
+    : 'Request account deletion';
+  return {requestedAt, label, request};
+};

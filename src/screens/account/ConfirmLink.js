@@ -1,0 +1,63 @@
+// The link that confirms an address. It may open far from the device that signed up.
+import {useEffect} from 'react';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import {Button} from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
+import {useDevice} from '~hooks/useDevice';
+import {useMailLink} from '~hooks/useMailLink';
+import {goHome} from '~routes/navigation';
+import {AccountFrame} from './AccountFrame';
+import {LinkOutcome} from './LinkOutcome';
+
+export const ConfirmLink = () => {
+  const {account} = useDevice();
+  const {user} = useAccount();
+  const {query} = useMailLink(async token => {
+    const confirmed = await account.confirm(token);
+    // The address is confirmed whether or not this device can move on.
+    await account.checkConfirmed().catch(() => {});
+    return confirmed;
+  });
+  const email = query.data?.email;
+  const signedInHere = !!email && user?.email === email;
+
+  useEffect(() => {
+    if (signedInHere) {
+      goHome();
+    }
+  }, [signedInHere]);
+
+  if (!email || signedInHere) {
+    return (
+      <LinkOutcome
+        query={query}
+        advice="Open the newest email, or sign in to get another."
+      />
+    );
+  }
+  const signInHere = async () => {
+    await account.signOut({email});
+    goHome();
+  };
+  return (
+    <AccountFrame
+      icon={BadgeCheck}
+      tone="success"
+      title="Email confirmed"
+      message={`${email} is confirmed. Go back to the app where you signed up: it moves on by itself.`}>
+      {user ? (
+        <Button
+          variant="outline"
+          label={`Continue as ${user.email}`}
+          onPress={goHome}
+        />
+      ) : (
+        <Button
+          variant="outline"
+          label="Sign in here instead"
+          onPress={signInHere}
+        />
+      )}
+    </AccountFrame>
+  );
+};

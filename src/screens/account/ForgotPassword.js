@@ -1,0 +1,49 @@
+// Asks for a link with which to choose a new password.
+import {useState} from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import {Banner, Button, Form, TextField} from '~components/kit';
+import {emailOnlySchema} from '~domain/schemas/accounts';
+import {useAccount} from '~hooks/useAccount';
+import {useDevice} from '~hooks/useDevice';
+import {AccountFrame, SendToServer} from './AccountFrame';
+
+export const ForgotPassword = ({navigation}) => {
+  const {account} = useDevice();
+  const {email = ''} = useAccount();
+  const [sentTo, setSentTo] = useState(null);
+  const send = async values => {
+    setSentTo(null);
+    await account.forgot(values);
+    setSentTo(values.email.trim());
+  };
+  return (
+    <AccountFrame
+      icon={KeyRound}
+      title="Forgot your password?"
+      message="We will email you a link to choose a new one."
+      below={
+        <Button
+          variant="link"
+          label="Back"
+          onPress={() => navigation.goBack()}
+        />
+      }>
+      <Form initialValues={{email}} schema={emailOnlySchema} onSubmit={send}>
+        <TextField
+          name="email"
+          label="Email"
+          kind="email"
+          autoComplete="email"
+          submitOnEnter
+        />
+        {!!sentTo && (
+          <Banner
+            tone="success"
+            message={`If ${sentTo} has an account, a link is on its way. It works for an hour.`}
+          />
+        )}
+        <SendToServer label={sentTo ? 'Send again' : 'Send link'} />
+      </Form>
+    </AccountFrame>
+  );
+};

@@ -1,0 +1,74 @@
+// The link that joins a business. It proves the address, so nothing is confirmed or set up.
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import {Banner, Button, Form, TextField, ValueLine} from '~components/kit';
+import {inviteAcceptSchema} from '~domain/schemas/team';
+import {useAccount} from '~hooks/useAccount';
+import {useDevice} from '~hooks/useDevice';
+import {useMailLink} from '~hooks/useMailLink';
+import {goHome} from '~routes/navigation';
+import {AccountFrame, SendToServer} from './AccountFrame';
+import {LinkOutcome} from './LinkOutcome';
+
+export const InviteLink = ({navigation}) => {
+  const {account} = useDevice();
+  const {user} = useAccount();
+  const {token, query} = useMailLink(account.previewInvite);
+  if (!query.data) {
+    return <LinkOutcome query={query} />;
+  }
+  const {businessName, inviterName, name, email, role, hasAccount} = query.data;
+  const isOwn = user?.email === email;
+  const accept = async values => {
+    await account.acceptInvite(values);
+    goHome();
+  };
+  return (
+    <AccountFrame
+      icon={HardHat}
+      title={`Join ${businessName}`}
+      message={`${inviterName ?? businessName} has invited you as a ${role}.`}
+      below={<Button variant="link" label="Not now" onPress={goHome} />}>
+      {user && !isOwn && (
+        <Banner
+          message={`${user.email} is signed in here. Joining signs them out. Their unsent work stays on this phone until they sign in again.`}
+        />
+      )}
+      <ValueLine label="Your email" value={email} />
+      <Form
+        key={token}
+        initialValues={{
+          token,
+          name: name || (isOwn && user.name) || '',
+          password: '',
+        }}
+        schema={inviteAcceptSchema}
+        onSubmit={accept}>
+        <TextField
+          name="name"
+          label="Your name"
+          kind="name"
+          autoComplete="name"
+        />
+        <TextField
+          name="password"
+          label="Password"
+          kind={hasAccount ? 'password' : 'newPassword'}
+          hint={
+            hasAccount
+              ? 'You already have an account. Enter its password.'
+              : 'Choose one of at least 8 characters.'
+          }
+          submitOnEnter
+        />
+        <SendToServer label="Join" />
+      </Form>
+      {hasAccount && (
+        <Button
+          variant="link"
+          label="Forgot password"
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      )}
+    </AccountFrame>
+  );
+};

@@ -1,0 +1,31 @@
+// What a link from an email shows until the server has accepted it.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {Button, LoadingState, PlainPage} from '~components/kit';
+import {goHome} from '~routes/navigation';
+import {AccountFrame} from './AccountFrame';
+
+// `advice` says how to get a link that works.
+export const LinkOutcome = ({query: {error, refetch}, advice}) => {
+  if (!error) {
+    return (
+      <PlainPage>
+        <LoadingState message="Opening your link…" />
+      </PlainPage>
+    );
+  }
+  const isDead = !!error.fields?.token;
+  return (
+    <AccountFrame
+      icon={CircleAlert}
+      tone="danger"
+      title={
+        isDead ? 'This link no longer works' : 'This link could not be opened'
+      }
+      message={[error.message, isDead && advice].filter(Boolean).join(' ')}>
+      {!isDead && (
+        <Button variant="main" label="Retry" onPress={() => refetch()} />
+      )}
+      <Button variant="outline" label="Go to the start" onPress={goHome} />
+    </AccountFrame>
+  );
+};

@@ -1,0 +1,18 @@
+// For someone who was taken off the team.
+import UserX from 'lucide-react-native/icons/user-x';
+import {Button} from '~components/kit';
+import {AccountFrame} from './AccountFrame';
+import {WithoutBusiness} from './WithoutBusiness';
+
+export const Removed = ({navigation}) => (
+  <AccountFrame
+    icon={UserX}
+    title="You are no longer on this team"
+    message="The business's records have been cleared from this phone. If this is a mistake, ask them to invite you again."
+    below={<WithoutBusiness />}>
+    <Button
+      label="Set up my own business"
+      onPress={() => navigation.navigate('BusinessSetup')}
+    />
+  </AccountFrame>
+);

@@ -1,0 +1,86 @@
+// The password, signing out and deletion. These work while the business is read-only.
+import {useState} from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserX from 'lucide-react-native/icons/user-x';
+import {
+  FormSheet,
+  ListRow,
+  showToast,
+  Text,
+  TextField,
+  TitledCard,
+} from '~components/kit';
+import {formatInstant} from '~domain/calendar';
+import {passwordChangeSchema} from '~domain/schemas/accounts';
+import {useDeletionRequest} from '~hooks/useDeletionRequest';
+import {useDevice} from '~hooks/useDevice';
+import {useBusiness} from '~hooks/useRecords';
+import {useSignOut} from '~hooks/useSignOut';
+
+const PasswordSheet = ({onClose}) => {
+  const {account} = useDevice();
+  const change = async values => {
+    await account.changePassword(values);
+    onClose();
+    showToast('Password changed');
+  };
+  return (
+    <FormSheet
+      title="Change password"
+      initialValues={{currentPassword: '', password: ''}}
+      schema={passwordChangeSchema}
+      onSubmit={change}
+      onClose={onClose}>
+      <TextField
+        name="currentPassword"
+        label="Current password"
+        kind="password"
+      />
+      <TextField
+        name="password"
+        label="New password"
+        kind="newPassword"
+        hint="At least 8 characters."
+        submitOnEnter
+      />
+      <Text variant="small" color="muted">
+        This needs a connection, and signs out your other devices.
+      </Text>
+    </FormSheet>
+  );
+};
+
+export const AccountSection = () => {
+  const {timeZone} = useBusiness();
+  const signOut = useSignOut();
+  const {requestedAt, label, request} = useDeletionRequest();
+  const [changing, setChanging] = useState(false);
+  return (
+    <TitledCard title="Account">
+      <ListRow
+        icon={KeyRound}
+        title="Change password"
+        onPress={() => setChanging(true)}
+      />
+      <ListRow
+        icon={LogOut}
+        title="Sign out"
+        chevron={false}
+        onPress={signOut}
+      />
+      <ListRow
+        danger
+        icon={UserX}
+        title={label}
+        subtitle={
+          requestedAt &&
+          `On ${formatInstant(requestedAt, timeZone, 'MMM D, YYYY')}. The account works until it is carried out.`
+        }
+        chevron={false}
+        onPress={requestedAt ? undefined : request}
+      />
+      {changing && <PasswordSheet onClose={() => setChanging(false)} />}
+    </TitledCard>
+  );
+};

@@ -1,0 +1,45 @@
+// The business's details at a glance.
+import {useNavigation} from '@react-navigation/native';
+import {TitledCard, ValueLine} from '~components/kit';
+import {formatInvoiceNumber} from '~domain/invoicing';
+import {useAccount} from '~hooks/useAccount';
+import {useMoney} from '~hooks/useMoney';
+import {countOf} from '~utils/countOf';
+
+export const BusinessSection = () => {
+  const navigation = useNavigation();
+  const {business, canChange} = useAccount();
+  const money = useMoney();
+  const {paymentTermsDays} = business;
+  const details = {
+    Name: business.name,
+    Phone: business.phone,
+    Address: business.address,
+    'Tax number': business.taxNumber,
+    'Tax rate': `${Number(business.taxRatePct)}%`,
+    'Labor cost': `${money(business.laborCostPerHour)} an hour`,
+    'Invoices are due': paymentTermsDays
+      ? `in ${countOf(paymentTermsDays, 'day')}`
+      : 'on receipt',
+    'Payment instructions': business.paymentInstructions,
+    'Next invoice': formatInvoiceNumber(business.nextInvoiceNumber),
+    'Time zone': business.timeZone.replaceAll('_', ' '),
+    Currency: business.currency,
+  };
+  return (
+    <TitledCard
+      title="Business details"
+      link={
+        canChange('manageBusiness') && {
+          label: 'Edit',
+          onPress: () => navigation.navigate('BusinessDetails'),
+        }
+      }>
+      {Object.entries(details)
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <ValueLine key={label} label={label} value={value} />
+        ))}
+    </TitledCard>
+  );
+};

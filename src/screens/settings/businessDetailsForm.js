@@ -1,0 +1,30 @@
+// What the business details form holds, and the step that it saves.
+import {businessSchema} from '~domain/schemas/accounts';
+import {editStep} from '~utils/steps';
+
+export const businessValuesOf = (business, today) => ({
+  ...Object.fromEntries(
+    Object.keys(businessSchema.fields).map(field => [
+      field,
+      String(business[field] ?? ''),
+    ]),
+  ),
+  laborRateFrom: today,
+});
+
+// Both are read the same way, so that 40 and 40.00 are one rate.
+const cleaned = values => businessSchema.cast(values, {assert: false});
+
+export const changesLaborRate = (opened, values) =>
+  cleaned(opened).laborCostPerHour !== cleaned(values).laborCostPerHour;
+
+export const businessStepOf = (id, opened, values) => {
+  const {laborRateFrom, ...details} = cleaned(values);
+  const dated = changesLaborRate(opened, values) && {laborRateFrom};
+  return editStep(
+    'business',
+    id,
+    {...cleaned(opened), laborRateFrom: undefined},
+    {...details, ...dated},
+  );
+};

@@ -1,0 +1,56 @@
+// Work saved under a membership that has ended. It never goes to another business.
+import {Button, confirmAction, Text, TitledCard} from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
+import {useFormerWork} from '~hooks/useUnsent';
+import {countOf} from '~utils/countOf';
+import {wordsFor, writesAsText} from './wording';
+
+const LISTED = 5;
+
+export const FormerWork = () => {
+  const {user} = useAccount();
+  const {writes, share, discard} = useFormerWork();
+  if (!writes.length) {
+    return null;
+  }
+  const count = countOf(writes.length, 'item');
+  const askToDiscard = async () => {
+    const agreed = await confirmAction({
+      title: `Discard ${count}?`,
+      message: 'This phone holds the only copy, unless you have shared one.',
+      action: 'Discard',
+      danger: true,
+    });
+    if (agreed) {
+      await discard();
+    }
+  };
+  return (
+    <TitledCard title="Unsent work for a former team">
+      <Text variant="small" color="muted">
+        {count} never reached that business. Share a copy with its office, so
+        that your work is not lost.
+      </Text>
+      {writes.slice(0, LISTED).map(write => (
+        <Text key={write.key} variant="medium">
+          {wordsFor(write).title}
+        </Text>
+      ))}
+      {writes.length > LISTED && (
+        <Text color="muted">and {writes.length - LISTED} more</Text>
+      )}
+      <Button
+        variant="main"
+        label="Share a copy"
+        onPress={() =>
+          share(writesAsText(writes, `Unsent work of ${user.email}`))
+        }
+      />
+      <Button
+        variant="dangerOutline"
+        label="Discard this work"
+        onPress={askToDiscard}
+      />
+    </TitledCard>
+  );
+};
