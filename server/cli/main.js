@@ -3,6 +3,7 @@
 import fs from 'node:fs';
 import {program} from 'commander';
 import {readSettings} from '../settings.js';
+import {addDeletionCommands} from './deletionRequests.js';
 import {serve} from './serve.js';
 
 const {name, version, description} = JSON.parse(
@@ -15,6 +16,8 @@ program
   .command('serve', {isDefault: true})
   .description('serve the API and the app')
   .action(() => serve(readSettings(process.env)));
+
+addDeletionCommands(program);
 
 await program.parseAsync().catch(error => {
   console.error(error.message || error.code);

@@ -16,7 +16,7 @@ import {Overlay} from './overlay';
 import {mentionsOf} from './mentions';
 import {idsMadeBy, queueOf} from './queue';
 
-export const createOutbox = ({commit, view, now}) => {
+export const createOutbox = ({store, commit, view, now}) => {
   // Gives the clean steps and what they mention, or throws what the server would answer.
   const rehearse = (state, given, at) => {
     const {loaded, tables} = view.get();
@@ -101,6 +101,30 @@ export const createOutbox = ({commit, view, now}) => {
       ];
     });
 
+  // Sends the rest of a write of several steps, without the one that was refused.
+  const skipStep = key =>
+    onRefused(key, (_state, target, {write}) => {
+      const steps = [...write.steps];
+      const skipped = steps.splice(write.refusal.step, 1);
+      return [
+        writeChanged({...target, fields: {refusal: null, steps}}),
+        recordsAbandoned({
+          memberId: target.memberId,
+          ids: idsMadeBy({steps: skipped}),
+        }),
+      ];
+    });
+
+  // The tables that a write's refused step would meet now, after its earlier steps.
+  const tablesMetBy = ({at, steps, refusal}) => {
+    const overlay = new Overlay(
+      view.get().tables,
+      store.getState().account.memberId,
+    );
+    overlay.apply({at, steps: steps.slice(0, refusal.step)}, {lenient: true});
+    return overlay.tables;
+  };
+
   const dropping = (memberId, writes) => [
     writesRemoved({memberId, keys: writes.map(write => write.key)}),
     recordsAbandoned({memberId, ids: writes.flatMap(idsMadeBy)}),
@@ -121,5 +145,5 @@ export const createOutbox = ({commit, view, now}) => {
       }),
     ]);
 
-  return {save, retry, revise, discard, discardAllOf};
+  return {save, retry, revise, skipStep, tablesMetBy, discard, discardAllOf};
 };

@@ -3,9 +3,7 @@ import {Button, confirmAction, Text, TitledCard} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useFormerWork} from '~hooks/useUnsent';
 import {countOf} from '~utils/countOf';
-import {wordsFor, writesAsText} from './wording';
-
-const LISTED = 5;
+import {titlesOf, writesAsText} from './wording';
 
 export const FormerWork = () => {
   const {user} = useAccount();
@@ -31,14 +29,7 @@ export const FormerWork = () => {
         {count} never reached that business. Share a copy with its office, so
         that your work is not lost.
       </Text>
-      {writes.slice(0, LISTED).map(write => (
-        <Text key={write.key} variant="medium">
-          {wordsFor(write).title}
-        </Text>
-      ))}
-      {writes.length > LISTED && (
-        <Text color="muted">and {writes.length - LISTED} more</Text>
-      )}
+      <Text variant="medium">{titlesOf(writes).join('\n')}</Text>
       <Button
         variant="main"
         label="Share a copy"

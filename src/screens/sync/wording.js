@@ -151,3 +151,11 @@ export const writesAsText = (writes, heading) =>
       }),
     ),
   ].join('\n\n') + '\n';
+
+const LISTED = 5;
+
+// The first few titles, and how many more there are.
+export const titlesOf = (writes, tables) => [
+  ...writes.slice(0, LISTED).map(write => wordsFor(write, tables).title),
+  ...(writes.length > LISTED ? [`and ${writes.length - LISTED} more`] : []),
+];

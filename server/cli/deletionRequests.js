@@ -1,0 +1,75 @@
+// The operator's commands for requests to delete an account.
+import {carryOutDeletion, deletionRequests} from '../accounts/deletion.js';
+import {createWatcher} from '../changes/watcher.js';
+import {systemClock} from '../clock.js';
+import {openDatabase} from '../db/open.js';
+import {readSettings} from '../settings.js';
+
+const withServer = async work => {
+  const settings = readSettings(process.env);
+  const db = await openDatabase(settings);
+  const server = {settings, db, clock: systemClock, log: console};
+  server.watcher = createWatcher(server);
+  await work(server).finally(() => {
+    server.watcher.stop();
+    return db.destroy();
+  });
+};
+
+// A name is the user's own text, so it is quoted and cannot steer the terminal.
+const standingOf = ({role, businessName}) =>
+  role ? `${role} of ${JSON.stringify(businessName)}` : 'in no business';
+
+const list = async ({db}) => {
+  const lines = (await deletionRequests(db)).map(request =>
+    [
+      request.deletionRequestedAt.slice(0, 10),
+      request.email,
+      standingOf(request),
+    ].join('  '),
+  );
+  console.log(
+    lines.join('\n') || 'Nobody has asked for their account to be deleted.',
+  );
+};
+
+const carryOut = async (server, typed, {deleteBusiness}) => {
+  const email = typed.trim().toLowerCase();
+  const request = (await deletionRequests(server.db)).find(
+    each => each.email === email,
+  );
+  if (!request) {
+    throw new Error(`${email} has not asked for their account to be deleted.`);
+  }
+  const isOwner = request.role === 'owner';
+  if (isOwner && !deleteBusiness) {
+    throw new Error(
+      `${email} is the ${standingOf(request)}, so its customers, jobs, invoices and files would go too, for good. Nothing was deleted. To go ahead, add --delete-business.`,
+    );
+  }
+  await carryOutDeletion(server, request);
+  console.log(
+    `Deleted the account of ${email}${isOwner ? ', and their business' : ''}.`,
+  );
+};
+
+export const addDeletionCommands = program => {
+  const requests = program
+    .command('deletion-requests')
+    .description('requests to delete an account');
+  requests
+    .command('list')
+    .description('list the requests, oldest first')
+    .action(() => withServer(list));
+  requests
+    .command('carry-out')
+    .description('delete an account whose user has asked for it')
+    .argument('<email>')
+    .option(
+      '--delete-business',
+      "confirm that an owner's whole business goes too",
+    )
+    .action((email, options) =>
+      withServer(server => carryOut(server, email, options)),
+    );
+};

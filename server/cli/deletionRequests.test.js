@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import {execFile} from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+import {after, before, test} from 'node:test';
+import {promisify} from 'node:util';
+import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
+import {startTestServer} from '../../testing/server.js';
+
+let site;
+before(async () => {
+  site = await startTestServer();
+});
+after(() => site.stop());
+
+const operate = async (...words) => {
+  const {dataDir, databaseUrl} = site.settings;
+  const {stdout} = await promisify(execFile)(
+    process.execPath,
+    [path.join(import.meta.dirname, 'main.js'), 'deletion-requests', ...words],
+    {env: {DATA_DIR: dataDir, DATABASE_URL: databaseUrl ?? ''}},
+  );
+  return stdout;
+};
+
+const tablesHolding = async text => {
+  const holding = [];
+  for (const {name} of await site.server.db.introspection.getTables()) {
+    const rows = await site.sql(`select * from "${name}"`);
+    if (JSON.stringify(rows).includes(text)) {
+      holding.push(name);
+    }
+  }
+  return holding;
+};
+
+const storeFile = ({business}) => {
+  const file = path.join(site.dataDir, 'files', business.id, 'photo');
+  fs.mkdirSync(path.dirname(file), {recursive: true});
+  fs.writeFileSync(file, 'bytes');
+  return file;
+};
+
+test("a manager's name and address are erased, and the books keep their work", async () => {
+  const owner = await newOwner(site);
+  const manager = await newMember(site, owner, 'manager', 'Marta Quill');
+  const job = await newJob(owner);
+  const invoice = await sentInvoice(manager, job.id, '100');
+  await manager.post(`/invoices/${invoice.id}/void`);
+  const entry = await manager.post('/time-entries', {
+    startAt: site.clock.now(),
+  });
+  await assert.rejects(operate('carry-out', manager.email), /has not asked/);
+
+  await manager.post('/account/deletion-request');
+  assert.match(
+    await operate('list'),
+    new RegExp(`${manager.email}  manager of "Sample Plumbing"`),
+  );
+  await operate('carry-out', manager.email.toUpperCase());
+
+  for (const text of [manager.email, 'Marta Quill', manager.user.id]) {
+    assert.deepEqual(await tablesHolding(text), []);
+  }
+  const member = await owner.get(`/members/${manager.member.id}`);
+  assert.deepEqual(
+    [member.name, member.status],
+    ['Former team member', 'removed'],
+  );
+  assert.ok((await owner.get(`/time-entries/${entry.id}`)).endAt);
+  const {log} = await owner.get(`/invoices/${invoice.id}`);
+  assert.deepEqual(
+    log.map(({event, amount}) => [event, amount]),
+    [['voided', '100.00']],
+  );
+  assert.equal((await manager.send('get', '/me')).status, 401);
+});
+
+test("an owner's business goes only with the flag, and no other business is touched", async () => {
+  const [owner, other] = [await newOwner(site), await newOwner(site)];
+  const technician = await newMember(site, owner, 'technician');
+  await sentInvoice(owner, (await newJob(owner)).id, '100');
+  const otherJob = await newJob(other);
+  const [file, otherFile] = [owner, other].map(storeFile);
+  await owner.post('/account/deletion-request');
+
+  await assert.rejects(operate('carry-out', owner.email), /--delete-business/);
+  assert.equal((await owner.get('/invoices')).items.length, 1);
+  assert.ok(fs.existsSync(file));
+
+  await operate('carry-out', owner.email, '--delete-business');
+  assert.deepEqual(await tablesHolding(owner.business.id), []);
+  assert.deepEqual(await tablesHolding(owner.email), []);
+  assert.deepEqual([file, otherFile].map(fs.existsSync), [false, true]);
+  assert.equal((await other.get(`/jobs/${otherJob.id}`)).id, otherJob.id);
+  const oldToken = technician.accessToken;
+  assert.equal((await technician.get('/me')).business, null);
+  assert.notEqual(technician.accessToken, oldToken);
+  assert.match(await operate('list'), /Nobody/);
+});

@@ -1,0 +1,175 @@
+// One field of the form that fixes a refused write.
+import {useState} from 'react';
+import {JobPickerField} from '~components/jobs/JobPickerField';
+import {
+  ChoiceField,
+  DateField,
+  DecimalField,
+  Field,
+  PickerField,
+  Row,
+  Stack,
+  SwitchField,
+  TextField,
+  useForm,
+  useFormField,
+  WhenInput,
+} from '~components/kit';
+import {dayOf, instantAt, timeOf} from '~domain/calendar';
+import {isUnpaid, PAYMENT_METHOD_NAMES} from '~domain/invoicing';
+import {JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
+import {useMoney} from '~hooks/useMoney';
+import {usePeople} from '~hooks/usePeople';
+import {useBusiness, useTable} from '~hooks/useRecords';
+import {specOf} from './fixForm';
+
+const CHOICES = {
+  method: PAYMENT_METHOD_NAMES,
+  category: EXPENSE_CATEGORY_NAMES,
+  'expense.category': EXPENSE_CATEGORY_NAMES,
+  status: JOB_STATUS_NAMES,
+  role: {manager: 'Manager', technician: 'Technician'},
+};
+
+const InvoiceChoice = props => {
+  const invoices = useTable('invoices');
+  const customers = useTable('customers');
+  const money = useMoney();
+  const first = invoices.get(useForm().initialValues.invoiceId);
+  const isOwn = invoice => invoice.customerId === first?.customerId;
+  const options = invoices.all
+    .filter(invoice => isUnpaid(invoice) || invoice === first)
+    .sort((a, b) => isOwn(b) - isOwn(a))
+    .map(invoice => ({
+      value: invoice.id,
+      label: invoice.number ?? 'Waiting to send',
+      detail: [
+        customers.get(invoice.customerId)?.name,
+        invoice.status === 'void' ? 'Void' : `${money(invoice.balance)} due`,
+      ].join(' · '),
+    }));
+  return (
+    <PickerField
+      {...props}
+      options={options}
+      hint="If the right invoice is not here, send it first. This payment waits."
+    />
+  );
+};
+
+const CustomerChoice = ({optional, ...props}) => {
+  const options = useTable('customers')
+    .all.map(({id, name, address}) => ({
+      value: id,
+      label: name,
+      detail: address,
+    }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  return (
+    <PickerField
+      {...props}
+      options={
+        optional ? [{value: null, label: 'No customer'}, ...options] : options
+      }
+    />
+  );
+};
+
+const PersonChoice = props => {
+  const options = usePeople().bookable.map(({id, name}) => ({
+    value: id,
+    label: name,
+  }));
+  return (
+    <PickerField
+      {...props}
+      options={options}
+      multiple={props.name === 'assigneeIds'}
+    />
+  );
+};
+
+const MomentField = ({name, label}) => {
+  const {timeZone} = useBusiness();
+  const {startAt} = useForm().values;
+  const {value, error, setValue} = useFormField(name);
+  const [parts, setParts] = useState(() => ({
+    // An end that is still to be given is most likely on the day of the start.
+    date: value || startAt ? dayOf(value || startAt, timeZone) : '',
+    time: value ? timeOf(value, timeZone) : '',
+  }));
+  const change = next => {
+    setParts(next);
+    // Half a moment is kept as it is, so that it is refused and not saved as none.
+    setValue(
+      next.date && next.time
+        ? instantAt(next.date, next.time, timeZone)
+        : next.time || null,
+    );
+  };
+  const isHalf = !parts.date || !parts.time;
+  return (
+    <Field
+      label={label}
+      error={error && (isHalf ? 'Choose a date and a time.' : error)}>
+      <Row>
+        {['date', 'time'].map(mode => (
+          <Stack grow key={mode}>
+            <WhenInput
+              mode={mode}
+              label={`${label} ${mode}`}
+              value={parts[mode]}
+              error={error}
+              onChange={part => change({...parts, [mode]: part})}
+            />
+          </Stack>
+        ))}
+      </Row>
+    </Field>
+  );
+};
+
+// `kind` is that of the record being fixed.
+export const FixField = ({name, kind}) => {
+  const {label, type, keys, multiline, kind: linked} = specOf(name);
+  const props = {name, label};
+  const mayStandAlone = ['documents', 'expenses', 'timeEntries'].includes(kind);
+  switch (linked ?? type) {
+    case 'jobs':
+      return (
+        <JobPickerField
+          {...props}
+          none={mayStandAlone ? 'No job' : undefined}
+        />
+      );
+    case 'invoices':
+      return <InvoiceChoice {...props} />;
+    case 'customers':
+      return <CustomerChoice {...props} optional={mayStandAlone} />;
+    case 'members':
+      return <PersonChoice {...props} />;
+    case 'choice':
+      return (
+        <ChoiceField
+          {...props}
+          options={Object.entries(CHOICES[name]).map(([value, text]) => ({
+            value,
+            label: text,
+          }))}
+        />
+      );
+    case 'money':
+      return <DecimalField {...props} places={2} signed={mayStandAlone} />;
+    case 'decimal':
+      return <DecimalField {...props} />;
+    case 'day':
+      return <DateField {...props} />;
+    case 'instant':
+      return <MomentField {...props} />;
+    case 'flag':
+      return <SwitchField {...props} />;
+    default:
+      return <TextField {...props} kind={keys} multiline={multiline} />;
+  }
+};

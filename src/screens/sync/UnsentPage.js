@@ -1,0 +1,43 @@
+// What the header's cloud opens: everything that is still only on this device.
+import {useState} from 'react';
+import {List, Page, Stack} from '~components/kit';
+import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
+import {FixSheet} from './FixSheet';
+import {FormerWork} from './FormerWork';
+import {RestoreOffer, SyncSummary} from './SyncSummary';
+import {RefusedWrite, WaitingWrite} from './writeCards';
+
+export const UnsentPage = () => {
+  const {waiting, refused} = useQueue();
+  const {refresh} = useSyncStatus();
+  const [fixingKey, setFixingKey] = useState(null);
+  const fixing = refused.find(({write}) => write.key === fixingKey);
+  const rows = [
+    ...refused.map(group => ({id: group.write.key, group})),
+    ...waiting.map(write => ({id: write.key, write})),
+  ];
+
+  return (
+    <Page title="Unsent work" scroll={false} maxWidth={640}>
+      <List
+        data={rows}
+        onRefresh={refresh}
+        header={
+          <Stack gap={12}>
+            <SyncSummary />
+            <RestoreOffer />
+            <FormerWork />
+          </Stack>
+        }
+        renderRow={({id, group, write}) =>
+          group ? (
+            <RefusedWrite group={group} onFix={() => setFixingKey(id)} />
+          ) : (
+            <WaitingWrite write={write} />
+          )
+        }
+      />
+      {fixing && <FixSheet group={fixing} onClose={() => setFixingKey(null)} />}
+    </Page>
+  );
+};

@@ -1,0 +1,149 @@
+// The form that fixes a refused write, made from the step that was refused.
+// `tables` are always those that the step would meet now.
+import {OPERATIONS} from '~domain/operations';
+import {createStep} from '~utils/steps';
+import {WRITE_FIELDS} from './writeFields';
+
+// Offered even when the step left them out, since they are the usual way out.
+const WAYS_OUT = {
+  'documents.create': ['jobId'],
+  'expenses.create': ['jobId'],
+  'timeEntries.create': ['jobId', 'endAt'],
+};
+
+export const refusedStepOf = ({steps, refusal}) => steps[refusal.step];
+
+export const specOf = path => WRITE_FIELDS[path.replace('expense.', '')];
+
+const pathsOf = ({op, body}, {fields}) => {
+  // An invoice is checked as it stands. Only a refused address is typed again.
+  const typed = op === 'invoices.send' ? [] : Object.keys(body);
+  const offered = new Set([
+    ...typed.filter(
+      field => field !== 'customerId' || (body.customerId && !body.jobId),
+    ),
+    ...Object.keys(body.expense ?? {}).map(field => `expense.${field}`),
+    ...Object.keys(fields ?? {}),
+    ...(WAYS_OUT[op] ?? []),
+  ]);
+  const order = Object.values(WRITE_FIELDS);
+  return [...offered]
+    .filter(path => specOf(path) && !['lines', 'expectedTotal'].includes(path))
+    .sort((a, b) => order.indexOf(specOf(a)) - order.indexOf(specOf(b)));
+};
+
+// `form`, `newDraft` (for an invoice sent meanwhile), or null when only Retry and Discard are left.
+export const remedyFor = (write, tables) => {
+  const step = refusedStepOf(write);
+  const record = tables[OPERATIONS[step.op].kind].get(step.id);
+  const {code, fields} = write.refusal;
+  // An edit never brings a deleted record back.
+  if (code === 'forbidden' || (!step.op.endsWith('.create') && !record)) {
+    return null;
+  }
+  if (code === 'invoice_locked') {
+    return step.op === 'invoices.update' && record.jobId ? 'newDraft' : null;
+  }
+  return fields?.expectedTotal || pathsOf(step, write.refusal).length
+    ? 'form'
+    : null;
+};
+
+export const newDraftSteps = (write, tables) => {
+  const refused = refusedStepOf(write);
+  const {jobId, lines, taxRatePct, notes} = tables.invoices.get(refused.id);
+  return [
+    ...write.steps.filter(step => step.id !== refused.id),
+    createStep('invoices', {jobId, lines, taxRatePct, notes, ...refused.body}),
+  ];
+};
+
+// Later edits of a refused new record, such as the clock-out of a clock-in. The
+// form takes them in, or they would undo the fix when they follow it.
+const laterEditsOf = ({op, id}, dependents) =>
+  dependents.filter(
+    ({steps: [step, ...others]}) =>
+      !others.length &&
+      step.id === id &&
+      step.op === op.replace('.create', '.update') &&
+      !('status' in step.body),
+  );
+
+// A link to a record that has gone is shown, and saved, as none.
+const withoutDeadLinks = (body, tables) => {
+  const kept = {...body};
+  for (const [field, value] of Object.entries(body)) {
+    const kind =
+      field === 'documentId' ? 'documents' : WRITE_FIELDS[field]?.kind;
+    const isLive = id => {
+      const record = tables[kind].get(id);
+      return record && record.status !== 'removed';
+    };
+    if (kind && value) {
+      kept[field] = Array.isArray(value)
+        ? value.filter(isLive)
+        : (isLive(value) && value) || null;
+    }
+  }
+  return kept;
+};
+
+// A new job or person also goes to the other steps that named the old one, as in a series of visits.
+const relink = (other, before, after) => {
+  const moved = Object.keys(before).filter(
+    field =>
+      WRITE_FIELDS[field]?.kind &&
+      before[field] &&
+      other.body[field] === before[field],
+  );
+  return {
+    ...other,
+    body: {
+      ...other.body,
+      ...Object.fromEntries(moved.map(field => [field, after[field]])),
+    },
+  };
+};
+
+export const fixFormOf = ({write, dependents}, tables) => {
+  const step = refusedStepOf(write);
+  const {kind, schema, verb} = OPERATIONS[step.op];
+  const record = tables[kind].get(step.id);
+  const takenIn = verb === 'create' ? laterEditsOf(step, dependents) : [];
+  const typed = Object.assign(
+    {},
+    step.body,
+    ...takenIn.map(({steps}) => steps[0].body),
+  );
+  const paths = pathsOf({...step, body: typed}, write.refusal);
+  const added = paths.filter(path => !(path in typed) && !path.includes('.'));
+  const initialValues = {
+    ...Object.fromEntries(added.map(field => [field, record?.[field] ?? null])),
+    ...withoutDeadLinks(typed, tables),
+    ...(paths.includes('email') && typed.email === true && {email: ''}),
+  };
+  const total = step.body.expectedTotal && record?.total;
+
+  // A field that the step did not have is sent only if the user fills it in.
+  const prepare = values => ({
+    ...Object.fromEntries(
+      Object.entries(values).filter(
+        ([field, value]) => field in typed || value !== initialValues[field],
+      ),
+    ),
+    ...(total && {expectedTotal: total}),
+  });
+  const stepsFor = body =>
+    write.steps.map(each =>
+      each === step ? {...step, body} : relink(each, step.body, body),
+    );
+  return {
+    paths,
+    initialValues,
+    schema,
+    prepare,
+    stepsFor,
+    replacing: takenIn.map(({key}) => key),
+    invoice: total && record,
+  };
+};

@@ -1,0 +1,135 @@
+// A write that is waiting, and one that the server refused.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {
+  Button,
+  Card,
+  confirmAction,
+  Fact,
+  ListRow,
+  Pill,
+  Row,
+  showToast,
+  Stack,
+  Text,
+  ValueLine,
+} from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
+import {useDevice} from '~hooks/useDevice';
+import {useTables} from '~hooks/useRecords';
+import {useLook} from '~theme';
+import {countOf} from '~utils/countOf';
+import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
+import {titlesOf, wordsFor} from './wording';
+
+export const WaitingWrite = ({write}) => {
+  const {title, savedAt} = wordsFor(write, useTables());
+  return (
+    <Card padding={10}>
+      <ListRow
+        title={title}
+        subtitle={`Saved ${savedAt}`}
+        right={<Pill label="Waiting" tone="warning" />}
+      />
+    </Card>
+  );
+};
+
+export const RefusedWrite = ({group, onFix}) => {
+  const {outbox} = useDevice();
+  const {readOnly} = useAccount();
+  const {colors} = useLook();
+  const tables = useTables();
+  const {write, dependents} = group;
+  const {title, savedAt, details} = wordsFor(write, tables);
+  const met = outbox.tablesMetBy(write);
+  const remedy = !readOnly && remedyFor(write, met);
+  const behind = titlesOf(dependents, tables)
+    .map(line => `• ${line}`)
+    .join('\n');
+
+  const ifAgreed = (question, act) => async () =>
+    (await confirmAction(question)) && act();
+  const discard = ifAgreed(
+    {
+      title: 'Discard this for good?',
+      message: [title, behind && `These need it, and go with it:\n${behind}`]
+        .filter(Boolean)
+        .join('\n\n'),
+      action: 'Discard',
+      cancel: 'Keep it',
+      danger: true,
+    },
+    () => outbox.discard(write.key),
+  );
+  const skip = ifAgreed(
+    {
+      title: 'Send the rest?',
+      message: `This part is dropped for good:\n${wordsFor({...write, steps: [refusedStepOf(write)], refusal: null}, tables).title}`,
+      action: 'Send the rest',
+    },
+    () => outbox.skipStep(write.key),
+  );
+  const keepAsDraft = ifAgreed(
+    {
+      title: 'Keep your version as a new draft?',
+      message:
+        'The invoice was sent before your changes arrived, and stays as it is. Void it if your draft should replace it.',
+      action: 'Make a draft',
+    },
+    async () => {
+      await outbox.revise(write.key, newDraftSteps(write, met));
+      showToast('Saved as a new draft');
+    },
+  );
+
+  return (
+    <Card label={title} edge={colors.danger}>
+      <Stack gap={0}>
+        <Text variant="subheading">{title}</Text>
+        <Text variant="small" color="muted">
+          Saved {savedAt}
+        </Text>
+      </Stack>
+      <Fact icon={CircleAlert} color="danger">
+        {write.refusal.message}
+      </Fact>
+      {details.map(([label, text]) => (
+        <ValueLine key={label} label={label} value={text} />
+      ))}
+      {!!behind && (
+        <Text variant="small" color="muted">
+          {`Waiting behind it, ${countOf(dependents.length, 'item')}:\n${behind}`}
+        </Text>
+      )}
+      <Row wrap>
+        {remedy && (
+          <Button
+            grow
+            variant="main"
+            label="Fix"
+            onPress={remedy === 'form' ? onFix : keepAsDraft}
+          />
+        )}
+        <Button
+          grow
+          variant="outline"
+          label="Retry"
+          onPress={() => outbox.retry(write.key)}
+        />
+        <Button
+          grow
+          variant="dangerOutline"
+          label="Discard"
+          onPress={discard}
+        />
+      </Row>
+      {write.steps.length > 1 && (
+        <Button
+          variant="link"
+          label="Send the rest without this part"
+          onPress={skip}
+        />
+      )}
+    </Card>
+  );
+};
