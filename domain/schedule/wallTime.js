@@ -27,6 +27,16 @@ export const timeOfMinute = minute =>
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 
+// The length that a chosen end gives a visit that was `before` minutes long. An end
+// before the start means the next day if that makes a night's work, and is a slip otherwise.
+export const minutesUntil = (start, end, before) => {
+  if (before >= DAY_MINUTES) {
+    return before + end - withinDay(start + before);
+  }
+  const overnight = withinDay(end - start);
+  return overnight <= DAY_MINUTES / 2 ? overnight : end - start;
+};
+
 export const minuteOn = (day, instant, zone) =>
   daysBetween(day, dayOf(instant, zone)) * DAY_MINUTES +
   minuteOfTime(timeOf(instant, zone));

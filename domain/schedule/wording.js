@@ -1,5 +1,5 @@
 // How times, lengths and repeats are written.
-import {dayOf, formatDay, timeOf} from '../calendar.js';
+import {dayOf, daysBetween, formatDay, timeOf} from '../calendar.js';
 import {minuteOfTime, timeOfMinute} from './wallTime.js';
 
 // Built by hand, because a busy day writes hundreds of these at once.
@@ -11,7 +11,20 @@ export const clockText = minute => {
 export const startText = (instant, zone) =>
   clockText(minuteOfTime(timeOf(instant, zone)));
 
-export const dayText = day => formatDay(day, 'ddd, MMM D');
+// Given `today`, a day in another year says which.
+export const dayText = (day, today = day) =>
+  formatDay(
+    day,
+    day.slice(0, 4) === today.slice(0, 4) ? 'ddd, MMM D' : 'ddd, MMM D, YYYY',
+  );
+
+// "Today", "Thu" within the week ahead, and "Mar 18" beyond it.
+export const nearDayText = (day, today) => {
+  const ahead = daysBetween(today, day);
+  return ahead
+    ? formatDay(day, ahead > 0 && ahead < 7 ? 'ddd' : 'MMM D')
+    : 'Today';
+};
 
 // "9:00 – 11:00 AM", "11:00 AM – 1:00 PM" or "11:00 PM – Wed 1:00 AM".
 export const timesText = ({startAt, endAt}, zone) => {
@@ -24,10 +37,15 @@ export const timesText = ({startAt, endAt}, zone) => {
   return `${sameHalf ? start.slice(0, -3) : start} – ${end}`;
 };
 
-export const whenText = (span, zone) =>
-  `${dayText(dayOf(span.startAt, zone))}, ${timesText(span, zone)}`;
+export const whenText = (span, zone, today) =>
+  `${dayText(dayOf(span.startAt, zone), today)}, ${timesText(span, zone)}`;
 
 export const hoursText = hours => `${Number(hours.toFixed(2))} h`;
 
 export const repeatText = ({unit, every}) =>
   every === 1 ? `Every ${unit}` : `Every ${every} ${unit}s`;
+
+export const lengthText = minutes =>
+  minutes < 60 ? `${minutes} min` : hoursText(minutes / 60);
+
+export const runText = ({number, total}) => `Day ${number} of ${total}`;

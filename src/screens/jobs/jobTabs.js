@@ -3,12 +3,13 @@
 import {JobCostsTab} from '../documents/Costs';
 import {JobDocumentsTab} from '../documents/DocumentBrowser';
 import {JobBillingTab} from '../billing/JobBillingTab';
+import {JobVisits} from '~screens/schedule/JobVisits';
 import {JobOverview} from './JobOverview';
 
 export const jobTabs = [
   {value: 'overview', label: 'Overview', component: JobOverview},
 
-  // schedule
+  {value: 'schedule', label: 'Schedule', component: JobVisits},
 
   // time
 

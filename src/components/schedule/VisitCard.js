@@ -1,0 +1,100 @@
+// One visit in a list: when, what, where and who, with its marks.
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import User from 'lucide-react-native/icons/user';
+import {View} from 'react-native';
+import {
+  Avatar,
+  Card,
+  Fact,
+  IconButton,
+  Pill,
+  Row,
+  Text,
+  Touch,
+  UnsentPill,
+} from '~components/kit';
+import {placeInRun} from '~domain/schedule/days';
+import {isRepeating} from '~domain/schedule/repeats';
+import {repeatText, runText} from '~domain/schedule/wording';
+import {
+  useBusiness,
+  useIsUnsent,
+  useRecord,
+  useRelated,
+} from '~hooks/useRecords';
+import {CallButton} from './CallButton';
+
+// Without `job`, the card leaves out what the job's own screen already shows.
+export const VisitCard = ({
+  visit,
+  when,
+  job,
+  person,
+  overlaps,
+  change,
+  onPress,
+  onMenu,
+}) => {
+  const {timeZone} = useBusiness();
+  const customer = useRecord('customers', job?.customerId);
+  const unsent = useIsUnsent(visit.id);
+  const run = placeInRun(
+    visit,
+    useRelated('visits', 'jobId', visit.jobId),
+    timeZone,
+  );
+  const Body = onPress ? Touch : View;
+
+  return (
+    <Card edge={person.colors.solid} padding={0} gap={0} style={ACROSS}>
+      <Body onPress={onPress} style={BODY}>
+        <Text variant={job ? 'label' : 'strong'}>{when}</Text>
+        {job && (
+          <Text variant="subheading" numberOfLines={2}>
+            {job.title}
+          </Text>
+        )}
+        <Fact icon={User} lines={1}>
+          {customer?.name}
+        </Fact>
+        <Fact icon={MapPin}>{job?.address}</Fact>
+        <Fact icon={StickyNote}>{visit.notes}</Fact>
+        <Row wrap gap={6} style={MARKS}>
+          <Avatar name={person.name} colorKey={person.colorKey} size={26} />
+          <Text variant="small" numberOfLines={1} style={NAME}>
+            {person.name}
+          </Text>
+          {change && <Pill label={change} tone="warning" />}
+          {overlaps && (
+            <Pill label="Overlaps" tone="warning" icon={TriangleAlert} />
+          )}
+          {run && <Pill label={runText(run)} />}
+          {isRepeating(visit) && (
+            <Pill label={repeatText(visit.repeat)} icon={Repeat} />
+          )}
+          {unsent && <UnsentPill />}
+        </Row>
+      </Body>
+      <View style={BUTTONS}>
+        {onMenu && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={`Change visit: ${[job?.title, when].filter(Boolean).join(', ')}`}
+            onPress={onMenu}
+          />
+        )}
+        <CallButton customer={customer} />
+      </View>
+    </Card>
+  );
+};
+
+const ACROSS = {flexDirection: 'row'};
+const BODY = {flex: 1, gap: 2, padding: 12, paddingRight: 0};
+const MARKS = {marginTop: 4};
+const NAME = {maxWidth: '80%'};
+const BUTTONS = {padding: 8, justifyContent: 'space-between'};

@@ -1,0 +1,70 @@
+// What the visit form opens with. Params can come from a link, so each is checked.
+import {useState} from 'react';
+import {dayOf} from '~domain/calendar';
+import {freeSlots, WORKING_DAY} from '~domain/schedule/freeSlots';
+import {
+  DAY_MINUTES,
+  placeOf,
+  timeOfMinute,
+  USUAL_MINUTES,
+} from '~domain/schedule/wallTime';
+import {integerField} from '~domain/schemas/fields';
+import {useNow} from '~hooks/useNow';
+import {usePeople} from '~hooks/usePeople';
+import {useBusiness, useRecord} from '~hooks/useRecords';
+import {DAY, ONCE, TIME} from './visitValues';
+
+const MINUTES = integerField(1, DAY_MINUTES).required();
+
+const ifValid = (schema, value) =>
+  schema.isValidSync(value) ? schema.cast(value) : undefined;
+
+// Without a time, the first gap: on the day asked for, or on any day.
+const suggestPlace = (params, busy, now, zone) => {
+  const asked = ifValid(DAY, params.day);
+  const day = asked ?? dayOf(now, zone);
+  const time = ifValid(TIME, params.time);
+  const minutes = ifValid(MINUTES, params.minutes) ?? USUAL_MINUTES;
+  const [gap] = time
+    ? []
+    : freeSlots({busy, day, minutes, now, zone, count: 1});
+  return gap && (!asked || gap.day === asked)
+    ? gap
+    : {day, time: time ?? timeOfMinute(WORKING_DAY.from), minutes};
+};
+
+export const useOpeningValues = (visit, params, visits) => {
+  const {timeZone} = useBusiness();
+  const job = useRecord('jobs', params.jobId);
+  const {bookable} = usePeople();
+  const now = useNow();
+
+  const fresh = () => {
+    const wanted = params.assigneeId ? [params.assigneeId] : job?.assigneeIds;
+    const assigneeIds = bookable
+      .map(person => person.id)
+      .filter(id => bookable.length === 1 || wanted?.includes(id));
+    const busy = visits.filter(each => assigneeIds.includes(each.assigneeId));
+    return {
+      jobId: job?.id ?? null,
+      assigneeIds,
+      notes: '',
+      ...suggestPlace(params, busy, now, timeZone),
+    };
+  };
+
+  const [values] = useState(() => ({
+    ...ONCE,
+    forNewJob: false,
+    andFollowing: false,
+    ...(visit
+      ? {
+          jobId: visit.jobId,
+          assigneeIds: [visit.assigneeId],
+          notes: visit.notes,
+          ...placeOf(visit, timeZone),
+        }
+      : fresh()),
+  }));
+  return values;
+};

@@ -1,0 +1,192 @@
+// Books visits, or edits one. Params: `id`, or any of `jobId`, `assigneeId`, `day`, `time` and `minutes`.
+import {useMemo, useState} from 'react';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {v4 as newId} from 'uuid';
+import {JobPickerField} from '~components/jobs/JobPickerField';
+import {newJobSteps, newJobValues} from '~components/jobs/newJob';
+import {NewJobFields} from '~components/jobs/NewJobFields';
+import {
+  BlankState,
+  Chips,
+  ChoiceField,
+  Fact,
+  FormPage,
+  Page,
+  PickerField,
+  Text,
+  TextField,
+  useForm,
+} from '~components/kit';
+import {ClashBanner} from '~components/schedule/ClashBanner';
+import {FreeSlots} from '~components/schedule/form/FreeSlots';
+import {RepeatFields, RunFields} from '~components/schedule/form/RepeatFields';
+import {useOpeningValues} from '~components/schedule/form/useOpeningValues';
+import {
+  bookingOf,
+  visitFormSchema,
+} from '~components/schedule/form/visitValues';
+import {WhenFields} from '~components/schedule/form/WhenFields';
+import {personOption} from '~components/schedule/personOption';
+import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
+import {useVisitWrites} from '~components/schedule/useVisitWrites';
+import {dayOf, formatDay} from '~domain/calendar';
+import {planEdit, planVisits} from '~domain/schedule/booking';
+import {clashesOf} from '~domain/schedule/overlaps';
+import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
+import {repeatText, whenText} from '~domain/schedule/wording';
+import {usePeople} from '~hooks/usePeople';
+import {useBusiness, useRecord} from '~hooks/useRecords';
+import {countOf} from '~utils/countOf';
+
+const JOB_CHOICES = [
+  {value: false, label: 'Existing job'},
+  {value: true, label: 'New job'},
+];
+const SCOPES = [
+  {value: false, label: 'Only this visit'},
+  {value: true, label: 'This and the following'},
+];
+
+const JobFields = ({offerNew}) => {
+  const {values, setValues, setFieldValue} = useForm();
+  const addNew = {
+    label: 'New job',
+    onPress: title => setValues({...values, forNewJob: true, title}),
+  };
+  return (
+    <>
+      {offerNew && (
+        <Chips
+          label="What the visit is for"
+          options={JOB_CHOICES}
+          value={values.forNewJob}
+          onChange={value => setFieldValue('forNewJob', value)}
+        />
+      )}
+      {values.forNewJob ? (
+        <NewJobFields autoFocus />
+      ) : (
+        <JobPickerField addNew={offerNew && addNew} />
+      )}
+    </>
+  );
+};
+
+const Outcome = ({plan, visits}) => {
+  const {timeZone} = useBusiness();
+  const {add = [], change = []} = plan(useForm().values) ?? {};
+  const planned = [...change.map(([, after]) => after), ...add];
+  const lastStart = planned
+    .map(visit => visit.startAt)
+    .sort()
+    .pop();
+  return (
+    <>
+      <ClashBanner clashes={clashesOf(planned, visits)} most={1} />
+      {planned.length > 1 && (
+        <Text variant="label" align="center">
+          {planned.length} visits, the last on{' '}
+          {formatDay(dayOf(lastStart, timeZone), 'ddd, MMM D, YYYY')}
+        </Text>
+      )}
+    </>
+  );
+};
+
+const Editor = ({visit, params, onDone}) => {
+  const business = useBusiness();
+  const zone = business.timeZone;
+  const visits = useScheduledVisits();
+  const people = usePeople();
+  const write = useVisitWrites();
+  const opening = useOpeningValues(visit, params, visits);
+  const others = useMemo(
+    () => visits.filter(each => each.id !== visit?.id),
+    [visits, visit],
+  );
+  const later =
+    visit && isRepeating(visit) ? thisAndFollowing(visit, others) : [];
+  const offered = people.all.filter(
+    person =>
+      people.bookable.includes(person) || person.id === visit?.assigneeId,
+  );
+
+  const plan = values => {
+    const booking = bookingOf(values);
+    const edited = values.andFollowing ? [visit, ...later] : [visit];
+    return (
+      booking &&
+      (visit
+        ? planEdit(edited, booking, zone, newId)
+        : {add: planVisits(booking, zone, newId)})
+    );
+  };
+
+  const submit = async values => {
+    const {jobId, steps} = values.forNewJob
+      ? newJobSteps(values, business)
+      : values;
+    const {add, change = []} = plan({...values, jobId});
+    const count = add.length + change.length;
+    await write(
+      {first: steps, add, change},
+      visit || count > 1
+        ? `${countOf(count, 'visit')} ${visit ? 'saved' : 'booked'}`
+        : `Booked for ${whenText(add[0], zone)}`,
+    );
+    onDone();
+  };
+
+  return (
+    <FormPage
+      title={visit ? 'Edit visit' : 'Book a visit'}
+      initialValues={{...newJobValues(), ...opening}}
+      schema={visitFormSchema}
+      submitLabel={visit ? 'Save' : 'Book'}
+      summary={<Outcome plan={plan} visits={visits} />}
+      onSubmit={submit}>
+      {later.length > 0 && (
+        <ChoiceField name="andFollowing" label="Change" options={SCOPES} />
+      )}
+      <JobFields offerNew={!opening.jobId} />
+      <PickerField
+        multiple
+        name="assigneeIds"
+        label="Who goes"
+        options={offered.map(personOption)}
+      />
+      <WhenFields />
+      <FreeSlots others={others} />
+      {!visit && <RunFields />}
+      {visit && isRepeating(visit) ? (
+        <Fact icon={Repeat}>
+          {`${repeatText(visit.repeat)}, ${countOf(later.length, 'more time')}`}
+        </Fact>
+      ) : (
+        <RepeatFields />
+      )}
+      <TextField multiline name="notes" label="Notes for the visit" />
+    </FormPage>
+  );
+};
+
+export const VisitForm = ({route: {params = {}}, navigation}) => {
+  // The visit as it was opened, so that only what the user changes is sent.
+  const [visit] = useState(useRecord('visits', params.id));
+  return params.id && !visit ? (
+    <Page title="Edit visit">
+      <BlankState
+        icon={CalendarX}
+        title="This visit is gone"
+        message="It may have been deleted."
+        action={{
+          label: 'Open the schedule',
+          onPress: () => navigation.navigate('Schedule'),
+        }}
+      />
+    </Page>
+  ) : (
+    <Editor visit={visit} params={params} onDone={navigation.goBack} />
+  );
+};
