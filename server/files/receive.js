@@ -1,6 +1,7 @@
 // Streams the `file` part of a request to disk, and says what arrived.
 import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
+import {finished} from 'node:stream';
 import {fileTypeFromFile} from 'file-type';
 import {MINUTE_MS} from '../../domain/calendar.js';
 import {fileTooLarge} from '../../domain/files.js';
@@ -49,6 +50,12 @@ const readParts = async (request, handle) => {
   return arrived;
 };
 
+// The parser waits for ever on a request that was cut before it began to listen.
+const untilCut = raw =>
+  new Promise((_resolve, reject) =>
+    finished(raw, error => error && reject(error)),
+  );
+
 const guardConnection = ({raw}) => {
   const {socket} = raw;
   const before = socket.bytesRead;
@@ -73,7 +80,10 @@ export const receiveFile = async (request, reply, file) => {
   }
   guardConnection(request);
   const handle = await fs.open(file, 'wx');
-  const arrived = await readParts(request, handle)
+  const arrived = await Promise.race([
+    readParts(request, handle),
+    untilCut(request.raw),
+  ])
     .catch(error => {
       request.raw.unpipe().resume();
       throw asRefusal(error);
