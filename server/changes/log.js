@@ -1,6 +1,8 @@
 // What changed for a member after a counter, a page of the log at a time.
 // The log names the rows; they are sent as they stand now.
+import {sql} from 'kysely';
 import {isOffice, mayRead, maySee} from '../../domain/permissions.js';
+import {prepared} from '../db/prepared.js';
 import {jobsBehind} from '../records/sight.js';
 import {Parcel} from './parcel.js';
 
@@ -44,17 +46,24 @@ const idsByKind = pairs => {
   return Object.entries(ids).map(([kind, set]) => [kind, [...set]]);
 };
 
-export const logPage = async (server, member, since, until) => {
-  const {db} = server;
-  const writes = await db
+const writesBetween = prepared(db =>
+  db
     .selectFrom('writes')
     .select(['counter', 'touched'])
-    .where('businessId', '=', member.businessId)
-    .where('counter', '>', since)
-    .where('counter', '<=', until)
+    .where('businessId', '=', 'businessId')
+    .where('counter', '>', 'since')
+    .where('counter', '<=', 'until')
     .orderBy('counter')
-    .limit(WRITES_A_PAGE)
-    .execute();
+    .limit(sql.lit(WRITES_A_PAGE)),
+);
+
+export const logPage = async (server, member, since, until) => {
+  const {db} = server;
+  const writes = await writesBetween(db, {
+    businessId: member.businessId,
+    since,
+    until,
+  });
   const touched = writes.map(write => JSON.parse(write.touched));
   const rows = touched
     .flatMap(write => write.rows)

@@ -6,6 +6,7 @@ import {
   recordOf,
   textField,
 } from '../../domain/schemas/fields.js';
+import {prepared} from '../db/prepared.js';
 import {demandActive, findCaller} from '../http/caller.js';
 import {LIST_QUERIES, listRecords} from '../records/list.js';
 import {needVisible} from '../records/sight.js';
@@ -18,12 +19,14 @@ const LONGEST_WAIT_SECONDS = 55;
 
 const feedQuery = recordOf({since: textField(), wait: integerField(0, 1e6)});
 
-const headOf = (db, {businessId}) =>
+const heads = prepared(db =>
   db
     .selectFrom(['business', 'installation'])
     .select(['counter', 'generation'])
-    .where('business.id', '=', businessId)
-    .executeTakeFirstOrThrow();
+    .where('business.id', '=', 'businessId'),
+);
+
+const headOf = async (db, member) => (await heads(db, member))[0];
 
 // The head is read first, so rows may be newer than the cursor, never older.
 const feedPage = async (server, member, since, head) => {

@@ -5,6 +5,8 @@ import Sqlite from 'better-sqlite3';
 import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
 import pg from 'pg';
 import {migrate} from './migrate.js';
+import {PostgresClient} from './postgresClient.js';
+import {KEPT_STATEMENTS} from './prepared.js';
 
 export const sqliteFileIn = dataDir => path.join(dataDir, 'database.sqlite');
 
@@ -13,6 +15,14 @@ const sqliteDialect = dataDir => {
   database.pragma('journal_mode = WAL');
   // WAL alone does not sync at commit.
   database.pragma('synchronous = FULL');
+  const prepare = database.prepare.bind(database);
+  const kept = new Map();
+  database.prepare = text => {
+    if (KEPT_STATEMENTS.has(text) && !kept.has(text)) {
+      kept.set(text, prepare(text));
+    }
+    return kept.get(text) ?? prepare(text);
+  };
   return new SqliteDialect({database});
 };
 
@@ -20,7 +30,11 @@ const sqliteDialect = dataDir => {
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const postgresDialect = (connectionString, log) => {
-  const pool = new pg.Pool({connectionString, connectionTimeoutMillis: 10000});
+  const pool = new pg.Pool({
+    Client: PostgresClient,
+    connectionString,
+    connectionTimeoutMillis: 10000,
+  });
   pool.on('error', error => log.error(`Database: ${error.message}`));
   // A connection that breaks while in use fails its query; it must not end the process.
   pool.on('connect', client => client.on('error', () => {}));

@@ -2,6 +2,7 @@
 // Each kind has a table of the same name, with a column a field.
 import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
 import {isSearchable, searchTextOf} from '../../domain/search.js';
+import {prepared, preparedInsert} from './prepared.js';
 
 // Both databases limit how many values one statement may hold.
 const IDS_A_QUERY = 5000;
@@ -54,21 +55,33 @@ export const selectRecords = (db, businessId, kind, fields = FIELDS[kind]) =>
 export const fetchRecords = async (kind, query) =>
   (await query.execute()).map(row => fromRow(kind, row));
 
-export const whereCriteria = (query, kind, criteria) =>
-  Object.entries(criteria).reduce((narrowed, [field, wanted]) => {
-    if (wanted === null) {
-      return narrowed.where(field, 'is', null);
-    }
-    return wanted.from
-      ? narrowed.where(field, '>=', wanted.from)
-      : narrowed.where(field, '=', toColumn(kind, field, wanted));
-  }, query);
+// A criterion is a value to equal, null, or `{from}` for a lower bound.
+const operatorFor = wanted =>
+  wanted === null ? 'is' : wanted.from ? '>=' : '=';
 
-export const recordsWhere = (db, businessId, kind, criteria = {}) =>
-  fetchRecords(
-    kind,
-    whereCriteria(selectRecords(db, businessId, kind), kind, criteria),
-  );
+const lookups = new Map();
+
+const lookupFor = (kind, tests) => {
+  const shape = `${kind} ${tests}`;
+  if (!lookups.has(shape)) {
+    const narrow = (query, [field, operator]) =>
+      query.where(field, operator, operator === 'is' ? null : field);
+    const build = db => tests.reduce(narrow, selectRecords(db, 'owner', kind));
+    lookups.set(shape, prepared(build));
+  }
+  return lookups.get(shape);
+};
+
+export const recordsWhere = async (db, businessId, kind, criteria = {}) => {
+  const tests = [];
+  const values = {owner: businessId};
+  for (const [field, wanted] of Object.entries(criteria)) {
+    tests.push([field, operatorFor(wanted)]);
+    values[field] = wanted?.from ?? toColumn(kind, field, wanted);
+  }
+  const rows = await lookupFor(kind, tests)(db, values);
+  return rows.map(row => fromRow(kind, row));
+};
 
 export const recordById = async (db, businessId, kind, id) =>
   (await recordsWhere(db, businessId, kind, {id}))[0];
@@ -84,6 +97,10 @@ export const recordsAmong = async (
   fields,
 ) => {
   const wanted = [...new Set(values)].filter(Boolean);
+  // The feed mostly asks for one, and that statement is kept prepared.
+  if (wanted.length === 1 && !fields) {
+    return recordsWhere(db, businessId, kind, {[field]: wanted[0]});
+  }
   const pages = [];
   for (let start = 0; start < wanted.length; start += IDS_A_QUERY) {
     const some = wanted.slice(start, start + IDS_A_QUERY);
@@ -97,9 +114,19 @@ export const recordsAmong = async (
   return pages.flat();
 };
 
+const INSERTS = Object.fromEntries(
+  KIND_NAMES.map(kind => [
+    kind,
+    preparedInsert(kind, [
+      ...FIELDS[kind],
+      ...(isSearchable(kind) ? ['searchText'] : []),
+    ]),
+  ]),
+);
+
 export const storeChange = (tx, businessId, {kind, id, before, after}) => {
   if (!before) {
-    return tx.insertInto(kind).values(toRow(kind, after)).execute();
+    return INSERTS[kind](tx, toRow(kind, after));
   }
   const edited = field => after[field] !== before[field];
   const statement = after

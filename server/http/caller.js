@@ -5,34 +5,38 @@
 import {demand} from '../../domain/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
 import {hashToken} from '../accounts/secrets.js';
+import {prepared} from '../db/prepared.js';
 
 export const bearerOf = request =>
   request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
+const sessionsWith = prepared(db =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('members', join =>
+      join
+        .onRef('members.businessId', '=', 'users.businessId')
+        .onRef('members.id', '=', 'users.memberId'),
+    )
+    .select([
+      'sessions.userId',
+      'sessions.family',
+      'members.id',
+      'members.businessId',
+      'members.name',
+      'members.role',
+      'members.status',
+    ])
+    .where('accessHash', '=', 'accessHash')
+    .where('accessExpiresAt', '>', 'now'),
+);
+
 export const findCaller = async ({db, clock}, request) => {
   const token = bearerOf(request);
-  const row =
-    token &&
-    (await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin('members', join =>
-        join
-          .onRef('members.businessId', '=', 'users.businessId')
-          .onRef('members.id', '=', 'users.memberId'),
-      )
-      .select([
-        'sessions.userId',
-        'sessions.family',
-        'members.id',
-        'members.businessId',
-        'members.name',
-        'members.role',
-        'members.status',
-      ])
-      .where('accessHash', '=', hashToken(token))
-      .where('accessExpiresAt', '>', clock.now())
-      .executeTakeFirst());
+  const [row] = token
+    ? await sessionsWith(db, {accessHash: hashToken(token), now: clock.now()})
+    : [];
   if (!row) {
     throw new Refusal('unauthenticated');
   }

@@ -1,10 +1,13 @@
 // The one way that a business's records change.
+import {sql} from 'kysely';
 import {Books} from '../../domain/books.js';
+import {KINDS} from '../../domain/kinds.js';
 import {keepUp} from '../../domain/operations/upkeep.js';
 import {demand, present} from '../../domain/permissions.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {isReadOnly} from '../../domain/subscription.js';
 import {describeChanges} from '../changes/describe.js';
+import {prepared, preparedInsert} from '../db/prepared.js';
 import {fromRow, recordsWhere, storeChange} from '../db/records.js';
 import {runEffects} from '../records/effects.js';
 import {demandActive} from './caller.js';
@@ -22,25 +25,33 @@ const ruleRunner = (db, businessId) => async rule => {
 };
 
 // Raising the counter locks the row, which puts a business's writes in order.
-const takeTurn = async (tx, businessId) =>
-  fromRow(
-    'business',
-    await tx
-      .updateTable('business')
-      .set(({eb}) => ({counter: eb('counter', '+', 1)}))
-      .where('id', '=', businessId)
-      .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
+const takeTurn = prepared(db =>
+  db
+    .updateTable('business')
+    .set({counter: sql`counter + 1`})
+    .where('id', '=', 'businessId')
+    .returning(['counter', ...Object.keys(KINDS.business.fields)]),
+);
 
-const earlierWrite = (tx, member, key) =>
-  tx
+const earlierWrites = prepared(db =>
+  db
     .selectFrom('writes')
     .select(['counter', 'request', 'results'])
-    .where('businessId', '=', member.businessId)
-    .where('memberId', '=', member.id)
-    .where('key', '=', key)
-    .executeTakeFirst();
+    .where('businessId', '=', 'businessId')
+    .where('memberId', '=', 'memberId')
+    .where('key', '=', 'key'),
+);
+
+const logWrite = preparedInsert('writes', [
+  'businessId',
+  'counter',
+  'memberId',
+  'key',
+  'request',
+  'results',
+  'touched',
+  'at',
+]);
 
 // One transaction: the counter, `work`, its changes and their line in the log.
 // `work({books, tx, run})` gives the `{kind, id}` of each record to answer with.
@@ -50,13 +61,16 @@ export const commit = async (
   {member, key = null, request, answer = () => undefined},
   work,
 ) => {
-  const {businessId} = member;
+  const {businessId, id: memberId} = member;
   const outcome = await server.db.transaction().execute(async tx => {
-    const business = await takeTurn(tx, businessId);
+    const [row] = await takeTurn(tx, {businessId});
+    const business = fromRow('business', row);
     const now = server.clock.now();
     const books = new Books({business, member, now, deciding: true});
     const context = {books, tx, run: ruleRunner(tx, businessId)};
-    const earlier = key && (await earlierWrite(tx, member, key));
+    const [earlier] = key
+      ? await earlierWrites(tx, {businessId, memberId, key})
+      : [];
     if (earlier) {
       if (earlier.request !== request) {
         throw fieldRefusal(
@@ -74,19 +88,16 @@ export const commit = async (
       await storeChange(tx, businessId, change);
     }
     const afterwards = await runEffects(server, context);
-    await tx
-      .insertInto('writes')
-      .values({
-        businessId,
-        counter: business.counter,
-        memberId: member.id,
-        key,
-        request,
-        results: JSON.stringify(results),
-        touched: JSON.stringify(describeChanges(changes, now)),
-        at: now,
-      })
-      .execute();
+    await logWrite(tx, {
+      businessId,
+      counter: business.counter,
+      memberId,
+      key,
+      request,
+      results: JSON.stringify(results),
+      touched: JSON.stringify(describeChanges(changes, now)),
+      at: now,
+    });
     const records = await answer(context, results);
     return {counter: business.counter, records, afterwards};
   });

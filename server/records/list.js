@@ -19,7 +19,8 @@ import {
   textField,
 } from '../../domain/schemas/fields.js';
 import {isSearchable, readQuery} from '../../domain/search.js';
-import {businessById, fetchRecords, whereCriteria} from '../db/records.js';
+import {keepPrepared} from '../db/prepared.js';
+import {businessById, fromRow, toColumn} from '../db/records.js';
 import {demandReadable, selectVisible} from './sight.js';
 
 const ID_FILTERS = [
@@ -118,14 +119,12 @@ export const listRecords = async (db, member, kind, input) => {
     input,
   );
   const size = Math.min(limit ?? 50, LIMITS.pageSize);
-  const criteria = Object.entries(filters).filter(
-    ([, value]) => value !== null,
-  );
-  let query = whereCriteria(
-    selectVisible(db, member, kind),
-    kind,
-    Object.fromEntries(criteria),
-  );
+  let query = selectVisible(db, member, kind);
+  for (const [field, value] of Object.entries(filters).sort()) {
+    if (value !== null) {
+      query = query.where(field, '=', toColumn(kind, field, value));
+    }
+  }
   if (from || to) {
     const {timeZone} = await businessById(db, member.businessId);
     const days = {
@@ -140,14 +139,15 @@ export const listRecords = async (db, member, kind, input) => {
   if (cursor) {
     query = query.where(afterCursor(cursor));
   }
-  const found = await fetchRecords(
-    kind,
-    query
-      .orderBy('createdAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(size + 1),
+  query = query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(size + 1);
+  // A search has many shapes, and a span of days needs a plan of its own.
+  const {rows} = await db.executeQuery(
+    q || from || to ? query : keepPrepared(query),
   );
-  const records = found.slice(0, size);
-  const last = found.length > size && records.at(-1);
+  const records = rows.slice(0, size).map(row => fromRow(kind, row));
+  const last = rows.length > size && records.at(-1);
   return {records, nextCursor: last ? `${last.createdAt}_${last.id}` : null};
 };

@@ -1,0 +1,45 @@
+// The statements that nearly every request runs are built once, and each
+// connection keeps them prepared.
+import {sql} from 'kysely';
+
+// By their SQL: `{name, unawaited}`. Only a bounded set of texts may come here.
+export const KEPT_STATEMENTS = new Map();
+
+export const keepPrepared = (query, {unawaited = false} = {}) => {
+  const compiled = query.compile();
+  if (!KEPT_STATEMENTS.has(compiled.sql)) {
+    const name = `kept_${KEPT_STATEMENTS.size}`;
+    KEPT_STATEMENTS.set(compiled.sql, {name, unawaited});
+  }
+  return compiled;
+};
+
+// Each kind of database spells this its own way.
+const ONE_VALUE = sql.val(0);
+
+// `build(db)` writes each value as its name. Gives `(db, values) => rows`.
+// An `unawaited` statement may be sent without waiting for its reply: use it
+// only in a transaction, which then fails at a later statement or at its commit.
+export const prepared = (build, options) => {
+  const byDatabase = new Map();
+  return async (db, values) => {
+    const database = ONE_VALUE.compile(db).sql;
+    if (!byDatabase.has(database)) {
+      byDatabase.set(database, keepPrepared(build(db), options));
+    }
+    const compiled = byDatabase.get(database);
+    const parameters = compiled.parameters.map(name => values[name]);
+    return (await db.executeQuery({...compiled, parameters})).rows;
+  };
+};
+
+export const preparedInsert = (table, columns) =>
+  prepared(
+    db =>
+      db
+        .insertInto(table)
+        .values(Object.fromEntries(columns.map(column => [column, column])))
+        // Sets this text apart from the same insert made outside a transaction.
+        .modifyEnd(sql`/* unawaited */`),
+    {unawaited: true},
+  );
