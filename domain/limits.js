@@ -1,4 +1,6 @@
 // Bounds on what a request may hold, set well above real use.
+import {HOUR_MS, MINUTE_MS} from './calendar.js';
+
 export const LIMITS = {
   name: 200,
   address: 500,
@@ -16,8 +18,26 @@ export const LIMITS = {
   fileBytes: 25 * 1024 * 1024,
   reportYears: 10,
   largeFileBytes: 2 * 1024 * 1024,
+  // A small file can unpack to gigabytes. This admits a 50-megapixel camera.
+  picturePixels: 52e6,
   pictureSide: 2048,
   thumbnailSide: 400,
   firstYear: 1970,
   lastYear: 2199,
+};
+
+const WRONG_PASSWORDS = {
+  ms: 15 * MINUTE_MS,
+  reason: 'Too many wrong passwords.',
+};
+const MAILS = {ms: HOUR_MS, reason: 'Too many emails in the last hour.'};
+
+// How many `times` a thing may happen in `ms`. A right password never counts,
+// so a crew behind one network address is not locked out.
+export const RATES = {
+  wrongPasswordsForAccount: {times: 15, ...WRONG_PASSWORDS},
+  wrongPasswordsFromNetwork: {times: 200, ...WRONG_PASSWORDS},
+  accountMailsToAddress: {times: 10, ...MAILS},
+  accountMailsFromNetwork: {times: 100, ...MAILS},
+  mailsFromBusiness: {times: 500, ...MAILS},
 };

@@ -3,22 +3,56 @@ import path from 'node:path';
 
 const LOOPBACK = /^(127(\.\d+){3}|localhost|::1)$/;
 
+const numberIn = (env, name, standard, max) => {
+  const value = Number(env[name] || standard);
+  if (!Number.isInteger(value) || value < 0 || value > max) {
+    throw new Error(
+      `${name} must be a number up to ${max}, not "${env[name]}".`,
+    );
+  }
+  return value;
+};
+
+// The value is never repeated, since it may hold a password.
+const addressIn = (env, name, schemes) => {
+  const starts = schemes.map(scheme => `${scheme}://`);
+  const address = env[name]?.trim() || null;
+  if (address && !starts.some(start => address.startsWith(start))) {
+    throw new Error(`${name} must start with ${starts.join(' or ')}`);
+  }
+  return address;
+};
+
+const publicUrlIn = env => {
+  const address = addressIn(env, 'PUBLIC_URL', ['https', 'http']);
+  if (address && !URL.canParse(address)) {
+    throw new Error('PUBLIC_URL must be like https://jobs.example.com');
+  }
+  return address?.replace(/\/+$/, '') ?? null;
+};
+
+const certificateIn = ({TLS_CERT, TLS_KEY}) => {
+  if (!TLS_CERT !== !TLS_KEY) {
+    throw new Error('Set both TLS_CERT and TLS_KEY, or neither.');
+  }
+  return TLS_CERT ? {certFile: TLS_CERT, keyFile: TLS_KEY} : null;
+};
+
 export const readSettings = env => {
   const host = env.HOST || '127.0.0.1';
-  const port = Number(env.PORT || 3000);
-  if (!Number.isInteger(port) || port < 0 || port > 65535) {
-    throw new Error(`PORT must be a number up to 65535, not "${env.PORT}".`);
-  }
   return {
     host,
-    port,
+    port: numberIn(env, 'PORT', 3000, 65535),
     dataDir: path.resolve(env.DATA_DIR || 'data'),
     appDir: path.resolve(import.meta.dirname, '../dist/app'),
-    databaseUrl: env.DATABASE_URL || null,
-    smtpUrl: env.SMTP_URL || null,
+    databaseUrl: addressIn(env, 'DATABASE_URL', ['postgres', 'postgresql']),
+    smtpUrl: addressIn(env, 'SMTP_URL', ['smtps', 'smtp']),
     mailFrom: env.MAIL_FROM || 'Field Service <no-reply@localhost>',
-    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') || null,
+    publicUrl: publicUrlIn(env),
+    certificate: certificateIn(env),
+    trustProxy: env.TRUST_PROXY || false,
+    stopSeconds: numberIn(env, 'STOP_SECONDS', 8, 3600),
     // Only someone at this computer can reach a local server.
-    isLocal: LOOPBACK.test(host) && !env.PUBLIC_URL,
+    isLocal: LOOPBACK.test(host) && !env.PUBLIC_URL && !env.TRUST_PROXY,
   };
 };

@@ -3,25 +3,34 @@ import {createWatcher} from './changes/watcher.js';
 import {systemClock} from './clock.js';
 import {openDatabase} from './db/open.js';
 import {buildApp} from './http/app.js';
+import {closeGently} from './http/closing.js';
 import {createMailer} from './mail/mailer.js';
 
-export const startServer = async (
+// Every route, query and worker is handed this one object.
+export const openServer = async (
   settings,
   {clock = systemClock, log = console} = {},
 ) => {
   const db = await openDatabase(settings, log);
-  // Every route, query and worker is handed this one object.
   const server = {settings, clock, log, db};
   server.watcher = createWatcher(server);
   server.mailer = createMailer(server);
-  const app = await buildApp(server);
-  app.addHook('preClose', async () => server.watcher.stop());
+  return server;
+};
+
+export const startServer = async (settings, parts) => {
+  const server = await openServer(settings, parts);
+  let app;
   const stop = async () => {
-    await app.close();
-    await server.mailer.stop();
-    await db.destroy();
+    server.watcher.stop();
+    await Promise.all([
+      app && closeGently(app, settings.stopSeconds),
+      server.mailer.stop(),
+    ]);
+    await server.db.destroy();
   };
   try {
+    app = await buildApp(server);
     const url = await app.listen({host: settings.host, port: settings.port});
     server.publicUrl = settings.publicUrl ?? url;
     server.mailer.start();

@@ -27,7 +27,7 @@ const clusterOwner = () => {
   return process.getuid?.() === 0 ? {uid: id('-u'), gid: id('-g')} : null;
 };
 
-const freePort = async () => {
+export const freePort = async () => {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const {port} = probe.address();
@@ -35,7 +35,7 @@ const freePort = async () => {
   return port;
 };
 
-// Resolves to {url, stop}, or to null where PostgreSQL is not installed.
+// Resolves to {url, halt, resume, stop}, or to null where PostgreSQL is not installed.
 export const startPostgres = async () => {
   const programs = findPrograms();
   if (!programs) {
@@ -75,18 +75,24 @@ export const startPostgres = async () => {
     fsync = off
     `,
   );
-  run('pg_ctl', '--log=log', '--wait', 'start');
+  const resume = () => run('pg_ctl', '--log=log', '--wait', 'start');
+  const halt = () =>
+    fs.existsSync(path.join(folder, 'data/postmaster.pid')) &&
+    run('pg_ctl', '--mode=immediate', '--wait', 'stop');
+  resume();
 
   // The cluster outlives this process unless it is told to stop.
   const stop = () => {
     process.off('exit', stop);
-    run('pg_ctl', '--mode=immediate', '--wait', 'stop');
+    halt();
     fs.rmSync(folder, {recursive: true});
   };
   process.on('exit', stop);
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    halt,
+    resume,
     stop,
   };
 };

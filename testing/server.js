@@ -18,7 +18,7 @@ const onCluster = async statement => {
 // The settings (`env`) of an empty installation, and the way to `remove` it.
 export const makeInstallation = async () => {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'field-service-'));
-  const env = {PORT: '0', DATA_DIR: dataDir};
+  const env = {PORT: '0', DATA_DIR: dataDir, STOP_SECONDS: '1'};
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (process.env.TEST_DATABASE_URL) {
     await onCluster(`create database ${name}`);

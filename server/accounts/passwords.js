@@ -1,28 +1,44 @@
 // Signing in with a password, and changing or resetting it.
-import {MINUTE_MS} from '../../domain/calendar.js';
+import {RATES} from '../../domain/limits.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {hashPassword, passwordMatches} from './secrets.js';
 import {closeOtherSessions, openSession} from './sessions.js';
 import {expiredLink, withAccountMail} from './signUp.js';
-import {clearThrottle, throttle} from './throttle.js';
+import {clearThrottle, refundThrottle, throttle} from './throttle.js';
 import {holderOf, issueTicket, voidTickets} from './tickets.js';
 import {changeUser, userWith} from './users.js';
 
-// Counted by email address, so a crew behind one network address is never locked out.
-const WRONG_GUESSES = {times: 15, ms: 15 * MINUTE_MS};
+// A sign-up that awaits confirming, or one at a taken address, which looks the same.
+const UNCONFIRMED = {confirmedAt: null};
 
-export const userWithPassword = async ({db, clock}, {email, password}) => {
-  await throttle(db, clock.now(), `guess ${email}`, WRONG_GUESSES);
+const accountWithPassword = async ({db, clock}, {email, password}) => {
+  const key = `guess ${email}`;
+  await throttle(db, clock.now(), key, RATES.wrongPasswordsForAccount);
   const user = await userWith(db, 'email', email);
-  if (!(await passwordMatches(user, password))) {
+  const isOwn = await passwordMatches(user, password);
+  if (isOwn && user.confirmedAt) {
+    await clearThrottle(db, key);
+    return user;
+  }
+  const isDecoy = await passwordMatches(
+    {passwordHash: user?.decoyHash},
+    password,
+  );
+  if (!isOwn && !isDecoy) {
     return null;
   }
-  await clearThrottle(db, `guess ${email}`);
-  return user;
+  // Anyone can set such a password, so it must not wipe out their wrong guesses.
+  await refundThrottle(db, key);
+  return UNCONFIRMED;
+};
+
+export const userWithPassword = async (server, credentials) => {
+  const user = await accountWithPassword(server, credentials);
+  return user?.confirmedAt ? user : null;
 };
 
 export const signIn = async (server, credentials) => {
-  const user = await userWithPassword(server, credentials);
+  const user = await accountWithPassword(server, credentials);
   if (!user) {
     throw new Refusal('bad_credentials');
   }

@@ -1,15 +1,15 @@
 // Signing up and confirming. No answer tells whether an address has an account.
-import {addMs, HOUR_MS, MINUTE_MS} from '../../domain/calendar.js';
+import {addMs, MINUTE_MS} from '../../domain/calendar.js';
+import {RATES} from '../../domain/limits.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {queueMail} from '../mail/queue.js';
 import {hashPassword, newToken} from './secrets.js';
 import {openSession} from './sessions.js';
 import {clearThrottle, throttle} from './throttle.js';
 import {endTicketBy, holderOf, issueTicket, voidTickets} from './tickets.js';
-import {changeUser, claimAddress, userWith} from './users.js';
+import {changeUser, claimAddress, keepDecoy, userWith} from './users.js';
 
 const RESEND_GAP = {times: 1, ms: MINUTE_MS};
-const MAILS_TO_AN_ADDRESS = {times: 10, ms: HOUR_MS};
 // Long enough to ask again after a lost reply.
 const PENDING_TOKEN_AFTERLIFE_MS = 10 * MINUTE_MS;
 
@@ -17,7 +17,7 @@ const PENDING_TOKEN_AFTERLIFE_MS = 10 * MINUTE_MS;
 export const withAccountMail = async ({db, clock, mailer}, email, work) => {
   const now = clock.now();
   const result = await db.transaction().execute(async tx => {
-    await throttle(tx, now, `mail ${email}`, MAILS_TO_AN_ADDRESS);
+    await throttle(tx, now, `mail ${email}`, RATES.accountMailsToAddress);
     const mail = (type, details) =>
       queueMail(tx, now, {type, to: email, details});
     return work({tx, now, mail});
@@ -33,6 +33,7 @@ export const signUp = async (server, {email, password, name = null}) => {
     await throttle(tx, now, `resend ${email}`, RESEND_GAP);
     const user = await claimAddress(tx, now, {email, passwordHash, name});
     if (!user) {
+      await keepDecoy(tx, email, passwordHash);
       await mail('alreadySignedUp', {});
       return {pendingToken: newToken()};
     }

@@ -2,7 +2,7 @@
 import {addMs, msBetween} from '../../domain/calendar.js';
 import {Refusal} from '../../domain/refusals.js';
 
-export const throttle = async (db, now, key, {times, ms}) => {
+export const throttle = async (db, now, key, {times, ms, reason = ''}) => {
   const fresh = {count: 1, endsAt: addMs(now, ms)};
   const {count, endsAt} = await db
     .insertInto('throttles')
@@ -30,11 +30,23 @@ export const throttle = async (db, now, key, {times, ms}) => {
       retryAfter > 90
         ? `${Math.ceil(retryAfter / 60)} minutes`
         : `${retryAfter} seconds`;
-    throw new Refusal('rate_limited', `Please try again in ${wait}.`, {
-      retryAfter,
-    });
+    throw new Refusal(
+      'rate_limited',
+      `${reason} Please try again in ${wait}.`.trim(),
+      {
+        retryAfter,
+      },
+    );
   }
 };
 
 export const clearThrottle = (db, key) =>
   db.deleteFrom('throttles').where('key', '=', key).execute();
+
+// Gives back one try that turned out not to count.
+export const refundThrottle = (db, key) =>
+  db
+    .updateTable('throttles')
+    .set(({eb}) => ({count: eb('count', '-', 1)}))
+    .where('key', '=', key)
+    .execute();

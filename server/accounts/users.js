@@ -26,6 +26,11 @@ export const claimAddress = (tx, now, {email, ...details}) =>
     .returningAll()
     .executeTakeFirst();
 
+// The password of a sign-up at a confirmed address. It opens nothing, but signing
+// in with it must answer as it would for a new address.
+export const keepDecoy = (tx, email, decoyHash) =>
+  tx.updateTable('users').set({decoyHash}).where('email', '=', email).execute();
+
 // A user is an active member of one business at a time. Gives false when they
 // already are, or became one while this was under way.
 export const joinBusiness = async (tx, user, member) => {

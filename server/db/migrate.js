@@ -1,25 +1,55 @@
 // Runs the migrations in order. A released migration is never edited.
-import {Migrator} from 'kysely';
+import {DEFAULT_MIGRATION_TABLE, Migrator, sql} from 'kysely';
 import {firstRelease} from './migrations/001-first-release.js';
 
 const MIGRATIONS = {'001-first-release': firstRelease};
 
+// The migrations that this database has had. Refuses one from a later release.
+const appliedTo = async db => {
+  const rows = await db
+    .selectFrom(DEFAULT_MIGRATION_TABLE)
+    .select('name')
+    .execute()
+    .catch(error =>
+      error.code === '42P01' || /^no such table/.test(error.message)
+        ? []
+        : Promise.reject(error),
+    );
+  const unknown = rows.find(({name}) => !(name in MIGRATIONS));
+  if (unknown) {
+    throw new Error(
+      `This database is from a newer release (it has had "${unknown.name}"). Nothing was changed. Use that release, or restore a backup made before the upgrade.`,
+    );
+  }
+  return rows;
+};
+
+// For a command that must change nothing.
+export const demandInstallation = async db => {
+  if (!(await appliedTo(db)).length) {
+    throw new Error('This database is empty. Check DATA_DIR and DATABASE_URL.');
+  }
+};
+
 export const migrate = async (db, dialect) => {
+  if ((await appliedTo(db)).length === Object.keys(MIGRATIONS).length) {
+    return;
+  }
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [
       name,
-      {
-        // Kysely wraps migrations in a transaction on PostgreSQL only.
-        up: runner =>
-          runner.isTransaction
-            ? up(runner, dialect)
-            : runner.transaction().execute(tx => up(tx, dialect)),
-      },
+      {up: runner => up(runner, dialect)},
     ]),
   );
   const provider = {getMigrations: async () => migrations};
+  // Kysely makes an upgrade one transaction on PostgreSQL only.
+  const onSqlite = statement =>
+    dialect.isPostgres || sql.raw(statement).execute(db);
+  await onSqlite('begin immediate');
   const {error} = await new Migrator({db, provider}).migrateToLatest();
   if (error) {
+    // The caller closes the database, which rolls it back.
     throw error;
   }
+  await onSqlite('commit');
 };

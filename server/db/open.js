@@ -41,7 +41,11 @@ const postgresDialect = (connectionString, log) => {
   return new PostgresDialect({pool});
 };
 
-export const openDatabase = async ({dataDir, databaseUrl}, log = console) => {
+export const openDatabase = async (
+  {dataDir, databaseUrl},
+  log = console,
+  prepare = migrate,
+) => {
   fs.mkdirSync(dataDir, {recursive: true, mode: 0o700});
   const db = new Kysely({
     dialect: databaseUrl
@@ -49,7 +53,7 @@ export const openDatabase = async ({dataDir, databaseUrl}, log = console) => {
       : sqliteDialect(dataDir),
   });
   try {
-    await migrate(db, {isPostgres: !!databaseUrl});
+    await prepare(db, {isPostgres: !!databaseUrl});
   } catch (error) {
     await db.destroy();
     throw error;

@@ -105,16 +105,11 @@ export const fileRoutes = async (app, server) => {
     limits: {fileSize: LIMITS.fileBytes, fieldSize: 1024, parts: 20},
   });
 
-  const arriving = new Set();
   const sweep = () =>
     sweepIncoming(server).catch(error => server.log.error(error.stack));
   const sweeper = setInterval(sweep, HOUR_MS).unref();
   app.addHook('onReady', sweep);
-  // A slow upload must not hold up a restart. Its sender tries again.
-  app.addHook('preClose', async () => {
-    clearInterval(sweeper);
-    arriving.forEach(raw => raw.complete || raw.destroy());
-  });
+  app.addHook('preClose', async () => clearInterval(sweeper));
 
   app.post(
     FILE_PATH,
@@ -124,12 +119,7 @@ export const fileRoutes = async (app, server) => {
         ability: 'work',
       },
     },
-    (request, reply) => {
-      arriving.add(request.raw);
-      return upload(server, request, reply).finally(() =>
-        arriving.delete(request.raw),
-      );
-    },
+    (request, reply) => upload(server, request, reply),
   );
 
   app.get(

@@ -12,16 +12,13 @@ import {
   withTemporaryFile,
 } from './store.js';
 
-// A small file can unpack to gigabytes. This admits a 50-megapixel camera.
-const MOST_PIXELS = 52e6;
-
 sharp.cache(false);
 
 const noThumbnail = () =>
   new Refusal('not_found', 'This document has no thumbnail.');
 
 const draw = source =>
-  sharp(source, {limitInputPixels: MOST_PIXELS, autoOrient: true})
+  sharp(source, {limitInputPixels: LIMITS.picturePixels, autoOrient: true})
     .resize(LIMITS.thumbnailSide, LIMITS.thumbnailSide, {
       fit: 'inside',
       withoutEnlargement: true,

@@ -1,8 +1,10 @@
 // The Fastify app: what every request goes through, and the list of features.
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
+import {MINUTE_MS} from '../../domain/calendar.js';
 import {LIMITS} from '../../domain/limits.js';
 import {accountRoutes} from '../accounts/routes.js';
+import {sweepExpired} from '../accounts/sweeper.js';
 import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
 import {fileRoutes} from '../files/routes.js';
@@ -12,13 +14,17 @@ import {writeRoutes} from '../records/writeRoutes.js';
 import {reportRoutes} from '../reports/routes.js';
 import {teamRoutes} from '../team/routes.js';
 import {authenticate} from './caller.js';
+import {readCertificate} from './certificate.js';
 import {answerError, answerUnknownRoute} from './errors.js';
+import {addApiHeaders, API_HEADERS} from './headers.js';
+import {limitByNetwork} from './networkRates.js';
 import {describeRoutes} from './openapi.js';
 import {siteRoutes} from './site.js';
 
 const FEATURES = [
   siteRoutes,
   accountRoutes,
+  sweepExpired,
   businessRoutes,
   teamRoutes,
   readRoutes,
@@ -39,16 +45,24 @@ const readBodiesAsJson = app => {
 };
 
 export const buildApp = async server => {
+  const {certificate, trustProxy} = server.settings;
   const onError = answerError(server);
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
-    frameworkErrors: onError,
+    https: certificate && readCertificate(certificate),
+    trustProxy,
+    // Longer than the feed's longest wait.
+    connectionTimeout: 2 * MINUTE_MS,
+    frameworkErrors: (error, request, reply) =>
+      onError(error, request, reply.headers(API_HEADERS)),
     return503OnClosing: false,
   });
   readBodiesAsJson(app);
   app.setErrorHandler(onError);
   app.setNotFoundHandler(answerUnknownRoute);
   app.decorateRequest('caller', null);
+  app.addHook('onRoute', limitByNetwork(server));
+  app.addHook('onRequest', addApiHeaders);
   app.addHook('onRequest', authenticate(server));
   // Only routes that call `reply.compress` are compressed.
   await app.register(compress, {global: false, encodings: ['gzip']});

@@ -1,5 +1,8 @@
 // Turns whatever went wrong into `{code, message, fields}`.
 import {Refusal} from '../../domain/refusals.js';
+import {isOutage} from './outages.js';
+
+const OUTAGE_RETRY_SECONDS = 5;
 
 const asRefusal = (error, request, log) => {
   if (error instanceof Refusal) {
@@ -15,7 +18,14 @@ const asRefusal = (error, request, log) => {
     );
   }
   // The route's pattern, never its address, which may hold a link's token.
-  log.error(`${request.method} ${request.routeOptions?.url}: ${error.stack}`);
+  const route = `${request.method} ${request.routeOptions?.url}`;
+  if (isOutage(error)) {
+    log.error(
+      `${route}: the disk or the database is unavailable (${error.message || error.code})`,
+    );
+    return new Refusal('unavailable', null, {retryAfter: OUTAGE_RETRY_SECONDS});
+  }
+  log.error(`${route}: ${error.stack}`);
   return new Refusal('server_error');
 };
 

@@ -5,12 +5,17 @@ import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import {sql} from 'kysely';
 import {Refusal} from '../../domain/refusals.js';
+import {STRICT_TRANSPORT_SECONDS} from './headers.js';
 
 const PUBLIC = {access: 'public'};
 
 export const siteRoutes = async (app, {db, settings}) => {
   const {appDir} = settings;
   await app.register(helmet, {
+    strictTransportSecurity: {
+      maxAge: STRICT_TRANSPORT_SECONDS,
+      includeSubDomains: false,
+    },
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],

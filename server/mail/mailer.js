@@ -52,7 +52,9 @@ export const createMailer = server => {
       await send({from: settings.mailFrom, messageId, ...message, to}, mail);
       return {state: 'sent'};
     } catch (error) {
-      log.error(`Mail for ${mail.recipient} was not sent: ${error.message}`);
+      // A spam filter's refusal may quote the link.
+      const reason = error.message.replace(/token=\S+/g, 'token=…');
+      log.error(`Mail for ${mail.recipient} was not sent: ${reason}`);
       return {state: isFinal(error) ? 'failed' : 'retrying', error};
     }
   };

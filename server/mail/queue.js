@@ -1,8 +1,17 @@
 // A mail is a row, written in the same transaction as what it is about.
 import {randomUUID} from 'node:crypto';
+import {RATES} from '../../domain/limits.js';
+import {throttle} from '../accounts/throttle.js';
 
-export const queueMail = (tx, now, {type, to, details, businessId = null}) =>
-  tx
+export const queueMail = async (
+  tx,
+  now,
+  {type, to, details, businessId = null},
+) => {
+  if (businessId) {
+    await throttle(tx, now, `mail ${businessId}`, RATES.mailsFromBusiness);
+  }
+  await tx
     .insertInto('mails')
     .values({
       id: randomUUID(),
@@ -15,3 +24,4 @@ export const queueMail = (tx, now, {type, to, details, businessId = null}) =>
       createdAt: now,
     })
     .execute();
+};

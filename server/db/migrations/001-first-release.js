@@ -17,7 +17,7 @@ const TABLES = {
   installation: {columns: 'id:integer! generation!', key: 'id'},
   users: {
     columns: `id! email! name passwordHash! confirmedAt businessId memberId
-      deletionRequestedAt createdAt!`,
+      decoyHash deletionRequestedAt createdAt!`,
     key: 'id',
     unique: ['email'],
   },
