@@ -8,9 +8,11 @@ export const useFormerWork = () => {
   const {outbox} = useDevice();
   const {user, memberId} = useSelector(state => state.account);
   const queues = useSelector(state => state.outbox);
-  const isLeft = write => !write.sent && write.userId === user?.id;
+  const uploads = useSelector(state => state.uploads);
+  const isLeft = item => !item.sent && item.userId === user?.id;
   const memberIds = Object.keys(queues).filter(
-    id => id !== memberId && queues[id].some(isLeft),
+    id =>
+      id !== memberId && [...queues[id], ...(uploads[id] ?? [])].some(isLeft),
   );
   return {
     writes: memberIds.flatMap(id => queues[id].filter(isLeft)),

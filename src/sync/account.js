@@ -107,12 +107,10 @@ export const createAccount = device => {
   // Unsent work stays, for this member alone. Signing out works with no signal.
   const signOut = async ({email} = {}) => {
     const {refreshToken} = await http.readTokens();
-    const {session} = device;
     unconfirmed = null;
     await commit(() => signedOut(email));
     await http.storeTokens({});
     await device.settled();
-    await session?.sentLog.clear();
     if (refreshToken) {
       api.signOut(refreshToken).catch(() => {});
     }

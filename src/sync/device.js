@@ -64,6 +64,10 @@ export const openDevice = async parts => {
     const ended = device.session;
     device.session = null;
     await ended?.end();
+    // A restored backup can end a sign-in, and then the log is what brings work back.
+    if (!store.getState().account.expired) {
+      await ended?.sentLog.clear(device.cache.get().generation).catch(() => {});
+    }
     store.dispatch(connectionNoted({trouble: null, hold: null, offered: 0}));
     if (ended || !memberId) {
       // A cache that could not be cleared is still never opened for anyone else.

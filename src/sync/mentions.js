@@ -10,10 +10,11 @@ const NAMING_FIELDS = [
   'amount',
   'startAt',
   'jobId',
+  'customerId',
   'invoiceId',
 ];
 
-export const LINKED_KINDS = {
+const LINKED_KINDS = {
   jobId: 'jobs',
   customerId: 'customers',
   invoiceId: 'invoices',

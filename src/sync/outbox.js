@@ -84,11 +84,26 @@ export const createOutbox = ({store, commit, view, now}) => {
       writeChanged({...target, fields: {refusal: null}}),
     );
 
+  // Lets the queue pass a write that the server keeps failing on.
+  const setAside = key => {
+    const {code, message} = new Refusal('server_error');
+    return commit(({account: {memberId}}) =>
+      writeChanged({
+        memberId,
+        key,
+        fields: {refusal: {code, message, step: 0}},
+      }),
+    );
+  };
+
   // Sends a refused write again with other steps. What waited for it follows,
   // except the writes in `replacing`, which the new steps take in.
   const revise = (key, steps, {replacing = []} = {}) =>
     onRefused(key, (state, target, {write}) => {
-      const fields = {refusal: null, ...rehearse(state, steps, write.at)};
+      // A corrected edit is the user's latest word. Anything else keeps the time at which it happened.
+      const isEdit = steps.every(({op}) => op.endsWith('.update'));
+      const at = isEdit ? stampFor(steps) : write.at;
+      const fields = {refusal: null, at, ...rehearse(state, steps, at)};
       const made = idsMadeBy(fields);
       const {memberId} = target;
       return [
@@ -145,5 +160,14 @@ export const createOutbox = ({store, commit, view, now}) => {
       }),
     ]);
 
-  return {save, retry, revise, skipStep, tablesMetBy, discard, discardAllOf};
+  return {
+    save,
+    retry,
+    setAside,
+    revise,
+    skipStep,
+    tablesMetBy,
+    discard,
+    discardAllOf,
+  };
 };

@@ -63,7 +63,11 @@ export const createSentLog = (
     await dismissOffer();
   };
 
-  const clear = async () => storage.removeMany(await keys());
+  // Forgets what that generation of the server holds. An offer that is still unanswered stays.
+  const clear = async generation =>
+    storage.removeMany(
+      (await keys()).filter(key => partsOf(key).generation === generation),
+    );
 
   return {keep, review, sendAgain, dismissOffer, clear};
 };

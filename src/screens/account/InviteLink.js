@@ -60,7 +60,10 @@ export const InviteLink = ({navigation}) => {
           }
           submitOnEnter
         />
-        <SendToServer label="Join" />
+        <SendToServer
+          label="Join"
+          note="Joining needs a connection. Daily work does not."
+        />
       </Form>
       {hasAccount && (
         <Button

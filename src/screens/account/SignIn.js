@@ -12,7 +12,7 @@ export const SignIn = ({navigation}) => {
   return (
     <AccountFrame
       title="Field Service"
-      message="Your jobs, schedule and invoices in one place."
+      message="Jobs, schedule and invoices in one place, with or without signal."
       below={
         <Button
           variant="outline"

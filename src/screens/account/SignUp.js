@@ -44,7 +44,10 @@ export const SignUp = () => {
           hint="At least 8 characters."
           submitOnEnter
         />
-        <SendToServer label="Sign up" />
+        <SendToServer
+          label="Sign up"
+          note="Signing up needs a connection. Daily work does not."
+        />
       </Form>
     </AccountFrame>
   );

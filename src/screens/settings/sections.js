@@ -1,4 +1,5 @@
 // The cards of Settings, top to bottom. `needs` is the ability that shows one.
+import {ReminderSettings} from '~screens/reminders/ReminderSettings';
 import {AccountSection} from './AccountSection';
 import {BusinessSection} from './BusinessSection';
 import {ProfileSection} from './ProfileSection';
@@ -6,5 +7,6 @@ import {ProfileSection} from './ProfileSection';
 export const SETTINGS_SECTIONS = [
   {key: 'profile', component: ProfileSection},
   {key: 'business', component: BusinessSection, needs: 'manageBusiness'},
+  {key: 'reminders', component: ReminderSettings},
   {key: 'account', component: AccountSection},
 ];

@@ -1,17 +1,25 @@
 // Work saved under a membership that has ended. It never goes to another business.
+import {FormerFiles} from '~components/documents/FormerFiles';
 import {Button, confirmAction, Text, TitledCard} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useFormerWork} from '~hooks/useUnsent';
+import {useFormerFiles} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 import {titlesOf, writesAsText} from './wording';
 
 export const FormerWork = () => {
   const {user} = useAccount();
   const {writes, share, discard} = useFormerWork();
-  if (!writes.length) {
+  const files = useFormerFiles();
+  if (!writes.length && !files.length) {
     return null;
   }
-  const count = countOf(writes.length, 'item');
+  const count = [
+    writes.length && countOf(writes.length, 'change'),
+    files.length && countOf(files.length, 'file'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
   const askToDiscard = async () => {
     const agreed = await confirmAction({
       title: `Discard ${count}?`,
@@ -29,14 +37,19 @@ export const FormerWork = () => {
         {count} never reached that business. Share a copy with its office, so
         that your work is not lost.
       </Text>
-      <Text variant="medium">{titlesOf(writes).join('\n')}</Text>
-      <Button
-        variant="main"
-        label="Share a copy"
-        onPress={() =>
-          share(writesAsText(writes, `Unsent work of ${user.email}`))
-        }
-      />
+      {writes.length > 0 && (
+        <>
+          <Text variant="medium">{titlesOf(writes).join('\n')}</Text>
+          <Button
+            variant="main"
+            label="Share a copy"
+            onPress={() =>
+              share(writesAsText(writes, `Unsent work of ${user.email}`))
+            }
+          />
+        </>
+      )}
+      <FormerFiles />
       <Button
         variant="dangerOutline"
         label="Discard this work"

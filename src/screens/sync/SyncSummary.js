@@ -19,19 +19,24 @@ import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useClock} from '~hooks/useNow';
 import {useSyncStatus} from '~hooks/useSyncStatus';
+import {useUploads} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 
 const LOOKS = {
   synced: {icon: CloudCheck, tone: 'success'},
   sending: {icon: CloudUpload, tone: 'info'},
   offline: {icon: CloudOff, tone: 'warning'},
+  held: {icon: CloudAlert, tone: 'warning'},
   attention: {icon: CloudAlert, tone: 'danger'},
 };
 
 const KEPT = 'Your work is saved on this phone';
 
 // A headline, and what it means for the user.
-const standingOf = ({trouble, hold, unsent, refused, offered}, readOnly) => {
+const standingOf = (
+  {trouble, hold, unsent, refused, offered},
+  {readOnly, forWifi},
+) => {
   const cause = trouble ?? hold;
   if (cause?.code === 'offline') {
     return ['Offline', `${KEPT}, and is sent when the server can be reached.`];
@@ -54,6 +59,12 @@ const standingOf = ({trouble, hold, unsent, refused, offered}, readOnly) => {
       'Nothing is lost. Decide below what happens to each.',
     ];
   }
+  if (unsent && unsent === forWifi) {
+    return [
+      'Waiting for Wi-Fi',
+      'You chose to send large files on Wi-Fi only.',
+    ];
+  }
   if (unsent) {
     return [`Sending ${countOf(unsent, 'item')}`, 'You can keep working.'];
   }
@@ -67,11 +78,16 @@ export const SyncSummary = () => {
   const age = useClock(
     now => syncedAt && moment(syncedAt < now ? syncedAt : now).from(now),
   );
-  const [headline, meaning] = standingOf(status, readOnly);
+  const forWifi = useUploads().items.filter(item => item.awaitsWifi).length;
+  const [headline, meaning] = standingOf(status, {readOnly, forWifi});
   return (
     <Card>
       <ListRow
-        left={<IconTile {...LOOKS[state]} />}
+        left={
+          <IconTile
+            {...LOOKS[state === 'sending' && status.hold ? 'held' : state]}
+          />
+        }
         title={headline}
         subtitle={age && `Data from ${age}`}
       />

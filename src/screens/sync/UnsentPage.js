@@ -1,5 +1,6 @@
 // What the header's cloud opens: everything that is still only on this device.
 import {useState} from 'react';
+import {UploadSummary} from '~components/documents/UploadSummary';
 import {List, Page, Stack} from '~components/kit';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
 import {FixSheet} from './FixSheet';
@@ -7,14 +8,18 @@ import {FormerWork} from './FormerWork';
 import {RestoreOffer, SyncSummary} from './SyncSummary';
 import {RefusedWrite, WaitingWrite} from './writeCards';
 
-export const UnsentPage = () => {
+export const UnsentPage = ({navigation}) => {
   const {waiting, refused} = useQueue();
-  const {refresh} = useSyncStatus();
+  const {refresh, hold} = useSyncStatus();
   const [fixingKey, setFixingKey] = useState(null);
   const fixing = refused.find(({write}) => write.key === fixingKey);
   const rows = [
     ...refused.map(group => ({id: group.write.key, group})),
-    ...waiting.map(write => ({id: write.key, write})),
+    ...waiting.map((write, index) => ({
+      id: write.key,
+      write,
+      blocks: index === 0 && hold?.code === 'server_error',
+    })),
   ];
 
   return (
@@ -26,14 +31,15 @@ export const UnsentPage = () => {
           <Stack gap={12}>
             <SyncSummary />
             <RestoreOffer />
+            <UploadSummary onPress={() => navigation.navigate('Uploads')} />
             <FormerWork />
           </Stack>
         }
-        renderRow={({id, group, write}) =>
+        renderRow={({id, group, write, blocks}) =>
           group ? (
             <RefusedWrite group={group} onFix={() => setFixingKey(id)} />
           ) : (
-            <WaitingWrite write={write} />
+            <WaitingWrite write={write} blocks={blocks} />
           )
         }
       />

@@ -37,6 +37,10 @@ export const remedyFor = (write, tables) => {
   const step = refusedStepOf(write);
   const record = tables[OPERATIONS[step.op].kind].get(step.id);
   const {code, fields} = write.refusal;
+  // The server may have taken it after all, and would then pass over a correction as a repeat.
+  if (code === 'server_error') {
+    return null;
+  }
   // An edit never brings a deleted record back.
   if (code === 'forbidden' || (!step.op.endsWith('.create') && !record)) {
     return null;

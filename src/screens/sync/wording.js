@@ -29,12 +29,14 @@ const vocabularyOf = ({mentions}, tables) => {
     formatInstant(instant, timeZone, 'MMM D, YYYY, h:mm A');
   const forJob = jobId =>
     find('jobs', jobId).title && `for ${find('jobs', jobId).title}`;
+  const fromCustomer = id =>
+    find('customers', id).name && `from ${find('customers', id).name}`;
   const ofAmount = amount => amount && `of ${money(amount)}`;
   const invoice = ({number, jobId}) =>
     number ?? joined('invoice', forJob(jobId));
   const subjects = {
     business: () => 'the business details',
-    members: ({name}) => name ?? 'a team member',
+    members: ({name}) => joined('team member', name),
     customers: ({name}) => joined('customer', name),
     jobs: ({title}) => joined('job', title),
     visits: ({jobId}) => joined('visit', forJob(jobId)),
@@ -55,6 +57,7 @@ const vocabularyOf = ({mentions}, tables) => {
         ofAmount(amount),
         'on',
         invoice(find('invoices', invoiceId)),
+        fromCustomer(find('invoices', invoiceId).customerId),
       ),
   };
   return {find, money, when, forJob, subjects};
@@ -69,6 +72,9 @@ const titleOf = ({op, id, body}, {find, forJob, subjects}) => {
   }
   if (op === 'timeEntries.update' && String(Object.keys(body)) === 'endAt') {
     return joined('Clock-out', forJob(record.jobId));
+  }
+  if (op === 'jobs.update' && String(Object.keys(body)) === 'status') {
+    return `Mark ${subject} as ${JOB_STATUS_NAMES[body.status].toLowerCase()}`;
   }
   if (verb === 'create') {
     const isNew = ['customers', 'jobs', 'invoices'].includes(kind);
@@ -104,9 +110,10 @@ const valueText = ({type, kind}, value, {find, money, when, subjects}) => {
 
 // What was typed, as `[label, text]`. A change also lists what it emptied.
 const detailsOf = ({op, body: {expense, ...body}}, vocabulary) =>
-  Object.entries({...body, ...expense})
-    .filter(([field]) => WRITE_FIELDS[field])
-    .map(([field, value]) => [WRITE_FIELDS[field], value === '' ? null : value])
+  Object.entries(WRITE_FIELDS)
+    .map(([field, spec]) => [spec, expense?.[field] ?? body[field]])
+    .filter(([, value]) => value !== undefined)
+    .map(([spec, value]) => [spec, value === '' ? null : value])
     .filter(
       ([, value]) =>
         op.endsWith('.update') || (value !== null && value !== false),

@@ -16,20 +16,28 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
-import {useLook} from '~theme';
 import {countOf} from '~utils/countOf';
 import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
 import {titlesOf, wordsFor} from './wording';
 
-export const WaitingWrite = ({write}) => {
+// `blocks` marks the write that the server keeps failing on.
+export const WaitingWrite = ({write, blocks}) => {
+  const {outbox} = useDevice();
   const {title, savedAt} = wordsFor(write, useTables());
   return (
-    <Card padding={10}>
+    <Card>
       <ListRow
         title={title}
         subtitle={`Saved ${savedAt}`}
         right={<Pill label="Waiting" tone="warning" />}
       />
+      {blocks && (
+        <Button
+          variant="outline"
+          label="Set aside, and send the rest"
+          onPress={() => outbox.setAside(write.key)}
+        />
+      )}
     </Card>
   );
 };
@@ -37,7 +45,6 @@ export const WaitingWrite = ({write}) => {
 export const RefusedWrite = ({group, onFix}) => {
   const {outbox} = useDevice();
   const {readOnly} = useAccount();
-  const {colors} = useLook();
   const tables = useTables();
   const {write, dependents} = group;
   const {title, savedAt, details} = wordsFor(write, tables);
@@ -52,7 +59,12 @@ export const RefusedWrite = ({group, onFix}) => {
   const discard = ifAgreed(
     {
       title: 'Discard this for good?',
-      message: [title, behind && `These need it, and go with it:\n${behind}`]
+      message: [
+        title,
+        write.steps.some(({body}) => body.checksum) &&
+          'Its file is deleted from this phone too.',
+        behind && `These need it, and go with it:\n${behind}`,
+      ]
         .filter(Boolean)
         .join('\n\n'),
       action: 'Discard',
@@ -83,7 +95,7 @@ export const RefusedWrite = ({group, onFix}) => {
   );
 
   return (
-    <Card label={title} edge={colors.danger}>
+    <Card label={title} edge="danger">
       <Stack gap={0}>
         <Text variant="subheading">{title}</Text>
         <Text variant="small" color="muted">

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {DAY_MS} from '../domain/calendar.js';
+import {newJob, newOwner, sentInvoice} from '../testing/api.js';
+import {answer, recordPayment} from '../testing/billingScreens.js';
+import {browserRig, button, input, see} from '../testing/browser.js';
+
+const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});
+
+const addCustomer = async (page, name) => {
+  await page.goto('customer-form');
+  await input(page, 'Name').fill(name);
+  await button(page, /^Save/).tap();
+  await page.getByRole('heading', {name}).waitFor();
+};
+
+const namesOn = async owner =>
+  (await owner.get('/customers')).items.map(({name}) => name).sort();
+
+test('a payment on an invoice that was voided meanwhile is kept, and moves to another', async () => {
+  const owner = await newOwner(rig.site);
+  const job = await newJob(owner);
+  const voided = await sentInvoice(owner, job.id, '100');
+  const page = await rig.openAs(owner);
+  await page.goto(`invoices/${voided.id}`);
+  await button(page, 'Record payment').waitFor();
+  await page.context().setOffline(true);
+  await recordPayment(page, '40');
+  await recordPayment(page, '5');
+  await button(page, 'Record payment').waitFor();
+  await button(page, 'Sync: offline').tap();
+  await see(page, 'Payment of $40.00 on INV-0001 from Dana Ruiz');
+
+  await owner.post(`/invoices/${voided.id}/void`);
+  const corrected = await sentInvoice(owner, job.id, '90');
+  await page.context().setOffline(false);
+  await see(page, '2 items not accepted');
+  const card = amount =>
+    page.getByRole('group', {name: `Payment of ${amount}`});
+  await button(card('$5.00'), 'Discard').tap();
+  await answer(page, 'Discard');
+  await see(page, '1 item not accepted');
+
+  await page.reload();
+  await see(card('$40.00'), 'INV-0001 is void');
+  await button(card('$40.00'), 'Fix').tap();
+  await answer(page, /^Invoice/);
+  await page.getByRole('radio', {name: 'INV-0002'}).tap();
+  await button(page, 'Save and send').tap();
+  await see(page, 'Everything is sent');
+
+  const {items} = await owner.get('/payments');
+  assert.deepEqual(
+    items.map(({invoiceId, amount}) => [invoiceId, amount]),
+    [[corrected.id, '40.00']],
+  );
+  assert.equal((await owner.get(`/invoices/${voided.id}`)).status, 'void');
+});
+
+test('the screen says why the queue is held, and offers work again after a restore', async () => {
+  const owner = await newOwner(rig.site);
+  const page = await rig.openAs(owner);
+  await page.route(`${rig.site.url}/customers`, route =>
+    route.request().postDataJSON()?.name === 'Ann'
+      ? route.fulfill({
+          status: 500,
+          json: {code: 'server_error', message: 'The server failed.'},
+        })
+      : route.fallback(),
+  );
+  await addCustomer(page, 'Ann');
+  await addCustomer(page, 'Bea');
+  await page.goto('unsent');
+  await see(page, 'Trouble syncing');
+  await button(page, 'Set aside, and send the rest').tap();
+  await see(page, '1 item not accepted');
+  assert.deepEqual(await namesOn(owner), ['Bea']);
+  await page.unrouteAll();
+  await button(page, 'Retry').tap();
+  await see(page, 'Everything is sent');
+
+  await rig.site.sql("update installation set generation = 'restored'");
+  await button(page, 'Sync now').tap();
+  await see(page, 'It may have lost 2 recent changes');
+  await button(page, 'Send again').tap();
+  await see(page, 'Everything is sent');
+  assert.deepEqual(await namesOn(owner), ['Ann', 'Bea']);
+
+  await page.route(`${rig.site.url}/customers`, route => route.abort());
+  await addCustomer(page, 'Cal');
+  rig.site.clock.advance(31 * DAY_MS);
+  await page.unrouteAll();
+  await page.goto('unsent');
+  await see(page, 'Held while read-only');
+  await see(page, 'New customer Cal');
+  await page.goto('settings');
+  await button(page, 'Sign out').tap();
+  await see(page, '1 item not sent yet');
+});
