@@ -129,6 +129,7 @@ export const KINDS = {
       note: text,
       laborRate: decimal,
       flagged: boolean,
+      reviewed: boolean,
     },
   },
   documents: {

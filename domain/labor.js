@@ -2,11 +2,18 @@
 import Big from 'big.js';
 import {dayOf, HOUR_MS, msBetween} from './calendar.js';
 import {toAmount} from './money.js';
+import {fieldRefusal} from './refusals.js';
 
 export const LONG_SHIFT_HOURS = 16;
 
 export const isLongShift = (startAt, endAt) =>
   msBetween(startAt, endAt) > LONG_SHIFT_HOURS * HOUR_MS;
+
+export const checkEntryOrder = ({startAt, endAt}, field = 'endAt') => {
+  if (endAt && endAt < startAt) {
+    throw fieldRefusal(field, 'A time entry cannot end before it starts.');
+  }
+};
 
 // `laborRates` is oldest first. The first has no `from`: it covers all earlier
 // time. A technician's device has no rates, and gets null.
@@ -34,3 +41,9 @@ export const partWithin = ({startAt, endAt}, {start, end}) => {
   };
   return {...part, ms: msBetween(part.startAt, part.endAt)};
 };
+
+// A long shift that the office has not accepted, or a clock that has run that long.
+export const needsReview = (entry, now) =>
+  entry.endAt
+    ? entry.flagged && !entry.reviewed
+    : isLongShift(entry.startAt, now);

@@ -1,9 +1,9 @@
 // What is still to come, as of now: money owed, work booked and what it will cost.
 import {dayOf, daysBetween, msBetween} from '../calendar.js';
-import {isBilled, isUnpaid} from '../invoicing.js';
+import {isBilled, isUnpaid, leftToBill} from '../invoicing.js';
 import {isOpenJob, isToBeInvoiced} from '../jobStatus.js';
 import {costOfTime, laborRateAt} from '../labor.js';
-import {isPositive, subtract, sumField} from '../money.js';
+import {isPositive} from '../money.js';
 import {groupedBy} from './rows.js';
 
 export const unpaidRows = invoices =>
@@ -16,9 +16,14 @@ export const unpaidRows = invoices =>
 
 export const AGE_BANDS = [
   {key: 'notDue', name: 'Not yet due', lastDay: 0},
-  {key: 'to30', name: '1–30 days overdue', lastDay: 30},
-  {key: 'to60', name: '31–60 days overdue', lastDay: 60},
-  {key: 'over60', name: 'Over 60 days overdue', lastDay: Infinity},
+  {key: 'to30', name: '1–30 days overdue', shortName: '1–30 d', lastDay: 30},
+  {key: 'to60', name: '31–60 days overdue', shortName: '31–60 d', lastDay: 60},
+  {
+    key: 'over60',
+    name: 'Over 60 days overdue',
+    shortName: '61+ d',
+    lastDay: Infinity,
+  },
 ];
 
 export const ageBandOf = (dueDate, today) =>
@@ -68,10 +73,7 @@ export const notYetInvoicedRows = ({jobs, invoices}) => {
     .map(record => ({
       record,
       jobId: record.id,
-      amount: subtract(
-        record.quotedAmount,
-        sumField(billedOn(record.id), 'subtotal'),
-      ),
+      amount: leftToBill(record, billedOn(record.id)),
     }))
     .filter(row => isPositive(row.amount));
 };

@@ -1,14 +1,12 @@
 // Clocking in and out, and correcting time.
-import {isLongShift, laborRateAt} from '../labor.js';
+import {checkEntryOrder, isLongShift, laborRateAt} from '../labor.js';
 import {demand} from '../permissions.js';
-import {fieldRefusal, Refusal} from '../refusals.js';
+import {Refusal} from '../refusals.js';
 import {timeEntrySchema} from '../schemas/work.js';
 import {needJobToRecordOn, needWorker} from './shared.js';
 
 export const finishEntry = (books, {id, startAt, endAt}) => {
-  if (endAt && endAt < startAt) {
-    throw fieldRefusal('endAt', 'A time entry cannot end before it starts.');
-  }
+  checkEntryOrder({startAt, endAt});
   books.change('timeEntries', id, {
     flagged: !!endAt && isLongShift(startAt, endAt),
   });
@@ -37,7 +35,18 @@ function* checkWhose(books, memberId) {
   }
 }
 
+// Only the office can accept a long shift as it stands.
+const checkReview = (books, {reviewed}) =>
+  reviewed && demand(books.member, 'manageTeam');
+
+const startWork = (books, entry, job) => {
+  if (!entry.endAt && job.status === 'scheduled') {
+    books.change('jobs', job.id, {status: 'in_progress'});
+  }
+};
+
 function* create(books, id, {memberId = books.member.id, ...body}) {
+  checkReview(books, body);
   yield* checkWhose(books, memberId);
   const entry = books.add('timeEntries', {
     id,
@@ -50,9 +59,7 @@ function* create(books, id, {memberId = books.member.id, ...body}) {
   if (entry.jobId) {
     const recordedAt = entry.startAt < books.at ? entry.startAt : books.at;
     const job = yield* needJobToRecordOn(books, entry.jobId, recordedAt);
-    if (!entry.endAt && job.status === 'scheduled') {
-      books.change('jobs', job.id, {status: 'in_progress'});
-    }
+    startWork(books, entry, job);
   }
   yield* checkOneClock(books, entry);
 }
@@ -62,7 +69,13 @@ function* update(books, id, body) {
   const entry = books.edit('timeEntries', id, body);
   yield* checkWhose(books, entry.memberId);
   if (entry.jobId && entry.jobId !== before.jobId) {
-    yield* needJobToRecordOn(books, entry.jobId);
+    startWork(books, entry, yield* needJobToRecordOn(books, entry.jobId));
+  }
+  checkReview(books, body);
+  const retimed =
+    entry.startAt !== before.startAt || entry.endAt !== before.endAt;
+  if (retimed && !body.reviewed) {
+    books.change('timeEntries', id, {reviewed: false});
   }
   if (entry.startAt !== before.startAt) {
     const laborRate = laborRateAt(books.business, entry.startAt);

@@ -74,6 +74,7 @@ export const timeEntrySchema = recordOf({
   startAt: instantField().required('Choose when it started.'),
   endAt: instantField(),
   note: plainText(2000),
+  reviewed: flagField(),
 });
 
 export const memberSchema = recordOf({

@@ -1,9 +1,10 @@
 // The time, by this device's clock corrected by the server's.
-import {useCallback, useSyncExternalStore} from 'react';
+import {useCallback} from 'react';
 import {AppState} from 'react-native';
 import {dayOf, MINUTE_MS, toInstant} from '~domain/calendar';
 import {useDevice} from './useDevice';
 import {useBusiness} from './useRecords';
+import {useWatched} from './useWatched';
 
 // Renders again only when `select(now)` gives something new.
 export const useClock = (select, everyMs = 5000) => {
@@ -21,7 +22,7 @@ export const useClock = (select, everyMs = 5000) => {
     },
     [store, everyMs],
   );
-  return useSyncExternalStore(subscribe, () => select(now()));
+  return useWatched(subscribe, () => select(now()));
 };
 
 // The time, rounded down to a step.

@@ -2,6 +2,7 @@
 import {useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
 import {selectWrites} from '~redux/outbox';
+import {selectUnsentUploads} from '~sync/files/uploadList';
 import {queueOf} from '~sync/queue';
 import {useDevice} from './useDevice';
 import {useUploads} from './useUploads';
@@ -43,3 +44,15 @@ export const useSyncStatus = () => {
   };
   return {...counts, state: stateOf(counts), trouble, hold, syncedAt, refresh};
 };
+
+// Counts alone, so that a save that goes well renders nothing again.
+export const useStuckCounts = () => ({
+  refused: useSelector(state => queueOf(selectWrites(state)).refused.length),
+  // A file that waits on a refused write is fixed with that write.
+  failed: useSelector(
+    state =>
+      selectUnsentUploads(state).filter(
+        item => item.failure && !item.awaitsWrite,
+      ).length,
+  ),
+});

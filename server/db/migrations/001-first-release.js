@@ -78,7 +78,8 @@ const TABLES = {
     'endAt',
   ]),
   timeEntries: record(
-    'memberId! jobId startAt! endAt note! laborRate:decimal! flagged:integer!',
+    `memberId! jobId startAt! endAt note! laborRate:decimal! flagged:integer!
+      reviewed:integer!`,
     ['jobId endAt', 'memberId endAt', 'endAt', 'flagged endAt'],
   ),
   documents: record(

@@ -27,9 +27,9 @@ const Toast = ({toast}) => {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const act = () => {
+  const act = ({onPress}) => {
     hideToast();
-    return action.onPress();
+    return onPress();
   };
 
   return (
@@ -43,7 +43,17 @@ const Toast = ({toast}) => {
         <ToastText>
           <Text>{message}</Text>
         </ToastText>
-        {action && <Button variant="link" label={action.label} onPress={act} />}
+        {[action]
+          .flat()
+          .filter(Boolean)
+          .map(each => (
+            <Button
+              key={each.label}
+              variant="link"
+              label={each.label}
+              onPress={() => act(each)}
+            />
+          ))}
       </ToastBox>
     </ToastArea>
   );

@@ -23,6 +23,7 @@ export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
 export {FormPage, FormSheet} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';
 export {HeaderMenu} from './HeaderMenu';
+export {FittedFigure} from './FittedFigure';
 export {InsetsWithout} from './InsetsWithout';
 export {Divider, Row, Stack, Touch} from './layout';
 export {List} from './List';

@@ -1,14 +1,70 @@
-// The first screen after signing in.
-import {Card, Page, Text} from '~components/kit';
+// The first screen after signing in: where the business stands, and what to do next.
+import {memo, useCallback, useState} from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {HeaderButton, Page, SectionBoundary} from '~components/kit';
+import {dayOf, formatDay} from '~domain/calendar';
+import {dayText, startText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
+import {useToday} from '~hooks/useNow';
+import {useSyncStatus} from '~hooks/useSyncStatus';
+import {QuietWhileHidden} from '~hooks/useWatched';
+import {ActionButtons} from './ActionButtons';
+import {ArrangeSheet} from './ArrangeSheet';
+import {CardGrid} from './CardGrid';
+import {PlanBanner} from './PlanBanner';
+import {useCards} from './useCards';
 
-export const DashboardPage = () => {
-  const {business, member} = useAccount();
+// The header follows the queue. The cards must not be drawn again with it.
+const Body = memo(({onArrange}) => {
+  const {shown} = useCards();
   return (
-    <Page title="Dashboard" subtitle={business.name}>
-      <Card>
-        <Text>Signed in as {member.name}.</Text>
-      </Card>
+    <>
+      <PlanBanner />
+      <SectionBoundary name="The buttons">
+        <ActionButtons />
+      </SectionBoundary>
+      <CardGrid cards={shown} onArrange={onArrange} />
+    </>
+  );
+});
+
+const ageText = (syncedAt, today, zone) => {
+  const day = dayOf(syncedAt, zone);
+  return `updated ${day === today ? startText(syncedAt, zone) : formatDay(day, 'MMM D')}`;
+};
+
+const Dashboard = () => {
+  const {business} = useAccount();
+  const {offline, syncedAt, refresh} = useSyncStatus();
+  const today = useToday();
+  const [arranging, setArranging] = useState(false);
+  const arrange = useCallback(() => setArranging(true), []);
+  const about =
+    offline && syncedAt
+      ? ageText(syncedAt, today, business.timeZone)
+      : business.name;
+
+  return (
+    <Page
+      title="Dashboard"
+      subtitle={`${dayText(today)} · ${about}`}
+      maxWidth={1400}
+      onRefresh={refresh}
+      actions={
+        <HeaderButton
+          icon={SlidersHorizontal}
+          label="Arrange cards"
+          onPress={arrange}
+        />
+      }>
+      <Body onArrange={arrange} />
+      {arranging && <ArrangeSheet onClose={() => setArranging(false)} />}
     </Page>
   );
 };
+
+export const DashboardPage = ({navigation}) => (
+  <QuietWhileHidden navigation={navigation}>
+    <Dashboard />
+  </QuietWhileHidden>
+);

@@ -4,6 +4,7 @@ import {JobCostsTab} from '../documents/Costs';
 import {JobDocumentsTab} from '../documents/DocumentBrowser';
 import {JobBillingTab} from '../billing/JobBillingTab';
 import {JobVisits} from '~screens/schedule/JobVisits';
+import {JobTimeTab} from '../time/JobTimeTab';
 import {JobOverview} from './JobOverview';
 
 export const jobTabs = [
@@ -11,7 +12,7 @@ export const jobTabs = [
 
   {value: 'schedule', label: 'Schedule', component: JobVisits},
 
-  // time
+  {value: 'time', label: 'Time', component: JobTimeTab},
 
   {value: 'documents', label: 'Documents', component: JobDocumentsTab},
 

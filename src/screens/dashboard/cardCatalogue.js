@@ -1,0 +1,83 @@
+// Each role's cards, in their first order. `size` is a card's usual height, which
+// balances the columns. Two `half` cards in a row share it. An `occasional` card
+// draws nothing when it has nothing to say.
+import {ClockCard} from '~screens/time/ClockCard';
+import {AttentionCard} from './cards/AttentionCard';
+import {CrewCard} from './cards/CrewCard';
+import {FirstStepsCard} from './cards/FirstStepsCard';
+import {LaterCard} from './cards/LaterCard';
+import {MonthCard} from './cards/MonthCard';
+import {MyVisitCard} from './cards/MyVisitCard';
+import {OpenJobsCard} from './cards/OpenJobsCard';
+import {ProjectionCard} from './cards/ProjectionCard';
+import {ScheduleCard} from './cards/ScheduleCard';
+import {UnpaidCard} from './cards/UnpaidCard';
+
+const ATTENTION = {
+  key: 'attention',
+  name: 'Needs attention',
+  component: AttentionCard,
+  occasional: true,
+};
+const CLOCK = {
+  key: 'clock',
+  name: 'Your clock',
+  component: ClockCard,
+  size: 120,
+};
+const VISIT = {key: 'visit', name: 'Your visit', component: MyVisitCard};
+
+export const OFFICE_CARDS = [
+  {
+    key: 'start',
+    name: 'Get started',
+    component: FirstStepsCard,
+    size: 0,
+    occasional: true,
+  },
+  {
+    key: 'jobs',
+    name: 'Open jobs',
+    component: OpenJobsCard,
+    size: 170,
+    half: true,
+  },
+  {
+    key: 'unpaid',
+    name: 'Unpaid invoices',
+    component: UnpaidCard,
+    size: 170,
+    half: true,
+  },
+  {...ATTENTION, size: 200},
+  {...VISIT, size: 100, occasional: true},
+  {
+    key: 'schedule',
+    name: "Today's schedule",
+    component: ScheduleCard,
+    size: 340,
+  },
+  {key: 'month', name: 'This month', component: MonthCard, size: 160},
+  {
+    key: 'projection',
+    name: 'Projected profit',
+    component: ProjectionCard,
+    size: 110,
+  },
+  // The office's Clock in is among the action buttons.
+  {...CLOCK, props: {button: false}},
+  {
+    key: 'crew',
+    name: 'On the clock',
+    component: CrewCard,
+    size: 140,
+    occasional: true,
+  },
+];
+
+export const TECHNICIAN_CARDS = [
+  CLOCK,
+  {...ATTENTION, size: 0},
+  {...VISIT, size: 260},
+  {key: 'later', name: 'Later today', component: LaterCard, size: 400},
+];

@@ -1,0 +1,70 @@
+// Everything that has stalled, each with the button that fixes it. Gone when there is nothing.
+import {Fragment, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import styled from 'styled-components/native';
+import {Button, Divider, Row, Text, TitledCard, Touch} from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
+import {useLayout} from '~hooks/useLayout';
+import {useAttention} from './useAttention';
+
+// In one column the card must leave room for the day's schedule.
+const FOLDED_ROWS = 2;
+
+export const AttentionCard = () => {
+  const navigation = useNavigation();
+  const {readOnly} = useAccount();
+  const {wide, fontScale} = useLayout();
+  const items = useAttention();
+  const [unfolded, setUnfolded] = useState(false);
+  if (!items.length) {
+    return null;
+  }
+  const folds = !wide && items.length > FOLDED_ROWS + 1;
+  const link = folds && {
+    label: unfolded ? 'Fewer' : `All ${items.length}`,
+    onPress: () => setUnfolded(!unfolded),
+  };
+
+  return (
+    <TitledCard title="Needs attention" edge="accent" link={link}>
+      {items
+        .slice(0, folds && !unfolded ? FOLDED_ROWS : undefined)
+        .map(({key, title, detail, opens, fix}) => (
+          <Fragment key={key}>
+            <Divider />
+            <Row wrap>
+              <Words
+                style={{flexBasis: 150 * fontScale}}
+                onPress={() => navigation.navigate(...opens)}>
+                <Text variant="strong">{title}</Text>
+                <Text variant="small" color="muted">
+                  {detail}
+                </Text>
+              </Words>
+              {!readOnly && (
+                <Fix
+                  variant="outline"
+                  label={fix.label}
+                  onPress={() =>
+                    fix.run ? fix.run() : navigation.navigate(...fix.place)
+                  }
+                />
+              )}
+            </Row>
+          </Fragment>
+        ))}
+    </TitledCard>
+  );
+};
+
+const Words = styled(Touch)`
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-height: 44px;
+  justify-content: center;
+`;
+
+const Fix = styled(Button)`
+  min-width: 72px;
+  padding: 6px 8px;
+`;

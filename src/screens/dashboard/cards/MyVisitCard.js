@@ -1,0 +1,148 @@
+// The current or next visit, with what is done on site one tap away.
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import Receipt from 'lucide-react-native/icons/receipt';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import User from 'lucide-react-native/icons/user';
+import styled from 'styled-components/native';
+import {JobStatusPill} from '~components/jobs/JobStatusPill';
+import {
+  Button,
+  Card,
+  Divider,
+  Fact,
+  Pill,
+  Row,
+  Text,
+  TitledCard,
+  Touch,
+} from '~components/kit';
+import {dayOf} from '~domain/calendar';
+import {timesText, whenText} from '~domain/schedule/wording';
+import {useAccount} from '~hooks/useAccount';
+import {useCapture} from '~hooks/useCapture';
+import {useToday} from '~hooks/useNow';
+import {useRecord} from '~hooks/useRecords';
+import {useVisitChanges} from '~hooks/useVisitChanges';
+import {callNumber} from '~native/links';
+import {useMyStop} from './useMyStop';
+
+const NoVisit = () => {
+  const {canChange} = useAccount();
+  const {takeReceipt} = useCapture();
+  return (
+    <TitledCard title="No visits booked">
+      <Text variant="small" color="muted">
+        Your next visit shows here once the office books it.
+      </Text>
+      {canChange('work') && (
+        <Button
+          variant="outline"
+          icon={Receipt}
+          label="Receipt"
+          onPress={() => takeReceipt()}
+        />
+      )}
+    </TitledCard>
+  );
+};
+
+const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
+  const navigation = useNavigation();
+  const {business, can} = useAccount();
+  const {takePhoto, takeReceipt} = useCapture();
+  const {labelOf, markSeen} = useVisitChanges();
+  const customer = useRecord('customers', job.customerId);
+  const today = useToday();
+  const zone = business.timeZone;
+  const when =
+    visit &&
+    (dayOf(visit.startAt, zone) === today ? timesText : whenText)(visit, zone);
+  const change = labelOf(visit?.id);
+  const open = () => {
+    markSeen([visit?.id]);
+    navigation.navigate('Job', {id: job.id});
+  };
+
+  return (
+    <Card label="Your visit" gap={10}>
+      <Details onPress={open}>
+        <Row spread wrap>
+          <Text variant="medium">{when ?? 'Working now'}</Text>
+          {change ? (
+            <Pill label={change} tone="warning" />
+          ) : (
+            <JobStatusPill job={job} />
+          )}
+        </Row>
+        <Rule />
+        <Text variant="subheading">{job.title}</Text>
+        <Fact icon={User}>{customer?.name}</Fact>
+        <Fact icon={MapPin}>{job.address}</Fact>
+        <Fact icon={StickyNote} lines={4}>
+          {visit?.notes}
+        </Fact>
+      </Details>
+      <Row wrap gap={6}>
+        {allowed && (
+          <>
+            <Snug
+              grow
+              variant={can('runJobs') ? 'outline' : 'main'}
+              icon={Camera}
+              label="Photo"
+              onPress={() => takePhoto(job.id)}
+            />
+            <Snug
+              grow
+              variant="outline"
+              icon={Receipt}
+              label="Receipt"
+              onPress={() => takeReceipt(job.id)}
+            />
+          </>
+        )}
+        {!!customer?.phoneE164 && (
+          <Snug
+            grow
+            variant="outline"
+            icon={Phone}
+            label="Call"
+            onPress={() => callNumber(customer.phoneE164)}
+          />
+        )}
+      </Row>
+      {allowed && running?.jobId !== job.id && (
+        <Button
+          variant="outline"
+          label="Clock in on this job"
+          onPress={() => clockIn(job.id)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export const MyVisitCard = () => {
+  const {can} = useAccount();
+  const {stop, clocking} = useMyStop();
+  return stop ? (
+    <Visit stop={stop} clocking={clocking} />
+  ) : (
+    !can('runJobs') && <NoVisit />
+  );
+};
+
+const Details = styled(Touch)`
+  gap: 4px;
+`;
+
+const Rule = styled(Divider)`
+  margin: 4px 0;
+`;
+
+const Snug = styled(Button)`
+  padding: 6px 8px;
+`;

@@ -1,0 +1,40 @@
+// How many jobs are open, by status.
+import {useMemo} from 'react';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import {waitingJobs} from '~domain/attention';
+import {JOB_STATUS_NAMES, OPEN_JOB_STATUSES} from '~domain/jobStatus';
+import {useNow} from '~hooks/useNow';
+import {useTable} from '~hooks/useRecords';
+import {SplitFigure} from './SplitFigure';
+
+const noteFor = (open, waiting) => {
+  if (waiting) {
+    return `${waiting} ${waiting === 1 ? 'needs' : 'need'} booking`;
+  }
+  return open ? 'All booked' : 'None right now';
+};
+
+export const OpenJobsCard = () => {
+  const jobs = useTable('jobs');
+  const visits = useTable('visits');
+  const now = useNow();
+  const waiting = useMemo(
+    () => waitingJobs(jobs.all, visits, now).length,
+    [jobs, visits, now],
+  );
+  const parts = OPEN_JOB_STATUSES.map(status => ({
+    label: JOB_STATUS_NAMES[status],
+    value: jobs.by('status', status).length,
+  }));
+  const open = parts.reduce((count, part) => count + part.value, 0);
+  return (
+    <SplitFigure
+      list="open"
+      label="Open jobs"
+      icon={Briefcase}
+      value={open}
+      note={noteFor(open, waiting)}
+      parts={open ? parts : []}
+    />
+  );
+};

@@ -1,0 +1,72 @@
+// The team's visits today, or tomorrow's once today is done.
+import {useNavigation} from '@react-navigation/native';
+import {Avatar, Button, Text, TitledCard} from '~components/kit';
+import {isOver} from '~domain/attendance';
+import {addDays} from '~domain/calendar';
+import {useAccount} from '~hooks/useAccount';
+import {useToday} from '~hooks/useNow';
+import {usePeople} from '~hooks/usePeople';
+import {useStops} from '~hooks/useStops';
+import {countOf} from '~utils/countOf';
+import {StopRows} from './StopRows';
+
+const MOST_ROWS = 6;
+
+// On a full day, finished visits give up their rows first.
+const mostPressing = stops => {
+  const ranked = [
+    ...stops.filter(stop => !isOver(stop)),
+    ...stops.filter(isOver).reverse(),
+  ];
+  const kept = new Set(ranked.slice(0, MOST_ROWS));
+  return stops.filter(stop => kept.has(stop));
+};
+
+export const ScheduleCard = () => {
+  const navigation = useNavigation();
+  const {canChange} = useAccount();
+  const people = usePeople();
+  const {today, tomorrow} = useStops();
+  const lookAhead = today.every(isOver) && tomorrow.length > 0;
+  const day = addDays(useToday(), Number(lookAhead));
+  const stops = lookAhead ? tomorrow : today;
+  const open = () => navigation.navigate('Schedule', {day});
+
+  return (
+    <TitledCard
+      title={lookAhead ? "Tomorrow's schedule" : "Today's schedule"}
+      link={{
+        label: stops.length ? countOf(stops.length, 'visit') : 'Open',
+        onPress: open,
+      }}>
+      {(lookAhead || !stops.length) && (
+        <Text variant="small" color="muted">
+          {today.length
+            ? "Today's visits are over."
+            : 'Nothing is booked today.'}
+        </Text>
+      )}
+      <StopRows
+        stops={mostPressing(stops)}
+        renderRight={({assigneeId}) => {
+          const {name, colorKey} = people.get(assigneeId);
+          return <Avatar name={name} colorKey={colorKey} size={30} />;
+        }}
+      />
+      {stops.length > MOST_ROWS && (
+        <Button
+          variant="link"
+          label={`${stops.length - MOST_ROWS} more`}
+          onPress={open}
+        />
+      )}
+      {!stops.length && canChange('runJobs') && (
+        <Button
+          variant="outline"
+          label="Book a visit"
+          onPress={() => navigation.navigate('VisitForm', {day})}
+        />
+      )}
+    </TitledCard>
+  );
+};

@@ -1,0 +1,42 @@
+// The job that the member is on or goes to next, and the rest of their day.
+import {isOver} from '~domain/attendance';
+import {isOpenJob} from '~domain/jobStatus';
+import {byStart} from '~domain/schedule/wallTime';
+import {useAccount} from '~hooks/useAccount';
+import {useRelated, useTable} from '~hooks/useRecords';
+import {useClocking} from '~screens/time/useClocking';
+
+export const useMyStop = () => {
+  const {memberId, can} = useAccount();
+  const clocking = useClocking();
+  const jobs = useTable('jobs');
+  const visits = useRelated('visits', 'assigneeId', memberId);
+  const {today, tomorrow, now} = clocking.stops;
+  const ahead = today.filter(stop => !isOver(stop));
+
+  const clockedStop = () => {
+    const job = jobs.get(clocking.running?.jobId);
+    return job && (ahead.find(stop => stop.job === job) ?? {job});
+  };
+  // The office has the schedule card for other days.
+  const laterStop = () => {
+    const [visit] = visits
+      .filter(
+        each => each.startAt > now && isOpenJob(jobs.get(each.jobId) ?? {}),
+      )
+      .sort(byStart);
+    return visit && {visit, job: jobs.get(visit.jobId)};
+  };
+  const stop =
+    clockedStop() ??
+    clocking.current ??
+    ahead[0] ??
+    (can('runJobs') ? undefined : laterStop());
+  const besides = stops => stops.filter(({visit}) => visit !== stop?.visit);
+  return {
+    clocking,
+    stop,
+    laterToday: besides(ahead),
+    tomorrow: besides(tomorrow),
+  };
+};

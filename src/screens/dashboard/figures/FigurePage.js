@@ -1,0 +1,157 @@
+// The rows behind one figure, under the total that they sum to.
+import {useMemo} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
+import styled from 'styled-components/native';
+import {
+  BlankState,
+  Button,
+  Card,
+  Chips,
+  FittedFigure,
+  List,
+  Page,
+  Row,
+  Stack,
+  Text,
+  Touch,
+  UnsentPill,
+} from '~components/kit';
+import {totalOf} from '~domain/financials/rows';
+import {useAccount} from '~hooks/useAccount';
+import {useIsUnsent, useTables} from '~hooks/useRecords';
+import {QuietWhileHidden} from '~hooks/useWatched';
+import {countOf} from '~utils/countOf';
+import {FIGURE_LISTS} from './lists';
+import {periodText} from './periodText';
+import {useFigureContext} from './useFigureContext';
+
+const FigureRow = ({row, list, context}) => {
+  const navigation = useNavigation();
+  const {readOnly} = useAccount();
+  const unsent = useIsUnsent(row.record.id);
+  const {title, facts, opens, edits, fix} = list.look(row, context);
+  const place = (!readOnly && edits) || opens;
+  const press = place && {
+    as: Touch,
+    onPress: () => navigation.navigate(...place),
+  };
+  return (
+    <Card testID="figure-row" padding={12}>
+      <Words {...press}>
+        <Row spread wrap align="flex-start" gap={4}>
+          <Shrinking variant="strong">{title}</Shrinking>
+          {list.summed && (
+            <Shrinking testID="row-amount" variant="strong">
+              {context.money(row.amount)}
+            </Shrinking>
+          )}
+        </Row>
+        <Row wrap>
+          <Shrinking variant="small" color="muted">
+            {facts.filter(Boolean).join(' · ')}
+          </Shrinking>
+          {unsent && <UnsentPill />}
+        </Row>
+      </Words>
+      {fix && !readOnly && (
+        <Button
+          variant="outline"
+          label={fix.label}
+          onPress={() => navigation.navigate(...fix.place)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const FigureRows = ({name, list}) => {
+  const navigation = useNavigation();
+  const tables = useTables();
+  const basics = useFigureContext();
+  const context = useMemo(() => ({...basics, tables}), [basics, tables]);
+  const rows = useMemo(() => list.rows(tables, basics), [list, tables, basics]);
+  const count = countOf(rows.length, list.noun);
+
+  return (
+    <Page
+      title={list.title}
+      subtitle={
+        list.periodOf ? periodText(list.periodOf(basics.today)) : list.about
+      }
+      scroll={false}
+      toolbar={
+        list.family && (
+          <Chips
+            label="Show"
+            value={name}
+            onChange={value => navigation.setParams({name: value})}
+            options={Object.entries(FIGURE_LISTS)
+              .filter(([, {family}]) => family === list.family)
+              .map(([value, {chip}]) => ({value, label: chip}))}
+          />
+        )
+      }>
+      <List
+        data={rows}
+        keyExtractor={row => row.record.id}
+        gap={8}
+        header={
+          <Card label="Total" fill="band">
+            <Stack gap={0}>
+              {list.summed && (
+                <Text variant="small" color="muted">
+                  Total of {count}
+                </Text>
+              )}
+              <FittedFigure>
+                {list.summed ? basics.money(totalOf(rows)) : count}
+              </FittedFigure>
+            </Stack>
+          </Card>
+        }
+        renderRow={row => <FigureRow {...{row, list, context}} />}
+        empty={
+          <BlankState
+            icon={CircleCheck}
+            title="Nothing here"
+            action={{
+              label: 'Go back',
+              variant: 'outline',
+              onPress: navigation.goBack,
+            }}
+          />
+        }
+      />
+    </Page>
+  );
+};
+
+export const FigurePage = ({route, navigation}) => {
+  const {can} = useAccount();
+  const {name} = route.params;
+  const list = Object.hasOwn(FIGURE_LISTS, name) && FIGURE_LISTS[name];
+  return list && can(list.needs ?? 'reports') ? (
+    <QuietWhileHidden navigation={navigation}>
+      <FigureRows name={name} list={list} />
+    </QuietWhileHidden>
+  ) : (
+    <Page title="No access">
+      <BlankState
+        icon={Lock}
+        title={list ? 'Not available for your role' : 'This link leads nowhere'}
+        action={{label: 'Go back', onPress: navigation.goBack}}
+      />
+    </Page>
+  );
+};
+
+const Words = styled.View`
+  min-height: 44px;
+  justify-content: center;
+`;
+
+const Shrinking = styled(Text)`
+  flex-shrink: 1;
+`;

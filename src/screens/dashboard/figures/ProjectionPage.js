@@ -1,0 +1,169 @@
+// How the projected profit adds up. Each term opens its rows.
+import {useMemo} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import styled from 'styled-components/native';
+import {
+  Button,
+  Icon,
+  Page,
+  ProgressBar,
+  Stack,
+  Text,
+  TitledCard,
+  Touch,
+  ValueLine,
+} from '~components/kit';
+import {formatDay} from '~domain/calendar';
+import {taxInRevenue} from '~domain/financials/actuals';
+import {notYetInvoicedRows} from '~domain/financials/forward';
+import {totalOf} from '~domain/financials/rows';
+import {subtract, ZERO} from '~domain/money';
+import {useMoney} from '~hooks/useMoney';
+import {useTable} from '~hooks/useRecords';
+import {QuietWhileHidden} from '~hooks/useWatched';
+import {paint} from '~theme';
+import {useProjection} from './useProjection';
+
+const SO_FAR = [
+  {name: 'revenue', label: 'Revenue'},
+  {name: 'expenses', label: 'Expenses', cost: true},
+  {
+    name: 'labor',
+    label: 'Labor',
+    cost: true,
+    note: 'Finished time entries, each at its own rate',
+  },
+];
+
+const TO_COME = [
+  {name: 'unpaid', label: 'Unpaid invoices', note: 'Balances of sent invoices'},
+  {
+    name: 'quoted',
+    label: 'Booked work',
+    note: 'Quotes of scheduled and started jobs with no invoice',
+  },
+  {
+    name: 'futureLabor',
+    label: 'Labor to come',
+    cost: true,
+    note: "Those jobs' future visits, at today's rate",
+  },
+];
+
+const Term = ({name, label, note, cost, amount, largest}) => {
+  const navigation = useNavigation();
+  const value = useMoney()(cost ? subtract(ZERO, amount) : amount);
+  return (
+    <Line
+      label={`${label}, ${value}`}
+      onPress={() => navigation.navigate('Figure', {name})}>
+      <Stack grow gap={4}>
+        <ValueLine label={label} value={value} />
+        {largest > 0 && (
+          <ProgressBar
+            label={label}
+            value={Math.abs(amount) / largest}
+            color={cost ? 'accent' : 'primary'}
+            height={6}
+          />
+        )}
+        {!!note && (
+          <Text variant="caption" color="muted">
+            {note}
+          </Text>
+        )}
+      </Stack>
+      <Icon icon={ChevronRight} size={16} color="muted" />
+    </Line>
+  );
+};
+
+const Sum = ({label, amount}) => (
+  <Band role="group" aria-label={label}>
+    <ValueLine
+      strong
+      label={label}
+      value={useMoney()(amount)}
+      color={amount < 0 ? 'danger' : 'text'}
+    />
+  </Band>
+);
+
+const Projection = ({navigation}) => {
+  const {month, ...figures} = useProjection();
+  const money = useMoney();
+  const jobs = useTable('jobs').all;
+  const invoices = useTable('invoices').all;
+  const payments = useTable('payments').all;
+  const tax = useMemo(
+    () => taxInRevenue({invoices, payments}, month),
+    [invoices, payments, month],
+  );
+  const notYetInvoiced = useMemo(
+    () => totalOf(notYetInvoicedRows({jobs, invoices})),
+    [jobs, invoices],
+  );
+  const largest = Math.max(
+    ...[...SO_FAR, ...TO_COME].map(({name}) => Math.abs(figures[name])),
+  );
+  const draw = term => (
+    <Term
+      key={term.name}
+      amount={figures[term.name]}
+      largest={largest}
+      {...term}
+      {...(term.name === 'revenue' && {
+        note: `Payments received, of which tax ${money(tax)}`,
+      })}
+    />
+  );
+
+  return (
+    <Page
+      title="Projected profit"
+      subtitle={formatDay(month.from, 'MMMM YYYY')}
+      maxWidth={640}>
+      <TitledCard title="So far this month">
+        {SO_FAR.map(draw)}
+        <Sum label="Profit" amount={figures.profit} />
+      </TitledCard>
+      <TitledCard title="Still to come">
+        {TO_COME.map(draw)}
+        <Sum label="Projected profit" amount={figures.projectedProfit} />
+      </TitledCard>
+      <TitledCard title="Not counted above">
+        <Term
+          name="notYetInvoiced"
+          label="Quoted, not yet invoiced"
+          note="The rest of part-billed jobs, and finished jobs with no invoice"
+          amount={notYetInvoiced}
+        />
+      </TitledCard>
+      <Button
+        variant="outline"
+        label="Other periods in Reports"
+        onPress={() => navigation.navigate('Reports')}
+      />
+    </Page>
+  );
+};
+
+export const ProjectionPage = ({navigation}) => (
+  <QuietWhileHidden navigation={navigation}>
+    <Projection navigation={navigation} />
+  </QuietWhileHidden>
+);
+
+const Line = styled(Touch)`
+  min-height: 44px;
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+`;
+
+const Band = styled.View`
+  padding: 12px;
+  border-radius: 10px;
+  background-color: ${paint('band')};
+`;

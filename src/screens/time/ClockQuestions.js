@@ -1,0 +1,116 @@
+// The clock's two questions: which job, and when a forgotten clock should have stopped.
+import {useEffect, useMemo, useState} from 'react';
+import {DeviceEventEmitter} from 'react-native';
+import {useJobOptions} from '~components/jobs/useJobOptions';
+import {
+  Button,
+  DateField,
+  FormSheet,
+  PickerPanel,
+  Row,
+  showingFailure,
+  Text,
+  TimeField,
+} from '~components/kit';
+import {isOpenJob} from '~domain/jobStatus';
+import {dayText, startText, timesText} from '~domain/schedule/wording';
+import {dayOf} from '~domain/calendar';
+import {useDevice} from '~hooks/useDevice';
+import {useBusiness} from '~hooks/useRecords';
+import {
+  endValues,
+  finishSchema,
+  instantOf,
+  refuseImpossible,
+} from './timeEntryForm';
+import {CLOCK_QUESTION, useClocking} from './useClocking';
+import {GENERAL_TIME} from './workName';
+
+const JobQuestion = ({onClose}) => {
+  const {running, current, stops, clockIn, moveTo} = useClocking();
+  const {timeZone} = useBusiness();
+  const others = useJobOptions({filter: isOpenJob, chosen: running?.jobId});
+
+  const options = useMemo(() => {
+    const booked = [current, ...stops.today].filter(Boolean).map(stop => ({
+      value: stop.job.id,
+      label: stop.job.title,
+      detail: `${stop === current ? 'Current visit' : 'Today'}, ${timesText(stop.visit, timeZone)}`,
+    }));
+    const seen = new Set();
+    return [...booked, {value: null, label: GENERAL_TIME}, ...others].filter(
+      ({value}) => !seen.has(value) && seen.add(value),
+    );
+  }, [current, stops.today, others, timeZone]);
+
+  return (
+    <PickerPanel
+      title={running ? 'Count this time for' : 'Clock in on'}
+      options={options}
+      value={running?.jobId}
+      onChange={jobId =>
+        showingFailure(() => (running ? moveTo : clockIn)(jobId))
+      }
+      onClose={onClose}
+    />
+  );
+};
+
+const FinishQuestion = ({onClose}) => {
+  const {running, runningName, forgotten, finish} = useClocking();
+  const {timeZone} = useBusiness();
+  const {now} = useDevice();
+  const gone = !forgotten;
+  // It can also be stopped from another device.
+  useEffect(() => {
+    if (gone) {
+      onClose();
+    }
+  }, [gone, onClose]);
+
+  if (gone) {
+    return null;
+  }
+  const {startAt} = running;
+  return (
+    <FormSheet
+      title="When did you finish?"
+      subtitle={`${runningName}, since ${dayText(dayOf(startAt, timeZone))}, ${startText(startAt, timeZone)}`}
+      initialValues={endValues(forgotten.endAt, timeZone)}
+      schema={finishSchema}
+      submitLabel="Clock out"
+      onClose={onClose}
+      onSubmit={({endDay, endTime}) => {
+        const endAt = instantOf(endDay, endTime, timeZone, forgotten.endAt);
+        refuseImpossible({startAt, endAt}, now());
+        return finish(endAt);
+      }}>
+      <Text color="muted">
+        {forgotten.byVisit
+          ? 'Your visit was due to end at this time. Change it if you worked longer.'
+          : 'This is 8 hours after you clocked in. Change it to when you stopped.'}
+      </Text>
+      <Row align="flex-start" gap={12}>
+        <DateField grow name="endDay" label="Day finished" />
+        <TimeField grow name="endTime" label="Time finished" />
+      </Row>
+      <Button
+        variant="link"
+        label="I finished just now"
+        onPress={() => finish(now())}
+      />
+    </FormSheet>
+  );
+};
+
+const QUESTIONS = {job: JobQuestion, finish: FinishQuestion};
+
+export const ClockQuestions = () => {
+  const [asked, setAsked] = useState(null);
+  useEffect(() => {
+    const listening = DeviceEventEmitter.addListener(CLOCK_QUESTION, setAsked);
+    return () => listening.remove();
+  }, []);
+  const Question = QUESTIONS[asked];
+  return Question ? <Question onClose={() => setAsked(null)} /> : null;
+};

@@ -1,0 +1,95 @@
+// The time worked on a job, with clocking in on it.
+import {useMemo} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import {JobTabBody} from '~components/jobs/JobTabBody';
+import {BlankState, Button, Card, List, Row, ValueLine} from '~components/kit';
+import {msBetween} from '~domain/calendar';
+import {costOfTime} from '~domain/labor';
+import {sumAmounts} from '~domain/money';
+import {durationText, jobSheetOf, minutesIn} from '~domain/timesheet';
+import {useAccount} from '~hooks/useAccount';
+import {useMoney} from '~hooks/useMoney';
+import {useNow} from '~hooks/useNow';
+import {usePeople} from '~hooks/usePeople';
+import {useRelated} from '~hooks/useRecords';
+import {TimeDayCard} from './TimeDayCard';
+import {useClocking} from './useClocking';
+
+const laborCostOf = entries =>
+  sumAmounts(
+    entries
+      .filter(entry => entry.endAt)
+      .map(entry =>
+        costOfTime(msBetween(entry.startAt, entry.endAt), entry.laborRate),
+      ),
+  );
+
+export const JobTimeTab = ({job}) => {
+  const navigation = useNavigation();
+  const {business, can} = useAccount();
+  const {allowed, running, clockIn, clockOut} = useClocking();
+  const people = usePeople();
+  const money = useMoney();
+  const now = useNow();
+  const entries = useRelated('timeEntries', 'jobId', job.id);
+  const days = useMemo(
+    () => jobSheetOf(entries, business.timeZone, now),
+    [entries, business.timeZone, now],
+  );
+  const here = running?.jobId === job.id;
+
+  const footer = allowed && (
+    <Row align="stretch">
+      <Button
+        grow={1}
+        variant="outline"
+        label="Add time"
+        onPress={() => navigation.navigate('TimeEntryForm', {jobId: job.id})}
+      />
+      <Button
+        grow={2}
+        label={here ? 'Clock out' : 'Clock in'}
+        onPress={here ? clockOut : () => clockIn(job.id)}
+      />
+    </Row>
+  );
+  const totals = (
+    <Card label="Job total">
+      <ValueLine
+        strong
+        label={can('manageTeam') ? 'Time on this job' : 'Your time on this job'}
+        value={durationText(minutesIn(days))}
+      />
+      {can('reports') && (
+        <ValueLine
+          label="Labor cost of finished entries"
+          value={money(laborCostOf(entries))}
+        />
+      )}
+    </Card>
+  );
+
+  return (
+    <JobTabBody scroll={false} footer={footer}>
+      <List
+        data={days}
+        header={days.length ? totals : undefined}
+        renderRow={day => (
+          <TimeDayCard
+            day={day}
+            now={now}
+            titleOf={entry => people.get(entry.memberId).name}
+          />
+        )}
+        empty={
+          <BlankState
+            icon={Clock}
+            title="No time on this job yet"
+            message={allowed && 'Clock in when you start, or add time by hand.'}
+          />
+        }
+      />
+    </JobTabBody>
+  );
+};

@@ -1,0 +1,11 @@
+// The running time. It alone renders each second.
+import {FittedFigure} from '~components/kit';
+import {msBetween} from '~domain/calendar';
+import {stopwatchText} from '~domain/timesheet';
+import {useClock} from '~hooks/useNow';
+
+export const Stopwatch = ({since}) => (
+  <FittedFigure role="timer" variant="display">
+    {useClock(now => stopwatchText(msBetween(since, now)), 250)}
+  </FittedFigure>
+);

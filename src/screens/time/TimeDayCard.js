@@ -1,0 +1,73 @@
+// One day's time entries and their total.
+import {useNavigation} from '@react-navigation/native';
+import styled from 'styled-components/native';
+import {Pill, Row, Text, TitledCard, Touch, UnsentPill} from '~components/kit';
+import {LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
+import {dayText, startText, timesText} from '~domain/schedule/wording';
+import {durationText} from '~domain/timesheet';
+import {useAccount} from '~hooks/useAccount';
+import {useIsUnsent} from '~hooks/useRecords';
+import {paint} from '~theme';
+
+const EntryLine = ({entry, minutes, title, now}) => {
+  const navigation = useNavigation();
+  const {business, canChange} = useAccount();
+  const unsent = useIsUnsent(entry.id);
+  const doubtful = needsReview(entry, now);
+  const press = canChange('work') && {
+    as: Touch,
+    onPress: () => navigation.navigate('TimeEntryForm', {id: entry.id}),
+  };
+  return (
+    <Mint {...press}>
+      <Row align="flex-start">
+        <Text grow variant="strong">
+          {title}
+        </Text>
+        <Text variant="strong">{durationText(minutes)}</Text>
+      </Row>
+      <Row wrap gap={6}>
+        <Text variant="small" color="muted">
+          {entry.endAt
+            ? timesText(entry, business.timeZone)
+            : `Since ${startText(entry.startAt, business.timeZone)}`}
+        </Text>
+        {!entry.endAt && <Pill label="Running" tone="success" />}
+        {(doubtful || entry.flagged) && (
+          <Pill
+            label={`Over ${LONG_SHIFT_HOURS} h${doubtful ? '' : ', checked'}`}
+            tone={doubtful ? 'danger' : 'neutral'}
+          />
+        )}
+        {unsent && <UnsentPill />}
+      </Row>
+      {!!entry.note && (
+        <Text variant="small" color="muted" numberOfLines={3}>
+          {entry.note}
+        </Text>
+      )}
+    </Mint>
+  );
+};
+
+export const TimeDayCard = ({day, titleOf, now}) => (
+  <TitledCard
+    title={dayText(day.id)}
+    right={<Text variant="strong">{durationText(day.minutes)}</Text>}>
+    {day.lines.map(line => (
+      <EntryLine
+        key={line.entry.id}
+        {...line}
+        title={titleOf(line.entry)}
+        now={now}
+      />
+    ))}
+  </TitledCard>
+);
+
+const Mint = styled.View`
+  padding: 8px 12px;
+  gap: 2px;
+  border-radius: 10px;
+  background-color: ${paint('mint')};
+`;
