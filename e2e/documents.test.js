@@ -19,11 +19,11 @@ import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});
 
-const start = async () => {
+const start = async (tab = 'Documents') => {
   const owner = await newOwner(rig.site);
   const job = await newJob(owner);
   const page = await rig.openAs(owner);
-  await openJobTab(page, job, 'Documents');
+  await openJobTab(page, job, tab);
   const listed = async (path = '/documents') => (await owner.get(path)).items;
   const uploaded = count =>
     waitFor(
@@ -45,7 +45,7 @@ const pick = async (page, row, files) => {
 };
 
 test('a photo takes one tap, and pictures arrive upright, cut to size and with no location', async () => {
-  const {owner, page, uploaded} = await start();
+  const {owner, page, uploaded} = await start('Overview');
   await page.taps();
   await tapAndChoose(
     page,

@@ -1,7 +1,12 @@
 // Adding photos, receipts and files, from any screen.
 import {useNavigation} from '@react-navigation/native';
 import {openSystemSettings} from '~native/links';
-import {fromCamera, fromFiles, fromLibrary} from '~native/pickers';
+import {
+  fromCamera,
+  fromFiles,
+  fromLibrary,
+  interruptedShot,
+} from '~native/pickers';
 import {countOf} from '~utils/countOf';
 import {askChoice, showingFailure, showToast} from '~utils/notices';
 import {useDevice} from './useDevice';
@@ -50,14 +55,17 @@ const tell = (title, lines) =>
     cancel: 'OK',
   });
 
-export const useCapture = () => {
+// `namesJob` is false where the job is on screen, and need not be named.
+export const useCapture = ({namesJob = true} = {}) => {
   const {capture, view, store} = useDevice();
   const navigation = useNavigation();
+
+  const memberId = () => store.getState().account.memberId;
 
   const clockedInJobId = () => {
     const {timeEntries, jobs} = view.get().tables;
     const running = timeEntries
-      .by('memberId', store.getState().account.memberId)
+      .by('memberId', memberId())
       .find(entry => !entry.endAt);
     return jobs.get(running?.jobId)?.id;
   };
@@ -77,9 +85,8 @@ export const useCapture = () => {
     return unconverted;
   };
 
-  // `place` is `{jobId}` or `{customerId}`. One bad file does not stop the rest.
-  const addFrom = async (source, place) => {
-    const picked = await pickFrom(source, {many: true});
+  // One bad file does not stop the rest. Gives how many were saved.
+  const saveAll = async (picked, source, place) => {
     const remarks = new Set();
     let saved = 0;
     for (const [index, each] of picked.entries()) {
@@ -95,7 +102,7 @@ export const useCapture = () => {
         remarks.add(error.message);
       }
     }
-    const job = view.get().tables.jobs.get(place.jobId);
+    const job = namesJob && view.get().tables.jobs.get(place.jobId);
     const what = source === 'camera' ? 'Photo' : countOf(saved, 'file');
     const again = {
       label: 'Take another',
@@ -119,14 +126,25 @@ export const useCapture = () => {
     return saved;
   };
 
-  // Gives a stored file for a receipt, or nothing.
-  const pickReceipt = async source => {
-    const [picked] = await pickFrom(source, {many: false});
-    const prepared = picked && (await capture.prepare(picked, 'receipt'));
-    if (prepared?.unconverted) {
+  // `place` is `{jobId}` or `{customerId}`.
+  const addFrom = async (source, place) => {
+    const errand = {kind: 'photo', memberId: memberId(), place};
+    return saveAll(await pickFrom(source, {many: true, errand}), source, place);
+  };
+
+  const keepReceipt = async picked => {
+    const {file, unconverted} = await capture.prepare(picked, 'receipt');
+    if (unconverted) {
       tell('Kept as it is', [UNCONVERTED]);
     }
-    return prepared?.file;
+    return file;
+  };
+
+  // Gives a stored file, or nothing. `form` is the params of the expense's form.
+  const pickReceipt = async (source, form) => {
+    const errand = {kind: 'receipt', memberId: memberId(), form};
+    const [picked] = await pickFrom(source, {many: false, errand});
+    return picked && keepReceipt(picked);
   };
 
   const takePhoto = async given => {
@@ -136,13 +154,27 @@ export const useCapture = () => {
       : navigation.navigate('PhotoJob'));
   };
 
-  const takeReceipt = async (given, source = 'camera') => {
-    const file = await pickReceipt(source);
-    const jobId = given ?? clockedInJobId();
+  // A `jobId` of null means no job, even while clocked in on one.
+  const takeReceipt = async (jobId = clockedInJobId(), source = 'camera') => {
+    const form = jobId ? {jobId} : {};
+    const file = await pickReceipt(source, form);
     if (file) {
-      navigation.navigate('ExpenseForm', {...(jobId && {jobId}), ...file});
+      navigation.navigate('ExpenseForm', {...form, ...file});
     }
   };
 
-  return {takePhoto, takeReceipt, addFrom, pickReceipt};
+  const resumeShot = async () => {
+    const {errand, picked} = (await interruptedShot()) ?? {};
+    if (errand?.memberId !== memberId()) {
+      return;
+    }
+    if (errand.kind === 'photo') {
+      await saveAll([picked], 'camera', errand.place);
+    } else {
+      const file = await keepReceipt(picked);
+      navigation.navigate('ExpenseForm', {...errand.form, ...file});
+    }
+  };
+
+  return {takePhoto, takeReceipt, addFrom, pickReceipt, resumeShot};
 };

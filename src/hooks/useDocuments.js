@@ -13,8 +13,10 @@ import {useMoney} from './useMoney';
 import {useTable} from './useRecords';
 
 // Stamps have one form, so they compare as text.
-const latestFirst = (left, right) =>
-  `${left.createdAt}${left.id}` < `${right.createdAt}${right.id}` ? 1 : -1;
+const latestFirst = (left, right) => {
+  const field = left.createdAt === right.createdAt ? 'id' : 'createdAt';
+  return left[field] < right[field] ? 1 : -1;
+};
 
 // A job's documents, or a customer's own with those of all their jobs.
 export const useDocumentsOf = ({jobId, customerId}) => {
@@ -68,11 +70,6 @@ export const useFileUri = ({id, checksum, storageKey}, size) => {
   return {...own, retry: () => setAttempt(attempt + 1)};
 };
 
-const utf8Of = text =>
-  Uint8Array.from(encodeURIComponent(text).match(/%..|./g) ?? [], part =>
-    part.length > 1 ? parseInt(part.slice(1), 16) : part.charCodeAt(0),
-  );
-
 // `share(documents)` and `open(document)`, which fetch what this device lacks.
 export const useFileSharing = () => {
   const {shelf} = useDevice();
@@ -80,7 +77,7 @@ export const useFileSharing = () => {
     name: fileNameOf(document),
     mimeType: document.mimeType,
     ...(document.kind === 'note'
-      ? {bytes: utf8Of(document.body ?? '')}
+      ? {bytes: new TextEncoder().encode(document.body ?? '')}
       : {uri: await shelf.obtain(document)}),
   });
   const share = async documents => {

@@ -5,6 +5,8 @@ import * as disk from '@dr.pogodin/react-native-fs';
 import {v4 as newId} from 'uuid';
 import {HEAD_LENGTH} from '~domain/files';
 import {diskFull} from '~utils/fileFaults';
+import {clearHandedOut} from './handedOut';
+import {discard, uriOfPath} from './paths';
 
 // Not the cache folder, which the system empties when it likes.
 const FOLDER = `${disk.DocumentDirectoryPath}/job-files`;
@@ -14,13 +16,6 @@ const SILENCE_MS = 30000;
 // iOS takes an address with no extension for a PNG in the app's bundle.
 const EXTENSION = '.bin';
 const pathOf = name => `${FOLDER}/${name}${EXTENSION}`;
-const uriOf = path => `file://${encodeURI(path)}`;
-
-const discard = async path => {
-  if (await disk.exists(path)) {
-    await disk.unlink(path);
-  }
-};
 
 const touch = name => disk.touch(pathOf(name), new Date());
 
@@ -64,7 +59,7 @@ export const files = {
     ),
 
   find: async name =>
-    (await disk.exists(pathOf(name))) ? uriOf(pathOf(name)) : null,
+    (await disk.exists(pathOf(name))) ? uriOfPath(pathOf(name)) : null,
 
   // A rename, so that the file is there whole or not at all. iOS never renames over a file.
   keep: async (source, name) => {
@@ -79,8 +74,7 @@ export const files = {
   remove: name => discard(pathOf(name)),
   // The system clears temporary files in the end.
   release: source => discard(source).catch(() => {}),
-  // The named copies that were made for sharing and opening.
-  clearHandedOut: () => discard(`${disk.CachesDirectoryPath}/shared`),
+  clearHandedOut,
 
   // Asked first, because the resizer crashes on iOS when it cannot write.
   demandRoom: async bytes => {
@@ -103,7 +97,7 @@ export const files = {
   // orientation. Without `keepMeta` they write no tags, so the location goes.
   shrink: async (source, {side, quality, format}) => {
     const {path} = await ImageResizer.createResizedImage(
-      uriOf(source),
+      uriOfPath(source),
       side,
       side,
       format === 'image/png' ? 'PNG' : 'JPEG',
@@ -118,7 +112,7 @@ export const files = {
 
   // React Native's own networking sends it, since Android's react-native-fs cannot stop an upload.
   formPart: async (name, mimeType) => ({
-    uri: uriOf(pathOf(name)),
+    uri: uriOfPath(pathOf(name)),
     name: 'file',
     type: mimeType || 'application/octet-stream',
   }),

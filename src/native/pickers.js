@@ -6,14 +6,17 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import {v4 as newId} from 'uuid';
 import {pickerFault} from '~utils/fileFaults';
+import {onErrand} from './cameraErrand';
+import {files} from './files';
+import {pathOfUri} from './paths';
+
+export {interruptedShot} from './cameraErrand';
 
 const FAULTS = {permission: 'denied', camera_unavailable: 'unavailable'};
 
 // The iOS picker holds every chosen picture in memory at once.
 const PICTURES_AT_ONCE = 50;
-
-// Pickers escape their addresses, and react-native-fs does not unescape them.
-const pathOf = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+const USUAL_PICTURE_BYTES = 10 * 1024 * 1024;
 
 const picturesIn = ({errorCode, assets = []}, what) => {
   if (errorCode) {
@@ -23,25 +26,32 @@ const picturesIn = ({errorCode, assets = []}, what) => {
   return assets.map(({uri, fileSize}) => ({
     mimeType: 'image/jpeg',
     sizeBytes: fileSize,
-    open: async () => pathOf(uri),
+    open: async () => pathOfUri(uri),
   }));
 };
 
-// iOS shows a denied camera as a black screen and reports a cancel, so it is asked
-// first. Android hands over to its camera app, which needs no permission of ours.
-export const fromCamera = async () => {
-  const answer =
-    Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA));
-  if (answer && answer !== RESULTS.GRANTED) {
+const openCamera = async () =>
+  picturesIn(
+    await launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'}),
+    'camera',
+  );
+
+// Android hands over to its camera app, which needs no permission of ours.
+// iOS shows a denied camera as a black screen and reports a cancel, so it is asked first.
+export const fromCamera = async ({errand}) => {
+  // Better said before the picture is taken than after.
+  await files.demandRoom(USUAL_PICTURE_BYTES);
+  if (Platform.OS === 'android') {
+    return onErrand(errand, openCamera);
+  }
+  const answer = await request(PERMISSIONS.IOS.CAMERA);
+  if (answer !== RESULTS.GRANTED) {
     throw pickerFault(
       answer === RESULTS.UNAVAILABLE ? 'unavailable' : 'denied',
       'camera',
     );
   }
-  return picturesIn(
-    await launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'}),
-    'camera',
-  );
+  return openCamera();
 };
 
 export const fromLibrary = async ({many}) =>
@@ -62,7 +72,7 @@ const copyOf = async ({uri, name}) => {
   if (copy.status !== 'success') {
     throw new Error(`${name ?? 'That file'} could not be read.`);
   }
-  return pathOf(copy.localUri);
+  return pathOfUri(copy.localUri);
 };
 
 export const fromFiles = async ({many}) => {

@@ -29,3 +29,6 @@ export const fromCamera = () =>
 export const fromLibrary = ({many}) =>
   choose({accept: 'image/*', multiple: many});
 export const fromFiles = ({many}) => choose({multiple: many});
+
+// A page that was closed behind the camera cannot reach its picture.
+export const interruptedShot = async () => null;

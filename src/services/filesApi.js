@@ -22,7 +22,7 @@ export const createFilesApi = ({http, files}, memberId) => ({
       method: 'POST',
       url: pathOf(id),
       data: form,
-      // Android refuses a form without it. Each platform adds the boundary.
+      // In place of axios's default for a POST. Each platform adds the boundary.
       headers: {'Content-Type': 'multipart/form-data'},
       // A slow upload takes as long as it needs. The caller watches for a stall.
       timeout: 0,

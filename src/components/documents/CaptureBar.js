@@ -13,7 +13,7 @@ import {useCapture} from '~hooks/useCapture';
 // `place` is `{jobId}` or `{customerId}`.
 export const CaptureBar = ({place}) => {
   const navigation = useNavigation();
-  const {addFrom, takeReceipt} = useCapture();
+  const {addFrom, takeReceipt} = useCapture({namesJob: false});
   const [more, setMore] = useState(false);
   const {jobId} = place;
   return (

@@ -14,7 +14,7 @@ import {
   Text,
   Touch,
 } from '~components/kit';
-import {formatBytes, titleOf} from '~domain/files';
+import {formatBytes, isPicture, titleOf} from '~domain/files';
 import {
   EXPENSE_CATEGORY_NAMES,
   PHOTO_LABEL_NAMES,
@@ -41,6 +41,7 @@ export const PhotoTile = memo(({document, chosen, onPress, onLongPress}) => {
   const {pill, phrase, progress, onDevice, elsewhere} =
     useFileStanding(document);
   const labelName = PHOTO_LABEL_NAMES[document.label];
+  const words = elsewhere ? phrase : !isPicture(document) && titleOf(document);
   return (
     <Touch
       label={spoken(
@@ -54,7 +55,7 @@ export const PhotoTile = memo(({document, chosen, onPress, onLongPress}) => {
       {...choosing(chosen)}
       onPress={() => onPress(document)}
       onLongPress={onLongPress && (() => onLongPress(document))}>
-      <Thumbnail document={document} />
+      <Thumbnail document={document} words={words} />
       <Corners>
         <Row spread align="flex-start">
           <Row gap={4}>
@@ -73,12 +74,8 @@ export const PhotoTile = memo(({document, chosen, onPress, onLongPress}) => {
         </Row>
         <Stack gap={4}>
           <Row>
-            {elsewhere ? (
-              <Whose variant="tag" color="warning" numberOfLines={3}>
-                {phrase}
-              </Whose>
-            ) : (
-              (pill || labelName) && <Pill label={labelName} {...pill} />
+            {!elsewhere && !!(pill || labelName) && (
+              <Pill label={labelName} {...pill} />
             )}
           </Row>
           {progress !== undefined && (
@@ -181,14 +178,6 @@ const Corners = styled.View`
 const Disc = styled.View`
   padding: 3px;
   border-radius: 12px;
-  background-color: ${paint('card')};
-`;
-
-const Whose = styled(Text)`
-  flex-shrink: 1;
-  padding: 2px 6px;
-  overflow: hidden;
-  border-radius: 8px;
   background-color: ${paint('card')};
 `;
 

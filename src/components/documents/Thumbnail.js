@@ -5,7 +5,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Receipt from 'lucide-react-native/icons/receipt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import styled from 'styled-components/native';
-import {Icon} from '~components/kit';
+import {Icon, Text} from '~components/kit';
 import {isPicture} from '~domain/files';
 import {useFileUri} from '~hooks/useDocuments';
 import {paint} from '~theme';
@@ -32,13 +32,25 @@ const Drawn = ({document}) => {
   );
 };
 
-// With no `size` it is a square as wide as its place.
-export const Thumbnail = ({document, size}) => (
+// With no `size` it is a square as wide as its place. `words` stand in for a picture.
+export const Thumbnail = ({document, size, words}) => (
   <Frame style={{width: size ?? '100%'}}>
     <Icon icon={KIND_ICONS[document.kind]} size={22} color="muted" />
+    {!!words && (
+      <Text
+        variant="caption"
+        color="muted"
+        align="center"
+        numberOfLines={3}
+        style={WORDS}>
+        {words}
+      </Text>
+    )}
     {isPicture(document) && <Drawn document={document} />}
   </Frame>
 );
+
+const WORDS = {paddingHorizontal: 6};
 
 const Frame = styled.View`
   align-items: center;

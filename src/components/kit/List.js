@@ -1,10 +1,23 @@
 // A list that draws only the rows in view, with the page's padding and gaps.
+import {useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import {Stack} from './layout';
 import {usePullToRefresh} from './usePullToRefresh';
 
 const byId = item => String(item.id);
+
+// A browser reports a row's size late, and FlashList throws if the row has gone by then.
+const Cell = ({index: _index, onLayout, ...rest}) => {
+  const report = useRef(null);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = null;
+    };
+  }, [onLayout]);
+  return <View {...rest} onLayout={event => report.current?.(event)} />;
+};
 
 export const List = ({
   renderRow,
@@ -18,6 +31,7 @@ export const List = ({
 }) => (
   <FlashList
     keyExtractor={byId}
+    CellRendererComponent={Cell}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={STAY_AT_TOP}
     refreshControl={usePullToRefresh(onRefresh)}

@@ -4,6 +4,7 @@ import {CustomerDocumentsPage} from '~screens/documents/CustomerDocuments';
 import {DocumentForm} from '~screens/documents/DocumentForm';
 import {DocumentPage} from '~screens/documents/DocumentPage';
 import {ExpenseForm} from '~screens/documents/ExpenseForm';
+import {InterruptedShot} from '~screens/documents/InterruptedShot';
 import {PhotoJob} from '~screens/documents/PhotoJob';
 import {UploadsPage} from '~screens/documents/UploadsPage';
 
@@ -51,4 +52,5 @@ export default [
     component: CustomerDocumentsPage,
     needs: 'runJobs',
   },
+  {name: 'InterruptedShot', kind: 'worker', component: InterruptedShot},
 ];

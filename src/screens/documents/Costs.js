@@ -119,7 +119,7 @@ const Totals = ({expenses}) => {
 const CostList = ({jobId, footer}) => {
   const navigation = useNavigation();
   const {canChange} = useAccount();
-  const {pickReceipt} = useCapture();
+  const {takeReceipt} = useCapture();
   const found = useRelated('expenses', 'jobId', jobId);
   const expenses = useMemo(
     () =>
@@ -128,8 +128,6 @@ const CostList = ({jobId, footer}) => {
       ),
     [found],
   );
-  const add = file =>
-    navigation.navigate('ExpenseForm', {...(jobId && {jobId}), ...file});
   const bar = canChange('work') && (
     <Row wrap align="stretch">
       <Button
@@ -137,14 +135,14 @@ const CostList = ({jobId, footer}) => {
         variant="main"
         icon={Camera}
         label="Receipt"
-        onPress={() => pickReceipt('camera').then(file => file && add(file))}
+        onPress={() => takeReceipt(jobId)}
       />
       <Button
         grow
         variant="outline"
         icon={Plus}
         label="Expense"
-        onPress={() => add()}
+        onPress={() => navigation.navigate('ExpenseForm', jobId ? {jobId} : {})}
       />
     </Row>
   );

@@ -1,7 +1,8 @@
 // A customer's documents and those of their jobs: a card on their page, and all of them.
 import {useNavigation} from '@react-navigation/native';
 import {TileRow} from '~components/documents/DocumentMarks';
-import {Page, Text, TitledCard} from '~components/kit';
+import {useTileGrid} from '~components/documents/useTileGrid';
+import {Page, Stack, Text, TitledCard} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useDocumentsOf} from '~hooks/useDocuments';
 import {useOlderRecords} from '~hooks/useOlderRecords';
@@ -9,13 +10,12 @@ import {useRecord} from '~hooks/useRecords';
 import {DocumentBrowser} from './DocumentBrowser';
 import {OlderLine} from './OlderLine';
 
-const SHOWN = 3;
-
 export const CustomerDocumentsCard = ({customer: {id: customerId}}) => {
   const navigation = useNavigation();
   const {readOnly} = useAccount();
   const documents = useDocumentsOf({customerId});
   const older = useOlderRecords('documents', {customerId});
+  const {columns, onLayout} = useTileGrid();
   const label = documents.length
     ? `See all ${documents.length}${older.hasMore ? '+' : ''}`
     : !readOnly && 'Add';
@@ -30,11 +30,15 @@ export const CustomerDocumentsCard = ({customer: {id: customerId}}) => {
         }
       }>
       {documents.length ? (
-        <TileRow
-          documents={documents.slice(0, SHOWN)}
-          columns={SHOWN}
-          onPress={({id}) => navigation.navigate('Document', {id, customerId})}
-        />
+        <Stack onLayout={onLayout}>
+          <TileRow
+            documents={documents.slice(0, columns)}
+            columns={columns}
+            onPress={({id}) =>
+              navigation.navigate('Document', {id, customerId})
+            }
+          />
+        </Stack>
       ) : (
         <Text color="muted">
           {older.loading ? 'Loading…' : 'No photos, files or notes yet.'}

@@ -6,6 +6,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import {CaptureBar} from '~components/documents/CaptureBar';
 import {DocumentCard, TileRow} from '~components/documents/DocumentMarks';
 import {UploadSummary} from '~components/documents/UploadSummary';
+import {useTileGrid} from '~components/documents/useTileGrid';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {
   BlankState,
@@ -24,7 +25,7 @@ import {useToday} from '~hooks/useNow';
 import {filterOptions, narrowed, rowsByDay} from './documentList';
 import {SelectionBar} from './SelectionBar';
 
-const TILE_WIDTH = 150;
+const ROOMY_WIDTH = 640;
 const typeOfRow = row => row.type;
 
 const toggled = (ids, id) => {
@@ -45,7 +46,9 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
   const [filter, setFilter] = useState('all');
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(null);
-  const [columns, setColumns] = useState(3);
+  const {width, columns, onLayout} = useTileGrid();
+  const roomy = width >= ROOMY_WIDTH;
+  const Tools = roomy ? Row : Stack;
 
   const {timeZone} = business;
   const options = useMemo(
@@ -103,14 +106,16 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
   const header = (
     <Stack gap={6} style={HEADER}>
       {documents.length > 0 && (
-        <>
-          <Chips
-            label="Kinds of document"
-            options={options}
-            value={filter}
-            onChange={setFilter}
-          />
-          <Row gap={4}>
+        <Tools gap={6}>
+          <Stack grow={roomy}>
+            <Chips
+              label="Kinds of document"
+              options={options}
+              value={filter}
+              onChange={setFilter}
+            />
+          </Stack>
+          <Row gap={4} style={roomy && SEARCH}>
             <Stack grow>
               <SearchBox
                 label="Search documents"
@@ -124,7 +129,7 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
               onPress={() => setChosen(chosen ? null : new Set())}
             />
           </Row>
-        </>
+        </Tools>
       )}
       <UploadSummary onPress={() => navigation.navigate('Uploads')} />
     </Stack>
@@ -156,7 +161,7 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
   const bar = chosen ? (
     <SelectionBar
       documents={shown.filter(isChosen)}
-      jobId={jobId}
+      {...{jobId, roomy}}
       onAll={() => setChosen(new Set(shown.map(({id}) => id)))}
       onDone={() => setChosen(null)}
     />
@@ -166,11 +171,7 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
 
   return (
     <JobTabBody scroll={false} footer={bar}>
-      <Stack
-        grow
-        onLayout={({nativeEvent: {layout}}) =>
-          setColumns(Math.max(3, Math.round(layout.width / TILE_WIDTH)))
-        }>
+      <Stack grow onLayout={onLayout}>
         <List
           data={rows}
           gap={6}
@@ -186,5 +187,6 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
 export const JobDocumentsTab = ({job}) => <DocumentBrowser jobId={job.id} />;
 
 const HEADER = {marginTop: -6, marginBottom: -8};
+const SEARCH = {width: 280};
 const DAY = {paddingTop: 6};
 const CARD = {paddingTop: 4};

@@ -69,9 +69,9 @@ const PlainDocument = ({document}) => {
           <Row gap={12}>
             <Thumbnail document={document} size={64} />
             <Stack grow gap={0}>
-              <Text variant="strong">{menu.summary}</Text>
+              <Text variant="strong">{titleOf(document)}</Text>
               <Text variant="small" color="muted">
-                {phrase}
+                {menu.summary} · {phrase}
               </Text>
             </Stack>
           </Row>

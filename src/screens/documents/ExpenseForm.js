@@ -44,13 +44,18 @@ const AmountAndReceipt = ({taken, receipt, isNew}) => {
   const {open} = useFileSharing();
   // As a change, so that leaving asks before the photo is dropped.
   useEffect(() => {
-    if (taken?.checksum) {
+    if (taken.checksum) {
       const {checksum, mimeType, sizeBytes} = taken;
       setFieldValue('file', {checksum, mimeType, sizeBytes: Number(sizeBytes)});
     }
   }, [taken, setFieldValue]);
-  const attach = async source =>
-    setFieldValue('file', (await pickReceipt(source)) ?? values.file);
+  const attach = async source => {
+    const file = await pickReceipt(source, {
+      id: taken.id,
+      jobId: values.jobId ?? undefined,
+    });
+    setFieldValue('file', file ?? values.file);
+  };
   const shown = receipt ?? (values.file && {kind: 'receipt', ...values.file});
 
   return (

@@ -1,24 +1,25 @@
 // What can be done with the selected documents.
 import {useState} from 'react';
 import {JobChoice} from '~components/documents/JobChoice';
-import {Button, Row, Text} from '~components/kit';
+import {Button, Row, Stack, Text} from '~components/kit';
 import {useDocumentChanges, useFileSharing} from '~hooks/useDocuments';
 
-export const SelectionBar = ({documents, jobId, onAll, onDone}) => {
+export const SelectionBar = ({documents, jobId, roomy, onAll, onDone}) => {
   const {share} = useFileSharing();
   const {mayChange, remove, move} = useDocumentChanges();
   const [moving, setMoving] = useState(false);
   const none = !documents.length;
+  const Bar = roomy ? Row : Stack;
   return (
-    <>
-      <Row>
+    <Bar gap={8}>
+      <Row grow={roomy}>
         <Text grow role="status" variant="strong">
           {documents.length} selected
         </Text>
         <Button variant="link" label="Select all" onPress={onAll} />
         <Button variant="link" label="Done" onPress={onDone} />
       </Row>
-      <Row wrap>
+      <Row wrap grow={roomy}>
         <Button
           grow
           label="Share"
@@ -54,6 +55,6 @@ export const SelectionBar = ({documents, jobId, onAll, onDone}) => {
           onClose={() => setMoving(false)}
         />
       )}
-    </>
+    </Bar>
   );
 };

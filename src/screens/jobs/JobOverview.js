@@ -4,6 +4,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import {ContactButtons} from '~components/customers/ContactButtons';
+import {CaptureBar} from '~components/documents/CaptureBar';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {Card, Fact, ListRow, TitledCard} from '~components/kit';
 import {formatPin, pinOf} from '~domain/coordinates';
@@ -53,10 +54,12 @@ const JobPlace = ({job, editable}) => {
 };
 
 export const JobOverview = ({job}) => {
-  const editable = useAccount().canChange('runJobs');
+  const {canChange} = useAccount();
+  const editable = canChange('runJobs');
   const customer = useRecord('customers', job.customerId);
   return (
-    <JobTabBody>
+    <JobTabBody
+      footer={canChange('work') && <CaptureBar place={{jobId: job.id}} />}>
       <JobSummary job={job} />
       {editable && <NextSteps job={job} />}
       {customer && <JobCustomer customer={customer} />}

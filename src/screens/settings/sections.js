@@ -1,5 +1,6 @@
 // The cards of Settings, top to bottom. `needs` is the ability that shows one.
 import {ReminderSettings} from '~screens/reminders/ReminderSettings';
+import {FileSettings} from '../documents/UploadsPage';
 import {AccountSection} from './AccountSection';
 import {BusinessSection} from './BusinessSection';
 import {ProfileSection} from './ProfileSection';
@@ -8,5 +9,6 @@ export const SETTINGS_SECTIONS = [
   {key: 'profile', component: ProfileSection},
   {key: 'business', component: BusinessSection, needs: 'manageBusiness'},
   {key: 'reminders', component: ReminderSettings},
+  {key: 'files', component: FileSettings},
   {key: 'account', component: AccountSection},
 ];
