@@ -2,7 +2,7 @@
 // forgets the picture, but it is still in the cache folder, beside a note of
 // the `errand` that it was taken for.
 import * as disk from '@dr.pogodin/react-native-fs';
-import {discard} from './paths';
+import {files} from './files';
 
 const NOTE = `${disk.CachesDirectoryPath}/camera-errand.json`;
 const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
@@ -21,7 +21,7 @@ export const onErrand = async (errand, openCamera) => {
     await disk.writeFile(NOTE, JSON.stringify({errand, earlier}));
     return await openCamera();
   } finally {
-    await discard(NOTE);
+    await files.release(NOTE);
     cameraIsOpen = false;
   }
 };
@@ -36,10 +36,10 @@ export const interruptedShot = async () => {
     ({name, size}) => size > 0 && !earlier.includes(name),
   );
   if (!shot) {
-    await discard(NOTE);
+    await files.release(NOTE);
     return null;
   }
-  const open = () => discard(NOTE).then(() => shot.path);
+  const open = () => files.release(NOTE).then(() => shot.path);
   return {
     errand,
     picked: {mimeType: 'image/jpeg', sizeBytes: Number(shot.size), open},
