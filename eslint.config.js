@@ -60,15 +60,7 @@ const CLOCK_READS = [
 
 export default [
   {
-    ignores: [
-      'android',
-      'ios',
-      'dist',
-      'data',
-      'demo-data',
-      'shots',
-      'coverage',
-    ],
+    ignores: ['android', 'ios', 'dist', 'data', 'shots', 'coverage'],
   },
   ...reactNative.map(withoutGlobals),
   {

@@ -5,7 +5,7 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const TEN_YEAR_ZONES =
   'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 
-const UNWATCHED_FOLDERS = ['bench', 'data', 'demo-data', 'dist', 'shots'];
+const UNWATCHED_FOLDERS = ['bench', 'data', 'dist', 'shots'];
 
 const everythingUnder = folder => {
   const prefix = path.join(__dirname, folder, path.sep);

@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import {program} from 'commander';
 import {readSettings} from '../settings.js';
 import {addDeletionCommands} from './deletionRequests.js';
+import {demo} from './demo.js';
 import {serve} from './serve.js';
 
 const {name, version, description} = JSON.parse(
@@ -16,6 +17,11 @@ program
   .command('serve', {isDefault: true})
   .description('serve the API and the app')
   .action(() => serve(readSettings(process.env)));
+
+program
+  .command('demo')
+  .description('serve a sample business, apart from any real data')
+  .action(() => demo(process.env));
 
 addDeletionCommands(program);
 
