@@ -11,7 +11,8 @@ const USUAL_SHIFT_MS = 8 * HOUR_MS;
 
 const arrivalOf = visit => addMs(visit.startAt, -EARLY_BY_MS);
 
-// 'ahead', 'due' (just begun), 'late', 'onSite', 'left' (early), 'done' or 'missed'.
+// 'ahead', 'due' (just begun), 'late', 'onSite', 'left' (early), 'done', 'missed', or
+// 'unclocked' (over, with no time, on a job that has started).
 // `entries` are the job's time entries.
 export const standingOfVisit = (visit, job, entries, now) => {
   const arrival = arrivalOf(visit);
@@ -27,11 +28,11 @@ export const standingOfVisit = (visit, job, entries, now) => {
   if (!isOpenJob(job)) {
     return 'done';
   }
-  if (now >= visit.endAt) {
-    return own.length || job.status === 'in_progress' ? 'done' : 'missed';
-  }
   if (own.length) {
-    return 'left';
+    return now < visit.endAt ? 'left' : 'done';
+  }
+  if (now >= visit.endAt) {
+    return job.status === 'in_progress' ? 'unclocked' : 'missed';
   }
   if (now < visit.startAt) {
     return 'ahead';
@@ -40,7 +41,7 @@ export const standingOfVisit = (visit, job, entries, now) => {
 };
 
 export const isOver = ({standing}) =>
-  standing === 'done' || standing === 'missed';
+  ['done', 'missed', 'unclocked'].includes(standing);
 
 // Of one person's `{visit, standing}`, earliest first: the one that is under way
 // or about to start. One that they have not been to yet comes before one they left.

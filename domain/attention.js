@@ -1,13 +1,10 @@
 // Work that has stalled. Each list is of rows (`{record, amount?}`), the oldest first.
 // A table has `.all` and `.by(field, value)`.
-import {unpaidRows} from './financials/forward.js';
-import {isOverdue} from './invoicing.js';
+import {byDay} from './financials/rows.js';
 import {isToBeInvoiced} from './jobStatus.js';
 import {needsReview} from './labor.js';
 import {jobsToBook} from './schedule/toBook.js';
 import {byStart} from './schedule/wallTime.js';
-
-const byDay = (a, b) => (a.day > b.day) - (a.day < b.day);
 
 export const jobsToInvoice = ({jobs, invoices}) =>
   jobs
@@ -20,22 +17,17 @@ export const jobsToInvoice = ({jobs, invoices}) =>
     }))
     .sort(byDay);
 
-export const overdueInvoices = ({invoices}, today) =>
-  unpaidRows(invoices.all.filter(invoice => isOverdue(invoice, today))).sort(
-    byDay,
-  );
-
 export const waitingJobs = (jobs, visits, now) =>
   jobsToBook(jobs, id => visits.by('jobId', id), now).map(({job, days}) => ({
     record: job,
     days,
   }));
 
-export const leadsToBook = ({jobs, visits}, now) =>
+export const leadsToBook = ({jobs, visits, now}) =>
   waitingJobs(jobs.by('status', 'lead'), visits, now);
 
 // The last visit of each job that never started. Booking another clears it.
-export const missedVisits = ({jobs, visits}, now) =>
+export const missedVisits = ({jobs, visits, now}) =>
   jobs
     .by('status', 'scheduled')
     .map(job => visits.by('jobId', job.id))
@@ -44,7 +36,7 @@ export const missedVisits = ({jobs, visits}, now) =>
     .sort(byStart)
     .map(record => ({record}));
 
-export const longShifts = ({timeEntries}, now) =>
+export const longShifts = ({timeEntries, now}) =>
   [...timeEntries.by('flagged', true), ...timeEntries.by('endAt', null)]
     .filter(entry => needsReview(entry, now))
     .sort(byStart)

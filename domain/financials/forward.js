@@ -16,14 +16,9 @@ export const unpaidRows = invoices =>
 
 export const AGE_BANDS = [
   {key: 'notDue', name: 'Not yet due', lastDay: 0},
-  {key: 'to30', name: '1–30 days overdue', shortName: '1–30 d', lastDay: 30},
-  {key: 'to60', name: '31–60 days overdue', shortName: '31–60 d', lastDay: 60},
-  {
-    key: 'over60',
-    name: 'Over 60 days overdue',
-    shortName: '61+ d',
-    lastDay: Infinity,
-  },
+  {key: 'to30', name: '1–30 days overdue', lastDay: 30},
+  {key: 'to60', name: '31–60 days overdue', lastDay: 60},
+  {key: 'over60', name: 'Over 60 days overdue', lastDay: Infinity},
 ];
 
 export const ageBandOf = (dueDate, today) =>

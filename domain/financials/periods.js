@@ -1,16 +1,11 @@
 // A period is `{from, to}`: two days in the business's zone, both included.
-import {addDays, startOfWeek} from '../calendar.js';
+import {addDays} from '../calendar.js';
 
 const firstOfMonth = day => `${day.slice(0, 7)}-01`;
 
 export const monthAround = day => ({
   from: firstOfMonth(day),
   to: addDays(firstOfMonth(addDays(firstOfMonth(day), 31)), -1),
-});
-
-export const weekAround = day => ({
-  from: startOfWeek(day),
-  to: addDays(startOfWeek(day), 6),
 });
 
 export const heldWithin = (day, {from, to}) => [from, day, to].sort()[1];

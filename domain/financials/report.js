@@ -1,4 +1,4 @@
-// A period's figures. The dashboard and `GET /reports` both come from here.
+// A period's figures, as `GET /reports` gives them.
 //
 // `records` is `{business, jobs, visits, timeEntries, expenses, invoices, payments}`,
 // with plain arrays that may hold more than the period needs.
@@ -17,7 +17,7 @@ const eachTerm = (terms, change) =>
   );
 
 // The rows behind each of the six terms of the projected profit.
-export const termRowsOf = (records, period, now) => ({
+const termRowsOf = (records, period, now) => ({
   revenue: datedRows(records.payments, period),
   expenses: datedRows(records.expenses, period),
   labor: laborRows(records.timeEntries, period, records.business.timeZone),
@@ -32,13 +32,13 @@ const withProfit = ({revenue, expenses, labor}) => ({
   profit: subtract(revenue, expenses, labor),
 });
 
-const withProjection = ({unpaid, quoted, futureLabor, ...actuals}) => {
+export const withProjection = ({unpaid, quoted, futureLabor, ...actuals}) => {
   const figures = withProfit(actuals);
   const expected = sumAmounts([figures.profit, unpaid, quoted]);
   return {...figures, projectedProfit: subtract(expected, futureLabor)};
 };
 
-export const figuresOf = termRows => {
+const figuresOf = termRows => {
   const totals = eachTerm(termRows, totalOf);
   return {...totals, ...withProjection(totals)};
 };

@@ -4,6 +4,8 @@ import {sumField} from '../money.js';
 
 export const totalOf = rows => sumField(rows, 'amount');
 
+export const byDay = (a, b) => (a.day > b.day) - (a.day < b.day);
+
 export const groupedBy = (items, field) => {
   const groups = new Map();
   for (const item of items) {

@@ -26,7 +26,10 @@ export const ValueLine = ({label, value, strong, color}) => (
       color={strong ? 'text' : 'muted'}>
       {label}
     </Shrinking>
-    <Shrinking variant={strong ? 'subheading' : 'strong'} color={color}>
+    <Shrinking
+      variant={strong ? 'subheading' : 'strong'}
+      color={color}
+      style={AT_THE_END}>
       {value}
     </Shrinking>
   </Row>
@@ -73,6 +76,8 @@ export const ListRow = ({
 const FactIcon = styled.View`
   padding-top: 2px;
 `;
+
+const AT_THE_END = {marginLeft: 'auto'};
 
 const Shrinking = styled(Text)`
   flex-shrink: 1;

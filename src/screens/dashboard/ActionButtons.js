@@ -4,7 +4,24 @@ import Plus from 'lucide-react-native/icons/plus';
 import {Button, Row} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
+import {useView} from '~hooks/useRecords';
 import {ClockButton} from '~screens/time/ClockButton';
+import {CaptureButtons, SNUG} from './cards/CaptureButtons';
+import {useMyStop} from './cards/useMyStop';
+
+// With a visit of their own, its card has these two.
+const LooseCapture = () => {
+  const {stop} = useMyStop();
+  const hasJobs = useView(({tables}) => tables.jobs.all.length > 0);
+  return (
+    hasJobs &&
+    !stop && (
+      <Row wrap style={TOGETHER}>
+        <CaptureButtons />
+      </Row>
+    )
+  );
+};
 
 export const ActionButtons = () => {
   const navigation = useNavigation();
@@ -30,9 +47,10 @@ export const ActionButtons = () => {
           onPress={() => navigation.navigate('CustomerForm')}
         />
         <ClockButton grow style={SNUG} plain={plain} />
+        <LooseCapture />
       </Row>
     )
   );
 };
 
-const SNUG = {paddingLeft: 7, paddingRight: 7};
+const TOGETHER = {flexGrow: 2, flexShrink: 1};

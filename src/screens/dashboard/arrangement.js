@@ -25,21 +25,24 @@ const rowsOf = (cards, paired) => {
   return rows;
 };
 
-// Columns of rows of cards. Each row goes to the shortest column. The first rows
-// that always draw something take a column each, so that none can be left blank.
+const shortestOf = columns =>
+  columns.reduce((shortest, each) =>
+    each.size < shortest.size ? each : shortest,
+  );
+
+// Columns of rows of cards. Each row goes to the shortest column, but a card that
+// may draw nothing never opens a new one, so that no column is left blank.
 export const columnsOf = (cards, most, paired) => {
-  const rows = rowsOf(cards, paired);
-  const steady = rows.filter(([card]) => !card.occasional);
-  const count = Math.max(1, Math.min(most, steady.length));
-  const columns = Array.from({length: count}, () => ({rows: [], size: 0}));
-  for (const row of rows) {
-    const column =
-      columns[steady.indexOf(row)] ??
-      columns.reduce((shortest, each) =>
-        each.size < shortest.size ? each : shortest,
-      );
+  const columns = [{rows: [], size: 0}];
+  for (const row of rowsOf(cards, paired)) {
+    const [{occasional, size}] = row;
+    if (!occasional && columns.at(-1).filled && columns.length < most) {
+      columns.push({rows: [], size: 0});
+    }
+    const column = shortestOf(columns);
     column.rows.push(row);
-    column.size += row[0].size;
+    column.size += size;
+    column.filled ||= !occasional;
   }
   return columns.map(column => column.rows);
 };

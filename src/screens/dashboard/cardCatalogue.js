@@ -68,7 +68,7 @@ export const OFFICE_CARDS = [
   {...CLOCK, props: {button: false}},
   {
     key: 'crew',
-    name: 'On the clock',
+    name: 'Who is clocked in',
     component: CrewCard,
     size: 140,
     occasional: true,

@@ -15,7 +15,6 @@ import {paint} from '~theme';
 import {ClockButton} from './ClockButton';
 import {Stopwatch} from './Stopwatch';
 import {useClocking} from './useClocking';
-import {GENERAL_TIME} from './workName';
 
 const FootLink = ({label, icon, onPress}) => (
   <Link label={label} onPress={onPress}>
@@ -61,21 +60,23 @@ export const ClockCard = ({button = true, week = true}) => {
       fill={running ? 'mint' : 'card'}
       $running={!!running}
       gap={4}>
+      {running && (
+        <Text variant="small" color="success">
+          Clocked in · {runningName}
+        </Text>
+      )}
       <Lead gap={12}>
         <Stack grow={Lead === Row} gap={0}>
           {running ? (
-            <>
-              <Text variant="small" color="success">
-                Clocked in · {runningName}
-              </Text>
-              <Stopwatch since={running.startAt} />
-            </>
+            <Stopwatch since={running.startAt} />
           ) : (
             <>
               <Text variant="subheading">Not clocked in</Text>
               {allowed && (
                 <Text variant="small" color="muted">
-                  Next: {current?.job.title ?? GENERAL_TIME}
+                  {current
+                    ? `Next: ${current.job.title}`
+                    : 'Starts as general time'}
                 </Text>
               )}
             </>

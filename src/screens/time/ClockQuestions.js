@@ -27,7 +27,7 @@ import {CLOCK_QUESTION, useClocking} from './useClocking';
 import {GENERAL_TIME} from './workName';
 
 const JobQuestion = ({onClose}) => {
-  const {running, current, stops, clockIn, moveTo} = useClocking();
+  const {running, current, stops, clockIn, changeJob} = useClocking();
   const {timeZone} = useBusiness();
   const others = useJobOptions({filter: isOpenJob, chosen: running?.jobId});
 
@@ -45,11 +45,11 @@ const JobQuestion = ({onClose}) => {
 
   return (
     <PickerPanel
-      title={running ? 'Count this time for' : 'Clock in on'}
+      title={running ? 'Change job' : 'Clock in on'}
       options={options}
       value={running?.jobId}
       onChange={jobId =>
-        showingFailure(() => (running ? moveTo : clockIn)(jobId))
+        showingFailure(() => (running ? changeJob : clockIn)(jobId))
       }
       onClose={onClose}
     />

@@ -6,12 +6,14 @@ import {LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
 import {dayText, startText, timesText} from '~domain/schedule/wording';
 import {durationText} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
+import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent} from '~hooks/useRecords';
 import {paint} from '~theme';
 
 const EntryLine = ({entry, minutes, title, now}) => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
+  const {fontScale} = useLayout();
   const unsent = useIsUnsent(entry.id);
   const doubtful = needsReview(entry, now);
   const press = canChange('work') && {
@@ -20,10 +22,10 @@ const EntryLine = ({entry, minutes, title, now}) => {
   };
   return (
     <Mint {...press}>
-      <Row align="flex-start">
-        <Text grow variant="strong">
+      <Row wrap align="flex-start" gap={4}>
+        <Title variant="strong" style={{flexBasis: 150 * fontScale}}>
           {title}
-        </Text>
+        </Title>
         <Text variant="strong">{durationText(minutes)}</Text>
       </Row>
       <Row wrap gap={6}>
@@ -64,6 +66,12 @@ export const TimeDayCard = ({day, titleOf, now}) => (
     ))}
   </TitledCard>
 );
+
+const Title = styled(Text)`
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-width: 0;
+`;
 
 const Mint = styled.View`
   padding: 8px 12px;

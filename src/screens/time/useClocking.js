@@ -1,6 +1,6 @@
 // Clocking the signed-in member in and out. Times are those of the taps.
 import {DeviceEventEmitter} from 'react-native';
-import {confirmAction, showToast} from '~components/kit';
+import {askChoice, confirmAction, showToast} from '~components/kit';
 import {currentStop, likelyFinishOf} from '~domain/attendance';
 import {MINUTE_MS, msBetween} from '~domain/calendar';
 import {durationText} from '~domain/timesheet';
@@ -15,6 +15,11 @@ import {workName} from './workName';
 // ClockQuestions draws these, so that a toast can ask one after its screen has gone.
 export const CLOCK_QUESTION = 'clockQuestion';
 const ask = question => DeviceEventEmitter.emit(CLOCK_QUESTION, question);
+
+// This soon after clocking in, choosing another job can only be a correction.
+const CORRECTING_MINUTES = 5;
+
+const SWITCH = 'Clock out and switch';
 
 export const useClocking = () => {
   const {memberId, canChange} = useAccount();
@@ -66,6 +71,11 @@ export const useClocking = () => {
 
   const clockOut = () => (forgotten ? ask('finish') : finish(now()));
 
+  const switchTo = jobId => {
+    const at = now();
+    return forgotten ? clockOut() : start(jobId, at, stopAt(at));
+  };
+
   const clockIn = async (jobId = current?.job.id ?? null) => {
     if (!running) {
       return start(jobId, now());
@@ -74,15 +84,34 @@ export const useClocking = () => {
       tone: 'warning',
       title: 'You are already clocked in',
       message: `Clock out of ${workName(running.jobId, jobs)} before you clock in on ${workName(jobId, jobs)}.`,
-      action: forgotten ? 'Clock out' : 'Clock out and switch',
+      action: forgotten ? 'Clock out' : SWITCH,
     });
-    const at = now();
-    return agreed && (forgotten ? clockOut() : start(jobId, at, stopAt(at)));
+    return agreed && switchTo(jobId);
   };
 
   const moveTo = async jobId => {
     await save(updateStep('timeEntries', running.id, {jobId}));
     showToast(`This time now counts for ${workName(jobId, jobs)}`);
+  };
+
+  // Hours already worked never move to another job unasked.
+  const changeJob = async jobId => {
+    if (jobId === running.jobId) {
+      return;
+    }
+    const minutes = Math.floor(msBetween(running.startAt, now()) / MINUTE_MS);
+    const choice =
+      minutes < CORRECTING_MINUTES
+        ? 'move'
+        : await askChoice({
+            title: `Change to ${workName(jobId, jobs)}`,
+            message: `You have ${durationText(minutes)} on ${workName(running.jobId, jobs)}. Switching leaves that time there.`,
+            choices: [
+              {label: SWITCH, value: 'switch'},
+              {label: 'Move that time too', value: 'move', variant: 'outline'},
+            ],
+          });
+    await {move: moveTo, switch: switchTo}[choice]?.(jobId);
   };
 
   return {
@@ -95,7 +124,7 @@ export const useClocking = () => {
     clockIn,
     clockOut,
     finish,
-    moveTo,
+    changeJob,
     chooseJob,
   };
 };

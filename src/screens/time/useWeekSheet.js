@@ -2,7 +2,7 @@
 import {useEffect, useMemo} from 'react';
 import {addDays} from '~domain/calendar';
 import {weekSheetOf} from '~domain/timesheet';
-import {recentSince} from '~domain/workingSet';
+import {useHeldSince} from '~hooks/useHeldSince';
 import {useNow} from '~hooks/useNow';
 import {useOlderRecords} from '~hooks/useOlderRecords';
 import {useBusiness, useView} from '~hooks/useRecords';
@@ -10,13 +10,14 @@ import {useBusiness, useView} from '~hooks/useRecords';
 export const useWeekSheet = (week, memberId) => {
   const {timeZone} = useBusiness();
   const now = useNow();
+  const heldSince = useHeldSince();
   const entries = useView(({tables: {timeEntries}}) =>
     memberId ? timeEntries.by('memberId', memberId) : timeEntries.all,
   );
   const {loading, error, hasMore, loadMore, retry} = useOlderRecords(
     'timeEntries',
     {from: week, to: addDays(week, 6), memberId},
-    {enabled: week <= recentSince(now)},
+    {enabled: week <= heldSince},
   );
   // A total needs every page.
   useEffect(() => {

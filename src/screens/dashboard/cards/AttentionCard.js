@@ -2,9 +2,10 @@
 import {Fragment, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
-import {Button, Divider, Row, Text, TitledCard, Touch} from '~components/kit';
+import {Divider, Row, Text, TitledCard, Touch} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
+import {FixButton} from '../FixButton';
 import {useAttention} from './useAttention';
 
 // In one column the card must leave room for the day's schedule.
@@ -42,7 +43,7 @@ export const AttentionCard = () => {
                 </Text>
               </Words>
               {!readOnly && (
-                <Fix
+                <FixButton
                   variant="outline"
                   label={fix.label}
                   onPress={() =>
@@ -62,9 +63,4 @@ const Words = styled(Touch)`
   flex-shrink: 1;
   min-height: 44px;
   justify-content: center;
-`;
-
-const Fix = styled(Button)`
-  min-width: 72px;
-  padding: 6px 8px;
 `;

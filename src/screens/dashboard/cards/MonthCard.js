@@ -1,5 +1,4 @@
 // This month's revenue against its expenses, with last month to the same day.
-import {useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
 import {
@@ -11,24 +10,10 @@ import {
   ValueLine,
 } from '~components/kit';
 import {formatDay} from '~domain/calendar';
-import {datedRows} from '~domain/financials/actuals';
-import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
-import {totalOf} from '~domain/financials/rows';
+import {lastMonthToSameDay} from '~domain/financials/periods';
 import {useMoney} from '~hooks/useMoney';
-import {useToday} from '~hooks/useNow';
-import {useTable} from '~hooks/useRecords';
 import {periodText} from '../figures/periodText';
-
-const useTotals = (kind, today) => {
-  const records = useTable(kind).all;
-  return useMemo(
-    () =>
-      [monthAround(today), lastMonthToSameDay(today)].map(period =>
-        totalOf(datedRows(records, period)),
-      ),
-    [records, today],
-  );
-};
+import {useFigure, useFigureContext} from '../figures/useFigures';
 
 const Comparison = ({label, lists, totals, color, largest, earlier}) => {
   const navigation = useNavigation();
@@ -62,9 +47,16 @@ const Comparison = ({label, lists, totals, color, largest, earlier}) => {
 
 export const MonthCard = () => {
   const navigation = useNavigation();
-  const today = useToday();
-  const revenue = useTotals('payments', today);
-  const expenses = useTotals('expenses', today);
+  const context = useFigureContext();
+  const {today} = context;
+  const revenue = [
+    useFigure('revenue', context).total,
+    useFigure('lastRevenue', context).total,
+  ];
+  const expenses = [
+    useFigure('expenses', context).total,
+    useFigure('lastExpenses', context).total,
+  ];
   const shared = {
     largest: Math.max(revenue[0], expenses[0], 0),
     earlier: periodText(lastMonthToSameDay(today)),

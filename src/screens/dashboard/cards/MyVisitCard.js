@@ -1,6 +1,5 @@
 // The current or next visit, with what is done on site one tap away.
 import {useNavigation} from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -27,6 +26,7 @@ import {useToday} from '~hooks/useNow';
 import {useRecord} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {callNumber} from '~native/links';
+import {CaptureButtons, SNUG} from './CaptureButtons';
 import {useMyStop} from './useMyStop';
 
 const NoVisit = () => {
@@ -52,7 +52,6 @@ const NoVisit = () => {
 const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
   const navigation = useNavigation();
   const {business, can} = useAccount();
-  const {takePhoto, takeReceipt} = useCapture();
   const {labelOf, markSeen} = useVisitChanges();
   const customer = useRecord('customers', job.customerId);
   const today = useToday();
@@ -86,26 +85,10 @@ const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
         </Fact>
       </Details>
       <Row wrap gap={6}>
-        {allowed && (
-          <>
-            <Snug
-              grow
-              variant={can('runJobs') ? 'outline' : 'main'}
-              icon={Camera}
-              label="Photo"
-              onPress={() => takePhoto(job.id)}
-            />
-            <Snug
-              grow
-              variant="outline"
-              icon={Receipt}
-              label="Receipt"
-              onPress={() => takeReceipt(job.id)}
-            />
-          </>
-        )}
+        {allowed && <CaptureButtons jobId={job.id} main={!can('runJobs')} />}
         {!!customer?.phoneE164 && (
-          <Snug
+          <Button
+            style={SNUG}
             grow
             variant="outline"
             icon={Phone}
@@ -141,8 +124,4 @@ const Details = styled(Touch)`
 
 const Rule = styled(Divider)`
   margin: 4px 0;
-`;
-
-const Snug = styled(Button)`
-  padding: 6px 8px;
 `;

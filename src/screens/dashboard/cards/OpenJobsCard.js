@@ -1,10 +1,8 @@
 // How many jobs are open, by status.
-import {useMemo} from 'react';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import {waitingJobs} from '~domain/attention';
 import {JOB_STATUS_NAMES, OPEN_JOB_STATUSES} from '~domain/jobStatus';
-import {useNow} from '~hooks/useNow';
 import {useTable} from '~hooks/useRecords';
+import {useFigure, useFigureContext} from '../figures/useFigures';
 import {SplitFigure} from './SplitFigure';
 
 const noteFor = (open, waiting) => {
@@ -16,12 +14,7 @@ const noteFor = (open, waiting) => {
 
 export const OpenJobsCard = () => {
   const jobs = useTable('jobs');
-  const visits = useTable('visits');
-  const now = useNow();
-  const waiting = useMemo(
-    () => waitingJobs(jobs.all, visits, now).length,
-    [jobs, visits, now],
-  );
+  const waiting = useFigure('toBook', useFigureContext()).rows.length;
   const parts = OPEN_JOB_STATUSES.map(status => ({
     label: JOB_STATUS_NAMES[status],
     value: jobs.by('status', status).length,

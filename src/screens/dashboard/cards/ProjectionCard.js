@@ -3,13 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Card, FittedFigure, Icon, Row, Text} from '~components/kit';
 import {subtract} from '~domain/money';
-import {useMoney} from '~hooks/useMoney';
-import {useProjection} from '../figures/useProjection';
+import {useFigureContext, useProjection} from '../figures/useFigures';
 
 export const ProjectionCard = () => {
   const navigation = useNavigation();
-  const {profit, projectedProfit} = useProjection();
-  const money = useMoney();
+  const context = useFigureContext();
+  const {money} = context;
+  const {profit, projectedProfit} = useProjection(context);
   return (
     <Card
       gap={0}

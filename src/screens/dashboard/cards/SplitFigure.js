@@ -80,4 +80,5 @@ const Rule = styled(Divider)`
 
 const Amount = styled(Text)`
   flex-shrink: 1;
+  margin-left: auto;
 `;

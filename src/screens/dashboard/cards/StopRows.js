@@ -12,6 +12,7 @@ const STANDINGS = {
   onSite: {word: 'On site', color: 'success'},
   late: {word: 'Late', color: 'danger'},
   missed: {word: 'Not started', color: 'danger'},
+  unclocked: {word: 'No time clocked', color: 'muted'},
   left: {word: 'Clocked out', color: 'muted'},
   done: {word: 'Done', color: 'muted'},
 };

@@ -1,32 +1,30 @@
 // What needs attention, as `{key, title, detail, opens, fix}`, the most urgent first.
-import {useMemo} from 'react';
-import {totalOf} from '~domain/financials/rows';
 import {LONG_SHIFT_HOURS} from '~domain/labor';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
-import {useTable} from '~hooks/useRecords';
+import {useTables} from '~hooks/useRecords';
 import {useStuckCounts} from '~hooks/useSyncStatus';
 import {countOf} from '~utils/countOf';
-import {FIGURE_LISTS} from '../figures/lists';
-import {useFigureContext} from '../figures/useFigureContext';
+import {abilityToSee, FIGURE_LISTS} from '../figures/lists';
+import {useFigureContext} from '../figures/useFigures';
 
 const STALLED = [
   {
     name: 'toInvoice',
     one: 'finished job',
     after: 'not invoiced',
-    total: 'quoted',
+    sum: 'quoted',
   },
-  {name: 'overdue', one: 'overdue invoice', total: 'owed'},
+  {name: 'overdue', one: 'overdue invoice', sum: 'owed'},
   {name: 'missed', one: 'visit', after: 'not started'},
   {name: 'leads', one: 'lead', after: 'not booked'},
   {name: 'longShifts', one: 'shift', after: `over ${LONG_SHIFT_HOURS} hours`},
 ];
 
 // With one row, the button goes straight to its fix. With more, to their list.
-const itemOf = ({name, one, after = '', total}, tables, context) => {
+const itemOf = ({name, one, after = '', sum}, tables, context) => {
   const list = FIGURE_LISTS[name];
-  const rows = list.rows(tables, context);
+  const {rows, total} = list.select(tables, context);
   if (!rows.length) {
     return [];
   }
@@ -37,7 +35,7 @@ const itemOf = ({name, one, after = '', total}, tables, context) => {
     key: name,
     title: `${countOf(rows.length, one)} ${after}`.trim(),
     detail: total
-      ? [`${context.money(totalOf(rows))} ${total}`, single && first.title]
+      ? [`${context.money(total)} ${sum}`, single && first.title]
           .filter(Boolean)
           .join(' · ')
       : `${first.title}${single ? '' : ` and ${rows.length - 1} more`}`,
@@ -52,18 +50,10 @@ const itemOf = ({name, one, after = '', total}, tables, context) => {
 const useStalledWork = () => {
   const {can} = useAccount();
   const context = useFigureContext();
-  const jobs = useTable('jobs');
-  const visits = useTable('visits');
-  const invoices = useTable('invoices');
-  const timeEntries = useTable('timeEntries');
-  const customers = useTable('customers');
-  const members = useTable('members');
-  return useMemo(() => {
-    const tables = {jobs, visits, invoices, timeEntries, customers, members};
-    return STALLED.filter(({name}) =>
-      can(FIGURE_LISTS[name].needs ?? 'reports'),
-    ).flatMap(kind => itemOf(kind, tables, context));
-  }, [can, context, jobs, visits, invoices, timeEntries, customers, members]);
+  const tables = useTables();
+  return STALLED.filter(({name}) => can(abilityToSee(name))).flatMap(kind =>
+    itemOf(kind, tables, context),
+  );
 };
 
 export const useAttention = () => {

@@ -6,7 +6,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import styled from 'styled-components/native';
 import {
   BlankState,
-  Button,
   Card,
   Chips,
   FittedFigure,
@@ -18,18 +17,20 @@ import {
   Touch,
   UnsentPill,
 } from '~components/kit';
-import {totalOf} from '~domain/financials/rows';
 import {useAccount} from '~hooks/useAccount';
+import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent, useTables} from '~hooks/useRecords';
 import {QuietWhileHidden} from '~hooks/useWatched';
 import {countOf} from '~utils/countOf';
-import {FIGURE_LISTS} from './lists';
+import {FixButton} from '../FixButton';
+import {abilityToSee, FIGURE_LISTS} from './lists';
 import {periodText} from './periodText';
-import {useFigureContext} from './useFigureContext';
+import {useFigureContext} from './useFigures';
 
 const FigureRow = ({row, list, context}) => {
   const navigation = useNavigation();
   const {readOnly} = useAccount();
+  const {fontScale} = useLayout();
   const unsent = useIsUnsent(row.record.id);
   const {title, facts, opens, edits, fix} = list.look(row, context);
   const place = (!readOnly && edits) || opens;
@@ -38,30 +39,34 @@ const FigureRow = ({row, list, context}) => {
     onPress: () => navigation.navigate(...place),
   };
   return (
-    <Card testID="figure-row" padding={12}>
-      <Words {...press}>
-        <Row spread wrap align="flex-start" gap={4}>
-          <Shrinking variant="strong">{title}</Shrinking>
-          {list.summed && (
-            <Shrinking testID="row-amount" variant="strong">
-              {context.money(row.amount)}
-            </Shrinking>
-          )}
-        </Row>
-        <Row wrap>
-          <Shrinking variant="small" color="muted">
+    <Card padding={12}>
+      <Row wrap>
+        <Words {...press} style={{flexBasis: 140 * fontScale}}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="muted">
             {facts.filter(Boolean).join(' · ')}
-          </Shrinking>
-          {unsent && <UnsentPill />}
-        </Row>
-      </Words>
-      {fix && !readOnly && (
-        <Button
-          variant="outline"
-          label={fix.label}
-          onPress={() => navigation.navigate(...fix.place)}
-        />
-      )}
+          </Text>
+          {unsent && (
+            <Row>
+              <UnsentPill />
+            </Row>
+          )}
+        </Words>
+        <Ending gap={4} align="flex-end">
+          {!!row.amount && (
+            <Text testID="row-amount" variant="strong">
+              {context.money(row.amount)}
+            </Text>
+          )}
+          {fix && !readOnly && (
+            <FixButton
+              variant="outline"
+              label={fix.label}
+              onPress={() => navigation.navigate(...fix.place)}
+            />
+          )}
+        </Ending>
+      </Row>
     </Card>
   );
 };
@@ -71,7 +76,7 @@ const FigureRows = ({name, list}) => {
   const tables = useTables();
   const basics = useFigureContext();
   const context = useMemo(() => ({...basics, tables}), [basics, tables]);
-  const rows = useMemo(() => list.rows(tables, basics), [list, tables, basics]);
+  const {rows, total} = list.select(tables, basics);
   const count = countOf(rows.length, list.noun);
 
   return (
@@ -100,14 +105,12 @@ const FigureRows = ({name, list}) => {
         header={
           <Card label="Total" fill="band">
             <Stack gap={0}>
-              {list.summed && (
+              {!!total && (
                 <Text variant="small" color="muted">
                   Total of {count}
                 </Text>
               )}
-              <FittedFigure>
-                {list.summed ? basics.money(totalOf(rows)) : count}
-              </FittedFigure>
+              <FittedFigure>{total ? basics.money(total) : count}</FittedFigure>
             </Stack>
           </Card>
         }
@@ -132,7 +135,7 @@ export const FigurePage = ({route, navigation}) => {
   const {can} = useAccount();
   const {name} = route.params;
   const list = Object.hasOwn(FIGURE_LISTS, name) && FIGURE_LISTS[name];
-  return list && can(list.needs ?? 'reports') ? (
+  return list && can(abilityToSee(name)) ? (
     <QuietWhileHidden navigation={navigation}>
       <FigureRows name={name} list={list} />
     </QuietWhileHidden>
@@ -148,10 +151,14 @@ export const FigurePage = ({route, navigation}) => {
 };
 
 const Words = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+  align-self: stretch;
   min-height: 44px;
   justify-content: center;
 `;
 
-const Shrinking = styled(Text)`
-  flex-shrink: 1;
+const Ending = styled(Stack)`
+  max-width: 100%;
+  margin-left: auto;
 `;

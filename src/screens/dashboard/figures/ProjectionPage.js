@@ -16,14 +16,13 @@ import {
 } from '~components/kit';
 import {formatDay} from '~domain/calendar';
 import {taxInRevenue} from '~domain/financials/actuals';
-import {notYetInvoicedRows} from '~domain/financials/forward';
-import {totalOf} from '~domain/financials/rows';
+import {monthAround} from '~domain/financials/periods';
 import {subtract, ZERO} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
 import {useTable} from '~hooks/useRecords';
 import {QuietWhileHidden} from '~hooks/useWatched';
 import {paint} from '~theme';
-import {useProjection} from './useProjection';
+import {useFigure, useFigureContext, useProjection} from './useFigures';
 
 const SO_FAR = [
   {name: 'revenue', label: 'Revenue'},
@@ -91,18 +90,15 @@ const Sum = ({label, amount}) => (
 );
 
 const Projection = ({navigation}) => {
-  const {month, ...figures} = useProjection();
-  const money = useMoney();
-  const jobs = useTable('jobs').all;
+  const context = useFigureContext();
+  const {today, money} = context;
+  const figures = useProjection(context);
+  const notYetInvoiced = useFigure('notYetInvoiced', context).total;
   const invoices = useTable('invoices').all;
   const payments = useTable('payments').all;
   const tax = useMemo(
-    () => taxInRevenue({invoices, payments}, month),
-    [invoices, payments, month],
-  );
-  const notYetInvoiced = useMemo(
-    () => totalOf(notYetInvoicedRows({jobs, invoices})),
-    [jobs, invoices],
+    () => taxInRevenue({invoices, payments}, monthAround(today)),
+    [invoices, payments, today],
   );
   const largest = Math.max(
     ...[...SO_FAR, ...TO_COME].map(({name}) => Math.abs(figures[name])),
@@ -122,7 +118,7 @@ const Projection = ({navigation}) => {
   return (
     <Page
       title="Projected profit"
-      subtitle={formatDay(month.from, 'MMMM YYYY')}
+      subtitle={formatDay(today, 'MMMM YYYY')}
       maxWidth={640}>
       <TitledCard title="So far this month">
         {SO_FAR.map(draw)}

@@ -1,15 +1,16 @@
 // The list behind each figure, by the name in its link. A list has:
 //   title, about   its heading, and what it counts
-//   rows           (tables, {now, today, zone}) => the rows that the figure sums or counts
+//   select         (tables, {now, today, zone}) => `{rows}`, with their `total` if they are money
 //   look           one of rowLooks.js
-//   noun           what a row is. With `summed`, the figure is their amounts' total
+//   noun           what a row is
 //   family, chip   lists of one family are chips of each other
+//   needs          the ability that shows it, where that is not `reports`
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {
   jobsToInvoice,
   leadsToBook,
   longShifts,
   missedVisits,
-  overdueInvoices,
   waitingJobs,
 } from '~domain/attention';
 import {datedRows, laborRows} from '~domain/financials/actuals';
@@ -21,6 +22,8 @@ import {
   unpaidRows,
 } from '~domain/financials/forward';
 import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
+import {byDay, totalOf} from '~domain/financials/rows';
+import {isOverdue} from '~domain/invoicing';
 import {
   isOpenJob,
   JOB_STATUS_NAMES,
@@ -40,67 +43,99 @@ import {
   visitLook,
 } from './rowLooks';
 
-const earliestFirst = rows =>
-  rows.sort((a, b) => (a.day > b.day) - (a.day < b.day));
-const latestFirst = rows => earliestFirst(rows).reverse();
-
-const booked = ({business, jobs, invoices, visits}, now) =>
-  bookedRows(
-    {
-      business: business.all[0],
-      jobs: jobs.all,
-      invoices: invoices.all,
-      visits: visits.all,
-    },
-    now,
+// `work` is given only the tables and times that `inputs` names, and runs again
+// only when one of them has changed.
+const from = (inputs, work) =>
+  createSelector(
+    inputs.map(name => (tables, context) => tables[name] ?? context[name]),
+    (...values) =>
+      work(Object.fromEntries(inputs.map((name, at) => [name, values[at]]))),
+    {memoize: lruMemoize, argsMemoize: lruMemoize},
   );
 
-const dated = (kind, periodOf, list) => ({
+const counting = (inputs, rowsOf) =>
+  from(inputs, given => ({rows: rowsOf(given)}));
+
+const withTotal = rows => ({rows, total: totalOf(rows)});
+
+const summing = (inputs, rowsOf) =>
+  from(inputs, given => withTotal(rowsOf(given)));
+
+const latestFirst = rows => rows.sort(byDay).reverse();
+
+const booked = from(
+  ['business', 'jobs', 'invoices', 'visits', 'now'],
+  ({business, jobs, invoices, visits, now}) => {
+    const {quoted, futureLabor} = bookedRows(
+      {
+        business: business.all[0],
+        jobs: jobs.all,
+        invoices: invoices.all,
+        visits: visits.all,
+      },
+      now,
+    );
+    return {
+      quoted: withTotal(quoted),
+      futureLabor: withTotal(
+        futureLabor.map(row => ({...row, day: row.record.startAt})).sort(byDay),
+      ),
+    };
+  },
+);
+
+const dated = ({kind, ...list}, {chip, periodOf}) => ({
   ...list,
-  summed: true,
+  family: kind,
+  chip,
   periodOf,
-  rows: (tables, {today}) =>
-    latestFirst(datedRows(tables[kind].all, periodOf(today))),
+  select: summing([kind, 'today'], given =>
+    latestFirst(datedRows(given[kind].all, periodOf(given.today))),
+  ),
 });
 
 const REVENUE = {
+  kind: 'payments',
   title: 'Revenue',
-  family: 'revenue',
   noun: 'payment',
   look: paymentLook,
 };
 const EXPENSES = {
+  kind: 'expenses',
   title: 'Expenses',
-  family: 'expenses',
   noun: 'expense',
   look: expenseLook,
 };
-const THIS_MONTH = {chip: 'This month'};
-const LAST_MONTH = {chip: 'Last month to the same day'};
+const THIS_MONTH = {chip: 'This month', periodOf: monthAround};
+const LAST_MONTH = {
+  chip: 'Last month to the same day',
+  periodOf: lastMonthToSameDay,
+};
 
 const unpaid = (chip, keeps) => ({
   title: 'Unpaid invoices',
   family: 'unpaid',
   chip,
   noun: 'invoice',
-  summed: true,
   look: invoiceLook,
-  rows: ({invoices}, {today}) =>
-    earliestFirst(
-      unpaidRows(invoices.all).filter(({day}) => keeps(ageBandOf(day, today))),
-    ),
+  select: summing(['invoices', 'today'], ({invoices, today}) =>
+    unpaidRows(invoices.all)
+      .filter(({record}) => keeps(record, today))
+      .sort(byDay),
+  ),
 });
 
+const OPEN_JOBS = {title: 'Open jobs', family: 'open', noun: 'job'};
+
 const open = (chip, keeps) => ({
-  title: 'Open jobs',
-  family: 'open',
+  ...OPEN_JOBS,
   chip,
-  noun: 'job',
   look: jobLook,
-  rows: ({jobs}) =>
+  select: counting(['jobs'], ({jobs}) =>
     latestFirst(
       jobs.all.filter(keeps).map(record => ({record, day: record.createdAt})),
     ),
+  ),
 });
 
 export const FIGURE_LISTS = {
@@ -112,98 +147,90 @@ export const FIGURE_LISTS = {
     ]),
   ),
   toBook: {
-    ...open('Need booking'),
+    ...OPEN_JOBS,
+    chip: 'Need booking',
     look: unbookedJobLook,
-    rows: ({jobs, visits}, {now}) => waitingJobs(jobs.all, visits, now),
+    select: counting(['jobs', 'visits', 'now'], ({jobs, visits, now}) =>
+      waitingJobs(jobs.all, visits, now),
+    ),
   },
 
   unpaid: unpaid('All', () => true),
-  overdue: {
-    ...unpaid('Overdue'),
-    rows: (tables, {today}) => overdueInvoices(tables, today),
-  },
+  overdue: unpaid('Overdue', isOverdue),
   ...Object.fromEntries(
-    AGE_BANDS.map(({key, name}) => [key, unpaid(name, band => band === key)]),
+    AGE_BANDS.map(({key, name}) => [
+      key,
+      unpaid(name, ({dueDate}, today) => ageBandOf(dueDate, today) === key),
+    ]),
   ),
 
-  revenue: dated('payments', monthAround, {...REVENUE, ...THIS_MONTH}),
-  lastRevenue: dated('payments', lastMonthToSameDay, {
-    ...REVENUE,
-    ...LAST_MONTH,
-  }),
-  expenses: dated('expenses', monthAround, {...EXPENSES, ...THIS_MONTH}),
-  lastExpenses: dated('expenses', lastMonthToSameDay, {
-    ...EXPENSES,
-    ...LAST_MONTH,
-  }),
+  revenue: dated(REVENUE, THIS_MONTH),
+  lastRevenue: dated(REVENUE, LAST_MONTH),
+  expenses: dated(EXPENSES, THIS_MONTH),
+  lastExpenses: dated(EXPENSES, LAST_MONTH),
 
   labor: {
     title: 'Labor',
     noun: 'shift',
-    summed: true,
     periodOf: monthAround,
     look: laborLook,
-    rows: ({timeEntries}, {today, zone}) =>
-      latestFirst(laborRows(timeEntries.all, monthAround(today), zone)),
+    select: summing(
+      ['timeEntries', 'today', 'zone'],
+      ({timeEntries, today, zone}) =>
+        latestFirst(laborRows(timeEntries.all, monthAround(today), zone)),
+    ),
   },
   quoted: {
     title: 'Booked work',
     about: 'Quotes of jobs with no invoice',
     noun: 'job',
-    summed: true,
     look: jobLook,
-    rows: (tables, {now}) => booked(tables, now).quoted,
+    select: (tables, context) => booked(tables, context).quoted,
   },
   futureLabor: {
     title: 'Labor to come',
     about: "Future visits, at today's rate",
     noun: 'visit',
-    summed: true,
     look: visitLook,
-    rows: (tables, {now}) =>
-      earliestFirst(
-        booked(tables, now).futureLabor.map(row => ({
-          ...row,
-          day: row.record.startAt,
-        })),
-      ),
+    select: (tables, context) => booked(tables, context).futureLabor,
   },
   notYetInvoiced: {
     title: 'Quoted, not yet invoiced',
     about: 'Part-billed and finished jobs',
     noun: 'job',
-    summed: true,
     look: unbilledJobLook,
-    rows: ({jobs, invoices}) =>
+    select: summing(['jobs', 'invoices'], ({jobs, invoices}) =>
       notYetInvoicedRows({jobs: jobs.all, invoices: invoices.all}),
+    ),
   },
 
   toInvoice: {
     title: 'Finished, not invoiced',
     about: 'With their quotes',
     noun: 'job',
-    summed: true,
     look: unbilledJobLook,
-    rows: jobsToInvoice,
+    select: summing(['jobs', 'invoices'], jobsToInvoice),
   },
   leads: {
     title: 'Leads not booked',
     noun: 'lead',
     look: unbookedJobLook,
-    rows: (tables, {now}) => leadsToBook(tables, now),
+    select: counting(['jobs', 'visits', 'now'], leadsToBook),
   },
   missed: {
-    title: 'Visits missed',
-    about: 'On jobs that never started',
+    title: 'Visits not started',
+    about: 'Past, on jobs that never started',
     noun: 'visit',
     look: missedVisitLook,
-    rows: (tables, {now}) => missedVisits(tables, now),
+    select: counting(['jobs', 'visits', 'now'], missedVisits),
   },
   longShifts: {
     title: `Shifts over ${LONG_SHIFT_HOURS} hours`,
     noun: 'shift',
     needs: 'work',
     look: shiftLook,
-    rows: (tables, {now}) => longShifts(tables, now),
+    select: counting(['timeEntries', 'now'], longShifts),
   },
 };
+
+export const abilityToSee = name => FIGURE_LISTS[name].needs ?? 'reports';
