@@ -3,6 +3,7 @@ import {v5} from 'uuid';
 
 // What is remembered of a visit. It outlives signing out, so it holds no words.
 export const glanceAt = (visit, job) => ({
+  jobId: job.id,
   startAt: visit.startAt,
   endAt: visit.endAt,
   details: v5(JSON.stringify([job.id, job.address, visit.notes]), v5.URL),

@@ -1,5 +1,6 @@
 // Which visits are on the schedule, and how they fall on its days.
 import {addDays, dayOf, startOfDay} from '../calendar.js';
+import {overlappingIds} from './overlaps.js';
 import {
   byStart,
   DAY_MINUTES,
@@ -20,6 +21,7 @@ export const piecesByDay = (visits, firstDay, count, zone) => {
   const within = (list, start, end) =>
     list.filter(visit => visit.startAt < end && visit.endAt > start);
   const inRange = within(visits, edges[0], edges[count]).sort(byStart);
+  const overlapping = overlappingIds(inRange);
 
   return new Map(
     days.slice(0, count).map((day, index) => {
@@ -32,6 +34,7 @@ export const piecesByDay = (visits, firstDay, count, zone) => {
           day,
           continues,
           runsOn,
+          overlaps: overlapping.has(visit.id),
           startAt: continues ? start : visit.startAt,
           endAt: runsOn ? end : visit.endAt,
           from: continues ? 0 : minuteOn(day, visit.startAt, zone),
@@ -42,6 +45,9 @@ export const piecesByDay = (visits, firstDay, count, zone) => {
     }),
   );
 };
+
+export const piecesOf = (pieces, personId) =>
+  pieces.filter(({visit}) => visit.assigneeId === personId);
 
 // A shorter visit is drawn this long, so that it can be read and tapped.
 export const SHORTEST_DRAWN = 30;

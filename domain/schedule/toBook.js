@@ -1,6 +1,8 @@
 // The jobs that wait for a visit.
 import {DAY_MS, msBetween} from '../calendar.js';
 import {isOpenJob} from '../jobStatus.js';
+import {isRunningOut, seriesEnds} from './repeats.js';
+import {byStart} from './wallTime.js';
 
 // Leads, and active jobs with no visit under way or to come, longest wait first.
 export const jobsToBook = (jobs, visitsOf, now) =>
@@ -16,3 +18,11 @@ export const jobsToBook = (jobs, visitsOf, now) =>
       return lastEnd > now ? [] : [{id: job.id, job, since, days}];
     })
     .sort((a, b) => msBetween(b.since, a.since));
+
+// The last visit of each series that an open job is running out of.
+export const seriesToExtend = (visits, jobs, now) =>
+  seriesEnds(visits)
+    .filter(
+      last => isOpenJob(jobs.get(last.jobId) ?? {}) && isRunningOut(last, now),
+    )
+    .sort(byStart);

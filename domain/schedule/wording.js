@@ -1,5 +1,5 @@
 // How times, lengths and repeats are written.
-import {dayOf, daysBetween, formatDay, timeOf} from '../calendar.js';
+import {addDays, dayOf, daysBetween, formatDay, timeOf} from '../calendar.js';
 import {minuteOfTime, timeOfMinute} from './wallTime.js';
 
 // Built by hand, because a busy day writes hundreds of these at once.
@@ -49,3 +49,29 @@ export const lengthText = minutes =>
   minutes < 60 ? `${minutes} min` : hoursText(minutes / 60);
 
 export const runText = ({number, total}) => `Day ${number} of ${total}`;
+
+// For a small tile: "9 AM", "9:30 AM", or "to 1 AM" for the end of a night.
+export const shortTimeText = ({continues, runsOn, from, to}) =>
+  continues && runsOn
+    ? 'All day'
+    : (continues ? `to ${clockText(to)}` : clockText(from)).replace(':00', '');
+
+export const weekText = (monday, today) => {
+  const sunday = addDays(monday, 6);
+  const month = monday.slice(0, 7) === sunday.slice(0, 7) ? '' : 'MMM ';
+  const year = sunday.slice(0, 4) === today.slice(0, 4) ? '' : ', YYYY';
+  return `${formatDay(monday, 'MMM D')} – ${formatDay(sunday, `${month}D${year}`)}`;
+};
+
+// What a drop did. `name` is whose the visit now is.
+export const moveText = (before, after, name, zone) => {
+  const day = dayOf(after.startAt, zone);
+  const sameDay = before && dayOf(before.startAt, zone) === day;
+  const when = `${sameDay ? '' : `${dayText(day)}, `}${startText(after.startAt, zone)}`;
+  if (before?.assigneeId !== after.assigneeId) {
+    return `${before ? 'Handed to' : 'Booked for'} ${name}, ${when}`;
+  }
+  return before.startAt === after.startAt
+    ? `Now ends at ${startText(after.endAt, zone)}`
+    : `Moved to ${when}`;
+};

@@ -9,15 +9,14 @@ import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
 import {VisitCard} from '~components/schedule/VisitCard';
 import {useVisitMenu} from '~components/schedule/VisitMenu';
 import {dayOf} from '~domain/calendar';
-import {isOpenJob} from '~domain/jobStatus';
 import {overlappingIds} from '~domain/schedule/overlaps';
-import {isRunningOut, seriesEnds} from '~domain/schedule/repeats';
+import {seriesToExtend} from '~domain/schedule/toBook';
 import {byStart, hoursOf} from '~domain/schedule/wallTime';
 import {dayText, hoursText, whenText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
-import {useRelated} from '~hooks/useRecords';
+import {useRelated, useTable} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {countOf} from '~utils/countOf';
 
@@ -39,6 +38,7 @@ export const JobVisits = ({job}) => {
   const own = useRelated('visits', 'jobId', job.id);
   const all = useScheduledVisits();
   const overlapping = useMemo(() => overlappingIds(all), [all]);
+  const jobs = useTable('jobs');
   const people = usePeople();
   const {labelOf} = useVisitChanges();
   const now = useNow();
@@ -54,9 +54,8 @@ export const JobVisits = ({job}) => {
     ),
     ...section('Past', visits.filter(visit => visit.endAt <= now).reverse()),
   ];
-  const endings = seriesEnds(editable && isOpenJob(job) ? visits : [])
-    .filter(last => isRunningOut(last, now))
-    .map(last => (
+  const endings = seriesToExtend(editable ? visits : [], jobs, now).map(
+    last => (
       <Banner
         key={last.id}
         tone="info"
@@ -67,7 +66,8 @@ export const JobVisits = ({job}) => {
           onPress: () => showMenu({id: last.id, step: 'extend'}),
         }}
       />
-    ));
+    ),
+  );
 
   const open = visit =>
     editable

@@ -1,0 +1,70 @@
+// A day in the week strip or the month: its number, and a dot for each of its first visits.
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text, Touch} from '~components/kit';
+import {formatDay} from '~domain/calendar';
+import {useLook} from '~theme';
+import {countOf} from '~utils/countOf';
+import {useDragState} from './drag/dragContext';
+
+export const DayButton = memo(
+  ({day, count, chosen, isToday, named, faint, onPress}) => {
+    const {colors} = useLook();
+    const aimedAt = useDragState(
+      ({target}) => target?.day === day && !target.assigneeId,
+    );
+    const ink = faint ? 'muted' : 'text';
+    const text = {
+      color: chosen ? 'onPrimary' : ink,
+      maxFontSizeMultiplier: 1.3,
+    };
+    return (
+      <Touch
+        label={`${formatDay(day, 'dddd, MMMM D')}, ${countOf(count, 'visit')}`}
+        aria-current={chosen ? 'date' : undefined}
+        accessibilityState={{selected: chosen}}
+        onPress={() => onPress(day)}
+        style={[
+          styles.day,
+          isToday && {borderColor: colors.primary},
+          chosen && {backgroundColor: colors.primary},
+          aimedAt && {boxShadow: `0px 0px 0px 3px ${colors.marker}`},
+        ]}>
+        {named && (
+          <Text {...text} variant="caption">
+            {formatDay(day, 'ddd')}
+          </Text>
+        )}
+        <Text {...text} variant={faint ? 'body' : 'strong'}>
+          {Number(day.slice(8))}
+        </Text>
+        <View style={styles.dots}>
+          {[0, 1, 2].slice(0, count).map(dot => (
+            <View
+              key={dot}
+              style={[
+                styles.dot,
+                {backgroundColor: chosen ? colors.onPrimary : colors.marker},
+              ]}
+            />
+          ))}
+        </View>
+      </Touch>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  day: {
+    flex: 1,
+    minHeight: 44,
+    paddingVertical: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: 10,
+  },
+  dots: {height: 6, flexDirection: 'row', gap: 2},
+  dot: {width: 4, height: 4, borderRadius: 2},
+});

@@ -1,0 +1,141 @@
+// Moves a day's visits to another day: the clashes first, and then the customers to call.
+import {useState} from 'react';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import {
+  Banner,
+  DateField,
+  Field,
+  FormSheet,
+  Icon,
+  ListRow,
+  PickerField,
+  useForm,
+  useFormField,
+} from '~components/kit';
+import {daysInARow} from '~domain/schedule/booking';
+import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
+import {clashesOf} from '~domain/schedule/overlaps';
+import {dayText, timesText} from '~domain/schedule/wording';
+import {field, recordOf} from '~domain/schemas/fields';
+import {useBoard} from './boardContext';
+import {CallListSheet} from './CallListSheet';
+import {ClashBanner} from './ClashBanner';
+import {DAY} from './form/visitValues';
+import {EVERYONE, personOption} from './personOption';
+import {useVisitWrites} from './useVisitWrites';
+
+const VisitChecklist = ({visits, moving}) => {
+  const {zone, jobs, people} = useBoard();
+  const {value: staying, error, setValue} = useFormField('staying');
+  return (
+    <Field
+      label={`Visits to move: ${moving.length}`}
+      error={error}
+      hint={!visits.length && 'Nothing is booked on this day.'}>
+      {visits.map(visit => {
+        const moves = moving.includes(visit);
+        return (
+          <ListRow
+            key={visit.id}
+            role="checkbox"
+            aria-checked={moves}
+            left={<Icon icon={moves ? SquareCheck : Square} size={22} />}
+            title={jobs.get(visit.jobId).title}
+            subtitle={`${timesText(visit, zone)} · ${people.get(visit.assigneeId).name}`}
+            chevron={false}
+            onPress={() =>
+              setValue(
+                moves
+                  ? [...staying, visit.id]
+                  : staying.filter(id => id !== visit.id),
+              )
+            }
+          />
+        );
+      })}
+    </Field>
+  );
+};
+
+const Clashes = ({moving, visits}) => {
+  const {zone} = useBoard();
+  const {to} = useForm().values;
+  if (!moving.length || !DAY.isValidSync(to)) {
+    return null;
+  }
+  const clashes = clashesOf(
+    moving.map(visit => onAnotherDay(visit, to, zone)),
+    visits,
+  );
+  return clashes.length ? (
+    <ClashBanner clashes={clashes} most={Infinity} />
+  ) : (
+    <Banner tone="success" message={`No clashes on ${dayText(to)}.`} />
+  );
+};
+
+export const MoveDaySheet = ({day, personId, visits, onClose}) => {
+  const {zone, jobs, people} = useBoard();
+  const write = useVisitWrites();
+  const [done, setDone] = useState(null);
+  if (done) {
+    return <CallListSheet {...done} onClose={onClose} />;
+  }
+
+  const onDay = visitsStartingOn(visits, day, zone);
+  const working = people.all.filter(
+    ({id}) => id === personId || onDay.some(visit => visit.assigneeId === id),
+  );
+  const offered = ({who}) =>
+    onDay.filter(visit => !who || visit.assigneeId === who);
+  const moving = values =>
+    offered(values).filter(visit => !values.staying.includes(visit.id));
+  const schema = values =>
+    recordOf({
+      to: DAY.notOneOf([day], 'Choose another day.'),
+      staying: field(
+        {},
+        {fault: () => !moving(values).length && 'There is no visit to move.'},
+      ),
+    });
+
+  const move = async values => {
+    const change = moving(values).map(visit => [
+      visit,
+      onAnotherDay(visit, values.to, zone),
+    ]);
+    const undo = await write({change});
+    setDone({day: values.to, moved: change.map(([, after]) => after), undo});
+  };
+
+  return (
+    <FormSheet
+      title="Move this day"
+      subtitle={`${dayText(day)}. Visits keep their times and people.`}
+      initialValues={{
+        who: personId,
+        to: daysInARow(day, 2)[1],
+        staying: onDay
+          .filter(visit => jobs.get(visit.jobId).status === 'completed')
+          .map(visit => visit.id),
+      }}
+      schema={schema}
+      submitLabel="Move"
+      onSubmit={move}
+      onClose={onClose}>
+      {({values}) => (
+        <>
+          <PickerField
+            name="who"
+            label="Whose visits"
+            options={[EVERYONE, ...working.map(personOption)]}
+          />
+          <DateField name="to" label="Move to" />
+          <Clashes moving={moving(values)} visits={visits} />
+          <VisitChecklist visits={offered(values)} moving={moving(values)} />
+        </>
+      )}
+    </FormSheet>
+  );
+};

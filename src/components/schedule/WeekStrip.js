@@ -1,0 +1,63 @@
+// The week's seven days. A tap shows one, a swipe turns the week, and a visit can be dropped on one.
+import {StyleSheet, View} from 'react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {Icon, Text, Touch} from '~components/kit';
+import {formatDay} from '~domain/calendar';
+import {startDayFor} from '~domain/schedule/moves';
+import {useBoard} from './boardContext';
+import {DayButton} from './DayButton';
+import {partAt, useDropZone} from './drag/dragContext';
+import {DragSurface} from './drag/DragSurface';
+
+export const MonthButton = ({day, onPress}) => (
+  <Touch label="Choose a date" onPress={onPress} style={styles.month}>
+    <Text variant="strong" maxFontSizeMultiplier={1.3}>
+      {formatDay(day, 'MMM')}
+    </Text>
+    {CHEVRON}
+  </Touch>
+);
+
+export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
+  const {zone, today} = useBoard();
+  const area = useDropZone({
+    locate: (point, {piece}) => ({
+      day: startDayFor(piece, partAt([...week.keys()], point), zone),
+    }),
+  });
+  return (
+    <DragSurface name="strip" onSwipe={onSwipe} style={styles.strip}>
+      <MonthButton day={day} onPress={onMonth} />
+      <View
+        ref={area}
+        testID="week strip"
+        collapsable={false}
+        style={styles.days}>
+        {[...week].map(([each, pieces], index) => (
+          <DayButton
+            named
+            key={index}
+            day={each}
+            count={pieces.length}
+            chosen={marksDay && each === day}
+            isToday={each === today}
+            onPress={onDay}
+          />
+        ))}
+      </View>
+    </DragSurface>
+  );
+};
+
+const CHEVRON = <Icon icon={ChevronDown} size={14} color="muted" />;
+
+const styles = StyleSheet.create({
+  strip: {flexDirection: 'row'},
+  month: {
+    width: 44,
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  days: {flex: 1, flexDirection: 'row'},
+});

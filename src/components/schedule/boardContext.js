@@ -1,0 +1,8 @@
+// What every view of the schedule shares: `zone`, `today`, `jobs`, `people`, `labelOf`,
+// `editable`, and the actions `open(visit)`, `showMenu({id})`, `book(target)`,
+// `showDay(day)` and `showPerson(id)`.
+import {createContext, useContext} from 'react';
+
+export const BoardContext = createContext(null);
+
+export const useBoard = () => useContext(BoardContext);

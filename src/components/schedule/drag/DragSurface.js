@@ -1,0 +1,51 @@
+// An area in which a Grip can be held and dragged, and which can be swiped sideways.
+// The gestures are here and not on each visit, so a drag outlives its visit scrolling away.
+import {useEffect, useMemo, useRef} from 'react';
+import {View} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import {claimTouches} from '~native/dragTouches';
+import {useSteady} from '../useSteady';
+import {useDrag} from './dragContext';
+import {dragGesture, swipeGesture} from './gestures';
+
+export const DragSurface = ({
+  name,
+  drags = false,
+  onSwipe,
+  style,
+  children,
+}) => {
+  const drag = useDrag();
+  const view = useRef(null);
+  const swipes = Boolean(onSwipe);
+  const swipe = useSteady(onSwipe);
+  const configs = useMemo(
+    () => ({
+      drag: {...dragGesture(drag), enabled: drags, testID: `${name} drag`},
+      swipe: {...swipeGesture(swipe), enabled: swipes, testID: `${name} swipe`},
+    }),
+    [drag, drags, swipe, swipes, name],
+  );
+  const gesture = useCompetingGestures(
+    usePanGesture(configs.drag),
+    usePanGesture(configs.swipe),
+  );
+
+  useEffect(
+    () => claimTouches(view.current, {isDragging: drag.isHeld, swipes}),
+    [drag, swipes],
+  );
+  useEffect(() => drag.cancel, [drag]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View ref={view} collapsable={false} style={style}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+};

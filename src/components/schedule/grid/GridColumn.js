@@ -1,0 +1,92 @@
+// One person's day on the time grid: its empty slots, its visits and the now line.
+import {memo, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {sideBySide} from '~domain/schedule/days';
+import {slotAt} from '~domain/schedule/dragging';
+import {minuteOn} from '~domain/schedule/wallTime';
+import {dayText} from '~domain/schedule/wording';
+import {useNow} from '~hooks/useNow';
+import {useLook} from '~theme';
+import {useBoard} from '../boardContext';
+import {Grip} from '../drag/Grip';
+import {frameOf} from './geometry';
+import {VisitBlock} from './VisitBlock';
+
+const NowLine = ({day, minuteHeight}) => {
+  const top = minuteOn(day, useNow(), useBoard().zone) * minuteHeight;
+  const backgroundColor = useLook().colors.danger;
+  return (
+    <View
+      testID="now line"
+      pointerEvents="none"
+      style={[styles.now, {top, backgroundColor}]}
+    />
+  );
+};
+
+const EmptySlots = ({column, minuteHeight}) => {
+  const {day, assigneeId} = column;
+  const {people, book} = useBoard();
+  const backgroundColor = useLook().colors.tile;
+  const touched = useRef(null);
+  const [shown, setShown] = useState(null);
+
+  // A keyboard or a screen reader touches no time, and the form then suggests one.
+  const touch = ({locationY}) => {
+    touched.current = locationY >= 0 ? slotAt(locationY / minuteHeight) : null;
+    setShown(touched.current);
+  };
+
+  return (
+    <>
+      {shown && (
+        <View
+          style={[
+            frameOf(
+              {top: shown.from, bottom: shown.to, lane: 0, lanes: 1},
+              minuteHeight,
+            ),
+            {backgroundColor},
+          ]}
+        />
+      )}
+      <Grip
+        label={`Book ${people.get(assigneeId).name} on ${dayText(day)}`}
+        item={{column}}
+        onPressIn={touch}
+        onPressOut={() => setShown(null)}
+        onPress={() => book({day, assigneeId, ...touched.current})}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+};
+
+export const GridColumn = memo(({column, minuteHeight, width}) => {
+  const {today, editable, people} = useBoard();
+  const borderColor = useLook().colors.border;
+  const pieces = useMemo(() => sideBySide(column.pieces), [column]);
+  return (
+    <View style={[styles.column, {borderColor}]}>
+      {editable && people.get(column.assigneeId).status !== 'removed' && (
+        <EmptySlots column={column} minuteHeight={minuteHeight} />
+      )}
+      {pieces.map(piece => (
+        <VisitBlock
+          key={piece.visit.id}
+          piece={piece}
+          minuteHeight={minuteHeight}
+          columnWidth={width}
+        />
+      ))}
+      {column.day === today && (
+        <NowLine day={today} minuteHeight={minuteHeight} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: {flex: 1, borderLeftWidth: 1},
+  now: {position: 'absolute', left: -1, right: 0, height: 2, marginTop: -1},
+});

@@ -1,0 +1,157 @@
+// Hours down the side and `columns` across. A column is `{day, assigneeId, pieces}`.
+import {memo, useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Text} from '~components/kit';
+import {draggedTo, drawnBetween, slotUnder} from '~domain/schedule/dragging';
+import {WORKING_DAY} from '~domain/schedule/freeSlots';
+import {minuteOn} from '~domain/schedule/wallTime';
+import {clockText} from '~domain/schedule/wording';
+import {useDevice} from '~hooks/useDevice';
+import {useLook} from '~theme';
+import {useBoard} from '../boardContext';
+import {partAt, useDropZone} from '../drag/dragContext';
+import {DragSurface} from '../drag/DragSurface';
+import {useEdgeScroll} from '../drag/useEdgeScroll';
+import {useSteady} from '../useSteady';
+import {GUTTER, useMinuteHeight} from './geometry';
+import {GridColumn} from './GridColumn';
+import {Landing} from './Landing';
+
+const HOURS = Array.from({length: 24}, (_, hour) =>
+  clockText(hour * 60).replace(':00', ''),
+);
+const SIDE_EDGE = 24;
+const SIDE_WAIT_MS = 500;
+
+const Hours = memo(({height}) => {
+  const borderColor = useLook().colors.border;
+  return HOURS.map(hour => (
+    <View key={hour} aria-hidden style={[styles.hour, {height, borderColor}]}>
+      <Text variant="caption" color="muted" allowFontScaling={false}>
+        {hour}
+      </Text>
+    </View>
+  ));
+});
+
+// `onSide(direction)` runs when a drag rests at the left or right edge.
+export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
+  const {zone, today, editable} = useBoard();
+  const {now} = useDevice();
+  const minuteHeight = useMinuteHeight();
+  const scroller = useRef(null);
+  const scrollTo = y => scroller.current?.scrollTo({y, animated: false});
+  const {offset, watch, hover} = useEdgeScroll(scrollTo);
+  const minuteAt = ({y}) => (y + offset.current) / minuteHeight;
+  const grabbed = useRef(0);
+  const rested = useRef(0);
+  const height = useRef(0);
+
+  const area = useDropZone({
+    begin: point => {
+      grabbed.current = minuteAt(point);
+    },
+    hover: (point, ms) => {
+      hover(point, ms);
+      const side = (point.x > point.width - SIDE_EDGE) - (point.x < GUTTER);
+      rested.current = side ? rested.current + ms : 0;
+      if (rested.current > SIDE_WAIT_MS) {
+        rested.current = 0;
+        onSide?.(side);
+      }
+    },
+    locate: (point, {piece, column}) => {
+      const {day, assigneeId} = column ?? partAt(columns, point, GUTTER);
+      const minute = minuteAt(point);
+      if (piece) {
+        return draggedTo(
+          piece,
+          grabbed.current,
+          {day, assigneeId, minute},
+          zone,
+        );
+      }
+      return {
+        day,
+        assigneeId,
+        ...(column ? drawnBetween(grabbed.current, minute) : slotUnder(minute)),
+      };
+    },
+  });
+
+  // Opens on the first visit, or far enough down to show the now line.
+  const showWork = useSteady(({unlessInView}) => {
+    const pieces = columns.flatMap(column => column.pieces);
+    const [top, bottom] = [0, height.current].map(y => minuteAt({y}));
+    const inView = piece => piece.to > top && piece.from < bottom;
+    if (unlessInView && (!pieces.length || pieces.some(inView))) {
+      return;
+    }
+    const starts = pieces
+      .filter(piece => !piece.continues || pieces.length === 1)
+      .map(piece => piece.from);
+    const first = starts.length ? Math.min(...starts) : WORKING_DAY.from;
+    const span = bottom - top;
+    const opening = Math.min(
+      first,
+      Math.max(WORKING_DAY.from, first - span / 2),
+    );
+    const last = Math.max(WORKING_DAY.to, ...starts);
+    const present = columns.every(column => column.day === today)
+      ? minuteOn(today, now(), zone)
+      : 0;
+    scrollTo(
+      Math.max(0, opening - 45, present < last ? present + 120 - span : 0) *
+        minuteHeight,
+    );
+  });
+  const firstDay = columns[0].day;
+  useEffect(() => showWork({unlessInView: true}), [firstDay, showWork]);
+
+  const measure = ({nativeEvent}) => {
+    const opening = !height.current;
+    height.current = nativeEvent.layout.height;
+    if (opening) {
+      showWork({unlessInView: false});
+    }
+  };
+
+  return (
+    <View
+      ref={area}
+      testID="time grid"
+      collapsable={false}
+      onLayout={measure}
+      style={styles.fill}>
+      <ScrollView ref={scroller} tabIndex={0} {...watch}>
+        <DragSurface name="grid" drags={editable} onSwipe={onSwipe}>
+          <Hours height={minuteHeight * 60} />
+          <View style={styles.columns}>
+            {columns.map((column, index) => (
+              <GridColumn
+                key={index}
+                column={column}
+                minuteHeight={minuteHeight}
+                width={(width - GUTTER) / columns.length}
+              />
+            ))}
+            <Landing columns={columns} minuteHeight={minuteHeight} />
+          </View>
+        </DragSurface>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  hour: {paddingLeft: 4, paddingTop: 2, borderTopWidth: 1},
+  columns: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: GUTTER,
+    right: 0,
+    flexDirection: 'row',
+  },
+});

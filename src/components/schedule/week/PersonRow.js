@@ -1,0 +1,67 @@
+// One person's week, on a wide screen.
+import {StyleSheet, View} from 'react-native';
+import {piecesOf} from '~domain/schedule/days';
+import {startDayFor} from '~domain/schedule/moves';
+import {useLook} from '~theme';
+import {useBoard} from '../boardContext';
+import {partAt, useDropZone} from '../drag/dragContext';
+import {PersonHeading} from '../PersonHeading';
+import {VisitChips} from './VisitChips';
+import {WeekCell} from './WeekCell';
+
+export const NAME_WIDTH = 72;
+
+export const PersonRow = ({person, week, within}) => {
+  const {zone, showDay, showPerson} = useBoard();
+  const borderColor = useLook().colors.border;
+  const days = [...week].map(([day, all]) => ({
+    day,
+    pieces: piecesOf(all, person.id),
+  }));
+  const area = useDropZone({
+    within,
+    locate: (point, {piece}) => ({
+      day: startDayFor(piece, partAt(days, point, NAME_WIDTH).day, zone),
+      assigneeId: person.id,
+    }),
+  });
+  return (
+    <View ref={area} collapsable={false} style={[styles.row, {borderColor}]}>
+      <PersonHeading
+        narrow
+        person={person}
+        pieces={days.flatMap(({pieces}) => pieces)}
+        style={styles.name}
+      />
+      {days.map(({day, pieces}, index) => (
+        <WeekCell key={index} day={day} person={person} style={styles.cell}>
+          <VisitChips
+            pieces={pieces}
+            most={4}
+            onMore={() => {
+              showPerson(person.id);
+              showDay(day);
+            }}
+          />
+        </WeekCell>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', borderBottomWidth: 1},
+  name: {
+    width: NAME_WIDTH,
+    padding: 8,
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+  },
+  cell: {
+    flex: 1,
+    flexDirection: 'row',
+    paddingTop: 2,
+    paddingBottom: 24,
+    borderLeftWidth: 1,
+  },
+});

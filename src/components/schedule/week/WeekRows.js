@@ -1,0 +1,33 @@
+// The scrolling rows of a week. `renderRow(row, within)` gets the zone that clips the row's own.
+import {useRef} from 'react';
+import {View} from 'react-native';
+import {List} from '~components/kit';
+import {useBoard} from '../boardContext';
+import {useDropZone} from '../drag/dragContext';
+import {DragSurface} from '../drag/DragSurface';
+import {useEdgeScroll} from '../drag/useEdgeScroll';
+
+export const WeekRows = ({rows, renderRow, onSwipe}) => {
+  const {editable} = useBoard();
+  const list = useRef(null);
+  const {watch, hover} = useEdgeScroll(offset =>
+    list.current?.scrollToOffset({offset, animated: false}),
+  );
+  const area = useDropZone({hover});
+  return (
+    <View ref={area} collapsable={false} style={FILL}>
+      <DragSurface name="week" drags={editable} onSwipe={onSwipe} style={FILL}>
+        <List
+          ref={list}
+          data={rows}
+          gap={0}
+          padding={0}
+          renderRow={row => renderRow(row, area)}
+          {...watch}
+        />
+      </DragSurface>
+    </View>
+  );
+};
+
+const FILL = {flex: 1};

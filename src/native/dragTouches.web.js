@@ -1,0 +1,45 @@
+// What a phone's gesture system does by itself: a drag or a swipe neither scrolls nor clicks.
+
+// A mouse does not scroll by dragging, so it need not wait.
+export const holdsToDrag = matchMedia('(any-pointer: coarse)').matches;
+
+// Gives the function that ends the claim.
+export const claimTouches = (node, {isDragging, swipes}) => {
+  const listening = new AbortController();
+  const on = (type, listener) =>
+    node.addEventListener(type, listener, {
+      capture: true,
+      passive: false,
+      signal: listening.signal,
+    });
+  let dragged = false;
+  let start;
+  let sideways;
+
+  const holdStill = event => {
+    const [{clientX, clientY}] = event.touches;
+    sideways ??=
+      Math.abs(clientX - start.clientX) > Math.abs(clientY - start.clientY);
+    if (event.cancelable && (isDragging() || (swipes && sideways))) {
+      event.preventDefault();
+    }
+  };
+
+  on('touchstart', event => {
+    [start] = event.touches;
+    sideways = undefined;
+    // A touch stays with its first element, even after that has left the page.
+    event.target.ontouchmove = holdStill;
+  });
+  on('touchmove', holdStill);
+  on('pointerup', () => {
+    dragged = isDragging();
+  });
+  on(
+    'touchend',
+    event => dragged && event.cancelable && event.preventDefault(),
+  );
+  on('click', event => dragged && event.detail > 0 && event.stopPropagation());
+  on('contextmenu', event => isDragging() && event.preventDefault());
+  return () => listening.abort();
+};

@@ -1,0 +1,53 @@
+// The chosen view, with the tray beside or under it.
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {DayView} from '~components/schedule/DayView';
+import {ListView} from '~components/schedule/ListView';
+import {Tray} from '~components/schedule/Tray';
+import {WeekView} from '~components/schedule/WeekView';
+import {useLayout} from '~hooks/useLayout';
+
+const Calendar = ({
+  shown: {view, day, week, crew, visits, setDay, turn},
+  width,
+}) => {
+  const {wide, short} = useLayout();
+  if (view === 'list') {
+    return <ListView day={day} visits={visits} onDay={setDay} onSwipe={turn} />;
+  }
+  return view === 'week' ? (
+    <WeekView {...{week, crew, width}} across={wide || short} onSwipe={turn} />
+  ) : (
+    <DayView {...{day, crew, width}} pieces={week.get(day)} onSwipe={turn} />
+  );
+};
+
+export const ScheduleBody = ({shown, tray, onChoose}) => {
+  const [width, setWidth] = useState(0);
+  return (
+    <View style={[styles.body, tray.beside && styles.across]}>
+      <View
+        style={styles.calendar}
+        onLayout={({nativeEvent}) =>
+          setWidth(nativeEvent.layout.width || width)
+        }>
+        {width > 0 && <Calendar shown={shown} width={width} />}
+      </View>
+      {tray.open && (
+        <Tray
+          entries={tray.entries}
+          beside={tray.beside}
+          placeable={shown.view !== 'list'}
+          chosenId={tray.chosen?.id}
+          onChoose={onChoose}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {flex: 1, gap: 8},
+  across: {flexDirection: 'row'},
+  calendar: {flex: 1},
+});

@@ -1,0 +1,90 @@
+// The controls over the calendar. A phone keeps the rarer ones in the header's menu.
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Users from 'lucide-react-native/icons/users';
+import {Chip, IconButton, Row, Stack} from '~components/kit';
+import {useBoard} from '~components/schedule/boardContext';
+import {ViewSwitch} from '~components/schedule/ViewSwitch';
+import {MonthButton, WeekStrip} from '~components/schedule/WeekStrip';
+import {useLayout} from '~hooks/useLayout';
+
+export const ScheduleControls = ({shown, tray, onSheet}) => {
+  const {view, day, today} = shown;
+  const {editable, people} = useBoard();
+  const {wide, short} = useLayout();
+  const roomy = wide && !short;
+  const period = view === 'day' ? 'day' : 'week';
+  const pickDate = () => onSheet('month');
+
+  // A week in seven columns has its own headings.
+  const strip = !(view === 'week' && (wide || short)) && (
+    <WeekStrip
+      week={shown.week}
+      day={day}
+      marksDay={view !== 'week'}
+      onDay={view === 'week' ? shown.showDay : shown.setDay}
+      onMonth={pickDate}
+      onSwipe={shown.turnWeek}
+    />
+  );
+
+  return (
+    <Stack gap={2}>
+      <Row wrap gap={0} style={LINE}>
+        <ViewSwitch view={view} onChange={shown.setView} />
+        <Row gap={0}>
+          {roomy && (
+            <IconButton
+              icon={ChevronLeft}
+              label={`Previous ${period}`}
+              onPress={() => shown.turn(-1)}
+            />
+          )}
+          <Chip label="Today" onPress={() => shown.setDay(today)} />
+          {roomy && (
+            <IconButton
+              icon={ChevronRight}
+              label={`Next ${period}`}
+              onPress={() => shown.turn(1)}
+            />
+          )}
+        </Row>
+        {!strip && <MonthButton day={day} onPress={pickDate} />}
+        <Stack grow>{short && strip}</Stack>
+        {roomy && shown.filters && (
+          <Chip
+            icon={Users}
+            label={
+              shown.personId
+                ? people.get(shown.personId).name.split(/[ @]/)[0]
+                : 'Everyone'
+            }
+            selected={Boolean(shown.personId)}
+            onPress={() => onSheet('person')}
+          />
+        )}
+        {roomy && editable && view !== 'week' && (
+          <Chip
+            icon={CloudRain}
+            label="Move this day"
+            onPress={() => onSheet('move')}
+          />
+        )}
+        {editable && (
+          <Chip
+            label="To book"
+            count={tray.count}
+            tone={tray.count ? 'warning' : 'neutral'}
+            selected={tray.open}
+            aria-expanded={tray.open}
+            onPress={tray.toggle}
+          />
+        )}
+      </Row>
+      {!short && strip}
+    </Stack>
+  );
+};
+
+const LINE = {columnGap: 6};

@@ -1,0 +1,60 @@
+// Whichever of the schedule's sheets is open.
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Users from 'lucide-react-native/icons/users';
+import {ActionSheet, PickerPanel} from '~components/kit';
+import {useBoard} from '~components/schedule/boardContext';
+import {MonthSheet} from '~components/schedule/MonthSheet';
+import {MoveDaySheet} from '~components/schedule/MoveDaySheet';
+import {EVERYONE, personOption} from '~components/schedule/personOption';
+import {dayText} from '~domain/schedule/wording';
+
+export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
+  const {day, personId} = shown;
+  const {people, editable} = useBoard();
+  const close = () => onSheet(null);
+
+  switch (sheet) {
+    case 'month':
+      return (
+        <MonthSheet
+          day={day}
+          visits={shown.visits}
+          onDay={shown.setDay}
+          onClose={close}
+        />
+      );
+    case 'move':
+      return <MoveDaySheet {...{day, personId, visits}} onClose={close} />;
+    case 'person':
+      return (
+        <PickerPanel
+          title="Whose schedule"
+          options={[EVERYONE, ...people.bookable.map(personOption)]}
+          value={personId}
+          onChange={shown.setPersonId}
+          onClose={close}
+        />
+      );
+    default:
+      return (
+        <ActionSheet
+          title="Schedule options"
+          onClose={close}
+          actions={[
+            shown.filters && {
+              label: 'Filter by person',
+              detail: `Showing ${personId ? people.get(personId).name : 'everyone'}`,
+              icon: Users,
+              onPress: () => onSheet('person'),
+            },
+            editable && {
+              label: 'Move this day',
+              detail: `${dayText(day)}, for rain or sickness`,
+              icon: CloudRain,
+              onPress: () => onSheet('move'),
+            },
+          ]}
+        />
+      );
+  }
+};

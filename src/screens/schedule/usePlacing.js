@@ -1,0 +1,41 @@
+// What happens when a visit, a job or nothing yet is put on the calendar.
+import {useNavigation} from '@react-navigation/native';
+import {showingFailure} from '~components/kit';
+import {useOverlapText} from '~components/schedule/useOverlapText';
+import {useVisitWrites} from '~components/schedule/useVisitWrites';
+import {droppedOn} from '~domain/schedule/moves';
+import {timeOfMinute} from '~domain/schedule/wallTime';
+import {moveText} from '~domain/schedule/wording';
+import {useBusiness} from '~hooks/useRecords';
+
+export const usePlacing = (visits, people, personId) => {
+  const navigation = useNavigation();
+  const {timeZone} = useBusiness();
+  const write = useVisitWrites();
+  const overlapText = useOverlapText(visits);
+
+  const openForm = (job, {day, assigneeId = personId, from, to}) =>
+    navigation.navigate('VisitForm', {
+      ...(day && {day}),
+      ...(job && {jobId: job.id}),
+      ...(assigneeId && {assigneeId}),
+      ...(to && {time: timeOfMinute(from), minutes: String(to - from)}),
+    });
+
+  return ({visit, job}, target) =>
+    showingFailure(() => {
+      if (!visit && !(job && target.to)) {
+        return openForm(job, target);
+      }
+      const placed = droppedOn(visit ?? {jobId: job.id}, target, timeZone);
+      const {name} = people.get(placed.assigneeId);
+      const told = [
+        moveText(visit, placed, name, timeZone),
+        overlapText(placed),
+      ];
+      return write(
+        visit ? {change: [[visit, placed]]} : {add: [placed]},
+        told.filter(Boolean).join('. '),
+      );
+    });
+};

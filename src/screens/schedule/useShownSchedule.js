@@ -1,0 +1,64 @@
+// What the schedule is showing: which view, day and people, and their visits.
+import {useEffect, useMemo, useState} from 'react';
+import {DAY} from '~components/schedule/form/visitValues';
+import {useSteady} from '~components/schedule/useSteady';
+import {addDays, startOfWeek} from '~domain/calendar';
+import {piecesByDay, piecesOf} from '~domain/schedule/days';
+import {useAccount} from '~hooks/useAccount';
+import {useToday} from '~hooks/useNow';
+import {usePreference} from '~hooks/usePreference';
+
+const dayIn = params =>
+  DAY.isValidSync(params?.day) ? DAY.cast(params.day) : null;
+
+export const useShownSchedule = (params, allVisits, people) => {
+  const {business, memberId, can} = useAccount();
+  const office = can('runJobs');
+  const today = useToday();
+  const [view, setView] = usePreference(
+    'scheduleView',
+    office ? 'day' : 'list',
+  );
+  const [filter, setPersonId] = useState(null);
+  const personId = office ? filter : memberId;
+
+  // With no day chosen, a screen left open overnight moves on to the new day.
+  const [chosenDay, setChosenDay] = useState(() => dayIn(params));
+  useEffect(() => setChosenDay(current => dayIn(params) ?? current), [params]);
+  const day = chosenDay ?? today;
+  const setDay = useSteady(next => setChosenDay(next === today ? null : next));
+
+  const visits = useMemo(
+    () => allVisits.filter(visit => !personId || visit.assigneeId === personId),
+    [allVisits, personId],
+  );
+  const monday = startOfWeek(day);
+  const week = useMemo(
+    () => piecesByDay(visits, monday, 7, business.timeZone),
+    [visits, monday, business.timeZone],
+  );
+  // Someone who has left keeps a column while visits of theirs are in view.
+  const crew = useMemo(() => {
+    const pieces = [...week.values()].flat();
+    return personId
+      ? [people.get(personId)]
+      : people.all.filter(
+          ({id, status}) => status !== 'removed' || piecesOf(pieces, id).length,
+        );
+  }, [people, personId, week]);
+
+  return {
+    ...{view, today, day, monday, personId, visits, week, crew},
+    ...{setView, setDay, setPersonId},
+    filters: office && people.all.length > 1,
+    turn: useSteady(way =>
+      setDay(addDays(day, view === 'day' ? way : way * 7)),
+    ),
+    turnWeek: way => setDay(addDays(day, way * 7)),
+    showDay: useSteady(next => {
+      setDay(next);
+      setView('day');
+    }),
+    showPerson: useSteady(id => setPersonId(id === filter ? null : id)),
+  };
+};

@@ -1,0 +1,76 @@
+// A finger on the schedule in a browser.
+import {minuteOfTime} from '../domain/schedule/wallTime.js';
+import {button} from './browser.js';
+
+export const tile = (page, title) => button(page, new RegExp(`^${title}, `));
+
+export const radio = (scope, name) =>
+  scope.getByRole('radio', {name, exact: typeof name === 'string'});
+
+export const openSchedule = async page => {
+  await page.getByRole('tab', {name: 'Schedule'}).tap();
+  await radio(page, 'Day').waitFor();
+  return page;
+};
+
+// `down` is a share of the height.
+export const pointIn = async (locator, down = 0.5) => {
+  await locator.waitFor();
+  const {x, y, width, height} = await locator.boundingBox();
+  return {x: x + width / 2, y: y + height * down};
+};
+
+// `column` is a part of its name, such as "Ann" or "Thu".
+export const slotOf = (page, column, time) =>
+  pointIn(
+    button(page.getByTestId('time grid'), new RegExp(`^Book .*${column}`)),
+    (minuteOfTime(time) + 5) / (24 * 60),
+  );
+
+const touchDown = async (page, start) => {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  let at = start;
+  await send('touchStart', start);
+  return {
+    moveTo: async to => {
+      for (const share of [0.25, 0.5, 0.75, 1]) {
+        await send('touchMove', {
+          x: at.x + (to.x - at.x) * share,
+          y: at.y + (to.y - at.y) * share,
+        });
+      }
+      at = to;
+    },
+    release: () => send('touchEnd'),
+  };
+};
+
+// Gives the finger once the hold has counted. The page's own timers run in order, however slow it is.
+export const hold = async (page, point) => {
+  const finger = await touchDown(page, point);
+  await page.evaluate(
+    () =>
+      new Promise(done => requestAnimationFrame(() => setTimeout(done, 320))),
+  );
+  return finger;
+};
+
+export const drag = async (page, from, to) => {
+  const finger = await hold(page, await from);
+  await finger.moveTo(await to);
+  await finger.release();
+};
+
+// `way` is 1 for onward and -1 for back.
+export const swipe = async (
+  page,
+  way,
+  over = page.getByTestId('time grid'),
+) => {
+  const {x, y} = await pointIn(over);
+  const finger = await touchDown(page, {x: x + way * 90, y});
+  await finger.moveTo({x: x - way * 90, y});
+  await finger.release();
+};
