@@ -12,7 +12,13 @@ import {
   sentInvoice,
 } from '../testing/api.js';
 import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {
+  openJobTab,
+  pictureFile,
+  tapAndChoose,
+} from '../testing/documentScreens.js';
 import {linkFor} from '../testing/mailbox.js';
+import {plainPicture} from '../testing/pictures.js';
 import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});
@@ -35,6 +41,14 @@ const renameUnsent = async (page, name) => {
   await input(page, 'Your name').fill(name);
   await button(page, 'Save').tap();
   await see(page, 'Name saved');
+};
+
+const sharedBy = async (page, label) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, label).tap(),
+  ]);
+  return fs.readFileSync(await download.path());
 };
 
 test('a confirmation link in a second tab moves both tabs on', async () => {
@@ -104,15 +118,24 @@ test("an invite skips setup and keeps the last user's unsent work, and a removed
   await page.getByRole('heading', {name: 'Profile'}).waitFor();
   assert.equal(await page.getByText('Business details').count(), 0);
   const {member} = await clientFor(rig.site, {email}).get('/me');
+  const job = await newJob(owner, {assigneeIds: [member.id]});
+  await openJobTab(page, job, 'Documents');
+  await tapAndChoose(
+    page,
+    button(page, 'Receipt'),
+    pictureFile(await plainPicture('ivory')),
+  );
+  await input(page, 'Amount').fill('42.10');
+  await button(page, 'Save receipt').tap();
+  await button(page, /^Receipt, .*Pending/).waitFor();
   await owner.delete(`/members/${member.id}`);
   await see(page, 'You are no longer on this team');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Share a copy').tap(),
-  ]);
-  const copy = fs.readFileSync(await download.path(), 'utf8');
+  const copy = String(await sharedBy(page, 'Share a copy'));
+  assert.match(copy, /Receipt .*of \$42\.10 for Water heater swap/);
   assert.match(copy, /Name: Théo Žák/);
   assert.doesNotMatch(copy, /Olive Oak/);
+  const picture = await sharedBy(page, 'Share 1 unsent file');
+  assert.equal(picture.toString('hex', 0, 2), 'ffd8');
 
   await page.unrouteAll();
   await button(page, 'Sign out').tap();
@@ -121,6 +144,9 @@ test("an invite skips setup and keeps the last user's unsent work, and a removed
     async () => (await owner.get('/me')).member.name === 'Olive Oak',
     "the owner's unsent change",
   );
+  await page.goto('unsent');
+  await see(page, 'Everything is sent');
+  assert.equal(await button(page, /^Share/).count(), 0);
 });
 
 test('settings change the business, lock what must stay, and work when read-only', async () => {

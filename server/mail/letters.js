@@ -33,6 +33,6 @@ export const LETTERS = {
   invite: linkLetter('invite', ({businessName, inviterName}) => ({
     subject: `Join ${businessName} on Field Service`,
     before: `${inviterName} has invited you to join\n${businessName}.`,
-    after: `The link works once, for ${INVITE_DAYS} days.`,
+    after: `The link works once, for ${INVITE_DAYS} days. Once you have joined, sign in to the phone app with this address.`,
   })),
 };

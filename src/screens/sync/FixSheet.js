@@ -27,7 +27,9 @@ const InvoiceAsItStands = ({invoice, seenTotal}) => {
       ))}
       <ValueLine label="Tax" value={money(invoice.tax)} />
       <ValueLine strong label="Total" value={money(invoice.total)} />
-      <ValueLine label="When you sent it" value={money(seenTotal)} />
+      {seenTotal !== invoice.total && (
+        <ValueLine label="When you sent it" value={money(seenTotal)} />
+      )}
     </TitledCard>
   );
 };
