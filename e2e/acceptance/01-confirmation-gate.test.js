@@ -43,6 +43,7 @@ test('Check 1: Confirmation gate', async () => {
   await input(page, 'Labor cost per hour').fill('40');
   await button(page, 'Create business').tap();
   await page.getByRole('heading', {name: 'Dashboard'}).waitFor();
+  await see(page, /^Free trial: 30 days left$/);
 
   const business = await clientFor(rig.site, {email}).get('/business');
   assert.deepEqual(

@@ -1,12 +1,13 @@
 // Carrying out a request to delete an account. Each step is safe to repeat, and
 // the user's row goes last, so that a run that was cut short can be run again.
 import fs from 'node:fs/promises';
-import path from 'node:path';
 import {runStep} from '../../domain/operations/index.js';
 import {recordsWhere} from '../db/records.js';
+import {pathOf} from '../files/store.js';
 import {commit} from '../http/write.js';
+import {clearThrottle} from './throttle.js';
 
-export const ERASED_NAME = 'Former team member';
+const ERASED_NAME = 'Former team member';
 
 // Oldest first. `role` and `businessName` are null for someone in no business.
 export const deletionRequests = db =>
@@ -81,7 +82,8 @@ const eraseBusiness = async ({db, settings}, businessId) => {
     for (const {name} of owned) {
       await tx.deleteFrom(name).where('businessId', '=', businessId).execute();
     }
-    await fs.rm(path.join(settings.dataDir, 'files', businessId), {
+    await clearThrottle(tx, `mail ${businessId}`);
+    await fs.rm(pathOf({settings}, businessId), {
       recursive: true,
       force: true,
     });

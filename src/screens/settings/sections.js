@@ -1,5 +1,4 @@
 // The cards of Settings, top to bottom. `needs` is the ability that shows one.
-import {FileSettings} from '~screens/documents/UploadsPage';
 import {ReminderSettings} from '~screens/reminders/ReminderSettings';
 import {FileSettings} from '../documents/UploadsPage';
 import {AccountSection} from './AccountSection';
