@@ -1,5 +1,5 @@
 // The system's date or time picker. Values are 'YYYY-MM-DD' and 'HH:mm', with no time zone.
-import {useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {Keyboard, Platform, Pressable, Text} from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
@@ -24,6 +24,21 @@ const toDate = (mode, value) =>
   value
     ? moment(mode === 'time' ? `2001-01-10T${value}` : value).toDate()
     : new Date();
+
+// Android's dialog goes back to its first value whenever one of these props is new.
+const Picker = ({mode, value, display, onChoose, setOpen}) => {
+  const latest = useRef(onChoose);
+  latest.current = onChoose;
+  return (
+    <DateTimePicker
+      mode={mode}
+      display={display}
+      value={useMemo(() => toDate(mode, value), [mode, value])}
+      onValueChange={useCallback((_, chosen) => latest.current(chosen), [])}
+      onDismiss={useCallback(() => setOpen(false), [setOpen])}
+    />
+  );
+};
 
 export const DateTimeInput = ({
   mode,
@@ -51,7 +66,7 @@ export const DateTimeInput = ({
     setOpen(!open);
   };
 
-  const choose = (_, chosen) => {
+  const choose = chosen => {
     setOpen(inline && mode === 'time');
     onChange(moment(chosen).format(stored));
   };
@@ -69,12 +84,10 @@ export const DateTimeInput = ({
         <Text style={textStyle}>{text}</Text>
       </Pressable>
       {open && (
-        <DateTimePicker
-          mode={mode}
-          value={date}
+        <Picker
+          {...{mode, value, setOpen}}
           display={inline ? display : 'default'}
-          onValueChange={choose}
-          onDismiss={() => setOpen(false)}
+          onChoose={choose}
         />
       )}
     </>

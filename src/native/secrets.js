@@ -3,9 +3,14 @@ import * as Keychain from 'react-native-keychain';
 
 const ENTRY = {service: 'field-service.tokens'};
 
+// Android's keystore can lose the entry's key. Only a new sign-in mends that.
+const UNREADABLE = ['E_INTERNAL_ERROR', 'E_AUTH_INVALIDATED'];
+
 export const secrets = {
   read: async () => {
-    const found = await Keychain.getGenericPassword(ENTRY);
+    const found = await Keychain.getGenericPassword(ENTRY).catch(error =>
+      UNREADABLE.includes(error.code) ? false : Promise.reject(error),
+    );
     return found ? JSON.parse(found.password) : {};
   },
   write: async tokens => {

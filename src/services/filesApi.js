@@ -22,8 +22,6 @@ export const createFilesApi = ({http, files}, memberId) => ({
       method: 'POST',
       url: pathOf(id),
       data: form,
-      // In place of axios's default for a POST. Each platform adds the boundary.
-      headers: {'Content-Type': 'multipart/form-data'},
       // A slow upload takes as long as it needs. The caller watches for a stall.
       timeout: 0,
       signal,

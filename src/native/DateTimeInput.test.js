@@ -1,0 +1,43 @@
+import {Platform} from 'react-native';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import DateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {DateTimeInput} from './DateTimeInput';
+
+test('a day chosen late in the evening stays that day, and a redraw leaves the open picker alone', async () => {
+  const evening = new Date(2026, 2, 1, 23, 30);
+  const onChange = jest.fn();
+  let answer;
+  DateDialog.open.mockImplementation(
+    () => new Promise(resolve => (answer = resolve)),
+  );
+  const field = () => (
+    <DateTimeInput
+      mode="date"
+      label="Due"
+      value=""
+      onChange={day => onChange(day)}
+    />
+  );
+  render(field());
+  fireEvent.press(screen.getByRole('button', {name: 'Due'}));
+  screen.rerender(field());
+  if (Platform.OS === 'android') {
+    expect(DateDialog.open).toHaveBeenCalledTimes(1);
+    answer({action: 'dateSetAction', timestamp: evening.getTime()});
+  } else {
+    fireEvent(
+      screen.UNSAFE_getByType(DateTimePicker),
+      'valueChange',
+      {},
+      evening,
+    );
+  }
+  await waitFor(() => expect(onChange).toHaveBeenLastCalledWith('2026-03-01'));
+  await screen.findByRole('button', {name: 'Due', expanded: false});
+});
