@@ -3,11 +3,11 @@ import {field, recordOf} from './schemas/fields.js';
 
 const DECIMAL = '(-?\\d+(?:\\.\\d+)?)';
 
-// A map link's own pin comes before the middle of its view.
+// A map link's own pin comes before the middle of its view. "geo:0,0" means none.
 const IN_LINKS = [
   `!3d${DECIMAL}!4d${DECIMAL}`,
   `[?&](?:q|query|ll|coordinate)=${DECIMAL}(?:,|%2C)\\+?${DECIMAL}`,
-  `(?:^geo:|/@)${DECIMAL},${DECIMAL}`,
+  `(?:^geo:(?!0,0\\?)|/@)${DECIMAL},${DECIMAL}`,
 ].map(pattern => new RegExp(pattern, 'i'));
 
 // Each angle captures its sign, degrees, minutes, seconds and compass letter.
@@ -78,8 +78,9 @@ export const pinSchema = recordOf({
     {type: 'string'},
     {
       fault: text =>
+        !!text.trim() &&
         !readPin(text) &&
         'Enter the latitude (-90 to 90), then the longitude (-180 to 180), like 40.7128, -74.006.',
     },
-  ).required('Enter the coordinates.'),
+  ),
 });

@@ -1,13 +1,16 @@
 // Search that ignores case, accents and how a phone number is written.
 
-const UNACCENTED = {ł: 'l', ø: 'o', đ: 'd', ß: 'ss', æ: 'ae', ı: 'i', '’': "'"};
+const UNACCENTED = {ł: 'l', ø: 'o', đ: 'd', ß: 'ss', æ: 'ae', ı: 'i'};
 
+// A phone's keyboard curls quotation marks as they are typed.
 export const fold = text =>
   text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[łøđßæı’]/g, letter => UNACCENTED[letter]);
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[łøđßæı]/g, letter => UNACCENTED[letter]);
 
 const SEARCHED = {
   customers: customer => [

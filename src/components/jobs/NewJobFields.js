@@ -56,7 +56,7 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
         hint={customerName.trim() && !found.length && 'A new customer'}
       />
       <CustomerMatches
-        title="Choose a customer, or carry on to add a new one"
+        title="Choose one, or type a new name"
         customers={found}
         onChoose={onChoose}
       />

@@ -43,8 +43,8 @@ export const IconTile = ({icon, tone, size = 44, round}) => {
 export const initialsOf = name => {
   const letters = (name ?? '')
     .split(/\s+/)
-    .filter(Boolean)
-    .map(word => [...word][0]);
+    .map(word => word.match(/[\p{L}\p{N}]/u)?.[0])
+    .filter(Boolean);
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 };
 

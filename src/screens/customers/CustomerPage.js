@@ -9,6 +9,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Receipt from 'lucide-react-native/icons/receipt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash-2';
+import User from 'lucide-react-native/icons/user';
 import {ContactButtons} from '~components/customers/ContactButtons';
 import {
   Banner,
@@ -34,12 +35,15 @@ import {useCustomerActions} from './useCustomerActions';
 const Contact = ({customer, onEdit}) => {
   const {country} = useBusiness();
   const unsent = useIsUnsent(customer.id);
-  const {phoneE164, email, address, notes} = customer;
+  const {name, phoneE164, email, address, notes} = customer;
   return (
     <TitledCard
       title="Contact"
       right={unsent && <UnsentPill />}
       link={onEdit && {label: 'Edit', onPress: onEdit}}>
+      <Fact icon={User} color="text">
+        {name}
+      </Fact>
       <Fact icon={Phone} color="text">
         {phoneE164 && formatPhone(phoneE164, country)}
       </Fact>

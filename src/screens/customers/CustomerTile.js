@@ -9,15 +9,13 @@ export const CustomerTile = ({customer, selected, onPress}) => {
   const unsent = useIsUnsent(customer.id);
   const {owes, balance, overdue} = useBalanceOwed(customer.id);
   const owing = owes && `Owes ${balance}${overdue ? ' · overdue' : ''}`;
-  const label = [customer.name, contact, owing, unsent && 'Unsent'];
 
   return (
-    <Card
-      {...{selected, onPress}}
-      padding={12}
-      label={label.filter(Boolean).join(', ')}>
+    <Card {...{selected, onPress}} padding={12}>
       <Row gap={12}>
-        <Avatar name={customer.name} size={40} />
+        <Stack aria-hidden>
+          <Avatar name={customer.name} size={40} />
+        </Stack>
         <Stack grow gap={0}>
           <Text variant="strong" numberOfLines={2}>
             {customer.name}

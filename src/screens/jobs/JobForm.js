@@ -6,9 +6,11 @@ import {
   DecimalField,
   FormPage,
   PickerField,
+  SubmitButton,
   TextField,
 } from '~components/kit';
 import {useDevice} from '~hooks/useDevice';
+import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -20,6 +22,8 @@ import {
   valuesOfJob,
 } from './jobFormRules';
 import {WithJob} from './WithJob';
+
+const SAVE_AND_BOOK = {label: 'Save and book', intent: 'book'};
 
 const AssigneesField = ({job}) => {
   const {all} = usePeople();
@@ -71,6 +75,7 @@ const AddJob = ({customerId, navigation}) => {
   const business = useBusiness();
   const customer = useRecord('customers', customerId);
   const save = useSave();
+  const {short} = useLayout();
 
   // The job takes the form's place, so that booking leads back to it.
   const submit = async (values, {intent}) => {
@@ -91,9 +96,10 @@ const AddJob = ({customerId, navigation}) => {
       title="New job"
       initialValues={blankJobValues(customer)}
       schema={jobFormSchema}
-      extraActions={[{label: 'Save and book', intent: 'book'}]}
+      extraActions={[!short && SAVE_AND_BOOK]}
       onSubmit={submit}>
       <JobFields autoFocus />
+      {short && <SubmitButton variant="outline" {...SAVE_AND_BOOK} />}
     </FormPage>
   );
 };

@@ -10,6 +10,7 @@ import {Card, Fact, ListRow, TitledCard} from '~components/kit';
 import {formatPin, pinOf} from '~domain/coordinates';
 import {formatPhone} from '~domain/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
+import {useLayout} from '~hooks/useLayout';
 import {useRecord} from '~hooks/useRecords';
 import {canShowMap, PinMap} from '~native/PinMap';
 import {JobSummary} from './JobSummary';
@@ -55,13 +56,16 @@ const JobPlace = ({job, editable}) => {
 
 export const JobOverview = ({job}) => {
   const {canChange} = useAccount();
+  const {short} = useLayout();
   const editable = canChange('runJobs');
+  // A phone on its side has no height to spare for a pinned bar.
+  const capture = canChange('work') && <CaptureBar place={{jobId: job.id}} />;
   const customer = useRecord('customers', job.customerId);
   return (
-    <JobTabBody
-      footer={canChange('work') && <CaptureBar place={{jobId: job.id}} />}>
+    <JobTabBody footer={!short && capture}>
       <JobSummary job={job} />
       {editable && <NextSteps job={job} />}
+      {short && capture}
       {customer && <JobCustomer customer={customer} />}
       <JobPlace {...{job, editable}} />
     </JobTabBody>

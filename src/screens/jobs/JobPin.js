@@ -5,7 +5,6 @@ import {
   Button,
   Fact,
   FormPage,
-  showToast,
   Text,
   TextField,
   useForm,
@@ -64,24 +63,21 @@ const PinFields = ({job}) => {
         }
         onChange={text => setCentre(readPin(text) ?? centre)}
       />
+      {pin && (
+        <Button
+          variant="dangerOutline"
+          label="Clear pin"
+          onPress={() => setFieldValue('coordinates', '')}
+        />
+      )}
     </>
   );
 };
 
 export const JobPin = ({route: {params}, navigation}) => {
   const save = useSave();
-  const setPin = pin => save(updateStep('jobs', params.id, pin));
-
   const place = async ({coordinates}) => {
-    await setPin(readPin(coordinates));
-    navigation.goBack();
-  };
-
-  const clear = async pin => {
-    await setPin(NO_PIN);
-    showToast('Pin cleared', {
-      action: {label: 'Undo', onPress: () => setPin(pin)},
-    });
+    await save(updateStep('jobs', params.id, readPin(coordinates) ?? NO_PIN));
     navigation.goBack();
   };
 
@@ -96,13 +92,6 @@ export const JobPin = ({route: {params}, navigation}) => {
           submitLabel="Save pin"
           onSubmit={place}>
           <PinFields job={job} />
-          {pinOf(job) && (
-            <Button
-              variant="dangerOutline"
-              label="Clear pin"
-              onPress={() => clear(pinOf(job))}
-            />
-          )}
         </FormPage>
       )}
     </WithJob>
