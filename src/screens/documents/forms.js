@@ -49,7 +49,10 @@ export const expenseOfValues = ({
 // A receipt follows its expense to another job, and takes its name unless it has its own.
 export const expenseEditSteps = (expense, opened, values, receipt) => {
   const follows = {
-    ...(values.jobId !== opened.jobId && {jobId: values.jobId}),
+    ...(values.jobId !== opened.jobId && {
+      jobId: values.jobId,
+      customerId: null,
+    }),
     ...(values.note !== opened.note &&
       receipt?.title === opened.note && {title: values.note}),
   };

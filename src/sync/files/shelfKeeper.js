@@ -119,8 +119,12 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
       at < deviceTime() - STRAY_MS &&
       !mayBeAskedFor &&
       !isRecorded(checksumIn(name));
+    // Such as a receipt whose amount is still being typed.
+    const isBeingAdded = ({name, at}) =>
+      at > deviceTime() - DAY_MS && !isRecorded(checksumIn(name));
     let room = capBytes;
     return copies
+      .filter(copy => !isBeingAdded(copy))
       .sort(
         (left, right) =>
           wanted.has(right.name) - wanted.has(left.name) || right.at - left.at,

@@ -394,3 +394,29 @@ test("the coming week's files are fetched ahead, within a cap that spares unsent
     code: 'offline',
   });
 });
+
+test('a receipt that is waiting in its form is spared by a full shelf', async () => {
+  await restart({pacing: {...hardware.pacing, capBytes: 100}});
+  const bytes = randomBytes(2000);
+  const {file} = await phone.capture.prepare({open: async () => bytes});
+  const photo = randomBytes(2000);
+  await take({}, photo);
+  await drained();
+  await waitFor(() => !phone.shelf.has(checksumOf(photo)));
+  const id = await phone.capture.add({...RECEIPT, ...file, jobId});
+  await drained();
+  expect((await fetchFile(owner, id)).body).toEqual(bytes);
+});
+
+test('a file that a restored server lacks is sent again', async () => {
+  const bytes = randomBytes(2000);
+  const id = await take({}, bytes);
+  await drained();
+  await site.sql(
+    `update documents set "storageKey" = null, "uploadState" = 'pending' where id = '${id}'`,
+  );
+  await site.sql(`update installation set generation = 'restored'`);
+  await phone.refresh();
+  await waitFor(async () => String(await states()) === 'uploaded');
+  expect((await fetchFile(owner, id)).body).toEqual(bytes);
+});
