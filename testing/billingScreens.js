@@ -21,7 +21,8 @@ export const seeTotals = async (page, figures) => {
   }
 };
 
-export const answer = (page, label) => button(page.getByRole('dialog').last(), label).tap();
+export const answer = (page, label) =>
+  button(page.getByRole('dialog').last(), label).tap();
 
 export const invoiceAction = async (page, label) => {
   await button(page, 'Invoice actions').tap();
