@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import {MINUTE_MS} from '../../domain/calendar.js';
+import {freshEmail, newJob, newOwner} from '../../testing/api.js';
+import {pdfText} from '../../testing/pdfText.js';
+import {startTestServer} from '../../testing/server.js';
+import {waitFor} from '../../testing/waitFor.js';
+
+const BUSINESS = 'O\'Neil "Pipes" <b>x</b>, Ким';
+const received = [];
+// The code with which the listener refuses an address.
+const refusals = new Map();
+const listener = new SMTPServer({
+  authOptional: true,
+  disableReverseLookup: true,
+  disabledCommands: ['STARTTLS'],
+  onRcptTo: ({address}, _session, done) => {
+    const responseCode = refusals.get(address);
+    done(
+      responseCode &&
+        Object.assign(new Error('Mailbox unavailable'), {responseCode}),
+    );
+  },
+  onData: async (stream, {envelope}, done) => {
+    const mail = await simpleParser(stream);
+    received.push({mail, to: envelope.rcptTo.map(({address}) => address)});
+    done();
+  },
+});
+
+let site;
+let owner;
+before(async () => {
+  await new Promise(resolve => listener.listen(0, '127.0.0.1', resolve));
+  // The owner's confirmation link is read from the mail folder, so SMTP starts after it.
+  site = await startTestServer({
+    env: {MAIL_FROM: 'Field Service <mail@example.test>'},
+  });
+  owner = await newOwner(site, {name: BUSINESS});
+  await site.halt();
+  site.settings.smtpUrl = `smtp://127.0.0.1:${listener.server.address().port}`;
+  await site.resume();
+});
+after(async () => {
+  await site.stop();
+  await new Promise(resolve => listener.close(resolve));
+});
+
+const start = async ({refusedWith} = {}) => {
+  const email = freshEmail('customer');
+  refusals.set(email, refusedWith);
+  const customer = await owner.post('/customers', {name: '<b>=1+1</b>', email});
+  const job = await newJob(owner, {customerId: customer.id});
+  const {id} = await owner.post('/invoices', {
+    jobId: job.id,
+    lines: [{description: 'Work', qty: 1, unitPrice: 349.99}],
+  });
+  const path = `/invoices/${id}`;
+  return {
+    path,
+    send: headers => owner.post(`${path}/send`, {email: true}, headers),
+    accept: () => refusals.delete(email),
+    reaches: state =>
+      waitFor(async () => {
+        const {delivery} = await owner.get(path);
+        return delivery.state === state && delivery;
+      }, `delivery to be ${state}`),
+    // Every mail that this customer will ever get.
+    inbox: async () => {
+      site.clock.advance(MINUTE_MS);
+      await waitFor(
+        async () => !(await site.sql('select id from mails')).length,
+      );
+      return received
+        .filter(({to}) => String(to) === email)
+        .map(({mail}) => mail);
+    },
+  };
+};
+
+test('an invoice is mailed once, from the business, though its send is repeated', async () => {
+  const {send, reaches, inbox} = await start();
+  const key = {'Idempotency-Key': 'lost-reply'};
+  const {number} = await send(key);
+  await reaches('sent');
+  await send(key);
+  const [mail, ...others] = await inbox();
+  assert.deepEqual(others, []);
+  assert.deepEqual(mail.from.value, [
+    {name: BUSINESS, address: 'mail@example.test'},
+  ]);
+  assert.equal(mail.replyTo.value[0].address, owner.email);
+  assert.equal(mail.subject, `Invoice ${number} from ${BUSINESS}`);
+  assert.equal(mail.html, false);
+  assert.match(mail.text, /^Hello <b>=1\+1<\/b>,[^]*Balance due: \$378\.86/);
+  const [{filename, contentType, content}] = mail.attachments;
+  assert.deepEqual(
+    [filename, contentType],
+    [`Invoice ${number} b =1+1 b.pdf`, 'application/pdf'],
+  );
+  assert.match(pdfText(content), new RegExp(`${number}[^]*Total \\$378\\.86`));
+});
+
+test('a refusal shows on the invoice with its reason, and it can be emailed again', async () => {
+  const {send, accept, reaches, inbox} = await start({refusedWith: 550});
+  const {number} = await send();
+  assert.equal((await reaches('failed')).reason, '550 Mailbox unavailable');
+  accept();
+  assert.equal((await send()).number, number);
+  assert.equal((await reaches('sent')).reason, null);
+  assert.equal((await inbox()).length, 1);
+});
+
+test('a busy mailbox is tried again', async () => {
+  const {send, accept, reaches, inbox} = await start({refusedWith: 451});
+  await send();
+  await reaches('retrying');
+  accept();
+  assert.equal((await inbox()).length, 1);
+  await reaches('sent');
+});
+
+test('emailing again replaces a mail that is still being tried', async () => {
+  const {send, accept, reaches, inbox} = await start({refusedWith: 451});
+  await send();
+  await reaches('retrying');
+  await send();
+  await reaches('retrying');
+  accept();
+  assert.equal((await inbox()).length, 1);
+});
+
+test('an invoice that is voided before its mail goes is not mailed', async () => {
+  const {path, send, accept, reaches, inbox} = await start({refusedWith: 451});
+  await send();
+  await reaches('retrying');
+  await owner.post(`${path}/void`);
+  await reaches('dropped');
+  accept();
+  assert.deepEqual(await inbox(), []);
+});
