@@ -24,6 +24,10 @@ export const customerDetailsOf = ({customer, business}) =>
     .filter(Boolean)
     .join('\n');
 
+// A settled invoice must not invite a second payment.
+export const howToPay = ({status}, {business}) =>
+  status === 'paid' || status === 'void' ? null : business.paymentInstructions;
+
 export const taxLabelOf = ({taxRatePct}) => `Tax (${taxRatePct}%)`;
 
 export const describePayment = ({date, method, reference}) =>

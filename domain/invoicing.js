@@ -92,6 +92,12 @@ export const standingOf = (invoice, payments) => {
   return {status: untouched ? 'sent' : 'partially_paid', balance};
 };
 
+// What voiding took off, so that an invoice's sums come to its balance.
+export const voidedOf = (invoice, payments) =>
+  invoice.status === 'void'
+    ? subtract(invoice.total, sumField(payments, 'amount'))
+    : ZERO;
+
 export const formatInvoiceNumber = sequence =>
   `INV-${String(sequence).padStart(4, '0')}`;
 

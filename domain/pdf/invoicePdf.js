@@ -6,11 +6,12 @@ import {
   businessDetailsOf,
   customerDetailsOf,
   describePayment,
+  howToPay,
   invoiceTitle,
   taxLabelOf,
 } from '../invoiceWording.js';
-import {inDateOrder, partiesOn} from '../invoicing.js';
-import {formatMoney} from '../money.js';
+import {inDateOrder, partiesOn, voidedOf} from '../invoicing.js';
+import {formatMoney, isPositive} from '../money.js';
 import {ink, PageFlow} from './pageFlow.js';
 import {createTypesetter, STAND_IN} from './typesetter.js';
 
@@ -160,14 +161,21 @@ const drawTotals = (flow, {invoice, payments, money}) => {
     flow.skip(4);
   };
 
-  flow.needRoom(100 + 19 * Math.min(payments.length, 6));
+  const deductions = [
+    ...inDateOrder(payments).map(payment => [
+      `Paid ${describePayment(payment)}`,
+      payment.amount,
+    ]),
+    ['Voided', voidedOf(invoice, payments)],
+  ].filter(([, amount]) => isPositive(amount));
+
+  flow.needRoom(100 + 19 * Math.min(deductions.length, 6));
   flow.skip(2);
   drawSum('Subtotal', money(invoice.subtotal), QUIET, BODY);
   drawSum(taxLabelOf(invoice), money(invoice.tax), QUIET, BODY);
   drawSum('Total', money(invoice.total), STRONG, STRONG);
-  for (const payment of inDateOrder(payments)) {
-    const amount = money(`-${payment.amount}`);
-    drawSum(`Paid ${describePayment(payment)}`, amount, QUIET, BODY);
+  for (const [label, amount] of deductions) {
+    drawSum(label, money(`-${amount}`), QUIET, BODY);
   }
   flow.needRoom(40);
   flow.skip(4);
@@ -222,9 +230,7 @@ export const invoicePdf = async (records, fonts) => {
   drawLines(flow, content);
   drawTotals(flow, content);
   drawNote(flow, 'NOTES', invoice.notes);
-  if (invoice.status !== 'void') {
-    drawNote(flow, 'HOW TO PAY', business.paymentInstructions);
-  }
+  drawNote(flow, 'HOW TO PAY', howToPay(invoice, parties));
   const missing = [...typesetter.missing];
   if (missing.length) {
     const notice = `Some characters could not be printed, and show as “${STAND_IN}”.`;

@@ -205,15 +205,15 @@ test('a void invoice takes no payment, and keeps those it had until they move', 
   );
 });
 
-test('a void invoice whose job was deleted still comes with its payments', async () => {
+test('a void invoice whose job was deleted still reaches a new device, with its payments', async () => {
   const {owner, job, pay} = await open();
   const invoice = await sentInvoice(owner, job.id, 100);
   const payment = await pay(invoice, 60);
   await owner.post(`/invoices/${invoice.id}/void`);
   await owner.delete(`/jobs/${job.id}`);
-  const {changes} = await owner.get(`/history/invoices/${invoice.id}`);
+  const {changes} = await owner.get('/changes');
   assert.deepEqual(
-    changes.payments?.map(({id}) => id),
-    [payment.id],
+    [...changes.invoices, ...changes.payments].map(({id}) => id),
+    [invoice.id, payment.id],
   );
 });

@@ -1,7 +1,11 @@
 // The email that carries an invoice, and the note on the invoice of how it went.
 import parseAddresses from 'nodemailer/lib/addressparser';
 import {formatDay} from '../../domain/calendar.js';
-import {businessDetailsOf, invoiceTitle} from '../../domain/invoiceWording.js';
+import {
+  businessDetailsOf,
+  howToPay,
+  invoiceTitle,
+} from '../../domain/invoiceWording.js';
 import {isUnpaid} from '../../domain/invoicing.js';
 import {formatMoney} from '../../domain/money.js';
 import {recordById, recordsWhere} from '../db/records.js';
@@ -32,13 +36,12 @@ const wordsOf = invoice => {
   const standing = isUnpaid(invoice)
     ? `Balance due: ${money(invoice.balance)} by ${formatDay(invoice.dueDate)}`
     : 'Paid in full. Thank you.';
+  const instructions = howToPay(invoice, invoice.frozen);
   const paragraphs = [
     `Hello ${customer.name},`,
     `${invoiceTitle(invoice)} for ${job.title} is attached.`,
     `Total: ${money(invoice.total)}\n${standing}`,
-    isUnpaid(invoice) &&
-      business.paymentInstructions &&
-      `How to pay:\n${business.paymentInstructions}`,
+    instructions && `How to pay:\n${instructions}`,
     'If you have a question, reply to this email.',
     `${business.name}\n${businessDetailsOf(invoice.frozen)}`,
   ];
@@ -69,8 +72,11 @@ const reasonOf = error =>
     ? error.response.slice(0, REASON_LENGTH)
     : 'The mail server is not available.';
 
-const report = async (server, mail, {state, error}) => {
-  const reason = error ? reasonOf(error) : null;
+const report = async (server, mail, outcome) => {
+  // With no mail service the letter only reaches a folder, and the customer has nothing.
+  const filed = outcome.state === 'sent' && !server.settings.smtpUrl;
+  const state = filed ? 'filed' : outcome.state;
+  const reason = outcome.error ? reasonOf(outcome.error) : null;
   const isNews = invoice =>
     invoice &&
     isLatest(invoice, mail) &&

@@ -1,56 +1,33 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
 import {MINUTE_MS} from '../../domain/calendar.js';
-import {freshEmail, newJob, newOwner} from '../../testing/api.js';
+import {freshEmail, newJob, newOwner, sentInvoice} from '../../testing/api.js';
+import {mailsTo} from '../../testing/mailbox.js';
 import {pdfText} from '../../testing/pdfText.js';
 import {startTestServer} from '../../testing/server.js';
+import {startSmtpListener} from '../../testing/smtpListener.js';
 import {waitFor} from '../../testing/waitFor.js';
 
 const BUSINESS = 'O\'Neil "Pipes" <b>x</b>, Ким';
-const received = [];
-// The code with which the listener refuses an address.
-const refusals = new Map();
-const listener = new SMTPServer({
-  authOptional: true,
-  disableReverseLookup: true,
-  disabledCommands: ['STARTTLS'],
-  onRcptTo: ({address}, _session, done) => {
-    const responseCode = refusals.get(address);
-    done(
-      responseCode &&
-        Object.assign(new Error('Mailbox unavailable'), {responseCode}),
-    );
-  },
-  onData: async (stream, {envelope}, done) => {
-    const mail = await simpleParser(stream);
-    received.push({mail, to: envelope.rcptTo.map(({address}) => address)});
-    done();
-  },
-});
 
+let smtp;
 let site;
 let owner;
 before(async () => {
-  await new Promise(resolve => listener.listen(0, '127.0.0.1', resolve));
-  // The owner's confirmation link is read from the mail folder, so SMTP starts after it.
+  smtp = await startSmtpListener(() => site);
   site = await startTestServer({
-    env: {MAIL_FROM: 'Field Service <mail@example.test>'},
+    env: {MAIL_FROM: 'Field Service <mail@example.test>', SMTP_URL: smtp.url},
   });
   owner = await newOwner(site, {name: BUSINESS});
-  await site.halt();
-  site.settings.smtpUrl = `smtp://127.0.0.1:${listener.server.address().port}`;
-  await site.resume();
 });
 after(async () => {
   await site.stop();
-  await new Promise(resolve => listener.close(resolve));
+  await smtp.stop();
 });
 
 const start = async ({refusedWith} = {}) => {
   const email = freshEmail('customer');
-  refusals.set(email, refusedWith);
+  smtp.refusals.set(email, refusedWith);
   const customer = await owner.post('/customers', {name: '<b>=1+1</b>', email});
   const job = await newJob(owner, {customerId: customer.id});
   const {id} = await owner.post('/invoices', {
@@ -61,7 +38,7 @@ const start = async ({refusedWith} = {}) => {
   return {
     path,
     send: headers => owner.post(`${path}/send`, {email: true}, headers),
-    accept: () => refusals.delete(email),
+    accept: () => smtp.refusals.delete(email),
     reaches: state =>
       waitFor(async () => {
         const {delivery} = await owner.get(path);
@@ -73,9 +50,7 @@ const start = async ({refusedWith} = {}) => {
       await waitFor(
         async () => !(await site.sql('select id from mails')).length,
       );
-      return received
-        .filter(({to}) => String(to) === email)
-        .map(({mail}) => mail);
+      return mailsTo(site, email);
     },
   };
 };
@@ -140,4 +115,18 @@ test('an invoice that is voided before its mail goes is not mailed', async () =>
   await reaches('dropped');
   accept();
   assert.deepEqual(await inbox(), []);
+});
+
+test('with no mail service, the invoice does not claim to have been emailed', async t => {
+  const plain = await startTestServer();
+  t.after(plain.stop);
+  const user = await newOwner(plain);
+  const {id} = await sentInvoice(user, (await newJob(user)).id, 10);
+  const email = freshEmail('customer');
+  await user.post(`/invoices/${id}/send`, {email});
+  await waitFor(
+    async () => (await user.get(`/invoices/${id}`)).delivery.state === 'filed',
+    'the mail to be filed',
+  );
+  assert.equal((await mailsTo(plain, email)).length, 1);
 });

@@ -57,27 +57,21 @@ test('the PDF follows an invoice from draft to void, and later edits never reach
   assert.equal(headers['content-type'], 'application/pdf');
   assertShows(
     pdfText(body),
-    ...[
-      'Sample Plumbing',
-      '90 Ridge Way',
-      '(212) 555-0100',
-      'Tax number 12-345',
-      'INV-0001',
-    ],
-    ...[
-      '12 Alder Ct',
-      '48 Mill Rd',
-      'Mar 9, 2027',
-      'Fitting 2 $150.00 $300.00',
-      'Subtotal $349.99',
-    ],
-    ...[
-      'Tax (8.25%) $28.87',
-      'Total $378.86',
-      'Six years of warranty.',
-      'Pay by check.',
-      'Page 1 of 1',
-    ],
+    'Sample Plumbing',
+    '90 Ridge Way',
+    '(212) 555-0100',
+    'Tax number 12-345',
+    'INV-0001',
+    '12 Alder Ct',
+    '48 Mill Rd',
+    'Mar 9, 2027',
+    'Fitting 2 $150.00 $300.00',
+    'Subtotal $349.99',
+    'Tax (8.25%) $28.87',
+    'Total $378.86',
+    'Six years of warranty.',
+    'Pay by check.',
+    'Page 1 of 1',
   );
   assert.doesNotMatch(pdfText(body), /DRAFT|PAID|VOID/);
 
@@ -105,11 +99,20 @@ test('the PDF follows an invoice from draft to void, and later edits never reach
     'Check · 1042 -$100.00',
     'Balance due $278.86',
   );
-  await pay(278.86);
-  assertShows(await textOf(invoice, user), 'PAID', 'Balance due $0.00');
+  const last = await pay(278.86);
+  const receipt = await textOf(invoice, user);
+  assertShows(receipt, 'PAID', 'Balance due $0.00');
+  assert.doesNotMatch(receipt, /Pay by check/);
+  await user.delete(`/payments/${last.id}`);
   await user.post(`${path}/void`);
   await user.delete(`/jobs/${job.id}`);
-  assertShows(await textOf(invoice, user), 'VOID', 'Water heater swap');
+  assertShows(
+    await textOf(invoice, user),
+    'VOID',
+    'Water heater swap',
+    'Voided -$278.86',
+    'Balance due $0.00',
+  );
 });
 
 test('lines show the figures that the API gives', async () => {
@@ -124,6 +127,20 @@ test('lines show the figures that the API gives', async () => {
     '0.5 $2.01 $1.01',
     '935 $0.2185 $204.30',
   );
+  for (const [prices, taxRatePct, ...shown] of [
+    [[55.55, 11.11], 23, 'Tax (23%) $15.33', 'Total $81.99'],
+    [[625743.54], 25, 'Tax (25%) $156,435.89'],
+  ]) {
+    const taxed = await invoiceFor('Ann', {
+      taxRatePct,
+      lines: prices.map(unitPrice => ({
+        description: 'Part',
+        qty: 1,
+        unitPrice,
+      })),
+    });
+    assertShows(await textOf(taxed), ...shown);
+  }
 });
 
 test('names are printed as plain text, and make safe file names', async () => {

@@ -20,6 +20,9 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
   const money = useMoney();
   const {name, email: known} = records.customer;
   const isNew = email => email.trim().toLowerCase() !== known;
+  const {delivery} = invoice;
+  // A corrected address should replace one that bounced.
+  const bounced = delivery?.state === 'failed' && delivery.to === known;
 
   const submit = async ({email, keep}) => {
     if (await send(invoice, {email, keepAddress: keep && isNew(email)})) {
@@ -32,7 +35,10 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
     <FormSheet
       title="Email invoice"
       subtitle={`${money(invoice.total)} · ${name}`}
-      initialValues={{email: known ?? invoice.delivery?.to ?? '', keep: !known}}
+      initialValues={{
+        email: known ?? delivery?.to ?? '',
+        keep: !known || bounced,
+      }}
       schema={addressSchema}
       submitLabel="Send"
       onSubmit={submit}

@@ -25,6 +25,10 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
       icon: MailCheck,
       message: `Emailed to ${to} on ${formatInstant(reportedAt, timeZone, 'MMM D [at] h:mm A')}.`,
     },
+    filed: {
+      icon: MailWarning,
+      message: `The server has no mail service, so the email to ${to} stayed in its mail folder. Share the PDF instead.`,
+    },
     retrying: {
       icon: MailWarning,
       message: `Still trying to email ${to}. ${reason}`,

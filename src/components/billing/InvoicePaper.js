@@ -2,7 +2,11 @@
 import styled from 'styled-components/native';
 import {Card, Divider, Row, Stack, Text, Touch} from '~components/kit';
 import {formatDay} from '~domain/calendar';
-import {businessDetailsOf, customerDetailsOf} from '~domain/invoiceWording';
+import {
+  businessDetailsOf,
+  customerDetailsOf,
+  howToPay,
+} from '~domain/invoiceWording';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 import {InvoicePill} from './InvoicePill';
@@ -11,7 +15,7 @@ import {TotalBand} from './TotalBand';
 const Block = ({label, title, detail, onPress}) => {
   const Frame = onPress ? Touch : Stack;
   return (
-    <Frame onPress={onPress} style={BLOCK}>
+    <Frame onPress={onPress} style={[BLOCK, !!detail && ROOMY]}>
       <Text variant="tag" color="muted">
         {label}
       </Text>
@@ -25,16 +29,21 @@ const Block = ({label, title, detail, onPress}) => {
   );
 };
 
-export const InvoicePaper = ({invoice, parties, onOpenCustomer, onOpenJob}) => {
+export const InvoicePaper = ({
+  invoice,
+  parties,
+  payments,
+  onOpenCustomer,
+  onOpenJob,
+}) => {
   const money = useMoney();
   const {business, customer, job} = parties;
-  const instructions =
-    invoice.status !== 'void' && business.paymentInstructions;
+  const instructions = howToPay(invoice, parties);
   return (
     <Card label="Invoice" padding={16} gap={12}>
       <Stack gap={0}>
-        <Row spread wrap>
-          <Text variant="heading" style={SHRINKS}>
+        <Row align="flex-start">
+          <Text grow variant="heading">
             {business.name}
           </Text>
           <InvoicePill invoice={invoice} />
@@ -81,7 +90,7 @@ export const InvoicePaper = ({invoice, parties, onOpenCustomer, onOpenJob}) => {
           </Stack>
         ))}
       </LineBox>
-      <TotalBand invoice={invoice} />
+      <TotalBand invoice={invoice} payments={payments} />
       {!!invoice.notes && (
         <Row>
           <Block label="Notes" detail={invoice.notes} />
@@ -104,7 +113,7 @@ const BLOCK = {
   gap: 0,
 };
 const LINE = {paddingHorizontal: 12, paddingVertical: 10};
-const SHRINKS = {flexShrink: 1};
+const ROOMY = {flexBasis: 220};
 
 const OrangeRule = styled.View`
   height: 2px;

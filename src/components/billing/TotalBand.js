@@ -2,23 +2,28 @@
 import styled from 'styled-components/native';
 import {Stack, ValueLine} from '~components/kit';
 import {taxLabelOf} from '~domain/invoiceWording';
-import {subtract} from '~domain/money';
+import {voidedOf} from '~domain/invoicing';
+import {isPositive, sumField} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 
-export const TotalBand = ({invoice}) => {
+export const TotalBand = ({invoice, payments = []}) => {
   const money = useMoney();
   const {status, subtotal, tax, total, balance} = invoice;
   const sent = !!status && status !== 'draft';
+  const deductions = [
+    ['Payments', sumField(payments, 'amount')],
+    ['Voided', voidedOf(invoice, payments)],
+  ].filter(([, amount]) => isPositive(amount));
   return (
     <Stack gap={6} role="group" aria-label="Totals">
       <Sums gap={6}>
         <ValueLine label="Subtotal" value={money(subtotal)} />
         <ValueLine label={taxLabelOf(invoice)} value={money(tax)} />
         {sent && <ValueLine label="Total" value={money(total)} />}
-        {(status === 'partially_paid' || status === 'paid') && (
-          <ValueLine label="Payments" value={money(subtract(balance, total))} />
-        )}
+        {deductions.map(([label, amount]) => (
+          <ValueLine key={label} label={label} value={money(`-${amount}`)} />
+        ))}
       </Sums>
       <Band>
         <ValueLine

@@ -127,7 +127,7 @@ const HeldInvoice = ({invoice, onDeleted}) => {
       <InvoiceNotices records={records} onEmail={editable && billed && email} />
       {status === 'void' && <PaymentsCard payments={payments} />}
       <InvoicePaper
-        {...{invoice, parties}}
+        {...{invoice, parties, payments}}
         onOpenCustomer={
           customer && (() => navigation.navigate('Customer', {id: customer.id}))
         }

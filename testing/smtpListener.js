@@ -1,0 +1,35 @@
+// A real SMTP server on loopback.
+import fs from 'node:fs';
+import {buffer} from 'node:stream/consumers';
+import {SMTPServer} from 'smtp-server';
+
+// What it accepts goes into the mail folder of `siteOf()`, where mailbox.js reads it.
+// `refusals` holds the code with which it refuses an address.
+export const startSmtpListener = async siteOf => {
+  const refusals = new Map();
+  const listener = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    disabledCommands: ['STARTTLS'],
+    onRcptTo: ({address}, _session, done) => {
+      const responseCode = refusals.get(address);
+      done(
+        responseCode &&
+          Object.assign(new Error('Mailbox unavailable'), {responseCode}),
+      );
+    },
+    onData: async (stream, {id}, done) => {
+      const bytes = await buffer(stream);
+      const folder = `${siteOf().dataDir}/mail`;
+      fs.mkdirSync(folder, {recursive: true});
+      fs.writeFileSync(`${folder}/${Date.now()}-${id}.eml`, bytes);
+      done();
+    },
+  });
+  await new Promise(resolve => listener.listen(0, '127.0.0.1', resolve));
+  return {
+    url: `smtp://127.0.0.1:${listener.server.address().port}`,
+    refusals,
+    stop: () => new Promise(resolve => listener.close(resolve)),
+  };
+};
