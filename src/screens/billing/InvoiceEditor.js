@@ -1,5 +1,5 @@
 // Writes a new invoice or changes a draft. Every action saves the draft first, so backing out loses nothing.
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import {EmailInvoiceSheet} from '~components/billing/EmailInvoiceSheet';
@@ -22,6 +22,7 @@ import {isPositive} from '~domain/money';
 import {useDevice} from '~hooks/useDevice';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {useSharePdf} from '~hooks/useInvoicePdf';
+import {useKeyboardOpen} from '~hooks/useKeyboardOpen';
 import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
@@ -45,7 +46,7 @@ const OTHER_ACTIONS = [
   {label: 'Share PDF', intent: 'share'},
 ];
 
-const QuoteNote = ({jobId}) => {
+const QuoteNote = memo(({jobId}) => {
   const money = useMoney();
   const job = useRecord('jobs', jobId);
   const billed = billedOf(useRelated('invoices', 'jobId', jobId));
@@ -60,7 +61,7 @@ const QuoteNote = ({jobId}) => {
       />
     )
   );
-};
+});
 
 const RunningTotal = () => {
   const money = useMoney();
@@ -80,6 +81,8 @@ const DraftForm = ({draft, job}) => {
   const sharePdf = useSharePdf();
   const {markSent} = useInvoiceActions();
   const {short} = useLayout();
+  // With little height, the other actions leave the footer for the end of the form.
+  const cramped = useKeyboardOpen() || short;
   const business = useBusiness();
   const customer = useRecord('customers', job?.customerId);
   const earlier = useRelated('invoices', 'jobId', job?.id);
@@ -87,6 +90,8 @@ const DraftForm = ({draft, job}) => {
   const [opening] = useState(() =>
     draft ? draftValues(draft) : newInvoiceValues(business, job, earlier),
   );
+  // The form's own baseline stays behind when an action fails after the draft is saved.
+  const lastSaved = useRef(opening);
   const [emailing, setEmailing] = useState(null);
 
   const stored = () => view.get().tables.invoices.get(draftId.current);
@@ -96,18 +101,19 @@ const DraftForm = ({draft, job}) => {
     navigation[method]('Invoice', {id: draftId.current});
   };
 
-  const submit = async (values, {intent, initialValues}) => {
+  const submit = async (values, {intent}) => {
     const body = invoiceBodyOf(values);
     // A draft that someone deleted meanwhile is saved as a new one.
     const step = stored()
       ? editStep(
           'invoices',
           draftId.current,
-          invoiceBodyOf(initialValues),
+          invoiceBodyOf(lastSaved.current),
           body,
         )
       : createStep('invoices', body);
     await save(step);
+    lastSaved.current = values;
     draftId.current = step?.id ?? draftId.current;
     // Sending is refused if someone else's edit has made it another total.
     const seen = {...stored(), total: totalsOf(values).total};
@@ -130,12 +136,16 @@ const DraftForm = ({draft, job}) => {
       initialValues={opening}
       schema={editorSchema}
       submitLabel="Email to customer"
-      extraActions={short ? [] : OTHER_ACTIONS}
+      extraActions={cramped ? [] : OTHER_ACTIONS}
       summary={!short && <RunningTotal />}
       onSubmit={submit}>
       {({values}) => (
         <>
-          {!job && <JobChoice />}
+          {!job && (
+            <FormPart names={['jobId']}>
+              <JobChoice />
+            </FormPart>
+          )}
           <QuoteNote jobId={values.jobId} />
           <LineFields />
           <Card>
@@ -144,7 +154,7 @@ const DraftForm = ({draft, job}) => {
           <FormPart names={TERMS_FIELDS}>
             <TermsFields />
           </FormPart>
-          {short && (
+          {cramped && (
             <Row wrap>
               {OTHER_ACTIONS.map(action => (
                 <SubmitButton

@@ -15,20 +15,23 @@ import {useBusiness} from '~hooks/useRecords';
 import {openingLine} from './invoiceForm';
 
 // Choosing a job fills in its quote, unless the lines have been worked on.
-export const JobChoice = () => {
+export const JobChoice = memo(() => {
   const {view} = useDevice();
-  const {values, setFieldValue} = useForm();
+  const {values, setFormikState} = useForm();
   const offered = useRef(JSON.stringify(values.lines));
   const offerQuote = jobId => {
-    if (JSON.stringify(values.lines) === offered.current) {
-      const {jobs, invoices} = view.get().tables;
-      const lines = [openingLine(jobs.get(jobId), invoices.by('jobId', jobId))];
-      offered.current = JSON.stringify(lines);
-      setFieldValue('lines', lines);
-    }
+    const {jobs, invoices} = view.get().tables;
+    const lines = [openingLine(jobs.get(jobId), invoices.by('jobId', jobId))];
+    const untouched = offered.current;
+    offered.current = JSON.stringify(lines);
+    setFormikState(state =>
+      JSON.stringify(state.values.lines) === untouched
+        ? {...state, values: {...state.values, lines}}
+        : state,
+    );
   };
   return <JobPickerField name="jobId" label="Job" onChange={offerQuote} />;
-};
+});
 
 export const TERMS_FIELDS = ['taxRatePct', 'issueDate', 'dueDate', 'notes'];
 
