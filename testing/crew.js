@@ -1,20 +1,13 @@
 // A business with two technicians, for the schedule's tests.
 import assert from 'node:assert/strict';
 import {instantAt} from '../domain/calendar.js';
-import {
-  minuteOfTime,
-  placeOf,
-  spanAt,
-  timeOfMinute,
-} from '../domain/schedule/wallTime.js';
 import {newJob, newMember, newOwner} from './api.js';
+import {NEW_YORK, visitAt, wallClockOf} from './visits.js';
 import {waitFor} from './waitFor.js';
 
-const ZONE = 'America/New_York';
-
 // A Tuesday. New York's clocks go forward on the Sunday after it.
-export const TODAY = '2026-03-03';
-export const THIS_MORNING = instantAt(TODAY, '09:20', ZONE);
+const TODAY = '2026-03-03';
+export const THIS_MORNING = instantAt(TODAY, '09:20', NEW_YORK);
 
 export const newCrew = async site => {
   const owner = await newOwner(site);
@@ -29,41 +22,37 @@ export const newCrew = async site => {
 
   const book = async (
     title,
-    person,
+    {member},
     time,
-    {day = TODAY, minutes = 60, ...more} = {},
+    {day = TODAY, minutes, ...more} = {},
   ) =>
-    owner.post('/visits', {
-      jobId: (await lead(title)).id,
-      assigneeId: person.member.id,
-      ...spanAt({day, time, minutes}, ZONE),
-      ...more,
-    });
+    owner.post(
+      '/visits',
+      visitAt(`${day} ${time}`, minutes, {
+        jobId: (await lead(title)).id,
+        assigneeId: member.id,
+        ...more,
+      }),
+    );
 
-  // The server's visits for a job, as "Ann 03-03 09:00-10:00".
-  const visitsOf = async title => {
-    const {items: jobs} = await owner.get('/jobs?limit=200');
-    const job = jobs.find(each => each.title === title);
-    const {items} = await owner.get('/visits?limit=200');
-    return items
-      .filter(visit => visit.jobId === job?.id)
-      .map(visit => {
-        const {member} = [owner, ann, bob].find(
-          each => each.member.id === visit.assigneeId,
-        );
-        const {day, time, minutes} = placeOf(visit, ZONE);
-        return `${member.name.split(' ')[0]} ${day.slice(5)} ${time}-${timeOfMinute(minuteOfTime(time) + minutes)}`;
-      })
-      .sort();
+  const describe = visit => {
+    const {member} = [owner, ann, bob].find(
+      each => each.member.id === visit.assigneeId,
+    );
+    return `${member.name.split(' ')[0]} ${wallClockOf(visit)}`;
   };
 
-  // Waits until the server has exactly these visits for a job.
+  // Waits until the server has exactly these visits for a job, each as "Ann 03-03 09:00-10:00".
   const serverHas = async (title, ...expected) => {
     let found;
     await waitFor(async () => {
-      found = await visitsOf(title);
-      return found.join() === expected.join();
-    }).catch(() => assert.deepEqual(found, expected));
+      const job = (await owner.get('/jobs')).items.find(
+        each => each.title === title,
+      );
+      const visits = job && (await owner.get(`/visits?jobId=${job.id}`)).items;
+      found = visits?.map(describe).sort().join();
+      return found === expected.join();
+    }).catch(() => assert.equal(found, expected.join()));
   };
 
   return {owner, ann, bob, lead, book, serverHas};

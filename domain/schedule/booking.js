@@ -32,16 +32,15 @@ export const planVisits = (booking, zone, newId) => {
   // Every day of a run repeats as often as its first, so no run is cut short.
   const count = rule && repeatsOn(days[0], rule).length;
 
+  const runs = days.map(day =>
+    rule
+      ? visitsOfSeries({}, repeatsOn(day, {count}), zone)
+      : [spanAt({day, time, minutes}, zone)],
+  );
   return assigneeIds.flatMap(assigneeId =>
-    days.flatMap(day => {
-      const visit = {jobId, assigneeId, notes};
-      return rule
-        ? visitsOfSeries(
-            {...visit, seriesId: newId()},
-            repeatsOn(day, {count}),
-            zone,
-          )
-        : [{...visit, ...spanAt({day, time, minutes}, zone)}];
+    runs.flatMap(run => {
+      const seriesId = rule ? newId() : undefined;
+      return run.map(when => ({...when, jobId, assigneeId, notes, seriesId}));
     }),
   );
 };

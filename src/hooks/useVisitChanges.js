@@ -1,6 +1,6 @@
 // The visits that changed since a technician last looked at their schedule.
 import {useEffect, useMemo} from 'react';
-import {addMs, DAY_MS} from '~domain/calendar';
+import {addMs, DAY_MS, MINUTE_MS} from '~domain/calendar';
 import {changesSince, glanceAt} from '~domain/schedule/changes';
 import {isOnSchedule} from '~domain/schedule/days';
 import {useAccount} from './useAccount';
@@ -16,7 +16,7 @@ export const useVisitChanges = () => {
   const watching = !can('runJobs');
   const own = useRelated('visits', 'assigneeId', watching && memberId);
   const jobs = useTable('jobs');
-  const now = useNow();
+  const now = useNow(watching ? MINUTE_MS : DAY_MS);
   const [seen, setSeen] = usePreference('seenVisits', null);
 
   const since = addMs(now, -DAY_MS).slice(0, 10);

@@ -1,15 +1,20 @@
 // A person over their column or beside their row, with their booked hours. A tap shows them alone.
 import {View} from 'react-native';
-import {Avatar, Stack, Text} from '~components/kit';
+import {Avatar, Stack, Text, Touch} from '~components/kit';
 import {hoursOf} from '~domain/schedule/wallTime';
 import {hoursText} from '~domain/schedule/wording';
 import {useBoard} from './boardContext';
-import {Grip} from './drag/Grip';
 
-export const PersonHeading = ({person, pieces, narrow, style}) => {
+export const PersonHeading = ({
+  person,
+  pieces,
+  narrow,
+  button = Touch,
+  style,
+}) => {
   const {showPerson} = useBoard();
   const hours = pieces.length ? hoursText(hoursOf(pieces)) : 'Free';
-  const Frame = showPerson ? Grip : View;
+  const Frame = showPerson ? button : View;
   const press = showPerson && {
     label: `${person.name}, ${hours}`,
     onPress: () => showPerson(person.id),

@@ -94,7 +94,7 @@ export const Tray = memo(({entries, beside, placeable, chosenId, onChoose}) => {
   const {fontScale} = useLayout();
   return (
     <View role="group" aria-label="To book" style={beside && styles.beside}>
-      <Row wrap gap={0} style={styles.heading}>
+      <Row wrap spread gap={0} style={styles.heading}>
         <Text role="heading" aria-level={2} variant="strong">
           To book
         </Text>
@@ -142,7 +142,7 @@ const FROM_THE_START = {disabled: true};
 const styles = StyleSheet.create({
   beside: {width: TRAY_WIDTH},
   fill: {flex: 1},
-  heading: {paddingHorizontal: 6, columnGap: 8},
+  heading: {paddingHorizontal: 6},
   place: {width: TRAY_WIDTH, padding: 4},
   card: {
     padding: 8,

@@ -9,7 +9,7 @@ import {DayButton} from './DayButton';
 import {partAt, useDropZone} from './drag/dragContext';
 import {DragSurface} from './drag/DragSurface';
 
-export const MonthButton = ({day, onPress}) => (
+const MonthButton = ({day, onPress}) => (
   <Touch label="Choose a date" onPress={onPress} style={styles.month}>
     <Text variant="strong" maxFontSizeMultiplier={1.3}>
       {formatDay(day, 'MMM')}

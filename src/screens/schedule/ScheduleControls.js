@@ -1,4 +1,5 @@
 // The controls over the calendar. A phone keeps the rarer ones in the header's menu.
+import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
@@ -6,7 +7,8 @@ import Users from 'lucide-react-native/icons/users';
 import {Chip, IconButton, Row, Stack} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
 import {ViewSwitch} from '~components/schedule/ViewSwitch';
-import {MonthButton, WeekStrip} from '~components/schedule/WeekStrip';
+import {WeekStrip} from '~components/schedule/WeekStrip';
+import {formatDay} from '~domain/calendar';
 import {useLayout} from '~hooks/useLayout';
 
 export const ScheduleControls = ({shown, tray, onSheet}) => {
@@ -31,7 +33,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
 
   return (
     <Stack gap={2}>
-      <Row wrap gap={0} style={LINE}>
+      <Row wrap gap={6}>
         <ViewSwitch view={view} onChange={shown.setView} />
         <Row gap={0}>
           {roomy && (
@@ -50,8 +52,17 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
             />
           )}
         </Row>
-        {!strip && <MonthButton day={day} onPress={pickDate} />}
-        <Stack grow>{short && strip}</Stack>
+        {!strip && (
+          <Chip
+            icon={Calendar}
+            label={formatDay(day, 'MMMM')}
+            aria-label="Choose a date"
+            onPress={pickDate}
+          />
+        )}
+        <Stack grow style={SPARE_ROOM}>
+          {short && strip}
+        </Stack>
         {roomy && shown.filters && (
           <Chip
             icon={Users}
@@ -87,4 +98,5 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
   );
 };
 
-const LINE = {columnGap: 6};
+// It takes no gaps of its own, so a phone's line has room for a count in the hundreds.
+const SPARE_ROOM = {marginHorizontal: -3};

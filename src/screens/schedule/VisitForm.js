@@ -1,5 +1,5 @@
 // Books visits, or edits one. Params: `id`, or any of `jobId`, `assigneeId`, `day`, `time` and `minutes`.
-import {useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {v4 as newId} from 'uuid';
@@ -73,9 +73,10 @@ const JobFields = ({offerNew}) => {
   );
 };
 
-const Outcome = ({plan, visits}) => {
+// It takes the booking as text, so that typing a name or a note does not plan a year again.
+const Outcome = memo(({bookingJson, plan, visits}) => {
   const {timeZone} = useBusiness();
-  const {add = [], change = []} = plan(useForm().values) ?? {};
+  const {add = [], change = []} = plan(JSON.parse(bookingJson));
   const planned = [...change.map(([, after]) => after), ...add];
   const lastStart = planned
     .map(visit => visit.startAt)
@@ -92,6 +93,13 @@ const Outcome = ({plan, visits}) => {
       )}
     </>
   );
+});
+
+const Summary = props => {
+  const booking = bookingOf({...useForm().values, notes: ''});
+  return (
+    booking && <Outcome bookingJson={JSON.stringify(booking)} {...props} />
+  );
 };
 
 const Editor = ({visit, params, onDone}) => {
@@ -105,29 +113,33 @@ const Editor = ({visit, params, onDone}) => {
     () => visits.filter(each => each.id !== visit?.id),
     [visits, visit],
   );
-  const later =
-    visit && isRepeating(visit) ? thisAndFollowing(visit, others) : [];
+  const later = useMemo(
+    () => (visit && isRepeating(visit) ? thisAndFollowing(visit, others) : []),
+    [visit, others],
+  );
   const offered = people.all.filter(
     person =>
       people.bookable.includes(person) || person.id === visit?.assigneeId,
   );
 
-  const plan = values => {
-    const booking = bookingOf(values);
-    const edited = values.andFollowing ? [visit, ...later] : [visit];
-    return (
-      booking &&
-      (visit
-        ? planEdit(edited, booking, zone, newId)
-        : {add: planVisits(booking, zone, newId)})
-    );
-  };
+  const plan = useCallback(
+    booking =>
+      visit
+        ? planEdit(
+            [visit, ...(booking.andFollowing ? later : [])],
+            booking,
+            zone,
+            newId,
+          )
+        : {add: planVisits(booking, zone, newId)},
+    [visit, later, zone],
+  );
 
   const submit = async values => {
     const {jobId, steps} = values.forNewJob
       ? newJobSteps(values, business)
       : values;
-    const {add, change = []} = plan({...values, jobId});
+    const {add, change = []} = plan(bookingOf({...values, jobId}));
     const count = add.length + change.length;
     await write(
       {first: steps, add, change},
@@ -144,7 +156,7 @@ const Editor = ({visit, params, onDone}) => {
       initialValues={{...newJobValues(), ...opening}}
       schema={visitFormSchema}
       submitLabel={visit ? 'Save' : 'Book'}
-      summary={<Outcome plan={plan} visits={visits} />}
+      summary={<Summary plan={plan} visits={visits} />}
       onSubmit={submit}>
       {later.length > 0 && (
         <ChoiceField name="andFollowing" label="Change" options={SCOPES} />

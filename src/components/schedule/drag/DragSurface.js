@@ -1,7 +1,7 @@
 // An area in which a Grip can be held and dragged, and which can be swiped sideways.
 // The gestures are here and not on each visit, so a drag outlives its visit scrolling away.
-import {useEffect, useMemo, useRef} from 'react';
-import {View} from 'react-native';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {Animated} from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -23,12 +23,17 @@ export const DragSurface = ({
   const view = useRef(null);
   const swipes = Boolean(onSwipe);
   const swipe = useSteady(onSwipe);
+  const [slide] = useState(() => new Animated.Value(0));
   const configs = useMemo(
     () => ({
       drag: {...dragGesture(drag), enabled: drags, testID: `${name} drag`},
-      swipe: {...swipeGesture(swipe), enabled: swipes, testID: `${name} swipe`},
+      swipe: {
+        ...swipeGesture(swipe, slide),
+        enabled: swipes,
+        testID: `${name} swipe`,
+      },
     }),
-    [drag, drags, swipe, swipes, name],
+    [drag, drags, swipe, swipes, slide, name],
   );
   const gesture = useCompetingGestures(
     usePanGesture(configs.drag),
@@ -43,9 +48,12 @@ export const DragSurface = ({
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View ref={view} collapsable={false} style={style}>
+      <Animated.View
+        ref={view}
+        collapsable={false}
+        style={[style, {transform: [{translateX: slide}]}]}>
         {children}
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 };

@@ -21,7 +21,7 @@ import {DAY} from './visitValues';
 
 const SHOWN_AT_FIRST = 3;
 
-const SlotsOf = ({person, ids, others, from}) => {
+const SlotsOf = ({person, ids, others, from, onTake}) => {
   const {values, setValues} = useForm();
   const {timeZone: zone} = useBusiness();
   const now = useNow();
@@ -35,6 +35,7 @@ const SlotsOf = ({person, ids, others, from}) => {
 
   const take = slot => {
     const [day, time] = slot.split(' ');
+    onTake({day, from});
     setValues({...values, assigneeIds: ids, day, time});
   };
 
@@ -66,10 +67,13 @@ const SlotsOf = ({person, ids, others, from}) => {
 export const FreeSlots = ({others}) => {
   const {values, initialValues} = useForm();
   const {bookable} = usePeople();
+  const [taken, onTake] = useState({});
   const [showAll, setShowAll] = useState(false);
   if (!(values.minutes > 0) || !DAY.isValidSync(values.day)) {
     return null;
   }
+  // Taking a slot on a later day leaves the earlier ones on offer.
+  const from = taken.day === values.day ? taken.from : values.day;
   const wasChosen = person => initialValues.assigneeIds.includes(person.id);
   const shown = [...bookable]
     .sort((a, b) => wasChosen(b) - wasChosen(a))
@@ -78,15 +82,14 @@ export const FreeSlots = ({others}) => {
   return (
     <TitledCard title={`Next free for ${lengthText(values.minutes)}`}>
       {values.assigneeIds.length > 1 && (
-        <SlotsOf ids={values.assigneeIds} others={others} from={values.day} />
+        <SlotsOf ids={values.assigneeIds} {...{others, from, onTake}} />
       )}
       {shown.map(person => (
         <SlotsOf
           key={person.id}
           person={person}
           ids={[person.id]}
-          others={others}
-          from={values.day}
+          {...{others, from, onTake}}
         />
       ))}
       {shown.length < bookable.length && (

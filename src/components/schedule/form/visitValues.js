@@ -103,6 +103,7 @@ export const bookingOf = values => {
     jobId: values.jobId,
     assigneeIds: values.assigneeIds,
     notes: values.notes,
+    andFollowing: values.andFollowing,
     days: daysInARow(day, dayCount, values.weekends),
     time,
     minutes: values.minutes,

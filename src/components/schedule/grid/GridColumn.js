@@ -3,26 +3,12 @@ import {memo, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sideBySide} from '~domain/schedule/days';
 import {slotAt} from '~domain/schedule/dragging';
-import {minuteOn} from '~domain/schedule/wallTime';
 import {dayText} from '~domain/schedule/wording';
-import {useNow} from '~hooks/useNow';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
 import {frameOf} from './geometry';
 import {VisitBlock} from './VisitBlock';
-
-const NowLine = ({day, minuteHeight}) => {
-  const top = minuteOn(day, useNow(), useBoard().zone) * minuteHeight;
-  const backgroundColor = useLook().colors.danger;
-  return (
-    <View
-      testID="now line"
-      pointerEvents="none"
-      style={[styles.now, {top, backgroundColor}]}
-    />
-  );
-};
 
 const EmptySlots = ({column, minuteHeight}) => {
   const {day, assigneeId} = column;
@@ -63,7 +49,7 @@ const EmptySlots = ({column, minuteHeight}) => {
 };
 
 export const GridColumn = memo(({column, minuteHeight, width}) => {
-  const {today, editable, people} = useBoard();
+  const {editable, people} = useBoard();
   const borderColor = useLook().colors.border;
   const pieces = useMemo(() => sideBySide(column.pieces), [column]);
   return (
@@ -79,14 +65,10 @@ export const GridColumn = memo(({column, minuteHeight, width}) => {
           columnWidth={width}
         />
       ))}
-      {column.day === today && (
-        <NowLine day={today} minuteHeight={minuteHeight} />
-      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   column: {flex: 1, borderLeftWidth: 1},
-  now: {position: 'absolute', left: -1, right: 0, height: 2, marginTop: -1},
 });

@@ -3,7 +3,6 @@ import {memo, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from '~components/kit';
 import {draggedTo, drawnBetween, slotUnder} from '~domain/schedule/dragging';
-import {WORKING_DAY} from '~domain/schedule/freeSlots';
 import {minuteOn} from '~domain/schedule/wallTime';
 import {clockText} from '~domain/schedule/wording';
 import {useDevice} from '~hooks/useDevice';
@@ -13,9 +12,10 @@ import {partAt, useDropZone} from '../drag/dragContext';
 import {DragSurface} from '../drag/DragSurface';
 import {useEdgeScroll} from '../drag/useEdgeScroll';
 import {useSteady} from '../useSteady';
-import {GUTTER, useMinuteHeight} from './geometry';
+import {GUTTER, openingMinute, useMinuteHeight} from './geometry';
 import {GridColumn} from './GridColumn';
 import {Landing} from './Landing';
+import {NowLine} from './NowLine';
 
 const HOURS = Array.from({length: 24}, (_, hour) =>
   clockText(hour * 60).replace(':00', ''),
@@ -79,32 +79,17 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
     },
   });
 
-  // Opens on the first visit, or far enough down to show the now line.
   const showWork = useSteady(({unlessInView}) => {
     const pieces = columns.flatMap(column => column.pieces);
     const [top, bottom] = [0, height.current].map(y => minuteAt({y}));
     const inView = piece => piece.to > top && piece.from < bottom;
-    if (unlessInView && (!pieces.length || pieces.some(inView))) {
-      return;
+    if (!unlessInView || (pieces.length && !pieces.some(inView))) {
+      const isToday = columns.every(column => column.day === today);
+      const present = isToday ? minuteOn(today, now(), zone) : 0;
+      scrollTo(openingMinute(pieces, present, bottom - top) * minuteHeight);
     }
-    const starts = pieces
-      .filter(piece => !piece.continues || pieces.length === 1)
-      .map(piece => piece.from);
-    const first = starts.length ? Math.min(...starts) : WORKING_DAY.from;
-    const span = bottom - top;
-    const opening = Math.min(
-      first,
-      Math.max(WORKING_DAY.from, first - span / 2),
-    );
-    const last = Math.max(WORKING_DAY.to, ...starts);
-    const present = columns.every(column => column.day === today)
-      ? minuteOn(today, now(), zone)
-      : 0;
-    scrollTo(
-      Math.max(0, opening - 45, present < last ? present + 120 - span : 0) *
-        minuteHeight,
-    );
   });
+  useEffect(() => showWork({unlessInView: false}), [minuteHeight, showWork]);
   const firstDay = columns[0].day;
   useEffect(() => showWork({unlessInView: true}), [firstDay, showWork]);
 
@@ -126,6 +111,9 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       <ScrollView ref={scroller} tabIndex={0} {...watch}>
         <DragSurface name="grid" drags={editable} onSwipe={onSwipe}>
           <Hours height={minuteHeight * 60} />
+          {columns.some(column => column.day === today) && (
+            <NowLine columns={columns} minuteHeight={minuteHeight} />
+          )}
           <View style={styles.columns}>
             {columns.map((column, index) => (
               <GridColumn

@@ -10,6 +10,7 @@ import {VisitTile} from '../VisitTile';
 import {frameOf, linesIn, MOST_TEXT_SCALE} from './geometry';
 
 const ROOMY = 150;
+const SLIM = 70;
 
 export const VisitBlock = memo(({piece, minuteHeight, columnWidth}) => {
   const {visit} = piece;
@@ -22,16 +23,20 @@ export const VisitBlock = memo(({piece, minuteHeight, columnWidth}) => {
     );
     return place && runText(place);
   });
-  const lines = linesIn(piece.bottom - piece.top);
+  const lines = linesIn((piece.bottom - piece.top) * minuteHeight);
   const width = columnWidth / piece.lanes;
-  const titleLines = width < ROOMY && width > ROOMY / 2 && lines > 2 ? 2 : 1;
+  const slim = width < SLIM;
+  const titleLines = Math.max(
+    1,
+    Math.min(lines - 1, slim ? 4 : 2, width < ROOMY ? 4 : lines - 2),
+  );
   const when = width < ROOMY ? shortTimeText(piece) : timesText(visit, zone);
 
   const face = ({job, person: {colors}, mark, icon}) => {
     const text = {color: colors.text, maxFontSizeMultiplier: MOST_TEXT_SCALE};
     const facts = [mark, when, run, job.address, visit.notes]
       .filter(Boolean)
-      .slice(0, lines - titleLines);
+      .slice(0, slim ? 0 : lines - titleLines);
     const besideIcon = line => icon && line === lines && styles.besideIcon;
     return (
       <>
@@ -66,7 +71,7 @@ export const VisitBlock = memo(({piece, minuteHeight, columnWidth}) => {
 
   return (
     <View style={[frameOf(piece, minuteHeight), styles.frame]}>
-      <VisitTile piece={piece} style={styles.fill}>
+      <VisitTile piece={piece} style={[styles.fill, slim && styles.slim]}>
         {face}
       </VisitTile>
     </View>
@@ -76,6 +81,7 @@ export const VisitBlock = memo(({piece, minuteHeight, columnWidth}) => {
 const styles = StyleSheet.create({
   frame: {padding: 1},
   fill: {flex: 1},
+  slim: {paddingLeft: 1, paddingRight: 0},
   besideIcon: {marginRight: 14},
   corner: {position: 'absolute', right: 4, bottom: 7},
   handle: {

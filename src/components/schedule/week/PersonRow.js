@@ -5,6 +5,7 @@ import {startDayFor} from '~domain/schedule/moves';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {partAt, useDropZone} from '../drag/dragContext';
+import {Grip} from '../drag/Grip';
 import {PersonHeading} from '../PersonHeading';
 import {VisitChips} from './VisitChips';
 import {WeekCell} from './WeekCell';
@@ -29,6 +30,7 @@ export const PersonRow = ({person, week, within}) => {
     <View ref={area} collapsable={false} style={[styles.row, {borderColor}]}>
       <PersonHeading
         narrow
+        button={Grip}
         person={person}
         pieces={days.flatMap(({pieces}) => pieces)}
         style={styles.name}

@@ -6,11 +6,11 @@ import {useLook} from '~theme';
 import {Grip} from '../drag/Grip';
 import {VisitTile} from '../VisitTile';
 
-const VisitChip = ({piece, named}) => (
+const VisitChip = ({piece, named, lines}) => (
   <VisitTile piece={piece} style={styles.chip}>
     {({job, person: {colors, initials}, mark, icon}) => (
       <>
-        <Text variant="tag" color={colors.text} numberOfLines={1}>
+        <Text variant="tag" color={colors.text} numberOfLines={lines}>
           {job.title}
         </Text>
         <Row gap={2}>
@@ -39,7 +39,7 @@ export const VisitChips = ({pieces, most, across = 1, named, onMore}) => {
     <View pointerEvents="box-none" style={styles.chips}>
       {shown.map(piece => (
         <View key={piece.visit.id} style={place}>
-          <VisitChip piece={piece} named={named} />
+          <VisitChip piece={piece} named={named} lines={across > 1 ? 1 : 2} />
         </View>
       ))}
       {rest > 0 && (
