@@ -1,7 +1,8 @@
 // Asks for a link with which to choose a new password.
 import {useState} from 'react';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import {Banner, Button, Form, TextField} from '~components/kit';
+import {OwnEmailField} from '~components/account/accountFields';
+import {Banner, Button, Form} from '~components/kit';
 import {emailOnlySchema} from '~domain/schemas/accounts';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
@@ -29,13 +30,7 @@ export const ForgotPassword = ({navigation}) => {
         />
       }>
       <Form initialValues={{email}} schema={emailOnlySchema} onSubmit={send}>
-        <TextField
-          name="email"
-          label="Email"
-          kind="email"
-          autoComplete="email"
-          submitOnEnter
-        />
+        <OwnEmailField submitOnEnter />
         {!!sentTo && (
           <Banner
             tone="success"

@@ -1,5 +1,6 @@
 // The link that joins a business. It proves the address, so nothing is confirmed or set up.
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import {OwnNameField} from '~components/account/accountFields';
 import {Banner, Button, Form, TextField, ValueLine} from '~components/kit';
 import {inviteAcceptSchema} from '~domain/schemas/team';
 import {useAccount} from '~hooks/useAccount';
@@ -43,12 +44,7 @@ export const InviteLink = ({navigation}) => {
         }}
         schema={inviteAcceptSchema}
         onSubmit={accept}>
-        <TextField
-          name="name"
-          label="Your name"
-          kind="name"
-          autoComplete="name"
-        />
+        <OwnNameField />
         <TextField
           name="password"
           label="Password"
@@ -60,10 +56,7 @@ export const InviteLink = ({navigation}) => {
           }
           submitOnEnter
         />
-        <SendToServer
-          label="Join"
-          note="Joining needs a connection. Daily work does not."
-        />
+        <SendToServer label="Join" note="Joining needs a connection." />
       </Form>
       {hasAccount && (
         <Button

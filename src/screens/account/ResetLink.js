@@ -1,6 +1,7 @@
 // The link with which a new password is chosen.
 import KeyRound from 'lucide-react-native/icons/key-round';
-import {Button, Form, showToast, TextField} from '~components/kit';
+import {NewPasswordField} from '~components/account/accountFields';
+import {Button, Form, showToast} from '~components/kit';
 import {passwordResetSchema} from '~domain/schemas/accounts';
 import {useDevice} from '~hooks/useDevice';
 import {goHome} from '~routes/navigation';
@@ -37,13 +38,7 @@ export const ResetLink = ({navigation, route}) => {
         prepare={values => ({...values, token: route.params?.token})}
         schema={passwordResetSchema}
         onSubmit={reset}>
-        <TextField
-          name="password"
-          label="New password"
-          kind="newPassword"
-          hint="At least 8 characters."
-          submitOnEnter
-        />
+        <NewPasswordField />
         <SendToServer label="Save password" />
       </Form>
     </AccountFrame>

@@ -1,4 +1,5 @@
 // Signing in with an email address and a password.
+import {OwnEmailField} from '~components/account/accountFields';
 import {Banner, Button, Form, TextField} from '~components/kit';
 import {signInSchema} from '~domain/schemas/accounts';
 import {TRIAL_DAYS} from '~domain/subscription';
@@ -27,12 +28,7 @@ export const SignIn = ({navigation}) => {
         initialValues={{email, password: ''}}
         schema={signInSchema}
         onSubmit={account.signIn}>
-        <TextField
-          name="email"
-          label="Email"
-          kind="email"
-          autoComplete="email"
-        />
+        <OwnEmailField />
         <TextField
           name="password"
           label="Password"

@@ -1,5 +1,10 @@
 // Making an account.
-import {Button, Form, TextField} from '~components/kit';
+import {
+  NewPasswordField,
+  OwnEmailField,
+  OwnNameField,
+} from '~components/account/accountFields';
+import {Button, Form} from '~components/kit';
 import {signUpSchema} from '~domain/schemas/accounts';
 import {TRIAL_DAYS} from '~domain/subscription';
 import {useAccount} from '~hooks/useAccount';
@@ -25,29 +30,10 @@ export const SignUp = () => {
         initialValues={{name: '', email, password: ''}}
         schema={signUpSchema}
         onSubmit={account.signUp}>
-        <TextField
-          name="name"
-          label="Your name"
-          kind="name"
-          autoComplete="name"
-        />
-        <TextField
-          name="email"
-          label="Email"
-          kind="email"
-          autoComplete="email"
-        />
-        <TextField
-          name="password"
-          label="Password"
-          kind="newPassword"
-          hint="At least 8 characters."
-          submitOnEnter
-        />
-        <SendToServer
-          label="Sign up"
-          note="Signing up needs a connection. Daily work does not."
-        />
+        <OwnNameField />
+        <OwnEmailField />
+        <NewPasswordField label="Password" />
+        <SendToServer label="Sign up" note="Signing up needs a connection." />
       </Form>
     </AccountFrame>
   );

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
+import {NewPasswordField} from '~components/account/accountFields';
 import {
   FormSheet,
   ListRow,
@@ -37,13 +38,7 @@ const PasswordSheet = ({onClose}) => {
         label="Current password"
         kind="password"
       />
-      <TextField
-        name="password"
-        label="New password"
-        kind="newPassword"
-        hint="At least 8 characters."
-        submitOnEnter
-      />
+      <NewPasswordField />
       <Text variant="small" color="muted">
         This needs a connection, and signs out your other devices.
       </Text>
