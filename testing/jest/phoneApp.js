@@ -1,0 +1,65 @@
+// The real App in Jest, with each library's native half replaced, against a real server.
+import {timeoutManager} from '@tanstack/react-query';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import Config from 'react-native-config';
+import {PASSWORD} from '../api';
+import {startServerProcess} from '../serverProcess';
+
+// With nothing cached, Babel compiles the whole app first.
+const LOADING_MS = 300000;
+
+// The timers that evict old queries would keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (work, ms) => setTimeout(work, ms).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+// The last match is the one on top: a dialog's button, and not the page's.
+const onTop = async finding => (await finding).at(-1);
+
+export const see = text => onTop(screen.findAllByText(text));
+
+// Not awaited inside act(), since a handler may be waiting on a question.
+export const fire = (element, event, ...values) =>
+  act(async () => {
+    fireEvent(element, event, ...values);
+  });
+
+export const press = async (name, role = 'button') =>
+  fire(
+    await onTop(screen.findAllByRole(role, {name, disabled: false})),
+    'press',
+  );
+
+export const fill = async (label, text) =>
+  fire(await onTop(screen.findAllByLabelText(label)), 'changeText', text);
+
+// The app reads the server's address as it loads, so it cannot be imported.
+let App;
+
+export const openApp = () => render(<App />);
+
+export const closeApp = () => screen.unmountAsync();
+
+export const openAppAs = async ({email}) => {
+  openApp();
+  await fill('Email', email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+  await screen.findByRole('button', {name: 'Sync: up to date'});
+};
+
+// Gives a test file `rig.site`. Each test starts on a phone with nothing stored.
+export const phoneRig = serverOptions => {
+  const rig = {};
+  beforeAll(async () => {
+    rig.site = await startServerProcess(serverOptions);
+    Config.API_URL = rig.site.url;
+    App = require('../../src/App').default;
+  }, LOADING_MS);
+  beforeEach(() => require('~native/storage').storage.clear());
+  afterAll(() => rig.site.stop());
+  return rig;
+};
