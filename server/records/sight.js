@@ -11,22 +11,40 @@ import {Refusal} from '../../domain/refusals.js';
 import {recordById, recordsAmong, selectRecords} from '../db/records.js';
 import {recordIdFrom} from './recordId.js';
 
-const assigned = member => ['assigneeIds', 'like', `%${member.id}%`];
+const naming = member => `%${member.id}%`;
+
+// These ask about one row's jobs at a time, so a page costs the same in any year.
+const assigneesWhere = (eb, {businessId}, jobColumn, column) =>
+  eb
+    .selectFrom('jobs')
+    .select('assigneeIds')
+    .where('jobs.businessId', '=', businessId)
+    .whereRef(`jobs.${jobColumn}`, '=', column);
+
+const onOwnJob = (eb, me, kind) =>
+  eb(assigneesWhere(eb, me, 'id', `${kind}.jobId`), 'like', naming(me));
 
 const TECHNICIAN_FILTERS = {
-  customers: (eb, me, ownJobs) => eb('id', 'in', ownJobs('customerId')),
-  jobs: (eb, me) => eb(...assigned(me)),
-  visits: (eb, me, ownJobs) =>
-    eb('assigneeId', '=', me.id).and('jobId', 'in', ownJobs('id')),
+  customers: (eb, me) =>
+    eb.exists(
+      assigneesWhere(eb, me, 'customerId', 'customers.id').where(
+        'assigneeIds',
+        'like',
+        naming(me),
+      ),
+    ),
+  jobs: (eb, me) => eb('assigneeIds', 'like', naming(me)),
+  visits: (eb, me) =>
+    eb('assigneeId', '=', me.id).and(onOwnJob(eb, me, 'visits')),
   timeEntries: (eb, me) => eb('memberId', '=', me.id),
   expenses: (eb, me) => eb('createdBy', '=', me.id),
-  documents: (eb, me, ownJobs) =>
+  documents: (eb, me) =>
     eb.or([
       eb('kind', '=', 'receipt').and('createdBy', '=', me.id),
       eb.and([
         eb('kind', '!=', 'receipt'),
         eb('officeOnly', '=', 0),
-        eb('createdBy', '=', me.id).or('jobId', 'in', ownJobs('id')),
+        eb('createdBy', '=', me.id).or(onOwnJob(eb, me, 'documents')),
       ]),
     ]),
 };
@@ -41,11 +59,7 @@ export const selectVisible = (db, member, kind, fields) => {
   demandReadable(member, kind);
   const query = selectRecords(db, member.businessId, kind, fields);
   const filter = !isOffice(member) && TECHNICIAN_FILTERS[kind];
-  const ownJobs = field =>
-    selectRecords(db, member.businessId, 'jobs', [field]).where(
-      ...assigned(member),
-    );
-  return filter ? query.where(eb => filter(eb, member, ownJobs)) : query;
+  return filter ? query.where(eb => filter(eb, member)) : query;
 };
 
 // The jobs that decide whether a technician sees these `[kind, record]` pairs.
@@ -53,15 +67,24 @@ export const jobsBehind = async (db, member, pairs) => {
   if (isOffice(member)) {
     return [];
   }
-  const jobIds = pairs.map(([, record]) => record.jobId);
-  const customerIds = pairs
-    .filter(([kind]) => kind === 'customers')
-    .map(([, customer]) => customer.id);
+  const ofKind = wanted =>
+    pairs.filter(([kind]) => kind === wanted).map(([, record]) => record);
   const among = (field, ids) =>
     recordsAmong(db, member.businessId, 'jobs', field, ids);
+  const atHand = ofKind('jobs');
+  const {onJob, serves} = reachOver(member, atHand);
+  const jobIds = pairs.map(([, record]) => record.jobId);
+  const customerIds = ofKind('customers').map(({id}) => id);
   return [
-    ...(await among('id', jobIds)),
-    ...(await among('customerId', customerIds)),
+    ...atHand,
+    ...(await among(
+      'id',
+      jobIds.filter(id => !onJob(id)),
+    )),
+    ...(await among(
+      'customerId',
+      customerIds.filter(id => !serves(id)),
+    )),
   ];
 };
 
