@@ -28,4 +28,6 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  // Jest cannot run import() as it is.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };
