@@ -128,6 +128,50 @@ test("case 22: an offline edit of the title and the office's of the address both
   assert.deepEqual([title, address], ['Tankless heater', '9 Elm St']);
 });
 
+test('fields can be emptied, people assigned, and a customer with no history deleted', async () => {
+  const owner = await newOwner(rig.site);
+  const {id: customerId} = await owner.post('/customers', {
+    name: 'Dana Ruiz',
+    phoneE164: '2125550142',
+    email: 'dana@example.test',
+  });
+  const {id} = await newJob(owner, {
+    customerId,
+    quotedAmount: '80',
+    address: '9 Elm St',
+  });
+  const page = await rig.openAs(owner);
+  await page.goto(`customers/${customerId}`);
+  await button(page, 'Edit').tap();
+  await fillIn(page, {Phone: '', Email: ' '});
+  await button(page, 'Save').tap();
+  await see(page, 'No phone, email or address yet.');
+
+  await button(page, /^Water heater swap/).tap();
+  await fromMenu(page, 'Job actions', 'Edit job');
+  await fillIn(page, {'Quoted amount': '', 'Job address': ''});
+  await button(page, /^Assigned to/).tap();
+  await page.getByRole('checkbox', {name: /Olive Owner/}).tap();
+  await button(page, 'Done').tap();
+  await button(page, 'Save').tap();
+  await see(page, 'No quote');
+  await allSent(page);
+  const {quotedAmount, address, assigneeIds} = await owner.get(`/jobs/${id}`);
+  assert.deepEqual(
+    [quotedAmount, address, assigneeIds],
+    ['0.00', '', [owner.member.id]],
+  );
+
+  await fromMenu(page, 'Job actions', 'Delete job');
+  await see(page, 'Delete this job?');
+  await button(page, 'Delete job').tap();
+  await fromMenu(page, 'Customer actions', 'Delete customer');
+  await button(page, 'Delete').tap();
+  await see(page, 'Customer deleted');
+  await allSent(page);
+  assert.deepEqual((await owner.get('/customers')).items, []);
+});
+
 test('completing warns of clocks and visits, and leaves the job to be invoiced', async () => {
   const owner = await newOwner(rig.site);
   const technician = await newMember(rig.site, owner, 'technician', 'Sam Lee');
@@ -189,6 +233,8 @@ test('deleting a job waits for its invoices to be voided, and names what goes', 
   await button(page, /^Water heater swap/).tap();
   await fromMenu(page, 'Job actions', 'Delete job');
   await see(page, "Void this job's invoices first.");
+  await button(page, 'Cancel job').tap();
+  await see(page, '1 coming visit will leave the schedule');
   await button(page, 'Cancel job').tap();
   await seeJobStatus(page, 'Cancelled');
 

@@ -28,10 +28,7 @@ const JobCustomer = ({customer}) => {
         subtitle={phoneE164 && formatPhone(phoneE164, business.country)}
         onPress={can('runJobs') && (() => navigate('Customer', {id}))}
       />
-      <ContactButtons
-        customer={customer}
-        callVariant={can('runJobs') ? 'outline' : 'main'}
-      />
+      <ContactButtons customer={customer} />
     </Card>
   );
 };

@@ -21,15 +21,21 @@ export const NextSteps = ({job}) => {
   const invoices = useRelated('invoices', 'jobId', job.id);
 
   if (isOpenJob(job)) {
+    const isLead = job.status === 'lead';
+    const move = (
+      <Button {...NEXT_MOVES[job.status]} onPress={actions.advance} />
+    );
+    // A lead's move sits lower, so that a double tap on it cannot start the job too.
     return (
       <>
-        <Button {...NEXT_MOVES[job.status]} onPress={actions.advance} />
+        {!isLead && move}
         <Button
-          variant={job.status === 'lead' ? 'main' : 'outline'}
+          variant={isLead ? 'main' : 'outline'}
           icon={CalendarPlus}
           label="Book a visit"
           onPress={() => navigate('VisitForm', {jobId: job.id})}
         />
+        {isLead && move}
       </>
     );
   }

@@ -65,18 +65,18 @@ export const useJobActions = job => {
     return status === 'completed' ? complete() : save(change({status}));
   };
 
-  const cancelNow = async () => {
-    await save(change({status: 'cancelled'}));
-    showToast('Job cancelled');
+  const cancel = async () => {
+    if (await confirmAction(cancellingQuestion(readParts()))) {
+      await save(change({status: 'cancelled'}));
+      showToast('Job cancelled');
+    }
   };
-
-  const cancel = async () =>
-    (await confirmAction(cancellingQuestion(readParts()))) && cancelNow();
 
   const remove = async ({onDeleted, onBilling}) => {
     const outcomes = {
       billing: onBilling,
-      cancel: cancelNow,
+      // It asks again, since "Cancel job" is easily taken for the dialog's way out.
+      cancel,
       delete: async () => {
         await save(deleteStep('jobs', job.id));
         onDeleted();
