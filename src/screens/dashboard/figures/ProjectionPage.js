@@ -1,5 +1,4 @@
 // How the projected profit adds up. Each term opens its rows.
-import {useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
@@ -15,13 +14,12 @@ import {
   ValueLine,
 } from '~components/kit';
 import {formatDay} from '~domain/calendar';
-import {taxInRevenue} from '~domain/financials/actuals';
-import {monthAround} from '~domain/financials/periods';
 import {subtract, ZERO} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
-import {useTable} from '~hooks/useRecords';
+import {useView} from '~hooks/useRecords';
 import {QuietWhileHidden} from '~hooks/useWatched';
 import {paint} from '~theme';
+import {revenueTaxOf} from './lists';
 import {useFigure, useFigureContext, useProjection} from './useFigures';
 
 const SO_FAR = [
@@ -94,12 +92,7 @@ const Projection = ({navigation}) => {
   const {today, money} = context;
   const figures = useProjection(context);
   const notYetInvoiced = useFigure('notYetInvoiced', context).total;
-  const invoices = useTable('invoices').all;
-  const payments = useTable('payments').all;
-  const tax = useMemo(
-    () => taxInRevenue({invoices, payments}, monthAround(today)),
-    [invoices, payments, today],
-  );
+  const tax = useView(({tables}) => revenueTaxOf(tables, context));
   const largest = Math.max(
     ...[...SO_FAR, ...TO_COME].map(({name}) => Math.abs(figures[name])),
   );

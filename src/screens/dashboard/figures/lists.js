@@ -13,7 +13,7 @@ import {
   missedVisits,
   waitingJobs,
 } from '~domain/attention';
-import {datedRows, laborRows} from '~domain/financials/actuals';
+import {datedRows, laborRows, taxInRevenue} from '~domain/financials/actuals';
 import {
   AGE_BANDS,
   ageBandOf,
@@ -232,5 +232,14 @@ export const FIGURE_LISTS = {
     select: counting(['timeEntries', 'now'], longShifts),
   },
 };
+
+export const revenueTaxOf = from(
+  ['invoices', 'payments', 'today'],
+  ({invoices, payments, today}) =>
+    taxInRevenue(
+      {invoices: invoices.all, payments: payments.all},
+      monthAround(today),
+    ),
+);
 
 export const abilityToSee = name => FIGURE_LISTS[name].needs ?? 'reports';

@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import {beforeEach, test} from 'node:test';
+import {toInstant} from '../domain/calendar.js';
+import {newMember, newOwner} from '../testing/api.js';
+import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {
+  bookedJob,
+  card,
+  inMarch,
+  onServer,
+} from '../testing/dashboardScreens.js';
+
+const rig = browserRig({startAt: inMarch(9, '09:00')});
+
+let owner;
+let sam;
+beforeEach(async () => {
+  owner = await newOwner(rig.site);
+  sam = await newMember(rig.site, owner, 'technician', 'Sam Lee');
+});
+
+const entries = check => onServer(owner, '/time-entries', check);
+const choose = (page, name) => page.getByRole('radio', {name}).last().tap();
+
+test("a clock left running ends at its visit's end, and a wrong clock-in is put right", async () => {
+  const job = await bookedJob(owner, sam, 'Boiler', [8, '13:00', '16:30']);
+  await bookedJob(owner, sam, 'Drain', [9, '09:30', '11:00']);
+  await sam.post('/time-entries', {
+    jobId: job.id,
+    startAt: inMarch(8, '13:00'),
+  });
+  const page = await rig.openAs(sam);
+  await see(page, '1 shift over 16 hours');
+  await button(page, 'Clock out').tap();
+  await see(page.getByRole('dialog'), 'When did you finish?');
+  assert.equal(await input(page, 'Time finished').inputValue(), '16:30');
+  await button(page.getByRole('dialog'), 'Clock out').tap();
+  await see(page, 'This week 3 h 30 min');
+  await seeNo(page, 'Needs attention');
+  await entries(([{endAt}]) => endAt === toInstant(inMarch(8, '16:30')));
+
+  await button(page, 'Choose a job').tap();
+  assert.match(
+    await page.getByRole('radio').first().innerText(),
+    /Drain\s+Current visit/,
+  );
+  await choose(page, /Drain/);
+  await button(page, 'Undo').tap();
+  await button(page, 'Clock in').tap();
+  await button(page, 'Change job').tap();
+  await choose(page, 'General time');
+  await see(page, 'Clocked in · General time');
+  assert.equal(
+    (await entries(items => items.some(entry => !entry.jobId))).length,
+    2,
+  );
+});
+
+test('changing job later in the day leaves the hours where they were worked', async () => {
+  const job = await bookedJob(owner, sam, 'Drain', [9, '09:00', '11:00']);
+  await sam.post('/time-entries', {startAt: inMarch(9, '07:00')});
+  const page = await rig.openAs(sam);
+  await button(page, 'Change job').tap();
+  await choose(page, /Drain/);
+  await button(page, 'Clock out and switch').tap();
+  const both = await entries(items => items.length === 2);
+  const [earlier, later] = [null, job.id].map(id =>
+    both.find(entry => entry.jobId === id),
+  );
+  assert.deepEqual([earlier.endAt, later.endAt], [later.startAt, null]);
+});
+
+test("a manager reviews, adds, edits and deletes anyone's time", async () => {
+  await sam.post('/time-entries', {
+    startAt: inMarch(8, '03:00'),
+    endAt: inMarch(8, '22:00'),
+  });
+  await sam.post('/time-entries', {
+    startAt: '2026-06-02T12:00:00Z',
+    endAt: '2026-06-02T15:15:00Z',
+  });
+  const page = await rig.openAs(
+    await newMember(rig.site, owner, 'manager', 'Max'),
+  );
+  await button(page, 'Review').tap();
+  await page.getByRole('switch', {name: /These hours are right/}).tap();
+  await button(page, 'Save').tap();
+  await button(page, 'Hours').waitFor();
+  await seeNo(page, 'Needs attention');
+  await button(page, 'Hours').tap();
+  await see(page, 'Over 16 h, checked');
+
+  await button(page, 'Add time').tap();
+  await button(page, /^Person/).tap();
+  await choose(page.getByRole('dialog'), 'Sam Lee');
+  await input(page, 'Time started').fill('07:00');
+  for (const [time, problem] of [
+    ['06:00', 'cannot end before it starts'],
+    ['18:00', 'has not come yet'],
+  ]) {
+    await input(page, 'Time finished').fill(time);
+    await button(page, 'Save').tap();
+    await see(page, problem);
+  }
+  await input(page, 'Time finished').fill('08:30');
+  await button(page, 'Save').tap();
+  await see(card(page, 'Week total'), '20 h 30 min');
+
+  await button(page, /Over 16 h/).tap();
+  await input(page, 'Time finished').fill('11:00');
+  await button(page, 'Save').tap();
+  await see(card(page, 'Week total'), /^9 h 30 min/);
+  await button(page, /1 h 30 min/).tap();
+  await button(page, 'Delete entry').tap();
+  await button(page, 'Delete').tap();
+  await see(card(page, 'Week total'), '8 h 00 min');
+  await entries(
+    items => items.length === 2 && items.every(entry => !entry.flagged),
+  );
+
+  await page.goto(`time?week=2026-06-01&who=${sam.member.id}`);
+  await see(card(page, 'Week total'), '3 h 15 min');
+});

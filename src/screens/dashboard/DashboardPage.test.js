@@ -1,0 +1,138 @@
+import {Dimensions, RefreshControl} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {newJob, newOwner, sentInvoice} from '../../../testing/api';
+import {makeHardware, signedInDevice} from '../../../testing/device';
+import {startServerProcess} from '../../../testing/serverProcess';
+import {Text} from '~components/kit';
+import {DeviceProvider} from '~hooks/useDevice';
+import {LookProvider} from '~theme';
+import {columnsOf, inOrder} from './arrangement';
+import {OFFICE_CARDS} from './cardCatalogue';
+import {DashboardPage} from './DashboardPage';
+import {FIGURE_LISTS} from './figures/lists';
+
+// Every card draws text, so the texts drawn show what has rendered.
+jest.mock('../../components/kit/Text', () => {
+  const real = jest.requireActual('../../components/kit/Text');
+  return {...real, Text: jest.fn(real.Text)};
+});
+
+const {Navigator, Screen} = createNativeStackNavigator();
+const PHONE = {
+  frame: {x: 0, y: 0, width: 360, height: 740},
+  insets: {top: 0, bottom: 0, left: 0, right: 0},
+};
+const NOW = '2027-03-09T14:24:08.000Z';
+
+describe('on a phone', () => {
+  let site;
+  let owner;
+  let hardware;
+  let time;
+
+  beforeAll(async () => {
+    site = await startServerProcess();
+    await site.clock.set(NOW);
+    owner = await newOwner(site);
+    const job = await newJob(owner);
+    await sentInvoice(owner, job.id, '98765432.10');
+    await owner.post('/time-entries', {
+      jobId: job.id,
+      startAt: '2027-03-09T13:00:00Z',
+    });
+  });
+  afterAll(() => site.stop());
+  afterEach(() => jest.restoreAllMocks());
+
+  // With no signal, and a clock that moves only when the test moves it.
+  const openDashboard = async (fontScale = 1) => {
+    Dimensions.set({window: {...PHONE.frame, scale: 2, fontScale}});
+    hardware = makeHardware(site);
+    const device = await signedInDevice(site, owner, {
+      ...hardware,
+      pacing: {delayFor: () => 60000},
+    });
+    hardware.setOnline(false);
+    time = NOW;
+    device.now = () => time;
+    render(
+      <SafeAreaProvider initialMetrics={PHONE}>
+        <LookProvider>
+          <DeviceProvider open={async () => device}>
+            <NavigationContainer>
+              <Navigator>
+                <Screen name="Dashboard" component={DashboardPage} />
+              </Navigator>
+            </NavigationContainer>
+          </DeviceProvider>
+        </LookProvider>
+      </SafeAreaProvider>,
+    );
+    await screen.findByText(/^Tue, Mar 9 · updated 9:\d\d AM$/);
+  };
+
+  test("the timer's tick renders only the timer, and a pull refreshes", async () => {
+    await openDashboard();
+    expect(screen.getByText('1:24:08')).toBeTruthy();
+    Text.mockClear();
+    time = '2027-03-09T14:24:09.000Z';
+    await screen.findByText('1:24:09');
+    expect(Text.mock.calls.map(([{children}]) => children)).toEqual([
+      '1:24:09',
+    ]);
+
+    await newJob(owner);
+    hardware.link.online = true;
+    await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+    expect(await screen.findByText('2 leads not booked')).toBeTruthy();
+  });
+
+  test('a card that fails leaves the others standing, and can be tried again', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const fault = jest.replaceProperty(FIGURE_LISTS, 'to30', null);
+    await openDashboard();
+    expect(screen.getByText('Unpaid invoices could not be shown')).toBeTruthy();
+    expect(
+      screen.getByLabelText(/^Projected profit, \$98,765,432.10/),
+    ).toBeTruthy();
+    fault.restore();
+    fireEvent.press(screen.getByLabelText('Retry'));
+    expect(
+      await screen.findByLabelText(/^Unpaid invoices, \$98,765,432.10/),
+    ).toBeTruthy();
+  });
+
+  test('at 200% text a large amount shrinks to its card', async () => {
+    await openDashboard(2);
+    const [amount] = screen.getAllByText('$98,765,432.10');
+    expect(amount).toHaveStyle({fontSize: 22});
+    fireEvent(amount, 'layout', {nativeEvent: {layout: {width: 304}}});
+    expect(amount).toHaveStyle({fontSize: expect.closeTo(16.45, 1)});
+  });
+});
+
+test('cards fill one, two or three columns, and leave none blank', () => {
+  const dealt = (cards, most) =>
+    columnsOf(cards, most, true).map(rows =>
+      rows.map(row => row.map(card => card.key).join('+')).join(' '),
+    );
+  expect(dealt(OFFICE_CARDS, 1)).toEqual([
+    'start jobs+unpaid attention visit schedule month projection clock crew',
+  ]);
+  expect(dealt(OFFICE_CARDS, 3)).toEqual([
+    'start jobs+unpaid attention visit',
+    'schedule crew',
+    'month projection clock',
+  ]);
+  const few = inOrder(OFFICE_CARDS, [
+    'attention',
+    'gone',
+    'month',
+    'crew',
+    'clock',
+  ]).slice(0, 4);
+  expect(dealt(few, 3)).toEqual(['attention month crew', 'clock']);
+});

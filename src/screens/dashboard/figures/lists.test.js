@@ -1,0 +1,219 @@
+import {newOwner} from '../../../../testing/api';
+import {
+  makeHardware,
+  queueOn,
+  signedInDevice,
+  synced,
+  tablesOf,
+} from '../../../../testing/device';
+import {seededRandom} from '../../../../testing/random';
+import {startServerProcess} from '../../../../testing/serverProcess';
+import {addDays, addMs, dayOf, HOUR_MS} from '~domain/calendar';
+import {AGE_BANDS} from '~domain/financials/forward';
+import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
+import {withProjection} from '~domain/financials/report';
+import {sumAmounts, ZERO} from '~domain/money';
+import {Refusal} from '~domain/refusals';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
+import {FIGURE_LISTS, revenueTaxOf} from './lists';
+
+const ZONE = 'America/New_York';
+const TERMS = [
+  'revenue',
+  'expenses',
+  'labor',
+  'unpaid',
+  'quoted',
+  'futureLabor',
+  'notYetInvoiced',
+];
+// Half a year apart, so that work leaves the working set, and then over a month's end.
+const MOMENTS = [
+  '2026-05-20T15:30:00.000Z',
+  '2026-10-31T23:30:00.000Z',
+  '2026-11-12T03:30:00.000Z',
+];
+const SEEDS = Number(process.env.FIGURE_SEEDS ?? 3);
+
+let site;
+beforeAll(async () => {
+  site = await startServerProcess();
+});
+afterAll(() => site.stop());
+
+const randomStep = ({between, chance, pick}, tables, now) => {
+  const any = kind => pick(tables[kind].all)?.id;
+  const money = most => (between(1, most * 100) / 100).toFixed(2);
+  const day = () => addDays(dayOf(now, ZONE), -between(0, 45));
+  // Never within half an hour of now, so that both sides agree on what is to come.
+  const span = (fromHour, toHour) => {
+    const startAt = addMs(now, (between(fromHour, toHour) + 0.5) * HOUR_MS);
+    return {startAt, endAt: addMs(startAt, between(60, 80000) * 1000)};
+  };
+  const jobId = any('jobs');
+  const perhapsJob = chance(0.7) ? {jobId} : {};
+  const invoiceId = any('invoices');
+  const invoice = createStep('invoices', {
+    jobId,
+    lines: [{description: 'Work', qty: '1.5', unitPrice: money(900)}],
+  });
+  const pay = createStep('payments', {
+    invoiceId,
+    date: day(),
+    method: 'cash',
+    amount: chance(0.4) ? tables.invoices.get(invoiceId)?.balance : money(90),
+  });
+  const book = createStep('visits', {
+    jobId,
+    assigneeId: any('members'),
+    ...span(-100, 400),
+  });
+  const move = status => updateStep('jobs', jobId, {status});
+  const job = createStep('jobs', {
+    customerId: any('customers'),
+    title: 'Job',
+    quotedAmount: money(3000),
+  });
+  return pick([
+    job,
+    job,
+    book,
+    book,
+    pay,
+    pay,
+    pay,
+    [move('in_progress'), move('completed')],
+    move(pick(['scheduled', 'in_progress', 'cancelled'])),
+    deleteStep('jobs', jobId),
+    invoice,
+    [invoice, actionStep('invoices.send', invoice.id, {})],
+    actionStep(pick(['invoices.send', 'invoices.void']), invoiceId, {}),
+    updateStep(
+      'payments',
+      any('payments'),
+      chance(0.5) ? {date: day()} : {invoiceId},
+    ),
+    createStep('expenses', {
+      ...perhapsJob,
+      date: day(),
+      category: 'fuel',
+      amount: (chance(0.2) ? '-' : '') + money(300),
+    }),
+    createStep('timeEntries', {...perhapsJob, ...span(-800, -24)}),
+    updateStep('business', any('business'), {
+      laborCostPerHour: money(90),
+      laborRateFrom: day(),
+    }),
+    pick(
+      ['payments', 'expenses', 'timeEntries', 'visits'].map(kind =>
+        deleteStep(kind, any(kind)),
+      ),
+    ),
+  ]);
+};
+
+const contextOf = phone => ({
+  now: phone.now(),
+  today: dayOf(phone.now(), ZONE),
+  zone: ZONE,
+});
+
+const figuresOn = phone => {
+  const given = [tablesOf(phone), contextOf(phone)];
+  const total = name => FIGURE_LISTS[name].select(...given).total;
+  const terms = Object.fromEntries(TERMS.map(name => [name, total(name)]));
+  expect(sumAmounts(AGE_BANDS.map(({key}) => total(key)))).toBe(terms.unpaid);
+  expect(sumAmounts(['notDue', 'overdue'].map(total))).toBe(terms.unpaid);
+  for (const {select, look} of Object.values(FIGURE_LISTS)) {
+    for (const row of select(...given).rows) {
+      expect(
+        look(row, {...given[1], tables: given[0], money: String}).title,
+      ).toBeTruthy();
+    }
+  }
+  return [
+    {...terms, ...withProjection(terms), revenueTax: revenueTaxOf(...given)},
+    {revenue: total('lastRevenue'), expenses: total('lastExpenses')},
+  ];
+};
+
+const reportsFor = (owner, today) =>
+  Promise.all(
+    [monthAround(today), lastMonthToSameDay(today)].map(({from, to}) =>
+      owner.get(`/reports?from=${from}&to=${to}`),
+    ),
+  );
+
+const onOfflinePhone = async (owner, work) => {
+  const hardware = makeHardware(site);
+  const phone = await signedInDevice(site, owner, hardware);
+  hardware.setOnline(false);
+  await work(phone, hardware).finally(phone.close);
+};
+
+// Many random steps break a rule, and the device refuses those.
+const passOverRefusal = error => {
+  if (!(error instanceof Refusal)) {
+    throw error;
+  }
+};
+
+test("the device's figures, with unsent work, are those that the server comes to", async () => {
+  const exercised = new Set();
+  for (let seed = 1; seed <= SEEDS; seed += 1) {
+    const random = seededRandom(seed);
+    // Signed up at the last moment, so that the trial covers them all.
+    await site.clock.set(MOMENTS.at(-1));
+    const owner = await newOwner(site);
+    await owner.post('/customers', {name: 'Dana Ruiz'});
+    for (const now of MOMENTS) {
+      await site.clock.set(now);
+      await onOfflinePhone(owner, async (phone, hardware) => {
+        const today = dayOf(now, ZONE);
+        expect(await reportsFor(owner, today)).toMatchObject(figuresOn(phone));
+        for (let count = 0; count < 70; count += 1) {
+          await phone.outbox
+            .save(randomStep(random, tablesOf(phone), now))
+            .catch(passOverRefusal);
+        }
+        const unsent = figuresOn(phone);
+        hardware.setOnline(true);
+        await synced(phone);
+        expect(queueOn(phone).refused).toEqual([]);
+        expect(await reportsFor(owner, today)).toMatchObject(unsent);
+        expect(figuresOn(phone)).toEqual(unsent);
+        TERMS.filter(name => unsent[0][name] !== ZERO).forEach(name =>
+          exercised.add(name),
+        );
+      });
+    }
+  }
+  expect(exercised).toEqual(new Set(TERMS));
+});
+
+test('a figure is worked out again only when its own tables change', async () => {
+  await onOfflinePhone(await newOwner(site), async phone => {
+    const context = contextOf(phone);
+    const names = Object.keys(FIGURE_LISTS);
+    const figure = name =>
+      FIGURE_LISTS[name].select(tablesOf(phone), {...context});
+    const redoneBy = async step => {
+      const before = names.map(figure);
+      await phone.outbox.save(step);
+      return names.filter((name, at) => figure(name) !== before[at]);
+    };
+    expect(await redoneBy(createStep('customers', {name: 'Dana'}))).toEqual([]);
+    expect(
+      await redoneBy(
+        createStep('expenses', {
+          amount: 5,
+          category: 'fuel',
+          date: context.today,
+        }),
+      ),
+    ).toEqual(
+      // The first money also locks the business's currency.
+      ['expenses', 'lastExpenses', 'quoted', 'futureLabor'],
+    );
+  });
+});
