@@ -36,7 +36,8 @@ export const freePort = async () => {
 };
 
 // Resolves to {url, halt, resume, stop}, or to null where PostgreSQL is not installed.
-export const startPostgres = async () => {
+// Only a `durable` one syncs its commits to disk.
+export const startPostgres = async ({durable = false} = {}) => {
   const programs = findPrograms();
   if (!programs) {
     return null;
@@ -72,7 +73,7 @@ export const startPostgres = async () => {
     listen_addresses = '127.0.0.1'
     unix_socket_directories = ''
     max_connections = 300
-    fsync = off
+    fsync = ${durable}
     `,
   );
   const resume = () => run('pg_ctl', '--log=log', '--wait', 'start');
