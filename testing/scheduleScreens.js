@@ -74,3 +74,31 @@ export const swipe = async (
   await finger.moveTo({x: x - way * 90, y});
   await finger.release();
 };
+
+export const scrollBy = async (page, distance) => {
+  const {x, y} = await pointIn(page.getByTestId('time grid'));
+  const finger = await touchDown(page, {x, y});
+  await finger.moveTo({x, y: y - distance});
+  await finger.release();
+};
+
+export const tapAt = async (page, point) => {
+  const {x, y} = await point;
+  await page.touchscreen.tap(x, y);
+};
+
+// Holding a visit without moving opens its menu.
+export const fromMenu = async (page, title, action) => {
+  await (await hold(page, await pointIn(tile(page, title)))).release();
+  await button(page, action).tap();
+};
+
+// A phone keeps some controls in the header's menu.
+export const fromOptions = async (page, inMenu, onTablet = inMenu) => {
+  const menu = button(page, 'Schedule options');
+  const tucked = await menu.isVisible();
+  if (tucked) {
+    await menu.tap();
+  }
+  await button(page, tucked ? inMenu : onTablet).tap();
+};

@@ -20,6 +20,7 @@ import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {useTable} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
+import {QuietWhileHidden} from '~hooks/useWatched';
 import {countOf} from '~utils/countOf';
 import {ScheduleBody} from './ScheduleBody';
 import {ScheduleControls} from './ScheduleControls';
@@ -47,7 +48,7 @@ const subtitleOf = ({
     .join(' · ');
 };
 
-export const SchedulePage = ({route, navigation}) => {
+const Schedule = ({route, navigation}) => {
   const {business, canChange} = useAccount();
   const zone = business.timeZone;
   const editable = canChange('runJobs');
@@ -164,6 +165,12 @@ export const SchedulePage = ({route, navigation}) => {
     </BoardContext>
   );
 };
+
+export const SchedulePage = props => (
+  <QuietWhileHidden navigation={props.navigation}>
+    <Schedule {...props} />
+  </QuietWhileHidden>
+);
 
 const ROOMY = {padding: 16, paddingTop: 8};
 const TIGHT = {paddingHorizontal: 8, paddingVertical: 4};

@@ -47,7 +47,9 @@ export const DragSurface = ({
   useEffect(() => drag.cancel, [drag]);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
+    <GestureDetector
+      gesture={gesture}
+      touchAction={swipes ? 'pan-y' : 'manipulation'}>
       <Animated.View
         ref={view}
         collapsable={false}
