@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import sharp from 'sharp';
+import {addMs, DAY_MS, HOUR_MS} from '../domain/calendar.js';
 import {LIMITS} from '../domain/limits.js';
 import {newJob, newMember, newOwner} from '../testing/api.js';
-import {browserRig, button, input, see} from '../testing/browser.js';
+import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
 import {
   openJobTab,
   pictureFile,
@@ -192,4 +193,72 @@ test('a photo whose job was deleted meanwhile is moved to another job from the q
   await page.getByRole('radio', {name: /Drain camera/}).tap();
   await see(page, 'Everything is uploaded');
   assert.equal((await uploaded(1))[0].jobId, other.id);
+});
+
+test('refused uploads say why and hold up nothing; one is retried, and one shared and discarded', async () => {
+  const {page, listed, uploaded} = await start();
+  await page.route(
+    '**/documents/*/file',
+    route => route.fulfill({status: 413}),
+    {times: 2},
+  );
+  const pictures = await Promise.all(
+    ['red', 'green', 'blue'].map(colour => plainPicture(colour)),
+  );
+  await pick(
+    page,
+    'Pick photos',
+    pictures.map(bytes => pictureFile(bytes)),
+  );
+  await uploaded(1);
+  await button(page, '2 uploads failed').tap();
+  await see(page, 'That is too large to send.');
+  await button(page, 'Retry').first().tap();
+  await uploaded(2);
+  await button(page, 'More for Photo').nth(1).waitFor({state: 'detached'});
+
+  await button(page, 'More for Photo').tap();
+  const [copy] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share a copy').tap(),
+  ]);
+  assert.equal(copy.suggestedFilename(), 'Photo.jpg');
+  await button(page, 'More for Photo').tap();
+  await button(page, 'Discard').tap();
+  await see(page, 'This phone has the only copy');
+  await button(page, 'Discard').tap();
+  await see(page, 'Everything is uploaded');
+  await waitFor(async () => (await listed()).length === 2);
+});
+
+test("a technician reads the coming week's pictures with no signal, but not those for the office", async () => {
+  const owner = await newOwner(rig.site);
+  const technician = await newMember(rig.site, owner, 'technician');
+  const job = await newJob(owner);
+  const startAt = addMs(rig.site.clock.now(), 3 * DAY_MS);
+  await owner.post('/visits', {
+    jobId: job.id,
+    assigneeId: technician.member.id,
+    startAt,
+    endAt: addMs(startAt, HOUR_MS),
+  });
+  const add = async (title, colour) =>
+    newDocument(owner, {jobId: job.id, title}, await plainPicture(colour));
+  await add('Shut-off valve', 'teal');
+  const quote = await add('Quote', 'ivory');
+  const page = await rig.openAs(technician);
+  await openJobTab(page, job, 'Documents');
+  const valve = button(page, /^Shut-off valve.*on this phone/);
+  await valve.waitFor();
+  await button(page, /^Quote/).waitFor();
+  await owner.patch(`/documents/${quote.id}`, {officeOnly: true});
+  await button(page, /^Quote/).waitFor({state: 'detached'});
+
+  await page.context().setOffline(true);
+  await valve.tap();
+  const picture = page.getByAltText('Shut-off valve');
+  await waitFor(
+    async () => (await picture.evaluate(image => image.naturalWidth)) === 800,
+  );
+  await seeNo(page, 'Caption');
 });

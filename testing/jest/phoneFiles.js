@@ -1,4 +1,5 @@
 // Files on a test phone's disk, and the answers that its pickers give for them.
+import {File} from 'node:buffer';
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {fileURLToPath, pathToFileURL} from 'node:url';
@@ -40,3 +41,10 @@ export const temporaryFiles = () =>
 // As the system does when it wants room.
 export const clearCacheFolders = () =>
   temporaryFiles().forEach(path => fs.rmSync(path, {recursive: true}));
+
+// A phone's networking reads a `{uri, name, type}` part from the disk. Node's needs a Blob.
+export class PhoneFormData extends FormData {
+  append(field, {uri, name, type}) {
+    super.append(field, new File([bytesAt(uri)], name, {type}));
+  }
+}

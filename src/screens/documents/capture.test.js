@@ -1,0 +1,167 @@
+// Capture through the real screens, as iOS and as Android, against a real server.
+import {Buffer} from 'node:buffer';
+import {randomBytes} from 'node:crypto';
+import {Linking, Platform} from 'react-native';
+import NetInfo from '@react-native-community/netinfo';
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {act, screen} from '@testing-library/react-native';
+import {launchCamera} from 'react-native-image-picker';
+import {request} from 'react-native-permissions';
+import {openScreen} from '~routes/navigation';
+import {newJob, newMember, newOwner} from '../../../testing/api';
+import {closeBehindCamera} from '../../../testing/jest/closeBehindCamera';
+import {
+  closeApp,
+  fill,
+  openApp,
+  openAppAs,
+  phoneRig,
+  press,
+  see,
+} from '../../../testing/jest/phoneApp';
+import {
+  clearCacheFolders,
+  PhoneFormData,
+  pictureAsset,
+} from '../../../testing/jest/phoneFiles';
+import {fetchFile} from '../../../testing/uploads';
+import {waitFor} from '../../../testing/waitFor';
+
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+}));
+global.FormData = PhoneFormData;
+
+const rig = phoneRig();
+let owner, technician, job, picture;
+
+beforeEach(async () => {
+  owner = await newOwner(rig.site);
+  technician = await newMember(rig.site, owner, 'technician');
+  job = await newJob(owner, {assigneeIds: [technician.member.id]});
+  picture = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), randomBytes(5000)]);
+});
+
+const openDocuments = () =>
+  act(async () => openScreen('Job', {id: job.id, tab: 'documents'}));
+const aimCamera = () =>
+  launchCamera.mockImplementationOnce(async () => ({
+    assets: [pictureAsset(picture)],
+  }));
+const reopenApp = async between => {
+  await closeApp();
+  between?.();
+  openApp();
+  await screen.findAllByText('Dashboard', {includeHiddenElements: true});
+};
+const listed = async path => (await owner.get(path)).items;
+const arrival = async () => {
+  const [document, ...others] = await waitFor(async () => {
+    const documents = await listed('/documents');
+    return documents[0]?.uploadState === 'uploaded' && documents;
+  });
+  expect([(await fetchFile(owner, document.id)).body, others]).toEqual([
+    picture,
+    [],
+  ]);
+  return document;
+};
+
+test('an offline receipt outlives a kill and a cleared cache folder, and uploads on reconnecting', async () => {
+  await openAppAs(technician);
+  await openDocuments();
+  await rig.site.halt();
+  try {
+    aimCamera();
+    await press('Receipt');
+    await fill('Amount', '42.10');
+    await press('Fuel', 'radio');
+    await press('Save receipt');
+    await see('Pending');
+    await reopenApp(clearCacheFolders);
+    await openDocuments();
+    await screen.findByRole('button', {
+      name: /^Receipt, Fuel · \$42\.10, Pending/,
+    });
+  } finally {
+    await rig.site.resume();
+  }
+  NetInfo.addEventListener.mock.lastCall[0]({isConnected: true});
+  await see('Uploaded · on this phone');
+  const {id} = await arrival();
+  expect(await listed('/expenses')).toMatchObject([
+    {amount: '42.10', category: 'fuel', jobId: job.id, documentId: id},
+  ]);
+
+  await press('Costs', 'tab');
+  await press('Fuel, $42.10');
+  await press(/^Job\b/);
+  await press(/^No job/, 'radio');
+  await press('Save expense');
+  await waitFor(async () => !(await owner.get(`/documents/${id}`)).jobId);
+  await press('Expense');
+  await screen.findByRole('radio', {name: 'Fuel', checked: true});
+});
+
+test('a denied camera is explained with a way to Settings, and a file can still be picked', async () => {
+  const pressDenied = async () => {
+    Platform.select({
+      ios: () => request.mockResolvedValueOnce('blocked'),
+      android: () =>
+        launchCamera.mockResolvedValueOnce({errorCode: 'permission'}),
+    })();
+    await press('Photo');
+    await see('Allow the camera in Settings');
+  };
+  await openAppAs(technician);
+  await openDocuments();
+  await pressDenied();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  await pressDenied();
+  pick.mockResolvedValueOnce([{uri: 'content://drive/7', name: 'Roof.jpeg'}]);
+  keepLocalCopy.mockResolvedValueOnce([
+    {status: 'success', localUri: pictureAsset(picture).uri},
+  ]);
+  await press('Pick a file');
+  expect(await arrival()).toMatchObject({kind: 'photo', title: 'Roof'});
+});
+
+test('away from a job, a photo goes to the job that the user picks', async () => {
+  await openAppAs(owner);
+  aimCamera();
+  await press('Photo');
+  await see('Which job?');
+  await press(/^Water heater swap/);
+  expect((await arrival()).jobId).toBe(job.id);
+});
+
+test('while clocked in, a photo goes to that job with no question', async () => {
+  await technician.post('/time-entries', {jobId: job.id, startAt: new Date()});
+  await openAppAs(technician);
+  aimCamera();
+  await press('Photo');
+  await see('Photo saved on this phone, in Water heater swap');
+  expect((await arrival()).jobId).toBe(job.id);
+});
+
+if (Platform.OS === 'android') {
+  test.each(['Photo', 'Receipt'])(
+    'a %s is rescued when Android closes the app behind the camera',
+    async name => {
+      await openAppAs(technician);
+      await openDocuments();
+      await closeBehindCamera(picture, () => press(name));
+      await reopenApp();
+      if (name === 'Receipt') {
+        await fill('Amount', '5');
+        await press('Save receipt');
+      }
+      expect(await arrival()).toMatchObject({
+        kind: name.toLowerCase(),
+        jobId: job.id,
+      });
+    },
+  );
+}
