@@ -1,5 +1,5 @@
 // Formik with the app's rules for saving: one save at a time, errors at their fields, and contents kept on failure.
-import {createContext, useContext, useMemo, useRef, useState} from 'react';
+import {createContext, use, useMemo, useRef, useState} from 'react';
 import {FormikProvider, getIn, useFormik} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {ValidationError} from 'yup';
@@ -7,9 +7,11 @@ import {Button} from '../Button';
 import {Banner} from '../states';
 
 const SavingContext = createContext(null);
+// Apart from the form's: React renders every reader of a changed context, even under a nearer provider of it.
+const PartContext = createContext(null);
 
 // Formik's own state and helpers, with `submit(intent)` and `saving`.
-export const useForm = () => useContext(SavingContext);
+export const useForm = () => use(PartContext) ?? use(SavingContext);
 
 // Problems go by paths such as lines[0].qty, which may also be written lines.0.qty.
 export const samePath = name => name.replace(/\.(\d+)(?=\.|$)/g, '[$1]');
@@ -125,7 +127,9 @@ export const Form = ({
   return (
     <FormikProvider value={formik}>
       <SavingContext value={form}>
-        {typeof children === 'function' ? children(form) : children}
+        <PartContext value={null}>
+          {typeof children === 'function' ? children(form) : children}
+        </PartContext>
       </SavingContext>
     </FormikProvider>
   );
@@ -172,7 +176,7 @@ export const FormPart = ({names, children}) => {
   ]);
   // eslint-disable-next-line react-hooks/exhaustive-deps
   const held = useMemo(() => form, [seen]);
-  return <SavingContext value={held}>{children}</SavingContext>;
+  return <PartContext value={held}>{children}</PartContext>;
 };
 
 export const SubmitButton = ({label = 'Save', intent, ...rest}) => {
