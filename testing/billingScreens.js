@@ -2,6 +2,7 @@
 import fs from 'node:fs/promises';
 import {button, input} from './browser.js';
 import {pdfText} from './pdfText.js';
+import {waitFor} from './waitFor.js';
 
 export const lineCard = (page, number) =>
   page.getByRole('group', {name: `Line ${number}`, exact: true});
@@ -45,3 +46,21 @@ export const sharedPdf = async page => {
     text: pdfText(await fs.readFile(await download.path())),
   };
 };
+
+export const startInvoice = async (page, job) => {
+  await page.goto(`jobs/${job.id}`);
+  await page.getByRole('tab', {name: 'Billing'}).tap();
+  await button(page, 'New invoice').tap();
+};
+
+// Waits until the server has an invoice with these fields, and gives it.
+export const invoiceReaches = (office, fields) =>
+  waitFor(
+    async () =>
+      (await office.get('/invoices')).items.find(invoice =>
+        Object.entries(fields).every(
+          ([name, value]) => invoice[name] === value,
+        ),
+      ),
+    `an invoice with ${JSON.stringify(fields)}`,
+  );
