@@ -1,10 +1,11 @@
 // How many people a business may have.
+import {PLANS} from './plans.js';
 
 export const TRIAL_SEATS = 6;
-export const PLAN_SEATS = {solo: 1, crew: 6, unlimited: Infinity};
 export const INVITE_DAYS = 7;
 
-export const seatLimitOf = business => PLAN_SEATS[business.plan] ?? TRIAL_SEATS;
+export const seatLimitOf = business =>
+  PLANS[business.plan]?.seats ?? TRIAL_SEATS;
 
 export const isPendingInvite = (invite, now) =>
   !invite.acceptedAt && invite.expiresAt > now;

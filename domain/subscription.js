@@ -23,3 +23,11 @@ export const isReadOnly = (business, now) =>
 
 export const daysLeftUntil = (end, now) =>
   Math.max(0, Math.ceil(msBetween(now, end) / DAY_MS));
+
+// Only a paid renewal clears the start of grace, so no other receipt lengthens it.
+export const subscriptionAfter = (business, {plan, period, state}, now) => ({
+  plan,
+  planPeriod: period,
+  subscriptionState: state,
+  graceStartedAt: state === 'active' ? null : (business.graceStartedAt ?? now),
+});

@@ -52,6 +52,7 @@ export const readSettings = env => {
     certificate: certificateIn(env),
     trustProxy: env.TRUST_PROXY || false,
     stopSeconds: numberIn(env, 'STOP_SECONDS', 8, 3600),
+    allowLocalReceipts: /^(1|true)$/i.test(env.ALLOW_LOCAL_RECEIPTS),
     // Only someone at this computer can reach a local server.
     isLocal: LOOPBACK.test(host) && !env.PUBLIC_URL && !env.TRUST_PROXY,
   };

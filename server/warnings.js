@@ -17,6 +17,8 @@ export const warningsFor = settings => {
     behindProxy &&
       !settings.trustProxy &&
       'TRUST_PROXY is not set, so the limits on sign-in and sign-up cannot tell callers apart.',
+    settings.allowLocalReceipts &&
+      'ALLOW_LOCAL_RECEIPTS is on, so any owner can subscribe without paying.',
   ];
   return isLocal ? [] : warnings.filter(Boolean);
 };

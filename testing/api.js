@@ -135,3 +135,16 @@ export const sentInvoice = async (office, jobId, unitPrice, fields = {}) => {
   });
   return office.post(`/invoices/${id}/send`);
 };
+
+// Sends a local store's receipt. `{state: 'expired'}` makes the business read-only.
+export const subscribe = (owner, receipt) =>
+  owner.post('/subscription/verify', {
+    receipt: {
+      store: 'local',
+      transactionId: randomUUID(),
+      plan: 'crew',
+      period: 'monthly',
+      state: 'active',
+      ...receipt,
+    },
+  });

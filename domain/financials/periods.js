@@ -8,6 +8,18 @@ export const monthAround = day => ({
   to: addDays(firstOfMonth(addDays(firstOfMonth(day), 31)), -1),
 });
 
+export const quarterAround = day => {
+  const last = Math.ceil(day.slice(5, 7) / 3) * 3;
+  const firstOf = month =>
+    `${day.slice(0, 5)}${String(month).padStart(2, '0')}-01`;
+  return {from: firstOf(last - 2), to: monthAround(firstOf(last)).to};
+};
+
+export const yearAround = day => ({
+  from: `${day.slice(0, 4)}-01-01`,
+  to: `${day.slice(0, 4)}-12-31`,
+});
+
 export const heldWithin = (day, {from, to}) => [from, day, to].sort()[1];
 
 // March 31 is compared with the whole of February.

@@ -70,8 +70,9 @@ const jobTableOf = ({revenue, expenses, labor}, jobs) => {
   const rowsOn = eachTerm({revenue, expenses, labor}, rows =>
     groupedBy(rows, 'jobId'),
   );
-  const lineOf = ({id, title}) => ({
+  const lineOf = ({id, title, customerId}) => ({
     jobId: id,
+    customerId,
     title,
     ...withProfit(eachTerm(rowsOn, rowsOf => totalOf(rowsOf(id)))),
   });

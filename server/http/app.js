@@ -12,6 +12,7 @@ import {invoiceRoutes} from '../invoices/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
 import {reportRoutes} from '../reports/routes.js';
+import {subscriptionRoutes} from '../subscription/routes.js';
 import {teamRoutes} from '../team/routes.js';
 import {authenticate} from './caller.js';
 import {readCertificate} from './certificate.js';
@@ -27,6 +28,7 @@ const FEATURES = [
   sweepExpired,
   businessRoutes,
   teamRoutes,
+  subscriptionRoutes,
   readRoutes,
   writeRoutes,
   changeRoutes,

@@ -11,7 +11,14 @@ import {
 } from '../db/records.js';
 
 const COLUMNS = {
-  jobs: ['id', 'title', 'status', 'quotedAmount', 'noInvoiceNeeded'],
+  jobs: [
+    'id',
+    'customerId',
+    'title',
+    'status',
+    'quotedAmount',
+    'noInvoiceNeeded',
+  ],
   visits: ['jobId', 'startAt', 'endAt'],
   timeEntries: ['jobId', 'startAt', 'endAt', 'laborRate'],
   expenses: ['jobId', 'date', 'amount'],
@@ -72,10 +79,9 @@ export const loadForReport = async (db, businessId, {from, to}) => {
 
   const namedIds = valuesOf([timeEntries, expenses, payments].flat(), 'jobId');
   // A settled job is here for its title: without its invoices it would look unbilled.
-  const named = (await among('jobs', 'id', namedIds)).map(({id, title}) => ({
-    id,
-    title,
-  }));
+  const named = (await among('jobs', 'id', namedIds)).map(
+    ({id, customerId, title}) => ({id, customerId, title}),
+  );
   const jobs = merged(named, unsettled);
   return {business, jobs, visits, timeEntries, expenses, invoices, payments};
 };

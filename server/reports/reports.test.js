@@ -64,6 +64,7 @@ test('1000 paid, 200 spent and 5 hours at 40 make a profit of 600', async () => 
   });
   assert.deepEqual(march.jobs[0], {
     jobId: job.id,
+    customerId: job.customerId,
     title: job.title,
     ...figures,
   });

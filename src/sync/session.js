@@ -1,7 +1,9 @@
 // The background work of one signed-in member. It ends when they sign out.
 import {createFilesApi} from '~services/filesApi';
+import {createOfficeApi} from '~services/officeApi';
 import {createRecordsApi} from '~services/recordsApi';
 import {startFeed} from './feed';
+import {createKeptReports} from './keptReports';
 import {createOlderRecords} from './olderRecords';
 import {startReplay} from './replay';
 import {createSentLog} from './sentLog';
@@ -16,8 +18,10 @@ export const startSession = (device, memberId) => {
     signal: ending.signal,
     api: createRecordsApi(http, memberId),
     filesApi: createFilesApi(device, memberId),
+    officeApi: createOfficeApi(http, memberId),
     sentLog: createSentLog(device, memberId),
   };
+  session.keptReports = createKeptReports(device, session);
   session.older = createOlderRecords(device, session);
 
   // Each has `nudge` (something changed) and `wake` (worth trying now).
@@ -36,6 +40,7 @@ export const startSession = (device, memberId) => {
       wakeSenders();
     }
     await session.older.evict();
+    await session.keptReports.review();
     if (reviewedGeneration !== page.generation) {
       await session.sentLog.review();
       reviewedGeneration = page.generation;

@@ -55,6 +55,11 @@ const TABLES = {
       subscriptionState! graceStartedAt`,
     key: 'id',
   },
+  purchases: {
+    columns: 'id! businessId! replaced:integer!',
+    key: 'id',
+    indexes: ['businessId'],
+  },
   members: record('userId name! email! role! status! invitedAt', []),
   invites: {
     ...record(

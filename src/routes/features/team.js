@@ -1,2 +1,12 @@
 // The screens of the team feature. routeTable.js describes an entry.
-export default [];
+import {lazy} from 'react';
+
+export default [
+  {
+    name: 'Team',
+    path: 'team',
+    title: 'Team',
+    component: lazy(() => import('~screens/team/TeamPage')),
+    needs: 'manageTeam',
+  },
+];

@@ -1,0 +1,16 @@
+// For a change that cannot wait in the queue, because the server has to agree to it.
+import {Refusal} from '~domain/refusals';
+import {useDevice} from './useDevice';
+
+// `change(call, offlineMessage)` resolves once the screens show the result.
+export const useOnlineChange = () => {
+  const device = useDevice();
+  return async (call, offlineMessage) => {
+    await call(device.session.officeApi).catch(error => {
+      throw error.code === 'offline'
+        ? new Refusal('offline', offlineMessage)
+        : error;
+    });
+    await device.refresh();
+  };
+};

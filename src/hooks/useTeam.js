@@ -1,0 +1,68 @@
+// The team with its invites and seats, and the ways to change it.
+import {isOnSchedule} from '~domain/schedule/days';
+import {isPendingInvite, seatLimitOf, seatsTaken} from '~domain/seats';
+import {deleteStep, updateStep} from '~utils/steps';
+import {useNow} from './useNow';
+import {useOnlineChange} from './useOnlineChange';
+import {usePeople} from './usePeople';
+import {useBusiness, useRelated, useTable} from './useRecords';
+import {useSave} from './useSave';
+
+const INVITES_OFFLINE =
+  'Invites need a connection. Try again when you have one.';
+const ROLES_OFFLINE = 'Changing a role needs a connection.';
+
+export const useSeats = () => {
+  const members = useTable('members').all;
+  const taken = seatsTaken(members, useTable('invites').all, useNow());
+  const limit = seatLimitOf(useBusiness());
+  return {taken, limit, full: taken >= limit};
+};
+
+// Each person's `standing` is active, invited, expired or removed.
+export const useTeam = () => {
+  const invites = useTable('invites');
+  const now = useNow();
+  return usePeople().all.map(person => {
+    const invite =
+      person.status === 'invited' && invites.by('memberId', person.id)[0];
+    const expired = invite && !isPendingInvite(invite, now);
+    return {...person, invite, standing: expired ? 'expired' : person.status};
+  });
+};
+
+export const useVisitsAhead = memberId => {
+  const jobs = useTable('jobs');
+  const now = useNow();
+  return useRelated('visits', 'assigneeId', memberId).filter(
+    visit => visit.endAt > now && isOnSchedule(visit, jobs),
+  );
+};
+
+export const useTeamActions = () => {
+  const change = useOnlineChange();
+  const save = useSave();
+  return {
+    invite: (person, key) =>
+      change(api => api.invite(person, key), INVITES_OFFLINE),
+    resend: ({invite}) =>
+      change(api => api.resendInvite(invite.id), INVITES_OFFLINE),
+    changeRole: ({id}, role) =>
+      change(api => api.changeRole(id, role), ROLES_OFFLINE),
+    // With an `assigneeId`, that person takes over the visits.
+    remove: async ({id, invite}, {visits, assigneeId}) => {
+      const steps = assigneeId
+        ? visits.map(visit => updateStep('visits', visit.id, {assigneeId}))
+        : [];
+      if (invite) {
+        await change(api => api.withdrawInvite(invite.id), INVITES_OFFLINE);
+      } else {
+        // Its own write, so that a refused visit cannot keep them on the team.
+        await save(deleteStep('members', id));
+      }
+      if (steps.length) {
+        await save(steps);
+      }
+    },
+  };
+};

@@ -1,0 +1,21 @@
+// The period that the Reports screen shows: `{unit, from, to}`.
+import {formatDay} from '~domain/calendar';
+import {
+  monthAround,
+  quarterAround,
+  yearAround,
+} from '~domain/financials/periods';
+
+export const UNITS = {
+  month: {label: 'Month', around: monthAround, pattern: 'MMMM YYYY'},
+  quarter: {label: 'Quarter', around: quarterAround, pattern: '[Q]Q YYYY'},
+  year: {label: 'Year', around: yearAround, pattern: 'YYYY'},
+  custom: {label: 'Custom'},
+};
+
+export const periodAround = (unit, day) => ({unit, ...UNITS[unit].around(day)});
+
+export const nameOfPeriod = ({unit, from, to}) =>
+  unit === 'custom'
+    ? `${formatDay(from)} – ${formatDay(to)}`
+    : formatDay(from, UNITS[unit].pattern);

@@ -1,0 +1,24 @@
+// How roles and seats are put into words.
+import {countOf} from '~utils/countOf';
+
+export const ROLE_NAMES = {
+  owner: 'Owner',
+  manager: 'Manager',
+  technician: 'Technician',
+};
+
+export const ROLE_DETAILS = {
+  technician:
+    'Sees their own jobs and visits, clocks time, and adds photos and receipts. Sees no prices.',
+  manager:
+    'Runs jobs, the schedule, invoices, reports and the team. Everything but the subscription.',
+};
+
+export const ROLE_OPTIONS = Object.entries(ROLE_DETAILS).map(
+  ([value, detail]) => ({value, label: ROLE_NAMES[value], detail}),
+);
+
+export const seatsText = ({taken, limit}) =>
+  limit === Infinity
+    ? `${countOf(taken, 'seat')} used, with no limit`
+    : `${taken} of ${countOf(limit, 'seat')} used`;
