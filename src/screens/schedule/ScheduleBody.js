@@ -27,6 +27,7 @@ export const ScheduleBody = ({shown, tray, onChoose}) => {
   return (
     <View style={[styles.body, tray.beside && styles.across]}>
       <View
+        testID="calendar"
         style={styles.calendar}
         onLayout={({nativeEvent}) =>
           setWidth(nativeEvent.layout.width || width)

@@ -1,0 +1,93 @@
+// The phone's own gestures on the schedule, against the real server.
+import {act, screen, within} from '@testing-library/react-native';
+import {Dimensions, View} from 'react-native';
+import {createGestureController} from 'react-native-gesture-handler/jest-utils';
+import {newCrew, THIS_MORNING} from '../../../testing/crew';
+import {
+  fire,
+  openAppAs,
+  phoneRig,
+  press,
+  see,
+} from '../../../testing/jest/phoneApp';
+
+const rig = phoneRig({startAt: THIS_MORNING});
+
+// Jest lays nothing out, so the grid is given a place: three columns of 100, scrolled to 8 AM.
+const GRID = {x: 8, y: 240, width: 344, height: 450};
+const HOUR = 64;
+const COLUMNS = {olive: 102, ann: 202, bob: 302};
+const at = (person, hour) => ({
+  absoluteX: COLUMNS[person],
+  absoluteY: GRID.y + (hour - 8) * HOUR,
+});
+
+const openDay = async () => {
+  Dimensions.set({window: {width: 360, height: 760, scale: 2, fontScale: 1}});
+  View.prototype.measure.mockImplementation(function (answer) {
+    if (this.props.testID === 'time grid') {
+      answer(0, 0, GRID.width, GRID.height, GRID.x, GRID.y);
+    }
+  });
+  const crew = await newCrew(rig.site);
+  await crew.book('Gas line', crew.ann, '09:00');
+  await crew.book('Sump pump', crew.bob, '12:00', {minutes: 120});
+  await openAppAs(crew.owner);
+  await press('Schedule', 'tab');
+  await fire(await screen.findByTestId('calendar'), 'layout', {
+    nativeEvent: {layout: GRID},
+  });
+  await fire(await screen.findByTestId('now line'), 'scroll', {
+    nativeEvent: {contentOffset: {y: 8 * HOUR}},
+  });
+  return place => act(() => crew.serverHas('Gas line', place));
+};
+
+const holdVisit = async point => {
+  const gesture = createGestureController('grid drag');
+  const visit = within(screen.getByTestId('time grid')).getByLabelText(
+    /^Gas line, /,
+  );
+  await act(async () => gesture.begin(point));
+  await fire(visit, 'pressIn', {
+    nativeEvent: {pageX: point.absoluteX, pageY: point.absoluteY},
+  });
+  await act(async () => gesture.activate(point));
+  return (step, to = point) => act(async () => gesture[step](to));
+};
+
+test('a visit is resized, dragged to someone else over a named overlap, and put back', async () => {
+  const serverHas = await openDay();
+  const resizing = await holdVisit(at('ann', 9.9));
+  await resizing('update', at('ann', 10.4));
+  await resizing('end');
+  await serverHas('Ann 03-03 09:00-10:30');
+
+  const moving = await holdVisit(at('ann', 9.5));
+  await moving('update', at('bob', 11.8));
+  await see('Overlaps Sump pump, 12:00 – 2:00 PM');
+  await moving('end');
+  await serverHas('Bob 03-03 11:15-12:45');
+  await press('Undo');
+  await serverHas('Ann 03-03 09:00-10:30');
+});
+
+test('an interrupted drag changes nothing, a still hold opens the menu, and a swipe turns the day', async () => {
+  await openDay();
+  const interrupted = await holdVisit(at('ann', 9.5));
+  await interrupted('update', at('olive', 11));
+  await interrupted('cancel');
+  expect(screen.queryByTestId('landing')).toBeNull();
+
+  await (
+    await holdVisit(at('ann', 9.5))
+  )('end');
+  await see('Tue, Mar 3, 9:00 – 10:00 AM · Ann Lee');
+  await press('Close');
+
+  const swipe = createGestureController('grid swipe');
+  for (const step of ['begin', 'activate', 'end']) {
+    await act(async () => swipe[step]({translationX: -120, velocityX: 0}));
+  }
+  await see('Wed, Mar 4 · 0 visits');
+});
