@@ -101,6 +101,10 @@ export const voidedOf = (invoice, payments) =>
 export const formatInvoiceNumber = sequence =>
   `INV-${String(sequence).padStart(4, '0')}`;
 
+// Null for anything but a number as formatInvoiceNumber writes it.
+export const sequenceOfInvoiceNumber = number =>
+  Number(/^INV-(\d{4}|[1-9]\d{4,8})$/.exec(number)?.[1]) || null;
+
 const pick = (record, fields) =>
   Object.fromEntries(fields.map(field => [field, record[field]]));
 

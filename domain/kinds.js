@@ -35,6 +35,8 @@ export const KINDS = {
       currencyLocked: boolean,
       nextInvoiceNumber: integer,
       invoiceNumberLocked: boolean,
+      restoredAt: text,
+      numberingUnconfirmed: boolean,
       trialEndsAt: text,
       plan: text,
       planPeriod: text,

@@ -14,6 +14,7 @@ const ABILITIES = {
   manageTeam: OFFICE,
   manageBusiness: OFFICE,
   manageSubscription: ['owner'],
+  resumeNumbering: ['owner'],
 };
 
 export const can = (member, ability) =>

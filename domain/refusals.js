@@ -9,6 +9,10 @@ export const REFUSALS = {
   not_found: [404, 'That record was not found. It may have been deleted.'],
   seat_limit: [409, 'Every seat on your plan is taken.'],
   delete_blocked: [409, 'This cannot be deleted while other records need it.'],
+  numbering_unconfirmed: [
+    409,
+    'The server was restored from a backup. This invoice can be sent once the owner has confirmed the next invoice number.',
+  ],
   too_large: [413, 'That is too large to send.'],
   invalid: [422, 'Some details need correcting.'],
   bad_status_move: [422, 'That status change is not allowed.'],

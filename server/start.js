@@ -1,22 +1,7 @@
-// Puts the server together, starts it, and gives the way to stop it.
-import {createWatcher} from './changes/watcher.js';
-import {systemClock} from './clock.js';
-import {openDatabase} from './db/open.js';
+// Starts the server, and gives the way to stop it.
 import {buildApp} from './http/app.js';
 import {closeGently} from './http/closing.js';
-import {createMailer} from './mail/mailer.js';
-
-// Every route, query and worker is handed this one object.
-export const openServer = async (
-  settings,
-  {clock = systemClock, log = console} = {},
-) => {
-  const db = await openDatabase(settings, log);
-  const server = {settings, clock, log, db};
-  server.watcher = createWatcher(server);
-  server.mailer = createMailer(server);
-  return server;
-};
+import {openServer} from './open.js';
 
 export const startServer = async (settings, parts) => {
   const server = await openServer(settings, parts);

@@ -9,6 +9,8 @@ import pg from 'pg';
 import {readSettings} from '../server/settings.js';
 import {startServer} from '../server/start.js';
 
+export const ON_POSTGRES = !!process.env.TEST_DATABASE_URL;
+
 const onCluster = async statement => {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
@@ -16,11 +18,11 @@ const onCluster = async statement => {
 };
 
 // The settings (`env`) of an empty installation, and the way to `remove` it.
-export const makeInstallation = async () => {
+export const makeInstallation = async ({onPostgres = ON_POSTGRES} = {}) => {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'field-service-'));
   const env = {PORT: '0', DATA_DIR: dataDir, STOP_SECONDS: '1'};
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  if (process.env.TEST_DATABASE_URL) {
+  if (onPostgres) {
     await onCluster(`create database ${name}`);
     const url = new URL(process.env.TEST_DATABASE_URL);
     url.pathname = name;

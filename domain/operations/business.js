@@ -4,8 +4,9 @@ import {BLANK_RECORDS} from '../kinds.js';
 import {withLaborRate} from '../labor.js';
 import {countryOfBusiness} from '../phoneNumbers.js';
 import {fieldRefusal} from '../refusals.js';
-import {businessSchema} from '../schemas/accounts.js';
+import {businessSchema, numberingSchema} from '../schemas/accounts.js';
 import {trialEndFor} from '../subscription.js';
+import {resumeNumbering} from './numbering.js';
 
 export const newBusiness = ({id, details, confirmedAt, now}) => {
   const business = {
@@ -73,4 +74,9 @@ function* update(books, _id, {laborRateFrom, ...body}) {
 
 export const businessOperations = {
   update: {ability: 'manageBusiness', schema: businessSchema, run: update},
+  resume: {
+    ability: 'resumeNumbering',
+    schema: numberingSchema,
+    run: resumeNumbering,
+  },
 };

@@ -1,15 +1,11 @@
 // Drafting, sending and voiding invoices.
 import {addDays, dayOf} from '../calendar.js';
-import {
-  formatInvoiceNumber,
-  partiesOf,
-  priceLines,
-  standingOf,
-} from '../invoicing.js';
+import {partiesOf, priceLines, standingOf} from '../invoicing.js';
 import {LIMITS} from '../limits.js';
 import {compareAmounts, formatMoney} from '../money.js';
 import {fieldRefusal, Refusal} from '../refusals.js';
 import {invoiceSchema, invoiceSendSchema} from '../schemas/billing.js';
+import {takeNumber} from './numbering.js';
 import {derivedId} from './shared.js';
 
 export const logOnInvoice = (books, invoiceId, entry) => {
@@ -101,32 +97,19 @@ function* remove(books, id) {
   books.remove('invoices', id);
 }
 
-// Only the server gives out numbers.
-const takeNumber = books => {
-  if (!books.deciding) {
-    return null;
-  }
-  const {id, nextInvoiceNumber} = books.business;
-  books.change('business', id, {
-    nextInvoiceNumber: nextInvoiceNumber + 1,
-    invoiceNumberLocked: true,
-  });
-  return formatInvoiceNumber(nextInvoiceNumber);
-};
-
-function* issue(books, draft, customer) {
+function* issue(books, draft, customer, formerNumber) {
   const job = yield* books.need('jobs', draft.jobId);
   books.change('invoices', draft.id, {
     ...datesOf(books, draft),
     ...standingOf(draft, []),
-    number: takeNumber(books),
+    number: yield* takeNumber(books, formerNumber),
     sentAt: books.at,
     frozen: partiesOf({business: books.business, customer, job}),
   });
 }
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
-function* send(books, id, {email, expectedTotal}) {
+function* send(books, id, {email, expectedTotal, formerNumber}) {
   const invoice = yield* books.need('invoices', id);
   if (invoice.status === 'void') {
     throw new Refusal('invoice_locked', 'A void invoice cannot be sent.');
@@ -140,17 +123,23 @@ function* send(books, id, {email, expectedTotal}) {
   }
   const customer = yield* books.need('customers', invoice.customerId);
   if (invoice.status === 'draft') {
-    yield* issue(books, invoice, customer);
+    yield* issue(books, invoice, customer, formerNumber);
   }
   if (email) {
     const to = email === true ? customer.email : email;
     if (!to) {
       throw fieldRefusal('email', `${customer.name} has no email address.`);
     }
+    // Before a restore, the server most likely sent this very email.
+    const isRepeat =
+      formerNumber && formerNumber === books.peek('invoices', id).number;
+    const {at} = books;
     books.change('invoices', id, {
-      delivery: {to, state: 'queued', at: books.at},
+      delivery: {to, state: isRepeat ? 'unknown' : 'queued', at},
     });
-    books.effects.push({type: 'emailInvoice', invoiceId: id, to, at: books.at});
+    if (!isRepeat) {
+      books.effects.push({type: 'emailInvoice', invoiceId: id, to, at});
+    }
   }
 }
 

@@ -8,6 +8,7 @@ import {
   dayField,
   emailField,
   field,
+  instantField,
   integerField,
   percentField,
   plainText,
@@ -98,7 +99,14 @@ export const businessSetupSchema = recordOf({
   paymentTermsDays: integerField(0, 365).nonNullable('Enter a number of days.'),
 });
 
+const invoiceSequence = () => integerField(1, 999999999);
+
 export const businessSchema = businessSetupSchema.shape({
   laborRateFrom: dayField(),
-  nextInvoiceNumber: integerField(1, 999999999).nonNullable('Enter a number.'),
+  nextInvoiceNumber: invoiceSequence().nonNullable('Enter a number.'),
+});
+
+export const numberingSchema = recordOf({
+  nextInvoiceNumber: invoiceSequence().required('Enter a number.'),
+  restoredAt: instantField().required("Give the business's restoredAt."),
 });

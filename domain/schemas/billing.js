@@ -1,5 +1,5 @@
 // What invoices and payments take.
-import {PAYMENT_METHOD_NAMES} from '../invoicing.js';
+import {PAYMENT_METHOD_NAMES, sequenceOfInvoiceNumber} from '../invoicing.js';
 import {LIMITS} from '../limits.js';
 import {
   amountField,
@@ -55,6 +55,15 @@ export const invoiceSendSchema = recordOf({
     },
   ),
   expectedTotal: amountField(),
+  // The number that this send got before the server was restored from a backup.
+  formerNumber: field(
+    {type: 'string'},
+    {
+      fault: value =>
+        !(typeof value === 'string' && sequenceOfInvoiceNumber(value)) &&
+        'Give an invoice number, like INV-0001.',
+    },
+  ),
 });
 
 export const paymentSchema = recordOf({

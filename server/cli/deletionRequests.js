@@ -1,20 +1,6 @@
 // The operator's commands for requests to delete an account.
 import {carryOutDeletion, deletionRequests} from '../accounts/deletion.js';
-import {createWatcher} from '../changes/watcher.js';
-import {systemClock} from '../clock.js';
-import {openDatabase} from '../db/open.js';
-import {readSettings} from '../settings.js';
-
-const withServer = async work => {
-  const settings = readSettings(process.env);
-  const db = await openDatabase(settings);
-  const server = {settings, db, clock: systemClock, log: console};
-  server.watcher = createWatcher(server);
-  await work(server).finally(() => {
-    server.watcher.stop();
-    return db.destroy();
-  });
-};
+import {withServer} from './withServer.js';
 
 // A name is the user's own text, so it is quoted and cannot steer the terminal.
 const standingOf = ({role, businessName}) =>

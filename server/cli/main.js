@@ -3,8 +3,9 @@
 import fs from 'node:fs';
 import {program} from 'commander';
 import {readSettings} from '../settings.js';
+import {addCopyCommands} from './copies.js';
 import {addDeletionCommands} from './deletionRequests.js';
-import {demo} from './demo.js';
+import {addHeldMailCommands} from './heldMail.js';
 import {serve} from './serve.js';
 
 const {name, version, description} = JSON.parse(
@@ -21,8 +22,10 @@ program
 program
   .command('demo')
   .description('serve a sample business, apart from any real data')
-  .action(() => demo(process.env));
+  .action(async () => (await import('./demo.js')).demo(process.env));
 
+addCopyCommands(program);
+addHeldMailCommands(program);
 addDeletionCommands(program);
 
 await program.parseAsync().catch(error => {

@@ -1,8 +1,10 @@
 // Serves until told to stop, then finishes the requests in flight.
-import {startServer} from '../start.js';
+import {heldMail} from '../mail/held.js';
 import {warningsFor} from '../warnings.js';
 
 export const serve = async settings => {
+  // Loaded here, so that the other commands start quickly.
+  const {startServer} = await import('../start.js');
   const running = await startServer(settings);
   let stopping;
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -13,8 +15,14 @@ export const serve = async settings => {
   for (const warning of warningsFor(settings)) {
     console.warn(`Warning: ${warning}`);
   }
+  if ((await heldMail(running.server.db)).length) {
+    console.warn('Warning: a restore has held mail. See "held-mail list".');
+  }
   console.log(
     `Field Service is running. Open ${running.server.publicUrl}/app/`,
   );
+  if (settings.publicUrl) {
+    console.log(`It listens at ${running.url}/app/`);
+  }
   return running;
 };

@@ -3,12 +3,14 @@ import {DEFAULT_MIGRATION_TABLE, Migrator, sql} from 'kysely';
 import {firstRelease} from './migrations/001-first-release.js';
 
 const MIGRATIONS = {'001-first-release': firstRelease};
+const LATEST = Object.keys(MIGRATIONS).at(-1);
 
 // The migrations that this database has had. Refuses one from a later release.
 const appliedTo = async db => {
   const rows = await db
     .selectFrom(DEFAULT_MIGRATION_TABLE)
     .select('name')
+    .orderBy('name')
     .execute()
     .catch(error =>
       error.code === '42P01' || /^no such table/.test(error.message)
@@ -24,15 +26,17 @@ const appliedTo = async db => {
   return rows;
 };
 
-// For a command that must change nothing.
-export const demandInstallation = async db => {
-  if (!(await appliedTo(db)).length) {
+// The last migration that the database has had.
+export const releaseOf = async db => {
+  const last = (await appliedTo(db)).at(-1);
+  if (!last) {
     throw new Error('This database is empty. Check DATA_DIR and DATABASE_URL.');
   }
+  return last.name;
 };
 
-export const migrate = async (db, dialect) => {
-  if ((await appliedTo(db)).length === Object.keys(MIGRATIONS).length) {
+export const migrate = async (db, dialect, release = LATEST) => {
+  if ((await appliedTo(db)).some(({name}) => name === release)) {
     return;
   }
   const migrations = Object.fromEntries(
@@ -46,7 +50,7 @@ export const migrate = async (db, dialect) => {
   const onSqlite = statement =>
     dialect.isPostgres || sql.raw(statement).execute(db);
   await onSqlite('begin immediate');
-  const {error} = await new Migrator({db, provider}).migrateToLatest();
+  const {error} = await new Migrator({db, provider}).migrateTo(release);
   if (error) {
     // The caller closes the database, which rolls it back.
     throw error;

@@ -32,7 +32,7 @@ export const withTemporaryFile = async (server, work) => {
   }
 };
 
-const syncFolder = async folder => {
+export const syncFolder = async folder => {
   // Windows cannot open a folder, and journals a rename by itself.
   if (process.platform !== 'win32') {
     const handle = await fs.open(folder);

@@ -16,7 +16,7 @@ import {Overlay} from './overlay';
 import {mentionsOf} from './mentions';
 import {idsMadeBy, queueOf} from './queue';
 
-export const createOutbox = ({store, commit, view, now}) => {
+export const createOutbox = ({store, commit, cache, view, now}) => {
   // Gives the clean steps and what they mention, or throws what the server would answer.
   const rehearse = (state, given, at) => {
     const {loaded, tables} = view.get();
@@ -83,6 +83,17 @@ export const createOutbox = ({store, commit, view, now}) => {
     onRefused(key, (_state, target) =>
       writeChanged({...target, fields: {refusal: null}}),
     );
+
+  // Sends that a restored server set aside go on once the owner has confirmed the numbering.
+  const resumeSends = async () => {
+    if (!cache.get().tables.business.all[0]?.numberingUnconfirmed) {
+      for (const {write} of queueOf(selectWrites(store.getState())).refused) {
+        if (write.refusal.code === 'numbering_unconfirmed') {
+          await retry(write.key);
+        }
+      }
+    }
+  };
 
   // Lets the queue pass a write that the server keeps failing on.
   const setAside = key => {
@@ -163,6 +174,7 @@ export const createOutbox = ({store, commit, view, now}) => {
   return {
     save,
     retry,
+    resumeSends,
     setAside,
     revise,
     skipStep,

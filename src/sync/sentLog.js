@@ -12,6 +12,34 @@ const partsOf = key => {
   return {generation, day};
 };
 
+// The files that sending any member's work again would need.
+export const checksumsInSentLogs = async ({storage, store}) => {
+  const keys = (await storage.getAllKeys()).filter(key =>
+    key.startsWith('sent/'),
+  );
+  const logged = Object.values(await storage.getMany(keys)).map(text =>
+    JSON.parse(text),
+  );
+  const {outbox, account} = store.getState();
+  // These reach the log at the next sign-in.
+  const queued = account.expired ? Object.values(outbox).flat() : [];
+  return new Set(
+    [...logged, ...queued].flatMap(({steps}) =>
+      steps.map(({body}) => body.checksum),
+    ),
+  );
+};
+
+// An invoice that is sent again asks for the number that its customer already has.
+const withNumbers = (write, {invoices}) => ({
+  ...write,
+  steps: write.steps.map(step => {
+    const formerNumber =
+      step.op === 'invoices.send' && invoices.get(step.id)?.number;
+    return formerNumber ? {...step, body: {...step.body, formerNumber}} : step;
+  }),
+});
+
 export const createSentLog = (
   {storage, store, commit, cache, now},
   memberId,
@@ -24,15 +52,20 @@ export const createSentLog = (
       key => partsOf(key).generation !== cache.get().generation,
     );
 
-  const keep = writes =>
-    storage.setMany(
+  const keep = async writes => {
+    const {tables, generation} = cache.get();
+    await storage.setMany(
       Object.fromEntries(
         writes.map(({sent, ...write}) => [
           `${prefix}${sent.generation}/${now().slice(0, 10)}/${String(sent.counter).padStart(15, '0')}`,
-          JSON.stringify(write),
+          JSON.stringify(withNumbers(write, tables)),
         ]),
       ),
     );
+    if (writes.some(({sent}) => sent.generation !== generation)) {
+      await review();
+    }
+  };
 
   // Drops what is old, and counts what a restore may have lost. That is kept
   // until the user has answered.

@@ -39,6 +39,7 @@ export const startSession = (device, memberId) => {
     if (recovered || page.changes.business) {
       wakeSenders();
     }
+    await device.outbox.resumeSends();
     await session.older.evict();
     await session.keptReports.review();
     if (reviewedGeneration !== page.generation) {

@@ -51,6 +51,7 @@ const TABLES = {
       taxNumber! taxRatePct:decimal! paymentInstructions!
       paymentTermsDays:integer! laborCostPerHour:decimal! laborRates! currency!
       currencyLocked:integer! nextInvoiceNumber:integer!
+      restoredAt numberingUnconfirmed:integer!
       invoiceNumberLocked:integer! trialEndsAt! plan! planPeriod
       subscriptionState! graceStartedAt`,
     key: 'id',

@@ -38,6 +38,10 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
       icon: MailWarning,
       message: `Not delivered to ${to}. ${reason}`,
     },
+    unknown: {
+      icon: MailWarning,
+      message: `The server was restored from a backup, and cannot tell whether this was emailed to ${to}.`,
+    },
     dropped: {
       tone: 'neutral',
       icon: Mail,
@@ -89,7 +93,7 @@ export const InvoiceNotices = ({records, onEmail}) => {
         <Banner
           {...deliveryNotice(delivery, {unsent, timeZone})}
           action={
-            delivery.state === 'failed' &&
+            ['failed', 'unknown'].includes(delivery.state) &&
             onEmail && {label: 'Email again', onPress: onEmail}
           }
         />

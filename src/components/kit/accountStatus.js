@@ -59,12 +59,15 @@ export const useReadOnlyNotice = () => {
 export const StatusBanners = ({style}) => {
   const navigation = useNavigation();
   const {name} = useRoute();
-  const {stage, readOnly} = useAccount();
-  const {offline: unreachable, unsent} = useSyncStatus();
+  const {stage, readOnly, business, canChange} = useAccount();
+  const {offline: unreachable, unsent, offered} = useSyncStatus();
   const {message, action} = useReadOnlyNotice();
   const offline = unreachable && name !== 'Unsent';
+  const asksNumber =
+    business?.numberingUnconfirmed && canChange('resumeNumbering');
+  const restored = (offered > 0 || !!asksNumber) && name !== 'Unsent';
 
-  if (stage !== 'ready' || !(readOnly || offline)) {
+  if (stage !== 'ready' || !(readOnly || offline || restored)) {
     return null;
   }
   return (
@@ -74,6 +77,16 @@ export const StatusBanners = ({style}) => {
           icon={Lock}
           message={message}
           action={name !== 'Subscription' && action}
+        />
+      )}
+      {restored && (
+        <Banner
+          icon={CloudAlert}
+          message={`The server was restored from a backup. ${offered ? 'Send your recent work again.' : 'Confirm your next invoice number.'}`}
+          action={{
+            label: 'Review',
+            onPress: () => navigation.navigate('Unsent'),
+          }}
         />
       )}
       {offline && (

@@ -5,6 +5,7 @@ import {List, Page, Stack} from '~components/kit';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
 import {FixSheet} from './FixSheet';
 import {FormerWork} from './FormerWork';
+import {NextNumberPrompt} from './NextNumberPrompt';
 import {RestoreOffer, SyncSummary} from './SyncSummary';
 import {RefusedWrite, WaitingWrite} from './writeCards';
 
@@ -31,6 +32,7 @@ export const UnsentPage = ({navigation}) => {
           <Stack gap={12}>
             <SyncSummary />
             <RestoreOffer />
+            <NextNumberPrompt />
             <UploadSummary onPress={() => navigation.navigate('Uploads')} />
             <FormerWork />
           </Stack>

@@ -1,6 +1,6 @@
 // A queued write in a contractor's words.
 import {formatDay, formatInstant} from '~domain/calendar';
-import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
+import {formatInvoiceNumber, PAYMENT_METHOD_NAMES} from '~domain/invoicing';
 import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {KINDS} from '~domain/kinds';
 import {formatMoney} from '~domain/money';
@@ -75,6 +75,9 @@ const titleOf = ({op, id, body}, {find, forJob, subjects}) => {
   }
   if (op === 'jobs.update' && String(Object.keys(body)) === 'status') {
     return `Mark ${subject} as ${JOB_STATUS_NAMES[body.status].toLowerCase()}`;
+  }
+  if (op === 'business.resume') {
+    return `Next invoice number ${formatInvoiceNumber(body.nextInvoiceNumber)}`;
   }
   if (verb === 'create') {
     const isNew = ['customers', 'jobs', 'invoices'].includes(kind);

@@ -5,6 +5,7 @@ import {Refusal} from '~domain/refusals';
 import {selectUnsentChecksums} from '~redux/uploads';
 import {noAnswer} from '~services/http';
 import {createLocks} from '~utils/locks';
+import {checksumsInSentLogs} from '../sentLog';
 
 const DOWNLOAD_LANES = 4;
 
@@ -61,7 +62,9 @@ export const createShelf = device => {
 
   const clearCopies = async () => {
     await reload();
-    await removeCopies(copies => copies);
+    // A restore signs everyone out, and these may then be the only copies.
+    const kept = await checksumsInSentLogs(device);
+    await removeCopies(copies => copies.filter(({name}) => !kept.has(name)));
     await files.clearHandedOut();
   };
 

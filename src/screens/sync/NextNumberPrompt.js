@@ -1,0 +1,63 @@
+// After a restore, the owner says where the invoice numbers go on.
+import {
+  Form,
+  FormFailure,
+  showToast,
+  SubmitButton,
+  Text,
+  TextField,
+  TitledCard,
+} from '~components/kit';
+import {formatInvoiceNumber} from '~domain/invoicing';
+import {numberingSchema} from '~domain/schemas/accounts';
+import {useAccount} from '~hooks/useAccount';
+import {useSave} from '~hooks/useSave';
+import {actionStep} from '~utils/steps';
+
+// People copy the number as it is printed: INV-0042.
+const digitsOf = typed => typed.trim().replace(/^(inv[\s-]*)?0*(?=\d)/i, '');
+
+export const NextNumberPrompt = () => {
+  const {business, canChange} = useAccount();
+  const save = useSave();
+  if (!business.numberingUnconfirmed || !canChange('resumeNumbering')) {
+    return null;
+  }
+  const {id, nextInvoiceNumber, invoiceNumberLocked, restoredAt} = business;
+  const known = invoiceNumberLocked
+    ? `knows your invoices up to ${formatInvoiceNumber(nextInvoiceNumber - 1)}`
+    : 'knows of no sent invoice';
+
+  const confirm = async body => {
+    await save(actionStep('business.resume', id, body));
+    showToast('Invoices can be sent again');
+  };
+
+  return (
+    <TitledCard title="Confirm your next invoice number">
+      <Text variant="small" color="muted">
+        The restored server {known}. Your customers may have later ones, and no
+        number should be used twice. New invoices wait until you confirm.
+      </Text>
+      <Form
+        key={nextInvoiceNumber}
+        initialValues={{nextInvoiceNumber: String(nextInvoiceNumber)}}
+        schema={numberingSchema}
+        prepare={values => ({
+          nextInvoiceNumber: digitsOf(values.nextInvoiceNumber),
+          restoredAt,
+        })}
+        onSubmit={confirm}>
+        <TextField
+          name="nextInvoiceNumber"
+          kind="integer"
+          label="Next invoice number"
+          hint="One more than the highest that anyone on your team has sent."
+          submitOnEnter
+        />
+        <FormFailure />
+        <SubmitButton label="Confirm number" variant="primary" />
+      </Form>
+    </TitledCard>
+  );
+};
