@@ -66,7 +66,6 @@ const HEADER_NAMES = [
 
 const SOUND_BY_SORT = {
   date: '2025-03-10',
-  email: 'sound@example.test',
   boolean: false,
   integer: 1,
   number: 1,

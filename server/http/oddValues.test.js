@@ -38,7 +38,10 @@ const knownValues = ({owner, technician, customer, job, invoice}) => ({
   status: undefined,
   wait: undefined,
   nextInvoiceNumber: 2,
-  email: owner.email,
+  writes: [
+    {method: 'POST', path: '/customers', body: {name: 'Dana'}},
+    {method: 'PATCH', path: `/jobs/${job.id}`, body: {title: 'Leak'}},
+  ],
   password: PASSWORD,
   currentPassword: PASSWORD,
   phone: owner.business.phone,
@@ -77,7 +80,11 @@ test('odd values on every route get a refusal from the catalogue, never a 500', 
     const kind = Object.keys(KINDS).find(name =>
       path.includes(`${KINDS[name].path}/{id}`),
     );
-    const known = {...knownValues(sample), id: records[kind]?.[0].id};
+    const known = {
+      ...knownValues(sample),
+      id: records[kind]?.[0].id,
+      email: path.startsWith('/auth') ? owner.email : 'sound@example.test',
+    };
     for (const request of oddRequests(path, operation, known, {
       runs: RUNS,
       seed: SEED * 1e6 + sent,
@@ -107,12 +114,6 @@ test('odd values on every route get a refusal from the catalogue, never a 500', 
     }
   }
   context.diagnostic(`${sent} requests to ${routes.length} routes`);
-  console.log(
-    routes
-      .filter(r => !succeeded.has(r))
-      .map(r => r.method + r.path)
-      .join(' '),
-  ); //DBG
   assert.deepEqual(faults, []);
   // Otherwise the requests are being turned away at the door.
   assert.ok(succeeded.size > routes.length * 0.75);
