@@ -5,7 +5,10 @@ import {SMTPServer} from 'smtp-server';
 
 // What it accepts goes into the mail folder of `siteOf()`, where mailbox.js reads it.
 // `refusals` holds the code with which it refuses an address.
-export const startSmtpListener = async siteOf => {
+export const startSmtpListener = async (
+  siteOf,
+  {port = 0, reason = 'Mailbox unavailable'} = {},
+) => {
   const refusals = new Map();
   const listener = new SMTPServer({
     authOptional: true,
@@ -13,10 +16,7 @@ export const startSmtpListener = async siteOf => {
     disabledCommands: ['STARTTLS'],
     onRcptTo: ({address}, _session, done) => {
       const responseCode = refusals.get(address);
-      done(
-        responseCode &&
-          Object.assign(new Error('Mailbox unavailable'), {responseCode}),
-      );
+      done(responseCode && Object.assign(new Error(reason), {responseCode}));
     },
     onData: async (stream, {id}, done) => {
       const bytes = await buffer(stream);
@@ -26,7 +26,7 @@ export const startSmtpListener = async siteOf => {
       done();
     },
   });
-  await new Promise(resolve => listener.listen(0, '127.0.0.1', resolve));
+  await new Promise(resolve => listener.listen(port, '127.0.0.1', resolve));
   return {
     url: `smtp://127.0.0.1:${listener.server.address().port}`,
     refusals,

@@ -2,7 +2,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {openDatabase, sqliteFileIn} from '../db/open.js';
-import {countRows} from './copyRows.js';
 
 // Not the live database's name, so that no server is started on a backup by mistake.
 export const backupFileIn = folder => path.join(folder, 'backup.sqlite');
@@ -27,22 +26,6 @@ export const withDatabase = async ({prepare, ...settings}, work) => {
     await db.destroy();
   }
 };
-
-// Runs `work` in one transaction, on a database that nobody has used.
-export const fillEmptyDatabase = (settings, work) =>
-  withDatabase(settings, ({db}) =>
-    db.transaction().execute(async tx => {
-      if (await countRows(tx, 'users')) {
-        const remedy = settings.databaseUrl
-          ? 'Give DATABASE_URL a new, empty database.'
-          : `Stop the server and move ${settings.dataDir} aside, or give another DATA_DIR.`;
-        throw new Error(
-          `This database already has accounts, so nothing was changed. ${remedy}`,
-        );
-      }
-      return work(tx);
-    }),
-  );
 
 // A folder for a SQLite database on the way, on the same disk as `parent`.
 export const withScratchFolder = async (parent, work) => {

@@ -4,9 +4,8 @@ import fs from 'node:fs/promises';
 import {sql} from 'kysely';
 import {migrate} from '../db/migrate.js';
 import {sqliteFileIn} from '../db/open.js';
-import {copyFiles, storedFilesIn} from './copyFiles.js';
-import {copyRows} from './copyRows.js';
-import {demandSqliteIn, fillEmptyDatabase, withDatabase} from './databases.js';
+import {demandSqliteIn, withDatabase} from './databases.js';
+import {fillInstallation} from './fillInstallation.js';
 
 // What a running server saved after the copy would be left behind.
 const takeForOurselves = async (db, dialect) => {
@@ -32,21 +31,10 @@ export const moveToPostgres = async (settings, fromDir, onProgress) => {
     throw new Error('Set DATABASE_URL to the PostgreSQL database to move to.');
   }
   await demandSqliteIn(fromDir);
-  const fill = async (source, tx) => {
-    const files =
-      fromDir === settings.dataDir ? [] : await storedFilesIn(source.db);
-    const faults = await copyFiles(
-      files,
-      fromDir,
-      settings.dataDir,
-      onProgress,
-    );
-    await copyRows(source, tx, onProgress);
-    return {faults};
-  };
   const result = await withDatabase(
     {dataDir: fromDir, prepare: takeForOurselves},
-    source => fillEmptyDatabase(settings, tx => fill(source, tx)),
+    source =>
+      fillInstallation(settings, {...source, folder: fromDir}, onProgress),
   );
   // A start without DATABASE_URL must not carry on from the old rows.
   const keptAs = `${sqliteFileIn(fromDir)}.moved`;

@@ -4,18 +4,16 @@ import fs from 'node:fs/promises';
 import {systemClock} from '../clock.js';
 import {sqliteFileIn} from '../db/open.js';
 import {holdMail} from '../mail/held.js';
-import {copyFiles, storedFilesIn} from './copyFiles.js';
-import {copyRows} from './copyRows.js';
 import {
   backupFileIn,
   demandFile,
-  fillEmptyDatabase,
   withDatabase,
   withScratchFolder,
 } from './databases.js';
+import {fillInstallation} from './fillInstallation.js';
 
 // The world went on after the backup: people signed out, links were used, mail
-// went, and invoices got numbers. Gives how many mails are held.
+// went, and invoices got numbers.
 const distrustThePast = async tx => {
   await tx
     .updateTable('installation')
@@ -28,7 +26,7 @@ const distrustThePast = async tx => {
     .updateTable('business')
     .set({restoredAt: systemClock.now(), numberingUnconfirmed: 1})
     .execute();
-  return holdMail(tx);
+  return {heldMails: await holdMail(tx)};
 };
 
 export const restore = async (settings, folder, onProgress) => {
@@ -36,18 +34,17 @@ export const restore = async (settings, folder, onProgress) => {
     backupFileIn(folder),
     `${folder} is not a finished backup: it has no backup.sqlite.`,
   );
-  const fill = async (source, tx) => {
-    const files = await storedFilesIn(source.db);
-    const faults = await copyFiles(files, folder, settings.dataDir, onProgress);
-    await copyRows(source, tx, onProgress);
-    return {faults, heldMails: await distrustThePast(tx)};
-  };
   // An older release's backup is upgraded, so this works on a copy of it.
   return withScratchFolder(settings.dataDir, async dataDir => {
     await fs.copyFile(backupFileIn(folder), sqliteFileIn(dataDir));
     await fs.chmod(sqliteFileIn(dataDir), 0o600);
     return withDatabase({dataDir}, source =>
-      fillEmptyDatabase(settings, tx => fill(source, tx)),
+      fillInstallation(
+        settings,
+        {...source, folder},
+        onProgress,
+        distrustThePast,
+      ),
     );
   });
 };

@@ -34,6 +34,9 @@ const postgresDialect = (connectionString, log) => {
     Client: PostgresClient,
     connectionString,
     connectionTimeoutMillis: 10000,
+    // So that a database host that has vanished is noticed.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10000,
   });
   pool.on('error', error => log.error(`Database: ${error.message}`));
   // A connection that breaks while in use fails its query; it must not end the process.

@@ -22,7 +22,7 @@ import {
 import {serveInProcess} from '../../testing/commands.js';
 import {linkFor} from '../../testing/mailbox.js';
 import {startTestServer} from '../../testing/server.js';
-import {startSmtp} from '../../testing/smtp.js';
+import {startSmtpListener} from '../../testing/smtpListener.js';
 import {waitFor} from '../../testing/waitFor.js';
 import {readSettings} from '../settings.js';
 import {warningsFor} from '../warnings.js';
@@ -116,18 +116,14 @@ test('it warns that it sends no mail, and logs no token, password or link', asyn
 });
 
 test('a link that the mail server quotes in a refusal is not logged', async () => {
-  const smtp = await stoppedAfter(
-    startSmtp({
-      refusalOf: ({text}) => new Error(`Blocked ${text.match(/http\S+/)}`),
-    }),
-  );
+  const reason = `Blocked ${PUBLIC_URL}/app/confirm?token=secret`;
+  const smtp = await stoppedAfter(startSmtpListener(() => site, {reason}));
   const site = await stoppedAfter(
     startTestServer({env: {PUBLIC_URL, SMTP_URL: smtp.url}}),
   );
-  await clientFor(site).post('/auth/signup', {
-    email: freshEmail(),
-    password: PASSWORD,
-  });
+  const email = freshEmail();
+  smtp.refusals.set(email, 550);
+  await clientFor(site).post('/auth/signup', {email, password: PASSWORD});
   assert.match(await waitFor(() => site.logged[0]), /Blocked .*token=…$/);
 });
 
