@@ -65,7 +65,7 @@ test('a new user runs a job from sign-up to a paid invoice', async () => {
   await see('INV-0001');
   await press('Share PDF');
   await waitFor(() => Share.open.mock.calls.length, 'the share sheet');
-  expect(Share.open.mock.calls[0][0].urls[0]).toMatch(/INV-0001.*\.pdf$/);
+  expect(Share.open.mock.calls[0][0].url).toMatch(/INV-0001.*\.pdf$/);
   await press('Record payment');
   await press('Save payment');
 

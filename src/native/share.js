@@ -9,7 +9,8 @@ export const shareFiles = async files => {
   const urls = await Promise.all(files.map(handOut));
   const [{mimeType}] = files;
   await Share.open({
-    urls,
+    // Android offers a list only to apps that take several files at once.
+    ...(urls.length > 1 ? {urls} : {url: urls[0]}),
     type:
       (files.every(file => file.mimeType === mimeType) && mimeType) || '*/*',
     failOnCancel: false,

@@ -1,0 +1,121 @@
+import {fileURLToPath} from 'node:url';
+import {Keyboard, Linking} from 'react-native';
+import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
+import {act, screen, within} from '@testing-library/react-native';
+import Share from 'react-native-share';
+import {useFormField} from '~components/kit/forms/Field';
+import {newJob, newOwner, sentInvoice} from '../../../testing/api';
+import {
+  fill,
+  fire,
+  openAppAs,
+  phoneRig,
+  press,
+  see,
+} from '../../../testing/jest/phoneApp';
+import {bytesAt} from '../../../testing/jest/phoneFiles';
+import {pdfText} from '../../../testing/pdfText';
+import {waitFor} from '../../../testing/waitFor';
+
+// Every field calls this as it renders, so its calls say which were drawn again.
+jest.mock('~components/kit/forms/Field', () => {
+  const real = jest.requireActual('~components/kit/forms/Field');
+  return {...real, useFormField: jest.fn(real.useFormField)};
+});
+
+const rig = phoneRig();
+
+const follow = path =>
+  act(async () => {
+    const [, listener] = Linking.addEventListener.mock.lastCall;
+    listener({url: `fieldservice://${path}`});
+  });
+
+test('with no server, the phone shares the same PDF that the server makes', async () => {
+  const owner = await newOwner(rig.site);
+  const customer = await owner.post('/customers', {name: 'Ольга Ким 50%'});
+  const job = await newJob(owner, {customerId: customer.id});
+  const {id} = await sentInvoice(owner, job.id, 349.99, {taxRatePct: 8.25});
+  const served = await owner.get(
+    `/invoices/${id}/pdf`,
+    undefined,
+    {},
+    {responseType: 'arraybuffer'},
+  );
+  await openAppAs(owner);
+  await follow(`invoices/${id}`);
+  await rig.site.halt();
+  try {
+    await press('Share PDF');
+    await act(() => waitFor(() => Share.open.mock.lastCall, 'the share sheet'));
+  } finally {
+    await rig.site.resume();
+  }
+
+  const {url, ...options} = Share.open.mock.lastCall[0];
+  expect(options).toEqual({type: 'application/pdf', failOnCancel: false});
+  // The library's Android file provider serves only the cache.
+  expect(url).toContain(`file://${CachesDirectoryPath}/`);
+  expect(fileURLToPath(url)).toMatch(/\/Invoice INV-0001 Ольга Ким 50\.pdf$/);
+  expect(pdfText(bytesAt(url))).toMatch(/Ольга Ким 50%[^]*Total \$378\.86/);
+  expect(bytesAt(url).equals(served)).toBe(true);
+});
+
+test('a keystroke in a 50-line invoice draws only its line and the totals', async () => {
+  const owner = await newOwner(rig.site, {taxRatePct: 0});
+  const {id} = await owner.post('/invoices', {
+    jobId: (await newJob(owner)).id,
+    lines: Array(50).fill({description: 'Part', qty: 1, unitPrice: 10}),
+  });
+  await openAppAs(owner);
+  await follow(`invoice-editor/${id}`);
+  const line = within(await screen.findByLabelText('Line 2'));
+
+  useFormField.mockClear();
+  await fire(line.getByLabelText('Quantity'), 'changeText', '3');
+  expect(useFormField.mock.calls.map(([name]) => name)).toEqual([
+    'lines[1].description',
+    'lines[1].qty',
+    'lines[1].unitPrice',
+  ]);
+  expect(line.getByText('$30.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Totals')).toHaveTextContent(/Total\$520\.00/);
+});
+
+test('an edit that is undone after a failed share is saved as undone, with the keyboard open', async () => {
+  const owner = await newOwner(rig.site);
+  const {id} = await owner.post('/invoices', {
+    jobId: (await newJob(owner)).id,
+    lines: [{description: 'Part', qty: 1, unitPrice: 10}],
+    notes: 'Thanks',
+  });
+  const notesBecome = notes =>
+    act(() =>
+      waitFor(
+        async () => (await owner.get(`/invoices/${id}`)).notes === notes,
+        `the notes to be ${notes}`,
+      ),
+    );
+  await openAppAs(owner);
+  const listen = jest.spyOn(Keyboard, 'addListener');
+  await follow(`invoice-editor/${id}`);
+  await fill('Notes', 'A slip');
+  writeFile.mockRejectedValueOnce(new Error('The disk is full.'));
+  await press('Share PDF');
+  await see('The disk is full.');
+  await notesBecome('A slip');
+
+  await fill('Notes', 'Thanks');
+  const scrollsWithForm = () =>
+    screen
+      .UNSAFE_getAllByType('RCTScrollView')
+      .some(view => within(view).queryByText('Save draft'));
+  expect(scrollsWithForm()).toBe(false);
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  await act(async () =>
+    listen.mock.calls.findLast(([event]) => event === 'keyboardDidShow')[1](),
+  );
+  expect(scrollsWithForm()).toBe(true);
+  await press('Save draft');
+  await notesBecome('Thanks');
+});
