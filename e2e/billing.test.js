@@ -137,6 +137,7 @@ test('Void and correct moves what was paid, and logs what is deleted', async () 
   const owner = await newOwner(rig.site);
   const invoice = await sentInvoice(owner, (await newJob(owner)).id, 500);
   await pay(owner, invoice, 450);
+  await sentInvoice(owner, invoice.jobId, 30);
   const page = await rig.openAs(owner);
   await page.goto(`invoices/${invoice.id}`);
   await invoiceAction(page, /^Void and correct/);
@@ -144,21 +145,37 @@ test('Void and correct moves what was paid, and logs what is deleted', async () 
   await input(page, 'Unit price').fill('400');
   await markSent(page);
   await answer(page, 'Move $400.00');
-  await page.getByRole('heading', {name: 'INV-0002'}).waitFor();
-  await invoiceReaches(owner, {number: 'INV-0002', status: 'paid'});
+  await page.getByRole('heading', {name: 'INV-0003'}).waitFor();
+  await invoiceReaches(owner, {number: 'INV-0003', status: 'paid'});
 
   await page.goto(`invoices/${invoice.id}`);
-  await see(page, 'It is corrected by INV-0002.');
+  await see(page, 'It is corrected by INV-0003.');
   await see(page, 'Voided for $500.00');
   await seeTotals(page, {
     Payments: '-$50.00',
     Voided: '-$450.00',
     'Balance due': '$0.00',
   });
+  await button(page, 'Move').tap();
+  await page.getByRole('radio', {name: /INV-0002/}).tap();
+  await answer(page, 'Move $30.00');
+  await seeTotals(page, {Payments: '-$20.00'});
   await button(page, 'Delete').tap();
   await answer(page, 'Delete payment');
-  await see(page, 'Payment of $50.00 deleted');
+  await see(page, 'Payment of $20.00 deleted');
   await seeNo(page, 'On a void invoice');
+
+  await page.goto(`customers/${invoice.customerId}`);
+  await button(page, /INV-0002/).tap();
+  await button(page, /^\$30\.00/).tap();
+  await input(page, 'Amount').fill('25');
+  await button(page, 'Save payment').tap();
+  await seeTotals(page, {'Balance due': '$5.00'});
+  await button(page, /^\$25\.00/).tap();
+  await button(page, 'Delete payment').tap();
+  await answer(page, 'Delete payment');
+  await see(page, 'Payment of $25.00 deleted');
+  await seeTotals(page, {'Balance due': '$30.00'});
 });
 
 test('offline, an invoice is sent, shared and paid, and a payment on one voided meanwhile is kept', async () => {
