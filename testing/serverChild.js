@@ -10,8 +10,7 @@ const calls = {
 };
 
 process.on('message', async ({name, value}) => {
-  await calls[name](value);
-  process.send({});
+  process.send({result: await calls[name](value)});
 });
 process.on('disconnect', site.stop);
 process.send({url: site.url, dataDir: site.dataDir});

@@ -14,7 +14,8 @@ export const startServerProcess = async (options = {}) => {
   const [{url, dataDir}] = await once(child, 'message');
   const ask = name => async value => {
     child.send({name, value});
-    await once(child, 'message');
+    const [{result}] = await once(child, 'message');
+    return result;
   };
   return {
     url,

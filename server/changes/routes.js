@@ -68,12 +68,14 @@ export const changeRoutes = (app, server) => {
       let head = await headOf(db, member);
       const cursor = readCursor(since, head, member);
       if (wait && cursor?.counter === head.counter && !cursor.place) {
+        const askedAt = server.clock.now();
         const ms = Math.min(wait, LONGEST_WAIT_SECONDS) * 1000;
         await watcher.waitPast(member.businessId, head.counter, ms, reply.raw);
         if (reply.raw.destroyed) {
           return reply.send();
         }
-        const caller = await findCaller(server, request);
+        // A sign-out during the wait counts. The token's running out does not.
+        const caller = await findCaller(server, request, askedAt);
         demandActive(caller);
         member = caller.member;
         head = await headOf(db, member);

@@ -32,10 +32,10 @@ const sessionsWith = prepared(db =>
     .where('accessExpiresAt', '>', 'now'),
 );
 
-export const findCaller = async ({db, clock}, request) => {
+export const findCaller = async ({db, clock}, request, now = clock.now()) => {
   const token = bearerOf(request);
   const [row] = token
-    ? await sessionsWith(db, {accessHash: hashToken(token), now: clock.now()})
+    ? await sessionsWith(db, {accessHash: hashToken(token), now})
     : [];
   if (!row) {
     throw new Refusal('unauthenticated');

@@ -1,0 +1,159 @@
+// Six devices do random work against the real server, through every kind of fault.
+// SIMULATION_WRITES and SIMULATION_SEED make a longer or a different run.
+import {formatInvoiceNumber} from '~domain/invoicing';
+import {KIND_NAMES, KINDS} from '~domain/kinds';
+import {mayRead} from '~domain/permissions';
+import {selectWrites} from '~redux/outbox';
+import {selectUploads} from '~redux/uploads';
+import {queueOn, tablesOf} from '../../testing/device';
+import {startServerProcess} from '../../testing/serverProcess';
+import {World} from '../../testing/simulation/world';
+import {checksumOf, fetchFile} from '../../testing/uploads';
+
+const WRITES = Number(process.env.SIMULATION_WRITES ?? 600);
+const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
+const WRITES_A_BUSINESS = Math.min(WRITES, 1000);
+const SEEDS = Array.from(
+  {length: Math.ceil(WRITES / WRITES_A_BUSINESS)},
+  (_, index) => FIRST_SEED + index,
+);
+
+const listAll = async (client, kind) => {
+  if (kind === 'business') {
+    return [await client.get('/business')];
+  }
+  const records = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await client.get(
+      `${KINDS[kind].path}?limit=200&cursor=${cursor}`,
+    );
+    records.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return records;
+};
+
+const byId = records =>
+  Object.fromEntries(records.map(record => [record.id, record]));
+
+// The lists are other code than the feed, so each checks the other.
+const expectServersView = async ({device, user}) => {
+  const {member} = await user.get('/me');
+  for (const kind of KIND_NAMES) {
+    const listed = mayRead(member, kind) ? await listAll(user, kind) : [];
+    const where = `${member.role}'s ${kind}`;
+    expect({[where]: byId(tablesOf(device)[kind].all)}).toEqual({
+      [where]: byId(listed),
+    });
+  }
+};
+
+const fateOf = (phone, {key, memberId, steps}, applied) => {
+  const isIt = write => write.key === key;
+  const refused = queueOn(phone.device).refused.some(({write, dependents}) =>
+    [write, ...dependents].some(isIt),
+  );
+  if (applied.has(key)) {
+    return refused ? 'applied, yet shown as refused' : 'applied';
+  }
+  if (refused || phone.discarded.has(key)) {
+    return 'refused';
+  }
+  const isKept = selectWrites(phone.device.store.getState(), memberId).some(
+    isIt,
+  );
+  if (isKept && memberId !== phone.account.memberId) {
+    return 'keptForRemovedMember';
+  }
+  return steps.every(({op}) => op.endsWith('.delete'))
+    ? 'alreadyDeleted'
+    : 'lost';
+};
+
+const GOOD_FATES = [
+  'applied',
+  'refused',
+  'keptForRemovedMember',
+  'alreadyDeleted',
+];
+
+const expectEveryWriteAccountedFor = async world => {
+  const logged = await world.site.sql(
+    'select key from writes where key is not null',
+  );
+  const applied = new Set(logged.map(({key}) => key));
+  expect(applied.size).toBe(logged.length);
+  const fates = world.phones.flatMap(phone =>
+    [...phone.saved.values()].map(write => ({
+      ...write,
+      fate: world.count(fateOf(phone, write, applied)),
+    })),
+  );
+  world.count('saved', fates.length);
+  expect(fates.filter(({fate}) => !GOOD_FATES.includes(fate))).toEqual([]);
+};
+
+const expectFilesKept = async ({owner, phones}) => {
+  const documents = byId(await listAll(owner, 'documents'));
+  for (const {captured, device} of phones) {
+    for (const [id, {checksum, memberId}] of captured) {
+      const queued = selectUploads(device.store.getState(), memberId);
+      if (documents[id] && !queued.some(upload => upload.id === id)) {
+        expect(checksumOf((await fetchFile(owner, id)).body)).toBe(checksum);
+      }
+    }
+  }
+};
+
+const cents = amount => Number(amount.replace('.', ''));
+
+const expectSoundBooks = async ({owner}) => {
+  const [invoices, payments, entries] = await Promise.all(
+    ['invoices', 'payments', 'timeEntries'].map(kind => listAll(owner, kind)),
+  );
+  const issued = invoices.filter(({status}) => status !== 'draft');
+  expect(issued.map(({number}) => number).sort()).toEqual(
+    issued.map((_, index) => formatInvoiceNumber(index + 1)),
+  );
+  for (const {id, total, balance, status} of issued) {
+    const paid = payments
+      .filter(({invoiceId}) => invoiceId === id)
+      .reduce((sum, {amount}) => sum + cents(amount), 0);
+    expect(paid).toBeLessThanOrEqual(cents(total));
+    expect(cents(balance)).toBe(status === 'void' ? 0 : cents(total) - paid);
+  }
+  const running = entries
+    .filter(({endAt}) => !endAt)
+    .map(entry => entry.memberId);
+  expect(running).toEqual([...new Set(running)]);
+};
+
+const counts = {};
+afterAll(() => {
+  if (process.env.SIMULATION_WRITES) {
+    console.table(counts);
+  }
+});
+
+test.each(SEEDS)(
+  'six devices end up with the same sound books: seed %i',
+  async seed => {
+    const site = await startServerProcess();
+    const world = new World(site, seed, counts);
+    try {
+      await world.open();
+      await world.run(WRITES_A_BUSINESS);
+      await world.settle();
+      for (const phone of world.phones) {
+        await expectServersView(phone);
+      }
+      await expectEveryWriteAccountedFor(world);
+      await expectFilesKept(world);
+      await expectSoundBooks(world);
+    } finally {
+      await world.close();
+      await site.stop();
+    }
+  },
+  300000,
+);

@@ -1,0 +1,232 @@
+// The work that a simulated user does, chosen from what their device shows.
+import {addMs, HOUR_MS} from '~domain/calendar';
+import {isOffice} from '~domain/permissions';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
+
+// A few of the newest, so that devices often meet on one record.
+const RECORDS_IN_PLAY = 6;
+
+const money = ({between}) => (between(1, 40000) / 100).toFixed(2);
+const words = ({between}) => `Text ${between(1, 9999)}`;
+
+const linesFor = random =>
+  Array.from({length: random.between(1, 3)}, () => ({
+    description: words(random),
+    qty: random.pick(['1', '1.5', '3']),
+    unitPrice: money(random),
+  }));
+
+const slotNear = ({between}, now) => {
+  const startAt = addMs(now, between(-72, 24) * HOUR_MS);
+  return {startAt, endAt: addMs(startAt, between(1, 4) * HOUR_MS)};
+};
+
+const withStatus =
+  (...statuses) =>
+  ({status}) =>
+    statuses.includes(status);
+
+// Each is `[weight, scene => steps]`. `some(kind, test)` throws NothingToDo when it finds none.
+const FIELD_WORK = [
+  [
+    3,
+    ({some, now}) =>
+      createStep('timeEntries', {jobId: some('jobs').id, startAt: now}),
+  ],
+  [
+    3,
+    ({some, now, me}) =>
+      updateStep(
+        'timeEntries',
+        some('timeEntries', entry => entry.memberId === me.id && !entry.endAt)
+          .id,
+        {endAt: now},
+      ),
+  ],
+  [
+    2,
+    ({some, random}) =>
+      createStep('documents', {
+        kind: 'note',
+        jobId: some('jobs').id,
+        body: words(random),
+      }),
+  ],
+  [
+    1,
+    ({some}) =>
+      updateStep('documents', some('documents').id, {jobId: some('jobs').id}),
+  ],
+  [1, ({some}) => deleteStep('documents', some('documents').id)],
+  [
+    1,
+    ({random, today}) =>
+      createStep('expenses', {
+        amount: money(random),
+        category: 'fuel',
+        date: today,
+      }),
+  ],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('expenses', some('expenses').id, {
+        amount: money(random),
+        jobId: some('jobs').id,
+      }),
+  ],
+];
+
+const OFFICE_WORK = [
+  [
+    2,
+    ({random}) => {
+      const customer = createStep('customers', {name: words(random)});
+      return [
+        customer,
+        createStep('jobs', {
+          customerId: customer.id,
+          title: words(random),
+          quotedAmount: money(random),
+        }),
+      ];
+    },
+  ],
+  [1, ({random}) => createStep('customers', {name: words(random)})],
+  [
+    2,
+    ({some, random}) =>
+      updateStep('customers', some('customers').id, {
+        [random.pick(['name', 'address', 'notes'])]: words(random),
+      }),
+  ],
+  [1, ({some}) => deleteStep('customers', some('customers').id)],
+  [
+    2,
+    ({some, random}) =>
+      createStep('jobs', {
+        customerId: some('customers').id,
+        title: words(random),
+      }),
+  ],
+  [
+    2,
+    ({some, random}) =>
+      updateStep('jobs', some('jobs').id, {
+        [random.pick(['title', 'address'])]: words(random),
+      }),
+  ],
+  [
+    3,
+    ({some, random}) =>
+      updateStep('jobs', some('jobs').id, {
+        status: random.pick(['in_progress', 'completed', 'cancelled']),
+      }),
+  ],
+  [
+    3,
+    ({some}) =>
+      updateStep('jobs', some('jobs').id, {assigneeIds: [some('members').id]}),
+  ],
+  [
+    1,
+    ({some}) =>
+      updateStep('jobs', some('jobs').id, {customerId: some('customers').id}),
+  ],
+  [1, ({some}) => deleteStep('jobs', some('jobs').id)],
+  [
+    4,
+    ({some, random, now}) =>
+      createStep('visits', {
+        jobId: some('jobs').id,
+        assigneeId: some('members').id,
+        ...slotNear(random, now),
+      }),
+  ],
+  [
+    3,
+    ({some, random, now}) =>
+      updateStep('visits', some('visits').id, {
+        assigneeId: some('members').id,
+        ...slotNear(random, now),
+      }),
+  ],
+  [1, ({some}) => deleteStep('visits', some('visits').id)],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('documents', some('documents').id, {
+        officeOnly: random.chance(0.5),
+      }),
+  ],
+  [
+    4,
+    ({some, random}) =>
+      createStep('invoices', {jobId: some('jobs').id, lines: linesFor(random)}),
+  ],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('invoices', some('invoices', withStatus('draft')).id, {
+        lines: linesFor(random),
+      }),
+  ],
+  [
+    4,
+    ({some}) => {
+      const {id, total} = some('invoices', withStatus('draft'));
+      return actionStep('invoices.send', id, {expectedTotal: total});
+    },
+  ],
+  [1, ({some}) => actionStep('invoices.void', some('invoices').id)],
+  [
+    6,
+    ({some, random, today}) => {
+      const {id, balance} = some(
+        'invoices',
+        withStatus('sent', 'partially_paid'),
+      );
+      return createStep('payments', {
+        invoiceId: id,
+        amount: random.chance(0.4) ? balance : money(random),
+        date: today,
+        method: 'cash',
+      });
+    },
+  ],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('payments', some('payments').id, {amount: money(random)}),
+  ],
+  [1, ({some}) => deleteStep('payments', some('payments').id)],
+  ...FIELD_WORK,
+];
+
+export const byWeight = choices =>
+  choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
+
+class NothingToDo extends Error {}
+
+// Gives the steps of one write, or null when there was nothing to do it to.
+export const chooseWork = (device, random) => {
+  const {tables} = device.view.get();
+  const me = tables.members.get(device.store.getState().account.memberId);
+  const some = (kind, test = () => true) => {
+    const candidates = tables[kind].all.filter(test);
+    if (!candidates.length) {
+      throw new NothingToDo();
+    }
+    return random.pick(candidates.slice(-RECORDS_IN_PLAY));
+  };
+  const now = device.now();
+  const work = random.pick(byWeight(isOffice(me) ? OFFICE_WORK : FIELD_WORK));
+  try {
+    return work({some, random, me, now, today: now.slice(0, 10)});
+  } catch (error) {
+    if (error instanceof NothingToDo) {
+      return null;
+    }
+    throw error;
+  }
+};
