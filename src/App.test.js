@@ -22,7 +22,10 @@ import {
 import {linkFor} from '../testing/mailbox';
 import {waitFor} from '../testing/waitFor';
 
-const rig = phoneRig();
+// Just past the hour, so that the first free slot has not begun when it is booked.
+const rig = phoneRig({startAt: '2026-03-09T12:01:00.000Z'});
+// With nothing cached, the PDF code is compiled at the tap.
+const FIRST_PDF_MS = 90000;
 
 test('a new user runs a job from sign-up to a paid invoice', async () => {
   const email = freshEmail();
@@ -64,7 +67,11 @@ test('a new user runs a job from sign-up to a paid invoice', async () => {
   await press('Mark sent');
   await see('INV-0001');
   await press('Share PDF');
-  await waitFor(() => Share.open.mock.calls.length, 'the share sheet');
+  await waitFor(
+    () => Share.open.mock.calls.length,
+    'the share sheet',
+    FIRST_PDF_MS,
+  );
   expect(Share.open.mock.calls[0][0].url).toMatch(/INV-0001.*\.pdf$/);
   await press('Record payment');
   await press('Save payment');
