@@ -8,6 +8,7 @@ import {
   inMarch,
   onServer,
 } from '../../testing/dashboardScreens.js';
+import {openTab} from '../../testing/jobScreens.js';
 
 const rig = browserRig({startAt: inMarch(9, '09:00')});
 
@@ -29,7 +30,7 @@ test('Check 7: Single open time entry', async () => {
   const page = await rig.openAs(sam);
   const clockInOnSecond = async () => {
     await button(page, /Drain/).tap();
-    await page.getByRole('tab', {name: 'Time', exact: true}).tap();
+    await openTab(page, 'Time');
     await button(page, 'Clock in').tap();
   };
 
@@ -39,6 +40,8 @@ test('Check 7: Single open time entry', async () => {
   await see(page, 'Clock out of Boiler before you clock in on Drain.');
   await button(page, 'Cancel').tap();
   assert.equal((await runningOnly(first)).length, 1);
+  assert.equal((await owner.get(`/jobs/${first.id}`)).status, 'in_progress');
+  assert.equal((await owner.get(`/jobs/${second.id}`)).status, 'scheduled');
   await assert.rejects(
     sam.post('/time-entries', {
       jobId: second.id,
