@@ -1,5 +1,10 @@
 // One job with its tabs: a screen on a phone, and the right pane on a tablet.
-import {Page, SectionBoundary, UnderlineTabs} from '~components/kit';
+import {
+  BlankState,
+  Page,
+  SectionBoundary,
+  UnderlineTabs,
+} from '~components/kit';
 import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
@@ -14,7 +19,7 @@ export const JobDetail = ({id, tab, onTab, onDeleted}) => {
     return <MissingJob {...fetching} />;
   }
   const tabs = jobTabs.filter(({needs = 'work'}) => can(needs));
-  const shown = tabs.find(({value}) => value === tab) ?? tabs[0];
+  const shown = jobTabs.find(({value}) => value === tab) ?? tabs[0];
   return (
     <Page
       scroll={false}
@@ -31,7 +36,11 @@ export const JobDetail = ({id, tab, onTab, onDeleted}) => {
         onChange={onTab}
       />
       <SectionBoundary key={`${id} ${shown.value}`} name={shown.label}>
-        <shown.component job={job} />
+        {tabs.includes(shown) ? (
+          <shown.component job={job} />
+        ) : (
+          <BlankState title="Not available for your role" />
+        )}
       </SectionBoundary>
     </Page>
   );
