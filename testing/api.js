@@ -136,15 +136,15 @@ export const sentInvoice = async (office, jobId, unitPrice, fields = {}) => {
   return office.post(`/invoices/${id}/send`);
 };
 
-// Sends a local store's receipt. `{state: 'expired'}` makes the business read-only.
-export const subscribe = (owner, receipt) =>
-  owner.post('/subscription/verify', {
-    receipt: {
-      store: 'local',
-      transactionId: randomUUID(),
-      plan: 'crew',
-      period: 'monthly',
-      state: 'active',
-      ...receipt,
-    },
-  });
+export const localReceipt = fields => ({
+  store: 'local',
+  transactionId: randomUUID().slice(-12),
+  plan: 'crew',
+  period: 'monthly',
+  state: 'active',
+  ...fields,
+});
+
+// `{state: 'expired'}` makes the business read-only.
+export const subscribe = (owner, fields) =>
+  owner.post('/subscription/verify', {receipt: localReceipt(fields)});

@@ -1,0 +1,247 @@
+// Walks every route as each role, as another business, signed out and read-only.
+// A route that is missing from ROUTES fails the first test.
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import diagnostics from 'node:diagnostics_channel';
+import {after, before, test} from 'node:test';
+import {
+  clientFor,
+  freshEmail,
+  localReceipt,
+  newJob,
+  newMember,
+  newOwner,
+  sentInvoice,
+  subscribe,
+} from '../../testing/api.js';
+import {startTestServer} from '../../testing/server.js';
+import {formWith, newDocument} from '../../testing/uploads.js';
+
+const OWNER = ['owner'];
+const OFFICE = [...OWNER, 'manager'];
+const TEAM = [...OFFICE, 'technician'];
+
+const SPAN = {startAt: '2026-05-04T13:00:00Z', endAt: '2026-05-04T14:00:00Z'};
+const DAY = '2026-05-04';
+const FILE = Buffer.from('A site plan');
+
+// What creating each resource takes. `at` is a business with its clients and a job.
+const NEW = {
+  customers: () => ({name: 'Dana Ruiz'}),
+  jobs: at => ({
+    customerId: at.job.customerId,
+    title: 'Leak',
+    assigneeIds: at.job.assigneeIds,
+  }),
+  visits: at => ({
+    jobId: at.job.id,
+    assigneeId: at.technician.member.id,
+    ...SPAN,
+  }),
+  'time-entries': at => ({jobId: at.job.id, ...SPAN}),
+  documents: at => ({jobId: at.job.id, kind: 'file'}),
+  expenses: at => ({jobId: at.job.id, amount: 5, category: 'fuel', date: DAY}),
+  invoices: at => ({
+    jobId: at.job.id,
+    lines: [{description: 'Work', qty: 1, unitPrice: 10}],
+  }),
+  payments: at => ({
+    invoiceId: at.invoice.id,
+    amount: 1,
+    date: DAY,
+    method: 'cash',
+  }),
+  invites: () => ({email: freshEmail(), role: 'technician'}),
+};
+
+const create = (at, resource, role = 'owner') =>
+  at[role].post(`/${resource}`, NEW[resource](at));
+
+// A record to aim at. Where a technician can have one, it is theirs.
+const TARGETS = {
+  'time-entries': at => create(at, 'time-entries', 'technician'),
+  expenses: at => create(at, 'expenses', 'technician'),
+  documents: at => newDocument(at.technician, NEW.documents(at), FILE),
+  members: async at => ({id: (await create(at, 'invites')).memberId}),
+};
+
+const reads = (path, who, one) => ({
+  [`GET ${path}`]: {who},
+  [`GET ${path}/:id`]: {who, ...one},
+});
+
+const writes = (resource, who, edit) => ({
+  [`POST /${resource}`]: {who, body: NEW[resource]},
+  [`PATCH /${resource}/:id`]: {who, body: () => edit},
+  [`DELETE /${resource}/:id`]: {who},
+});
+
+const jobRecords = (resource, readers, writers, edit) => ({
+  ...reads(`/${resource}`, readers),
+  ...reads(`/history/${resource}`, readers),
+  ...writes(resource, writers, edit),
+});
+
+const ROUTES = {
+  ...jobRecords('jobs', TEAM, OFFICE, {title: 'Edited'}),
+  ...jobRecords('visits', TEAM, OFFICE, {notes: 'Edited'}),
+  ...jobRecords('time-entries', TEAM, TEAM, {note: 'Edited'}),
+  ...jobRecords('documents', TEAM, TEAM, {title: 'Edited'}),
+  ...jobRecords('expenses', TEAM, TEAM, {note: 'Edited'}),
+  ...jobRecords('invoices', OFFICE, OFFICE, {notes: 'Edited'}),
+  ...jobRecords('payments', OFFICE, OFFICE, {reference: 'Edited'}),
+  ...reads('/customers', TEAM, {target: at => ({id: at.job.customerId})}),
+  ...writes('customers', OFFICE, {name: 'Edited'}),
+  ...reads('/members', TEAM),
+  'PATCH /members/:id': {who: OFFICE, body: () => ({role: 'manager'})},
+  'DELETE /members/:id': {who: OFFICE},
+  ...reads('/invites', OFFICE),
+  'POST /invites': {who: OFFICE, body: NEW.invites},
+  'POST /invites/:id/resend': {who: OFFICE},
+  'DELETE /invites/:id': {who: OFFICE},
+  'POST /invoices/:id/send': {who: OFFICE},
+  'POST /invoices/:id/void': {
+    who: OFFICE,
+    target: at => sentInvoice(at.owner, at.job.id, 10),
+  },
+  'GET /invoices/:id/pdf': {who: OFFICE},
+  'GET /documents/:id/file': {who: TEAM},
+  'POST /documents/:id/file': {who: TEAM, body: () => formWith(FILE)},
+  'POST /batch': {
+    who: OFFICE,
+    body: at => ({
+      writes: [{method: 'POST', path: '/invoices', body: NEW.invoices(at)}],
+    }),
+  },
+  'GET /changes': {who: TEAM},
+  'GET /reports': {who: OFFICE, query: `?from=${DAY}&to=${DAY}`},
+  'GET /me': {who: TEAM},
+  'GET /business': {who: TEAM},
+  'PATCH /business': {who: OFFICE, body: () => ({name: 'Edited'})},
+  'POST /account/deletion-request': {who: TEAM, evenReadOnly: true},
+  'POST /subscription/verify': {
+    who: OWNER,
+    evenReadOnly: true,
+    body: () => ({receipt: localReceipt({plan: 'unlimited'})}),
+  },
+};
+
+// These are about the user, whatever their business and role.
+const SIGNED_IN = ['POST /business', 'POST /auth/password'];
+
+const PUBLIC = [
+  ...['/', '/app', '/app/*', '/health', '/openapi.json'].map(
+    url => `GET ${url}`,
+  ),
+  ...[
+    'signup',
+    'confirm',
+    'resend',
+    'signin',
+    'refresh',
+    'signout',
+    'forgot',
+    'reset',
+  ].map(call => `POST /auth/${call}`),
+  'POST /invites/preview',
+  'POST /invites/accept',
+];
+
+const OFFICE_FIELDS =
+  /"(quotedAmount|laborRates?|laborCostPerHour|balance|invoiceId)"/;
+const SECRET_FIELDS = /"(tokenHash|passwordHash)"/;
+
+const served = [];
+let site, ours, stranger, former;
+
+before(async () => {
+  diagnostics.subscribe('fastify.initialization', ({fastify}) =>
+    fastify.addHook('onRoute', ({method, url}) => {
+      const methods = [method].flat().filter(each => each !== 'HEAD');
+      served.push(...methods.map(each => `${each} ${url}`));
+    }),
+  );
+  site = await startTestServer();
+  const owner = await newOwner(site);
+  const manager = await newMember(site, owner, 'manager');
+  const technician = await newMember(site, owner, 'technician');
+  const job = await newJob(owner, {assigneeIds: [technician.member.id]});
+  const invoice = await sentInvoice(owner, job.id, 1000);
+  ours = {owner, manager, technician, job, invoice};
+  stranger = await newOwner(site);
+  former = await newMember(site, owner, 'manager');
+  await owner.delete(`/members/${former.member.id}`);
+});
+after(() => site.stop());
+
+const requestFor = async route => {
+  const {body, target, query = ''} = ROUTES[route];
+  const [method, path] = route.split(' ');
+  const resource = path.match(/([\w-]+)\/:id/)?.[1];
+  const find = target ?? TARGETS[resource] ?? create;
+  const record = resource && (await find(ours, resource));
+  return [method, path.replace(':id', record?.id) + query, body?.(ours)];
+};
+
+const setState = state => subscribe(ours.owner, {plan: 'unlimited', state});
+
+const outcomeOf = ({status, body}) =>
+  status < 300 ? 'allowed' : `${status} ${body.code}`;
+
+test('every route is listed here', () => {
+  assert.deepEqual(
+    served.toSorted(),
+    [...Object.keys(ROUTES), ...SIGNED_IN, ...PUBLIC].sort(),
+  );
+});
+
+test('signed out, only the public routes answer', async () => {
+  for (const route of served.filter(each => !PUBLIC.includes(each))) {
+    const request = route.replace(':id', randomUUID()).split(' ');
+    const answer = await clientFor(site).send(...request);
+    assert.equal(outcomeOf(answer), '401 unauthenticated', route);
+  }
+});
+
+for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
+  test(`${route} is for: ${who.join(', ')}`, async () => {
+    await setState('active');
+    const request = await requestFor(route);
+    const {counter} = await ours.owner.get('/changes');
+    for (const role of TEAM.filter(each => !who.includes(each))) {
+      const answer = await ours[role].send(...request);
+      assert.equal(outcomeOf(answer), '403 forbidden', role);
+    }
+
+    const aboutTheUser = / \/(me$|account)/.test(route);
+    const namesOurs = /[\da-f]{8}-[\da-f-]{27}/.test(JSON.stringify(request));
+    for (const [outsider, outcome] of [
+      [stranger, namesOurs ? '404 not_found' : 'allowed'],
+      [former, aboutTheUser ? 'allowed' : '403 removed'],
+    ]) {
+      const answer = await outsider.send(...request);
+      assert.equal(outcomeOf(answer), outcome, outsider.email);
+      const traces = new RegExp(`${ours.job.businessId}|${ours.job.id}`);
+      assert.doesNotMatch(JSON.stringify(answer.body), traces);
+    }
+    assert.equal((await ours.owner.get('/changes')).counter, counter);
+
+    for (const role of who) {
+      const answer = await ours[role].send(...(await requestFor(route)));
+      assert.equal(outcomeOf(answer), 'allowed', role);
+      const hidden = role === 'technician' ? OFFICE_FIELDS : SECRET_FIELDS;
+      assert.doesNotMatch(JSON.stringify(answer.body), hidden);
+    }
+
+    const late = await requestFor(route);
+    const staysOpen = evenReadOnly || route.startsWith('GET');
+    await setState('expired');
+    for (const role of who) {
+      assert.equal(
+        outcomeOf(await ours[role].send(...late)),
+        staysOpen ? 'allowed' : '403 read_only',
+        `${role}, read-only`,
+      );
+    }
+  });
+}

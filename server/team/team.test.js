@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {DAY_MS} from '../../domain/calendar.js';
+import {
+  clientFor,
+  freshEmail,
+  newMember,
+  newOwner,
+  PASSWORD,
+  subscribe,
+} from '../../testing/api.js';
+import {linkFor} from '../../testing/mailbox.js';
+import {startTestServer} from '../../testing/server.js';
+
+let site;
+before(async () => {
+  site = await startTestServer();
+});
+after(() => site.stop());
+
+const NO_SEAT = {status: 409, code: 'seat_limit'};
+
+const invite = (office, email = freshEmail()) =>
+  office.post('/invites', {email, role: 'technician'});
+
+const accept = async ({email}, nth) => {
+  const {token} = await linkFor(site, email, 'invite', nth);
+  const answer = {token, name: 'Sam', password: PASSWORD};
+  return clientFor(site).post('/invites/accept', answer);
+};
+
+test('a trial has six seats, even for invites sent at once', async () => {
+  const owner = await newOwner(site);
+  const outcomes = await Promise.allSettled(
+    Array.from({length: 7}, () => invite(owner)),
+  );
+  assert.deepEqual(
+    outcomes.flatMap(({reason}) => reason?.code ?? []),
+    ['seat_limit', 'seat_limit'],
+  );
+  await subscribe(owner, {plan: 'unlimited'});
+  await invite(owner);
+});
+
+test('after a downgrade everyone stays, and nobody can be invited', async () => {
+  const owner = await newOwner(site);
+  const manager = await newMember(site, owner, 'manager');
+  await subscribe(owner, {plan: 'solo'});
+  await manager.post('/customers', {name: 'Dana Ruiz'});
+  await assert.rejects(invite(manager), NO_SEAT);
+});
+
+test('an invite lapses after seven days, and needs a seat to be sent again', async () => {
+  const owner = await newOwner(site);
+  const lapsed = await invite(owner);
+  await linkFor(site, lapsed.email, 'invite');
+  site.clock.advance(7 * DAY_MS);
+  await assert.rejects(accept(lapsed), /expired/);
+
+  const [withdrawn] = await Promise.all(
+    Array.from({length: 5}, () => invite(owner)),
+  );
+  await assert.rejects(owner.post(`/invites/${lapsed.id}/resend`), NO_SEAT);
+  await linkFor(site, withdrawn.email, 'invite');
+  await owner.delete(`/invites/${withdrawn.id}`);
+  await assert.rejects(accept(withdrawn), /expired/);
+
+  await owner.post(`/invites/${lapsed.id}/resend`);
+  await accept(lapsed, 2);
+  await assert.rejects(accept(lapsed, 2), /has been used/);
+});
+
+test('nobody becomes the owner, changes the owner or promotes themselves', async () => {
+  const owner = await newOwner(site);
+  const manager = await newMember(site, owner, 'manager');
+  const technician = await newMember(site, owner, 'technician');
+  for (const [client, method, {member}, body] of [
+    [owner, 'patch', manager, {role: 'owner'}],
+    [owner, 'patch', owner, {role: 'manager'}],
+    [owner, 'delete', owner],
+    [manager, 'patch', owner, {name: 'Someone'}],
+    [manager, 'delete', owner],
+    [technician, 'patch', technician, {role: 'manager'}],
+  ]) {
+    await assert.rejects(client[method](`/members/${member.id}`, body), {
+      code: 'forbidden',
+    });
+  }
+});
+
+test('removal stops the clock, and someone who comes back has their history', async () => {
+  const owner = await newOwner(site);
+  const technician = await newMember(site, owner, 'technician');
+  const {id} = await technician.post('/time-entries', {
+    startAt: site.clock.now(),
+  });
+  await invite(await newOwner(site), technician.email);
+  await assert.rejects(accept(technician, 2), /another business/);
+
+  await owner.delete(`/members/${technician.member.id}`);
+  await invite(owner, technician.email);
+  const returned = clientFor(site, await accept(technician, 3));
+  assert.ok((await returned.get(`/time-entries/${id}`)).endAt);
+});
