@@ -1,0 +1,10 @@
+// Runs make.js the way that the sync engine's tests are run.
+const {projects, testTimeout} = require('../../jest.config.cjs');
+
+module.exports = {
+  ...projects.find(project => project.displayName === 'sync'),
+  testTimeout,
+  rootDir: '../..',
+  roots: ['<rootDir>/testing/releases'],
+  testMatch: ['**/make.js'],
+};
