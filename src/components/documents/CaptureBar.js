@@ -10,8 +10,8 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {ActionSheet, Button, Row} from '~components/kit';
 import {useCapture} from '~hooks/useCapture';
 
-// `place` is `{jobId}` or `{customerId}`.
-export const CaptureBar = ({place}) => {
+// `place` is `{jobId}` or `{customerId}`. `main` is false beside another main action.
+export const CaptureBar = ({place, main = true}) => {
   const navigation = useNavigation();
   const {addFrom, takeReceipt} = useCapture({namesJob: false});
   const [more, setMore] = useState(false);
@@ -20,7 +20,7 @@ export const CaptureBar = ({place}) => {
     <Row wrap align="stretch">
       <Button
         grow
-        variant="main"
+        variant={main ? 'main' : 'outline'}
         icon={Camera}
         label="Photo"
         onPress={() => addFrom('camera', place)}

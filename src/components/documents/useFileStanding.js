@@ -44,9 +44,10 @@ export const useFileStanding = document => {
     document.createdBy === memberId
       ? 'your other device'
       : `${creator?.name ?? 'someone'}’s phone`;
+  const failed = document.uploadState === 'failed';
   return {
-    pill: document.uploadState === 'failed' ? FAILED : PENDING,
-    phrase: `Still on ${holder}`,
+    pill: failed ? FAILED : PENDING,
+    phrase: `${failed ? 'Stuck' : 'Still'} on ${holder}`,
     elsewhere: true,
   };
 };

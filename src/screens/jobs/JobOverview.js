@@ -56,7 +56,9 @@ export const JobOverview = ({job}) => {
   const {short} = useLayout();
   const editable = canChange('runJobs');
   // A phone on its side has no height to spare for a pinned bar.
-  const capture = canChange('work') && <CaptureBar place={{jobId: job.id}} />;
+  const capture = canChange('work') && (
+    <CaptureBar place={{jobId: job.id}} main={!editable} />
+  );
   const customer = useRecord('customers', job.customerId);
   return (
     <JobTabBody footer={!short && capture}>

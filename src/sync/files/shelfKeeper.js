@@ -18,6 +18,12 @@ import {selectReadyUploads} from './uploadList';
 // for as long as sent writes are remembered.
 const STRAY_MS = 8 * DAY_MS;
 
+const uploadFor = ({id, createdAt, ...record}) => {
+  const {kind, title, jobId, checksum, mimeType, sizeBytes} = record;
+  const document = {kind, title, jobId, checksum, mimeType, sizeBytes};
+  return {id, at: createdAt, document};
+};
+
 export const startShelfKeeper = (device, {memberId, signal}) => {
   const {store, commit, cache, view, shelf, deviceTime, pacing} = device;
   const {capBytes = COPIES_CAP_BYTES} = pacing ?? {};
@@ -62,35 +68,16 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
     if (lacking.length) {
       const userId = store.getState().account.user?.id;
       await commit(() =>
-        lacking.map(
-          ({
-            id,
-            createdAt,
-            kind,
-            title,
-            jobId,
-            checksum,
-            mimeType,
-            sizeBytes,
-          }) => {
-            const document = {
-              kind,
-              title,
-              jobId,
-              checksum,
-              mimeType,
-              sizeBytes,
-            };
-            const upload = {
-              id,
-              at: createdAt,
+        lacking.map(record =>
+          uploadQueued({
+            memberId,
+            upload: {
+              ...uploadFor(record),
               userId,
-              document,
-              ...queued.get(id),
+              ...queued.get(record.id),
               failure: null,
-            };
-            return uploadQueued({memberId, upload});
-          },
+            },
+          }),
         ),
       );
       lacking.forEach(({id}) => revived.add(`${generation}/${id}`));
