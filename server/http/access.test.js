@@ -118,6 +118,10 @@ const ROUTES = {
   'GET /me': {who: TEAM},
   'GET /business': {who: TEAM},
   'PATCH /business': {who: OFFICE, body: () => ({name: 'Edited'})},
+  'POST /business/resume': {
+    who: OWNER,
+    body: () => ({nextInvoiceNumber: 500, restoredAt: SPAN.startAt}),
+  },
   'POST /account/deletion-request': {who: TEAM, evenReadOnly: true},
   'POST /subscription/verify': {
     who: OWNER,
