@@ -245,7 +245,8 @@ for (const screen of ['phone', 'tabletOnSide']) {
     );
 
     await fromOptions(page, 'Move this day');
-    await see(page, 'Ann Lee: overlaps Boiler, Wed, Mar 4, 10:30 – 11:30 AM');
+    await see(page, '1 clash on Wed, Mar 4');
+    await see(page, 'Overlaps Boiler, 10:30 – 11:30 AM');
     await button(page, 'Move').tap();
     await see(page, '(212) 555-0142');
     await serverHas('Sump pump', 'Bob 03-04 11:00-12:00');

@@ -31,10 +31,18 @@ export const busyWeek = async site => {
   });
   const writes = Array.from({length: VISITS}, (_, index) => {
     const turn = Math.floor(index / PEOPLE);
-    const day = addDays('2026-03-02', Math.floor(turn / A_DAY));
-    const time = timeOfMinute(8 * 60 + (turn % A_DAY) * 90);
-    const job = {id: randomUUID(), customerId, title: `Job ${index}`};
-    const visit = visitAt(`${day} ${time}`, 60, {
+    const weekday = Math.floor(turn / A_DAY);
+    const day = addDays('2026-03-02', weekday);
+    // No two days are alike, so a day change has everything to redraw.
+    const shift = (weekday - 1) * 5;
+    const time = timeOfMinute(8 * 60 + (turn % A_DAY) * 90 + shift);
+    const job = {
+      id: randomUUID(),
+      customerId,
+      title: `Job ${index}`,
+      address: `${index} Mill Rd`,
+    };
+    const visit = visitAt(`${day} ${time}`, 60 + shift, {
       jobId: job.id,
       assigneeId: people[index % PEOPLE],
     });

@@ -5,23 +5,19 @@ import {whenText} from '~domain/schedule/wording';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';
 
-export const ClashBanner = ({clashes, most = 2}) => {
+export const ClashBanner = ({clashes: [first, ...rest]}) => {
   const {timeZone} = useBusiness();
   const jobs = useTable('jobs');
   const people = usePeople();
-  const lines = clashes
-    .slice(0, most)
-    .map(
-      ({other}) =>
-        `${people.get(other.assigneeId).name}: overlaps ${jobs.get(other.jobId).title}, ${whenText(other, timeZone)}`,
-    );
-  const rest = clashes.length - lines.length;
+  if (!first) {
+    return null;
+  }
+  const {other} = first;
+  const more = rest.length ? `, and ${rest.length} more` : '';
   return (
-    clashes.length > 0 && (
-      <Banner
-        icon={TriangleAlert}
-        message={lines.join('\n') + (rest ? `, and ${rest} more` : '')}
-      />
-    )
+    <Banner
+      icon={TriangleAlert}
+      message={`${people.get(other.assigneeId).name}: overlaps ${jobs.get(other.jobId).title}, ${whenText(other, timeZone)}${more}`}
+    />
   );
 };

@@ -2,24 +2,26 @@
 import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {Icon, Text, Touch} from '~components/kit';
+import {Icon, Pill, Text, Touch} from '~components/kit';
 import {piecesOf} from '~domain/schedule/days';
+import {hoursOf} from '~domain/schedule/wallTime';
 import {useLayout} from '~hooks/useLayout';
 import {useLook} from '~theme';
 import {countOf} from '~utils/countOf';
+import {useBoard} from './boardContext';
 import {CalendarCard} from './CalendarCard';
 import {DragSurface} from './drag/DragSurface';
 import {GUTTER} from './grid/geometry';
 import {TimeGrid} from './grid/TimeGrid';
 import {PersonHeading} from './PersonHeading';
+import {steadyButton} from './useSteady';
 
-const MorePeople = ({hidden, onPress}) => {
+const MorePeople = steadyButton(({count, visits, onPress}) => {
   const {colors} = useLook();
-  const visits = hidden.flatMap(column => column.pieces).length;
   const ink = visits ? 'onPrimary' : 'text';
   return (
     <Touch
-      label={`${countOf(hidden.length, 'more person', 'more people')}, ${countOf(visits, 'visit')}`}
+      label={`${countOf(count, 'more person', 'more people')}, ${countOf(visits, 'visit')}`}
       onPress={onPress}
       style={styles.corner}>
       <View
@@ -28,13 +30,23 @@ const MorePeople = ({hidden, onPress}) => {
           {backgroundColor: visits ? colors.primary : colors.tile},
         ]}>
         <Text variant="tag" color={ink} allowFontScaling={false}>
-          +{hidden.length}
+          +{count}
         </Text>
         <Icon icon={ChevronRight} size={12} color={ink} />
       </View>
     </Touch>
   );
-};
+});
+
+const NothingBooked = () => (
+  <View pointerEvents="none" style={styles.hint}>
+    <Pill
+      label={
+        useBoard().editable ? 'Tap a time to book a visit' : 'Nothing booked'
+      }
+    />
+  </View>
+);
 
 // Who had work when the day was opened. Later changes leave it, so a drop never shuffles the columns.
 const useWorkingAtFirst = (day, pieces) => {
@@ -79,7 +91,8 @@ export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
       style={styles.heading}>
       {last ? (
         <MorePeople
-          hidden={columns.filter(column => !shown.includes(column))}
+          count={last}
+          visits={pieces.length - shown.flatMap(column => column.pieces).length}
           onPress={() => setFirst(first < last ? first + fit : 0)}
         />
       ) : (
@@ -89,7 +102,7 @@ export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
         <PersonHeading
           key={column.assigneeId}
           person={column.person}
-          pieces={column.pieces}
+          booked={hoursOf(column.pieces)}
           narrow={(width - GUTTER) / shown.length < 150}
           style={styles.person}
         />
@@ -105,6 +118,7 @@ export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
         onSwipe={onSwipe}
         onSide={way => setFirst(first + way)}
       />
+      {!pieces.length && <NothingBooked />}
     </CalendarCard>
   );
 });
@@ -120,4 +134,5 @@ const styles = StyleSheet.create({
     borderRadius: 9,
   },
   person: {flex: 1},
+  hint: {position: 'absolute', bottom: 16, alignSelf: 'center'},
 });

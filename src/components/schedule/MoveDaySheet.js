@@ -2,9 +2,11 @@
 import {useState} from 'react';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {
   Banner,
   DateField,
+  Fact,
   Field,
   FormSheet,
   Icon,
@@ -18,14 +20,15 @@ import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {dayText, timesText} from '~domain/schedule/wording';
 import {field, recordOf} from '~domain/schemas/fields';
+import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
 import {CallListSheet} from './CallListSheet';
-import {ClashBanner} from './ClashBanner';
 import {DAY} from './form/visitValues';
 import {EVERYONE, personOption} from './personOption';
+import {useOverlapText} from './useOverlapText';
 import {useVisitWrites} from './useVisitWrites';
 
-const VisitChecklist = ({visits, moving}) => {
+const VisitChecklist = ({visits, moving, warnings}) => {
   const {zone, jobs, people} = useBoard();
   const {value: staying, error, setValue} = useFormField('staying');
   return (
@@ -50,28 +53,40 @@ const VisitChecklist = ({visits, moving}) => {
                   ? [...staying, visit.id]
                   : staying.filter(id => id !== visit.id),
               )
-            }
-          />
+            }>
+            <Fact icon={TriangleAlert} color="warning">
+              {warnings.get(visit.id)}
+            </Fact>
+          </ListRow>
         );
       })}
     </Field>
   );
 };
 
-const Clashes = ({moving, visits}) => {
+const Preview = ({offered, moving, visits}) => {
   const {zone} = useBoard();
   const {to} = useForm().values;
-  if (!moving.length || !DAY.isValidSync(to)) {
-    return null;
-  }
-  const clashes = clashesOf(
-    moving.map(visit => onAnotherDay(visit, to, zone)),
-    visits,
+  const planned = DAY.isValidSync(to)
+    ? moving.map(visit => onAnotherDay(visit, to, zone))
+    : [];
+  const clashes = clashesOf(planned, visits);
+  const overlapText = useOverlapText([
+    ...new Set(clashes.map(({other}) => other)),
+  ]);
+  const warnings = new Map(
+    clashes.map(({visit}) => [visit.id, overlapText(visit)]),
   );
-  return clashes.length ? (
-    <ClashBanner clashes={clashes} most={Infinity} />
-  ) : (
-    <Banner tone="success" message={`No clashes on ${dayText(to)}.`} />
+  return (
+    <>
+      {planned.length > 0 && (
+        <Banner
+          tone={warnings.size ? 'warning' : 'success'}
+          message={`${warnings.size ? countOf(warnings.size, 'clash', 'clashes') : 'No clashes'} on ${dayText(to)}`}
+        />
+      )}
+      <VisitChecklist visits={offered} moving={moving} warnings={warnings} />
+    </>
   );
 };
 
@@ -112,7 +127,7 @@ export const MoveDaySheet = ({day, personId, visits, onClose}) => {
   return (
     <FormSheet
       title="Move this day"
-      subtitle={`${dayText(day)}. Visits keep their times and people.`}
+      subtitle={`${dayText(day)}. Times and people stay.`}
       initialValues={{
         who: personId,
         to: daysInARow(day, 2)[1],
@@ -132,8 +147,11 @@ export const MoveDaySheet = ({day, personId, visits, onClose}) => {
             options={[EVERYONE, ...working.map(personOption)]}
           />
           <DateField name="to" label="Move to" />
-          <Clashes moving={moving(values)} visits={visits} />
-          <VisitChecklist visits={offered(values)} moving={moving(values)} />
+          <Preview
+            offered={offered(values)}
+            moving={moving(values)}
+            visits={visits}
+          />
         </>
       )}
     </FormSheet>

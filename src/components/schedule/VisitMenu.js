@@ -15,6 +15,7 @@ import {useBusiness, useRecord} from '~hooks/useRecords';
 import {ExtendSheet} from './ExtendSheet';
 import {personOption} from './personOption';
 import {deleteVisit} from './deleteVisit';
+import {useNoToast} from './useNoToast';
 import {useOverlapText} from './useOverlapText';
 import {useScheduledVisits} from './useScheduledVisits';
 import {useVisitWrites} from './useVisitWrites';
@@ -27,6 +28,7 @@ const Menu = ({visit, step, onStep}) => {
   const overlapText = useOverlapText(visits);
   const people = usePeople();
   const write = useVisitWrites();
+  useNoToast();
   const close = () => onStep(null);
 
   const handTo = assigneeId => {

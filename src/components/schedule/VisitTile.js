@@ -1,5 +1,4 @@
 // A visit on the calendar, in its person's colour. A tap opens its job; a hold lifts it.
-import {StyleSheet} from 'react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,12 +9,12 @@ import {useLook} from '~theme';
 import {useBoard} from './boardContext';
 import {useDragState} from './drag/dragContext';
 import {Grip} from './drag/Grip';
+import {tileStyles} from './tileStyles';
 
-// `children` is a function of `{job, person, mark, icon}`.
+// `children` is a function of `{job, person, look, mark, icon}`.
 export const VisitTile = ({piece, style, children}) => {
   const {visit, overlaps} = piece;
   const {zone, jobs, people, labelOf, editable, open, showMenu} = useBoard();
-  const {colors, shadows} = useLook();
   const unsent = useIsUnsent(visit.id);
   const phase = useDragState(
     ({item, moved}) =>
@@ -23,7 +22,7 @@ export const VisitTile = ({piece, style, children}) => {
   );
   const job = jobs.get(visit.jobId);
   const person = people.get(visit.assigneeId);
-  const {solid, tint} = person.colors;
+  const look = tileStyles(useLook(), person);
   const marks = [labelOf(visit.id), overlaps && 'Overlaps'].filter(Boolean);
   const icon =
     (overlaps && TriangleAlert) ||
@@ -45,36 +44,10 @@ export const VisitTile = ({piece, style, children}) => {
       onHold={change}
       accessibilityActions={editable ? CHANGE : undefined}
       onAccessibilityAction={change}
-      style={[
-        styles.tile,
-        {
-          backgroundColor: tint,
-          borderColor: colors.warning,
-          borderLeftColor: solid,
-        },
-        marks.length > 0 && styles.marked,
-        phase === 'lifted' && {
-          boxShadow: `0px 0px 0px 2px ${solid}, ${shadows.floating}`,
-        },
-        phase === 'away' && styles.away,
-        style,
-      ]}>
-      {children({job, person, mark: marks[0], icon})}
+      style={[look.tile, marks.length > 0 && look.marked, look[phase], style]}>
+      {children({job, person, look, mark: marks[0], icon})}
     </Grip>
   );
 };
 
 const CHANGE = [{name: 'change', label: 'Change visit'}];
-
-const styles = StyleSheet.create({
-  tile: {
-    overflow: 'hidden',
-    paddingLeft: 5,
-    paddingRight: 3,
-    paddingVertical: 4,
-    borderRadius: 8,
-    borderLeftWidth: 4,
-  },
-  marked: {borderWidth: 1.5, paddingVertical: 2.5, paddingRight: 1.5},
-  away: {opacity: 0.35},
-});

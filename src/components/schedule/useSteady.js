@@ -1,5 +1,5 @@
 // A function that stays the same object and always runs the latest `action`.
-import {useCallback, useLayoutEffect, useRef} from 'react';
+import {memo, useCallback, useLayoutEffect, useRef} from 'react';
 
 export const useSteady = action => {
   const latest = useRef(action);
@@ -7,4 +7,12 @@ export const useSteady = action => {
     latest.current = action;
   });
   return useCallback((...given) => latest.current?.(...given), []);
+};
+
+// The same button, but a new `onPress` alone does not draw it again.
+export const steadyButton = Button => {
+  const Remembered = memo(Button);
+  return function Steady({onPress, ...rest}) {
+    return <Remembered {...rest} onPress={useSteady(onPress)} />;
+  };
 };

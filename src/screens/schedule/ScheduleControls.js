@@ -6,10 +6,14 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Users from 'lucide-react-native/icons/users';
 import {Chip, IconButton, Row, Stack} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
+import {steadyButton} from '~components/schedule/useSteady';
 import {ViewSwitch} from '~components/schedule/ViewSwitch';
 import {WeekStrip} from '~components/schedule/WeekStrip';
 import {formatDay} from '~domain/calendar';
 import {useLayout} from '~hooks/useLayout';
+
+const Control = steadyButton(Chip);
+const Arrow = steadyButton(IconButton);
 
 export const ScheduleControls = ({shown, tray, onSheet}) => {
   const {view, day, today} = shown;
@@ -37,15 +41,15 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
         <ViewSwitch view={view} onChange={shown.setView} />
         <Row gap={0}>
           {roomy && (
-            <IconButton
+            <Arrow
               icon={ChevronLeft}
               label={`Previous ${period}`}
               onPress={() => shown.turn(-1)}
             />
           )}
-          <Chip label="Today" onPress={() => shown.setDay(today)} />
+          <Control label="Today" onPress={() => shown.setDay(today)} />
           {roomy && (
-            <IconButton
+            <Arrow
               icon={ChevronRight}
               label={`Next ${period}`}
               onPress={() => shown.turn(1)}
@@ -53,7 +57,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
           )}
         </Row>
         {!strip && (
-          <Chip
+          <Control
             icon={Calendar}
             label={formatDay(day, 'MMMM')}
             aria-label="Choose a date"
@@ -64,7 +68,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
           {short && strip}
         </Stack>
         {roomy && shown.filters && (
-          <Chip
+          <Control
             icon={Users}
             label={
               shown.personId
@@ -76,16 +80,16 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
           />
         )}
         {roomy && editable && view !== 'week' && (
-          <Chip
+          <Control
             icon={CloudRain}
             label="Move this day"
             onPress={() => onSheet('move')}
           />
         )}
         {editable && (
-          <Chip
+          <Control
             label="To book"
-            count={tray.count}
+            count={tray.count || undefined}
             tone={tray.count ? 'warning' : 'neutral'}
             selected={tray.open}
             aria-expanded={tray.open}

@@ -10,7 +10,7 @@ import {DragOverlay} from '~components/schedule/drag/DragOverlay';
 import {LISTED_DAYS} from '~components/schedule/ListView';
 import {OlderVisits} from '~components/schedule/OlderVisits';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
-import {useSteady} from '~components/schedule/useSteady';
+import {steadyButton, useSteady} from '~components/schedule/useSteady';
 import {useVisitMenu} from '~components/schedule/VisitMenu';
 import {addDays} from '~domain/calendar';
 import {dayText, weekText} from '~domain/schedule/wording';
@@ -28,6 +28,8 @@ import {ScheduleSheet} from './ScheduleSheet';
 import {usePlacing} from './usePlacing';
 import {useShownSchedule} from './useShownSchedule';
 import {useTray} from './useTray';
+
+const Action = steadyButton(HeaderButton);
 
 const subtitleOf = ({
   view,
@@ -113,14 +115,14 @@ const Schedule = ({route, navigation}) => {
   const actions = (
     <>
       {!roomy && (editable || shown.filters) && (
-        <HeaderButton
+        <Action
           icon={Ellipsis}
           label="Schedule options"
           onPress={() => setSheet('options')}
         />
       )}
       {editable && (
-        <HeaderButton
+        <Action
           main
           icon={Plus}
           label="Book a visit"

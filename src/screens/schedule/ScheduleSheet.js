@@ -6,11 +6,13 @@ import {useBoard} from '~components/schedule/boardContext';
 import {MonthSheet} from '~components/schedule/MonthSheet';
 import {MoveDaySheet} from '~components/schedule/MoveDaySheet';
 import {EVERYONE, personOption} from '~components/schedule/personOption';
+import {useNoToast} from '~components/schedule/useNoToast';
 import {dayText} from '~domain/schedule/wording';
 
 export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
   const {day, personId} = shown;
   const {people, editable} = useBoard();
+  useNoToast();
   const close = () => onSheet(null);
 
   switch (sheet) {

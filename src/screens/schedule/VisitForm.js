@@ -28,6 +28,7 @@ import {
 } from '~components/schedule/form/visitValues';
 import {WhenFields} from '~components/schedule/form/WhenFields';
 import {personOption} from '~components/schedule/personOption';
+import {useNoToast} from '~components/schedule/useNoToast';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
 import {useVisitWrites} from '~components/schedule/useVisitWrites';
 import {dayOf, formatDay} from '~domain/calendar';
@@ -84,7 +85,7 @@ const Outcome = memo(({bookingJson, plan, visits}) => {
     .pop();
   return (
     <>
-      <ClashBanner clashes={clashesOf(planned, visits)} most={1} />
+      <ClashBanner clashes={clashesOf(planned, visits)} />
       {planned.length > 1 && (
         <Text variant="label" align="center">
           {planned.length} visits, the last on{' '}
@@ -108,6 +109,7 @@ const Editor = ({visit, params, onDone}) => {
   const visits = useScheduledVisits();
   const people = usePeople();
   const write = useVisitWrites();
+  useNoToast();
   const opening = useOpeningValues(visit, params, visits);
   const others = useMemo(
     () => visits.filter(each => each.id !== visit?.id),

@@ -57,9 +57,10 @@ export const GridColumn = memo(({column, minuteHeight, width}) => {
       {editable && people.get(column.assigneeId).status !== 'removed' && (
         <EmptySlots column={column} minuteHeight={minuteHeight} />
       )}
-      {pieces.map(piece => (
+      {/* Keyed by position, so that another day reuses the views. */}
+      {pieces.map((piece, index) => (
         <VisitBlock
-          key={piece.visit.id}
+          key={index}
           piece={piece}
           minuteHeight={minuteHeight}
           columnWidth={width}

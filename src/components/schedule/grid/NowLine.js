@@ -8,28 +8,45 @@ import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {GUTTER} from './geometry';
 
+const HEIGHT = 18;
+
 export const NowLine = ({columns, minuteHeight}) => {
   const {zone, today} = useBoard();
   const minute = minuteOn(today, useNow(), zone);
-  const fill = {backgroundColor: useLook().colors.danger};
+  const {colors} = useLook();
+  const fill = {backgroundColor: colors.danger};
+  // The hour's own label gives way when the time would touch it.
+  const top = minute * minuteHeight;
+  const labelTop =
+    Math.floor((top + HEIGHT / 2) / minuteHeight / 60) * 60 * minuteHeight;
   return (
-    <View testID="now line" style={[styles.row, {top: minute * minuteHeight}]}>
-      <View style={[styles.time, fill]}>
-        <Text
-          variant="tag"
-          color="onDanger"
-          align="center"
-          allowFontScaling={false}>
-          {clockText(minute).slice(0, -3)}
-        </Text>
-      </View>
-      {columns.map(({day}, index) => (
+    <>
+      {top - labelTop < HEIGHT * 1.5 && (
         <View
-          key={index}
-          style={[styles.line, fill, day !== today && styles.faint]}
+          style={[
+            styles.cover,
+            {top: labelTop + 1, backgroundColor: colors.card},
+          ]}
         />
-      ))}
-    </View>
+      )}
+      <View testID="now line" style={[styles.row, {top}]}>
+        <View style={[styles.time, fill]}>
+          <Text
+            variant="tag"
+            color="onDanger"
+            align="center"
+            allowFontScaling={false}>
+            {clockText(minute).slice(0, -3)}
+          </Text>
+        </View>
+        {columns.map(({day}, index) => (
+          <View
+            key={index}
+            style={[styles.line, fill, day !== today && styles.faint]}
+          />
+        ))}
+      </View>
+    </>
   );
 };
 
@@ -38,11 +55,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: 18,
-    marginTop: -9,
+    height: HEIGHT,
+    marginTop: -HEIGHT / 2,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  cover: {position: 'absolute', width: GUTTER, height: HEIGHT},
   time: {width: GUTTER - 2, marginLeft: 2, borderRadius: 9},
   line: {flex: 1, height: 2},
   faint: {opacity: 0.15},

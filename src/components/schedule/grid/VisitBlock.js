@@ -1,13 +1,13 @@
 // A visit on the time grid. It says as much as its height allows.
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from '~components/kit';
+import {StyleSheet, Text, View} from 'react-native';
+import {Icon} from '~components/kit';
 import {placeInRun} from '~domain/schedule/days';
 import {runText, shortTimeText, timesText} from '~domain/schedule/wording';
 import {useView} from '~hooks/useRecords';
 import {useBoard} from '../boardContext';
 import {VisitTile} from '../VisitTile';
-import {frameOf, linesIn, MOST_TEXT_SCALE} from './geometry';
+import {linesIn, MOST_TEXT_SCALE} from './geometry';
 
 const ROOMY = 150;
 const SLIM = 70;
@@ -32,65 +32,55 @@ export const VisitBlock = memo(({piece, minuteHeight, columnWidth}) => {
   );
   const when = width < ROOMY ? shortTimeText(piece) : timesText(visit, zone);
 
-  const face = ({job, person: {colors}, mark, icon}) => {
-    const text = {color: colors.text, maxFontSizeMultiplier: MOST_TEXT_SCALE};
-    const facts = [mark, when, run, job.address, visit.notes]
-      .filter(Boolean)
-      .slice(0, slim ? 0 : lines - titleLines);
-    const besideIcon = line => icon && line === lines && styles.besideIcon;
-    return (
-      <>
-        <Text
-          {...text}
-          variant="tag"
-          numberOfLines={titleLines}
-          style={besideIcon(1)}>
-          {job.title}
-        </Text>
-        {facts.map((fact, index) => (
-          <Text
-            key={index}
-            {...text}
-            variant="caption"
-            numberOfLines={1}
-            style={besideIcon(titleLines + index + 1)}>
-            {fact}
-          </Text>
-        ))}
-        {icon && (
-          <View style={styles.corner}>
-            <Icon icon={icon} size={12} color={colors.text} />
-          </View>
-        )}
-        {editable && !piece.runsOn && (
-          <View style={[styles.handle, {backgroundColor: colors.solid}]} />
-        )}
-      </>
-    );
+  const place = {
+    top: piece.top * minuteHeight + 1,
+    height: (piece.bottom - piece.top) * minuteHeight - 2,
+    left: piece.lane * width + 1,
+    width: width - 3,
   };
 
+  const face = ({job, person, look, mark, icon}) => (
+    <>
+      <Text
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        numberOfLines={titleLines}
+        style={[look.title, icon && lines === 1 && styles.besideIcon]}>
+        {lines === 1 && mark && !piece.overlaps
+          ? `${mark}: ${job.title}`
+          : job.title}
+      </Text>
+      {!slim && lines > titleLines && (
+        <Text
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          numberOfLines={lines - titleLines}
+          style={[look.facts, icon && styles.besideIcon]}>
+          {[mark, when, run, job.address, visit.notes]
+            .filter(Boolean)
+            .slice(0, lines - titleLines)
+            .join('\n')}
+        </Text>
+      )}
+      {icon && (
+        <View style={styles.corner}>
+          <Icon icon={icon} size={12} color={person.colors.text} />
+        </View>
+      )}
+      {editable && !piece.runsOn && <Handle style={look.handle} />}
+    </>
+  );
+
   return (
-    <View style={[frameOf(piece, minuteHeight), styles.frame]}>
-      <VisitTile piece={piece} style={[styles.fill, slim && styles.slim]}>
-        {face}
-      </VisitTile>
-    </View>
+    <VisitTile piece={piece} style={[styles.block, slim && styles.slim, place]}>
+      {face}
+    </VisitTile>
   );
 });
 
+const Handle = memo(View);
+
 const styles = StyleSheet.create({
-  frame: {padding: 1},
-  fill: {flex: 1},
+  block: {position: 'absolute'},
   slim: {paddingLeft: 1, paddingRight: 0},
-  besideIcon: {marginRight: 14},
-  corner: {position: 'absolute', right: 4, bottom: 7},
-  handle: {
-    position: 'absolute',
-    bottom: 2,
-    alignSelf: 'center',
-    width: 18,
-    height: 3,
-    borderRadius: 2,
-    opacity: 0.45,
-  },
+  besideIcon: {marginRight: 12},
+  corner: {position: 'absolute', right: 3, bottom: 7},
 });

@@ -2,6 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import {piecesOf} from '~domain/schedule/days';
 import {startDayFor} from '~domain/schedule/moves';
+import {hoursOf} from '~domain/schedule/wallTime';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {partAt, useDropZone} from '../drag/dragContext';
@@ -32,7 +33,7 @@ export const PersonRow = ({person, week, within}) => {
         narrow
         button={Grip}
         person={person}
-        pieces={days.flatMap(({pieces}) => pieces)}
+        booked={hoursOf(days.flatMap(({pieces}) => pieces))}
         style={styles.name}
       />
       {days.map(({day, pieces}, index) => (

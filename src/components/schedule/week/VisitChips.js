@@ -1,5 +1,5 @@
 // A day's visits as small tiles. Past `most`, the last tile counts the rest and opens the day.
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, Text as PlainText, View} from 'react-native';
 import {Icon, Row, Text} from '~components/kit';
 import {dayText, shortTimeText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
@@ -8,13 +8,13 @@ import {VisitTile} from '../VisitTile';
 
 const VisitChip = ({piece, named, lines}) => (
   <VisitTile piece={piece} style={styles.chip}>
-    {({job, person: {colors, initials}, mark, icon}) => (
+    {({job, person: {colors, initials}, look, mark, icon}) => (
       <>
-        <Text variant="tag" color={colors.text} numberOfLines={lines}>
+        <PlainText numberOfLines={lines} style={look.title}>
           {job.title}
-        </Text>
+        </PlainText>
         <Row gap={2}>
-          <Text grow variant="caption" color={colors.text} numberOfLines={1}>
+          <PlainText numberOfLines={1} style={[look.facts, styles.when]}>
             {[
               shortTimeText(piece),
               named && initials,
@@ -22,7 +22,7 @@ const VisitChip = ({piece, named, lines}) => (
             ]
               .filter(Boolean)
               .join(' · ')}
-          </Text>
+          </PlainText>
           {icon && <Icon icon={icon} size={12} color={colors.text} />}
         </Row>
       </>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     alignItems: 'flex-start',
   },
+  when: {flex: 1},
   place: {padding: 2},
   chip: {minHeight: 44, justifyContent: 'center', borderRadius: 8},
 });

@@ -1,0 +1,40 @@
+// A person's tile styles, made once: a day change draws dozens of tiles at a time.
+import {StyleSheet} from 'react-native';
+
+const made = new WeakMap();
+
+const make = ({colors, shadows, type}, {solid, tint, text}) =>
+  StyleSheet.create({
+    tile: {
+      overflow: 'hidden',
+      paddingLeft: 5,
+      paddingRight: 3,
+      paddingVertical: 4,
+      borderRadius: 8,
+      borderLeftWidth: 4,
+      borderColor: colors.warning,
+      borderLeftColor: solid,
+      backgroundColor: tint,
+    },
+    marked: {borderWidth: 1.5, paddingVertical: 2.5, paddingRight: 1.5},
+    lifted: {boxShadow: `0px 0px 0px 2px ${solid}, ${shadows.floating}`},
+    away: {opacity: 0.35},
+    title: {...type.tag, color: text},
+    facts: {...type.caption, color: text},
+    handle: {
+      position: 'absolute',
+      bottom: 2,
+      alignSelf: 'center',
+      width: 18,
+      height: 3,
+      borderRadius: 2,
+      backgroundColor: `${solid}70`,
+    },
+  });
+
+export const tileStyles = (look, person) => {
+  if (!made.has(person.colors)) {
+    made.set(person.colors, make(look, person.colors));
+  }
+  return made.get(person.colors);
+};
