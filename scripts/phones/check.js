@@ -60,19 +60,27 @@ const autolink = () => {
   return `${nativeLibraries.length} libraries on both platforms`;
 };
 
+const GENERATED = {android: 'android', ios: 'build/generated/ios'};
+
 const generateCode = () => {
   reactNative('codegen', '--platform', 'all', '--outputPath', output);
   const specs = nativeLibraries
-    .map(
-      name => readJson(`node_modules/${name}/package.json`).codegenConfig?.name,
-    )
-    .filter(Boolean);
-  for (const folder of ['android', 'build/generated/ios']) {
-    const files = filesUnder(path.join(output, folder));
-    const skipped = specs.filter(
-      spec => !files.some(file => file.includes(`/${spec}`)),
-    );
-    assert.deepEqual(skipped, [], `No code in ${folder} for: ${skipped}`);
+    .map(library => ({
+      library,
+      ...readJson(`node_modules/${library}/package.json`).codegenConfig,
+    }))
+    .filter(({name}) => name);
+  for (const platform of PLATFORMS) {
+    for (const {library, name, includesGeneratedCode, outputDir} of specs) {
+      // Codegen passes over a library that ships its own generated code.
+      const folder = includesGeneratedCode
+        ? inProject('node_modules', library, outputDir[platform])
+        : path.join(output, GENERATED[platform]);
+      assert.ok(
+        filesUnder(folder).some(file => file.includes(`/${name}`)),
+        `No ${platform} code for ${name}`,
+      );
+    }
   }
   return `${specs.length} specs on both platforms`;
 };
