@@ -1,0 +1,124 @@
+// A link to every member's screen, and a business to open them in.
+import assert from 'node:assert/strict';
+import {sentInvoice} from './api.js';
+import {newCrew} from './crew.js';
+import {plainPicture} from './pictures.js';
+import {newDocument} from './uploads.js';
+
+// By the lowest role that may open them. A form does not open while read-only.
+export const LINKS = {
+  technician: {
+    views: [
+      'dashboard',
+      'schedule',
+      'jobs',
+      'jobs/:id',
+      'documents/:id',
+      'other-expenses',
+      'time',
+      'uploads',
+      'unsent',
+      'settings',
+    ],
+    forms: [
+      'document-form/:id?',
+      'expense-form/:id?',
+      'photo-job',
+      'time-entry/:id?',
+    ],
+  },
+  manager: {
+    views: [
+      'customers',
+      'customers/:id',
+      'customer-documents/:id',
+      'invoices',
+      'invoices/:id',
+      'figures/:name',
+      'projected-profit',
+      'reports',
+      'team',
+    ],
+    forms: [
+      'customer-form/:id?',
+      'job-form/:id?',
+      'job-pin/:id',
+      'visit-form/:id?',
+      'invoice-editor/:id?',
+      'invoices/:invoiceId/payment/:id?',
+      'business-details',
+    ],
+  },
+  owner: {views: ['subscription'], forms: []},
+};
+
+const JOB_TABS = ['schedule', 'time', 'documents', 'costs', 'billing'];
+
+export const ROUTES = Object.entries(LINKS).flatMap(([role, {views, forms}]) =>
+  [...views, ...forms].map(path => ({
+    path,
+    role,
+    isForm: forms.includes(path),
+  })),
+);
+
+// A business with one of everything, and each route's link into it.
+export const furnish = async site => {
+  const {owner, ann, book} = await newCrew(site);
+  const {jobId, startAt, endAt} = await book('Boiler', ann, '08:00');
+  const job = await owner.patch(`/jobs/${jobId}`, {quotedAmount: 777});
+  const date = startAt.slice(0, 10);
+  const invoice = await sentInvoice(owner, jobId, 777);
+  const draft = await owner.post('/invoices', {jobId, lines: invoice.lines});
+  await owner.post('/payments', {
+    invoiceId: invoice.id,
+    amount: 5,
+    date,
+    method: 'cash',
+  });
+  await ann.post('/time-entries', {jobId, startAt, endAt});
+  await ann.post('/expenses', {amount: 9, category: 'fuel', date});
+  const document = await newDocument(
+    ann,
+    {jobId, kind: 'receipt', expense: {amount: 8, category: 'fuel'}},
+    await plainPicture('gray'),
+  );
+  const ids = {
+    job: jobId,
+    customer: job.customerId,
+    invoice: invoice.id,
+    document: document.id,
+    figure: 'unpaid',
+  };
+  const linkTo = path =>
+    path
+      .replace('/:id?', '')
+      .replace(/:\w+/, () => ids[path.match(/^\w+?(?=s?\b)/)]);
+  const links = [
+    ...ROUTES.map(route => ({...route, link: linkTo(route.path)})),
+    ...JOB_TABS.map(tab => ({
+      role: tab === 'billing' ? 'manager' : 'technician',
+      link: `jobs/${jobId}?tab=${tab}`,
+    })),
+    {role: 'manager', link: `invoices/${draft.id}`},
+  ];
+  return {owner, ann, invoice, links};
+};
+
+// Follows a link without loading the app again, and gives the screen's outline.
+// It goes by way of a dead link, so that the last screen is not taken for this one.
+export const follow = async (page, link) => {
+  const go = to =>
+    page.evaluate(
+      `history.pushState(null, '', '/app/${to}'); dispatchEvent(new PopStateEvent('popstate'))`,
+    );
+  const deadEnd = page.getByText('This link leads nowhere');
+  await go('nowhere');
+  await deadEnd.waitFor();
+  await go(link);
+  await deadEnd.waitFor({state: 'hidden'});
+  await page.getByRole('heading').first().waitFor();
+  const outline = await page.locator('body').ariaSnapshot();
+  assert.doesNotMatch(outline, /went wrong/, link);
+  return outline;
+};
