@@ -168,7 +168,7 @@ for (const screen of ['phone', 'tabletOnSide']) {
       slotOf(page, 'Ann', '09:00'),
       slotOf(page, 'Ann', '10:55'),
     );
-    await button(page, 'Job').tap();
+    await button(page, /^Job:/).tap();
     await radio(page, /Repipe/).tap();
     await see(page, /overlaps Burst pipe, .*10:30 – 11:30 AM/);
     await button(page, 'Who goes: Ann Lee').tap();

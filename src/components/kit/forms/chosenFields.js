@@ -57,7 +57,7 @@ export const PickerField = ({
     <Field error={error} {...frame}>
       <Opener
         ref={ref}
-        label={text ? `${frame.label}: ${text}` : frame.label}
+        label={`${frame.label}: ${text || placeholder}`}
         disabled={disabled}
         onPress={show}
         style={boxStyle}>
