@@ -17,6 +17,8 @@ const NATIONAL =
   NZD OMR PEN PHP PKR PLN PYG QAR RON RSD RUB RWF SAR SEK SGD THB TND TRY TTD
   TWD TZS UAH UGX UYU UZS VND ZAR ZMW`.split(/\s+/);
 
+export const CURRENCY_CODES = ['USD', ...Object.keys(COUNTRIES), ...NATIONAL];
+
 export const currencyOfCountry = country =>
   Object.keys(COUNTRIES).find(code =>
     COUNTRIES[code].split(' ').includes(country),

@@ -1,5 +1,11 @@
 // Finding customers, and spotting one who is about to be added twice.
-import {fold, matchesQuery, readQuery, searchTextOf} from './search.js';
+import {
+  fold,
+  matchesQuery,
+  phoneDigitsOf,
+  readQuery,
+  searchTextOf,
+} from './search.js';
 
 const nameKeys = new WeakMap();
 const keyOf = name => fold(name).trim().replace(/\s+/g, ' ');
@@ -19,6 +25,9 @@ export const sortedByName = customers =>
   });
 
 export const searchCustomers = (customers, query) => {
+  if (!query.trim()) {
+    return customers;
+  }
   const readings = readQuery(query);
   return customers.filter(customer =>
     matchesQuery(readings, searchTextOf('customers', customer)),
@@ -30,7 +39,7 @@ const LOCAL_NUMBER_DIGITS = 7;
 
 // Those with this number, then those with this name.
 export const lookalikesOf = (customers, {name, phone}) => {
-  const [, [digits = ''] = []] = readQuery(phone);
+  const digits = phoneDigitsOf(phone) ?? '';
   const key = keyOf(name);
   const samePhone =
     digits.length < LOCAL_NUMBER_DIGITS

@@ -1,11 +1,30 @@
 // Reads numbers as people type them: `1,250.00`, `$80`, `123,00`, ` 1 250,5 `.
+import {CURRENCY_CODES} from './currencies.js';
 
-const CURRENCY_MARK = /[$€£¥₹₩₪₫₱₴₺₽¢]|zł|Kč|\bkr\b\.?|%/gi;
-const CURRENCY_CODE = /^[A-Z]{3}(?=[\s\d-])|([\s\d])[A-Z]{3}$/;
+const UNIT = [
+  ...CURRENCY_CODES,
+  '(?:US|CA?|AU?|NZ|HK|MX|R|S)?\\$',
+  '[€£¥₹₩₪₫₱₴₺₽%]|zł|Kč|(?:kr|Rs|Fr)\\.?',
+].join('|');
+// Only at the ends, or 12€50 would be read as 1250.
+const UNIT_BEFORE = new RegExp(`^([-−–+]?)\\s*(?:${UNIT})`, 'i');
+const UNIT_AFTER = new RegExp(`(?:${UNIT})$`, 'i');
+// As in 80,- for a round sum.
+const NO_CENTS = /[.,][-–]$/;
+// Arabic, Persian, Devanagari, Bengali and full-width keypads type their own digits.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
+const MARKS = {'٫': '.', '٬': ' ', '．': '.', '，': ','};
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED =
   /^([1-9]\d{0,2})([.,\s'’])((?:\d{2,3}\2)*\d{3})(?:([.,])(\d*))?$/;
 const EITHER_WAY = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+const inAscii = text =>
+  text.replace(/[^ -~]/g, letter => {
+    const code = letter.charCodeAt(0);
+    const zero = ZEROS.find(first => code >= first && code < first + 10);
+    return zero ? code - zero : (MARKS[letter] ?? letter);
+  });
 
 const splitDigits = (text, decimalMark) => {
   const mark = text.match(EITHER_WAY)?.[1];
@@ -29,11 +48,12 @@ const splitDigits = (text, decimalMark) => {
 // Gives a canonical decimal (`1250.5`), or null. `1,250` can be read two ways:
 // it follows `decimalMark`, and is unreadable without one.
 export const readTypedDecimal = (typed, decimalMark) => {
-  const bare = String(typed)
+  const bare = inAscii(String(typed))
     .trim()
-    .replace(CURRENCY_CODE, '$1')
-    .replace(CURRENCY_MARK, '')
-    .trim();
+    .replace(UNIT_BEFORE, '$1')
+    .replace(UNIT_AFTER, '')
+    .trim()
+    .replace(NO_CENTS, '');
   const unsigned = bare.replace(/^[-−–+]\s*/, '');
   const digits = splitDigits(unsigned, decimalMark);
   if (!digits) {

@@ -23,6 +23,13 @@ test('numbers are read as people type them, in any locale', () => {
     '−42,10': '-42.10',
     '8.25 %': '8.25',
     'USD 12': '12',
+    '$80 usd': '80',
+    'R$ 80,50': '80.50',
+    '$-42.10': '-42.10',
+    'Rs. 500': '500',
+    '80,- €': '80',
+    '١٢٣٫٥': '123.5',
+    '８０': '80',
   };
   for (const [typed, value] of Object.entries(readings)) {
     for (const mark of ['.', ',', undefined]) {
@@ -51,6 +58,11 @@ test('what is not one number is never guessed at', () => {
     '--1',
     '1/2',
     'ten',
+    '12€50',
+    '2%5',
+    '50¢',
+    '5k$',
+    '2 DOZ',
   ]) {
     assert.equal(readTypedDecimal(typed, '.'), null, typed);
   }
