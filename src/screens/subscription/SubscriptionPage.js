@@ -20,7 +20,7 @@ import {useLayout} from '~hooks/useLayout';
 import {usePlanStore} from '~hooks/usePlanStore';
 import {useSeats} from '~hooks/useTeam';
 import {countOf} from '~utils/countOf';
-import {PlanCard} from './PlanCard';
+import {PlanOffer} from './PlanOffer';
 import {StandingCard} from './StandingCard';
 
 const PERIODS = Object.entries(PLAN_PERIODS).map(([value, {name}]) => ({
@@ -105,7 +105,7 @@ const Offers = ({store}) => {
       />
       <Plans gap={12} align="stretch">
         {store.plans.map(offer => (
-          <PlanCard
+          <PlanOffer
             key={offer.plan}
             offer={offer}
             period={period}

@@ -13,7 +13,7 @@ const usersText = seats => {
   return seats === 1 ? 'One user' : `Up to ${seats} users in total`;
 };
 
-export const PlanCard = ({offer, period, current, grow, ...button}) => {
+export const PlanOffer = ({offer, period, current, grow, ...button}) => {
   const {name, seats, prices, currency} = offer;
   const {colors} = useLook();
   const money = useMoney();
