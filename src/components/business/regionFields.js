@@ -1,9 +1,9 @@
 // A business's time zone and currency, and what this device suggests for them.
 import {useMemo} from 'react';
-import moment from 'moment-timezone';
 import {PickerField, TextField, useForm} from '~components/kit';
-import {countryOfZone, zoneNamed} from '~domain/calendar';
+import {zoneNamed} from '~domain/calendar';
 import {currencyOfCountry} from '~domain/currencies';
+import {countryOfZone, EVERYDAY_ZONE_NAMES, zonesAround} from '~domain/zones';
 import {useMoney} from '~hooks/useMoney';
 
 export const regionOfDevice = () => {
@@ -14,21 +14,14 @@ export const regionOfDevice = () => {
   return {timeZone, currency: currencyOfCountry(country)};
 };
 
-const PLACE =
-  /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
-
 export const TimeZoneField = () => {
   const {timeZone} = useForm().initialValues;
   const options = useMemo(
     () =>
-      [
-        ...new Set([
-          timeZone,
-          ...moment.tz.names().filter(name => PLACE.test(name)),
-        ]),
-      ].map(name => ({
-        value: name,
-        label: name.replaceAll('_', ' '),
+      zonesAround(timeZone).map(zone => ({
+        value: zone,
+        label: zone.replaceAll('_', ' '),
+        detail: EVERYDAY_ZONE_NAMES[zone],
       })),
     [timeZone],
   );
