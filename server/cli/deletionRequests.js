@@ -1,5 +1,6 @@
 // The operator's commands for requests to delete an account.
 import {carryOutDeletion, deletionRequests} from '../accounts/deletion.js';
+import {changeUser} from '../accounts/users.js';
 import {withServer} from './withServer.js';
 
 // A name is the user's own text, so it is quoted and cannot steer the terminal.
@@ -19,14 +20,26 @@ const list = async ({db}) => {
   );
 };
 
-const carryOut = async (server, typed, {deleteBusiness}) => {
+const requestOf = async ({db}, typed) => {
   const email = typed.trim().toLowerCase();
-  const request = (await deletionRequests(server.db)).find(
+  const request = (await deletionRequests(db)).find(
     each => each.email === email,
   );
   if (!request) {
     throw new Error(`${email} has not asked for their account to be deleted.`);
   }
+  return request;
+};
+
+const withdraw = async (server, typed) => {
+  const {id, email} = await requestOf(server, typed);
+  await changeUser(server.db, id, {deletionRequestedAt: null});
+  console.log(`Withdrew the request of ${email}. The account stays.`);
+};
+
+const carryOut = async (server, typed, {deleteBusiness}) => {
+  const request = await requestOf(server, typed);
+  const {email} = request;
   const isOwner = request.role === 'owner';
   if (isOwner && !deleteBusiness) {
     throw new Error(
@@ -47,6 +60,11 @@ export const addDeletionCommands = program => {
     .command('list')
     .description('list the requests, oldest first')
     .action(() => withServer(list));
+  requests
+    .command('withdraw')
+    .description('drop a request whose user has changed their mind')
+    .argument('<email>')
+    .action(email => withServer(server => withdraw(server, email)));
   requests
     .command('carry-out')
     .description('delete an account whose user has asked for it')

@@ -50,6 +50,8 @@ test("a manager's name and address are erased, and the books keep their work", a
   const entry = await manager.post('/time-entries', {
     startAt: site.clock.now(),
   });
+  await manager.post('/account/deletion-request');
+  await operate('withdraw', manager.email);
   await assert.rejects(operate('carry-out', manager.email), /has not asked/);
 
   await manager.post('/account/deletion-request');
