@@ -188,3 +188,22 @@ test('no token or password is stored as it is', async () => {
   }
   assert.match(stored, /\$argon2id\$/);
 });
+
+test('setting a password succeeds again under the same key, and changes nothing more', async () => {
+  const {email} = await confirmedUser(site);
+  await guest.post('/auth/forgot', {email});
+  const {token} = await linkFor(site, email, 'reset');
+  const key = {'Idempotency-Key': 'first try'};
+  const reset = (password, headers) =>
+    guest.post('/auth/reset', {token, password}, headers);
+  await reset('a new password', key);
+  const phone = holding((await signIn(email, 'a new password')).accessToken);
+  assert.deepEqual(await reset('a new password', key), {email});
+  await assert.rejects(reset('another password', key), {status: 422});
+  await assert.rejects(reset('a new password'), {status: 422});
+
+  const change = {currentPassword: 'a new password', password: PASSWORD};
+  await phone.post('/auth/password', change, key);
+  await phone.post('/auth/password', change, key);
+  assert.ok((await signIn(email)).accessToken);
+});

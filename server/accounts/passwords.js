@@ -48,13 +48,29 @@ export const signIn = async (server, credentials) => {
   return openSession(server.db, server.clock.now(), {userId: user.id});
 };
 
-const setPassword = async ({db, clock}, user, password, keptFamily) => {
+// Setting a password uses up the link or the old password that allowed it. An
+// `attempt` names the call, so that its repeat after a lost reply still succeeds.
+const alreadySetBy = async ({db, clock}, attempt, password) => {
+  const user =
+    attempt && (await holderOf(db, clock.now(), attempt, 'passwordSet'));
+  return user && (await passwordMatches(user, password)) ? user : null;
+};
+
+const setPassword = async (
+  {db, clock},
+  user,
+  password,
+  {attempt, keptFamily},
+) => {
   const passwordHash = await hashPassword(password);
   await db.transaction().execute(async tx => {
     // A reset link proves the address as well as a confirmation link does.
     const confirmedAt = user.confirmedAt ?? clock.now();
     await changeUser(tx, user.id, {passwordHash, confirmedAt});
     await voidTickets(tx, user.id);
+    if (attempt) {
+      await issueTicket(tx, clock.now(), user.id, 'passwordSet', attempt);
+    }
     await closeOtherSessions(tx, user.id, keptFamily);
     await clearThrottle(tx, `guess ${user.email}`);
   });
@@ -70,21 +86,30 @@ export const mailResetLink = (server, {email}) =>
     }
   });
 
-export const resetWithLink = async (server, {token, password}) => {
+export const resetWithLink = async (server, {token, password}, {key}) => {
+  const attempt = key && `${token} ${key}`;
+  const served = await alreadySetBy(server, attempt, password);
+  if (served) {
+    return {email: served.email};
+  }
   const user = await holderOf(server.db, server.clock.now(), token, 'reset');
   if (!user) {
     throw expiredLink();
   }
-  await setPassword(server, user, password);
+  await setPassword(server, user, password, {attempt});
   return {email: user.email};
 };
 
-export const changePassword = async (server, body, {userId, family}) => {
+export const changePassword = async (server, body, {userId, family, key}) => {
+  const attempt = key && `${family} ${key}`;
+  if (await alreadySetBy(server, attempt, body.password)) {
+    return;
+  }
   const {email} = await userWith(server.db, 'id', userId);
   const password = body.currentPassword;
   const user = await userWithPassword(server, {email, password});
   if (!user) {
     throw fieldRefusal('currentPassword', 'That is not your current password.');
   }
-  await setPassword(server, user, body.password, family);
+  await setPassword(server, user, body.password, {attempt, keptFamily: family});
 };

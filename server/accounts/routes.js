@@ -11,12 +11,14 @@ import {
 import {parseWith, recordOf, textField} from '../../domain/schemas/fields.js';
 import {businessById, recordById} from '../db/records.js';
 import {bearerOf} from '../http/caller.js';
+import {inviteAwaiting} from '../team/accept.js';
 import {
   changePassword,
   mailResetLink,
   resetWithLink,
   signIn,
 } from './passwords.js';
+import {repeatKeyOf} from './secrets.js';
 import {closeSession, refreshSession} from './sessions.js';
 import {
   confirmEmail,
@@ -56,7 +58,8 @@ const CALLS = [
   ],
 ];
 
-const describeCaller = async ({db, clock}, {userId, member, isActive}) => {
+const describeCaller = async (server, {userId, member, isActive}) => {
+  const {db, clock} = server;
   const {id, email, name, confirmedAt, deletionRequestedAt} = await userWith(
     db,
     'id',
@@ -69,6 +72,7 @@ const describeCaller = async ({db, clock}, {userId, member, isActive}) => {
       member: null,
       business: null,
       removed: !!member,
+      invite: await inviteAwaiting(server, email),
       now: clock.now(),
     };
   }
@@ -92,7 +96,10 @@ export const accountRoutes = (app, server) => {
       {config: {access, status, summary, body}},
       async (request, reply) => {
         const input = parseWith(body, request.body);
-        const answer = await call(server, input, request.caller);
+        const answer = await call(server, input, {
+          ...request.caller,
+          key: repeatKeyOf(request),
+        });
         return reply.code(status).send(answer ?? {});
       },
     );

@@ -6,6 +6,10 @@ export const newToken = () => randomBytes(24).toString('base64url');
 
 export const hashToken = token => hash('sha256', token, 'base64url');
 
+// The Idempotency-Key of a call from someone who is not signed in, or null.
+export const repeatKeyOf = ({headers}) =>
+  headers['idempotency-key'] ? hashToken(headers['idempotency-key']) : null;
+
 export const hashPassword = password => argon2.hash(password.normalize());
 
 let decoy;

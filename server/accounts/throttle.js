@@ -29,7 +29,7 @@ export const throttle = async (db, now, key, {times, ms, reason = ''}) => {
     const wait =
       retryAfter > 90
         ? `${Math.ceil(retryAfter / 60)} minutes`
-        : `${retryAfter} seconds`;
+        : `${retryAfter} second${retryAfter === 1 ? '' : 's'}`;
     throw new Refusal(
       'rate_limited',
       `${reason} Please try again in ${wait}.`.trim(),

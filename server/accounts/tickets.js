@@ -1,12 +1,22 @@
-// Secrets that stand for a user for one purpose: the links in mail, and the
-// token with which "Check your email" waits.
+// Secrets that stand for a user for one purpose: the links in mail, the token
+// with which "Check your email" waits, and the proof that a password was just set.
 import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar.js';
 import {hashToken, newToken} from './secrets.js';
 
-const LIFETIMES = {confirm: 7 * DAY_MS, pending: 7 * DAY_MS, reset: HOUR_MS};
+const LIFETIMES = {
+  confirm: 7 * DAY_MS,
+  pending: 7 * DAY_MS,
+  reset: HOUR_MS,
+  passwordSet: HOUR_MS,
+};
 
-export const issueTicket = async (tx, now, userId, purpose) => {
-  const token = newToken();
+export const issueTicket = async (
+  tx,
+  now,
+  userId,
+  purpose,
+  token = newToken(),
+) => {
   const expiresAt = addMs(now, LIFETIMES[purpose]);
   await tx
     .insertInto('tickets')

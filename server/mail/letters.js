@@ -32,7 +32,7 @@ export const LETTERS = {
   })),
   invite: linkLetter('invite', ({businessName, inviterName}) => ({
     subject: `Join ${businessName} on Field Service`,
-    before: `${inviterName} has invited you to join\n${businessName}.`,
+    before: `${inviterName} has invited you to join ${businessName}. Open this link to accept:`,
     after: `The link works once, for ${INVITE_DAYS} days. Once you have joined, sign in to the phone app with this address.`,
   })),
 };

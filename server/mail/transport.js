@@ -23,7 +23,11 @@ const folderSender = ({settings, log}) => {
   return async (message, {id, createdAt}) => {
     const file = path.join(folder, `${createdAt.replace(/\D/g, '')}-${id}`);
     await fs.mkdir(folder, {recursive: true});
-    const {message: bytes} = await transport.sendMail(message);
+    // The body's encoding may break the link, and these files are also read as plain text.
+    const headers = message.link && {
+      'X-Link': {prepared: true, value: message.link},
+    };
+    const {message: bytes} = await transport.sendMail({headers, ...message});
     await fs.writeFile(`${file}.part`, bytes, {flush: true});
     await fs.rename(`${file}.part`, `${file}.eml`);
     // A deployed server's log must hold no link.

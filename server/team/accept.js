@@ -10,13 +10,15 @@ import {claimAddress, joinBusiness, userWith} from '../accounts/users.js';
 import {businessById, recordById} from '../db/records.js';
 import {commit} from '../http/write.js';
 
-const needInvite = async (db, now, token) => {
-  const invite = await db
-    .selectFrom('invites')
-    .selectAll()
-    .where('tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
-  if (!invite || !isPendingInvite(invite, now)) {
+const invitesWith = (db, field, value) =>
+  db.selectFrom('invites').selectAll().where(field, '=', value).execute();
+
+const needInvite = async (db, now, token, {evenAccepted} = {}) => {
+  const [invite] = await invitesWith(db, 'tokenHash', hashToken(token));
+  const serves =
+    invite &&
+    (isPendingInvite(invite, now) || (evenAccepted && invite.acceptedAt));
+  if (!serves) {
     throw fieldRefusal(
       'token',
       'This invite has expired or has been used. Sign in, or ask for a new one.',
@@ -28,12 +30,8 @@ const needInvite = async (db, now, token) => {
 const hasAccount = async (db, email) =>
   !!(await userWith(db, 'email', email))?.confirmedAt;
 
-export const previewInvite = async ({db, clock}, {token}) => {
-  const {businessId, memberId, invitedBy, email, role} = await needInvite(
-    db,
-    clock.now(),
-    token,
-  );
+const describeInvite = async (db, invite) => {
+  const {businessId, memberId, invitedBy, email, role} = invite;
   const nameOf = async id =>
     (await recordById(db, businessId, 'members', id))?.name;
   const name = await nameOf(memberId);
@@ -48,6 +46,17 @@ export const previewInvite = async ({db, clock}, {token}) => {
   };
 };
 
+export const previewInvite = async ({db, clock}, {token}) =>
+  describeInvite(db, await needInvite(db, clock.now(), token));
+
+// What an address has been invited to, or null.
+export const inviteAwaiting = async ({db, clock}, email) => {
+  const invite = (await invitesWith(db, 'email', email)).find(each =>
+    isPendingInvite(each, clock.now()),
+  );
+  return invite ? describeInvite(db, invite) : null;
+};
+
 const wrongPassword = () =>
   fieldRefusal(
     'password',
@@ -55,12 +64,14 @@ const wrongPassword = () =>
     'bad_credentials',
   );
 
-export const acceptInvite = async (server, {token, name, password}) => {
+// A repeat of `key`, with the account's password, only signs in again.
+export const acceptInvite = async (server, {token, name, password}, key) => {
   const {db, clock} = server;
   const {businessId, memberId, email} = await needInvite(
     db,
     clock.now(),
     token,
+    {evenAccepted: !!key},
   );
   const isKnown = await hasAccount(db, email);
   const known = isKnown && (await userWithPassword(server, {email, password}));
@@ -69,10 +80,13 @@ export const acceptInvite = async (server, {token, name, password}) => {
   }
   const passwordHash = known ? null : await hashPassword(password);
   const member = {id: memberId, businessId};
-  let tokens;
-  await commit(
+  const answer = async ({books, tx}) => {
+    const {id} = await userWith(tx, 'email', email);
+    return openSession(tx, books.now, {userId: id});
+  };
+  const {records: tokens} = await commit(
     server,
-    {member, request: 'POST /invites/accept'},
+    {member, key, request: 'POST /invites/accept', answer},
     async ({books, tx, run}) => {
       const {now} = books;
       const invite = await needInvite(tx, now, token);
@@ -93,7 +107,7 @@ export const acceptInvite = async (server, {token, name, password}) => {
       if (!(await joinBusiness(tx, user, member))) {
         throw new Refusal(
           'invalid',
-          'You are a member of another business. You can be in one at a time.',
+          'This address belongs to another business, and can be in one at a time. Ask for an invite to a different address.',
         );
       }
       await voidTickets(tx, user.id);
@@ -105,7 +119,6 @@ export const acceptInvite = async (server, {token, name, password}) => {
         userId: user.id,
         name,
       });
-      tokens = await openSession(tx, now, {userId: user.id});
     },
   );
   return tokens;

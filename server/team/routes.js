@@ -2,6 +2,7 @@
 import {tokenOnlySchema} from '../../domain/schemas/accounts.js';
 import {parseWith} from '../../domain/schemas/fields.js';
 import {inviteAcceptSchema, inviteSchema} from '../../domain/schemas/team.js';
+import {repeatKeyOf} from '../accounts/secrets.js';
 import {write} from '../http/write.js';
 import {recordIdFrom} from '../records/recordId.js';
 import {acceptInvite, previewInvite} from './accept.js';
@@ -53,7 +54,7 @@ export const teamRoutes = (app, server) => {
     ['/invites/accept', 'Accept an invite', inviteAcceptSchema, acceptInvite],
   ]) {
     app.post(url, {config: {access: 'public', summary, body}}, async request =>
-      call(server, parseWith(body, request.body)),
+      call(server, parseWith(body, request.body), repeatKeyOf(request)),
     );
   }
 };

@@ -3,13 +3,14 @@ import {after, before, test} from 'node:test';
 import {DAY_MS} from '../../domain/calendar.js';
 import {
   clientFor,
+  confirmedUser,
   freshEmail,
   newMember,
   newOwner,
   PASSWORD,
   subscribe,
 } from '../../testing/api.js';
-import {linkFor} from '../../testing/mailbox.js';
+import {linkFor, mailsTo} from '../../testing/mailbox.js';
 import {startTestServer} from '../../testing/server.js';
 
 let site;
@@ -101,4 +102,36 @@ test('removal stops the clock, and someone who comes back has their history', as
   await invite(owner, technician.email);
   const returned = clientFor(site, await accept(technician, 3));
   assert.ok((await returned.get(`/time-entries/${id}`)).endAt);
+});
+
+test('accepting succeeds again only under the same key and password', async () => {
+  const {email} = await invite(await newOwner(site));
+  const {token} = await linkFor(site, email, 'invite');
+  const join = (key, password = PASSWORD) =>
+    clientFor(site).post(
+      '/invites/accept',
+      {token, name: 'Sam', password},
+      {'Idempotency-Key': key},
+    );
+  await join('first try');
+  const again = clientFor(site, await join('first try'));
+  assert.equal((await again.get('/me')).member.status, 'active');
+  await assert.rejects(join('first try', 'another password'), {status: 401});
+  await assert.rejects(join('second try'), /has been used/);
+});
+
+test('someone who signs up while invited is told of the invite', async () => {
+  const owner = await newOwner(site);
+  const {id, email} = await invite(owner);
+  const user = await confirmedUser(site, {email});
+  assert.equal((await user.get('/me')).invite.businessName, 'Sample Plumbing');
+  await owner.delete(`/invites/${id}`);
+  assert.equal((await user.get('/me')).invite, null);
+});
+
+test("a mail file shows its link unbroken, whatever letters the business's name has", async () => {
+  const {email} = await invite(await newOwner(site, {name: 'Žofia & Söhne'}));
+  const {link} = await linkFor(site, email, 'invite');
+  const [{headerLines}] = await mailsTo(site, email);
+  assert.ok(headerLines.some(({line}) => line === `X-Link: ${link}`));
 });

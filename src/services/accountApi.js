@@ -1,4 +1,6 @@
 // The calls that make, open and close an account.
+import {v4 as newId} from 'uuid';
+import {derivedId} from '~domain/operations/shared';
 import {noAnswer} from './http';
 
 // A Wi-Fi sign-in page answers 200 too, with HTML.
@@ -10,8 +12,13 @@ export const jsonOf = ({data}) => {
 };
 
 export const createAccountApi = http => {
-  const open = url => data =>
-    http.callWith(null, {method: 'POST', url, data}).then(jsonOf);
+  const post = (url, data, headers) =>
+    http.callWith(null, {method: 'POST', url, data, headers}).then(jsonOf);
+  const open = url => data => post(url, data);
+  // Retry after a lost reply brings the same key, and so is not told that its link is used up.
+  const runId = newId();
+  const keyFor = subject => ({'Idempotency-Key': derivedId(runId, subject)});
+  const spendingLink = url => data => post(url, data, keyFor(data.token));
   const signed = (method, url, data, headers) =>
     http.asMember(null, {method, url, data, headers}).then(jsonOf);
   return {
@@ -20,13 +27,14 @@ export const createAccountApi = http => {
     resend: open('/auth/resend'),
     signIn: open('/auth/signin'),
     forgot: open('/auth/forgot'),
-    reset: open('/auth/reset'),
+    reset: spendingLink('/auth/reset'),
     previewInvite: open('/invites/preview'),
-    acceptInvite: open('/invites/accept'),
+    acceptInvite: spendingLink('/invites/accept'),
     signOut: refreshToken =>
       http.callWith(refreshToken, {method: 'POST', url: '/auth/signout'}),
     me: () => signed('GET', '/me'),
-    changePassword: data => signed('POST', '/auth/password', data),
+    changePassword: data =>
+      signed('POST', '/auth/password', data, keyFor('password')),
     requestDeletion: () => signed('POST', '/account/deletion-request'),
     setUpBusiness: (data, key) =>
       signed('POST', '/business', data, {'Idempotency-Key': key}),
