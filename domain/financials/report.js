@@ -11,9 +11,9 @@ import {groupedBy, totalOf} from './rows.js';
 
 const MOST_POINTS = 366;
 
-const eachTerm = (terms, change) =>
+const eachValue = (values, change) =>
   Object.fromEntries(
-    Object.entries(terms).map(([term, value]) => [term, change(value, term)]),
+    Object.entries(values).map(([key, value]) => [key, change(value, key)]),
   );
 
 // The rows behind each of the six terms of the projected profit.
@@ -39,7 +39,7 @@ export const withProjection = ({unpaid, quoted, futureLabor, ...actuals}) => {
 };
 
 const figuresOf = termRows => {
-  const totals = eachTerm(termRows, totalOf);
+  const totals = eachValue(termRows, totalOf);
   return {...totals, ...withProjection(totals)};
 };
 
@@ -49,15 +49,15 @@ const seriesOf = (termRows, period) => {
   const step = Math.ceil(days / MOST_POINTS);
   const pointOf = ({day = period.to}) =>
     Math.floor(daysBetween(period.from, heldWithin(day, period)) / step);
-  const rowsAt = eachTerm(termRows, rows =>
+  const rowsAt = eachValue(termRows, rows =>
     groupedBy(
       rows.map(row => ({amount: row.amount, point: pointOf(row)})),
       'point',
     ),
   );
-  let totals = eachTerm(termRows, () => ZERO);
+  let totals = eachValue(termRows, () => ZERO);
   return Array.from({length: Math.ceil(days / step)}, (_, point) => {
-    totals = eachTerm(totals, (total, term) =>
+    totals = eachValue(totals, (total, term) =>
       sumAmounts([total, totalOf(rowsAt[term](point))]),
     );
     const date = addDays(period.from, Math.min((point + 1) * step, days) - 1);
@@ -67,14 +67,14 @@ const seriesOf = (termRows, period) => {
 
 // The most profitable first, and last "No job", so that the table sums to the profit.
 const jobTableOf = ({revenue, expenses, labor}, jobs) => {
-  const rowsOn = eachTerm({revenue, expenses, labor}, rows =>
+  const rowsOn = eachValue({revenue, expenses, labor}, rows =>
     groupedBy(rows, 'jobId'),
   );
   const lineOf = ({id, title, customerId}) => ({
     jobId: id,
     customerId,
     title,
-    ...withProfit(eachTerm(rowsOn, rowsOf => totalOf(rowsOf(id)))),
+    ...withProfit(eachValue(rowsOn, rowsOf => totalOf(rowsOf(id)))),
   });
   const lines = jobs
     .filter(job => Object.values(rowsOn).some(rowsOf => rowsOf(job.id).length))
@@ -83,7 +83,7 @@ const jobTableOf = ({revenue, expenses, labor}, jobs) => {
       (a, b) =>
         compareAmounts(b.profit, a.profit) || (a.jobId < b.jobId ? -1 : 1),
     );
-  return [...lines, lineOf({id: null, title: 'No job'})];
+  return [...lines, lineOf({id: null, customerId: null, title: 'No job'})];
 };
 
 export const reportOf = (records, period, now) => {
@@ -98,3 +98,11 @@ export const reportOf = (records, period, now) => {
     jobs: jobTableOf(termRows, records.jobs),
   };
 };
+
+// The same from a device's tables, which must hold all of the period.
+export const reportOfTables = ({business, ...tables}, period, now) =>
+  reportOf(
+    {business: business.all[0], ...eachValue(tables, table => table.all)},
+    period,
+    now,
+  );

@@ -1,4 +1,4 @@
-// One job's line in the profit table. A phone puts the three parts under the title.
+// The table of profit by job. Where its columns do not fit, a line's parts go under its title.
 import styled from 'styled-components/native';
 import {Card, Row, Stack, Text} from '~components/kit';
 import {useLayout} from '~hooks/useLayout';
@@ -11,58 +11,91 @@ const PARTS = [
   ['expenses', 'Expenses'],
   ['labor', 'Labor'],
 ];
+const COLUMNS = [...PARTS, ['profit', 'Profit']];
 
-export const JobProfitHeading = () => (
+const DIGIT_WIDTH = 9;
+const FEWEST_DIGITS = 10;
+const TITLE_WIDTH = 150;
+// The side rail, and the padding of the page and the card.
+const MARGINS = 190;
+
+// Every column is as wide as the table's longest amount, so that none is split in two.
+export const useJobTable = report => {
+  const money = useMoney();
+  const {width, fontScale} = useLayout();
+  const largest = [report, ...report.jobs]
+    .flatMap(line => COLUMNS.map(([field]) => Math.abs(line[field])))
+    .reduce((most, amount) => Math.max(most, amount));
+  const digits = Math.max(FEWEST_DIGITS, money(-largest).length);
+  const cellWidth = digits * DIGIT_WIDTH * fontScale;
+  const titleWidth = TITLE_WIDTH * fontScale;
+  return {
+    titleWidth,
+    cell: {width: cellWidth},
+    inColumns: MARGINS + titleWidth + COLUMNS.length * cellWidth <= width,
+  };
+};
+
+export const JobProfitHeading = ({table: {inColumns, cell}}) => (
   <Heading>
     <Text grow role="heading" aria-level={2} variant="subheading">
       Profit by job
     </Text>
-    {useLayout().columns > 1 &&
-      [...PARTS, ['profit', 'Profit']].map(([field, label]) => (
-        <Cell key={field} variant="small" color="muted" align="right">
+    {inColumns &&
+      COLUMNS.map(([field, label]) => (
+        <Text
+          key={field}
+          variant="small"
+          color="muted"
+          align="right"
+          style={cell}>
           {label}
-        </Cell>
+        </Text>
       ))}
   </Heading>
 );
 
-export const JobProfitRow = ({line, onPress}) => {
+export const JobProfitRow = ({
+  line,
+  table: {inColumns, cell, titleWidth},
+  ...card
+}) => {
   const money = useMoney();
-  const inColumns = useLayout().columns > 1;
   const customer = useRecord('customers', line.customerId);
-  const parts = PARTS.map(([field, label]) => [label, money(line[field])]);
   return (
-    <Card gap={4} onPress={onPress}>
-      <Row align={inColumns ? 'center' : 'flex-start'}>
-        <Stack grow gap={0}>
-          <Text variant="strong" numberOfLines={2}>
-            {line.title}
-          </Text>
+    <Card gap={4} {...card}>
+      <Row wrap={!inColumns} align={inColumns ? 'center' : 'flex-start'}>
+        <Titles gap={0} style={{flexBasis: titleWidth}}>
+          <Text variant="strong">{line.title}</Text>
           {customer && (
-            <Text variant="small" color="muted" numberOfLines={1}>
+            <Text variant="small" color="muted">
               {customer.name}
             </Text>
           )}
-        </Stack>
+        </Titles>
         {inColumns &&
-          parts.map(([label, amount]) => (
-            <Cell key={label} align="right">
-              {amount}
-            </Cell>
+          PARTS.map(([field]) => (
+            <Text key={field} align="right" style={cell}>
+              {money(line[field])}
+            </Text>
           ))}
-        <Cell variant="strong" align="right" color={colorOfProfit(line.profit)}>
+        <Text
+          variant="strong"
+          align="right"
+          color={colorOfProfit(line.profit)}
+          style={inColumns && cell}>
           {money(line.profit)}
-        </Cell>
+        </Text>
       </Row>
       {!inColumns && (
-        <Row>
-          {parts.map(([label, amount]) => (
-            <Stack key={label} grow gap={0}>
+        <Row wrap>
+          {PARTS.map(([field, label]) => (
+            <Part key={field}>
               <Text variant="caption" color="muted">
                 {label}
               </Text>
-              <Text variant="small">{amount}</Text>
-            </Stack>
+              <Text variant="small">{money(line[field])}</Text>
+            </Part>
           ))}
         </Row>
       )}
@@ -74,6 +107,11 @@ const Heading = styled(Row)`
   padding: 8px 14px 0;
 `;
 
-const Cell = styled(Text)`
-  min-width: 104px;
+const Titles = styled(Stack)`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;
+
+const Part = styled.View`
+  min-width: 31%;
 `;

@@ -2,13 +2,16 @@
 import {lazy, memo, Suspense, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import {
+  BlankState,
   LoadingState,
   Row,
   SectionBoundary,
   Text,
   TitledCard,
 } from '~components/kit';
+import {ZERO} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
 import {useLook} from '~theme';
 
@@ -39,9 +42,23 @@ export const ReportChart = memo(({report}) => {
     }),
   );
   const ends = lines.map(({yKey, label}) => `${label} ${money(report[yKey])}`);
+  const title = `Running totals, ${report.currency}`;
 
+  if (
+    report.series.every(point => LINES.every(([key]) => point[key] === ZERO))
+  ) {
+    return (
+      <TitledCard title={title}>
+        <BlankState
+          icon={ChartLine}
+          title="Nothing in this period"
+          message="Record a payment, an expense or some time, or choose another period."
+        />
+      </TitledCard>
+    );
+  }
   return (
-    <TitledCard title={`Running totals, ${report.currency}`}>
+    <TitledCard title={title}>
       <View
         style={PLOT}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>

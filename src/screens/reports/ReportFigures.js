@@ -29,10 +29,11 @@ export const ReportFigures = ({report}) => {
       valueColor: colorOfProfit(report.profit),
     },
   ];
-  const rows =
-    useLayout().columns > 1
-      ? [figures]
-      : [figures.slice(0, 2), figures.slice(2)];
+  const {columns, fontScale} = useLayout();
+  const abreast = (columns > 1 ? 4 : 2) / (fontScale > 1.3 ? 2 : 1);
+  const rows = Array.from({length: figures.length / abreast}, (_, row) =>
+    figures.slice(row * abreast, (row + 1) * abreast),
+  );
   return rows.map(row => (
     <Row key={row[0].label} gap={12} align="stretch">
       {row.map(figure => (

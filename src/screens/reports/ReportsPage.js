@@ -7,23 +7,25 @@ import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useReport} from '~hooks/useReport';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
-import {JobProfitHeading, JobProfitRow} from './JobProfitRow';
+import {QuietWhileHidden} from '~hooks/useWatched';
+import {JobProfitHeading, JobProfitRow, useJobTable} from './JobProfitRow';
 import {periodAround} from './periodChoice';
 import {PeriodPicker} from './PeriodPicker';
 import {ReportChart} from './ReportChart';
 import {ReportFigures, ReportProjection} from './ReportFigures';
 
 const NEVER_OPENED =
-  'A period needs a connection the first time that it is opened. After that it can be read offline.';
+  'A period needs a connection the first time that it is opened, unless it lies within the last three months.';
 
 // Says so whenever the figures may be behind.
-const Freshness = ({report, error, refresh}) => {
+const Freshness = ({report, error, refresh, countsUnsent}) => {
   const {timeZone} = useBusiness();
   const {offline} = useSyncStatus();
+  const {waiting} = useQueue();
   const notes = [
     (error || offline) &&
       `Figures as of ${formatInstant(report.asOf, timeZone, 'MMM D, h:mm A')}.`,
-    useQueue().waiting.length > 0 && 'Unsent work is not counted yet.',
+    !countsUnsent && waiting.length > 0 && 'Unsent work is not counted yet.',
   ].filter(Boolean);
   return (
     notes.length > 0 && (
@@ -36,19 +38,10 @@ const Freshness = ({report, error, refresh}) => {
   );
 };
 
-const Report = ({period}) => {
+const ReportBody = reading => {
   const navigation = useNavigation();
-  const {report, error, refresh} = useReport(period, {enabled: useIsFocused()});
-  if (!report) {
-    return error ? (
-      <ErrorState
-        message={error.code === 'offline' ? NEVER_OPENED : error.message}
-        onRetry={refresh}
-      />
-    ) : (
-      <LoadingState message="Adding up…" />
-    );
-  }
+  const {report, refresh} = reading;
+  const table = useJobTable(report);
   const openerOf = id =>
     id ? () => navigation.navigate('Job', {id}) : undefined;
   return (
@@ -58,22 +51,47 @@ const Report = ({period}) => {
       gap={8}
       onRefresh={refresh}
       renderRow={line => (
-        <JobProfitRow line={line} onPress={openerOf(line.jobId)} />
+        <JobProfitRow {...{line, table}} onPress={openerOf(line.jobId)} />
       )}
       header={
         <>
-          <Freshness {...{report, error, refresh}} />
+          <Freshness {...reading} />
           <ReportFigures report={report} />
           <ReportProjection report={report} />
           <ReportChart report={report} />
-          <JobProfitHeading />
+          <JobProfitHeading table={table} />
         </>
+      }
+      footer={
+        report.jobs.length > 1 ? (
+          <JobProfitRow
+            fill="band"
+            line={{...report, title: 'Total'}}
+            table={table}
+          />
+        ) : null
       }
     />
   );
 };
 
-const ReportsPage = () => {
+const Report = ({period}) => {
+  const reading = useReport(period, {enabled: useIsFocused()});
+  const {report, error, refresh} = reading;
+  if (report) {
+    return <ReportBody {...reading} />;
+  }
+  return error ? (
+    <ErrorState
+      message={error.code === 'offline' ? NEVER_OPENED : error.message}
+      onRetry={refresh}
+    />
+  ) : (
+    <LoadingState message="Adding up…" />
+  );
+};
+
+const Reports = () => {
   const today = useToday();
   const [chosen, setChosen] = useState(null);
   const period = chosen ?? periodAround('month', today);
@@ -88,5 +106,11 @@ const ReportsPage = () => {
     </Page>
   );
 };
+
+const ReportsPage = ({navigation}) => (
+  <QuietWhileHidden navigation={navigation}>
+    <Reports />
+  </QuietWhileHidden>
+);
 
 export default ReportsPage;

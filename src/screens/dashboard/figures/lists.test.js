@@ -11,9 +11,10 @@ import {startServerProcess} from '../../../../testing/serverProcess';
 import {addDays, addMs, dayOf, HOUR_MS} from '~domain/calendar';
 import {AGE_BANDS} from '~domain/financials/forward';
 import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
-import {withProjection} from '~domain/financials/report';
+import {reportOfTables, withProjection} from '~domain/financials/report';
 import {sumAmounts, ZERO} from '~domain/money';
 import {Refusal} from '~domain/refusals';
+import {recentSince} from '~domain/workingSet';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 import {FIGURE_LISTS, revenueTaxOf} from './lists';
 
@@ -27,9 +28,10 @@ const TERMS = [
   'futureLabor',
   'notYetInvoiced',
 ];
-// Half a year apart, so that work leaves the working set, and then over a month's end.
+// Months apart, so that work straddles the working set's edge and then leaves it, and last over a month's end.
 const MOMENTS = [
   '2026-05-20T15:30:00.000Z',
+  '2026-08-20T15:30:00.000Z',
   '2026-10-31T23:30:00.000Z',
   '2026-11-12T03:30:00.000Z',
 ];
@@ -118,6 +120,12 @@ const contextOf = phone => ({
   zone: ZONE,
 });
 
+// The longest that Reports works out on the device.
+const heldPeriodAt = now => ({
+  from: addDays(recentSince(now), 1),
+  to: addDays(dayOf(now, ZONE), 20),
+});
+
 const figuresOn = phone => {
   const given = [tablesOf(phone), contextOf(phone)];
   const total = name => FIGURE_LISTS[name].select(...given).total;
@@ -134,15 +142,18 @@ const figuresOn = phone => {
   return [
     {...terms, ...withProjection(terms), revenueTax: revenueTaxOf(...given)},
     {revenue: total('lastRevenue'), expenses: total('lastExpenses')},
+    reportOfTables(given[0], heldPeriodAt(phone.now()), phone.now()),
   ];
 };
 
-const reportsFor = (owner, today) =>
-  Promise.all(
-    [monthAround(today), lastMonthToSameDay(today)].map(({from, to}) =>
-      owner.get(`/reports?from=${from}&to=${to}`),
+const reportsFor = (owner, now) => {
+  const today = dayOf(now, ZONE);
+  return Promise.all(
+    [monthAround(today), lastMonthToSameDay(today), heldPeriodAt(now)].map(
+      ({from, to}) => owner.get(`/reports?from=${from}&to=${to}`),
     ),
   );
+};
 
 const onOfflinePhone = async (owner, work) => {
   const hardware = makeHardware(site);
@@ -169,8 +180,7 @@ test("the device's figures, with unsent work, are those that the server comes to
     for (const now of MOMENTS) {
       await site.clock.set(now);
       await onOfflinePhone(owner, async (phone, hardware) => {
-        const today = dayOf(now, ZONE);
-        expect(await reportsFor(owner, today)).toMatchObject(figuresOn(phone));
+        expect(await reportsFor(owner, now)).toMatchObject(figuresOn(phone));
         for (let count = 0; count < 70; count += 1) {
           await phone.outbox
             .save(randomStep(random, tablesOf(phone), now))
@@ -180,7 +190,7 @@ test("the device's figures, with unsent work, are those that the server comes to
         hardware.setOnline(true);
         await synced(phone);
         expect(queueOn(phone).refused).toEqual([]);
-        expect(await reportsFor(owner, today)).toMatchObject(unsent);
+        expect(await reportsFor(owner, now)).toMatchObject(unsent);
         expect(figuresOn(phone)).toEqual(unsent);
         TERMS.filter(name => unsent[0][name] !== ZERO).forEach(name =>
           exercised.add(name),
