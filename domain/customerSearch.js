@@ -10,7 +10,7 @@ import {
 const nameKeys = new WeakMap();
 const keyOf = name => fold(name).trim().replace(/\s+/g, ' ');
 
-const nameKey = customer => {
+export const nameKey = customer => {
   if (!nameKeys.has(customer)) {
     nameKeys.set(customer, keyOf(customer.name));
   }

@@ -1,22 +1,49 @@
 // The ways that a list of invoices is narrowed and ordered.
+import {nameKey} from '~domain/customerSearch';
 import {isOverdue, isUnpaid} from '~domain/invoicing';
+import {matchesQuery, readQuery, searchTextOf} from '~domain/search';
 
 const orderedBy = (keyOf, direction) => invoices =>
   [...invoices].sort((a, b) => (keyOf(a) < keyOf(b) ? -direction : direction));
 
-export const newestFirst = orderedBy(
-  invoice => invoice.sentAt ?? invoice.createdAt,
-  -1,
-);
+const timeOf = invoice => invoice.sentAt ?? invoice.createdAt;
+
+export const newestFirst = orderedBy(timeOf, -1);
 
 const longestDueFirst = orderedBy(({dueDate, sentAt}) => dueDate + sentAt, 1);
 
+const isUnsettled = invoice => isUnpaid(invoice) || invoice.status === 'draft';
+
+export const unsettledFirst = orderedBy(
+  invoice => `${Number(isUnsettled(invoice))} ${timeOf(invoice)}`,
+  -1,
+);
+
+// Also by today's names, which a draft has not frozen. Not by phone, whose
+// digits would drown an invoice's number.
+export const searchInvoices = (invoices, {customers, jobs}, query) => {
+  if (!query) {
+    return invoices;
+  }
+  const readings = readQuery(query);
+  return invoices.filter(invoice => {
+    const customer = customers.get(invoice.customerId);
+    const job = jobs.get(invoice.jobId);
+    const texts = [
+      searchTextOf('invoices', invoice),
+      customer && nameKey(customer),
+      job && searchTextOf('jobs', job),
+    ];
+    return matchesQuery(readings, texts.join('\n'));
+  });
+};
+
 // A device holds every unpaid and draft invoice. `older` asks the server for the rest.
+// With no `order`, the newest come first.
 export const INVOICE_FILTERS = {
   all: {
     label: 'All',
     keeps: () => true,
-    order: newestFirst,
     older: {},
     none: 'No invoices yet',
   },
@@ -35,14 +62,18 @@ export const INVOICE_FILTERS = {
   draft: {
     label: 'Draft',
     keeps: ({status}) => status === 'draft',
-    order: newestFirst,
     none: 'No drafts',
   },
   paid: {
     label: 'Paid',
     keeps: ({status}) => status === 'paid',
-    order: newestFirst,
     older: {status: 'paid'},
     none: 'No paid invoices yet',
+  },
+  void: {
+    label: 'Void',
+    keeps: ({status}) => status === 'void',
+    older: {status: 'void'},
+    none: 'No void invoices',
   },
 };

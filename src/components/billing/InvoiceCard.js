@@ -25,7 +25,7 @@ const datingOf = (invoice, today) => {
     : `Issued ${formatDay(invoice.issueDate)}`;
 };
 
-export const InvoiceCard = memo(({invoice, selected, onOpen}) => {
+export const InvoiceCard = memo(({record: invoice, selected, onOpen}) => {
   const {parties, payments} = useInvoiceRecords(invoice);
   const money = useMoney();
   const today = useToday();

@@ -17,6 +17,8 @@ import {
   showToast,
   useForm,
 } from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
+import {useShowSaved} from '~components/records/useShowSaved';
 import {billedOf} from '~domain/invoicing';
 import {isPositive} from '~domain/money';
 import {useDevice} from '~hooks/useDevice';
@@ -29,7 +31,6 @@ import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {useBusiness, useRecord, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
-import {AwaitedRecord} from './AwaitedRecord';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
 import {
   draftValues,
@@ -75,7 +76,7 @@ const RunningTotal = () => {
 };
 
 const DraftForm = ({draft, job}) => {
-  const navigation = useNavigation();
+  const showSaved = useShowSaved('invoices');
   const {view} = useDevice();
   const save = useSave();
   const sharePdf = useSharePdf();
@@ -95,11 +96,7 @@ const DraftForm = ({draft, job}) => {
   const [emailing, setEmailing] = useState(null);
 
   const stored = () => view.get().tables.invoices.get(draftId.current);
-  const showInvoice = () => {
-    const below = navigation.getState().routes.at(-2);
-    const method = below?.name === 'Invoice' ? 'popTo' : 'replace';
-    navigation[method]('Invoice', {id: draftId.current});
-  };
+  const showInvoice = () => showSaved(draftId.current);
 
   const submit = async (values, {intent}) => {
     const body = invoiceBodyOf(values);
@@ -216,7 +213,7 @@ const Opening = ({id, jobId, another}) => {
     });
   }
   if (!opened) {
-    return <AwaitedRecord title="Invoice" {...awaited} />;
+    return <MissingRecord title="Invoice" {...awaited} />;
   }
   return opened.draft && opened.draft.status !== 'draft' ? (
     <Locked id={id} />

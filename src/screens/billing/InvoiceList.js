@@ -1,115 +1,62 @@
-// Every invoice, by where it stands. A wide screen has the chosen one beside the list.
-import {useCallback, useState} from 'react';
-import Plus from 'lucide-react-native/icons/plus';
+// Every invoice, by where it stands.
+import {useState} from 'react';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {InvoiceCard} from '~components/billing/InvoiceCard';
-import {
-  BlankState,
-  Chips,
-  HeaderButton,
-  List,
-  Page,
-  SearchBox,
-  TwoPane,
-} from '~components/kit';
+import {BlankState} from '~components/kit';
+import {RecordBrowser} from '~components/records/RecordBrowser';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useInvoiceList} from '~hooks/useInvoiceList';
-import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {INVOICE_FILTERS} from '~utils/invoiceLists';
 import {InvoiceView} from './InvoiceView';
-import {OlderInvoices} from './OlderInvoices';
+
+const NoInvoices = ({shown, query, onShow, onAdd}) => {
+  const {label, none} = INVOICE_FILTERS[shown];
+  const where = shown === 'all' ? '' : ` under ${label}`;
+  return query ? (
+    <BlankState
+      icon={Receipt}
+      message={`No invoice${where} matches “${query}”.`}
+      action={
+        !!where && {
+          variant: 'outline',
+          label: 'Look in all invoices',
+          onPress: () => onShow('all'),
+        }
+      }
+    />
+  ) : (
+    <BlankState
+      icon={Receipt}
+      title={none}
+      action={onAdd && {label: 'Write an invoice', onPress: onAdd}}
+    />
+  );
+};
 
 export const InvoiceList = ({route, navigation}) => {
   const asked = route.params?.filter;
-  const filter = Object.keys(INVOICE_FILTERS).includes(asked) ? asked : 'all';
+  const shown = Object.keys(INVOICE_FILTERS).includes(asked) ? asked : 'all';
   const [query, setQuery] = useState('');
-  const [chosenId, setChosenId] = useState(null);
-  const {invoices, chips, outstanding, older} = useInvoiceList(filter, query);
-  const editable = useAccount().canChange('billing');
-  const {refresh} = useDevice();
-  const {wide} = useLayout();
+  const {invoices, chips, outstanding, older} = useInvoiceList(shown, query);
+  const {canChange} = useAccount();
   const money = useMoney();
-
-  const open = useCallback(
-    id => (wide ? setChosenId(id) : navigation.navigate('Invoice', {id})),
-    [wide, navigation],
-  );
-  const create = {
-    label: 'New invoice',
-    onPress: () => navigation.navigate('InvoiceEditor'),
-  };
-  const searching = query.trim() !== '';
-
-  const list = (
-    <Page
-      title="Invoices"
-      subtitle={`${money(outstanding)} unpaid`}
-      scroll={false}
-      actions={editable && <HeaderButton main icon={Plus} {...create} />}
-      toolbar={
-        <>
-          <SearchBox
-            value={query}
-            onChange={setQuery}
-            label="Search invoices"
-            placeholder="Number, customer or job"
-          />
-          <Chips
-            label="Show"
-            options={chips}
-            value={filter}
-            onChange={next => navigation.setParams({filter: next})}
-          />
-        </>
-      }>
-      <List
-        data={invoices}
-        extraData={wide && chosenId}
-        onRefresh={refresh}
-        renderRow={invoice => (
-          <InvoiceCard
-            invoice={invoice}
-            selected={wide && invoice.id === chosenId}
-            onOpen={open}
-          />
-        )}
-        footer={older && <OlderInvoices older={older} />}
-        empty={
-          <BlankState
-            icon={Receipt}
-            title={
-              searching
-                ? `Nothing matches “${query.trim()}”`
-                : INVOICE_FILTERS[filter].none
-            }
-            message={older?.loading && 'Looking through older invoices…'}
-            action={
-              searching
-                ? {label: 'Clear search', onPress: () => setQuery('')}
-                : editable && {...create, label: 'Write an invoice'}
-            }
-          />
-        }
-      />
-    </Page>
-  );
+  const onAdd =
+    canChange('billing') && (() => navigation.navigate('InvoiceEditor'));
+  const onShow = filter => navigation.setParams({filter});
 
   return (
-    <TwoPane
-      list={list}
-      detail={
-        chosenId && (
-          <InvoiceView id={chosenId} onDeleted={() => setChosenId(null)} />
-        )
-      }
-      placeholder={
-        <BlankState
-          icon={Receipt}
-          message="Choose an invoice to see it here."
-        />
-      }
+    <RecordBrowser
+      kind="invoices"
+      subtitle={`${money(outstanding)} unpaid`}
+      searchesIn="Number, customer or job"
+      filter={{label: 'Show', options: chips, value: shown, onChange: onShow}}
+      records={invoices}
+      tile={InvoiceCard}
+      detail={InvoiceView}
+      empty={<NoInvoices {...{shown, query, onShow, onAdd}} />}
+      onSearch={setQuery}
+      {...{query, older, onAdd}}
     />
   );
 };

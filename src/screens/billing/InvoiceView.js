@@ -21,6 +21,7 @@ import {
   Page,
   Row,
 } from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
 import {isBilled, isUnpaid} from '~domain/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceRecords} from '~hooks/useInvoice';
@@ -28,7 +29,6 @@ import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {useSharePdf} from '~hooks/useInvoicePdf';
 import {useMoney} from '~hooks/useMoney';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
-import {AwaitedRecord} from './AwaitedRecord';
 
 const HeldInvoice = ({invoice, onDeleted}) => {
   const navigation = useNavigation();
@@ -153,7 +153,7 @@ export const InvoiceView = ({id, onDeleted}) => {
   return found.record ? (
     <HeldInvoice key={id} invoice={found.record} onDeleted={onDeleted} />
   ) : (
-    <AwaitedRecord title="Invoice" {...found} />
+    <MissingRecord title="Invoice" {...found} />
   );
 };
 

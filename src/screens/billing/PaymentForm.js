@@ -10,6 +10,7 @@ import {
   TextField,
   showToast,
 } from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
 import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
 import {paymentSchema} from '~domain/schemas/billing';
 import {useMoney} from '~hooks/useMoney';
@@ -20,7 +21,6 @@ import {usePreference} from '~hooks/usePreference';
 import {useRecord} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
-import {AwaitedRecord} from './AwaitedRecord';
 
 const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
   value,
@@ -98,6 +98,6 @@ export const PaymentForm = ({route}) => {
   return found.record && (payment || !id) ? (
     <PaymentFields invoice={found.record} payment={payment} />
   ) : (
-    <AwaitedRecord title="Payment" {...found} />
+    <MissingRecord title="Payment" {...found} />
   );
 };

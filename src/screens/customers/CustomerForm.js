@@ -2,6 +2,8 @@
 import {useMemo} from 'react';
 import {CustomerMatches} from '~components/customers/CustomerMatches';
 import {FormPage, TextField, useForm} from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
+import {useShowSaved} from '~components/records/useShowSaved';
 import {lookalikesOf} from '~domain/customerSearch';
 import {formatPhone} from '~domain/phoneNumbers';
 import {customerSchema} from '~domain/schemas/work';
@@ -9,7 +11,6 @@ import {useLastKnown} from '~hooks/useLastKnown';
 import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
-import {MissingCustomer} from './MissingCustomer';
 
 const valuesOf = ({name, phoneE164, email, address, notes}, country) => ({
   name: name ?? '',
@@ -39,18 +40,21 @@ const Lookalikes = ({onChoose}) => {
   );
 };
 
-export const CustomerForm = ({route: {params: {id} = {}}, navigation}) => {
+// A new one may start from the `name` or `phone` that was searched for.
+export const CustomerForm = ({route: {params = {}}, navigation}) => {
+  const {id, name, phone} = params;
   const {country} = useBusiness();
   const customer = useLastKnown(id, useRecord('customers', id));
   const save = useSave();
+  const showSaved = useShowSaved('customers');
   if (id && !customer) {
-    return <MissingCustomer />;
+    return <MissingRecord title="Customer" />;
   }
 
   const add = async values => {
     const step = createStep('customers', values);
     await save(step);
-    navigation.replace('Customer', {id: step.id});
+    showSaved(step.id);
   };
 
   const edit = async (values, {initialValues}) => {
@@ -61,7 +65,7 @@ export const CustomerForm = ({route: {params: {id} = {}}, navigation}) => {
   return (
     <FormPage
       title={id ? 'Edit customer' : 'New customer'}
-      initialValues={valuesOf(customer ?? {}, country)}
+      initialValues={valuesOf(customer ?? {name, phoneE164: phone}, country)}
       schema={customerSchema}
       onSubmit={id ? edit : add}>
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />

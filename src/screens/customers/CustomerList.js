@@ -1,20 +1,12 @@
-// The customers, with the chosen one beside them on a wide screen.
-import {useDeferredValue, useMemo, useState} from 'react';
-import Plus from 'lucide-react-native/icons/plus';
+// The customers, active or archived.
+import {useMemo, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import {
-  BlankState,
-  Chips,
-  HeaderButton,
-  List,
-  Page,
-  SearchBox,
-  TwoPane,
-} from '~components/kit';
+import {BlankState} from '~components/kit';
+import {RecordBrowser} from '~components/records/RecordBrowser';
 import {searchCustomers, sortedByName} from '~domain/customerSearch';
+import {phoneDigitsOf} from '~domain/search';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useLayout} from '~hooks/useLayout';
 import {useTable} from '~hooks/useRecords';
 import {CustomerDetail} from './CustomerPage';
 import {CustomerTile} from './CustomerTile';
@@ -31,7 +23,9 @@ const useCustomerGroups = query => {
   }, [sorted, query]);
 };
 
-const NoCustomers = ({query, groups, shown, onShow, newCustomer}) => {
+const NoCustomers = ({query, groups, shown, onShow, onAdd}) => {
+  const {navigate} = useNavigation();
+  const sought = phoneDigitsOf(query) ? {phone: query} : {name: query};
   const other = shown === 'active' ? 'archived' : 'active';
   if (!query && !groups[other].length) {
     return (
@@ -40,9 +34,9 @@ const NoCustomers = ({query, groups, shown, onShow, newCustomer}) => {
         title="No customers yet"
         message="Their jobs, invoices and balance will all be in one place."
         action={
-          newCustomer && {
+          onAdd && {
             label: 'Add your first customer',
-            onPress: newCustomer,
+            onPress: onAdd,
           }
         }
       />
@@ -63,107 +57,44 @@ const NoCustomers = ({query, groups, shown, onShow, newCustomer}) => {
               label: `Show ${groups[other].length} ${other}`,
               onPress: () => onShow(other),
             }
-          : newCustomer && {label: 'Add a customer', onPress: newCustomer}
+          : onAdd && {
+              label: 'Add a customer',
+              onPress: () => navigate('CustomerForm', sought),
+            }
       }
     />
   );
 };
 
-export const CustomerList = ({route: {params = {}}, navigation}) => {
+export const CustomerList = ({navigation}) => {
   const {canChange} = useAccount();
-  const {refresh} = useDevice();
-  const {wide} = useLayout();
-  const [typed, setTyped] = useState('');
-  const [shown, setShown] = useState('active');
-  const query = useDeferredValue(typed.trim());
+  const [query, setQuery] = useState('');
+  const [shown, onShow] = useState('active');
   const groups = useCustomerGroups(query);
-
-  const newCustomer =
+  const onAdd =
     canChange('runJobs') && (() => navigation.navigate('CustomerForm'));
-  const open = ({id}) =>
-    wide ? navigation.setParams({id}) : navigation.navigate('Customer', {id});
-
-  const customers = (
-    <Page
-      scroll={false}
-      title="Customers"
-      subtitle="Who you work for"
-      actions={
-        newCustomer && (
-          <HeaderButton
-            main
-            icon={Plus}
-            label="New customer"
-            onPress={newCustomer}
-          />
-        )
-      }
-      toolbar={
-        <>
-          <SearchBox
-            label="Search customers"
-            placeholder="Name, phone or address"
-            value={typed}
-            onChange={setTyped}
-          />
-          <Chips
-            label="Which customers"
-            options={[
-              {value: 'active', label: 'Active', count: groups.active.length},
-              {
-                value: 'archived',
-                label: 'Archived',
-                count: groups.archived.length,
-              },
-            ]}
-            value={shown}
-            onChange={setShown}
-          />
-        </>
-      }>
-      <List
-        key={shown}
-        gap={8}
-        data={groups[shown]}
-        extraData={params.id}
-        onRefresh={refresh}
-        renderRow={customer => (
-          <CustomerTile
-            customer={customer}
-            selected={wide && customer.id === params.id}
-            onPress={() => open(customer)}
-          />
-        )}
-        empty={
-          <NoCustomers
-            {...{query, groups, shown, newCustomer}}
-            onShow={setShown}
-          />
-        }
-      />
-    </Page>
-  );
+  const options = [
+    {value: 'active', label: 'Active', count: groups.active.length},
+    {value: 'archived', label: 'Archived', count: groups.archived.length},
+  ];
 
   return (
-    <TwoPane
-      list={customers}
-      detail={
-        params.id && (
-          <CustomerDetail
-            key={params.id}
-            id={params.id}
-            onDeleted={() => navigation.setParams({id: undefined})}
-          />
-        )
-      }
-      placeholder={
-        <Page>
-          <BlankState
-            icon={Users}
-            message="Choose a customer to see them here."
-          />
-        </Page>
-      }
+    <RecordBrowser
+      kind="customers"
+      subtitle="Who you work for"
+      searchesIn="Name, phone or address"
+      filter={{
+        label: 'Which customers',
+        options,
+        value: shown,
+        onChange: onShow,
+      }}
+      records={groups[shown]}
+      tile={CustomerTile}
+      detail={CustomerDetail}
+      empty={<NoCustomers {...{query, groups, shown, onShow, onAdd}} />}
+      onSearch={setQuery}
+      {...{query, onAdd}}
     />
   );
 };

@@ -23,12 +23,12 @@ import {
   TitledCard,
   UnsentPill,
 } from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
 import {formatInstant} from '~domain/calendar';
 import {formatPhone} from '~domain/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
 import {customerSections} from './customerSections';
-import {MissingCustomer} from './MissingCustomer';
 import {useBalanceOwed} from './useBalanceOwed';
 import {useCustomerActions} from './useCustomerActions';
 
@@ -138,7 +138,7 @@ export const CustomerDetail = ({id, onDeleted}) => {
   return customer ? (
     <FoundCustomer {...{customer, onDeleted}} />
   ) : (
-    <MissingCustomer />
+    <MissingRecord title="Customer" />
   );
 };
 

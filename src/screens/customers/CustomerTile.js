@@ -1,17 +1,19 @@
 // A customer in the list.
+import {memo} from 'react';
 import {useContactLine} from '~components/customers/useContactLine';
 import {Avatar, Card, Row, Stack, Text, UnsentPill} from '~components/kit';
 import {useIsUnsent} from '~hooks/useRecords';
 import {useBalanceOwed} from './useBalanceOwed';
 
-export const CustomerTile = ({customer, selected, onPress}) => {
+export const CustomerTile = memo(({record: customer, selected, onOpen}) => {
   const contact = useContactLine()(customer);
   const unsent = useIsUnsent(customer.id);
   const {owes, balance, overdue} = useBalanceOwed(customer.id);
-  const owing = owes && `Owes ${balance}${overdue ? ' · overdue' : ''}`;
+  const late = overdue === balance ? 'overdue' : `${overdue} overdue`;
+  const owing = owes && `Owes ${balance}${overdue ? ` · ${late}` : ''}`;
 
   return (
-    <Card {...{selected, onPress}} padding={12}>
+    <Card selected={selected} onPress={() => onOpen(customer.id)} padding={12}>
       <Row gap={12}>
         <Stack aria-hidden>
           <Avatar name={customer.name} size={40} />
@@ -35,4 +37,4 @@ export const CustomerTile = ({customer, selected, onPress}) => {
       </Row>
     </Card>
   );
-};
+});

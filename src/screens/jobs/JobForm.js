@@ -9,6 +9,7 @@ import {
   SubmitButton,
   TextField,
 } from '~components/kit';
+import {useShowSaved} from '~components/records/useShowSaved';
 import {useDevice} from '~hooks/useDevice';
 import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
@@ -76,19 +77,23 @@ const AddJob = ({customerId, navigation}) => {
   const customer = useRecord('customers', customerId);
   const save = useSave();
   const {short} = useLayout();
+  const showSaved = useShowSaved('jobs');
 
   // The job takes the form's place, so that booking leads back to it.
-  const submit = async (values, {intent}) => {
-    const {jobId, steps} = stepsToAdd(values, business);
-    await save(steps);
+  const book = jobId =>
     navigation.dispatch(state => {
       const routes = [
         ...state.routes.slice(0, -1),
         {name: 'Job', params: {id: jobId}},
-        ...(intent === 'book' ? [{name: 'VisitForm', params: {jobId}}] : []),
+        {name: 'VisitForm', params: {jobId}},
       ];
       return CommonActions.reset({...state, routes, index: routes.length - 1});
     });
+
+  const submit = async (values, {intent}) => {
+    const {jobId, steps} = stepsToAdd(values, business);
+    await save(steps);
+    (intent === 'book' ? book : showSaved)(jobId);
   };
 
   return (

@@ -1,26 +1,14 @@
-// The jobs, with the chosen one beside them on a wide screen.
+// The jobs, by status.
 import {useState} from 'react';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Plus from 'lucide-react-native/icons/plus';
-import {OlderJobs} from '~components/jobs/OlderJobs';
-import {
-  BlankState,
-  Chips,
-  HeaderButton,
-  List,
-  Page,
-  SearchBox,
-  TwoPane,
-} from '~components/kit';
-import {LIMITS} from '~domain/limits';
+import {BlankState} from '~components/kit';
+import {RecordBrowser} from '~components/records/RecordBrowser';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useLayout} from '~hooks/useLayout';
 import {JobDetail} from './JobPage';
 import {JobTile} from './JobTile';
 import {useJobList} from './useJobList';
 
-const NoJobs = ({list: {noJobsYet, chosen, query}, newJob, onShowAll}) => {
+const NoJobs = ({noJobsYet, chosen, query, onAdd, onShow}) => {
   const {can} = useAccount();
   if (noJobsYet) {
     return (
@@ -32,7 +20,7 @@ const NoJobs = ({list: {noJobsYet, chosen, query}, newJob, onShowAll}) => {
             ? 'A job keeps the visits, photos, costs and invoices of one piece of work together.'
             : 'Jobs show here once the office puts you on them.'
         }
-        action={newJob && {label: 'Add your first job', onPress: newJob}}
+        action={onAdd && {label: 'Add your first job', onPress: onAdd}}
       />
     );
   }
@@ -47,96 +35,40 @@ const NoJobs = ({list: {noJobsYet, chosen, query}, newJob, onShowAll}) => {
         !!where && {
           variant: 'outline',
           label: 'Look in all jobs',
-          onPress: onShowAll,
+          onPress: () => onShow('all'),
         }
       }
     />
   );
 };
 
-export const JobList = ({route: {params = {}}, navigation}) => {
+export const JobList = ({route, navigation}) => {
   const {can, canChange} = useAccount();
-  const {refresh} = useDevice();
-  const {wide} = useLayout();
-  const [typed, setTyped] = useState('');
-  const list = useJobList(params.status, typed);
-  const {chosen, chips, older} = list;
-  const {setParams} = navigation;
-
-  const newJob = canChange('runJobs') && (() => navigation.navigate('JobForm'));
-  const open = ({id}) =>
-    wide ? setParams({id}) : navigation.navigate('Job', {id});
-
-  const jobs = (
-    <Page
-      scroll={false}
-      title="Jobs"
-      subtitle={can('runJobs') ? 'From first call to paid' : 'Assigned to you'}
-      actions={
-        newJob && (
-          <HeaderButton main icon={Plus} label="New job" onPress={newJob} />
-        )
-      }
-      toolbar={
-        <>
-          <SearchBox
-            label="Search jobs"
-            placeholder="Job, customer or address"
-            maxLength={LIMITS.name}
-            value={typed}
-            onChange={setTyped}
-          />
-          <Chips
-            label="Status"
-            options={chips}
-            value={chosen.value}
-            onChange={status => setParams({status})}
-          />
-        </>
-      }>
-      <List
-        key={chosen.value}
-        data={chosen.jobs}
-        extraData={params.id}
-        onRefresh={refresh}
-        renderRow={job => (
-          <JobTile
-            job={job}
-            selected={wide && job.id === params.id}
-            onPress={() => open(job)}
-          />
-        )}
-        empty={
-          !older?.loading && (
-            <NoJobs
-              {...{list, newJob}}
-              onShowAll={() => setParams({status: 'all'})}
-            />
-          )
-        }
-        footer={older && <OlderJobs {...older} />}
-      />
-    </Page>
+  const [query, setQuery] = useState('');
+  const {chosen, chips, older, noJobsYet} = useJobList(
+    route.params?.status,
+    query,
   );
+  const onAdd = canChange('runJobs') && (() => navigation.navigate('JobForm'));
+  const onShow = status => navigation.setParams({status});
 
   return (
-    <TwoPane
-      list={jobs}
-      detail={
-        params.id && (
-          <JobDetail
-            id={params.id}
-            tab={params.tab}
-            onTab={tab => setParams({tab})}
-            onDeleted={() => setParams({id: undefined})}
-          />
-        )
-      }
-      placeholder={
-        <Page>
-          <BlankState icon={Briefcase} message="Choose a job to see it here." />
-        </Page>
-      }
+    <RecordBrowser
+      kind="jobs"
+      subtitle={can('runJobs') ? 'From first call to paid' : 'Assigned to you'}
+      searchesIn="Job, customer or address"
+      filter={{
+        label: 'Status',
+        options: chips,
+        value: chosen.value,
+        onChange: onShow,
+      }}
+      records={chosen.jobs}
+      tile={JobTile}
+      detail={JobDetail}
+      empty={<NoJobs {...{noJobsYet, chosen, query, onAdd, onShow}} />}
+      onSearch={setQuery}
+      {...{query, older, onAdd}}
     />
   );
 };

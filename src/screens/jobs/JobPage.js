@@ -1,25 +1,29 @@
 // One job with its tabs: a screen on a phone, and the right pane on a tablet.
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {
   BlankState,
   Page,
   SectionBoundary,
   UnderlineTabs,
 } from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
 import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {JobMenu} from './JobMenu';
 import {jobTabs} from './jobTabs';
-import {MissingJob} from './MissingJob';
 
-export const JobDetail = ({id, tab, onTab, onDeleted}) => {
+export const JobDetail = ({id, onDeleted}) => {
+  const {setParams} = useNavigation();
+  const {params} = useRoute();
   const {can, canChange} = useAccount();
   const {record: job, ...fetching} = useRecordOrFetch('jobs', id);
   if (!job) {
-    return <MissingJob {...fetching} />;
+    return <MissingRecord title="Job" {...fetching} />;
   }
   const tabs = jobTabs.filter(({needs = 'work'}) => can(needs));
-  const shown = jobTabs.find(({value}) => value === tab) ?? tabs[0];
+  const shown = jobTabs.find(({value}) => value === params.tab) ?? tabs[0];
+  const onTab = tab => setParams({tab});
   return (
     <Page
       scroll={false}
@@ -47,10 +51,5 @@ export const JobDetail = ({id, tab, onTab, onDeleted}) => {
 };
 
 export const JobPage = ({route: {params}, navigation}) => (
-  <JobDetail
-    id={params.id}
-    tab={params.tab}
-    onTab={tab => navigation.setParams({tab})}
-    onDeleted={navigation.goBack}
-  />
+  <JobDetail id={params.id} onDeleted={navigation.goBack} />
 );

@@ -1,4 +1,5 @@
 // A job in the list.
+import {memo} from 'react';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
@@ -9,14 +10,14 @@ import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
 import {useNextVisit} from './useNextVisit';
 
-export const JobTile = ({job, selected, onPress}) => {
+export const JobTile = memo(({record: job, selected, onOpen}) => {
   const customer = useRecord('customers', job.customerId);
   const unsent = useIsUnsent(job.id);
   const nextVisit = useNextVisit(job);
   const money = useMoney();
 
   return (
-    <Card {...{selected, onPress}}>
+    <Card selected={selected} onPress={() => onOpen(job.id)}>
       <Row align="flex-start">
         <Text grow variant="subheading" numberOfLines={2}>
           {job.title}
@@ -48,4 +49,4 @@ export const JobTile = ({job, selected, onPress}) => {
       )}
     </Card>
   );
-};
+});

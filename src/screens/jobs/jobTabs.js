@@ -9,15 +9,10 @@ import {JobOverview} from './JobOverview';
 
 export const jobTabs = [
   {value: 'overview', label: 'Overview', component: JobOverview},
-
   {value: 'schedule', label: 'Schedule', component: JobVisits},
-
   {value: 'time', label: 'Time', component: JobTimeTab},
-
   {value: 'documents', label: 'Documents', component: JobDocumentsTab},
-
   {value: 'costs', label: 'Costs', component: JobCostsTab},
-
   {
     value: 'billing',
     label: 'Billing',

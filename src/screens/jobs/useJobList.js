@@ -1,20 +1,15 @@
 // The jobs that a search and a filter leave, with each filter's count.
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {JOB_FILTERS, searchJobs, sortedJobs} from '~domain/jobFilters';
 import {useAccount} from '~hooks/useAccount';
-import {useHeldSince} from '~hooks/useHeldSince';
-import {useOlderRecords} from '~hooks/useOlderRecords';
+import {useOlderMatches} from '~hooks/useOlderMatches';
 import {useTable} from '~hooks/useRecords';
-import {useSettledValue} from '~hooks/useSettledValue';
 
-export const useJobList = (status, typed) => {
-  const {can, business} = useAccount();
+export const useJobList = (status, query) => {
+  const {can} = useAccount();
   const jobs = useTable('jobs');
   const customers = useTable('customers');
   const invoices = useTable('invoices');
-  const query = useDeferredValue(typed.trim());
-  const since = useHeldSince();
-  const hasOlder = business.createdAt < since;
 
   const sorted = useMemo(() => sortedJobs(jobs.all), [jobs]);
   const groups = useMemo(() => {
@@ -30,13 +25,7 @@ export const useJobList = (status, typed) => {
   const named = value => groups.find(group => group.value === value);
   const chosen = named(status) ?? named(query ? 'all' : 'open');
 
-  const asked = useSettledValue(query);
-  const reachesBack = hasOlder && !!chosen.older;
-  const older = useOlderRecords(
-    'jobs',
-    {...chosen.older, to: since, ...(asked && {q: asked})},
-    {enabled: reachesBack && asked === query},
-  );
+  const {hasOlder, older} = useOlderMatches('jobs', chosen.older, query);
 
   // The server may hold more closed jobs than have been fetched.
   const countOf = ({jobs: {length}, older: partial}) =>
@@ -44,15 +33,12 @@ export const useJobList = (status, typed) => {
 
   return {
     chosen,
-    query,
     noJobsYet: !jobs.all.length && !hasOlder,
     chips: groups.map(group => ({
       value: group.value,
       label: group.label,
       count: countOf(group),
     })),
-    older: reachesBack
-      ? {...older, loading: older.loading || asked !== query}
-      : null,
+    older,
   };
 };
