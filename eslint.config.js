@@ -110,14 +110,7 @@ export default [
   },
   {
     // Browser tests and benchmarks hand functions to the page.
-    files: [
-      '**/*.web.js',
-      'web/**',
-      'e2e/**',
-      'bench/**',
-      'testing/**',
-      'scripts/screenshots/**',
-    ],
+    files: ['**/*.web.js', 'web/**', 'e2e/**', 'bench/**', 'testing/**'],
     languageOptions: {globals: globals.browser},
   },
   {

@@ -58,7 +58,7 @@ export const PageHeader = ({
         <Title
           role="heading"
           aria-level={1}
-          variant={short || title?.length > 16 ? 'heading' : 'title'}
+          variant={short || title?.length > 12 ? 'heading' : 'title'}
           color="onHeader"
           numberOfLines={short ? 1 : 2}
           maxFontSizeMultiplier={1.4}>
