@@ -99,7 +99,15 @@ export const businessSetupSchema = recordOf({
   paymentTermsDays: integerField(0, 365).nonNullable('Enter a number of days.'),
 });
 
-const invoiceSequence = () => integerField(1, 999999999);
+// People copy the number as it is printed: INV-0042.
+const invoiceSequence = () => {
+  const plain = integerField(1, 999999999);
+  return plain.transform(value =>
+    typeof value === 'string'
+      ? plain.cast(value.replace(/^inv[\s-]*(?=\d)/i, ''))
+      : value,
+  );
+};
 
 export const businessSchema = businessSetupSchema.shape({
   laborRateFrom: dayField(),

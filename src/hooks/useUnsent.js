@@ -3,6 +3,15 @@ import {useSelector} from 'react-redux';
 import {shareFiles} from '~native/share';
 import {useDevice} from './useDevice';
 
+export const shareUnsentText = text =>
+  shareFiles([
+    {
+      name: 'Unsent work.txt',
+      mimeType: 'text/plain',
+      bytes: new TextEncoder().encode(text),
+    },
+  ]);
+
 // What this user saved under memberships that have ended.
 export const useFormerWork = () => {
   const {outbox} = useDevice();
@@ -16,14 +25,6 @@ export const useFormerWork = () => {
   );
   return {
     writes: memberIds.flatMap(id => queues[id].filter(isLeft)),
-    share: text =>
-      shareFiles([
-        {
-          name: 'Unsent work.txt',
-          mimeType: 'text/plain',
-          bytes: new TextEncoder().encode(text),
-        },
-      ]),
     discard: () => Promise.all(memberIds.map(outbox.discardAllOf)),
   };
 };

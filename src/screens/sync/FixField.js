@@ -16,21 +16,11 @@ import {
   WhenInput,
 } from '~components/kit';
 import {dayOf, instantAt, timeOf} from '~domain/calendar';
-import {isUnpaid, PAYMENT_METHOD_NAMES} from '~domain/invoicing';
-import {JOB_STATUS_NAMES} from '~domain/jobStatus';
-import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
+import {isUnpaid} from '~domain/invoicing';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';
 import {specOf} from './fixForm';
-
-const CHOICES = {
-  method: PAYMENT_METHOD_NAMES,
-  category: EXPENSE_CATEGORY_NAMES,
-  'expense.category': EXPENSE_CATEGORY_NAMES,
-  status: JOB_STATUS_NAMES,
-  role: {manager: 'Manager', technician: 'Technician'},
-};
 
 const InvoiceChoice = props => {
   const invoices = useTable('invoices');
@@ -132,7 +122,7 @@ const MomentField = ({name, label}) => {
 
 // `kind` is that of the record being fixed.
 export const FixField = ({name, kind}) => {
-  const {label, type, keys, multiline, kind: linked} = specOf(name);
+  const {label, type, keys, multiline, names, kind: linked} = specOf(name);
   const props = {name, label};
   const mayStandAlone = ['documents', 'expenses', 'timeEntries'].includes(kind);
   switch (linked ?? type) {
@@ -153,7 +143,7 @@ export const FixField = ({name, kind}) => {
       return (
         <ChoiceField
           {...props}
-          options={Object.entries(CHOICES[name]).map(([value, text]) => ({
+          options={Object.entries(names).map(([value, text]) => ({
             value,
             label: text,
           }))}

@@ -1,15 +1,14 @@
 // Work saved under a membership that has ended. It never goes to another business.
 import {FormerFiles} from '~components/documents/FormerFiles';
 import {Button, confirmAction, Text, TitledCard} from '~components/kit';
-import {useAccount} from '~hooks/useAccount';
 import {useFormerWork} from '~hooks/useUnsent';
 import {useFormerFiles} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
-import {titlesOf, writesAsText} from './wording';
+import {ShareCopyButton} from './ShareCopyButton';
+import {titlesOf} from './wording';
 
 export const FormerWork = () => {
-  const {user} = useAccount();
-  const {writes, share, discard} = useFormerWork();
+  const {writes, discard} = useFormerWork();
   const files = useFormerFiles();
   if (!writes.length && !files.length) {
     return null;
@@ -40,13 +39,7 @@ export const FormerWork = () => {
       {writes.length > 0 && (
         <>
           <Text variant="medium">{titlesOf(writes).join('\n')}</Text>
-          <Button
-            variant="main"
-            label="Share a copy"
-            onPress={() =>
-              share(writesAsText(writes, `Unsent work of ${user.email}`))
-            }
-          />
+          <ShareCopyButton writes={writes} />
         </>
       )}
       <FormerFiles />

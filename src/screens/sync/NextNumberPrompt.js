@@ -14,9 +14,6 @@ import {useAccount} from '~hooks/useAccount';
 import {useSave} from '~hooks/useSave';
 import {actionStep} from '~utils/steps';
 
-// People copy the number as it is printed: INV-0042.
-const digitsOf = typed => typed.trim().replace(/^(inv[\s-]*)?0*(?=\d)/i, '');
-
 export const NextNumberPrompt = () => {
   const {business, canChange} = useAccount();
   const save = useSave();
@@ -44,7 +41,7 @@ export const NextNumberPrompt = () => {
         initialValues={{nextInvoiceNumber: String(nextInvoiceNumber)}}
         schema={numberingSchema}
         prepare={values => ({
-          nextInvoiceNumber: digitsOf(values.nextInvoiceNumber),
+          ...values,
           restoredAt,
         })}
         onSubmit={confirm}>

@@ -89,7 +89,7 @@ export const SyncSummary = () => {
           />
         }
         title={headline}
-        subtitle={age && `Data from ${age}`}
+        subtitle={age && `Last synced ${age}`}
       />
       {!!meaning && (
         <Text variant="small" color="muted">

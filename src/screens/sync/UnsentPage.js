@@ -2,6 +2,7 @@
 import {useState} from 'react';
 import {UploadSummary} from '~components/documents/UploadSummary';
 import {List, Page, Stack} from '~components/kit';
+import {useDevice} from '~hooks/useDevice';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
 import {FixSheet} from './FixSheet';
 import {FormerWork} from './FormerWork';
@@ -12,6 +13,8 @@ import {RefusedWrite, WaitingWrite} from './writeCards';
 export const UnsentPage = ({navigation}) => {
   const {waiting, refused} = useQueue();
   const {refresh, hold} = useSyncStatus();
+  const {outbox} = useDevice();
+  const [retriedKey, setRetriedKey] = useState(null);
   const [fixingKey, setFixingKey] = useState(null);
   const fixing = refused.find(({write}) => write.key === fixingKey);
   const rows = [
@@ -39,7 +42,12 @@ export const UnsentPage = ({navigation}) => {
         }
         renderRow={({id, group, write, blocks}) =>
           group ? (
-            <RefusedWrite group={group} onFix={() => setFixingKey(id)} />
+            <RefusedWrite
+              group={group}
+              wasRetried={id === retriedKey}
+              onFix={() => setFixingKey(id)}
+              onRetry={() => outbox.retry(id).then(() => setRetriedKey(id))}
+            />
           ) : (
             <WaitingWrite write={write} blocks={blocks} />
           )

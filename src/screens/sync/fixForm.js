@@ -1,5 +1,6 @@
 // The form that fixes a refused write, made from the step that was refused.
 // `tables` are always those that the step would meet now.
+import {isUnpaid} from '~domain/invoicing';
 import {OPERATIONS} from '~domain/operations';
 import {createStep} from '~utils/steps';
 import {WRITE_FIELDS} from './writeFields';
@@ -92,6 +93,13 @@ const withoutDeadLinks = (body, tables) => {
   return kept;
 };
 
+// A payment on a void invoice most likely belongs on the invoice that corrects it.
+const correctionOf = ({invoiceId}, {invoices}) =>
+  invoiceId &&
+  invoices.all.find(
+    invoice => invoice.correctsInvoiceId === invoiceId && isUnpaid(invoice),
+  );
+
 // A new job or person also goes to the other steps that named the old one, as in a series of visits.
 const relink = (other, before, after) => {
   const moved = Object.keys(before).filter(
@@ -121,9 +129,11 @@ export const fixFormOf = ({write, dependents}, tables) => {
   );
   const paths = pathsOf({...step, body: typed}, write.refusal);
   const added = paths.filter(path => !(path in typed) && !path.includes('.'));
+  const correction = correctionOf(typed, tables);
   const initialValues = {
     ...Object.fromEntries(added.map(field => [field, record?.[field] ?? null])),
     ...withoutDeadLinks(typed, tables),
+    ...(correction && {invoiceId: correction.id}),
     ...(paths.includes('email') && typed.email === true && {email: ''}),
   };
   const total = step.body.expectedTotal && record?.total;

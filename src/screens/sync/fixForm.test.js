@@ -1,4 +1,4 @@
-import {newJob, newMember, newOwner} from '../../../testing/api';
+import {newJob, newMember, newOwner, sentInvoice} from '../../../testing/api';
 import {
   makeHardware,
   queueOn,
@@ -160,4 +160,39 @@ test('an edit of a deleted job cannot be fixed, and shows what was typed', async
   );
   expect([title, remedy]).toEqual(['Change to job Water heater swap', null]);
   expect(wordsFor(write).details).toEqual([['Description', 'Gate code 4471']]);
+});
+
+test('a payment on a void invoice starts out on its correction', async () => {
+  const {id} = await sentInvoice(owner, job.id, '100');
+  let correction;
+  const group = await refused(
+    [
+      createStep('payments', {
+        invoiceId: id,
+        amount: '40',
+        date: '2027-03-09',
+        method: 'cash',
+      }),
+    ],
+    async () => {
+      await owner.post(`/invoices/${id}/void`);
+      await sentInvoice(owner, job.id, '500');
+      correction = await sentInvoice(owner, job.id, '90', {
+        correctsInvoiceId: id,
+      });
+    },
+  );
+  await fix(group, {});
+  expect((await owner.get(`/invoices/${correction.id}`)).balance).toBe('50.00');
+});
+
+test('the caption of a photo that was deleted is in the copy', async () => {
+  const {id} = await owner.post('/documents', {kind: 'photo', jobId: job.id});
+  const {write} = await refused(
+    [updateStep('documents', id, {caption: 'Cracked flue', label: 'before'})],
+    () => owner.delete(`/documents/${id}`),
+  );
+  expect(writesAsText([write], 'Unsent')).toMatch(
+    /Caption: Cracked flue\s+Label: Before/,
+  );
 });

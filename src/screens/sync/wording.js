@@ -1,20 +1,14 @@
 // A queued write in a contractor's words.
 import {formatDay, formatInstant} from '~domain/calendar';
-import {formatInvoiceNumber, PAYMENT_METHOD_NAMES} from '~domain/invoicing';
+import {formatInvoiceNumber} from '~domain/invoicing';
 import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {KINDS} from '~domain/kinds';
 import {formatMoney} from '~domain/money';
 import {OPERATIONS} from '~domain/operations';
-import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
 import {countOf} from '~utils/countOf';
 import {WRITE_FIELDS} from './writeFields';
 
 const {locale} = new Intl.NumberFormat().resolvedOptions();
-const VALUE_NAMES = {
-  ...PAYMENT_METHOD_NAMES,
-  ...EXPENSE_CATEGORY_NAMES,
-  ...JOB_STATUS_NAMES,
-};
 
 const capitalized = text => text.charAt(0).toUpperCase() + text.slice(1);
 const joined = (...parts) => parts.filter(Boolean).join(' ');
@@ -86,7 +80,11 @@ const titleOf = ({op, id, body}, {find, forJob, subjects}) => {
   return `${verb === 'update' ? 'Change to' : capitalized(verb)} ${subject}`;
 };
 
-const valueText = ({type, kind}, value, {find, money, when, subjects}) => {
+const valueText = (
+  {type, kind, names},
+  value,
+  {find, money, when, subjects},
+) => {
   const nameOf = id => {
     const record = find(kind, id);
     return record.name ?? record.title ?? subjects[kind](record);
@@ -95,7 +93,7 @@ const valueText = ({type, kind}, value, {find, money, when, subjects}) => {
     money: () => money(value),
     day: () => formatDay(value),
     instant: () => when(value),
-    choice: () => VALUE_NAMES[value] ?? capitalized(value),
+    choice: () => names[value],
     link: () => [value].flat().map(nameOf).join(', ') || 'nobody',
     lines: () =>
       value

@@ -18,12 +18,17 @@ import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
+import {ShareCopyButton} from './ShareCopyButton';
 import {titlesOf, wordsFor} from './wording';
 
 // `blocks` marks the write that the server keeps failing on.
 export const WaitingWrite = ({write, blocks}) => {
   const {outbox} = useDevice();
-  const {title, savedAt} = wordsFor(write, useTables());
+  const {title, savedAt, details} = wordsFor(write, useTables());
+  const typed = details
+    .filter(([, text]) => !title.includes(text) && text !== savedAt)
+    .map(detail => detail.join(': '))
+    .join(' · ');
   return (
     <Card>
       <ListRow
@@ -31,6 +36,11 @@ export const WaitingWrite = ({write, blocks}) => {
         subtitle={`Saved ${savedAt}`}
         right={<Pill label="Waiting" tone="warning" />}
       />
+      {!!typed && (
+        <Text variant="small" numberOfLines={2}>
+          {typed}
+        </Text>
+      )}
       {blocks && (
         <Button
           variant="outline"
@@ -42,7 +52,7 @@ export const WaitingWrite = ({write, blocks}) => {
   );
 };
 
-export const RefusedWrite = ({group, onFix}) => {
+export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
   const {outbox} = useDevice();
   const {readOnly} = useAccount();
   const tables = useTables();
@@ -103,7 +113,7 @@ export const RefusedWrite = ({group, onFix}) => {
         </Text>
       </Stack>
       <Fact icon={CircleAlert} color="danger">
-        {write.refusal.message}
+        {`${wasRetried ? 'Refused again. ' : ''}${write.refusal.message}`}
       </Fact>
       {details.map(([label, text]) => (
         <ValueLine key={label} label={label} value={text} />
@@ -113,6 +123,7 @@ export const RefusedWrite = ({group, onFix}) => {
           {`Waiting behind it, ${countOf(dependents.length, 'item')}:\n${behind}`}
         </Text>
       )}
+      {!remedy && <ShareCopyButton writes={[write, ...dependents]} />}
       <Row wrap>
         {remedy && (
           <Button
@@ -122,12 +133,7 @@ export const RefusedWrite = ({group, onFix}) => {
             onPress={remedy === 'form' ? onFix : keepAsDraft}
           />
         )}
-        <Button
-          grow
-          variant="outline"
-          label="Retry"
-          onPress={() => outbox.retry(write.key)}
-        />
+        <Button grow variant="outline" label="Retry" onPress={onRetry} />
         <Button
           grow
           variant="dangerOutline"

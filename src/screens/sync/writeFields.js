@@ -1,4 +1,13 @@
 // How each field of a write is labelled, shown and edited. `type` is plain text when left out.
+import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
+import {JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {
+  EXPENSE_CATEGORY_NAMES,
+  PHOTO_LABEL_NAMES,
+} from '~domain/schemas/documents';
+
+const choice = (label, names) => ({label, type: 'choice', names});
+
 export const WRITE_FIELDS = {
   jobId: {label: 'Job', type: 'link', kind: 'jobs'},
   customerId: {label: 'Customer', type: 'link', kind: 'customers'},
@@ -8,8 +17,10 @@ export const WRITE_FIELDS = {
   memberId: {label: 'Person', type: 'link', kind: 'members'},
   name: {label: 'Name'},
   title: {label: 'Title'},
-  status: {label: 'Status', type: 'choice'},
-  role: {label: 'Role', type: 'choice'},
+  caption: {label: 'Caption'},
+  label: choice('Label', PHOTO_LABEL_NAMES),
+  status: choice('Status', JOB_STATUS_NAMES),
+  role: choice('Role', {manager: 'Manager', technician: 'Technician'}),
   startAt: {label: 'Start', type: 'instant'},
   endAt: {label: 'End', type: 'instant'},
   lines: {label: 'Lines', type: 'lines'},
@@ -22,8 +33,8 @@ export const WRITE_FIELDS = {
   date: {label: 'Date', type: 'day'},
   issueDate: {label: 'Issue date', type: 'day'},
   dueDate: {label: 'Due date', type: 'day'},
-  method: {label: 'Method', type: 'choice'},
-  category: {label: 'Category', type: 'choice'},
+  method: choice('Method', PAYMENT_METHOD_NAMES),
+  category: choice('Category', EXPENSE_CATEGORY_NAMES),
   reference: {label: 'Reference'},
   phone: {label: 'Phone', keys: 'phone'},
   phoneE164: {label: 'Phone', keys: 'phone'},
@@ -41,6 +52,7 @@ export const WRITE_FIELDS = {
   nextInvoiceNumber: {label: 'First invoice number', keys: 'integer'},
   timeZone: {label: 'Time zone'},
   currency: {label: 'Currency'},
+  reviewed: {label: 'Reviewed', type: 'flag'},
   archived: {label: 'Archived', type: 'flag'},
   officeOnly: {label: 'Office only', type: 'flag'},
   noInvoiceNeeded: {label: 'Needs no invoice', type: 'flag'},
