@@ -96,4 +96,9 @@ test('the screen says why the queue is held, and offers work again after a resto
   await page.goto('settings');
   await button(page, 'Sign out').tap();
   await see(page, '1 item not sent yet');
+  await answer(page, 'Stay signed in');
+  await page.context().setOffline(true);
+  await button(page, 'Sync: offline').waitFor();
+  await button(page, 'Sign out').tap();
+  await see(page, 'You cannot sign in again');
 });
