@@ -68,11 +68,10 @@ const describeCaller = async (server, {userId, member, isActive}) => {
   const user = {id, email, name, confirmedAt, deletionRequestedAt};
   if (!isActive) {
     return {
-      user,
+      user: {...user, invite: await inviteAwaiting(server, email)},
       member: null,
       business: null,
       removed: !!member,
-      invite: await inviteAwaiting(server, email),
       now: clock.now(),
     };
   }

@@ -124,9 +124,12 @@ test('someone who signs up while invited is told of the invite', async () => {
   const owner = await newOwner(site);
   const {id, email} = await invite(owner);
   const user = await confirmedUser(site, {email});
-  assert.equal((await user.get('/me')).invite.businessName, 'Sample Plumbing');
+  assert.equal(
+    (await user.get('/me')).user.invite.businessName,
+    'Sample Plumbing',
+  );
   await owner.delete(`/invites/${id}`);
-  assert.equal((await user.get('/me')).invite, null);
+  assert.equal((await user.get('/me')).user.invite, null);
 });
 
 test("a mail file shows its link unbroken, whatever letters the business's name has", async () => {

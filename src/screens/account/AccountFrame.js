@@ -1,4 +1,5 @@
 // The one white card that every screen before the dashboard is drawn on.
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import Wrench from 'lucide-react-native/icons/wrench';
 import styled from 'styled-components/native';
 import {
@@ -31,11 +32,11 @@ export const AccountFrame = ({
             <Icon icon={icon} size={28} color="accent" />
           </BrandTile>
         )}
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" style={FULL_WIDTH}>
           {title}
         </Text>
         {!!message && (
-          <Text color="muted" align="center">
+          <Text color="muted" align="center" style={FULL_WIDTH}>
             {message}
           </Text>
         )}
@@ -44,6 +45,18 @@ export const AccountFrame = ({
     </Card>
     {below}
   </PlainPage>
+);
+
+export const InviteFrame = ({
+  invite: {businessName, inviterName, role},
+  ...frame
+}) => (
+  <AccountFrame
+    icon={HardHat}
+    title={`Join ${businessName}`}
+    message={`${inviterName ?? businessName} has invited you as a ${role}.`}
+    {...frame}
+  />
 );
 
 // The foot of a form that only the server can answer.
@@ -58,6 +71,9 @@ export const SendToServer = ({label, note}) => (
     )}
   </>
 );
+
+// So that a long email address wraps inside the card.
+const FULL_WIDTH = {alignSelf: 'stretch'};
 
 const BrandTile = styled.View`
   padding: 14px;

@@ -1,4 +1,5 @@
 // The first screen of a confirmed account that has no business.
+import {useState} from 'react';
 import Gift from 'lucide-react-native/icons/gift';
 import Store from 'lucide-react-native/icons/store';
 import {
@@ -21,6 +22,7 @@ import {useDevice} from '~hooks/useDevice';
 import {useClock} from '~hooks/useNow';
 import {countOf} from '~utils/countOf';
 import {AccountFrame, SendToServer} from './AccountFrame';
+import {InviteWaiting} from './InviteWaiting';
 import {WithoutBusiness} from './WithoutBusiness';
 
 const TrialNotice = () => {
@@ -45,7 +47,16 @@ const TrialNotice = () => {
 
 export const BusinessSetup = ({navigation}) => {
   const {account} = useDevice();
-  const {stage} = useAccount();
+  const {stage, user} = useAccount();
+  const [passedOver, setPassedOver] = useState(false);
+  if (user?.invite && !passedOver) {
+    return (
+      <InviteWaiting
+        invite={user.invite}
+        onPassOver={() => setPassedOver(true)}
+      />
+    );
+  }
   return (
     <AccountFrame
       icon={Store}
@@ -61,7 +72,8 @@ export const BusinessSetup = ({navigation}) => {
         ) : (
           <>
             <Text variant="small" color="muted" align="center">
-              Joining a team instead? Open the link in your invite email.
+              Joining a team instead? Ask its office to invite you, and leave
+              this form empty.
             </Text>
             <WithoutBusiness />
           </>

@@ -1,16 +1,27 @@
 // Asks for a link with which to choose a new password.
 import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {OwnEmailField} from '~components/account/accountFields';
 import {Banner, Button, Form} from '~components/kit';
 import {emailOnlySchema} from '~domain/schemas/accounts';
-import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {AccountFrame, SendToServer} from './AccountFrame';
 
-export const ForgotPassword = ({navigation}) => {
+export const ForgotLink = ({email}) => {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="link"
+      label="Forgot password"
+      onPress={() => navigation.navigate('ForgotPassword', {email})}
+    />
+  );
+};
+
+export const ForgotPassword = ({navigation, route}) => {
   const {account} = useDevice();
-  const {email = ''} = useAccount();
+  const {email = ''} = route.params ?? {};
   const [sentTo, setSentTo] = useState(null);
   const send = async values => {
     setSentTo(null);

@@ -1,5 +1,4 @@
 // The link that joins a business. It proves the address, so nothing is confirmed or set up.
-import HardHat from 'lucide-react-native/icons/hard-hat';
 import {OwnNameField} from '~components/account/accountFields';
 import {Banner, Button, Form, TextField, ValueLine} from '~components/kit';
 import {inviteAcceptSchema} from '~domain/schemas/team';
@@ -7,27 +6,26 @@ import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useMailLink} from '~hooks/useMailLink';
 import {goHome} from '~routes/navigation';
-import {AccountFrame, SendToServer} from './AccountFrame';
+import {InviteFrame, SendToServer} from './AccountFrame';
+import {ForgotLink} from './ForgotPassword';
 import {LinkOutcome} from './LinkOutcome';
 
-export const InviteLink = ({navigation}) => {
+export const InviteLink = () => {
   const {account} = useDevice();
   const {user} = useAccount();
   const {token, query} = useMailLink(account.previewInvite);
   if (!query.data) {
     return <LinkOutcome query={query} />;
   }
-  const {businessName, inviterName, name, email, role, hasAccount} = query.data;
+  const {name, email, hasAccount} = query.data;
   const isOwn = user?.email === email;
   const accept = async values => {
     await account.acceptInvite(values);
     goHome();
   };
   return (
-    <AccountFrame
-      icon={HardHat}
-      title={`Join ${businessName}`}
-      message={`${inviterName ?? businessName} has invited you as a ${role}.`}
+    <InviteFrame
+      invite={query.data}
       below={<Button variant="link" label="Not now" onPress={goHome} />}>
       {user && !isOwn && (
         <Banner
@@ -58,13 +56,7 @@ export const InviteLink = ({navigation}) => {
         />
         <SendToServer label="Join" note="Joining needs a connection." />
       </Form>
-      {hasAccount && (
-        <Button
-          variant="link"
-          label="Forgot password"
-          onPress={() => navigation.navigate('ForgotPassword')}
-        />
-      )}
-    </AccountFrame>
+      {hasAccount && <ForgotLink email={email} />}
+    </InviteFrame>
   );
 };

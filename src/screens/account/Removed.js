@@ -11,6 +11,7 @@ export const Removed = ({navigation}) => (
     message="The business's records have been cleared from this phone. If this is a mistake, ask them to invite you again."
     below={<WithoutBusiness />}>
     <Button
+      variant="outline"
       label="Set up my own business"
       onPress={() => navigation.navigate('BusinessSetup')}
     />

@@ -1,11 +1,16 @@
 // Signing in with an email address and a password.
 import {OwnEmailField} from '~components/account/accountFields';
-import {Banner, Button, Form, TextField} from '~components/kit';
+import {Banner, Button, Form, TextField, useForm} from '~components/kit';
 import {signInSchema} from '~domain/schemas/accounts';
 import {TRIAL_DAYS} from '~domain/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {AccountFrame, SendToServer} from './AccountFrame';
+import {ForgotLink} from './ForgotPassword';
+
+const ForgotLinkForTypedEmail = () => (
+  <ForgotLink email={useForm().values.email} />
+);
 
 export const SignIn = ({navigation}) => {
   const {account} = useDevice();
@@ -36,12 +41,8 @@ export const SignIn = ({navigation}) => {
           submitOnEnter
         />
         <SendToServer label="Sign in" />
+        <ForgotLinkForTypedEmail />
       </Form>
-      <Button
-        variant="link"
-        label="Forgot password"
-        onPress={() => navigation.navigate('ForgotPassword')}
-      />
     </AccountFrame>
   );
 };

@@ -18,7 +18,7 @@ export const SignUp = () => {
   return (
     <AccountFrame
       title="Create your account"
-      message={`Free for ${TRIAL_DAYS} days, with no payment details.`}
+      message={`Free for ${TRIAL_DAYS} days, with no payment details. Joining a team? Open the link in your invite email instead.`}
       below={
         <Button
           variant="link"

@@ -1,6 +1,12 @@
 import {secrets} from '~native/secrets';
 import {storage} from '~native/storage';
-import {clientFor, freshEmail, PASSWORD} from '../../../testing/api';
+import {
+  clientFor,
+  confirmedUser,
+  freshEmail,
+  newOwner,
+  PASSWORD,
+} from '../../../testing/api';
 import {
   closeApp,
   fill,
@@ -42,4 +48,18 @@ test('a phone that was closed while its mail was read moves on, and only the key
   for (const secret of [accessToken, refreshToken, PASSWORD]) {
     expect(stored).not.toContain(secret);
   }
+});
+
+test('an invited person who signs up is pointed to the invite, not to Business setup', async () => {
+  const {email} = await confirmedUser(rig.site);
+  await (
+    await newOwner(rig.site)
+  ).post('/invites', {email, role: 'technician'});
+  openApp();
+  await fill('Email', email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+  await see('Join Sample Plumbing');
+  await press('Set up my own business instead');
+  expect(await see('Set up your business')).toBeTruthy();
 });
