@@ -1,4 +1,5 @@
 // The plans on sale. The prices are samples: a real store gives its own.
+import {multiply, subtract} from './money.js';
 
 export const PLANS = {
   solo: {name: 'Solo', seats: 1, prices: {monthly: '19.00', yearly: '190.00'}},
@@ -16,3 +17,6 @@ export const PLAN_PERIODS = {
   monthly: {name: 'Monthly', unit: 'month'},
   yearly: {name: 'Yearly', unit: 'year'},
 };
+
+export const yearlySavingOf = ({monthly, yearly}) =>
+  subtract(multiply(monthly, 12), yearly);

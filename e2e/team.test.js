@@ -43,6 +43,7 @@ test('inviting, changing a role, and removing someone with visits', async () => 
   await see(page, 'stops working');
   await answer(page, 'Withdraw invite');
   await see(page, '3 of 6 seats used');
+  await button(page, /cy@example/).waitFor({state: 'detached'});
 
   await fromMenu(page, /Bob Diaz/, 'Change role to manager');
   await button(page, 'Change role').tap();
@@ -71,6 +72,7 @@ test('a purchase fails, is cancelled, is restored and goes to grace', async () =
   await see(page, 'no purchase to restore');
 
   await choose(page, 'Yearly');
+  await see(page, 'Saves $118.00 a year');
   await buy('Fail');
   await see(page, 'The purchase failed');
   await buy('Cancel');
@@ -84,6 +86,7 @@ test('a purchase fails, is cancelled, is restored and goes to grace', async () =
   await see(page, 'Crew, yearly');
   await choose(page, 'Go to grace');
   await button(page, 'Restore purchases').tap();
+  await see(page, 'could not take the payment for Crew');
   await see(page, 'Everything works until Mar 19, 2026');
 });
 

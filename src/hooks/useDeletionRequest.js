@@ -10,7 +10,7 @@ export const useDeletionRequest = () => {
   const loss =
     member?.role === 'owner'
       ? `${business.name} goes with it, for the whole team: every customer, job, invoice and file.`
-      : 'Your name and email are erased. The hours and records that you made stay with the business.';
+      : 'Your name and email are erased. Any hours and records that you made stay with their business.';
 
   const request = async () => {
     const agreed = await confirmAction({

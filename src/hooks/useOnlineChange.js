@@ -2,15 +2,16 @@
 import {Refusal} from '~domain/refusals';
 import {useDevice} from './useDevice';
 
-// `change(call, offlineMessage)` resolves once the screens show the result.
+// `change(call, offlineMessage)` gives the server's answer once the screens show it.
 export const useOnlineChange = () => {
   const device = useDevice();
   return async (call, offlineMessage) => {
-    await call(device.session.officeApi).catch(error => {
+    const answer = await call(device.session.officeApi).catch(error => {
       throw error.code === 'offline'
         ? new Refusal('offline', offlineMessage)
         : error;
     });
     await device.refresh();
+    return answer;
   };
 };

@@ -20,7 +20,7 @@ export const usePlanStore = () => {
     }),
   });
 
-  // Gives the receipt that the server took, or null if the store gave none.
+  // Gives the business as the receipt leaves it, or null if the store gave none.
   const redeem = async getReceipt => {
     // Nobody should pay while the server cannot hear of it.
     await device.refresh();
@@ -30,10 +30,7 @@ export const usePlanStore = () => {
       );
     }
     const receipt = await getReceipt();
-    if (receipt) {
-      await change(api => api.verifyReceipt(receipt), UNREPORTED);
-    }
-    return receipt;
+    return receipt && change(api => api.verifyReceipt(receipt), UNREPORTED);
   };
 
   return {

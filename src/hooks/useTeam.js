@@ -19,11 +19,15 @@ export const useSeats = () => {
   return {taken, limit, full: taken >= limit};
 };
 
-// Each person's `standing` is active, invited, expired or removed.
+// Each person's `standing` is active, invited, expired or removed. Someone who
+// never joined, or whose account was deleted, is not listed once they are removed.
 export const useTeam = () => {
   const invites = useTable('invites');
   const now = useNow();
-  return usePeople().all.map(person => {
+  const listed = usePeople().all.filter(
+    person => person.status !== 'removed' || person.userId,
+  );
+  return listed.map(person => {
     const invite =
       person.status === 'invited' && invites.by('memberId', person.id)[0];
     const expired = invite && !isPendingInvite(invite, now);

@@ -8,6 +8,7 @@ export const createOfficeApi = (http, memberId) => {
     if (!reply.headers['change-counter']) {
       throw noAnswer();
     }
+    return reply.data;
   };
   return {
     invite: (person, key) =>

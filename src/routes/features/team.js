@@ -5,6 +5,7 @@ export default [
   {
     name: 'Team',
     path: 'team',
+    kind: 'tab',
     title: 'Team',
     component: lazy(() => import('~screens/team/TeamPage')),
     needs: 'manageTeam',

@@ -70,7 +70,7 @@ export const AccountSection = () => {
         title={label}
         subtitle={
           requestedAt &&
-          `On ${formatInstant(requestedAt, timeZone, 'MMM D, YYYY')}. The account works until it is carried out.`
+          `On ${formatInstant(requestedAt, timeZone, 'MMM D, YYYY')}. The account works until it is carried out. To keep it, tell whoever runs this service.`
         }
         chevron={false}
         onPress={requestedAt ? undefined : request}

@@ -6,6 +6,9 @@ import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {countOf} from '~utils/countOf';
 
+// Shown for what an invoice is poorer without.
+const NOT_SET = 'Not set';
+
 export const BusinessSection = () => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
@@ -14,14 +17,14 @@ export const BusinessSection = () => {
   const details = {
     Name: business.name,
     Phone: business.phone,
-    Address: business.address,
+    Address: business.address || NOT_SET,
     'Tax number': business.taxNumber,
     'Tax rate': `${Number(business.taxRatePct)}%`,
     'Labor cost': `${money(business.laborCostPerHour)} an hour`,
     'Invoices are due': paymentTermsDays
       ? `in ${countOf(paymentTermsDays, 'day')}`
       : 'on receipt',
-    'Payment instructions': business.paymentInstructions,
+    'Payment instructions': business.paymentInstructions || NOT_SET,
     'Next invoice': formatInvoiceNumber(business.nextInvoiceNumber),
     'Time zone': business.timeZone.replaceAll('_', ' '),
     Currency: business.currency,

@@ -13,13 +13,16 @@ import {
 } from '~components/kit';
 import {memberSchema} from '~domain/schemas/work';
 import {useAccount} from '~hooks/useAccount';
+import {usePeople} from '~hooks/usePeople';
 import {useSave} from '~hooks/useSave';
 import {editStep} from '~utils/steps';
+import {ROLE_NAMES} from '../team/wording';
 
 const nameSchema = memberSchema.pick(['name']);
 
 export const ProfileSection = () => {
   const {user, member, canChange} = useAccount();
+  const {colorKey} = usePeople().get(member.id);
   const save = useSave();
   const [editing, setEditing] = useState(false);
 
@@ -34,7 +37,7 @@ export const ProfileSection = () => {
       <ListRow
         title={member.name}
         subtitle={user.email}
-        left={<Avatar name={member.name} colorKey={member.id} size={48} />}
+        left={<Avatar name={member.name} colorKey={colorKey} size={48} />}
         right={
           canChange('work') && (
             <IconButton
@@ -44,8 +47,8 @@ export const ProfileSection = () => {
             />
           )
         }>
-        <Text variant="small" color="muted" style={ROLE}>
-          {member.role}
+        <Text variant="small" color="muted">
+          {ROLE_NAMES[member.role]}
         </Text>
       </ListRow>
       <FormSheet
@@ -60,5 +63,3 @@ export const ProfileSection = () => {
     </Card>
   );
 };
-
-const ROLE = {textTransform: 'capitalize'};

@@ -2,7 +2,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import styled from 'styled-components/native';
 import {Button, Card, Divider, Icon, Pill, Row, Text} from '~components/kit';
-import {PLAN_PERIODS} from '~domain/plans';
+import {isPositive} from '~domain/money';
+import {PLAN_PERIODS, yearlySavingOf} from '~domain/plans';
 import {useMoney} from '~hooks/useMoney';
 import {useLook} from '~theme';
 
@@ -17,6 +18,7 @@ export const PlanOffer = ({offer, period, current, grow, ...button}) => {
   const {name, seats, prices, currency} = offer;
   const {colors} = useLook();
   const money = useMoney();
+  const saving = yearlySavingOf(prices);
   const lip = {backgroundColor: current ? colors.accent : colors.primary};
   return (
     <Lip style={[lip, grow && GROW]}>
@@ -31,6 +33,11 @@ export const PlanOffer = ({offer, period, current, grow, ...button}) => {
           {money(prices[period], {currency})}
           <Text color="muted"> a&nbsp;{PLAN_PERIODS[period].unit}</Text>
         </Text>
+        {period === 'yearly' && isPositive(saving) && (
+          <Text variant="small" color="success">
+            Saves {money(saving, {currency})} a year
+          </Text>
+        )}
         <Divider />
         {[usersText(seats), 'Every feature'].map(line => (
           <Row key={line}>

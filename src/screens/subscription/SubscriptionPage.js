@@ -14,7 +14,7 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {PLAN_PERIODS} from '~domain/plans';
+import {PLAN_PERIODS, PLANS} from '~domain/plans';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePlanStore} from '~hooks/usePlanStore';
@@ -58,6 +58,11 @@ const agreesToFewerSeats = ({name, seats}, taken) =>
     action: 'Continue',
   });
 
+const outcomeText = ({plan, subscriptionState}) =>
+  subscriptionState === 'active'
+    ? `You are on the ${PLANS[plan].name} plan`
+    : `The store could not take the payment for ${PLANS[plan].name}.`;
+
 const Offers = ({store}) => {
   const {business, subscriptionState} = useAccount();
   const {taken} = useSeats();
@@ -81,18 +86,20 @@ const Offers = ({store}) => {
       const bought = await atStore(() => store.purchase(offer.plan, period));
       showToast(
         bought
-          ? `You are on the ${offer.name} plan`
+          ? outcomeText(bought)
           : 'The purchase was cancelled, and nothing was charged.',
       );
     }
   };
 
-  const restore = async () =>
+  const restore = async () => {
+    const restored = await atStore(store.restore);
     showToast(
-      (await atStore(store.restore))
-        ? 'Your subscription is up to date'
+      restored
+        ? outcomeText(restored)
         : 'The store has no purchase to restore.',
     );
+  };
 
   return (
     <>

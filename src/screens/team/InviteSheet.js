@@ -31,16 +31,21 @@ export const InviteSheet = ({person, onClose}) => {
 
   return (
     <FormSheet
-      title="Invite someone"
+      title={person ? `Invite ${name} back` : 'Invite someone'}
       subtitle={`They get a link that works for ${INVITE_DAYS} days.`}
-      initialValues={{email, name: name === email ? '' : name, role}}
+      initialValues={{email, name, role}}
       schema={inviteSchema}
       submitLabel="Send invite"
       onSubmit={submit}
       onClose={onClose}>
       {({values}) => (
         <>
-          <TextField name="email" kind="email" label="Email" autoFocus />
+          <TextField
+            name="email"
+            kind="email"
+            label="Email"
+            autoFocus={!person}
+          />
           <TextField name="name" kind="name" label="Name (optional)" />
           <ChoiceField
             name="role"

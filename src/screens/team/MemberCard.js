@@ -43,12 +43,13 @@ export const MemberCard = ({person, isYou, onPress}) => {
             <Pill label={ROLE_NAMES[role]} />
             <Pill {...status} />
             {unsent && <UnsentPill />}
-            {standing === 'invited' && (
-              <Text variant="caption" color="muted">
-                until {formatInstant(invite.expiresAt, timeZone, 'MMM D')}
-              </Text>
-            )}
           </Row>
+          {standing === 'invited' && (
+            <Text variant="caption" color="muted">
+              The link works until{' '}
+              {formatInstant(invite.expiresAt, timeZone, 'MMM D')}
+            </Text>
+          )}
         </Stack>
         {onPress && <Icon icon={ChevronRight} size={18} color="muted" />}
       </Row>

@@ -8,7 +8,7 @@ import {countOf} from '~utils/countOf';
 const REMOVING = {
   action: 'Remove from team',
   effect:
-    'They lose access, their running clock stops and their seat is freed. Their time, photos and receipts stay.',
+    'They lose access, their running clock stops and their seat is freed. Their time, photos and receipts stay. Anything that their phone has not sent yet will not arrive, but they can share a copy of it.',
   done: 'was removed from the team',
 };
 
@@ -55,6 +55,7 @@ export const RemoveSheet = ({person, onClose}) => {
           name="heir"
           label={`Give their ${countOf(visits.length, 'upcoming visit')} to`}
           options={[NOBODY, ...others]}
+          hint="Visits that you give to nobody stay on the schedule under their name."
         />
       )}
     </FormSheet>

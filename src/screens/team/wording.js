@@ -18,7 +18,11 @@ export const ROLE_OPTIONS = Object.entries(ROLE_DETAILS).map(
   ([value, detail]) => ({value, label: ROLE_NAMES[value], detail}),
 );
 
-export const seatsText = ({taken, limit}) =>
-  limit === Infinity
-    ? `${countOf(taken, 'seat')} used, with no limit`
+export const seatsText = ({taken, limit}) => {
+  if (limit === Infinity) {
+    return `${countOf(taken, 'seat')} used, with no limit`;
+  }
+  return taken > limit
+    ? `${taken} people on a plan with ${countOf(limit, 'seat')}`
     : `${taken} of ${countOf(limit, 'seat')} used`;
+};
