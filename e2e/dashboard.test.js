@@ -313,7 +313,7 @@ test('a new business is led to its first invoice, and read-only takes the button
 
   rig.site.clock.advance(31 * DAY_MS);
   await page.reload();
-  await see(page, 'Read-only. Subscribe to make changes again.');
+  await see(page, 'Read-only: the free trial has ended.');
   await see(page, '1 overdue invoice');
 
   assert.equal(

@@ -18,7 +18,7 @@ test('Check 2: Expired trial', async () => {
   await openTab(page, 'Jobs');
   await button(page, /Water heater swap/).tap();
   await seeJobStatus(page, 'Lead');
-  await see(page, 'Read-only. Subscribe to make changes again.');
+  await see(page, 'Read-only: the free trial has ended.');
   assert.deepEqual(await editControlsOn(page), []);
   await assert.rejects(rename(), {status: 403, code: 'read_only'});
 

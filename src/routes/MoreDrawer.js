@@ -14,11 +14,13 @@ import {
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
+import {usePeople} from '~hooks/usePeople';
 import {useSignOut} from '~hooks/useSignOut';
 import {paint} from '~theme';
 
 export const MoreDrawer = ({destinations, onOpen, onClose}) => {
   const {member, business} = useAccount();
+  const {colorKey} = usePeople().get(member.id);
   const {wide} = useLayout();
   const signOut = useSignOut();
 
@@ -37,7 +39,7 @@ export const MoreDrawer = ({destinations, onOpen, onClose}) => {
           <ListRow
             title={member.name}
             subtitle={business.name}
-            left={<Avatar name={member.name} colorKey={0} size={44} />}
+            left={<Avatar name={member.name} colorKey={colorKey} size={44} />}
             right={<IconButton icon={X} label="Close" onPress={onClose} />}
           />
           <Divider />

@@ -2,7 +2,7 @@
 import {useMemo, useState} from 'react';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import {fold, matchesQuery, readQuery} from '~domain/search';
+import {matchesQuery, readQuery, searchableText} from '~domain/search';
 import {Button} from './Button';
 import {SearchBox} from './filters';
 import {Stack} from './layout';
@@ -20,7 +20,7 @@ const useMatches = (options, query) => {
     () =>
       searching &&
       options.map(({label, detail, keywords}) =>
-        fold([label, detail, keywords].join(' ')),
+        searchableText([label, detail, keywords]),
       ),
     [options, searching],
   );

@@ -9,7 +9,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import styled from 'styled-components/native';
 import {useAccount} from '~hooks/useAccount';
 import {useSyncStatus} from '~hooks/useSyncStatus';
-import {countOf} from '~utils/countOf';
 import {HeaderButton} from './Button';
 import {Stack} from './layout';
 import {Banner} from './states';
@@ -44,16 +43,17 @@ export const SyncCloud = () => {
 // Why nothing can be changed, with the way out for the one person who has it.
 export const useReadOnlyNotice = () => {
   const navigation = useNavigation();
-  const {can, owner} = useAccount();
+  const {can, owner, business} = useAccount();
+  const reason = `Read-only: the ${business?.plan === 'none' ? 'free trial' : 'subscription'} has ended.`;
   return can('manageSubscription')
     ? {
-        message: 'Read-only. Subscribe to make changes again.',
+        message: reason,
         action: {
           label: 'Subscribe',
           onPress: () => navigation.navigate('Subscription'),
         },
       }
-    : {message: `Read-only. Ask ${owner?.name ?? 'the owner'} to subscribe.`};
+    : {message: `${reason} Ask ${owner?.name ?? 'the owner'} to subscribe.`};
 };
 
 export const StatusBanners = ({style}) => {
@@ -94,7 +94,7 @@ export const StatusBanners = ({style}) => {
           icon={WifiOff}
           message={
             unsent
-              ? `Offline. ${countOf(unsent, 'item')} saved on this phone.`
+              ? `Offline. ${unsent} saved on this phone.`
               : 'Offline. Your work is saved on this phone.'
           }
           action={

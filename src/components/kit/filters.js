@@ -40,7 +40,29 @@ export const Chip = ({
   );
 };
 
+// Keeps the chosen one of a sideways row in view.
+const useChosenInView = value => {
+  const scroller = useRef(null);
+  const offsets = useRef({});
+  const reveal = () => {
+    scroller.current?.scrollTo({
+      x: Math.max(0, (offsets.current[value] ?? 0) - 110),
+    });
+  };
+  useEffect(reveal, [value]);
+  const measuring =
+    own =>
+    ({nativeEvent}) => {
+      offsets.current[own] = nativeEvent.layout.x;
+      if (own === value) {
+        reveal();
+      }
+    };
+  return {scroller, measuring};
+};
+
 export const Chips = ({options, value, onChange, label, wrap, ref}) => {
+  const {scroller, measuring} = useChosenInView(value);
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wrap} style={CHIP_GAPS}>
       {options.map(({value: own, ...chip}, index) => (
@@ -54,40 +76,30 @@ export const Chips = ({options, value, onChange, label, wrap, ref}) => {
           count={chip.count}
           icon={chip.icon}
           tone={chip.tone}
+          onLayout={wrap ? undefined : measuring(own)}
           onPress={() => onChange(own)}
         />
       ))}
     </Row>
   );
-  return wrap ? chips : <Sideways>{chips}</Sideways>;
+  return wrap ? chips : <Sideways ref={scroller}>{chips}</Sideways>;
 };
 
 export const UnderlineTabs = ({options, value, onChange, label}) => {
-  const scroller = useRef(null);
-  const offsets = useRef({});
-  const reveal = () =>
-    scroller.current?.scrollTo({
-      x: Math.max(0, (offsets.current[value] ?? 0) - 110),
-    });
-  useEffect(reveal, [value]);
-
+  const {scroller, measuring} = useChosenInView(value);
   return (
     <TabStrip>
       <Sideways ref={scroller}>
         <Row gap={0} role="tablist" aria-label={label}>
           {options.map(tab => {
             const active = tab.value === value;
-            const measure = ({nativeEvent}) => {
-              offsets.current[tab.value] = nativeEvent.layout.x;
-              reveal();
-            };
             return (
               <Tab
                 key={tab.value}
                 role="tab"
                 aria-selected={active}
                 $active={active}
-                onLayout={measure}
+                onLayout={measuring(tab.value)}
                 onPress={() => onChange(tab.value)}>
                 <Text variant="medium" color={active ? 'text' : 'muted'}>
                   {withCount(tab.label, tab.count)}

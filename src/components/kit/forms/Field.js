@@ -1,5 +1,6 @@
 // What all fields share: their link to the form, their box, and the label above with the error below.
 import {useLayoutEffect, useRef} from 'react';
+import {Keyboard} from 'react-native';
 import {getIn} from 'formik';
 import {useLook} from '~theme';
 import {Stack} from '../layout';
@@ -18,8 +19,16 @@ export const useFormField = (name, onChange) => {
     return () => registered.delete(path);
   }, [controls, path]);
 
+  // Only a text input has `isFocused`. Any other control needs the keyboard out of its way.
+  const moveOn = () => {
+    const refs = [...controls.current.values()];
+    const next = refs[refs.indexOf(ref) + 1]?.current;
+    return next?.isFocused ? next.focus() : Keyboard.dismiss();
+  };
+
   return {
     ref,
+    moveOn,
     value: getIn(values, name),
     error: problems.get(path),
     setValue: value => {

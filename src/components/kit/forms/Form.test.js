@@ -1,3 +1,4 @@
+import {Keyboard, TextInput} from 'react-native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {object} from 'yup';
 import {amountField, textField} from '~domain/schemas/fields';
@@ -94,4 +95,15 @@ test('saves once when Save is pressed twice', async () => {
   await press('Save');
   await press('Save');
   expect(onSubmit).toHaveBeenCalledTimes(1);
+});
+
+test('Enter moves to the next field, and puts the keyboard away after the last', () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  const {focus} = TextInput.prototype;
+  show(jest.fn());
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  expect(focus.mock.contexts.at(-1).props['aria-label']).toBe('Amount');
+  expect(dismiss).not.toHaveBeenCalled();
+  fireEvent(screen.getByLabelText('Quantity'), 'submitEditing');
+  expect(dismiss).toHaveBeenCalled();
 });

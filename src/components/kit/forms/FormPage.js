@@ -1,22 +1,28 @@
 // A form as a whole screen or as a sheet. Both ask before dropping what was typed.
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {confirmAction} from '~utils/notices';
+import {confirmAction, showingFailure} from '~utils/notices';
 import {Button} from '../Button';
 import {Row} from '../layout';
 import {Page} from '../Page';
 import {Sheet} from '../Sheet';
 import {Form, FormFailure, SubmitButton, useForm} from './Form';
 
-const agreesToDiscard = () =>
+const agreesToDiscard = (message = 'What you typed has not been saved.') =>
   confirmAction({
     title: 'Discard your changes?',
-    message: 'What you typed has not been saved.',
+    message,
     action: 'Discard',
     cancel: 'Keep editing',
     danger: true,
   });
 
-const FormActions = ({submitLabel, extraActions = [], summary, onCancel}) => {
+const FormActions = ({
+  submitLabel,
+  submitVariant,
+  extraActions = [],
+  summary,
+  onCancel,
+}) => {
   const extras = extraActions.filter(Boolean);
   return (
     <>
@@ -43,7 +49,11 @@ const FormActions = ({submitLabel, extraActions = [], summary, onCancel}) => {
             onCancel();
           }}
         />
-        <SubmitButton grow={2} label={submitLabel} />
+        <SubmitButton
+          grow={2}
+          label={submitLabel}
+          variant={submitVariant ?? 'main'}
+        />
       </Row>
     </>
   );
@@ -54,6 +64,8 @@ const GuardedPage = ({
   extraActions,
   summary,
   onCancel,
+  discardMessage,
+  onDiscard,
   ...page
 }) => {
   const navigation = useNavigation();
@@ -61,7 +73,10 @@ const GuardedPage = ({
 
   // A screen usually leaves from inside onSubmit, and that needs no question.
   usePreventRemove(dirty, async ({data}) => {
-    if (savingNow.current || (await agreesToDiscard())) {
+    if (savingNow.current) {
+      navigation.dispatch(data.action);
+    } else if (await agreesToDiscard(discardMessage)) {
+      await showingFailure(() => onDiscard?.());
       navigation.dispatch(data.action);
     }
   });
@@ -83,6 +98,7 @@ const GuardedPage = ({
 
 const GuardedSheet = ({
   submitLabel,
+  submitVariant,
   extraActions,
   summary,
   onClose,
@@ -100,7 +116,7 @@ const GuardedSheet = ({
       onClose={close}
       footer={
         <FormActions
-          {...{submitLabel, extraActions, summary}}
+          {...{submitLabel, submitVariant, extraActions, summary}}
           onCancel={close}
         />
       }

@@ -21,6 +21,13 @@ const KINDS = {
   newPassword: {...VERBATIM, autoComplete: 'new-password'},
 };
 
+// A browser knows only the older `blurOnSubmit`.
+const onEnter = moveOn => ({
+  enterKeyHint: 'next',
+  blurOnSubmit: false,
+  onSubmitEditing: moveOn,
+});
+
 const Input = ({label, hint, error, grow, accessory, style, ...input}) => {
   const {colors} = useLook();
   const {boxStyle, textStyle} = useInputStyles(error);
@@ -53,7 +60,7 @@ export const TextField = ({
   submitOnEnter,
   ...rest
 }) => {
-  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const {ref, value, error, setValue, moveOn} = useFormField(name, onChange);
   const {submit} = useForm();
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
@@ -64,7 +71,9 @@ export const TextField = ({
       error={error}
       onChangeText={setValue}
       secureTextEntry={secret && !revealed}
-      onSubmitEditing={submitOnEnter ? () => submit() : undefined}
+      {...(submitOnEnter
+        ? {enterKeyHint: 'go', onSubmitEditing: () => submit()}
+        : !rest.multiline && onEnter(moveOn))}
       accessory={
         secret && (
           <IconButton
@@ -103,7 +112,7 @@ export const DecimalField = ({
   onChange,
   ...rest
 }) => {
-  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const {ref, value, error, setValue, moveOn} = useFormField(name, onChange);
   const [lastTyped, setLastTyped] = useState(null);
   const stored = String(value ?? '');
   const typed = lastTyped?.stored === stored ? lastTyped : null;
@@ -130,6 +139,7 @@ export const DecimalField = ({
       hint={typed?.reworded ? `Read as ${understood}` : hint}
       keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
       onChangeText={type}
+      {...onEnter(moveOn)}
       onBlur={() => setLastTyped(typed && {...typed, editing: false})}
       {...rest}
     />
