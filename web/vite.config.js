@@ -1,6 +1,5 @@
 // Builds the phone app's source for a browser.
 import {fileURLToPath} from 'node:url';
-import babel from '@babel/core';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
@@ -11,31 +10,6 @@ const FOLDERS =
     ' ',
   );
 const EXTENSIONS = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
-const ANIMATION_IMPORT =
-  /from ['"]react-native-(reanimated|worklets|gesture-handler)/;
-const WORKLET_DIRECTIVE = /['"]worklet['"];/;
-
-// Babel is slow, so it sees only the files that can hold worklets.
-const worklets = () => ({
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {id: /\.js$/, code: [ANIMATION_IMPORT, WORKLET_DIRECTIVE]},
-    async handler(source, filename) {
-      if (filename.includes('/node_modules/')) {
-        return null;
-      }
-      const {code} = await babel.transformAsync(source, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: {plugins: ['jsx']},
-        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
-      });
-      return {code, map: null};
-    },
-  },
-});
 
 const offlineStart = () =>
   VitePWA({
@@ -59,7 +33,7 @@ const offlineStart = () =>
 export default defineConfig(({mode}) => ({
   root: fromRoot('web'),
   base: '/app/',
-  plugins: [worklets(), offlineStart()],
+  plugins: [offlineStart()],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
     extensions: EXTENSIONS,
@@ -85,6 +59,8 @@ export default defineConfig(({mode}) => ({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
+      // Gesture Handler takes these in if it can, and the app uses neither.
+      external: ['react-native-reanimated', 'react-native-worklets'],
       checks: {moduleLevelDirective: false},
       moduleTypes: {'.js': 'jsx'},
       transform: {jsx: {runtime: 'automatic'}},
