@@ -30,6 +30,7 @@ export const List = ({
   ...rest
 }) => (
   <FlashList
+    testID="list"
     keyExtractor={byId}
     CellRendererComponent={Cell}
     keyboardShouldPersistTaps="handled"
