@@ -16,8 +16,6 @@ export const msBetween = (start, end) => Date.parse(end) - Date.parse(start);
 export const zoneNamed = name =>
   moment.tz.names().find(known => known.toLowerCase() === name.toLowerCase());
 
-export const countryOfZone = zone => moment.tz.zone(zone).countries()[0];
-
 // `YYYY-MM-DDTHH:mm` on the zone's wall clock, without building a moment.
 const wallClock = (instant, zone) => {
   const time = Date.parse(instant);

@@ -3,8 +3,8 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
-import {countryOfZone} from './calendar.js';
 import {fieldRefusal} from './refusals.js';
+import {countryOfZone} from './zones.js';
 
 // A number with no country code is placed by the business's time zone.
 export const countryOfBusiness = ({phone, timeZone}) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {currencyOfCountry} from './currencies.js';
+import {countryOfBusiness, toE164} from './phoneNumbers.js';
 import {countryOfZone, zonesAround} from './zones.js';
 
 test('a shared or renamed zone suggests the currency of its own city', () => {
@@ -29,4 +30,12 @@ test("the choice of zones starts in the business's country, and has no older nam
   ]);
   assert.ok(zones.includes('Asia/Kolkata') && !zones.includes('Asia/Calcutta'));
   assert.equal(zonesAround('UTC').length, zones.length);
+});
+
+test("an Auckland business reads its customers' numbers as New Zealand's", () => {
+  const country = countryOfBusiness({
+    phone: '09 555 0100',
+    timeZone: 'Pacific/Auckland',
+  });
+  assert.equal(toE164('021 555 0199', country), '+64215550199');
 });
