@@ -120,11 +120,10 @@ const MomentField = ({name, label}) => {
   );
 };
 
-// `kind` is that of the record being fixed.
-export const FixField = ({name, kind}) => {
+// `mayStandAlone` says that the record being fixed needs no job.
+export const FixField = ({name, mayStandAlone}) => {
   const {label, type, keys, multiline, names, kind: linked} = specOf(name);
   const props = {name, label};
-  const mayStandAlone = ['documents', 'expenses', 'timeEntries'].includes(kind);
   switch (linked ?? type) {
     case 'jobs':
       return (

@@ -1,18 +1,27 @@
 // Corrects a refused write and sends it again, in its old place in the queue.
 import {
   Banner,
+  confirmAction,
   FormSheet,
+  showingFailure,
   showToast,
   TitledCard,
   ValueLine,
 } from '~components/kit';
-import {OPERATIONS} from '~domain/operations';
 import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
 import {useTables} from '~hooks/useRecords';
+import {useQueue} from '~hooks/useSyncStatus';
+import {countOf} from '~utils/countOf';
 import {FixField} from './FixField';
-import {fixFormOf, refusedStepOf} from './fixForm';
-import {wordsFor} from './wording';
+import {
+  fixFormOf,
+  fixWith,
+  mayHaveNoJob,
+  refusedStepOf,
+  strandedWith,
+} from './fixForm';
+import {titlesOf, wordsFor} from './wording';
 
 const InvoiceAsItStands = ({invoice, seenTotal}) => {
   const money = useMoney();
@@ -38,6 +47,7 @@ export const FixSheet = ({group, onClose}) => {
   const {outbox} = useDevice();
   const tables = useTables();
   const money = useMoney();
+  const {refused} = useQueue();
   const {write} = group;
   const step = refusedStepOf(write);
   const {paths, stepsFor, replacing, invoice, ...form} = fixFormOf(
@@ -45,10 +55,33 @@ export const FixSheet = ({group, onClose}) => {
     outbox.tablesMetBy(write),
   );
 
+  const bringAlong = async jobId => {
+    const others = strandedWith(group, refused).filter(
+      other => jobId || mayHaveNoJob(refusedStepOf(other.write)),
+    );
+    const agreed =
+      others.length > 0 &&
+      (await confirmAction({
+        title: `Do the same for ${countOf(others.length, 'other item')}?`,
+        message: titlesOf(
+          others.map(other => other.write),
+          tables,
+        ).join('\n'),
+        action: jobId
+          ? `Move to ${tables.jobs.get(jobId).title}`
+          : 'Keep with no job',
+        cancel: 'Decide one by one',
+      }));
+    for (const other of agreed ? others : []) {
+      await fixWith(outbox, other, {jobId});
+    }
+  };
+
   const submit = async body => {
     await outbox.revise(write.key, stepsFor(body), {replacing});
     onClose();
     showToast('Fixed, and back in the queue');
+    showingFailure(() => bringAlong(body.jobId));
   };
 
   return (
@@ -69,7 +102,7 @@ export const FixSheet = ({group, onClose}) => {
         />
       )}
       {paths.map(path => (
-        <FixField key={path} name={path} kind={OPERATIONS[step.op].kind} />
+        <FixField key={path} name={path} mayStandAlone={mayHaveNoJob(step)} />
       ))}
     </FormSheet>
   );

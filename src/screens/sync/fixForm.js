@@ -2,6 +2,7 @@
 // `tables` are always those that the step would meet now.
 import {isUnpaid} from '~domain/invoicing';
 import {OPERATIONS} from '~domain/operations';
+import {fieldRefusal} from '~domain/refusals';
 import {createStep} from '~utils/steps';
 import {WRITE_FIELDS} from './writeFields';
 
@@ -117,6 +118,35 @@ const relink = (other, before, after) => {
   };
 };
 
+// No screen shows a photo, file or note that has neither a job nor a customer.
+export const mayHaveNoJob = ({op, body}) =>
+  !!body.expense || ['expenses', 'timeEntries'].includes(OPERATIONS[op].kind);
+
+const demandHome = step => {
+  const {jobId, customerId} = step.body;
+  if (
+    step.op === 'documents.create' &&
+    !(jobId || customerId || mayHaveNoJob(step))
+  ) {
+    throw fieldRefusal('jobId', 'Choose the job to keep it with.');
+  }
+};
+
+// The other hours, receipts and photos that were refused because the same job has gone.
+export const strandedWith = (group, refused) => {
+  const lostJobOf = ({write}) => {
+    const {op, body} = refusedStepOf(write);
+    return op in WAYS_OUT && write.refusal.code === 'not_found' && body.jobId;
+  };
+  const jobId = lostJobOf(group);
+  return refused.filter(
+    other =>
+      jobId &&
+      other.write.key !== group.write.key &&
+      lostJobOf(other) === jobId,
+  );
+};
+
 export const fixFormOf = ({write, dependents}, tables) => {
   const step = refusedStepOf(write);
   const {kind, schema, verb} = OPERATIONS[step.op];
@@ -147,10 +177,12 @@ export const fixFormOf = ({write, dependents}, tables) => {
     ),
     ...(total && {expectedTotal: total}),
   });
-  const stepsFor = body =>
-    write.steps.map(each =>
+  const stepsFor = body => {
+    demandHome({...step, body});
+    return write.steps.map(each =>
       each === step ? {...step, body} : relink(each, step.body, body),
     );
+  };
   return {
     paths,
     initialValues,
@@ -160,4 +192,14 @@ export const fixFormOf = ({write, dependents}, tables) => {
     replacing: takenIn.map(({key}) => key),
     invoice: total && record,
   };
+};
+
+// Saves the form as it opens, but for `changes`.
+export const fixWith = (outbox, group, changes) => {
+  const {initialValues, prepare, stepsFor, replacing} = fixFormOf(
+    group,
+    outbox.tablesMetBy(group.write),
+  );
+  const steps = stepsFor(prepare({...initialValues, ...changes}));
+  return outbox.revise(group.write.key, steps, {replacing});
 };

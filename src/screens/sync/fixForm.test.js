@@ -8,7 +8,7 @@ import {
 } from '../../../testing/device';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {actionStep, createStep, updateStep} from '~utils/steps';
-import {fixFormOf, newDraftSteps, remedyFor} from './fixForm';
+import {fixWith, newDraftSteps, remedyFor, strandedWith} from './fixForm';
 import {wordsFor, writesAsText} from './wording';
 
 let site;
@@ -47,15 +47,7 @@ const refused = async (writes, meanwhile) => {
 };
 
 const fix = async (group, typed) => {
-  const {initialValues, prepare, stepsFor, replacing} = fixFormOf(
-    group,
-    group.tables,
-  );
-  await phone.outbox.revise(
-    group.write.key,
-    stepsFor(prepare({...initialValues, ...typed})),
-    {replacing},
-  );
+  await fixWith(phone.outbox, group, typed);
   await synced(phone);
   expect(queueOn(phone).refused).toEqual([]);
 };
@@ -195,4 +187,25 @@ test('the caption of a photo that was deleted is in the copy', async () => {
   expect(writesAsText([write], 'Unsent')).toMatch(
     /Caption: Cracked flue\s+Label: Before/,
   );
+});
+
+test("a deleted job's work moves together, and a note is never left with no job", async () => {
+  const other = await newJob(owner);
+  const note = body =>
+    createStep('documents', {kind: 'note', jobId: job.id, body});
+  const group = await refused(
+    [
+      note('Valve seized'),
+      note('Valve freed'),
+      createStep('timeEntries', {jobId: job.id, ...hour('09', 14)}),
+    ],
+    () => owner.delete(`/jobs/${job.id}`),
+  );
+  expect(() => fixWith(phone.outbox, group, {})).toThrow('Choose the job');
+  for (const each of strandedWith(group, queueOn(phone).refused)) {
+    await fixWith(phone.outbox, each, {jobId: other.id});
+  }
+  await fix(group, {jobId: other.id});
+  expect(await itemsOf(`/documents?jobId=${other.id}`)).toHaveLength(2);
+  expect(await itemsOf(`/time-entries?jobId=${other.id}`)).toHaveLength(1);
 });

@@ -59,7 +59,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
   const {write, dependents} = group;
   const {title, savedAt, details} = wordsFor(write, tables);
   const met = outbox.tablesMetBy(write);
-  const remedy = !readOnly && remedyFor(write, met);
+  const remedy = remedyFor(write, met);
   const behind = titlesOf(dependents, tables)
     .map(line => `• ${line}`)
     .join('\n');
@@ -125,7 +125,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
       )}
       {!remedy && <ShareCopyButton writes={[write, ...dependents]} />}
       <Row wrap>
-        {remedy && (
+        {remedy && !readOnly && (
           <Button
             grow
             variant="main"
