@@ -47,6 +47,7 @@ export const RemoveSheet = ({person, onClose}) => {
       subtitle={person.name}
       initialValues={{heir: NOBODY.value}}
       submitLabel={action}
+      submitVariant="danger"
       onSubmit={submit}
       onClose={onClose}>
       <Text>{effect}</Text>
