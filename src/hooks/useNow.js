@@ -6,19 +6,40 @@ import {useDevice} from './useDevice';
 import {useBusiness} from './useRecords';
 import {useWatched} from './useWatched';
 
+const tickers = new Map();
+
+const startTicker = everyMs => {
+  const listeners = new Set();
+  const tick = () => listeners.forEach(listener => listener());
+  const timer = setInterval(tick, everyMs);
+  const foreground = AppState.addEventListener('change', tick);
+  const stop = () => {
+    clearInterval(timer);
+    foreground?.remove();
+    tickers.delete(everyMs);
+  };
+  return tickers.set(everyMs, {listeners, stop}).get(everyMs);
+};
+
+// One timer for each pace, so that everything on screen turns over in the same frame.
+const onTick = (everyMs, listener) => {
+  const {listeners, stop} = tickers.get(everyMs) ?? startTicker(everyMs);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (!listeners.size) {
+      stop();
+    }
+  };
+};
+
 // Renders again only when `select(now)` gives something new.
 export const useClock = (select, everyMs = 5000) => {
   const {now, store} = useDevice();
   const subscribe = useCallback(
     listener => {
-      const timer = setInterval(listener, everyMs);
-      const foreground = AppState.addEventListener('change', listener);
-      const unsubscribe = store.subscribe(listener);
-      return () => {
-        clearInterval(timer);
-        foreground?.remove();
-        unsubscribe();
-      };
+      const stops = [onTick(everyMs, listener), store.subscribe(listener)];
+      return () => stops.forEach(stop => stop());
     },
     [store, everyMs],
   );
