@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {currentStop, likelyFinishOf, standingOfVisit} from './attendance.js';
+import {
+  currentStop,
+  likelyFinishOf,
+  standingOfVisit,
+  stopsToMake,
+} from './attendance.js';
 
 const at = (time, day = '09') => `2027-03-${day}T${time}:00.000Z`;
 const visit = {
@@ -32,11 +37,43 @@ test('a visit stands by the time that its assignee has clocked on the job', () =
     ['11:00', 'scheduled', [], 'missed'],
   ]) {
     assert.equal(
-      standingOfVisit(visit, {status}, entries, at(now)),
+      standingOfVisit(
+        visit,
+        {job: {status}, entries, visits: [visit]},
+        at(now),
+      ),
       expected,
       `${status} at ${now}`,
     );
   }
+});
+
+test('time counts for the nearer of two visits, and a forgotten clock for neither', () => {
+  const visits = [visit, {...visit, startAt: at('12:00'), endAt: at('14:00')}];
+  const job = {status: 'in_progress'};
+  const standings = (now, ...entries) =>
+    visits.map(each => standingOfVisit(each, {job, entries, visits}, at(now)));
+  const morning = entry('09:00', '11:10');
+  assert.deepEqual(standings('12:30', morning), ['done', 'late']);
+  assert.deepEqual(standings('12:30', morning, entry('12:00')), [
+    'done',
+    'onSite',
+  ]);
+  assert.deepEqual(
+    standings('09:30', {...entry('09:00'), startAt: at('13:00', '08')}),
+    ['late', 'ahead'],
+  );
+});
+
+test('someone running behind keeps the visit whose time has passed', () => {
+  const done = {visit: {startAt: at('07:00')}, standing: 'done'};
+  const passed = {visit, standing: 'missed'};
+  const next = {visit: {startAt: at('12:00')}, standing: 'ahead'};
+  const day = [done, passed, next];
+  assert.deepEqual(stopsToMake(day, at('11:15')), [passed, next]);
+  assert.equal(currentStop(day, at('11:15')), passed);
+  assert.equal(currentStop([passed, next], at('11:15')), next);
+  assert.deepEqual(stopsToMake([done, passed], at('13:01')), []);
 });
 
 test('the current stop starts within the hour, and one not yet visited comes first', () => {

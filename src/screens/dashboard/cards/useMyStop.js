@@ -1,5 +1,5 @@
 // The job that the member is on or goes to next, and the rest of their day.
-import {isOver} from '~domain/attendance';
+import {stopsToMake} from '~domain/attendance';
 import {isOpenJob} from '~domain/jobStatus';
 import {byStart} from '~domain/schedule/wallTime';
 import {useAccount} from '~hooks/useAccount';
@@ -12,11 +12,15 @@ export const useMyStop = () => {
   const jobs = useTable('jobs');
   const visits = useRelated('visits', 'assigneeId', memberId);
   const {today, tomorrow, now} = clocking.stops;
-  const ahead = today.filter(stop => !isOver(stop));
+  const ahead = stopsToMake(today, now);
 
   const clockedStop = () => {
     const job = jobs.get(clocking.running?.jobId);
-    return job && (ahead.find(stop => stop.job === job) ?? {job});
+    const there = ahead.filter(stop => stop.job === job);
+    return (
+      job &&
+      (there.find(stop => stop.standing === 'onSite') ?? there[0] ?? {job})
+    );
   };
   // The office has the schedule card for other days.
   const laterStop = () => {
