@@ -12,12 +12,20 @@ const closedAt = (entry, now) =>
     ? entry
     : {...entry, endAt: now > entry.startAt ? now : entry.startAt};
 
-const lineOf = (entry, ms) => ({entry, minutes: Math.round(ms / MINUTE_MS)});
+export const minutesOf = ({startAt, endAt}) =>
+  Math.round(msBetween(startAt, endAt) / MINUTE_MS);
+
+// A `partial` line is one day's share of an entry that crosses midnight.
+const lineOf = (entry, whole, part = whole) => ({
+  entry,
+  minutes: minutesOf(part),
+  partial: part.startAt !== whole.startAt || part.endAt !== whole.endAt,
+});
 
 const dayFrom = (id, lines) => ({id, lines, minutes: minutesIn(lines)});
 
-// The days that have time, in the week from Monday `first`. An entry that crosses
-// midnight has a line on both days.
+// The days that have time in the week from Monday `first`, the latest first. An entry
+// that crosses midnight has a line on both days.
 export const weekSheetOf = (entries, first, zone, now) => {
   const {start, end} = spanOfDays(first, addDays(first, 6), zone);
   const inWeek = entries
@@ -27,12 +35,14 @@ export const weekSheetOf = (entries, first, zone, now) => {
     .map(day => {
       const span = spanOfDays(day, day, zone);
       const lines = inWeek.flatMap(entry => {
-        const part = partWithin(closedAt(entry, now), span);
-        return part ? lineOf(entry, part.ms) : [];
+        const whole = closedAt(entry, now);
+        const part = partWithin(whole, span);
+        return part ? lineOf(entry, whole, part) : [];
       });
       return dayFrom(day, lines);
     })
-    .filter(day => day.lines.length);
+    .filter(day => day.lines.length)
+    .reverse();
 };
 
 // Whole entries under the day on which they began, the latest day first.
@@ -40,14 +50,35 @@ export const jobSheetOf = (entries, zone, now) => {
   const days = new Map();
   for (const entry of [...entries].sort(byStart)) {
     const day = dayOf(entry.startAt, zone);
-    const ms = msBetween(entry.startAt, closedAt(entry, now).endAt);
-    days.set(day, [...(days.get(day) ?? []), lineOf(entry, ms)]);
+    const line = lineOf(entry, closedAt(entry, now));
+    days.set(day, [...(days.get(day) ?? []), line]);
   }
   return [...days].map(([day, lines]) => dayFrom(day, lines)).reverse();
 };
 
+// Another entry of the same person that shares time with this one. A form holds
+// whole minutes and a tap does not, so less than a minute is let pass.
+export const doubledEntryOf = (entry, others, now) => {
+  const {startAt: start, endAt: end} = closedAt(entry, now);
+  return others.find(
+    other =>
+      other.id !== entry.id &&
+      other.memberId === entry.memberId &&
+      partWithin(closedAt(other, now), {start, end})?.ms >= MINUTE_MS,
+  );
+};
+
 export const durationText = minutes =>
-  `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')} min`;
+  minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')} min`;
+
+// With its seconds, so that a cost can be checked against it.
+export const exactDurationText = ms => {
+  const seconds = Math.round(ms / 1000);
+  const rest = seconds % 60;
+  return durationText((seconds - rest) / 60) + (rest ? ` ${rest} s` : '');
+};
 
 export const stopwatchText = ms => {
   const seconds = Math.max(0, Math.floor(ms / 1000));

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {
+  doubledEntryOf,
   durationText,
+  exactDurationText,
   jobSheetOf,
   stopwatchText,
   weekSheetOf,
@@ -18,8 +20,8 @@ test('a night on which the clocks go back has 9 hours, split at midnight', () =>
     endAt: '2026-11-01T11:00:00.000Z',
   };
   assert.deepEqual(byDay(weekSheetOf([night], '2026-10-26', ZONE, NOW)), [
-    ['2026-10-31', '2 h 00 min'],
     ['2026-11-01', '7 h 00 min'],
+    ['2026-10-31', '2 h 00 min'],
   ]);
   assert.deepEqual(byDay(jobSheetOf([night], ZONE, NOW)), [
     ['2026-10-31', '9 h 00 min'],
@@ -32,8 +34,38 @@ test('a running clock counts up to now, in each week that it touches', () => {
     ['2026-10-26', '2026-11-02', '2026-11-09'].map(week =>
       byDay(weekSheetOf(running, week, ZONE, NOW)),
     ),
-    [[['2026-11-01', '0 h 45 min']], [['2026-11-02', '1 h 30 min']], []],
+    [[['2026-11-01', '45 min']], [['2026-11-02', '1 h 30 min']], []],
   );
+});
+
+test("an entry doubles the same person's time from a minute of overlap", () => {
+  const entry = (id, start, end, memberId = 'sam') => ({
+    id,
+    memberId,
+    startAt: `2026-11-02T${start}.000Z`,
+    endAt: end && `2026-11-02T${end}.000Z`,
+  });
+  const others = [
+    entry('tapped', '01:00:00', '02:00:40'),
+    entry('kims', '02:00:00', '04:00:00', 'kim'),
+    entry('running', '05:00:00', null),
+  ];
+  assert.deepEqual(
+    [
+      entry('new', '02:00:00', '05:00:00'),
+      entry('tapped', '00:30:00', '02:00:00'),
+      entry('new', '01:59:00', '03:00:00'),
+      entry('new', '05:30:00', '06:00:00'),
+    ].map(each => doubledEntryOf(each, others, NOW)?.id),
+    [undefined, undefined, 'tapped', 'running'],
+  );
+});
+
+test('an exact length shows its seconds', () => {
+  assert.deepEqual([5549000, 3599700].map(exactDurationText), [
+    '1 h 32 min 29 s',
+    '1 h 00 min',
+  ]);
 });
 
 test('the stopwatch goes past a day, and never below zero', () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
 import {toInstant} from '../domain/calendar.js';
 import {newMember, newOwner} from '../testing/api.js';
+import {answer} from '../testing/billingScreens.js';
 import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
 import {
   bookedJob,
@@ -107,6 +108,13 @@ test("a manager reviews, adds, edits and deletes anyone's time", async () => {
   await see(card(page, 'Week total'), '20 h 30 min');
 
   await button(page, /Over 16 h/).tap();
+  await input(page, 'Day finished').fill('2027-03-09');
+  await input(page, 'Time finished').fill('08:00');
+  await see(page, '29 h 00 min');
+  await button(page, 'Save').tap();
+  await see(page, 'It overlaps General time (7:00 – 8:30 AM)');
+  await answer(page, 'Cancel');
+  await input(page, 'Day finished').fill('2027-03-08');
   await input(page, 'Time finished').fill('11:00');
   await button(page, 'Save').tap();
   await see(card(page, 'Week total'), /^9 h 30 min/);

@@ -74,9 +74,8 @@ export const ClockCard = ({button = true, week = true}) => {
               <Text variant="subheading">Not clocked in</Text>
               {allowed && (
                 <Text variant="small" color="muted">
-                  {current
-                    ? `Next: ${current.job.title}`
-                    : 'Starts as general time'}
+                  {button ? 'Starts' : 'Clock in starts'}
+                  {current ? ` on ${current.job.title}` : ' as general time'}
                 </Text>
               )}
             </>

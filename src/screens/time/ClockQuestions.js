@@ -4,19 +4,17 @@ import {DeviceEventEmitter} from 'react-native';
 import {useJobOptions} from '~components/jobs/useJobOptions';
 import {
   Button,
-  DateField,
   FormSheet,
   PickerPanel,
-  Row,
   showingFailure,
   Text,
-  TimeField,
 } from '~components/kit';
 import {isOpenJob} from '~domain/jobStatus';
 import {dayText, startText, timesText} from '~domain/schedule/wording';
 import {dayOf} from '~domain/calendar';
 import {useDevice} from '~hooks/useDevice';
 import {useBusiness} from '~hooks/useRecords';
+import {DayAndTime} from './DayAndTime';
 import {
   endValues,
   finishSchema,
@@ -24,7 +22,7 @@ import {
   refuseImpossible,
 } from './timeEntryForm';
 import {CLOCK_QUESTION, useClocking} from './useClocking';
-import {GENERAL_TIME} from './workName';
+import {GENERAL_TIME} from './wording';
 
 const JobQuestion = ({onClose}) => {
   const {running, current, stops, clockIn, changeJob} = useClocking();
@@ -90,15 +88,8 @@ const FinishQuestion = ({onClose}) => {
           ? 'Your visit was due to end at this time. Change it if you worked longer.'
           : 'This is 8 hours after you clocked in. Change it to when you stopped.'}
       </Text>
-      <Row align="flex-start" gap={12}>
-        <DateField grow name="endDay" label="Day finished" />
-        <TimeField grow name="endTime" label="Time finished" />
-      </Row>
-      <Button
-        variant="link"
-        label="I finished just now"
-        onPress={() => finish(now())}
-      />
+      <DayAndTime side="end" />
+      <Button variant="link" label="I finished just now" onPress={finish} />
     </FormSheet>
   );
 };

@@ -79,7 +79,7 @@ export const JobTimeTab = ({job}) => {
           <TimeDayCard
             day={day}
             now={now}
-            titleOf={entry => people.get(entry.memberId).name}
+            wordsOf={entry => ({title: people.get(entry.memberId).name})}
           />
         )}
         empty={

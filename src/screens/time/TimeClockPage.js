@@ -18,7 +18,8 @@ import {
   Text,
   ValueLine,
 } from '~components/kit';
-import {addDays, formatDay, startOfWeek} from '~domain/calendar';
+import {addDays, startOfWeek} from '~domain/calendar';
+import {weekText} from '~domain/schedule/wording';
 import {durationText, minutesIn} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
@@ -29,7 +30,7 @@ import {QuietWhileHidden} from '~hooks/useWatched';
 import {ClockCard} from './ClockCard';
 import {TimeDayCard} from './TimeDayCard';
 import {useWeekSheet} from './useWeekSheet';
-import {workName} from './workName';
+import {workName} from './wording';
 
 const EVERYONE = 'everyone';
 
@@ -53,16 +54,24 @@ const Timesheet = ({navigation, route}) => {
   const office = can('manageTeam');
   // Both live in the route, so that a plain link to the tab opens one's own week.
   const {who = me, week: chosenWeek} = route.params ?? {};
-  const thisWeek = startOfWeek(useToday());
+  const today = useToday();
+  const thisWeek = startOfWeek(today);
   const week = Date.parse(chosenWeek) ? startOfWeek(chosenWeek) : thisWeek;
   const memberId = office ? (who === EVERYONE ? undefined : who) : me;
   const {days, now, complete, error, retry} = useWeekSheet(week, memberId);
 
   const step = count => navigation.setParams({week: addDays(week, count)});
-  const titleOf = entry =>
-    [!memberId && people.get(entry.memberId).name, workName(entry.jobId, jobs)]
-      .filter(Boolean)
-      .join(' · ');
+  const wordsOf = entry => {
+    const work = workName(entry.jobId, jobs);
+    return memberId
+      ? {title: work}
+      : {title: people.get(entry.memberId).name, detail: work};
+  };
+  const addTime = () =>
+    navigation.navigate('TimeEntryForm', {
+      ...(memberId && {memberId}),
+      ...(week < thisWeek && {day: week}),
+    });
 
   const header = (
     <>
@@ -90,9 +99,7 @@ const Timesheet = ({navigation, route}) => {
           />
           <Stack grow gap={0}>
             <Text variant="small" color="muted" align="center">
-              {week === thisWeek
-                ? 'This week'
-                : `${formatDay(week, 'MMM D')} – ${formatDay(addDays(week, 6))}`}
+              {week === thisWeek ? 'This week' : weekText(week, today)}
             </Text>
             <Text variant="title" align="center">
               {complete ? durationText(minutesIn(days)) : '–'}
@@ -124,21 +131,14 @@ const Timesheet = ({navigation, route}) => {
       scroll={false}
       actions={
         canChange('work') && (
-          <HeaderButton
-            main
-            icon={Plus}
-            label="Add time"
-            onPress={() =>
-              navigation.navigate('TimeEntryForm', memberId && {memberId})
-            }
-          />
+          <HeaderButton main icon={Plus} label="Add time" onPress={addTime} />
         )
       }>
       <List
         data={days}
         header={header}
         onRefresh={refresh}
-        renderRow={day => <TimeDayCard {...{day, titleOf, now}} />}
+        renderRow={day => <TimeDayCard {...{day, wordsOf, now}} />}
         empty={
           complete ? (
             <BlankState

@@ -3,14 +3,15 @@ import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
 import {Pill, Row, Text, TitledCard, Touch, UnsentPill} from '~components/kit';
 import {LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
-import {dayText, startText, timesText} from '~domain/schedule/wording';
+import {dayText} from '~domain/schedule/wording';
 import {durationText} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent} from '~hooks/useRecords';
 import {paint} from '~theme';
+import {entryTimesText} from './wording';
 
-const EntryLine = ({entry, minutes, title, now}) => {
+const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
   const {fontScale} = useLayout();
@@ -28,11 +29,10 @@ const EntryLine = ({entry, minutes, title, now}) => {
         </Title>
         <Text variant="strong">{durationText(minutes)}</Text>
       </Row>
+      {!!detail && <Text variant="small">{detail}</Text>}
       <Row wrap gap={6}>
         <Text variant="small" color="muted">
-          {entry.endAt
-            ? timesText(entry, business.timeZone)
-            : `Since ${startText(entry.startAt, business.timeZone)}`}
+          {entryTimesText(entry, business.timeZone, {withDay: partial})}
         </Text>
         {!entry.endAt && <Pill label="Running" tone="success" />}
         {(doubtful || entry.flagged) && (
@@ -52,7 +52,8 @@ const EntryLine = ({entry, minutes, title, now}) => {
   );
 };
 
-export const TimeDayCard = ({day, titleOf, now}) => (
+// `wordsOf(entry)` gives a line's `title`, and perhaps its `detail`.
+export const TimeDayCard = ({day, wordsOf, now}) => (
   <TitledCard
     title={dayText(day.id)}
     right={<Text variant="strong">{durationText(day.minutes)}</Text>}>
@@ -60,7 +61,7 @@ export const TimeDayCard = ({day, titleOf, now}) => (
       <EntryLine
         key={line.entry.id}
         {...line}
-        title={titleOf(line.entry)}
+        {...wordsOf(line.entry)}
         now={now}
       />
     ))}

@@ -5,19 +5,17 @@ import {
   Banner,
   Button,
   confirmAction,
-  DateField,
   ErrorState,
   FormPage,
   LoadingState,
   Page,
   PickerField,
-  Row,
   showToast,
   SwitchField,
   TextField,
-  TimeField,
 } from '~components/kit';
-import {LONG_SHIFT_HOURS} from '~domain/labor';
+import {isLongShift, LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
+import {doubledEntryOf, durationText, minutesOf} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';
@@ -25,17 +23,63 @@ import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {usePeople} from '~hooks/usePeople';
 import {useSave} from '~hooks/useSave';
 import {createStep, deleteStep, editStep} from '~utils/steps';
+import {DayAndTime} from './DayAndTime';
 import {
   entryFormSchema,
   entryFrom,
   entryValues,
+  finishedEntryFrom,
   refuseImpossible,
 } from './timeEntryForm';
-import {GENERAL_TIME} from './workName';
+import {entryTimesText, GENERAL_TIME, workName} from './wording';
 
-const EntryForm = ({entry, navigation}) => {
+const EntryTimes = ({form, entry, running}) => {
   const {business, can} = useAccount();
   const {now} = useDevice();
+  const {values, setFieldValue} = form;
+  const finished = finishedEntryFrom(values, business.timeZone, entry);
+  const long = finished
+    ? isLongShift(finished.startAt, finished.endAt)
+    : running && needsReview(entry, now());
+  const hint = finished
+    ? durationText(minutesOf(finished))
+    : running && 'Empty while the clock runs';
+  return (
+    <>
+      <DayAndTime
+        side="start"
+        onDayChange={day =>
+          values.endDay === values.startDay && setFieldValue('endDay', day)
+        }
+      />
+      <DayAndTime side="end" clearable={running} hint={hint || undefined} />
+      {long && !values.reviewed && (
+        <Banner
+          message={`This shift is over ${LONG_SHIFT_HOURS} hours. Check its times.`}
+        />
+      )}
+      {long && finished && can('manageTeam') && (
+        <SwitchField
+          name="reviewed"
+          label="These hours are right"
+          hint="Takes the shift off Needs attention"
+        />
+      )}
+    </>
+  );
+};
+
+const agreeToDouble = (other, jobs, zone) =>
+  confirmAction({
+    tone: 'warning',
+    title: 'This time is already recorded',
+    message: `It overlaps ${workName(other.jobId, jobs)} (${entryTimesText(other, zone)}). Both entries would count in the hours and the labor cost.`,
+    action: 'Save anyway',
+  });
+
+const EntryForm = ({entry, day, navigation}) => {
+  const {business, can} = useAccount();
+  const {now, view} = useDevice();
   const people = usePeople();
   const today = useToday();
   const save = useSave();
@@ -44,8 +88,17 @@ const EntryForm = ({entry, navigation}) => {
 
   const submit = async values => {
     const body = entryFrom(values, business.timeZone, entry);
-    if (body.startAt !== entry.startAt || body.endAt !== entry.endAt) {
+    const changes = field => body[field] !== entry[field];
+    const retimed = changes('startAt') || changes('endAt');
+    if (retimed) {
       refuseImpossible(body, now());
+    }
+    const {timeEntries, jobs} = view.get().tables;
+    const doubled =
+      (retimed || changes('memberId')) &&
+      doubledEntryOf({...entry, ...body}, timeEntries.all, now());
+    if (doubled && !(await agreeToDouble(doubled, jobs, business.timeZone))) {
+      return;
     }
     await save(
       entry.id
@@ -75,16 +128,11 @@ const EntryForm = ({entry, navigation}) => {
   return (
     <FormPage
       title={entry.id ? 'Edit time' : 'Add time'}
-      initialValues={entryValues(entry, business.timeZone, today)}
+      initialValues={entryValues(entry, business.timeZone, day ?? today)}
       schema={entryFormSchema(running)}
       onSubmit={submit}>
       {form => (
         <>
-          {entry.flagged && (
-            <Banner
-              message={`This shift is over ${LONG_SHIFT_HOURS} hours. Check its times.`}
-            />
-          )}
           {office && (
             <PickerField
               name="memberId"
@@ -98,36 +146,8 @@ const EntryForm = ({entry, navigation}) => {
             />
           )}
           <JobPickerField none={GENERAL_TIME} />
-          <Row align="flex-start" gap={12}>
-            <DateField
-              grow
-              name="startDay"
-              label="Day started"
-              onChange={day =>
-                form.values.endDay === form.values.startDay &&
-                form.setFieldValue('endDay', day)
-              }
-            />
-            <TimeField grow name="startTime" label="Time started" />
-          </Row>
-          <Row align="flex-start" gap={12}>
-            <DateField grow name="endDay" label="Day finished" />
-            <TimeField
-              grow
-              name="endTime"
-              label="Time finished"
-              clearable={running}
-              hint={running ? 'Empty while the clock runs' : undefined}
-            />
-          </Row>
+          <EntryTimes {...{form, entry, running}} />
           <TextField name="note" label="Note" multiline />
-          {office && entry.flagged && (
-            <SwitchField
-              name="reviewed"
-              label="These hours are right"
-              hint="Takes the shift off Needs attention"
-            />
-          )}
           {!!entry.id && (
             <Button
               variant="dangerOutline"
@@ -143,7 +163,7 @@ const EntryForm = ({entry, navigation}) => {
 
 export const TimeEntryPage = ({route, navigation}) => {
   const account = useAccount();
-  const {id, jobId, memberId = account.memberId} = route.params ?? {};
+  const {id, jobId, day, memberId = account.memberId} = route.params ?? {};
   const {record, loading, error, retry} = useRecordOrFetch('timeEntries', id);
   // The entry as it was when the form opened, so that only the user's changes are sent.
   const [opened, setOpened] = useState(id ? record : {memberId, jobId});
@@ -152,7 +172,7 @@ export const TimeEntryPage = ({route, navigation}) => {
   }
 
   return opened ? (
-    <EntryForm entry={opened} navigation={navigation} />
+    <EntryForm entry={opened} day={day} navigation={navigation} />
   ) : (
     <Page title="Edit time">
       {loading ? (

@@ -63,6 +63,14 @@ export const entryFrom = (
   endAt: endTime ? instantOf(endDay, endTime, zone, original.endAt) : null,
 });
 
+// The entry that the form holds so far, once it has a start and an end after it.
+export const finishedEntryFrom = (values, zone, original) => {
+  const {startDay, startTime, endDay} = values;
+  const entry =
+    startDay && startTime && endDay && entryFrom(values, zone, original);
+  return entry && entry.endAt >= entry.startAt ? entry : null;
+};
+
 export const refuseImpossible = ({startAt, endAt}, now) => {
   checkEntryOrder({startAt, endAt}, 'endTime');
   if ((endAt ?? startAt) > now) {

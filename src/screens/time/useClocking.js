@@ -3,14 +3,14 @@ import {DeviceEventEmitter} from 'react-native';
 import {askChoice, confirmAction, showToast} from '~components/kit';
 import {currentStop, likelyFinishOf} from '~domain/attendance';
 import {MINUTE_MS, msBetween} from '~domain/calendar';
-import {durationText} from '~domain/timesheet';
+import {durationText, minutesOf} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useRelated, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
-import {workName} from './workName';
+import {workName} from './wording';
 
 // ClockQuestions draws these, so that a toast can ask one after its screen has gone.
 export const CLOCK_QUESTION = 'clockQuestion';
@@ -21,9 +21,13 @@ const CORRECTING_MINUTES = 5;
 
 const SWITCH = 'Clock out and switch';
 
+// So that a cost can be checked, to the cent, against the length that is shown.
+const toWholeSecond = instant => `${instant.slice(0, 19)}.000Z`;
+
 export const useClocking = () => {
   const {memberId, canChange} = useAccount();
-  const {now} = useDevice();
+  const device = useDevice();
+  const now = () => toWholeSecond(device.now());
   const save = useSave();
   const jobs = useTable('jobs');
   const visits = useRelated('visits', 'assigneeId', memberId);
@@ -57,11 +61,11 @@ export const useClocking = () => {
     });
   };
 
-  const finish = async endAt => {
+  const finish = async (endAt = now()) => {
     const step = stopAt(endAt);
     await save(step);
-    const ms = msBetween(running.startAt, step.body.endAt);
-    showToast(`Clocked out after ${durationText(Math.round(ms / MINUTE_MS))}`, {
+    const minutes = minutesOf({...running, ...step.body});
+    showToast(`Clocked out after ${durationText(minutes)}`, {
       action: {
         label: 'Undo',
         onPress: () => save(updateStep('timeEntries', step.id, {endAt: null})),
@@ -69,7 +73,7 @@ export const useClocking = () => {
     });
   };
 
-  const clockOut = () => (forgotten ? ask('finish') : finish(now()));
+  const clockOut = () => (forgotten ? ask('finish') : finish());
 
   const switchTo = jobId => {
     const at = now();

@@ -8,7 +8,7 @@ import {durationText} from '~domain/timesheet';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useRelated, useTable} from '~hooks/useRecords';
-import {workName} from '~screens/time/workName';
+import {workName} from '~screens/time/wording';
 
 const FOLDED_ROWS = 5;
 

@@ -6,7 +6,7 @@ import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
 import {durationText} from '~domain/timesheet';
-import {workName} from '~screens/time/workName';
+import {workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';
 
 const shortDay = day => formatDay(day, 'MMM D');

@@ -1,0 +1,17 @@
+// How a time entry is written.
+import {formatInstant} from '~domain/calendar';
+import {startText, timesText} from '~domain/schedule/wording';
+
+export const GENERAL_TIME = 'General time';
+
+// A technician keeps their time on a job that they have left.
+export const workName = (jobId, jobs) =>
+  jobId ? (jobs.get(jobId)?.title ?? 'An earlier job') : GENERAL_TIME;
+
+// "8:00 – 10:30 AM" or "Since 8:00 AM", with the first weekday if asked.
+export const entryTimesText = (entry, zone, {withDay} = {}) => {
+  const day = withDay ? formatInstant(entry.startAt, zone, 'ddd ') : '';
+  return entry.endAt
+    ? day + timesText(entry, zone)
+    : `Since ${day}${startText(entry.startAt, zone)}`;
+};
