@@ -8,7 +8,8 @@ import {
 } from '../../domain/schemas/fields.js';
 import {prepared} from '../db/prepared.js';
 import {demandActive, findCaller} from '../http/caller.js';
-import {LIST_QUERIES, listRecords} from '../records/list.js';
+import {listRecords} from '../records/list.js';
+import {LIST_QUERIES} from '../records/listFilters.js';
 import {needVisible} from '../records/sight.js';
 import {readCursor, writeCursor} from './cursor.js';
 import {logPage} from './log.js';

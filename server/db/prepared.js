@@ -5,7 +5,7 @@ import {sql} from 'kysely';
 // By their SQL: `{name, unawaited}`. Only a bounded set of texts may come here.
 export const KEPT_STATEMENTS = new Map();
 
-export const keepPrepared = (query, {unawaited = false} = {}) => {
+const keepPrepared = (query, {unawaited = false} = {}) => {
   const compiled = query.compile();
   if (!KEPT_STATEMENTS.has(compiled.sql)) {
     const name = `kept_${KEPT_STATEMENTS.size}`;
@@ -16,6 +16,13 @@ export const keepPrepared = (query, {unawaited = false} = {}) => {
 
 // Each kind of database spells this its own way.
 const ONE_VALUE = sql.val(0);
+
+const valueOf = (name, values) => {
+  if (!(name in values)) {
+    throw new Error(`A prepared statement was given no "${name}".`);
+  }
+  return values[name];
+};
 
 // `build(db)` writes each value as its name. Gives `(db, values) => rows`.
 // An `unawaited` statement may be sent without waiting for its reply: use it
@@ -28,8 +35,23 @@ export const prepared = (build, options) => {
       byDatabase.set(database, keepPrepared(build(db), options));
     }
     const compiled = byDatabase.get(database);
-    const parameters = compiled.parameters.map(name => values[name]);
+    const parameters = compiled.parameters.map(name => valueOf(name, values));
     return (await db.executeQuery({...compiled, parameters})).rows;
+  };
+};
+
+// For a statement with a few forms. Gives `(db, shape, values) => rows`.
+export const preparedByShape = build => {
+  const statements = new Map();
+  return (db, shape, values) => {
+    const key = JSON.stringify(shape);
+    if (!statements.has(key)) {
+      statements.set(
+        key,
+        prepared(builder => build(builder, shape)),
+      );
+    }
+    return statements.get(key)(db, values);
   };
 };
 

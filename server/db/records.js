@@ -2,7 +2,7 @@
 // Each kind has a table of the same name, with a column a field.
 import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
 import {isSearchable, searchTextOf} from '../../domain/search.js';
-import {prepared, preparedInsert} from './prepared.js';
+import {preparedByShape, preparedInsert} from './prepared.js';
 
 // Both databases limit how many values one statement may hold.
 const IDS_A_QUERY = 5000;
@@ -59,18 +59,13 @@ export const fetchRecords = async (kind, query) =>
 const operatorFor = wanted =>
   wanted === null ? 'is' : wanted.from ? '>=' : '=';
 
-const lookups = new Map();
-
-const lookupFor = (kind, tests) => {
-  const shape = `${kind} ${tests}`;
-  if (!lookups.has(shape)) {
-    const narrow = (query, [field, operator]) =>
-      query.where(field, operator, operator === 'is' ? null : field);
-    const build = db => tests.reduce(narrow, selectRecords(db, 'owner', kind));
-    lookups.set(shape, prepared(build));
-  }
-  return lookups.get(shape);
-};
+const lookUp = preparedByShape((db, {kind, tests}) =>
+  tests.reduce(
+    (query, [field, operator]) =>
+      query.where(field, operator, operator === 'is' ? null : field),
+    selectRecords(db, 'owner', kind),
+  ),
+);
 
 export const recordsWhere = async (db, businessId, kind, criteria = {}) => {
   const tests = [];
@@ -79,7 +74,7 @@ export const recordsWhere = async (db, businessId, kind, criteria = {}) => {
     tests.push([field, operatorFor(wanted)]);
     values[field] = wanted?.from ?? toColumn(kind, field, wanted);
   }
-  const rows = await lookupFor(kind, tests)(db, values);
+  const rows = await lookUp(db, {kind, tests}, values);
   return rows.map(row => fromRow(kind, row));
 };
 

@@ -1,5 +1,5 @@
-// `GET /openapi.json`, made from each route's `config`: its summary, and the
-// same yup schemas (`body`, `query`) that check its input.
+// `GET /openapi.json`, made from each route's `config`: its summary, its `answer`,
+// and the same yup schemas (`body`, `query`) that check its input.
 import swagger from '@fastify/swagger';
 
 const toJsonSchema = ({type, fields, innerType, meta}) => {
@@ -31,7 +31,14 @@ const ERROR = {
 };
 
 const transform = ({url, route}) => {
-  const {summary, body, query, access, status = 200} = route.config ?? {};
+  const {
+    summary,
+    body,
+    query,
+    access,
+    answer = {type: 'object'},
+    status = 200,
+  } = route.config ?? {};
   const schema = {
     hide: !summary,
     summary,
@@ -40,7 +47,10 @@ const transform = ({url, route}) => {
     ...(body && {body: toJsonSchema(body.describe())}),
     ...(query && {querystring: toJsonSchema(query.describe())}),
     response: {
-      [status]: {description: 'Done', type: status === 204 ? 'null' : 'object'},
+      [status]: {
+        description: 'Done',
+        ...(status === 204 ? {type: 'null'} : answer),
+      },
       default: ERROR,
     },
   };

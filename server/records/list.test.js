@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {newJob, newOwner} from '../../testing/api.js';
+import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
 import {startTestServer} from '../../testing/server.js';
 
 let site;
@@ -91,4 +91,64 @@ test("from and to are days in the business's zone, both included", async () => {
       .sort();
   assert.deepEqual(await on('2027-03-09'), ['evening', 'overnight']);
   assert.deepEqual(await on('2027-03-10'), ['overnight']);
+});
+
+test("a customer's visits and payments are found through their job and invoice", async () => {
+  const owner = await newOwner(site);
+  const jobs = [await newJob(owner), await newJob(owner)];
+  for (const {id: jobId} of jobs) {
+    const {id: invoiceId} = await sentInvoice(owner, jobId, 10);
+    await owner.post('/payments', {
+      invoiceId,
+      amount: 5,
+      date: '2026-03-09',
+      method: 'cash',
+    });
+    await owner.post('/visits', {
+      jobId,
+      assigneeId: owner.member.id,
+      startAt: '2027-03-09T14:00:00Z',
+      endAt: '2027-03-09T15:00:00Z',
+    });
+  }
+  for (const path of ['/visits', '/payments']) {
+    const {items} = await owner.get(`${path}?customerId=${jobs[0].customerId}`);
+    assert.deepEqual(
+      items.map(item => item.jobId),
+      [jobs[0].id],
+    );
+  }
+});
+
+test('a filter that a list lacks is refused, not ignored', async () => {
+  const owner = await newOwner(site);
+  await assert.rejects(owner.get('/payments?status=paid'), {
+    status: 422,
+    fields: {status: 'This list cannot be filtered by status.'},
+  });
+  assert.deepEqual((await owner.get('/payments?status=&_=1')).items, []);
+});
+
+test("a technician's pages follow on, and hold only their fields", async () => {
+  const owner = await newOwner(site);
+  const technician = await newMember(site, owner, 'technician');
+  const assigneeIds = [technician.member.id];
+  const jobs = [
+    await newJob(owner, {assigneeIds}),
+    await newJob(owner, {assigneeIds}),
+  ];
+  await newJob(owner);
+  const first = await technician.get('/customers?limit=1');
+  const rest = await technician.get(`/customers?cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...rest.items].map(({id}) => id).sort(),
+    jobs.map(job => job.customerId).sort(),
+  );
+  assert.deepEqual(Object.keys(first.items[0]), [
+    'id',
+    'businessId',
+    'name',
+    'phoneE164',
+    'address',
+  ]);
 });

@@ -1,7 +1,9 @@
 // List and get, for every kind of record.
 import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
 import {present} from '../../domain/permissions.js';
-import {LIST_QUERIES, listRecords} from './list.js';
+import {listRecords} from './list.js';
+import {LIST_QUERIES} from './listFilters.js';
+import {pageShape, recordShape} from './shapes.js';
 import {needVisible} from './sight.js';
 
 export const LISTED_KINDS = KIND_NAMES.filter(kind => kind !== 'business');
@@ -12,7 +14,13 @@ export const readRoutes = (app, {db}) => {
 
     app.get(
       path,
-      {config: {summary: `List each ${noun}`, query: LIST_QUERIES[kind]}},
+      {
+        config: {
+          summary: `List each ${noun}`,
+          query: LIST_QUERIES[kind],
+          answer: pageShape(kind),
+        },
+      },
       async ({caller: {member}, query}) => {
         const {records, nextCursor} = await listRecords(
           db,
@@ -20,14 +28,13 @@ export const readRoutes = (app, {db}) => {
           kind,
           query,
         );
-        const items = records.map(record => present(member, kind, record));
-        return {items, nextCursor};
+        return {items: records, nextCursor};
       },
     );
 
     app.get(
       `${path}/:id`,
-      {config: {summary: `Get one ${noun}`}},
+      {config: {summary: `Get one ${noun}`, answer: recordShape(kind)}},
       async ({caller: {member}, params}) =>
         present(member, kind, await needVisible(db, member, kind, params.id)),
     );

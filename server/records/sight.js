@@ -1,5 +1,6 @@
 // What a member may see, applied to rows. The rule itself is domain/permissions.js;
 // the SQL here only narrows a list to it, so that pages come out full.
+import {sql} from 'kysely';
 import {notFound} from '../../domain/books.js';
 import {
   isOffice,
@@ -11,7 +12,10 @@ import {Refusal} from '../../domain/refusals.js';
 import {recordById, recordsAmong, selectRecords} from '../db/records.js';
 import {recordIdFrom} from './recordId.js';
 
-const naming = member => `%${member.id}%`;
+// In a prepared statement a plain value is taken for a name.
+const RECEIPT = sql.lit('receipt');
+
+const naming = member => sql`'%' || ${member.id} || '%'`;
 
 // These ask about one row's jobs at a time, so a page costs the same in any year.
 const assigneesWhere = (eb, {businessId}, jobColumn, column) =>
@@ -40,10 +44,10 @@ const TECHNICIAN_FILTERS = {
   expenses: (eb, me) => eb('createdBy', '=', me.id),
   documents: (eb, me) =>
     eb.or([
-      eb('kind', '=', 'receipt').and('createdBy', '=', me.id),
+      eb('kind', '=', RECEIPT).and('createdBy', '=', me.id),
       eb.and([
-        eb('kind', '!=', 'receipt'),
-        eb('officeOnly', '=', 0),
+        eb('kind', '!=', RECEIPT),
+        eb('officeOnly', '=', sql.lit(0)),
         eb('createdBy', '=', me.id).or(onOwnJob(eb, me, 'documents')),
       ]),
     ]),

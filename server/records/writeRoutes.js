@@ -15,6 +15,7 @@ import {
 } from '../../domain/schemas/fields.js';
 import {write} from '../http/write.js';
 import {recordIdFrom} from './recordId.js';
+import {recordShape} from './shapes.js';
 
 const envelope = {id: idField(), updatedAt: instantField()};
 const envelopeSchema = recordOf(envelope);
@@ -79,6 +80,7 @@ export const writeRoutes = (app, server) => {
       summary: `${verb[0].toUpperCase()}${verb.slice(1)} one ${KINDS[kind].noun}`,
       body: schema?.shape({updatedAt, ...(verb === 'create' && {id})}),
       status,
+      answer: recordShape(kind),
     };
     app.route({
       method,

@@ -67,6 +67,7 @@ const TABLES = {
       'memberId! email! role! invitedBy tokenHash! expiresAt! acceptedAt',
       [],
     ),
+    indexes: ['businessId createdAt id', 'email'],
     unique: ['tokenHash'],
   },
   customers: record(
