@@ -37,14 +37,16 @@ export const searchCustomers = (customers, query) => {
 // A shorter run of digits would match the ends of strangers' numbers.
 const LOCAL_NUMBER_DIGITS = 7;
 
+export const isWholePhone = text =>
+  phoneDigitsOf(text)?.length >= LOCAL_NUMBER_DIGITS;
+
 // Those with this number, then those with this name.
 export const lookalikesOf = (customers, {name, phone}) => {
-  const digits = phoneDigitsOf(phone) ?? '';
+  const digits = phoneDigitsOf(phone);
   const key = keyOf(name);
-  const samePhone =
-    digits.length < LOCAL_NUMBER_DIGITS
-      ? []
-      : customers.filter(customer => customer.phoneE164?.endsWith(digits));
+  const samePhone = isWholePhone(phone)
+    ? customers.filter(customer => customer.phoneE164?.endsWith(digits))
+    : [];
   const sameName = customers.filter(customer => nameKey(customer) === key);
   return [...new Set([...samePhone, ...sameName])];
 };

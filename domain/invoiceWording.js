@@ -1,10 +1,30 @@
 // An invoice's words, the same on the screen, in the PDF and in the email.
 import {formatDay} from './calendar.js';
-import {PAYMENT_METHOD_NAMES} from './invoicing.js';
+import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
 import {formatPhone} from './phoneNumbers.js';
 
 export const invoiceTitle = invoice =>
   invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
+
+export const amountWordsOf = (invoice, money) =>
+  isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total);
+
+export const replacementNoteOf = ({frozen}) =>
+  frozen?.replaces && `This replaces ${frozen.replaces}, which is void.`;
+
+// A draft's dates are not known until it is sent, unless they were chosen.
+export const dateWordsOf = ({invoice, business}) => {
+  const {issueDate, dueDate, dueDateChosen} = invoice;
+  if (issueDate) {
+    return {issued: formatDay(issueDate), due: formatDay(dueDate)};
+  }
+  const issued = 'When sent';
+  const days = business.paymentTermsDays;
+  const byTerms = days
+    ? `${days} ${days === 1 ? 'day' : 'days'} later`
+    : issued;
+  return {issued, due: dueDateChosen ? formatDay(dueDate) : byTerms};
+};
 
 export const businessDetailsOf = ({business}) =>
   [

@@ -1,5 +1,6 @@
 // A job's states, and what is left to bill on it.
-import {isBilled, isUnpaid} from './invoicing.js';
+import {isBilled, isUnpaid, leftToBill} from './invoicing.js';
+import {isPositive} from './money.js';
 
 export const JOB_STATUS_NAMES = {
   lead: 'Lead',
@@ -28,6 +29,16 @@ export const isToBeInvoiced = (job, invoices) =>
   job.status === 'completed' &&
   !job.noInvoiceNeeded &&
   !invoices.some(isBilled);
+
+// Also a job that has had only a deposit. An invoice sent after completion is
+// taken as the last, even when it is under the quote.
+export const hasMoreToBill = (job, invoices) =>
+  isToBeInvoiced(job, invoices) ||
+  (isToBeInvoiced(
+    job,
+    invoices.filter(({sentAt}) => sentAt >= job.completedAt),
+  ) &&
+    isPositive(leftToBill(job, invoices)));
 
 // Nothing is left to do, to send or to collect.
 export const isSettled = (job, invoices) =>

@@ -21,6 +21,7 @@ import {
   see,
   seeNo,
 } from '../testing/browser.js';
+import {openTab} from '../testing/jobScreens.js';
 import {mailsTo} from '../testing/mailbox.js';
 import {pdfText} from '../testing/pdfText.js';
 import {startSmtpListener} from '../testing/smtpListener.js';
@@ -53,6 +54,7 @@ test('the editor reads numbers as typed, adds up to the cent and keeps its dates
   await button(page, /^Job/).tap();
   await page.getByRole('radio', {name: /Water heater swap/}).tap();
   await seeTotals(page, {Subtotal: '$900.00'});
+  await see(page, 'Billed to Dana Ruiz.');
 
   await input(page, 'Tax rate (%)').fill('25');
   for (const [qty, price, lineTotal] of [
@@ -77,6 +79,8 @@ test('the editor reads numbers as typed, adds up to the cent and keeps its dates
   await button(page, 'Add a line').tap();
   await fillLine(page, 3, ['Washer', '0', '11.11']);
   await button(page, 'Remove line 1').tap();
+  await button(page, 'Remove line 1').tap();
+  await button(page, 'Undo').tap();
   await input(page, 'Due date').fill('2026-03-01');
   await button(page, 'Save draft').tap();
   await see(lineCard(page, 2), 'The quantity must be more than 0.');
@@ -127,15 +131,32 @@ test('a deposit is emailed, again after it bounces, and the next invoice starts 
   assert.equal((await owner.get(`/customers/${job.customerId}`)).email, right);
 
   await button(page, 'Back').tap();
-  await button(page, 'New invoice').tap();
+  await openTab(page, 'Overview');
+  for (const move of ['Mark scheduled', 'Start job', 'Complete job']) {
+    await button(page, move).tap();
+  }
+  await answer(page, 'Complete');
+  await see(page, '$700.00 left to invoice · $330.00 unpaid');
+  await pay(owner, await invoiceReaches(owner, {number: 'INV-0001'}), 330);
+  await button(page, 'Invoice the rest').tap();
   await see(page, '$300.00 of the $1,000.00 quote is already invoiced');
   await markSent(page);
-  await invoiceReaches(owner, {number: 'INV-0002', subtotal: '700.00'});
+  await page.getByRole('heading', {name: 'INV-0002'}).waitFor();
+  await button(page, 'Back').tap();
+  await see(page, '$770.00 unpaid');
+  await recordPayment(page, '770');
+  await invoiceReaches(owner, {
+    number: 'INV-0002',
+    subtotal: '700.00',
+    status: 'paid',
+  });
 });
 
 test('Void and correct moves what was paid, and logs what is deleted', async () => {
   const owner = await newOwner(rig.site);
-  const invoice = await sentInvoice(owner, (await newJob(owner)).id, 500);
+  const invoice = await sentInvoice(owner, (await newJob(owner)).id, 500, {
+    dueDate: '2099-01-01',
+  });
   await pay(owner, invoice, 450);
   await sentInvoice(owner, invoice.jobId, 30);
   const page = await rig.openAs(owner);
@@ -146,7 +167,11 @@ test('Void and correct moves what was paid, and logs what is deleted', async () 
   await markSent(page);
   await answer(page, 'Move $400.00');
   await page.getByRole('heading', {name: 'INV-0003'}).waitFor();
-  await invoiceReaches(owner, {number: 'INV-0003', status: 'paid'});
+  await invoiceReaches(owner, {
+    number: 'INV-0003',
+    status: 'paid',
+    dueDate: '2099-01-01',
+  });
 
   await page.goto(`invoices/${invoice.id}`);
   await see(page, 'It is corrected by INV-0003.');
@@ -176,6 +201,18 @@ test('Void and correct moves what was paid, and logs what is deleted', async () 
   await answer(page, 'Delete payment');
   await see(page, 'Payment of $25.00 deleted');
   await seeTotals(page, {'Balance due': '$30.00'});
+
+  await button(page, 'Back').tap();
+  await button(page, /INV-0003/).tap();
+  await button(page, /^\$400\.00/).tap();
+  await button(page, /^Invoice/).tap();
+  await page.getByRole('radio', {name: /INV-0002/}).tap();
+  await button(page, 'Save payment').tap();
+  await see(page, 'That is more than the balance of $30.00.');
+  await input(page, 'Amount').fill('30');
+  await button(page, 'Save payment').tap();
+  await invoiceReaches(owner, {number: 'INV-0002', status: 'paid'});
+  await seeTotals(page, {'Balance due': '$400.00'});
 });
 
 test('offline, an invoice is sent, shared and paid, and a payment on one voided meanwhile is kept', async () => {

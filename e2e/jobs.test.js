@@ -69,6 +69,8 @@ test('a job is made with its customer in one form, and a known caller is not add
   const page = await rig.openAs(owner);
   await openTab(page, 'Jobs');
   await button(page, 'Add your first job').tap();
+  await fillIn(page, {Customer: '212 555 0142', 'Job title': 'Sump pump'});
+  assert.equal(await input(page, 'Phone').inputValue(), '212 555 0142');
   await fillIn(page, {
     Customer: 'Dana Ruiz',
     Phone: '555',
@@ -93,6 +95,9 @@ test('a job is made with its customer in one form, and a known caller is not add
   await button(page, 'Save pin').tap();
   await button(page, 'Set a pin').waitFor();
 
+  await allSent(page);
+  const [dana] = (await owner.get('/customers')).items;
+  await owner.patch(`/customers/${dana.id}`, {archived: true});
   await button(page, 'Back').tap();
   await button(page, 'New job').tap();
   await fillIn(page, {Phone: '(212) 555-0142', 'Job title': 'Boiler'});
@@ -102,10 +107,13 @@ test('a job is made with its customer in one form, and a known caller is not add
   await allSent(page);
   const {items: customers} = await owner.get('/customers');
   const {items: jobs} = await owner.get('/jobs');
-  assert.equal(customers.length, 1);
+  assert.deepEqual(
+    customers.map(({archived}) => archived),
+    [false],
+  );
   assert.deepEqual(
     jobs.map(job => [job.customerId, job.latitude]),
-    Array(2).fill([customers[0].id, null]),
+    Array(2).fill([dana.id, null]),
   );
 });
 

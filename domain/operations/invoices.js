@@ -97,14 +97,25 @@ function* remove(books, id) {
   books.remove('invoices', id);
 }
 
+// The customer is told which of their invoices this one takes the place of.
+function* numberReplacedBy(books, {correctsInvoiceId, customerId}) {
+  const old =
+    correctsInvoiceId && (yield* books.find('invoices', correctsInvoiceId));
+  return old?.status === 'void' && old.customerId === customerId && old.number;
+}
+
 function* issue(books, draft, customer, formerNumber) {
   const job = yield* books.need('jobs', draft.jobId);
+  const replaces = yield* numberReplacedBy(books, draft);
   books.change('invoices', draft.id, {
     ...datesOf(books, draft),
     ...standingOf(draft, []),
     number: yield* takeNumber(books, formerNumber),
     sentAt: books.at,
-    frozen: partiesOf({business: books.business, customer, job}),
+    frozen: {
+      ...partiesOf({business: books.business, customer, job}),
+      ...(replaces && {replaces}),
+    },
   });
 }
 

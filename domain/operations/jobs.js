@@ -51,6 +51,10 @@ function* create(books, id, {status = 'lead', assigneeIds = [], ...body}) {
   });
   checkPin(job);
   moveJob(books, job, status);
+  // Someone who calls again belongs back on the list.
+  if (customer.archived) {
+    books.edit('customers', customer.id, {archived: false});
+  }
 }
 
 // Anyone with a visit still to come stays on the job.

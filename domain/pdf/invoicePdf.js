@@ -1,18 +1,19 @@
 // An invoice as a PDF. The device and the server both make it here.
 import {PageSizes, PDFDocument} from 'pdf-lib';
-import {formatDay} from '../calendar.js';
 import {safeFileName} from '../fileNames.js';
 import {
   businessDetailsOf,
   customerDetailsOf,
+  dateWordsOf,
   describePayment,
   howToPay,
   invoiceTitle,
+  replacementNoteOf,
   taxLabelOf,
 } from '../invoiceWording.js';
 import {inDateOrder, partiesOn, voidedOf} from '../invoicing.js';
 import {formatMoney, isPositive} from '../money.js';
-import {ink, PageFlow} from './pageFlow.js';
+import {ink, MARGIN, PageFlow} from './pageFlow.js';
 import {createTypesetter, STAND_IN} from './typesetter.js';
 
 const LETTER_COUNTRIES = 'US CA MX PR GU VI PH CL CO CR DO GT NI PA SV VE BZ';
@@ -31,8 +32,11 @@ const STRONG = {...BODY, weight: 'bold'};
 const LABEL = {weight: 'bold', size: 8, color: GREY};
 const SMALL = {...QUIET, size: 8};
 const LARGE = {...STRONG, size: 13};
-const HEADING = {...STRONG, size: 19};
+const TITLE = {...STRONG, size: 10.5};
+const HEADING = {...STRONG, size: 20, color: WHITE};
+const ON_NAVY = {...BODY, color: RULE};
 
+const UNDER_LETTERHEAD = 28;
 const PAD = 10;
 const GUTTER = 18;
 
@@ -44,64 +48,75 @@ const stampOf = ({status, number}) =>
 const leftCell = (x, width, ...texts) => ({x, width, texts});
 const rightCell = (x, width, ...texts) => ({x, width, texts, right: true});
 
+const drawLetterhead = (flow, {parties}) => {
+  const side = 130;
+  const main = flow.width - side - GUTTER;
+  // Each as one paragraph, so that the light letters never outrun their band.
+  const name = parties.business.name.replace(/\s+/g, ' ');
+  const details = businessDetailsOf(parties)
+    .replace(/\s*\n\s*/g, ' · ')
+    .replace(/\s+/g, ' ');
+  const height =
+    flow.heightOf(name, HEADING, main) +
+    flow.heightOf(details, ON_NAVY, flow.width);
+  flow.bleed(height + UNDER_LETTERHEAD, NAVY, MARGIN);
+  flow.row([
+    leftCell(0, main, [name, HEADING]),
+    rightCell(flow.width - side, side, [
+      'INVOICE',
+      {...HEADING, color: ORANGE},
+    ]),
+  ]);
+  flow.row([leftCell(0, flow.width, [details, ON_NAVY])]);
+  flow.skip(UNDER_LETTERHEAD);
+  flow.bleed(4, ORANGE);
+  flow.skip(28);
+};
+
 const drawStamp = (flow, stamp) => {
   const style = {...LARGE, color: WHITE};
   const width = flow.widthOf(stamp, style) + 2 * PAD;
   const x = flow.width - width;
-  flow.box(20, STAMP_INKS[stamp], x);
+  const {y} = flow;
+  flow.box(26, STAMP_INKS[stamp], x);
+  flow.skip(3.5);
   flow.row([leftCell(x + PAD, width, [stamp, style])]);
-  flow.skip(6);
+  flow.y = y;
 };
 
-const drawLetterhead = (flow, {invoice, parties}) => {
-  const side = 150;
-  const main = flow.width - side - GUTTER;
-  const x = flow.width - side;
+// Each column is `[label, title, details]`, and the page has room for `across` of them.
+const drawColumns = (flow, across, columns) => {
+  const step = (flow.width + GUTTER) / across;
+  flow.row(
+    columns.map(([label, title, details], at) =>
+      leftCell(
+        at * step,
+        step - GUTTER,
+        [label, LABEL],
+        [title, TITLE],
+        [details, QUIET],
+      ),
+    ),
+  );
+};
+
+const drawParticulars = (flow, {invoice, parties, dates}) => {
+  const {customer, job} = parties;
   const stamp = stampOf(invoice);
   if (stamp) {
     drawStamp(flow, stamp);
   }
-  flow.row([
-    leftCell(0, main, [parties.business.name, HEADING]),
-    rightCell(x, side, ['INVOICE', HEADING]),
-  ]);
-  flow.row([
-    leftCell(0, main, [businessDetailsOf(parties), QUIET]),
-    rightCell(x, side, [invoice.number, {...STRONG, size: 11}]),
+  drawColumns(flow, 4, [
+    ['NUMBER', invoice.number ?? 'To follow'],
+    ['ISSUED', dates.issued],
+    ['DUE', dates.due],
   ]);
   flow.skip(12);
-  flow.box(2.5, ORANGE);
-  flow.skip(20);
-};
-
-const drawParties = (flow, {invoice, parties}) => {
-  const {customer, job} = parties;
-  const side = 90;
-  const half = (flow.width - side) / 2;
-  const issued = invoice.issueDate ? formatDay(invoice.issueDate) : 'When sent';
-  flow.row([
-    leftCell(
-      0,
-      half - GUTTER,
-      ['BILL TO', LABEL],
-      [customer.name, STRONG],
-      [customerDetailsOf(parties), QUIET],
-    ),
-    leftCell(
-      half,
-      half - GUTTER,
-      ['JOB', LABEL],
-      [job.title, STRONG],
-      [job.address, QUIET],
-    ),
-    rightCell(
-      2 * half,
-      side,
-      ['ISSUED', LABEL],
-      [issued, STRONG],
-      ['DUE', LABEL],
-      [formatDay(invoice.dueDate), STRONG],
-    ),
+  flow.box(0.75, RULE);
+  flow.skip(14);
+  drawColumns(flow, 2, [
+    ['BILL TO', customer.name, customerDetailsOf(parties)],
+    ['JOB', job.title, job.address],
   ]);
   flow.skip(22);
 };
@@ -215,7 +230,13 @@ export const invoicePdf = async (records, fonts) => {
   const {business, customer} = parties;
   const money = (amount, places) =>
     formatMoney(amount, invoice.currency, {places});
-  const content = {invoice, payments, parties, money};
+  const content = {
+    invoice,
+    payments,
+    parties,
+    money,
+    dates: dateWordsOf(records),
+  };
 
   const document = await PDFDocument.create({updateMetadata: false});
   document.setTitle(invoiceTitle(invoice));
@@ -226,11 +247,12 @@ export const invoicePdf = async (records, fonts) => {
   const flow = new PageFlow(document, typesetter, size);
 
   drawLetterhead(flow, content);
-  drawParties(flow, content);
+  drawParticulars(flow, content);
   drawLines(flow, content);
   drawTotals(flow, content);
-  drawNote(flow, 'NOTES', invoice.notes);
+  drawNote(flow, 'CORRECTION', replacementNoteOf(invoice));
   drawNote(flow, 'HOW TO PAY', howToPay(invoice, parties));
+  drawNote(flow, 'NOTES', invoice.notes);
   const missing = [...typesetter.missing];
   if (missing.length) {
     const notice = `Some characters could not be printed, and show as “${STAND_IN}”.`;

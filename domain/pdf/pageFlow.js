@@ -47,6 +47,24 @@ export class PageFlow {
     this.page.drawRectangle({x: MARGIN + x, y, width, height, color});
   }
 
+  // The same across the whole sheet, starting `above` the present position.
+  bleed(height, color, above = 0) {
+    const y = this.y - height;
+    this.page.drawRectangle({
+      x: 0,
+      y,
+      width: this.size[0],
+      height: height + above,
+      color,
+    });
+  }
+
+  heightOf(text, style, width) {
+    return (
+      this.typesetter.wrap(text, style, width).length * style.size * LEADING
+    );
+  }
+
   widthOf(text, style) {
     return this.typesetter.wrap(text, style)[0].width;
   }

@@ -1,4 +1,4 @@
-// Turns text into lines of a given width, choosing a font that has each word's letters.
+// Turns text into lines of a given width, choosing a font that has its letters.
 import fontkit from '@pdf-lib/fontkit';
 // fontkit shapes Indic scripts with this global, and does not bring it.
 import 'regenerator-runtime/runtime.js';
@@ -89,8 +89,16 @@ export const createTypesetter = async (document, fonts) => {
   // The letters that no font has.
   const missing = new Set();
 
+  // A name such as Nguyễn Van An would look patched if only one word changed font.
+  const withFaces = (paragraph, style) => {
+    const letters = paragraph.replace(/\P{L}/gu, '');
+    const all = faces[style.weight];
+    const whole = all.find(face => face.has(letters));
+    return {...style, faces: whole ? [whole, ...all] : all};
+  };
+
   const runsOf = (text, style) => {
-    const face = faces[style.weight].find(each => each.has(text));
+    const face = style.faces.find(each => each.has(text));
     if (face) {
       return [{text, font: face.font, width: face.widthOf(text) * style.size}];
     }
@@ -139,7 +147,10 @@ export const createTypesetter = async (document, fonts) => {
     text
       .normalize('NFC')
       .split(/\r\n|[\r\n\u2028\u2029]/)
-      .flatMap(paragraph => wrapParagraph(tidy(paragraph), style, width))
+      .map(tidy)
+      .flatMap(paragraph =>
+        wrapParagraph(paragraph, withFaces(paragraph, style), width),
+      )
       .map(runs => ({
         runs: joined(inReadingOrder(runs)),
         width: widthOfRuns(runs),

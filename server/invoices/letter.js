@@ -1,14 +1,15 @@
 // The email that carries an invoice, and the note on the invoice of how it went.
 import parseAddresses from 'nodemailer/lib/addressparser';
-import {formatDay} from '../../domain/calendar.js';
+import {dayOf, formatDay} from '../../domain/calendar.js';
 import {
   businessDetailsOf,
   howToPay,
   invoiceTitle,
+  replacementNoteOf,
 } from '../../domain/invoiceWording.js';
-import {isUnpaid} from '../../domain/invoicing.js';
+import {isOverdue, isUnpaid} from '../../domain/invoicing.js';
 import {formatMoney} from '../../domain/money.js';
-import {recordById, recordsWhere} from '../db/records.js';
+import {businessById, recordById, recordsWhere} from '../db/records.js';
 import {commit} from '../http/write.js';
 import {storedInvoicePdf} from './pdf.js';
 
@@ -30,16 +31,21 @@ const isReplaced = (invoice, mail) =>
   !isLatest(invoice, mail);
 
 // Plain text only, so that a user's words can never be markup.
-const wordsOf = invoice => {
+const wordsOf = (invoice, today) => {
   const {business, customer, job} = invoice.frozen;
   const money = amount => formatMoney(amount, invoice.currency);
+  const due = formatDay(invoice.dueDate);
+  const when = isOverdue(invoice, today)
+    ? `, which was due on ${due}`
+    : ` by ${due}`;
   const standing = isUnpaid(invoice)
-    ? `Balance due: ${money(invoice.balance)} by ${formatDay(invoice.dueDate)}`
+    ? `Balance due: ${money(invoice.balance)}${when}`
     : 'Paid in full. Thank you.';
   const instructions = howToPay(invoice, invoice.frozen);
   const paragraphs = [
     `Hello ${customer.name},`,
     `${invoiceTitle(invoice)} for ${job.title} is attached.`,
+    replacementNoteOf(invoice),
     `Total: ${money(invoice.total)}\n${standing}`,
     instructions && `How to pay:\n${instructions}`,
     'If you have a question, reply to this email.',
@@ -48,18 +54,19 @@ const wordsOf = invoice => {
   return `${paragraphs.filter(Boolean).join('\n\n')}\n`;
 };
 
-const compose = async ({db, settings}, mail) => {
+const compose = async ({db, settings, clock}, mail) => {
   const invoice = await invoiceOf(db, mail);
   if (!invoice || invoice.status === 'void' || isReplaced(invoice, mail)) {
     return null;
   }
   const name = invoice.frozen.business.name.replace(/\s+/g, ' ');
   const pdf = await storedInvoicePdf(db, invoice);
+  const {timeZone} = await businessById(db, mail.businessId);
   return {
     from: {name, address: parseAddresses(settings.mailFrom)[0].address},
     replyTo: {name, address: (await ownerOf(db, mail)).email},
     subject: `${invoiceTitle(invoice)} from ${name}`,
-    text: wordsOf(invoice),
+    text: wordsOf(invoice, dayOf(clock.now(), timeZone)),
     attachments: [
       {filename: pdf.name, contentType: pdf.mimeType, content: pdf.bytes},
     ],

@@ -78,6 +78,23 @@ test('an invoice is mailed once, from the business, though its send is repeated'
   assert.match(pdfText(content), new RegExp(`${number}[^]*Total \\$378\\.86`));
 });
 
+test('a correction names the invoice that it replaces, and a late one says that it was due', async () => {
+  const {path, send, inbox} = await start();
+  const {id, jobId, number} = await owner.post(`${path}/send`);
+  await owner.post(`${path}/void`);
+  await assert.rejects(send(), {code: 'invoice_locked'});
+  const copy = await sentInvoice(owner, jobId, 300, {
+    correctsInvoiceId: id,
+    dueDate: '2020-03-01',
+  });
+  await owner.post(`/invoices/${copy.id}/send`, {email: true});
+  const [{text, attachments}] = await inbox();
+  assert.match(text, /\$300\.00, which was due on Mar 1, 2020/);
+  for (const words of [text, pdfText(attachments[0].content)]) {
+    assert.match(words, new RegExp(`This replaces ${number}, which is void`));
+  }
+});
+
 test('a refusal shows on the invoice with its reason, and it can be emailed again', async () => {
   const {send, accept, reaches, inbox} = await start({refusedWith: 550});
   const {number} = await send();

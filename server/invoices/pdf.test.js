@@ -205,10 +205,10 @@ test('long invoices break cleanly, with every row once and the totals once', asy
   const rows = count =>
     Array.from({length: count}, (_, index) => `row${index}`);
   const line = description => ({description, qty: 1, unitPrice: 1});
-  // From 17 to 24 lines, the totals meet the foot of the first page.
+  // From 13 to 19 lines, the totals meet the foot of the first page.
   const cases = [
     [120, [line(rows(120).join('\n'))]],
-    ...[80, 17, 19, 21, 24].map(count => [count, rows(count).map(line)]),
+    ...[80, 13, 15, 17, 19].map(count => [count, rows(count).map(line)]),
   ];
   for (const [count, lines] of cases) {
     const {body} = await download(await invoiceFor('Ann', {lines}));

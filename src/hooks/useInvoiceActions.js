@@ -1,11 +1,12 @@
 // Sending, voiding and deleting an invoice, each with the question that it needs.
-import {fitPayments} from '~domain/invoicing';
+import {fitPayments, voidsBehind} from '~domain/invoicing';
 import {subtract, sumField, ZERO} from '~domain/money';
 import {correctionStep, moveSteps} from '~utils/billingSteps';
 import {askChoice, confirmAction, showToast} from '~utils/notices';
 import {actionStep, deleteStep, updateStep} from '~utils/steps';
 import {useDevice} from './useDevice';
 import {useMoney} from './useMoney';
+import {useToday} from './useNow';
 import {useSave} from './useSave';
 
 // Gives `send(invoice, {email, keepAddress})`, which resolves to false when the user backs out.
@@ -14,14 +15,14 @@ export const useSendInvoice = () => {
   const save = useSave();
   const money = useMoney();
 
-  // The steps that bring a corrected invoice's payments across, or null to stop.
+  // The steps that bring a void invoice's payments across, or null to stop.
   const askAboutPayments = async draft => {
     const {invoices, payments} = view.get().tables;
-    const old = invoices.get(draft.correctsInvoiceId);
-    const held =
-      old?.status === 'void' && old.customerId === draft.customerId
-        ? payments.by('invoiceId', old.id)
-        : [];
+    const voids = voidsBehind(
+      draft,
+      invoices.by('customerId', draft.customerId),
+    ).filter(({id}) => payments.by('invoiceId', id).length);
+    const held = voids.flatMap(({id}) => payments.by('invoiceId', id));
     const moves = fitPayments(held, draft.total);
     if (!moves.length) {
       return [];
@@ -32,7 +33,7 @@ export const useSendInvoice = () => {
     const choice = await askChoice({
       title: 'Move the payments?',
       message: [
-        `${money(paid)} was paid on ${old.number ?? 'the void invoice'}.`,
+        `${money(paid)} was paid on ${voids.map(({number}) => number ?? 'a void invoice').join(' and ')}.`,
         over !== ZERO &&
           `This invoice can take ${money(moved)}, and the other ${money(over)} stays flagged there.`,
       ]
@@ -67,6 +68,7 @@ export const useSendInvoice = () => {
 export const useInvoiceActions = () => {
   const save = useSave();
   const send = useSendInvoice();
+  const today = useToday();
   const money = useMoney();
 
   const markSent = async invoice =>
@@ -111,7 +113,7 @@ export const useInvoiceActions = () => {
     ) {
       return null;
     }
-    const copy = correctionStep(invoice);
+    const copy = correctionStep(invoice, today);
     await save([standing && actionStep('invoices.void', invoice.id), copy]);
     return copy.id;
   };

@@ -16,11 +16,15 @@ export const moveSteps = (moves, invoiceId) =>
         ];
   });
 
-export const correctionStep = ({id, jobId, lines, taxRatePct, notes}) =>
-  createStep('invoices', {
+// A due date that was agreed is kept, unless the copy would be born overdue.
+export const correctionStep = (invoice, today) => {
+  const {id, jobId, lines, taxRatePct, notes, dueDate, dueDateChosen} = invoice;
+  return createStep('invoices', {
     jobId,
     lines,
     taxRatePct,
     notes,
+    ...(dueDateChosen && dueDate >= today && {dueDate}),
     correctsInvoiceId: id,
   });
+};

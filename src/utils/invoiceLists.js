@@ -1,7 +1,13 @@
-// The ways that a list of invoices is narrowed and ordered.
+// The ways that a list of invoices is narrowed, ordered and dated.
+import {daysBetween} from '~domain/calendar';
 import {nameKey} from '~domain/customerSearch';
 import {isOverdue, isUnpaid} from '~domain/invoicing';
 import {matchesQuery, readQuery, searchTextOf} from '~domain/search';
+import {countOf} from './countOf';
+
+export const latenessOf = (invoice, today) =>
+  isOverdue(invoice, today) &&
+  `${countOf(daysBetween(invoice.dueDate, today), 'day')} late`;
 
 const orderedBy = (keyOf, direction) => invoices =>
   [...invoices].sort((a, b) => (keyOf(a) < keyOf(b) ? -direction : direction));

@@ -1,6 +1,7 @@
 // Shows where an invoice is about to go, and asks when the customer has no address.
 import {useState} from 'react';
 import {Banner, FormSheet, SwitchField, Text, TextField} from '~components/kit';
+import {amountWordsOf} from '~domain/invoiceWording';
 import {emailField, recordOf} from '~domain/schemas/fields';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useSendInvoice} from '~hooks/useInvoiceActions';
@@ -34,7 +35,7 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
   return (
     <FormSheet
       title="Email invoice"
-      subtitle={`${money(invoice.total)} · ${name}`}
+      subtitle={`${amountWordsOf(invoice, money)} · ${name}`}
       initialValues={{
         email: known ?? delivery?.to ?? '',
         keep: !known || bounced,

@@ -11,6 +11,6 @@ export const InvoiceCards = ({invoices}) => {
     [navigation],
   );
   return newestFirst(invoices).map(invoice => (
-    <InvoiceCard key={invoice.id} record={invoice} onOpen={open} />
+    <InvoiceCard key={invoice.id} onJob record={invoice} onOpen={open} />
   ));
 };

@@ -1,6 +1,7 @@
-// What needs saying above an invoice: that it is void, how its email went, and what its PDF cannot show.
+// What needs saying above an invoice: that it is void or late, how its email went, and what its PDF cannot show.
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -9,7 +10,9 @@ import {Banner} from '~components/kit';
 import {formatInstant} from '~domain/calendar';
 import {isWaitingToSend} from '~domain/invoicing';
 import {useUnprintableNotice} from '~hooks/useInvoicePdf';
+import {useToday} from '~hooks/useNow';
 import {useBusiness, useIsUnsent, useRelated} from '~hooks/useRecords';
+import {latenessOf} from '~utils/invoiceLists';
 
 const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
   ({
@@ -76,6 +79,7 @@ export const InvoiceNotices = ({records, onEmail}) => {
   const {timeZone} = useBusiness();
   const unsent = useIsUnsent(invoice.id);
   const unprintable = useUnprintableNotice(records);
+  const lateness = latenessOf(invoice, useToday());
   const {delivery} = invoice;
   const isVoid = invoice.status === 'void';
   const waiting = isWaitingToSend(invoice);
@@ -83,6 +87,13 @@ export const InvoiceNotices = ({records, onEmail}) => {
   return (
     <>
       {isVoid && <VoidNotice invoice={invoice} />}
+      {lateness && (
+        <Banner
+          icon={CalendarClock}
+          message={`Payment is ${lateness}.`}
+          action={onEmail && {label: 'Remind', onPress: onEmail}}
+        />
+      )}
       {waiting && (
         <Banner
           icon={CloudUpload}

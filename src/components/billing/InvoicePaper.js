@@ -1,24 +1,32 @@
 // The invoice as the customer will see it.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
-import {Card, Divider, Row, Stack, Text, Touch} from '~components/kit';
-import {formatDay} from '~domain/calendar';
+import {Card, Divider, Icon, Row, Stack, Text, Touch} from '~components/kit';
 import {
   businessDetailsOf,
   customerDetailsOf,
+  dateWordsOf,
   howToPay,
+  replacementNoteOf,
 } from '~domain/invoiceWording';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 import {InvoicePill} from './InvoicePill';
 import {TotalBand} from './TotalBand';
 
+// The device's way, like the price beside it: 1.125 is over a thousand in German.
+const QUANTITY = new Intl.NumberFormat(undefined, {maximumFractionDigits: 4});
+
 const Block = ({label, title, detail, onPress}) => {
   const Frame = onPress ? Touch : Stack;
   return (
     <Frame onPress={onPress} style={[BLOCK, !!detail && ROOMY]}>
-      <Text variant="tag" color="muted">
-        {label}
-      </Text>
+      <Row gap={2}>
+        <Text variant="tag" color="muted">
+          {label}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} size={14} color="muted" />}
+      </Row>
       {!!title && <Text variant="strong">{title}</Text>}
       {!!detail && (
         <Text variant="small" color={title ? 'muted' : 'text'}>
@@ -29,16 +37,16 @@ const Block = ({label, title, detail, onPress}) => {
   );
 };
 
-export const InvoicePaper = ({
-  invoice,
-  parties,
-  payments,
-  onOpenCustomer,
-  onOpenJob,
-}) => {
+export const InvoicePaper = ({records, onOpenCustomer, onOpenJob}) => {
   const money = useMoney();
+  const {invoice, parties, payments} = records;
   const {business, customer, job} = parties;
-  const instructions = howToPay(invoice, parties);
+  const {issued, due} = dateWordsOf(records);
+  const notes = [
+    ['Correction', replacementNoteOf(invoice)],
+    ['How to pay', howToPay(invoice, parties)],
+    ['Notes', invoice.notes],
+  ].filter(([, text]) => text);
   return (
     <Card label="Invoice" padding={16} gap={12}>
       <Stack gap={0}>
@@ -68,11 +76,8 @@ export const InvoicePaper = ({
         />
       </Row>
       <Row wrap gap={12} align="flex-start">
-        <Block
-          label="Issued"
-          title={invoice.issueDate ? formatDay(invoice.issueDate) : 'When sent'}
-        />
-        <Block label="Due" title={formatDay(invoice.dueDate)} />
+        <Block label="Issued" title={issued} />
+        <Block label="Due" title={due} />
       </Row>
       <LineBox>
         {invoice.lines.map((line, index) => (
@@ -82,7 +87,8 @@ export const InvoicePaper = ({
               <Text variant="medium">{line.description}</Text>
               <Row spread wrap>
                 <Text variant="small" color="muted">
-                  {line.qty} × {money(line.unitPrice, {places: 4})}
+                  {QUANTITY.format(line.qty)} ×{' '}
+                  {money(line.unitPrice, {places: 4})}
                 </Text>
                 <Text variant="strong">{money(line.lineTotal)}</Text>
               </Row>
@@ -91,16 +97,11 @@ export const InvoicePaper = ({
         ))}
       </LineBox>
       <TotalBand invoice={invoice} payments={payments} />
-      {!!invoice.notes && (
-        <Row>
-          <Block label="Notes" detail={invoice.notes} />
+      {notes.map(([label, text]) => (
+        <Row key={label}>
+          <Block label={label} detail={text} />
         </Row>
-      )}
-      {!!instructions && (
-        <Row>
-          <Block label="How to pay" detail={instructions} />
-        </Row>
-      )}
+      ))}
     </Card>
   );
 };

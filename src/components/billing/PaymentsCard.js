@@ -14,23 +14,20 @@ import {
   showToast,
 } from '~components/kit';
 import {describePayment} from '~domain/invoiceWording';
-import {inDateOrder, isUnpaid} from '~domain/invoicing';
+import {inDateOrder} from '~domain/invoicing';
 import {useAccount} from '~hooks/useAccount';
+import {useInvoiceOptions} from '~hooks/useInvoiceOptions';
 import {useMoney} from '~hooks/useMoney';
 import {usePaymentActions} from '~hooks/usePaymentActions';
-import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
+import {useIsUnsent, useRecord} from '~hooks/useRecords';
 
 const FlaggedActions = ({payment, invoice}) => {
   const money = useMoney();
   const {move, remove} = usePaymentActions();
   const [picking, setPicking] = useState(false);
-  const targets = useRelated(
-    'invoices',
-    'customerId',
-    invoice.customerId,
-  ).filter(isUnpaid);
+  const options = useInvoiceOptions(invoice);
   const pick = () =>
-    targets.length
+    options.length
       ? setPicking(true)
       : showToast(
           'Send this customer another invoice first, then move the payment to it.',
@@ -47,16 +44,9 @@ const FlaggedActions = ({payment, invoice}) => {
       {picking && (
         <PickerPanel
           title={`Move ${money(payment.amount)} to`}
-          options={targets.map(target => ({
-            value: target.id,
-            label: `${target.number ?? 'Waiting to send'} · ${target.frozen.job.title}`,
-            detail: `${money(target.balance)} due`,
-          }))}
+          options={options}
           onChange={id =>
-            move(
-              payment,
-              targets.find(target => target.id === id),
-            )
+            move(payment, options.find(({value}) => value === id).target)
           }
           onClose={() => setPicking(false)}
         />

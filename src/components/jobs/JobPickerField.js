@@ -7,6 +7,7 @@ export const JobPickerField = ({
   name = 'jobId',
   label = 'Job',
   filter,
+  first,
   none,
   ...picker
 }) => {
@@ -16,7 +17,7 @@ export const JobPickerField = ({
       name={name}
       label={label}
       placeholder={none ?? 'Choose a job…'}
-      options={useJobOptions({filter, chosen, none})}
+      options={useJobOptions({filter, first, chosen, none})}
       {...picker}
     />
   );

@@ -12,6 +12,7 @@ import {
   useForm,
 } from '~components/kit';
 import {
+  isWholePhone,
   lookalikesOf,
   searchCustomers,
   sortedByName,
@@ -34,7 +35,8 @@ const ChosenCustomer = ({customer, onClear}) => {
 };
 
 const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
-  const {customerName, customerPhone} = useForm().values;
+  const {values, setValues} = useForm();
+  const {customerName, customerPhone} = values;
   const {all} = useTable('customers');
   const sorted = useMemo(() => sortedByName(all), [all]);
   const found = useMemo(
@@ -45,6 +47,12 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
     () => lookalikesOf(sorted, {name: '', phone: customerPhone}),
     [sorted, customerPhone],
   );
+  // A caller's number that finds nobody is their phone, and not their name.
+  const placeNumber = () => {
+    if (isWholePhone(customerName) && !found.length && !customerPhone) {
+      setValues({...values, customerName: '', customerPhone: customerName});
+    }
+  };
   return (
     <>
       <TextField
@@ -53,6 +61,7 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
         kind="name"
         placeholder="Find a customer, or type a new name"
         autoFocus={autoFocus}
+        onBlur={placeNumber}
         hint={customerName.trim() && !found.length && 'A new customer'}
       />
       <CustomerMatches

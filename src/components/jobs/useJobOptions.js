@@ -18,18 +18,25 @@ const optionOf = (job, customer) => ({
 });
 
 const notCancelled = job => job.status !== 'cancelled';
+const noJob = () => false;
 
 // The `chosen` job is offered even when `filter` would leave it out.
-export const useJobOptions = ({filter = notCancelled, chosen, none} = {}) => {
+// Those that `first` takes go above the rest.
+export const useJobOptions = ({
+  filter = notCancelled,
+  first = noJob,
+  chosen,
+  none,
+} = {}) => {
   const jobs = useTable('jobs');
   const customers = useTable('customers');
   return useMemo(
     () => [
       ...(none ? [{value: null, label: none}] : []),
-      ...sortedJobs(
-        jobs.all.filter(job => job.id === chosen || filter(job)),
-      ).map(job => optionOf(job, customers.get(job.customerId))),
+      ...sortedJobs(jobs.all.filter(job => job.id === chosen || filter(job)))
+        .sort((a, b) => first(b) - first(a))
+        .map(job => optionOf(job, customers.get(job.customerId))),
     ],
-    [jobs, customers, filter, chosen, none],
+    [jobs, customers, filter, first, chosen, none],
   );
 };

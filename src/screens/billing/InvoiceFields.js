@@ -1,5 +1,5 @@
 // The editor's fields above and below its lines.
-import {memo, useRef} from 'react';
+import {memo, useCallback, useRef} from 'react';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {
   Card,
@@ -9,18 +9,23 @@ import {
   useForm,
 } from '~components/kit';
 import {addDays, formatDay} from '~domain/calendar';
-import {useDevice} from '~hooks/useDevice';
+import {hasMoreToBill} from '~domain/jobStatus';
 import {useToday} from '~hooks/useNow';
-import {useBusiness} from '~hooks/useRecords';
+import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
 import {openingLine} from './invoiceForm';
 
 // Choosing a job fills in its quote, unless the lines have been worked on.
 export const JobChoice = memo(() => {
-  const {view} = useDevice();
+  const jobs = useTable('jobs');
+  const invoices = useTable('invoices');
   const {values, setFormikState} = useForm();
+  const customer = useRecord('customers', jobs.get(values.jobId)?.customerId);
   const offered = useRef(JSON.stringify(values.lines));
+  const isWaiting = useCallback(
+    job => hasMoreToBill(job, invoices.by('jobId', job.id)),
+    [invoices],
+  );
   const offerQuote = jobId => {
-    const {jobs, invoices} = view.get().tables;
     const lines = [openingLine(jobs.get(jobId), invoices.by('jobId', jobId))];
     const untouched = offered.current;
     offered.current = JSON.stringify(lines);
@@ -30,7 +35,15 @@ export const JobChoice = memo(() => {
         : state,
     );
   };
-  return <JobPickerField name="jobId" label="Job" onChange={offerQuote} />;
+  return (
+    <JobPickerField
+      name="jobId"
+      label="Job"
+      hint={customer && `Billed to ${customer.name}.`}
+      first={isWaiting}
+      onChange={offerQuote}
+    />
+  );
 });
 
 export const TERMS_FIELDS = ['taxRatePct', 'issueDate', 'dueDate', 'notes'];
@@ -53,7 +66,12 @@ export const TermsFields = memo(() => {
         clearable
         name="dueDate"
         label="Due date"
-        hint={!dueDate && `Left empty, it follows your terms: ${usual}.`}
+        hint={
+          dueDate
+            ? dueDate < today &&
+              'This has passed, so it will be overdue at once.'
+            : `Left empty, it follows your terms: ${usual}.`
+        }
       />
       <TextField
         multiline

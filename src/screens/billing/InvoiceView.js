@@ -22,6 +22,7 @@ import {
   Row,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
+import {amountWordsOf} from '~domain/invoiceWording';
 import {isBilled, isUnpaid} from '~domain/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceRecords} from '~hooks/useInvoice';
@@ -106,7 +107,7 @@ const HeldInvoice = ({invoice, onDeleted}) => {
   return (
     <Page
       title={number ?? (isDraft ? 'Draft invoice' : 'Invoice')}
-      subtitle={`${isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total)} · ${parties.customer.name}`}
+      subtitle={`${amountWordsOf(invoice, money)} · ${parties.customer.name}`}
       maxWidth={720}
       actions={
         editable &&
@@ -127,7 +128,7 @@ const HeldInvoice = ({invoice, onDeleted}) => {
       <InvoiceNotices records={records} onEmail={editable && billed && email} />
       {status === 'void' && <PaymentsCard payments={payments} />}
       <InvoicePaper
-        {...{invoice, parties, payments}}
+        records={records}
         onOpenCustomer={
           customer && (() => navigation.navigate('Customer', {id: customer.id}))
         }

@@ -9,15 +9,18 @@ import {
   FormPart,
   IconButton,
   Row,
+  Stack,
   Text,
   TextField,
+  showToast,
   useForm,
 } from '~components/kit';
 import {LIMITS} from '~domain/limits';
+import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
-import {editorLine, lineTotalOf} from './invoiceForm';
+import {editorLine, isBlankLine, lineTotalOf} from './invoiceForm';
 
-const Line = memo(({line, index, onRemove}) => {
+const Line = memo(({line, index, across, onRemove}) => {
   const money = useMoney();
   const name = `lines[${index}]`;
   const title = `Line ${index + 1}`;
@@ -28,30 +31,33 @@ const Line = memo(({line, index, onRemove}) => {
   );
   return (
     <Card label={title}>
-      <TextField
-        name={`${name}.description`}
-        label="Description"
-        multiline
-        autoFocus={line.added}
-        rows={1}
-        style={{minHeight: 26 + 22 * rows}}
-      />
-      <Row align="flex-start">
-        <DecimalField grow name={`${name}.qty`} label="Quantity" />
-        <DecimalField
-          grow
-          name={`${name}.unitPrice`}
-          label="Unit price"
-          places={2}
+      <Stack gap={8} style={across && ACROSS}>
+        <TextField
+          grow={across}
+          name={`${name}.description`}
+          label="Description"
+          multiline
+          autoFocus={line.added}
+          rows={1}
+          style={{minHeight: 24 + 24 * rows, paddingTop: 10, paddingBottom: 10}}
         />
-      </Row>
+        <Row align="flex-start" style={across && FIGURES}>
+          <DecimalField grow name={`${name}.qty`} label="Quantity" />
+          <DecimalField
+            grow
+            name={`${name}.unitPrice`}
+            label="Unit price"
+            places={2}
+          />
+        </Row>
+      </Stack>
       <Row>
         {onRemove && (
           <IconButton
             icon={Trash}
             color="muted"
             label={`Remove line ${index + 1}`}
-            onPress={() => onRemove(line.key)}
+            onPress={() => onRemove(line, index)}
             style={TUCKED}
           />
         )}
@@ -68,6 +74,7 @@ export const LineFields = () => {
     values: {lines},
     setFormikState,
   } = useForm();
+  const {columns} = useLayout();
   const change = useCallback(
     edit =>
       setFormikState(state => ({
@@ -77,7 +84,18 @@ export const LineFields = () => {
     [setFormikState],
   );
   const remove = useCallback(
-    key => change(all => all.filter(line => line.key !== key)),
+    (line, index) => {
+      change(all => all.filter(({key}) => key !== line.key));
+      const putBack = () =>
+        change(all => [
+          ...all.slice(0, index),
+          editorLine(line),
+          ...all.slice(index),
+        ]);
+      if (!isBlankLine(line)) {
+        showToast('Line removed', {action: {label: 'Undo', onPress: putBack}});
+      }
+    },
     [change],
   );
   const add = () => {
@@ -92,6 +110,7 @@ export const LineFields = () => {
           <Line
             line={line}
             index={index}
+            across={columns > 1}
             onRemove={lines.length > 1 ? remove : null}
           />
         </FormPart>
@@ -108,4 +127,6 @@ export const LineFields = () => {
   );
 };
 
+const ACROSS = {flexDirection: 'row', alignItems: 'flex-start'};
+const FIGURES = {width: '46%'};
 const TUCKED = {marginVertical: -8, marginLeft: -10};

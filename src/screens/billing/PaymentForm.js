@@ -1,5 +1,4 @@
 // Records a payment, or corrects one.
-import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {
   Button,
@@ -7,12 +6,16 @@ import {
   DateField,
   DecimalField,
   FormPage,
+  PickerField,
   TextField,
   showToast,
+  useForm,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
 import {paymentSchema} from '~domain/schemas/billing';
+import {invoiceOptionOf, useInvoiceOptions} from '~hooks/useInvoiceOptions';
+import {useLastKnown} from '~hooks/useLastKnown';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
@@ -27,11 +30,24 @@ const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
   label,
 }));
 
+// A post-dated check is allowed, but a slip of the year would hide revenue.
+const PaymentDate = ({today}) => (
+  <DateField
+    name="date"
+    label="Date"
+    hint={
+      useForm().values.date > today &&
+      'This is still to come, so it counts as revenue on that day.'
+    }
+  />
+);
+
 const PaymentFields = ({invoice, payment}) => {
   const navigation = useNavigation();
   const save = useSave();
   const money = useMoney();
   const today = useToday();
+  const others = useInvoiceOptions(invoice);
   const {remove} = usePaymentActions();
   const [lastMethod, setLastMethod] = usePreference('paymentMethod', 'cash');
 
@@ -66,15 +82,26 @@ const PaymentFields = ({invoice, payment}) => {
         name="amount"
         label="Amount"
         places={2}
-        hint={`${money(invoice.balance)} of ${money(invoice.total)} is due.`}
+        hint={
+          !payment &&
+          `${money(invoice.balance)} of ${money(invoice.total)} is due.`
+        }
       />
       <ChoiceField name="method" label="Paid by" options={METHODS} />
-      <DateField name="date" label="Date" />
+      <PaymentDate today={today} />
       <TextField
         name="reference"
         label="Reference"
         hint="A check or transfer number, if there is one."
       />
+      {payment && others.length > 0 && (
+        <PickerField
+          name="invoiceId"
+          label="Invoice"
+          hint="Choose another to move the payment there."
+          options={[invoiceOptionOf(invoice), ...others]}
+        />
+      )}
       {payment && (
         <Button
           variant="dangerOutline"
@@ -89,12 +116,7 @@ const PaymentFields = ({invoice, payment}) => {
 export const PaymentForm = ({route}) => {
   const {invoiceId, id} = route.params;
   const found = useRecordOrFetch('invoices', invoiceId);
-  const live = useRecord('payments', id);
-  // Held, so that the form stays while it leaves after a delete.
-  const [payment, setPayment] = useState(live);
-  if (live && !payment) {
-    setPayment(live);
-  }
+  const payment = useLastKnown(id, useRecord('payments', id));
   return found.record && (payment || !id) ? (
     <PaymentFields invoice={found.record} payment={payment} />
   ) : (

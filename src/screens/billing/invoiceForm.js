@@ -47,23 +47,23 @@ export const draftValues = draft => ({
   notes: draft.notes,
 });
 
-const isBlank = ({description, qty, unitPrice}) =>
+export const isBlankLine = ({description, qty, unitPrice}) =>
   !description.trim() && !unitPrice && (qty === '' || qty === '1');
 
 export const invoiceBodyOf = values => ({
   ...values,
   lines: values.lines
-    .filter(line => !isBlank(line))
+    .filter(line => !isBlankLine(line))
     .map(({description, qty, unitPrice}) => ({description, qty, unitPrice})),
 });
 
 // Blank rows are passed over where they stand, so that each error lands on its own row.
 const skippingBlanks = invoiceSchema.shape({
-  lines: array(lazy(line => (isBlank(line) ? mixed() : invoiceLineSchema))),
+  lines: array(lazy(line => (isBlankLine(line) ? mixed() : invoiceLineSchema))),
 });
 
 export const editorSchema = ({lines}) =>
-  lines.every(isBlank) ? invoiceSchema : skippingBlanks;
+  lines.every(isBlankLine) ? invoiceSchema : skippingBlanks;
 
 // A DecimalField holds raw text while it cannot be read.
 const readable = value => (/^\d+(\.\d+)?$/.test(value) ? value : '0');

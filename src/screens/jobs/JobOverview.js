@@ -44,7 +44,7 @@ const JobPlace = ({job, editable}) => {
     !!(pin || editable) && (
       <TitledCard title="Location" link={link}>
         {pin && canShowMap() && <PinMap pin={pin} centre={pin} height={180} />}
-        <Fact icon={MapPin}>{job.address || 'No address yet'}</Fact>
+        <Fact icon={MapPin}>{pin ? job.address : 'No pin on the map yet'}</Fact>
         <Fact icon={Crosshair}>{pin && formatPin(pin)}</Fact>
       </TitledCard>
     )

@@ -23,6 +23,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
 import {useIsUnsent} from '~hooks/useRecords';
+import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
 const Crew = ({ids}) => {
@@ -39,7 +40,7 @@ const Crew = ({ids}) => {
       ))}
       {!ids.length && (
         <Text variant="small" color="muted">
-          Nobody is assigned yet
+          Nobody is assigned
         </Text>
       )}
     </Row>
@@ -80,6 +81,7 @@ export const JobSummary = ({job}) => {
         {job.completedAt &&
           `Completed ${formatInstant(job.completedAt, business.timeZone, 'MMM D, YYYY')}`}
       </Fact>
+      <BillingFact job={job} />
       <Crew ids={job.assigneeIds} />
       {can('billing') && (
         <>

@@ -8,6 +8,7 @@ import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
 import {isPositive, ZERO} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
+import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
 export const JobTile = memo(({record: job, selected, onOpen}) => {
@@ -41,6 +42,7 @@ export const JobTile = memo(({record: job, selected, onOpen}) => {
         <Fact icon={Calendar} color="text" lines={1}>
           {nextVisit}
         </Fact>
+        <BillingFact job={job} />
       </Stack>
       {unsent && (
         <Row>

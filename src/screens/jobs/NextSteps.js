@@ -1,11 +1,12 @@
-// The buttons under a job's summary: its next status, booking it and billing it.
+// The buttons under a job's summary: its next status, booking it, billing it and getting paid.
 import {useNavigation} from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {Banner, Button} from '~components/kit';
-import {isOpenJob, isToBeInvoiced} from '~domain/jobStatus';
+import {isBilled, isUnpaid} from '~domain/invoicing';
+import {hasMoreToBill, isOpenJob} from '~domain/jobStatus';
 import {useRelated} from '~hooks/useRecords';
 import {useJobActions} from './useJobActions';
 
@@ -15,54 +16,85 @@ const NEXT_MOVES = {
   in_progress: {label: 'Complete job', icon: Check},
 };
 
-export const NextSteps = ({job}) => {
+const UNBILLED = {
+  bill: 'Invoice',
+  waive: 'No invoice needed',
+  waived: 'This job needs no invoice.',
+};
+const PART_BILLED = {
+  bill: 'Invoice the rest',
+  waive: 'Nothing more to invoice',
+  waived: 'This job needs no further invoice.',
+};
+
+const WorkSteps = ({job}) => {
   const {navigate} = useNavigation();
+  const {advance} = useJobActions(job);
+  const isLead = job.status === 'lead';
+  const move = <Button {...NEXT_MOVES[job.status]} onPress={advance} />;
+  // A lead's move sits lower, so that a double tap on it cannot start the job too.
+  return (
+    <>
+      {!isLead && move}
+      <Button
+        variant={isLead ? 'main' : 'outline'}
+        icon={CalendarPlus}
+        label="Book a visit"
+        onPress={() => navigate('VisitForm', {jobId: job.id})}
+      />
+      {isLead && move}
+    </>
+  );
+};
+
+const BillingSteps = ({job}) => {
+  const {navigate, setParams} = useNavigation();
   const actions = useJobActions(job);
   const invoices = useRelated('invoices', 'jobId', job.id);
-
-  if (isOpenJob(job)) {
-    const isLead = job.status === 'lead';
-    const move = (
-      <Button {...NEXT_MOVES[job.status]} onPress={actions.advance} />
-    );
-    // A lead's move sits lower, so that a double tap on it cannot start the job too.
-    return (
-      <>
-        {!isLead && move}
-        <Button
-          variant={isLead ? 'main' : 'outline'}
-          icon={CalendarPlus}
-          label="Book a visit"
-          onPress={() => navigate('VisitForm', {jobId: job.id})}
-        />
-        {isLead && move}
-      </>
-    );
-  }
-  if (isToBeInvoiced(job, invoices)) {
+  const words = invoices.some(isBilled) ? PART_BILLED : UNBILLED;
+  if (hasMoreToBill(job, invoices)) {
     return (
       <>
         <Button
           variant="main"
           icon={Receipt}
-          label="Invoice"
+          label={words.bill}
           onPress={actions.invoice}
         />
         <Button
           variant="outline"
-          label="No invoice needed"
+          label={words.waive}
           onPress={actions.needNoInvoice}
         />
       </>
     );
   }
+  const unpaid = invoices.filter(isUnpaid);
+  const collect = () =>
+    unpaid.length > 1
+      ? setParams({tab: 'billing'})
+      : navigate('PaymentForm', {invoiceId: unpaid[0].id});
   return (
-    isToBeInvoiced({...job, noInvoiceNeeded: false}, invoices) && (
-      <Banner
-        tone="neutral"
-        message="This job needs no invoice."
-        action={{label: 'It does', onPress: actions.needInvoice}}
-      />
-    )
+    <>
+      {hasMoreToBill({...job, noInvoiceNeeded: false}, invoices) && (
+        <Banner
+          tone="neutral"
+          message={words.waived}
+          action={{label: 'It does', onPress: actions.needInvoice}}
+        />
+      )}
+      {unpaid.length > 0 && (
+        <Button
+          variant="main"
+          label={
+            unpaid.length > 1 ? 'See the unpaid invoices' : 'Record payment'
+          }
+          onPress={collect}
+        />
+      )}
+    </>
   );
 };
+
+export const NextSteps = ({job}) =>
+  isOpenJob(job) ? <WorkSteps job={job} /> : <BillingSteps job={job} />;

@@ -1,7 +1,7 @@
 // What the office can do to a job, each with its question and its toast.
 import {useNavigation} from '@react-navigation/native';
 import {askChoice, confirmAction, showToast} from '~components/kit';
-import {isToBeInvoiced, NEXT_JOB_STATUS} from '~domain/jobStatus';
+import {hasMoreToBill, NEXT_JOB_STATUS} from '~domain/jobStatus';
 import {JOB_PARTS} from '~domain/kinds';
 import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
@@ -32,7 +32,10 @@ export const useJobActions = job => {
       clockedIn: parts.timeEntries
         .filter(entry => !entry.endAt)
         .map(entry => tables.members.get(entry.memberId).name),
-      unbilled: isToBeInvoiced({...job, status: 'completed'}, parts.invoices),
+      unbilled: hasMoreToBill(
+        {...job, status: 'completed', completedAt: now()},
+        parts.invoices,
+      ),
     };
   };
 

@@ -1,0 +1,40 @@
+// What a job still has to bill or to collect. A technician sees nothing.
+import Receipt from 'lucide-react-native/icons/receipt';
+import {Fact} from '~components/kit';
+import {
+  isBilled,
+  isOverdue,
+  leftToBill,
+  outstandingOf,
+} from '~domain/invoicing';
+import {hasMoreToBill} from '~domain/jobStatus';
+import {isPositive} from '~domain/money';
+import {useAccount} from '~hooks/useAccount';
+import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
+import {useRelated} from '~hooks/useRecords';
+
+export const BillingFact = ({job}) => {
+  const {can} = useAccount();
+  const invoices = useRelated('invoices', 'jobId', job.id);
+  const money = useMoney();
+  const today = useToday();
+  if (!can('billing')) {
+    return null;
+  }
+  const owed = outstandingOf(invoices);
+  const late = invoices.some(invoice => isOverdue(invoice, today));
+  const words = [
+    hasMoreToBill(job, invoices) &&
+      (invoices.some(isBilled)
+        ? `${money(leftToBill(job, invoices))} left to invoice`
+        : 'Not invoiced yet'),
+    isPositive(owed) && `${money(owed)} unpaid`,
+    late && 'overdue',
+  ];
+  return (
+    <Fact icon={Receipt} color={late ? 'danger' : 'warning'}>
+      {words.filter(Boolean).join(' · ')}
+    </Fact>
+  );
+};
