@@ -1,4 +1,4 @@
-// The foot of a list of jobs or invoices: how fetching the older ones stands.
+// The foot of a list: how fetching its older records stands.
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {Banner, Button, Text} from '~components/kit';
 
@@ -16,7 +16,7 @@ export const OlderRecords = ({kind, older}) => {
       <Banner
         tone="neutral"
         icon={CloudOff}
-        message={`The server did not answer, so ${kind} closed over three months ago may be missing.`}
+        message={`The server did not answer, so older ${kind} may be missing.`}
         action={{label: 'Retry', onPress: older.retry}}
       />
     );

@@ -39,7 +39,7 @@ const Line = memo(({line, index, across, onRemove}) => {
           multiline
           autoFocus={line.added}
           rows={1}
-          style={{minHeight: 24 + 24 * rows, paddingTop: 10, paddingBottom: 10}}
+          style={[SNUG, {minHeight: 24 + 24 * rows}]}
         />
         <Row align="flex-start" style={across && FIGURES}>
           <DecimalField grow name={`${name}.qty`} label="Quantity" />
@@ -127,6 +127,7 @@ export const LineFields = () => {
   );
 };
 
+const SNUG = {paddingTop: 10, paddingBottom: 10};
 const ACROSS = {flexDirection: 'row', alignItems: 'flex-start'};
 const FIGURES = {width: '46%'};
 const TUCKED = {marginVertical: -8, marginLeft: -10};
