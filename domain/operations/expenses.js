@@ -17,9 +17,25 @@ export function* addExpense(books, id, body) {
   yield* checkLinks(books, expense);
 }
 
+// Left behind, a receipt would be deleted with a job that it no longer belongs to.
+function* moveReceipt(books, {documentId, jobId}) {
+  const receipt = yield* books.find('documents', documentId);
+  if (receipt?.kind === 'receipt') {
+    const job = jobId && (yield* books.find('jobs', jobId));
+    books.change('documents', documentId, {
+      jobId,
+      customerId: job ? job.customerId : null,
+    });
+  }
+}
+
 function* update(books, id, body) {
   const before = yield* books.need('expenses', id);
-  yield* checkLinks(books, books.edit('expenses', id, body), before);
+  const expense = books.edit('expenses', id, body);
+  yield* checkLinks(books, expense, before);
+  if (expense.documentId && expense.jobId !== before.jobId) {
+    yield* moveReceipt(books, expense);
+  }
 }
 
 function* remove(books, id) {

@@ -194,6 +194,13 @@ test('a page or a drawing is served so that a browser never runs it', async () =
   }
 });
 
+test('text keeps the type that its document was given, and a page does not', async () => {
+  const typeFor = async mimeType =>
+    (await newDocument(owner, {kind: 'file', mimeType}, 'a,b')).mimeType;
+  assert.equal(await typeFor('text/csv'), 'text/csv');
+  assert.equal(await typeFor('text/html'), 'application/octet-stream');
+});
+
 test('a thumbnail is small, upright and has no location; a huge picture gets none', async () => {
   const {id} = await newDocument(owner, {}, await cameraPicture(6));
   const {body} = await fetchFile(owner, id, '?size=thumb');
@@ -218,6 +225,21 @@ test('deleting a document or its job removes the bytes', async () => {
   assert.deepEqual([filesOf(first).length, filesOf(second).length], [0, 2]);
   await owner.delete(`/jobs/${jobId}`);
   assert.deepEqual(filesOf(second), []);
+});
+
+test('a receipt follows its expense to another job, and outlives the first one', async () => {
+  const {id: jobId} = await newJob(owner);
+  const receipt = await newDocument(
+    owner,
+    {jobId, kind: 'receipt', expense: {amount: 5, category: 'fuel'}},
+    picture,
+  );
+  const [expense] = (await owner.get(`/expenses?jobId=${jobId}`)).items;
+  await owner.patch(`/expenses/${expense.id}`, {jobId: job.id});
+  await owner.delete(`/jobs/${jobId}`);
+  const moved = await owner.get(`/documents/${receipt.id}`);
+  assert.deepEqual([moved.jobId, moved.customerId], [job.id, job.customerId]);
+  assert.deepEqual((await fetchFile(owner, receipt.id)).body, picture);
 });
 
 test('a restart does not wait for an upload, and sweeps only stale leftovers', async () => {

@@ -70,7 +70,8 @@ const guardConnection = ({raw}) => {
   );
 };
 
-export const receiveFile = async (request, reply, file) => {
+// `declared` is the type that the document was given. iOS replaces a part's own.
+export const receiveFile = async (request, reply, file, declared) => {
   if (!request.isMultipart()) {
     throw noFile();
   }
@@ -97,8 +98,8 @@ export const receiveFile = async (request, reply, file) => {
     throw fieldRefusal('file', 'That file is empty.');
   }
   const detected = await fileTypeFromFile(file).catch(() => null);
-  const plain = TEXT_TYPES.includes(claimed)
-    ? claimed
-    : 'application/octet-stream';
+  const plain =
+    [claimed, declared].find(type => TEXT_TYPES.includes(type)) ??
+    'application/octet-stream';
   return {...facts, mimeType: detected?.mime ?? plain};
 };

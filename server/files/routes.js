@@ -49,7 +49,7 @@ const upload = async (server, request, reply) => {
   const document = await needUploadable(server, request);
   const {businessId, id} = document;
   await withTemporaryFile(server, async file => {
-    const arrived = await receiveFile(request, reply, file);
+    const arrived = await receiveFile(request, reply, file, document.mimeType);
     const storageKey = storageKeyOf(document, arrived.checksum);
     await write(server, request, reply, async ({books, run}) => {
       await run(attachFile(books, id, {...arrived, storageKey}));

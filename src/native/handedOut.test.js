@@ -48,7 +48,10 @@ test('files of one name are shared as separate copies in the cache, which signin
 test('a file opens under its name, or goes to the share sheet when nothing can open it', async () => {
   const stored = await permit();
   await openFile(stored);
-  expect(viewDocument.mock.lastCall[0].uri).toMatch(ESCAPED_NAME);
+  expect(viewDocument).toHaveBeenLastCalledWith({
+    uri: expect.stringMatching(ESCAPED_NAME),
+    headerTitle: stored.name,
+  });
   expect(Share.open).not.toHaveBeenCalled();
   viewDocument.mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
   await openFile(stored);

@@ -3,10 +3,11 @@ import {viewDocument} from '@react-native-documents/viewer';
 import {handOut} from './handedOut';
 import {shareFiles} from './share';
 
+// Given no type, Android goes by the extension. The stored type comes from the
+// content, and for a .doc or an .xls it is one that no app opens.
 export const openFile = async file =>
   viewDocument({
     uri: await handOut(file),
-    mimeType: file.mimeType,
     headerTitle: file.name,
   }).catch(error =>
     error.code === 'UNABLE_TO_OPEN_FILE_TYPE'
