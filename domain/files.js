@@ -1,10 +1,21 @@
 // What the app and the server agree on about a document's file.
-import {safeFileName} from './fileNames.js';
+import {extensionOf, safeFileName, stemOf} from './fileNames.js';
 import {LIMITS} from './limits.js';
 import {Refusal} from './refusals.js';
 
 // Pictures that every screen can draw, and that can carry no script.
 const PICTURE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+// A GIF is left as it is, since it may move and has no location. So is a plan in
+// DWG, SVG or TIFF, whose type also starts with "image/".
+const RESIZABLE_TYPES = [
+  'image/jpeg',
+  'image/png',
+  'image/webp',
+  'image/heic',
+  'image/heif',
+  'image/avif',
+];
 
 const EXTENSIONS = {
   'image/jpeg': ['jpg', 'jpeg'],
@@ -12,11 +23,31 @@ const EXTENSIONS = {
   'image/webp': ['webp'],
   'image/gif': ['gif'],
   'image/heic': ['heic', 'heif'],
+  'image/avif': ['avif'],
   'application/pdf': ['pdf'],
   'text/plain': ['txt', 'log', 'md', 'csv'],
 };
 
 export const isPicture = ({mimeType}) => PICTURE_TYPES.includes(mimeType);
+
+export const isResizable = mimeType => RESIZABLE_TYPES.includes(mimeType);
+
+// What a picked file becomes. A picture loses its extension, which converting may have made wrong.
+export const kindAndTitleOf = (file, name) =>
+  isPicture(file) || isResizable(file.mimeType)
+    ? {kind: 'photo', title: name && stemOf(name)}
+    : {kind: 'file', title: name};
+
+// Where only its extension says how to open a file, a new title keeps it.
+export const retitled = (document, title) => {
+  const extension = EXTENSIONS[document.mimeType]
+    ? ''
+    : extensionOf(document.title ?? '');
+  const typed = title.trim();
+  return typed.toLowerCase().endsWith(extension.toLowerCase())
+    ? typed
+    : titleOf({...document, title: typed}) + extension;
+};
 
 export const formatBytes = bytes =>
   bytes < 1000 * 1024
@@ -47,7 +78,7 @@ export const fileNameOf = document => {
   return safeFileName(fits ? title : `${title}.${known[0]}`);
 };
 
-export const HEAD_LENGTH = 12;
+export const HEAD_LENGTH = 21;
 
 const SIGNATURES = {
   'image/jpeg': /^\xff\xd8\xff/,
@@ -62,3 +93,8 @@ const SIGNATURES = {
 // By a file's first bytes, a letter each. Pickers call a HEIC picture a JPEG.
 export const typeByHead = head =>
   Object.keys(SIGNATURES).find(type => SIGNATURES[type].test(head));
+
+// A PNG, a lossless WebP, or an extended WebP whose flags have the alpha bit.
+export const mayBeClear = head =>
+  // eslint-disable-next-line no-control-regex
+  /^(\x89PNG|RIFF[^]{4}WEBPVP8(L|X[^]{4}[\x10-\x1f\x30-\x3f]))/.test(head);

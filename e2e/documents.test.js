@@ -154,6 +154,17 @@ test('pictures are viewed, labelled, found, shared and deleted, and a receipt as
   assert.equal(download.suggestedFilename(), 'Old tank.jpg');
   await page.getByRole('searchbox').fill('');
   await button(page, 'Select all').tap();
+  await button(page, 'Mark').tap();
+  await button(page, 'After').tap();
+  await page.getByRole('radio', {name: 'After 2'}).waitFor();
+  await button(page, 'Select').tap();
+  await button(page, 'Select all').tap();
+  await button(page, 'Share').tap();
+  await see(page, '1 file not on this phone');
+  await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share the other 3').tap(),
+  ]);
   await button(page, 'Delete').tap();
   await button(page, 'Delete and keep the expense').tap();
   await waitFor(async () => !(await listed()).length);
@@ -188,8 +199,7 @@ test('a photo whose job was deleted meanwhile is moved to another job from the q
   await owner.delete(`/jobs/${job.id}`);
   await page.context().setOffline(false);
   await see(page, 'That job was not found');
-  await button(page, 'More for Photo').tap();
-  await button(page, 'Move to another job').tap();
+  await button(page, 'Move').tap();
   await page.getByRole('radio', {name: /Drain camera/}).tap();
   await see(page, 'Everything is uploaded');
   assert.equal((await uploaded(1))[0].jobId, other.id);
@@ -215,15 +225,15 @@ test('refused uploads say why and hold up nothing; one is retried, and one share
   await see(page, 'That is too large to send.');
   await button(page, 'Retry').first().tap();
   await uploaded(2);
-  await button(page, 'More for Photo').nth(1).waitFor({state: 'detached'});
+  await button(page, 'More for picture').nth(1).waitFor({state: 'detached'});
 
-  await button(page, 'More for Photo').tap();
+  await button(page, 'More for picture').tap();
   const [copy] = await Promise.all([
     page.waitForEvent('download'),
     button(page, 'Share a copy').tap(),
   ]);
-  assert.equal(copy.suggestedFilename(), 'Photo.jpg');
-  await button(page, 'More for Photo').tap();
+  assert.equal(copy.suggestedFilename(), 'picture.jpg');
+  await button(page, 'More for picture').tap();
   await button(page, 'Discard').tap();
   await see(page, 'This phone has the only copy');
   await button(page, 'Discard').tap();

@@ -17,6 +17,7 @@ export const LINKS = {
       'other-expenses',
       'time',
       'uploads',
+      'preview',
       'unsent',
       'settings',
     ],

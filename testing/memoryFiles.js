@@ -11,6 +11,7 @@ export const memoryFiles = adapter => {
   const files = {
     stored,
     full: false,
+    freeBytes: Infinity,
     list: async () =>
       [...stored].map(([name, {bytes, at}]) => ({
         name,
@@ -28,6 +29,7 @@ export const memoryFiles = adapter => {
     remove: async name => stored.delete(name),
     release: async () => {},
     clearHandedOut: async () => {},
+    hasRoom: async bytes => bytes < files.freeBytes,
     demandRoom: async () => files.full && Promise.reject(diskFull()),
     inspect: async bytes => ({
       sizeBytes: bytes.length,

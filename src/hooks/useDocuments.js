@@ -1,12 +1,10 @@
 // Reading documents and their files, and what can be done with them.
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
-import {fileNameOf} from '~domain/files';
 import {sumAmounts} from '~domain/money';
-import {openFile} from '~native/openFile';
-import {shareFiles} from '~native/share';
 import {countOf} from '~utils/countOf';
 import {askChoice, showToast} from '~utils/notices';
+import {updateStep} from '~utils/steps';
 import {useAccount} from './useAccount';
 import {useDevice} from './useDevice';
 import {useMoney} from './useMoney';
@@ -70,28 +68,8 @@ export const useFileUri = ({id, checksum, storageKey}, size) => {
   return {...own, retry: () => setAttempt(attempt + 1)};
 };
 
-// `share(documents)` and `open(document)`, which fetch what this device lacks.
-export const useFileSharing = () => {
-  const {shelf} = useDevice();
-  const fileOf = async document => ({
-    name: fileNameOf(document),
-    mimeType: document.mimeType,
-    ...(document.kind === 'note'
-      ? {bytes: new TextEncoder().encode(document.body ?? '')}
-      : {uri: await shelf.obtain(document)}),
-  });
-  const share = async documents => {
-    const files = [];
-    for (const document of documents) {
-      files.push(await fileOf(document));
-    }
-    await shareFiles(files);
-  };
-  return {share, open: async document => openFile(await fileOf(document))};
-};
-
 export const useDocumentChanges = () => {
-  const {uploads, view} = useDevice();
+  const {outbox, uploads, view} = useDevice();
   const {member, can, canChange} = useAccount();
   const money = useMoney();
 
@@ -112,7 +90,7 @@ export const useDocumentChanges = () => {
       tone: 'danger',
       message: linked.length
         ? `${money(sumAmounts(linked.map(each => each.amount)))} is recorded in costs. Should the ${noun} go too?`
-        : 'It goes from every device, and cannot be brought back.',
+        : `${documents.length > 1 ? 'They go' : 'It goes'} from every device, and cannot be brought back.`,
       choices: [
         {
           label: linked.length ? `Delete and keep the ${noun}` : 'Delete',
@@ -137,11 +115,12 @@ export const useDocumentChanges = () => {
   };
 
   const move = async (ids, jobId) => {
-    for (const id of ids) {
-      await uploads.move(id, jobId);
-    }
+    await uploads.move(ids, jobId);
     showToast(`Moved to ${view.get().tables.jobs.get(jobId).title}`);
   };
 
-  return {mayChange, remove, move};
+  const mark = (documents, fields) =>
+    outbox.save(documents.map(({id}) => updateStep('documents', id, fields)));
+
+  return {mayChange, remove, move, mark};
 };

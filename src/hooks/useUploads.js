@@ -1,10 +1,15 @@
 // The files that are still only on this device.
 import {useMemo} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
-import {selectUnsentUploads, selectUploadsById} from '~sync/files/uploadList';
+import {selectUploads} from '~redux/uploads';
+import {
+  isUnfinished,
+  selectUnsentUploads,
+  selectUploadsById,
+} from '~sync/files/uploadList';
 import {useDevice} from './useDevice';
 
-export {WIFI_ONLY} from '~sync/files/uploadList';
+export {isUnfinished, WIFI_ONLY} from '~sync/files/uploadList';
 
 // `pending` and `failed` are counts. The other names are the actions of sync/files/uploads.js.
 export const useUploads = () => {
@@ -23,14 +28,19 @@ export const useUpload = id =>
     return {
       queued: !!upload,
       failure: upload?.failure?.message,
+      unfinished: !!upload && isUnfinished(upload),
       awaitsWifi: upload?.awaitsWifi,
       progress: state.transfers.progress[id],
       snag: state.transfers.snags[id],
-      justSent:
-        !upload &&
-        !!state.uploads[state.account.memberId]?.some(each => each.id === id),
+      justSent: !upload && selectUploads(state).some(each => each.id === id),
     };
   }, shallowEqual);
+
+// The fields of a file in this member's queue, even one whose form is still open.
+export const useQueuedFile = id =>
+  useSelector(
+    state => selectUploads(state).find(each => each.id === id)?.document,
+  );
 
 // The present run of uploads: how many are `finished`, and how far the rest have come.
 export const useUploadRun = () =>

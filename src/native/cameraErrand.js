@@ -7,28 +7,36 @@ import {files} from './files';
 const NOTE = `${disk.CachesDirectoryPath}/camera-errand.json`;
 const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
 
-let cameraIsOpen = false;
+let cameraClosed = Promise.resolve();
 
 const pickerFiles = async () =>
   (await disk.readDir(disk.CachesDirectoryPath)).filter(({name}) =>
     name.startsWith(PICKER_PREFIX),
   );
 
-export const onErrand = async (errand, openCamera) => {
+const runErrand = async ({errand, isAbandoned}, openCamera) => {
   const earlier = (await pickerFiles()).map(({name}) => name);
-  cameraIsOpen = true;
-  try {
-    await disk.writeFile(NOTE, JSON.stringify({errand, earlier}));
-    return await openCamera();
-  } finally {
-    await files.release(NOTE);
-    cameraIsOpen = false;
+  await disk.writeFile(NOTE, JSON.stringify({errand, earlier}));
+  const taking = openCamera();
+  await taking.catch(() => {});
+  // Android may also close only the screens. Their successors pick the picture up.
+  if (isAbandoned?.()) {
+    return [];
   }
+  await files.release(NOTE);
+  return taking;
+};
+
+export const onErrand = (request, openCamera) => {
+  const running = runErrand(request, openCamera);
+  cameraClosed = running.catch(() => {});
+  return running;
 };
 
 // Gives `{errand, picked}`, or null. It is offered until it has been opened.
 export const interruptedShot = async () => {
-  if (cameraIsOpen || !(await disk.exists(NOTE))) {
+  await cameraClosed;
+  if (!(await disk.exists(NOTE))) {
     return null;
   }
   const {errand, earlier} = JSON.parse(await disk.readFile(NOTE));

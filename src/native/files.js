@@ -13,11 +13,14 @@ const FOLDER = `${disk.DocumentDirectoryPath}/job-files`;
 const SPARE_BYTES = 30 * 1024 * 1024;
 const SILENCE_MS = 30000;
 
-// iOS takes an address with no extension for a PNG in the app's bundle.
+// iOS may take an address with no extension for a PNG.
 const EXTENSION = '.bin';
 const pathOf = name => `${FOLDER}/${name}${EXTENSION}`;
 
 const touch = name => disk.touch(pathOf(name), new Date());
+
+const hasRoom = async bytes =>
+  (await disk.getFSInfo()).freeSpace >= bytes + SPARE_BYTES;
 
 const download = async ({url, headers, signal}) => {
   const source = `${disk.CachesDirectoryPath}/${newId()}`;
@@ -76,9 +79,10 @@ export const files = {
   release: source => discard(source).catch(() => {}),
   clearHandedOut,
 
+  hasRoom,
   // Asked first, because the resizer crashes on iOS when it cannot write.
   demandRoom: async bytes => {
-    if ((await disk.getFSInfo()).freeSpace < bytes + SPARE_BYTES) {
+    if (!(await hasRoom(bytes))) {
       throw diskFull();
     }
   },

@@ -90,6 +90,17 @@ test('a HEIC becomes a JPEG, and is kept as it is where the phone cannot read it
   ]);
 });
 
+test('a raw picture from the library is converted, and a clear WebP stays clear', async () => {
+  const formatFor = async head => {
+    const {file} = await prepare(Buffer.from(`${head} a picture`, 'latin1'));
+    return [resize.mock.lastCall[3], file.mimeType];
+  };
+  const extended = flags => `RIFF\0\0\0\0WEBPVP8X\n\0\0\0${flags}`;
+  expect(await formatFor('MM\0*')).toEqual(['JPEG', 'image/jpeg']);
+  expect(await formatFor(extended('\x10'))).toEqual(['PNG', 'image/png']);
+  expect(await formatFor(extended('\x28'))).toEqual(['JPEG', 'image/jpeg']);
+});
+
 test('the size limit is held after compression', async () => {
   const huge = Buffer.concat([JPEG], LIMITS.fileBytes + 1);
   resizesTo(JPEG);

@@ -104,7 +104,9 @@ export const files = {
   release: async () => {},
   clearHandedOut: async () => {},
 
-  // A full disk shows in `keep`. This asks the browser never to clear what is kept.
+  // A browser does not tell its true free space, so a full disk shows in `keep`.
+  hasRoom: async () => true,
+  // This asks it never to clear what is kept.
   demandRoom: async () => {
     navigator.storage?.persist();
   },
@@ -130,6 +132,10 @@ export const files = {
       scaled(picture.height),
     );
     const pen = canvas.getContext('2d');
+    if (format === 'image/jpeg') {
+      pen.fillStyle = 'white';
+      pen.fillRect(0, 0, canvas.width, canvas.height);
+    }
     pen.imageSmoothingQuality = 'high';
     pen.drawImage(picture, 0, 0, canvas.width, canvas.height);
     picture.close();

@@ -18,6 +18,9 @@ const FAULTS = {permission: 'denied', camera_unavailable: 'unavailable'};
 const PICTURES_AT_ONCE = 50;
 const USUAL_PICTURE_BYTES = 10 * 1024 * 1024;
 
+const NOT_FETCHED =
+  'A picture could not be read. One that is kept in the cloud needs a connection.';
+
 const picturesIn = ({errorCode, assets = []}, what) => {
   if (errorCode) {
     throw pickerFault(FAULTS[errorCode], what);
@@ -26,7 +29,13 @@ const picturesIn = ({errorCode, assets = []}, what) => {
   return assets.map(({uri, fileSize}) => ({
     mimeType: 'image/jpeg',
     sizeBytes: fileSize,
-    open: async () => pathOfUri(uri),
+    open: async () => {
+      // Neither platform reports a picture that it could not fetch from the cloud.
+      if (!fileSize) {
+        throw new Error(NOT_FETCHED);
+      }
+      return pathOfUri(uri);
+    },
   }));
 };
 
@@ -38,11 +47,11 @@ const openCamera = async () =>
 
 // Android hands over to its camera app, which needs no permission of ours.
 // iOS shows a denied camera as a black screen and reports a cancel, so it is asked first.
-export const fromCamera = async ({errand}) => {
+export const fromCamera = async options => {
   // Better said before the picture is taken than after.
   await files.demandRoom(USUAL_PICTURE_BYTES);
   if (Platform.OS === 'android') {
-    return onErrand(errand, openCamera);
+    return onErrand(options, openCamera);
   }
   const answer = await request(PERMISSIONS.IOS.CAMERA);
   if (answer !== RESULTS.GRANTED) {

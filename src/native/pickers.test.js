@@ -29,7 +29,7 @@ beforeEach(() => {
 test('pictures come as paths, whatever their addresses escape', async () => {
   const uri = pathToFileURL(cachedFile('two', 'bath #2 é.jpg')).href;
   launchImageLibrary.mockResolvedValueOnce({
-    assets: [pictureAsset('one'), {uri}],
+    assets: [pictureAsset('one'), {uri, fileSize: 3}],
   });
   const picked = await fromLibrary({many: true});
   expect(await Promise.all(picked.map(contentOf))).toEqual(['one', 'two']);
@@ -38,6 +38,19 @@ test('pictures come as paths, whatever their addresses escape', async () => {
     mediaType: 'photo',
     selectionLimit: 50,
   });
+});
+
+test('a picture that the library could not fetch from the cloud says so', async () => {
+  launchImageLibrary.mockResolvedValueOnce({
+    assets: [
+      Platform.select({
+        ios: {uri: 'file:///tmp/none.jpg'},
+        android: pictureAsset(''),
+      }),
+    ],
+  });
+  const [picked] = await fromLibrary({many: true});
+  await expect(picked.open()).rejects.toThrow('needs a connection');
 });
 
 test('a cancel gives nothing, and is no failure', async () => {
@@ -112,14 +125,15 @@ if (Platform.OS === 'ios') {
   });
 } else {
   test('the camera needs no permission, and a picture that came back is not offered again', async () => {
+    let meanwhile;
     launchCamera.mockImplementationOnce(async () => {
       const assets = [pictureAsset('roof')];
-      expect(await interruptedShot()).toBeNull();
+      meanwhile = interruptedShot();
       return {assets};
     });
     expect(await fromCamera({errand})).toHaveLength(1);
     expect(request).not.toHaveBeenCalled();
-    expect(await interruptedShot()).toBeNull();
+    expect([await meanwhile, await interruptedShot()]).toEqual([null, null]);
   });
 
   test('a picture taken as the app was closed is offered until it is opened', async () => {

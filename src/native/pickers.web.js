@@ -10,7 +10,7 @@ const choose = attributes =>
       input.remove();
       resolve(
         [...input.files].map(file => ({
-          name: attributes.accept ? undefined : file.name,
+          name: attributes.capture ? undefined : file.name,
           mimeType: file.type,
           sizeBytes: file.size,
           open: async () => file,

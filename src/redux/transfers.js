@@ -5,7 +5,14 @@ export const transfersSlice = createSlice({
   name: 'transfers',
   // By a document's id: `progress` from 0 to 1, and `snags`, why its last try
   // ended. `finished` counts the uploads since the queue was last idle.
-  initialState: {progress: {}, snags: {}, finished: 0, metered: false},
+  // `inForm` is the receipt whose form is open.
+  initialState: {
+    progress: {},
+    snags: {},
+    finished: 0,
+    metered: false,
+    inForm: null,
+  },
   reducers: {
     transferMoved: (state, {payload: {id, progress}}) => {
       state.progress[id] = progress;

@@ -5,6 +5,6 @@ export const diskFull = () =>
     'This device is full, so the file was not saved. Free some space and try again.',
   );
 
-// `code` is 'denied' or 'unavailable', and `what` is 'camera' or 'library'.
+// `code` is 'denied', 'unavailable' or nothing, and `what` is 'camera' or 'library'.
 export const pickerFault = (code, what) =>
   Object.assign(new Error(`The ${what} could not be opened.`), {code, what});

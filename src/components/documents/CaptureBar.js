@@ -13,7 +13,7 @@ import {useCapture} from '~hooks/useCapture';
 // `place` is `{jobId}` or `{customerId}`. `main` is false beside another main action.
 export const CaptureBar = ({place, main = true}) => {
   const navigation = useNavigation();
-  const {addFrom, takeReceipt} = useCapture({namesJob: false});
+  const {addFrom, takeReceipt} = useCapture({onJob: true});
   const [more, setMore] = useState(false);
   const {jobId} = place;
   return (

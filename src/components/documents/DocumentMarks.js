@@ -38,24 +38,28 @@ const Tick = ({chosen}) => (
 );
 
 export const PhotoTile = memo(({document, chosen, onPress, onLongPress}) => {
-  const {pill, phrase, progress, onDevice, elsewhere} =
+  const {pill, phrase, shortPhrase, progress, onDevice, elsewhere} =
     useFileStanding(document);
   const labelName = PHOTO_LABEL_NAMES[document.label];
-  const words = elsewhere ? phrase : !isPicture(document) && titleOf(document);
+  const words = shortPhrase ?? (!isPicture(document) && titleOf(document));
   return (
     <Touch
       label={spoken(
         titleOf(document),
-        document.caption,
-        labelName,
-        document.officeOnly && 'Office only',
         pill?.label,
-        phrase,
+        labelName,
+        document.caption,
+        document.officeOnly && 'Office only',
+        shortPhrase ?? phrase,
       )}
       {...choosing(chosen)}
       onPress={() => onPress(document)}
       onLongPress={onLongPress && (() => onLongPress(document))}>
-      <Thumbnail document={document} words={words} />
+      <Thumbnail
+        document={document}
+        words={words}
+        color={elsewhere ? pill.tone : 'muted'}
+      />
       <Corners>
         <Row spread align="flex-start">
           <Row gap={4}>
@@ -101,7 +105,7 @@ export const useDocumentSummary = document => {
   return {
     summary:
       document.kind === 'note'
-        ? document.body
+        ? document.body?.replace(/\s+/g, ' ')
         : formatBytes(document.sizeBytes),
   };
 };
@@ -115,7 +119,7 @@ export const DocumentCard = memo(({document, chosen, onPress, onLongPress}) => {
   return (
     <Card
       padding={12}
-      label={spoken(titleOf(document), summary, pill?.label, notes)}
+      label={spoken(titleOf(document), summary, notes, pill?.label)}
       {...choosing(chosen)}
       onPress={() => onPress(document)}
       onLongPress={onLongPress && (() => onLongPress(document))}>

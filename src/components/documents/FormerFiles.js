@@ -1,7 +1,7 @@
 // Lets someone who has left a business share the files that never reached it.
 import Share2 from 'lucide-react-native/icons/share-2';
 import {Button} from '~components/kit';
-import {useFileSharing} from '~hooks/useDocuments';
+import {useFileSharing} from '~hooks/useFileSharing';
 import {useFormerFiles} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 

@@ -33,13 +33,13 @@ const Drawn = ({document}) => {
 };
 
 // With no `size` it is a square as wide as its place. `words` stand in for a picture.
-export const Thumbnail = ({document, size, words}) => (
+export const Thumbnail = ({document, size, words, color = 'muted'}) => (
   <Frame style={{width: size ?? '100%'}}>
-    <Icon icon={KIND_ICONS[document.kind]} size={22} color="muted" />
+    <Icon icon={KIND_ICONS[document.kind]} size={22} color={color} />
     {!!words && (
       <Text
         variant="caption"
-        color="muted"
+        color={color}
         align="center"
         numberOfLines={3}
         style={WORDS}>

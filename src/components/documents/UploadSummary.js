@@ -1,11 +1,11 @@
 // How the upload queue is going. Nothing shows when it is empty.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Card, Icon, ProgressBar, Row, Text} from '~components/kit';
-import {useUploadRun, useUploads} from '~hooks/useUploads';
+import {isUnfinished, useUploadRun, useUploads} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 
 export const UploadSummary = ({onPress}) => {
-  const {pending, failed} = useUploads();
+  const {items, pending, failed} = useUploads();
   const {finished, running, underWay} = useUploadRun();
   if (!pending && !failed) {
     return null;
@@ -13,15 +13,17 @@ export const UploadSummary = ({onPress}) => {
   const total = finished + pending;
   const share = (finished + underWay) / total;
   const going = running > 0 && pending > 0;
+  const unfinished = items.filter(isUnfinished).length;
   const title = [
     going && `Uploading ${finished + 1} of ${total}`,
     !going && pending > 0 && `${countOf(pending, 'file')} waiting to upload`,
-    failed > 0 && `${countOf(failed, 'upload')} failed`,
+    failed > unfinished && `${countOf(failed - unfinished, 'upload')} failed`,
+    unfinished > 0 && `${countOf(unfinished, 'receipt')} to finish`,
   ]
     .filter(Boolean)
     .join(' · ');
   return (
-    <Card label={title} onPress={onPress} edge={failed ? 'danger' : undefined}>
+    <Card onPress={onPress} edge={failed ? 'danger' : undefined}>
       <Row gap={2}>
         <Text grow variant="strong">
           {title}

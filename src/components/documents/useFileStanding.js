@@ -6,10 +6,11 @@ import {useUpload} from '~hooks/useUploads';
 
 const PENDING = {label: 'Pending', tone: 'warning'};
 const FAILED = {label: 'Failed', tone: 'danger'};
+const UNSAVED = {label: 'Unsaved', tone: 'danger'};
 
-const ownStanding = ({failure, progress, awaitsWifi, snag}) => {
+const ownStanding = ({failure, unfinished, progress, awaitsWifi, snag}) => {
   if (failure) {
-    return {pill: FAILED, phrase: failure};
+    return {pill: unfinished ? UNSAVED : FAILED, phrase: failure};
   }
   if (progress !== undefined) {
     const label = `${Math.round(progress * 100)}%`;
@@ -40,14 +41,14 @@ export const useFileStanding = document => {
       phrase: onDevice ? 'Uploaded · on this phone' : 'Uploaded',
     };
   }
-  const holder =
-    document.createdBy === memberId
-      ? 'your other device'
-      : `${creator?.name ?? 'someone'}’s phone`;
   const failed = document.uploadState === 'failed';
+  const onPhoneOf = name =>
+    `${failed ? 'Stuck' : 'Still'} on ${document.createdBy === memberId ? 'your other device' : `${name}’s phone`}`;
+  const name = creator?.name || 'someone';
   return {
     pill: failed ? FAILED : PENDING,
-    phrase: `${failed ? 'Stuck' : 'Still'} on ${holder}`,
+    phrase: onPhoneOf(name),
+    shortPhrase: onPhoneOf(name.split(' ')[0]),
     elsewhere: true,
   };
 };

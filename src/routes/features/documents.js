@@ -4,8 +4,9 @@ import {CustomerDocumentsPage} from '~screens/documents/CustomerDocuments';
 import {DocumentForm} from '~screens/documents/DocumentForm';
 import {DocumentPage} from '~screens/documents/DocumentPage';
 import {ExpenseForm} from '~screens/documents/ExpenseForm';
-import {InterruptedShot} from '~screens/documents/InterruptedShot';
+import {InterruptedCapture} from '~screens/documents/InterruptedCapture';
 import {PhotoJob} from '~screens/documents/PhotoJob';
+import {PicturePreview} from '~screens/documents/PicturePreview';
 import {UploadsPage} from '~screens/documents/UploadsPage';
 
 export default [
@@ -16,6 +17,13 @@ export default [
     title: 'Document',
     component: DocumentPage,
     // A swipe turns to the next picture.
+    options: {fullScreenGestureEnabled: false},
+  },
+  {
+    name: 'PicturePreview',
+    path: 'preview',
+    title: 'Preview',
+    component: PicturePreview,
     options: {fullScreenGestureEnabled: false},
   },
   {
@@ -52,5 +60,5 @@ export default [
     component: CustomerDocumentsPage,
     needs: 'runJobs',
   },
-  {name: 'InterruptedShot', kind: 'worker', component: InterruptedShot},
+  {name: 'InterruptedCapture', kind: 'worker', component: InterruptedCapture},
 ];

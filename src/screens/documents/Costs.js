@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {useFileStanding} from '~components/documents/useFileStanding';
+import {useShortDates} from '~components/documents/useShortDates';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {
   BlankState,
@@ -15,14 +16,12 @@ import {
   IconTile,
   List,
   Page,
-  Pill,
   Row,
   Stack,
   Text,
   UnsentPill,
   ValueLine,
 } from '~components/kit';
-import {formatDay} from '~domain/calendar';
 import {sumAmounts} from '~domain/money';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
@@ -35,15 +34,24 @@ import {OlderLine} from './OlderLine';
 const totalOf = expenses => sumAmounts(expenses.map(({amount}) => amount));
 const orderOf = ({date, createdAt}) => `${date}${createdAt}`;
 
-const ReceiptPill = ({receipt}) => {
-  const {pill} = useFileStanding(receipt);
-  return pill && <Pill {...pill} />;
+// In words, since "Failed" beside an amount would read as the expense having failed.
+const ReceiptStanding = ({receipt}) => {
+  const {pill, phrase, elsewhere} = useFileStanding(receipt);
+  return (
+    pill && (
+      <Text variant="caption" color={pill.tone}>
+        {elsewhere ? `Receipt: ${phrase}` : `Receipt upload: ${pill.label}`}
+      </Text>
+    )
+  );
 };
 
 const ExpenseCard = ({expense}) => {
   const navigation = useNavigation();
   const money = useMoney();
-  const {canChange} = useAccount();
+  const {canChange, memberId} = useAccount();
+  const {shortDay} = useShortDates();
+  const spender = useRecord('members', expense.createdBy);
   const receipt = useRecord('documents', expense.documentId);
   const isUnsent = useIsUnsent(expense.id);
   const category = EXPENSE_CATEGORY_NAMES[expense.category];
@@ -52,10 +60,7 @@ const ExpenseCard = ({expense}) => {
   const see =
     receipt && (() => navigation.navigate('Document', {id: receipt.id}));
   return (
-    <Card
-      padding={12}
-      label={`${title}, ${money(expense.amount)}`}
-      onPress={canChange('work') ? edit : see}>
+    <Card padding={12} onPress={canChange('work') ? edit : see}>
       <Row gap={12}>
         {receipt ? (
           <Thumbnail document={receipt} size={48} />
@@ -69,20 +74,19 @@ const ExpenseCard = ({expense}) => {
           <Text variant="small" color="muted">
             {[
               expense.note && category,
-              formatDay(expense.date, 'MMM D'),
+              expense.amount.startsWith('-') && 'Return',
+              shortDay(expense.date),
+              expense.createdBy !== memberId && spender?.name,
               !receipt && 'No receipt',
             ]
               .filter(Boolean)
               .join(' · ')}
           </Text>
+          {receipt && <ReceiptStanding receipt={receipt} />}
         </Stack>
         <Stack gap={2} align="flex-end">
           <Text variant="strong">{money(expense.amount)}</Text>
-          {receipt ? (
-            <ReceiptPill receipt={receipt} />
-          ) : (
-            isUnsent && <UnsentPill />
-          )}
+          {isUnsent && <UnsentPill />}
         </Stack>
       </Row>
     </Card>

@@ -21,11 +21,13 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useDocumentsOf} from '~hooks/useDocuments';
+import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {filterOptions, narrowed, rowsByDay} from './documentList';
 import {SelectionBar} from './SelectionBar';
 
 const ROOMY_WIDTH = 640;
+const ONE_LINE_WIDTH = 960;
 const typeOfRow = row => row.type;
 
 const toggled = (ids, id) => {
@@ -48,7 +50,10 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
   const [chosen, setChosen] = useState(null);
   const {width, columns, onLayout} = useTileGrid();
   const roomy = width >= ROOMY_WIDTH;
-  const Tools = roomy ? Row : Stack;
+  // Only a lack of height is worth cutting the chips short for.
+  const {short} = useLayout();
+  const oneLine = short ? roomy : width >= ONE_LINE_WIDTH;
+  const Tools = oneLine ? Row : Stack;
 
   const {timeZone} = business;
   const options = useMemo(
@@ -104,10 +109,10 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
   };
 
   const header = (
-    <Stack gap={6} style={HEADER}>
+    <Stack gap={10} style={HEADER}>
       {documents.length > 0 && (
         <Tools gap={6}>
-          <Stack grow={roomy}>
+          <Stack grow={oneLine}>
             <Chips
               label="Kinds of document"
               options={options}
@@ -115,7 +120,7 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
               onChange={setFilter}
             />
           </Stack>
-          <Row gap={4} style={roomy && SEARCH}>
+          <Row gap={4} style={oneLine && SEARCH}>
             <Stack grow>
               <SearchBox
                 label="Search documents"

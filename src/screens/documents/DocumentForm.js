@@ -7,6 +7,7 @@ import {
   SwitchField,
   TextField,
 } from '~components/kit';
+import {retitled} from '~domain/files';
 import {documentEditSchema, PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
 import {useSave} from '~hooks/useSave';
@@ -28,7 +29,10 @@ const Editor = ({document}) => {
   const submit = async (values, {initialValues}) => {
     await save(
       id
-        ? editStep('documents', id, initialValues, values)
+        ? editStep('documents', id, initialValues, {
+            ...values,
+            title: retitled(document, values.title),
+          })
         : createStep('documents', {...document, ...values}),
     );
     showToast('Saved on this phone');

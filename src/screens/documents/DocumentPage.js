@@ -1,12 +1,14 @@
 // One document: a picture in the viewer, and a note or a file on a page.
 import {useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {useFileStanding} from '~components/documents/useFileStanding';
 import {
   Button,
   Card,
+  Fact,
   HeaderButton,
   Page,
   Pill,
@@ -16,7 +18,8 @@ import {
   Text,
 } from '~components/kit';
 import {isPicture, titleOf} from '~domain/files';
-import {useDocumentsOf, useFileSharing} from '~hooks/useDocuments';
+import {useDocumentsOf} from '~hooks/useDocuments';
+import {useFileSharing} from '~hooks/useFileSharing';
 import {narrowed} from './documentList';
 import {Found} from './Found';
 import {PictureViewer} from './PictureViewer';
@@ -31,7 +34,7 @@ const PlainDocument = ({document}) => {
   return (
     <Page
       maxWidth={640}
-      title={titleOf(document)}
+      title={titleOf(isNote ? document : {kind: document.kind})}
       subtitle={menu.byline}
       actions={
         menu.editable && (
@@ -80,6 +83,7 @@ const PlainDocument = ({document}) => {
           <ProgressBar value={progress} label="Upload" />
         )}
         {!!document.caption && <Text selectable>{document.caption}</Text>}
+        <Fact icon={Briefcase}>{menu.jobTitle}</Fact>
         {(pill || document.officeOnly) && (
           <Row wrap>
             {pill && <Pill {...pill} />}
@@ -95,10 +99,13 @@ const PlainDocument = ({document}) => {
 export const DocumentPage = ({route: {params}}) => {
   const {id, filter, query} = params;
   const documents = useDocumentsOf(params);
-  const pictures = useMemo(
-    () => narrowed(documents, filter, query).filter(isPicture),
-    [documents, filter, query],
-  );
+  const pictures = useMemo(() => {
+    // Labelling a picture can take it out of the filter. It keeps its place until the next swipe.
+    const matching = new Set(narrowed(documents, filter, query));
+    return documents.filter(
+      each => isPicture(each) && (matching.has(each) || each.id === id),
+    );
+  }, [documents, filter, query, id]);
   return (
     <Found kind="documents" id={id}>
       {document =>

@@ -14,7 +14,6 @@ import {
   DecimalField,
   FormPage,
   Row,
-  showingFailure,
   showToast,
   Stack,
   SwitchField,
@@ -22,41 +21,38 @@ import {
   Touch,
   useForm,
 } from '~components/kit';
+import {retitled} from '~domain/files';
 import {EXPENSE_CATEGORY_NAMES, expenseSchema} from '~domain/schemas/documents';
-import {useCapture} from '~hooks/useCapture';
 import {useDevice} from '~hooks/useDevice';
-import {useFileSharing} from '~hooks/useDocuments';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
+import {useReceiptInForm, useReceipts} from '~hooks/useReceipts';
 import {useRecord} from '~hooks/useRecords';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
 import {expenseEditSteps, expenseOfValues, expenseValues} from './forms';
 import {Found} from './Found';
+import {usePreview} from './PicturePreview';
 
 const CATEGORIES = Object.entries(EXPENSE_CATEGORY_NAMES).map(
   ([value, label]) => ({value, label}),
 );
 
-const AmountAndReceipt = ({taken, receipt, isNew}) => {
-  const navigation = useNavigation();
+const AmountAndReceipt = ({expense, receipt, held}) => {
   const {values, setFieldValue} = useForm();
-  const {pickReceipt} = useCapture();
-  const {open} = useFileSharing();
+  const {pick} = useReceipts();
+  const navigation = useNavigation();
+  const preview = usePreview();
   // As a change, so that leaving asks before the photo is dropped.
+  const checksum = held.file?.checksum;
   useEffect(() => {
-    if (taken.checksum) {
-      const {checksum, mimeType, sizeBytes} = taken;
-      setFieldValue('file', {checksum, mimeType, sizeBytes: Number(sizeBytes)});
+    if (checksum) {
+      setFieldValue('checksum', checksum);
     }
-  }, [taken, setFieldValue]);
-  const attach = async source => {
-    const file = await pickReceipt(source, {
-      id: taken.id,
-      jobId: values.jobId ?? undefined,
-    });
-    setFieldValue('file', file ?? values.file);
-  };
-  const shown = receipt ?? (values.file && {kind: 'receipt', ...values.file});
+  }, [checksum, setFieldValue]);
+  const attach = source =>
+    pick(source, {receiptId: held.id, id: expense?.id, jobId: values.jobId});
+  const shown = held.file ?? receipt;
+  const replaceable = !receipt || !!held.file;
 
   return (
     <>
@@ -66,23 +62,23 @@ const AmountAndReceipt = ({taken, receipt, isNew}) => {
             name="amount"
             label="Amount"
             places={2}
-            autoFocus={isNew}
+            autoFocus={!expense}
           />
         </Stack>
         {shown && (
           <Touch
             label="See the receipt"
             onPress={() =>
-              receipt
-                ? navigation.navigate('Document', {id: receipt.id})
-                : showingFailure(() => open(shown))
+              held.file
+                ? preview({id: held.id, ...held.file})
+                : navigation.navigate('Document', {id: receipt.id})
             }>
             <Thumbnail document={shown} size={76} />
           </Touch>
         )}
       </Row>
       <ChoiceField name="category" label="Category" options={CATEGORIES} />
-      {!receipt && (
+      {replaceable && (
         <Row wrap>
           <Button
             grow
@@ -139,11 +135,17 @@ const Editor = ({expense, params}) => {
     'materials',
   );
   const receipt = useRecord('documents', expense?.documentId);
+  const held = useReceiptInForm(params.receiptId);
 
-  const store = (spent, {values: {file}, initialValues}) => {
+  const store = (spent, {initialValues}) => {
     const {jobId, ...spending} = spent;
-    const id = newId();
-    const document = {id, kind: 'receipt', title: spent.note, jobId, ...file};
+    const {id, file} = held;
+    const document = file && {
+      ...file,
+      id,
+      jobId,
+      title: retitled(file, spent.note || (file.title ?? '')),
+    };
     if (!expense) {
       return file
         ? capture.add({...document, expense: {...spending, id: newId()}})
@@ -178,7 +180,7 @@ const Editor = ({expense, params}) => {
     navigation.goBack();
   };
 
-  const noun = params.checksum ? 'receipt' : 'expense';
+  const noun = params.receiptId ? 'receipt' : 'expense';
   return (
     <FormPage
       title={expense ? 'Edit expense' : `New ${noun}`}
@@ -188,8 +190,13 @@ const Editor = ({expense, params}) => {
       )}
       schema={expenseSchema}
       prepare={expenseOfValues}
+      discardMessage={
+        held.file &&
+        'The receipt has not been saved, and its photo or file goes too.'
+      }
+      onDiscard={held.drop}
       onSubmit={submit}>
-      <AmountAndReceipt taken={params} receipt={receipt} isNew={!expense} />
+      <AmountAndReceipt {...{expense, receipt, held}} />
       <TextField name="note" label="Supplier or note" />
       <DateField name="date" label="Date" />
       <JobPickerField none="No job" />
@@ -208,8 +215,10 @@ const NO_PARAMS = {};
 export const ExpenseForm = ({route: {params = NO_PARAMS}}) =>
   params.id ? (
     <Found kind="expenses" id={params.id}>
-      {expense => <Editor expense={expense} params={params} />}
+      {expense => (
+        <Editor key={params.receiptId} expense={expense} params={params} />
+      )}
     </Found>
   ) : (
-    <Editor params={params} />
+    <Editor key={params.receiptId} params={params} />
   );

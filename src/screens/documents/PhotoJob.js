@@ -10,7 +10,7 @@ import {
   Page,
   SearchBox,
 } from '~components/kit';
-import {fold, matchesQuery, readQuery} from '~domain/search';
+import {matchesQuery, readQuery, searchableText} from '~domain/search';
 import {useCapture} from '~hooks/useCapture';
 
 export const PhotoJob = ({navigation}) => {
@@ -19,7 +19,7 @@ export const PhotoJob = ({navigation}) => {
   const readings = readQuery(query);
   const jobs = useJobOptions().filter(
     ({label, detail}) =>
-      !query || matchesQuery(readings, fold(`${label} ${detail}`)),
+      !query || matchesQuery(readings, searchableText([label, detail])),
   );
   const take = async jobId =>
     (await addFrom('camera', {jobId})) && navigation.goBack();

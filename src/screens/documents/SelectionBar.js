@@ -1,13 +1,17 @@
 // What can be done with the selected documents.
 import {useState} from 'react';
 import {JobChoice} from '~components/documents/JobChoice';
-import {Button, Row, Stack, Text} from '~components/kit';
-import {useDocumentChanges, useFileSharing} from '~hooks/useDocuments';
+import {ActionSheet, Button, Row, Stack, Text} from '~components/kit';
+import {useDocumentChanges} from '~hooks/useDocuments';
+import {useFileSharing} from '~hooks/useFileSharing';
+import {useMarkActions} from './useMarkActions';
 
 export const SelectionBar = ({documents, jobId, roomy, onAll, onDone}) => {
   const {share} = useFileSharing();
   const {mayChange, remove, move} = useDocumentChanges();
-  const [moving, setMoving] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const marks = useMarkActions(documents, onDone);
   const none = !documents.length;
   const Bar = roomy ? Row : Stack;
   return (
@@ -28,11 +32,19 @@ export const SelectionBar = ({documents, jobId, roomy, onAll, onDone}) => {
         />
         {!none && documents.every(mayChange) && (
           <>
+            {marks.length > 0 && (
+              <Button
+                grow
+                variant="outline"
+                label="Mark"
+                onPress={() => setSheet('mark')}
+              />
+            )}
             <Button
               grow
               variant="outline"
               label="Move"
-              onPress={() => setMoving(true)}
+              onPress={() => setSheet('move')}
             />
             <Button
               grow
@@ -43,7 +55,13 @@ export const SelectionBar = ({documents, jobId, roomy, onAll, onDone}) => {
           </>
         )}
       </Row>
-      {moving && (
+      <ActionSheet
+        open={sheet === 'mark'}
+        title="Mark as"
+        actions={marks}
+        onClose={close}
+      />
+      {sheet === 'move' && (
         <JobChoice
           current={jobId}
           onChoose={to =>
@@ -52,7 +70,7 @@ export const SelectionBar = ({documents, jobId, roomy, onAll, onDone}) => {
               to,
             ).then(onDone)
           }
-          onClose={() => setMoving(false)}
+          onClose={close}
         />
       )}
     </Bar>

@@ -3,30 +3,22 @@ import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {FormerFiles} from '~components/documents/FormerFiles';
 import {JobChoice} from '~components/documents/JobChoice';
-import {Thumbnail} from '~components/documents/Thumbnail';
 import {UploadSummary} from '~components/documents/UploadSummary';
-import {useFileStanding} from '~components/documents/useFileStanding';
 import {
   ActionSheet,
   BlankState,
   Button,
   Card,
   confirmAction,
-  IconButton,
   List,
   ListRow,
   Page,
-  Pill,
-  ProgressBar,
-  Row,
-  Stack,
   SwitchRow,
   Text,
   TitledCard,
@@ -34,10 +26,12 @@ import {
 import {formatBytes, titleOf} from '~domain/files';
 import {LIMITS} from '~domain/limits';
 import {useAccount} from '~hooks/useAccount';
-import {useDocumentChanges, useFileSharing} from '~hooks/useDocuments';
+import {useDocumentChanges} from '~hooks/useDocuments';
+import {useFileSharing} from '~hooks/useFileSharing';
 import {usePreference} from '~hooks/usePreference';
 import {useRecord} from '~hooks/useRecords';
-import {useUploads, WIFI_ONLY} from '~hooks/useUploads';
+import {isUnfinished, useUploads, WIFI_ONLY} from '~hooks/useUploads';
+import {UploadCard} from './UploadCard';
 
 const WifiOnly = () => {
   const [value, setValue] = usePreference(WIFI_ONLY, false);
@@ -51,60 +45,6 @@ const WifiOnly = () => {
   );
 };
 
-const UploadCard = ({upload, onMenu}) => {
-  const {retry} = useUploads();
-  const document = useRecord('documents', upload.id) ?? {
-    id: upload.id,
-    ...upload.document,
-  };
-  const job = useRecord('jobs', document.jobId);
-  const {pill, phrase, progress} = useFileStanding(document);
-  const title = titleOf(document);
-  const place = job?.title ?? (document.jobId ? 'Its job is gone' : 'No job');
-  return (
-    <Card
-      padding={12}
-      label={title}
-      edge={upload.failure ? 'danger' : undefined}>
-      <Row gap={10}>
-        <Thumbnail document={document} size={52} />
-        <Stack grow gap={0}>
-          <Text variant="strong" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text
-            variant="small"
-            color="muted"
-            numberOfLines={
-              2
-            }>{`${place} · ${formatBytes(document.sizeBytes)}`}</Text>
-        </Stack>
-        <IconButton
-          icon={Ellipsis}
-          label={`More for ${title}`}
-          onPress={() => onMenu(document)}
-        />
-      </Row>
-      <Row>
-        {pill && <Pill {...pill} />}
-        <Text grow variant="small" color={upload.failure ? 'danger' : 'muted'}>
-          {phrase}
-        </Text>
-        {!!upload.failure && (
-          <Button
-            variant="outline"
-            label="Retry"
-            onPress={() => retry([upload.id])}
-          />
-        )}
-      </Row>
-      {progress !== undefined && (
-        <ProgressBar value={progress} label="Upload" />
-      )}
-    </Card>
-  );
-};
-
 export const UploadsPage = () => {
   const {items, retryAll, discard} = useUploads();
   const {canChange} = useAccount();
@@ -112,14 +52,20 @@ export const UploadsPage = () => {
   const {move} = useDocumentChanges();
   const [menu, setMenu] = useState(null);
   const [moving, setMoving] = useState(null);
+  // A file whose document was deleted may go back to the same job.
+  const movingFrom = useRecord('documents', moving?.id)?.jobId;
   const failedFirst = [...items].sort(
     (left, right) => !!right.failure - !!left.failure,
   );
 
+  const lacksAmount = id =>
+    items.some(item => item.id === id && isUnfinished(item));
+
   const giveUp = async ({id, kind}) => {
+    const isSavedReceipt = kind === 'receipt' && !lacksAmount(id);
     const agreed = await confirmAction({
       title: `Discard this ${kind}?`,
-      message: `This phone has the only copy, and it cannot be brought back.${kind === 'receipt' ? ' Its expense is not deleted.' : ''}`,
+      message: `This phone has the only copy, and it cannot be brought back.${isSavedReceipt ? ' Its expense is not deleted.' : ''}`,
       action: 'Discard',
       danger: true,
     });
@@ -133,11 +79,15 @@ export const UploadsPage = () => {
       title="Uploads"
       subtitle="Keep the app open until they finish"
       footer={
-        items.length > 0 && <Button label="Retry all" onPress={retryAll} />
+        items.some(({unfiled}) => !unfiled) && (
+          <Button label="Retry all" onPress={retryAll} />
+        )
       }>
       <List
         data={failedFirst}
-        renderRow={upload => <UploadCard upload={upload} onMenu={setMenu} />}
+        renderRow={upload => (
+          <UploadCard upload={upload} onMenu={setMenu} onMove={setMoving} />
+        )}
         header={<UploadSummary />}
         empty={
           <BlankState
@@ -163,11 +113,12 @@ export const UploadsPage = () => {
           onClose={() => setMenu(null)}
           actions={[
             {label: 'Share a copy', icon: Share2, onPress: () => share([menu])},
-            canChange('work') && {
-              label: 'Move to another job',
-              icon: FolderInput,
-              onPress: () => setMoving(menu),
-            },
+            canChange('work') &&
+              !lacksAmount(menu.id) && {
+                label: 'Move to another job',
+                icon: FolderInput,
+                onPress: () => setMoving(menu),
+              },
             canChange('work') && {
               label: 'Discard',
               icon: Trash,
@@ -179,7 +130,7 @@ export const UploadsPage = () => {
       )}
       {moving && (
         <JobChoice
-          current={moving.jobId}
+          current={movingFrom}
           onChoose={jobId => move([moving.id], jobId)}
           onClose={() => setMoving(null)}
         />

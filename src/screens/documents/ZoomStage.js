@@ -69,7 +69,7 @@ export const ZoomStage = ({onSwipe, children}) => {
           at.scale === 1 &&
           Math.abs(translationX) > SWIPE_DISTANCE
         ) {
-          swipe.current(-Math.sign(translationX));
+          swipe.current?.(-Math.sign(translationX));
         }
       });
     const doubleTap = Gesture.Tap()

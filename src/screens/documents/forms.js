@@ -27,7 +27,7 @@ export const expenseValues = ({
   date,
   note,
   jobId,
-  file: null,
+  checksum: null,
 });
 
 // A phone's number pad has no minus, so a return is a switch.
@@ -46,20 +46,10 @@ export const expenseOfValues = ({
   jobId,
 });
 
-// A receipt follows its expense to another job, and takes its name unless it has its own.
-export const expenseEditSteps = (expense, opened, values, receipt) => {
-  const follows = {
-    ...(values.jobId !== opened.jobId && {
-      jobId: values.jobId,
-      customerId: null,
-    }),
-    ...(values.note !== opened.note &&
-      receipt?.title === opened.note && {title: values.note}),
-  };
-  return [
-    editStep('expenses', expense.id, opened, values),
-    receipt &&
-      Object.keys(follows).length > 0 &&
-      updateStep('documents', receipt.id, follows),
-  ];
-};
+// A receipt takes its expense's name, unless it has its own.
+export const expenseEditSteps = (expense, opened, values, receipt) => [
+  editStep('expenses', expense.id, opened, values),
+  values.note !== opened.note &&
+    receipt?.title === opened.note &&
+    updateStep('documents', receipt.id, {title: values.note}),
+];

@@ -8,11 +8,11 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Trash from 'lucide-react-native/icons/trash';
 import {useDocumentSummary} from '~components/documents/DocumentMarks';
 import {JobChoice} from '~components/documents/JobChoice';
+import {useShortDates} from '~components/documents/useShortDates';
 import {ActionSheet} from '~components/kit';
-import {formatInstant} from '~domain/calendar';
 import {titleOf} from '~domain/files';
 import {useDocumentChanges} from '~hooks/useDocuments';
-import {useBusiness, useRecord} from '~hooks/useRecords';
+import {useRecord} from '~hooks/useRecords';
 import {useUpload} from '~hooks/useUploads';
 
 // `onGone` runs once the document has been deleted or moved. Draw `sheets`.
@@ -22,7 +22,8 @@ export const useDocumentMenu = (document, onGone) => {
   const {expense, summary} = useDocumentSummary(document);
   const {queued} = useUpload(document.id);
   const creator = useRecord('members', document.createdBy);
-  const {timeZone} = useBusiness();
+  const job = useRecord('jobs', document.jobId);
+  const {shortMoment} = useShortDates();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const edit = () => navigation.navigate('DocumentForm', {id: document.id});
@@ -34,7 +35,7 @@ export const useDocumentMenu = (document, onGone) => {
         title={titleOf(document)}
         onClose={close}
         actions={[
-          {label: 'Edit details', icon: Pencil, onPress: edit},
+          {label: 'Rename or edit', icon: Pencil, onPress: edit},
           expense && {
             label: 'Edit the expense',
             detail: summary,
@@ -71,12 +72,10 @@ export const useDocumentMenu = (document, onGone) => {
 
   return {
     editable: mayChange(document),
-    byline: [
-      formatInstant(document.createdAt, timeZone, 'MMM D, h:mm A'),
-      creator?.name,
-    ]
+    byline: [shortMoment(document.createdAt), creator?.name]
       .filter(Boolean)
       .join(' · '),
+    jobTitle: job?.title,
     openMenu: () => setSheet('menu'),
     edit,
     expense,

@@ -1,19 +1,18 @@
 // Turns what a camera or picker gave into a stored file, and then into a document.
-import {fileTooLarge, typeByHead} from '~domain/files';
+import {v4 as newId} from 'uuid';
+import {fileTooLarge, isResizable, mayBeClear, typeByHead} from '~domain/files';
 import {LIMITS} from '~domain/limits';
 import {Refusal} from '~domain/refusals';
-import {uploadQueued} from '~redux/uploads';
+import {selectHeldFile, uploadQueued, uploadsRemoved} from '~redux/uploads';
 import {createStep} from '~utils/steps';
+import {troubleOf} from '../replay';
 import {nameOf} from './shelf';
+import {UNFINISHED} from './uploadList';
 
 // Small print on a receipt needs more than a photo does.
 const QUALITY = {photo: 80, receipt: 90, thumb: 70};
 
-// A GIF is left as it is, since it may move and has no location.
-const isResizable = type =>
-  !!type?.startsWith('image/') && type !== 'image/gif';
-
-export const createCapture = ({files, shelf, outbox, store, now}) => {
+export const createCapture = ({files, shelf, outbox, store, commit, now}) => {
   const keepPicked = async (picked, purpose, temporary) => {
     const label = picked.name || 'That file';
     // A long video is refused without being copied first.
@@ -22,13 +21,16 @@ export const createCapture = ({files, shelf, outbox, store, now}) => {
     }
     await files.demandRoom(picked.sizeBytes ?? 0);
     const original = temporary(await picked.open());
-    const type = typeByHead((await files.inspect(original)).head);
-    // A PNG stays one: a drawing's clear ground would turn black in a JPEG.
-    const format = type === 'image/png' ? type : 'image/jpeg';
+    const {head} = await files.inspect(original);
+    const type = typeByHead(head);
+    // A library also holds pictures with no signature of ours, such as raw ones.
+    const resizable = isResizable(type ?? picked.mimeType);
+    // A drawing's clear ground would turn black in a JPEG.
+    const format = mayBeClear(head) ? 'image/png' : 'image/jpeg';
     const shrink = (from, side, quality) =>
       files.shrink(from, {side, quality, format}).then(temporary, () => null);
     const shrunk =
-      isResizable(type) &&
+      resizable &&
       (await shrink(original, LIMITS.pictureSide, QUALITY[purpose]));
     const source = shrunk || original;
     const {sizeBytes} = await files.inspect(source);
@@ -38,18 +40,20 @@ export const createCapture = ({files, shelf, outbox, store, now}) => {
     if (!sizeBytes) {
       throw new Refusal('invalid', `${label} is empty.`);
     }
+    const claimed = resizable ? '' : (picked.mimeType ?? '');
     const file = {
       checksum: await files.checksum(source),
       sizeBytes,
-      mimeType: shrunk ? format : (type ?? picked.mimeType ?? ''),
+      mimeType: shrunk ? format : (type ?? claimed),
     };
     const thumbnail =
       shrunk && (await shrink(shrunk, LIMITS.thumbnailSide, QUALITY.thumb));
     await shelf.keep(source, nameOf(file));
     if (thumbnail) {
-      await shelf.keep(thumbnail, nameOf(file, 'thumb'));
+      // The picture can stand in for it, so a full disk here loses nothing.
+      await shelf.keep(thumbnail, nameOf(file, 'thumb')).catch(() => {});
     }
-    return {file, unconverted: isResizable(type) && !shrunk};
+    return {file, unconverted: resizable && !shrunk};
   };
 
   // `picked` is `{name, mimeType, sizeBytes, open}`, and `open()` gives its source.
@@ -67,26 +71,64 @@ export const createCapture = ({files, shelf, outbox, store, now}) => {
     }
   };
 
+  const whileStored = (file, work) =>
+    shelf.undisturbed(async () => {
+      if (!(await files.find(nameOf(file)))) {
+        throw new Error('The file is no longer on this phone. Add it again.');
+      }
+      return work();
+    });
+
+  const queuing = ({memberId, user}, upload) =>
+    uploadQueued({memberId, upload: {at: now(), userId: user?.id, ...upload}});
+
   // `fields` are a document's, with those of a prepared file. The document, any
   // `steps` after it and its upload are stored together or not at all.
   const add = (fields, {steps = [], alongside = []} = {}) =>
-    shelf.undisturbed(async () => {
-      if (!(await files.find(nameOf(fields)))) {
-        throw new Error('The file is no longer on this phone. Add it again.');
-      }
+    whileStored(fields, async () => {
       const step = createStep('documents', fields);
-      const {memberId, user} = store.getState().account;
-      const upload = {
-        id: step.id,
-        at: now(),
-        userId: user?.id,
-        document: step.body,
-      };
+      const upload = {id: step.id, document: step.body};
       await outbox.save([step, ...steps], {
-        alongside: [...alongside, uploadQueued({memberId, upload})],
+        alongside: [...alongside, queuing(store.getState().account, upload)],
       });
       return step.id;
     });
 
-  return {prepare, add};
+  // Keeps a file among the uploads until it has a document. `account` is who
+  // opened the camera, since their sign-in may have ended behind it.
+  const hold = (account, {id = newId(), ...document}, upload) =>
+    whileStored(document, () =>
+      commit(() => queuing(account, {id, document, unfiled: true, ...upload})),
+    );
+
+  // A camera's picture has no other copy, so a refusal must not drop it.
+  // Gives that refusal, or nothing.
+  const addOrHold = async (account, fields) => {
+    try {
+      await add(fields);
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      await hold(account, fields, {failure: troubleOf(error)});
+      return error;
+    }
+  };
+
+  // For as long as its amount is being typed. `expenseId` is the expense that it is for.
+  const holdReceipt = (account, {expenseId, ...fields}) =>
+    hold(
+      account,
+      {kind: 'receipt', ...fields},
+      {failure: UNFINISHED, expenseId},
+    );
+
+  const dropHeld = id =>
+    commit(
+      state =>
+        selectHeldFile(state, id) &&
+        uploadsRemoved({memberId: state.account.memberId, ids: [id]}),
+    );
+
+  return {prepare, add, addOrHold, holdReceipt, dropHeld};
 };

@@ -1,5 +1,6 @@
 // Keeps the device's files in step with its records: closes finished uploads,
-// queues again what a restored server lacks, fetches ahead, and makes room.
+// files held photos, queues again what a restored server lacks, fetches ahead,
+// and makes room.
 import {lruMemoize} from '@reduxjs/toolkit';
 import {DAY_MS} from '~domain/calendar';
 import {
@@ -10,9 +11,9 @@ import {
 } from '~redux/uploads';
 import {startLoop} from '../loop';
 import {isAbsorbed} from '../queue';
-import {COPIES_CAP_BYTES, filesAhead} from './filesAhead';
+import {COPIES_CAP_BYTES, createFetchingAhead, filesAhead} from './filesAhead';
 import {checksumIn} from './shelf';
-import {selectReadyUploads} from './uploadList';
+import {isUnfinished} from './uploadList';
 
 // A file with no record may be one that a restored server will ask for again,
 // for as long as sent writes are remembered.
@@ -29,7 +30,7 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
   const {capBytes = COPIES_CAP_BYTES} = pacing ?? {};
   const queue = () => selectUploads(store.getState(), memberId);
   const revived = new Set();
-  const asked = new Set();
+  const ahead = createFetchingAhead(device);
   const wantedFor = lruMemoize(filesAhead);
   let loaded = false;
   let unsent = selectUnsentChecksums(store.getState());
@@ -84,6 +85,18 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
     }
   };
 
+  // A held photo gets its document as soon as the rules accept one.
+  const fileHeld = async () => {
+    for (const upload of queue()) {
+      if (upload.unfiled && !isUnfinished(upload)) {
+        await device.capture
+          .add({id: upload.id, ...upload.document})
+          // It stays among the uploads, with the reason.
+          .catch(() => {});
+      }
+    }
+  };
+
   // A discarded file goes at once. One that the server confirmed stays as a copy.
   const dropDiscarded = async () => {
     const before = unsent;
@@ -106,7 +119,7 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
       at < deviceTime() - STRAY_MS &&
       !mayBeAskedFor &&
       !isRecorded(checksumIn(name));
-    // Such as a receipt whose amount is still being typed.
+    // A file is stored a moment before its document.
     const isBeingAdded = ({name, at}) =>
       at > deviceTime() - DAY_MS && !isRecorded(checksumIn(name));
     let room = capBytes;
@@ -128,28 +141,6 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
     }
   };
 
-  const fetchNext = async wanted => {
-    const state = store.getState();
-    if (state.connection.trouble || selectReadyUploads(state).length) {
-      return false;
-    }
-    const missing = [...wanted.values()].filter(
-      ({name}) => !shelf.has(name) && !asked.has(name),
-    );
-    const metered = missing.length > 0 && (await device.isMetered());
-    const next = missing.find(({large}) => !large || !metered);
-    if (next) {
-      await shelf.obtain(next.document, next.size).catch(error => {
-        if (error.code !== 'not_found') {
-          throw error;
-        }
-      });
-      // Fetched once a session at most, so that a full shelf never churns.
-      asked.add(next.name);
-    }
-    return !!next;
-  };
-
   let tidied = {};
   const step = async () => {
     const confirmed = cache.get();
@@ -163,16 +154,22 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
     const {uploads} = store.getState();
     const {documents, visits, jobs} = confirmed.tables;
     const hour = device.now().slice(0, 13);
-    const wanted = wantedFor(documents, visits, jobs, hour, capBytes);
+    const wanted = wantedFor(documents, visits, jobs, memberId, hour, capBytes);
     if (tidied.confirmed !== confirmed || tidied.uploads !== uploads) {
       await dropDiscarded();
       await retire(confirmed);
+      await fileHeld();
       await revive(confirmed);
       await makeRoom(wanted);
       tidied = {confirmed, uploads};
     }
-    return fetchNext(wanted);
+    return ahead.fetchNext(wanted);
   };
 
-  return startLoop(step, signal, pacing);
+  const loop = startLoop(step, signal, pacing);
+  const wake = () => {
+    ahead.forgetFailures();
+    loop.wake();
+  };
+  return {...loop, wake};
 };

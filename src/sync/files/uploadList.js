@@ -8,6 +8,13 @@ import {idsMadeBy, queueOf} from '../queue';
 
 export const WIFI_ONLY = 'largeUploadsOnWifiOnly';
 
+export const UNFINISHED = {
+  code: 'unfinished',
+  message: 'Its form was not finished.',
+};
+
+export const isUnfinished = ({failure}) => failure?.code === UNFINISHED.code;
+
 export const isLarge = ({sizeBytes}) => sizeBytes > LIMITS.largeFileBytes;
 
 // The write that each unsent record waits for: `{}`, or the refused one.
@@ -27,11 +34,12 @@ export const selectUnsentUploads = createSelector(
     state => selectUploads(state),
     state => selectWrites(state),
     state => state.transfers.metered && !!selectPreference(state, WIFI_ONLY),
+    state => state.transfers.inForm,
   ],
-  (uploads, writes, sparing) => {
+  (uploads, writes, sparing, inForm) => {
     const unsent = uploads.length ? unsentRecords(writes) : null;
     return uploads
-      .filter(upload => !upload.sent)
+      .filter(({id, sent, unfiled}) => !sent && !(unfiled && id === inForm))
       .map(upload => {
         const write = unsent.get(upload.id);
         return {

@@ -10,6 +10,7 @@ import {selectUnsentUploads, selectUploadsById} from './uploadList';
 export const createUploads = device => {
   const {store, commit, outbox, view, capture} = device;
   const target = ids => ({memberId: store.getState().account.memberId, ids});
+  const unsent = () => selectUnsentUploads(store.getState());
   const uploadOf = id => selectUploadsById(store.getState()).get(id);
   const tables = () => view.get().tables;
 
@@ -46,7 +47,11 @@ export const createUploads = device => {
   };
 
   const retryAll = () =>
-    retry(selectUnsentUploads(store.getState()).map(({id}) => id));
+    retry(
+      unsent()
+        .filter(({unfiled}) => !unfiled)
+        .map(({id}) => id),
+    );
 
   // Its document is gone, or will never be made, so the file gets a new one.
   const addAfresh = async (upload, jobId) => {
@@ -70,10 +75,10 @@ export const createUploads = device => {
     );
   };
 
-  const move = async (id, jobId) => {
-    const upload = uploadOf(id);
-    const steps = upload && refusedSteps(upload);
-    const moved = upload && [
+  const moveUpload = async (upload, jobId) => {
+    const {id} = upload;
+    const steps = refusedSteps(upload);
+    const moved = [
       uploadsChanged({
         ...target([id]),
         fields: {failure: null, document: {...upload.document, jobId}},
@@ -87,12 +92,24 @@ export const createUploads = device => {
         ),
       );
       await commit(() => moved);
-    } else if (!upload || tables().documents.get(id)) {
+    } else if (tables().documents.get(id)) {
       await outbox.save(updateStep('documents', id, {jobId}), {
         alongside: moved,
       });
     } else {
       await addAfresh(upload, jobId);
+    }
+  };
+
+  const move = async (ids, jobId) => {
+    const queued = ids.map(uploadOf);
+    await outbox.save(
+      ids.map(
+        (id, index) => !queued[index] && updateStep('documents', id, {jobId}),
+      ),
+    );
+    for (const upload of queued.filter(Boolean)) {
+      await moveUpload(upload, jobId);
     }
   };
 

@@ -6,7 +6,7 @@ import {LIMITS} from '~domain/limits';
 import {preferenceSet} from '~redux/preferences';
 import {selectUploads} from '~redux/uploads';
 import {createStep} from '~utils/steps';
-import {newJob, newMember, newOwner} from '../../../testing/api';
+import {newJob, newMember, newOwner, subscribe} from '../../../testing/api';
 import {
   makeHardware,
   signedInDevice,
@@ -297,7 +297,7 @@ describe.each([
 
   test('moves to another job with its expense', async () => {
     const other = await newJob(owner);
-    await phone.uploads.move(await strand(), other.id);
+    await phone.uploads.move([await strand()], other.id);
     await drained();
     const [document, ...more] = await listed('/documents');
     expect([document.jobId, more]).toEqual([other.id, []]);
@@ -329,6 +329,55 @@ test('discarding a refused receipt keeps its expense, and discarding its write d
     {jobId: null, documentId: null, amount: '42.10'},
   ]);
   await waitFor(() => !hardware.files.stored.size);
+});
+
+describe('a photo that is refused as the camera closes', () => {
+  const bytes = randomBytes(500);
+  const shootWhile = async happening => {
+    const {account} = phone.store.getState();
+    await happening();
+    const {file} = await phone.capture.prepare({open: async () => bytes});
+    const fields = {kind: 'photo', jobId, ...file};
+    return (await phone.capture.addOrHold(account, fields)).code;
+  };
+  const arrivesOn = async id => {
+    await drained();
+    const [document, ...more] = await listed('/documents');
+    expect([document.jobId, more]).toEqual([id, []]);
+    expect((await fetchFile(owner, document.id)).body).toEqual(bytes);
+  };
+
+  test('can be moved when its job has gone', async () => {
+    const other = await newJob(owner);
+    const code = await shootWhile(async () => {
+      await owner.delete(`/jobs/${jobId}`);
+      await waitFor(() => !tablesOf(phone).jobs.get(jobId));
+    });
+    await restart();
+    await phone.uploads.retryAll();
+    const {id, failure} = await failed();
+    expect([code, failure.code]).toEqual(['not_found', 'not_found']);
+    await phone.uploads.move([id], other.id);
+    await arrivesOn(other.id);
+  });
+
+  test('goes by itself when a read-only spell ends', async () => {
+    const code = await shootWhile(async () => {
+      await subscribe(owner, {state: 'expired'});
+      await waitFor(
+        () => tablesOf(phone).business.all[0].subscriptionState === 'expired',
+      );
+    });
+    expect(code).toBe('read_only');
+    await subscribe(owner);
+    await arrivesOn(jobId);
+  });
+
+  test('goes by itself when its taker signs in again', async () => {
+    expect(await shootWhile(phone.account.signOut)).toBe('unauthenticated');
+    await signIn(phone, owner);
+    await arrivesOn(jobId);
+  });
 });
 
 test('a photo of a job that was made offline follows that job', async () => {
@@ -393,6 +442,33 @@ test("the coming week's files are fetched ahead, within a cap that spares unsent
   await expect(phone.shelf.obtain(farFile)).rejects.toMatchObject({
     code: 'offline',
   });
+});
+
+test('fetching ahead covers a job in progress, leaves room for new photos, and passes a file that fails', async () => {
+  await owner.patch(`/jobs/${jobId}`, {
+    status: 'scheduled',
+    assigneeIds: [owner.member.id],
+  });
+  const added = [];
+  for (let count = 0; count < 3; count += 1) {
+    added.push(await newDocument(owner, {jobId}, randomBytes(100)));
+  }
+  const hasRoom = jest.spyOn(hardware.files, 'hasRoom');
+  hardware.files.freeBytes = 100 * 1024 * 1024;
+  await owner.patch(`/jobs/${jobId}`, {status: 'in_progress'});
+  await waitFor(() => hasRoom.mock.calls.length);
+  await synced(phone);
+  expect(hardware.files.stored.size).toBe(0);
+
+  let broken;
+  hardware.link.fault = ({url}) =>
+    url.endsWith('/file') && (broken ??= url) === url && 'drop';
+  hardware.files.freeBytes = Infinity;
+  await phone.refresh();
+  const held = () => added.filter(({checksum}) => phone.shelf.has(checksum));
+  await waitFor(() => held().length === 2);
+  hardware.link.fault = () => null;
+  await waitFor(() => held().length === 3 || void phone.refresh());
 });
 
 test('a receipt that is waiting in its form is spared by a full shelf', async () => {

@@ -1,16 +1,16 @@
-// Picks up a picture that was being taken when the system closed the app.
+// Picks up a photo or a receipt that was being added when the app was closed.
 import {useEffect, useEffectEvent} from 'react';
 import {showingFailure} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
 
-export const InterruptedShot = () => {
+export const InterruptedCapture = () => {
   const writable = useAccount().canChange('work');
-  const {resumeShot} = useCapture();
-  const resume = useEffectEvent(() => showingFailure(resumeShot));
+  const {resume} = useCapture();
+  const pickUp = useEffectEvent(() => showingFailure(resume));
   useEffect(() => {
     if (writable) {
-      resume();
+      pickUp();
     }
   }, [writable]);
   return null;

@@ -1,0 +1,59 @@
+// Opens the camera or a picker, and tells the user what went wrong with it.
+import {openSystemSettings} from '~native/links';
+import {fromCamera, fromFiles, fromLibrary} from '~native/pickers';
+import {askChoice, hideToast} from '~utils/notices';
+
+const PICKERS = {camera: fromCamera, library: fromLibrary, files: fromFiles};
+
+const EXPLANATIONS = {
+  camera: 'Field Service needs the camera to take photos and receipts.',
+  library: 'Field Service needs your photo library to add pictures from it.',
+};
+
+export const UNCONVERTED =
+  'This device could not convert the picture, so the original is kept as it is, with any location in it.';
+
+const headlineOf = ({code, what}) =>
+  ({denied: `Allow the ${what} in Settings`, unavailable: 'No camera here'})[
+    code
+  ] ?? `The ${what} did not open`;
+
+// Without the camera or the library, a file can still be picked.
+export const pickFrom = async (device, source, {many, errand}) => {
+  const options = {
+    many,
+    errand: {...errand, memberId: device.store.getState().account.memberId},
+    isAbandoned: () => device.session?.signal.aborted,
+  };
+  // The last file's "saved" must not be read as this one's.
+  hideToast();
+  try {
+    return await PICKERS[source](options);
+  } catch (error) {
+    if (!error.what) {
+      throw error;
+    }
+    const denied = error.code === 'denied';
+    const choice = await askChoice({
+      title: headlineOf(error),
+      message: `${denied ? `${EXPLANATIONS[error.what]} ` : ''}You can still pick a file.`,
+      choices: [
+        denied && {label: 'Open Settings', value: 'settings'},
+        {label: 'Pick a file', value: 'files', variant: 'outline'},
+      ].filter(Boolean),
+    });
+    if (choice === 'settings') {
+      await openSystemSettings();
+    }
+    return choice === 'files' ? fromFiles(options) : [];
+  }
+};
+
+export const tell = (title, lines) =>
+  askChoice({
+    title,
+    message: lines.join('\n'),
+    tone: 'warning',
+    choices: [],
+    cancel: 'OK',
+  });

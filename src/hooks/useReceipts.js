@@ -1,0 +1,98 @@
+// A receipt's file, from the camera until its form is saved. It is on disk all that time.
+import {useEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {v4 as newId} from 'uuid';
+import {kindAndTitleOf} from '~domain/files';
+import {transfersNoted} from '~redux/transfers';
+import {selectHeldFile} from '~redux/uploads';
+import {isUnfinished, selectUnsentUploads} from '~sync/files/uploadList';
+import {confirmAction} from '~utils/notices';
+import {pickFrom, tell, UNCONVERTED} from './picking';
+import {useDevice} from './useDevice';
+
+// A `form` is the params of the expense's form: `{receiptId, jobId, id}`.
+export const useReceipts = () => {
+  const device = useDevice();
+  const {capture, store, view} = device;
+  const navigation = useNavigation();
+
+  const openForm = form =>
+    navigation.navigate(
+      'ExpenseForm',
+      Object.fromEntries(Object.entries(form).filter(([, value]) => value)),
+    );
+
+  const keep = async (picked, form, account) => {
+    const {file, unconverted} = await capture.prepare(picked, 'receipt');
+    const {kind, title} = kindAndTitleOf(file, picked.name);
+    await capture.holdReceipt(account, {
+      id: form.receiptId,
+      jobId: form.jobId,
+      expenseId: form.id,
+      title: kind === 'file' ? title : undefined,
+      ...file,
+    });
+    if (unconverted) {
+      tell('Kept as it is', [UNCONVERTED]);
+    }
+  };
+
+  // Gives whether a file was picked.
+  const pick = async (source, form) => {
+    const {account} = store.getState();
+    const errand = {kind: 'receipt', form};
+    const [picked] = await pickFrom(device, source, {many: false, errand});
+    if (picked) {
+      await keep(picked, form, account);
+    }
+    return !!picked;
+  };
+
+  const finish = ({id, expenseId, document}) => {
+    const {jobs, expenses} = view.get().tables;
+    openForm({
+      receiptId: id,
+      jobId: jobs.get(document.jobId)?.id,
+      id: expenses.get(expenseId)?.id,
+    });
+  };
+
+  const offerUnfinished = async () => {
+    const upload = selectUnsentUploads(store.getState()).find(isUnfinished);
+    const agreed =
+      upload &&
+      (await confirmAction({
+        title: 'Finish your receipt?',
+        message:
+          'Its form closed before it was saved. The photo is kept under Uploads.',
+        action: 'Finish it',
+        cancel: 'Later',
+      }));
+    if (agreed) {
+      finish(upload);
+    }
+  };
+
+  return {pick, keep, openForm, finish, offerUnfinished};
+};
+
+// For the expense's form: the `id` that its receipt will have, and the `file` held under it.
+export const useReceiptInForm = givenId => {
+  const {capture, store} = useDevice();
+  // A link may name a receipt that has been saved since.
+  const [id] = useState(() =>
+    selectHeldFile(store.getState(), givenId) ? givenId : newId(),
+  );
+  useEffect(() => {
+    store.dispatch(transfersNoted({inForm: id}));
+    return () => {
+      store.dispatch(transfersNoted({inForm: null}));
+    };
+  }, [store, id]);
+  return {
+    id,
+    file: useSelector(state => selectHeldFile(state, id)),
+    drop: () => capture.dropHeld(id),
+  };
+};
