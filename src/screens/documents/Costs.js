@@ -22,6 +22,7 @@ import {
   UnsentPill,
   ValueLine,
 } from '~components/kit';
+import {OlderRecords} from '~components/records/OlderRecords';
 import {sumAmounts} from '~domain/money';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
@@ -29,7 +30,6 @@ import {useCapture} from '~hooks/useCapture';
 import {useMoney} from '~hooks/useMoney';
 import {useOlderRecords} from '~hooks/useOlderRecords';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
-import {OlderLine} from './OlderLine';
 
 const totalOf = expenses => sumAmounts(expenses.map(({amount}) => amount));
 const orderOf = ({date, createdAt}) => `${date}${createdAt}`;
@@ -181,7 +181,9 @@ export const OtherExpenses = () => (
     subtitle="Costs that belong to no job">
     <CostList
       jobId={null}
-      footer={<OlderLine older={useOlderRecords('expenses', {})} />}
+      footer={
+        <OlderRecords kind="expenses" older={useOlderRecords('expenses', {})} />
+      }
     />
   </Page>
 );

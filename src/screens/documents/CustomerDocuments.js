@@ -3,12 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import {TileRow} from '~components/documents/DocumentMarks';
 import {useTileGrid} from '~components/documents/useTileGrid';
 import {Page, Stack, Text, TitledCard} from '~components/kit';
+import {OlderRecords} from '~components/records/OlderRecords';
 import {useAccount} from '~hooks/useAccount';
 import {useDocumentsOf} from '~hooks/useDocuments';
 import {useOlderRecords} from '~hooks/useOlderRecords';
 import {useRecord} from '~hooks/useRecords';
 import {DocumentBrowser} from './DocumentBrowser';
-import {OlderLine} from './OlderLine';
 
 export const CustomerDocumentsCard = ({customer: {id: customerId}}) => {
   const navigation = useNavigation();
@@ -59,7 +59,7 @@ export const CustomerDocumentsPage = ({route: {params}}) => {
       subtitle={customer?.name}>
       <DocumentBrowser
         customerId={params.id}
-        footer={<OlderLine older={older} />}
+        footer={<OlderRecords kind="documents" older={older} />}
       />
     </Page>
   );
