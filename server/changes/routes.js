@@ -108,7 +108,10 @@ export const changeRoutes = (app, server) => {
           query: LIST_QUERIES[kind],
         },
       },
-      withWholeJobs((member, {query}) => listRecords(db, member, kind, query)),
+      withWholeJobs(async (member, {query}) => {
+        const {json, nextCursor} = await listRecords(db, member, kind, query);
+        return {records: JSON.parse(json), nextCursor};
+      }),
     );
 
     app.get(

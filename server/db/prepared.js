@@ -17,6 +17,9 @@ const keepPrepared = (query, {unawaited = false} = {}) => {
 // Each kind of database spells this its own way.
 const ONE_VALUE = sql.val(0);
 
+export const databaseOf = db =>
+  ONE_VALUE.compile(db).sql === '$1' ? 'postgres' : 'sqlite';
+
 const valueOf = (name, values) => {
   if (!(name in values)) {
     throw new Error(`A prepared statement was given no "${name}".`);
@@ -30,7 +33,7 @@ const valueOf = (name, values) => {
 export const prepared = (build, options) => {
   const byDatabase = new Map();
   return async (db, values) => {
-    const database = ONE_VALUE.compile(db).sql;
+    const database = databaseOf(db);
     if (!byDatabase.has(database)) {
       byDatabase.set(database, keepPrepared(build(db), options));
     }

@@ -1,22 +1,28 @@
 // One page of a kind's records, newest first.
 import {sql} from 'kysely';
 import {LIMITS} from '../../domain/limits.js';
-import {isOffice, present, readableFields} from '../../domain/permissions.js';
+import {readableFields} from '../../domain/permissions.js';
 import {fieldRefusal} from '../../domain/refusals.js';
 import {preparedByShape} from '../db/prepared.js';
-import {businessById, fromRow, toColumn} from '../db/records.js';
+import {recordJson} from '../db/recordJson.js';
+import {businessById, toColumn} from '../db/records.js';
 import {equalling, matching, readListQuery, withinDays} from './listFilters.js';
 import {demandReadable, selectVisible} from './sight.js';
+
+const USUAL_SIZE = 50;
 
 // `value(name)` gives what the statement compares with.
 const pageQuery = (db, {kind, role, filtered, resumed}, value) => {
   const member = {role, id: value('callerId'), businessId: value('businessId')};
-  const fields = new Set([...readableFields(member, kind), 'createdAt']);
+  const columns = [
+    recordJson(db, kind, readableFields(member, kind)).as('json'),
+    sql`"createdAt" || '_' || id`.as('cursor'),
+  ];
   return filtered
     .reduce(
       (query, field) =>
         query.where(equalling(member, kind, field, value(field))),
-      selectVisible(db, member, kind, [...fields]),
+      selectVisible(db, member, kind, columns),
     )
     .$if(resumed, query =>
       query.where(
@@ -54,11 +60,11 @@ const readCursor = cursor => {
   return {lastAt, lastId};
 };
 
-// The records hold only the fields that the member may read.
+// `json` is a list of records, with only the fields that the member may read.
 export const listRecords = async (db, member, kind, input) => {
   demandReadable(member, kind);
   const {limit, cursor, from, to, q, ...filters} = readListQuery(kind, input);
-  const size = Math.min(limit ?? 50, LIMITS.pageSize);
+  const size = Math.min(limit ?? USUAL_SIZE, LIMITS.pageSize);
   const filtered = Object.keys(filters)
     .filter(field => filters[field] !== null)
     .sort();
@@ -75,13 +81,11 @@ export const listRecords = async (db, member, kind, input) => {
   const rows = await (q || from || to
     ? narrowedPage(db, member, shape, values, {q, from, to})
     : plainPage(db, shape, values));
-  const records = rows.slice(0, size).map(row => fromRow(kind, row));
-  const last = rows.length > size && records.at(-1);
   return {
-    // The office may read every field that was selected.
-    records: isOffice(member)
-      ? records
-      : records.map(record => present(member, kind, record)),
-    nextCursor: last ? `${last.createdAt}_${last.id}` : null,
+    json: `[${rows
+      .slice(0, size)
+      .map(row => row.json)
+      .join()}]`,
+    nextCursor: rows.length > size ? rows[size - 1].cursor : null,
   };
 };

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {KINDS} from '../../domain/kinds.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
+import {sampleBusiness} from '../../testing/sampleBusiness.js';
 import {startTestServer} from '../../testing/server.js';
+import {LISTED_KINDS} from './readRoutes.js';
 
 let site;
 before(async () => {
@@ -151,4 +154,21 @@ test("a technician's pages follow on, and hold only their fields", async () => {
     'phoneE164',
     'address',
   ]);
+});
+
+test('a list spells each record as its own address does', async () => {
+  const {owner, job} = await sampleBusiness(site);
+  const odd = 'a "quote", \\ \u0001 \u2028 \ud83d \n🔧';
+  await owner.patch(`/jobs/${job.id}`, {description: odd});
+  await owner.post('/invoices', {
+    jobId: job.id,
+    lines: [{description: odd, qty: 1, unitPrice: 0}],
+  });
+  for (const {path} of LISTED_KINDS.map(kind => KINDS[kind])) {
+    const {items} = await owner.get(path);
+    assert.ok(items.length, path);
+    for (const item of items) {
+      assert.deepEqual(item, await owner.get(`${path}/${item.id}`));
+    }
+  }
 });

@@ -21,14 +21,10 @@ export const readRoutes = (app, {db}) => {
           answer: pageShape(kind),
         },
       },
-      async ({caller: {member}, query}) => {
-        const {records, nextCursor} = await listRecords(
-          db,
-          member,
-          kind,
-          query,
-        );
-        return {items: records, nextCursor};
+      async ({caller: {member}, query}, reply) => {
+        const {json, nextCursor} = await listRecords(db, member, kind, query);
+        reply.type('application/json; charset=utf-8');
+        return `{"items":${json},"nextCursor":${JSON.stringify(nextCursor)}}`;
       },
     );
 
