@@ -14,6 +14,7 @@ import {dayText, startText, timesText} from '~domain/schedule/wording';
 import {dayOf} from '~domain/calendar';
 import {useDevice} from '~hooks/useDevice';
 import {useBusiness} from '~hooks/useRecords';
+import {useStops} from '~hooks/useStops';
 import {DayAndTime} from './DayAndTime';
 import {
   endValues,
@@ -28,18 +29,29 @@ const JobQuestion = ({onClose}) => {
   const {running, current, stops, clockIn, changeJob} = useClocking();
   const {timeZone} = useBusiness();
   const others = useJobOptions({filter: isOpenJob, chosen: running?.jobId});
+  const team = useStops().today;
 
+  // The member's own visits come first, then the rest of the team's.
   const options = useMemo(() => {
-    const booked = [current, ...stops.today].filter(Boolean).map(stop => ({
-      value: stop.job.id,
-      label: stop.job.title,
-      detail: `${stop === current ? 'Current visit' : 'Today'}, ${timesText(stop.visit, timeZone)}`,
-    }));
+    const optionOf = stop => {
+      const option = others.find(({value}) => value === stop.job.id);
+      const when = `${stop === current ? 'Current visit' : 'Today'}, ${timesText(stop.visit, timeZone)}`;
+      return {
+        ...option,
+        value: stop.job.id,
+        label: stop.job.title,
+        detail: [when, option?.detail].filter(Boolean).join(' · '),
+      };
+    };
+    const own = [current, ...stops.today].filter(Boolean).map(optionOf);
     const seen = new Set();
-    return [...booked, {value: null, label: GENERAL_TIME}, ...others].filter(
-      ({value}) => !seen.has(value) && seen.add(value),
-    );
-  }, [current, stops.today, others, timeZone]);
+    return [
+      ...own,
+      {value: null, label: GENERAL_TIME},
+      ...team.filter(stop => isOpenJob(stop.job)).map(optionOf),
+      ...others,
+    ].filter(({value}) => !seen.has(value) && seen.add(value));
+  }, [current, stops.today, team, others, timeZone]);
 
   return (
     <PickerPanel
