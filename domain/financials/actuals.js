@@ -2,7 +2,7 @@
 import Big from 'big.js';
 import {dayOf, spanOfDays} from '../calendar.js';
 import {costOfTime, partWithin} from '../labor.js';
-import {subtract, sumAmounts, sumField, toAmount} from '../money.js';
+import {isPositive, subtract, sumField, toAmount} from '../money.js';
 import {isWithin} from './periods.js';
 import {groupedBy} from './rows.js';
 
@@ -39,18 +39,24 @@ const taxInPayments = ({tax, total}, payments) =>
 
 // The tax in all that was paid by the period's end, less that in what was paid
 // before it. However an invoice is paid, its parts then sum to its tax.
-export const taxInRevenue = ({invoices, payments}, period) => {
+export const taxRows = ({invoices, payments}, period) => {
   const paymentsOf = groupedBy(payments, 'invoiceId');
-  return sumAmounts(
-    invoices.flatMap(invoice => {
-      const paid = paymentsOf(invoice.id).filter(({date}) => date <= period.to);
-      const earlier = paid.filter(({date}) => date < period.from);
-      return paid.length > earlier.length
-        ? subtract(
-            taxInPayments(invoice, paid),
-            taxInPayments(invoice, earlier),
-          )
-        : [];
-    }),
-  );
+  return invoices.flatMap(record => {
+    const paid = paymentsOf(record.id).filter(({date}) => date <= period.to);
+    const earlier = paid.filter(({date}) => date < period.from);
+    return paid.length > earlier.length && isPositive(record.tax)
+      ? {
+          record,
+          jobId: record.jobId,
+          day: paid
+            .map(({date}) => date)
+            .sort()
+            .pop(),
+          amount: subtract(
+            taxInPayments(record, paid),
+            taxInPayments(record, earlier),
+          ),
+        }
+      : [];
+  });
 };

@@ -16,9 +16,9 @@ export const unpaidRows = invoices =>
 
 export const AGE_BANDS = [
   {key: 'notDue', name: 'Not yet due', lastDay: 0},
-  {key: 'to30', name: '1–30 days overdue', lastDay: 30},
-  {key: 'to60', name: '31–60 days overdue', lastDay: 60},
-  {key: 'over60', name: 'Over 60 days overdue', lastDay: Infinity},
+  {key: 'to30', name: '1–30 days', lastDay: 30},
+  {key: 'to60', name: '31–60 days', lastDay: 60},
+  {key: 'over60', name: 'Over 60 days', lastDay: Infinity},
 ];
 
 export const ageBandOf = (dueDate, today) =>
@@ -49,7 +49,13 @@ export const bookedRows = ({business, visits, ...records}, now) => {
     quoted.push({...place, record: job, amount: job.quotedAmount});
     for (const record of own.filter(visit => visit.startAt > now)) {
       const ms = msBetween(record.startAt, record.endAt);
-      futureLabor.push({...place, record, ms, amount: costOfTime(ms, rate)});
+      futureLabor.push({
+        ...place,
+        record,
+        ms,
+        rate,
+        amount: costOfTime(ms, rate),
+      });
     }
   }
   return {quoted, futureLabor};

@@ -4,7 +4,7 @@
 // with plain arrays that may hold more than the period needs.
 import {addDays, daysBetween} from '../calendar.js';
 import {compareAmounts, subtract, sumAmounts, ZERO} from '../money.js';
-import {datedRows, laborRows, taxInRevenue} from './actuals.js';
+import {datedRows, laborRows, taxRows} from './actuals.js';
 import {bookedRows, notYetInvoicedRows, unpaidRows} from './forward.js';
 import {heldWithin} from './periods.js';
 import {groupedBy, totalOf} from './rows.js';
@@ -44,7 +44,7 @@ const figuresOf = termRows => {
 };
 
 // Running totals, with a point a day. Past a year the points are spread out.
-const seriesOf = (termRows, period) => {
+export const seriesOf = (termRows, period) => {
   const days = daysBetween(period.from, period.to) + 1;
   const step = Math.ceil(days / MOST_POINTS);
   const pointOf = ({day = period.to}) =>
@@ -92,7 +92,7 @@ export const reportOf = (records, period, now) => {
     ...period,
     currency: records.business.currency,
     ...figuresOf(termRows),
-    revenueTax: taxInRevenue(records, period),
+    revenueTax: totalOf(taxRows(records, period)),
     notYetInvoiced: totalOf(notYetInvoicedRows(records)),
     series: seriesOf(termRows, period),
     jobs: jobTableOf(termRows, records.jobs),

@@ -10,12 +10,12 @@ import {CaptureButtons, SNUG} from './cards/CaptureButtons';
 import {useMyStop} from './cards/useMyStop';
 
 // With a visit of their own, its card has these two.
-const LooseCapture = () => {
+const LooseCapture = ({visitCardShown}) => {
   const {stop} = useMyStop();
   const hasJobs = useView(({tables}) => tables.jobs.all.length > 0);
   return (
     hasJobs &&
-    !stop && (
+    !(stop && visitCardShown) && (
       <Row wrap style={TOGETHER}>
         <CaptureButtons />
       </Row>
@@ -23,7 +23,7 @@ const LooseCapture = () => {
   );
 };
 
-export const ActionButtons = () => {
+export const ActionButtons = ({visitCardShown}) => {
   const navigation = useNavigation();
   const {canChange} = useAccount();
   // The narrowest phones fit all three only without icons.
@@ -47,7 +47,7 @@ export const ActionButtons = () => {
           onPress={() => navigation.navigate('CustomerForm')}
         />
         <ClockButton grow style={SNUG} plain={plain} />
-        <LooseCapture />
+        <LooseCapture visitCardShown={visitCardShown} />
       </Row>
     )
   );

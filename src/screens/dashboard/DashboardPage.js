@@ -5,6 +5,7 @@ import {HeaderButton, Page, SectionBoundary} from '~components/kit';
 import {dayOf, formatDay} from '~domain/calendar';
 import {dayText, startText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
+import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 import {QuietWhileHidden} from '~hooks/useWatched';
@@ -21,7 +22,9 @@ const Body = memo(({onArrange}) => {
     <>
       <PlanBanner />
       <SectionBoundary name="The buttons">
-        <ActionButtons />
+        <ActionButtons
+          visitCardShown={shown.some(card => card.key === 'visit')}
+        />
       </SectionBoundary>
       <CardGrid cards={shown} onArrange={onArrange} />
     </>
@@ -39,15 +42,15 @@ const Dashboard = () => {
   const today = useToday();
   const [arranging, setArranging] = useState(false);
   const arrange = useCallback(() => setArranging(true), []);
-  const about =
-    offline && syncedAt
-      ? ageText(syncedAt, today, business.timeZone)
-      : business.name;
+  const age =
+    offline && syncedAt && ageText(syncedAt, today, business.timeZone);
+  // With large text the line has room for only one of the two.
+  const crowded = useLayout().fontScale > 1.15 && age;
 
   return (
     <Page
       title="Dashboard"
-      subtitle={`${dayText(today)} · ${about}`}
+      subtitle={crowded ? age : `${dayText(today)} · ${age || business.name}`}
       maxWidth={1400}
       onRefresh={refresh}
       actions={

@@ -62,7 +62,7 @@ export const OFFICE_CARDS = [
     key: 'projection',
     name: 'Projected profit',
     component: ProjectionCard,
-    size: 110,
+    size: 170,
   },
   // The office's Clock in is among the action buttons.
   {...CLOCK, props: {button: false}},

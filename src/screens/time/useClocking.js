@@ -6,7 +6,7 @@ import {MINUTE_MS, msBetween} from '~domain/calendar';
 import {durationText, minutesOf} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
-import {useRelated, useTable} from '~hooks/useRecords';
+import {useRelated, useTable, useView} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
@@ -24,6 +24,13 @@ const SWITCH = 'Clock out and switch';
 // So that a cost can be checked, to the cent, against the length that is shown.
 const toWholeSecond = instant => `${instant.slice(0, 19)}.000Z`;
 
+export const useRunningEntry = memberId =>
+  useView(({tables}) =>
+    tables.timeEntries
+      .by('endAt', null)
+      .find(entry => entry.memberId === memberId),
+  );
+
 export const useClocking = () => {
   const {memberId, canChange} = useAccount();
   const device = useDevice();
@@ -31,9 +38,7 @@ export const useClocking = () => {
   const save = useSave();
   const jobs = useTable('jobs');
   const visits = useRelated('visits', 'assigneeId', memberId);
-  const running = useRelated('timeEntries', 'endAt', null).find(
-    entry => entry.memberId === memberId,
-  );
+  const running = useRunningEntry(memberId);
   const stops = useStops(memberId);
   const current = currentStop(stops.today, stops.now);
   const forgotten = running && likelyFinishOf(running, visits, stops.now);

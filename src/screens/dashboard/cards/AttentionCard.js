@@ -8,9 +8,6 @@ import {useLayout} from '~hooks/useLayout';
 import {FixButton} from '../FixButton';
 import {useAttention} from './useAttention';
 
-// In one column the card must leave room for the day's schedule.
-const FOLDED_ROWS = 2;
-
 export const AttentionCard = () => {
   const navigation = useNavigation();
   const {readOnly} = useAccount();
@@ -20,16 +17,18 @@ export const AttentionCard = () => {
   if (!items.length) {
     return null;
   }
-  const folds = !wide && items.length > FOLDED_ROWS + 1;
+  // In one column the card must leave room for the day's schedule.
+  const kept = items.filter(item => item.unsent).length + 1;
+  const folds = !wide && items.length > kept + 1;
   const link = folds && {
-    label: unfolded ? 'Fewer' : `All ${items.length}`,
+    label: unfolded ? 'Fewer' : `${items.length - kept} more`,
     onPress: () => setUnfolded(!unfolded),
   };
 
   return (
     <TitledCard title="Needs attention" edge="accent" link={link}>
       {items
-        .slice(0, folds && !unfolded ? FOLDED_ROWS : undefined)
+        .slice(0, folds && !unfolded ? kept : undefined)
         .map(({key, title, detail, opens, fix}) => (
           <Fragment key={key}>
             <Divider />

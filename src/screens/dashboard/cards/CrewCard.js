@@ -1,10 +1,22 @@
 // Who is clocked in, and where.
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, Button, ListRow, Text, TitledCard} from '~components/kit';
+import styled from 'styled-components/native';
+import {
+  Avatar,
+  Button,
+  Divider,
+  Row,
+  Stack,
+  Text,
+  TitledCard,
+  Touch,
+} from '~components/kit';
+import {likelyFinishOf} from '~domain/attendance';
 import {MINUTE_MS, msBetween} from '~domain/calendar';
 import {byStart} from '~domain/schedule/wallTime';
 import {durationText} from '~domain/timesheet';
+import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useRelated, useTable} from '~hooks/useRecords';
@@ -12,12 +24,48 @@ import {workName} from '~screens/time/wording';
 
 const FOLDED_ROWS = 5;
 
+const CrewRow = ({entry, person: {name, colorKey}}) => {
+  const {id, memberId, jobId, startAt} = entry;
+  const navigation = useNavigation();
+  const {readOnly} = useAccount();
+  const jobs = useTable('jobs');
+  const visits = useRelated('visits', 'assigneeId', memberId);
+  const now = useNow();
+  const minutes = Math.max(0, Math.floor(msBetween(startAt, now) / MINUTE_MS));
+  const forgotten = !!likelyFinishOf(entry, visits, now);
+  const address = jobs.get(jobId)?.address;
+  const worked = jobId
+    ? ['Job', {id: jobId, tab: 'time'}]
+    : ['TimeClock', {who: memberId}];
+  const place = forgotten && !readOnly ? ['TimeEntryForm', {id}] : worked;
+  return (
+    <>
+      <Divider />
+      <Line onPress={() => navigation.navigate(...place)}>
+        <Avatar name={name} colorKey={colorKey} />
+        <Stack grow gap={0}>
+          <Row spread wrap gap={0}>
+            <Name variant="strong">{name}</Name>
+            <Text variant="label">{durationText(minutes)}</Text>
+          </Row>
+          <Text variant="small" color="muted">
+            {[workName(jobId, jobs), address].filter(Boolean).join('\n')}
+          </Text>
+          {forgotten && (
+            <Text variant="label" color="warning">
+              Left running?
+            </Text>
+          )}
+        </Stack>
+      </Line>
+    </>
+  );
+};
+
 export const CrewCard = () => {
   const navigation = useNavigation();
   const people = usePeople();
-  const jobs = useTable('jobs');
   const running = useRelated('timeEntries', 'endAt', null);
-  const now = useNow();
   const [most, setMost] = useState(FOLDED_ROWS);
   if (people.bookable.length < 2) {
     return null;
@@ -25,7 +73,6 @@ export const CrewCard = () => {
   return (
     <TitledCard
       title="Who is clocked in"
-      gap={4}
       link={{
         label: 'Hours',
         onPress: () => navigation.navigate('TimeClock', {who: 'everyone'}),
@@ -38,28 +85,13 @@ export const CrewCard = () => {
       {[...running]
         .sort(byStart)
         .slice(0, most)
-        .map(({id, memberId, jobId, startAt}) => {
-          const {name, colorKey} = people.get(memberId);
-          const minutes = Math.max(
-            0,
-            Math.floor(msBetween(startAt, now) / MINUTE_MS),
-          );
-          return (
-            <ListRow
-              key={id}
-              left={<Avatar name={name} colorKey={colorKey} />}
-              title={`${name} · ${durationText(minutes)}`}
-              subtitle={[workName(jobId, jobs), jobs.get(jobId)?.address]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() =>
-                jobId
-                  ? navigation.navigate('Job', {id: jobId, tab: 'time'})
-                  : navigation.navigate('TimeClock', {who: memberId})
-              }
-            />
-          );
-        })}
+        .map(entry => (
+          <CrewRow
+            key={entry.id}
+            entry={entry}
+            person={people.get(entry.memberId)}
+          />
+        ))}
       {running.length > most && (
         <Button
           variant="link"
@@ -70,3 +102,15 @@ export const CrewCard = () => {
     </TitledCard>
   );
 };
+
+const Line = styled(Touch)`
+  min-height: 44px;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;
+
+const Name = styled(Text)`
+  max-width: 100%;
+  padding-right: 8px;
+`;

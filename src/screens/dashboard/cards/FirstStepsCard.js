@@ -2,6 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button, ProgressBar, Text, TitledCard} from '~components/kit';
 import {isBilled} from '~domain/invoicing';
+import {isOpenJob} from '~domain/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useView} from '~hooks/useRecords';
 
@@ -14,17 +15,18 @@ const STEPS = [
   {
     label: 'Add your first job',
     why: 'A job keeps its visits, time, photos and costs together.',
-    place: customer => ['JobForm', {customerId: customer.id}],
+    place: customer => ['JobForm', customer && {customerId: customer.id}],
   },
   {
     label: 'Book your first visit',
     why: 'It goes on the schedule of whoever does the work.',
-    place: (_customer, job) => ['VisitForm', {jobId: job.id}],
+    place: (_customer, job) => ['VisitForm', job && {jobId: job.id}],
   },
   {
     label: 'Send your first invoice',
     why: 'Bill a deposit now, or the whole job once it is done.',
-    place: (_customer, job) => ['InvoiceEditor', {jobId: job.id}],
+    suits: job => job.status !== 'cancelled',
+    place: (_customer, job) => ['InvoiceEditor', job && {jobId: job.id}],
   },
 ];
 
@@ -39,8 +41,12 @@ export const FirstStepsCard = () => {
   const {readOnly} = useAccount();
   const done = useView(stepsDone);
   const step = !readOnly && STEPS[done];
-  const customer = useView(({tables}) => step && tables.customers.all[0]);
-  const job = useView(({tables}) => step && tables.jobs.all[0]);
+  const customer = useView(
+    ({tables}) => step && tables.customers.all.find(each => !each.archived),
+  );
+  const job = useView(
+    ({tables}) => step && tables.jobs.all.find(step.suits ?? isOpenJob),
+  );
 
   return (
     !!step && (

@@ -1,4 +1,4 @@
-// The rest of a technician's day, or tomorrow once there is none.
+// The rest of a technician's day, and tomorrow.
 import {useNavigation} from '@react-navigation/native';
 import {Banner, Pill, Text, TitledCard} from '~components/kit';
 import {addDays} from '~domain/calendar';
@@ -12,17 +12,15 @@ export const LaterCard = () => {
   const navigation = useNavigation();
   const {stop, laterToday, tomorrow} = useMyStop();
   const {changes, labelOf, markSeen} = useVisitChanges();
-  const lookAhead = !laterToday.length && tomorrow.length > 0;
-  const day = addDays(useToday(), Number(lookAhead));
-  const stops = lookAhead ? tomorrow : laterToday;
-  const shown = [stop, ...stops].map(each => each?.visit?.id);
+  const today = useToday();
+  const shown = [stop, ...laterToday, ...tomorrow].map(each => each?.visit?.id);
   const elsewhere = changes.filter(change => !shown.includes(change.id)).length;
-  const open = () => navigation.navigate('Schedule', {day});
+  const openerOf = day => () => navigation.navigate('Schedule', {day});
 
-  return (
+  const dayCard = (title, day, stops) => (
     <TitledCard
-      title={lookAhead ? 'Tomorrow' : 'Later today'}
-      link={{label: 'Schedule', onPress: open}}>
+      title={title}
+      link={{label: 'Schedule', onPress: openerOf(day)}}>
       {!stops.length && (
         <Text variant="small" color="muted">
           Nothing more today.
@@ -35,12 +33,20 @@ export const LaterCard = () => {
           labelOf(id) && <Pill label={labelOf(id)} tone="warning" />
         }
       />
+    </TitledCard>
+  );
+
+  return (
+    <>
       {elsewhere > 0 && (
         <Banner
           message={`${countOf(elsewhere, 'other change')} to your schedule`}
-          action={{label: 'View', onPress: open}}
+          action={{label: 'View', onPress: openerOf(today)}}
         />
       )}
-    </TitledCard>
+      {(laterToday.length > 0 || !tomorrow.length) &&
+        dayCard('Later today', today, laterToday)}
+      {tomorrow.length > 0 && dayCard('Tomorrow', addDays(today, 1), tomorrow)}
+    </>
   );
 };

@@ -22,7 +22,7 @@ const Comparison = ({label, lists, totals, color, largest, earlier}) => {
   const open = name => () => navigation.navigate('Figure', {name});
   return (
     <Row wrap gap={0}>
-      <Current label={`${label} this month, ${now}`} onPress={open(lists[0])}>
+      <Current label={`${label}, ${now} this month`} onPress={open(lists[0])}>
         <ValueLine label={label} value={now} />
         <ProgressBar
           label={label}

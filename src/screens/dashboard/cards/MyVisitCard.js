@@ -27,6 +27,7 @@ import {useRecord} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {callNumber} from '~native/links';
 import {CaptureButtons, SNUG} from './CaptureButtons';
+import {STANDINGS} from './standings';
 import {useMyStop} from './useMyStop';
 
 const NoVisit = () => {
@@ -49,7 +50,10 @@ const NoVisit = () => {
   );
 };
 
-const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
+const Visit = ({
+  stop: {visit, job, standing},
+  clocking: {allowed, running, clockIn},
+}) => {
   const navigation = useNavigation();
   const {business, can} = useAccount();
   const {labelOf, markSeen} = useVisitChanges();
@@ -59,6 +63,7 @@ const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
   const when =
     visit &&
     (dayOf(visit.startAt, zone) === today ? timesText : whenText)(visit, zone);
+  const {word, color} = STANDINGS[standing] ?? {};
   const change = labelOf(visit?.id);
   const open = () => {
     markSeen([visit?.id]);
@@ -69,7 +74,14 @@ const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
     <Card label="Your visit" gap={10}>
       <Details onPress={open}>
         <Row spread wrap>
-          <Text variant="medium">{when ?? 'Working now'}</Text>
+          <Text variant="medium">
+            {when ?? 'Working now'}
+            {!!word && (
+              <Text variant="label" color={color}>
+                {` · ${word}`}
+              </Text>
+            )}
+          </Text>
           {change ? (
             <Pill label={change} tone="warning" />
           ) : (
@@ -81,7 +93,7 @@ const Visit = ({stop: {visit, job}, clocking: {allowed, running, clockIn}}) => {
         <Fact icon={User}>{customer?.name}</Fact>
         <Fact icon={MapPin}>{job.address}</Fact>
         <Fact icon={StickyNote} lines={4}>
-          {visit?.notes}
+          {visit?.notes || job.description}
         </Fact>
       </Details>
       <Row wrap gap={6}>

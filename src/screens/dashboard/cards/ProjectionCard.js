@@ -1,24 +1,48 @@
 // Where this month's profit is heading.
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import styled from 'styled-components/native';
 import {Card, FittedFigure, Icon, Row, Text} from '~components/kit';
-import {subtract} from '~domain/money';
+import {subtract, ZERO} from '~domain/money';
+import {useLayout} from '~hooks/useLayout';
+import {paint} from '~theme';
 import {useFigureContext, useProjection} from '../figures/useFigures';
+import {ProfitTrend} from './ProfitTrend';
+
+const DIGIT_WIDTH = 14;
+
+const Key = ({color, children}) => (
+  <KeyRow gap={5}>
+    <Dot $color={color} />
+    <KeyText variant="caption" color="muted">
+      {children}
+    </KeyText>
+  </KeyRow>
+);
 
 export const ProjectionCard = () => {
   const navigation = useNavigation();
+  const {fontScale} = useLayout();
   const context = useFigureContext();
-  const {money} = context;
-  const {profit, projectedProfit} = useProjection(context);
+  const {money, today} = context;
+  const {profit, projectedProfit, termRows} = useProjection(context);
+  const figure = money(projectedProfit);
+  const soFar = `${money(profit)} so far`;
+  const toCome = `${money(subtract(projectedProfit, profit))} to come`;
   return (
     <Card
-      gap={0}
-      label={`Projected profit, ${money(projectedProfit)}. How it adds up`}
+      gap={6}
+      label={`Projected profit, ${figure}. How it adds up: ${soFar}, ${toCome}`}
       onPress={() => navigation.navigate('Projection')}>
-      <Row spread wrap gap={0}>
-        <Text variant="small" color="muted">
-          Projected profit
-        </Text>
+      <Row wrap align="flex-start" gap={0}>
+        <Headline style={{flexBasis: figure.length * DIGIT_WIDTH * fontScale}}>
+          <Text variant="small" color="muted">
+            Projected profit
+          </Text>
+          <FittedFigure color={projectedProfit < 0 ? 'danger' : 'text'}>
+            {figure}
+          </FittedFigure>
+        </Headline>
         <Row gap={2}>
           <Text variant="small" color="muted">
             How it adds up
@@ -26,13 +50,35 @@ export const ProjectionCard = () => {
           <Icon icon={ChevronRight} size={14} color="muted" />
         </Row>
       </Row>
-      <FittedFigure color={projectedProfit < 0 ? 'danger' : 'text'}>
-        {money(projectedProfit)}
-      </FittedFigure>
-      <Text variant="caption" color="muted">
-        {money(profit)} so far, {money(subtract(projectedProfit, profit))} to
-        come
-      </Text>
+      {(profit !== ZERO || projectedProfit !== ZERO) && (
+        <>
+          <ProfitTrend termRows={termRows} today={today} />
+          <Row spread wrap gap={2}>
+            <Key color="primary">{soFar}</Key>
+            <Key color="marker">{toCome}</Key>
+          </Row>
+        </>
+      )}
     </Card>
   );
 };
+
+const Headline = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;
+
+const KeyRow = styled(Row)`
+  max-width: 100%;
+`;
+
+const KeyText = styled(Text)`
+  flex-shrink: 1;
+`;
+
+const Dot = styled.View`
+  width: 8px;
+  height: 8px;
+  border-radius: 4px;
+  background-color: ${props => paint(props.$color)(props)};
+`;

@@ -12,13 +12,14 @@ import {StopRows} from './StopRows';
 
 const MOST_ROWS = 6;
 
-// On a full day, finished visits give up their rows first.
+// On a full day, whoever is late keeps their row, and finished visits give theirs up first.
 const mostPressing = stops => {
-  const ranked = [
+  const ranked = new Set([
+    ...stops.filter(stop => stop.standing === 'late'),
     ...stops.filter(stop => !isOver(stop)),
     ...stops.filter(isOver).reverse(),
-  ];
-  const kept = new Set(ranked.slice(0, MOST_ROWS));
+  ]);
+  const kept = new Set([...ranked].slice(0, MOST_ROWS));
   return stops.filter(stop => kept.has(stop));
 };
 
@@ -31,6 +32,7 @@ export const ScheduleCard = () => {
   const day = addDays(useToday(), Number(lookAhead));
   const stops = lookAhead ? tomorrow : today;
   const open = () => navigation.navigate('Schedule', {day});
+  const firstNameOn = visit => people.get(visit.assigneeId).name.split(' ')[0];
 
   return (
     <TitledCard
@@ -48,6 +50,7 @@ export const ScheduleCard = () => {
       )}
       <StopRows
         stops={mostPressing(stops)}
+        nameOf={people.bookable.length > 1 && firstNameOn}
         renderRight={({assigneeId}) => {
           const {name, colorKey} = people.get(assigneeId);
           return <Avatar name={name} colorKey={colorKey} size={30} />;

@@ -49,7 +49,7 @@ export const SplitFigure = ({
         <Parts gap={2}>
           <Rule />
           {parts.map(part => (
-            <Row key={part.label} spread wrap gap={0}>
+            <Row key={part.label} spread wrap gap={2}>
               <Text variant="caption" color="muted">
                 {part.label}
               </Text>

@@ -7,24 +7,17 @@ import {isOver} from '~domain/attendance';
 import {startText} from '~domain/schedule/wording';
 import {useLayout} from '~hooks/useLayout';
 import {useBusiness} from '~hooks/useRecords';
+import {STANDINGS} from './standings';
 
-const STANDINGS = {
-  onSite: {word: 'On site', color: 'success'},
-  late: {word: 'Late', color: 'danger'},
-  missed: {word: 'Not started', color: 'danger'},
-  unclocked: {word: 'No time clocked', color: 'muted'},
-  left: {word: 'Clocked out', color: 'muted'},
-  done: {word: 'Done', color: 'muted'},
-};
-
-export const StopRows = ({stops, renderRight, onOpen}) => {
+export const StopRows = ({stops, nameOf, renderRight, onOpen}) => {
   const navigation = useNavigation();
   const {timeZone} = useBusiness();
   const stacked = useLayout().fontScale > 1.3;
 
   return stops.map(stop => {
     const {visit, job, continues} = stop;
-    const {word, color} = STANDINGS[stop.standing] ?? {};
+    const {named, color, ...plain} = STANDINGS[stop.standing] ?? {};
+    const word = named && nameOf ? `${nameOf(visit)} ${named}` : plain.word;
     const [time, half] = continues
       ? ['Earlier']
       : startText(visit.startAt, timeZone).split(' ');

@@ -10,9 +10,9 @@ export const UnpaidCard = () => {
   const {total} = useFigure('unpaid', context);
   const overdue = useFigure('overdue', context).total;
   const bands = [
-    {label: '1–30 d', value: money(useFigure('to30', context).total)},
-    {label: '31–60 d', value: money(useFigure('to60', context).total)},
-    {label: '61+ d', value: money(useFigure('over60', context).total)},
+    {label: '1–30 days', value: money(useFigure('to30', context).total)},
+    {label: '31–60 days', value: money(useFigure('to60', context).total)},
+    {label: '61+ days', value: money(useFigure('over60', context).total)},
   ];
   const late = isPositive(overdue);
 

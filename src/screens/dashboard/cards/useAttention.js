@@ -1,5 +1,7 @@
 // What needs attention, as `{key, title, detail, opens, fix}`, the most urgent first.
+// An `unsent` item is work that only this phone holds.
 import {LONG_SHIFT_HOURS} from '~domain/labor';
+import {isPositive} from '~domain/money';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
@@ -17,9 +19,15 @@ const STALLED = [
   },
   {name: 'overdue', one: 'overdue invoice', sum: 'owed'},
   {name: 'missed', one: 'visit', after: 'not started'},
+  {name: 'leftOpen', one: 'started job', after: 'left open'},
   {name: 'leads', one: 'lead', after: 'not booked'},
   {name: 'longShifts', one: 'shift', after: `over ${LONG_SHIFT_HOURS} hours`},
 ];
+
+const detailOf = ({title, facts}, count, amount) =>
+  count === 1
+    ? `${title} · ${amount || facts[0]}`
+    : amount || `${title} and ${count - 1} more`;
 
 // With one row, the button goes straight to its fix. With more, to their list.
 const itemOf = ({name, one, after = '', sum}, tables, context) => {
@@ -34,11 +42,11 @@ const itemOf = ({name, one, after = '', sum}, tables, context) => {
   return {
     key: name,
     title: `${countOf(rows.length, one)} ${after}`.trim(),
-    detail: total
-      ? [`${context.money(total)} ${sum}`, single && first.title]
-          .filter(Boolean)
-          .join(' · ')
-      : `${first.title}${single ? '' : ` and ${rows.length - 1} more`}`,
+    detail: detailOf(
+      first,
+      rows.length,
+      total && isPositive(total) && `${context.money(total)} ${sum}`,
+    ),
     opens,
     fix: {
       label: first.fix.short ?? first.fix.label,
@@ -62,6 +70,7 @@ export const useAttention = () => {
   return [
     refused > 0 && {
       key: 'refused',
+      unsent: true,
       title: `${countOf(refused, 'change')} refused`,
       detail: 'Kept on this phone',
       opens: ['Unsent'],
@@ -69,6 +78,7 @@ export const useAttention = () => {
     },
     failed > 0 && {
       key: 'failed',
+      unsent: true,
       title: `${countOf(failed, 'upload')} failed`,
       detail: 'Kept on this phone',
       opens: ['Uploads'],

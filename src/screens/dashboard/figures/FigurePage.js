@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import styled from 'styled-components/native';
+import {JobStatusPill} from '~components/jobs/JobStatusPill';
 import {
   BlankState,
   Card,
@@ -32,7 +33,10 @@ const FigureRow = ({row, list, context}) => {
   const {readOnly} = useAccount();
   const {fontScale} = useLayout();
   const unsent = useIsUnsent(row.record.id);
-  const {title, facts, opens, edits, fix} = list.look(row, context);
+  const {title, facts, workings, alert, status, opens, edits, fix} = list.look(
+    row,
+    context,
+  );
   const place = (!readOnly && edits) || opens;
   const press = place && {
     as: Touch,
@@ -46,6 +50,16 @@ const FigureRow = ({row, list, context}) => {
           <Text variant="small" color="muted">
             {facts.filter(Boolean).join(' · ')}
           </Text>
+          {!!workings && (
+            <Text variant="small" color="muted">
+              {workings}
+            </Text>
+          )}
+          {!!alert && (
+            <Text variant="label" color="danger">
+              {alert}
+            </Text>
+          )}
           {unsent && (
             <Row>
               <UnsentPill />
@@ -58,6 +72,7 @@ const FigureRow = ({row, list, context}) => {
               {context.money(row.amount)}
             </Text>
           )}
+          {!!status && <JobStatusPill status={status} />}
           {fix && !readOnly && (
             <FixButton
               variant="outline"
@@ -70,6 +85,17 @@ const FigureRow = ({row, list, context}) => {
     </Card>
   );
 };
+
+// An empty part has no chip.
+const chipsBeside = (list, tables, context) =>
+  Object.entries(FIGURE_LISTS)
+    .filter(([, {family}]) => family === list.family)
+    .flatMap(([value, other], index) => {
+      const {length} = other.select(tables, context).rows;
+      return length || !index || other === list
+        ? {value, label: `${other.chip} (${length})`}
+        : [];
+    });
 
 const FigureRows = ({name, list}) => {
   const navigation = useNavigation();
@@ -85,34 +111,35 @@ const FigureRows = ({name, list}) => {
       subtitle={
         list.periodOf ? periodText(list.periodOf(basics.today)) : list.about
       }
-      scroll={false}
-      toolbar={
-        list.family && (
-          <Chips
-            label="Show"
-            value={name}
-            onChange={value => navigation.setParams({name: value})}
-            options={Object.entries(FIGURE_LISTS)
-              .filter(([, {family}]) => family === list.family)
-              .map(([value, {chip}]) => ({value, label: chip}))}
-          />
-        )
-      }>
+      scroll={false}>
       <List
         data={rows}
         keyExtractor={row => row.record.id}
         gap={8}
         header={
-          <Card label="Total" fill="band">
-            <Stack gap={0}>
-              {!!total && (
-                <Text variant="small" color="muted">
-                  Total of {count}
-                </Text>
-              )}
-              <FittedFigure>{total ? basics.money(total) : count}</FittedFigure>
-            </Stack>
-          </Card>
+          <>
+            {!!list.family && (
+              <Chips
+                wrap
+                label="Show"
+                value={name}
+                onChange={value => navigation.setParams({name: value})}
+                options={chipsBeside(list, tables, basics)}
+              />
+            )}
+            <Card label="Total" fill="band">
+              <Stack gap={0}>
+                {!!total && (
+                  <Text variant="small" color="muted">
+                    Total of {count}
+                  </Text>
+                )}
+                <FittedFigure>
+                  {total ? basics.money(total) : count}
+                </FittedFigure>
+              </Stack>
+            </Card>
+          </>
         }
         renderRow={row => <FigureRow {...{row, list, context}} />}
         empty={

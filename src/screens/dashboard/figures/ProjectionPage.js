@@ -16,14 +16,16 @@ import {
 import {formatDay} from '~domain/calendar';
 import {subtract, ZERO} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
-import {useView} from '~hooks/useRecords';
 import {QuietWhileHidden} from '~hooks/useWatched';
 import {paint} from '~theme';
-import {revenueTaxOf} from './lists';
 import {useFigure, useFigureContext, useProjection} from './useFigures';
 
 const SO_FAR = [
-  {name: 'revenue', label: 'Revenue'},
+  {
+    name: 'revenue',
+    label: 'Revenue',
+    note: 'Payments received, with their tax',
+  },
   {name: 'expenses', label: 'Expenses', cost: true},
   {
     name: 'labor',
@@ -53,7 +55,7 @@ const Term = ({name, label, note, cost, amount, largest}) => {
   const value = useMoney()(cost ? subtract(ZERO, amount) : amount);
   return (
     <Line
-      label={`${label}, ${value}`}
+      label={[label, value, note].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Figure', {name})}>
       <Stack grow gap={4}>
         <ValueLine label={label} value={value} />
@@ -89,10 +91,10 @@ const Sum = ({label, amount}) => (
 
 const Projection = ({navigation}) => {
   const context = useFigureContext();
-  const {today, money} = context;
+  const {today} = context;
   const figures = useProjection(context);
   const notYetInvoiced = useFigure('notYetInvoiced', context).total;
-  const tax = useView(({tables}) => revenueTaxOf(tables, context));
+  const tax = useFigure('revenueTax', context).total;
   const largest = Math.max(
     ...[...SO_FAR, ...TO_COME].map(({name}) => Math.abs(figures[name])),
   );
@@ -102,9 +104,6 @@ const Projection = ({navigation}) => {
       amount={figures[term.name]}
       largest={largest}
       {...term}
-      {...(term.name === 'revenue' && {
-        note: `Payments received, of which tax ${money(tax)}`,
-      })}
     />
   );
 
@@ -121,11 +120,17 @@ const Projection = ({navigation}) => {
         {TO_COME.map(draw)}
         <Sum label="Projected profit" amount={figures.projectedProfit} />
       </TitledCard>
-      <TitledCard title="Not counted above">
+      <TitledCard title="Worth knowing">
+        <Term
+          name="revenueTax"
+          label="Revenue, of which tax"
+          note="Counted above, though you may have to pass it on"
+          amount={tax}
+        />
         <Term
           name="notYetInvoiced"
           label="Quoted, not yet invoiced"
-          note="The rest of part-billed jobs, and finished jobs with no invoice"
+          note="Not counted above: the rest of part-billed jobs, and finished jobs with no invoice"
           amount={notYetInvoiced}
         />
       </TitledCard>
@@ -146,6 +151,9 @@ export const ProjectionPage = ({navigation}) => (
 
 const Line = styled(Touch)`
   min-height: 44px;
+  padding-top: 8px;
+  border-top-width: 1px;
+  border-top-color: ${paint('border')};
   flex-direction: row;
   align-items: center;
   gap: 6px;

@@ -7,13 +7,14 @@
 //   needs          the ability that shows it, where that is not `reports`
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {
+  jobsLeftOpen,
   jobsToInvoice,
   leadsToBook,
   longShifts,
   missedVisits,
   waitingJobs,
 } from '~domain/attention';
-import {datedRows, laborRows, taxInRevenue} from '~domain/financials/actuals';
+import {datedRows, laborRows, taxRows} from '~domain/financials/actuals';
 import {
   AGE_BANDS,
   ageBandOf,
@@ -22,6 +23,7 @@ import {
   unpaidRows,
 } from '~domain/financials/forward';
 import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
+import {withProjection} from '~domain/financials/report';
 import {byDay, totalOf} from '~domain/financials/rows';
 import {isOverdue} from '~domain/invoicing';
 import {
@@ -30,18 +32,23 @@ import {
   OPEN_JOB_STATUSES,
 } from '~domain/jobStatus';
 import {LONG_SHIFT_HOURS} from '~domain/labor';
+import {byStart} from '~domain/schedule/wallTime';
 import {
   expenseLook,
   invoiceLook,
   jobLook,
   laborLook,
+  laborToComeLook,
+  leftOpenLook,
   missedVisitLook,
   paymentLook,
   shiftLook,
+  taxLook,
   unbilledJobLook,
   unbookedJobLook,
-  visitLook,
 } from './rowLooks';
+
+const LAST_ONLY = {memoize: lruMemoize, argsMemoize: lruMemoize};
 
 // `work` is given only the tables and times that `inputs` names, and runs again
 // only when one of them has changed.
@@ -50,7 +57,7 @@ const from = (inputs, work) =>
     inputs.map(name => (tables, context) => tables[name] ?? context[name]),
     (...values) =>
       work(Object.fromEntries(inputs.map((name, at) => [name, values[at]]))),
-    {memoize: lruMemoize, argsMemoize: lruMemoize},
+    LAST_ONLY,
   );
 
 const counting = (inputs, rowsOf) =>
@@ -66,19 +73,23 @@ const latestFirst = rows => rows.sort(byDay).reverse();
 const booked = from(
   ['business', 'jobs', 'invoices', 'visits', 'now'],
   ({business, jobs, invoices, visits, now}) => {
+    const active = OPEN_JOB_STATUSES.flatMap(status =>
+      jobs.by('status', status),
+    );
+    const under = table => active.flatMap(job => table.by('jobId', job.id));
     const {quoted, futureLabor} = bookedRows(
       {
         business: business.all[0],
-        jobs: jobs.all,
-        invoices: invoices.all,
-        visits: visits.all,
+        jobs: active,
+        invoices: under(invoices),
+        visits: under(visits),
       },
       now,
     );
     return {
-      quoted: withTotal(quoted),
+      quoted: withTotal(quoted.sort((a, b) => b.amount - a.amount)),
       futureLabor: withTotal(
-        futureLabor.map(row => ({...row, day: row.record.startAt})).sort(byDay),
+        futureLabor.sort((a, b) => byStart(a.record, b.record)),
       ),
     };
   },
@@ -169,6 +180,22 @@ export const FIGURE_LISTS = {
   expenses: dated(EXPENSES, THIS_MONTH),
   lastExpenses: dated(EXPENSES, LAST_MONTH),
 
+  revenueTax: {
+    title: 'Tax in the revenue',
+    noun: 'invoice',
+    periodOf: monthAround,
+    look: taxLook,
+    select: summing(
+      ['invoices', 'payments', 'today'],
+      ({invoices, payments, today}) =>
+        latestFirst(
+          taxRows(
+            {invoices: invoices.all, payments: payments.all},
+            monthAround(today),
+          ),
+        ),
+    ),
+  },
   labor: {
     title: 'Labor',
     noun: 'shift',
@@ -191,7 +218,7 @@ export const FIGURE_LISTS = {
     title: 'Labor to come',
     about: "Future visits, at today's rate",
     noun: 'visit',
-    look: visitLook,
+    look: laborToComeLook,
     select: (tables, context) => booked(tables, context).futureLabor,
   },
   notYetInvoiced: {
@@ -222,7 +249,14 @@ export const FIGURE_LISTS = {
     about: 'Past, on jobs that never started',
     noun: 'visit',
     look: missedVisitLook,
-    select: counting(['jobs', 'visits', 'now'], missedVisits),
+    select: counting(['jobs', 'visits', 'timeEntries', 'now'], missedVisits),
+  },
+  leftOpen: {
+    title: 'Started, no next visit',
+    about: 'Complete each job, or book a visit',
+    noun: 'job',
+    look: leftOpenLook,
+    select: counting(['jobs', 'visits', 'timeEntries', 'now'], jobsLeftOpen),
   },
   longShifts: {
     title: `Shifts over ${LONG_SHIFT_HOURS} hours`,
@@ -233,13 +267,25 @@ export const FIGURE_LISTS = {
   },
 };
 
-export const revenueTaxOf = from(
-  ['invoices', 'payments', 'today'],
-  ({invoices, payments, today}) =>
-    taxInRevenue(
-      {invoices: invoices.all, payments: payments.all},
-      monthAround(today),
-    ),
+const TERMS = [
+  'revenue',
+  'expenses',
+  'labor',
+  'unpaid',
+  'quoted',
+  'futureLabor',
+];
+
+// This month's six terms with their rows, and the profit and projected profit.
+export const selectProjection = createSelector(
+  TERMS.map(name => FIGURE_LISTS[name].select),
+  (...lists) => {
+    const each = field =>
+      Object.fromEntries(TERMS.map((name, at) => [name, lists[at][field]]));
+    const totals = each('total');
+    return {...totals, ...withProjection(totals), termRows: each('rows')};
+  },
+  LAST_ONLY,
 );
 
 export const abilityToSee = name => FIGURE_LISTS[name].needs ?? 'reports';

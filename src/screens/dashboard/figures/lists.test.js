@@ -16,7 +16,7 @@ import {sumAmounts, ZERO} from '~domain/money';
 import {Refusal} from '~domain/refusals';
 import {recentSince} from '~domain/workingSet';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
-import {FIGURE_LISTS, revenueTaxOf} from './lists';
+import {FIGURE_LISTS} from './lists';
 
 const ZONE = 'America/New_York';
 const TERMS = [
@@ -27,6 +27,7 @@ const TERMS = [
   'quoted',
   'futureLabor',
   'notYetInvoiced',
+  'revenueTax',
 ];
 // Months apart, so that work straddles the working set's edge and then leaves it, and last over a month's end.
 const MOMENTS = [
@@ -140,7 +141,7 @@ const figuresOn = phone => {
     }
   }
   return [
-    {...terms, ...withProjection(terms), revenueTax: revenueTaxOf(...given)},
+    {...terms, ...withProjection(terms)},
     {revenue: total('lastRevenue'), expenses: total('lastExpenses')},
     reportOfTables(given[0], heldPeriodAt(phone.now()), phone.now()),
   ];

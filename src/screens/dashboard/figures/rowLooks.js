@@ -1,17 +1,19 @@
 // How a row behind a figure reads, what it opens, and the button that deals with it.
-// Each takes the row and `{tables, zone, today}`. A place is `[route, params]`.
-import {dayOf, daysBetween, formatDay, MINUTE_MS} from '~domain/calendar';
+// Each takes the row and `{tables, zone, today, money}`. A place is `[route, params]`.
+import {dayOf, daysBetween, formatDay} from '~domain/calendar';
 import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
 import {JOB_STATUS_NAMES} from '~domain/jobStatus';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
-import {durationText} from '~domain/timesheet';
+import {exactDurationText} from '~domain/timesheet';
 import {workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';
 
 const shortDay = day => formatDay(day, 'MMM D');
-const lengthOf = ms => durationText(Math.round(ms / MINUTE_MS));
+const costedAs = (ms, hourly) =>
+  `${exactDurationText(ms)} at ${hourly} an hour`;
 const nameIn = (table, id) => table.get(id)?.name;
+const numberOf = invoice => invoice.number ?? 'Waiting to send';
 
 export const paymentLook = ({record}, {tables}) => {
   const invoice = tables.invoices.get(record.invoiceId);
@@ -21,8 +23,8 @@ export const paymentLook = ({record}, {tables}) => {
       shortDay(record.date),
       invoice?.number,
       PAYMENT_METHOD_NAMES[record.method],
-      record.flagged && 'On a void invoice',
     ],
+    alert: record.flagged && 'On a void invoice',
     opens: ['Invoice', {id: record.invoiceId}],
   };
 };
@@ -39,11 +41,8 @@ export const expenseLook = ({record}, {tables}) => ({
 
 export const laborLook = ({record, day, ms}, {tables, money}) => ({
   title: nameIn(tables.members, record.memberId),
-  facts: [
-    shortDay(day),
-    workName(record.jobId, tables.jobs),
-    `${lengthOf(ms)} at ${money(record.laborRate)}`,
-  ],
+  facts: [shortDay(day), workName(record.jobId, tables.jobs)],
+  workings: costedAs(ms, money(record.laborRate)),
   edits: ['TimeEntryForm', {id: record.id}],
 });
 
@@ -51,12 +50,8 @@ export const invoiceLook = ({record}, {tables, today}) => {
   const late = daysBetween(record.dueDate, today);
   return {
     title: nameIn(tables.customers, record.customerId),
-    facts: [
-      record.number ?? 'Waiting to send',
-      late > 0
-        ? `${countOf(late, 'day')} overdue`
-        : `Due ${shortDay(record.dueDate)}`,
-    ],
+    facts: [numberOf(record), `Due ${shortDay(record.dueDate)}`],
+    alert: late > 0 && `${countOf(late, 'day')} overdue`,
     opens: ['Invoice', {id: record.id}],
     fix: {
       label: 'Record payment',
@@ -66,37 +61,60 @@ export const invoiceLook = ({record}, {tables, today}) => {
   };
 };
 
+export const taxLook = ({record, day}, {tables, money}) => ({
+  title: nameIn(tables.customers, record.customerId),
+  facts: [numberOf(record), `Paid ${shortDay(day)}`],
+  workings: `${money(record.tax)} tax in a total of ${money(record.total)}`,
+  opens: ['Invoice', {id: record.id}],
+});
+
 export const jobLook = ({record}, {tables}) => ({
   title: record.title,
-  facts: [
-    nameIn(tables.customers, record.customerId),
-    JOB_STATUS_NAMES[record.status],
-  ],
+  facts: [nameIn(tables.customers, record.customerId)],
+  status: record.status,
   opens: ['Job', {id: record.id}],
 });
 
-export const unbilledJobLook = (row, context) => ({
-  ...jobLook(row, context),
-  opens: ['Job', {id: row.record.id, tab: 'billing'}],
-  fix: {label: 'Invoice', place: ['InvoiceEditor', {jobId: row.record.id}]},
-});
-
-export const unbookedJobLook = (row, context) => {
-  const look = jobLook(row, context);
+// A button takes the place of the status.
+const stalledJobLook = (fixOf, tab) => (row, context) => {
+  const {title, facts, status} = jobLook(row, context);
+  const {id} = row.record;
   return {
-    ...look,
+    title,
     facts: [
-      ...look.facts,
+      ...facts,
+      JOB_STATUS_NAMES[status],
       row.days > 0 && `Waiting ${countOf(row.days, 'day')}`,
     ],
-    fix: {label: 'Book', place: ['VisitForm', {jobId: row.record.id}]},
+    opens: ['Job', tab ? {id, tab} : {id}],
+    fix: fixOf(id),
   };
 };
 
-export const visitLook = ({record}, {tables, zone}) => ({
+export const unbilledJobLook = stalledJobLook(
+  jobId => ({label: 'Invoice', place: ['InvoiceEditor', {jobId}]}),
+  'billing',
+);
+
+export const unbookedJobLook = stalledJobLook(jobId => ({
+  label: 'Book',
+  place: ['VisitForm', {jobId}],
+}));
+
+export const leftOpenLook = stalledJobLook(id => ({
+  label: 'Wrap up',
+  place: ['Job', {id}],
+}));
+
+const visitLook = ({record}, {tables, zone}) => ({
   title: tables.jobs.get(record.jobId).title,
   facts: [whenText(record, zone), nameIn(tables.members, record.assigneeId)],
   opens: ['Job', {id: record.jobId, tab: 'schedule'}],
+});
+
+export const laborToComeLook = (row, context) => ({
+  ...visitLook(row, context),
+  workings: costedAs(row.ms, context.money(row.rate)),
 });
 
 export const missedVisitLook = (row, context) => ({

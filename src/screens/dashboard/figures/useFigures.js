@@ -1,10 +1,9 @@
 // Figures from this device's records, unsent work included.
 import {useMemo} from 'react';
-import {withProjection} from '~domain/financials/report';
 import {useMoney} from '~hooks/useMoney';
 import {useNow, useToday} from '~hooks/useNow';
 import {useBusiness, useView} from '~hooks/useRecords';
-import {FIGURE_LISTS} from './lists';
+import {FIGURE_LISTS, selectProjection} from './lists';
 
 // What the lists and their rows need besides the tables.
 export const useFigureContext = () => {
@@ -19,14 +18,5 @@ export const useFigureContext = () => {
 export const useFigure = (name, context) =>
   useView(({tables}) => FIGURE_LISTS[name].select(tables, context));
 
-export const useProjection = context => {
-  const terms = {
-    revenue: useFigure('revenue', context).total,
-    expenses: useFigure('expenses', context).total,
-    labor: useFigure('labor', context).total,
-    unpaid: useFigure('unpaid', context).total,
-    quoted: useFigure('quoted', context).total,
-    futureLabor: useFigure('futureLabor', context).total,
-  };
-  return {...terms, ...withProjection(terms)};
-};
+export const useProjection = context =>
+  useView(({tables}) => selectProjection(tables, context));
