@@ -222,9 +222,7 @@ const drawFooters = (flow, {invoice, parties}) => {
   ]);
 };
 
-// `records` is `{invoice, payments, business, customer, job}`; the last three matter only
-// for a draft. Gives `{name, mimeType, bytes}`, and the `missing` letters that no font has.
-export const invoicePdf = async (records, fonts) => {
+const layOut = async (records, readFont, fontChoice) => {
   const {invoice, payments} = records;
   const parties = partiesOn(records);
   const {business, customer} = parties;
@@ -241,7 +239,7 @@ export const invoicePdf = async (records, fonts) => {
   const document = await PDFDocument.create({updateMetadata: false});
   document.setTitle(invoiceTitle(invoice));
   document.setAuthor(business.name);
-  const typesetter = await createTypesetter(document, fonts);
+  const typesetter = await createTypesetter(document, readFont, fontChoice);
   const onLetter = LETTER_COUNTRIES.split(' ').includes(business.country);
   const size = onLetter ? PageSizes.Letter : PageSizes.A4;
   const flow = new PageFlow(document, typesetter, size);
@@ -260,8 +258,21 @@ export const invoicePdf = async (records, fonts) => {
   }
   drawFooters(flow, content);
 
+  const name = safeFileName(`${invoiceTitle(invoice)} ${customer.name}.pdf`);
+  return {document, name, missing};
+};
+
+// `records` is `{invoice, payments, business, customer, job}`; the last three matter only
+// for a draft. `readFont(name)` gives a font file's bytes or base64.
+// Gives `{name, mimeType, bytes}`, and the `missing` letters that no font has.
+export const invoicePdf = async (records, readFont) => {
+  // The wide fonts take longer to load than a whole invoice does to set, and few need them.
+  const plain = await layOut(records, readFont, {wide: false});
+  const {document, name, missing} = plain.missing.length
+    ? await layOut(records, readFont, {wide: true})
+    : plain;
   return {
-    name: safeFileName(`${invoiceTitle(invoice)} ${customer.name}.pdf`),
+    name,
     mimeType: 'application/pdf',
     bytes: await document.save(),
     missing,

@@ -78,13 +78,15 @@ const joined = runs =>
     return all;
   }, []);
 
-export const createTypesetter = async (document, fonts) => {
+export const createTypesetter = async (document, readFont, {wide}) => {
   document.registerFontkit(fontkit);
   const faces = {};
   for (const [weight, names] of Object.entries(PDF_FACES)) {
-    faces[weight] = await Promise.all(
-      names.map(name => embed(document, fonts[name])),
-    );
+    faces[weight] = [];
+    // In turn, so that the same invoice always gives the same bytes.
+    for (const name of wide ? names : names.slice(0, 1)) {
+      faces[weight].push(await embed(document, await readFont(name)));
+    }
   }
   // The letters that no font has.
   const missing = new Set();

@@ -1,15 +1,12 @@
 // Makes a stored invoice's PDF.
 import fs from 'node:fs/promises';
-import {readFaces} from '../../domain/pdf/faces.js';
 import {invoicePdf} from '../../domain/pdf/invoicePdf.js';
 import {standingOf} from '../../domain/invoicing.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
 
 const FONTS = new URL('../../src/assets/fonts/', import.meta.url);
 
-let reading;
-export const readPdfFonts = () =>
-  (reading ??= readFaces(name => fs.readFile(new URL(`${name}.ttf`, FONTS))));
+const readFont = name => fs.readFile(new URL(`${name}.ttf`, FONTS));
 
 const recordsBehind = async (db, invoice) => {
   const {id: invoiceId, businessId, customerId, jobId} = invoice;
@@ -29,6 +26,6 @@ const recordsBehind = async (db, invoice) => {
 
 export const storedInvoicePdf = async (db, invoice) => {
   const records = await recordsBehind(db, invoice);
-  const pdf = await invoicePdf(records, await readPdfFonts());
+  const pdf = await invoicePdf(records, readFont);
   return {...pdf, bytes: Buffer.from(pdf.bytes)};
 };

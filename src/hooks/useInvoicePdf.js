@@ -1,17 +1,14 @@
 // Makes an invoice's PDF on this device, with or without a signal.
 import {useQuery} from '@tanstack/react-query';
 import {MINUTE_MS} from '~domain/calendar';
-import {loadPdfFonts} from '~native/pdfFonts';
+import {readPdfFont} from '~native/pdfFonts';
 import {shareFiles} from '~native/share';
 import {useDevice} from './useDevice';
 
 // The PDF code is larger than the rest of the app, so it loads when first needed.
 const makePdf = async records => {
-  const [{invoicePdf}, fonts] = await Promise.all([
-    import('~domain/pdf/invoicePdf'),
-    loadPdfFonts(),
-  ]);
-  return invoicePdf(records, fonts);
+  const {invoicePdf} = await import('~domain/pdf/invoicePdf');
+  return invoicePdf(records, readPdfFont);
 };
 
 export const useSharePdf = () => {

@@ -5,11 +5,8 @@ import {
   readFile,
   readFileAssets,
 } from '@dr.pogodin/react-native-fs';
-import {readFaces} from '~domain/pdf/faces';
 
-export const loadPdfFonts = () =>
-  readFaces(name =>
-    Platform.OS === 'ios'
-      ? readFile(`${MainBundlePath}/${name}.ttf`, 'base64')
-      : readFileAssets(`fonts/${name}.ttf`, 'base64'),
-  );
+export const readPdfFont = name =>
+  Platform.OS === 'ios'
+    ? readFile(`${MainBundlePath}/${name}.ttf`, 'base64')
+    : readFileAssets(`fonts/${name}.ttf`, 'base64');

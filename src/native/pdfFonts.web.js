@@ -3,7 +3,6 @@ import wideBold from '~assets/fonts/DejaVuSans-Bold.ttf';
 import wide from '~assets/fonts/DejaVuSans.ttf';
 import regular from '~assets/fonts/Poppins-Regular.ttf';
 import bold from '~assets/fonts/Poppins-SemiBold.ttf';
-import {readFaces} from '~domain/pdf/faces';
 
 const ADDRESSES = {
   'Poppins-Regular': regular,
@@ -12,5 +11,5 @@ const ADDRESSES = {
   'DejaVuSans-Bold': wideBold,
 };
 
-export const loadPdfFonts = () =>
-  readFaces(async name => (await fetch(ADDRESSES[name])).arrayBuffer());
+export const readPdfFont = async name =>
+  (await fetch(ADDRESSES[name])).arrayBuffer();

@@ -4,10 +4,11 @@ import {AppState, BackHandler, Linking} from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
 import {render} from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
+import {PDF_FACES} from '~domain/pdf/faces';
 import {isMetered, onConnectionChance} from './connection';
 import {DialogLayer} from './DialogLayer';
 import {callNumber, writeEmail} from './links';
-import {loadPdfFonts} from './pdfFonts';
+import {readPdfFont} from './pdfFonts';
 import {secrets} from './secrets';
 
 jest.mock('react-native-config', () => ({
@@ -76,7 +77,8 @@ test('the back button closes a question, and not the screen under it', () => {
 });
 
 test("the PDF's fonts are read from where this platform bundles them", async () => {
-  const heads = Object.values(await loadPdfFonts()).map(font =>
+  const names = Object.values(PDF_FACES).flat();
+  const heads = (await Promise.all(names.map(readPdfFont))).map(font =>
     Buffer.from(font, 'base64').toString('hex', 0, 4),
   );
   expect(heads).toEqual(Array(4).fill('00010000'));
