@@ -1,5 +1,12 @@
 // Which visits are on the schedule, and how they fall on its days.
-import {addDays, dayOf, startOfDay} from '../calendar.js';
+import {
+  addDays,
+  DAY_MS,
+  dayOf,
+  MINUTE_MS,
+  msBetween,
+  startOfDay,
+} from '../calendar.js';
 import {overlappingIds} from './overlaps.js';
 import {
   byStart,
@@ -26,6 +33,11 @@ export const piecesByDay = (visits, firstDay, count, zone) => {
   return new Map(
     days.slice(0, count).map((day, index) => {
       const [start, end] = [edges[index], edges[index + 1]];
+      // Only a day on which the clocks change needs the zone's rules.
+      const minuteOf =
+        msBetween(start, end) === DAY_MS
+          ? instant => Math.floor(msBetween(start, instant) / MINUTE_MS)
+          : instant => minuteOn(day, instant, zone);
       const pieces = within(inRange, start, end).map(visit => {
         const continues = visit.startAt < start;
         const runsOn = visit.endAt > end;
@@ -37,8 +49,8 @@ export const piecesByDay = (visits, firstDay, count, zone) => {
           overlaps: overlapping.has(visit.id),
           startAt: continues ? start : visit.startAt,
           endAt: runsOn ? end : visit.endAt,
-          from: continues ? 0 : minuteOn(day, visit.startAt, zone),
-          to: runsOn ? DAY_MINUTES : minuteOn(day, visit.endAt, zone),
+          from: continues ? 0 : minuteOf(visit.startAt),
+          to: runsOn ? DAY_MINUTES : minuteOf(visit.endAt),
         };
       });
       return [day, pieces];
@@ -76,6 +88,9 @@ export const sideBySide = pieces => {
 
 // "Day 2 of 3" for a job worked on days in a row. A weekend does not break the run.
 export const placeInRun = (visit, jobVisits, zone) => {
+  if (visit.seriesId || jobVisits.length < 2) {
+    return null;
+  }
   const worked = new Set(
     jobVisits
       .filter(each => !each.seriesId && each.assigneeId === visit.assigneeId)
@@ -90,9 +105,6 @@ export const placeInRun = (visit, jobVisits, zone) => {
     }
     return count;
   };
-  if (visit.seriesId || worked.size < 2) {
-    return null;
-  }
   const before = reach(-1);
   const total = before + 1 + reach(1);
   return total > 1 ? {number: before + 1, total} : null;

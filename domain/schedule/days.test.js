@@ -6,8 +6,8 @@ import {changesSince, glanceAt} from './changes.js';
 import {isOnSchedule, piecesByDay, placeInRun, sideBySide} from './days.js';
 import {clashesOf, overlappingIds, overlapsWith} from './overlaps.js';
 import {jobsToBook} from './toBook.js';
-import {hoursOf, timeOfMinute} from './wallTime.js';
-import {shortTimeText, timesText, weekText} from './wording.js';
+import {hoursOf, minuteOn, timeOfMinute} from './wallTime.js';
+import {pieceTimesText, shortTimeText, timesText, weekText} from './wording.js';
 
 const drawn = (visit, first, count) =>
   [...piecesByDay([visit], first, count, NEW_YORK).values()].flat();
@@ -58,6 +58,26 @@ test('booked hours are elapsed time when the clocks change', () => {
   const hoursFrom = day => hoursOf(drawn(visitAt(`${day} 22:00`, 480), day, 2));
   assert.deepEqual(['2026-03-07', '2026-10-31'].map(hoursFrom), [7, 9]);
 });
+
+test('a piece has its visit’s wall-clock times, also when the clocks change', () =>
+  fc.assert(
+    fc.property(
+      fc.constantFrom('2026-03-03', '2026-03-08', '2026-11-01'),
+      fc.nat(1439),
+      fc.integer({min: 1, max: 600}),
+      (day, minute, minutes) => {
+        const visit = visitAt(`${day} ${timeOfMinute(minute)}`, minutes);
+        const pieces = drawn(visit, day, 2);
+        assert.equal(pieces[0].from, minuteOn(day, visit.startAt, NEW_YORK));
+        for (const piece of pieces) {
+          assert.equal(
+            pieceTimesText(piece, NEW_YORK),
+            timesText(visit, NEW_YORK),
+          );
+        }
+      },
+    ),
+  ));
 
 test('visits drawn side by side never cover each other or leave the day', () =>
   onCrowdedDays(visits => {
@@ -141,7 +161,7 @@ test('the tray has open jobs with nothing to come, longest wait first', () => {
   );
 });
 
-test('a technician is told what is new, moved, changed and removed, but not of the past', () => {
+test('a technician is told what is new, moved, changed and removed, soonest first, but not of the past', () => {
   const glance = (when, notes = '') =>
     glanceAt(visitAt(when, 60, {notes}), {id: 'job', address: '1 Elm'});
   const usual = glance('2026-03-04 09:00');
@@ -163,7 +183,7 @@ test('a technician is told what is new, moved, changed and removed, but not of t
   );
   assert.deepEqual(
     changes.map(({id, label}) => `${id} ${label}`),
-    ['moved Moved', 'noted Changed', 'gone Removed', 'added New'],
+    ['noted Changed', 'gone Removed', 'added New', 'moved Moved'],
   );
 });
 

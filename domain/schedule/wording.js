@@ -1,6 +1,6 @@
 // How times, lengths and repeats are written.
 import {addDays, dayOf, daysBetween, formatDay, timeOf} from '../calendar.js';
-import {minuteOfTime, timeOfMinute} from './wallTime.js';
+import {DAY_MINUTES, minuteOfTime, timeOfMinute} from './wallTime.js';
 
 // Built by hand, because a busy day writes hundreds of these at once.
 export const clockText = minute => {
@@ -26,16 +26,23 @@ export const nearDayText = (day, today) => {
     : 'Today';
 };
 
+const rangeText = (start, end) =>
+  `${start.slice(-2) === end.slice(-2) ? start.slice(0, -3) : start} – ${end}`;
+
 // "9:00 – 11:00 AM", "11:00 AM – 1:00 PM" or "11:00 PM – Wed 1:00 AM".
 export const timesText = ({startAt, endAt}, zone) => {
   const [start, end] = [startAt, endAt].map(each => startText(each, zone));
   const lastDay = dayOf(endAt, zone);
-  if (lastDay !== dayOf(startAt, zone)) {
-    return `${start} – ${formatDay(lastDay, 'ddd')} ${end}`;
-  }
-  const sameHalf = start.slice(-2) === end.slice(-2);
-  return `${sameHalf ? start.slice(0, -3) : start} – ${end}`;
+  return lastDay === dayOf(startAt, zone)
+    ? rangeText(start, end)
+    : `${start} – ${formatDay(lastDay, 'ddd')} ${end}`;
 };
+
+// The same for a piece's visit, from the minutes that the piece already has.
+export const pieceTimesText = ({visit, continues, from, to}, zone) =>
+  continues || to === DAY_MINUTES
+    ? timesText(visit, zone)
+    : rangeText(clockText(from), clockText(to));
 
 export const whenText = (span, zone, today) =>
   `${dayText(dayOf(span.startAt, zone), today)}, ${timesText(span, zone)}`;
