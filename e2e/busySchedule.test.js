@@ -21,7 +21,7 @@ const rig = browserRig({startAt: THIS_MORNING});
 const renderedSince = page =>
   page.evaluate(() => {
     const dragged =
-      '[data-testid="landing"], [data-testid="drag overlay"], [aria-label^="Job 140,"]';
+      '[data-testid="landing"], [data-testid="drag overlay"], [aria-label^="Job 141,"]';
     const counts = {dragged: 0, others: 0};
     for (const element of document.querySelectorAll('#root *')) {
       const props =
@@ -52,7 +52,7 @@ test('a drag renders only what is dragged, and reaches people who are off the sc
     await (await hold(page, {x: 600, y: 20})).release();
     return !(await renderedSince(page)).others;
   }, 'the page to settle');
-  const finger = await hold(page, await pointIn(tile(page, 'Job 140')));
+  const finger = await hold(page, await pointIn(tile(page, 'Job 141')));
   await finger.moveTo(await slotOf(page, 'Tech3 ', '12:55'));
   await see(page, 'Overlaps Job 183, 12:30 – 1:30 PM');
   const {dragged, others} = await renderedSince(page);
@@ -62,12 +62,12 @@ test('a drag renders only what is dragged, and reaches people who are off the sc
   const grid = await page.getByTestId('time grid').boundingBox();
   const {y} = await slotOf(page, 'Tech3 ', '12:55');
   await finger.moveTo({x: grid.x + grid.width - 8, y});
-  await see(page.getByTestId('drag overlay'), /Tech([7-9]|1\d) Lee/);
+  await see(page.getByTestId('drag overlay'), /Tech([89]|1\d) Lee/);
   await finger.moveTo({x: grid.x + grid.width - 60, y: y + 64});
   await finger.release();
-  await see(page, /Handed to Tech([7-9]|1\d) Lee, 1:30 PM/);
+  await see(page, /Handed to Tech([89]|1\d) Lee, 1:30 PM/);
 
   await radio(page, 'Week').tap();
-  await tile(page, 'Job 0').waitFor();
+  await tile(page, 'Job 1').waitFor();
   assert.ok((await button(page, /^Job \d+,/).count()) < 150);
 });

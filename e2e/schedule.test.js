@@ -11,6 +11,7 @@ import {
   hold,
   openSchedule,
   pointIn,
+  pull,
   radio,
   scrollBy,
   slotOf,
@@ -27,7 +28,7 @@ const undo = async page => {
   await see(page, 'Undone');
 };
 const gone = locator => locator.waitFor({state: 'detached'});
-const stripDay = (page, name) => button(page, new RegExp(`^${name}, `));
+const stripDay = (page, name) => button(page, new RegExp(`^${name} \\d+ `));
 const submit = async (page, label) => {
   await button(page, label).tap();
   await gone(button(page, label));
@@ -43,7 +44,7 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await book('Spring check', ann, '10:00', {day: '2026-04-15'});
     const page = await open(owner);
 
-    await button(page, 'Ann Lee, 1 h').waitFor();
+    await button(page, /^Ann (Lee )?1 h/).waitFor();
     const nowLine = () => pointIn(page.getByTestId('now line'));
     const {y} = await nowLine();
     await scrollBy(page, 100);
@@ -52,11 +53,13 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await swipe(page, 1);
     await see(page, 'Wed, Mar 4 · 1 visit');
     await tile(page, 'Night shutoff').waitFor();
-    await button(page, 'Choose a date').tap();
+    await button(page, 'Choose a date, Mar').tap();
     await button(page, 'Next month').tap();
-    await button(page, 'Wednesday, April 15, 1 visit').tap();
+    await button(page, 'Wed 15 April, 1 visit').tap();
     await tile(page, 'Spring check').tap();
     await page.getByRole('heading', {name: 'Spring check'}).waitFor();
+    await page.getByRole('tab', {name: 'Schedule'}).last().tap();
+    await see(page, 'Coming · 1 visit · 1 h');
     await button(page, 'Back').tap();
     await button(page, 'Today').tap();
 
@@ -119,7 +122,7 @@ for (const screen of ['phone', 'tabletOnSide']) {
       page.getByTestId('landing'),
       /^([6-9]:.* PM|1.:.. (PM )?– (11:.. PM|Wed))/,
     );
-    await resting.moveTo(await pointIn(stripDay(page, 'Wednesday')));
+    await resting.moveTo(await pointIn(stripDay(page, 'Wed')));
     await resting.release();
     await serverHas('Gas line', 'Olive 03-04 11:00-12:00');
     assert.ok((await pointIn(page.getByTestId('now line'))).y < 250);
@@ -131,6 +134,17 @@ for (const screen of ['phone', 'tabletOnSide']) {
       pointIn(button(page, /^Book (a visit|Olive Owner) on Fri/)),
     );
     await serverHas('Gas line', 'Olive 03-06 11:00-12:00');
+
+    // The weeks go on turning for as long as the finger rests.
+    const turning = await hold(page, await gasLine());
+    await turning.moveTo(await pointIn(radio(page, 'List')));
+    await turning.moveTo(await pointIn(page.getByText('Week after')));
+    await seeNo(page, 'Mar 2 – 8');
+    await turning.moveTo(
+      await pointIn(button(page, /^Book (a visit|Olive Owner) on Mon/)),
+    );
+    await turning.release();
+    await see(page, /^Moved to Mon, (?!Mar 2,).*, 11:00 AM$/);
   });
 
   test(`${screen}: books a new caller in 4 taps, jobs from the tray, and a crew over days`, async () => {
@@ -155,11 +169,11 @@ for (const screen of ['phone', 'tabletOnSide']) {
     const oldest = button(page, /^To book: /).first();
     assert.equal(
       await oldest.getAttribute('aria-label'),
-      'To book: Slow drain',
+      'To book: Slow drain, Dana Ruiz, Lead',
     );
-    await drag(page, pointIn(oldest), slotOf(page, 'Bob', '10:15'));
+    await pull(page, pointIn(oldest), slotOf(page, 'Bob', '10:15'));
     await serverHas('Slow drain', 'Bob 03-03 10:15-11:15');
-    await button(page, 'To book: Bath quote').tap();
+    await button(page, /^To book: Bath quote/).tap();
     await tapAt(page, slotOf(page, 'Olive', '10:00'));
     await serverHas('Bath quote', 'Olive 03-03 10:00-11:00');
 
@@ -172,7 +186,9 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await radio(page, /Repipe/).tap();
     await see(page, /overlaps Burst pipe, .*10:30 – 11:30 AM/);
     await button(page, 'Who goes: Ann Lee').tap();
-    await page.getByRole('checkbox', {name: 'Bob Diaz'}).tap();
+    await page
+      .getByRole('checkbox', {name: /Bob Diaz Overlaps Slow drain, 10:15/})
+      .tap();
     await button(page, 'Done').tap();
     await radio(page.getByLabel('Free: Together'), 'Thu 8:00 AM').tap();
     await input(page, 'Days in a row').fill('3');
@@ -259,8 +275,11 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await button(page, 'Whose visits: Everyone').tap();
     await radio(page, 'Ann Lee').tap();
     await button(page, 'Move').tap();
+    await button(page, 'Close').tap();
+    await button(page, 'Calls').tap();
+    await see(page, 'Hose bib, 12:00 – 1:00 PM');
     await button(page, 'Done').tap();
-    await stripDay(page, 'Wednesday').tap();
+    await stripDay(page, 'Wed').tap();
     await button(page, /^Hose bib, .*Unsent/).waitFor();
     const sent = page.waitForResponse(
       response => response.request().method() !== 'GET',
@@ -271,7 +290,7 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await serverHas('Sump pump', 'Bob 03-03 11:00-12:00');
 
     await see(field, '2 visits changed');
-    await button(field, /Gas line.*Moved/).waitFor();
+    await button(field, /Moved Gas line/).waitFor();
     await button(field, 'Review').tap();
     await see(field, 'Was Tue, Mar 3, 12:00 – 1:00 PM');
     await button(field, 'Got it').tap();
@@ -285,7 +304,7 @@ test('on an upright tablet, a visit is dragged to Thursday 09:00 across the cloc
   const page = await openSchedule(
     await rig.openAs(owner, {screen: 'tablet', timezoneId: 'Asia/Tokyo'}),
   );
-  await button(page, 'Ann Lee, Free').tap();
+  await button(page, 'Ann Lee Free').tap();
   await radio(page, 'Week').tap();
   await drag(
     page,

@@ -35,7 +35,7 @@ const touchDown = async (page, start) => {
   await send('touchStart', start);
   return {
     moveTo: async to => {
-      for (const share of [0.25, 0.5, 0.75, 1]) {
+      for (const share of [0.1, 0.2, 0.7, 1]) {
         await send('touchMove', {
           x: at.x + (to.x - at.x) * share,
           y: at.y + (to.y - at.y) * share,
@@ -57,11 +57,17 @@ export const hold = async (page, point) => {
   return finger;
 };
 
-export const drag = async (page, from, to) => {
-  const finger = await hold(page, await from);
-  await finger.moveTo(await to);
+const carryAfter = start => async (page, from, to) => {
+  const end = await to;
+  const finger = await start(page, await from);
+  await finger.moveTo(end);
   await finger.release();
 };
+
+export const drag = carryAfter(hold);
+
+// A drag with no hold.
+export const pull = carryAfter(touchDown);
 
 // `way` is 1 for onward and -1 for back.
 export const swipe = async (

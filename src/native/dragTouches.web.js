@@ -3,8 +3,8 @@
 // A mouse does not scroll by dragging, so it need not wait.
 export const holdsToDrag = matchMedia('(any-pointer: coarse)').matches;
 
-// Gives the function that ends the claim.
-export const claimTouches = (node, {isDragging, swipes}) => {
+// A move along `axis`, 'x' or 'y', is the gesture's. Gives the function that ends the claim.
+export const claimTouches = (node, {isDragging, axis}) => {
   const listening = new AbortController();
   const on = (type, listener) =>
     node.addEventListener(type, listener, {
@@ -14,20 +14,22 @@ export const claimTouches = (node, {isDragging, swipes}) => {
     });
   let dragged = false;
   let start;
-  let sideways;
+  let along;
 
   const holdStill = event => {
     const [{clientX, clientY}] = event.touches;
-    sideways ??=
-      Math.abs(clientX - start.clientX) > Math.abs(clientY - start.clientY);
-    if (event.cancelable && (isDragging() || (swipes && sideways))) {
+    along ??=
+      Math.abs(clientX - start.clientX) > Math.abs(clientY - start.clientY)
+        ? 'x'
+        : 'y';
+    if (event.cancelable && (isDragging() || along === axis)) {
       event.preventDefault();
     }
   };
 
   on('touchstart', event => {
     [start] = event.touches;
-    sideways = undefined;
+    along = undefined;
     // A touch stays with its first element, even after that has left the page.
     event.target.ontouchmove = holdStill;
   });

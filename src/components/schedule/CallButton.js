@@ -3,12 +3,15 @@ import Phone from 'lucide-react-native/icons/phone';
 import {IconButton} from '~components/kit';
 import {callNumber} from '~native/links';
 
-export const CallButton = ({customer}) =>
+export const CallButton = ({customer, onCall}) =>
   !!customer?.phoneE164 && (
     <IconButton
       variant="outline"
       icon={Phone}
       label={`Call ${customer.name}`}
-      onPress={() => callNumber(customer.phoneE164)}
+      onPress={() => {
+        onCall?.();
+        return callNumber(customer.phoneE164);
+      }}
     />
   );

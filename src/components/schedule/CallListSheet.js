@@ -1,5 +1,14 @@
-// The customers to tell after a day was moved.
-import {Button, ListRow, Row, Sheet, showToast, Text} from '~components/kit';
+// The customers to tell after a day was moved, and which of them have been called.
+import Check from 'lucide-react-native/icons/check';
+import {
+  Button,
+  Fact,
+  ListRow,
+  Row,
+  Sheet,
+  showToast,
+  Text,
+} from '~components/kit';
 import {formatPhone} from '~domain/phoneNumbers';
 import {callList} from '~domain/schedule/moves';
 import {dayText, timesText} from '~domain/schedule/wording';
@@ -8,7 +17,9 @@ import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
 import {CallButton} from './CallButton';
 
-export const CallListSheet = ({day, moved, undo, onClose}) => {
+// `onShow(move)` opens this sheet with that move.
+export const CallListSheet = ({move, onShow, onClose}) => {
+  const {day, moved, undo, called} = move;
   const {zone, jobs} = useBoard();
   const {country} = useBusiness();
   const customers = useTable('customers');
@@ -16,7 +27,12 @@ export const CallListSheet = ({day, moved, undo, onClose}) => {
 
   const finish = () => {
     onClose();
-    showToast(summary, {action: {label: 'Undo', onPress: undo}});
+    showToast(summary, {
+      action: [
+        {label: 'Calls', onPress: () => onShow(move)},
+        {label: 'Undo', onPress: undo},
+      ],
+    });
   };
 
   return (
@@ -49,12 +65,22 @@ export const CallListSheet = ({day, moved, undo, onClose}) => {
                 ? formatPhone(customer.phoneE164, country)
                 : 'No phone number'
             }
-            right={<CallButton customer={customer} />}>
+            right={
+              <CallButton
+                customer={customer}
+                onCall={() =>
+                  onShow({...move, called: [...called, customerId]})
+                }
+              />
+            }>
             {visits.map(visit => (
               <Text key={visit.id} variant="small">
                 {jobs.get(visit.jobId).title}, {timesText(visit, zone)}
               </Text>
             ))}
+            <Fact icon={Check} color="success">
+              {called.includes(customerId) && 'Called'}
+            </Fact>
           </ListRow>
         );
       })}

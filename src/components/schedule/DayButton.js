@@ -20,7 +20,7 @@ export const DayButton = memo(
     };
     return (
       <Touch
-        label={`${formatDay(day, 'dddd, MMMM D')}, ${countOf(count, 'visit')}`}
+        label={`${formatDay(day, 'ddd D MMMM')}, ${countOf(count, 'visit')}`}
         aria-current={chosen ? 'date' : undefined}
         accessibilityState={{selected: chosen}}
         onPress={() => onPress(day)}

@@ -2,7 +2,7 @@
 import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {Icon, Pill, Text, Touch} from '~components/kit';
+import {Button, Icon, Text, Touch} from '~components/kit';
 import {piecesOf} from '~domain/schedule/days';
 import {hoursOf} from '~domain/schedule/wallTime';
 import {useLayout} from '~hooks/useLayout';
@@ -13,8 +13,11 @@ import {CalendarCard} from './CalendarCard';
 import {DragSurface} from './drag/DragSurface';
 import {GUTTER} from './grid/geometry';
 import {TimeGrid} from './grid/TimeGrid';
+import {GridHint} from './GridHint';
 import {PersonHeading} from './PersonHeading';
-import {steadyButton} from './useSteady';
+import {steadyButton, useSteady} from './useSteady';
+
+const COLUMN = {narrowest: 96, usual: 124};
 
 const MorePeople = steadyButton(({count, visits, onPress}) => {
   const {colors} = useLook();
@@ -38,35 +41,34 @@ const MorePeople = steadyButton(({count, visits, onPress}) => {
   );
 });
 
-const NothingBooked = () => (
-  <View pointerEvents="none" style={styles.hint}>
-    <Pill
-      label={
-        useBoard().editable ? 'Tap a time to book a visit' : 'Nothing booked'
-      }
-    />
-  </View>
-);
-
-// Who had work when the day was opened. Later changes leave it, so a drop never shuffles the columns.
-const useWorkingAtFirst = (day, pieces) => {
-  const read = () => ({
-    day,
-    ids: new Set(pieces.map(({visit}) => visit.assigneeId)),
-  });
-  const [working, setWorking] = useState(read);
-  if (working.day !== day) {
-    setWorking(read());
+// Who had work when the day was opened, and the first column in view. Later changes
+// leave `working` alone, so a drop never shuffles the columns.
+const usePaging = (opened, pieces) => {
+  const read = first => {
+    const working = new Set(pieces.map(({visit}) => visit.assigneeId));
+    // Another day never opens on a page of people with nothing booked.
+    return {opened, working, first: first < working.size ? first : 0};
+  };
+  const [paging, setPaging] = useState(() => read(0));
+  if (paging.opened !== opened) {
+    setPaging(read(paging.first));
   }
-  return working.ids;
+  return [paging, first => setPaging({...paging, first})];
 };
 
-export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
-  const {wide, fontScale} = useLayout();
-  const narrowest = (wide ? 124 : 96) * fontScale;
-  const fit = Math.max(1, Math.floor((width - GUTTER) / narrowest));
-  const working = useWorkingAtFirst(day, pieces);
-  const [wanted, setFirst] = useState(0);
+export const DayView = memo(({day, pieces, crew, filtered, width, onSwipe}) => {
+  const {showPerson} = useBoard();
+  const {wide, short, fontScale} = useLayout();
+  const fitting = each =>
+    Math.max(1, Math.floor((width - GUTTER) / (each * fontScale)));
+  // A tablet's columns are as narrow as a phone's only to get the whole crew in.
+  const most = fitting(COLUMN.narrowest);
+  const fit =
+    wide && !short && crew.length > most ? fitting(COLUMN.usual) : most;
+  const [{working, first: wanted}, setFirst] = usePaging(
+    `${day} ${crew.length}`,
+    pieces,
+  );
   const last = Math.max(0, crew.length - fit);
   const first = Math.max(0, Math.min(wanted, last));
 
@@ -84,11 +86,12 @@ export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
   );
   const shown = columns.slice(first, first + fit);
 
+  const swipePeople = useSteady(way =>
+    last ? setFirst(first + way * fit) : onSwipe(way),
+  );
+
   const heading = (
-    <DragSurface
-      name="people"
-      onSwipe={last ? way => setFirst(first + way * fit) : onSwipe}
-      style={styles.heading}>
+    <DragSurface name="people" onSwipe={swipePeople} style={styles.heading}>
       {last ? (
         <MorePeople
           count={last}
@@ -107,6 +110,13 @@ export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
           style={styles.person}
         />
       ))}
+      {filtered && (
+        <Button
+          variant="link"
+          label="Show everyone"
+          onPress={() => showPerson(null)}
+        />
+      )}
     </DragSurface>
   );
 
@@ -118,7 +128,7 @@ export const DayView = memo(({day, pieces, crew, width, onSwipe}) => {
         onSwipe={onSwipe}
         onSide={way => setFirst(first + way)}
       />
-      {!pieces.length && <NothingBooked />}
+      <GridHint empty={!pieces.length} />
     </CalendarCard>
   );
 });
@@ -134,5 +144,4 @@ const styles = StyleSheet.create({
     borderRadius: 9,
   },
   person: {flex: 1},
-  hint: {position: 'absolute', bottom: 16, alignSelf: 'center'},
 });

@@ -1,10 +1,8 @@
 // Moves a day's visits to another day: the clashes first, and then the customers to call.
-import {useState} from 'react';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {
-  Banner,
   DateField,
   Fact,
   Field,
@@ -12,9 +10,11 @@ import {
   Icon,
   ListRow,
   PickerField,
+  Text,
   useForm,
   useFormField,
 } from '~components/kit';
+import {afterClosing} from '~components/kit/Sheet';
 import {daysInARow} from '~domain/schedule/booking';
 import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
 import {clashesOf} from '~domain/schedule/overlaps';
@@ -22,21 +22,35 @@ import {dayText, timesText} from '~domain/schedule/wording';
 import {field, recordOf} from '~domain/schemas/fields';
 import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
-import {CallListSheet} from './CallListSheet';
 import {DAY} from './form/visitValues';
 import {EVERYONE, personOption} from './personOption';
 import {useOverlapText} from './useOverlapText';
 import {useVisitWrites} from './useVisitWrites';
 
-const VisitChecklist = ({visits, moving, warnings}) => {
+// What each of the `moving` visits would overlap on the chosen day, by its id.
+const useWarnings = (moving, visits) => {
+  const {zone} = useBoard();
+  const {to} = useForm().values;
+  const planned = DAY.isValidSync(to)
+    ? moving.map(visit => onAnotherDay(visit, to, zone))
+    : [];
+  const clashes = clashesOf(planned, visits);
+  const overlapText = useOverlapText([
+    ...new Set(clashes.map(({other}) => other)),
+  ]);
+  return new Map(clashes.map(({visit}) => [visit.id, overlapText(visit)]));
+};
+
+const VisitChecklist = ({offered, moving, visits}) => {
   const {zone, jobs, people} = useBoard();
+  const warnings = useWarnings(moving, visits);
   const {value: staying, error, setValue} = useFormField('staying');
   return (
     <Field
       label={`Visits to move: ${moving.length}`}
       error={error}
-      hint={!visits.length && 'Nothing is booked on this day.'}>
-      {visits.map(visit => {
+      hint={!offered.length && 'Nothing is booked on this day.'}>
+      {offered.map(visit => {
         const moves = moving.includes(visit);
         return (
           <ListRow
@@ -64,39 +78,28 @@ const VisitChecklist = ({visits, moving, warnings}) => {
   );
 };
 
-const Preview = ({offered, moving, visits}) => {
-  const {zone} = useBoard();
-  const {to} = useForm().values;
-  const planned = DAY.isValidSync(to)
-    ? moving.map(visit => onAnotherDay(visit, to, zone))
-    : [];
-  const clashes = clashesOf(planned, visits);
-  const overlapText = useOverlapText([
-    ...new Set(clashes.map(({other}) => other)),
-  ]);
-  const warnings = new Map(
-    clashes.map(({visit}) => [visit.id, overlapText(visit)]),
-  );
+// Pinned over the buttons, so that it is seen before moving however long the list is.
+const ClashCount = ({movingOf, visits}) => {
+  const {values} = useForm();
+  const moving = movingOf(values);
+  const {size} = useWarnings(moving, visits);
   return (
-    <>
-      {planned.length > 0 && (
-        <Banner
-          tone={warnings.size ? 'warning' : 'success'}
-          message={`${warnings.size ? countOf(warnings.size, 'clash', 'clashes') : 'No clashes'} on ${dayText(to)}`}
-        />
-      )}
-      <VisitChecklist visits={offered} moving={moving} warnings={warnings} />
-    </>
+    moving.length > 0 &&
+    DAY.isValidSync(values.to) && (
+      <Text
+        role="status"
+        variant="strong"
+        align="center"
+        color={size ? 'warning' : 'success'}>
+        {`${size ? countOf(size, 'clash', 'clashes') : 'No clashes'} on ${dayText(values.to)}`}
+      </Text>
+    )
   );
 };
 
-export const MoveDaySheet = ({day, personId, visits, onClose}) => {
+export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
   const {zone, jobs, people} = useBoard();
   const write = useVisitWrites();
-  const [done, setDone] = useState(null);
-  if (done) {
-    return <CallListSheet {...done} onClose={onClose} />;
-  }
 
   const onDay = visitsStartingOn(visits, day, zone);
   const working = people.all.filter(
@@ -121,7 +124,9 @@ export const MoveDaySheet = ({day, personId, visits, onClose}) => {
       onAnotherDay(visit, values.to, zone),
     ]);
     const undo = await write({change});
-    setDone({day: values.to, moved: change.map(([, after]) => after), undo});
+    const moved = change.map(([, after]) => after);
+    onClose();
+    afterClosing(() => onMoved({day: values.to, moved, undo, called: []}));
   };
 
   return (
@@ -137,6 +142,7 @@ export const MoveDaySheet = ({day, personId, visits, onClose}) => {
       }}
       schema={schema}
       submitLabel="Move"
+      summary={<ClashCount movingOf={moving} visits={visits} />}
       onSubmit={move}
       onClose={onClose}>
       {({values}) => (
@@ -147,7 +153,7 @@ export const MoveDaySheet = ({day, personId, visits, onClose}) => {
             options={[EVERYONE, ...working.map(personOption)]}
           />
           <DateField name="to" label="Move to" />
-          <Preview
+          <VisitChecklist
             offered={offered(values)}
             moving={moving(values)}
             visits={visits}

@@ -17,7 +17,7 @@ import {Grip} from './drag/Grip';
 
 const TRAY_WIDTH = 236;
 
-const TrayCard = ({job, icon, detail, pill, outlined, ...grip}) => {
+const TrayCard = ({job, purpose, icon, detail, pill, outlined, ...grip}) => {
   const {colors, shadows} = useLook();
   const boxShadow = outlined
     ? `0px 0px 0px 2px ${colors.primary}`
@@ -25,6 +25,7 @@ const TrayCard = ({job, icon, detail, pill, outlined, ...grip}) => {
   return (
     <Grip
       {...grip}
+      label={`${purpose}: ${[job.title, detail, pill.label].filter(Boolean).join(', ')}`}
       style={[styles.card, {backgroundColor: colors.card, boxShadow}]}>
       <Icon icon={icon} size={16} color="muted" />
       <Stack grow gap={0}>
@@ -56,7 +57,7 @@ const WaitingJob = ({entry: {job, days}, chosen, onChoose}) => {
       detail={customer?.name}
       pill={{label: label || 'No visit', tone: lead ? 'warning' : 'neutral'}}
       outlined={chosen || lifted}
-      label={`To book: ${job.title}`}
+      purpose="To book"
       aria-current={chosen || undefined}
       item={{job}}
       onPress={() => onChoose(chosen ? null : job.id)}
@@ -73,7 +74,7 @@ const EndingSeries = ({entry: {last}}) => {
       icon={Repeat}
       detail={`Ends ${dayText(dayOf(last.startAt, zone))}`}
       pill={{label: 'Extend', tone: 'info'}}
-      label={`Extend ${job.title}`}
+      purpose="Running out"
       onPress={() => showMenu({id: last.id, step: 'extend'})}
     />
   );
@@ -109,6 +110,7 @@ export const Tray = memo(({entries, beside, placeable, chosenId, onChoose}) => {
         <DragSurface
           name="tray"
           drags
+          pulls={beside ? 'x' : 'y'}
           style={beside ? styles.fill : {height: 30 + 40 * fontScale}}>
           <FlashList
             key={beside}

@@ -1,4 +1,5 @@
 // One visit in a list: when, what, where and who, with its marks.
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -20,15 +21,13 @@ import {
 import {placeInRun} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
 import {repeatText, runText} from '~domain/schedule/wording';
-import {
-  useBusiness,
-  useIsUnsent,
-  useRecord,
-  useRelated,
-} from '~hooks/useRecords';
+import {useAccount} from '~hooks/useAccount';
+import {useClock} from '~hooks/useNow';
+import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
 import {CallButton} from './CallButton';
 
 // Without `job`, the card leaves out what the job's own screen already shows.
+// A technician sees only their own visits, so their name is left out too.
 export const VisitCard = ({
   visit,
   when,
@@ -39,45 +38,67 @@ export const VisitCard = ({
   onPress,
   onMenu,
 }) => {
-  const {timeZone} = useBusiness();
+  const {business, can} = useAccount();
+  const done = job?.status === 'completed';
+  const underWay = useClock(now => visit.startAt <= now && now < visit.endAt);
   const customer = useRecord('customers', job?.customerId);
   const unsent = useIsUnsent(visit.id);
   const run = placeInRun(
     visit,
     useRelated('visits', 'jobId', visit.jobId),
-    timeZone,
+    business.timeZone,
   );
+  const marks = [
+    can('runJobs') && (
+      <Row key="person" gap={6} style={NAME}>
+        <Avatar name={person.name} colorKey={person.colorKey} size={26} />
+        <Text variant="small" numberOfLines={1} style={SHRINKING}>
+          {person.name}
+        </Text>
+      </Row>
+    ),
+    overlaps && (
+      <Pill
+        key="overlaps"
+        label="Overlaps"
+        tone="warning"
+        icon={TriangleAlert}
+      />
+    ),
+    run && <Pill key="run" label={runText(run)} />,
+    isRepeating(visit) && (
+      <Pill key="repeat" label={repeatText(visit.repeat)} icon={Repeat} />
+    ),
+    unsent && <UnsentPill key="unsent" />,
+  ].filter(Boolean);
   const Body = onPress ? Touch : View;
 
   return (
     <Card edge={person.colors.solid} padding={0} gap={0} style={ACROSS}>
       <Body onPress={onPress} style={BODY}>
-        <Text variant={job ? 'label' : 'strong'}>{when}</Text>
+        <Row wrap gap={6}>
+          <Text variant={job ? 'label' : 'strong'}>{when}</Text>
+          {job && underWay && !done && <Pill label="Now" tone="info" />}
+          {change && <Pill label={change} tone="warning" />}
+          {done && (
+            <Pill label="Job completed" tone="success" icon={CircleCheck} />
+          )}
+        </Row>
         {job && (
           <Text variant="subheading" numberOfLines={2}>
             {job.title}
           </Text>
         )}
-        <Fact icon={User} lines={1}>
+        <Fact icon={User} lines={2}>
           {customer?.name}
         </Fact>
         <Fact icon={MapPin}>{job?.address}</Fact>
         <Fact icon={StickyNote}>{visit.notes}</Fact>
-        <Row wrap gap={6} style={MARKS}>
-          <Avatar name={person.name} colorKey={person.colorKey} size={26} />
-          <Text variant="small" numberOfLines={1} style={NAME}>
-            {person.name}
-          </Text>
-          {change && <Pill label={change} tone="warning" />}
-          {overlaps && (
-            <Pill label="Overlaps" tone="warning" icon={TriangleAlert} />
-          )}
-          {run && <Pill label={runText(run)} />}
-          {isRepeating(visit) && (
-            <Pill label={repeatText(visit.repeat)} icon={Repeat} />
-          )}
-          {unsent && <UnsentPill />}
-        </Row>
+        {marks.length > 0 && (
+          <Row wrap gap={6} style={MARKS}>
+            {marks}
+          </Row>
+        )}
       </Body>
       <View style={BUTTONS}>
         {onMenu && (
@@ -96,5 +117,6 @@ export const VisitCard = ({
 const ACROSS = {flexDirection: 'row'};
 const BODY = {flex: 1, gap: 2, padding: 12, paddingRight: 0};
 const MARKS = {marginTop: 4};
-const NAME = {maxWidth: '80%'};
+const NAME = {maxWidth: '100%'};
+const SHRINKING = {flexShrink: 1};
 const BUTTONS = {padding: 8, justifyContent: 'space-between'};

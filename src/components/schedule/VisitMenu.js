@@ -54,8 +54,7 @@ const Menu = ({visit, step, onStep}) => {
         title="Hand to"
         options={people.bookable.map(person => ({
           ...personOption(person),
-          detail:
-            overlapText({...visit, assigneeId: person.id}) || 'No overlap',
+          detail: overlapText({...visit, assigneeId: person.id}) || 'Free',
         }))}
         value={visit.assigneeId}
         onChange={id => showingFailure(() => handTo(id))}

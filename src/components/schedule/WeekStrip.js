@@ -8,15 +8,19 @@ import {useBoard} from './boardContext';
 import {DayButton} from './DayButton';
 import {partAt, useDropZone} from './drag/dragContext';
 import {DragSurface} from './drag/DragSurface';
+import {steadyButton} from './useSteady';
 
-const MonthButton = ({day, onPress}) => (
-  <Touch label="Choose a date" onPress={onPress} style={styles.month}>
+const MonthButton = steadyButton(({month, onPress}) => (
+  <Touch
+    label={`Choose a date, ${formatDay(month, 'MMM')}`}
+    onPress={onPress}
+    style={styles.month}>
     <Text variant="strong" maxFontSizeMultiplier={1.3}>
-      {formatDay(day, 'MMM')}
+      {formatDay(month, 'MMM')}
     </Text>
-    {CHEVRON}
+    <Icon icon={ChevronDown} size={14} color="muted" />
   </Touch>
-);
+));
 
 export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
   const {zone, today} = useBoard();
@@ -27,7 +31,7 @@ export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
   });
   return (
     <DragSurface name="strip" onSwipe={onSwipe} style={styles.strip}>
-      <MonthButton day={day} onPress={onMonth} />
+      <MonthButton month={`${day.slice(0, 7)}-01`} onPress={onMonth} />
       <View
         ref={area}
         testID="week strip"
@@ -49,10 +53,9 @@ export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
   );
 };
 
-const CHEVRON = <Icon icon={ChevronDown} size={14} color="muted" />;
-
 const styles = StyleSheet.create({
-  strip: {flexDirection: 'row'},
+  // Eight targets of 44 need a little of a small phone's margins.
+  strip: {flexDirection: 'row', marginHorizontal: -4},
   month: {
     width: 44,
     minHeight: 44,

@@ -1,14 +1,17 @@
 // A week: a row a day on a phone; with room for seven columns, a row a person or one person's hours.
 import {memo} from 'react';
+import {useBoard} from './boardContext';
 import {CalendarCard} from './CalendarCard';
 import {GUTTER} from './grid/geometry';
 import {TimeGrid} from './grid/TimeGrid';
 import {DayHeadings} from './week/DayHeadings';
 import {DayRow} from './week/DayRow';
-import {NAME_WIDTH, PersonRow} from './week/PersonRow';
+import {nameWidthIn, PersonRow} from './week/PersonRow';
 import {WeekRows} from './week/WeekRows';
 
 export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
+  const {today} = useBoard();
+  const nameWidth = nameWidthIn(width);
   const alone = crew.length === 1 ? crew[0] : undefined;
   const days = [...week].map(([day, pieces], id) => ({
     id,
@@ -22,6 +25,7 @@ export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
       <CalendarCard>
         <WeekRows
           rows={days}
+          opensOn={week.has(today) ? today : days[0].day}
           onSwipe={onSwipe}
           renderRow={({day, pieces}, within) => (
             <DayRow {...{day, pieces, within}} person={alone} />
@@ -33,7 +37,7 @@ export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
   return (
     <CalendarCard
       key="across"
-      heading={<DayHeadings week={week} inset={alone ? GUTTER : NAME_WIDTH} />}>
+      heading={<DayHeadings week={week} inset={alone ? GUTTER : nameWidth} />}>
       {alone ? (
         <TimeGrid columns={days} width={width} onSwipe={onSwipe} />
       ) : (
@@ -41,7 +45,7 @@ export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
           rows={crew}
           onSwipe={onSwipe}
           renderRow={(person, within) => (
-            <PersonRow {...{person, week, within}} />
+            <PersonRow {...{person, week, nameWidth, within}} />
           )}
         />
       )}

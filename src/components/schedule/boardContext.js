@@ -1,5 +1,5 @@
-// What every view of the schedule shares: `zone`, `today`, `jobs`, `people`, `labelOf`,
-// `editable`, and the actions `open(visit)`, `showMenu({id})`, `book(target)`,
+// What every view of the schedule shares: `zone`, `today`, `jobs`, `customers`, `people`,
+// `labelOf`, `editable`, and the actions `open(visit)`, `showMenu({id})`, `book(target)`,
 // `showDay(day)` and `showPerson(id)`.
 import {createContext, useContext} from 'react';
 

@@ -8,7 +8,7 @@ import {WeekView} from '~components/schedule/WeekView';
 import {useLayout} from '~hooks/useLayout';
 
 const Calendar = ({
-  shown: {view, day, week, crew, visits, setDay, turn},
+  shown: {view, day, week, crew, chosenPerson, visits, setDay, turn},
   width,
 }) => {
   const {wide, short} = useLayout();
@@ -18,7 +18,12 @@ const Calendar = ({
   return view === 'week' ? (
     <WeekView {...{week, crew, width}} across={wide || short} onSwipe={turn} />
   ) : (
-    <DayView {...{day, crew, width}} pieces={week.get(day)} onSwipe={turn} />
+    <DayView
+      {...{day, crew, width}}
+      filtered={Boolean(chosenPerson)}
+      pieces={week.get(day)}
+      onSwipe={turn}
+    />
   );
 };
 

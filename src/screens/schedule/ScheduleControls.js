@@ -1,10 +1,9 @@
-// The controls over the calendar. A phone keeps the rarer ones in the header's menu.
+// The controls over the calendar. A screen on its side has them in one line.
+import {StyleSheet, View} from 'react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import Users from 'lucide-react-native/icons/users';
-import {Chip, IconButton, Row, Stack} from '~components/kit';
+import {Chip, IconButton} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
 import {steadyButton} from '~components/schedule/useSteady';
 import {ViewSwitch} from '~components/schedule/ViewSwitch';
@@ -17,8 +16,9 @@ const Arrow = steadyButton(IconButton);
 
 export const ScheduleControls = ({shown, tray, onSheet}) => {
   const {view, day, today} = shown;
-  const {editable, people} = useBoard();
-  const {wide, short} = useLayout();
+  const {editable} = useBoard();
+  const {wide, short, width, fontScale} = useLayout();
+  const inOneLine = short || width >= 1000 * fontScale;
   const roomy = wide && !short;
   const period = view === 'day' ? 'day' : 'week';
   const pickDate = () => onSheet('month');
@@ -36,71 +36,57 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
   );
 
   return (
-    <Stack gap={2}>
-      <Row wrap gap={6}>
-        <ViewSwitch view={view} onChange={shown.setView} />
-        <Row gap={0}>
-          {roomy && (
-            <Arrow
-              icon={ChevronLeft}
-              label={`Previous ${period}`}
-              onPress={() => shown.turn(-1)}
-            />
-          )}
-          <Control label="Today" onPress={() => shown.setDay(today)} />
-          {roomy && (
-            <Arrow
-              icon={ChevronRight}
-              label={`Next ${period}`}
-              onPress={() => shown.turn(1)}
-            />
-          )}
-        </Row>
-        {!strip && (
-          <Control
-            icon={Calendar}
-            label={formatDay(day, 'MMMM')}
-            aria-label="Choose a date"
-            onPress={pickDate}
-          />
-        )}
-        <Stack grow style={SPARE_ROOM}>
-          {short && strip}
-        </Stack>
-        {roomy && shown.filters && (
-          <Control
-            icon={Users}
-            label={
-              shown.personId
-                ? people.get(shown.personId).name.split(/[ @]/)[0]
-                : 'Everyone'
-            }
-            selected={Boolean(shown.personId)}
-            onPress={() => onSheet('person')}
-          />
-        )}
-        {roomy && editable && view !== 'week' && (
-          <Control
-            icon={CloudRain}
-            label="Move this day"
-            onPress={() => onSheet('move')}
-          />
-        )}
-        {editable && (
-          <Control
-            label="To book"
-            count={tray.count || undefined}
-            tone={tray.count ? 'warning' : 'neutral'}
-            selected={tray.open}
-            aria-expanded={tray.open}
-            onPress={tray.toggle}
-          />
-        )}
-      </Row>
-      {!short && strip}
-    </Stack>
+    <View style={styles.line}>
+      <ViewSwitch view={view} onChange={shown.setView} />
+
+      {roomy && (
+        <Arrow
+          icon={ChevronLeft}
+          label={`Previous ${period}`}
+          onPress={() => shown.turn(-1)}
+        />
+      )}
+      <Control label="Today" onPress={() => shown.setDay(today)} />
+      {roomy && (
+        <Arrow
+          icon={ChevronRight}
+          label={`Next ${period}`}
+          onPress={() => shown.turn(1)}
+        />
+      )}
+      {!strip && (
+        <Control
+          icon={Calendar}
+          label={formatDay(day, 'MMMM')}
+          aria-label={`Choose a date, ${formatDay(day, 'MMMM')}`}
+          onPress={pickDate}
+        />
+      )}
+      <View style={styles.spare}>{inOneLine && strip}</View>
+      {editable && (
+        <Control
+          label="To book"
+          count={tray.count || undefined}
+          tone={tray.count ? 'warning' : 'neutral'}
+          selected={tray.open}
+          aria-expanded={tray.open}
+          onPress={tray.toggle}
+        />
+      )}
+      {!inOneLine && strip && <View style={styles.below}>{strip}</View>}
+    </View>
   );
 };
 
-// It takes no gaps of its own, so a phone's line has room for a count in the hundreds.
-const SPARE_ROOM = {marginHorizontal: -3};
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  // It takes no gaps of its own, so a phone's line has room for a count in the hundreds.
+  spare: {flex: 1, marginHorizontal: -3},
+  below: {width: '100%'},
+});

@@ -1,8 +1,8 @@
 // The Schedule tab. Its `day` param opens it on that day.
 import {useMemo, useState} from 'react';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
-import {HeaderButton, Page, Stack} from '~components/kit';
+import {StyleSheet, View} from 'react-native';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {Banner} from '~components/kit';
 import {BoardContext} from '~components/schedule/boardContext';
 import {ChangesBanner} from '~components/schedule/ChangesBanner';
 import {DragProvider} from '~components/schedule/drag/dragContext';
@@ -10,10 +10,9 @@ import {DragOverlay} from '~components/schedule/drag/DragOverlay';
 import {LISTED_DAYS} from '~components/schedule/ListView';
 import {OlderVisits} from '~components/schedule/OlderVisits';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
-import {steadyButton, useSteady} from '~components/schedule/useSteady';
+import {useSteady} from '~components/schedule/useSteady';
 import {useVisitMenu} from '~components/schedule/VisitMenu';
 import {addDays} from '~domain/calendar';
-import {dayText, weekText} from '~domain/schedule/wording';
 import {recentSince} from '~domain/workingSet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -21,34 +20,13 @@ import {usePeople} from '~hooks/usePeople';
 import {useTable} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {QuietWhileHidden} from '~hooks/useWatched';
-import {countOf} from '~utils/countOf';
 import {ScheduleBody} from './ScheduleBody';
 import {ScheduleControls} from './ScheduleControls';
+import {ScheduleFrame} from './ScheduleFrame';
 import {ScheduleSheet} from './ScheduleSheet';
 import {usePlacing} from './usePlacing';
 import {useShownSchedule} from './useShownSchedule';
 import {useTray} from './useTray';
-
-const Action = steadyButton(HeaderButton);
-
-const subtitleOf = ({
-  view,
-  day,
-  today,
-  monday,
-  week,
-  filters,
-  personId,
-  crew,
-}) => {
-  const count = view === 'day' && countOf(week.get(day).length, 'visit');
-  return [
-    view === 'week' ? weekText(monday, today) : dayText(day, today),
-    filters && personId ? crew[0].name : count,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-};
 
 const Schedule = ({route, navigation}) => {
   const {business, canChange} = useAccount();
@@ -57,6 +35,7 @@ const Schedule = ({route, navigation}) => {
   const {wide, short} = useLayout();
   const roomy = wide && !short;
   const jobs = useTable('jobs');
+  const customers = useTable('customers');
   const people = usePeople();
   const visits = useScheduledVisits();
   const shown = useShownSchedule(route.params, visits, people);
@@ -67,6 +46,7 @@ const Schedule = ({route, navigation}) => {
   const {changes, labelOf, markSeen} = useVisitChanges();
   const [menu, showMenu] = useVisitMenu();
   const [sheet, setSheet] = useState(null);
+  const onSheet = (name, details) => setSheet(name && {name, details});
 
   const open = useSteady(visit => {
     markSeen([visit.id]);
@@ -88,6 +68,7 @@ const Schedule = ({route, navigation}) => {
       zone,
       today,
       jobs,
+      customers,
       people,
       labelOf,
       editable,
@@ -101,6 +82,7 @@ const Schedule = ({route, navigation}) => {
       zone,
       today,
       jobs,
+      customers,
       people,
       labelOf,
       editable,
@@ -112,37 +94,25 @@ const Schedule = ({route, navigation}) => {
     ],
   );
 
-  const actions = (
-    <>
-      {!roomy && (editable || shown.filters) && (
-        <Action
-          icon={Ellipsis}
-          label="Schedule options"
-          onPress={() => setSheet('options')}
-        />
-      )}
-      {editable && (
-        <Action
-          main
-          icon={Plus}
-          label="Book a visit"
-          onPress={() => book(anyTime)}
-        />
-      )}
-    </>
-  );
-
   return (
     <BoardContext value={board}>
       <DragProvider onDrop={place}>
-        <Page
-          title="Schedule"
-          subtitle={subtitleOf(shown)}
-          actions={actions}
-          scroll={false}
-          maxWidth={null}>
-          <Stack grow gap={6} style={roomy ? ROOMY : TIGHT}>
-            <ScheduleControls shown={shown} tray={tray} onSheet={setSheet} />
+        <ScheduleFrame
+          {...{shown, roomy, onSheet}}
+          onBook={() => book(anyTime)}>
+          <View style={[styles.page, roomy ? styles.roomy : styles.tight]}>
+            <ScheduleControls shown={shown} tray={tray} onSheet={onSheet} />
+            {shown.chosenPerson && shown.view !== 'day' && !wide && !short && (
+              <Banner
+                tone="info"
+                icon={UserRound}
+                message={`Only ${shown.chosenPerson.shortName}`}
+                action={{
+                  label: 'Show everyone',
+                  onPress: () => shown.setPersonId(null),
+                }}
+              />
+            )}
             {changes.length > 0 && (
               <ChangesBanner changes={changes} markSeen={markSeen} />
             )}
@@ -156,12 +126,12 @@ const Schedule = ({route, navigation}) => {
               />
             )}
             <ScheduleBody shown={shown} tray={tray} onChoose={choose} />
-          </Stack>
-        </Page>
-        <DragOverlay visits={visits} />
+          </View>
+        </ScheduleFrame>
+        <DragOverlay visits={visits} onTurnWeek={shown.turnWeek} />
         {menu}
         {sheet && (
-          <ScheduleSheet {...{sheet, shown, visits}} onSheet={setSheet} />
+          <ScheduleSheet {...{sheet, shown, visits}} onSheet={onSheet} />
         )}
       </DragProvider>
     </BoardContext>
@@ -174,5 +144,8 @@ export const SchedulePage = props => (
   </QuietWhileHidden>
 );
 
-const ROOMY = {padding: 16, paddingTop: 8};
-const TIGHT = {paddingHorizontal: 8, paddingVertical: 4};
+const styles = StyleSheet.create({
+  page: {flex: 1, gap: 6},
+  roomy: {padding: 16, paddingTop: 8},
+  tight: {paddingHorizontal: 8, paddingVertical: 4},
+});

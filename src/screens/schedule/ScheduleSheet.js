@@ -3,6 +3,7 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Users from 'lucide-react-native/icons/users';
 import {ActionSheet, PickerPanel} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
+import {CallListSheet} from '~components/schedule/CallListSheet';
 import {MonthSheet} from '~components/schedule/MonthSheet';
 import {MoveDaySheet} from '~components/schedule/MoveDaySheet';
 import {EVERYONE, personOption} from '~components/schedule/personOption';
@@ -14,8 +15,9 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
   const {people, editable} = useBoard();
   useNoToast();
   const close = () => onSheet(null);
+  const showCalls = move => onSheet('calls', move);
 
-  switch (sheet) {
+  switch (sheet.name) {
     case 'month':
       return (
         <MonthSheet
@@ -26,7 +28,21 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
         />
       );
     case 'move':
-      return <MoveDaySheet {...{day, personId, visits}} onClose={close} />;
+      return (
+        <MoveDaySheet
+          {...{day, personId, visits}}
+          onMoved={showCalls}
+          onClose={close}
+        />
+      );
+    case 'calls':
+      return (
+        <CallListSheet
+          move={sheet.details}
+          onShow={showCalls}
+          onClose={close}
+        />
+      );
     case 'person':
       return (
         <PickerPanel

@@ -13,7 +13,6 @@ import {
   Fact,
   FormPage,
   Page,
-  PickerField,
   Text,
   TextField,
   useForm,
@@ -27,7 +26,7 @@ import {
   visitFormSchema,
 } from '~components/schedule/form/visitValues';
 import {WhenFields} from '~components/schedule/form/WhenFields';
-import {personOption} from '~components/schedule/personOption';
+import {WhoField} from '~components/schedule/form/WhoField';
 import {useNoToast} from '~components/schedule/useNoToast';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
 import {useVisitWrites} from '~components/schedule/useVisitWrites';
@@ -36,7 +35,6 @@ import {planEdit, planVisits} from '~domain/schedule/booking';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
 import {repeatText, whenText} from '~domain/schedule/wording';
-import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 
@@ -107,7 +105,6 @@ const Editor = ({visit, params, onDone}) => {
   const business = useBusiness();
   const zone = business.timeZone;
   const visits = useScheduledVisits();
-  const people = usePeople();
   const write = useVisitWrites();
   useNoToast();
   const opening = useOpeningValues(visit, params, visits);
@@ -118,10 +115,6 @@ const Editor = ({visit, params, onDone}) => {
   const later = useMemo(
     () => (visit && isRepeating(visit) ? thisAndFollowing(visit, others) : []),
     [visit, others],
-  );
-  const offered = people.all.filter(
-    person =>
-      people.bookable.includes(person) || person.id === visit?.assigneeId,
   );
 
   const plan = useCallback(
@@ -164,12 +157,7 @@ const Editor = ({visit, params, onDone}) => {
         <ChoiceField name="andFollowing" label="Change" options={SCOPES} />
       )}
       <JobFields offerNew={!opening.jobId} />
-      <PickerField
-        multiple
-        name="assigneeIds"
-        label="Who goes"
-        options={offered.map(personOption)}
-      />
+      <WhoField others={others} />
       <WhenFields />
       <FreeSlots others={others} />
       {!visit && <RunFields />}

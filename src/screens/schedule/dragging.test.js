@@ -2,6 +2,7 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {Dimensions, View} from 'react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
+import {newMember} from '../../../testing/api';
 import {newCrew, THIS_MORNING} from '../../../testing/crew';
 import {
   fire,
@@ -16,13 +17,13 @@ const rig = phoneRig({startAt: THIS_MORNING});
 // Jest lays nothing out, so the grid is given a place: three columns of 100, scrolled to 8 AM.
 const GRID = {x: 8, y: 240, width: 344, height: 450};
 const HOUR = 64;
-const COLUMNS = {olive: 102, ann: 202, bob: 302};
+const COLUMNS = {ann: 102, bob: 202, olive: 302};
 const at = (person, hour) => ({
   absoluteX: COLUMNS[person],
   absoluteY: GRID.y + (hour - 8) * HOUR,
 });
 
-const openDay = async () => {
+const openDay = async addMore => {
   Dimensions.set({window: {width: 360, height: 760, scale: 2, fontScale: 1}});
   View.prototype.measure.mockImplementation(function (answer) {
     if (this.props.testID === 'time grid') {
@@ -32,6 +33,7 @@ const openDay = async () => {
   const crew = await newCrew(rig.site);
   await crew.book('Gas line', crew.ann, '09:00');
   await crew.book('Sump pump', crew.bob, '12:00', {minutes: 120});
+  await addMore?.(crew);
   await openAppAs(crew.owner);
   await press('Schedule', 'tab');
   await fire(await screen.findByTestId('calendar'), 'layout', {
@@ -40,7 +42,7 @@ const openDay = async () => {
   await fire(await screen.findByTestId('now line'), 'scroll', {
     nativeEvent: {contentOffset: {y: 8 * HOUR}},
   });
-  return place => act(() => crew.serverHas('Gas line', place));
+  return (place, title = 'Gas line') => act(() => crew.serverHas(title, place));
 };
 
 const holdVisit = async point => {
@@ -90,4 +92,48 @@ test('an interrupted drag changes nothing, a still hold opens the menu, and a sw
     await act(async () => swipe[step]({translationX: -120, velocityX: 0}));
   }
   await see('Wed, Mar 4 · 0 visits');
+});
+
+test('a job is pulled from the tray with no hold, although the hold fails first', async () => {
+  const serverHas = await openDay(({lead}) => lead('Slow drain'));
+  await press('To book 1');
+  const [hold, pull] = ['tray drag', 'tray pull'].map(name =>
+    createGestureController(name),
+  );
+  const start = {absoluteX: 100, absoluteY: 720};
+  await act(async () => [hold, pull].forEach(each => each.begin(start)));
+  await fire(await screen.findByLabelText(/^To book: Slow drain/), 'pressIn', {
+    nativeEvent: {pageX: start.absoluteX, pageY: start.absoluteY},
+  });
+  await act(async () => {
+    hold.fail(start);
+    pull.activate(start);
+    pull.update(at('bob', 10.3));
+    pull.end(at('bob', 10.3));
+  });
+  await serverHas('Bob 03-03 10:15-11:15', 'Slow drain');
+});
+
+test('another day opens on the people who have work, whichever page was showing', async () => {
+  await openDay(async ({owner, ann, book}) => {
+    await newMember(rig.site, owner, 'technician');
+    await book('Boiler', ann, '10:00', {day: '2026-03-04'});
+  });
+  await press('1 more person, 0 visits');
+  await screen.findByLabelText('1 more person, 1 visit');
+  await press('Wed 4 March, 1 visit');
+  await within(screen.getByTestId('time grid')).findByLabelText(/^Boiler, /);
+});
+
+test('after a day is moved, the list remembers who has been called', async () => {
+  const serverHas = await openDay();
+  await press('Schedule options');
+  await press('Move this day');
+  await press('Move');
+  await see('Customers to call');
+  await press('Call Dana Ruiz');
+  await press('Done');
+  await press('Calls');
+  await see('Called');
+  await serverHas('Ann 03-04 09:00-10:00');
 });

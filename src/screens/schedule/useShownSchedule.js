@@ -42,7 +42,7 @@ export const useShownSchedule = (params, allVisits, people) => {
     const pieces = [...week.values()].flat();
     return personId
       ? [people.get(personId)]
-      : people.all.filter(
+      : people.techniciansFirst.filter(
           ({id, status}) => status !== 'removed' || piecesOf(pieces, id).length,
         );
   }, [people, personId, week]);
@@ -50,11 +50,12 @@ export const useShownSchedule = (params, allVisits, people) => {
   return {
     ...{view, today, day, monday, personId, visits, week, crew},
     ...{setView, setDay, setPersonId},
+    chosenPerson: office && filter ? people.get(filter) : undefined,
     filters: office && people.all.length > 1,
     turn: useSteady(way =>
       setDay(addDays(day, view === 'day' ? way : way * 7)),
     ),
-    turnWeek: way => setDay(addDays(day, way * 7)),
+    turnWeek: useSteady(way => setDay(addDays(day, way * 7))),
     showDay: useSteady(next => {
       setDay(next);
       setView('day');

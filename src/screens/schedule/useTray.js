@@ -9,7 +9,7 @@ export const useTray = enabled => {
   const jobs = useTable('jobs');
   const visits = useTable('visits');
   const now = useNow();
-  const {wide, width, height} = useLayout();
+  const {wide, short, width, height} = useLayout();
   const [toggled, setToggled] = useState(null);
   const [tappedId, choose] = useState(null);
 
@@ -22,7 +22,7 @@ export const useTray = enabled => {
       .map(last => ({id: last.id, last}));
     return {waiting: list, entries: [...list, ...endings]};
   }, [enabled, jobs, visits, now]);
-  const open = enabled && (toggled ?? wide);
+  const open = enabled && (toggled ?? (wide && !short));
 
   return {
     entries,

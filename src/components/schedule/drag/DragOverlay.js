@@ -11,6 +11,7 @@ import {useBusiness, useRecord} from '~hooks/useRecords';
 import {useLook} from '~theme';
 import {useOverlapText} from '../useOverlapText';
 import {useDrag, useDragState} from './dragContext';
+import {WeekTurner} from './WeekTurner';
 
 // The page reaches the window's right edge, whether or not a rail is on its left.
 const Token = ({item}) => {
@@ -33,11 +34,11 @@ const Token = ({item}) => {
   );
 };
 
-const Readout = ({item, target, visits}) => {
+const Readout = ({item, target, visits, style}) => {
   const {timeZone} = useBusiness();
   const people = usePeople();
+  const {short} = useLayout();
   const overlapText = useOverlapText(visits);
-  const {top} = useSafeAreaInsets();
   const landing = target && droppedOn(item.visit, target, timeZone);
   const overlap = landing?.startAt && overlapText(landing);
   const where = landing && [
@@ -50,8 +51,8 @@ const Readout = ({item, target, visits}) => {
       aria-live="polite"
       edge={overlap ? 'warning' : 'accent'}
       gap={0}
-      padding={10}
-      style={[styles.readout, {marginTop: top + 6}]}>
+      padding={short ? 2 : 10}
+      style={[READOUT, !short && styles.tall, style]}>
       <Text variant="strong" numberOfLines={1}>
         {where?.filter(Boolean).join(' · ') ?? 'Let go here to change nothing'}
       </Text>
@@ -62,23 +63,55 @@ const Readout = ({item, target, visits}) => {
   );
 };
 
-export const DragOverlay = ({visits}) => {
-  const {item, target, moved} = useDragState();
+const Overlay = ({visits, onTurnWeek}) => {
+  const {item, target} = useDragState();
+  const {wide, short} = useLayout();
+  const {top, left, right} = useSafeAreaInsets();
   const onGrid = (target?.from ?? target?.to) !== undefined;
+  const {colors} = useLook();
+  const edge = short ? 3 : 7;
+  const inOneLine = wide || short;
+  const readout = (
+    <Readout
+      {...{item, target, visits}}
+      style={inOneLine ? styles.between : styles.above}
+    />
+  );
   return (
-    moved && (
+    <View
+      testID="drag overlay"
+      pointerEvents="none"
+      style={StyleSheet.absoluteFill}>
+      {!onGrid && <Token item={item} />}
       <View
-        testID="drag overlay"
-        pointerEvents="none"
-        style={StyleSheet.absoluteFill}>
-        {!onGrid && <Token item={item} />}
-        <Readout {...{item, target, visits}} />
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.header,
+            paddingTop: top + edge,
+            paddingBottom: edge,
+            paddingLeft: left + 6,
+            paddingRight: right + 6,
+          },
+        ]}>
+        {!inOneLine && readout}
+        <WeekTurner way={-1} onTurn={onTurnWeek} />
+        {inOneLine && readout}
+        <WeekTurner way={1} onTurn={onTurnWeek} />
       </View>
-    )
+    </View>
   );
 };
 
+export const DragOverlay = props =>
+  useDragState(({moved}) => moved) && <Overlay {...props} />;
+
 const TOKEN_WIDTH = 140;
+const READOUT = {
+  minHeight: 46,
+  paddingHorizontal: 10,
+  justifyContent: 'center',
+};
 
 const styles = StyleSheet.create({
   token: {
@@ -88,11 +121,16 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: 10,
   },
-  readout: {
-    width: '96%',
-    maxWidth: 520,
-    minHeight: 66,
-    alignSelf: 'center',
-    justifyContent: 'center',
+  bar: {
+    gap: 6,
+    alignItems: 'center',
+    borderBottomLeftRadius: 18,
+    borderBottomRightRadius: 18,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
   },
+  tall: {minHeight: 66},
+  above: {width: '100%'},
+  between: {flex: 1},
 });

@@ -1,4 +1,5 @@
-// An area in which a Grip can be held and dragged, and which can be swiped sideways.
+// An area in which a Grip can be held and dragged. It can also be swiped sideways, or have
+// its Grips pulled out with no hold, along the axis `pulls` in which it does not scroll.
 // The gestures are here and not on each visit, so a drag outlives its visit scrolling away.
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Animated} from 'react-native';
@@ -8,48 +9,40 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import {claimTouches} from '~native/dragTouches';
-import {useSteady} from '../useSteady';
+import {steadyFrame, useSteady} from '../useSteady';
 import {useDrag} from './dragContext';
-import {dragGesture, swipeGesture} from './gestures';
+import {dragGestures, swipeGesture} from './gestures';
 
-export const DragSurface = ({
-  name,
-  drags = false,
-  onSwipe,
-  style,
-  children,
-}) => {
+const Surface = ({name, drags = false, pulls, onSwipe, style, children}) => {
   const drag = useDrag();
   const view = useRef(null);
-  const swipes = Boolean(onSwipe);
   const swipe = useSteady(onSwipe);
   const [slide] = useState(() => new Animated.Value(0));
-  const configs = useMemo(
-    () => ({
-      drag: {...dragGesture(drag), enabled: drags, testID: `${name} drag`},
-      swipe: {
-        ...swipeGesture(swipe, slide),
-        enabled: swipes,
-        testID: `${name} swipe`,
-      },
-    }),
-    [drag, drags, swipe, swipes, slide, name],
-  );
+  const [slow, quick] = useMemo(() => {
+    const {hold, pull} = dragGestures(drag, pulls);
+    return [
+      {...hold, enabled: drags, testID: `${name} drag`},
+      pulls
+        ? {...pull, testID: `${name} pull`}
+        : {...swipeGesture(swipe, slide), testID: `${name} swipe`},
+    ];
+  }, [drag, drags, pulls, swipe, slide, name]);
   const gesture = useCompetingGestures(
-    usePanGesture(configs.drag),
-    usePanGesture(configs.swipe),
+    usePanGesture(slow),
+    usePanGesture(quick),
   );
 
+  const axis = pulls ?? 'x';
   useEffect(
-    () => claimTouches(view.current, {isDragging: drag.isHeld, swipes}),
-    [drag, swipes],
+    () => claimTouches(view.current, {isDragging: drag.isHeld, axis}),
+    [drag, axis],
   );
   useEffect(() => drag.cancel, [drag]);
 
   return (
     <GestureDetector
       gesture={gesture}
-      touchAction={swipes ? 'pan-y' : 'manipulation'}>
+      touchAction={axis === 'x' ? 'pan-y' : 'pan-x'}>
       <Animated.View
         ref={view}
         collapsable={false}
@@ -59,3 +52,5 @@ export const DragSurface = ({
     </GestureDetector>
   );
 };
+
+export const DragSurface = steadyFrame(Surface);

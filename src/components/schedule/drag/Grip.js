@@ -1,23 +1,41 @@
-// A button inside a DragSurface. Holding it lifts its `item`; with none, a slow press is still a press.
-import {Touch} from '~components/kit';
+// A button inside a DragSurface. Holding it lifts its `item`, and letting go there runs
+// `onHold`. With no `onHold`, a slow press is still a press.
+import {Pressable, StyleSheet} from 'react-native';
+import {holdsToDrag} from '~native/dragTouches';
 import {useDrag} from './dragContext';
 
-export const Grip = ({item, onPress, onHold = onPress, onPressIn, ...rest}) => {
+export const Grip = ({
+  item,
+  label,
+  onPress,
+  onHold,
+  onPressIn,
+  style,
+  ...rest
+}) => {
   const drag = useDrag();
   const press = ({nativeEvent}) => {
     onPressIn?.(nativeEvent);
     drag.press({
       item,
-      onHold,
+      onHold: onHold ?? onPress,
       origin: {x: nativeEvent.pageX, y: nativeEvent.pageY},
     });
   };
+  // A mouse starts no gesture by resting.
+  const restMouse = () => drag.isHeld() || onHold();
   return (
-    <Touch
+    <Pressable
+      role="button"
+      aria-label={label}
       delayPressIn={0}
       onPressIn={press}
       onPress={() => onPress()}
+      onLongPress={onHold && !holdsToDrag ? restMouse : undefined}
+      style={({pressed}) => [pressed && styles.pressed, style]}
       {...rest}
     />
   );
 };
+
+const styles = StyleSheet.create({pressed: {opacity: 0.65}});

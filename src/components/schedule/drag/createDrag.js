@@ -1,6 +1,6 @@
 // The drag in progress. It lives outside React, so that only what subscribes to it is drawn again.
 //
-// An item is `{visit, piece}`, `{job}` from the tray, or `{column}` for an empty slot.
+// An item is `{visit, piece}`, `{job}` from the tray, or `{place}` for an empty slot.
 // A zone is a view that turns a point into a target (see domain/schedule/moves.js).
 import {Animated} from 'react-native';
 
@@ -25,6 +25,7 @@ export const createDrag = onDrop => {
   let state = IDLE;
   let pressed = null;
   let held = null;
+  let ticks = 0;
 
   const publish = next => {
     state = next;
@@ -38,12 +39,16 @@ export const createDrag = onDrop => {
       ),
     );
 
-  const zonesAt = point =>
-    [...zones]
-      .filter(({ref, within = ref}) =>
-        [ref, within].every(each => holds(frames.get(each), point)),
-      )
-      .map(zone => [zone, inside(frames.get(zone.ref), point)]);
+  const zonesAt = point => {
+    const under = [...zones].filter(({ref, within = ref}) =>
+      [ref, within].every(each => holds(frames.get(each), point)),
+    );
+    const cover = under.find(zone => zone.covers);
+    return (cover ? [cover] : under).map(zone => [
+      zone,
+      inside(frames.get(zone.ref), point),
+    ]);
+  };
 
   const aim = () => {
     const target =
@@ -59,10 +64,11 @@ export const createDrag = onDrop => {
   };
 
   const tick = () => {
+    ticks += 1;
     measure();
     if (state.moved) {
       zonesAt(held.point).forEach(([zone, point]) =>
-        zone.hover(point, TICK_MS),
+        zone.hover(point, {ms: TICK_MS, count: ticks}),
       );
       aim();
     }
@@ -94,6 +100,9 @@ export const createDrag = onDrop => {
     press: grip => {
       pressed = grip;
       measure();
+    },
+    unpress: () => {
+      pressed = null;
     },
     lift: () => {
       if (pressed) {

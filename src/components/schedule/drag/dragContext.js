@@ -27,17 +27,18 @@ export const useDragState = (select = state => state) => {
 };
 
 // Gives the ref for a view. Each callback gets the finger's `{x, y}` in that view, with
-// its `width` and `height`: `begin` where a drag started, `hover` at every tick, and
-// `locate` to give the target. `within` is the ref of a zone that clips this one.
-export const useDropZone = ({within, ...callbacks}) => {
+// its `width` and `height`: `begin` where a drag started, `hover` at every tick (also
+// given `{ms, count}`), and `locate` to give the target. `within` is the ref of a zone
+// that clips this one. A zone that `covers` hides those under it.
+export const useDropZone = ({within, covers, ...callbacks}) => {
   const drag = useDrag();
   const ref = useRef(null);
   const begin = useSteady(callbacks.begin);
   const hover = useSteady(callbacks.hover);
   const locate = useSteady(callbacks.locate);
   useEffect(
-    () => drag.addZone({ref, within, begin, hover, locate}),
-    [drag, within, begin, hover, locate],
+    () => drag.addZone({ref, within, covers, begin, hover, locate}),
+    [drag, within, covers, begin, hover, locate],
   );
   return ref;
 };

@@ -1,26 +1,43 @@
-// The schedule's two pans. They run in JavaScript, since each step asks the schedule's rules.
+// The schedule's pans. They run in JavaScript, since each step asks the schedule's rules.
 import {Animated} from 'react-native';
 import {holdsToDrag} from '~native/dragTouches';
 
 const HOLD_MS = 300;
 const SWIPE_DISTANCE = 50;
 const ARRIVAL = {from: 32, ms: 140};
+const PULLS = {
+  x: {activeOffsetX: [-12, 12], failOffsetY: [-32, 32]},
+  y: {activeOffsetY: [-12, 12], failOffsetX: [-32, 32]},
+};
 
-export const dragGesture = drag => {
-  let down;
-  // A pan's own translation leaves out what the finger did before it activated.
-  const follow = ({absoluteX, absoluteY}) =>
-    drag.moveBy(absoluteX - down.absoluteX, absoluteY - down.absoluteY);
-  return {
+// Two ways to pick something up: `hold` it, or `pull` it at once along the axis 'x' or 'y'.
+export const dragGestures = (drag, axis) => {
+  const begun = new Map();
+  const carry = start => ({
+    ...start,
     disableReanimated: true,
     maxPointers: 1,
-    ...(holdsToDrag ? {activateAfterLongPress: HOLD_MS} : {minDistance: 8}),
-    onBegin: event => {
-      down = event;
-    },
+    onBegin: event => begun.set(start, event),
     onActivate: drag.lift,
-    onUpdate: follow,
-    onFinalize: ({canceled}) => (canceled ? drag.cancel() : drag.release()),
+    // A pan's own translation leaves out what the finger did before it activated.
+    onUpdate: ({absoluteX, absoluteY}) => {
+      const down = begun.get(start);
+      drag.moveBy(absoluteX - down.absoluteX, absoluteY - down.absoluteY);
+    },
+    onDeactivate: ({canceled}) => (canceled ? drag.cancel() : drag.release()),
+    // One way fails before the other starts, so the press lasts until both are over.
+    onFinalize: () => {
+      begun.delete(start);
+      if (!begun.size) {
+        drag.unpress();
+      }
+    },
+  });
+  return {
+    hold: carry(
+      holdsToDrag ? {activateAfterLongPress: HOLD_MS} : {minDistance: 8},
+    ),
+    pull: carry(PULLS[axis]),
   };
 };
 

@@ -1,8 +1,11 @@
 // Scrolls a list while a drag is near its top or bottom, faster the nearer it is.
 import {useRef, useState} from 'react';
+import {useRest} from './useRest';
 
 const EDGE = 48;
 const DP_PER_MS = 0.5;
+// A drag that only passes, from the tray or to the week strip, scrolls nothing.
+const PAUSE = {waitMs: 200, againMs: 0};
 
 // Spread `watch` on the scrolling view, and call `hover` from its zone.
 export const useEdgeScroll = scrollTo => {
@@ -18,16 +21,19 @@ export const useEdgeScroll = scrollTo => {
     },
   });
 
-  const hover = ({y, height}, ms) => {
+  const scrollBy = useRest(({distance, height}) => {
+    offset.current = Math.max(
+      0,
+      Math.min(offset.current + distance, contentHeight.current - height),
+    );
+    scrollTo(offset.current);
+  }, PAUSE);
+
+  const hover = ({y, height}, tick) => {
     const edge = Math.min(EDGE, height / 6);
     const depth = Math.min(0, y - edge) + Math.max(0, y - height + edge);
     if (depth) {
-      const wanted = offset.current + (depth / edge) * DP_PER_MS * ms;
-      offset.current = Math.max(
-        0,
-        Math.min(wanted, contentHeight.current - height),
-      );
-      scrollTo(offset.current);
+      scrollBy(tick, {distance: (depth / edge) * DP_PER_MS * tick.ms, height});
     }
   };
 

@@ -77,7 +77,10 @@ export const FreeSlots = ({others}) => {
   const wasChosen = person => initialValues.assigneeIds.includes(person.id);
   const shown = [...bookable]
     .sort((a, b) => wasChosen(b) - wasChosen(a))
-    .slice(0, showAll ? Infinity : SHOWN_AT_FIRST);
+    .filter(
+      ({id}, index) =>
+        showAll || index < SHOWN_AT_FIRST || values.assigneeIds.includes(id),
+    );
 
   return (
     <TitledCard title={`Next free for ${lengthText(values.minutes)}`}>

@@ -1,18 +1,20 @@
-// One person's day on the time grid: its empty slots, its visits and the now line.
+// One person's day on the time grid: its empty slots and its visits.
 import {memo, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {sideBySide} from '~domain/schedule/days';
+import {placeInRun, sideBySide} from '~domain/schedule/days';
 import {slotAt} from '~domain/schedule/dragging';
 import {dayText} from '~domain/schedule/wording';
+import {useTable} from '~hooks/useRecords';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
+import {useSteady} from '../useSteady';
 import {frameOf} from './geometry';
 import {VisitBlock} from './VisitBlock';
 
-const EmptySlots = ({column, minuteHeight}) => {
-  const {day, assigneeId} = column;
-  const {people, book} = useBoard();
+// `place()` gives the column's `{day, assigneeId}`.
+const EmptySlots = memo(({label, place, minuteHeight}) => {
+  const {book} = useBoard();
   const backgroundColor = useLook().colors.tile;
   const touched = useRef(null);
   const [shown, setShown] = useState(null);
@@ -37,31 +39,43 @@ const EmptySlots = ({column, minuteHeight}) => {
         />
       )}
       <Grip
-        label={`Book ${people.get(assigneeId).name} on ${dayText(day)}`}
-        item={{column}}
+        label={label}
+        item={{place}}
         onPressIn={touch}
         onPressOut={() => setShown(null)}
-        onPress={() => book({day, assigneeId, ...touched.current})}
+        onPress={() => book({...place(), ...touched.current})}
         style={StyleSheet.absoluteFill}
       />
     </>
   );
-};
+});
 
 export const GridColumn = memo(({column, minuteHeight, width}) => {
-  const {editable, people} = useBoard();
+  const {day, assigneeId, person} = column;
+  const {zone, editable, people} = useBoard();
   const borderColor = useLook().colors.border;
+  const visits = useTable('visits');
+  const place = useSteady(() => ({day, assigneeId}));
   const pieces = useMemo(() => sideBySide(column.pieces), [column]);
   return (
     <View style={[styles.column, {borderColor}]}>
-      {editable && people.get(column.assigneeId).status !== 'removed' && (
-        <EmptySlots column={column} minuteHeight={minuteHeight} />
+      {editable && people.get(assigneeId).status !== 'removed' && (
+        <EmptySlots
+          label={`Book ${person?.name ?? `a visit on ${dayText(day)}`}`}
+          place={place}
+          minuteHeight={minuteHeight}
+        />
       )}
       {/* Keyed by position, so that another day reuses the views. */}
       {pieces.map((piece, index) => (
         <VisitBlock
           key={index}
           piece={piece}
+          run={placeInRun(
+            piece.visit,
+            visits.by('jobId', piece.visit.jobId),
+            zone,
+          )}
           minuteHeight={minuteHeight}
           columnWidth={width}
         />

@@ -1,4 +1,4 @@
-// The present moment: the time in the gutter, and a line under today's visits.
+// The present moment: the time in the gutter, and a line across today's visits.
 import {StyleSheet, View} from 'react-native';
 import {Text} from '~components/kit';
 import {minuteOn} from '~domain/schedule/wallTime';
@@ -29,7 +29,7 @@ export const NowLine = ({columns, minuteHeight}) => {
           ]}
         />
       )}
-      <View testID="now line" style={[styles.row, {top}]}>
+      <View testID="now line" pointerEvents="none" style={[styles.row, {top}]}>
         <View style={[styles.time, fill]}>
           <Text
             variant="tag"
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   },
   cover: {position: 'absolute', width: GUTTER, height: HEIGHT},
   time: {width: GUTTER - 2, marginLeft: 2, borderRadius: 9},
-  line: {flex: 1, height: 2},
+  line: {flex: 1, height: 2, opacity: 0.5},
   faint: {opacity: 0.15},
 });

@@ -11,7 +11,8 @@ import {useBoard} from '../boardContext';
 import {partAt, useDropZone} from '../drag/dragContext';
 import {DragSurface} from '../drag/DragSurface';
 import {useEdgeScroll} from '../drag/useEdgeScroll';
-import {useSteady} from '../useSteady';
+import {useRest} from '../drag/useRest';
+import {steadyFrame, useSteady} from '../useSteady';
 import {GUTTER, openingMinute, useMinuteHeight} from './geometry';
 import {GridColumn} from './GridColumn';
 import {Landing} from './Landing';
@@ -21,7 +22,8 @@ const HOURS = Array.from({length: 24}, (_, hour) =>
   clockText(hour * 60).replace(':00', ''),
 );
 const SIDE_EDGE = 24;
-const SIDE_WAIT_MS = 500;
+
+const Scroller = steadyFrame(ScrollView);
 
 const Hours = memo(({height}) => {
   const borderColor = useLook().colors.border;
@@ -44,24 +46,22 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
   const {offset, watch, hover} = useEdgeScroll(scrollTo);
   const minuteAt = ({y}) => (y + offset.current) / minuteHeight;
   const grabbed = useRef(0);
-  const rested = useRef(0);
+  const restAtSide = useRest(onSide);
   const height = useRef(0);
 
   const area = useDropZone({
     begin: point => {
       grabbed.current = minuteAt(point);
     },
-    hover: (point, ms) => {
-      hover(point, ms);
+    hover: (point, tick) => {
+      hover(point, tick);
       const side = (point.x > point.width - SIDE_EDGE) - (point.x < GUTTER);
-      rested.current = side ? rested.current + ms : 0;
-      if (rested.current > SIDE_WAIT_MS) {
-        rested.current = 0;
-        onSide?.(side);
+      if (side) {
+        restAtSide(tick, side);
       }
     },
-    locate: (point, {piece, column}) => {
-      const {day, assigneeId} = column ?? partAt(columns, point, GUTTER);
+    locate: (point, {piece, place}) => {
+      const {day, assigneeId} = place?.() ?? partAt(columns, point, GUTTER);
       const minute = minuteAt(point);
       if (piece) {
         return draggedTo(
@@ -74,7 +74,7 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       return {
         day,
         assigneeId,
-        ...(column ? drawnBetween(grabbed.current, minute) : slotUnder(minute)),
+        ...(place ? drawnBetween(grabbed.current, minute) : slotUnder(minute)),
       };
     },
   });
@@ -89,7 +89,14 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       scrollTo(openingMinute(pieces, present, bottom - top) * minuteHeight);
     }
   });
-  useEffect(() => showWork({unlessInView: false}), [minuteHeight, showWork]);
+  // Turning the phone keeps the same hour at the top.
+  const drawnAt = useRef(minuteHeight);
+  useEffect(() => {
+    if (drawnAt.current !== minuteHeight) {
+      scrollTo((offset.current * minuteHeight) / drawnAt.current);
+      drawnAt.current = minuteHeight;
+    }
+  });
   const firstDay = columns[0].day;
   useEffect(() => showWork({unlessInView: true}), [firstDay, showWork]);
 
@@ -108,12 +115,9 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       collapsable={false}
       onLayout={measure}
       style={styles.fill}>
-      <ScrollView ref={scroller} tabIndex={0} {...watch}>
+      <Scroller ref={scroller} tabIndex={0} {...watch}>
         <DragSurface name="grid" drags={editable} onSwipe={onSwipe}>
           <Hours height={minuteHeight * 60} />
-          {columns.some(column => column.day === today) && (
-            <NowLine columns={columns} minuteHeight={minuteHeight} />
-          )}
           <View style={styles.columns}>
             {columns.map((column, index) => (
               <GridColumn
@@ -125,8 +129,11 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
             ))}
             <Landing columns={columns} minuteHeight={minuteHeight} />
           </View>
+          {columns.some(column => column.day === today) && (
+            <NowLine columns={columns} minuteHeight={minuteHeight} />
+          )}
         </DragSurface>
-      </ScrollView>
+      </Scroller>
     </View>
   );
 };

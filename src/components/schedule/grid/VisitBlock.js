@@ -1,80 +1,77 @@
-// A visit on the time grid. It says as much as its height allows.
+// A visit on the time grid. It says as much as its size allows.
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {Icon} from '~components/kit';
-import {placeInRun} from '~domain/schedule/days';
-import {runText, shortTimeText, timesText} from '~domain/schedule/wording';
-import {useView} from '~hooks/useRecords';
+import {runText, shortTimeText} from '~domain/schedule/wording';
 import {useBoard} from '../boardContext';
-import {VisitTile} from '../VisitTile';
-import {linesIn, MOST_TEXT_SCALE} from './geometry';
+import {Grip} from '../drag/Grip';
+import {useVisitTile} from '../useVisitTile';
+import {MOST_TEXT_SCALE, roomIn, titleRows} from './geometry';
 
-const ROOMY = 150;
-const SLIM = 70;
+const LETTERS_FOR = {times: 18, wrapping: 14, facts: 8};
 
-export const VisitBlock = memo(({piece, minuteHeight, columnWidth}) => {
-  const {visit} = piece;
-  const {zone, editable} = useBoard();
-  const run = useView(({tables}) => {
-    const place = placeInRun(
-      visit,
-      tables.visits.by('jobId', visit.jobId),
-      zone,
-    );
-    return place && runText(place);
-  });
-  const lines = linesIn((piece.bottom - piece.top) * minuteHeight);
-  const width = columnWidth / piece.lanes;
-  const slim = width < SLIM;
-  const titleLines = Math.max(
-    1,
-    Math.min(lines - 1, slim ? 4 : 2, width < ROOMY ? 4 : lines - 2),
-  );
-  const when = width < ROOMY ? shortTimeText(piece) : timesText(visit, zone);
-
+export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
+  const {customers, editable} = useBoard();
+  const {job, person, look, change, times, icon, grip} = useVisitTile(piece);
+  const lane = columnWidth / piece.lanes;
   const place = {
     top: piece.top * minuteHeight + 1,
     height: (piece.bottom - piece.top) * minuteHeight - 2,
-    left: piece.lane * width + 1,
-    width: width - 3,
+    left: piece.lane * lane + 1,
+    width: lane - 3,
   };
-
-  const face = ({job, person, look, mark, icon}) => (
-    <>
-      <Text
-        maxFontSizeMultiplier={MOST_TEXT_SCALE}
-        numberOfLines={titleLines}
-        style={[look.title, icon && lines === 1 && styles.besideIcon]}>
-        {lines === 1 && mark && !piece.overlaps
-          ? `${mark}: ${job.title}`
-          : job.title}
-      </Text>
-      {!slim && lines > titleLines && (
-        <Text
-          maxFontSizeMultiplier={MOST_TEXT_SCALE}
-          numberOfLines={lines - titleLines}
-          style={[look.facts, icon && styles.besideIcon]}>
-          {[mark, when, run, job.address, visit.notes]
-            .filter(Boolean)
-            .slice(0, lines - titleLines)
-            .join('\n')}
-        </Text>
-      )}
-      {icon && (
-        <View style={styles.corner}>
-          <Icon icon={icon} size={12} color={person.colors.text} />
-        </View>
-      )}
-      {editable && !piece.runsOn && <Handle style={look.handle} />}
-    </>
+  const {lines, letters} = roomIn(place);
+  const slim = letters < LETTERS_FOR.facts;
+  const title = lines === 1 && change ? `${change}: ${job.title}` : job.title;
+  const heading = titleRows(title, letters, lines);
+  const left = heading.reduce((sum, row) => sum - row.lines, lines);
+  const facts = [
+    change,
+    letters < LETTERS_FOR.times ? shortTimeText(piece) : times,
+    piece.overlaps && 'Overlaps',
+    run && runText(run),
+    job.address,
+    piece.visit.notes,
+    customers.get(job.customerId)?.name,
+  ]
+    .filter(Boolean)
+    .slice(0, slim ? Number(left > 1) : left);
+  const wrapped = facts.length > 0 && letters >= LETTERS_FOR.wrapping;
+  const rows = heading.concat(
+    wrapped
+      ? {text: facts.join('\n'), lines: left}
+      : facts.map(text => ({text, lines: 1})),
   );
 
   return (
-    <VisitTile piece={piece} style={[styles.block, slim && styles.slim, place]}>
-      {face}
-    </VisitTile>
+    <Grip
+      {...grip([title, ...facts], [styles.block, slim && styles.slim, place])}>
+      {rows.map((row, index) => (
+        <Text
+          key={index}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          numberOfLines={row.lines}
+          style={[
+            index < heading.length ? look.title : look.facts,
+            icon &&
+              index === rows.length - 1 &&
+              (!slim || lines === 1) &&
+              styles.besideIcon,
+          ]}>
+          {row.text}
+        </Text>
+      ))}
+      {icon && <Corner icon={icon} color={person.colors.text} />}
+      {editable && !piece.runsOn && <Handle style={look.handle} />}
+    </Grip>
   );
-});
+};
+
+const Corner = memo(icon => (
+  <View style={styles.corner}>
+    <Icon {...icon} size={12} />
+  </View>
+));
 
 const Handle = memo(View);
 

@@ -7,6 +7,7 @@ export const GUTTER = 44;
 export const MOST_TEXT_SCALE = 1.5;
 const HOUR_HEIGHT = {usual: 64, short: 48};
 const LINE_HEIGHT = 17;
+const LETTER_WIDTH = 7;
 const TILE_PADDING = 10;
 
 const textScale = fontScale =>
@@ -18,14 +19,34 @@ export const useMinuteHeight = () => {
   return (HOUR_HEIGHT[short ? 'short' : 'usual'] * textScale(fontScale)) / 60;
 };
 
-export const linesIn = height =>
-  Math.max(
-    1,
-    Math.floor(
-      (height - TILE_PADDING) /
-        (LINE_HEIGHT * textScale(PixelRatio.getFontScale())),
-    ),
-  );
+// How many lines a tile holds, and about how many letters in each.
+export const roomIn = ({width, height}) => {
+  const scale = textScale(PixelRatio.getFontScale());
+  const count = (room, each) =>
+    Math.max(1, Math.floor((room - TILE_PADDING) / (each * scale)));
+  return {
+    lines: count(height, LINE_HEIGHT),
+    letters: count(width, LETTER_WIDTH),
+  };
+};
+
+// A tile's title as rows of `{text, lines}`, leaving a line for the time. Text that wraps
+// would break a word that is wider than the tile, so then each word gets a row to be cut short in.
+export const titleRows = (title, letters, lines) => {
+  const most = Math.max(1, Math.min(lines - 1, lines > 5 ? 3 : 2));
+  const words = title.split(/\s+/);
+  if (words.every(word => word.length <= letters)) {
+    return [
+      {
+        text: title,
+        lines: Math.min(most, Math.ceil((title.length + 1) / letters)),
+      },
+    ];
+  }
+  return [...words.slice(0, most - 1), words.slice(most - 1).join(' ')]
+    .filter(Boolean)
+    .map(text => ({text, lines: 1}));
+};
 
 // The top of a grid that shows `span` minutes: a little before the work starts, and
 // while there is work to come, far enough down to show what follows the minute `present`.

@@ -2,7 +2,7 @@
 import {Row, Text, Touch} from '~components/kit';
 import {formatDay} from '~domain/calendar';
 import {hoursOf} from '~domain/schedule/wallTime';
-import {dayText, hoursText} from '~domain/schedule/wording';
+import {hoursText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 
@@ -14,7 +14,6 @@ export const DayHeadings = ({week, inset}) => {
       {[...week].map(([day, pieces]) => (
         <Touch
           key={day}
-          label={`Open ${dayText(day)}`}
           onPress={() => showDay(day)}
           style={[CELL, day === today && {backgroundColor: colors.primary}]}>
           <Text

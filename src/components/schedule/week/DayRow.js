@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import {Icon, Text} from '~components/kit';
 import {formatDay} from '~domain/calendar';
 import {startDayFor} from '~domain/schedule/moves';
-import {dayText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {useDropZone} from '../drag/dragContext';
@@ -31,7 +30,7 @@ export const DayRow = ({day, pieces, person, within}) => {
     <View ref={area} collapsable={false}>
       <WeekCell day={day} person={person} style={styles.row}>
         <Grip
-          label={`Open ${dayText(day)}`}
+          label={`Open ${formatDay(day, 'ddd D MMMM')}`}
           onPress={() => showDay(day)}
           style={[
             styles.date,
@@ -47,7 +46,8 @@ export const DayRow = ({day, pieces, person, within}) => {
         <VisitChips
           pieces={pieces}
           most={8}
-          across={2}
+          across={person ? 1 : 2}
+          whole={Boolean(person)}
           named={!person}
           onMore={() => showDay(day)}
         />

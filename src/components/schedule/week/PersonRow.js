@@ -11,9 +11,13 @@ import {PersonHeading} from '../PersonHeading';
 import {VisitChips} from './VisitChips';
 import {WeekCell} from './WeekCell';
 
-export const NAME_WIDTH = 72;
+const NAME_WIDTH = {stacked: 72, beside: 112};
 
-export const PersonRow = ({person, week, within}) => {
+// With room, a name sits beside its avatar, which makes a free person's row half as tall.
+export const nameWidthIn = width =>
+  width < 720 ? NAME_WIDTH.stacked : NAME_WIDTH.beside;
+
+export const PersonRow = ({person, week, nameWidth, within}) => {
   const {zone, showDay, showPerson} = useBoard();
   const borderColor = useLook().colors.border;
   const days = [...week].map(([day, all]) => ({
@@ -23,7 +27,7 @@ export const PersonRow = ({person, week, within}) => {
   const area = useDropZone({
     within,
     locate: (point, {piece}) => ({
-      day: startDayFor(piece, partAt(days, point, NAME_WIDTH).day, zone),
+      day: startDayFor(piece, partAt(days, point, nameWidth).day, zone),
       assigneeId: person.id,
     }),
   });
@@ -34,7 +38,9 @@ export const PersonRow = ({person, week, within}) => {
         button={Grip}
         person={person}
         booked={hoursOf(days.flatMap(({pieces}) => pieces))}
-        style={styles.name}
+        style={
+          nameWidth === NAME_WIDTH.stacked ? styles.stacked : styles.beside
+        }
       />
       {days.map(({day, pieces}, index) => (
         <WeekCell key={index} day={day} person={person} style={styles.cell}>
@@ -54,8 +60,9 @@ export const PersonRow = ({person, week, within}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', borderBottomWidth: 1},
-  name: {
-    width: NAME_WIDTH,
+  beside: {width: NAME_WIDTH.beside, padding: 6, alignItems: 'flex-start'},
+  stacked: {
+    width: NAME_WIDTH.stacked,
     padding: 8,
     flexDirection: 'column',
     alignItems: 'flex-start',

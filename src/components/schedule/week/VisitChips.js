@@ -4,42 +4,42 @@ import {Icon, Row, Text} from '~components/kit';
 import {dayText, shortTimeText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
 import {Grip} from '../drag/Grip';
-import {VisitTile} from '../VisitTile';
+import {useVisitTile} from '../useVisitTile';
 
-const VisitChip = ({piece, named, lines}) => (
-  <VisitTile piece={piece} style={styles.chip}>
-    {({job, person: {colors, initials}, look, mark, icon}) => (
-      <>
-        <PlainText numberOfLines={lines} style={look.title}>
-          {job.title}
+// `named` adds the person's initials, and `whole` the end and the address.
+const VisitChip = ({piece, named, whole}) => {
+  const {job, person, look, change, times, icon, grip} = useVisitTile(piece);
+  const facts = [
+    whole ? times : shortTimeText(piece),
+    named && person.initials,
+    change,
+    whole && job.address,
+  ].filter(Boolean);
+  return (
+    <Grip {...grip([job.title, ...facts], styles.chip)}>
+      <PlainText numberOfLines={named || whole ? 1 : 2} style={look.title}>
+        {job.title}
+      </PlainText>
+      <Row gap={2}>
+        <PlainText numberOfLines={1} style={[look.facts, styles.when]}>
+          {facts.join(' · ')}
         </PlainText>
-        <Row gap={2}>
-          <PlainText numberOfLines={1} style={[look.facts, styles.when]}>
-            {[
-              shortTimeText(piece),
-              named && initials,
-              mark !== 'Overlaps' && mark,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-          </PlainText>
-          {icon && <Icon icon={icon} size={12} color={colors.text} />}
-        </Row>
-      </>
-    )}
-  </VisitTile>
-);
+        {icon && <Icon icon={icon} size={12} color={person.colors.text} />}
+      </Row>
+    </Grip>
+  );
+};
 
-export const VisitChips = ({pieces, most, across = 1, named, onMore}) => {
+export const VisitChips = ({pieces, most, across = 1, onMore, ...chip}) => {
   const backgroundColor = useLook().colors.tile;
   const shown = pieces.length > most ? pieces.slice(0, most - 1) : pieces;
   const rest = pieces.length - shown.length;
   const place = [styles.place, {width: `${100 / across}%`}];
   return (
     <View pointerEvents="box-none" style={styles.chips}>
-      {shown.map(piece => (
-        <View key={piece.visit.id} style={place}>
-          <VisitChip piece={piece} named={named} lines={across > 1 ? 1 : 2} />
+      {shown.map((piece, index) => (
+        <View key={index} style={place}>
+          <VisitChip piece={piece} {...chip} />
         </View>
       ))}
       {rest > 0 && (

@@ -1,0 +1,104 @@
+// The page around the schedule. Its subtitle and actions read the context, so the header is drawn once.
+import {createContext, useContext} from 'react';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import styled from 'styled-components/native';
+import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
+import {useBoard} from '~components/schedule/boardContext';
+import {steadyButton, steadyFrame} from '~components/schedule/useSteady';
+import {dayText, weekText} from '~domain/schedule/wording';
+import {paint} from '~theme';
+import {countOf} from '~utils/countOf';
+
+const HeaderContext = createContext(null);
+const SteadyPage = steadyFrame(Page);
+const Action = steadyButton(HeaderButton);
+
+const NamedAction = steadyButton(({icon, label, onPress}) => (
+  <Outlined onPress={onPress}>
+    <Icon icon={icon} size={18} color="onHeader" />
+    <Text
+      variant="label"
+      color="onHeader"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={SHRINKING}>
+      {label}
+    </Text>
+  </Outlined>
+));
+
+const Subtitle = () => {
+  const {view, day, today, monday, week, chosenPerson} =
+    useContext(HeaderContext).shown;
+  const count = view === 'day' && countOf(week.get(day).length, 'visit');
+  return [
+    view === 'week' ? weekText(monday, today) : dayText(day, today),
+    chosenPerson?.shortName ?? count,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
+
+// A phone keeps the filter and Move this day in a menu.
+const Actions = () => {
+  const {shown, roomy, onSheet, onBook} = useContext(HeaderContext);
+  const {editable} = useBoard();
+  return (
+    <>
+      {roomy && shown.filters && (
+        <NamedAction
+          icon={Users}
+          label={shown.chosenPerson?.shortName ?? 'Everyone'}
+          onPress={() => onSheet('person')}
+        />
+      )}
+      {roomy && editable && shown.view !== 'week' && (
+        <NamedAction
+          icon={CloudRain}
+          label="Move this day"
+          onPress={() => onSheet('move')}
+        />
+      )}
+      {!roomy && (editable || shown.filters) && (
+        <Action
+          icon={Ellipsis}
+          label="Schedule options"
+          onPress={() => onSheet('options')}
+        />
+      )}
+      {editable && (
+        <Action main icon={Plus} label="Book a visit" onPress={onBook} />
+      )}
+    </>
+  );
+};
+
+const HEADER = {
+  title: 'Schedule',
+  subtitle: <Subtitle />,
+  actions: <Actions />,
+};
+
+export const ScheduleFrame = ({children, ...header}) => (
+  <HeaderContext value={header}>
+    <SteadyPage {...HEADER} scroll={false} maxWidth={null}>
+      {children}
+    </SteadyPage>
+  </HeaderContext>
+);
+
+const SHRINKING = {flexShrink: 1};
+
+const Outlined = styled(Touch)`
+  min-height: 44px;
+  max-width: 190px;
+  padding: 0 14px;
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  border: 1px solid ${paint('headerOutline')};
+  border-radius: 22px;
+`;
