@@ -32,6 +32,14 @@ test("a clock left running ends at its visit's end, and a wrong clock-in is put 
   });
   const page = await rig.openAs(sam);
   await see(page, '1 shift over 16 hours');
+  await see(card(page, 'Your visit'), 'Drain');
+  await button(page, 'Clock in on this job').tap();
+  await answer(page, 'Clock out and switch');
+  await see(page, 'Clocked in · Drain');
+  await see(page, /This week 3 h 3\d min/);
+  await button(page, 'Undo').tap();
+
+  await see(page, 'Left running?');
   await button(page, 'Clock out').tap();
   await see(page.getByRole('dialog'), 'When did you finish?');
   assert.equal(await input(page, 'Time finished').inputValue(), '16:30');

@@ -22,7 +22,7 @@ import {
   instantOf,
   refuseImpossible,
 } from './timeEntryForm';
-import {CLOCK_QUESTION, useClocking} from './useClocking';
+import {CLOCK_QUESTION, SWITCH, useClocking} from './useClocking';
 import {GENERAL_TIME} from './wording';
 
 const JobQuestion = ({onClose}) => {
@@ -66,8 +66,9 @@ const JobQuestion = ({onClose}) => {
   );
 };
 
-const FinishQuestion = ({onClose}) => {
-  const {running, runningName, forgotten, finish} = useClocking();
+// `next` is the work to clock in on afterwards, if any.
+const FinishQuestion = ({next, onClose}) => {
+  const {running, runningName, forgotten, finish, switchTo} = useClocking();
   const {timeZone} = useBusiness();
   const {now} = useDevice();
   const gone = !forgotten;
@@ -82,26 +83,32 @@ const FinishQuestion = ({onClose}) => {
     return null;
   }
   const {startAt} = running;
+  const stop = endAt => (next ? switchTo(next.jobId, endAt) : finish(endAt));
   return (
     <FormSheet
       title="When did you finish?"
       subtitle={`${runningName}, since ${dayText(dayOf(startAt, timeZone))}, ${startText(startAt, timeZone)}`}
       initialValues={endValues(forgotten.endAt, timeZone)}
       schema={finishSchema}
-      submitLabel="Clock out"
+      submitLabel={next ? SWITCH : 'Clock out'}
       onClose={onClose}
       onSubmit={({endDay, endTime}) => {
         const endAt = instantOf(endDay, endTime, timeZone, forgotten.endAt);
         refuseImpossible({startAt, endAt}, now());
-        return finish(endAt);
+        return stop(endAt);
       }}>
       <Text color="muted">
         {forgotten.byVisit
           ? 'Your visit was due to end at this time. Change it if you worked longer.'
           : 'This is 8 hours after you clocked in. Change it to when you stopped.'}
+        {!!next && ` Your clock then starts on ${next.name}.`}
       </Text>
       <DayAndTime side="end" />
-      <Button variant="link" label="I finished just now" onPress={finish} />
+      <Button
+        variant="link"
+        label="I finished just now"
+        onPress={() => stop(now())}
+      />
     </FormSheet>
   );
 };
@@ -114,6 +121,8 @@ export const ClockQuestions = () => {
     const listening = DeviceEventEmitter.addListener(CLOCK_QUESTION, setAsked);
     return () => listening.remove();
   }, []);
-  const Question = QUESTIONS[asked];
-  return Question ? <Question onClose={() => setAsked(null)} /> : null;
+  const Question = QUESTIONS[asked?.question];
+  return Question ? (
+    <Question {...asked.props} onClose={() => setAsked(null)} />
+  ) : null;
 };

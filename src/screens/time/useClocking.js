@@ -14,12 +14,13 @@ import {workName} from './wording';
 
 // ClockQuestions draws these, so that a toast can ask one after its screen has gone.
 export const CLOCK_QUESTION = 'clockQuestion';
-const ask = question => DeviceEventEmitter.emit(CLOCK_QUESTION, question);
+const ask = (question, props) =>
+  DeviceEventEmitter.emit(CLOCK_QUESTION, {question, props});
 
 // This soon after clocking in, choosing another job can only be a correction.
 const CORRECTING_MINUTES = 5;
 
-const SWITCH = 'Clock out and switch';
+export const SWITCH = 'Clock out and switch';
 
 // So that a cost can be checked, to the cent, against the length that is shown.
 const toWholeSecond = instant => `${instant.slice(0, 19)}.000Z`;
@@ -66,8 +67,8 @@ export const useClocking = () => {
     });
   };
 
-  const finish = async (endAt = now()) => {
-    const step = stopAt(endAt);
+  const finish = async endAt => {
+    const step = stopAt(toWholeSecond(endAt));
     await save(step);
     const minutes = minutesOf({...running, ...step.body});
     showToast(`Clocked out after ${durationText(minutes)}`, {
@@ -78,23 +79,28 @@ export const useClocking = () => {
     });
   };
 
-  const clockOut = () => (forgotten ? ask('finish') : finish());
+  const clockOut = () => (forgotten ? ask('finish') : finish(now()));
 
-  const switchTo = jobId => {
+  // A forgotten clock ends when its person says, and the new one starts now.
+  const switchTo = (jobId, endAt) => {
     const at = now();
-    return forgotten ? clockOut() : start(jobId, at, stopAt(at));
+    return forgotten && !endAt
+      ? ask('finish', {next: {jobId, name: workName(jobId, jobs)}})
+      : start(jobId, at, stopAt(endAt < at ? endAt : at));
   };
 
   const clockIn = async (jobId = current?.job.id ?? null) => {
     if (!running) {
       return start(jobId, now());
     }
-    const agreed = await confirmAction({
-      tone: 'warning',
-      title: 'You are already clocked in',
-      message: `Clock out of ${workName(running.jobId, jobs)} before you clock in on ${workName(jobId, jobs)}.`,
-      action: forgotten ? 'Clock out' : SWITCH,
-    });
+    const agreed =
+      forgotten ||
+      (await confirmAction({
+        tone: 'warning',
+        title: 'You are already clocked in',
+        message: `Clock out of ${workName(running.jobId, jobs)} before you clock in on ${workName(jobId, jobs)}.`,
+        action: SWITCH,
+      }));
     return agreed && switchTo(jobId);
   };
 
@@ -133,6 +139,7 @@ export const useClocking = () => {
     clockIn,
     clockOut,
     finish,
+    switchTo,
     changeJob,
     chooseJob,
   };

@@ -31,7 +31,9 @@ export const useMyStop = () => {
       .sort(byStart);
     return visit && {visit, job: jobs.get(visit.jobId)};
   };
+  // Today's photos must not go to the job of a clock that was left running.
   const stop =
+    (clocking.forgotten && clocking.current) ??
     clockedStop() ??
     clocking.current ??
     ahead[0] ??
