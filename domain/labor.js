@@ -1,7 +1,6 @@
 // Labor rates over time, what time costs, and shifts that need a second look.
-import Big from 'big.js';
 import {dayOf, HOUR_MS, msBetween} from './calendar.js';
-import {toAmount} from './money.js';
+import {shareOf} from './financials/shares.js';
 import {fieldRefusal} from './refusals.js';
 
 export const LONG_SHIFT_HOURS = 16;
@@ -27,8 +26,7 @@ export const withLaborRate = (laborRates, from, rate) => [
   {from, rate},
 ];
 
-export const costOfTime = (ms, rate) =>
-  toAmount(Big(rate).times(ms).div(HOUR_MS));
+export const costOfTime = (ms, rate) => shareOf(rate, ms, HOUR_MS);
 
 // The part of a closed entry that lies in a span, or null. `end` is exclusive.
 export const partWithin = ({startAt, endAt}, {start, end}) => {

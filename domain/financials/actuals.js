@@ -1,10 +1,10 @@
 // What a period brought in and cost: its payments, expenses and labor.
-import Big from 'big.js';
 import {dayOf, spanOfDays} from '../calendar.js';
 import {costOfTime, partWithin} from '../labor.js';
-import {isPositive, subtract, sumField, toAmount} from '../money.js';
+import {isPositive, subtract, sumField} from '../money.js';
 import {isWithin} from './periods.js';
 import {groupedBy} from './rows.js';
+import {shareOf} from './shares.js';
 
 // For payments, which are the revenue, and for expenses.
 export const datedRows = (records, period) =>
@@ -17,10 +17,11 @@ export const datedRows = (records, period) =>
       amount: record.amount,
     }));
 
-// Closed entries, each cut at the period's edges and then rounded to the cent.
-export const laborRows = (timeEntries, {from, to}, zone) => {
+// Gives `entry => row`, or `[]` for an entry that is running or outside the period.
+// An entry is cut at the period's edges and then rounded to the cent.
+export const laborRowIn = ({from, to}, zone) => {
   const span = spanOfDays(from, to, zone);
-  return timeEntries.flatMap(record => {
+  return record => {
     const part = record.endAt && partWithin(record, span);
     return part
       ? {
@@ -31,11 +32,11 @@ export const laborRows = (timeEntries, {from, to}, zone) => {
           amount: costOfTime(part.ms, record.laborRate),
         }
       : [];
-  });
+  };
 };
 
 const taxInPayments = ({tax, total}, payments) =>
-  toAmount(Big(sumField(payments, 'amount')).times(tax).div(total));
+  shareOf(tax, sumField(payments, 'amount'), total);
 
 // The tax in all that was paid by the period's end, less that in what was paid
 // before it. However an invoice is paid, its parts then sum to its tax.

@@ -4,7 +4,7 @@
 // with plain arrays that may hold more than the period needs.
 import {addDays, daysBetween} from '../calendar.js';
 import {compareAmounts, subtract, sumAmounts, ZERO} from '../money.js';
-import {datedRows, laborRows, taxRows} from './actuals.js';
+import {datedRows, laborRowIn, taxRows} from './actuals.js';
 import {bookedRows, notYetInvoicedRows, unpaidRows} from './forward.js';
 import {heldWithin} from './periods.js';
 import {groupedBy, totalOf} from './rows.js';
@@ -20,7 +20,9 @@ const eachValue = (values, change) =>
 const termRowsOf = (records, period, now) => ({
   revenue: datedRows(records.payments, period),
   expenses: datedRows(records.expenses, period),
-  labor: laborRows(records.timeEntries, period, records.business.timeZone),
+  labor: records.timeEntries.flatMap(
+    laborRowIn(period, records.business.timeZone),
+  ),
   unpaid: unpaidRows(records.invoices),
   ...bookedRows(records, now),
 });

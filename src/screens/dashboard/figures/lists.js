@@ -5,7 +5,7 @@
 //   noun           what a row is
 //   family, chip   lists of one family are chips of each other
 //   needs          the ability that shows it, where that is not `reports`
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   jobsLeftOpen,
   jobsToInvoice,
@@ -14,7 +14,7 @@ import {
   missedVisits,
   waitingJobs,
 } from '~domain/attention';
-import {datedRows, laborRows, taxRows} from '~domain/financials/actuals';
+import {datedRows, laborRowIn, taxRows} from '~domain/financials/actuals';
 import {
   AGE_BANDS,
   ageBandOf,
@@ -93,6 +93,11 @@ const booked = from(
       ),
     };
   },
+);
+
+// Anyone's tap of the clock changes the table. Only that entry is costed again.
+const keptLaborRows = lruMemoize((today, zone) =>
+  weakMapMemoize(laborRowIn(monthAround(today), zone)),
 );
 
 const dated = ({kind, ...list}, {chip, periodOf}) => ({
@@ -203,8 +208,10 @@ export const FIGURE_LISTS = {
     look: laborLook,
     select: summing(
       ['timeEntries', 'today', 'zone'],
-      ({timeEntries, today, zone}) =>
-        latestFirst(laborRows(timeEntries.all, monthAround(today), zone)),
+      ({timeEntries, today, zone}) => {
+        const rowOf = keptLaborRows(today, zone);
+        return latestFirst(timeEntries.all.flatMap(entry => rowOf(entry)));
+      },
     ),
   },
   quoted: {
