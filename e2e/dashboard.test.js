@@ -225,10 +225,18 @@ test('the office follows the day as it goes, and what has stalled', async () => 
     await goBack(page);
   }
 
+  const openReports = () => button(card(page, 'March so far'), 'Reports').tap();
+  // This page has no service worker, so the screen's code must arrive first.
+  await openReports();
+  await page.getByRole('img', {name: 'Line chart'}).waitFor();
+  await page.goBack();
   await page.context().setOffline(true);
   await button(page, 'Payment').tap();
   await button(page, 'Save payment').tap();
   await button(page, 'Revenue, $100.00 this month').waitFor();
+  await openReports();
+  await page.getByRole('group', {name: 'Revenue, $100.00'}).waitFor();
+  await page.goBack();
   await owner.post(`/invoices/${invoice.id}/void`);
   await page.context().setOffline(false);
   await see(card(page, 'Needs attention'), '1 change refused');

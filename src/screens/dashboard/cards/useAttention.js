@@ -6,6 +6,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
 import {useStuckCounts} from '~hooks/useSyncStatus';
+import {useUploads} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 import {abilityToSee, FIGURE_LISTS} from '../figures/lists';
 import {useFigureContext} from '../figures/useFigures';
@@ -67,6 +68,8 @@ const useStalledWork = () => {
 export const useAttention = () => {
   const {uploads} = useDevice();
   const {refused, failed} = useStuckCounts();
+  // Trying again does nothing for a file that has no job or amount yet.
+  const unfiled = useUploads().items.some(item => item.unfiled);
   return [
     refused > 0 && {
       key: 'refused',
@@ -79,10 +82,14 @@ export const useAttention = () => {
     failed > 0 && {
       key: 'failed',
       unsent: true,
-      title: `${countOf(failed, 'upload')} failed`,
+      title: unfiled
+        ? `${countOf(failed, 'file')} to sort out`
+        : `${countOf(failed, 'upload')} failed`,
       detail: 'Kept on this phone',
       opens: ['Uploads'],
-      fix: {label: 'Retry', run: uploads.retryAll},
+      fix: unfiled
+        ? {label: 'Fix', place: ['Uploads']}
+        : {label: 'Retry', run: uploads.retryAll},
     },
     ...useStalledWork(),
   ].filter(Boolean);
