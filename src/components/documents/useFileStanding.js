@@ -8,13 +8,19 @@ const PENDING = {label: 'Pending', tone: 'warning'};
 const FAILED = {label: 'Failed', tone: 'danger'};
 const UNSAVED = {label: 'Unsaved', tone: 'danger'};
 
-const ownStanding = ({failure, unfinished, progress, awaitsWifi, snag}) => {
+const ownStanding = (
+  {failure, unfinished, progress, awaitsWifi, snag},
+  readOnly,
+) => {
   if (failure) {
     return {pill: unfinished ? UNSAVED : FAILED, phrase: failure};
   }
   if (progress !== undefined) {
     const label = `${Math.round(progress * 100)}%`;
     return {pill: {label, tone: 'info'}, phrase: 'Uploading', progress};
+  }
+  if (readOnly) {
+    return {pill: PENDING, phrase: 'Waiting for a subscription'};
   }
   return {
     pill: PENDING,
@@ -28,9 +34,9 @@ export const useFileStanding = document => {
   const onDevice = useIsOnDevice(document);
   const isUnsent = useIsUnsent(document.id);
   const creator = useRecord('members', document.createdBy);
-  const {memberId} = useAccount();
+  const {memberId, readOnly} = useAccount();
   if (upload.queued) {
-    return ownStanding(upload);
+    return ownStanding(upload, readOnly);
   }
   if (document.kind === 'note') {
     return {pill: isUnsent ? PENDING : undefined};

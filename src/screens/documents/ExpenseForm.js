@@ -21,7 +21,7 @@ import {
   Touch,
   useForm,
 } from '~components/kit';
-import {retitled} from '~domain/files';
+import {isPicture, retitled} from '~domain/files';
 import {EXPENSE_CATEGORY_NAMES, expenseSchema} from '~domain/schemas/documents';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';
@@ -73,7 +73,11 @@ const AmountAndReceipt = ({expense, receipt, held}) => {
                 ? preview({id: held.id, ...held.file})
                 : navigation.navigate('Document', {id: receipt.id})
             }>
-            <Thumbnail document={shown} size={76} />
+            <Thumbnail
+              document={shown}
+              size={76}
+              words={!isPicture(shown) && 'Open'}
+            />
           </Touch>
         )}
       </Row>

@@ -79,6 +79,7 @@ export const UploadsPage = () => {
       title="Uploads"
       subtitle="Keep the app open until they finish"
       footer={
+        canChange('work') &&
         items.some(({unfiled}) => !unfiled) && (
           <Button label="Retry all" onPress={retryAll} />
         )

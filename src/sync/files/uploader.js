@@ -1,8 +1,9 @@
 // Sends the queued files, two at a time, each after the write that made its document.
 import {Refusal} from '~domain/refusals';
+import {isReadOnly} from '~domain/subscription';
 import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
 import {uploadsChanged} from '~redux/uploads';
-import {startLoop} from '../loop';
+import {backoffMs, startLoop} from '../loop';
 import {isRefusedForGood, troubleOf} from '../replay';
 import {nameOf} from './shelf';
 import {selectReadyUploads, selectUnsentUploads} from './uploadList';
@@ -12,10 +13,12 @@ const STALL_MS = 45000;
 const MOST_STALL_FACTOR = 6;
 // After this many tries an upload lets the others go first.
 const TRIES_A_TURN = 3;
+// Each try sends the whole file, so a lasting fault of the server is tried rarely.
+const LASTING_FAULT = {failures: 6, delayFactor: 20};
 
 export const startUploader = (device, {memberId, filesApi, signal}) => {
   const {store, commit, cache, tabs, files, shelf, pacing} = device;
-  const {stallMs = STALL_MS} = pacing ?? {};
+  const {stallMs = STALL_MS, delayFor = backoffMs} = pacing ?? {};
   // The way to stop each upload that is under way.
   const running = new Map();
   const tries = new Map();
@@ -37,6 +40,10 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
     const {id} = upload;
     if (!(await files.find(nameOf(upload.document)))) {
       throw new Refusal('not_found', 'The file is no longer on this phone.');
+    }
+    // The server would refuse it only after the bytes were spent.
+    if (isReadOnly(cache.get().tables.business.all[0], device.now())) {
+      throw new Refusal('read_only');
     }
     const factor = stalls.get(id) ?? 1;
     let watchdog;
@@ -115,6 +122,13 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
     return true;
   };
 
+  const laneDelay = failures => {
+    const {snags} = store.getState().transfers;
+    const lasts =
+      failures >= LASTING_FAULT.failures && ready().every(({id}) => snags[id]);
+    return delayFor(failures) * (lasts ? LASTING_FAULT.delayFactor : 1);
+  };
+
   const lanes = LANES.map(lane =>
     startLoop(
       async () =>
@@ -122,7 +136,7 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
         !!cache.get().generation &&
         tabs.lock(`upload lane ${lane}`, sendNext),
       signal,
-      pacing,
+      {delayFor: laneDelay},
     ),
   );
   signal.addEventListener('abort', () => running.forEach(each => each.abort()));
