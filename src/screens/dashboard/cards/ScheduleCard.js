@@ -1,7 +1,7 @@
 // The team's visits today, or tomorrow's once today is done.
 import {useNavigation} from '@react-navigation/native';
 import {Avatar, Button, Text, TitledCard} from '~components/kit';
-import {isOver} from '~domain/attendance';
+import {isOver, stopsToMake} from '~domain/attendance';
 import {addDays} from '~domain/calendar';
 import {useAccount} from '~hooks/useAccount';
 import {useToday} from '~hooks/useNow';
@@ -27,8 +27,8 @@ export const ScheduleCard = () => {
   const navigation = useNavigation();
   const {canChange} = useAccount();
   const people = usePeople();
-  const {today, tomorrow} = useStops();
-  const lookAhead = today.every(isOver) && tomorrow.length > 0;
+  const {today, tomorrow, now} = useStops();
+  const lookAhead = !stopsToMake(today, now).length && tomorrow.length > 0;
   const day = addDays(useToday(), Number(lookAhead));
   const stops = lookAhead ? tomorrow : today;
   const open = () => navigation.navigate('Schedule', {day});
