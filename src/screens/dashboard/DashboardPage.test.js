@@ -1,5 +1,6 @@
 import {Dimensions, RefreshControl} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Circle} from 'react-native-svg';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
@@ -11,6 +12,7 @@ import {DeviceProvider} from '~hooks/useDevice';
 import {LookProvider} from '~theme';
 import {columnsOf, inOrder} from './arrangement';
 import {OFFICE_CARDS} from './cardCatalogue';
+import {ProfitTrend} from './cards/ProfitTrend';
 import {DashboardPage} from './DashboardPage';
 import {FIGURE_LISTS} from './figures/lists';
 
@@ -108,6 +110,21 @@ describe('on a phone', () => {
   test('a running clock and its job come before the figures', async () => {
     await openDashboard();
     expect(screen.root).toHaveTextContent(/1:24:08.*Working now.*Open jobs/);
+  });
+
+  test("the trend runs from today's profit to the projection at the month's end", async () => {
+    await openDashboard();
+    const trend = screen.UNSAFE_getByType(ProfitTrend);
+    // Within the inset of 5, each of March's days is 10 wide.
+    act(() =>
+      trend.children[0].props.onLayout({nativeEvent: {layout: {width: 320}}}),
+    );
+    expect(
+      trend.findAllByType(Circle).map(({props}) => [props.cx, props.cy]),
+    ).toEqual([
+      [expect.closeTo(95), 59],
+      [315, 5],
+    ]);
   });
 
   test('at 200% text a large amount shrinks to its card', async () => {

@@ -5,7 +5,7 @@
 //   noun           what a row is
 //   family, chip   lists of one family are chips of each other
 //   needs          the ability that shows it, where that is not `reports`
-import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {
   jobsLeftOpen,
   jobsToInvoice,
@@ -23,8 +23,7 @@ import {
   unpaidRows,
 } from '~domain/financials/forward';
 import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
-import {withProjection} from '~domain/financials/report';
-import {byDay, totalOf} from '~domain/financials/rows';
+import {byDay} from '~domain/financials/rows';
 import {isOverdue} from '~domain/invoicing';
 import {
   isOpenJob,
@@ -47,26 +46,7 @@ import {
   unbilledJobLook,
   unbookedJobLook,
 } from './rowLooks';
-
-const LAST_ONLY = {memoize: lruMemoize, argsMemoize: lruMemoize};
-
-// `work` is given only the tables and times that `inputs` names, and runs again
-// only when one of them has changed.
-const from = (inputs, work) =>
-  createSelector(
-    inputs.map(name => (tables, context) => tables[name] ?? context[name]),
-    (...values) =>
-      work(Object.fromEntries(inputs.map((name, at) => [name, values[at]]))),
-    LAST_ONLY,
-  );
-
-const counting = (inputs, rowsOf) =>
-  from(inputs, given => ({rows: rowsOf(given)}));
-
-const withTotal = rows => ({rows, total: totalOf(rows)});
-
-const summing = (inputs, rowsOf) =>
-  from(inputs, given => withTotal(rowsOf(given)));
+import {counting, from, summing, withTotal} from './selectors';
 
 const latestFirst = rows => rows.sort(byDay).reverse();
 
@@ -273,26 +253,5 @@ export const FIGURE_LISTS = {
     select: counting(['timeEntries', 'now'], longShifts),
   },
 };
-
-const TERMS = [
-  'revenue',
-  'expenses',
-  'labor',
-  'unpaid',
-  'quoted',
-  'futureLabor',
-];
-
-// This month's six terms with their rows, and the profit and projected profit.
-export const selectProjection = createSelector(
-  TERMS.map(name => FIGURE_LISTS[name].select),
-  (...lists) => {
-    const each = field =>
-      Object.fromEntries(TERMS.map((name, at) => [name, lists[at][field]]));
-    const totals = each('total');
-    return {...totals, ...withProjection(totals), termRows: each('rows')};
-  },
-  LAST_ONLY,
-);
 
 export const abilityToSee = name => FIGURE_LISTS[name].needs ?? 'reports';

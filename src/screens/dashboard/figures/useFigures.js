@@ -3,7 +3,8 @@ import {useMemo} from 'react';
 import {useMoney} from '~hooks/useMoney';
 import {useNow, useToday} from '~hooks/useNow';
 import {useBusiness, useView} from '~hooks/useRecords';
-import {FIGURE_LISTS, selectProjection} from './lists';
+import {FIGURE_LISTS} from './lists';
+import {selectProjection} from './projection';
 
 // What the lists and their rows need besides the tables.
 export const useFigureContext = () => {
