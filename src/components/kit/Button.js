@@ -2,6 +2,7 @@
 import {useRef, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import styled from 'styled-components/native';
+import {steadyButton} from '~hooks/useSteady';
 import {useLook} from '~theme';
 import {showingFailure} from '~utils/notices';
 import {Touch} from './layout';
@@ -18,6 +19,9 @@ const VARIANTS = {
   headerPlain: {ink: 'onHeader'},
 };
 
+// A save on the device is over sooner, and a spinner would only flicker.
+const SPINNER_AFTER_MS = 150;
+
 const useButton = (variant, onPress) => {
   const {colors} = useLook();
   const {fill, ink, edge = fill} = VARIANTS[variant];
@@ -29,10 +33,11 @@ const useButton = (variant, onPress) => {
       const result = running.current ? null : onPress();
       if (result?.then) {
         running.current = true;
-        setWaiting(true);
+        const spinner = setTimeout(setWaiting, SPINNER_AFTER_MS, true);
         try {
           await result;
         } finally {
+          clearTimeout(spinner);
           running.current = false;
           setWaiting(false);
         }
@@ -53,59 +58,47 @@ const growing = grow => ({
   flexBasis: grow === true ? 'auto' : 0,
 });
 
-export const Button = ({
-  label,
-  variant = 'primary',
-  icon,
-  busy,
-  grow,
-  onPress,
-  style,
-  ...rest
-}) => {
-  const {press, waiting, surface, ink} = useButton(variant, onPress);
-  const working = Boolean(busy || waiting);
-  return (
-    <Box
-      label={label}
-      aria-busy={working}
-      onPress={working ? undefined : press}
-      style={[surface, grow && growing(grow), style]}
-      {...rest}>
-      {working ? (
-        <ActivityIndicator aria-hidden size={18} color={ink} />
-      ) : (
-        icon && <Icon icon={icon} size={18} color={ink} />
-      )}
-      <Caption
-        variant={variant === 'outline' ? 'medium' : 'strong'}
-        color={ink}
-        align="center">
-        {label}
-      </Caption>
-    </Box>
-  );
-};
+export const Button = steadyButton(
+  ({label, variant = 'primary', icon, busy, grow, onPress, style, ...rest}) => {
+    const {press, waiting, surface, ink} = useButton(variant, onPress);
+    const working = Boolean(busy || waiting);
+    return (
+      <Box
+        label={label}
+        aria-busy={working}
+        onPress={working ? undefined : press}
+        style={[surface, grow && growing(grow), style]}
+        {...rest}>
+        {working ? (
+          <ActivityIndicator aria-hidden size={18} color={ink} />
+        ) : (
+          icon && <Icon icon={icon} size={18} color={ink} />
+        )}
+        <Caption
+          variant={variant === 'outline' ? 'medium' : 'strong'}
+          color={ink}
+          align="center">
+          {label}
+        </Caption>
+      </Box>
+    );
+  },
+);
 
-export const IconButton = ({
-  icon,
-  variant = 'link',
-  color,
-  onPress,
-  style,
-  ...rest
-}) => {
-  const {press, surface, ink} = useButton(variant, onPress);
-  return (
-    <Square
-      $round={variant === 'header'}
-      onPress={press}
-      style={[surface, style]}
-      {...rest}>
-      <Icon icon={icon} color={color ?? ink} />
-    </Square>
-  );
-};
+export const IconButton = steadyButton(
+  ({icon, variant = 'link', color, onPress, style, ...rest}) => {
+    const {press, surface, ink} = useButton(variant, onPress);
+    return (
+      <Square
+        $round={variant === 'header'}
+        onPress={press}
+        style={[surface, style]}
+        {...rest}>
+        <Icon icon={icon} color={color ?? ink} />
+      </Square>
+    );
+  },
+);
 
 export const HeaderButton = ({main, ...rest}) => (
   <IconButton variant={main ? 'main' : 'header'} {...rest} />

@@ -1,4 +1,5 @@
 // The header's cloud, and the banners for a read-only business and for no signal.
+import {memo} from 'react';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -24,7 +25,7 @@ const CLOUDS = {
   },
 };
 
-export const SyncCloud = () => {
+export const SyncCloud = memo(() => {
   const navigation = useNavigation();
   const {name} = useRoute();
   const {stage} = useAccount();
@@ -38,7 +39,7 @@ export const SyncCloud = () => {
       />
     )
   );
-};
+});
 
 // Why nothing can be changed, with the way out for the one person who has it.
 export const useReadOnlyNotice = () => {
@@ -56,7 +57,7 @@ export const useReadOnlyNotice = () => {
     : {message: `${reason} Ask ${owner?.name ?? 'the owner'} to subscribe.`};
 };
 
-export const StatusBanners = ({style}) => {
+export const StatusBanners = memo(({style}) => {
   const navigation = useNavigation();
   const {name} = useRoute();
   const {stage, readOnly, business, canChange} = useAccount();
@@ -107,7 +108,7 @@ export const StatusBanners = ({style}) => {
       )}
     </Banners>
   );
-};
+});
 
 const Banners = styled(Stack)`
   padding: 12px 16px 0;

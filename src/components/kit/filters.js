@@ -4,6 +4,7 @@ import {ScrollView} from 'react-native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
+import {steadyButton} from '~hooks/useSteady';
 import {paint, useLook} from '~theme';
 import {IconButton} from './Button';
 import {Row, Touch} from './layout';
@@ -12,33 +13,27 @@ import {Icon, Text} from './Text';
 const withCount = (label, count) =>
   count === undefined ? label : `${label} ${count}`;
 
-export const Chip = ({
-  label,
-  count,
-  selected,
-  tone = 'neutral',
-  icon,
-  onPress,
-  ...rest
-}) => {
-  const {colors, tones} = useLook();
-  const {tint, text} = selected
-    ? {tint: colors.primary, text: colors.onPrimary}
-    : tones[tone];
-  return (
-    <ChipTarget
-      label={withCount(label, count)}
-      onPress={() => onPress()}
-      {...rest}>
-      <ChipFace style={{backgroundColor: tint}}>
-        {icon && <Icon icon={icon} size={16} color={text} />}
-        <Text variant="label" color={text}>
-          {withCount(label, count)}
-        </Text>
-      </ChipFace>
-    </ChipTarget>
-  );
-};
+export const Chip = steadyButton(
+  ({label, count, selected, tone = 'neutral', icon, onPress, ...rest}) => {
+    const {colors, tones} = useLook();
+    const {tint, text} = selected
+      ? {tint: colors.primary, text: colors.onPrimary}
+      : tones[tone];
+    return (
+      <ChipTarget
+        label={withCount(label, count)}
+        onPress={() => onPress()}
+        {...rest}>
+        <ChipFace style={{backgroundColor: tint}}>
+          {icon && <Icon icon={icon} size={16} color={text} />}
+          <Text variant="label" color={text}>
+            {withCount(label, count)}
+          </Text>
+        </ChipFace>
+      </ChipTarget>
+    );
+  },
+);
 
 // Keeps the chosen one of a sideways row in view.
 const useChosenInView = value => {

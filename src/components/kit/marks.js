@@ -1,10 +1,11 @@
 // Small things that label a row or a card: pills, icon tiles, avatars and progress.
+import {memo} from 'react';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import styled from 'styled-components/native';
 import {paint, personColors, useLook} from '~theme';
 import {Icon, Text} from './Text';
 
-export const Pill = ({label, tone = 'neutral', icon, style}) => {
+export const Pill = memo(({label, tone = 'neutral', icon, style}) => {
   const {tint, text} = useLook().tones[tone];
   return (
     <Capsule style={[{backgroundColor: tint}, style]}>
@@ -14,13 +15,13 @@ export const Pill = ({label, tone = 'neutral', icon, style}) => {
       </Text>
     </Capsule>
   );
-};
+});
 
 export const UnsentPill = () => (
   <Pill label="Unsent" tone="warning" icon={CloudUpload} />
 );
 
-export const IconTile = ({icon, tone, size = 44, round}) => {
+export const IconTile = memo(({icon, tone, size = 44, round}) => {
   const {tones, colors} = useLook();
   const {tint, text} = tones[tone] ?? {tint: colors.tile, text: colors.text};
   return (
@@ -38,7 +39,7 @@ export const IconTile = ({icon, tone, size = 44, round}) => {
       />
     </Centred>
   );
-};
+});
 
 export const initialsOf = name => {
   const letters = (name ?? '')
@@ -48,7 +49,7 @@ export const initialsOf = name => {
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 };
 
-export const Avatar = ({name, colorKey = name, size = 32}) => {
+export const Avatar = memo(({name, colorKey = name, size = 32}) => {
   const {solid} = personColors(useLook(), colorKey);
   return (
     <Centred
@@ -68,7 +69,7 @@ export const Avatar = ({name, colorKey = name, size = 32}) => {
       </Text>
     </Centred>
   );
-};
+});
 
 export const ProgressBar = ({value, label, color = 'primary', height = 4}) => {
   const {colors} = useLook();

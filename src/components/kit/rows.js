@@ -1,4 +1,5 @@
 // Lines inside a card, a list or a sheet.
+import {memo} from 'react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import {showingFailure} from '~utils/notices';
@@ -7,7 +8,7 @@ import {IconTile} from './marks';
 import {Icon, Text} from './Text';
 
 // Draws nothing without text, so that an optional fact needs no condition.
-export const Fact = ({icon, color = 'muted', lines, children}) =>
+export const Fact = memo(({icon, color = 'muted', lines, children}) =>
   children ? (
     <Row align="flex-start">
       <FactIcon>
@@ -17,9 +18,10 @@ export const Fact = ({icon, color = 'muted', lines, children}) =>
         {children}
       </Text>
     </Row>
-  ) : null;
+  ) : null,
+);
 
-export const ValueLine = ({label, value, strong, color}) => (
+export const ValueLine = memo(({label, value, strong, color}) => (
   <Row spread wrap>
     <Shrinking
       variant={strong ? 'subheading' : 'body'}
@@ -33,7 +35,7 @@ export const ValueLine = ({label, value, strong, color}) => (
       {value}
     </Shrinking>
   </Row>
-);
+));
 
 export const ListRow = ({
   title,

@@ -15,7 +15,7 @@ import {GUTTER} from './grid/geometry';
 import {TimeGrid} from './grid/TimeGrid';
 import {GridHint} from './GridHint';
 import {PersonHeading} from './PersonHeading';
-import {steadyButton, useSteady} from './useSteady';
+import {steadyButton, useSteady} from '~hooks/useSteady';
 
 const COLUMN = {narrowest: 96, usual: 124};
 

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar, Text, Touch} from '~components/kit';
 import {hoursText} from '~domain/schedule/wording';
 import {useBoard} from './boardContext';
-import {steadyFrame} from './useSteady';
+import {steadyFrame} from '~hooks/useSteady';
 
 const Person = steadyFrame(
   ({person, narrow, button = Touch, style, children}) => {

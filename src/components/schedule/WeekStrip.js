@@ -8,7 +8,7 @@ import {useBoard} from './boardContext';
 import {DayButton} from './DayButton';
 import {partAt, useDropZone} from './drag/dragContext';
 import {DragSurface} from './drag/DragSurface';
-import {steadyButton} from './useSteady';
+import {steadyButton} from '~hooks/useSteady';
 
 const MonthButton = steadyButton(({month, onPress}) => (
   <Touch

@@ -1,5 +1,5 @@
 // The chosen view, with the tray beside or under it.
-import {useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DayView} from '~components/schedule/DayView';
 import {ListView} from '~components/schedule/ListView';
@@ -29,9 +29,17 @@ const Calendar = ({
 
 export const ScheduleBody = ({shown, tray, onChoose}) => {
   const [width, setWidth] = useState(0);
+  const calendar = useRef(null);
+  // Sooner than onLayout, which a browser holds back until the tab shows.
+  useLayoutEffect(() => {
+    calendar.current.measure((_x, _y, across) =>
+      setWidth(known => known || across),
+    );
+  }, []);
   return (
     <View style={[styles.body, tray.beside && styles.across]}>
       <View
+        ref={calendar}
         testID="calendar"
         style={styles.calendar}
         onLayout={({nativeEvent}) =>

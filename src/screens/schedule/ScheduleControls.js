@@ -5,14 +5,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Chip, IconButton} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
-import {steadyButton} from '~components/schedule/useSteady';
 import {ViewSwitch} from '~components/schedule/ViewSwitch';
 import {WeekStrip} from '~components/schedule/WeekStrip';
 import {formatDay} from '~domain/calendar';
 import {useLayout} from '~hooks/useLayout';
 
-const Control = steadyButton(Chip);
-const Arrow = steadyButton(IconButton);
 
 export const ScheduleControls = ({shown, tray, onSheet}) => {
   const {view, day, today} = shown;
@@ -40,22 +37,22 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
       <ViewSwitch view={view} onChange={shown.setView} />
 
       {roomy && (
-        <Arrow
+        <IconButton
           icon={ChevronLeft}
           label={`Previous ${period}`}
           onPress={() => shown.turn(-1)}
         />
       )}
-      <Control label="Today" onPress={() => shown.setDay(today)} />
+      <Chip label="Today" onPress={() => shown.setDay(today)} />
       {roomy && (
-        <Arrow
+        <IconButton
           icon={ChevronRight}
           label={`Next ${period}`}
           onPress={() => shown.turn(1)}
         />
       )}
       {!strip && (
-        <Control
+        <Chip
           icon={Calendar}
           label={formatDay(day, 'MMMM')}
           aria-label={`Choose a date, ${formatDay(day, 'MMMM')}`}
@@ -64,7 +61,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
       )}
       <View style={styles.spare}>{inOneLine && strip}</View>
       {editable && (
-        <Control
+        <Chip
           label="To book"
           count={tray.count || undefined}
           tone={tray.count ? 'warning' : 'neutral'}

@@ -7,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import styled from 'styled-components/native';
 import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
-import {steadyButton, steadyFrame} from '~components/schedule/useSteady';
+import {steadyButton, steadyFrame} from '~hooks/useSteady';
 import {dayText, weekText} from '~domain/schedule/wording';
 import {paint} from '~theme';
 import {countOf} from '~utils/countOf';

@@ -10,7 +10,7 @@ import {DragOverlay} from '~components/schedule/drag/DragOverlay';
 import {LISTED_DAYS} from '~components/schedule/ListView';
 import {OlderVisits} from '~components/schedule/OlderVisits';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
-import {useSteady} from '~components/schedule/useSteady';
+import {useSteady} from '~hooks/useSteady';
 import {useVisitMenu} from '~components/schedule/VisitMenu';
 import {addDays} from '~domain/calendar';
 import {recentSince} from '~domain/workingSet';

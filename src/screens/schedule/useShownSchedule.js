@@ -1,7 +1,7 @@
 // What the schedule is showing: which view, day and people, and their visits.
 import {useEffect, useMemo, useState} from 'react';
 import {DAY} from '~components/schedule/form/visitValues';
-import {useSteady} from '~components/schedule/useSteady';
+import {useSteady} from '~hooks/useSteady';
 import {addDays, startOfWeek} from '~domain/calendar';
 import {piecesByDay, piecesOf} from '~domain/schedule/days';
 import {useAccount} from '~hooks/useAccount';

@@ -9,7 +9,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import {claimTouches} from '~native/dragTouches';
-import {steadyFrame, useSteady} from '../useSteady';
+import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {useDrag} from './dragContext';
 import {dragGestures, swipeGesture} from './gestures';
 

@@ -7,7 +7,7 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import {useSteady} from '../useSteady';
+import {useSteady} from '~hooks/useSteady';
 import {createDrag} from './createDrag';
 
 const DragContext = createContext(null);

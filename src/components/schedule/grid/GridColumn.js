@@ -8,7 +8,7 @@ import {useTable} from '~hooks/useRecords';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
-import {useSteady} from '../useSteady';
+import {useSteady} from '~hooks/useSteady';
 import {frameOf} from './geometry';
 import {VisitBlock} from './VisitBlock';
 

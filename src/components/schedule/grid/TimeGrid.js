@@ -12,7 +12,7 @@ import {partAt, useDropZone} from '../drag/dragContext';
 import {DragSurface} from '../drag/DragSurface';
 import {useEdgeScroll} from '../drag/useEdgeScroll';
 import {useRest} from '../drag/useRest';
-import {steadyFrame, useSteady} from '../useSteady';
+import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {GUTTER, openingMinute, useMinuteHeight} from './geometry';
 import {GridColumn} from './GridColumn';
 import {Landing} from './Landing';

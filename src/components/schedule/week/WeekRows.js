@@ -6,7 +6,7 @@ import {useBoard} from '../boardContext';
 import {useDropZone} from '../drag/dragContext';
 import {DragSurface} from '../drag/DragSurface';
 import {useEdgeScroll} from '../drag/useEdgeScroll';
-import {useSteady} from '../useSteady';
+import {useSteady} from '~hooks/useSteady';
 
 // `opensOn` is the day whose row is scrolled to.
 export const WeekRows = ({rows, opensOn, renderRow, onSwipe}) => {
