@@ -1,4 +1,5 @@
 // A device's first load, a page at a time. `place` is `[part, last id sent]`.
+import {sql} from 'kysely';
 import {OPEN_JOB_STATUSES} from '../../domain/jobStatus.js';
 import {isOffice, mayRead} from '../../domain/permissions.js';
 import {DATING_FIELDS, recentSince} from '../../domain/workingSet.js';
@@ -10,20 +11,21 @@ const JOBS_A_PAGE = 250;
 const ROWS_A_PAGE = 2500;
 
 // Each part adds a page to the parcel, and gives the last id if there is more.
-const rowsPart =
-  (kind, narrow = query => query) =>
-  async (parcel, afterId) => {
-    const {db, member} = parcel;
-    if (!mayRead(member, kind)) {
-      return null;
-    }
-    const query = narrow(selectVisible(db, member, kind), parcel)
-      .where('id', '>', afterId)
-      .orderBy('id')
-      .limit(ROWS_A_PAGE);
-    const records = parcel.add(kind, await fetchRecords(kind, query));
-    return records.length === ROWS_A_PAGE ? records.at(-1).id : null;
-  };
+const rowsPart = (kind, narrow) => async (parcel, afterId) => {
+  const {db, member} = parcel;
+  if (!mayRead(member, kind)) {
+    return null;
+  }
+  // As an expression, so that the database narrows by an index rather than walk every id.
+  const id = narrow ? sql`id || ''` : 'id';
+  const query = selectVisible(db, member, kind)
+    .$if(!!narrow, all => narrow(all, parcel))
+    .where(id, '>', afterId)
+    .orderBy(id)
+    .limit(ROWS_A_PAGE);
+  const records = parcel.add(kind, await fetchRecords(kind, query));
+  return records.length === ROWS_A_PAGE ? records.at(-1).id : null;
+};
 
 const withNoJob = query => query.where('jobId', 'is', null);
 
@@ -32,9 +34,10 @@ const looseAndRecent =
   kind =>
   (query, {member, now}) => {
     const dated = DATING_FIELDS[kind];
-    return (isOffice(member) ? withNoJob(query) : query).where(eb =>
-      eb(dated, '>=', recentSince(now)).or(dated, 'is', null),
-    );
+    return (isOffice(member) ? withNoJob(query) : query).where(eb => {
+      const recent = eb(dated, '>=', recentSince(now));
+      return kind === 'timeEntries' ? recent.or(dated, 'is', null) : recent;
+    });
   };
 
 const heldJobs = async (parcel, afterId) => {

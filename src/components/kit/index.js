@@ -39,7 +39,7 @@ export {NoticeOutlet} from './NoticeOutlet';
 export {Page, PlainPage} from './Page';
 export {PickerPanel} from './PickerPanel';
 export {Fact, ListRow, ValueLine} from './rows';
-export {ActionSheet, Overlay, Sheet} from './Sheet';
+export {ActionSheet, afterClosing, Overlay, Sheet} from './Sheet';
 export {
   Banner,
   BlankState,

@@ -10,7 +10,6 @@ import {WeekStrip} from '~components/schedule/WeekStrip';
 import {formatDay} from '~domain/calendar';
 import {useLayout} from '~hooks/useLayout';
 
-
 export const ScheduleControls = ({shown, tray, onSheet}) => {
   const {view, day, today} = shown;
   const {editable} = useBoard();
