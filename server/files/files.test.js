@@ -227,6 +227,19 @@ test('deleting a document or its job removes the bytes', async () => {
   assert.deepEqual(filesOf(second), []);
 });
 
+test('bytes that outlived their delete go at the next start', async () => {
+  const document = await newDocument(owner, {jobId: job.id}, picture);
+  const {storageKey} = await owner.get(`/documents/${document.id}`);
+  const obstacle = path.join(site.dataDir, 'files', `${storageKey}.thumb`);
+  fs.mkdirSync(obstacle);
+  await owner.delete(`/documents/${document.id}`);
+  fs.rmdirSync(obstacle);
+  assert.equal(filesOf(document).length, 1);
+  await site.halt();
+  await site.resume();
+  assert.deepEqual(filesOf(document), []);
+});
+
 test('a receipt follows its expense to another job, and outlives the first one', async () => {
   const {id: jobId} = await newJob(owner);
   const receipt = await newDocument(

@@ -3,7 +3,6 @@ import fs from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import contentDisposition from 'content-disposition';
 import {notFound} from '../../domain/books.js';
-import {HOUR_MS} from '../../domain/calendar.js';
 import {fileNameOf, isPicture} from '../../domain/files.js';
 import {LIMITS} from '../../domain/limits.js';
 import {attachFile, demandUploader} from '../../domain/operations/documents.js';
@@ -20,7 +19,6 @@ import {
   moveIntoStore,
   pathOf,
   storageKeyOf,
-  sweepIncoming,
   withTemporaryFile,
 } from './store.js';
 import {needThumbnail} from './thumbnails.js';
@@ -104,12 +102,6 @@ export const fileRoutes = async (app, server) => {
     throwFileSizeLimit: false,
     limits: {fileSize: LIMITS.fileBytes, fieldSize: 1024, parts: 20},
   });
-
-  const sweep = () =>
-    sweepIncoming(server).catch(error => server.log.error(error.stack));
-  const sweeper = setInterval(sweep, HOUR_MS).unref();
-  app.addHook('onReady', sweep);
-  app.addHook('preClose', async () => clearInterval(sweeper));
 
   app.post(
     FILE_PATH,

@@ -51,12 +51,9 @@ export const moveIntoStore = async (server, file, key) => {
   await syncFolder(folder);
 };
 
-// The record has gone by now, so a failure is logged and the write stands.
 export const removeStored = async (server, storageKey) => {
-  for (const key of [storageKey, thumbnailKeyOf(storageKey)]) {
-    await fs
-      .rm(pathOf(server, key), {force: true})
-      .catch(error => server.log.error(`Removing ${key}: ${error.message}`));
+  for (const key of [thumbnailKeyOf(storageKey), storageKey]) {
+    await fs.rm(pathOf(server, key), {force: true});
   }
 };
 

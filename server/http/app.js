@@ -4,10 +4,10 @@ import Fastify from 'fastify';
 import {MINUTE_MS} from '../../domain/calendar.js';
 import {LIMITS} from '../../domain/limits.js';
 import {accountRoutes} from '../accounts/routes.js';
-import {sweepExpired} from '../accounts/sweeper.js';
 import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
 import {fileRoutes} from '../files/routes.js';
+import {keepHouse} from '../housekeeping.js';
 import {invoiceRoutes} from '../invoices/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
@@ -25,7 +25,6 @@ import {siteRoutes} from './site.js';
 const FEATURES = [
   siteRoutes,
   accountRoutes,
-  sweepExpired,
   businessRoutes,
   teamRoutes,
   subscriptionRoutes,
@@ -35,6 +34,7 @@ const FEATURES = [
   invoiceRoutes,
   reportRoutes,
   fileRoutes,
+  keepHouse,
 ];
 
 // Clients name all sorts of types when they send no body. Any body is read as JSON.

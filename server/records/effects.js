@@ -1,5 +1,5 @@
 // What a write sets off beyond its records.
-import {removeStored} from '../files/store.js';
+import {finishRemovals, noteRemovals} from '../files/removals.js';
 import {queueMail} from '../mail/queue.js';
 
 // Runs inside the write's transaction. Gives what to do once it has committed.
@@ -12,14 +12,16 @@ export const runEffects = async (server, {books, tx}) => {
       businessId: books.businessId,
     });
   }
+  const removesFiles = await noteRemovals(tx, books.changes);
   return async () => {
     if (books.effects.length) {
       server.mailer.wake();
     }
-    for (const {kind, before, after} of books.changes) {
-      if (kind === 'documents' && !after && before.storageKey) {
-        await removeStored(server, before.storageKey);
-      }
+    if (removesFiles) {
+      // The write stands whatever happens, and housekeeping tries again.
+      await finishRemovals(server).catch(error =>
+        server.log.error(`Removing files: ${error.message}`),
+      );
     }
   };
 };

@@ -40,6 +40,7 @@ const TABLES = {
     key: 'id',
     indexes: ['dueAt'],
   },
+  removals: {columns: 'storageKey! businessId! documentId!', key: 'storageKey'},
   writes: {
     columns: `businessId! counter:bigint! memberId! key request! results!
       touched! at!`,
