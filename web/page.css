@@ -36,5 +36,6 @@ body {
 #root [aria-hidden='true'][style*='display: none'],
 #root [style*='display: none']:has(> [aria-hidden='true']) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
 }

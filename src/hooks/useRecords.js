@@ -1,11 +1,11 @@
 // Reading records. They come from this device, unsent work included.
-import {useDevice} from './useDevice';
-import {useWatched} from './useWatched';
+import {useSyncExternalStore} from 'react';
+import {useShownView} from './useWatched';
 
 // `select` must give something that stays the same object while nothing changes.
 export const useView = select => {
-  const {view} = useDevice();
-  return useWatched(view.subscribe, () => select(view.get()));
+  const view = useShownView();
+  return useSyncExternalStore(view.subscribe, () => select(view.get()));
 };
 
 // Every table, by kind. It renders again at any change; prefer the hooks below.

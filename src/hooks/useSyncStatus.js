@@ -1,11 +1,11 @@
 // How syncing stands, for the header's cloud and the banners.
-import {useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
 import {selectWrites} from '~redux/outbox';
 import {selectUnsentUploads} from '~sync/files/uploadList';
 import {queueOf} from '~sync/queue';
 import {useDevice} from './useDevice';
 import {useUploads} from './useUploads';
+import {useWatched} from './useWatched';
 
 // `{waiting, refused}`; each of `refused` is `{write, dependents}`.
 export const useQueue = () =>
@@ -25,10 +25,7 @@ export const useSyncStatus = () => {
   const {cache, refresh} = useDevice();
   const {trouble, hold, offered} = useSelector(state => state.connection);
   const queue = useQueue();
-  const syncedAt = useSyncExternalStore(
-    cache.subscribe,
-    () => cache.get().syncedAt,
-  );
+  const syncedAt = useWatched(cache.subscribe, () => cache.get().syncedAt);
   // A file whose document is still queued is counted with that write.
   const {items} = useUploads();
   const files = items.filter(item => !item.awaitsWrite);

@@ -2,28 +2,84 @@
 // catches up when the screen is back, so that a save elsewhere costs it nothing.
 import {
   createContext,
+  use,
   useCallback,
-  useContext,
+  useLayoutEffect,
+  useMemo,
   useSyncExternalStore,
 } from 'react';
+import {Provider} from 'react-redux';
+import {useDevice} from './useDevice';
 
 const ScreenContext = createContext(null);
 
-export const QuietWhileHidden = ({navigation, children}) => (
-  <ScreenContext.Provider value={navigation}>{children}</ScreenContext.Provider>
-);
+const whileShown = (navigation, subscribe, listener) => {
+  const stops = [
+    subscribe(() => navigation.isFocused() && listener()),
+    navigation.addListener('focus', listener),
+  ];
+  return () => stops.forEach(stop => stop());
+};
+
+// Holds what `read` gave at the last `catchUp`.
+const copyOf = read => {
+  const listeners = new Set();
+  let held = read();
+  return {
+    get: () => held,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    catchUp: () => {
+      if (held !== read()) {
+        held = read();
+        listeners.forEach(listener => listener());
+      }
+    },
+  };
+};
+
+// The screen reads copies of the records and the redux state. A part that renders
+// while it is covered then agrees with the rest, and never finds its record gone.
+export const QuietWhileHidden = ({navigation, children}) => {
+  const {view, store} = useDevice();
+  const screen = useMemo(() => {
+    const [records, state] = [view.get, store.getState].map(copyOf);
+    return {
+      navigation,
+      view: records,
+      store: {...store, getState: state.get, subscribe: state.subscribe},
+      catchUp: () => [records, state].forEach(copy => copy.catchUp()),
+    };
+  }, [navigation, view, store]);
+
+  useLayoutEffect(() => {
+    screen.catchUp();
+    return whileShown(navigation, view.subscribe, screen.catchUp);
+  }, [navigation, view, screen]);
+
+  return (
+    <ScreenContext value={screen}>
+      <Provider store={screen.store}>{children}</Provider>
+    </ScreenContext>
+  );
+};
+
+// The view of the records that this screen shows.
+export const useShownView = () => {
+  const device = useDevice();
+  return (use(ScreenContext) ?? device).view;
+};
 
 export const useWatched = (subscribe, read) => {
-  const screen = useContext(ScreenContext);
-  const whileShown = useCallback(
-    listener => {
-      const stops = [
-        subscribe(() => screen.isFocused() && listener()),
-        screen.addListener('focus', listener),
-      ];
-      return () => stops.forEach(stop => stop());
-    },
-    [subscribe, screen],
+  const navigation = use(ScreenContext)?.navigation;
+  const watch = useCallback(
+    listener =>
+      navigation
+        ? whileShown(navigation, subscribe, listener)
+        : subscribe(listener),
+    [subscribe, navigation],
   );
-  return useSyncExternalStore(screen ? whileShown : subscribe, read);
+  return useSyncExternalStore(watch, read);
 };

@@ -64,9 +64,13 @@ const finishAction = ({type, payload}) => {
   }
 };
 
-const drawScreen = ({route, children}) => {
+const drawScreen = ({route, navigation, children}) => {
   const entry = findRoute(route.name);
-  return entry ? <Guarded entry={entry}>{children}</Guarded> : children;
+  return entry ? (
+    <Guarded {...{entry, navigation}}>{children}</Guarded>
+  ) : (
+    children
+  );
 };
 
 const showNothing = () => null;

@@ -1,5 +1,5 @@
 // The floating tab bar of a phone, and the side rail of a wide screen.
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import Menu from 'lucide-react-native/icons/menu';
 import styled from 'styled-components/native';
@@ -10,12 +10,16 @@ import {paint, useLook} from '~theme';
 import {destinationsFor} from './destinations';
 import {MoreDrawer} from './MoreDrawer';
 
-const Destination = ({label, icon, active, wide, onPress}) => {
+const Destination = memo(({name, label, icon, active, wide, onOpen}) => {
   const Target = wide ? RailTarget : BarTarget;
   const Marker = wide ? RailMarker : BarMarker;
   const color = active ? 'text' : 'muted';
   return (
-    <Target role="tab" label={label} aria-selected={active} onPress={onPress}>
+    <Target
+      role="tab"
+      label={label}
+      aria-selected={active}
+      onPress={() => onOpen(name)}>
       {active && <Marker />}
       <Icon icon={icon} size={22} color={color} />
       <Text
@@ -28,13 +32,14 @@ const Destination = ({label, icon, active, wide, onPress}) => {
       </Text>
     </Target>
   );
-};
+});
 
 export const DestinationBar = ({state, navigation, insets}) => {
   const {can} = useAccount();
   const {wide} = useLayout();
   const {shadows} = useLook();
   const [drawerOpen, setDrawerOpen] = useState(false);
+  const openDrawer = useCallback(() => setDrawerOpen(true), []);
   const {bar, drawer} = destinationsFor({can, wide});
   const current = state.routes[state.index].name;
 
@@ -43,9 +48,9 @@ export const DestinationBar = ({state, navigation, insets}) => {
       {bar.map(({name, label, icon}) => (
         <Destination
           key={name}
-          {...{label, icon, wide}}
+          {...{name, label, icon, wide}}
           active={name === current}
-          onPress={() => navigation.navigate(name)}
+          onOpen={navigation.navigate}
         />
       ))}
       {drawer && (
@@ -54,7 +59,7 @@ export const DestinationBar = ({state, navigation, insets}) => {
           icon={Menu}
           wide={wide}
           active={drawer.some(({name}) => name === current)}
-          onPress={() => setDrawerOpen(true)}
+          onOpen={openDrawer}
         />
       )}
     </>

@@ -9,18 +9,18 @@ import {findRoute, tabRoutes} from './routeTable';
 
 const Tabs = createBottomTabNavigator();
 
-const TabScene = ({name, children}) => {
+const TabScene = ({route, navigation, children}) => {
   const {wide} = useLayout();
   return (
     <InsetsWithout edge={wide ? 'left' : 'bottom'}>
-      <Guarded entry={findRoute(name)}>{children}</Guarded>
+      <Guarded entry={findRoute(route.name)} navigation={navigation}>
+        {children}
+      </Guarded>
     </InsetsWithout>
   );
 };
 
-const drawScene = ({route, children}) => (
-  <TabScene name={route.name}>{children}</TabScene>
-);
+const drawScene = props => <TabScene {...props} />;
 const drawBar = props => <DestinationBar {...props} />;
 
 export const MainTabs = () => {

@@ -15,6 +15,7 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useSignOut} from '~hooks/useSignOut';
 import {useSyncStatus} from '~hooks/useSyncStatus';
+import {QuietWhileHidden} from '~hooks/useWatched';
 import {goHome} from './navigation';
 
 const HOME = {label: 'Go to the start', onPress: goHome};
@@ -106,7 +107,7 @@ const onOwnPage = failure => (
   </Page>
 );
 
-export const Guarded = ({entry, children}) => {
+export const Guarded = ({entry, navigation, children}) => {
   const screen = (
     <SectionBoundary name="This screen" fallback={onOwnPage}>
       <Suspense fallback={<LoadingState />}>{children}</Suspense>
@@ -115,7 +116,7 @@ export const Guarded = ({entry, children}) => {
   const membersOnly = String(entry.stages) === 'ready';
   return membersOnly ? (
     <MemberGuard needs={entry.needs} writes={entry.writes}>
-      {screen}
+      <QuietWhileHidden navigation={navigation}>{screen}</QuietWhileHidden>
     </MemberGuard>
   ) : (
     screen

@@ -5,7 +5,7 @@ import {KIND_NAMES} from '~domain/kinds';
 import {editTables, EMPTY_TABLES} from './table';
 
 export const CACHE_FORMAT = 1;
-export const CONFIRMED_KEY = ['confirmed'];
+const CONFIRMED_KEY = ['confirmed'];
 
 const PIECES_A_KIND = 32;
 const HEAD_KEY = 'cache/head';
@@ -41,8 +41,12 @@ export const createCache = ({queryClient, storage, tabs}) => {
   // Names what is on disk, as this tab last left or found it.
   let revision = null;
 
-  const get = () =>
-    queryClient.getQueryData(CONFIRMED_KEY) ?? NOTHING_CONFIRMED;
+  // Looking it up by its key would be the main cost of every read.
+  const entry = queryClient.getQueryCache().build(queryClient, {
+    queryKey: CONFIRMED_KEY,
+    initialData: NOTHING_CONFIRMED,
+  });
+  const get = () => entry.state.data;
   const publish = confirmed =>
     queryClient.setQueryData(CONFIRMED_KEY, confirmed);
   const readHead = async () => JSON.parse(await storage.getItem(HEAD_KEY));
@@ -114,9 +118,7 @@ export const createCache = ({queryClient, storage, tabs}) => {
 
   const clear = () =>
     tabs.lock('cache', async () => {
-      queryClient.removeQueries({
-        predicate: ({queryKey}) => queryKey[0] !== CONFIRMED_KEY[0],
-      });
+      queryClient.removeQueries({predicate: query => query !== entry});
       publish(NOTHING_CONFIRMED);
       const keys = await storage.getAllKeys();
       await storage.removeMany(keys.filter(key => key.startsWith('cache/')));
@@ -124,7 +126,7 @@ export const createCache = ({queryClient, storage, tabs}) => {
 
   const subscribe = listener =>
     queryClient.getQueryCache().subscribe(({type, query}) => {
-      if (type === 'updated' && query.queryKey[0] === CONFIRMED_KEY[0]) {
+      if (type === 'updated' && query === entry) {
         listener();
       }
     });

@@ -31,6 +31,7 @@ export const List = ({
 }) => (
   <FlashList
     testID="list"
+    drawDistance={DRAWN_AHEAD}
     keyExtractor={byId}
     CellRendererComponent={Cell}
     keyboardShouldPersistTaps="handled"
@@ -53,4 +54,6 @@ export const List = ({
 
 // FlashList would otherwise keep a newly added first row out of sight.
 const STAY_AT_TOP = {disabled: true};
+// As on a phone. In a browser FlashList would draw twice as far.
+const DRAWN_AHEAD = 250;
 const HEADER = {paddingBottom: 12};

@@ -1,30 +1,26 @@
 // Text and icons in the theme's type and colours. `color` is a theme colour's name, or a value from the theme.
+import {memo} from 'react';
 import {Text as PlainText} from 'react-native';
 import {useLook} from '~theme';
 
-export const Text = ({
-  variant = 'body',
-  color = 'text',
-  align,
-  grow,
-  style,
-  ...rest
-}) => {
-  const {type, colors} = useLook();
-  return (
-    <PlainText
-      {...rest}
-      style={[
-        type[variant],
-        {color: colors[color] ?? color, textAlign: align},
-        grow && GROW,
-        style,
-      ]}
-    />
-  );
-};
+export const Text = memo(
+  ({variant = 'body', color = 'text', align, grow, style, ...rest}) => {
+    const {type, colors} = useLook();
+    return (
+      <PlainText
+        {...rest}
+        style={[
+          type[variant],
+          {color: colors[color] ?? color, textAlign: align},
+          grow && GROW,
+          style,
+        ]}
+      />
+    );
+  },
+);
 
-export const Icon = ({icon: Glyph, size = 20, color = 'text'}) => {
+export const Icon = memo(({icon: Glyph, size = 20, color = 'text'}) => {
   const {colors} = useLook();
   return (
     <Glyph
@@ -34,7 +30,7 @@ export const Icon = ({icon: Glyph, size = 20, color = 'text'}) => {
       style={FIXED}
     />
   );
-};
+});
 
 const GROW = {flex: 1};
 const FIXED = {flexShrink: 0};
