@@ -1,5 +1,7 @@
 // The signed-in app's destinations, with their bar or rail.
+import {startTransition, useEffect, useState} from 'react';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {InsetsWithout} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -9,12 +11,33 @@ import {findRoute, tabRoutes} from './routeTable';
 
 const Tabs = createBottomTabNavigator();
 
+// These are drawn unseen, one after another, so that the first tap on one is as quick as any.
+const DRAWN_AHEAD = ['Dashboard', 'Schedule', 'Jobs', 'Customers'];
+const BETWEEN_TABS_MS = 300;
+
+const useIsDrawn = name => {
+  const focused = useIsFocused();
+  const [drawn, setDrawn] = useState(focused);
+  if (focused && !drawn) {
+    setDrawn(true);
+  }
+  useEffect(() => {
+    const timer = setTimeout(
+      () => startTransition(() => setDrawn(true)),
+      DRAWN_AHEAD.indexOf(name) * BETWEEN_TABS_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [name]);
+  return drawn;
+};
+
 const TabScene = ({route, navigation, children}) => {
   const {wide} = useLayout();
+  const drawn = useIsDrawn(route.name);
   return (
     <InsetsWithout edge={wide ? 'left' : 'bottom'}>
       <Guarded entry={findRoute(route.name)} navigation={navigation}>
-        {children}
+        {drawn && children}
       </Guarded>
     </InsetsWithout>
   );
@@ -24,7 +47,7 @@ const drawScene = props => <TabScene {...props} />;
 const drawBar = props => <DestinationBar {...props} />;
 
 export const MainTabs = () => {
-  const {loaded} = useAccount();
+  const {loaded, can} = useAccount();
   const {wide} = useLayout();
   if (!loaded) {
     return <FirstLoad />;
@@ -40,12 +63,16 @@ export const MainTabs = () => {
         headerShown: false,
         tabBarPosition: wide ? 'left' : 'bottom',
       }}>
-      {tabRoutes.map(({name, component, title, options}) => (
+      {tabRoutes.map(({name, component, title, needs = 'work', options}) => (
         <Tabs.Screen
           key={name}
           name={name}
           component={component}
-          options={{title, ...options}}
+          options={{
+            title,
+            lazy: !(DRAWN_AHEAD.includes(name) && can(needs)),
+            ...options,
+          }}
         />
       ))}
     </Tabs.Navigator>
