@@ -6,6 +6,23 @@ export const HOUR_MS = 60 * MINUTE_MS;
 // Elapsed time. A calendar day is not always this long: use addDays for days.
 export const DAY_MS = 24 * HOUR_MS;
 
+const MOST_REMEMBERED = 2000;
+
+// Building a moment is slow, and screens ask about the same few days again and again.
+const remembering = work => {
+  const known = new Map();
+  return (...given) => {
+    const key = given.join('|');
+    if (!known.has(key)) {
+      if (known.size === MOST_REMEMBERED) {
+        known.clear();
+      }
+      known.set(key, work(...given));
+    }
+    return known.get(key);
+  };
+};
+
 export const toInstant = time => new Date(time).toISOString();
 
 export const addMs = (instant, ms) => toInstant(Date.parse(instant) + ms);
@@ -26,8 +43,9 @@ export const dayOf = (instant, zone) => wallClock(instant, zone).slice(0, 10);
 
 export const timeOf = (instant, zone) => wallClock(instant, zone).slice(11, 16);
 
-export const instantAt = (day, time, zone) =>
-  moment.tz(`${day} ${time}`, 'YYYY-MM-DD HH:mm', zone).toISOString();
+export const instantAt = remembering((day, time, zone) =>
+  moment.tz(`${day} ${time}`, 'YYYY-MM-DD HH:mm', zone).toISOString(),
+);
 
 export const startOfDay = (day, zone) => instantAt(day, '00:00', zone);
 
@@ -45,8 +63,10 @@ export const spanOfDays = (from, to, zone) => ({
   end: startOfDay(addDays(to, 1), zone),
 });
 
-export const formatDay = (day, pattern = 'MMM D, YYYY') =>
-  moment.utc(day).format(pattern);
+export const formatDay = remembering((day, pattern = 'MMM D, YYYY') =>
+  moment.utc(day).format(pattern),
+);
 
-export const formatInstant = (instant, zone, pattern = 'h:mm A') =>
-  moment.tz(instant, zone).format(pattern);
+export const formatInstant = remembering((instant, zone, pattern = 'h:mm A') =>
+  moment.tz(instant, zone).format(pattern),
+);

@@ -3,11 +3,36 @@ import {KIND_NAMES} from '~domain/kinds';
 
 const NONE = Object.freeze([]);
 
+const areSame = (group, other) =>
+  group.length === other?.length &&
+  group.every((record, at) => record === other[at]);
+
+// A group that has not changed stays the `earlier` one, so that its readers do not render again.
+const indexOf = (records, field, earlier) => {
+  const index = new Map();
+  for (const record of records) {
+    const group = index.get(record[field]);
+    if (group) {
+      group.push(record);
+    } else {
+      index.set(record[field], [record]);
+    }
+  }
+  earlier?.forEach((group, value) => {
+    if (areSame(group, index.get(value))) {
+      index.set(value, group);
+    }
+  });
+  return index;
+};
+
 export class Table {
   indexes = new Map();
   list = null;
 
-  constructor(rows = new Map()) {
+  // `earlier` holds the indexes of the tables that this one was made from.
+  constructor(rows = new Map(), earlier = new Map()) {
+    this.earlier = earlier;
     this.rows = rows;
   }
 
@@ -23,16 +48,9 @@ export class Table {
   // The records whose `field` is `value`. The index is built when first used.
   by(field, value) {
     if (!this.indexes.has(field)) {
-      const index = new Map();
-      for (const record of this.rows.values()) {
-        const group = index.get(record[field]);
-        if (group) {
-          group.push(record);
-        } else {
-          index.set(record[field], [record]);
-        }
-      }
+      const index = indexOf(this.rows.values(), field, this.earlier.get(field));
       this.indexes.set(field, index);
+      this.earlier.delete(field);
     }
     return this.indexes.get(field).get(value) ?? NONE;
   }
@@ -47,7 +65,7 @@ export class Table {
         rows.delete(id);
       }
     }
-    return new Table(rows);
+    return new Table(rows, new Map([...this.earlier, ...this.indexes]));
   }
 }
 

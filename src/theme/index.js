@@ -1,5 +1,6 @@
 // The theme that styled components and useLook() read. It follows the system's light or dark setting.
-import {useColorScheme} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {ThemeProvider as StyledTheme} from 'styled-components/native';
 import {dayPalette, nightPalette} from './palettes';
 import {fonts, typeScale} from './typeScale';
@@ -20,6 +21,10 @@ export const paint =
   name =>
   ({theme}) =>
     theme.colors[name];
+
+// Makes a style once for each set of arguments, so that it is not worked out at every render.
+export const sharedStyle = make =>
+  weakMapMemoize((...given) => StyleSheet.create({made: make(...given)}).made);
 
 // A number picks a colour by position, so a crew's colours differ. An id picks one by its letters.
 export const personColors = ({people}, key = 0) => {

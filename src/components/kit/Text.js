@@ -1,7 +1,7 @@
 // Text and icons in the theme's type and colours. `color` is a theme colour's name, or a value from the theme.
 import {memo} from 'react';
 import {Text as PlainText} from 'react-native';
-import {useLook} from '~theme';
+import {sharedStyle, useLook} from '~theme';
 
 export const Text = memo(
   ({variant = 'body', color = 'text', align, grow, style, ...rest}) => {
@@ -10,9 +10,7 @@ export const Text = memo(
       <PlainText
         {...rest}
         style={[
-          type[variant],
-          {color: colors[color] ?? color, textAlign: align},
-          grow && GROW,
+          textStyle(type[variant], colors[color] ?? color, align, grow),
           style,
         ]}
       />
@@ -32,5 +30,11 @@ export const Icon = memo(({icon: Glyph, size = 20, color = 'text'}) => {
   );
 });
 
-const GROW = {flex: 1};
+const textStyle = sharedStyle((face, color, textAlign, grow) => ({
+  ...face,
+  color,
+  textAlign,
+  ...(grow && {flex: 1}),
+}));
+
 const FIXED = {flexShrink: 0};

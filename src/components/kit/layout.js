@@ -1,10 +1,10 @@
 // Spacing and touch, which everything else is built from.
 import {Pressable, View} from 'react-native';
 import styled from 'styled-components/native';
-import {paint} from '~theme';
+import {paint, sharedStyle} from '~theme';
 
 export const Stack = ({gap = 12, grow, align, style, ...rest}) => (
-  <View {...rest} style={[{gap, alignItems: align}, grow && GROW, style]} />
+  <View {...rest} style={[spacing(gap, align, grow), style]} />
 );
 
 export const Row = ({
@@ -18,14 +18,7 @@ export const Row = ({
 }) => (
   <View
     {...rest}
-    style={[
-      ACROSS,
-      {gap, alignItems: align},
-      grow && GROW,
-      spread && SPREAD,
-      wrap && WRAP,
-      style,
-    ]}
+    style={[across(spread, wrap), spacing(gap, align, grow), style]}
   />
 );
 
@@ -44,9 +37,17 @@ export const Divider = styled.View`
   background-color: ${paint('border')};
 `;
 
-const GROW = {flex: 1, minWidth: 0};
-const ACROSS = {flexDirection: 'row'};
-const SPREAD = {justifyContent: 'space-between'};
-const WRAP = {flexWrap: 'wrap'};
+const spacing = sharedStyle((gap, alignItems, grow) => ({
+  gap,
+  alignItems,
+  ...(grow && {flex: 1, minWidth: 0}),
+}));
+
+const across = sharedStyle((spread, wrap) => ({
+  flexDirection: 'row',
+  ...(spread && {justifyContent: 'space-between'}),
+  ...(wrap && {flexWrap: 'wrap'}),
+}));
+
 const PRESSED = {opacity: 0.65};
 const DISABLED = {opacity: 0.5};
