@@ -16,6 +16,9 @@ jest.mock('~hooks/usePeople', () => ({
   usePeople: () => ({get: () => ({colorKey: 0})}),
 }));
 jest.mock('~hooks/useSyncStatus', () => ({useSyncStatus: jest.fn()}));
+jest.mock('~hooks/useWatched', () => ({
+  QuietWhileHidden: ({children}) => children,
+}));
 
 // A small table in place of the features, so that only the shell is under test.
 jest.mock('./routeTable', () => {

@@ -3,20 +3,20 @@ import {memo} from 'react';
 import {Text as PlainText} from 'react-native';
 import {sharedStyle, useLook} from '~theme';
 
-export const Text = memo(
-  ({variant = 'body', color = 'text', align, grow, style, ...rest}) => {
-    const {type, colors} = useLook();
-    return (
-      <PlainText
-        {...rest}
-        style={[
-          textStyle(type[variant], colors[color] ?? color, align, grow),
-          style,
-        ]}
-      />
-    );
-  },
-);
+const SteadyText = memo(PlainText);
+
+export const Text = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  grow,
+  style,
+  ...rest
+}) => {
+  const {type, colors} = useLook();
+  const own = textStyle(type[variant], colors[color] ?? color, align, grow);
+  return <SteadyText {...rest} style={style ? [own, style] : own} />;
+};
 
 export const Icon = memo(({icon: Glyph, size = 20, color = 'text'}) => {
   const {colors} = useLook();
