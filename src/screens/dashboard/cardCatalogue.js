@@ -55,7 +55,7 @@ export const OFFICE_CARDS = [
     key: 'schedule',
     name: "Today's schedule",
     component: ScheduleCard,
-    size: 340,
+    size: 370,
   },
   {key: 'month', name: 'This month', component: MonthCard, size: 160},
   {
