@@ -3,7 +3,14 @@ import {beforeEach, test} from 'node:test';
 import {DAY_MS} from '../domain/calendar.js';
 import {formatMoney, sumAmounts} from '../domain/money.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../testing/api.js';
-import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {
+  browserRig,
+  button,
+  input,
+  SCREENS,
+  see,
+  seeNo,
+} from '../testing/browser.js';
 import {
   bookedJob,
   card,
@@ -107,6 +114,13 @@ test('a profit of 600 shows in the projection, and every figure opens rows that 
   await opensRows(page, /^Booked work, \$500.00/, 1, '$500.00');
   await opensRows(page, /^Labor to come, -\$80.00/, 1, '$80.00');
   await opensRows(page, /^Quoted, not yet invoiced, \$299.90/, 1, '$299.90');
+
+  // The covered dashboard keeps older records through a rotation, and then catches up.
+  await spend(100, '2027-03-04');
+  await see(card(page, 'Profit'), '$500.00');
+  await page.setViewportSize(SCREENS.phoneOnSide);
+  await goBack(page);
+  await button(page, /^Projected profit, \$1,020.10/).waitFor();
 });
 
 test('invoicing and emailing one of several jobs takes 4 taps, and a full payment 3', async () => {

@@ -8,7 +8,6 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {useSyncStatus} from '~hooks/useSyncStatus';
-import {QuietWhileHidden} from '~hooks/useWatched';
 import {ActionButtons} from './ActionButtons';
 import {ArrangeSheet} from './ArrangeSheet';
 import {CardGrid} from './CardGrid';
@@ -36,7 +35,7 @@ const ageText = (syncedAt, today, zone) => {
   return `updated ${day === today ? startText(syncedAt, zone) : formatDay(day, 'MMM D')}`;
 };
 
-const Dashboard = () => {
+export const DashboardPage = () => {
   const {business} = useAccount();
   const {offline, syncedAt, refresh} = useSyncStatus();
   const today = useToday();
@@ -65,9 +64,3 @@ const Dashboard = () => {
     </Page>
   );
 };
-
-export const DashboardPage = ({navigation}) => (
-  <QuietWhileHidden navigation={navigation}>
-    <Dashboard />
-  </QuietWhileHidden>
-);

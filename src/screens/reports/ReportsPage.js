@@ -7,7 +7,6 @@ import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useReport} from '~hooks/useReport';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
-import {QuietWhileHidden} from '~hooks/useWatched';
 import {JobProfitHeading, JobProfitRow, useJobTable} from './JobProfitRow';
 import {periodAround} from './periodChoice';
 import {PeriodPicker} from './PeriodPicker';
@@ -91,7 +90,7 @@ const Report = ({period}) => {
   );
 };
 
-const Reports = () => {
+const ReportsPage = () => {
   const today = useToday();
   const [chosen, setChosen] = useState(null);
   const period = chosen ?? periodAround('month', today);
@@ -106,11 +105,5 @@ const Reports = () => {
     </Page>
   );
 };
-
-const ReportsPage = ({navigation}) => (
-  <QuietWhileHidden navigation={navigation}>
-    <Reports />
-  </QuietWhileHidden>
-);
 
 export default ReportsPage;

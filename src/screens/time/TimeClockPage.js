@@ -26,7 +26,6 @@ import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useTable} from '~hooks/useRecords';
-import {QuietWhileHidden} from '~hooks/useWatched';
 import {ClockCard} from './ClockCard';
 import {TimeDayCard} from './TimeDayCard';
 import {useWeekSheet} from './useWeekSheet';
@@ -46,7 +45,7 @@ const TotalsByPerson = ({days, people}) => {
   });
 };
 
-const Timesheet = ({navigation, route}) => {
+export const TimeClockPage = ({navigation, route}) => {
   const {memberId: me, can, canChange} = useAccount();
   const {refresh} = useDevice();
   const people = usePeople();
@@ -157,9 +156,3 @@ const Timesheet = ({navigation, route}) => {
     </Page>
   );
 };
-
-export const TimeClockPage = props => (
-  <QuietWhileHidden navigation={props.navigation}>
-    <Timesheet {...props} />
-  </QuietWhileHidden>
-);

@@ -21,7 +21,6 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent, useTables} from '~hooks/useRecords';
-import {QuietWhileHidden} from '~hooks/useWatched';
 import {countOf} from '~utils/countOf';
 import {FixButton} from '../FixButton';
 import {abilityToSee, FIGURE_LISTS} from './lists';
@@ -163,9 +162,7 @@ export const FigurePage = ({route, navigation}) => {
   const {name} = route.params;
   const list = Object.hasOwn(FIGURE_LISTS, name) && FIGURE_LISTS[name];
   return list && can(abilityToSee(name)) ? (
-    <QuietWhileHidden navigation={navigation}>
-      <FigureRows name={name} list={list} />
-    </QuietWhileHidden>
+    <FigureRows name={name} list={list} />
   ) : (
     <Page title="No access">
       <BlankState

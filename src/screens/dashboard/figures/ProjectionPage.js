@@ -16,7 +16,6 @@ import {
 import {formatDay} from '~domain/calendar';
 import {subtract, ZERO} from '~domain/money';
 import {useMoney} from '~hooks/useMoney';
-import {QuietWhileHidden} from '~hooks/useWatched';
 import {paint} from '~theme';
 import {useFigure, useFigureContext, useProjection} from './useFigures';
 
@@ -89,7 +88,7 @@ const Sum = ({label, amount}) => (
   </Band>
 );
 
-const Projection = ({navigation}) => {
+export const ProjectionPage = ({navigation}) => {
   const context = useFigureContext();
   const {today} = context;
   const figures = useProjection(context);
@@ -142,12 +141,6 @@ const Projection = ({navigation}) => {
     </Page>
   );
 };
-
-export const ProjectionPage = ({navigation}) => (
-  <QuietWhileHidden navigation={navigation}>
-    <Projection navigation={navigation} />
-  </QuietWhileHidden>
-);
 
 const Line = styled(Touch)`
   min-height: 44px;

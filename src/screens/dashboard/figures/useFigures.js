@@ -1,5 +1,6 @@
 // Figures from this device's records, unsent work included.
 import {useMemo} from 'react';
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useMoney} from '~hooks/useMoney';
 import {useNow, useToday} from '~hooks/useNow';
 import {useBusiness, useView} from '~hooks/useRecords';
@@ -15,9 +16,18 @@ export const useFigureContext = () => {
   return useMemo(() => ({now, today, zone, money}), [now, today, zone, money]);
 };
 
+// A covered screen holds older tables and can displace a selector's kept answer, so
+// each reader keeps its own.
+const useSelected = (select, context) =>
+  useView(
+    useMemo(
+      () => lruMemoize(({tables}) => select(tables, context)),
+      [select, context],
+    ),
+  );
+
 // `{rows, total}`. A card and the list that it opens share it, so they cannot disagree.
 export const useFigure = (name, context) =>
-  useView(({tables}) => FIGURE_LISTS[name].select(tables, context));
+  useSelected(FIGURE_LISTS[name].select, context);
 
-export const useProjection = context =>
-  useView(({tables}) => selectProjection(tables, context));
+export const useProjection = context => useSelected(selectProjection, context);
