@@ -6,6 +6,18 @@ import {whenText} from './schedule/wording.js';
 // iOS keeps 64 pending notifications and drops the rest without a word.
 export const MOST_REMINDERS = 60;
 
+const SHORT_NOTICE_MINUTES = [30, 10];
+
+// A visit that was booked or changed within the lead time gets a shorter one.
+const dueAt = ({startAt, updatedAt}, leadMinutes) => {
+  const before = minutes => addMs(startAt, -minutes * MINUTE_MS);
+  return (
+    [leadMinutes, ...SHORT_NOTICE_MINUTES]
+      .map(before)
+      .find(at => at > updatedAt) ?? before(leadMinutes)
+  );
+};
+
 // A reminder stays in the plan until its visit starts, so that one which Android
 // delivers late is not withdrawn first. Its id changes whenever its time does.
 export const planReminders = ({visits, jobs, leadMinutes, now, timeZone}) =>
@@ -15,7 +27,7 @@ export const planReminders = ({visits, jobs, leadMinutes, now, timeZone}) =>
     .slice(0, MOST_REMINDERS)
     .map(visit => {
       const job = jobs.get(visit.jobId);
-      const at = addMs(visit.startAt, -leadMinutes * MINUTE_MS);
+      const at = dueAt(visit, leadMinutes);
       return {
         id: `${visit.id}@${at}`,
         at,

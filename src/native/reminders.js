@@ -70,10 +70,16 @@ const hold = (planned, now) =>
   inTurn(async () => {
     const {allowed, exact} = await readAccess();
     const wanted = allowed ? planned : [];
-    const pending = await notifee.getTriggerNotificationIds();
-    const stale = pending.filter(id => !wanted.some(each => each.id === id));
+    const isStale = id => !wanted.some(each => each.id === id);
+    const stale = (await notifee.getTriggerNotificationIds()).filter(isStale);
     if (stale.length) {
       await notifee.cancelTriggerNotifications(stale);
+    }
+    // One that is already showing would go on naming the old time.
+    const showing = await notifee.getDisplayedNotifications();
+    const outdated = showing.map(({id}) => id).filter(isStale);
+    if (outdated.length) {
+      await notifee.cancelDisplayedNotifications(outdated);
     }
     if (wanted.length) {
       await notifee.createChannel(CHANNEL);

@@ -88,8 +88,12 @@ test('reminders are offered at the first visit, and follow every change', async 
     data: {jobId: job.id},
   });
 
+  notifee.getDisplayedNotifications.mockResolvedValue(centre.pending());
   await owner.patch(`/visits/${visit.id}`, twoHoursOn(12));
   await expectPending(due(visit, '12T12:30'));
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenLastCalledWith([
+    due(visit, '11T12:30'),
+  ]);
   await press('Profile', 'tab');
   await press('2 hours', 'radio');
   await expectPending(due(visit, '12T11:00'));
