@@ -50,6 +50,13 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await scrollBy(page, 100);
     await waitFor(async () => (await nowLine()).y < y - 30);
 
+    await button(page, '1 later').tap();
+    await gone(button(page, '1 later'));
+    assert.ok(
+      (await pointIn(tile(page, 'Night shutoff'))).y <
+        page.viewportSize().height,
+    );
+
     await swipe(page, 1);
     await see(page, 'Wed, Mar 4 · 1 visit');
     await tile(page, 'Night shutoff').waitFor();
@@ -190,8 +197,8 @@ for (const screen of ['phone', 'tabletOnSide']) {
       .getByRole('checkbox', {name: /Bob Diaz Overlaps Slow drain, 10:15/})
       .tap();
     await button(page, 'Done').tap();
-    await radio(page.getByLabel('Free: Together'), 'Thu 8:00 AM').tap();
     await input(page, 'Days in a row').fill('3');
+    await radio(page.getByLabel('Free: Together'), 'Thu 8:00 AM').tap();
     await see(page, '6 visits, the last on Mon, Mar 9, 2026');
     await submit(page, 'Book');
     await serverHas(

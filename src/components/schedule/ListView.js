@@ -1,5 +1,5 @@
 // Four weeks of visits from a day on, as cards under their days.
-import {memo, useMemo} from 'react';
+import {memo, useLayoutEffect, useMemo, useRef} from 'react';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {BlankState, Button, List, Row, Text} from '~components/kit';
 import {addDays, dayOf, startOfDay} from '~domain/calendar';
@@ -80,10 +80,14 @@ export const ListView = memo(({day, visits, onDay, onSwipe}) => {
     () => listFrom(visits, day, zone),
     [visits, day, zone],
   );
+  const list = useRef(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [day]);
   return (
     <DragSurface name="list" onSwipe={onSwipe} style={COLUMN}>
       <List
-        key={day}
+        ref={list}
         data={rows}
         gap={8}
         padding={8}

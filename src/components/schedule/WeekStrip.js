@@ -54,8 +54,7 @@ export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
 };
 
 const styles = StyleSheet.create({
-  // Eight targets of 44 need a little of a small phone's margins.
-  strip: {flexDirection: 'row', marginHorizontal: -4},
+  strip: {flexDirection: 'row'},
   month: {
     width: 44,
     minHeight: 44,

@@ -26,6 +26,7 @@ const make = ({colors, shadows, type}, {solid, tint, text}) =>
     // A browser paints whatever is positioned as a layer of its own.
     title: {...type.tag, color: text, position: 'static'},
     facts: {...type.caption, color: text, position: 'static'},
+    besideIcon: {marginRight: 12},
     handle: {
       position: 'static',
       marginTop: 'auto',

@@ -1,4 +1,4 @@
-// The controls over the calendar. A screen on its side has them in one line.
+// The controls over the calendar. With room, they share one line with the week strip.
 import {StyleSheet, View} from 'react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -10,12 +10,13 @@ import {WeekStrip} from '~components/schedule/WeekStrip';
 import {formatDay} from '~domain/calendar';
 import {useLayout} from '~hooks/useLayout';
 
+const WIDTH_FOR = {strip: 820, arrows: 920};
+
 export const ScheduleControls = ({shown, tray, onSheet}) => {
   const {view, day, today} = shown;
   const {editable} = useBoard();
   const {wide, short, width, fontScale} = useLayout();
-  const inOneLine = short || width >= 1000 * fontScale;
-  const roomy = wide && !short;
+  const inOneLine = short || width >= WIDTH_FOR.strip * fontScale;
   const period = view === 'day' ? 'day' : 'week';
   const pickDate = () => onSheet('month');
 
@@ -30,12 +31,13 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
       onSwipe={shown.turnWeek}
     />
   );
+  const crowded = inOneLine && strip && width < WIDTH_FOR.arrows * fontScale;
+  const arrows = wide && !short && !crowded;
 
   return (
     <View style={styles.line}>
       <ViewSwitch view={view} onChange={shown.setView} />
-
-      {roomy && (
+      {arrows && (
         <IconButton
           icon={ChevronLeft}
           label={`Previous ${period}`}
@@ -43,7 +45,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
         />
       )}
       <Chip label="Today" onPress={() => shown.setDay(today)} />
-      {roomy && (
+      {arrows && (
         <IconButton
           icon={ChevronRight}
           label={`Next ${period}`}
@@ -69,7 +71,11 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
           onPress={tray.toggle}
         />
       )}
-      {!inOneLine && strip && <View style={styles.below}>{strip}</View>}
+      {!inOneLine && strip && (
+        <View style={styles.below}>
+          <View style={styles.widened}>{strip}</View>
+        </View>
+      )}
     </View>
   );
 };
@@ -85,4 +91,6 @@ const styles = StyleSheet.create({
   // It takes no gaps of its own, so a phone's line has room for a count in the hundreds.
   spare: {flex: 1, marginHorizontal: -3},
   below: {width: '100%'},
+  // Eight targets of 44 need a little of a small phone's margins.
+  widened: {marginHorizontal: -4},
 });

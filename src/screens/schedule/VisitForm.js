@@ -12,6 +12,7 @@ import {
   ChoiceField,
   Fact,
   FormPage,
+  FormPart,
   Page,
   Text,
   TextField,
@@ -71,6 +72,14 @@ const JobFields = ({offerNew}) => {
     </>
   );
 };
+
+const WhoAndWhen = memo(({others}) => (
+  <>
+    <WhoField others={others} />
+    <WhenFields />
+    <FreeSlots others={others} />
+  </>
+));
 
 // It takes the booking as text, so that typing a name or a note does not plan a year again.
 const Outcome = memo(({bookingJson, plan, visits}) => {
@@ -157,9 +166,9 @@ const Editor = ({visit, params, onDone}) => {
         <ChoiceField name="andFollowing" label="Change" options={SCOPES} />
       )}
       <JobFields offerNew={!opening.jobId} />
-      <WhoField others={others} />
-      <WhenFields />
-      <FreeSlots others={others} />
+      <FormPart names={['assigneeIds', 'day', 'time', 'minutes']}>
+        <WhoAndWhen others={others} />
+      </FormPart>
       {!visit && <RunFields />}
       {visit && isRepeating(visit) ? (
         <Fact icon={Repeat}>

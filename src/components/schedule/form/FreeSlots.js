@@ -36,7 +36,7 @@ const SlotsOf = ({person, ids, others, from, onTake}) => {
   const take = slot => {
     const [day, time] = slot.split(' ');
     onTake({day, from});
-    setValues({...values, assigneeIds: ids, day, time});
+    setValues(typed => ({...typed, assigneeIds: ids, day, time}));
   };
 
   return (

@@ -17,6 +17,7 @@ import {GUTTER, openingMinute, useMinuteHeight} from './geometry';
 import {GridColumn} from './GridColumn';
 import {Landing} from './Landing';
 import {NowLine} from './NowLine';
+import {OffHours} from './OffHours';
 
 const HOURS = Array.from({length: 24}, (_, hour) =>
   clockText(hour * 60).replace(':00', ''),
@@ -42,7 +43,9 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
   const {now} = useDevice();
   const minuteHeight = useMinuteHeight();
   const scroller = useRef(null);
-  const scrollTo = y => scroller.current?.scrollTo({y, animated: false});
+  const scrollTo = useSteady(y =>
+    scroller.current?.scrollTo({y, animated: false}),
+  );
   const {offset, watch, hover} = useEdgeScroll(scrollTo);
   const minuteAt = ({y}) => (y + offset.current) / minuteHeight;
   const grabbed = useRef(0);
@@ -79,9 +82,16 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
     },
   });
 
+  const pieces = columns.flatMap(column => column.pieces);
+  const offHours = useRef(null);
+  const minutesInView = () => [0, height.current].map(y => minuteAt({y}));
+  const scrolled = useSteady(event => {
+    watch.onScroll(event);
+    offHours.current?.(...minutesInView());
+  });
+
   const showWork = useSteady(({unlessInView}) => {
-    const pieces = columns.flatMap(column => column.pieces);
-    const [top, bottom] = [0, height.current].map(y => minuteAt({y}));
+    const [top, bottom] = minutesInView();
     const inView = piece => piece.to > top && piece.from < bottom;
     if (!unlessInView || (pieces.length && !pieces.some(inView))) {
       const isToday = columns.every(column => column.day === today);
@@ -89,23 +99,26 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       scrollTo(openingMinute(pieces, present, bottom - top) * minuteHeight);
     }
   });
-  // Turning the phone keeps the same hour at the top.
+  // Turning or resizing the screen keeps the same hour at the top.
   const drawnAt = useRef(minuteHeight);
   useEffect(() => {
-    if (drawnAt.current !== minuteHeight) {
-      scrollTo((offset.current * minuteHeight) / drawnAt.current);
-      drawnAt.current = minuteHeight;
+    if (offset.current) {
+      offset.current *= minuteHeight / drawnAt.current;
+      scrollTo(offset.current);
     }
-  });
+    drawnAt.current = minuteHeight;
+  }, [width, minuteHeight, offset, scrollTo]);
   const firstDay = columns[0].day;
   useEffect(() => showWork({unlessInView: true}), [firstDay, showWork]);
 
   const measure = ({nativeEvent}) => {
     const opening = !height.current;
-    height.current = nativeEvent.layout.height;
+    // A browser gives a covered screen no height.
+    height.current = nativeEvent.layout.height || height.current;
     if (opening) {
       showWork({unlessInView: false});
     }
+    offHours.current?.(...minutesInView());
   };
 
   return (
@@ -115,7 +128,7 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       collapsable={false}
       onLayout={measure}
       style={styles.fill}>
-      <Scroller ref={scroller} tabIndex={0} {...watch}>
+      <Scroller ref={scroller} tabIndex={0} {...watch} onScroll={scrolled}>
         <DragSurface name="grid" drags={editable} onSwipe={onSwipe}>
           <Hours height={minuteHeight * 60} />
           <View style={styles.columns}>
@@ -134,6 +147,11 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
           )}
         </DragSurface>
       </Scroller>
+      <OffHours
+        ref={offHours}
+        pieces={pieces}
+        onShow={minute => scrollTo(Math.max(0, minute - 60) * minuteHeight)}
+      />
     </View>
   );
 };

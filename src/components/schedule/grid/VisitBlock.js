@@ -1,10 +1,10 @@
 // A visit on the time grid. It says as much as its size allows.
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {Icon} from '~components/kit';
 import {runText, shortTimeText} from '~domain/schedule/wording';
 import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
+import {TileMark} from '../TileMark';
 import {useVisitTile} from '../useVisitTile';
 import {MOST_TEXT_SCALE, roomIn, titleRows} from './geometry';
 
@@ -56,28 +56,20 @@ export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
             icon &&
               index === rows.length - 1 &&
               (!slim || lines === 1) &&
-              styles.besideIcon,
+              look.besideIcon,
           ]}>
           {row.text}
         </Text>
       ))}
-      {icon && <Corner icon={icon} color={person.colors.text} />}
+      {icon && <TileMark icon={icon} person={person} />}
       {editable && !piece.runsOn && <Handle style={look.handle} />}
     </Grip>
   );
 };
-
-const Corner = memo(icon => (
-  <View style={styles.corner}>
-    <Icon {...icon} size={12} />
-  </View>
-));
 
 const Handle = memo(View);
 
 const styles = StyleSheet.create({
   block: {position: 'absolute'},
   slim: {paddingLeft: 1, paddingRight: 0},
-  besideIcon: {marginRight: 12},
-  corner: {position: 'absolute', right: 3, bottom: 7},
 });

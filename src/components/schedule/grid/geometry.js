@@ -7,7 +7,7 @@ export const GUTTER = 44;
 export const MOST_TEXT_SCALE = 1.5;
 const HOUR_HEIGHT = {usual: 64, short: 48};
 const LINE_HEIGHT = 17;
-const LETTER_WIDTH = 7;
+const LETTER_WIDTH = 7.2;
 const TILE_PADDING = 10;
 
 const textScale = fontScale =>
@@ -39,7 +39,7 @@ export const titleRows = (title, letters, lines) => {
     return [
       {
         text: title,
-        lines: Math.min(most, Math.ceil((title.length + 1) / letters)),
+        lines: Math.min(most, Math.ceil(title.length / letters)),
       },
     ];
   }

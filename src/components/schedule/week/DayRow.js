@@ -46,7 +46,7 @@ export const DayRow = ({day, pieces, person, within}) => {
         <VisitChips
           pieces={pieces}
           most={8}
-          across={person ? 1 : 2}
+          paired={!person}
           whole={Boolean(person)}
           named={!person}
           onMore={() => showDay(day)}

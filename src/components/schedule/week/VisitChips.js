@@ -1,9 +1,10 @@
 // A day's visits as small tiles. Past `most`, the last tile counts the rest and opens the day.
 import {StyleSheet, Text as PlainText, View} from 'react-native';
-import {Icon, Row, Text} from '~components/kit';
+import {Text} from '~components/kit';
 import {dayText, shortTimeText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
 import {Grip} from '../drag/Grip';
+import {TileMark} from '../TileMark';
 import {useVisitTile} from '../useVisitTile';
 
 // `named` adds the person's initials, and `whole` the end and the address.
@@ -20,21 +21,21 @@ const VisitChip = ({piece, named, whole}) => {
       <PlainText numberOfLines={named || whole ? 1 : 2} style={look.title}>
         {job.title}
       </PlainText>
-      <Row gap={2}>
-        <PlainText numberOfLines={1} style={[look.facts, styles.when]}>
-          {facts.join(' · ')}
-        </PlainText>
-        {icon && <Icon icon={icon} size={12} color={person.colors.text} />}
-      </Row>
+      <PlainText
+        numberOfLines={1}
+        style={[look.facts, icon && look.besideIcon]}>
+        {facts.join(' · ')}
+      </PlainText>
+      {icon && <TileMark icon={icon} person={person} />}
     </Grip>
   );
 };
 
-export const VisitChips = ({pieces, most, across = 1, onMore, ...chip}) => {
+export const VisitChips = ({pieces, most, paired, onMore, ...chip}) => {
   const backgroundColor = useLook().colors.tile;
   const shown = pieces.length > most ? pieces.slice(0, most - 1) : pieces;
   const rest = pieces.length - shown.length;
-  const place = [styles.place, {width: `${100 / across}%`}];
+  const place = paired ? styles.half : styles.full;
   return (
     <View pointerEvents="box-none" style={styles.chips}>
       {shown.map((piece, index) => (
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     alignItems: 'flex-start',
   },
-  when: {flex: 1},
-  place: {padding: 2},
+  full: {width: '100%', padding: 2},
+  half: {width: '50%', padding: 2},
   chip: {minHeight: 44, justifyContent: 'center', borderRadius: 8},
 });

@@ -29,6 +29,7 @@ export const WeekRows = ({rows, opensOn, renderRow, onSwipe}) => {
         <List
           ref={list}
           data={rows}
+          drawDistance={80}
           gap={0}
           padding={0}
           renderRow={row => renderRow(row, area)}

@@ -1,0 +1,57 @@
+// Points to visits before or after the working day that are scrolled out of sight, where nobody would look.
+import {useImperativeHandle, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {Pill, Touch} from '~components/kit';
+import {WORKING_DAY} from '~domain/schedule/freeSlots';
+import {DAY_MINUTES, STEP_MINUTES} from '~domain/schedule/wallTime';
+
+const toStep = minute => Math.round(minute / STEP_MINUTES) * STEP_MINUTES;
+
+const Pointer = ({pieces, word, icon, style, onShow}) =>
+  pieces.length > 0 && (
+    <Touch
+      onPress={() => onShow(Math.min(...pieces.map(piece => piece.from)))}
+      style={[styles.pointer, style]}>
+      <Pill label={`${pieces.length} ${word}`} tone="info" icon={icon} />
+    </Touch>
+  );
+
+// The grid calls `ref.current(top, bottom)` with the minutes that it has in view.
+export const OffHours = ({ref, pieces, onShow}) => {
+  const [before, setBefore] = useState(0);
+  const [after, setAfter] = useState(DAY_MINUTES);
+  useImperativeHandle(
+    ref,
+    () => (top, bottom) => {
+      setBefore(Math.min(WORKING_DAY.from, toStep(top)));
+      setAfter(Math.max(WORKING_DAY.to, toStep(bottom)));
+    },
+    [],
+  );
+  return (
+    <>
+      <Pointer
+        pieces={pieces.filter(piece => piece.to <= before)}
+        word="earlier"
+        icon={ArrowUp}
+        style={styles.top}
+        onShow={onShow}
+      />
+      <Pointer
+        pieces={pieces.filter(piece => piece.from >= after)}
+        word="later"
+        icon={ArrowDown}
+        style={styles.bottom}
+        onShow={onShow}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pointer: {position: 'absolute', left: 0, minHeight: 44, padding: 4},
+  top: {top: 0},
+  bottom: {bottom: 0, justifyContent: 'flex-end'},
+});
