@@ -3,6 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {
+  afterClosing,
   DateField,
   Fact,
   Field,
@@ -14,7 +15,6 @@ import {
   useForm,
   useFormField,
 } from '~components/kit';
-import {afterClosing} from '~components/kit/Sheet';
 import {daysInARow} from '~domain/schedule/booking';
 import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
 import {clashesOf} from '~domain/schedule/overlaps';

@@ -19,7 +19,6 @@ import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {useTable} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
-import {QuietWhileHidden} from '~hooks/useWatched';
 import {ScheduleBody} from './ScheduleBody';
 import {ScheduleControls} from './ScheduleControls';
 import {ScheduleFrame} from './ScheduleFrame';
@@ -28,7 +27,7 @@ import {usePlacing} from './usePlacing';
 import {useShownSchedule} from './useShownSchedule';
 import {useTray} from './useTray';
 
-const Schedule = ({route, navigation}) => {
+export const SchedulePage = ({route, navigation}) => {
   const {business, canChange} = useAccount();
   const zone = business.timeZone;
   const editable = canChange('runJobs');
@@ -137,12 +136,6 @@ const Schedule = ({route, navigation}) => {
     </BoardContext>
   );
 };
-
-export const SchedulePage = props => (
-  <QuietWhileHidden navigation={props.navigation}>
-    <Schedule {...props} />
-  </QuietWhileHidden>
-);
 
 const styles = StyleSheet.create({
   page: {flex: 1, gap: 6},

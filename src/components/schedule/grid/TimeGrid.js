@@ -105,9 +105,11 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
     if (offset.current) {
       offset.current *= minuteHeight / drawnAt.current;
       scrollTo(offset.current);
+    } else {
+      showWork({unlessInView: false});
     }
     drawnAt.current = minuteHeight;
-  }, [width, minuteHeight, offset, scrollTo]);
+  }, [width, minuteHeight, offset, scrollTo, showWork]);
   const firstDay = columns[0].day;
   useEffect(() => showWork({unlessInView: true}), [firstDay, showWork]);
 
