@@ -22,6 +22,7 @@ const bookTomorrow = (office, job, {member}) =>
     assigneeId: member.id,
     startAt: addMs(rig.site.clock.now(), DAY_MS),
     endAt: addMs(rig.site.clock.now(), 1.125 * DAY_MS),
+    notes: 'Bring the long ladder',
   });
 
 test('case 23: search ignores case, accents and phone formats, and names stay text', async () => {
@@ -198,6 +199,7 @@ test('completing warns of clocks and visits, and leaves the job to be invoiced',
     0,
   );
   await seeNo(phone, 'Quoted');
+  await see(phone, 'Bring the long ladder');
 
   const page = await rig.openAs(owner, {screen: 'tabletOnSide'});
   await openTab(page, 'Jobs');

@@ -4,6 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {JobStatusPill} from '~components/jobs/JobStatusPill';
 import {
   Avatar,
@@ -75,7 +76,10 @@ export const JobSummary = ({job}) => {
       {!!job.description && <Text selectable>{job.description}</Text>}
       <Fact icon={MapPin}>{job.address}</Fact>
       <Fact icon={Calendar}>
-        {nextVisit ?? (isOpenJob(job) && 'No visit coming up')}
+        {nextVisit?.when ?? (isOpenJob(job) && 'No visit coming up')}
+      </Fact>
+      <Fact icon={StickyNote} color="text">
+        {nextVisit?.notes}
       </Fact>
       <Fact icon={CircleCheck}>
         {job.completedAt &&

@@ -40,7 +40,7 @@ export const JobTile = memo(({record: job, selected, onOpen}) => {
           {job.address}
         </Fact>
         <Fact icon={Calendar} color="text" lines={1}>
-          {nextVisit}
+          {nextVisit?.when}
         </Fact>
         <BillingFact job={job} />
       </Stack>

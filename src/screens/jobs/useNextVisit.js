@@ -1,4 +1,4 @@
-// Words for a job's next visit, or the one under way. Nothing when there is none.
+// The `when` and `notes` of a job's next visit, or the one under way. Null when there is none.
 import {whenText} from '~domain/schedule/wording';
 import {useClock} from '~hooks/useNow';
 import {useBusiness, useRelated} from '~hooks/useRecords';
@@ -12,5 +12,7 @@ export const useNextVisit = job => {
       .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))
       .at(0),
   );
-  return next && job.status !== 'cancelled' ? whenText(next, timeZone) : null;
+  return next && job.status !== 'cancelled'
+    ? {when: whenText(next, timeZone), notes: next.notes}
+    : null;
 };
