@@ -228,6 +228,21 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
       const traces = new RegExp(`${ours.job.businessId}|${ours.job.id}`);
       assert.doesNotMatch(JSON.stringify(answer.body), traces);
     }
+    // A key puts off the checks of a write, and must not skip those of a read.
+    const [method, url, body] = request;
+    for (const refused of [
+      ...(aboutTheUser ? [] : [former]),
+      ...TEAM.filter(role => !who.includes(role)).map(role => ours[role]),
+    ]) {
+      for (const way of method === 'GET' ? ['GET', 'HEAD'] : [method]) {
+        const key = {'Idempotency-Key': randomUUID()};
+        assert.equal(
+          (await refused.send(way, url, body, key)).status,
+          403,
+          way,
+        );
+      }
+    }
     assert.equal((await ours.owner.get('/changes')).counter, counter);
 
     for (const role of who) {

@@ -7,6 +7,8 @@ import {Refusal} from '../../domain/refusals.js';
 import {hashToken} from '../accounts/secrets.js';
 import {prepared} from '../db/prepared.js';
 
+const WRITE_METHODS = ['POST', 'PATCH', 'DELETE'];
+
 export const bearerOf = request =>
   request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
@@ -68,7 +70,7 @@ export const authenticate = server => async request => {
   request.caller = await findCaller(server, request);
   // A repeated write succeeds before any refusal, so `write` checks these itself.
   const mayBeRepeat =
-    request.method !== 'GET' &&
+    WRITE_METHODS.includes(request.method) &&
     request.caller.member &&
     request.headers['idempotency-key'];
   if (access === 'member' && !mayBeRepeat) {

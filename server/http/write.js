@@ -8,7 +8,12 @@ import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {isReadOnly} from '../../domain/subscription.js';
 import {describeChanges} from '../changes/describe.js';
 import {prepared, preparedInsert} from '../db/prepared.js';
-import {fromRow, recordsWhere, storeChange} from '../db/records.js';
+import {
+  fromRow,
+  recordsWhere,
+  selectRecords,
+  storeChange,
+} from '../db/records.js';
 import {runEffects} from '../records/effects.js';
 import {demandActive} from './caller.js';
 
@@ -25,12 +30,20 @@ const ruleRunner = (db, businessId) => async rule => {
 };
 
 // Raising the counter locks the row, which puts a business's writes in order.
+// The member is read again with it, since a request's body may take minutes to arrive.
 const takeTurn = prepared(db =>
   db
     .updateTable('business')
     .set({counter: sql`counter + 1`})
     .where('id', '=', 'businessId')
-    .returning(['counter', ...Object.keys(KINDS.business.fields)]),
+    .returning(eb => [
+      'counter',
+      ...Object.keys(KINDS.business.fields),
+      selectRecords(eb, 'businessId', 'members', ['role'])
+        .where('id', '=', 'memberId')
+        .where('status', '=', sql.lit('active'))
+        .as('activeRole'),
+    ]),
 );
 
 const earlierWrites = prepared(db =>
@@ -63,11 +76,21 @@ export const commit = async (
 ) => {
   const {businessId, id: memberId} = member;
   const outcome = await server.db.transaction().execute(async tx => {
-    const [row] = await takeTurn(tx, {businessId});
+    const [turn] = await takeTurn(tx, {businessId, memberId});
+    if (!turn) {
+      throw new Refusal('removed');
+    }
+    const {activeRole, ...row} = turn;
     const business = fromRow('business', row);
     const now = server.clock.now();
-    const books = new Books({business, member, now, deciding: true});
-    const context = {books, tx, run: ruleRunner(tx, businessId)};
+    const books = new Books({
+      business,
+      member: {...member, role: activeRole ?? member.role},
+      now,
+      deciding: true,
+    });
+    const run = ruleRunner(tx, businessId);
+    const context = {books, tx, run, isActive: !!activeRole};
     const [earlier] = key
       ? await earlierWrites(tx, {businessId, memberId, key})
       : [];
@@ -82,7 +105,7 @@ export const commit = async (
       return {counter: earlier.counter, records};
     }
     const results = (await work(context)) ?? [];
-    await context.run(keepUp(books));
+    await run(keepUp(books));
     const {changes} = books;
     for (const change of changes) {
       await storeChange(tx, businessId, change);
@@ -137,19 +160,17 @@ export const write = async (server, request, reply, work) => {
       member: caller.member,
       key,
       request: `${request.method} ${request.url}`,
-      answer: ({books, run}, results) =>
-        run(showResults(books, results, caller.isActive)),
+      answer: ({books, run, isActive}, results) =>
+        run(showResults(books, results, caller.isActive && isActive)),
     },
     context => {
-      demandActive(caller);
-      if (
-        !evenReadOnly &&
-        isReadOnly(context.books.business, context.books.now)
-      ) {
+      const {business, member, now} = context.books;
+      demandActive({member, isActive: caller.isActive && context.isActive});
+      if (!evenReadOnly && isReadOnly(business, now)) {
         throw new Refusal('read_only');
       }
       if (ability) {
-        demand(caller.member, ability);
+        demand(member, ability);
       }
       return work(context);
     },

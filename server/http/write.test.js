@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import http from 'node:http';
+import {json} from 'node:stream/consumers';
 import {after, before, test} from 'node:test';
 import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar.js';
 import {newJob, newMember, newOwner} from '../../testing/api.js';
@@ -130,4 +133,30 @@ test('once the trial ends, writes are refused and repeats still succeed', async 
   await owner.post('/account/deletion-request');
   assert.equal(await count(owner, '/customers'), 1);
   assert.equal((await owner.get('/business')).subscriptionState, 'expired');
+});
+
+test('a role change or a removal holds for a write whose body is still arriving', async () => {
+  const owner = await newOwner(site);
+  for (const [method, code] of [
+    ['patch', 'forbidden'],
+    ['delete', 'removed'],
+  ]) {
+    const {accessToken, member} = await newMember(site, owner, 'manager');
+    const request = http.request(`${site.url}/customers`, {
+      method: 'POST',
+      headers: {Authorization: `Bearer ${accessToken}`},
+    });
+    const admitted = new Promise(resolve =>
+      // The body is read only once the caller has been let in.
+      site.app.server.prependOnceListener('request', incoming =>
+        incoming.once('resume', resolve),
+      ),
+    );
+    request.write('{"name":');
+    await admitted;
+    await owner[method](`/members/${member.id}`, {role: 'technician'});
+    const [response] = await once(request.end('"Dana"}'), 'response');
+    assert.equal((await json(response)).code, code);
+  }
+  assert.equal(await count(owner, '/customers'), 0);
 });
