@@ -1,6 +1,7 @@
 // Records to rows and back, and the queries that every kind shares.
 // Each kind has a table of the same name, with a column a field.
 import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
+import {present} from '../../domain/permissions.js';
 import {isSearchable, searchTextOf} from '../../domain/search.js';
 import {preparedByShape, preparedInsert} from './prepared.js';
 
@@ -25,13 +26,23 @@ export const toColumn = (kind, field, value) => {
   return type === 'boolean' ? Number(value) : value;
 };
 
+// A technician must not find a customer by what they may not read.
+const technicianTextOf = (kind, record) =>
+  searchTextOf(kind, present({role: 'technician'}, kind, record));
+
+// `[column, textOf]` for each text that a kind is searched by.
+const searchColumnsOf = kind => [
+  ...(isSearchable(kind) ? [['searchText', searchTextOf]] : []),
+  ...(kind === 'customers' ? [['technicianText', technicianTextOf]] : []),
+];
+
 export const toRow = (kind, record, fields = FIELDS[kind]) => {
   const row = {};
   for (const field of fields) {
     row[field] = toColumn(kind, field, record[field]);
   }
-  if (isSearchable(kind)) {
-    row.searchText = searchTextOf(kind, record);
+  for (const [column, textOf] of searchColumnsOf(kind)) {
+    row[column] = textOf(kind, record);
   }
   return row;
 };
@@ -114,7 +125,7 @@ const INSERTS = Object.fromEntries(
     kind,
     preparedInsert(kind, [
       ...FIELDS[kind],
-      ...(isSearchable(kind) ? ['searchText'] : []),
+      ...searchColumnsOf(kind).map(([column]) => column),
     ]),
   ]),
 );

@@ -172,3 +172,27 @@ test('a list spells each record as its own address does', async () => {
     }
   }
 });
+
+test("a technician's search ignores accents too, and covers only what they may read", async () => {
+  const owner = await newOwner(site);
+  const technician = await newMember(site, owner, 'technician');
+  const {id: customerId} = await owner.post('/customers', {
+    name: 'José Núñez',
+    address: '9 Elm St',
+    email: 'big-spender@example.test',
+  });
+  await newJob(owner, {
+    customerId,
+    address: '',
+    assigneeIds: [technician.member.id],
+  });
+  for (const path of ['/customers', '/jobs']) {
+    const found = async (user, q) =>
+      (await user.get(`${path}?q=${encodeURIComponent(q)}`)).items.length;
+    for (const q of ['JOSÉ', 'nunez', 'elm']) {
+      assert.equal(await found(technician, q), 1, q);
+    }
+    assert.equal(await found(technician, 'spender'), 0);
+    assert.equal(await found(owner, 'spender'), 1);
+  }
+});

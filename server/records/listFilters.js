@@ -4,7 +4,7 @@ import {spanOfDays} from '../../domain/calendar.js';
 import {INVOICE_STATUS_NAMES} from '../../domain/invoicing.js';
 import {JOB_STATUS_NAMES} from '../../domain/jobStatus.js';
 import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
-import {readableFields} from '../../domain/permissions.js';
+import {isOffice} from '../../domain/permissions.js';
 import {fieldRefusal} from '../../domain/refusals.js';
 import {DOCUMENT_KINDS} from '../../domain/schemas/documents.js';
 import {
@@ -121,9 +121,9 @@ export const withinDays = (query, kind, {from, to}, timeZone) => {
 
 // A technician searches only the fields that they may read.
 const ownText = (member, kind) =>
-  kind === 'customers' && !readableFields(member, kind).includes('email')
-    ? sql`lower(name) || ' ' || coalesce("phoneE164", '')`
-    : sql.ref('searchText');
+  sql.ref(
+    kind === 'customers' && !isOffice(member) ? 'technicianText' : 'searchText',
+  );
 
 // A job is also found by its customer.
 const searchedText = (member, kind) =>

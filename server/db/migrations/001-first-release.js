@@ -72,7 +72,8 @@ const TABLES = {
     unique: ['tokenHash'],
   },
   customers: record(
-    'name! phoneE164 email address notes! archived:integer! searchText!',
+    `name! phoneE164 email address notes! archived:integer! searchText!
+      technicianText!`,
     [],
   ),
   jobs: record(
