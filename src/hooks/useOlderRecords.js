@@ -1,5 +1,6 @@
 // Brings records from outside the working set into the tables, a page at a time.
 import {useInfiniteQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {MINUTE_MS} from '~domain/calendar';
 import {useDevice} from './useDevice';
 import {useRecord} from './useRecords';
@@ -18,6 +19,15 @@ export const useOlderRecords = (kind, filters, {enabled = true} = {}) => {
     gcTime: 10 * MINUTE_MS,
     enabled,
   });
+  // The cache changes each time that the server answers the feed.
+  const {isError, refetch} = query;
+  useEffect(
+    () =>
+      enabled && isError
+        ? device.cache.subscribe(() => refetch({cancelRefetch: false}))
+        : undefined,
+    [enabled, isError, refetch, device],
+  );
   return {
     loading: query.isFetching,
     error: query.error,
