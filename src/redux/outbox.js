@@ -2,16 +2,20 @@
 //
 // A write is `{key, at, steps, mentions, userId}`. Once the server has answered, it also
 // has `sent: {counter, generation}` or `refusal: {code, message, fields}`.
-import {createAction, createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice, original} from '@reduxjs/toolkit';
 
 const NO_WRITES = [];
 
+// Reading through the draft would wrap every queued write in a proxy.
 const onQueue =
   change =>
-  (state, {payload: {memberId, ...details}}) => ({
-    ...state,
-    [memberId]: change(state[memberId] ?? NO_WRITES, details),
-  });
+  (draft, {payload: {memberId, ...details}}) => {
+    const queues = original(draft);
+    return {
+      ...queues,
+      [memberId]: change(queues[memberId] ?? NO_WRITES, details),
+    };
+  };
 
 const CHANGES = {
   writeQueued: (writes, {write}) => [...writes, write],

@@ -6,8 +6,8 @@ import {reducer, STORED_NAMES, STORED_STATE_ADOPTED} from './store';
 
 export const STATE_FORMAT = 1;
 
-// Android cannot read a row of more than 2 MB.
-const PIECE_LENGTH = 250000;
+// Android cannot read a row of more than 2 MB, and a save rewrites only the pieces that differ.
+const PIECE_LENGTH = 50000;
 const HEAD_KEY = 'state/head';
 
 const pieceKeys = count =>
@@ -26,13 +26,11 @@ const cutIntoPieces = text => {
 };
 
 export const createPersistence = ({store, storage, tabs}) => {
-  let head = {revision: null, pieces: 0};
+  let onDisk = {revision: null, pieces: []};
 
   const readPieces = async ({pieces}) => {
     const found = await storage.getMany(pieceKeys(pieces));
-    return pieceKeys(pieces)
-      .map(key => found[key])
-      .join('');
+    return pieceKeys(pieces).map(key => found[key]);
   };
 
   // `setMany` is one transaction. Pieces past the new end are blanked in it.
@@ -43,20 +41,20 @@ export const createPersistence = ({store, storage, tabs}) => {
       revision: newId(),
       pieces: pieces.length,
     };
-    const entries = pieceKeys(Math.max(pieces.length, head.pieces)).map(
-      (key, index) => [key, pieces[index] ?? ''],
-    );
+    const entries = pieceKeys(Math.max(pieces.length, onDisk.pieces.length))
+      .map((key, index) => [key, pieces[index] ?? ''])
+      .filter(([, piece], index) => piece !== onDisk.pieces[index]);
     await storage.setMany({
       ...Object.fromEntries(entries),
       [HEAD_KEY]: JSON.stringify(next),
     });
-    head = next;
+    onDisk = {revision: next.revision, pieces};
   };
 
   // Throws if the state cannot be read, so that it is never written over.
   const catchUp = async () => {
     const stored = JSON.parse(await storage.getItem(HEAD_KEY));
-    if (!stored || stored.revision === head.revision) {
+    if (!stored || stored.revision === onDisk.revision) {
       return;
     }
     if (stored.format > STATE_FORMAT) {
@@ -64,14 +62,15 @@ export const createPersistence = ({store, storage, tabs}) => {
         'A newer version of the app saved this work. Update the app.',
       );
     }
+    const pieces = await readPieces(stored);
     const payload = await getStoredState({
       key: 'state',
-      storage: {getItem: () => readPieces(stored)},
+      storage: {getItem: async () => pieces.join('')},
     });
     if (!payload) {
       throw new Error('The work saved on this device could not be read.');
     }
-    head = stored;
+    onDisk = {revision: stored.revision, pieces};
     store.dispatch({type: STORED_STATE_ADOPTED, payload});
   };
 

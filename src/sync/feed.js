@@ -1,12 +1,16 @@
 // Pulls the server's changes into the cache, waiting on the server between them.
 import {clockCorrected} from '~redux/clock';
 import {connectionNoted} from '~redux/connection';
+import {selectWrites} from '~redux/outbox';
 import {startLoop} from './loop';
+import {queueOf} from './queue';
 import {troubleOf} from './replay';
 import {editsOf} from './table';
 
 const WAIT_SECONDS = 25;
 const CLOCK_SLACK_MS = 1000;
+// Each page has the whole queue applied again, so behind a long one changes are left to gather.
+const REST_MS_A_WRITE = 2;
 
 export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
   const {store, commit, cache, deviceTime, pacing} = device;
@@ -79,7 +83,8 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
     } finally {
       answered.forEach(resolve => resolve());
     }
-    return true;
+    const {waiting} = queueOf(selectWrites(store.getState(), memberId));
+    return mayWait && waiting.length ? waiting.length * REST_MS_A_WRITE : true;
   };
 
   signal.addEventListener('abort', () => {

@@ -7,7 +7,8 @@ export const backoffMs = failures =>
   Math.min(FIRST_DELAY_MS * 2 ** failures, LONGEST_DELAY_MS) *
   (0.5 + Math.random() / 2);
 
-// `step()` gives true to go again at once, or false to rest until woken.
+// `step()` gives true to go again at once, a number to go again after that many
+// milliseconds, or false to rest until woken.
 // `nudge` wakes a resting loop; `wake` also cuts a backoff short.
 export const startLoop = (step, signal, {delayFor = backoffMs} = {}) => {
   let resume = null;
@@ -46,6 +47,8 @@ export const startLoop = (step, signal, {delayFor = backoffMs} = {}) => {
         failures = 0;
         if (!more && !woken && !nudged) {
           await pause();
+        } else if (typeof more === 'number' && !woken) {
+          await pause(more);
         }
       } catch {
         // A step tells the user of its own failure before it throws.

@@ -209,7 +209,7 @@ test('a queue that cannot be read is not written over', async () => {
   expect(tablesOf(phone).customers.all).toMatchObject([{name: 'Kept'}]);
 });
 
-test('a long queue is stored in rows that Android can read', async () => {
+test('a long queue is stored in rows that Android can read, and a save rewrites only its end', async () => {
   hardware.setOnline(false);
   const notes = '🔧'.repeat(9999);
   await phone.outbox.save(
@@ -221,8 +221,25 @@ test('a long queue is stored in rows that Android can read', async () => {
     expect(Buffer.from(row).toString()).toBe(row);
     expect(Buffer.byteLength(row)).toBeLessThan(1e6);
   }
+  const written = jest.spyOn(hardware.storage, 'setMany');
+  await phone.outbox.save(createStep('customers', {name: 'Short'}));
+  expect(JSON.stringify(written.mock.calls).length).toBeLessThan(1e5);
   await restart();
   expect(tablesOf(phone).customers.by('notes', notes)).toHaveLength(45);
+  expect(tablesOf(phone).customers.by('name', 'Short')).toHaveLength(1);
+});
+
+test('a save leaves the groups of records that it does not touch as they were', async () => {
+  hardware.setOnline(false);
+  const named = name => tablesOf(phone).customers.by('name', name);
+  const [ada, bob] = ['Ada', 'Bob'].map(name =>
+    createStep('customers', {name}),
+  );
+  await phone.outbox.save([ada, bob]);
+  const untouched = named('Ada');
+  await phone.outbox.save(updateStep('customers', bob.id, {notes: 'Dog'}));
+  expect(named('Ada')).toBe(untouched);
+  expect(named('Bob')).toMatchObject([{notes: 'Dog'}]);
 });
 
 test('signing out keeps unsent work for that member alone, and clears the cache', async () => {

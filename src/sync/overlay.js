@@ -5,6 +5,19 @@ import {keepUp} from '~domain/operations/upkeep';
 import {Refusal} from '~domain/refusals';
 import {editTables} from './table';
 
+// The criterion that leaves the fewest records, so that a long queue is quick to apply.
+const narrowest = (table, criteria) =>
+  Object.entries(criteria)
+    .filter(([, value]) => !value?.from)
+    .map(([field, value]) => ({
+      stored: table.by(field, value),
+      mayMeet: record => record?.[field] === value,
+    }))
+    .sort((left, right) => left.stored.length - right.stored.length)[0] ?? {
+    stored: table.all,
+    mayMeet: Boolean,
+  };
+
 export class Overlay {
   edits = {};
 
@@ -25,13 +38,10 @@ export class Overlay {
       return [this.get(kind, criteria.id)].filter(Boolean);
     }
     const edited = this.edits[kind] ?? new Map();
-    const [field, value] = Object.entries(criteria)[0] ?? [];
-    const table = this.base[kind];
-    const candidates =
-      field && !value?.from ? table.by(field, value) : table.all;
+    const {stored, mayMeet} = narrowest(this.base[kind], criteria);
     return [
-      ...candidates.filter(({id}) => !edited.has(id)),
-      ...edited.values(),
+      ...stored.filter(({id}) => !edited.has(id)),
+      ...[...edited.values()].filter(mayMeet),
     ].filter(record => record && meets(record, criteria));
   }
 
