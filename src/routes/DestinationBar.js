@@ -1,4 +1,4 @@
-// The floating tab bar of a phone, and the side rail of a wide screen.
+// The floating tab bar of a phone, and the side rail of a wide or short screen.
 import {memo, useCallback, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import Menu from 'lucide-react-native/icons/menu';
@@ -10,9 +10,9 @@ import {paint, useLook} from '~theme';
 import {destinationsFor} from './destinations';
 import {MoreDrawer} from './MoreDrawer';
 
-const Destination = memo(({name, label, icon, active, wide, onOpen}) => {
-  const Target = wide ? RailTarget : BarTarget;
-  const Marker = wide ? RailMarker : BarMarker;
+const Destination = memo(({name, label, icon, active, railed, onOpen}) => {
+  const Target = railed ? RailTarget : BarTarget;
+  const Marker = railed ? RailMarker : BarMarker;
   const color = active ? 'text' : 'muted';
   return (
     <Target
@@ -36,7 +36,7 @@ const Destination = memo(({name, label, icon, active, wide, onOpen}) => {
 
 export const DestinationBar = ({state, navigation, insets}) => {
   const {can} = useAccount();
-  const {wide} = useLayout();
+  const {wide, railed} = useLayout();
   const {shadows} = useLook();
   const [drawerOpen, setDrawerOpen] = useState(false);
   const openDrawer = useCallback(() => setDrawerOpen(true), []);
@@ -48,7 +48,7 @@ export const DestinationBar = ({state, navigation, insets}) => {
       {bar.map(({name, label, icon}) => (
         <Destination
           key={name}
-          {...{name, label, icon, wide}}
+          {...{name, label, icon, railed}}
           active={name === current}
           onOpen={navigation.navigate}
         />
@@ -57,7 +57,7 @@ export const DestinationBar = ({state, navigation, insets}) => {
         <Destination
           label="More"
           icon={Menu}
-          wide={wide}
+          railed={railed}
           active={drawer.some(({name}) => name === current)}
           onOpen={openDrawer}
         />
@@ -67,7 +67,7 @@ export const DestinationBar = ({state, navigation, insets}) => {
 
   return (
     <>
-      {wide ? (
+      {railed ? (
         <Rail role="navigation" style={{paddingLeft: insets.left}}>
           <ScrollView
             contentContainerStyle={{

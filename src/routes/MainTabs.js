@@ -32,10 +32,10 @@ const useIsDrawn = name => {
 };
 
 const TabScene = ({route, navigation, children}) => {
-  const {wide} = useLayout();
+  const {railed} = useLayout();
   const drawn = useIsDrawn(route.name);
   return (
-    <InsetsWithout edge={wide ? 'left' : 'bottom'}>
+    <InsetsWithout edge={railed ? 'left' : 'bottom'}>
       <Guarded entry={findRoute(route.name)} navigation={navigation}>
         {drawn && children}
       </Guarded>
@@ -48,7 +48,7 @@ const drawBar = props => <DestinationBar {...props} />;
 
 export const MainTabs = () => {
   const {loaded, can} = useAccount();
-  const {wide} = useLayout();
+  const {railed} = useLayout();
   if (!loaded) {
     return <FirstLoad />;
   }
@@ -61,7 +61,7 @@ export const MainTabs = () => {
       screenLayout={drawScene}
       screenOptions={{
         headerShown: false,
-        tabBarPosition: wide ? 'left' : 'bottom',
+        tabBarPosition: railed ? 'left' : 'bottom',
       }}>
       {tabRoutes.map(({name, component, title, needs = 'work', options}) => (
         <Tabs.Screen
