@@ -208,3 +208,14 @@ test('settings change the business, lock what must stay, and work when read-only
   await signInAs(page, manager.email, NEW_PASSWORD);
   await atDashboard(page);
 });
+
+test('a link opened while signed out opens after signing in', async () => {
+  const owner = await newOwner(rig.site);
+  const job = await newJob(owner);
+  const page = await rig.open();
+  await page.goto(`jobs/${job.id}`);
+  await signInAs(page, owner.email);
+  await page.getByRole('heading', {name: job.title}).waitFor();
+  await button(page, 'Back').tap();
+  await atDashboard(page);
+});

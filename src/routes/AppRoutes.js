@@ -1,5 +1,5 @@
 // The root: the screens of the account's stage, their links, and the features' workers.
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -10,6 +10,7 @@ import {SectionBoundary} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {linkBase} from '~native/linkBase';
 import {useLook} from '~theme';
+import {hideToast} from '~utils/notices';
 import {Guarded, UnknownLink} from './guards';
 import {MainTabs} from './MainTabs';
 import {goHome, navigationRef} from './navigation';
@@ -97,6 +98,8 @@ export const AppRoutes = () => {
     }),
     [dark, colors],
   );
+  // A toast's Undo must not outlive the member who could use it.
+  useEffect(() => (stage === 'ready' ? hideToast : undefined), [stage]);
 
   return (
     <NavigationContainer
@@ -104,6 +107,8 @@ export const AppRoutes = () => {
       {...{theme, linking, documentTitle}}
       onUnhandledAction={finishAction}>
       <Root.Navigator
+        // A link that was opened while signed out opens after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{headerShown: false}}
         screenLayout={drawScreen}>
         {stage === 'ready' && <Root.Screen name="Tabs" component={MainTabs} />}
