@@ -2,7 +2,7 @@
 import {View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
-import {useLook} from '~theme';
+import {sharedStyle, useLook} from '~theme';
 import {IconTile} from './marks';
 import {Row, Touch} from './layout';
 import {Icon, Text} from './Text';
@@ -21,13 +21,12 @@ export const Card = ({
 }) => {
   const {colors, shadows} = useLook();
   const surface = [
-    {
+    face(
       gap,
       padding,
-      borderRadius: 12,
-      backgroundColor: colors[fill],
-      boxShadow: selected ? `0px 0px 0px 2px ${colors.primary}` : shadows.card,
-    },
+      colors[fill],
+      selected ? `0px 0px 0px 2px ${colors.primary}` : shadows.card,
+    ),
     edge && {borderLeftWidth: 4, borderLeftColor: colors[edge] ?? edge},
     grow && {flex: 1, minWidth: 0},
     style,
@@ -107,6 +106,14 @@ export const FigureCard = ({
     )}
   </Card>
 );
+
+const face = sharedStyle((gap, padding, backgroundColor, boxShadow) => ({
+  gap,
+  padding,
+  backgroundColor,
+  boxShadow,
+  borderRadius: 12,
+}));
 
 const CornerLink = styled(Touch)`
   min-height: 44px;

@@ -35,35 +35,29 @@ export const Chip = steadyButton(
   },
 );
 
-// Keeps the chosen one of a sideways row in view.
+// Keeps the `chosen` one of a sideways row in view, or else the row's start.
 const useChosenInView = value => {
   const scroller = useRef(null);
-  const offsets = useRef({});
-  const reveal = () => {
-    scroller.current?.scrollTo({
-      x: Math.max(0, (offsets.current[value] ?? 0) - 110),
-    });
-  };
-  useEffect(reveal, [value]);
-  const measuring =
-    own =>
-    ({nativeEvent}) => {
-      offsets.current[own] = nativeEvent.layout.x;
-      if (own === value) {
-        reveal();
-      }
-    };
-  return {scroller, measuring};
+  const chosen = useRef(null);
+  useEffect(() => {
+    const reveal = x => scroller.current?.scrollTo({x: Math.max(0, x - 110)});
+    if (chosen.current) {
+      chosen.current.measure(reveal);
+    } else {
+      reveal(0);
+    }
+  }, [value]);
+  return {scroller, chosen};
 };
 
 export const Chips = ({options, value, onChange, label, wrap, ref}) => {
-  const {scroller, measuring} = useChosenInView(value);
+  const {scroller, chosen} = useChosenInView(value);
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wrap} style={CHIP_GAPS}>
       {options.map(({value: own, ...chip}, index) => (
         <Chip
           key={String(own)}
-          ref={index ? undefined : ref}
+          ref={index ? (own === value ? chosen : undefined) : ref}
           role="radio"
           aria-checked={own === value}
           selected={own === value}
@@ -71,7 +65,6 @@ export const Chips = ({options, value, onChange, label, wrap, ref}) => {
           count={chip.count}
           icon={chip.icon}
           tone={chip.tone}
-          onLayout={wrap ? undefined : measuring(own)}
           onPress={() => onChange(own)}
         />
       ))}
@@ -81,7 +74,7 @@ export const Chips = ({options, value, onChange, label, wrap, ref}) => {
 };
 
 export const UnderlineTabs = ({options, value, onChange, label}) => {
-  const {scroller, measuring} = useChosenInView(value);
+  const {scroller, chosen} = useChosenInView(value);
   return (
     <TabStrip>
       <Sideways ref={scroller}>
@@ -94,7 +87,7 @@ export const UnderlineTabs = ({options, value, onChange, label}) => {
                 role="tab"
                 aria-selected={active}
                 $active={active}
-                onLayout={measuring(tab.value)}
+                ref={active ? chosen : undefined}
                 onPress={() => onChange(tab.value)}>
                 <Text variant="medium" color={active ? 'text' : 'muted'}>
                   {withCount(tab.label, tab.count)}

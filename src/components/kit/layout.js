@@ -1,4 +1,5 @@
 // Spacing and touch, which everything else is built from.
+import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import styled from 'styled-components/native';
 import {paint, sharedStyle} from '~theme';
@@ -32,10 +33,10 @@ export const Touch = ({label, disabled, style, ...rest}) => (
   />
 );
 
-export const Divider = styled.View`
+export const Divider = memo(styled.View`
   height: 1px;
   background-color: ${paint('border')};
-`;
+`);
 
 const spacing = sharedStyle((gap, alignItems, grow) => ({
   gap,
