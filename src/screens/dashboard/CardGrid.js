@@ -1,14 +1,17 @@
 // The cards, in one, two or three columns. One that fails leaves the others standing.
+import {memo} from 'react';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {BlankState, Row, SectionBoundary, Stack} from '~components/kit';
 import {useLayout} from '~hooks/useLayout';
 import {columnsOf} from './arrangement';
 
-const drawCard = ({key, name, component: Content, props}) => (
-  <SectionBoundary key={key} name={name}>
+const PlacedCard = memo(({card: {name, component: Content, props}}) => (
+  <SectionBoundary name={name}>
     <Content {...props} />
   </SectionBoundary>
-);
+));
+
+const drawCard = card => <PlacedCard key={card.key} card={card} />;
 
 const drawRow = row =>
   row.length === 1 ? (

@@ -1,6 +1,6 @@
 // The rest of a technician's day, and tomorrow.
 import {useNavigation} from '@react-navigation/native';
-import {Banner, Pill, Text, TitledCard} from '~components/kit';
+import {Banner, Text, TitledCard} from '~components/kit';
 import {addDays} from '~domain/calendar';
 import {useToday} from '~hooks/useNow';
 import {useVisitChanges} from '~hooks/useVisitChanges';
@@ -29,9 +29,7 @@ export const LaterCard = () => {
       <StopRows
         stops={stops}
         onOpen={visit => markSeen([visit.id])}
-        renderRight={({id}) =>
-          labelOf(id) && <Pill label={labelOf(id)} tone="warning" />
-        }
+        markOf={({id}) => labelOf(id)}
       />
     </TitledCard>
   );

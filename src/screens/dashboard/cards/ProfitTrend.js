@@ -1,5 +1,5 @@
 // The month's running profit up to today, then dashed, where it is heading.
-import {useId, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useId, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {
   Circle,
@@ -17,7 +17,7 @@ import {useLook} from '~theme';
 const HEIGHT = 64;
 const INSET = 5;
 
-const Plot = ({termRows, today, width}) => {
+const Plot = memo(({termRows, today, width}) => {
   const {colors} = useLook();
   const fade = useId();
   const series = useMemo(
@@ -72,16 +72,18 @@ const Plot = ({termRows, today, width}) => {
       {dot(ahead.at(-1), colors.marker)}
     </Svg>
   );
-};
+});
 
-export const ProfitTrend = props => {
+export const ProfitTrend = ({termRows, today}) => {
+  // A save shows first, and the line follows.
+  const drawnRows = useDeferredValue(termRows);
   const [width, setWidth] = useState(0);
   return (
     <View
       aria-hidden
       style={FRAME}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && <Plot {...props} width={width} />}
+      {width > 0 && <Plot termRows={drawnRows} today={today} width={width} />}
     </View>
   );
 };

@@ -1,6 +1,6 @@
 // The team's visits today, or tomorrow's once today is done.
 import {useNavigation} from '@react-navigation/native';
-import {Avatar, Button, Text, TitledCard} from '~components/kit';
+import {Button, Text, TitledCard} from '~components/kit';
 import {isOver, stopsToMake} from '~domain/attendance';
 import {addDays} from '~domain/calendar';
 import {useAccount} from '~hooks/useAccount';
@@ -51,10 +51,7 @@ export const ScheduleCard = () => {
       <StopRows
         stops={mostPressing(stops)}
         nameOf={people.bookable.length > 1 && firstNameOn}
-        renderRight={({assigneeId}) => {
-          const {name, colorKey} = people.get(assigneeId);
-          return <Avatar name={name} colorKey={colorKey} size={30} />;
-        }}
+        personOf={visit => people.get(visit.assigneeId)}
       />
       {stops.length > MOST_ROWS && (
         <Button

@@ -1,32 +1,31 @@
 // Visits by time, for the office's schedule card and a technician's rest of the day.
-import {Fragment} from 'react';
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
-import {Divider, Stack, Text, Touch} from '~components/kit';
+import {Avatar, Divider, Pill, Stack, Text, Touch} from '~components/kit';
 import {isOver} from '~domain/attendance';
 import {startText} from '~domain/schedule/wording';
 import {useLayout} from '~hooks/useLayout';
 import {useBusiness} from '~hooks/useRecords';
+import {useSteady} from '~hooks/useSteady';
 import {STANDINGS} from './standings';
 
-export const StopRows = ({stops, nameOf, renderRight, onOpen}) => {
-  const navigation = useNavigation();
-  const {timeZone} = useBusiness();
-  const stacked = useLayout().fontScale > 1.3;
-
-  return stops.map(stop => {
-    const {visit, job, continues} = stop;
-    const {named, color, ...plain} = STANDINGS[stop.standing] ?? {};
-    const word = named && nameOf ? `${nameOf(visit)} ${named}` : plain.word;
+const StopRow = memo(
+  ({visit, job, continues, standing, person, name, mark, onOpen}) => {
+    const navigation = useNavigation();
+    const {timeZone} = useBusiness();
+    const stacked = useLayout().fontScale > 1.3;
+    const {named, color, ...plain} = STANDINGS[standing] ?? {};
+    const word = named && name ? `${name} ${named}` : plain.word;
     const [time, half] = continues
       ? ['Earlier']
       : startText(visit.startAt, timeZone).split(' ');
     const open = () => {
-      onOpen?.(visit);
+      onOpen(visit);
       navigation.navigate('Job', {id: job.id});
     };
     return (
-      <Fragment key={visit.id}>
+      <>
         <Divider />
         <Line onPress={open}>
           {!stacked && (
@@ -47,7 +46,7 @@ export const StopRows = ({stops, nameOf, renderRight, onOpen}) => {
             )}
             <Text
               variant="strong"
-              color={isOver(stop) ? 'muted' : 'text'}
+              color={isOver({standing}) ? 'muted' : 'text'}
               numberOfLines={stacked ? undefined : 2}>
               {job.title}
             </Text>
@@ -66,11 +65,29 @@ export const StopRows = ({stops, nameOf, renderRight, onOpen}) => {
               </Text>
             )}
           </Stack>
-          {renderRight(visit)}
+          {person && (
+            <Avatar name={person.name} colorKey={person.colorKey} size={30} />
+          )}
+          {mark && <Pill label={mark} tone="warning" />}
         </Line>
-      </Fragment>
+      </>
     );
-  });
+  },
+);
+
+// `personOf`, `nameOf` and `markOf` each take a visit, and may be left out.
+export const StopRows = ({stops, personOf, nameOf, markOf, onOpen}) => {
+  const open = useSteady(onOpen);
+  return stops.map(stop => (
+    <StopRow
+      key={stop.visit.id}
+      {...stop}
+      person={personOf?.(stop.visit)}
+      name={nameOf && nameOf(stop.visit)}
+      mark={markOf?.(stop.visit)}
+      onOpen={open}
+    />
+  ));
 };
 
 const Line = styled(Touch)`
