@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import {sharedStyle, useLook} from '~theme';
+import {FittedFigure} from './FittedFigure';
 import {IconTile} from './marks';
 import {Row, Touch} from './layout';
 import {Icon, Text} from './Text';
@@ -94,11 +95,7 @@ export const FigureCard = ({
         </CornerIcon>
       )}
     </Row>
-    <Text
-      variant={String(value).length > 10 ? 'heading' : 'title'}
-      color={valueColor}>
-      {value ?? '–'}
-    </Text>
+    <FittedFigure color={valueColor}>{value ?? '–'}</FittedFigure>
     {!!note && (
       <Text variant="small" color={noteColor}>
         {note}

@@ -26,7 +26,7 @@ export const Chip = steadyButton(
         {...rest}>
         <ChipFace style={{backgroundColor: tint}}>
           {icon && <Icon icon={icon} size={16} color={text} />}
-          <Text variant="label" color={text}>
+          <Text variant="label" color={text} style={WITHIN_CHIP}>
             {withCount(label, count)}
           </Text>
         </ChipFace>
@@ -134,6 +134,7 @@ export const SearchBox = ({
   );
 };
 
+const WITHIN_CHIP = {flexShrink: 1, minWidth: 0};
 const CHIP_GAPS = {columnGap: 8, rowGap: 0};
 
 const Sideways = styled(ScrollView).attrs({

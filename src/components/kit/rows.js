@@ -82,6 +82,7 @@ const FactIcon = styled.View`
 const AT_THE_END = {marginLeft: 'auto'};
 
 const Shrinking = styled(Text)`
+  max-width: 100%;
   flex-shrink: 1;
 `;
 
