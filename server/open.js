@@ -6,9 +6,9 @@ import {createMailer} from './mail/mailer.js';
 
 export const openServer = async (
   settings,
-  {clock = systemClock, log = console} = {},
+  {clock = systemClock, log = console, prepare} = {},
 ) => {
-  const db = await openDatabase(settings, log);
+  const db = await openDatabase(settings, log, prepare);
   const server = {settings, clock, log, db};
   server.watcher = createWatcher(server);
   server.mailer = createMailer(server);

@@ -5,7 +5,8 @@ import path from 'node:path';
 import {after, before, test} from 'node:test';
 import {promisify} from 'node:util';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
-import {startTestServer} from '../../testing/server.js';
+import {tryCommand} from '../../testing/commands.js';
+import {makeInstallation, startTestServer} from '../../testing/server.js';
 
 let site;
 before(async () => {
@@ -99,4 +100,13 @@ test("an owner's business goes only with the flag, and no other business is touc
   assert.equal((await technician.get('/me')).business, null);
   assert.notEqual(technician.accessToken, oldToken);
   assert.match(await operate('list'), /Nobody/);
+});
+
+test('a command that is pointed at no database says so, and makes none', async t => {
+  const {env, remove} = await makeInstallation();
+  t.after(remove);
+  const {code, output} = await tryCommand(env, 'deletion-requests', 'list');
+  assert.equal(code, 1);
+  assert.match(output, /Check DATA_DIR/);
+  assert.deepEqual(fs.readdirSync(env.DATA_DIR), []);
 });
