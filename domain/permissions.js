@@ -48,6 +48,7 @@ const TECHNICIAN = {
       'planPeriod',
       'subscriptionState',
       'graceStartedAt',
+      'restoredAt',
       'createdAt',
     ],
   },

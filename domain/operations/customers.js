@@ -1,8 +1,9 @@
 // Adding, editing and deleting customers.
 import {toE164} from '../phoneNumbers.js';
 import {Refusal} from '../refusals.js';
-import {customerSchema} from '../schemas/work.js';
+import {customerSchema, deletionSchema} from '../schemas/work.js';
 import {removeDocument} from './documents.js';
+import {demandPartsSeen} from './shared.js';
 
 const withPhoneRead = (books, body) =>
   body.phoneE164
@@ -24,14 +25,16 @@ function* update(books, id, body) {
 export const whyCustomerStays = (name, kind) =>
   `${name} has ${kind}, so they cannot be deleted. Archive them instead.`;
 
-function* remove(books, id) {
+function* remove(books, id, body) {
   const {name} = yield* books.need('customers', id);
   for (const kind of ['jobs', 'invoices']) {
     if ((yield* books.where(kind, {customerId: id})).length) {
       throw new Refusal('delete_blocked', whyCustomerStays(name, kind));
     }
   }
-  for (const document of yield* books.where('documents', {customerId: id})) {
+  const documents = yield* books.where('documents', {customerId: id});
+  demandPartsSeen(name, documents, body);
+  for (const document of documents) {
     yield* removeDocument(books, document.id);
   }
   books.remove('customers', id);
@@ -40,5 +43,5 @@ function* remove(books, id) {
 export const customerOperations = {
   create: {ability: 'runJobs', schema: customerSchema, run: create},
   update: {ability: 'runJobs', schema: customerSchema, run: update},
-  delete: {ability: 'runJobs', run: remove},
+  delete: {ability: 'runJobs', schema: deletionSchema, run: remove},
 };

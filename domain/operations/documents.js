@@ -5,7 +5,7 @@ import {demand} from '../permissions.js';
 import {fieldRefusal} from '../refusals.js';
 import {documentEditSchema, documentSchema} from '../schemas/documents.js';
 import {addExpense} from './expenses.js';
-import {derivedId, needJobToRecordOn} from './shared.js';
+import {derivedId, followEdit, needJobToRecordOn} from './shared.js';
 
 // A document on a job belongs to that job's customer.
 function* file(books, {id, jobId, customerId}) {
@@ -105,7 +105,7 @@ function* update(books, id, {uploadState, ...body}) {
   }
   if (moved) {
     for (const expense of yield* books.where('expenses', {documentId: id})) {
-      books.change('expenses', expense.id, {jobId: document.jobId});
+      followEdit(books, 'expenses', expense.id, {jobId: document.jobId});
     }
   }
 }

@@ -1,6 +1,6 @@
 // Recording, correcting and deleting expenses.
 import {expenseSchema} from '../schemas/documents.js';
-import {needJobToRecordOn} from './shared.js';
+import {followEdit, needJobToRecordOn} from './shared.js';
 
 function* checkLinks(books, expense, before = {}) {
   if (expense.jobId && expense.jobId !== before.jobId) {
@@ -22,7 +22,7 @@ function* moveReceipt(books, {documentId, jobId}) {
   const receipt = yield* books.find('documents', documentId);
   if (receipt?.kind === 'receipt') {
     const job = jobId && (yield* books.find('jobs', jobId));
-    books.change('documents', documentId, {
+    followEdit(books, 'documents', documentId, {
       jobId,
       customerId: job ? job.customerId : null,
     });

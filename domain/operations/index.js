@@ -13,6 +13,7 @@ import {invoiceOperations} from './invoices.js';
 import {jobOperations} from './jobs.js';
 import {memberOperations} from './members.js';
 import {paymentOperations} from './payments.js';
+import {demandRestored} from './restores.js';
 import {timeEntryOperations} from './timeEntries.js';
 import {visitOperations} from './visits.js';
 
@@ -66,6 +67,9 @@ export const readStep = (member, {op, id, body}) => {
 
 export function* runStep(books, {op, id, body}) {
   const {kind, verb, run} = OPERATIONS[op];
+  if (verb === 'delete') {
+    yield* demandRestored(books, kind, id);
+  }
   // A create of a record that is already there is a repeat.
   if (verb !== 'create' || !(yield* books.find(kind, id))) {
     yield* run(books, id, body);

@@ -2,9 +2,9 @@
 import {JOB_STATUS_NAMES, mayMoveJob} from '../jobStatus.js';
 import {ZERO} from '../money.js';
 import {fieldRefusal, Refusal} from '../refusals.js';
-import {jobSchema} from '../schemas/work.js';
+import {deletionSchema, jobSchema} from '../schemas/work.js';
 import {removeDocument} from './documents.js';
-import {needWorker, setAssignees} from './shared.js';
+import {demandPartsSeen, needWorker, setAssignees} from './shared.js';
 
 const moveJob = (books, job, status) => {
   if (!mayMoveJob(job.status, status)) {
@@ -108,25 +108,26 @@ export const whyJobStays = invoices => {
   );
 };
 
-function* remove(books, id) {
-  yield* books.need('jobs', id);
+function* remove(books, id, body) {
+  const {title} = yield* books.need('jobs', id);
   const under = {jobId: id};
   const obstacle = whyJobStays(yield* books.where('invoices', under));
   if (obstacle) {
     throw new Refusal('delete_blocked', obstacle);
   }
+  const visits = yield* books.where('visits', under);
+  const expenses = yield* books.where('expenses', under);
+  const documents = yield* books.where('documents', under);
+  demandPartsSeen(title, [...visits, ...expenses, ...documents], body);
   // Hours worked, invoice numbers and revenue outlive the job.
   for (const kind of ['timeEntries', 'invoices', 'payments']) {
     for (const record of yield* books.where(kind, under)) {
       books.change(kind, record.id, {jobId: null});
     }
   }
-  for (const kind of ['visits', 'expenses']) {
-    for (const record of yield* books.where(kind, under)) {
-      books.remove(kind, record.id);
-    }
-  }
-  for (const document of yield* books.where('documents', under)) {
+  visits.forEach(visit => books.remove('visits', visit.id));
+  expenses.forEach(expense => books.remove('expenses', expense.id));
+  for (const document of documents) {
     yield* removeDocument(books, document.id);
   }
   books.remove('jobs', id);
@@ -135,5 +136,5 @@ function* remove(books, id) {
 export const jobOperations = {
   create: {ability: 'runJobs', schema: jobSchema, run: create},
   update: {ability: 'runJobs', schema: jobSchema, run: update},
-  delete: {ability: 'runJobs', run: remove},
+  delete: {ability: 'runJobs', schema: deletionSchema, run: remove},
 };

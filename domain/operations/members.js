@@ -30,7 +30,9 @@ function* remove(books, id) {
   books.change('members', id, {status: 'removed'});
   const running = {memberId: id, endAt: null};
   for (const entry of yield* books.where('timeEntries', running)) {
-    const endAt = entry.startAt > books.now ? entry.startAt : books.now;
+    // At the tap, unless they clocked in between the tap and its arrival.
+    const endAt =
+      [books.at, books.now].find(at => at >= entry.startAt) ?? entry.startAt;
     finishEntry(books, books.change('timeEntries', entry.id, {endAt}));
   }
   for (const invite of yield* books.where('invites', {memberId: id})) {

@@ -2,12 +2,13 @@
 // latest ones, so it gives no new number until the owner says which comes next.
 import {formatInvoiceNumber, sequenceOfInvoiceNumber} from '../invoicing.js';
 import {fieldRefusal, Refusal} from '../refusals.js';
+import {predatesRestore} from './restores.js';
 
 // A send that a restore lost gets back the number that the customer already has.
 function* mayHaveBack(books, number) {
   return (
     number &&
-    books.at < (books.business.restoredAt ?? '') &&
+    predatesRestore(books.business, books.at) &&
     !(yield* books.where('invoices', {number})).length
   );
 }

@@ -2,7 +2,7 @@
 import {v5} from 'uuid';
 import {notFound} from '../books.js';
 import {isOffice} from '../permissions.js';
-import {fieldRefusal} from '../refusals.js';
+import {fieldRefusal, Refusal} from '../refusals.js';
 
 // An id that the device and the server both arrive at.
 export const derivedId = (parentId, part) => v5(`${parentId}/${part}`, v5.URL);
@@ -40,4 +40,20 @@ export const setAssignees = (books, job, assigneeIds) => {
       ...Object.fromEntries(left.map(id => [id, books.now])),
     },
   });
+};
+
+// A delete made with no signal must not take work that its user never saw.
+export const demandPartsSeen = (name, parts, {expectedParts}) => {
+  if (parts.length > (expectedParts ?? Infinity)) {
+    throw new Refusal(
+      'delete_blocked',
+      `${name} has work that you had not seen, so nothing was deleted. Discard this, look it over, and delete again if you still want to.`,
+    );
+  }
+};
+
+// What follows from a user's edit. It always applies, and no older edit undoes it.
+export const followEdit = (books, kind, id, fields) => {
+  books.edit(kind, id, fields);
+  books.change(kind, id, fields);
 };

@@ -3,7 +3,7 @@ import {checkEntryOrder, isLongShift, laborRateAt} from '../labor.js';
 import {demand} from '../permissions.js';
 import {Refusal} from '../refusals.js';
 import {timeEntrySchema} from '../schemas/work.js';
-import {needJobToRecordOn, needWorker} from './shared.js';
+import {followEdit, needJobToRecordOn, needWorker} from './shared.js';
 
 export const finishEntry = (books, {id, startAt, endAt}) => {
   checkEntryOrder({startAt, endAt});
@@ -75,7 +75,7 @@ function* update(books, id, body) {
   const retimed =
     entry.startAt !== before.startAt || entry.endAt !== before.endAt;
   if (retimed && !body.reviewed) {
-    books.change('timeEntries', id, {reviewed: false});
+    followEdit(books, 'timeEntries', id, {reviewed: false});
   }
   if (entry.startAt !== before.startAt) {
     const laborRate = laborRateAt(books.business, entry.startAt);

@@ -25,6 +25,16 @@ const touchedJobs = (changes, today) => {
   return days;
 };
 
+// A clock left running keeps its job on devices, or nobody could stop it.
+function* isDoneWith(books, job) {
+  const jobId = job.id;
+  return (
+    !isOpenJob(job) &&
+    isSettled(job, yield* books.where('invoices', {jobId})) &&
+    !(yield* books.where('timeEntries', {jobId, endAt: null})).length
+  );
+}
+
 export function* keepUp(books) {
   const {changes} = books;
   if (!books.business.currencyLocked && changes.some(recordsMoney)) {
@@ -39,9 +49,7 @@ export function* keepUp(books) {
     if (job) {
       books.change('jobs', jobId, {
         touchedOn: job.touchedOn > day ? job.touchedOn : day,
-        settled:
-          !isOpenJob(job) &&
-          isSettled(job, yield* books.where('invoices', {jobId})),
+        settled: yield* isDoneWith(books, job),
       });
     }
   }

@@ -47,6 +47,11 @@ export const jobSchema = recordOf({
   noInvoiceNeeded: flagField(),
 });
 
+// How many records the user was told would go with a job or a customer.
+export const deletionSchema = recordOf({
+  expectedParts: integerField(0, Number.MAX_SAFE_INTEGER),
+});
+
 // A repeating visit's rule, and where the rule puts this one. See schedule/repeats.js.
 const repeatSchema = recordOf({
   unit: choiceField(['week', 'month']).required('Choose week or month.'),

@@ -12,14 +12,15 @@ export const createRecordsApi = (http, memberId) => ({
   // Gives the write's counter.
   send: async ({key, at, steps}, signal) => {
     const writes = steps.map(step => requestOf(step, at));
+    // A delete has a body too, which a proxy may drop from a DELETE.
     const {method, path, body} =
-      writes.length > 1
+      writes.length > 1 || writes[0].method === 'DELETE'
         ? {method: 'POST', path: '/batch', body: {writes}}
         : writes[0];
     const {headers} = await http.asMember(memberId, {
       method,
       url: path,
-      data: method === 'DELETE' ? undefined : body,
+      data: body,
       headers: {'Idempotency-Key': key},
       signal,
     });

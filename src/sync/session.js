@@ -6,6 +6,7 @@ import {startFeed} from './feed';
 import {createKeptReports} from './keptReports';
 import {createOlderRecords} from './olderRecords';
 import {startReplay} from './replay';
+import {createRestoreRetries} from './restoreRetries';
 import {createSentLog} from './sentLog';
 import {startShelfKeeper} from './files/shelfKeeper';
 import {startUploader} from './files/uploader';
@@ -33,6 +34,7 @@ export const startSession = (device, memberId) => {
   const wakeSenders = () => senders.forEach(sender => sender.wake());
   const nudgeSenders = () => senders.forEach(sender => sender.nudge());
 
+  const retryAfterRestore = createRestoreRetries(device, memberId);
   let reviewedGeneration = null;
   const feed = startFeed(device, session, async ({recovered, page}) => {
     // A changed business may be one that has just subscribed.
@@ -40,6 +42,7 @@ export const startSession = (device, memberId) => {
       wakeSenders();
     }
     await device.outbox.resumeSends();
+    await retryAfterRestore();
     await session.older.evict();
     await session.keptReports.review();
     if (reviewedGeneration !== page.generation) {
