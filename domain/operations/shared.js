@@ -47,7 +47,7 @@ export const demandPartsSeen = (name, parts, {expectedParts}) => {
   if (parts.length > (expectedParts ?? Infinity)) {
     throw new Refusal(
       'delete_blocked',
-      `${name} has work that you had not seen, so nothing was deleted. Discard this, look it over, and delete again if you still want to.`,
+      `${name} has work that you had not seen, so nothing was deleted. Look it over before you delete again.`,
     );
   }
 };

@@ -188,6 +188,20 @@ test('an edit never brings a deleted record back, and a second delete is no faul
   expect(queueOn(phone).refused).toEqual([]);
 });
 
+test('a job deleted with no signal stays if a receipt was added meanwhile', async () => {
+  const {id: jobId} = await newJob(owner);
+  await synced(phone);
+  hardware.setOnline(false);
+  await phone.outbox.save(deleteStep('jobs', jobId, {expectedParts: 0}));
+  await owner.post('/documents', {kind: 'receipt', jobId});
+  hardware.setOnline(true);
+  await synced(phone);
+  expect(queueOn(phone).refused).toMatchObject([
+    {write: {refusal: {code: 'delete_blocked'}}},
+  ]);
+  expect(tablesOf(phone).documents.by('jobId', jobId)).toHaveLength(1);
+});
+
 test('a save that cannot reach the disk fails and shows nothing', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   hardware.storage.broken.write = true;

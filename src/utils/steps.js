@@ -24,6 +24,10 @@ export const editStep = (kind, id, opened, values) => {
     : null;
 };
 
-export const deleteStep = (kind, id) => ({op: `${kind}.delete`, id});
+export const deleteStep = (kind, id, body) => ({
+  op: `${kind}.delete`,
+  id,
+  body,
+});
 
 export const actionStep = (op, id, body) => ({op, id, body});

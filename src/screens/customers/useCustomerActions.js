@@ -68,7 +68,8 @@ export const useCustomerActions = (customer, onDeleted) => {
     if (choice === 'archive') {
       await archive();
     } else if (choice === 'delete') {
-      await save(deleteStep('customers', customer.id));
+      const expectedParts = history.documents.length;
+      await save(deleteStep('customers', customer.id, {expectedParts}));
       onDeleted();
       showToast('Customer deleted');
     }

@@ -76,17 +76,20 @@ export const useJobActions = job => {
   };
 
   const remove = async ({onDeleted, onBilling}) => {
+    const parts = readParts();
+    const {visits, documents, expenses} = parts;
+    const expectedParts = visits.length + documents.length + expenses.length;
     const outcomes = {
       billing: onBilling,
       // It asks again, since "Cancel job" is easily taken for the dialog's way out.
       cancel,
       delete: async () => {
-        await save(deleteStep('jobs', job.id));
+        await save(deleteStep('jobs', job.id, {expectedParts}));
         onDeleted();
         showToast('Job deleted');
       },
     };
-    const choice = await askChoice(deletingQuestion(job, readParts(), money));
+    const choice = await askChoice(deletingQuestion(job, parts, money));
     await outcomes[choice]?.();
   };
 
