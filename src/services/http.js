@@ -1,9 +1,11 @@
-// The axios client. It signs each call, and refreshes once on a 401.
+// The axios client. It signs each call, and refreshes on a 401.
 // Every failure becomes a Refusal; one with the code `offline` never got an answer.
 import axios from 'axios';
 import {Refusal} from '~domain/refusals';
 
 const PATIENCE_MS = 30000;
+// The first may give a token that ran out while the phone or the tab slept.
+const RENEWALS = 2;
 
 export const noAnswer = () =>
   new Refusal(
@@ -81,16 +83,19 @@ export const createHttp = ({baseUrl, secrets, tabs, adapter, onShutOut}) => {
       });
     });
 
+  const callRenewing = (call, accessToken, renewalsLeft) =>
+    call(accessToken).catch(async error => {
+      if (error.code !== 'unauthenticated' || !renewalsLeft) {
+        throw error;
+      }
+      return callRenewing(call, await renew(accessToken), renewalsLeft - 1);
+    });
+
   // Runs `call(accessToken)`. Uploads and downloads that bypass axios use it too.
   const withAccess = async (call, memberId) => {
     const {accessToken} = tokens ?? (await readTokens());
     try {
-      return await call(accessToken).catch(async error => {
-        if (error.code !== 'unauthenticated') {
-          throw error;
-        }
-        return call(await renew(accessToken));
-      });
+      return await callRenewing(call, accessToken, RENEWALS);
     } catch (error) {
       if (error.code === 'unauthenticated' || error.code === 'removed') {
         await onShutOut(error.code, memberId);

@@ -7,6 +7,8 @@ import {
 } from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
 import {waitFor} from '../../testing/waitFor';
+import {HOUR_MS} from '~domain/calendar';
+import {createHttp} from '~services/http';
 import {createStep} from '~utils/steps';
 
 let site;
@@ -61,4 +63,21 @@ test('the offer that follows a restore outlasts a lost sign-in and a sign-out', 
   await phone.account.signOut();
   await signIn(phone, manager);
   expect(await offered()).toBe(1);
+});
+
+test('a phone that sleeps between a refresh and its retry stays signed in', async () => {
+  await phone.close();
+  await site.clock.advance(HOUR_MS);
+  const onShutOut = jest.fn();
+  let sleeps = 1;
+  const adapter = async config => {
+    const reply = await hardware.adapter(config);
+    if (config.url === '/auth/refresh' && sleeps-- > 0) {
+      await site.clock.advance(HOUR_MS);
+    }
+    return reply;
+  };
+  const http = createHttp({...hardware, adapter, onShutOut});
+  expect((await http.asMember(null, {url: '/me'})).status).toBe(200);
+  expect(onShutOut).not.toHaveBeenCalled();
 });
