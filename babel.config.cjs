@@ -25,8 +25,6 @@ module.exports = {
     // React Native's preset cannot compile `export * as name from` without it.
     '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', {cwd: __dirname, alias}],
-    // Must stay last.
-    'react-native-worklets/plugin',
   ],
   // Jest cannot run import() as it is.
   env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},

@@ -38,7 +38,6 @@ const phoneProject = platform => ({
   ...shared,
   displayName: platform,
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
-  resolver: '<rootDir>/testing/jest/resolver.cjs',
   setupFiles: [...preset.setupFiles, '<rootDir>/testing/jest/libraries.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/jest/patience.js'],
   testMatch: ['**/*.test.js'],

@@ -59,8 +59,6 @@ export default defineConfig(({mode}) => ({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
-      // Gesture Handler takes these in if it can, and the app uses neither.
-      external: ['react-native-reanimated', 'react-native-worklets'],
       checks: {moduleLevelDirective: false},
       moduleTypes: {'.js': 'jsx'},
       transform: {jsx: {runtime: 'automatic'}},

@@ -21,13 +21,6 @@ const GUARDED_USES = {
 
   // Only in a browser.
   'react-native/Libraries/Pressability/HoverState': ['document'],
-  'react-native-reanimated/src/ReanimatedModule/js-reanimated/': [
-    'location',
-    'Accelerometer',
-    'Gyroscope',
-    'GravitySensor',
-    'AbsoluteOrientationSensor',
-  ],
   // Cookies only in a browser, and streams only in the fetch adapter, where phones use XHR.
   'axios/dist/': ['location', 'document', 'cookieStore', 'ReadableStream'],
 
