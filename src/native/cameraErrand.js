@@ -1,30 +1,47 @@
-// Android may close the app while its camera app is in front. The picker then
-// forgets the picture, but it is still in the cache folder, beside a note of
-// the `errand` that it was taken for.
+// The app may be closed behind the camera, or before its picture is stored. The picker
+// then forgets the picture, but it is still on disk, with a note of the `errand` that
+// it was taken for.
+import {Platform} from 'react-native';
 import * as disk from '@dr.pogodin/react-native-fs';
 import {files} from './files';
 
 const NOTE = `${disk.CachesDirectoryPath}/camera-errand.json`;
-const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
+const PICKER = Platform.select({
+  android: {
+    folder: disk.CachesDirectoryPath,
+    names: /^rn_image_picker_lib_temp_/,
+  },
+  ios: {folder: disk.TemporaryDirectoryPath, names: /\.jpg$/},
+});
 
 let cameraClosed = Promise.resolve();
+let beingStored = false;
 
 const pickerFiles = async () =>
-  (await disk.readDir(disk.CachesDirectoryPath)).filter(({name}) =>
-    name.startsWith(PICKER_PREFIX),
+  (await disk.readDir(PICKER.folder)).filter(({name}) =>
+    PICKER.names.test(name),
   );
+
+const endErrand = async () => {
+  await files.release(NOTE);
+  beingStored = false;
+};
 
 const runErrand = async ({errand, isAbandoned}, openCamera) => {
   const earlier = (await pickerFiles()).map(({name}) => name);
   await disk.writeFile(NOTE, JSON.stringify({errand, earlier}));
   const taking = openCamera();
-  await taking.catch(() => {});
+  const [picked] = await taking.catch(() => []);
   // Android may also close only the screens. Their successors pick the picture up.
   if (isAbandoned?.()) {
     return [];
   }
-  await files.release(NOTE);
-  return taking;
+  if (!picked) {
+    await endErrand();
+    return taking;
+  }
+  beingStored = true;
+  return [{...picked, close: endErrand}];
 };
 
 export const onErrand = (request, openCamera) => {
@@ -33,10 +50,11 @@ export const onErrand = (request, openCamera) => {
   return running;
 };
 
-// Gives `{errand, picked}`, or null. It is offered until it has been opened.
+// Gives `{errand, picked}`, or null. It is offered only until it has been opened, so
+// that a picture which crashes the resizer cannot do so at every start.
 export const interruptedShot = async () => {
   await cameraClosed;
-  if (!(await disk.exists(NOTE))) {
+  if (beingStored || !(await disk.exists(NOTE))) {
     return null;
   }
   const {errand, earlier} = JSON.parse(await disk.readFile(NOTE));
@@ -44,10 +62,10 @@ export const interruptedShot = async () => {
     ({name, size}) => size > 0 && !earlier.includes(name),
   );
   if (!shot) {
-    await files.release(NOTE);
+    await endErrand();
     return null;
   }
-  const open = () => files.release(NOTE).then(() => shot.path);
+  const open = () => endErrand().then(() => shot.path);
   return {
     errand,
     picked: {mimeType: 'image/jpeg', sizeBytes: Number(shot.size), open},

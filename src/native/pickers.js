@@ -47,12 +47,7 @@ const openCamera = async () =>
 
 // Android hands over to its camera app, which needs no permission of ours.
 // iOS shows a denied camera as a black screen and reports a cancel, so it is asked first.
-export const fromCamera = async options => {
-  // Better said before the picture is taken than after.
-  await files.demandRoom(USUAL_PICTURE_BYTES);
-  if (Platform.OS === 'android') {
-    return onErrand(options, openCamera);
-  }
+const demandCamera = async () => {
   const answer = await request(PERMISSIONS.IOS.CAMERA);
   if (answer !== RESULTS.GRANTED) {
     throw pickerFault(
@@ -60,7 +55,15 @@ export const fromCamera = async options => {
       'camera',
     );
   }
-  return openCamera();
+};
+
+export const fromCamera = async options => {
+  // Better said before the picture is taken than after.
+  await files.demandRoom(USUAL_PICTURE_BYTES);
+  if (Platform.OS === 'ios') {
+    await demandCamera();
+  }
+  return onErrand(options, openCamera);
 };
 
 export const fromLibrary = async ({many}) =>

@@ -123,30 +123,32 @@ if (Platform.OS === 'ios') {
     expect(request).toHaveBeenCalledWith('ios.permission.CAMERA');
     expect(launchCamera).not.toHaveBeenCalled();
   });
-} else {
-  test('the camera needs no permission, and a picture that came back is not offered again', async () => {
-    let meanwhile;
-    launchCamera.mockImplementationOnce(async () => {
-      const assets = [pictureAsset('roof')];
-      meanwhile = interruptedShot();
-      return {assets};
-    });
-    expect(await fromCamera({errand})).toHaveLength(1);
-    expect(request).not.toHaveBeenCalled();
-    expect([await meanwhile, await interruptedShot()]).toEqual([null, null]);
-  });
-
-  test('a picture taken as the app was closed is offered until it is opened', async () => {
-    pictureAsset('an older one');
-    await closeBehindCamera('roof', () => fromCamera({errand}));
-    expect((await interruptedShot()).errand).toEqual(errand);
-    expect(await contentOf((await interruptedShot()).picked)).toBe('roof');
-    expect(await interruptedShot()).toBeNull();
-  });
-
-  test('a camera that took nothing as the app was closed leaves nothing to offer', async () => {
-    pictureAsset('an older one');
-    await closeBehindCamera('', () => fromCamera({errand}));
-    expect(await interruptedShot()).toBeNull();
-  });
 }
+
+test('only iOS asks for the camera, and a picture that came back is not offered again', async () => {
+  let meanwhile;
+  launchCamera.mockImplementationOnce(async () => {
+    const assets = [pictureAsset('roof')];
+    meanwhile = interruptedShot();
+    return {assets};
+  });
+  const [picked] = await fromCamera({errand});
+  expect(request).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  expect(await meanwhile).toBeNull();
+  await picked.close();
+  expect(await interruptedShot()).toBeNull();
+});
+
+test('a picture taken as the app was closed is offered until it is opened', async () => {
+  pictureAsset('an older one');
+  await closeBehindCamera('roof', () => fromCamera({errand}));
+  expect((await interruptedShot()).errand).toEqual(errand);
+  expect(await contentOf((await interruptedShot()).picked)).toBe('roof');
+  expect(await interruptedShot()).toBeNull();
+});
+
+test('a camera that took nothing as the app was closed leaves nothing to offer', async () => {
+  pictureAsset('an older one');
+  await closeBehindCamera('', () => fromCamera({errand}));
+  expect(await interruptedShot()).toBeNull();
+});

@@ -38,6 +38,12 @@ export const temporaryFiles = () =>
     fs.readdirSync(folder).map(name => `${folder}/${name}`),
   );
 
+// Gives a function that puts them back.
+export const snapshotOfTemporaryFiles = () => {
+  const kept = temporaryFiles().map(path => [path, fs.readFileSync(path)]);
+  return () => kept.forEach(file => fs.writeFileSync(...file));
+};
+
 // As the system does when it wants room.
 export const clearCacheFolders = () =>
   temporaryFiles().forEach(path => fs.rmSync(path, {recursive: true}));

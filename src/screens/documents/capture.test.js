@@ -2,6 +2,8 @@
 import {Buffer} from 'node:buffer';
 import {randomBytes} from 'node:crypto';
 import {Linking, Platform} from 'react-native';
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {hash} from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {act, screen} from '@testing-library/react-native';
@@ -23,6 +25,7 @@ import {
   clearCacheFolders,
   PhoneFormData,
   pictureAsset,
+  snapshotOfTemporaryFiles,
 } from '../../../testing/jest/phoneFiles';
 import {fetchFile} from '../../../testing/uploads';
 import {waitFor} from '../../../testing/waitFor';
@@ -176,6 +179,24 @@ test('while clocked in, a photo goes to that job with no question', async () => 
   aimCamera();
   await press('Photo');
   await see('Photo saved on this phone, in Water heater swap');
+  expect((await arrival()).jobId).toBe(job.id);
+});
+
+test('a photo is rescued when the app is killed while it is being resized', async () => {
+  await openAppAs(technician);
+  await openDocuments();
+  aimCamera();
+  let asAtTheKill;
+  ImageResizer.createResizedImage.mockImplementationOnce(() => {
+    asAtTheKill = snapshotOfTemporaryFiles();
+    return Promise.reject(new Error('Killed'));
+  });
+  // Or the picture would be stored as it is.
+  hash.mockRejectedValueOnce(new Error('Killed'));
+  await press('Photo');
+  await see('The photo was not saved');
+  await press('OK');
+  await reopenApp(asAtTheKill);
   expect((await arrival()).jobId).toBe(job.id);
 });
 

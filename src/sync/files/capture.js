@@ -56,7 +56,7 @@ export const createCapture = ({files, shelf, outbox, store, commit, now}) => {
     return {file, unconverted: resizable && !shrunk};
   };
 
-  // `picked` is `{name, mimeType, sizeBytes, open}`, and `open()` gives its source.
+  // `picked` is `{name, mimeType, sizeBytes, open, close}`, and `open()` gives its source.
   // Resolves to `{file, unconverted}` once the file is in permanent storage.
   const prepare = async (picked, purpose = 'photo') => {
     const sources = [];
@@ -67,7 +67,7 @@ export const createCapture = ({files, shelf, outbox, store, commit, now}) => {
     try {
       return await keepPicked(picked, purpose, temporary);
     } finally {
-      await Promise.all(sources.map(files.release));
+      await Promise.all([picked.close?.(), ...sources.map(files.release)]);
     }
   };
 
