@@ -3,6 +3,7 @@ import {useCallback, useMemo, useRef, useState} from 'react';
 import {Keyboard, Platform, Pressable, Text} from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import moment from 'moment';
+import {PickerDialog} from './PickerDialog';
 
 const MODES = {
   date: {
@@ -51,7 +52,7 @@ export const DateTimeInput = ({
 }) => {
   const [open, setOpen] = useState(false);
   const {stored, prompt, display, shown} = MODES[mode];
-  const inline = Platform.OS === 'ios';
+  const onIos = Platform.OS === 'ios';
   const date = toDate(mode, value);
   const text = value
     ? new Intl.DateTimeFormat(undefined, shown).format(date)
@@ -60,16 +61,24 @@ export const DateTimeInput = ({
   const toggle = () => {
     Keyboard.dismiss();
     // iOS reports only changes, so the value that it opens on has to count as chosen.
-    if (inline && !open && !value) {
+    if (onIos && !open && !value) {
       onChange(moment(date).format(stored));
     }
     setOpen(!open);
   };
 
   const choose = chosen => {
-    setOpen(inline && mode === 'time');
+    setOpen(onIos && mode === 'time');
     onChange(moment(chosen).format(stored));
   };
+
+  const picker = (
+    <Picker
+      {...{mode, value, setOpen}}
+      display={onIos ? display : 'default'}
+      onChoose={choose}
+    />
+  );
 
   return (
     <>
@@ -80,16 +89,17 @@ export const DateTimeInput = ({
         aria-valuetext={text}
         aria-expanded={open}
         onPress={toggle}
-        style={boxStyle}>
+        style={({pressed}) => [boxStyle, pressed && PRESSED]}>
         <Text style={textStyle}>{text}</Text>
       </Pressable>
-      {open && (
-        <Picker
-          {...{mode, value, setOpen}}
-          display={inline ? display : 'default'}
-          onChoose={choose}
-        />
-      )}
+      {open &&
+        (onIos ? (
+          <PickerDialog onClose={() => setOpen(false)}>{picker}</PickerDialog>
+        ) : (
+          picker
+        ))}
     </>
   );
 };
+
+const PRESSED = {opacity: 0.65};

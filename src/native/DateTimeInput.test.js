@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {Modal, Platform} from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import DateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import {
@@ -7,6 +7,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {LookProvider} from '~theme';
 import {DateTimeInput} from './DateTimeInput';
 
 test('a day chosen late in the evening stays that day, and a redraw leaves the open picker alone', async () => {
@@ -24,7 +25,7 @@ test('a day chosen late in the evening stays that day, and a redraw leaves the o
       onChange={day => onChange(day)}
     />
   );
-  render(field());
+  render(field(), {wrapper: LookProvider});
   fireEvent.press(screen.getByRole('button', {name: 'Due'}));
   screen.rerender(field());
   if (Platform.OS === 'android') {
@@ -41,3 +42,24 @@ test('a day chosen late in the evening stays that day, and a redraw leaves the o
   await waitFor(() => expect(onChange).toHaveBeenLastCalledWith('2026-03-01'));
   await screen.findByRole('button', {name: 'Due', expanded: false});
 });
+
+if (Platform.OS === 'ios') {
+  test('the time wheels open over the form, and stay until Done', () => {
+    const onChange = jest.fn();
+    render(
+      <DateTimeInput
+        mode="time"
+        label="Ends"
+        value="09:00"
+        onChange={onChange}
+      />,
+      {wrapper: LookProvider},
+    );
+    fireEvent.press(screen.getByRole('button', {name: 'Ends'}));
+    const wheels = screen.UNSAFE_getByType(Modal).findByType(DateTimePicker);
+    fireEvent(wheels, 'valueChange', {}, new Date(2001, 0, 10, 14, 30));
+    expect(onChange.mock.calls).toEqual([['14:30']]);
+    fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+    expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
+  });
+}

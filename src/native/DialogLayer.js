@@ -1,6 +1,12 @@
 // Covers the app for a question. It is a plain view because iOS drops a modal that opens while another closes.
 import {useEffect} from 'react';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 export const DialogLayer = ({label, onClose, children}) => {
   useEffect(() => {
@@ -12,10 +18,15 @@ export const DialogLayer = ({label, onClose, children}) => {
     return () => back.remove();
   }, [onClose]);
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
       aria-label={label}
       style={StyleSheet.absoluteFill}>
       {children}

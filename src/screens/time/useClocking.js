@@ -1,6 +1,11 @@
 // Clocking the signed-in member in and out. Times are those of the taps.
 import {DeviceEventEmitter} from 'react-native';
-import {askChoice, confirmAction, showToast} from '~components/kit';
+import {
+  afterClosing,
+  askChoice,
+  confirmAction,
+  showToast,
+} from '~components/kit';
 import {currentStop, likelyFinishOf} from '~domain/attendance';
 import {MINUTE_MS, msBetween} from '~domain/calendar';
 import {durationText, minutesOf} from '~domain/timesheet';
@@ -84,8 +89,9 @@ export const useClocking = () => {
   // A forgotten clock ends when its person says, and the new one starts now.
   const switchTo = (jobId, endAt) => {
     const at = now();
+    const next = {jobId, name: workName(jobId, jobs)};
     return forgotten && !endAt
-      ? ask('finish', {next: {jobId, name: workName(jobId, jobs)}})
+      ? afterClosing(() => ask('finish', {next}))
       : start(jobId, at, stopAt(endAt < at ? endAt : at));
   };
 
