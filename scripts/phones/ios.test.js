@@ -128,6 +128,23 @@ test('iOS: the app runs on iPhones and iPads, any way up', () => {
   }
 });
 
+test('iOS: React Native is built from source for as long as the resizer needs RCT-Folly', () => {
+  const podspec = readText(
+    'node_modules/@bam.tech/react-native-image-resizer/react-native-image-resizer.podspec',
+  );
+  const defaults = readText(
+    'node_modules/react-native/scripts/react_native_pods.rb',
+  );
+  for (const name of ['RCT_USE_RN_DEP', 'RCT_USE_PREBUILT_RNCORE']) {
+    assert.ok(defaults.includes(`ENV['${name}'] == '0'`), name);
+    assert.equal(
+      readText('ios/Podfile').includes(`ENV['${name}'] = '0'`),
+      podspec.includes('dependency "RCT-Folly"'),
+      name,
+    );
+  }
+});
+
 test('iOS: a release has no HTTP', () => {
   assert.deepEqual(info.NSAppTransportSecurity, {
     NSAllowsArbitraryLoads: false,
