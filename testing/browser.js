@@ -49,8 +49,14 @@ export const openPage = async (
   return page;
 };
 
+// A menu's row is named by its action, then a sentence about it.
+const exactly = name =>
+  new RegExp(`^${name.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&')}(\\. .+)?$`);
+
 export const button = (scope, name) =>
-  scope.getByRole('button', {name, exact: typeof name === 'string'});
+  scope.getByRole('button', {
+    name: typeof name === 'string' ? exactly(name) : name,
+  });
 
 export const input = (scope, label) =>
   scope

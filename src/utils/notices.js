@@ -15,8 +15,13 @@ export const watchNotices = listener => {
 };
 
 // A sheet covers the whole app, so the outlet that opened last does the drawing.
+// A toast that only confirms something would hide the sheet's rows, so it goes.
 export const openOutlet = id => {
-  update({outlets: [...notices.outlets, id]});
+  const {toast} = notices;
+  update({
+    outlets: [...notices.outlets, id],
+    toast: toast?.action || toast?.tone ? toast : null,
+  });
   return () => update({outlets: notices.outlets.filter(other => other !== id)});
 };
 

@@ -70,14 +70,20 @@ export const Button = steadyButton(
         style={[surface, grow && growing(grow), style]}
         {...rest}>
         {working ? (
-          <ActivityIndicator aria-hidden size={18} color={ink} />
+          <ActivityIndicator
+            aria-hidden
+            size={18}
+            color={ink}
+            style={!icon && OVER_CAPTION}
+          />
         ) : (
           icon && <Icon icon={icon} size={18} color={ink} />
         )}
         <Caption
           variant={variant === 'outline' ? 'medium' : 'strong'}
           color={ink}
-          align="center">
+          align="center"
+          style={working && !icon && FAINT}>
           {label}
         </Caption>
       </Box>
@@ -103,6 +109,10 @@ export const IconButton = steadyButton(
 export const HeaderButton = ({main, ...rest}) => (
   <IconButton variant={main ? 'main' : 'header'} {...rest} />
 );
+
+// Beside the caption, a spinner would widen the button and wrap its row.
+const OVER_CAPTION = {position: 'absolute'};
+const FAINT = {opacity: 0.15};
 
 const Box = styled(Touch)`
   min-height: 46px;

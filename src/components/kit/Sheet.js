@@ -119,7 +119,7 @@ export const ActionSheet = ({actions, ...sheet}) => (
         <ListRow
           key={label}
           {...row}
-          label={label}
+          label={detail ? `${label}. ${detail}` : label}
           title={label}
           subtitle={detail}
           chevron={false}
