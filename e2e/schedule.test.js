@@ -50,8 +50,8 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await scrollBy(page, 100);
     await waitFor(async () => (await nowLine()).y < y - 30);
 
-    await button(page, '1 later').tap();
-    await gone(button(page, '1 later'));
+    await button(page, '1 from 11 PM').tap();
+    await gone(button(page, '1 from 11 PM'));
     assert.ok(
       (await pointIn(tile(page, 'Night shutoff'))).y <
         page.viewportSize().height,

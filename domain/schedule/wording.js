@@ -8,6 +8,8 @@ export const clockText = minute => {
   return `${Number(hour) % 12 || 12}:${rest} ${hour < 12 ? 'AM' : 'PM'}`;
 };
 
+export const shortClockText = minute => clockText(minute).replace(':00', '');
+
 export const startText = (instant, zone) =>
   clockText(minuteOfTime(timeOf(instant, zone)));
 
@@ -58,10 +60,12 @@ export const lengthText = minutes =>
 export const runText = ({number, total}) => `Day ${number} of ${total}`;
 
 // For a small tile: "9 AM", "9:30 AM", or "to 1 AM" for the end of a night.
-export const shortTimeText = ({continues, runsOn, from, to}) =>
-  continues && runsOn
-    ? 'All day'
-    : (continues ? `to ${clockText(to)}` : clockText(from)).replace(':00', '');
+export const shortTimeText = ({continues, runsOn, from, to}) => {
+  if (continues) {
+    return runsOn ? 'All day' : `to ${shortClockText(to)}`;
+  }
+  return shortClockText(from);
+};
 
 export const weekText = (monday, today) => {
   const sunday = addDays(monday, 6);

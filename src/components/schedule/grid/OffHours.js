@@ -6,15 +6,25 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {Pill, Touch} from '~components/kit';
 import {WORKING_DAY} from '~domain/schedule/freeSlots';
 import {DAY_MINUTES, STEP_MINUTES} from '~domain/schedule/wallTime';
+import {shortClockText} from '~domain/schedule/wording';
 
 const toStep = minute => Math.round(minute / STEP_MINUTES) * STEP_MINUTES;
 
-const Pointer = ({pieces, word, icon, style, onShow}) =>
+const firstStart = pieces => Math.min(...pieces.map(piece => piece.from));
+const from = pieces => `from ${shortClockText(firstStart(pieces))}`;
+const until = pieces =>
+  `until ${shortClockText(Math.max(...pieces.map(piece => piece.to)))}`;
+
+const Pointer = ({pieces, when, icon, style, onShow}) =>
   pieces.length > 0 && (
     <Touch
-      onPress={() => onShow(Math.min(...pieces.map(piece => piece.from)))}
+      onPress={() => onShow(firstStart(pieces))}
       style={[styles.pointer, style]}>
-      <Pill label={`${pieces.length} ${word}`} tone="info" icon={icon} />
+      <Pill
+        label={`${pieces.length} ${when(pieces)}`}
+        tone="info"
+        icon={icon}
+      />
     </Touch>
   );
 
@@ -34,14 +44,14 @@ export const OffHours = ({ref, pieces, onShow}) => {
     <>
       <Pointer
         pieces={pieces.filter(piece => piece.to <= before)}
-        word="earlier"
+        when={until}
         icon={ArrowUp}
         style={styles.top}
         onShow={onShow}
       />
       <Pointer
         pieces={pieces.filter(piece => piece.from >= after)}
-        word="later"
+        when={from}
         icon={ArrowDown}
         style={styles.bottom}
         onShow={onShow}

@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from '~components/kit';
 import {draggedTo, drawnBetween, slotUnder} from '~domain/schedule/dragging';
 import {minuteOn} from '~domain/schedule/wallTime';
-import {clockText} from '~domain/schedule/wording';
+import {shortClockText} from '~domain/schedule/wording';
 import {useDevice} from '~hooks/useDevice';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
@@ -19,9 +19,7 @@ import {Landing} from './Landing';
 import {NowLine} from './NowLine';
 import {OffHours} from './OffHours';
 
-const HOURS = Array.from({length: 24}, (_, hour) =>
-  clockText(hour * 60).replace(':00', ''),
-);
+const HOURS = Array.from({length: 24}, (_, hour) => shortClockText(hour * 60));
 const SIDE_EDGE = 24;
 
 const Scroller = steadyFrame(ScrollView);
