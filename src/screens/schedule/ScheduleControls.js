@@ -12,7 +12,7 @@ import {useLayout} from '~hooks/useLayout';
 
 const WIDTH_FOR = {strip: 820, arrows: 920};
 
-export const ScheduleControls = ({shown, tray, onSheet}) => {
+export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
   const {view, day, today} = shown;
   const {editable} = useBoard();
   const {wide, short, width, fontScale} = useLayout();
@@ -44,7 +44,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
           onPress={() => shown.turn(-1)}
         />
       )}
-      <Chip label="Today" onPress={() => shown.setDay(today)} />
+      {!cramped && <Chip label="Today" onPress={() => shown.setDay(today)} />}
       {arrows && (
         <IconButton
           icon={ChevronRight}
@@ -61,7 +61,7 @@ export const ScheduleControls = ({shown, tray, onSheet}) => {
         />
       )}
       <View style={styles.spare}>{inOneLine && strip}</View>
-      {editable && (
+      {editable && !cramped && (
         <Chip
           label="To book"
           count={tray.count || undefined}

@@ -16,9 +16,9 @@ const HeaderContext = createContext(null);
 const SteadyPage = steadyFrame(Page);
 const Action = steadyButton(HeaderButton);
 
-const NamedAction = steadyButton(({icon, label, onPress}) => (
-  <Outlined onPress={onPress}>
-    <Icon icon={icon} size={18} color="onHeader" />
+const NamedAction = steadyButton(({icon, label, ...rest}) => (
+  <Outlined {...rest}>
+    {icon && <Icon icon={icon} size={18} color="onHeader" />}
     <Text
       variant="label"
       color="onHeader"
@@ -44,10 +44,21 @@ const Subtitle = () => {
 
 // A phone keeps the filter and Move this day in a menu.
 const Actions = () => {
-  const {shown, roomy, onSheet, onBook} = useContext(HeaderContext);
+  const {shown, tray, roomy, cramped, onSheet, onBook} =
+    useContext(HeaderContext);
   const {editable} = useBoard();
   return (
     <>
+      {cramped && (
+        <NamedAction label="Today" onPress={() => shown.setDay(shown.today)} />
+      )}
+      {cramped && editable && (
+        <NamedAction
+          label={tray.count ? `To book ${tray.count}` : 'To book'}
+          aria-expanded={tray.open}
+          onPress={tray.toggle}
+        />
+      )}
       {roomy && shown.filters && (
         <NamedAction
           icon={Users}

@@ -31,8 +31,10 @@ export const SchedulePage = ({route, navigation}) => {
   const {business, canChange} = useAccount();
   const zone = business.timeZone;
   const editable = canChange('runJobs');
-  const {wide, short} = useLayout();
+  const {wide, short, width} = useLayout();
   const roomy = wide && !short;
+  // A small phone on its side has room for Today and To book only in its header.
+  const cramped = short && width < 800;
   const jobs = useTable('jobs');
   const customers = useTable('customers');
   const people = usePeople();
@@ -97,10 +99,10 @@ export const SchedulePage = ({route, navigation}) => {
     <BoardContext value={board}>
       <DragProvider onDrop={place}>
         <ScheduleFrame
-          {...{shown, roomy, onSheet}}
+          {...{shown, tray, roomy, cramped, onSheet}}
           onBook={() => book(anyTime)}>
           <View style={[styles.page, roomy ? styles.roomy : styles.tight]}>
-            <ScheduleControls shown={shown} tray={tray} onSheet={onSheet} />
+            <ScheduleControls {...{shown, tray, cramped, onSheet}} />
             {shown.chosenPerson && shown.view !== 'day' && !wide && !short && (
               <Banner
                 tone="info"
