@@ -200,18 +200,86 @@ const OFFICE_WORK = [
       updateStep('payments', some('payments').id, {amount: money(random)}),
   ],
   [1, ({some}) => deleteStep('payments', some('payments').id)],
-  [2, ({some}) => updateStep('payments', some('payments').id, {invoiceId: some('invoices').id})],
-  [1, ({some}) => deleteStep('invoices', some('invoices', withStatus('draft')).id)],
-  [1, ({some}) => updateStep('invoices', some('invoices', withStatus('draft')).id, {jobId: some('jobs').id})],
+  [
+    2,
+    ({some}) =>
+      updateStep('payments', some('payments').id, {
+        invoiceId: some('invoices').id,
+      }),
+  ],
+  [
+    1,
+    ({some}) =>
+      deleteStep('invoices', some('invoices', withStatus('draft')).id),
+  ],
+  [
+    1,
+    ({some}) =>
+      updateStep('invoices', some('invoices', withStatus('draft')).id, {
+        jobId: some('jobs').id,
+      }),
+  ],
   [1, ({some}) => deleteStep('expenses', some('expenses').id)],
-  [1, ({some}) => updateStep('expenses', some('expenses').id, {documentId: some('documents').id})],
+  [
+    1,
+    ({some}) =>
+      updateStep('expenses', some('expenses').id, {
+        documentId: some('documents').id,
+      }),
+  ],
   [1, ({some}) => deleteStep('timeEntries', some('timeEntries').id)],
-  [2, ({some, random, now}) => updateStep('timeEntries', some('timeEntries').id, {memberId: some('members').id, jobId: some('jobs').id, ...slotNear(random, now)})],
-  [1, ({some}) => updateStep('timeEntries', some('timeEntries').id, {endAt: null})],
-  [1, ({some}) => updateStep('visits', some('visits').id, {jobId: some('jobs').id})],
-  [1, ({some}) => updateStep('documents', some('documents').id, {jobId: null, customerId: some('customers').id})],
-  [1, ({some, random}) => updateStep('business', some('business').id, {laborCostPerHour: money(random), timeZone: random.pick(['Pacific/Auckland','America/Los_Angeles'])})],
-  [2, ({some, random}) => {const p=some('payments'); const c=createStep('invoices',{jobId:p.jobId,lines:linesFor(random),correctsInvoiceId:p.invoiceId}); return [actionStep('invoices.void',p.invoiceId),c,actionStep('invoices.send',c.id),updateStep('payments',p.id,{invoiceId:c.id})];}],
+  [
+    2,
+    ({some, random, now}) =>
+      updateStep('timeEntries', some('timeEntries').id, {
+        memberId: some('members').id,
+        jobId: some('jobs').id,
+        ...slotNear(random, now),
+      }),
+  ],
+  [
+    1,
+    ({some}) =>
+      updateStep('timeEntries', some('timeEntries').id, {endAt: null}),
+  ],
+  [
+    1,
+    ({some}) =>
+      updateStep('visits', some('visits').id, {jobId: some('jobs').id}),
+  ],
+  [
+    1,
+    ({some}) =>
+      updateStep('documents', some('documents').id, {
+        jobId: null,
+        customerId: some('customers').id,
+      }),
+  ],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('business', some('business').id, {
+        laborCostPerHour: money(random),
+        timeZone: random.pick(['Pacific/Auckland', 'America/Los_Angeles']),
+      }),
+  ],
+  [
+    2,
+    ({some, random}) => {
+      const p = some('payments');
+      const c = createStep('invoices', {
+        jobId: p.jobId,
+        lines: linesFor(random),
+        correctsInvoiceId: p.invoiceId,
+      });
+      return [
+        actionStep('invoices.void', p.invoiceId),
+        c,
+        actionStep('invoices.send', c.id),
+        updateStep('payments', p.id, {invoiceId: c.id}),
+      ];
+    },
+  ],
   ...FIELD_WORK,
 ];
 
