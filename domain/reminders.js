@@ -4,7 +4,7 @@ import {isOnSchedule} from './schedule/days.js';
 import {whenText} from './schedule/wording.js';
 
 // iOS keeps 64 pending notifications and drops the rest without a word.
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 
 const SHORT_NOTICE_MINUTES = [30, 10];
 

@@ -1,7 +1,7 @@
 // How many people a business may have.
 import {PLANS} from './plans.js';
 
-export const TRIAL_SEATS = 6;
+const TRIAL_SEATS = 6;
 export const INVITE_DAYS = 7;
 
 export const seatLimitOf = business =>

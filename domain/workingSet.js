@@ -3,7 +3,7 @@ import {addDays} from './calendar.js';
 import {isOpenJob} from './jobStatus.js';
 
 // A quarter, and a day's slack for time zones.
-export const RECENT_DAYS = 93;
+const RECENT_DAYS = 93;
 
 export const recentSince = now => addDays(now.slice(0, 10), -RECENT_DAYS);
 

@@ -25,7 +25,7 @@ const npm = async (announcement, ...args) => {
 };
 
 // Compares versions, not file dates, which a checkout changes for no reason.
-export const packagesAreInstalled = () => {
+const packagesAreInstalled = () => {
   if (!exists(INSTALLED_LOCK)) {
     return false;
   }

@@ -62,7 +62,7 @@ export const piecesOf = (pieces, personId) =>
   pieces.filter(({visit}) => visit.assigneeId === personId);
 
 // A shorter visit is drawn this long, so that it can be read and tapped.
-export const SHORTEST_DRAWN = 30;
+const SHORTEST_DRAWN = 30;
 
 // Puts pieces that share time side by side: each gets its `lane` of `lanes`.
 export const sideBySide = pieces => {

@@ -28,7 +28,7 @@ export const firstRepeat = ({unit, every}, place) => ({
   ...place,
 });
 
-export const repeatAfter = (repeat, turns) => ({
+const repeatAfter = (repeat, turns) => ({
   ...repeat,
   turn: repeat.turn + turns,
   day:

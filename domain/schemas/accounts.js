@@ -38,7 +38,7 @@ const passwordField = (min, message) =>
     );
 
 export const newPassword = () => passwordField(8, 'Use at least 8 characters.');
-export const knownPassword = () => passwordField(1, 'Enter your password.');
+const knownPassword = () => passwordField(1, 'Enter your password.');
 
 export const linkToken = () =>
   textField().required('Open the link in your email again.');

@@ -1,4 +1,4 @@
-// Ways to keep a change of day from drawing what did not change.
+// Ways to keep a screen from drawing again what did not change.
 import {
   createContext,
   memo,

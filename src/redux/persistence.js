@@ -4,7 +4,7 @@ import {createPersistoid, getStoredState} from 'redux-persist';
 import {v4 as newId} from 'uuid';
 import {reducer, STORED_NAMES, STORED_STATE_ADOPTED} from './store';
 
-export const STATE_FORMAT = 1;
+const STATE_FORMAT = 1;
 
 // Android cannot read a row of more than 2 MB, and a save rewrites only the pieces that differ.
 const PIECE_LENGTH = 50000;

@@ -4,13 +4,13 @@ import {v4 as newId} from 'uuid';
 import {KIND_NAMES} from '~domain/kinds';
 import {editTables, EMPTY_TABLES} from './table';
 
-export const CACHE_FORMAT = 1;
+const CACHE_FORMAT = 1;
 const CONFIRMED_KEY = ['confirmed'];
 
 const PIECES_A_KIND = 32;
 const HEAD_KEY = 'cache/head';
 
-export const NOTHING_CONFIRMED = {
+const NOTHING_CONFIRMED = {
   tables: EMPTY_TABLES,
   memberId: null,
   cursor: null,

@@ -26,7 +26,7 @@ const indexOf = (records, field, earlier) => {
   return index;
 };
 
-export class Table {
+class Table {
   indexes = new Map();
   list = null;
 

@@ -17,7 +17,6 @@ const encodingOf = options => options?.encoding ?? options ?? 'utf8';
 const ASSETS = path.join(__dirname, '../../../src/assets');
 
 export const DocumentDirectoryPath = folder('documents');
-export const LibraryDirectoryPath = folder('library');
 export const CachesDirectoryPath = folder('caches');
 export const TemporaryDirectoryPath = folder('temporary');
 // iOS puts fonts at the top of the bundle, and Android under assets/fonts.

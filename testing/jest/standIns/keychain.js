@@ -9,8 +9,6 @@ export const ACCESSIBLE = {
     'AccessibleAfterFirstUnlockThisDeviceOnly',
 };
 
-export const STORAGE_TYPE = {AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth'};
-
 export const setGenericPassword = jest.fn(
   async (username, password, {service} = {}) => {
     entries.set(service, {service, username, password});
@@ -21,8 +19,3 @@ export const setGenericPassword = jest.fn(
 export const getGenericPassword = jest.fn(
   async ({service} = {}) => entries.get(service) ?? false,
 );
-
-export const resetGenericPassword = jest.fn(async ({service} = {}) => {
-  entries.delete(service);
-  return true;
-});
