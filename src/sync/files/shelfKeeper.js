@@ -30,6 +30,7 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
   const {capBytes = COPIES_CAP_BYTES} = pacing ?? {};
   const queue = () => selectUploads(store.getState(), memberId);
   const revived = new Set();
+  const seenQueued = new Set();
   const ahead = createFetchingAhead(device);
   const wantedFor = lruMemoize(filesAhead);
   let loaded = false;
@@ -53,9 +54,12 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
     }
   };
 
-  // Once for each database, so that a cache that lags cannot cause a loop.
+  // A cache may lag, so this is done once for each database, and never for an
+  // upload that another tab has closed.
   const revive = async ({generation, tables}) => {
+    const keyOf = id => `${generation}/${id}`;
     const queued = new Map(queue().map(upload => [upload.id, upload]));
+    queued.forEach(({id}) => seenQueued.add(keyOf(id)));
     const lacking = tables.documents
       .by('storageKey', null)
       .filter(
@@ -63,8 +67,9 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
           createdBy === memberId &&
           shelf.has(checksum) &&
           view.get().tables.documents.get(id) &&
-          (!queued.has(id) || queued.get(id).failure?.code === 'not_found') &&
-          !revived.has(`${generation}/${id}`),
+          (!seenQueued.has(keyOf(id)) ||
+            queued.get(id)?.failure?.code === 'not_found') &&
+          !revived.has(keyOf(id)),
       );
     if (lacking.length) {
       const userId = store.getState().account.user?.id;
@@ -81,7 +86,7 @@ export const startShelfKeeper = (device, {memberId, signal}) => {
           }),
         ),
       );
-      lacking.forEach(({id}) => revived.add(`${generation}/${id}`));
+      lacking.forEach(({id}) => revived.add(keyOf(id)));
     }
   };
 

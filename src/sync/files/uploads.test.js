@@ -429,6 +429,34 @@ test('two tabs send each file once', async () => {
   expect(sent).toHaveLength(6);
 });
 
+test('a tab whose feed lags does not queue again what another tab has sent', async () => {
+  let lags = false;
+  const lagging = await openDevice({
+    ...hardware,
+    adapter: async config => {
+      const reply = await hardware.adapter(config);
+      return lags && config.url === '/changes' ? untilAborted(config) : reply;
+    },
+  });
+  others.push(lagging);
+  hardware.link.fault = config => uploadIn(config) && 'drop';
+  const id = await captureOn(lagging, randomBytes(100), {jobId});
+  await waitFor(() => lagging.cache.get().tables.documents.get(id));
+  lags = true;
+  const wasQueued = [];
+  lagging.store.subscribe(() =>
+    wasQueued.push(
+      selectUploads(lagging.store.getState()).some(each => each.id === id),
+    ),
+  );
+  hardware.link.fault = () => null;
+  await drained();
+  // The next file gives the lagging tab time to act.
+  await take();
+  await drained();
+  expect(wasQueued.lastIndexOf(true)).toBeLessThan(wasQueued.indexOf(false));
+});
+
 test("the coming week's files are fetched ahead, within a cap that spares unsent work", async () => {
   const [soon, later] = [randomBytes(3000), randomBytes(3000)];
   const book = async (id, days) => {
