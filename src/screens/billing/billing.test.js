@@ -1,5 +1,5 @@
 import {fileURLToPath} from 'node:url';
-import {Keyboard, Linking} from 'react-native';
+import {DeviceEventEmitter, Linking} from 'react-native';
 import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
 import {act, screen, within} from '@testing-library/react-native';
 import Share from 'react-native-share';
@@ -97,7 +97,6 @@ test('an edit that is undone after a failed share is saved as undone, with the k
       ),
     );
   await openAppAs(owner);
-  const listen = jest.spyOn(Keyboard, 'addListener');
   await follow(`invoice-editor/${id}`);
   await fill('Notes', 'A slip');
   writeFile.mockRejectedValueOnce(new Error('The disk is full.'));
@@ -111,9 +110,8 @@ test('an edit that is undone after a failed share is saved as undone, with the k
       .UNSAFE_getAllByType('RCTScrollView')
       .some(view => within(view).queryByText('Save draft'));
   expect(scrollsWithForm()).toBe(false);
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   await act(async () =>
-    listen.mock.calls.findLast(([event]) => event === 'keyboardDidShow')[1](),
+    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}),
   );
   expect(scrollsWithForm()).toBe(true);
   await press('Save draft');
