@@ -1,6 +1,6 @@
 // Visits set against clocked time: who is on site, who is late, and what a clock is for.
 import {addMs, HOUR_MS, MINUTE_MS, msBetween} from './calendar.js';
-import {isOpenJob} from './jobStatus.js';
+import {isFinished} from './schedule/days.js';
 import {byStart} from './schedule/wallTime.js';
 
 const LATE_AFTER_MS = 10 * MINUTE_MS;
@@ -47,14 +47,14 @@ export const standingOfVisit = (visit, {job, ...parts}, now) => {
   if (own.some(entry => !entry.endAt)) {
     return 'onSite';
   }
-  if (!isOpenJob(job)) {
+  if (isFinished(visit, job)) {
     return 'done';
   }
   if (own.length) {
     return now < visit.endAt ? 'left' : 'done';
   }
   if (now >= visit.endAt) {
-    return job.status === 'in_progress' ? 'unclocked' : 'missed';
+    return job.status === 'scheduled' ? 'missed' : 'unclocked';
   }
   if (now < visit.startAt) {
     return 'ahead';

@@ -48,6 +48,17 @@ test('a visit stands by the time that its assignee has clocked on the job', () =
   }
 });
 
+test('a call-back on a completed job is still to be made', () => {
+  const standing = (completed, now) => {
+    const job = {status: 'completed', completedAt: at(completed)};
+    return standingOfVisit(visit, {job, entries: [], visits: [visit]}, at(now));
+  };
+  assert.equal(standing('07:00', '08:00'), 'ahead');
+  assert.equal(standing('07:00', '09:30'), 'late');
+  assert.equal(standing('07:00', '11:00'), 'unclocked');
+  assert.equal(standing('09:20', '09:30'), 'done');
+});
+
 test('time counts for the nearer of two visits, and a forgotten clock for neither', () => {
   const visits = [visit, {...visit, startAt: at('12:00'), endAt: at('14:00')}];
   const job = {status: 'in_progress'};

@@ -7,6 +7,7 @@ import {
   msBetween,
   startOfDay,
 } from '../calendar.js';
+import {isOpenJob} from '../jobStatus.js';
 import {overlappingIds} from './overlaps.js';
 import {
   byStart,
@@ -19,6 +20,11 @@ import {
 // `jobs` is anything with `get(id)`. A cancelled job's visits leave the schedule.
 export const isOnSchedule = (visit, jobs) =>
   (jobs.get(visit.jobId)?.status ?? 'cancelled') !== 'cancelled';
+
+// Completing a job finishes the visits begun by then. A later one, such as a
+// call-back, is still to be made.
+export const isFinished = (visit, job) =>
+  !isOpenJob(job) && !(visit.startAt > job.completedAt);
 
 // For each day, the part of every visit that touches it, earliest first. A piece
 // has its own `startAt` and `endAt`, and `from` and `to` as wall-clock minutes.

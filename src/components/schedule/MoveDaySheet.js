@@ -16,6 +16,7 @@ import {
   useFormField,
 } from '~components/kit';
 import {daysInARow} from '~domain/schedule/booking';
+import {isFinished} from '~domain/schedule/days';
 import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {dayText, timesText} from '~domain/schedule/wording';
@@ -137,7 +138,7 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
         who: personId,
         to: daysInARow(day, 2)[1],
         staying: onDay
-          .filter(visit => jobs.get(visit.jobId).status === 'completed')
+          .filter(visit => isFinished(visit, jobs.get(visit.jobId)))
           .map(visit => visit.id),
       }}
       schema={schema}

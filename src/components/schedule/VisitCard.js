@@ -18,7 +18,7 @@ import {
   Touch,
   UnsentPill,
 } from '~components/kit';
-import {placeInRun} from '~domain/schedule/days';
+import {isFinished, placeInRun} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
 import {repeatText, runText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
@@ -39,7 +39,7 @@ export const VisitCard = ({
   onMenu,
 }) => {
   const {business, can} = useAccount();
-  const done = job?.status === 'completed';
+  const done = job && isFinished(visit, job);
   const underWay = useClock(now => visit.startAt <= now && now < visit.endAt);
   const customer = useRecord('customers', job?.customerId);
   const unsent = useIsUnsent(visit.id);
@@ -80,6 +80,9 @@ export const VisitCard = ({
           <Text variant={job ? 'label' : 'strong'}>{when}</Text>
           {job && underWay && !done && <Pill label="Now" tone="info" />}
           {change && <Pill label={change} tone="warning" />}
+          {job?.status === 'completed' && !done && (
+            <Pill label="Return visit" />
+          )}
           {done && (
             <Pill label="Job completed" tone="success" icon={CircleCheck} />
           )}

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {isFinished} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
 import {pieceTimesText} from '~domain/schedule/wording';
 import {useIsUnsent} from '~hooks/useRecords';
@@ -26,7 +27,7 @@ export const useVisitTile = piece => {
   const person = people.get(visit.assigneeId);
   const look = tileStyles(useLook(), person);
   const change = labelOf(visit.id);
-  const done = job.status === 'completed';
+  const done = isFinished(visit, job);
   const times = pieceTimesText(piece, zone);
   const icon =
     (overlaps && TriangleAlert) ||

@@ -20,7 +20,8 @@ export const completingQuestion = ({clockedIn, coming, unbilled}) => ({
   tone: clockedIn.length || coming.length ? 'warning' : 'info',
   message: sentences(
     stillClockedIn(clockedIn),
-    coming.length > 0 && `It has ${counted(coming, 'visit')} still to come.`,
+    coming.length > 0 &&
+      `It has ${counted(coming, 'visit')} still to come. Someone will still go, unless you delete ${coming.length > 1 ? 'them' : 'it'}.`,
     'A completed job cannot be reopened.',
   ),
   choices: [
