@@ -83,7 +83,9 @@ export const InvoiceNotices = ({records, onEmail}) => {
   const {delivery} = invoice;
   const isVoid = invoice.status === 'void';
   const waiting = isWaitingToSend(invoice);
-  const pending = ['queued', 'retrying'].includes(delivery?.state);
+  // Nothing needs doing about a void invoice's mail.
+  const moot =
+    isVoid && !['sent', 'dropped', 'unknown'].includes(delivery?.state);
   return (
     <>
       {isVoid && <VoidNotice invoice={invoice} />}
@@ -100,7 +102,7 @@ export const InvoiceNotices = ({records, onEmail}) => {
           message={`It gets its number${delivery ? ` and goes to ${delivery.to}` : ''} once it reaches the server. Until then its PDF says DRAFT.`}
         />
       )}
-      {delivery && !waiting && !(isVoid && pending) && (
+      {delivery && !waiting && !moot && (
         <Banner
           {...deliveryNotice(delivery, {unsent, timeZone})}
           action={

@@ -50,15 +50,13 @@ export const InvoicePaper = ({records, onOpenCustomer, onOpenJob}) => {
   return (
     <Card label="Invoice" padding={16} gap={12}>
       <Stack gap={0}>
-        <Row align="flex-start">
-          <Text grow variant="heading">
-            {business.name}
+        <Text variant="subheading">{business.name}</Text>
+        <Row align="flex-end">
+          <Text grow variant="small" color="muted">
+            {businessDetailsOf(parties)}
           </Text>
           <InvoicePill invoice={invoice} />
         </Row>
-        <Text variant="small" color="muted">
-          {businessDetailsOf(parties)}
-        </Text>
       </Stack>
       <OrangeRule />
       <Row wrap gap={12} align="flex-start">

@@ -20,15 +20,25 @@ import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {editorLine, isBlankLine, lineTotalOf} from './invoiceForm';
 
+// A browser's field does not grow by itself. This many letters fit a small phone's, once words wrap.
+const ROW_LETTERS = 25;
+const MOST_ROWS = 8;
+
+const rowsFor = text =>
+  Math.min(
+    MOST_ROWS,
+    text
+      .split('\n')
+      .reduce(
+        (rows, {length}) => rows + (Math.ceil(length / ROW_LETTERS) || 1),
+        0,
+      ),
+  );
+
 const Line = memo(({line, index, across, onRemove}) => {
   const money = useMoney();
   const name = `lines[${index}]`;
   const title = `Line ${index + 1}`;
-  const rows = Math.min(
-    line.description.split('\n').length +
-      Math.floor(line.description.length / 34),
-    6,
-  );
   return (
     <Card label={title}>
       <Stack gap={8} style={across && ACROSS}>
@@ -39,7 +49,7 @@ const Line = memo(({line, index, across, onRemove}) => {
           multiline
           autoFocus={line.added}
           rows={1}
-          style={[SNUG, {minHeight: 24 + 24 * rows}]}
+          style={[SNUG, {minHeight: 24 + 24 * rowsFor(line.description)}]}
         />
         <Row align="flex-start" style={across && FIGURES}>
           <DecimalField grow name={`${name}.qty`} label="Quantity" />
