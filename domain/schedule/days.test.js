@@ -7,7 +7,15 @@ import {isOnSchedule, piecesByDay, placeInRun, sideBySide} from './days.js';
 import {clashesOf, overlappingIds, overlapsWith} from './overlaps.js';
 import {jobsToBook} from './toBook.js';
 import {hoursOf, minuteOn, timeOfMinute} from './wallTime.js';
-import {pieceTimesText, shortTimeText, timesText, weekText} from './wording.js';
+import {
+  briefTitle,
+  pastDayHint,
+  personTag,
+  pieceTimesText,
+  shortTimeText,
+  timesText,
+  weekText,
+} from './wording.js';
 
 const drawn = (visit, first, count) =>
   [...piecesByDay([visit], first, count, NEW_YORK).values()].flat();
@@ -193,5 +201,35 @@ test('a week names its second month, and its year when that is another', () => {
       weekText(monday, '2026-03-03'),
     ),
     ['Mar 2 – 8', 'Mar 30 – Apr 5', 'Dec 28 – Jan 3, 2027'],
+  );
+});
+
+test('people who share initials are told apart by name', () => {
+  const team = [
+    ['Ann Lee', 'AL'],
+    ['John Smith', 'JS'],
+    ['Jane Smith', 'JS'],
+    ['Mike Roy', 'MR'],
+    ['mike Ruiz', 'MR'],
+  ].map(([name, initials], id) => ({
+    id,
+    name,
+    initials,
+    shortName: name.split(' ')[0],
+  }));
+  assert.deepEqual(
+    team.map(person => personTag(person, team)),
+    ['AL', 'John', 'Jane', 'Roy', 'Ruiz'],
+  );
+});
+
+test('a long title is cut short, and a past day is pointed out', () => {
+  assert.deepEqual(
+    ['Sump pump', 'Replace both water heaters in the basement'].map(briefTitle),
+    ['Sump pump', 'Replace both water heaters…'],
+  );
+  assert.deepEqual(
+    ['2026-03-02', '2026-03-03', ''].map(day => pastDayHint(day, '2026-03-03')),
+    ['This day has passed.', false, false],
   );
 });

@@ -91,13 +91,14 @@ test('a tap takes its half hour, and a slot can be drawn in either direction', (
   assert.deepEqual(drawnBetween(655, 545), {from: 540, to: 660});
 });
 
-test('a moved day leaves last night alone, and lists each customer once', () => {
+test('a moved day leaves last night alone, and lists each customer and each crew once', () => {
   const visits = [
     ['03 14:00', 'a'],
     ['03 09:00', 'b'],
     ['03 11:00', 'c'],
     ['02 23:30', 'c'],
-  ].map(([when, jobId]) => visitAt(`2026-03-${when}`, 60, {jobId}));
+    ['03 11:00', 'c'],
+  ].map(([when, jobId], id) => visitAt(`2026-03-${when}`, 60, {id, jobId}));
   const jobs = new Map([
     ['a', {customerId: 'dana'}],
     ['b', {customerId: 'dana'}],

@@ -49,6 +49,41 @@ export const pieceTimesText = ({visit, continues, from, to}, zone) =>
 export const whenText = (span, zone, today) =>
   `${dayText(dayOf(span.startAt, zone), today)}, ${timesText(span, zone)}`;
 
+const BRIEF_LETTERS = 28;
+
+// A job's title, cut so that the time after it stays in sight.
+export const briefTitle = title => {
+  const letters = [...title];
+  return letters.length > BRIEF_LETTERS
+    ? `${letters
+        .slice(0, BRIEF_LETTERS - 1)
+        .join('')
+        .trimEnd()}…`
+    : title;
+};
+
+const tagsOf = ({initials, shortName, name}) => [
+  initials,
+  shortName,
+  name.split(' ').pop(),
+];
+
+// The shortest way to tell a person from the rest of the `team`: families share initials.
+export const personTag = (person, team) => {
+  const taken = team
+    .filter(({id}) => id !== person.id)
+    .flatMap(tagsOf)
+    .map(tag => tag.toLowerCase());
+  return (
+    tagsOf(person).find(tag => !taken.includes(tag.toLowerCase())) ??
+    person.name
+  );
+};
+
+// A past day is allowed, but a slip of the month would hide the visit.
+export const pastDayHint = (day, today) =>
+  !!day && day < today && 'This day has passed.';
+
 export const hoursText = hours => `${Number(hours.toFixed(2))} h`;
 
 export const repeatText = ({unit, every}) =>

@@ -1,7 +1,7 @@
 // Names what planned visits would overlap. It never stops the save.
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Banner} from '~components/kit';
-import {whenText} from '~domain/schedule/wording';
+import {briefTitle, whenText} from '~domain/schedule/wording';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';
 
@@ -17,7 +17,7 @@ export const ClashBanner = ({clashes: [first, ...rest]}) => {
   return (
     <Banner
       icon={TriangleAlert}
-      message={`${people.get(other.assigneeId).name}: overlaps ${jobs.get(other.jobId).title}, ${whenText(other, timeZone)}${more}`}
+      message={`${people.get(other.assigneeId).name}: overlaps ${briefTitle(jobs.get(other.jobId).title)}, ${whenText(other, timeZone)}${more}`}
     />
   );
 };

@@ -2,6 +2,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import User from 'lucide-react-native/icons/user';
 import {
   afterClosing,
   DateField,
@@ -19,7 +20,7 @@ import {daysInARow} from '~domain/schedule/booking';
 import {isFinished} from '~domain/schedule/days';
 import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
 import {clashesOf} from '~domain/schedule/overlaps';
-import {dayText, timesText} from '~domain/schedule/wording';
+import {dayText, pastDayHint, timesText} from '~domain/schedule/wording';
 import {field, recordOf} from '~domain/schemas/fields';
 import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
@@ -43,7 +44,7 @@ const useWarnings = (moving, visits) => {
 };
 
 const VisitChecklist = ({offered, moving, visits}) => {
-  const {zone, jobs, people} = useBoard();
+  const {zone, jobs, customers, people} = useBoard();
   const warnings = useWarnings(moving, visits);
   const {value: staying, error, setValue} = useFormField('staying');
   return (
@@ -53,13 +54,14 @@ const VisitChecklist = ({offered, moving, visits}) => {
       hint={!offered.length && 'Nothing is booked on this day.'}>
       {offered.map(visit => {
         const moves = moving.includes(visit);
+        const job = jobs.get(visit.jobId);
         return (
           <ListRow
             key={visit.id}
             role="checkbox"
             aria-checked={moves}
             left={<Icon icon={moves ? SquareCheck : Square} size={22} />}
-            title={jobs.get(visit.jobId).title}
+            title={job.title}
             subtitle={`${timesText(visit, zone)} · ${people.get(visit.assigneeId).name}`}
             chevron={false}
             onPress={() =>
@@ -69,6 +71,9 @@ const VisitChecklist = ({offered, moving, visits}) => {
                   : staying.filter(id => id !== visit.id),
               )
             }>
+            <Fact icon={User} lines={1}>
+              {customers.get(job.customerId)?.name}
+            </Fact>
             <Fact icon={TriangleAlert} color="warning">
               {warnings.get(visit.id)}
             </Fact>
@@ -99,10 +104,11 @@ const ClashCount = ({movingOf, visits}) => {
 };
 
 export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
-  const {zone, jobs, people} = useBoard();
+  const {zone, today, jobs, people} = useBoard();
   const write = useVisitWrites();
 
   const onDay = visitsStartingOn(visits, day, zone);
+  const [, nextDay] = daysInARow(day, 2);
   const working = people.all.filter(
     ({id}) => id === personId || onDay.some(visit => visit.assigneeId === id),
   );
@@ -136,7 +142,7 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
       subtitle={`${dayText(day)}. Times and people stay.`}
       initialValues={{
         who: personId,
-        to: daysInARow(day, 2)[1],
+        to: nextDay < today ? today : nextDay,
         staying: onDay
           .filter(visit => isFinished(visit, jobs.get(visit.jobId)))
           .map(visit => visit.id),
@@ -153,7 +159,11 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
             label="Whose visits"
             options={[EVERYONE, ...working.map(personOption)]}
           />
-          <DateField name="to" label="Move to" />
+          <DateField
+            name="to"
+            label="Move to"
+            hint={pastDayHint(values.to, today)}
+          />
           <VisitChecklist
             offered={offered(values)}
             moving={moving(values)}

@@ -1,6 +1,6 @@
 // Words what a visit would overlap among `visits`: "Overlaps Sump pump, 12:00 – 2:00 PM".
 import {overlapsWith} from '~domain/schedule/overlaps';
-import {timesText} from '~domain/schedule/wording';
+import {briefTitle, timesText} from '~domain/schedule/wording';
 import {useBusiness, useTable} from '~hooks/useRecords';
 
 export const useOverlapText = visits => {
@@ -10,7 +10,7 @@ export const useOverlapText = visits => {
     const [other, ...rest] = overlapsWith(visit, visits);
     const more = rest.length ? `, and ${rest.length} more` : '';
     return other
-      ? `Overlaps ${jobs.get(other.jobId).title}, ${timesText(other, timeZone)}${more}`
+      ? `Overlaps ${briefTitle(jobs.get(other.jobId).title)}, ${timesText(other, timeZone)}${more}`
       : '';
   };
 };

@@ -51,7 +51,7 @@ const Readout = ({item, target, visits, style}) => {
       aria-live="polite"
       edge={overlap ? 'warning' : 'accent'}
       gap={0}
-      padding={short ? 2 : 10}
+      padding={2}
       style={[READOUT, !short && styles.tall, style]}>
       <Text variant="strong" numberOfLines={1}>
         {where?.filter(Boolean).join(' · ') ?? 'Let go here to change nothing'}
@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  // Room for three lines, so that a warning never pushes the bar over the week strip.
   tall: {minHeight: 66},
   above: {width: '100%'},
   between: {flex: 1},

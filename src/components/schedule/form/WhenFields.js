@@ -18,7 +18,8 @@ import {
   minutesUntil,
   timeOfMinute,
 } from '~domain/schedule/wallTime';
-import {lengthText} from '~domain/schedule/wording';
+import {lengthText, pastDayHint} from '~domain/schedule/wording';
+import {useToday} from '~hooks/useNow';
 
 const LENGTHS = [30, 60, 120, 240, 480].map(value => ({
   value,
@@ -29,7 +30,9 @@ const LENGTHS = [30, 60, 120, 240, 480].map(value => ({
 const Pair = Platform.OS === 'ios' ? Stack : Row;
 
 export const WhenFields = () => {
-  const start = minuteOfTime(useForm().values.time);
+  const {day, time} = useForm().values;
+  const today = useToday();
+  const start = minuteOfTime(time);
   const {ref, value: minutes, error, setValue} = useFormField('minutes');
   const known = minutes !== '';
   const nights = known ? Math.floor((start + minutes) / DAY_MINUTES) : 0;
@@ -37,7 +40,7 @@ export const WhenFields = () => {
 
   return (
     <>
-      <DateField name="day" label="Day" />
+      <DateField name="day" label="Day" hint={pastDayHint(day, today)} />
       <Pair gap={12} align="stretch">
         <TimeField grow={grow} name="time" label="Starts" />
         <Field grow={grow} label="Ends" error={error}>

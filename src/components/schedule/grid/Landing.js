@@ -7,7 +7,7 @@ import {timesText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {useDragState} from '../drag/dragContext';
-import {frameOf} from './geometry';
+import {frameOf, linesIn} from './geometry';
 
 export const Landing = ({columns, minuteHeight}) => {
   const {item, target} = useDragState();
@@ -23,12 +23,17 @@ export const Landing = ({columns, minuteHeight}) => {
   const visit = droppedOn(item.visit, target, zone);
   const top = Math.max(0, minuteOn(target.day, visit.startAt, zone));
   const bottom = Math.min(DAY_MINUTES, minuteOn(target.day, visit.endAt, zone));
+  const frame = frameOf(
+    {top, bottom, lane, lanes: columns.length},
+    minuteHeight,
+  );
+  const lines = linesIn(frame.height);
   return (
     <View
       testID="landing"
       pointerEvents="none"
       style={[
-        frameOf({top, bottom, lane, lanes: columns.length}, minuteHeight),
+        frame,
         styles.block,
         {
           backgroundColor: people.get(visit.assigneeId).colors.solid,
@@ -38,9 +43,11 @@ export const Landing = ({columns, minuteHeight}) => {
       <Text variant="tag" color="onPerson" numberOfLines={1}>
         {(item.job ?? jobs.get(visit.jobId))?.title ?? 'New visit'}
       </Text>
-      <Text variant="caption" color="onPerson">
-        {timesText(visit, zone)}
-      </Text>
+      {lines > 1 && (
+        <Text variant="caption" color="onPerson" numberOfLines={lines - 1}>
+          {timesText(visit, zone)}
+        </Text>
+      )}
     </View>
   );
 };

@@ -19,16 +19,18 @@ export const useMinuteHeight = () => {
   return (HOUR_HEIGHT[short ? 'short' : 'usual'] * textScale(fontScale)) / 60;
 };
 
-// How many lines a tile holds, and about how many letters in each.
-export const roomIn = ({width, height}) => {
+const countIn = (room, each) => {
   const scale = textScale(PixelRatio.getFontScale());
-  const count = (room, each) =>
-    Math.max(1, Math.floor((room - TILE_PADDING) / (each * scale)));
-  return {
-    lines: count(height, LINE_HEIGHT),
-    letters: count(width, LETTER_WIDTH),
-  };
+  return Math.max(1, Math.floor((room - TILE_PADDING) / (each * scale)));
 };
+
+export const linesIn = height => countIn(height, LINE_HEIGHT);
+
+// How many lines a tile holds, and about how many letters in each.
+export const roomIn = ({width, height}) => ({
+  lines: linesIn(height),
+  letters: countIn(width, LETTER_WIDTH),
+});
 
 // A tile's title as rows of `{text, lines}`, leaving a line for the time. Text that wraps
 // would break a word that is wider than the tile, so then each word gets a row to be cut short in.

@@ -1,18 +1,20 @@
 // A day's visits as small tiles. Past `most`, the last tile counts the rest and opens the day.
 import {StyleSheet, Text as PlainText, View} from 'react-native';
 import {Text} from '~components/kit';
-import {dayText, shortTimeText} from '~domain/schedule/wording';
+import {dayText, personTag, shortTimeText} from '~domain/schedule/wording';
 import {useLook} from '~theme';
+import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
 import {TileMark} from '../TileMark';
 import {useVisitTile} from '../useVisitTile';
 
-// `named` adds the person's initials, and `whole` the end and the address.
+// `named` says whose it is, and `whole` adds the end and the address.
 const VisitChip = ({piece, named, whole}) => {
   const {job, person, look, change, times, icon, grip} = useVisitTile(piece);
+  const {people} = useBoard();
   const facts = [
     whole ? times : shortTimeText(piece),
-    named && person.initials,
+    named && personTag(person, people.bookable),
     change,
     whole && job.address,
   ].filter(Boolean);
