@@ -77,6 +77,23 @@ test('changing job later in the day leaves the hours where they were worked', as
     both.find(entry => entry.jobId === id),
   );
   assert.deepEqual([earlier.endAt, later.endAt], [later.startAt, null]);
+
+  // Time on a job that the office deletes meanwhile holds up no other time.
+  const doomed = await bookedJob(owner, sam, 'Gutter', [9, '12:00', '13:00']);
+  await see(page, 'Gutter');
+  await owner.patch(`/time-entries/${later.id}`, {
+    startAt: inMarch(9, '08:00'),
+  });
+  await see(card(page, 'Your clock'), /^1:\d\d:\d\d$/);
+  await page.context().setOffline(true);
+  await button(page, 'Change job').tap();
+  await choose(page, /Gutter/);
+  await button(page, 'Clock out and switch').tap();
+  await see(page, 'Clocked in · Gutter');
+  await owner.delete(`/jobs/${doomed.id}`);
+  await page.context().setOffline(false);
+  await see(page, '1 change refused');
+  await entries(items => items.every(entry => entry.endAt));
 });
 
 test("a manager reviews, adds, edits and deletes anyone's time", async () => {

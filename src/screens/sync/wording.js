@@ -65,7 +65,10 @@ const titleOf = ({op, id, body}, {find, forJob, subjects}) => {
     return joined('Clock-in', forJob(record.jobId));
   }
   if (op === 'timeEntries.update' && String(Object.keys(body)) === 'endAt') {
-    return joined('Clock-out', forJob(record.jobId));
+    return joined(
+      body.endAt ? 'Clock-out' : 'Undo of the clock-out',
+      forJob(record.jobId),
+    );
   }
   if (op === 'jobs.update' && String(Object.keys(body)) === 'status') {
     return `Mark ${subject} as ${JOB_STATUS_NAMES[body.status].toLowerCase()}`;

@@ -56,18 +56,21 @@ export const useClocking = () => {
       endAt: endAt > running.startAt ? endAt : running.startAt,
     });
 
+  // A switch is two writes, so that a refusal of one job's time holds up no other's.
   const start = async (jobId, at, closing) => {
     const step = createStep('timeEntries', {jobId, startAt: at});
-    await save([closing, step]);
-    const reopening =
-      closing && updateStep('timeEntries', closing.id, {endAt: null});
+    await save(closing);
+    await save(step);
+    const undo = async () => {
+      await save(deleteStep('timeEntries', step.id));
+      await save(
+        closing && updateStep('timeEntries', closing.id, {endAt: null}),
+      );
+    };
     showToast(`Clocked in: ${workName(jobId, jobs)}`, {
       action: [
         {label: 'Change', onPress: chooseJob},
-        {
-          label: 'Undo',
-          onPress: () => save([deleteStep('timeEntries', step.id), reopening]),
-        },
+        {label: 'Undo', onPress: undo},
       ],
     });
   };
