@@ -1,9 +1,12 @@
 // Labor rates over time, what time costs, and shifts that need a second look.
-import {dayOf, HOUR_MS, msBetween} from './calendar.js';
+import {dayOf, HOUR_MS, MINUTE_MS, msBetween} from './calendar.js';
 import {shareOf} from './financials/shares.js';
 import {fieldRefusal} from './refusals.js';
 
 export const LONG_SHIFT_HOURS = 16;
+
+// This soon after clocking in, a change of job can only be a correction.
+export const CORRECTING_MS = 5 * MINUTE_MS;
 
 export const isLongShift = (startAt, endAt) =>
   msBetween(startAt, endAt) > LONG_SHIFT_HOURS * HOUR_MS;

@@ -1,5 +1,11 @@
 // Clocking in and out, and correcting time.
-import {checkEntryOrder, isLongShift, laborRateAt} from '../labor.js';
+import {msBetween} from '../calendar.js';
+import {
+  checkEntryOrder,
+  CORRECTING_MS,
+  isLongShift,
+  laborRateAt,
+} from '../labor.js';
 import {demand} from '../permissions.js';
 import {Refusal} from '../refusals.js';
 import {timeEntrySchema} from '../schemas/work.js';
@@ -39,11 +45,31 @@ function* checkWhose(books, memberId) {
 const checkReview = (books, {reviewed}) =>
   reviewed && demand(books.member, 'manageTeam');
 
+// Only a status that a clock-in set has a stamp.
+const setStatus = (books, job, status, stamp) =>
+  books.change('jobs', job.id, {
+    status,
+    stamps: {...job.stamps, status: stamp},
+  });
+
 const startWork = (books, entry, job) => {
   if (!entry.endAt && job.status === 'scheduled') {
-    books.change('jobs', job.id, {status: 'in_progress'});
+    setStatus(books, job, 'in_progress', books.at);
   }
 };
+
+// A clock-in that is taken back at once never started its job.
+function* takeBackStart(books, {jobId, endAt}) {
+  const job = jobId && !endAt && (yield* books.find('jobs', jobId));
+  const startedAt = job?.status === 'in_progress' && job.stamps?.status;
+  if (
+    startedAt &&
+    msBetween(startedAt, books.at) < CORRECTING_MS &&
+    !(yield* books.where('timeEntries', {jobId})).length
+  ) {
+    setStatus(books, job, 'scheduled', null);
+  }
+}
 
 function* create(books, id, {memberId = books.member.id, ...body}) {
   checkReview(books, body);
@@ -68,8 +94,11 @@ function* update(books, id, body) {
   const before = yield* books.need('timeEntries', id);
   const entry = books.edit('timeEntries', id, body);
   yield* checkWhose(books, entry.memberId);
-  if (entry.jobId && entry.jobId !== before.jobId) {
-    startWork(books, entry, yield* needJobToRecordOn(books, entry.jobId));
+  if (entry.jobId !== before.jobId) {
+    yield* takeBackStart(books, before);
+    if (entry.jobId) {
+      startWork(books, entry, yield* needJobToRecordOn(books, entry.jobId));
+    }
   }
   checkReview(books, body);
   const retimed =
@@ -86,8 +115,9 @@ function* update(books, id, body) {
 }
 
 function* remove(books, id) {
-  yield* books.need('timeEntries', id);
+  const entry = yield* books.need('timeEntries', id);
   books.remove('timeEntries', id);
+  yield* takeBackStart(books, entry);
 }
 
 export const timeEntryOperations = {

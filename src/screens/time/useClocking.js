@@ -7,7 +7,8 @@ import {
   showToast,
 } from '~components/kit';
 import {currentStop, likelyFinishOf} from '~domain/attendance';
-import {MINUTE_MS, msBetween} from '~domain/calendar';
+import {msBetween} from '~domain/calendar';
+import {CORRECTING_MS} from '~domain/labor';
 import {durationText, minutesOf} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
@@ -21,9 +22,6 @@ import {workName} from './wording';
 export const CLOCK_QUESTION = 'clockQuestion';
 const ask = (question, props) =>
   DeviceEventEmitter.emit(CLOCK_QUESTION, {question, props});
-
-// This soon after clocking in, choosing another job can only be a correction.
-const CORRECTING_MINUTES = 5;
 
 export const SWITCH = 'Clock out and switch';
 
@@ -123,9 +121,9 @@ export const useClocking = () => {
     if (jobId === running.jobId) {
       return;
     }
-    const minutes = Math.floor(msBetween(running.startAt, now()) / MINUTE_MS);
+    const minutes = minutesOf({...running, endAt: now()});
     const choice =
-      minutes < CORRECTING_MINUTES
+      msBetween(running.startAt, now()) < CORRECTING_MS
         ? 'move'
         : await askChoice({
             title: `Change to ${workName(jobId, jobs)}`,
