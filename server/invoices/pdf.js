@@ -1,6 +1,5 @@
 // Makes a stored invoice's PDF.
 import fs from 'node:fs/promises';
-import {invoicePdf} from '../../domain/pdf/invoicePdf.js';
 import {standingOf} from '../../domain/invoicing.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
 
@@ -26,6 +25,8 @@ const recordsBehind = async (db, invoice) => {
 
 export const storedInvoicePdf = async (db, invoice) => {
   const records = await recordsBehind(db, invoice);
+  // The PDF libraries would be a third of every command's start.
+  const {invoicePdf} = await import('../../domain/pdf/invoicePdf.js');
   const pdf = await invoicePdf(records, readFont);
   return {...pdf, bytes: Buffer.from(pdf.bytes)};
 };
