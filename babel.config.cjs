@@ -2,7 +2,6 @@
 const APP_FOLDERS = [
   'assets',
   'components',
-  'config',
   'hooks',
   'native',
   'redux',
