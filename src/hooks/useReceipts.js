@@ -1,11 +1,11 @@
 // A receipt's file, from the camera until its form is saved. It is on disk all that time.
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {v4 as newId} from 'uuid';
 import {kindAndTitleOf} from '~domain/files';
 import {transfersNoted} from '~redux/transfers';
-import {selectHeldFile} from '~redux/uploads';
+import {selectHeld, selectHeldFile, uploadsChanged} from '~redux/uploads';
 import {isUnfinished, selectUnsentUploads} from '~sync/files/uploadList';
 import {confirmAction} from '~utils/notices';
 import {pickFrom, tell, UNCONVERTED} from './picking';
@@ -77,12 +77,41 @@ export const useReceipts = () => {
   return {pick, keep, openForm, finish, offerUnfinished};
 };
 
-// For the expense's form: the `id` that its receipt will have, and the `file` held under it.
+// A job that has gone since is left out.
+const withLiveJob = ({jobId, ...typed} = {}, jobs) =>
+  jobId === null || jobs.get(jobId) ? {...typed, jobId} : typed;
+
+// For the expense's form: the `id` that its receipt will have, the `file` held under
+// it, and what had been `typed` when the form last closed.
 export const useReceiptInForm = givenId => {
-  const {capture, store} = useDevice();
+  const {capture, commit, store, view} = useDevice();
   // A link may name a receipt that has been saved since.
   const [id] = useState(() =>
     selectHeldFile(store.getState(), givenId) ? givenId : newId(),
+  );
+  const [typed] = useState(() =>
+    withLiveJob(
+      selectHeld(store.getState(), id)?.typed,
+      view.get().tables.jobs,
+    ),
+  );
+  const latest = useRef(null);
+  // Keystrokes that outrun the disk make one write. Saving reports a full disk.
+  const keepTyped = useCallback(
+    values => {
+      latest.current = values;
+      commit(
+        state =>
+          latest.current === values &&
+          selectHeld(state, id) &&
+          uploadsChanged({
+            memberId: state.account.memberId,
+            ids: [id],
+            fields: {typed: values},
+          }),
+      ).catch(() => {});
+    },
+    [commit, id],
   );
   useEffect(() => {
     store.dispatch(transfersNoted({inForm: id}));
@@ -93,6 +122,8 @@ export const useReceiptInForm = givenId => {
   return {
     id,
     file: useSelector(state => selectHeldFile(state, id)),
+    typed,
+    keepTyped,
     drop: () => capture.dropHeld(id),
   };
 };

@@ -3,7 +3,8 @@
 // An upload is `{id, at, userId, document}`: the document's id, and the body that
 // created it, whose checksum names the stored file. Once the server has answered,
 // it also has `sent: {counter, generation}` or `failure: {code, message}`.
-// One that is `unfiled` has no document yet, and its `failure` says why.
+// One that is `unfiled` has no document yet, and its `failure` says why. A receipt
+// that waits for its form also has `typed`: the form's values so far.
 import {createSlice} from '@reduxjs/toolkit';
 import {recordsAbandoned} from './outbox';
 
@@ -44,9 +45,10 @@ export const {uploadQueued, uploadsChanged, uploadsRemoved} =
 export const selectUploads = (state, memberId = state.account.memberId) =>
   state.uploads[memberId] ?? NO_UPLOADS;
 
-export const selectHeldFile = (state, id) =>
-  selectUploads(state).find(upload => upload.id === id && upload.unfiled)
-    ?.document;
+export const selectHeld = (state, id) =>
+  selectUploads(state).find(upload => upload.id === id && upload.unfiled);
+
+export const selectHeldFile = (state, id) => selectHeld(state, id)?.document;
 
 // Every member's, signed in or not.
 export const selectUnsentChecksums = state =>

@@ -37,7 +37,7 @@ const Tick = ({chosen}) => (
   </Ring>
 );
 
-export const PhotoTile = memo(({document, chosen, onPress, onLongPress}) => {
+const PhotoTile = memo(({document, chosen, onPress, onLongPress}) => {
   const {pill, phrase, shortPhrase, progress, onDevice, elsewhere} =
     useFileStanding(document);
   const labelName = PHOTO_LABEL_NAMES[document.label];

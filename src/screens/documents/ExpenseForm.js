@@ -1,5 +1,4 @@
 // Records or corrects an expense. With a receipt, the two are saved together.
-import {useEffect} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -32,23 +31,18 @@ import {createStep, deleteStep, updateStep} from '~utils/steps';
 import {expenseEditSteps, expenseOfValues, expenseValues} from './forms';
 import {Found} from './Found';
 import {usePreview} from './PicturePreview';
+import {useReceiptDraft} from './useReceiptDraft';
 
 const CATEGORIES = Object.entries(EXPENSE_CATEGORY_NAMES).map(
   ([value, label]) => ({value, label}),
 );
 
 const AmountAndReceipt = ({expense, receipt, held}) => {
-  const {values, setFieldValue} = useForm();
+  const {values} = useForm();
   const {pick} = useReceipts();
   const navigation = useNavigation();
   const preview = usePreview();
-  // As a change, so that leaving asks before the photo is dropped.
-  const checksum = held.file?.checksum;
-  useEffect(() => {
-    if (checksum) {
-      setFieldValue('checksum', checksum);
-    }
-  }, [checksum, setFieldValue]);
+  useReceiptDraft(held, {isEdit: !!expense});
   const attach = source =>
     pick(source, {receiptId: held.id, id: expense?.id, jobId: values.jobId});
   const shown = held.file ?? receipt;

@@ -107,7 +107,7 @@ test('an offline receipt outlives a kill and a cleared cache folder, and uploads
   await screen.findByRole('radio', {name: 'Fuel', checked: true});
 });
 
-test('a receipt outlives a kill before its amount is typed, and goes only when it is discarded', async () => {
+test('an unsaved receipt outlives a kill with what was typed, and goes only when it is discarded', async () => {
   await openAppAs(technician);
   await openDocuments();
   aimCamera();
@@ -118,14 +118,15 @@ test('a receipt outlives a kill before its amount is typed, and goes only when i
   await openDocuments();
   await press('1 receipt to finish');
   await press('Finish');
-  await see('New receipt');
+  await fill('Amount', '42,10');
+  await press('Fuel', 'radio');
   await reopenApp();
   await press('Finish it');
-  await fill('Amount', '42.10');
+  await screen.findByDisplayValue('42.10');
   await press('Save receipt');
   const {id} = await arrival();
   expect(await listed('/expenses')).toMatchObject([
-    {amount: '42.10', jobId: job.id, documentId: id},
+    {amount: '42.10', category: 'fuel', jobId: job.id, documentId: id},
   ]);
 
   await openDocuments();
