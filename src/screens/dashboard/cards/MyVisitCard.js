@@ -52,7 +52,7 @@ const NoVisit = () => {
 
 const Visit = ({
   stop: {visit, job, standing},
-  clocking: {allowed, running, clockIn},
+  clocking: {allowed, running, forgotten, clockIn},
 }) => {
   const navigation = useNavigation();
   const {business, can} = useAccount();
@@ -75,7 +75,7 @@ const Visit = ({
       <Details onPress={open}>
         <Row spread wrap>
           <Text variant="medium">
-            {when ?? 'Working now'}
+            {when ?? (forgotten ? 'Still clocked in' : 'Working now')}
             {!!word && (
               <Text variant="label" color={color}>
                 {` · ${word}`}

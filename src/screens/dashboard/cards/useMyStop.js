@@ -31,12 +31,12 @@ export const useMyStop = () => {
       .sort(byStart);
     return visit && {visit, job: jobs.get(visit.jobId)};
   };
+  const next = clocking.current ?? ahead[0];
   // Today's photos must not go to the job of a clock that was left running.
   const stop =
-    (clocking.forgotten && clocking.current) ??
+    (clocking.forgotten && next) ??
     clockedStop() ??
-    clocking.current ??
-    ahead[0] ??
+    next ??
     (can('runJobs') ? undefined : laterStop());
   const besides = stops => stops.filter(({visit}) => visit !== stop?.visit);
   return {
