@@ -11,7 +11,7 @@ import {Text} from '~components/kit';
 import {DeviceProvider} from '~hooks/useDevice';
 import {LookProvider} from '~theme';
 import {columnsOf, inOrder} from './arrangement';
-import {OFFICE_CARDS} from './cardCatalogue';
+import {OFFICE_CARDS, SOLO_CARDS} from './cardCatalogue';
 import {ProfitTrend} from './cards/ProfitTrend';
 import {DashboardPage} from './DashboardPage';
 import {FIGURE_LISTS} from './figures/lists';
@@ -145,9 +145,13 @@ test('cards fill one, two or three columns, and leave none blank', () => {
     'start jobs+unpaid attention visit schedule month projection clock crew',
   ]);
   expect(dealt(OFFICE_CARDS, 3)).toEqual([
-    'start jobs+unpaid attention visit',
-    'schedule crew',
+    'start jobs+unpaid attention',
+    'visit schedule crew',
     'month projection clock',
+  ]);
+  expect(dealt(SOLO_CARDS, 2)).toEqual([
+    'start jobs+unpaid attention month clock',
+    'visit schedule projection',
   ]);
   const few = inOrder(OFFICE_CARDS, [
     'attention',
@@ -156,5 +160,5 @@ test('cards fill one, two or three columns, and leave none blank', () => {
     'crew',
     'clock',
   ]).slice(0, 4);
-  expect(dealt(few, 3)).toEqual(['attention month crew', 'clock']);
+  expect(dealt(few, 3)).toEqual(['attention month', 'crew clock']);
 });

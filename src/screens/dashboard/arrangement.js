@@ -30,16 +30,19 @@ const shortestOf = columns =>
     each.size < shortest.size ? each : shortest,
   );
 
-// Columns of rows of cards. Each row goes to the shortest column, but a card that
-// may draw nothing never opens a new one, so that no column is left blank.
+// Columns of rows of cards. Each row goes to the shortest column, but a card that may
+// draw nothing opens one only with a sure card under it, so that no column is left blank.
 export const columnsOf = (cards, most, paired) => {
   const columns = [{rows: [], size: 0}];
-  for (const row of rowsOf(cards, paired)) {
+  const rows = rowsOf(cards, paired);
+  for (const [index, row] of rows.entries()) {
     const [{occasional, size}] = row;
-    if (!occasional && columns.at(-1).filled && columns.length < most) {
+    const [next] = rows[index + 1] ?? [];
+    const opens = !occasional || (size > 0 && next && !next.occasional);
+    if (opens && columns.at(-1).filled && columns.length < most) {
       columns.push({rows: [], size: 0});
     }
-    const column = shortestOf(columns);
+    const column = columns.at(-1).filled ? shortestOf(columns) : columns.at(-1);
     column.rows.push(row);
     column.size += size;
     column.filled ||= !occasional;

@@ -49,8 +49,8 @@ export const OFFICE_CARDS = [
     size: 170,
     half: true,
   },
-  {...ATTENTION, size: 200},
-  {...VISIT, size: 100, occasional: true},
+  {...ATTENTION, size: 280},
+  {...VISIT, size: 60, occasional: true},
   {
     key: 'schedule',
     name: "Today's schedule",
@@ -74,6 +74,12 @@ export const OFFICE_CARDS = [
     occasional: true,
   },
 ];
+
+// Someone who works alone has no crew and a short schedule, and goes to every visit.
+const SOLO_SIZES = {visit: 260, schedule: 200};
+export const SOLO_CARDS = OFFICE_CARDS.filter(card => card.key !== 'crew').map(
+  card => ({...card, size: SOLO_SIZES[card.key] ?? card.size}),
+);
 
 export const TECHNICIAN_CARDS = [
   CLOCK,

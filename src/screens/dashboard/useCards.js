@@ -2,21 +2,26 @@
 import {useMemo} from 'react';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
+import {usePeople} from '~hooks/usePeople';
 import {usePreference} from '~hooks/usePreference';
 import {useRunningEntry} from '~screens/time/useClocking';
 import {inOrder, moved} from './arrangement';
-import {OFFICE_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
+import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 
 const AS_FIRST = {order: [], hidden: []};
 
-// In one column, a running clock would otherwise be two screens down.
+// On a phone, a running clock would otherwise be two screens down.
 const WHILE_WORKING = ['clock', 'visit'];
 
 export const useCards = () => {
   const {memberId, can} = useAccount();
   const office = can('reports');
   const running = useRunningEntry(memberId);
-  const working = useLayout().columns === 1 && office && !!running;
+  const {columns, short} = useLayout();
+  const working = (columns === 1 || short) && office && !!running;
+  const officeCards =
+    usePeople().bookable.length > 1 ? OFFICE_CARDS : SOLO_CARDS;
+  const cards = office ? officeCards : TECHNICIAN_CARDS;
   const [chosen, choose] = usePreference(
     office ? 'officeCards' : 'technicianCards',
     AS_FIRST,
@@ -24,7 +29,7 @@ export const useCards = () => {
   return useMemo(() => {
     const {order, hidden} = chosen;
     const all = inOrder(
-      office ? OFFICE_CARDS : TECHNICIAN_CARDS,
+      cards,
       working && !order.length ? WHILE_WORKING : order,
     );
     return {
@@ -48,5 +53,5 @@ export const useCards = () => {
         }),
       reset: () => choose(AS_FIRST),
     };
-  }, [office, working, chosen, choose]);
+  }, [cards, working, chosen, choose]);
 };

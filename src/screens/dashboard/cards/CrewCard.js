@@ -67,9 +67,6 @@ export const CrewCard = () => {
   const people = usePeople();
   const running = useRelated('timeEntries', 'endAt', null);
   const [most, setMost] = useState(FOLDED_ROWS);
-  if (people.bookable.length < 2) {
-    return null;
-  }
   return (
     <TitledCard
       title="Who is clocked in"
