@@ -11,6 +11,9 @@ import {useWatched} from './useWatched';
 export const useQueue = () =>
   useSelector(state => queueOf(selectWrites(state)));
 
+const refusedIn = ({refused}) =>
+  refused.reduce((sum, group) => sum + 1 + group.dependents.length, 0);
+
 const stateOf = ({refused, offered, offline, unsent}) => {
   if (refused || offered) {
     return 'attention';
@@ -32,10 +35,7 @@ export const useSyncStatus = () => {
   const failedFiles = files.filter(item => item.failure).length;
   const counts = {
     unsent: queue.waiting.length + files.length - failedFiles,
-    refused: queue.refused.reduce(
-      (sum, group) => sum + 1 + group.dependents.length,
-      failedFiles,
-    ),
+    refused: refusedIn(queue) + failedFiles,
     offered,
     offline: !!trouble || hold?.code === 'offline',
   };
@@ -44,7 +44,7 @@ export const useSyncStatus = () => {
 
 // Counts alone, so that a save that goes well renders nothing again.
 export const useStuckCounts = () => ({
-  refused: useSelector(state => queueOf(selectWrites(state)).refused.length),
+  refused: useSelector(state => refusedIn(queueOf(selectWrites(state)))),
   // A file that waits on a refused write is fixed with that write.
   failed: useSelector(
     state =>
