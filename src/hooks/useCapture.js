@@ -5,6 +5,7 @@ import {kindAndTitleOf} from '~domain/files';
 import {interruptedShot} from '~native/pickers';
 import {countOf} from '~utils/countOf';
 import {hideToast, showingFailure, showToast} from '~utils/notices';
+import {shortened} from '~utils/shortened';
 import {pickFrom, tell, UNCONVERTED} from './picking';
 import {useDevice} from './useDevice';
 import {useReceipts} from './useReceipts';
@@ -34,9 +35,8 @@ export const useCapture = ({onJob} = {}) => {
 
   const saySaved = (what, {jobId}, action) => {
     const job = !onJob && view.get().tables.jobs.get(jobId);
-    showToast(`${what} saved on this phone${job ? `, in ${job.title}` : ''}`, {
-      action,
-    });
+    const where = job ? `, in ${shortened(job.title)}` : '';
+    showToast(`${what} saved on this phone${where}`, {action});
   };
 
   const saveShot = async (picked, place, taker) => {

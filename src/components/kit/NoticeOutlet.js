@@ -38,7 +38,7 @@ const Toast = ({toast}) => {
         role={tone === 'danger' ? 'alert' : 'status'}
         style={{
           boxShadow: shadows.floating,
-          borderLeftColor: colors[tone ?? 'accent'],
+          borderColor: colors[tone ?? 'accent'],
         }}>
         <ToastText>
           <Text>{message}</Text>
@@ -146,6 +146,7 @@ const ToastBox = styled.View.attrs({pointerEvents: 'box-none'})`
   max-width: 480px;
   flex-direction: row;
   align-items: center;
+  border-width: 1px;
   border-left-width: 4px;
   border-radius: 12px;
   background-color: ${paint('card')};

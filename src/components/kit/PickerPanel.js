@@ -117,7 +117,7 @@ export const PickerPanel = ({
           />
         </>
       ) : (
-        <Stack gap={0}>{options.length ? options.map(renderRow) : empty}</Stack>
+        <Stack gap={6}>{options.length ? options.map(renderRow) : empty}</Stack>
       )}
     </Sheet>
   );

@@ -10,6 +10,7 @@ import {
 import {retitled} from '~domain/files';
 import {documentEditSchema, PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
+import {useLayout} from '~hooks/useLayout';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
 import {documentValues, noteSchema} from './forms';
@@ -23,6 +24,7 @@ const Editor = ({document}) => {
   const navigation = useNavigation();
   const save = useSave();
   const {can} = useAccount();
+  const {short} = useLayout();
   const {id, kind} = document;
   const isNote = kind === 'note';
 
@@ -47,7 +49,13 @@ const Editor = ({document}) => {
       schema={isNote ? noteSchema : documentEditSchema}
       onSubmit={submit}>
       {isNote ? (
-        <TextField name="body" label="Note" multiline autoFocus={!id} />
+        <TextField
+          name="body"
+          label="Note"
+          multiline
+          autoFocus={!id}
+          style={!short && ROOMY}
+        />
       ) : (
         <TextField name="caption" label="Caption" multiline />
       )}
@@ -76,3 +84,5 @@ export const DocumentForm = ({
   ) : (
     <Editor document={{kind: 'note', jobId, customerId}} />
   );
+
+const ROOMY = {minHeight: 220};

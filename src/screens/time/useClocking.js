@@ -15,6 +15,7 @@ import {useDevice} from '~hooks/useDevice';
 import {useRelated, useTable, useView} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
+import {shortened} from '~utils/shortened';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
 import {workName} from './wording';
 
@@ -65,7 +66,7 @@ export const useClocking = () => {
         closing && updateStep('timeEntries', closing.id, {endAt: null}),
       );
     };
-    showToast(`Clocked in: ${workName(jobId, jobs)}`, {
+    showToast(`Clocked in: ${shortened(workName(jobId, jobs))}`, {
       action: [
         {label: 'Change', onPress: chooseJob},
         {label: 'Undo', onPress: undo},
@@ -113,7 +114,7 @@ export const useClocking = () => {
 
   const moveTo = async jobId => {
     await save(updateStep('timeEntries', running.id, {jobId}));
-    showToast(`This time now counts for ${workName(jobId, jobs)}`);
+    showToast(`This time now counts for ${shortened(workName(jobId, jobs))}`);
   };
 
   // Hours already worked never move to another job unasked.
