@@ -98,6 +98,18 @@ const AmountAndReceipt = ({expense, receipt, held}) => {
   );
 };
 
+// A slip of the month or year would hide the cost.
+const ExpenseDate = ({today}) => (
+  <DateField
+    name="date"
+    label="Date"
+    hint={
+      useForm().values.date > today &&
+      'This is still to come, so it counts as a cost on that day.'
+    }
+  />
+);
+
 const DeleteExpense = ({expense, receipt}) => {
   const navigation = useNavigation();
   const {outbox, uploads} = useDevice();
@@ -196,7 +208,7 @@ const Editor = ({expense, params}) => {
       onSubmit={submit}>
       <AmountAndReceipt {...{expense, receipt, held}} />
       <TextField name="note" label="Supplier or note" />
-      <DateField name="date" label="Date" />
+      <ExpenseDate today={today} />
       <JobPickerField none="No job" />
       <SwitchField
         name="isReturn"
