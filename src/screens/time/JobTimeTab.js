@@ -13,8 +13,8 @@ import {useMoney} from '~hooks/useMoney';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useRelated} from '~hooks/useRecords';
+import {ClockButton} from './ClockButton';
 import {TimeDayCard} from './TimeDayCard';
-import {useClocking} from './useClocking';
 
 const laborCostOf = entries =>
   sumAmounts(
@@ -27,8 +27,8 @@ const laborCostOf = entries =>
 
 export const JobTimeTab = ({job}) => {
   const navigation = useNavigation();
-  const {business, can} = useAccount();
-  const {allowed, running, clockIn, clockOut} = useClocking();
+  const {business, can, canChange} = useAccount();
+  const allowed = canChange('work');
   const people = usePeople();
   const money = useMoney();
   const now = useNow();
@@ -37,7 +37,6 @@ export const JobTimeTab = ({job}) => {
     () => jobSheetOf(entries, business.timeZone, now),
     [entries, business.timeZone, now],
   );
-  const here = running?.jobId === job.id;
 
   const footer = allowed && (
     <Row align="stretch">
@@ -47,11 +46,7 @@ export const JobTimeTab = ({job}) => {
         label="Add time"
         onPress={() => navigation.navigate('TimeEntryForm', {jobId: job.id})}
       />
-      <Button
-        grow={2}
-        label={here ? 'Clock out' : 'Clock in'}
-        onPress={here ? clockOut : () => clockIn(job.id)}
-      />
+      <ClockButton plain grow={2} jobId={job.id} />
     </Row>
   );
   const totals = (
