@@ -11,9 +11,11 @@ export const CORRECTING_MS = 5 * MINUTE_MS;
 export const isLongShift = (startAt, endAt) =>
   msBetween(startAt, endAt) > LONG_SHIFT_HOURS * HOUR_MS;
 
+export const ENDS_TOO_SOON = 'A time entry cannot end before it starts.';
+
 export const checkEntryOrder = ({startAt, endAt}, field = 'endAt') => {
   if (endAt && endAt < startAt) {
-    throw fieldRefusal(field, 'A time entry cannot end before it starts.');
+    throw fieldRefusal(field, ENDS_TOO_SOON);
   }
 };
 

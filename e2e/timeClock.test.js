@@ -55,7 +55,8 @@ test("a clock left running ends at its visit's end, and a wrong clock-in is put 
   );
   await choose(page, /Drain/);
   await button(page, 'Undo').tap();
-  await button(page, 'Clock in').tap();
+  // A double tap must not clock straight out again.
+  await button(page, 'Clock in').dblclick({delay: 80});
   await button(page, 'Change job').tap();
   await choose(page, 'General time');
   await see(page, 'Clocked in · General time');
@@ -94,6 +95,13 @@ test('changing job later in the day leaves the hours where they were worked', as
   await page.context().setOffline(false);
   await see(page, '1 change refused');
   await entries(items => items.every(entry => entry.endAt));
+
+  await button(page, 'Fix').tap();
+  await button(card(page, 'Clock-in for Gutter'), 'Fix').tap();
+  await input(page, 'Start time').fill('07:10');
+  await input(page, 'End time').fill('07:40');
+  await button(page, 'Save and send').tap();
+  await see(page, 'It overlaps General time');
 });
 
 test("a manager reviews, adds, edits and deletes anyone's time", async () => {
@@ -128,6 +136,9 @@ test("a manager reviews, adds, edits and deletes anyone's time", async () => {
     await button(page, 'Save').tap();
     await see(page, problem);
   }
+  await input(page, 'Day started').fill('2027-03-08');
+  await seeNo(page, 'has not come yet');
+  await input(page, 'Day started').fill('2027-03-09');
   await input(page, 'Time finished').fill('08:30');
   await button(page, 'Save').tap();
   await see(card(page, 'Week total'), '20 h 30 min');

@@ -8,10 +8,12 @@ import {
   TitledCard,
   ValueLine,
 } from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
 import {useTables} from '~hooks/useRecords';
 import {useQueue} from '~hooks/useSyncStatus';
+import {agreesToOverlap} from '~screens/time/agreesToOverlap';
 import {countOf} from '~utils/countOf';
 import {FixField} from './FixField';
 import {
@@ -44,7 +46,9 @@ const InvoiceAsItStands = ({invoice, seenTotal}) => {
 };
 
 export const FixSheet = ({group, onClose}) => {
-  const {outbox} = useDevice();
+  const device = useDevice();
+  const {outbox} = device;
+  const {memberId} = useAccount();
   const tables = useTables();
   const money = useMoney();
   const {refused} = useQueue();
@@ -78,6 +82,11 @@ export const FixSheet = ({group, onClose}) => {
   };
 
   const submit = async body => {
+    // A second clock is refused because the first was counting the same hours.
+    const addsHours = step.op === 'timeEntries.create' && body.endAt;
+    if (addsHours && !(await agreesToOverlap({memberId, ...body}, device))) {
+      return;
+    }
     await outbox.revise(write.key, stepsFor(body), {replacing});
     onClose();
     showToast('Fixed, and back in the queue');

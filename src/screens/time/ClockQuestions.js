@@ -16,12 +16,7 @@ import {useDevice} from '~hooks/useDevice';
 import {useBusiness} from '~hooks/useRecords';
 import {useStops} from '~hooks/useStops';
 import {DayAndTime} from './DayAndTime';
-import {
-  endValues,
-  finishSchema,
-  instantOf,
-  refuseImpossible,
-} from './timeEntryForm';
+import {endValues, finishSchema, instantOf} from './timeEntryForm';
 import {CLOCK_QUESTION, SWITCH, useClocking} from './useClocking';
 import {GENERAL_TIME} from './wording';
 
@@ -83,20 +78,18 @@ const FinishQuestion = ({next, onClose}) => {
     return null;
   }
   const {startAt} = running;
+  const endOf = ({endDay, endTime}) =>
+    instantOf(endDay, endTime, timeZone, forgotten.endAt);
   const stop = endAt => (next ? switchTo(next.jobId, endAt) : finish(endAt));
   return (
     <FormSheet
       title="When did you finish?"
       subtitle={`${runningName}, since ${dayText(dayOf(startAt, timeZone))}, ${startText(startAt, timeZone)}`}
       initialValues={endValues(forgotten.endAt, timeZone)}
-      schema={finishSchema}
+      schema={finishSchema(startAt, endOf, now)}
       submitLabel={next ? SWITCH : 'Clock out'}
       onClose={onClose}
-      onSubmit={({endDay, endTime}) => {
-        const endAt = instantOf(endDay, endTime, timeZone, forgotten.endAt);
-        refuseImpossible({startAt, endAt}, now());
-        return stop(endAt);
-      }}>
+      onSubmit={values => stop(endOf(values))}>
       <Text color="muted">
         {forgotten.byVisit
           ? 'Your visit was due to end at this time. Change it if you worked longer.'

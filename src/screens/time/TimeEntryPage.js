@@ -15,7 +15,7 @@ import {
   TextField,
 } from '~components/kit';
 import {isLongShift, LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
-import {doubledEntryOf, durationText, minutesOf} from '~domain/timesheet';
+import {durationText, minutesOf} from '~domain/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';
@@ -23,15 +23,16 @@ import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {usePeople} from '~hooks/usePeople';
 import {useSave} from '~hooks/useSave';
 import {createStep, deleteStep, editStep} from '~utils/steps';
+import {agreesToOverlap} from './agreesToOverlap';
 import {DayAndTime} from './DayAndTime';
 import {
   entryFormSchema,
   entryFrom,
   entryValues,
   finishedEntryFrom,
-  refuseImpossible,
+  isRetimed,
 } from './timeEntryForm';
-import {entryTimesText, GENERAL_TIME, workName} from './wording';
+import {GENERAL_TIME} from './wording';
 
 const EntryTimes = ({form, entry, running}) => {
   const {business, can} = useAccount();
@@ -69,17 +70,9 @@ const EntryTimes = ({form, entry, running}) => {
   );
 };
 
-const agreeToDouble = (other, jobs, zone) =>
-  confirmAction({
-    tone: 'warning',
-    title: 'This time is already recorded',
-    message: `It overlaps ${workName(other.jobId, jobs)} (${entryTimesText(other, zone)}). Both entries would count in the hours and the labor cost.`,
-    action: 'Save anyway',
-  });
-
 const EntryForm = ({entry, day, navigation}) => {
   const {business, can} = useAccount();
-  const {now, view} = useDevice();
+  const device = useDevice();
   const people = usePeople();
   const today = useToday();
   const save = useSave();
@@ -88,16 +81,8 @@ const EntryForm = ({entry, day, navigation}) => {
 
   const submit = async values => {
     const body = entryFrom(values, business.timeZone, entry);
-    const changes = field => body[field] !== entry[field];
-    const retimed = changes('startAt') || changes('endAt');
-    if (retimed) {
-      refuseImpossible(body, now());
-    }
-    const {timeEntries, jobs} = view.get().tables;
-    const doubled =
-      (retimed || changes('memberId')) &&
-      doubledEntryOf({...entry, ...body}, timeEntries.all, now());
-    if (doubled && !(await agreeToDouble(doubled, jobs, business.timeZone))) {
+    const moved = isRetimed(body, entry) || body.memberId !== entry.memberId;
+    if (moved && !(await agreesToOverlap({...entry, ...body}, device))) {
       return;
     }
     await save(
@@ -129,7 +114,7 @@ const EntryForm = ({entry, day, navigation}) => {
     <FormPage
       title={entry.id ? 'Edit time' : 'Add time'}
       initialValues={entryValues(entry, business.timeZone, day ?? today)}
-      schema={entryFormSchema(running)}
+      schema={entryFormSchema(entry, business.timeZone, device.now)}
       onSubmit={submit}>
       {form => (
         <>

@@ -1,25 +1,9 @@
 // A time entry as its form holds it: days and times on the business's wall clock.
 import {object} from 'yup';
 import {dayOf, instantAt, timeOf} from '~domain/calendar';
-import {checkEntryOrder} from '~domain/labor';
-import {fieldRefusal} from '~domain/refusals';
+import {ENDS_TOO_SOON} from '~domain/labor';
 import {clockTimeField, dayField} from '~domain/schemas/fields';
 import {timeEntrySchema} from '~domain/schemas/work';
-
-export const finishSchema = object({
-  endDay: dayField().required('Choose the day it ended.'),
-  endTime: clockTimeField().required('Enter the time it ended.'),
-});
-
-// Only a clock that is running may be saved with no end.
-export const entryFormSchema = mayRunOn => values =>
-  object({
-    memberId: timeEntrySchema.fields.memberId,
-    note: timeEntrySchema.fields.note,
-    startDay: dayField().required('Choose the day it started.'),
-    startTime: clockTimeField().required('Enter the time it started.'),
-    ...((!mayRunOn || values.endTime) && finishSchema.fields),
-  });
 
 export const endValues = (endAt, zone) => ({
   endDay: dayOf(endAt, zone),
@@ -71,12 +55,57 @@ export const finishedEntryFrom = (values, zone, original) => {
   return entry && entry.endAt >= entry.startAt ? entry : null;
 };
 
-export const refuseImpossible = ({startAt, endAt}, now) => {
-  checkEntryOrder({startAt, endAt}, 'endTime');
-  if ((endAt ?? startAt) > now) {
-    throw fieldRefusal(
-      endAt ? 'endTime' : 'startTime',
-      'That time has not come yet.',
-    );
+export const isRetimed = (entry, original) =>
+  entry.startAt !== original.startAt || entry.endAt !== original.endAt;
+
+const END_FIELDS = {
+  endDay: dayField().required('Choose the day it ended.'),
+  endTime: clockTimeField().required('Enter the time it ended.'),
+};
+
+const faultIn = ({startAt, endAt}, now) => {
+  if (endAt && endAt < startAt) {
+    return ENDS_TOO_SOON;
   }
+  return (endAt ?? startAt) > now && 'That time has not come yet.';
+};
+
+// Part of the schema, so that the message goes whichever day or time puts it right.
+const withPossibleTimes = (fields, entry, now) =>
+  object(fields).test((_values, {createError}) => {
+    const message = entry && faultIn(entry, now);
+    return (
+      !message ||
+      createError({path: entry.endAt ? 'endTime' : 'startTime', message})
+    );
+  });
+
+// `endOf(values)` gives the instant that the form holds.
+export const finishSchema = (startAt, endOf, now) => values =>
+  withPossibleTimes(
+    END_FIELDS,
+    values.endDay && values.endTime && {startAt, endAt: endOf(values)},
+    now(),
+  );
+
+// Only a clock that is running may be saved with no end.
+export const entryFormSchema = (original, zone, now) => values => {
+  const {startDay, startTime, endDay, endTime} = values;
+  const mayRunOn = original.id && !original.endAt;
+  const entry =
+    startDay &&
+    startTime &&
+    (endDay || !endTime) &&
+    entryFrom(values, zone, original);
+  return withPossibleTimes(
+    {
+      memberId: timeEntrySchema.fields.memberId,
+      note: timeEntrySchema.fields.note,
+      startDay: dayField().required('Choose the day it started.'),
+      startTime: clockTimeField().required('Enter the time it started.'),
+      ...((!mayRunOn || endTime) && END_FIELDS),
+    },
+    entry && isRetimed(entry, original) && entry,
+    now(),
+  );
 };
