@@ -336,12 +336,23 @@ test('after a role change the device loads afresh, without what it may no longer
     assigneeIds: [manager.member.id],
   });
   await sentInvoice(owner, (await newJob(owner)).id, '10');
-  const device = await track(signedInDevice(site, manager));
+  const its = makeHardware(site);
+  const device = await track(signedInDevice(site, manager, its));
+  its.link.fault = ({method}) => method === 'post' && 'drop';
+  await device.outbox.save(
+    createStep('invoices', {
+      jobId: job.id,
+      lines: [{description: 'Unsent', quantity: '1', unitPrice: '5'}],
+    }),
+  );
   await owner.patch(`/members/${manager.member.id}`, {role: 'technician'});
   await waitFor(() => !tablesOf(device).invoices.all.length);
   expect(
     tablesOf(device).jobs.all.map(({id, quotedAmount}) => [id, quotedAmount]),
   ).toEqual([[job.id, undefined]]);
+  its.link.fault = () => null;
+  const {write} = await waitFor(() => queueOn(device).refused[0]);
+  expect(write.refusal.code).toBe('forbidden');
 });
 
 test("two tabs do not overwrite each other's queue", async () => {

@@ -1,7 +1,8 @@
 // Applies queued writes to tables, by the same rules that the server will use.
 import {Books, meets} from '~domain/books';
-import {runStep} from '~domain/operations';
+import {OPERATIONS, runStep} from '~domain/operations';
 import {keepUp} from '~domain/operations/upkeep';
+import {demand} from '~domain/permissions';
 import {Refusal} from '~domain/refusals';
 import {editTables} from './table';
 
@@ -62,6 +63,8 @@ export class Overlay {
         now: at,
       });
       try {
+        // A role may have narrowed since, and with it the fields that a rule needs.
+        demand(books.member, OPERATIONS[step.op].ability);
         this.run(runStep(books, step));
         this.run(keepUp(books));
       } catch (error) {
