@@ -25,7 +25,7 @@ const choose = (page, name) => page.getByRole('radio', {name}).last().tap();
 
 test("a clock left running ends at its visit's end, and a wrong clock-in is put right", async () => {
   const job = await bookedJob(owner, sam, 'Boiler', [8, '13:00', '16:30']);
-  await bookedJob(owner, sam, 'Drain', [9, '09:30', '11:00']);
+  const drain = await bookedJob(owner, sam, 'Drain', [9, '09:30', '11:00']);
   await sam.post('/time-entries', {
     jobId: job.id,
     startAt: inMarch(8, '13:00'),
@@ -64,6 +64,7 @@ test("a clock left running ends at its visit's end, and a wrong clock-in is put 
     (await entries(items => items.some(entry => !entry.jobId))).length,
     2,
   );
+  assert.equal((await owner.get(`/jobs/${drain.id}`)).status, 'scheduled');
 });
 
 test('changing job later in the day leaves the hours where they were worked', async () => {
