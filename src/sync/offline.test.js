@@ -342,7 +342,7 @@ test('after a role change the device loads afresh, without what it may no longer
   await device.outbox.save(
     createStep('invoices', {
       jobId: job.id,
-      lines: [{description: 'Unsent', quantity: '1', unitPrice: '5'}],
+      lines: [{description: 'Unsent', qty: '1', unitPrice: '5'}],
     }),
   );
   await owner.patch(`/members/${manager.member.id}`, {role: 'technician'});
