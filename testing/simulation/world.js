@@ -61,6 +61,9 @@ const BY_CHANCE = byWeight([
   [1, 'roleChange'],
 ]);
 
+// A read-only business cannot change a role.
+const WHILE_READ_ONLY = BY_CHANCE.filter(name => name !== 'roleChange');
+
 // These come in every run, at these shares of its length.
 const BY_PLAN = [
   [0.2, 'roleChange'],
@@ -109,9 +112,9 @@ export class World {
     return TROUBLES[this.count(trouble)](this, this.random.pick(this.phones));
   }
 
-  async takeTurn() {
+  async takeTurn(troubles = BY_CHANCE) {
     if (this.random.chance(TROUBLE_ODDS)) {
-      await this.bring(this.random.pick(BY_CHANCE));
+      await this.bring(this.random.pick(troubles));
     }
     const saved = await this.random.pick(this.phones).work();
     await sleep(2);
@@ -128,7 +131,7 @@ export class World {
       }
       if (trouble === 'trialEnd') {
         for (let turn = 0; turn < TURNS_READ_ONLY; turn += 1) {
-          done += await this.takeTurn();
+          done += await this.takeTurn(WHILE_READ_ONLY);
         }
         await this.bring('purchase');
       }
