@@ -6,7 +6,7 @@ import {VitePWA} from 'vite-plugin-pwa';
 const fromRoot = path => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 const FOLDERS =
-  'assets components config hooks native redux routes screens services sync theme utils'.split(
+  'assets components hooks native redux routes screens services sync theme utils'.split(
     ' ',
   );
 const EXTENSIONS = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
