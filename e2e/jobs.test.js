@@ -120,7 +120,7 @@ test('a job is made with its customer in one form, and a known caller is not add
 
 test("case 22: an offline edit of the title and the office's of the address both stand", async () => {
   const owner = await newOwner(rig.site);
-  const {id} = await newJob(owner);
+  const {id, customerId} = await newJob(owner);
   const page = await rig.openAs(await newMember(rig.site, owner, 'manager'));
   await page.goto(`jobs/${id}`);
   await button(page, 'Edit').tap();
@@ -135,6 +135,22 @@ test("case 22: an offline edit of the title and the office's of the address both
   await allSent(page);
   const {title, address} = await owner.get(`/jobs/${id}`);
   assert.deepEqual([title, address], ['Tankless heater', '9 Elm St']);
+
+  // The customer's corrected address reaches their jobs, but not one at another site.
+  for (const site of ['12 Alder Ct', '']) {
+    await newJob(owner, {customerId, address: site});
+  }
+  await page.goto(`customer-form/${customerId}`);
+  await fillIn(page, {Address: '21 Alder Ct '});
+  await see(page, 'Use it on 2 open jobs too');
+  await button(page, 'Save').tap();
+  await allSent(page);
+  const {items} = await owner.get('/jobs');
+  assert.deepEqual(items.map(job => job.address).sort(), [
+    '21 Alder Ct',
+    '21 Alder Ct',
+    '9 Elm St',
+  ]);
 });
 
 test('fields can be emptied, people assigned, and a customer with no history deleted', async () => {

@@ -8,9 +8,10 @@ import {lookalikesOf} from '~domain/customerSearch';
 import {formatPhone} from '~domain/phoneNumbers';
 import {customerSchema} from '~domain/schemas/work';
 import {useLastKnown} from '~hooks/useLastKnown';
-import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
+import {useBusiness, useRecord, useRelated, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
-import {createStep, editStep} from '~utils/steps';
+import {createStep, editStep, updateStep} from '~utils/steps';
+import {JobsFollow, jobsToFollow} from './JobsFollow';
 
 const valuesOf = ({name, phoneE164, email, address, notes}, country) => ({
   name: name ?? '',
@@ -45,6 +46,7 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
   const {id, name, phone} = params;
   const {country} = useBusiness();
   const customer = useLastKnown(id, useRecord('customers', id));
+  const jobs = useRelated('jobs', 'customerId', id);
   const save = useSave();
   const showSaved = useShowSaved('customers');
   if (id && !customer) {
@@ -57,15 +59,27 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
     showSaved(step.id);
   };
 
-  const edit = async (values, {initialValues}) => {
-    await save(editStep('customers', id, initialValues, values));
+  const edit = async ({jobsFollow, ...values}, {initialValues}) => {
+    const following = jobsFollow
+      ? jobsToFollow(jobs, initialValues, values)
+      : [];
+    await save([
+      editStep('customers', id, initialValues, values),
+      ...following.map(job =>
+        updateStep('jobs', job.id, {address: values.address}),
+      ),
+    ]);
     navigation.goBack();
   };
 
   return (
     <FormPage
       title={id ? 'Edit customer' : 'New customer'}
-      initialValues={valuesOf(customer ?? {name, phoneE164: phone}, country)}
+      initialValues={
+        id
+          ? {...valuesOf(customer, country), jobsFollow: true}
+          : valuesOf({name, phoneE164: phone}, country)
+      }
       schema={customerSchema}
       onSubmit={id ? edit : add}>
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />
@@ -77,6 +91,7 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
       )}
       <TextField name="email" label="Email" kind="email" />
       <TextField name="address" label="Address" kind="name" />
+      {id && <JobsFollow jobs={jobs} />}
       <TextField
         multiline
         name="notes"
