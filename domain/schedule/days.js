@@ -26,6 +26,10 @@ export const isOnSchedule = (visit, jobs) =>
 export const isFinished = (visit, job) =>
   !isOpenJob(job) && !(visit.startAt > job.completedAt);
 
+// Still to be made, by someone who has left the team.
+export const isUnstaffed = (visit, person, now) =>
+  person.status === 'removed' && visit.endAt > now;
+
 // For each day, the part of every visit that touches it, earliest first. A piece
 // has its own `startAt` and `endAt`, and `from` and `to` as wall-clock minutes.
 export const piecesByDay = (visits, firstDay, count, zone) => {

@@ -3,7 +3,13 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {NEW_YORK, visitAt} from '../../testing/visits.js';
 import {changesSince, glanceAt} from './changes.js';
-import {isOnSchedule, piecesByDay, placeInRun, sideBySide} from './days.js';
+import {
+  isOnSchedule,
+  isUnstaffed,
+  piecesByDay,
+  placeInRun,
+  sideBySide,
+} from './days.js';
 import {clashesOf, overlappingIds, overlapsWith} from './overlaps.js';
 import {jobsToBook} from './toBook.js';
 import {hoursOf, minuteOn, timeOfMinute} from './wallTime.js';
@@ -232,4 +238,11 @@ test('a long title is cut short, and a past day is pointed out', () => {
     ['2026-03-02', '2026-03-03', ''].map(day => pastDayHint(day, '2026-03-03')),
     ['This day has passed.', false, false],
   );
+});
+
+test('a visit has nobody to go once its person has left, until it is over', () => {
+  const visit = visitAt('2026-03-03 09:00');
+  assert.equal(isUnstaffed(visit, {status: 'removed'}, visit.startAt), true);
+  assert.equal(isUnstaffed(visit, {status: 'removed'}, visit.endAt), false);
+  assert.equal(isUnstaffed(visit, {status: 'invited'}, visit.startAt), false);
 });

@@ -31,13 +31,20 @@ const Person = steadyFrame(
   },
 );
 
-export const PersonHeading = memo(({booked, ...rest}) => (
-  <Person {...rest}>
-    <Text variant="caption" color="muted" numberOfLines={1}>
-      {booked ? hoursText(booked) : 'Free'}
-    </Text>
-  </Person>
-));
+export const PersonHeading = memo(({booked, ...rest}) => {
+  const gone = rest.person.status === 'removed';
+  const hours = booked ? hoursText(booked) : 'Free';
+  return (
+    <Person {...rest}>
+      <Text
+        variant="caption"
+        color={gone ? 'danger' : 'muted'}
+        numberOfLines={1}>
+        {gone ? 'Has left' : hours}
+      </Text>
+    </Person>
+  );
+});
 
 const styles = StyleSheet.create({
   frame: {

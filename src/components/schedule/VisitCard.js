@@ -18,7 +18,7 @@ import {
   Touch,
   UnsentPill,
 } from '~components/kit';
-import {isFinished, placeInRun} from '~domain/schedule/days';
+import {isFinished, isUnstaffed, placeInRun} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
 import {repeatText, runText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
@@ -41,6 +41,7 @@ export const VisitCard = ({
   const {business, can} = useAccount();
   const done = job && isFinished(visit, job);
   const underWay = useClock(now => visit.startAt <= now && now < visit.endAt);
+  const unstaffed = useClock(now => isUnstaffed(visit, person, now));
   const customer = useRecord('customers', job?.customerId);
   const unsent = useIsUnsent(visit.id);
   const run = placeInRun(
@@ -57,6 +58,7 @@ export const VisitCard = ({
         </Text>
       </Row>
     ),
+    unstaffed && <Pill key="left" label="Left the team" tone="danger" />,
     overlaps && (
       <Pill
         key="overlaps"

@@ -9,6 +9,7 @@ import {DragProvider} from '~components/schedule/drag/dragContext';
 import {DragOverlay} from '~components/schedule/drag/DragOverlay';
 import {LISTED_DAYS} from '~components/schedule/ListView';
 import {OlderVisits} from '~components/schedule/OlderVisits';
+import {UnstaffedBanner} from '~components/schedule/UnstaffedBanner';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
 import {useSteady} from '~hooks/useSteady';
 import {useVisitMenu} from '~components/schedule/VisitMenu';
@@ -114,6 +115,7 @@ export const SchedulePage = ({route, navigation}) => {
                 }}
               />
             )}
+            {editable && <UnstaffedBanner week={shown.week} />}
             {changes.length > 0 && (
               <ChangesBanner changes={changes} markSeen={markSeen} />
             )}
