@@ -196,6 +196,18 @@ test('a technician clocks in, photographs and clocks out in 1 tap each, files a 
   }
 });
 
+test("a call-back on a completed job is a technician's next visit", async () => {
+  const sam = await newMember(rig.site, owner, 'technician');
+  const job = await finishedJob(owner, {title: 'Boiler'});
+  await owner.post('/visits', {
+    jobId: job.id,
+    assigneeId: sam.member.id,
+    startAt: inMarch(12, '09:00'),
+    endAt: inMarch(12, '10:00'),
+  });
+  await see(card(await rig.openAs(sam), 'Your visit'), 'Boiler');
+});
+
 test('the office follows the day as it goes, and what has stalled', async () => {
   const sam = await newMember(rig.site, owner, 'technician', 'Sam Lee');
   const job = await bookedJob(owner, sam, 'Boiler', [9, '09:00', '11:00'], {

@@ -1,6 +1,6 @@
 // The job that the member is on or goes to next, and the rest of their day.
 import {stopsToMake} from '~domain/attendance';
-import {isOpenJob} from '~domain/jobStatus';
+import {isFinished, isOnSchedule} from '~domain/schedule/days';
 import {byStart} from '~domain/schedule/wallTime';
 import {useAccount} from '~hooks/useAccount';
 import {useRelated, useTable} from '~hooks/useRecords';
@@ -26,7 +26,10 @@ export const useMyStop = () => {
   const laterStop = () => {
     const [visit] = visits
       .filter(
-        each => each.startAt > now && isOpenJob(jobs.get(each.jobId) ?? {}),
+        each =>
+          each.startAt > now &&
+          isOnSchedule(each, jobs) &&
+          !isFinished(each, jobs.get(each.jobId)),
       )
       .sort(byStart);
     return visit && {visit, job: jobs.get(visit.jobId)};
