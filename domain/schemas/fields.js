@@ -105,14 +105,17 @@ const readDecimal = value =>
 
 const placesOf = value => Big(value).toFixed().split('.')[1]?.length ?? 0;
 
+const NOT_WHOLE = 'Enter a whole number.';
+
 const decimalFault = (value, {places, min, max, zero}) => {
   if (!isDecimal(value)) {
-    return isText(value) && readTypedDecimal(value, '.')?.length < 20
-      ? `${value} can be read two ways. Leave out the thousands mark, and use a point for decimals.`
-      : 'Enter a number, like 1250.50.';
+    if (isText(value) && readTypedDecimal(value, '.')?.length < 20) {
+      return `${value} can be read two ways. Leave out the thousands mark, and use a point for decimals.`;
+    }
+    return places ? 'Enter a number, like 12.50.' : NOT_WHOLE;
   }
   if (placesOf(value) > places) {
-    return places ? `Use at most ${places} decimals.` : 'Enter a whole number.';
+    return places ? `Use at most ${places} decimals.` : NOT_WHOLE;
   }
   if (zero && (Big(value).eq(0) || (min === 0 && Big(value).lt(0)))) {
     return zero;

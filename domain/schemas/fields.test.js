@@ -9,6 +9,7 @@ import {
   dayField,
   emailField,
   instantField,
+  integerField,
   parseWith,
   recordOf,
   textField,
@@ -45,6 +46,7 @@ test('a fault is named', () => {
   assert.match(faultOf(amountField(), '1,250'), /two ways/);
   assert.match(faultOf(amountField(), '-1'), /0 or more/);
   assert.match(faultOf(amountField(), '1 2'), /Enter a number/);
+  assert.match(faultOf(integerField(0, 9), 'two'), /whole number/);
   assert.match(faultOf(dayField(), '2027-02-30'), /real date/);
   assert.match(faultOf(dayField(), '01/02/2027'), /year-month-day/);
   assert.match(faultOf(instantField(), '2027-03-09T08:00:00'), /offset/);

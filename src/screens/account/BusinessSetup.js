@@ -93,6 +93,7 @@ export const BusinessSetup = ({navigation}) => {
         <TextField name="name" label="Business name" kind="name" />
         <TextField name="phone" label="Phone" kind="phone" />
         <DecimalField
+          percent
           name="taxRatePct"
           label="Tax rate %"
           hint="Added to invoices. Enter 0 if you charge none."

@@ -55,7 +55,7 @@ export const TermsFields = memo(() => {
   const usual = formatDay(addDays(issueDate || today, paymentTermsDays));
   return (
     <Card gap={12}>
-      <DecimalField name="taxRatePct" label="Tax rate (%)" />
+      <DecimalField percent name="taxRatePct" label="Tax rate (%)" />
       <DateField
         clearable
         name="issueDate"

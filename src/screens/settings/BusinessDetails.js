@@ -65,6 +65,7 @@ export const BusinessDetails = ({navigation}) => {
           </TitledCard>
           <TitledCard title="Invoices" gap={12}>
             <DecimalField
+              percent
               name="taxRatePct"
               label="Tax rate %"
               hint="For new invoices. Existing ones keep their rate."

@@ -21,6 +21,7 @@ const show = (onSubmit, rules = schema) =>
         <TextField name="name" label="Name" />
         <DecimalField name="amount" label="Amount" places={2} />
         <DecimalField name="lines.0.qty" label="Quantity" />
+        <DecimalField percent name="tax" label="Tax" />
         <FormFailure />
         <SubmitButton />
       </Form>
@@ -50,6 +51,13 @@ test.each([
   expect(onSubmit.mock.calls[0][0].amount).toBe(saved);
 });
 
+test.each(['8,875 %', '8.875'])('reads the rate %s as 8.875', async typed => {
+  show(jest.fn());
+  await type('Tax', typed);
+  fireEvent(screen.getByLabelText('Tax'), 'blur');
+  expect(screen.getByLabelText('Tax')).toHaveDisplayValue('8.875');
+});
+
 test('names bad input at its field and saves nothing', async () => {
   const onSubmit = jest.fn();
   show(onSubmit);
@@ -57,7 +65,7 @@ test('names bad input at its field and saves nothing', async () => {
   await type('Amount', '12..5');
   await press('Save');
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter a number, like 1250.50.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number, like 12.50.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12..5');
   expect(onSubmit).not.toHaveBeenCalled();
 });

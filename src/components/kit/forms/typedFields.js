@@ -108,6 +108,7 @@ export const DecimalField = ({
   name,
   places = 0,
   signed,
+  percent,
   hint,
   onChange,
   ...rest
@@ -119,7 +120,9 @@ export const DecimalField = ({
   const understood = showDecimal(stored, places);
 
   const type = text => {
-    const read = readTypedDecimal(text, DECIMAL_MARK);
+    // A percentage has no thousands, so either mark starts its decimals.
+    const mark = percent ? text.match(/[.,]/)?.[0] : DECIMAL_MARK;
+    const read = readTypedDecimal(text, mark);
     const next = read ?? text.trim();
     setLastTyped({
       text,
