@@ -12,6 +12,7 @@ export const startServer = async (settings, parts) => {
       app && closeGently(app, settings.stopSeconds),
       server.mailer.stop(),
     ]);
+    server.hasStopped = true;
     await server.db.destroy();
   };
   try {

@@ -10,6 +10,7 @@ import {
 } from '../../testing/cleanUp.js';
 import {serveInProcess} from '../../testing/commands.js';
 import {surviveKills} from '../../testing/crashes.js';
+import {startTestServer} from '../../testing/server.js';
 import {fetchFile} from '../../testing/uploads.js';
 import {waitFor} from '../../testing/waitFor.js';
 
@@ -89,3 +90,23 @@ test(
     assert.equal(String((await fetchFile(later, id)).body), 'bytes');
   },
 );
+
+test('devices that hang up as the server stops leave no error in the log', async () => {
+  const site = await stoppedAfter(startTestServer());
+  const owner = await newOwner(site);
+  const {cursor} = await owner.get('/changes');
+  const feed = `/changes?since=${cursor}&wait=55`;
+  await Promise.all(
+    Array.from({length: 40}, () =>
+      begin(site, owner, feed, 'application/json', 'GET').then(send => {
+        send().catch(() => {});
+      }),
+    ),
+  );
+  const before = [...site.logged];
+  const halted = site.halt();
+  site.app.server.closeAllConnections();
+  await halted;
+  await site.resume();
+  assert.deepEqual(site.logged, before);
+});

@@ -29,19 +29,22 @@ const asRefusal = (error, request, log) => {
   return new Refusal('server_error');
 };
 
-export const answerError =
-  ({log}) =>
-  (error, request, reply) => {
-    const {status, code, message, fields, retryAfter, step} = asRefusal(
-      error,
-      request,
-      log,
-    );
-    if (retryAfter) {
-      reply.header('Retry-After', retryAfter);
-    }
-    reply.code(status).send({code, message, fields, retryAfter, step});
-  };
+export const answerError = server => (error, request, reply) => {
+  // A request whose sender hung up can outlive the database.
+  if (server.hasStopped) {
+    reply.code(503).send();
+    return;
+  }
+  const {status, code, message, fields, retryAfter, step} = asRefusal(
+    error,
+    request,
+    server.log,
+  );
+  if (retryAfter) {
+    reply.header('Retry-After', retryAfter);
+  }
+  reply.code(status).send({code, message, fields, retryAfter, step});
+};
 
 export const answerUnknownRoute = () => {
   throw new Refusal('not_found', 'There is nothing at this address.');
