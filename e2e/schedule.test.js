@@ -304,6 +304,19 @@ for (const screen of ['phone', 'tabletOnSide']) {
   });
 }
 
+test('the visits of someone who has left are flagged until they are handed over', async () => {
+  const {owner, ann, book, serverHas} = await newCrew(rig.site);
+  await book('Gas line', ann, '15:00');
+  await owner.delete(`/members/${ann.member.id}`);
+  const page = await openSchedule(await rig.openAs(owner));
+  await see(page, 'Someone who left still has 1 visit');
+  await button(page, 'Hand over').tap();
+  await button(page, 'Hand to someone else').tap();
+  await radio(page, /Bob/).tap();
+  await serverHas('Gas line', 'Bob 03-03 15:00-16:00');
+  await seeNo(page, 'Someone who left');
+});
+
 test('on an upright tablet, a visit is dragged to Thursday 09:00 across the clock change, until the business is read-only', async t => {
   const {owner, ann, book, serverHas} = await newCrew(rig.site);
   await book('Gas line', ann, '11:00', {day: '2026-03-08'});
