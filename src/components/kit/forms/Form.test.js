@@ -112,6 +112,6 @@ test('Enter moves to the next field, and puts the keyboard away after the last',
   fireEvent(screen.getByLabelText('Name'), 'submitEditing');
   expect(focus.mock.contexts.at(-1).props['aria-label']).toBe('Amount');
   expect(dismiss).not.toHaveBeenCalled();
-  fireEvent(screen.getByLabelText('Quantity'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Tax'), 'submitEditing');
   expect(dismiss).toHaveBeenCalled();
 });
