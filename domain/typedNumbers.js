@@ -26,12 +26,12 @@ const inAscii = text =>
     return zero ? code - zero : (MARKS[letter] ?? letter);
   });
 
-const splitDigits = (text, decimalMark) => {
+const splitDigits = (text, decimalMarks) => {
   const mark = text.match(EITHER_WAY)?.[1];
-  if (mark && !decimalMark) {
+  if (mark && !decimalMarks) {
     return null;
   }
-  if (mark && mark !== decimalMark) {
+  if (mark && !decimalMarks.includes(mark)) {
     return [text.replace(mark, '')];
   }
   const plain = text.match(PLAIN);
@@ -46,8 +46,8 @@ const splitDigits = (text, decimalMark) => {
 };
 
 // Gives a canonical decimal (`1250.5`), or null. `1,250` can be read two ways:
-// it follows `decimalMark`, and is unreadable without one.
-export const readTypedDecimal = (typed, decimalMark) => {
+// it has decimals if its mark is among `decimalMarks`, and is unreadable without them.
+export const readTypedDecimal = (typed, decimalMarks) => {
   const bare = inAscii(String(typed))
     .trim()
     .replace(UNIT_BEFORE, '$1')
@@ -55,7 +55,7 @@ export const readTypedDecimal = (typed, decimalMark) => {
     .trim()
     .replace(NO_CENTS, '');
   const unsigned = bare.replace(/^[-−–+]\s*/, '');
-  const digits = splitDigits(unsigned, decimalMark);
+  const digits = splitDigits(unsigned, decimalMarks);
   if (!digits) {
     return null;
   }

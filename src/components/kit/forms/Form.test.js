@@ -51,12 +51,15 @@ test.each([
   expect(onSubmit.mock.calls[0][0].amount).toBe(saved);
 });
 
-test.each(['8,875 %', '8.875'])('reads the rate %s as 8.875', async typed => {
-  show(jest.fn());
-  await type('Tax', typed);
-  fireEvent(screen.getByLabelText('Tax'), 'blur');
-  expect(screen.getByLabelText('Tax')).toHaveDisplayValue('8.875');
-});
+test.each(['8,875 %', '8.875', '８．８７５'])(
+  'reads the rate %s as 8.875',
+  async typed => {
+    show(jest.fn());
+    await type('Tax', typed);
+    fireEvent(screen.getByLabelText('Tax'), 'blur');
+    expect(screen.getByLabelText('Tax')).toHaveDisplayValue('8.875');
+  },
+);
 
 test('names bad input at its field and saves nothing', async () => {
   const onSubmit = jest.fn();

@@ -121,8 +121,7 @@ export const DecimalField = ({
 
   const type = text => {
     // A percentage has no thousands, so either mark starts its decimals.
-    const mark = percent ? text.match(/[.,]/)?.[0] : DECIMAL_MARK;
-    const read = readTypedDecimal(text, mark);
+    const read = readTypedDecimal(text, percent ? '.,' : DECIMAL_MARK);
     const next = read ?? text.trim();
     setLastTyped({
       text,
