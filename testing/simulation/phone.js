@@ -7,7 +7,7 @@ import {openDevice} from '~sync/device';
 import {makeHardware, queueOn, signIn, tablesOf} from '../device';
 import {captureOn} from '../memoryFiles';
 import {checksumOf} from '../uploads';
-import {chooseWork} from './work';
+import {chooseWork} from './choosing';
 
 const FAULT_ODDS = 0.06;
 

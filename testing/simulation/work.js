@@ -1,10 +1,6 @@
-// The work that a simulated user does, chosen from what their device shows.
+// The work that a simulated user can do, and how often.
 import {addMs, HOUR_MS} from '~domain/calendar';
-import {isOffice} from '~domain/permissions';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
-
-// A few of the newest, so that devices often meet on one record.
-const RECORDS_IN_PLAY = 6;
 
 const money = ({between}) => (between(1, 40000) / 100).toFixed(2);
 const words = ({between}) => `Text ${between(1, 9999)}`;
@@ -27,7 +23,7 @@ const withStatus =
     statuses.includes(status);
 
 // Each is `[weight, scene => steps]`. `some(kind, test)` throws NothingToDo when it finds none.
-const FIELD_WORK = [
+export const FIELD_WORK = [
   [
     3,
     ({some, now}) =>
@@ -77,7 +73,7 @@ const FIELD_WORK = [
   ],
 ];
 
-const OFFICE_WORK = [
+export const OFFICE_WORK = [
   [
     2,
     ({random}) => {
@@ -266,47 +262,19 @@ const OFFICE_WORK = [
   [
     2,
     ({some, random}) => {
-      const p = some('payments');
-      const c = createStep('invoices', {
-        jobId: p.jobId,
+      const payment = some('payments');
+      const correction = createStep('invoices', {
+        jobId: payment.jobId,
         lines: linesFor(random),
-        correctsInvoiceId: p.invoiceId,
+        correctsInvoiceId: payment.invoiceId,
       });
       return [
-        actionStep('invoices.void', p.invoiceId),
-        c,
-        actionStep('invoices.send', c.id),
-        updateStep('payments', p.id, {invoiceId: c.id}),
+        actionStep('invoices.void', payment.invoiceId),
+        correction,
+        actionStep('invoices.send', correction.id),
+        updateStep('payments', payment.id, {invoiceId: correction.id}),
       ];
     },
   ],
   ...FIELD_WORK,
 ];
-
-export const byWeight = choices =>
-  choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
-
-class NothingToDo extends Error {}
-
-// Gives the steps of one write, or null when there was nothing to do it to.
-export const chooseWork = (device, random) => {
-  const {tables} = device.view.get();
-  const me = tables.members.get(device.store.getState().account.memberId);
-  const some = (kind, test = () => true) => {
-    const candidates = tables[kind].all.filter(test);
-    if (!candidates.length) {
-      throw new NothingToDo();
-    }
-    return random.pick(candidates.slice(-RECORDS_IN_PLAY));
-  };
-  const now = device.now();
-  const work = random.pick(byWeight(isOffice(me) ? OFFICE_WORK : FIELD_WORK));
-  try {
-    return work({some, random, me, now, today: now.slice(0, 10)});
-  } catch (error) {
-    if (error instanceof NothingToDo) {
-      return null;
-    }
-    throw error;
-  }
-};

@@ -8,7 +8,7 @@ import {queueOn, synced} from '../device';
 import {seededRandom} from '../random';
 import {waitFor} from '../waitFor';
 import {Phone} from './phone';
-import {byWeight} from './work';
+import {byWeight} from './choosing';
 
 const CREW = ['manager', 'manager', 'technician', 'technician', 'technician'];
 const TROUBLE_ODDS = 0.08;

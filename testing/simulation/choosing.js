@@ -1,0 +1,34 @@
+// Chooses a simulated user's next work from what their device shows.
+import {isOffice} from '~domain/permissions';
+import {FIELD_WORK, OFFICE_WORK} from './work';
+
+// A few of the newest, so that devices often meet on one record.
+const RECORDS_IN_PLAY = 6;
+
+export const byWeight = choices =>
+  choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
+
+class NothingToDo extends Error {}
+
+// Gives the steps of one write, or null when there was nothing to do it to.
+export const chooseWork = (device, random) => {
+  const {tables} = device.view.get();
+  const me = tables.members.get(device.store.getState().account.memberId);
+  const some = (kind, test = () => true) => {
+    const candidates = tables[kind].all.filter(test);
+    if (!candidates.length) {
+      throw new NothingToDo();
+    }
+    return random.pick(candidates.slice(-RECORDS_IN_PLAY));
+  };
+  const now = device.now();
+  const work = random.pick(byWeight(isOffice(me) ? OFFICE_WORK : FIELD_WORK));
+  try {
+    return work({some, random, me, now, today: now.slice(0, 10)});
+  } catch (error) {
+    if (error instanceof NothingToDo) {
+      return null;
+    }
+    throw error;
+  }
+};
