@@ -1,5 +1,5 @@
 // Bounds on what a request may hold, set well above real use.
-import {HOUR_MS, MINUTE_MS} from './calendar.js';
+import {HOUR_MS, MINUTE_MS} from './calendar/calendar.js';
 
 export const LIMITS = {
   name: 200,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import {test} from 'node:test';
-import {DAY_MS} from '../domain/calendar.js';
+import {DAY_MS} from '../domain/calendar/calendar.js';
 import {
   clientFor,
   freshEmail,

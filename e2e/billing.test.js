@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {HOUR_MS} from '../domain/calendar.js';
+import {HOUR_MS} from '../domain/calendar/calendar.js';
 import {freshEmail, newJob, newOwner, sentInvoice} from '../testing/api.js';
 import {
   answer,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {DAY_MS} from '../domain/calendar.js';
-import {formatMoney, sumAmounts} from '../domain/money.js';
+import {DAY_MS} from '../domain/calendar/calendar.js';
+import {formatMoney, sumAmounts} from '../domain/money/money.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../testing/api.js';
 import {
   browserRig,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import sharp from 'sharp';
-import {addMs, DAY_MS, HOUR_MS} from '../domain/calendar.js';
+import {addMs, DAY_MS, HOUR_MS} from '../domain/calendar/calendar.js';
 import {LIMITS} from '../domain/limits.js';
 import {newJob, newMember, newOwner} from '../testing/api.js';
 import {browserRig, button, input, see, seeNo} from '../testing/browser.js';

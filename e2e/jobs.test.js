@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {addMs, DAY_MS} from '../domain/calendar.js';
+import {addMs, DAY_MS} from '../domain/calendar/calendar.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../testing/api.js';
 import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
 import {

@@ -1,7 +1,7 @@
 // The schedule, by touch. The server's clock sets the app's, so it is always Tuesday, March 3.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {DAY_MS} from '../domain/calendar.js';
+import {DAY_MS} from '../domain/calendar/calendar.js';
 import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
 import {newCrew, THIS_MORNING} from '../testing/crew.js';
 import {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {toInstant} from '../domain/calendar.js';
+import {toInstant} from '../domain/calendar/calendar.js';
 import {newMember, newOwner} from '../testing/api.js';
 import {answer} from '../testing/billingScreens.js';
 import {browserRig, button, input, see, seeNo} from '../testing/browser.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {DAY_MS} from '../domain/calendar.js';
+import {DAY_MS} from '../domain/calendar/calendar.js';
 import {newJob, newOwner, sentInvoice} from '../testing/api.js';
 import {answer, recordPayment} from '../testing/billingScreens.js';
 import {browserRig, button, input, see} from '../testing/browser.js';

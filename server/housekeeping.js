@@ -1,6 +1,6 @@
 // Chores that run at start and every hour. Any number of processes may run them at once.
 import {sql} from 'kysely';
-import {HOUR_MS} from '../domain/calendar.js';
+import {HOUR_MS} from '../domain/calendar/calendar.js';
 import {databaseOf} from './db/prepared.js';
 import {finishRemovals} from './files/removals.js';
 import {sweepIncoming} from './files/store.js';

@@ -1,6 +1,6 @@
 // A business with 20 people and 600 visits in the week of testing/crew.js: six each a weekday.
 import {randomUUID} from 'node:crypto';
-import {addDays} from '../domain/calendar.js';
+import {addDays} from '../domain/calendar/calendar.js';
 import {timeOfMinute} from '../domain/schedule/wallTime.js';
 import {newMember, newOwner} from './api.js';
 import {visitAt} from './visits.js';

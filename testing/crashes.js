@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {formatInvoiceNumber} from '../domain/invoicing.js';
+import {formatInvoiceNumber} from '../domain/billing/invoicing.js';
 import {newJob, newOwner} from './api.js';
 import {serveInProcess} from './commands.js';
 import {everythingOf} from './sampleBusiness.js';

@@ -1,6 +1,6 @@
 // A business with two technicians, for the schedule's tests.
 import assert from 'node:assert/strict';
-import {instantAt} from '../domain/calendar.js';
+import {instantAt} from '../domain/calendar/calendar.js';
 import {newJob, newMember, newOwner} from './api.js';
 import {NEW_YORK, visitAt, wallClockOf} from './visits.js';
 import {waitFor} from './waitFor.js';

@@ -2,7 +2,7 @@
 // A source is a Buffer. Pictures are not resized. Set `full` to fill the disk.
 import {Buffer, File} from 'node:buffer';
 import axios from 'axios';
-import {HEAD_LENGTH} from '~domain/files';
+import {HEAD_LENGTH} from '~domain/documents/files';
 import {diskFull} from '~utils/fileFaults';
 import {checksumOf} from './uploads';
 

@@ -1,5 +1,5 @@
 // A small business with a record of every kind, and all that the API shows of one.
-import {KIND_NAMES, KINDS} from '../domain/kinds.js';
+import {KIND_NAMES, KINDS} from '../domain/records/kinds.js';
 import {freshEmail, newJob, newMember, newOwner, sentInvoice} from './api.js';
 import {checksumOf, fetchFile, newDocument} from './uploads.js';
 

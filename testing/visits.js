@@ -1,6 +1,6 @@
 // Visits, written and read as a wall clock shows them.
 import {randomUUID} from 'node:crypto';
-import {formatInstant} from '../domain/calendar.js';
+import {formatInstant} from '../domain/calendar/calendar.js';
 import {spanAt} from '../domain/schedule/wallTime.js';
 
 export const NEW_YORK = 'America/New_York';

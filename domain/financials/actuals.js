@@ -1,7 +1,7 @@
 // What a period brought in and cost: its payments, expenses and labor.
-import {dayOf, spanOfDays} from '../calendar.js';
-import {costOfTime, partWithin} from '../labor.js';
-import {isPositive, subtract, sumField} from '../money.js';
+import {dayOf, spanOfDays} from '../calendar/calendar.js';
+import {isPositive, subtract, sumField} from '../money/money.js';
+import {costOfTime, partWithin} from '../time/labor.js';
 import {isWithin} from './periods.js';
 import {groupedBy} from './rows.js';
 import {shareOf} from './shares.js';

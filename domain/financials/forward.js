@@ -1,9 +1,9 @@
 // What is still to come, as of now: money owed, work booked and what it will cost.
-import {dayOf, daysBetween, msBetween} from '../calendar.js';
-import {isBilled, isUnpaid, leftToBill} from '../invoicing.js';
-import {isOpenJob, isToBeInvoiced} from '../jobStatus.js';
-import {costOfTime, laborRateAt} from '../labor.js';
-import {isPositive} from '../money.js';
+import {isBilled, isUnpaid, leftToBill} from '../billing/invoicing.js';
+import {dayOf, daysBetween, msBetween} from '../calendar/calendar.js';
+import {isOpenJob, isToBeInvoiced} from '../jobs/jobStatus.js';
+import {isPositive} from '../money/money.js';
+import {costOfTime, laborRateAt} from '../time/labor.js';
 import {groupedBy} from './rows.js';
 
 export const unpaidRows = invoices =>

@@ -1,5 +1,5 @@
 // A period is `{from, to}`: two days in the business's zone, both included.
-import {addDays} from '../calendar.js';
+import {addDays} from '../calendar/calendar.js';
 
 const firstOfMonth = day => `${day.slice(0, 7)}-01`;
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {addDays} from '../calendar.js';
+import {addDays} from '../calendar/calendar.js';
 import {ageBandOf} from './forward.js';
 import {lastMonthToSameDay} from './periods.js';
 

@@ -2,8 +2,8 @@
 //
 // `records` is `{business, jobs, visits, timeEntries, expenses, invoices, payments}`,
 // with plain arrays that may hold more than the period needs.
-import {addDays, daysBetween} from '../calendar.js';
-import {compareAmounts, subtract, sumAmounts, ZERO} from '../money.js';
+import {addDays, daysBetween} from '../calendar/calendar.js';
+import {compareAmounts, subtract, sumAmounts, ZERO} from '../money/money.js';
 import {datedRows, laborRowIn, taxRows} from './actuals.js';
 import {bookedRows, notYetInvoicedRows, unpaidRows} from './forward.js';
 import {heldWithin} from './periods.js';

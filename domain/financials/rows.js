@@ -1,6 +1,6 @@
 // Every figure is the sum of a list of rows, so that it can be opened and checked.
 // A row is `{record, jobId, day, amount}`.
-import {sumField} from '../money.js';
+import {sumField} from '../money/money.js';
 
 export const totalOf = rows => sumField(rows, 'amount');
 

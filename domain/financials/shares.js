@@ -1,6 +1,6 @@
 // An amount's share, rounded half up to the cent.
 import Big from 'big.js';
-import {toAmount} from '../money.js';
+import {toAmount} from '../money/money.js';
 
 // Dividing only as far as the cent rounds once, and is several times faster.
 const Cents = Big();

@@ -1,6 +1,5 @@
 // An invoice as a PDF. The device and the server both make it here.
 import {PageSizes, PDFDocument} from 'pdf-lib';
-import {safeFileName} from '../fileNames.js';
 import {
   businessDetailsOf,
   customerDetailsOf,
@@ -10,9 +9,10 @@ import {
   invoiceTitle,
   replacementNoteOf,
   taxLabelOf,
-} from '../invoiceWording.js';
-import {inDateOrder, partiesOn, voidedOf} from '../invoicing.js';
-import {formatMoney, isPositive} from '../money.js';
+} from '../billing/invoiceWording.js';
+import {inDateOrder, partiesOn, voidedOf} from '../billing/invoicing.js';
+import {safeFileName} from '../documents/fileNames.js';
+import {formatMoney, isPositive} from '../money/money.js';
 import {ink, MARGIN, PageFlow} from './pageFlow.js';
 import {createTypesetter, STAND_IN} from './typesetter.js';
 

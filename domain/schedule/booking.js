@@ -1,5 +1,5 @@
 // One booking, for several people, days and repeats, as ordinary visits.
-import {addDays} from '../calendar.js';
+import {addDays} from '../calendar/calendar.js';
 import {
   firstRepeat,
   repeatsFrom,

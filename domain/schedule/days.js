@@ -6,8 +6,8 @@ import {
   MINUTE_MS,
   msBetween,
   startOfDay,
-} from '../calendar.js';
-import {isOpenJob} from '../jobStatus.js';
+} from '../calendar/calendar.js';
+import {isOpenJob} from '../jobs/jobStatus.js';
 import {overlappingIds} from './overlaps.js';
 import {
   byStart,

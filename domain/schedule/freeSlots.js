@@ -1,5 +1,5 @@
 // The next gaps in people's working days.
-import {dayOf} from '../calendar.js';
+import {dayOf} from '../calendar/calendar.js';
 import {sharesTime} from './overlaps.js';
 import {
   daysFrom,

@@ -6,7 +6,7 @@ import {
   daysBetween,
   MINUTE_MS,
   msBetween,
-} from '../calendar.js';
+} from '../calendar/calendar.js';
 import {
   byStart,
   instantOn,

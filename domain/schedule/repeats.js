@@ -3,7 +3,7 @@
 // place that the rule gives it (`day`, `time`, `minutes`). Moving one visit leaves
 // its `repeat` alone, so the series goes on from the rule and not from the exception.
 import moment from 'moment-timezone';
-import {addDays, addMs, DAY_MS} from '../calendar.js';
+import {addDays, addMs, DAY_MS} from '../calendar/calendar.js';
 import {placeOf, spanAt} from './wallTime.js';
 
 const RUNNING_OUT_MS = 31 * DAY_MS;

@@ -1,6 +1,6 @@
 // The jobs that wait for a visit.
-import {DAY_MS, msBetween} from '../calendar.js';
-import {isOpenJob} from '../jobStatus.js';
+import {DAY_MS, msBetween} from '../calendar/calendar.js';
+import {isOpenJob} from '../jobs/jobStatus.js';
 import {isRunningOut, seriesEnds} from './repeats.js';
 import {byStart} from './wallTime.js';
 

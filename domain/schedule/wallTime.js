@@ -10,7 +10,7 @@ import {
   MINUTE_MS,
   msBetween,
   timeOf,
-} from '../calendar.js';
+} from '../calendar/calendar.js';
 
 export const DAY_MINUTES = 24 * 60;
 export const STEP_MINUTES = 15;

@@ -1,5 +1,11 @@
 // How times, lengths and repeats are written.
-import {addDays, dayOf, daysBetween, formatDay, timeOf} from '../calendar.js';
+import {
+  addDays,
+  dayOf,
+  daysBetween,
+  formatDay,
+  timeOf,
+} from '../calendar/calendar.js';
 import {DAY_MINUTES, minuteOfTime, timeOfMinute} from './wallTime.js';
 
 // Built by hand, because a busy day writes hundreds of these at once.

@@ -1,6 +1,6 @@
 // What signing up, signing in and setting up a business take.
 import {mixed} from 'yup';
-import {zoneNamed} from '../calendar.js';
+import {zoneNamed} from '../calendar/calendar.js';
 import {LIMITS} from '../limits.js';
 import {
   amountField,

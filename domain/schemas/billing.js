@@ -1,5 +1,8 @@
 // What invoices and payments take.
-import {PAYMENT_METHOD_NAMES, sequenceOfInvoiceNumber} from '../invoicing.js';
+import {
+  PAYMENT_METHOD_NAMES,
+  sequenceOfInvoiceNumber,
+} from '../billing/invoicing.js';
 import {LIMITS} from '../limits.js';
 import {
   amountField,

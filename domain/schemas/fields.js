@@ -2,11 +2,11 @@
 // names the fault when it cannot. Forms and the server share them.
 import Big from 'big.js';
 import {array, mixed, object, ValidationError} from 'yup';
-import {toInstant} from '../calendar.js';
+import {toInstant} from '../calendar/calendar.js';
 import {LIMITS} from '../limits.js';
-import {toAmount} from '../money.js';
+import {toAmount} from '../money/money.js';
+import {readTypedDecimal} from '../money/typedNumbers.js';
 import {Refusal} from '../refusals.js';
-import {readTypedDecimal} from '../typedNumbers.js';
 
 const isText = value => typeof value === 'string';
 

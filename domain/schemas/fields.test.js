@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {OPERATIONS} from '../operations/index.js';
+import {OPERATIONS} from '../records/operations.js';
 import {Refusal} from '../refusals.js';
 import {
   amountField,

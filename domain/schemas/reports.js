@@ -1,5 +1,5 @@
 // The period that a report is asked for.
-import {daysBetween} from '../calendar.js';
+import {daysBetween} from '../calendar/calendar.js';
 import {LIMITS} from '../limits.js';
 import {dayField, recordOf} from './fields.js';
 

@@ -1,5 +1,5 @@
 // A store's receipt for a subscription.
-import {PLAN_PERIODS, PLANS} from '../plans.js';
+import {PLAN_PERIODS, PLANS} from '../subscription/plans.js';
 import {choiceField, recordOf, textField} from './fields.js';
 
 export const verifySchema = recordOf({

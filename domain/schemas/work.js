@@ -1,8 +1,8 @@
 // What customers, jobs, visits, time entries and members take.
-import {JOB_STATUS_NAMES} from '../jobStatus.js';
+import {JOB_STATUS_NAMES} from '../jobs/jobStatus.js';
 import {LIMITS} from '../limits.js';
-import {ZERO} from '../money.js';
-import {ROLES} from '../permissions.js';
+import {ZERO} from '../money/money.js';
+import {ROLES} from '../records/permissions.js';
 import {
   amountField,
   choiceField,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {DAY_MS} from '../../domain/calendar.js';
+import {DAY_MS} from '../../domain/calendar/calendar.js';
 import {newJob, newOwner} from '../../testing/api.js';
 import {browserRig, button, see, seeNo} from '../../testing/browser.js';
 import {openTab, seeJobStatus} from '../../testing/jobScreens.js';

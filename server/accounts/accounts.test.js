@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {DAY_MS, HOUR_MS, MINUTE_MS, msBetween} from '../../domain/calendar.js';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  msBetween,
+} from '../../domain/calendar/calendar.js';
 import {
   clientFor,
   confirmedUser,

@@ -1,7 +1,7 @@
 // Carrying out a request to delete an account. Each step is safe to repeat, and
 // the user's row goes last, so that a run that was cut short can be run again.
 import fs from 'node:fs/promises';
-import {runStep} from '../../domain/operations/index.js';
+import {runStep} from '../../domain/records/operations.js';
 import {recordsWhere} from '../db/records.js';
 import {pathOf} from '../files/store.js';
 import {commit} from '../http/write.js';

@@ -1,5 +1,5 @@
 // /auth/*, /me and /account/*.
-import {present} from '../../domain/permissions.js';
+import {present} from '../../domain/records/permissions.js';
 import {
   emailOnlySchema,
   passwordChangeSchema,

@@ -1,6 +1,6 @@
 // Signed-in devices. Each has a family of token pairs, a row a pair.
 import {randomUUID} from 'node:crypto';
-import {addMs, DAY_MS, MINUTE_MS} from '../../domain/calendar.js';
+import {addMs, DAY_MS, MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {Refusal} from '../../domain/refusals.js';
 import {hashToken, newToken} from './secrets.js';
 

@@ -1,5 +1,5 @@
 // Signing up and confirming. No answer tells whether an address has an account.
-import {addMs, MINUTE_MS} from '../../domain/calendar.js';
+import {addMs, MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {RATES} from '../../domain/limits.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {queueMail} from '../mail/queue.js';

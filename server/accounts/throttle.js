@@ -1,5 +1,5 @@
 // Limits that must hold across processes, so they are counted in the database.
-import {addMs, msBetween} from '../../domain/calendar.js';
+import {addMs, msBetween} from '../../domain/calendar/calendar.js';
 import {Refusal} from '../../domain/refusals.js';
 
 export const throttle = async (db, now, key, {times, ms, reason = ''}) => {

@@ -1,6 +1,6 @@
 // Secrets that stand for a user for one purpose: the links in mail, the token
 // with which "Check your email" waits, and the proof that a password was just set.
-import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar.js';
+import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {hashToken, newToken} from './secrets.js';
 
 const LIFETIMES = {

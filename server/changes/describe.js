@@ -1,5 +1,5 @@
 // What the log keeps of a write, so that the feed can tell each device its part.
-import {isDormant, recentSince} from '../../domain/workingSet.js';
+import {isDormant, recentSince} from '../../domain/records/workingSet.js';
 
 // The fields that decide whether a technician sees a record.
 const SIGHT_FIELDS = {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import fc from 'fast-check';
-import {addMs, HOUR_MS} from '../../domain/calendar.js';
-import {JOB_PARTS, KINDS} from '../../domain/kinds.js';
+import {addMs, HOUR_MS} from '../../domain/calendar/calendar.js';
+import {JOB_PARTS, KINDS} from '../../domain/records/kinds.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
 import {startTestServer} from '../../testing/server.js';
 

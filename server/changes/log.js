@@ -1,10 +1,10 @@
 // What changed for a member after a counter, a page of the log at a time.
 // The log names the rows; they are sent as they stand now.
 import {sql} from 'kysely';
-import {isOffice, mayRead, maySee} from '../../domain/permissions.js';
+import {isOffice, mayRead, maySee} from '../../domain/records/permissions.js';
 import {prepared} from '../db/prepared.js';
-import {jobsBehind} from '../records/sight.js';
-import {Parcel} from './parcel.js';
+import {jobsBehind} from '../records/visibility.js';
+import {RecordSet} from './recordSet.js';
 
 const WRITES_A_PAGE = 200;
 
@@ -74,18 +74,18 @@ export const logPage = async (server, member, since, until) => {
       ({memberIds}) => !isOffice(member) && memberIds.includes(member.id),
     );
 
-  const parcel = new Parcel(server, member);
+  const recordSet = new RecordSet(server, member);
   const customers = rescoped.flatMap(({customerIds}) =>
     customerIds.map(id => ['customers', id]),
   );
   for (const [kind, ids] of idsByKind([...rows, ...customers])) {
-    await parcel.addAmong(kind, 'id', ids);
+    await recordSet.addAmong(kind, 'id', ids);
   }
-  await parcel.addWholeJobs([
+  await recordSet.addWholeJobs([
     ...touched.flatMap(write => write.revived),
     ...rescoped.map(({jobId}) => jobId),
   ]);
-  const {changes, hidden} = await parcel.wrap();
+  const {changes, hidden} = await recordSet.wrap();
 
   const sent = new Set(
     Object.entries(changes).flatMap(([kind, records]) =>

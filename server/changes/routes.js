@@ -1,5 +1,5 @@
 // The change feed, and older records for a device that asks for them.
-import {JOB_PARTS, KINDS} from '../../domain/kinds.js';
+import {JOB_PARTS, KINDS} from '../../domain/records/kinds.js';
 import {
   integerField,
   parseWith,
@@ -10,10 +10,10 @@ import {prepared} from '../db/prepared.js';
 import {demandActive, findCaller} from '../http/caller.js';
 import {listRecords} from '../records/list.js';
 import {LIST_QUERIES} from '../records/listFilters.js';
-import {needVisible} from '../records/sight.js';
+import {needVisible} from '../records/visibility.js';
 import {readCursor, writeCursor} from './cursor.js';
 import {logPage} from './log.js';
-import {Parcel} from './parcel.js';
+import {RecordSet} from './recordSet.js';
 import {workingSetPage} from './workingSet.js';
 
 const LONGEST_WAIT_SECONDS = 55;
@@ -91,12 +91,12 @@ export const changeRoutes = (app, server) => {
       const {member} = request.caller;
       const {counter} = await headOf(db, member);
       const {records, nextCursor = null} = await load(member, request);
-      const parcel = new Parcel(server, member);
-      parcel.add(kind, records);
-      await parcel.addWholeJobs(
+      const recordSet = new RecordSet(server, member);
+      recordSet.add(kind, records);
+      await recordSet.addWholeJobs(
         records.map(record => (kind === 'jobs' ? record.id : record.jobId)),
       );
-      const {changes} = await parcel.wrap();
+      const {changes} = await recordSet.wrap();
       return sendCompressed(reply, {counter, changes, nextCursor});
     };
 

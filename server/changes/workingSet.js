@@ -1,29 +1,29 @@
 // A device's first load, a page at a time. `place` is `[part, last id sent]`.
 import {sql} from 'kysely';
-import {OPEN_JOB_STATUSES} from '../../domain/jobStatus.js';
-import {isOffice, mayRead} from '../../domain/permissions.js';
-import {DATING_FIELDS, recentSince} from '../../domain/workingSet.js';
+import {OPEN_JOB_STATUSES} from '../../domain/jobs/jobStatus.js';
+import {isOffice, mayRead} from '../../domain/records/permissions.js';
+import {DATING_FIELDS, recentSince} from '../../domain/records/workingSet.js';
 import {fetchRecords} from '../db/records.js';
-import {selectVisible} from '../records/sight.js';
-import {Parcel} from './parcel.js';
+import {selectVisible} from '../records/visibility.js';
+import {RecordSet} from './recordSet.js';
 
 const JOBS_A_PAGE = 250;
 const ROWS_A_PAGE = 2500;
 
-// Each part adds a page to the parcel, and gives the last id if there is more.
-const rowsPart = (kind, narrow) => async (parcel, afterId) => {
-  const {db, member} = parcel;
+// Each part adds a page to the recordSet, and gives the last id if there is more.
+const rowsPart = (kind, narrow) => async (recordSet, afterId) => {
+  const {db, member} = recordSet;
   if (!mayRead(member, kind)) {
     return null;
   }
   // As an expression, so that the database narrows by an index rather than walk every id.
   const id = narrow ? sql`id || ''` : 'id';
   const query = selectVisible(db, member, kind)
-    .$if(!!narrow, all => narrow(all, parcel))
+    .$if(!!narrow, all => narrow(all, recordSet))
     .where(id, '>', afterId)
     .orderBy(id)
     .limit(ROWS_A_PAGE);
-  const records = parcel.add(kind, await fetchRecords(kind, query));
+  const records = recordSet.add(kind, await fetchRecords(kind, query));
   return records.length === ROWS_A_PAGE ? records.at(-1).id : null;
 };
 
@@ -40,8 +40,8 @@ const looseAndRecent =
     });
   };
 
-const heldJobs = async (parcel, afterId) => {
-  const {db, member, now} = parcel;
+const heldJobs = async (recordSet, afterId) => {
+  const {db, member, now} = recordSet;
   const jobs = selectVisible(db, member, 'jobs', ['id']);
   const since = recentSince(now);
   const unsettled = jobs.where('settled', '=', 0);
@@ -56,13 +56,13 @@ const heldJobs = async (parcel, afterId) => {
     .execute();
   const left = rows.map(row => row.id).filter(id => id > afterId);
   const page = left.sort().slice(0, JOBS_A_PAGE);
-  await parcel.addWholeJobs(page);
+  await recordSet.addWholeJobs(page);
   return left.length > page.length ? page.at(-1) : null;
 };
 
 // A technician gets a customer only with one of their jobs.
-const officeOnly = part => (parcel, afterId) =>
-  isOffice(parcel.member) ? part(parcel, afterId) : null;
+const officeOnly = part => (recordSet, afterId) =>
+  isOffice(recordSet.member) ? part(recordSet, afterId) : null;
 
 const PARTS = [
   rowsPart('business'),
@@ -78,12 +78,15 @@ const PARTS = [
 ];
 
 export const workingSetPage = async (server, member, [firstPart, firstId]) => {
-  const parcel = new Parcel(server, member);
+  const recordSet = new RecordSet(server, member);
   let place = null;
   for (let part = firstPart; part < PARTS.length && !place; part += 1) {
-    const lastId = await PARTS[part](parcel, part === firstPart ? firstId : '');
+    const lastId = await PARTS[part](
+      recordSet,
+      part === firstPart ? firstId : '',
+    );
     place = lastId && [part, lastId];
   }
-  const {changes} = await parcel.wrap();
+  const {changes} = await recordSet.wrap();
   return {changes, removed: {}, place};
 };

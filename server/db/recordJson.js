@@ -1,7 +1,7 @@
 // Has the database spell a record as JSON. For a page of records that costs the
 // process far less than reading each column and writing it out again.
 import {sql} from 'kysely';
-import {KINDS} from '../../domain/kinds.js';
+import {KINDS} from '../../domain/records/kinds.js';
 import {databaseOf} from './prepared.js';
 
 const SPELLINGS = {

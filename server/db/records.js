@@ -1,8 +1,8 @@
 // Records to rows and back, and the queries that every kind shares.
 // Each kind has a table of the same name, with a column a field.
-import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
-import {present} from '../../domain/permissions.js';
-import {isSearchable, searchTextOf} from '../../domain/search.js';
+import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
+import {present} from '../../domain/records/permissions.js';
+import {isSearchable, searchTextOf} from '../../domain/search/search.js';
 import {preparedByShape, preparedInsert} from './prepared.js';
 
 // Both databases limit how many values one statement may hold.

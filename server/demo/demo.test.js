@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import {test} from 'node:test';
-import {dayOf} from '../../domain/calendar.js';
-import {JOB_STATUS_NAMES} from '../../domain/jobStatus.js';
+import {dayOf} from '../../domain/calendar/calendar.js';
+import {JOB_STATUS_NAMES} from '../../domain/jobs/jobStatus.js';
 import {clientFor} from '../../testing/api.js';
 import {launch} from '../../testing/launch.js';
 import {makeInstallation, startTestServer} from '../../testing/server.js';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {randomBytes, randomUUID} from 'node:crypto';
 import {after, before, describe, test} from 'node:test';
-import {formatInvoiceNumber} from '../../domain/invoicing.js';
+import {formatInvoiceNumber} from '../../domain/billing/invoicing.js';
 import {RATES} from '../../domain/limits.js';
 import {
   clientFor,

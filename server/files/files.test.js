@@ -6,7 +6,7 @@ import http from 'node:http';
 import path from 'node:path';
 import {after, before, test} from 'node:test';
 import sharp from 'sharp';
-import {DAY_MS} from '../../domain/calendar.js';
+import {DAY_MS} from '../../domain/calendar/calendar.js';
 import {LIMITS} from '../../domain/limits.js';
 import {clientFor, newJob, newMember, newOwner} from '../../testing/api.js';
 import {

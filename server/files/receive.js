@@ -3,8 +3,8 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import {finished} from 'node:stream';
 import {fileTypeFromFile} from 'file-type';
-import {MINUTE_MS} from '../../domain/calendar.js';
-import {fileTooLarge} from '../../domain/files.js';
+import {MINUTE_MS} from '../../domain/calendar/calendar.js';
+import {fileTooLarge} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
 import {fieldRefusal} from '../../domain/refusals.js';
 

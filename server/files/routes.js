@@ -2,18 +2,21 @@
 import fs from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import contentDisposition from 'content-disposition';
-import {notFound} from '../../domain/books.js';
-import {fileNameOf, isPicture} from '../../domain/files.js';
+import {fileNameOf, isPicture} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
-import {attachFile, demandUploader} from '../../domain/operations/documents.js';
+import {notFound} from '../../domain/records/books.js';
+import {
+  attachFile,
+  demandUploader,
+} from '../../domain/records/documents/operations.js';
 import {Refusal} from '../../domain/refusals.js';
 import {choiceField, parseWith, recordOf} from '../../domain/schemas/fields.js';
-import {isReadOnly} from '../../domain/subscription.js';
+import {isReadOnly} from '../../domain/subscription/subscription.js';
 import {businessById, recordById} from '../db/records.js';
 import {demandActive} from '../http/caller.js';
 import {write} from '../http/write.js';
 import {recordIdFrom} from '../records/recordId.js';
-import {needVisible} from '../records/sight.js';
+import {needVisible} from '../records/visibility.js';
 import {receiveFile} from './receive.js';
 import {
   moveIntoStore,

@@ -3,7 +3,7 @@
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {HOUR_MS} from '../../domain/calendar.js';
+import {HOUR_MS} from '../../domain/calendar/calendar.js';
 
 const INCOMING = '.incoming';
 

@@ -1,7 +1,7 @@
 // A picture's thumbnail, made when it is first asked for.
 import fs from 'node:fs/promises';
 import sharp from 'sharp';
-import {isPicture} from '../../domain/files.js';
+import {isPicture} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
 import {Refusal} from '../../domain/refusals.js';
 import {

@@ -1,7 +1,7 @@
 // The Fastify app: what every request goes through, and the list of features.
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
-import {MINUTE_MS} from '../../domain/calendar.js';
+import {MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {LIMITS} from '../../domain/limits.js';
 import {accountRoutes} from '../accounts/routes.js';
 import {businessRoutes} from '../business/routes.js';

@@ -2,7 +2,7 @@
 //
 // A route's `config.access` is 'public', 'user' (signed in) or, by default,
 // 'member'. `config.ability` names what a read needs.
-import {demand} from '../../domain/permissions.js';
+import {demand} from '../../domain/records/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
 import {hashToken} from '../accounts/secrets.js';
 import {prepared} from '../db/prepared.js';

@@ -1,7 +1,7 @@
 // ODD_RUNS and ODD_SEED make a longer or another run.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {KINDS} from '../../domain/kinds.js';
+import {KINDS} from '../../domain/records/kinds.js';
 import {REFUSALS} from '../../domain/refusals.js';
 import {clientFor, PASSWORD} from '../../testing/api.js';
 import {stoppedAfter} from '../../testing/cleanUp.js';

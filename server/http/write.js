@@ -1,11 +1,11 @@
 // The one way that a business's records change.
 import {sql} from 'kysely';
-import {Books} from '../../domain/books.js';
-import {KINDS} from '../../domain/kinds.js';
-import {keepUp} from '../../domain/operations/upkeep.js';
-import {demand, present} from '../../domain/permissions.js';
+import {Books} from '../../domain/records/books.js';
+import {updateDerivedFields} from '../../domain/records/derivedFields.js';
+import {KINDS} from '../../domain/records/kinds.js';
+import {demand, present} from '../../domain/records/permissions.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
-import {isReadOnly} from '../../domain/subscription.js';
+import {isReadOnly} from '../../domain/subscription/subscription.js';
 import {describeChanges} from '../changes/describe.js';
 import {prepared, preparedInsert} from '../db/prepared.js';
 import {
@@ -87,7 +87,7 @@ export const commit = async (
       business,
       member: {...member, role: activeRole ?? member.role},
       now,
-      deciding: true,
+      onServer: true,
     });
     const run = ruleRunner(tx, businessId);
     const context = {books, tx, run, isActive: !!activeRole};
@@ -105,7 +105,7 @@ export const commit = async (
       return {counter: earlier.counter, records};
     }
     const results = (await work(context)) ?? [];
-    await run(keepUp(books));
+    await run(updateDerivedFields(books));
     const {changes} = books;
     for (const change of changes) {
       await storeChange(tx, businessId, change);

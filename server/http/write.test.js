@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import http from 'node:http';
 import {json} from 'node:stream/consumers';
 import {after, before, test} from 'node:test';
-import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar.js';
+import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {newJob, newMember, newOwner} from '../../testing/api.js';
 import {startTestServer} from '../../testing/server.js';
 

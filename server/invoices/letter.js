@@ -1,14 +1,14 @@
 // The email that carries an invoice, and the note on the invoice of how it went.
 import parseAddresses from 'nodemailer/lib/addressparser';
-import {dayOf, formatDay} from '../../domain/calendar.js';
 import {
   businessDetailsOf,
   howToPay,
   invoiceTitle,
   replacementNoteOf,
-} from '../../domain/invoiceWording.js';
-import {isOverdue, isUnpaid} from '../../domain/invoicing.js';
-import {formatMoney} from '../../domain/money.js';
+} from '../../domain/billing/invoiceWording.js';
+import {isOverdue, isUnpaid} from '../../domain/billing/invoicing.js';
+import {dayOf, formatDay} from '../../domain/calendar/calendar.js';
+import {formatMoney} from '../../domain/money/money.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
 import {commit} from '../http/write.js';
 import {storedInvoicePdf} from './pdf.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {MINUTE_MS} from '../../domain/calendar.js';
+import {MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {freshEmail, newJob, newOwner, sentInvoice} from '../../testing/api.js';
 import {mailsTo} from '../../testing/mailbox.js';
 import {pdfText} from '../../testing/pdfText.js';

@@ -1,6 +1,6 @@
 // Makes a stored invoice's PDF.
 import fs from 'node:fs/promises';
-import {standingOf} from '../../domain/invoicing.js';
+import {standingOf} from '../../domain/billing/invoicing.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
 
 const FONTS = new URL('../../src/assets/fonts/', import.meta.url);

@@ -1,6 +1,6 @@
 // An invoice as a file.
 import contentDisposition from 'content-disposition';
-import {needVisible} from '../records/sight.js';
+import {needVisible} from '../records/visibility.js';
 import {storedInvoicePdf} from './pdf.js';
 
 export const invoiceRoutes = (app, {db}) => {

@@ -1,6 +1,6 @@
 // Each type of mail. `compose(server, mail)` gives a nodemailer message, or null
 // to drop it; an optional `report(server, mail, outcome)` hears how delivery went.
-import {INVITE_DAYS} from '../../domain/seats.js';
+import {INVITE_DAYS} from '../../domain/subscription/seats.js';
 import {invoiceLetter} from '../invoices/letter.js';
 
 // Plain text only, so that a user's words can never be markup.

@@ -1,5 +1,5 @@
 // Sends queued mail, with retries. Several processes may share the queue.
-import {addMs, HOUR_MS, MINUTE_MS} from '../../domain/calendar.js';
+import {addMs, HOUR_MS, MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {LETTERS} from './letters.js';
 import {createSender} from './transport.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {addMs, HOUR_MS} from '../../domain/calendar.js';
+import {addMs, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
 import {startTestServer} from '../../testing/server.js';
 

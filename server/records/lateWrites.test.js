@@ -1,7 +1,7 @@
 // Writes that were made with no signal, and arrive after other people's work.
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar.js';
+import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {newJob, newMember, newOwner, subscribe} from '../../testing/api.js';
 import {startTestServer} from '../../testing/server.js';
 

@@ -1,13 +1,13 @@
 // One page of a kind's records, newest first.
 import {sql} from 'kysely';
 import {LIMITS} from '../../domain/limits.js';
-import {readableFields} from '../../domain/permissions.js';
+import {readableFields} from '../../domain/records/permissions.js';
 import {fieldRefusal} from '../../domain/refusals.js';
 import {preparedByShape} from '../db/prepared.js';
 import {recordJson} from '../db/recordJson.js';
 import {businessById, toColumn} from '../db/records.js';
 import {equalling, matching, readListQuery, withinDays} from './listFilters.js';
-import {demandReadable, selectVisible} from './sight.js';
+import {demandReadable, selectVisible} from './visibility.js';
 
 const USUAL_SIZE = 50;
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {KINDS} from '../../domain/kinds.js';
+import {KINDS} from '../../domain/records/kinds.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
 import {sampleBusiness} from '../../testing/sampleBusiness.js';
 import {startTestServer} from '../../testing/server.js';

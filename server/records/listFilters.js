@@ -1,10 +1,10 @@
 // The filters that each kind's list takes, and their SQL.
 import {sql} from 'kysely';
-import {spanOfDays} from '../../domain/calendar.js';
-import {INVOICE_STATUS_NAMES} from '../../domain/invoicing.js';
-import {JOB_STATUS_NAMES} from '../../domain/jobStatus.js';
-import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
-import {isOffice} from '../../domain/permissions.js';
+import {INVOICE_STATUS_NAMES} from '../../domain/billing/invoicing.js';
+import {spanOfDays} from '../../domain/calendar/calendar.js';
+import {JOB_STATUS_NAMES} from '../../domain/jobs/jobStatus.js';
+import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
+import {isOffice} from '../../domain/records/permissions.js';
 import {fieldRefusal} from '../../domain/refusals.js';
 import {DOCUMENT_KINDS} from '../../domain/schemas/documents.js';
 import {
@@ -17,7 +17,7 @@ import {
   recordOf,
   textField,
 } from '../../domain/schemas/fields.js';
-import {isSearchable, readQuery} from '../../domain/search.js';
+import {isSearchable, readQuery} from '../../domain/search/search.js';
 import {selectRecords} from '../db/records.js';
 
 const ID_FILTERS = [

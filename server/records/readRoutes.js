@@ -1,10 +1,10 @@
 // List and get, for every kind of record.
-import {KIND_NAMES, KINDS} from '../../domain/kinds.js';
-import {present} from '../../domain/permissions.js';
+import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
+import {present} from '../../domain/records/permissions.js';
 import {listRecords} from './list.js';
 import {LIST_QUERIES} from './listFilters.js';
 import {pageShape, recordShape} from './shapes.js';
-import {needVisible} from './sight.js';
+import {needVisible} from './visibility.js';
 
 export const LISTED_KINDS = KIND_NAMES.filter(kind => kind !== 'business');
 

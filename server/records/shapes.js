@@ -1,5 +1,5 @@
 // What a record looks like in an answer, as JSON Schema.
-import {KINDS, PRIVATE_FIELDS} from '../../domain/kinds.js';
+import {KINDS, PRIVATE_FIELDS} from '../../domain/records/kinds.js';
 
 const TYPES = {
   text: {type: 'string', nullable: true},

@@ -2,8 +2,12 @@
 import {randomUUID} from 'node:crypto';
 import {mixed} from 'yup';
 import {LIMITS} from '../../domain/limits.js';
-import {KINDS} from '../../domain/kinds.js';
-import {OPERATIONS, readStep, runStep} from '../../domain/operations/index.js';
+import {KINDS} from '../../domain/records/kinds.js';
+import {
+  OPERATIONS,
+  readStep,
+  runStep,
+} from '../../domain/records/operations.js';
 import {fieldRefusal} from '../../domain/refusals.js';
 import {
   idField,

@@ -1,8 +1,8 @@
 // Loads the records that a period's report needs, and no others. Each query
 // runs on an index, so that the years around the period cost nothing.
-import {addMs, HOUR_MS, spanOfDays} from '../../domain/calendar.js';
+import {addMs, HOUR_MS, spanOfDays} from '../../domain/calendar/calendar.js';
 import {bookedJobs} from '../../domain/financials/forward.js';
-import {LONG_SHIFT_HOURS} from '../../domain/labor.js';
+import {LONG_SHIFT_HOURS} from '../../domain/time/labor.js';
 import {
   businessById,
   fetchRecords,

@@ -2,7 +2,7 @@
 import {fieldRefusal} from '../../domain/refusals.js';
 import {parseWith} from '../../domain/schemas/fields.js';
 import {verifySchema} from '../../domain/schemas/subscription.js';
-import {subscriptionAfter} from '../../domain/subscription.js';
+import {subscriptionAfter} from '../../domain/subscription/subscription.js';
 import {write} from '../http/write.js';
 import {claimPurchase} from './purchases.js';
 

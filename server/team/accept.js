@@ -1,7 +1,7 @@
 // Accepting an invite. Its link proves the address.
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
-import {isPendingInvite} from '../../domain/seats.js';
-import {isReadOnly} from '../../domain/subscription.js';
+import {isPendingInvite} from '../../domain/subscription/seats.js';
+import {isReadOnly} from '../../domain/subscription/subscription.js';
 import {userWithPassword} from '../accounts/passwords.js';
 import {hashPassword, hashToken} from '../accounts/secrets.js';
 import {openSession} from '../accounts/sessions.js';

@@ -1,9 +1,13 @@
 // Inviting, inviting again and withdrawing. These need the server's secrets, so
 // they are not among the domain's offline operations.
 import {randomUUID} from 'node:crypto';
-import {addMs, DAY_MS} from '../../domain/calendar.js';
+import {addMs, DAY_MS} from '../../domain/calendar/calendar.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
-import {INVITE_DAYS, seatLimitOf, seatsTaken} from '../../domain/seats.js';
+import {
+  INVITE_DAYS,
+  seatLimitOf,
+  seatsTaken,
+} from '../../domain/subscription/seats.js';
 import {hashToken, newToken} from '../accounts/secrets.js';
 
 function* sendInvite(books, {id, email}) {

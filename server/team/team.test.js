@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {DAY_MS} from '../../domain/calendar.js';
+import {DAY_MS} from '../../domain/calendar/calendar.js';
 import {
   clientFor,
   confirmedUser,

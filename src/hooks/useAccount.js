@@ -1,8 +1,8 @@
 // Who is signed in, and what they may do.
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {can} from '~domain/permissions';
-import {subscriptionStateAt} from '~domain/subscription';
+import {can} from '~domain/records/permissions';
+import {subscriptionStateAt} from '~domain/subscription/subscription';
 import {useClock} from './useNow';
 import {useBusiness, useRecord, useView} from './useRecords';
 

@@ -1,7 +1,7 @@
 // Adding photos, receipts and files, from any screen.
 import {useNavigation} from '@react-navigation/native';
 import {v4 as newId} from 'uuid';
-import {kindAndTitleOf} from '~domain/files';
+import {kindAndTitleOf} from '~domain/documents/files';
 import {interruptedShot} from '~native/pickers';
 import {countOf} from '~utils/countOf';
 import {hideToast, showingFailure, showToast} from '~utils/notices';

@@ -1,7 +1,7 @@
 // Reading documents and their files, and what can be done with them.
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
-import {sumAmounts} from '~domain/money';
+import {sumAmounts} from '~domain/money/money';
 import {countOf} from '~utils/countOf';
 import {askChoice, showToast} from '~utils/notices';
 import {updateStep} from '~utils/steps';

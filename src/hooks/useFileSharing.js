@@ -1,7 +1,7 @@
 // Hands documents to other apps, fetching what this device lacks.
-import {formatInstant} from '~domain/calendar';
-import {distinctNames} from '~domain/fileNames';
-import {fileNameOf, titleOf} from '~domain/files';
+import {formatInstant} from '~domain/calendar/calendar';
+import {distinctNames} from '~domain/documents/fileNames';
+import {fileNameOf, titleOf} from '~domain/documents/files';
 import {PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
 import {openFile} from '~native/openFile';
 import {shareFiles} from '~native/share';

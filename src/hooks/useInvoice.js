@@ -1,6 +1,6 @@
 // An invoice with everything that is shown on it.
 import {useMemo} from 'react';
-import {partiesOn} from '~domain/invoicing';
+import {partiesOn} from '~domain/billing/invoicing';
 import {useBusiness, useRecord, useRelated} from './useRecords';
 
 // `parties` is null for the moment in which a draft has arrived before its job.

@@ -1,6 +1,6 @@
 // Sending, voiding and deleting an invoice, each with the question that it needs.
-import {fitPayments, voidsBehind} from '~domain/invoicing';
-import {subtract, sumField, ZERO} from '~domain/money';
+import {fitPayments, voidsBehind} from '~domain/billing/invoicing';
+import {subtract, sumField, ZERO} from '~domain/money/money';
 import {correctionStep, moveSteps} from '~utils/billingSteps';
 import {askChoice, confirmAction, showToast} from '~utils/notices';
 import {actionStep, deleteStep, updateStep} from '~utils/steps';

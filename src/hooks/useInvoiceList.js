@@ -1,6 +1,6 @@
 // The invoices that a filter and a search leave, with older ones fetched behind them.
 import {useMemo} from 'react';
-import {outstandingOf} from '~domain/invoicing';
+import {outstandingOf} from '~domain/billing/invoicing';
 import {
   INVOICE_FILTERS,
   newestFirst,

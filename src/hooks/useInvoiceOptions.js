@@ -1,5 +1,5 @@
 // The invoices that a payment on `invoice` could move to, as a picker's options.
-import {isUnpaid} from '~domain/invoicing';
+import {isUnpaid} from '~domain/billing/invoicing';
 import {useMoney} from './useMoney';
 import {useRelated} from './useRecords';
 

@@ -1,6 +1,6 @@
 // Makes an invoice's PDF on this device, with or without a signal.
 import {useQuery} from '@tanstack/react-query';
-import {MINUTE_MS} from '~domain/calendar';
+import {MINUTE_MS} from '~domain/calendar/calendar';
 import {readPdfFont} from '~native/pdfFonts';
 import {shareFiles} from '~native/share';
 import {useDevice} from './useDevice';

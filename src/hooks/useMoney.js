@@ -1,6 +1,6 @@
 // Gives `money(amount)`: the business's currency, written the device's way.
 import {useCallback} from 'react';
-import {formatMoney} from '~domain/money';
+import {formatMoney} from '~domain/money/money';
 import {useView} from './useRecords';
 
 const {locale} = new Intl.NumberFormat().resolvedOptions();

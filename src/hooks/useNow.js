@@ -1,7 +1,7 @@
 // The time, by this device's clock corrected by the server's.
 import {useCallback} from 'react';
 import {AppState} from 'react-native';
-import {dayOf, MINUTE_MS, toInstant} from '~domain/calendar';
+import {dayOf, MINUTE_MS, toInstant} from '~domain/calendar/calendar';
 import {useDevice} from './useDevice';
 import {useBusiness} from './useRecords';
 import {useWatched} from './useWatched';

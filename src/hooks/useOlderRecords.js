@@ -1,7 +1,7 @@
 // Brings records from outside the working set into the tables, a page at a time.
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {MINUTE_MS} from '~domain/calendar';
+import {MINUTE_MS} from '~domain/calendar/calendar';
 import {useDevice} from './useDevice';
 import {useRecord} from './useRecords';
 

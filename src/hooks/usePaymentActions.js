@@ -1,6 +1,6 @@
 // Moving and deleting a payment.
-import {fitPayments} from '~domain/invoicing';
-import {subtract} from '~domain/money';
+import {fitPayments} from '~domain/billing/invoicing';
+import {subtract} from '~domain/money/money';
 import {moveSteps} from '~utils/billingSteps';
 import {confirmAction, showingFailure, showToast} from '~utils/notices';
 import {deleteStep} from '~utils/steps';

@@ -3,7 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {v4 as newId} from 'uuid';
-import {kindAndTitleOf} from '~domain/files';
+import {kindAndTitleOf} from '~domain/documents/files';
 import {transfersNoted} from '~redux/transfers';
 import {selectHeld, selectHeldFile, uploadsChanged} from '~redux/uploads';
 import {isUnfinished, selectUnsentUploads} from '~sync/files/uploadList';

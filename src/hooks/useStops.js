@@ -1,7 +1,7 @@
 // Today's and tomorrow's visits, each as a stop: `{visit, job, standing}`.
 import {useMemo} from 'react';
-import {standingOfVisit} from '~domain/attendance';
 import {isOnSchedule, piecesByDay} from '~domain/schedule/days';
+import {standingOfVisit} from '~domain/time/attendance';
 import {useNow, useToday} from './useNow';
 import {useBusiness, useTable} from './useRecords';
 

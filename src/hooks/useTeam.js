@@ -1,6 +1,10 @@
 // The team with its invites and seats, and the ways to change it.
 import {isOnSchedule} from '~domain/schedule/days';
-import {isPendingInvite, seatLimitOf, seatsTaken} from '~domain/seats';
+import {
+  isPendingInvite,
+  seatLimitOf,
+  seatsTaken,
+} from '~domain/subscription/seats';
 import {deleteStep, updateStep} from '~utils/steps';
 import {useNow} from './useNow';
 import {useOnlineChange} from './useOnlineChange';

@@ -1,6 +1,6 @@
 // The visits that changed since a technician last looked at their schedule.
 import {useEffect, useMemo} from 'react';
-import {addMs, DAY_MS, MINUTE_MS} from '~domain/calendar';
+import {addMs, DAY_MS, MINUTE_MS} from '~domain/calendar/calendar';
 import {changesSince, glanceAt} from '~domain/schedule/changes';
 import {isOnSchedule} from '~domain/schedule/days';
 import {useAccount} from './useAccount';

@@ -3,7 +3,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import * as disk from '@dr.pogodin/react-native-fs';
 import {v4 as newId} from 'uuid';
-import {HEAD_LENGTH} from '~domain/files';
+import {HEAD_LENGTH} from '~domain/documents/files';
 import {diskFull} from '~utils/fileFaults';
 import {clearHandedOut} from './handedOut';
 import {discard, uriOfPath} from './paths';

@@ -2,7 +2,7 @@
 import {sha256} from '@noble/hashes/sha2';
 import {bytesToHex} from '@noble/hashes/utils';
 import {openDB} from 'idb';
-import {HEAD_LENGTH} from '~domain/files';
+import {HEAD_LENGTH} from '~domain/documents/files';
 import {diskFull} from '~utils/fileFaults';
 
 const SILENCE_MS = 30000;

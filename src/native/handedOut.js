@@ -1,7 +1,7 @@
 // Copies of files for other apps, which see a file's name on disk and go by its extension.
 import * as disk from '@dr.pogodin/react-native-fs';
 import {v4 as newId} from 'uuid';
-import {safeFileName} from '~domain/fileNames';
+import {safeFileName} from '~domain/documents/fileNames';
 import {discard, pathOfUri, uriOfPath} from './paths';
 
 // Android's file providers lend out the cache folder.

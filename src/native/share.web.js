@@ -1,5 +1,5 @@
 // A browser shares files by downloading them.
-import {safeFileName} from '~domain/fileNames';
+import {safeFileName} from '~domain/documents/fileNames';
 
 const DOWNLOAD_STARTED_MS = 60000;
 

@@ -2,7 +2,7 @@ import {Linking} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {NoticeOutlet} from '~components/kit';
-import {can} from '~domain/permissions';
+import {can} from '~domain/records/permissions';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useSyncStatus} from '~hooks/useSyncStatus';

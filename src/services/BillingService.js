@@ -1,7 +1,7 @@
 // What the app asks of a store: getPlans, purchase, restore and getState.
 // This is the local store, which takes no money and keeps its purchase on the device.
 import {v4 as newId} from 'uuid';
-import {PLANS, PRICE_CURRENCY} from '~domain/plans';
+import {PLANS, PRICE_CURRENCY} from '~domain/subscription/plans';
 
 const KEY = 'local-store';
 const CHECKOUT_MS = 600;

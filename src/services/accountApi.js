@@ -1,6 +1,6 @@
 // The calls that make, open and close an account.
 import {v4 as newId} from 'uuid';
-import {derivedId} from '~domain/operations/shared';
+import {derivedId} from '~domain/records/sharedRules';
 import {noAnswer} from './http';
 
 // A Wi-Fi sign-in page answers 200 too, with HTML.

@@ -1,6 +1,6 @@
 // The calls that carry a member's records up and down.
-import {KINDS} from '~domain/kinds';
-import {requestOf} from '~domain/operations';
+import {KINDS} from '~domain/records/kinds';
+import {requestOf} from '~domain/records/operations';
 import {jsonOf} from './accountApi';
 import {noAnswer} from './http';
 

@@ -1,3 +1,6 @@
+import {HOUR_MS} from '~domain/calendar/calendar';
+import {createHttp} from '~services/http';
+import {createStep} from '~utils/steps';
 import {newMember, newOwner} from '../../testing/api';
 import {
   makeHardware,
@@ -7,9 +10,6 @@ import {
 } from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
 import {waitFor} from '../../testing/waitFor';
-import {HOUR_MS} from '~domain/calendar';
-import {createHttp} from '~services/http';
-import {createStep} from '~utils/steps';
 
 let site;
 let owner;

@@ -1,7 +1,7 @@
 // The records that the server has confirmed: in react-query's cache, and on disk
 // in pieces, so that an edit rewrites only its piece.
 import {v4 as newId} from 'uuid';
-import {KIND_NAMES} from '~domain/kinds';
+import {KIND_NAMES} from '~domain/records/kinds';
 import {editTables, EMPTY_TABLES} from './table';
 
 const CACHE_FORMAT = 1;

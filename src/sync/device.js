@@ -3,7 +3,7 @@
 // onConnectionChance}.
 // Tests may also give `deviceTime`, an axios `adapter`, and `pacing` for backoff.
 import {QueryClient} from '@tanstack/react-query';
-import {toInstant} from '~domain/calendar';
+import {toInstant} from '~domain/calendar/calendar';
 import {membershipEnded, signInExpired} from '~redux/account';
 import {connectionNoted} from '~redux/connection';
 import {createPersistence} from '~redux/persistence';

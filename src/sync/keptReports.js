@@ -1,6 +1,6 @@
 // The reports that were opened last, kept for reading with no signal.
 // They live under `cache/`, so that signing out clears them.
-import {can} from '~domain/permissions';
+import {can} from '~domain/records/permissions';
 
 const MOST_KEPT = 50;
 

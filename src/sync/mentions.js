@@ -1,6 +1,6 @@
 // What a write needs to be put into words later, when the records that it is
 // about have been deleted, or the cache has been cleared.
-import {OPERATIONS} from '~domain/operations';
+import {OPERATIONS} from '~domain/records/operations';
 
 const NAMING_FIELDS = [
   'name',

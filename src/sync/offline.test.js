@@ -1,3 +1,11 @@
+import {DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
+import {
+  actionStep,
+  createStep,
+  deleteStep,
+  editStep,
+  updateStep,
+} from '~utils/steps';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api';
 import {
   makeHardware,
@@ -9,14 +17,6 @@ import {
 } from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
 import {waitFor} from '../../testing/waitFor';
-import {DAY_MS, HOUR_MS} from '~domain/calendar';
-import {
-  actionStep,
-  createStep,
-  deleteStep,
-  editStep,
-  updateStep,
-} from '~utils/steps';
 import {openDevice} from './device';
 
 let site;

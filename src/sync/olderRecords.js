@@ -1,8 +1,8 @@
 // Records outside the working set: fetched when asked for, evicted once unused.
-import {addDays} from '~domain/calendar';
-import {JOB_PARTS} from '~domain/kinds';
-import {isOffice} from '~domain/permissions';
-import {isJobHeld, isRecent, recentSince} from '~domain/workingSet';
+import {addDays} from '~domain/calendar/calendar';
+import {JOB_PARTS} from '~domain/records/kinds';
+import {isOffice} from '~domain/records/permissions';
+import {isJobHeld, isRecent, recentSince} from '~domain/records/workingSet';
 import {selectWrites} from '~redux/outbox';
 import {editsOf} from './table';
 

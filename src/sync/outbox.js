@@ -1,9 +1,9 @@
 // Saving a write, and what a user can do about one that was refused.
 import {v4 as newId} from 'uuid';
 import {LIMITS} from '~domain/limits';
-import {OPERATIONS, readStep} from '~domain/operations';
+import {OPERATIONS, readStep} from '~domain/records/operations';
 import {Refusal} from '~domain/refusals';
-import {isReadOnly} from '~domain/subscription';
+import {isReadOnly} from '~domain/subscription/subscription';
 import {
   recordsAbandoned,
   selectWrites,
@@ -12,8 +12,8 @@ import {
   writesRemoved,
 } from '~redux/outbox';
 import {selectUploads, uploadsRemoved} from '~redux/uploads';
-import {Overlay} from './overlay';
 import {mentionsOf} from './mentions';
+import {Overlay} from './overlay';
 import {idsMadeBy, queueOf} from './queue';
 
 export const createOutbox = ({store, commit, cache, view, now}) => {

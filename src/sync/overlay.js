@@ -1,8 +1,8 @@
 // Applies queued writes to tables, by the same rules that the server will use.
-import {Books, meets} from '~domain/books';
-import {OPERATIONS, runStep} from '~domain/operations';
-import {keepUp} from '~domain/operations/upkeep';
-import {demand} from '~domain/permissions';
+import {Books, meets} from '~domain/records/books';
+import {updateDerivedFields} from '~domain/records/derivedFields';
+import {OPERATIONS, runStep} from '~domain/records/operations';
+import {demand} from '~domain/records/permissions';
 import {Refusal} from '~domain/refusals';
 import {editTables} from './table';
 
@@ -66,7 +66,7 @@ export class Overlay {
         // A role may have narrowed since, and with it the fields that a rule needs.
         demand(books.member, OPERATIONS[step.op].ability);
         this.run(runStep(books, step));
-        this.run(keepUp(books));
+        this.run(updateDerivedFields(books));
       } catch (error) {
         if (lenient && error instanceof Refusal) {
           continue;

@@ -1,5 +1,5 @@
 // Sorts a member's writes by where they stand.
-import {derivedId} from '~domain/operations/shared';
+import {derivedId} from '~domain/records/sharedRules';
 
 // The records that later writes could only use if this step went through.
 const madeBy = ({op, id, body}) => {

@@ -1,7 +1,7 @@
 // After a restore, a write may arrive before the work of another device that it
 // builds on. It is tried again whenever a record that it names has changed.
-import {KIND_NAMES} from '~domain/kinds';
-import {predatesRestore} from '~domain/operations/restores';
+import {KIND_NAMES} from '~domain/records/kinds';
+import {predatesRestore} from '~domain/records/restores';
 import {selectWrites} from '~redux/outbox';
 import {queueOf} from './queue';
 

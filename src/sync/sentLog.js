@@ -1,6 +1,6 @@
 // A week of the writes that the server acknowledged. After the server is restored
 // from a backup, this device may hold their only copy.
-import {addDays} from '~domain/calendar';
+import {addDays} from '~domain/calendar/calendar';
 import {connectionNoted} from '~redux/connection';
 import {writesBroughtBack} from '~redux/outbox';
 

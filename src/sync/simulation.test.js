@@ -1,8 +1,8 @@
 // Six devices do random work against the real server, through every kind of fault.
 // SIMULATION_WRITES and SIMULATION_SEED make a longer or a different run.
-import {formatInvoiceNumber} from '~domain/invoicing';
-import {KIND_NAMES, KINDS} from '~domain/kinds';
-import {mayRead} from '~domain/permissions';
+import {formatInvoiceNumber} from '~domain/billing/invoicing';
+import {KIND_NAMES, KINDS} from '~domain/records/kinds';
+import {mayRead} from '~domain/records/permissions';
 import {selectWrites} from '~redux/outbox';
 import {selectUploads} from '~redux/uploads';
 import {queueOn, tablesOf} from '../../testing/device';

@@ -1,5 +1,5 @@
 // One kind's records. A table never changes, so React can compare by identity.
-import {KIND_NAMES} from '~domain/kinds';
+import {KIND_NAMES} from '~domain/records/kinds';
 
 const NONE = Object.freeze([]);
 

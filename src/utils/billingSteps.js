@@ -1,5 +1,5 @@
 // Writes of several steps that billing makes.
-import {subtract} from '~domain/money';
+import {subtract} from '~domain/money/money';
 import {createStep, updateStep} from './steps';
 
 // `moves` come from fitPayments. A payment that does not fit whole is split, so revenue stays the same.

@@ -1,8 +1,8 @@
 // The ways that a list of invoices is narrowed, ordered and dated.
-import {daysBetween} from '~domain/calendar';
-import {nameKey} from '~domain/customerSearch';
-import {isOverdue, isUnpaid} from '~domain/invoicing';
-import {matchesQuery, readQuery, searchTextOf} from '~domain/search';
+import {isOverdue, isUnpaid} from '~domain/billing/invoicing';
+import {daysBetween} from '~domain/calendar/calendar';
+import {nameKey} from '~domain/search/customerSearch';
+import {matchesQuery, readQuery, searchTextOf} from '~domain/search/search';
 import {countOf} from './countOf';
 
 export const latenessOf = (invoice, today) =>

@@ -1,5 +1,5 @@
 // Chooses a simulated user's next work from what their device shows.
-import {isOffice} from '~domain/permissions';
+import {isOffice} from '~domain/records/permissions';
 import {FIELD_WORK, OFFICE_WORK} from './work';
 
 // A few of the newest, so that devices often meet on one record.

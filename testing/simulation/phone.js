@@ -1,6 +1,6 @@
 // One simulated user with their device, behind a bad link and with a wrong clock.
 import {randomBytes} from 'node:crypto';
-import {HOUR_MS} from '~domain/calendar';
+import {HOUR_MS} from '~domain/calendar/calendar';
 import {Refusal} from '~domain/refusals';
 import {selectWrites} from '~redux/outbox';
 import {openDevice} from '~sync/device';

@@ -1,5 +1,5 @@
 // The work that a simulated user can do, and how often.
-import {addMs, HOUR_MS} from '~domain/calendar';
+import {addMs, HOUR_MS} from '~domain/calendar/calendar';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 
 const money = ({between}) => (between(1, 40000) / 100).toFixed(2);

@@ -1,14 +1,14 @@
 // A business with six devices, and the trouble that comes to them while they work.
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {DAY_MS, MINUTE_MS} from '~domain/calendar';
+import {DAY_MS, MINUTE_MS} from '~domain/calendar/calendar';
 import {selectUnsentUploads} from '~sync/files/uploadList';
 import {newMember, newOwner} from '../api';
 import {queueOn, synced} from '../device';
 import {seededRandom} from '../random';
 import {waitFor} from '../waitFor';
-import {Phone} from './phone';
 import {byWeight} from './choosing';
+import {Phone} from './phone';
 
 const CREW = ['manager', 'manager', 'technician', 'technician', 'technician'];
 const TROUBLE_ODDS = 0.08;

@@ -1,7 +1,7 @@
 // Shows where an invoice is about to go, and asks when the customer has no address.
 import {useState} from 'react';
 import {Banner, FormSheet, SwitchField, Text, TextField} from '~components/kit';
-import {amountWordsOf} from '~domain/invoiceWording';
+import {amountWordsOf} from '~domain/billing/invoiceWording';
 import {emailField, recordOf} from '~domain/schemas/fields';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useSendInvoice} from '~hooks/useInvoiceActions';

@@ -1,6 +1,6 @@
 // Who voided an invoice or altered its payments, when, and for how much.
 import {ListRow, TitledCard} from '~components/kit';
-import {formatInstant} from '~domain/calendar';
+import {formatInstant} from '~domain/calendar/calendar';
 import {useMoney} from '~hooks/useMoney';
 import {useBusiness} from '~hooks/useRecords';
 

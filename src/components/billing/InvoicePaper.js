@@ -8,7 +8,7 @@ import {
   dateWordsOf,
   howToPay,
   replacementNoteOf,
-} from '~domain/invoiceWording';
+} from '~domain/billing/invoiceWording';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 import {InvoicePill} from './InvoicePill';

@@ -4,7 +4,7 @@ import {
   INVOICE_STATUS_NAMES,
   isOverdue,
   isWaitingToSend,
-} from '~domain/invoicing';
+} from '~domain/billing/invoicing';
 import {useToday} from '~hooks/useNow';
 
 const TONES = {

@@ -13,8 +13,8 @@ import {
   UnsentPill,
   showToast,
 } from '~components/kit';
-import {describePayment} from '~domain/invoiceWording';
-import {inDateOrder} from '~domain/invoicing';
+import {describePayment} from '~domain/billing/invoiceWording';
+import {inDateOrder} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceOptions} from '~hooks/useInvoiceOptions';
 import {useMoney} from '~hooks/useMoney';

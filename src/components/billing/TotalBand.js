@@ -1,9 +1,9 @@
 // The sums under an invoice's lines.
 import styled from 'styled-components/native';
 import {Stack, ValueLine} from '~components/kit';
-import {taxLabelOf} from '~domain/invoiceWording';
-import {voidedOf} from '~domain/invoicing';
-import {isPositive, sumField} from '~domain/money';
+import {taxLabelOf} from '~domain/billing/invoiceWording';
+import {voidedOf} from '~domain/billing/invoicing';
+import {isPositive, sumField} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 

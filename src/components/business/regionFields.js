@@ -1,9 +1,13 @@
 // A business's time zone and currency, and what this device suggests for them.
 import {useMemo} from 'react';
 import {PickerField, TextField, useForm} from '~components/kit';
-import {zoneNamed} from '~domain/calendar';
-import {currencyOfCountry} from '~domain/currencies';
-import {countryOfZone, EVERYDAY_ZONE_NAMES, zonesAround} from '~domain/zones';
+import {zoneNamed} from '~domain/calendar/calendar';
+import {
+  countryOfZone,
+  EVERYDAY_ZONE_NAMES,
+  zonesAround,
+} from '~domain/calendar/zones';
+import {currencyOfCountry} from '~domain/money/currencies';
 import {useMoney} from '~hooks/useMoney';
 
 export const regionOfDevice = () => {

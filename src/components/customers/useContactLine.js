@@ -1,5 +1,5 @@
 // Gives `contactLine(customer)`: enough to tell two of the same name apart.
-import {formatPhone} from '~domain/phoneNumbers';
+import {formatPhone} from '~domain/contacts/phoneNumbers';
 import {useBusiness} from '~hooks/useRecords';
 
 export const useContactLine = () => {

@@ -14,7 +14,7 @@ import {
   Text,
   Touch,
 } from '~components/kit';
-import {formatBytes, isPicture, titleOf} from '~domain/files';
+import {formatBytes, isPicture, titleOf} from '~domain/documents/files';
 import {
   EXPENSE_CATEGORY_NAMES,
   PHOTO_LABEL_NAMES,

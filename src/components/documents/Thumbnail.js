@@ -6,7 +6,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import styled from 'styled-components/native';
 import {Icon, Text} from '~components/kit';
-import {isPicture} from '~domain/files';
+import {isPicture} from '~domain/documents/files';
 import {useFileUri} from '~hooks/useDocuments';
 import {paint} from '~theme';
 

@@ -1,5 +1,5 @@
 // Days and moments in the business's zone, with the year only when it is not this one.
-import {dayOf, formatDay, formatInstant} from '~domain/calendar';
+import {dayOf, formatDay, formatInstant} from '~domain/calendar/calendar';
 import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 

@@ -1,6 +1,6 @@
 // A job's status, in its colour.
 import {Pill} from '~components/kit';
-import {JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 
 const TONES = {
   lead: 'warning',

@@ -16,7 +16,7 @@ import {
   lookalikesOf,
   searchCustomers,
   sortedByName,
-} from '~domain/customerSearch';
+} from '~domain/search/customerSearch';
 import {useTable} from '~hooks/useRecords';
 
 const ChosenCustomer = ({customer, onClear}) => {

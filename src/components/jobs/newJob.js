@@ -1,5 +1,5 @@
 // The values, rules and steps of NewJobFields: a job for a new or an existing customer.
-import {toE164} from '~domain/phoneNumbers';
+import {toE164} from '~domain/contacts/phoneNumbers';
 import {recordOf} from '~domain/schemas/fields';
 import {customerSchema, jobSchema} from '~domain/schemas/work';
 import {createStep} from '~utils/steps';

@@ -1,7 +1,7 @@
 // Jobs as a picker's options: open ones first, the newest on top.
 import {useMemo} from 'react';
-import {sortedJobs} from '~domain/jobFilters';
-import {isOpenJob, JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {sortedJobs} from '~domain/jobs/jobFilters';
+import {isOpenJob, JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {useTable} from '~hooks/useRecords';
 
 const optionOf = (job, customer) => ({

@@ -2,7 +2,7 @@
 import {useMemo, useState} from 'react';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import {matchesQuery, readQuery, searchableText} from '~domain/search';
+import {matchesQuery, readQuery, searchableText} from '~domain/search/search';
 import {Button} from './Button';
 import {SearchBox} from './filters';
 import {Stack} from './layout';

@@ -9,7 +9,7 @@ import {
   showToast,
   Text,
 } from '~components/kit';
-import {formatPhone} from '~domain/phoneNumbers';
+import {formatPhone} from '~domain/contacts/phoneNumbers';
 import {callList} from '~domain/schedule/moves';
 import {dayText, timesText} from '~domain/schedule/wording';
 import {useBusiness, useTable} from '~hooks/useRecords';

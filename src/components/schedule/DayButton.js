@@ -2,7 +2,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, Touch} from '~components/kit';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {useLook} from '~theme';
 import {countOf} from '~utils/countOf';
 import {useDragState} from './drag/dragContext';

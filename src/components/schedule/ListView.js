@@ -2,7 +2,7 @@
 import {memo, useLayoutEffect, useMemo, useRef} from 'react';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {BlankState, Button, List, Row, Text} from '~components/kit';
-import {addDays, dayOf, startOfDay} from '~domain/calendar';
+import {addDays, dayOf, startOfDay} from '~domain/calendar/calendar';
 import {piecesByDay} from '~domain/schedule/days';
 import {byStart, hoursOf} from '~domain/schedule/wallTime';
 import {

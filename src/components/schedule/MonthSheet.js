@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import {IconButton, Row, Sheet, Stack, Text} from '~components/kit';
-import {addDays, formatDay, startOfWeek} from '~domain/calendar';
+import {addDays, formatDay, startOfWeek} from '~domain/calendar/calendar';
 import {piecesByDay} from '~domain/schedule/days';
 import {addMonths} from '~domain/schedule/repeats';
 import {daysFrom} from '~domain/schedule/wallTime';

@@ -5,7 +5,7 @@ import {FlashList} from '@shopify/flash-list';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {Icon, Pill, Row, Stack, Text} from '~components/kit';
-import {dayOf} from '~domain/calendar';
+import {dayOf} from '~domain/calendar/calendar';
 import {dayText} from '~domain/schedule/wording';
 import {useLayout} from '~hooks/useLayout';
 import {useRecord} from '~hooks/useRecords';

@@ -2,13 +2,13 @@
 import {StyleSheet, View} from 'react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {Icon, Text, Touch} from '~components/kit';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {startDayFor} from '~domain/schedule/moves';
+import {steadyButton} from '~hooks/useSteady';
 import {useBoard} from './boardContext';
 import {DayButton} from './DayButton';
 import {partAt, useDropZone} from './drag/dragContext';
 import {DragSurface} from './drag/DragSurface';
-import {steadyButton} from '~hooks/useSteady';
 
 const MonthButton = steadyButton(({month, onPress}) => (
   <Touch

@@ -16,7 +16,11 @@ import {
   TextField,
 } from '~components/kit';
 import {businessSetupSchema} from '~domain/schemas/accounts';
-import {daysLeftUntil, TRIAL_DAYS, trialEndFor} from '~domain/subscription';
+import {
+  daysLeftUntil,
+  TRIAL_DAYS,
+  trialEndFor,
+} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useClock} from '~hooks/useNow';

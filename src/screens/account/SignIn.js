@@ -2,7 +2,7 @@
 import {OwnEmailField} from '~components/account/accountFields';
 import {Banner, Button, Form, TextField, useForm} from '~components/kit';
 import {signInSchema} from '~domain/schemas/accounts';
-import {TRIAL_DAYS} from '~domain/subscription';
+import {TRIAL_DAYS} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {AccountFrame, SendToServer} from './AccountFrame';

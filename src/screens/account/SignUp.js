@@ -6,7 +6,7 @@ import {
 } from '~components/account/accountFields';
 import {Button, Form} from '~components/kit';
 import {signUpSchema} from '~domain/schemas/accounts';
-import {TRIAL_DAYS} from '~domain/subscription';
+import {TRIAL_DAYS} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {goHome} from '~routes/navigation';

@@ -19,8 +19,8 @@ import {
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
-import {billedOf} from '~domain/invoicing';
-import {isPositive} from '~domain/money';
+import {billedOf} from '~domain/billing/invoicing';
+import {isPositive} from '~domain/money/money';
 import {useDevice} from '~hooks/useDevice';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';
 import {useSharePdf} from '~hooks/useInvoicePdf';

@@ -8,8 +8,8 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
-import {addDays, formatDay} from '~domain/calendar';
-import {hasMoreToBill} from '~domain/jobStatus';
+import {addDays, formatDay} from '~domain/calendar/calendar';
+import {hasMoreToBill} from '~domain/jobs/jobStatus';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
 import {openingLine} from './invoiceForm';

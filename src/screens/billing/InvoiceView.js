@@ -22,8 +22,8 @@ import {
   Row,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {amountWordsOf} from '~domain/invoiceWording';
-import {isBilled, isUnpaid} from '~domain/invoicing';
+import {amountWordsOf} from '~domain/billing/invoiceWording';
+import {isBilled, isUnpaid} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useInvoiceActions} from '~hooks/useInvoiceActions';

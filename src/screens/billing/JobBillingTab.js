@@ -14,8 +14,13 @@ import {
   ValueLine,
   showingFailure,
 } from '~components/kit';
-import {billedOf, isBilled, leftToBill, outstandingOf} from '~domain/invoicing';
-import {isPositive, sumField} from '~domain/money';
+import {
+  billedOf,
+  isBilled,
+  leftToBill,
+  outstandingOf,
+} from '~domain/billing/invoicing';
+import {isPositive, sumField} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {useRelated} from '~hooks/useRecords';

@@ -12,7 +12,7 @@ import {
   useForm,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
+import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
 import {paymentSchema} from '~domain/schemas/billing';
 import {invoiceOptionOf, useInvoiceOptions} from '~hooks/useInvoiceOptions';
 import {useLastKnown} from '~hooks/useLastKnown';

@@ -1,7 +1,7 @@
 // What the invoice editor holds, checks and saves.
 import {array, lazy, mixed} from 'yup';
-import {billedOf, leftToBill, priceLines} from '~domain/invoicing';
-import {isPositive, multiply} from '~domain/money';
+import {billedOf, leftToBill, priceLines} from '~domain/billing/invoicing';
+import {isPositive, multiply} from '~domain/money/money';
 import {invoiceLineSchema, invoiceSchema} from '~domain/schemas/billing';
 
 let linesMade = 0;

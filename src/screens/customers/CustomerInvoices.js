@@ -2,7 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {InvoicePill} from '~components/billing/InvoicePill';
 import {ListRow, Stack, Text} from '~components/kit';
-import {isUnpaid} from '~domain/invoicing';
+import {isUnpaid} from '~domain/billing/invoicing';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useMoney} from '~hooks/useMoney';
 import {unsettledFirst} from '~utils/invoiceLists';

@@ -2,8 +2,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {JobStatusPill} from '~components/jobs/JobStatusPill';
 import {ListRow} from '~components/kit';
-import {formatInstant} from '~domain/calendar';
-import {sortedJobs} from '~domain/jobFilters';
+import {formatInstant} from '~domain/calendar/calendar';
+import {sortedJobs} from '~domain/jobs/jobFilters';
 import {useAccount} from '~hooks/useAccount';
 import {HistoryCard} from './HistoryCard';
 

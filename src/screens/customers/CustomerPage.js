@@ -24,8 +24,8 @@ import {
   UnsentPill,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {formatInstant} from '~domain/calendar';
-import {formatPhone} from '~domain/phoneNumbers';
+import {formatInstant} from '~domain/calendar/calendar';
+import {formatPhone} from '~domain/contacts/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
 import {customerSections} from './customerSections';

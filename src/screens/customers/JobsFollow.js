@@ -1,6 +1,6 @@
 // A job keeps its own address, so a customer's corrected one must be carried to it.
 import {SwitchField, useForm} from '~components/kit';
-import {isOpenJob} from '~domain/jobStatus';
+import {isOpenJob} from '~domain/jobs/jobStatus';
 import {countOf} from '~utils/countOf';
 
 // The open jobs that have the address which the form replaces, or none. Other sites stay.

@@ -1,6 +1,6 @@
 // What a customer owes. Every unpaid invoice is on the device, however old.
-import {isOverdue, outstandingOf} from '~domain/invoicing';
-import {isPositive} from '~domain/money';
+import {isOverdue, outstandingOf} from '~domain/billing/invoicing';
+import {isPositive} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useRelated} from '~hooks/useRecords';

@@ -1,6 +1,6 @@
 // Archiving and deleting a customer. One with jobs or invoices can only be archived.
 import {askChoice, showToast} from '~components/kit';
-import {whyCustomerStays} from '~domain/operations/customers';
+import {whyCustomerStays} from '~domain/records/customers/operations';
 import {useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {countOf} from '~utils/countOf';

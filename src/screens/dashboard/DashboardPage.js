@@ -2,7 +2,7 @@
 import {memo, useCallback, useState} from 'react';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {HeaderButton, Page, SectionBoundary} from '~components/kit';
-import {dayOf, formatDay} from '~domain/calendar';
+import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {dayText, startText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';

@@ -7,7 +7,7 @@ import {
   GRACE_DAYS,
   graceEndOf,
   TRIAL_DAYS,
-} from '~domain/subscription';
+} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useClock} from '~hooks/useNow';
 import {countOf} from '~utils/countOf';

@@ -23,7 +23,7 @@ import {
   ValueLine,
 } from '~components/kit';
 import {OlderRecords} from '~components/records/OlderRecords';
-import {sumAmounts} from '~domain/money';
+import {sumAmounts} from '~domain/money/money';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';

@@ -7,7 +7,7 @@ import {
   SwitchField,
   TextField,
 } from '~components/kit';
-import {retitled} from '~domain/files';
+import {retitled} from '~domain/documents/files';
 import {documentEditSchema, PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';

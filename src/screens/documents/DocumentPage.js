@@ -17,7 +17,7 @@ import {
   Stack,
   Text,
 } from '~components/kit';
-import {isPicture, titleOf} from '~domain/files';
+import {isPicture, titleOf} from '~domain/documents/files';
 import {useDocumentsOf} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
 import {narrowed} from './documentList';

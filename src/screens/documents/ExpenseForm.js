@@ -20,7 +20,7 @@ import {
   Touch,
   useForm,
 } from '~components/kit';
-import {isPicture, retitled} from '~domain/files';
+import {isPicture, retitled} from '~domain/documents/files';
 import {EXPENSE_CATEGORY_NAMES, expenseSchema} from '~domain/schemas/documents';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';

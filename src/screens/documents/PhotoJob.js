@@ -10,7 +10,7 @@ import {
   Page,
   SearchBox,
 } from '~components/kit';
-import {matchesQuery, readQuery, searchableText} from '~domain/search';
+import {matchesQuery, readQuery, searchableText} from '~domain/search/search';
 import {useCapture} from '~hooks/useCapture';
 
 export const PhotoJob = ({navigation}) => {

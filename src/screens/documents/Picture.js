@@ -6,7 +6,7 @@ import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
 import {Button, IconButton, Row, Stack, Text} from '~components/kit';
-import {titleOf} from '~domain/files';
+import {titleOf} from '~domain/documents/files';
 import {useFileUri} from '~hooks/useDocuments';
 import {paint, useLook} from '~theme';
 import {ZoomStage} from './ZoomStage';

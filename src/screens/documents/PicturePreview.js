@@ -1,7 +1,7 @@
 // A look at a file that is only on this device, and may have no document.
 import {useNavigation} from '@react-navigation/native';
 import {showingFailure} from '~components/kit';
-import {isPicture} from '~domain/files';
+import {isPicture} from '~domain/documents/files';
 import {useFileSharing} from '~hooks/useFileSharing';
 import {useRecord} from '~hooks/useRecords';
 import {useQueuedFile} from '~hooks/useUploads';

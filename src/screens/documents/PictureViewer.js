@@ -9,7 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useFileStanding} from '~components/documents/useFileStanding';
 import {Chip, Row, showingFailure, Stack, Text} from '~components/kit';
-import {titleOf} from '~domain/files';
+import {titleOf} from '~domain/documents/files';
 import {PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';

@@ -14,7 +14,7 @@ import {
   Text,
   Touch,
 } from '~components/kit';
-import {formatBytes, titleOf} from '~domain/files';
+import {formatBytes, titleOf} from '~domain/documents/files';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useReceipts} from '~hooks/useReceipts';

@@ -23,7 +23,7 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {formatBytes, titleOf} from '~domain/files';
+import {formatBytes, titleOf} from '~domain/documents/files';
 import {LIMITS} from '~domain/limits';
 import {useAccount} from '~hooks/useAccount';
 import {useDocumentChanges} from '~hooks/useDocuments';

@@ -1,6 +1,6 @@
 // Filters documents, and lays them out as the rows of a list.
-import {addDays, dayOf, formatDay} from '~domain/calendar';
-import {matchesQuery, readQuery, searchTextOf} from '~domain/search';
+import {addDays, dayOf, formatDay} from '~domain/calendar/calendar';
+import {matchesQuery, readQuery, searchTextOf} from '~domain/search/search';
 
 const FILTERS = {
   photo: 'Photos',

@@ -10,7 +10,7 @@ import {useDocumentSummary} from '~components/documents/DocumentMarks';
 import {JobChoice} from '~components/documents/JobChoice';
 import {useShortDates} from '~components/documents/useShortDates';
 import {ActionSheet} from '~components/kit';
-import {titleOf} from '~domain/files';
+import {titleOf} from '~domain/documents/files';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useRecord} from '~hooks/useRecords';
 import {useUpload} from '~hooks/useUploads';

@@ -6,9 +6,9 @@ import {
   isOverdue,
   leftToBill,
   outstandingOf,
-} from '~domain/invoicing';
-import {hasMoreToBill} from '~domain/jobStatus';
-import {isPositive} from '~domain/money';
+} from '~domain/billing/invoicing';
+import {hasMoreToBill} from '~domain/jobs/jobStatus';
+import {isPositive} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';

@@ -5,8 +5,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {HeaderMenu} from '~components/kit';
-import {pinOf} from '~domain/coordinates';
-import {isOpenJob} from '~domain/jobStatus';
+import {pinOf} from '~domain/jobs/coordinates';
+import {isOpenJob} from '~domain/jobs/jobStatus';
 import {useJobActions} from './useJobActions';
 
 export const JobMenu = ({job, onTab, onDeleted}) => {

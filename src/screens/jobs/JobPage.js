@@ -7,7 +7,7 @@ import {
   UnderlineTabs,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {JobMenu} from './JobMenu';

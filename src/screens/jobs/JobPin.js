@@ -9,8 +9,8 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
-import {formatPin, pinOf, pinSchema, readPin} from '~domain/coordinates';
-import {sortedJobs} from '~domain/jobFilters';
+import {formatPin, pinOf, pinSchema, readPin} from '~domain/jobs/coordinates';
+import {sortedJobs} from '~domain/jobs/jobFilters';
 import {useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {canShowMap, PinMap} from '~native/PinMap';

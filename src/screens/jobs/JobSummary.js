@@ -17,9 +17,9 @@ import {
   UnsentPill,
   ValueLine,
 } from '~components/kit';
-import {formatInstant} from '~domain/calendar';
-import {isOpenJob} from '~domain/jobStatus';
-import {isPositive} from '~domain/money';
+import {formatInstant} from '~domain/calendar/calendar';
+import {isOpenJob} from '~domain/jobs/jobStatus';
+import {isPositive} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';

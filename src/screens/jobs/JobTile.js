@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import {JobStatusPill} from '~components/jobs/JobStatusPill';
 import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
-import {isPositive, ZERO} from '~domain/money';
+import {isPositive, ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
 import {BillingFact} from './BillingFact';

@@ -5,8 +5,8 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {Banner, Button} from '~components/kit';
-import {isBilled, isUnpaid} from '~domain/invoicing';
-import {hasMoreToBill, isOpenJob} from '~domain/jobStatus';
+import {isBilled, isUnpaid} from '~domain/billing/invoicing';
+import {hasMoreToBill, isOpenJob} from '~domain/jobs/jobStatus';
 import {useRelated} from '~hooks/useRecords';
 import {useJobActions} from './useJobActions';
 

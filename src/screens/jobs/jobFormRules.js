@@ -5,7 +5,7 @@ import {
   newJobSteps,
   newJobValues,
 } from '~components/jobs/newJob';
-import {isPositive} from '~domain/money';
+import {isPositive} from '~domain/money/money';
 import {jobSchema} from '~domain/schemas/work';
 import {editStep} from '~utils/steps';
 

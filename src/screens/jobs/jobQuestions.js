@@ -1,7 +1,7 @@
 // What is asked before a job is completed, cancelled or deleted. None can be undone.
-import {mayMoveJob} from '~domain/jobStatus';
-import {sumField} from '~domain/money';
-import {whyJobStays} from '~domain/operations/jobs';
+import {mayMoveJob} from '~domain/jobs/jobStatus';
+import {sumField} from '~domain/money/money';
+import {whyJobStays} from '~domain/records/jobs/operations';
 import {countOf} from '~utils/countOf';
 
 const sentences = (...parts) => parts.filter(Boolean).join(' ');

@@ -1,8 +1,8 @@
 // What the office can do to a job, each with its question and its toast.
 import {useNavigation} from '@react-navigation/native';
 import {askChoice, confirmAction, showToast} from '~components/kit';
-import {hasMoreToBill, NEXT_JOB_STATUS} from '~domain/jobStatus';
-import {JOB_PARTS} from '~domain/kinds';
+import {hasMoreToBill, NEXT_JOB_STATUS} from '~domain/jobs/jobStatus';
+import {JOB_PARTS} from '~domain/records/kinds';
 import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
 import {useSave} from '~hooks/useSave';

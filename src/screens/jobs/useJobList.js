@@ -1,6 +1,6 @@
 // The jobs that a search and a filter leave, with each filter's count.
 import {useMemo} from 'react';
-import {JOB_FILTERS, searchJobs, sortedJobs} from '~domain/jobFilters';
+import {JOB_FILTERS, searchJobs, sortedJobs} from '~domain/jobs/jobFilters';
 import {useAccount} from '~hooks/useAccount';
 import {useOlderMatches} from '~hooks/useOlderMatches';
 import {useTable} from '~hooks/useRecords';

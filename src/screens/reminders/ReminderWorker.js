@@ -2,7 +2,7 @@
 import {useEffect, useMemo, useRef} from 'react';
 import Bell from 'lucide-react-native/icons/bell';
 import {confirmAction, showingFailure} from '~components/kit';
-import {planReminders} from '~domain/reminders';
+import {planReminders} from '~domain/schedule/reminders';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useNow} from '~hooks/useNow';

@@ -1,6 +1,6 @@
 // The only use of chart-kit, so that it loads when a report is first opened.
 import {LineChart} from 'react-native-chart-kit/v2';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {useLook} from '~theme';
 
 const SCALES = [

@@ -12,7 +12,7 @@ import {
   Stack,
   Text,
 } from '~components/kit';
-import {addDays} from '~domain/calendar';
+import {addDays} from '~domain/calendar/calendar';
 import {heldWithin} from '~domain/financials/periods';
 import {periodSchema} from '~domain/schemas/reports';
 import {useLayout} from '~hooks/useLayout';

@@ -11,7 +11,7 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {ZERO} from '~domain/money';
+import {ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useLook} from '~theme';
 

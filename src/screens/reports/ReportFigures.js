@@ -7,7 +7,7 @@ import {
   TitledCard,
   ValueLine,
 } from '~components/kit';
-import {isPositive, subtract, ZERO} from '~domain/money';
+import {isPositive, subtract, ZERO} from '~domain/money/money';
 import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 

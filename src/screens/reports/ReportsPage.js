@@ -2,7 +2,7 @@
 import {useState} from 'react';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {Banner, ErrorState, List, LoadingState, Page} from '~components/kit';
-import {formatInstant} from '~domain/calendar';
+import {formatInstant} from '~domain/calendar/calendar';
 import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useReport} from '~hooks/useReport';

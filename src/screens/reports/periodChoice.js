@@ -1,5 +1,5 @@
 // The period that the Reports screen shows: `{unit, from, to}`.
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {
   monthAround,
   quarterAround,

@@ -8,7 +8,7 @@ import {Banner, BlankState, Button, List, Text} from '~components/kit';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
 import {VisitCard} from '~components/schedule/VisitCard';
 import {useVisitMenu} from '~components/schedule/VisitMenu';
-import {dayOf} from '~domain/calendar';
+import {dayOf} from '~domain/calendar/calendar';
 import {overlappingIds} from '~domain/schedule/overlaps';
 import {seriesToExtend} from '~domain/schedule/toBook';
 import {byStart, hoursOf} from '~domain/schedule/wallTime';

@@ -7,7 +7,7 @@ import {Chip, IconButton} from '~components/kit';
 import {useBoard} from '~components/schedule/boardContext';
 import {ViewSwitch} from '~components/schedule/ViewSwitch';
 import {WeekStrip} from '~components/schedule/WeekStrip';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {useLayout} from '~hooks/useLayout';
 
 const WIDTH_FOR = {strip: 820, arrows: 920};

@@ -31,7 +31,7 @@ import {WhoField} from '~components/schedule/form/WhoField';
 import {useNoToast} from '~components/schedule/useNoToast';
 import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
 import {useVisitWrites} from '~components/schedule/useVisitWrites';
-import {dayOf, formatDay} from '~domain/calendar';
+import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {planEdit, planVisits} from '~domain/schedule/booking';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';

@@ -12,7 +12,7 @@ import {
   TextField,
   TitledCard,
 } from '~components/kit';
-import {formatInstant} from '~domain/calendar';
+import {formatInstant} from '~domain/calendar/calendar';
 import {passwordChangeSchema} from '~domain/schemas/accounts';
 import {useDeletionRequest} from '~hooks/useDeletionRequest';
 import {useDevice} from '~hooks/useDevice';

@@ -9,7 +9,7 @@ import {
   TextField,
   TitledCard,
 } from '~components/kit';
-import {formatInvoiceNumber, isWaitingToSend} from '~domain/invoicing';
+import {formatInvoiceNumber, isWaitingToSend} from '~domain/billing/invoicing';
 import {businessSchema} from '~domain/schemas/accounts';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useTable} from '~hooks/useRecords';

@@ -1,7 +1,7 @@
 // The business's details at a glance.
 import {useNavigation} from '@react-navigation/native';
 import {TitledCard, ValueLine} from '~components/kit';
-import {formatInvoiceNumber} from '~domain/invoicing';
+import {formatInvoiceNumber} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {countOf} from '~utils/countOf';

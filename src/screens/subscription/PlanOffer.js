@@ -2,8 +2,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import styled from 'styled-components/native';
 import {Button, Card, Divider, Icon, Pill, Row, Text} from '~components/kit';
-import {isPositive} from '~domain/money';
-import {PLAN_PERIODS, yearlySavingOf} from '~domain/plans';
+import {isPositive} from '~domain/money/money';
+import {PLAN_PERIODS, yearlySavingOf} from '~domain/subscription/plans';
 import {useMoney} from '~hooks/useMoney';
 import {useLook} from '~theme';
 

@@ -1,8 +1,8 @@
 // Where the subscription stands now.
 import {Pill, Text, TitledCard} from '~components/kit';
-import {formatInstant} from '~domain/calendar';
-import {PLANS} from '~domain/plans';
-import {graceEndOf} from '~domain/subscription';
+import {formatInstant} from '~domain/calendar/calendar';
+import {PLANS} from '~domain/subscription/plans';
+import {graceEndOf} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useSeats} from '~hooks/useTeam';
 import {seatsText} from '../team/wording';

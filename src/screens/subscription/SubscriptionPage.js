@@ -14,7 +14,7 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {PLAN_PERIODS, PLANS} from '~domain/plans';
+import {PLAN_PERIODS, PLANS} from '~domain/subscription/plans';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePlanStore} from '~hooks/usePlanStore';

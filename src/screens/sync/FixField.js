@@ -15,8 +15,8 @@ import {
   useFormField,
   WhenInput,
 } from '~components/kit';
-import {dayOf, instantAt, timeOf} from '~domain/calendar';
-import {isUnpaid} from '~domain/invoicing';
+import {isUnpaid} from '~domain/billing/invoicing';
+import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';

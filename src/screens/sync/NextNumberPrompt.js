@@ -8,7 +8,7 @@ import {
   TextField,
   TitledCard,
 } from '~components/kit';
-import {formatInvoiceNumber} from '~domain/invoicing';
+import {formatInvoiceNumber} from '~domain/billing/invoicing';
 import {numberingSchema} from '~domain/schemas/accounts';
 import {useAccount} from '~hooks/useAccount';
 import {useSave} from '~hooks/useSave';

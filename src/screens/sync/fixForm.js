@@ -1,7 +1,7 @@
 // The form that fixes a refused write, made from the step that was refused.
 // `tables` are always those that the step would meet now.
-import {isUnpaid} from '~domain/invoicing';
-import {OPERATIONS} from '~domain/operations';
+import {isUnpaid} from '~domain/billing/invoicing';
+import {OPERATIONS} from '~domain/records/operations';
 import {fieldRefusal} from '~domain/refusals';
 import {createStep} from '~utils/steps';
 import {WRITE_FIELDS} from './writeFields';

@@ -1,10 +1,10 @@
 // A queued write in a contractor's words.
-import {formatDay, formatInstant} from '~domain/calendar';
-import {formatInvoiceNumber} from '~domain/invoicing';
-import {JOB_STATUS_NAMES} from '~domain/jobStatus';
-import {KINDS} from '~domain/kinds';
-import {formatMoney} from '~domain/money';
-import {OPERATIONS} from '~domain/operations';
+import {formatInvoiceNumber} from '~domain/billing/invoicing';
+import {formatDay, formatInstant} from '~domain/calendar/calendar';
+import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
+import {formatMoney} from '~domain/money/money';
+import {KINDS} from '~domain/records/kinds';
+import {OPERATIONS} from '~domain/records/operations';
 import {countOf} from '~utils/countOf';
 import {WRITE_FIELDS} from './writeFields';
 

@@ -1,6 +1,6 @@
 // How each field of a write is labelled, shown and edited. `type` is plain text when left out.
-import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
-import {JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
+import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {
   EXPENSE_CATEGORY_NAMES,
   PHOTO_LABEL_NAMES,

@@ -2,9 +2,9 @@
 import {useState} from 'react';
 import {v4 as newId} from 'uuid';
 import {ChoiceField, FormSheet, showToast, TextField} from '~components/kit';
-import {derivedId} from '~domain/operations/shared';
+import {derivedId} from '~domain/records/sharedRules';
 import {inviteSchema} from '~domain/schemas/team';
-import {INVITE_DAYS} from '~domain/seats';
+import {INVITE_DAYS} from '~domain/subscription/seats';
 import {useTeamActions} from '~hooks/useTeam';
 import {useSeatPrompt} from './useSeatPrompt';
 import {ROLE_DETAILS, ROLE_OPTIONS} from './wording';

@@ -10,7 +10,7 @@ import {
   Text,
   UnsentPill,
 } from '~components/kit';
-import {formatInstant} from '~domain/calendar';
+import {formatInstant} from '~domain/calendar/calendar';
 import {useBusiness, useIsUnsent} from '~hooks/useRecords';
 import {ROLE_NAMES} from './wording';
 

@@ -10,7 +10,7 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {ROLES} from '~domain/permissions';
+import {ROLES} from '~domain/records/permissions';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useSeats, useTeam} from '~hooks/useTeam';

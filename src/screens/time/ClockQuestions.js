@@ -9,9 +9,9 @@ import {
   showingFailure,
   Text,
 } from '~components/kit';
-import {isOpenJob} from '~domain/jobStatus';
+import {dayOf} from '~domain/calendar/calendar';
+import {isOpenJob} from '~domain/jobs/jobStatus';
 import {dayText, startText, timesText} from '~domain/schedule/wording';
-import {dayOf} from '~domain/calendar';
 import {useDevice} from '~hooks/useDevice';
 import {useBusiness} from '~hooks/useRecords';
 import {useStops} from '~hooks/useStops';

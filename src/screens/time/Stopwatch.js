@@ -1,7 +1,7 @@
 // The running time. It alone renders each second.
 import {FittedFigure} from '~components/kit';
-import {msBetween} from '~domain/calendar';
-import {stopwatchText} from '~domain/timesheet';
+import {msBetween} from '~domain/calendar/calendar';
+import {stopwatchText} from '~domain/time/timesheet';
 import {useClock} from '~hooks/useNow';
 
 export const Stopwatch = ({since}) => (

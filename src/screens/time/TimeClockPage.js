@@ -18,9 +18,9 @@ import {
   Text,
   ValueLine,
 } from '~components/kit';
-import {addDays, startOfWeek} from '~domain/calendar';
+import {addDays, startOfWeek} from '~domain/calendar/calendar';
 import {weekText} from '~domain/schedule/wording';
-import {durationText, minutesIn} from '~domain/timesheet';
+import {durationText, minutesIn} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';

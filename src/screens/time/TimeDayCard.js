@@ -2,9 +2,9 @@
 import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
 import {Pill, Row, Text, TitledCard, Touch, UnsentPill} from '~components/kit';
-import {LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
 import {dayText} from '~domain/schedule/wording';
-import {durationText} from '~domain/timesheet';
+import {LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
+import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent} from '~hooks/useRecords';

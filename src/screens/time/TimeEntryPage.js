@@ -14,8 +14,8 @@ import {
   SwitchField,
   TextField,
 } from '~components/kit';
-import {isLongShift, LONG_SHIFT_HOURS, needsReview} from '~domain/labor';
-import {durationText, minutesOf} from '~domain/timesheet';
+import {isLongShift, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
+import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';

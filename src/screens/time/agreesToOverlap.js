@@ -1,5 +1,5 @@
 // Asks before saving hours that the same person already has. True when there are none.
-import {doubledEntryOf} from '~domain/timesheet';
+import {doubledEntryOf} from '~domain/time/timesheet';
 import {confirmAction} from '~utils/notices';
 import {entryTimesText, workName} from './wording';
 

@@ -1,9 +1,9 @@
 // A time entry as its form holds it: days and times on the business's wall clock.
 import {object} from 'yup';
-import {dayOf, instantAt, timeOf} from '~domain/calendar';
-import {ENDS_TOO_SOON} from '~domain/labor';
+import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
 import {clockTimeField, dayField} from '~domain/schemas/fields';
 import {timeEntrySchema} from '~domain/schemas/work';
+import {ENDS_TOO_SOON} from '~domain/time/labor';
 
 export const endValues = (endAt, zone) => ({
   endDay: dayOf(endAt, zone),

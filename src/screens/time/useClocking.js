@@ -6,10 +6,10 @@ import {
   confirmAction,
   showToast,
 } from '~components/kit';
-import {currentStop, likelyFinishOf} from '~domain/attendance';
-import {msBetween} from '~domain/calendar';
-import {CORRECTING_MS} from '~domain/labor';
-import {durationText, minutesOf} from '~domain/timesheet';
+import {msBetween} from '~domain/calendar/calendar';
+import {currentStop, likelyFinishOf} from '~domain/time/attendance';
+import {CORRECTING_MS} from '~domain/time/labor';
+import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useRelated, useTable, useView} from '~hooks/useRecords';

@@ -1,7 +1,7 @@
 // A week's time by day, for one person or (with no id) for everyone.
 import {useEffect, useMemo} from 'react';
-import {addDays} from '~domain/calendar';
-import {weekSheetOf} from '~domain/timesheet';
+import {addDays} from '~domain/calendar/calendar';
+import {weekSheetOf} from '~domain/time/timesheet';
 import {useHeldSince} from '~hooks/useHeldSince';
 import {useNow} from '~hooks/useNow';
 import {useOlderRecords} from '~hooks/useOlderRecords';

@@ -1,5 +1,5 @@
 // How a time entry is written.
-import {formatInstant} from '~domain/calendar';
+import {formatInstant} from '~domain/calendar/calendar';
 import {startText, timesText} from '~domain/schedule/wording';
 
 export const GENERAL_TIME = 'General time';

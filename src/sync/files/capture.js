@@ -1,6 +1,11 @@
 // Turns what a camera or picker gave into a stored file, and then into a document.
 import {v4 as newId} from 'uuid';
-import {fileTooLarge, isResizable, mayBeClear, typeByHead} from '~domain/files';
+import {
+  fileTooLarge,
+  isResizable,
+  mayBeClear,
+  typeByHead,
+} from '~domain/documents/files';
 import {LIMITS} from '~domain/limits';
 import {Refusal} from '~domain/refusals';
 import {selectHeldFile, uploadQueued, uploadsRemoved} from '~redux/uploads';

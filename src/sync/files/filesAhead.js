@@ -1,6 +1,6 @@
 // The files that a device fetches before they are asked for.
-import {addMs, DAY_MS} from '~domain/calendar';
-import {isPicture} from '~domain/files';
+import {addMs, DAY_MS} from '~domain/calendar/calendar';
+import {isPicture} from '~domain/documents/files';
 import {nameOf} from './shelf';
 import {isLarge, selectReadyUploads} from './uploadList';
 

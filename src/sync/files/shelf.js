@@ -1,6 +1,6 @@
 // The files on this device, unsent ones and copies alike. Each is named by its
 // checksum, so a name outlives a move of the app's folder and means one content.
-import {typeByHead} from '~domain/files';
+import {typeByHead} from '~domain/documents/files';
 import {Refusal} from '~domain/refusals';
 import {selectUnsentChecksums} from '~redux/uploads';
 import {noAnswer} from '~services/http';

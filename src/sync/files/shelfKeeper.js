@@ -2,7 +2,7 @@
 // files held photos, queues again what a restored server lacks, fetches ahead,
 // and makes room.
 import {lruMemoize} from '@reduxjs/toolkit';
-import {DAY_MS} from '~domain/calendar';
+import {DAY_MS} from '~domain/calendar/calendar';
 import {
   selectUnsentChecksums,
   selectUploads,

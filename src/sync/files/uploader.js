@@ -1,6 +1,6 @@
 // Sends the queued files, two at a time, each after the write that made its document.
 import {Refusal} from '~domain/refusals';
-import {isReadOnly} from '~domain/subscription';
+import {isReadOnly} from '~domain/subscription/subscription';
 import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
 import {uploadsChanged} from '~redux/uploads';
 import {backoffMs, startLoop} from '../loop';

@@ -1,6 +1,6 @@
 // What a user can do about a queued file, and deleting documents along with theirs.
 import {v4 as newId} from 'uuid';
-import {dayOf} from '~domain/calendar';
+import {dayOf} from '~domain/calendar/calendar';
 import {selectWrites, writesRemoved} from '~redux/outbox';
 import {uploadsChanged, uploadsRemoved} from '~redux/uploads';
 import {createStep, deleteStep, updateStep} from '~utils/steps';

@@ -1,7 +1,7 @@
 // The upload queue against a real server.
 import {Buffer} from 'node:buffer';
 import {randomBytes} from 'node:crypto';
-import {DAY_MS} from '~domain/calendar';
+import {DAY_MS} from '~domain/calendar/calendar';
 import {LIMITS} from '~domain/limits';
 import {preferenceSet} from '~redux/preferences';
 import {selectUploads} from '~redux/uploads';

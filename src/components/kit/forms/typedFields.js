@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {TextInput, View} from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {readTypedDecimal} from '~domain/typedNumbers';
+import {readTypedDecimal} from '~domain/money/typedNumbers';
 import {useLook} from '~theme';
 import {IconButton} from '../Button';
 import {Field, useFormField, useInputStyles} from './Field';

@@ -10,7 +10,7 @@ import {
   TitledCard,
   useForm,
 } from '~components/kit';
-import {dayOf} from '~domain/calendar';
+import {dayOf} from '~domain/calendar/calendar';
 import {freeSlots} from '~domain/schedule/freeSlots';
 import {minuteOfTime} from '~domain/schedule/wallTime';
 import {clockText, lengthText, nearDayText} from '~domain/schedule/wording';

@@ -1,6 +1,6 @@
 // What the visit form opens with. Params can come from a link, so each is checked.
 import {useState} from 'react';
-import {dayOf} from '~domain/calendar';
+import {dayOf} from '~domain/calendar/calendar';
 import {freeSlots, WORKING_DAY} from '~domain/schedule/freeSlots';
 import {
   DAY_MINUTES,

@@ -1,6 +1,6 @@
 // The visit form's values and rules, and the booking that they stand for.
 import {newJobSchema} from '~components/jobs/newJob';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {LIMITS} from '~domain/limits';
 import {daysInARow} from '~domain/schedule/booking';
 import {firstRepeat, repeatsFrom, yearAfter} from '~domain/schedule/repeats';

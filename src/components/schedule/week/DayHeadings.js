@@ -1,6 +1,6 @@
 // The week's days over their columns, with booked hours. A tap opens the day.
 import {Row, Text, Touch} from '~components/kit';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {hoursOf} from '~domain/schedule/wallTime';
 import {hoursText} from '~domain/schedule/wording';
 import {useLook} from '~theme';

@@ -2,7 +2,7 @@
 import {StyleSheet, View} from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import {Icon, Text} from '~components/kit';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {startDayFor} from '~domain/schedule/moves';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';

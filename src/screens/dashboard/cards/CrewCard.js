@@ -12,10 +12,10 @@ import {
   TitledCard,
   Touch,
 } from '~components/kit';
-import {likelyFinishOf} from '~domain/attendance';
-import {MINUTE_MS, msBetween} from '~domain/calendar';
+import {MINUTE_MS, msBetween} from '~domain/calendar/calendar';
 import {byStart} from '~domain/schedule/wallTime';
-import {durationText} from '~domain/timesheet';
+import {likelyFinishOf} from '~domain/time/attendance';
+import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';

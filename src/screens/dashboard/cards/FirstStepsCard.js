@@ -1,8 +1,8 @@
 // Leads a new business from its first customer to its first invoice.
 import {useNavigation} from '@react-navigation/native';
 import {Button, ProgressBar, Text, TitledCard} from '~components/kit';
-import {isBilled} from '~domain/invoicing';
-import {isOpenJob} from '~domain/jobStatus';
+import {isBilled} from '~domain/billing/invoicing';
+import {isOpenJob} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useView} from '~hooks/useRecords';
 

@@ -1,7 +1,7 @@
 // The rest of a technician's day, and tomorrow.
 import {useNavigation} from '@react-navigation/native';
 import {Banner, Text, TitledCard} from '~components/kit';
-import {addDays} from '~domain/calendar';
+import {addDays} from '~domain/calendar/calendar';
 import {useToday} from '~hooks/useNow';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {countOf} from '~utils/countOf';

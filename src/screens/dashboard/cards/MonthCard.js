@@ -9,7 +9,7 @@ import {
   Touch,
   ValueLine,
 } from '~components/kit';
-import {formatDay} from '~domain/calendar';
+import {formatDay} from '~domain/calendar/calendar';
 import {lastMonthToSameDay} from '~domain/financials/periods';
 import {useMoney} from '~hooks/useMoney';
 import {periodText} from '../figures/periodText';

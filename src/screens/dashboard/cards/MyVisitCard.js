@@ -18,7 +18,7 @@ import {
   TitledCard,
   Touch,
 } from '~components/kit';
-import {dayOf} from '~domain/calendar';
+import {dayOf} from '~domain/calendar/calendar';
 import {timesText, whenText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';

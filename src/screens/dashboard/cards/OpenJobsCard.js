@@ -1,6 +1,6 @@
 // How many jobs are open, by status.
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import {JOB_STATUS_NAMES, OPEN_JOB_STATUSES} from '~domain/jobStatus';
+import {JOB_STATUS_NAMES, OPEN_JOB_STATUSES} from '~domain/jobs/jobStatus';
 import {useTable} from '~hooks/useRecords';
 import {useFigure, useFigureContext} from '../figures/useFigures';
 import {SplitFigure} from './SplitFigure';

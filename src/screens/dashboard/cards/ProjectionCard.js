@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import {Card, FittedFigure, Icon, Row, Text} from '~components/kit';
-import {subtract, ZERO} from '~domain/money';
+import {subtract, ZERO} from '~domain/money/money';
 import {useLayout} from '~hooks/useLayout';
 import {paint} from '~theme';
 import {useFigureContext, useProjection} from '../figures/useFigures';

@@ -1,8 +1,8 @@
 // The team's visits today, or tomorrow's once today is done.
 import {useNavigation} from '@react-navigation/native';
 import {Button, Text, TitledCard} from '~components/kit';
-import {isOver, stopsToMake} from '~domain/attendance';
-import {addDays} from '~domain/calendar';
+import {addDays} from '~domain/calendar/calendar';
+import {isOver, stopsToMake} from '~domain/time/attendance';
 import {useAccount} from '~hooks/useAccount';
 import {useToday} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';

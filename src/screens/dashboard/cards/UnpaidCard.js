@@ -1,6 +1,6 @@
 // What customers owe, and how late it is.
 import Receipt from 'lucide-react-native/icons/receipt';
-import {isPositive} from '~domain/money';
+import {isPositive} from '~domain/money/money';
 import {useFigure, useFigureContext} from '../figures/useFigures';
 import {SplitFigure} from './SplitFigure';
 

@@ -1,7 +1,7 @@
 // What needs attention, as `{key, title, detail, opens, fix}`, the most urgent first.
 // An `unsent` item is work that only this phone holds.
-import {LONG_SHIFT_HOURS} from '~domain/labor';
-import {isPositive} from '~domain/money';
+import {isPositive} from '~domain/money/money';
+import {LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';

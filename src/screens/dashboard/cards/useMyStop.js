@@ -1,7 +1,7 @@
 // The job that the member is on or goes to next, and the rest of their day.
-import {stopsToMake} from '~domain/attendance';
 import {isFinished, isOnSchedule} from '~domain/schedule/days';
 import {byStart} from '~domain/schedule/wallTime';
+import {stopsToMake} from '~domain/time/attendance';
 import {useAccount} from '~hooks/useAccount';
 import {useRelated, useTable} from '~hooks/useRecords';
 import {useClocking} from '~screens/time/useClocking';

@@ -13,8 +13,8 @@ import {
   Touch,
   ValueLine,
 } from '~components/kit';
-import {formatDay} from '~domain/calendar';
-import {subtract, ZERO} from '~domain/money';
+import {formatDay} from '~domain/calendar/calendar';
+import {subtract, ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 import {useFigure, useFigureContext, useProjection} from './useFigures';

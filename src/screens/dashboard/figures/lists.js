@@ -6,14 +6,7 @@
 //   family, chip   lists of one family are chips of each other
 //   needs          the ability that shows it, where that is not `reports`
 import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
-import {
-  jobsLeftOpen,
-  jobsToInvoice,
-  leadsToBook,
-  longShifts,
-  missedVisits,
-  waitingJobs,
-} from '~domain/attention';
+import {isOverdue} from '~domain/billing/invoicing';
 import {datedRows, laborRowIn, taxRows} from '~domain/financials/actuals';
 import {
   AGE_BANDS,
@@ -24,14 +17,21 @@ import {
 } from '~domain/financials/forward';
 import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
 import {byDay} from '~domain/financials/rows';
-import {isOverdue} from '~domain/invoicing';
+import {
+  jobsLeftOpen,
+  jobsToInvoice,
+  leadsToBook,
+  longShifts,
+  missedVisits,
+  waitingJobs,
+} from '~domain/jobs/attention';
 import {
   isOpenJob,
   JOB_STATUS_NAMES,
   OPEN_JOB_STATUSES,
-} from '~domain/jobStatus';
-import {LONG_SHIFT_HOURS} from '~domain/labor';
+} from '~domain/jobs/jobStatus';
 import {byStart} from '~domain/schedule/wallTime';
+import {LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {
   expenseLook,
   invoiceLook,

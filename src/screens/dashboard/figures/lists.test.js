@@ -1,3 +1,11 @@
+import {addDays, addMs, dayOf, HOUR_MS} from '~domain/calendar/calendar';
+import {AGE_BANDS} from '~domain/financials/forward';
+import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
+import {reportOfTables} from '~domain/financials/report';
+import {sumAmounts, ZERO} from '~domain/money/money';
+import {recentSince} from '~domain/records/workingSet';
+import {Refusal} from '~domain/refusals';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 import {newOwner} from '../../../../testing/api';
 import {
   makeHardware,
@@ -8,14 +16,6 @@ import {
 } from '../../../../testing/device';
 import {seededRandom} from '../../../../testing/random';
 import {startServerProcess} from '../../../../testing/serverProcess';
-import {addDays, addMs, dayOf, HOUR_MS} from '~domain/calendar';
-import {AGE_BANDS} from '~domain/financials/forward';
-import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
-import {reportOfTables} from '~domain/financials/report';
-import {sumAmounts, ZERO} from '~domain/money';
-import {Refusal} from '~domain/refusals';
-import {recentSince} from '~domain/workingSet';
-import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 import {FIGURE_LISTS} from './lists';
 import {selectProjection} from './projection';
 

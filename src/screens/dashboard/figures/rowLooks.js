@@ -1,11 +1,11 @@
 // How a row behind a figure reads, what it opens, and the button that deals with it.
 // Each takes the row and `{tables, zone, today, money}`. A place is `[route, params]`.
-import {dayOf, daysBetween, formatDay} from '~domain/calendar';
-import {PAYMENT_METHOD_NAMES} from '~domain/invoicing';
-import {JOB_STATUS_NAMES} from '~domain/jobStatus';
+import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
+import {dayOf, daysBetween, formatDay} from '~domain/calendar/calendar';
+import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
-import {exactDurationText} from '~domain/timesheet';
+import {exactDurationText} from '~domain/time/timesheet';
 import {workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';
 

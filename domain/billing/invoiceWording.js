@@ -1,0 +1,56 @@
+// An invoice's words, the same on the screen, in the PDF and in the email.
+import {formatDay} from '../calendar/calendar.js';
+import {formatPhone} from '../contacts/phoneNumbers.js';
+import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
+
+export const invoiceTitle = invoice =>
+  invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
+
+export const amountWordsOf = (invoice, money) =>
+  isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total);
+
+export const replacementNoteOf = ({frozen}) =>
+  frozen?.replaces && `This replaces ${frozen.replaces}, which is void.`;
+
+// A draft's dates are not known until it is sent, unless they were chosen.
+export const dateWordsOf = ({invoice, business}) => {
+  const {issueDate, dueDate, dueDateChosen} = invoice;
+  if (issueDate) {
+    return {issued: formatDay(issueDate), due: formatDay(dueDate)};
+  }
+  const issued = 'When sent';
+  const days = business.paymentTermsDays;
+  const byTerms = days
+    ? `${days} ${days === 1 ? 'day' : 'days'} later`
+    : issued;
+  return {issued, due: dueDateChosen ? formatDay(dueDate) : byTerms};
+};
+
+export const businessDetailsOf = ({business}) =>
+  [
+    business.address,
+    business.phone && formatPhone(business.phone, business.country),
+    business.taxNumber && `Tax number ${business.taxNumber}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+export const customerDetailsOf = ({customer, business}) =>
+  [
+    customer.address,
+    customer.phoneE164 && formatPhone(customer.phoneE164, business.country),
+    customer.email,
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+// A settled invoice must not invite a second payment.
+export const howToPay = ({status}, {business}) =>
+  status === 'paid' || status === 'void' ? null : business.paymentInstructions;
+
+export const taxLabelOf = ({taxRatePct}) => `Tax (${taxRatePct}%)`;
+
+export const describePayment = ({date, method, reference}) =>
+  [formatDay(date), PAYMENT_METHOD_NAMES[method], reference]
+    .filter(Boolean)
+    .join(' · ');

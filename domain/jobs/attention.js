@@ -1,0 +1,62 @@
+// Work that has stalled. Each list is of rows (`{record, amount?}`), the oldest first.
+// A table has `.all` and `.by(field, value)`.
+import {byDay} from '../financials/rows.js';
+import {jobsToBook} from '../schedule/toBook.js';
+import {byStart} from '../schedule/wallTime.js';
+import {needsReview} from '../time/labor.js';
+import {isToBeInvoiced} from './jobStatus.js';
+
+export const jobsToInvoice = ({jobs, invoices}) =>
+  jobs
+    .by('status', 'completed')
+    .filter(job => isToBeInvoiced(job, invoices.by('jobId', job.id)))
+    .map(record => ({
+      record,
+      day: record.completedAt,
+      amount: record.quotedAmount,
+    }))
+    .sort(byDay);
+
+export const waitingJobs = (jobs, visits, now) =>
+  jobsToBook(jobs, id => visits.by('jobId', id), now).map(({job, days}) => ({
+    record: job,
+    days,
+  }));
+
+export const leadsToBook = ({jobs, visits, now}) =>
+  waitingJobs(jobs.by('status', 'lead'), visits, now);
+
+// The last visit of each job that never started. Booking another clears it.
+export const missedVisits = ({jobs, visits, timeEntries, now}) =>
+  jobs
+    .by('status', 'scheduled')
+    .filter(job => !timeEntries.by('jobId', job.id).length)
+    .map(job => visits.by('jobId', job.id))
+    .filter(own => own.length && own.every(visit => visit.endAt <= now))
+    .map(own => [...own].sort(byStart).pop())
+    .sort(byStart)
+    .map(record => ({record}));
+
+// Worked on, with its visits over and nobody there. Only the office can complete
+// a job, and until it does the job is never offered for invoicing.
+export const jobsLeftOpen = ({jobs, visits, timeEntries, now}) => {
+  const isLeft = job => {
+    const worked = timeEntries.by('jobId', job.id);
+    return (
+      (job.status === 'in_progress' || worked.length) &&
+      visits.by('jobId', job.id).length &&
+      worked.every(entry => entry.endAt)
+    );
+  };
+  const active = [
+    ...jobs.by('status', 'scheduled'),
+    ...jobs.by('status', 'in_progress'),
+  ];
+  return waitingJobs(active.filter(isLeft), visits, now);
+};
+
+export const longShifts = ({timeEntries, now}) =>
+  [...timeEntries.by('flagged', true), ...timeEntries.by('endAt', null)]
+    .filter(entry => needsReview(entry, now))
+    .sort(byStart)
+    .map(record => ({record}));

@@ -1,0 +1,155 @@
+// One write's view of a business's records.
+//
+// A rule is a generator that reads through `yield* books.find(...)`. The device
+// answers from memory and the server from SQL, so the same rule serves both.
+// Changes gather here, and are stored only if the rule ends without refusing.
+import {Refusal} from '../refusals.js';
+import {BLANK_RECORDS, KINDS} from './kinds.js';
+import {isOffice, maySee, reachOver} from './permissions.js';
+
+// A criterion is a value to equal, or `{from}` for a lower bound.
+export const meets = (record, criteria) =>
+  Object.entries(criteria).every(([field, wanted]) =>
+    wanted?.from ? record[field] >= wanted.from : record[field] === wanted,
+  );
+
+export const notFound = kind =>
+  new Refusal(
+    'not_found',
+    `That ${KINDS[kind].noun} was not found. It may have been deleted.`,
+  );
+
+const slot = (kind, id) => `${kind}/${id}`;
+
+export class Books {
+  stored = new Map();
+  changed = new Map();
+  // Work for the server to do in the same transaction, such as mail.
+  effects = [];
+
+  // `onServer` is true on the server. `at` is when the user made the write.
+  constructor({business, member, now, onServer = false}) {
+    this.businessId = business.id;
+    this.member = member;
+    this.now = now;
+    this.at = now;
+    this.onServer = onServer;
+    this.stored.set(slot('business', business.id), business);
+  }
+
+  get business() {
+    return this.peek('business', this.businessId);
+  }
+
+  peek(kind, id) {
+    const key = slot(kind, id);
+    return this.changed.has(key)
+      ? this.changed.get(key).after
+      : this.stored.get(key);
+  }
+
+  // For an id that was just made up, so that no read is spent on it.
+  assumeNew(kind, id) {
+    this.stored.set(slot(kind, id), null);
+  }
+
+  *find(kind, id) {
+    if (this.peek(kind, id) === undefined) {
+      const [record] = yield {kind, criteria: {id}};
+      this.stored.set(slot(kind, id), record ?? null);
+    }
+    return this.peek(kind, id);
+  }
+
+  *where(kind, criteria) {
+    const ids = new Set();
+    for (const record of yield {kind, criteria}) {
+      this.stored.set(slot(kind, record.id), record);
+      ids.add(record.id);
+    }
+    for (const change of this.changed.values()) {
+      if (change.kind === kind) {
+        ids.add(change.id);
+      }
+    }
+    return [...ids]
+      .map(id => this.peek(kind, id))
+      .filter(record => record && meets(record, criteria));
+  }
+
+  *isVisible(kind, record) {
+    if (isOffice(this.member)) {
+      return true;
+    }
+    const job = record.jobId && (yield* this.find('jobs', record.jobId));
+    const reach = reachOver(this.member, job ? [job] : []);
+    return maySee(this.member, kind, record, reach);
+  }
+
+  // A record that this member may not see is the same as one that is missing.
+  *need(kind, id) {
+    const record = yield* this.find(kind, id);
+    if (!record || !(yield* this.isVisible(kind, record))) {
+      throw notFound(kind);
+    }
+    return record;
+  }
+
+  add(kind, fields) {
+    return this.set(kind, fields.id, {
+      ...BLANK_RECORDS[kind],
+      businessId: this.businessId,
+      createdAt: this.at,
+      updatedAt: this.at,
+      ...fields,
+    });
+  }
+
+  // For what a rule works out. A user's own edit goes through `edit`.
+  change(kind, id, fields) {
+    const record = this.peek(kind, id);
+    return Object.keys(fields).every(field => record[field] === fields[field])
+      ? record
+      : this.set(kind, id, {...record, ...fields});
+  }
+
+  // The fields of an edit that no later edit has overtaken.
+  winning(record, fields) {
+    return Object.fromEntries(
+      Object.entries(fields).filter(
+        ([field]) => !(record.stamps?.[field] > this.at),
+      ),
+    );
+  }
+
+  // Last write wins, field by field.
+  edit(kind, id, fields) {
+    const record = this.peek(kind, id);
+    const won = this.winning(record, fields);
+    const stamps = Object.keys(won).map(field => [field, this.at]);
+    return stamps.length
+      ? this.change(kind, id, {
+          ...won,
+          stamps: {...record.stamps, ...Object.fromEntries(stamps)},
+          updatedAt: record.updatedAt > this.at ? record.updatedAt : this.at,
+        })
+      : record;
+  }
+
+  remove(kind, id) {
+    this.set(kind, id, null);
+  }
+
+  set(kind, id, after) {
+    const key = slot(kind, id);
+    const before = this.stored.get(key) ?? null;
+    this.changed.set(key, {kind, id, before, after});
+    return after;
+  }
+
+  get changes() {
+    return [...this.changed.values()].filter(
+      change => change.before || change.after,
+    );
+  }
+}

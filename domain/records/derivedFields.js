@@ -1,0 +1,56 @@
+// What follows from any write, whichever rule made it.
+import {isOpenJob, isSettled} from '../jobs/jobStatus.js';
+import {isPositive} from '../money/money.js';
+import {DATING_FIELDS} from './workingSet.js';
+
+const recordsMoney = ({kind, after}) =>
+  after &&
+  (kind === 'invoices' ||
+    kind === 'expenses' ||
+    (kind === 'jobs' && isPositive(after.quotedAmount ?? 0)));
+
+// Each job that the changes touch, with the latest day that they reach.
+const touchedJobs = (changes, today) => {
+  const days = new Map();
+  for (const {kind, id, before, after} of changes) {
+    const day = after?.[DATING_FIELDS[kind]]?.slice(0, 10) ?? today;
+    for (const jobId of kind === 'jobs'
+      ? [id]
+      : [before?.jobId, after?.jobId]) {
+      if (jobId) {
+        days.set(jobId, [day, today, days.get(jobId) ?? ''].sort().pop());
+      }
+    }
+  }
+  return days;
+};
+
+// A clock left running keeps its job on devices, or nobody could stop it.
+function* isDoneWith(books, job) {
+  const jobId = job.id;
+  return (
+    !isOpenJob(job) &&
+    isSettled(job, yield* books.where('invoices', {jobId})) &&
+    !(yield* books.where('timeEntries', {jobId, endAt: null})).length
+  );
+}
+
+export function* keepUp(books) {
+  const {changes} = books;
+  if (!books.business.currencyLocked && changes.some(recordsMoney)) {
+    books.change('business', books.businessId, {currencyLocked: true});
+  }
+  // `touchedOn` and `settled` decide which jobs a device is sent.
+  if (!books.deciding) {
+    return;
+  }
+  for (const [jobId, day] of touchedJobs(changes, books.now.slice(0, 10))) {
+    const job = yield* books.find('jobs', jobId);
+    if (job) {
+      books.change('jobs', jobId, {
+        touchedOn: job.touchedOn > day ? job.touchedOn : day,
+        settled: yield* isDoneWith(books, job),
+      });
+    }
+  }
+}

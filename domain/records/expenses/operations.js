@@ -1,0 +1,50 @@
+// Recording, correcting and deleting expenses.
+import {expenseSchema} from '../../schemas/documents.js';
+import {followEdit, needJobToRecordOn} from '../sharedRules.js';
+
+function* checkLinks(books, expense, before = {}) {
+  if (expense.jobId && expense.jobId !== before.jobId) {
+    yield* needJobToRecordOn(books, expense.jobId);
+  }
+  if (expense.documentId && expense.documentId !== before.documentId) {
+    yield* books.need('documents', expense.documentId);
+  }
+}
+
+export function* addExpense(books, id, body) {
+  const createdBy = books.member.id;
+  const expense = books.add('expenses', {note: '', ...body, id, createdBy});
+  yield* checkLinks(books, expense);
+}
+
+// Left behind, a receipt would be deleted with a job that it no longer belongs to.
+function* moveReceipt(books, {documentId, jobId}) {
+  const receipt = yield* books.find('documents', documentId);
+  if (receipt?.kind === 'receipt') {
+    const job = jobId && (yield* books.find('jobs', jobId));
+    followEdit(books, 'documents', documentId, {
+      jobId,
+      customerId: job ? job.customerId : null,
+    });
+  }
+}
+
+function* update(books, id, body) {
+  const before = yield* books.need('expenses', id);
+  const expense = books.edit('expenses', id, body);
+  yield* checkLinks(books, expense, before);
+  if (expense.documentId && expense.jobId !== before.jobId) {
+    yield* moveReceipt(books, expense);
+  }
+}
+
+function* remove(books, id) {
+  yield* books.need('expenses', id);
+  books.remove('expenses', id);
+}
+
+export const expenseOperations = {
+  create: {ability: 'work', schema: expenseSchema, run: addExpense},
+  update: {ability: 'work', schema: expenseSchema, run: update},
+  delete: {ability: 'work', run: remove},
+};

@@ -1,0 +1,181 @@
+// Drafting, sending and voiding invoices.
+import {partiesOf, priceLines, standingOf} from '../../billing/invoicing.js';
+import {addDays, dayOf} from '../../calendar/calendar.js';
+import {LIMITS} from '../../limits.js';
+import {compareAmounts, formatMoney} from '../../money/money.js';
+import {fieldRefusal, Refusal} from '../../refusals.js';
+import {invoiceSchema, invoiceSendSchema} from '../../schemas/billing.js';
+import {derivedId} from '../sharedRules.js';
+import {takeNumber} from './numbering.js';
+
+export const logOnInvoice = (books, invoiceId, entry) => {
+  const {member, at} = books;
+  books.change('invoices', invoiceId, {
+    log: [
+      ...books.peek('invoices', invoiceId).log,
+      {...entry, memberId: member.id, memberName: member.name, at},
+    ],
+  });
+};
+
+export function* recalculate(books, invoiceId) {
+  const invoice = yield* books.need('invoices', invoiceId);
+  const payments = yield* books.where('payments', {invoiceId});
+  books.change('invoices', invoiceId, standingOf(invoice, payments));
+}
+
+// A due date that nobody chose follows the issue date by the payment terms.
+const datesOf = (books, draft) => {
+  const {timeZone, paymentTermsDays} = books.business;
+  const issueDate = draft.issueDate ?? dayOf(books.at, timeZone);
+  const dueDate = draft.dueDateChosen
+    ? draft.dueDate
+    : addDays(issueDate, paymentTermsDays);
+  return {issueDate, dueDate};
+};
+
+function* completeDraft(books, id, edits) {
+  if ('dueDate' in edits) {
+    books.change('invoices', id, {dueDateChosen: !!edits.dueDate});
+  }
+  if (edits.correctsInvoiceId) {
+    yield* books.need('invoices', edits.correctsInvoiceId);
+  }
+  const draft = books.peek('invoices', id);
+  const job = yield* books.need('jobs', draft.jobId);
+  const lines = draft.lines.map((line, index) => ({
+    ...line,
+    id: derivedId(id, index),
+    invoiceId: id,
+  }));
+  const priced = priceLines(lines, draft.taxRatePct);
+  if (compareAmounts(priced.total, LIMITS.amount) > 0) {
+    throw fieldRefusal('lines', `The total may be ${LIMITS.amount} at most.`);
+  }
+  const {dueDate} = datesOf(books, draft);
+  if (draft.issueDate && dueDate < draft.issueDate) {
+    throw fieldRefusal('dueDate', 'The due date is before the issue date.');
+  }
+  books.change('invoices', id, {
+    ...priced,
+    balance: priced.total,
+    customerId: job.customerId,
+    dueDate,
+  });
+}
+
+function* create(books, id, body) {
+  const {taxRatePct, currency} = books.business;
+  books.add('invoices', {
+    id,
+    status: 'draft',
+    taxRatePct,
+    currency,
+    notes: '',
+    log: [],
+    ...body,
+  });
+  yield* completeDraft(books, id, body);
+}
+
+function* needDraft(books, id) {
+  const invoice = yield* books.need('invoices', id);
+  if (invoice.status !== 'draft') {
+    throw new Refusal('invoice_locked');
+  }
+  return invoice;
+}
+
+function* update(books, id, body) {
+  const edits = books.winning(yield* needDraft(books, id), body);
+  books.edit('invoices', id, edits);
+  yield* completeDraft(books, id, edits);
+}
+
+function* remove(books, id) {
+  yield* needDraft(books, id);
+  books.remove('invoices', id);
+}
+
+// The customer is told which of their invoices this one takes the place of.
+function* numberReplacedBy(books, {correctsInvoiceId, customerId}) {
+  const old =
+    correctsInvoiceId && (yield* books.find('invoices', correctsInvoiceId));
+  return old?.status === 'void' && old.customerId === customerId && old.number;
+}
+
+function* issue(books, draft, customer, formerNumber) {
+  const job = yield* books.need('jobs', draft.jobId);
+  const replaces = yield* numberReplacedBy(books, draft);
+  books.change('invoices', draft.id, {
+    ...datesOf(books, draft),
+    ...standingOf(draft, []),
+    number: yield* takeNumber(books, formerNumber),
+    sentAt: books.at,
+    frozen: {
+      ...partiesOf({business: books.business, customer, job}),
+      ...(replaces && {replaces}),
+    },
+  });
+}
+
+// Sending a sent invoice takes no number, and only emails it again if asked.
+function* send(books, id, {email, expectedTotal, formerNumber}) {
+  const invoice = yield* books.need('invoices', id);
+  if (invoice.status === 'void') {
+    throw new Refusal('invoice_locked', 'A void invoice cannot be sent.');
+  }
+  if (expectedTotal && compareAmounts(expectedTotal, invoice.total) !== 0) {
+    const total = formatMoney(invoice.total, invoice.currency);
+    throw fieldRefusal(
+      'expectedTotal',
+      `This invoice was changed, and its total is now ${total}. Check it before you send it.`,
+    );
+  }
+  const customer = yield* books.need('customers', invoice.customerId);
+  if (invoice.status === 'draft') {
+    yield* issue(books, invoice, customer, formerNumber);
+  }
+  if (email) {
+    const to = email === true ? customer.email : email;
+    if (!to) {
+      throw fieldRefusal('email', `${customer.name} has no email address.`);
+    }
+    // Before a restore, the server most likely sent this very email.
+    const isRepeat =
+      formerNumber && formerNumber === books.peek('invoices', id).number;
+    const {at} = books;
+    books.change('invoices', id, {
+      delivery: {to, state: isRepeat ? 'unknown' : 'queued', at},
+    });
+    if (!isRepeat) {
+      books.effects.push({type: 'emailInvoice', invoiceId: id, to, at});
+    }
+  }
+}
+
+function* makeVoid(books, id) {
+  const invoice = yield* books.need('invoices', id);
+  if (invoice.status === 'draft') {
+    throw new Refusal(
+      'bad_status_move',
+      'A draft has not been sent. Delete it instead.',
+    );
+  }
+  if (invoice.status === 'void') {
+    return;
+  }
+  books.change('invoices', id, standingOf({status: 'void'}, []));
+  logOnInvoice(books, id, {event: 'voided', amount: invoice.total});
+  for (const payment of yield* books.where('payments', {invoiceId: id})) {
+    books.change('payments', payment.id, {flagged: true});
+  }
+}
+
+export const invoiceOperations = {
+  create: {ability: 'billing', schema: invoiceSchema, run: create},
+  update: {ability: 'billing', schema: invoiceSchema, run: update},
+  delete: {ability: 'billing', run: remove},
+  send: {ability: 'billing', schema: invoiceSendSchema, run: send},
+  void: {ability: 'billing', run: makeVoid},
+};

@@ -1,0 +1,140 @@
+// Adding, editing, moving and deleting jobs.
+import {JOB_STATUS_NAMES, mayMoveJob} from '../../jobs/jobStatus.js';
+import {ZERO} from '../../money/money.js';
+import {fieldRefusal, Refusal} from '../../refusals.js';
+import {deletionSchema, jobSchema} from '../../schemas/work.js';
+import {removeDocument} from '../documents/operations.js';
+import {demandPartsSeen, needWorker, setAssignees} from '../sharedRules.js';
+
+const moveJob = (books, job, status) => {
+  if (!mayMoveJob(job.status, status)) {
+    const [from, to] = [job.status, status].map(name =>
+      JOB_STATUS_NAMES[name].toLowerCase(),
+    );
+    throw new Refusal(
+      'bad_status_move',
+      `This job cannot go from ${from} to ${to}.`,
+    );
+  }
+  if (status !== job.status) {
+    const completedAt = status === 'completed' ? books.at : null;
+    books.change('jobs', job.id, {status, completedAt});
+  }
+};
+
+const checkPin = ({latitude, longitude}) => {
+  if ((latitude === null) !== (longitude === null)) {
+    throw fieldRefusal(
+      latitude === null ? 'latitude' : 'longitude',
+      'A pin needs both a latitude and a longitude.',
+    );
+  }
+};
+
+function* checkNewAssignees(books, assigneeIds, current = []) {
+  for (const id of assigneeIds.filter(each => !current.includes(each))) {
+    yield* needWorker(books, id, 'assigneeIds');
+  }
+}
+
+function* create(books, id, {status = 'lead', assigneeIds = [], ...body}) {
+  const customer = yield* books.need('customers', body.customerId);
+  yield* checkNewAssignees(books, assigneeIds);
+  const job = books.add('jobs', {
+    id,
+    description: '',
+    address: customer.address ?? '',
+    quotedAmount: ZERO,
+    ...body,
+    status: 'lead',
+    assigneeIds: [...new Set(assigneeIds)],
+  });
+  checkPin(job);
+  moveJob(books, job, status);
+  // Someone who calls again belongs back on the list.
+  if (customer.archived) {
+    books.edit('customers', customer.id, {archived: false});
+  }
+}
+
+// Anyone with a visit still to come stays on the job.
+function* reassign(books, job, chosen) {
+  yield* checkNewAssignees(books, chosen, job.assigneeIds);
+  const visits = yield* books.where('visits', {jobId: job.id});
+  const booked = visits
+    .filter(visit => visit.endAt > books.now)
+    .map(visit => visit.assigneeId);
+  setAssignees(books, job, [...new Set([...chosen, ...booked])]);
+}
+
+// A sent invoice stays with the customer that it was sent to.
+function* handToCustomer(books, jobId, customerId) {
+  yield* books.need('customers', customerId);
+  for (const document of yield* books.where('documents', {jobId})) {
+    books.change('documents', document.id, {customerId});
+  }
+  for (const draft of yield* books.where('invoices', {
+    jobId,
+    status: 'draft',
+  })) {
+    books.change('invoices', draft.id, {customerId});
+  }
+}
+
+function* update(books, id, {status, ...body}) {
+  const before = yield* books.need('jobs', id);
+  const edits = books.winning(before, body);
+  const job = books.edit('jobs', id, edits);
+  checkPin(job);
+  if (job.customerId !== before.customerId) {
+    yield* handToCustomer(books, id, job.customerId);
+  }
+  if (edits.assigneeIds) {
+    yield* reassign(books, before, edits.assigneeIds);
+  }
+  if (status) {
+    moveJob(books, job, status);
+  }
+}
+
+// Why a job with these invoices cannot be deleted, if it cannot.
+export const whyJobStays = invoices => {
+  const blocker = invoices.find(invoice => invoice.status !== 'void');
+  return (
+    blocker &&
+    (blocker.status === 'draft'
+      ? "Delete this job's draft invoice first."
+      : "Void this job's invoices first.")
+  );
+};
+
+function* remove(books, id, body) {
+  const {title} = yield* books.need('jobs', id);
+  const under = {jobId: id};
+  const obstacle = whyJobStays(yield* books.where('invoices', under));
+  if (obstacle) {
+    throw new Refusal('delete_blocked', obstacle);
+  }
+  const visits = yield* books.where('visits', under);
+  const expenses = yield* books.where('expenses', under);
+  const documents = yield* books.where('documents', under);
+  demandPartsSeen(title, [...visits, ...expenses, ...documents], body);
+  // Hours worked, invoice numbers and revenue outlive the job.
+  for (const kind of ['timeEntries', 'invoices', 'payments']) {
+    for (const record of yield* books.where(kind, under)) {
+      books.change(kind, record.id, {jobId: null});
+    }
+  }
+  visits.forEach(visit => books.remove('visits', visit.id));
+  expenses.forEach(expense => books.remove('expenses', expense.id));
+  for (const document of documents) {
+    yield* removeDocument(books, document.id);
+  }
+  books.remove('jobs', id);
+}
+
+export const jobOperations = {
+  create: {ability: 'runJobs', schema: jobSchema, run: create},
+  update: {ability: 'runJobs', schema: jobSchema, run: update},
+  delete: {ability: 'runJobs', schema: deletionSchema, run: remove},
+};

@@ -1,0 +1,59 @@
+// Checks that several kinds of write have in common.
+import {v5} from 'uuid';
+import {fieldRefusal, Refusal} from '../refusals.js';
+import {notFound} from './books.js';
+import {isOffice} from './permissions.js';
+
+// An id that the device and the server both arrive at.
+export const derivedId = (parentId, part) => v5(`${parentId}/${part}`, v5.URL);
+
+export function* needWorker(books, memberId, field) {
+  const member = yield* books.need('members', memberId);
+  if (member.status === 'removed') {
+    throw fieldRefusal(field, `${member.name} is no longer on the team.`);
+  }
+  return member;
+}
+
+// What a technician recorded before being taken off a job is still accepted.
+export function* needJobToRecordOn(books, jobId, recordedAt = books.at) {
+  const job = yield* books.find('jobs', jobId);
+  const {member} = books;
+  const allowed =
+    job &&
+    (isOffice(member) ||
+      job.assigneeIds.includes(member.id) ||
+      recordedAt <= job.formerAssignees?.[member.id]);
+  if (!allowed) {
+    throw notFound('jobs');
+  }
+  return job;
+}
+
+// Sets who is on a job, noting when anyone left it.
+export const setAssignees = (books, job, assigneeIds) => {
+  const left = job.assigneeIds.filter(id => !assigneeIds.includes(id));
+  return books.change('jobs', job.id, {
+    assigneeIds,
+    formerAssignees: {
+      ...job.formerAssignees,
+      ...Object.fromEntries(left.map(id => [id, books.now])),
+    },
+  });
+};
+
+// A delete made with no signal must not take work that its user never saw.
+export const demandPartsSeen = (name, parts, {expectedParts}) => {
+  if (parts.length > (expectedParts ?? Infinity)) {
+    throw new Refusal(
+      'delete_blocked',
+      `${name} has work that you had not seen, so nothing was deleted. Look it over before you delete again.`,
+    );
+  }
+};
+
+// What follows from a user's edit. It always applies, and no older edit undoes it.
+export const followEdit = (books, kind, id, fields) => {
+  books.edit(kind, id, fields);
+  books.change(kind, id, fields);
+};

@@ -1,0 +1,28 @@
+// Which records a device holds, so that it works with no signal.
+import {addDays} from '../calendar/calendar.js';
+import {isOpenJob} from '../jobs/jobStatus.js';
+
+// A quarter, and a day's slack for time zones.
+const RECENT_DAYS = 93;
+
+export const recentSince = now => addDays(now.slice(0, 10), -RECENT_DAYS);
+
+// The field that dates a record. Where it is null, the record is still running.
+export const DATING_FIELDS = {
+  visits: 'endAt',
+  timeEntries: 'endAt',
+  documents: 'createdAt',
+  expenses: 'date',
+  payments: 'date',
+};
+
+export const isRecent = (kind, record, since) =>
+  (record[DATING_FIELDS[kind]] ?? since) >= since;
+
+// Some device may lack this job, so its next change must bring all of it.
+export const isDormant = (job, since) =>
+  !isOpenJob(job) && job.touchedOn < since;
+
+// A technician's copy has no `settled`: billing keeps nothing on their device.
+export const isJobHeld = (job, since) =>
+  !isDormant(job, since) || job.settled === false;

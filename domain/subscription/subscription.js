@@ -1,0 +1,33 @@
+// Trial, grace and read-only, worked out from the time at which they are asked.
+import {addMs, DAY_MS, msBetween} from '../calendar/calendar.js';
+
+export const TRIAL_DAYS = 30;
+export const GRACE_DAYS = 16;
+
+export const trialEndFor = confirmedAt =>
+  addMs(confirmedAt, TRIAL_DAYS * DAY_MS);
+
+export const graceEndOf = business =>
+  addMs(business.graceStartedAt, GRACE_DAYS * DAY_MS);
+
+export const subscriptionStateAt = (business, now) => {
+  const state = business.subscriptionState;
+  const lapsed =
+    (state === 'trial' && now >= business.trialEndsAt) ||
+    (state === 'grace' && now >= graceEndOf(business));
+  return lapsed ? 'expired' : state;
+};
+
+export const isReadOnly = (business, now) =>
+  subscriptionStateAt(business, now) === 'expired';
+
+export const daysLeftUntil = (end, now) =>
+  Math.max(0, Math.ceil(msBetween(now, end) / DAY_MS));
+
+// Only a paid renewal clears the start of grace, so no other receipt lengthens it.
+export const subscriptionAfter = (business, {plan, period, state}, now) => ({
+  plan,
+  planPeriod: period,
+  subscriptionState: state,
+  graceStartedAt: state === 'active' ? null : (business.graceStartedAt ?? now),
+});

@@ -1,0 +1,52 @@
+// Labor rates over time, what time costs, and shifts that need a second look.
+import {dayOf, HOUR_MS, MINUTE_MS, msBetween} from '../calendar/calendar.js';
+import {shareOf} from '../financials/shares.js';
+import {fieldRefusal} from '../refusals.js';
+
+export const LONG_SHIFT_HOURS = 16;
+
+// This soon after clocking in, a change of job can only be a correction.
+export const CORRECTING_MS = 5 * MINUTE_MS;
+
+export const isLongShift = (startAt, endAt) =>
+  msBetween(startAt, endAt) > LONG_SHIFT_HOURS * HOUR_MS;
+
+export const ENDS_TOO_SOON = 'A time entry cannot end before it starts.';
+
+export const checkEntryOrder = ({startAt, endAt}, field = 'endAt') => {
+  if (endAt && endAt < startAt) {
+    throw fieldRefusal(field, ENDS_TOO_SOON);
+  }
+};
+
+// `laborRates` is oldest first. The first has no `from`: it covers all earlier
+// time. A technician's device has no rates, and gets null.
+export const laborRateAt = ({laborRates = [], timeZone}, instant) => {
+  const day = dayOf(instant, timeZone);
+  return laborRates.findLast(({from}) => !from || from <= day)?.rate ?? null;
+};
+
+export const withLaborRate = (laborRates, from, rate) => [
+  ...laborRates.filter(period => !period.from || period.from < from),
+  {from, rate},
+];
+
+export const costOfTime = (ms, rate) => shareOf(rate, ms, HOUR_MS);
+
+// The part of a closed entry that lies in a span, or null. `end` is exclusive.
+export const partWithin = ({startAt, endAt}, {start, end}) => {
+  if (startAt >= end || (endAt <= start && startAt < start)) {
+    return null;
+  }
+  const part = {
+    startAt: startAt > start ? startAt : start,
+    endAt: endAt < end ? endAt : end,
+  };
+  return {...part, ms: msBetween(part.startAt, part.endAt)};
+};
+
+// A long shift that the office has not accepted, or a clock that has run that long.
+export const needsReview = (entry, now) =>
+  entry.endAt
+    ? entry.flagged && !entry.reviewed
+    : isLongShift(entry.startAt, now);
