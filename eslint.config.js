@@ -122,7 +122,10 @@ export default [
   appImports(
     ['src/screens/**', 'src/components/**', 'src/routes/**'],
     appFolders(['sync', 'services', 'redux'], 'Go through a hook.'),
+    {regex: '/useDevice$', message: 'Go through a hook that does one job.'},
   ),
+  // A hook that one feature uses sits beside its screens.
+  appImports(['src/screens/**/use*.js']),
   appImports(
     ['src/hooks/**'],
     appFolders(['screens', 'routes'], 'Screens import hooks, not the reverse.'),

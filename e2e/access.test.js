@@ -7,7 +7,7 @@ import {newMember, subscribe} from '../testing/api.js';
 import {sharedPdf} from '../testing/billingScreens.js';
 import {browserRig, button} from '../testing/browser.js';
 import {THIS_MORNING} from '../testing/crew.js';
-import {follow, furnish, LINKS, ROUTES} from '../testing/everyScreen.js';
+import {follow, fillBusiness, LINKS, ROUTES} from '../testing/everyScreen.js';
 import {editControlsOn} from '../testing/teamScreens.js';
 
 const rig = browserRig({startAt: THIS_MORNING});
@@ -23,7 +23,7 @@ test('every route has a link', () => {
 });
 
 test('a link opens only for the roles that may see it', async () => {
-  const {owner, ann, links} = await furnish(rig.site);
+  const {owner, ann, links} = await fillBusiness(rig.site);
   const page = await rig.openAs(ann);
   for (const {link, role} of links) {
     const outline = await follow(page, link);
@@ -41,7 +41,7 @@ test('a link opens only for the roles that may see it', async () => {
 });
 
 test('read-only leaves no form or edit control, and still shares a PDF', async () => {
-  const {owner, invoice, links} = await furnish(rig.site);
+  const {owner, invoice, links} = await fillBusiness(rig.site);
   await subscribe(owner, {state: 'expired'});
   const page = await rig.openAs(owner);
   for (const {link, isForm} of links) {

@@ -5,7 +5,7 @@ import {accessibilityFaults} from '../testing/accessibility.js';
 import {freshEmail, PASSWORD} from '../testing/api.js';
 import {browserRig, button, input, see} from '../testing/browser.js';
 import {THIS_MORNING} from '../testing/crew.js';
-import {follow, furnish} from '../testing/everyScreen.js';
+import {follow, fillBusiness} from '../testing/everyScreen.js';
 import {linkFor} from '../testing/mailbox.js';
 
 const rig = browserRig({startAt: THIS_MORNING});
@@ -31,7 +31,7 @@ const expectNoFaults = async walk => {
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`a member's screens have no serious fault on ${look}`, () =>
     expectNoFaults(async scan => {
-      const {owner, ann, links} = await furnish(rig.site);
+      const {owner, ann, links} = await fillBusiness(rig.site);
       const office = await rig.openAs(owner, options);
       for (const {link} of links) {
         await follow(office, link);

@@ -28,7 +28,7 @@ const CHORES = [
   refreshStatistics,
 ];
 
-export const keepHouse = (app, server) => {
+export const startHousekeeping = (app, server) => {
   const doChores = async () => {
     for (const chore of CHORES) {
       await chore(server).catch(error =>

@@ -4,7 +4,7 @@ import {Dimensions, Linking} from 'react-native';
 import {act, screen} from '@testing-library/react-native';
 import {navigationRef} from '~routes/navigation';
 import {THIS_MORNING} from '../testing/crew';
-import {furnish} from '../testing/everyScreen';
+import {fillBusiness} from '../testing/everyScreen';
 import {
   openApp,
   openAppAs,
@@ -33,7 +33,7 @@ const note = fault =>
   (faults[fault] ??= navigationRef.current?.getCurrentRoute()?.name ?? 'App');
 
 beforeAll(async () => {
-  business = await furnish(rig.site);
+  business = await fillBusiness(rig.site);
 });
 
 beforeEach(() => {

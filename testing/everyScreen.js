@@ -64,7 +64,7 @@ export const ROUTES = Object.entries(LINKS).flatMap(([role, {views, forms}]) =>
 );
 
 // A business with one of everything, and each route's link into it.
-export const furnish = async site => {
+export const fillBusiness = async site => {
   const {owner, ann, book} = await newCrew(site);
   const {jobId, startAt, endAt} = await book('Boiler', ann, '08:00');
   const job = await owner.patch(`/jobs/${jobId}`, {quotedAmount: 777});

@@ -28,7 +28,7 @@ export const memoryFiles = adapter => {
     },
     remove: async name => stored.delete(name),
     release: async () => {},
-    clearHandedOut: async () => {},
+    clearSharedCopies: async () => {},
     hasRoom: async bytes => bytes < files.freeBytes,
     demandRoom: async () => files.full && Promise.reject(diskFull()),
     inspect: async bytes => ({

@@ -7,7 +7,7 @@ import {accountRoutes} from '../accounts/routes.js';
 import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
 import {fileRoutes} from '../files/routes.js';
-import {keepHouse} from '../housekeeping.js';
+import {startHousekeeping} from '../housekeeping.js';
 import {invoiceRoutes} from '../invoices/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
@@ -34,7 +34,7 @@ const FEATURES = [
   invoiceRoutes,
   reportRoutes,
   fileRoutes,
-  keepHouse,
+  startHousekeeping,
 ];
 
 // Clients name all sorts of types when they send no body. Any body is read as JSON.

@@ -19,10 +19,10 @@ const headlineOf = ({code, what}) =>
   ] ?? `The ${what} did not open`;
 
 // Without the camera or the library, a file can still be picked.
-export const pickFrom = async (device, source, {many, errand}) => {
+export const pickFrom = async (device, source, {many, purpose}) => {
   const options = {
     many,
-    errand: {...errand, memberId: device.store.getState().account.memberId},
+    purpose: {...purpose, memberId: device.store.getState().account.memberId},
     isAbandoned: () => device.session?.signal.aborted,
   };
   // The last file's "saved" must not be read as this one's.

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {can} from '~domain/records/permissions';
 import {subscriptionStateAt} from '~domain/subscription/subscription';
+import {useDevice} from './useDevice';
 import {useClock} from './useNow';
 import {useBusiness, useRecord, useView} from './useRecords';
 
@@ -31,3 +32,6 @@ export const useAccount = () => {
     };
   }, [account, member, business, owner, subscriptionState]);
 };
+
+// Signing up, in and out, and the other calls of sync/account.js. They need a connection.
+export const useAccountActions = () => useDevice().account;

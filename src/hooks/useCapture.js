@@ -91,8 +91,8 @@ export const useCapture = ({onJob} = {}) => {
   // `place` is `{jobId}` or `{customerId}`. Gives whether anything was picked.
   const addFrom = async (source, place) => {
     const taker = account();
-    const errand = {kind: 'photo', place};
-    const picked = await pickFrom(device, source, {many: true, errand});
+    const purpose = {kind: 'photo', place};
+    const picked = await pickFrom(device, source, {many: true, purpose});
     // With no camera the user may have picked files, and those have names.
     if (source === 'camera' && picked.length === 1 && !picked[0].name) {
       await saveShot(picked[0], place, taker).catch(error => {
@@ -121,14 +121,14 @@ export const useCapture = ({onJob} = {}) => {
 
   // Picks up what was being added when the app last closed.
   const resume = async () => {
-    const {errand, picked} = (await interruptedShot()) ?? {};
-    if (errand?.memberId !== account().memberId) {
+    const {purpose, picked} = (await interruptedShot()) ?? {};
+    if (purpose?.memberId !== account().memberId) {
       await receipts.offerUnfinished();
-    } else if (errand.kind === 'photo') {
-      await saveShot(picked, errand.place, account());
+    } else if (purpose.kind === 'photo') {
+      await saveShot(picked, purpose.place, account());
     } else {
-      await receipts.keep(picked, errand.form, account());
-      receipts.openForm(errand.form);
+      await receipts.keep(picked, purpose.form, account());
+      receipts.openForm(purpose.form);
     }
   };
 

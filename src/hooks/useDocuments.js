@@ -32,13 +32,15 @@ export const useDocumentsOf = ({jobId, customerId}) => {
 };
 
 export const useIsOnDevice = ({checksum}) => {
-  const {shelf} = useDevice();
-  return useSyncExternalStore(shelf.subscribe, () => shelf.has(checksum));
+  const {fileStore} = useDevice();
+  return useSyncExternalStore(fileStore.subscribe, () =>
+    fileStore.has(checksum),
+  );
 };
 
 // `{uri, error, retry}` for a file, or its thumbnail with the `size` 'thumb'.
 export const useFileUri = ({id, checksum, storageKey}, size) => {
-  const {shelf} = useDevice();
+  const {fileStore} = useDevice();
   const offline = useSelector(state => !!state.connection.trouble);
   const [attempt, setAttempt] = useState(0);
   const [found, setFound] = useState({});
@@ -46,12 +48,12 @@ export const useFileUri = ({id, checksum, storageKey}, size) => {
   useEffect(() => {
     let wanted = true;
     const file = {id, checksum, storageKey};
-    shelf
+    fileStore
       .obtain(file, size, () => wanted)
       // A picture can stand in for its own thumbnail.
       .catch(error =>
-        size && shelf.has(checksum)
-          ? shelf.obtain(file)
+        size && fileStore.has(checksum)
+          ? fileStore.obtain(file)
           : Promise.reject(error),
       )
       .then(
@@ -61,7 +63,7 @@ export const useFileUri = ({id, checksum, storageKey}, size) => {
     return () => {
       wanted = false;
     };
-  }, [shelf, id, checksum, storageKey, size, offline, attempt]);
+  }, [fileStore, id, checksum, storageKey, size, offline, attempt]);
 
   // A list hands a tile to another picture as it scrolls.
   const own = found.checksum === checksum ? found : {};

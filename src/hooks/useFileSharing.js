@@ -12,7 +12,7 @@ import {useDevice} from './useDevice';
 const JOB_TITLE_LETTERS = 30;
 
 export const useFileSharing = () => {
-  const {shelf, view} = useDevice();
+  const {fileStore, view} = useDevice();
 
   // Outside the app, "Photo.jpg" says nothing about its job or its day.
   const titleOutside = document => {
@@ -40,7 +40,7 @@ export const useFileSharing = () => {
     mimeType: document.mimeType,
     ...(document.kind === 'note'
       ? {bytes: new TextEncoder().encode(document.body ?? '')}
-      : {uri: await shelf.obtain(document)}),
+      : {uri: await fileStore.obtain(document)}),
   });
 
   // One that is on another phone, or needs a signal, does not stop the rest.
@@ -48,7 +48,8 @@ export const useFileSharing = () => {
     const files = [];
     let failure;
     for (const document of documents) {
-      const needsLink = document.storageKey && !shelf.has(document.checksum);
+      const needsLink =
+        document.storageKey && !fileStore.has(document.checksum);
       try {
         if (!(needsLink && failure?.code === 'offline')) {
           files.push(await fileOf(document));

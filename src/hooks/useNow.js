@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 import {dayOf, MINUTE_MS, toInstant} from '~domain/calendar/calendar';
 import {useDevice} from './useDevice';
 import {useBusiness} from './useRecords';
-import {useWatched} from './useWatched';
+import {useWhileShown} from './useWhileShown';
 
 const tickers = new Map();
 
@@ -43,7 +43,7 @@ export const useClock = (select, everyMs = 5000) => {
     },
     [store, everyMs],
   );
-  return useWatched(subscribe, () => select(now()));
+  return useWhileShown(subscribe, () => select(now()));
 };
 
 // The time, rounded down to a step.
@@ -58,3 +58,6 @@ export const useToday = () => {
   const {timeZone} = useBusiness() ?? {timeZone: 'UTC'};
   return useClock(now => dayOf(now, timeZone));
 };
+
+// Gives `now()`, for the time of a tap. It never renders again.
+export const useReadNow = () => useDevice().now;

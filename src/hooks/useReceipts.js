@@ -41,8 +41,8 @@ export const useReceipts = () => {
   // Gives whether a file was picked.
   const pick = async (source, form) => {
     const {account} = store.getState();
-    const errand = {kind: 'receipt', form};
-    const [picked] = await pickFrom(device, source, {many: false, errand});
+    const purpose = {kind: 'receipt', form};
+    const [picked] = await pickFrom(device, source, {many: false, purpose});
     if (picked) {
       await keep(picked, form, account);
     }
@@ -124,6 +124,7 @@ export const useReceiptInForm = givenId => {
     file: useSelector(state => selectHeldFile(state, id)),
     typed,
     keepTyped,
+    saveWith: capture.add,
     drop: () => capture.dropHeld(id),
   };
 };

@@ -1,6 +1,7 @@
 // Reading records. They come from this device, unsent work included.
-import {useSyncExternalStore} from 'react';
-import {useShownView} from './useWatched';
+import {useCallback, useSyncExternalStore} from 'react';
+import {useDevice} from './useDevice';
+import {useShownView} from './useWhileShown';
 
 // `select` must give something that stays the same object while nothing changes.
 export const useView = select => {
@@ -10,6 +11,12 @@ export const useView = select => {
 
 // Every table, by kind. It renders again at any change; prefer the hooks below.
 export const useTables = () => useView(({tables}) => tables);
+
+// Gives `readTables()`, for the records as they stand at a tap. It never renders again.
+export const useReadTables = () => {
+  const {view} = useDevice();
+  return useCallback(() => view.get().tables, [view]);
+};
 
 // A table has `.all`, `.get(id)` and `.by(field, value)`. Copy before you sort.
 export const useTable = kind => useView(({tables}) => tables[kind]);

@@ -1,7 +1,7 @@
 // Signs out, after a warning when work is still only on this device or there is no way back in.
 import {countOf} from '~utils/countOf';
 import {confirmAction} from '~utils/notices';
-import {useDevice} from './useDevice';
+import {useAccountActions} from './useAccount';
 import {useSyncStatus} from './useSyncStatus';
 
 const WORK_STAYS =
@@ -10,7 +10,7 @@ const NO_WAY_BACK =
   'You cannot sign in again, or see your jobs, until you have a connection.';
 
 export const useSignOut = () => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {unsent, refused, offline} = useSyncStatus();
   const waiting = unsent + refused;
 

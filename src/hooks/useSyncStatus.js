@@ -5,7 +5,7 @@ import {selectUnsentUploads} from '~sync/files/uploadList';
 import {queueOf} from '~sync/queue';
 import {useDevice} from './useDevice';
 import {useUploads} from './useUploads';
-import {useWatched} from './useWatched';
+import {useWhileShown} from './useWhileShown';
 
 // `{waiting, refused}`; each of `refused` is `{write, dependents}`.
 export const useQueue = () =>
@@ -28,7 +28,7 @@ export const useSyncStatus = () => {
   const {cache, refresh} = useDevice();
   const {trouble, hold, offered} = useSelector(state => state.connection);
   const queue = useQueue();
-  const syncedAt = useWatched(cache.subscribe, () => cache.get().syncedAt);
+  const syncedAt = useWhileShown(cache.subscribe, () => cache.get().syncedAt);
   // A file whose document is still queued is counted with that write.
   const {items} = useUploads();
   const files = items.filter(item => !item.awaitsWrite);
@@ -53,3 +53,6 @@ export const useStuckCounts = () => ({
       ).length,
   ),
 });
+
+// Gives `refresh()`, which asks the server now and resolves when it has answered or failed.
+export const useRefresh = () => useDevice().refresh;

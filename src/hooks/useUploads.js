@@ -11,9 +11,12 @@ import {useDevice} from './useDevice';
 
 export {isUnfinished, WIFI_ONLY} from '~sync/files/uploadList';
 
-// `pending` and `failed` are counts. The other names are the actions of sync/files/uploads.js.
+// The actions of sync/files/uploads.js alone. It never renders again.
+export const useUploadActions = () => useDevice().uploads;
+
+// `pending` and `failed` are counts. The other names are the actions.
 export const useUploads = () => {
-  const {uploads} = useDevice();
+  const uploads = useUploadActions();
   const items = useSelector(selectUnsentUploads);
   return useMemo(() => {
     const failed = items.filter(item => item.failure).length;
@@ -31,7 +34,7 @@ export const useUpload = id =>
       unfinished: !!upload && isUnfinished(upload),
       awaitsWifi: upload?.awaitsWifi,
       progress: state.transfers.progress[id],
-      snag: state.transfers.snags[id],
+      lastError: state.transfers.lastErrors[id],
       justSent: !upload && selectUploads(state).some(each => each.id === id),
     };
   }, shallowEqual);

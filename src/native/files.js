@@ -5,8 +5,8 @@ import * as disk from '@dr.pogodin/react-native-fs';
 import {v4 as newId} from 'uuid';
 import {HEAD_LENGTH} from '~domain/documents/files';
 import {diskFull} from '~utils/fileFaults';
-import {clearHandedOut} from './handedOut';
 import {discard, uriOfPath} from './paths';
+import {clearSharedCopies} from './sharedCopies';
 
 // Not the cache folder, which the system empties when it likes.
 const FOLDER = `${disk.DocumentDirectoryPath}/job-files`;
@@ -77,7 +77,7 @@ export const files = {
   remove: name => discard(pathOf(name)),
   // The system clears temporary files in the end.
   release: source => discard(source).catch(() => {}),
-  clearHandedOut,
+  clearSharedCopies,
 
   hasRoom,
   // Asked first, because the resizer crashes on iOS when it cannot write.

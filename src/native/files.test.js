@@ -20,7 +20,7 @@ const resize = ImageResizer.createResizedImage;
 
 // Pickers call every picture a JPEG.
 const prepare = (bytes, purpose) =>
-  createCapture({files, shelf: files}).prepare(
+  createCapture({files, fileStore: files}).prepare(
     {
       mimeType: 'image/jpeg',
       sizeBytes: bytes.length,

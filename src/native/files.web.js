@@ -102,7 +102,7 @@ export const files = {
 
   // A browser makes no temporary or shared copies.
   release: async () => {},
-  clearHandedOut: async () => {},
+  clearSharedCopies: async () => {},
 
   // A browser does not tell its true free space, so a full disk shows in `keep`.
   hasRoom: async () => true,

@@ -6,11 +6,11 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import {v4 as newId} from 'uuid';
 import {pickerFault} from '~utils/fileFaults';
-import {onErrand} from './cameraErrand';
 import {files} from './files';
 import {pathOfUri} from './paths';
+import {openCameraFor} from './pendingCapture';
 
-export {interruptedShot} from './cameraErrand';
+export {interruptedShot} from './pendingCapture';
 
 const FAULTS = {permission: 'denied', camera_unavailable: 'unavailable'};
 
@@ -63,7 +63,7 @@ export const fromCamera = async options => {
   if (Platform.OS === 'ios') {
     await demandCamera();
   }
-  return onErrand(options, openCamera);
+  return openCameraFor(options, openCamera);
 };
 
 export const fromLibrary = async ({many}) =>

@@ -4,12 +4,12 @@ import {getFSInfo, readFile} from '@dr.pogodin/react-native-fs';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
+import {closeBehindCamera} from '../../testing/jest/closeBehindCamera';
 import {
   cachedFile,
   clearCacheFolders,
   pictureAsset,
 } from '../../testing/jest/phoneFiles';
-import {closeBehindCamera} from '../../testing/jest/closeBehindCamera';
 import {fromCamera, fromFiles, fromLibrary, interruptedShot} from './pickers';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -18,7 +18,7 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
 }));
 
-const errand = {kind: 'photo'};
+const purpose = {kind: 'photo'};
 const contentOf = async picked => readFile(await picked.open());
 
 beforeEach(() => {
@@ -56,7 +56,7 @@ test('a picture that the library could not fetch from the cloud says so', async 
 test('a cancel gives nothing, and is no failure', async () => {
   pick.mockRejectedValueOnce({code: 'OPERATION_CANCELED'});
   expect([
-    await fromCamera({errand}),
+    await fromCamera({purpose}),
     await fromLibrary({}),
     await fromFiles({}),
   ]).toEqual([[], [], []]);
@@ -70,7 +70,7 @@ test.each([
   ['others', undefined],
 ])('the error code %s is told from a cancel', async (errorCode, code) => {
   launchCamera.mockResolvedValueOnce({errorCode});
-  await expect(fromCamera({errand})).rejects.toMatchObject({
+  await expect(fromCamera({purpose})).rejects.toMatchObject({
     code,
     what: 'camera',
   });
@@ -80,7 +80,7 @@ test.each([
 
 test('a full disk is reported before the camera opens', async () => {
   getFSInfo.mockResolvedValueOnce({freeSpace: 1000});
-  await expect(fromCamera({errand})).rejects.toThrow('This device is full');
+  await expect(fromCamera({purpose})).rejects.toThrow('This device is full');
   expect(launchCamera).not.toHaveBeenCalled();
 });
 
@@ -119,7 +119,7 @@ if (Platform.OS === 'ios') {
     ['unavailable', 'unavailable'],
   ])('a camera that is %s is never opened', async (answer, code) => {
     request.mockResolvedValueOnce(answer);
-    await expect(fromCamera({errand})).rejects.toMatchObject({code});
+    await expect(fromCamera({purpose})).rejects.toMatchObject({code});
     expect(request).toHaveBeenCalledWith('ios.permission.CAMERA');
     expect(launchCamera).not.toHaveBeenCalled();
   });
@@ -132,7 +132,7 @@ test('only iOS asks for the camera, and a picture that came back is not offered 
     meanwhile = interruptedShot();
     return {assets};
   });
-  const [picked] = await fromCamera({errand});
+  const [picked] = await fromCamera({purpose});
   expect(request).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   expect(await meanwhile).toBeNull();
   await picked.close();
@@ -141,14 +141,14 @@ test('only iOS asks for the camera, and a picture that came back is not offered 
 
 test('a picture taken as the app was closed is offered until it is opened', async () => {
   pictureAsset('an older one');
-  await closeBehindCamera('roof', () => fromCamera({errand}));
-  expect((await interruptedShot()).errand).toEqual(errand);
+  await closeBehindCamera('roof', () => fromCamera({purpose}));
+  expect((await interruptedShot()).purpose).toEqual(purpose);
   expect(await contentOf((await interruptedShot()).picked)).toBe('roof');
   expect(await interruptedShot()).toBeNull();
 });
 
 test('a camera that took nothing as the app was closed leaves nothing to offer', async () => {
   pictureAsset('an older one');
-  await closeBehindCamera('', () => fromCamera({errand}));
+  await closeBehindCamera('', () => fromCamera({purpose}));
   expect(await interruptedShot()).toBeNull();
 });

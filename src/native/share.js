@@ -1,12 +1,12 @@
 // Hands files to the system's share sheet.
 import Share from 'react-native-share';
-import {clearHandedOut, handOut} from './handedOut';
+import {clearSharedCopies, makeSharedCopy} from './sharedCopies';
 
 // Each file is `{name, mimeType}` with its `bytes` or its `uri`.
 export const shareFiles = async files => {
   // Cleared now, not afterwards: the receiving app reads them in its own time.
-  await clearHandedOut();
-  const urls = await Promise.all(files.map(handOut));
+  await clearSharedCopies();
+  const urls = await Promise.all(files.map(makeSharedCopy));
   const [{mimeType}] = files;
   await Share.open({
     // Android offers a list only to apps that take several files at once.

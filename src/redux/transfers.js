@@ -3,12 +3,12 @@ import {createSlice} from '@reduxjs/toolkit';
 
 export const transfersSlice = createSlice({
   name: 'transfers',
-  // By a document's id: `progress` from 0 to 1, and `snags`, why its last try
+  // By a document's id: `progress` from 0 to 1, and `lastErrors`, why its last try
   // ended. `finished` counts the uploads since the queue was last idle.
   // `inForm` is the receipt whose form is open.
   initialState: {
     progress: {},
-    snags: {},
+    lastErrors: {},
     finished: 0,
     metered: false,
     inForm: null,
@@ -17,11 +17,11 @@ export const transfersSlice = createSlice({
     transferMoved: (state, {payload: {id, progress}}) => {
       state.progress[id] = progress;
     },
-    transferEnded: (state, {payload: {id, snag, finished}}) => {
+    transferEnded: (state, {payload: {id, lastError, finished}}) => {
       delete state.progress[id];
-      delete state.snags[id];
-      if (snag) {
-        state.snags[id] = snag;
+      delete state.lastErrors[id];
+      if (lastError) {
+        state.lastErrors[id] = lastError;
       }
       state.finished += finished ? 1 : 0;
     },

@@ -3,20 +3,21 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {NoticeOutlet} from '~components/kit';
 import {can} from '~domain/records/permissions';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 import {LookProvider} from '~theme';
 import {AppRoutes} from './AppRoutes';
 import {openScreen} from './navigation';
 
-jest.mock('~hooks/useAccount', () => ({useAccount: jest.fn()}));
-jest.mock('~hooks/useDevice', () => ({useDevice: jest.fn()}));
+jest.mock('~hooks/useAccount', () => ({
+  useAccount: jest.fn(),
+  useAccountActions: jest.fn(),
+}));
 jest.mock('~hooks/usePeople', () => ({
   usePeople: () => ({get: () => ({colorKey: 0})}),
 }));
 jest.mock('~hooks/useSyncStatus', () => ({useSyncStatus: jest.fn()}));
-jest.mock('~hooks/useWatched', () => ({
+jest.mock('~hooks/useWhileShown', () => ({
   QuietWhileHidden: ({children}) => children,
 }));
 
@@ -83,7 +84,7 @@ const beMember = ({role = 'owner', ...account}) =>
 const start = async (path, account = {}) => {
   Linking.getInitialURL.mockResolvedValue(`fieldservice://${path}`);
   beMember(account);
-  useDevice.mockReturnValue({account: {signOut}});
+  useAccountActions.mockReturnValue({signOut});
   useSyncStatus.mockReturnValue({
     state: 'offline',
     offline: true,

@@ -15,7 +15,7 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useSignOut} from '~hooks/useSignOut';
 import {useSyncStatus} from '~hooks/useSyncStatus';
-import {QuietWhileHidden} from '~hooks/useWatched';
+import {QuietWhileHidden} from '~hooks/useWhileShown';
 import {goHome} from './navigation';
 
 const HOME = {label: 'Go to the start', onPress: goHome};

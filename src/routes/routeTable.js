@@ -14,6 +14,7 @@ import billing from './features/billing';
 import customers from './features/customers';
 import dashboard from './features/dashboard';
 import documents from './features/documents';
+import expenses from './features/expenses';
 import jobs from './features/jobs';
 import reports from './features/reports';
 import schedule from './features/schedule';
@@ -29,6 +30,7 @@ const entries = [
   customers,
   dashboard,
   documents,
+  expenses,
   jobs,
   reports,
   schedule,

@@ -12,9 +12,10 @@ import {createHttp} from '~services/http';
 import {createAccount} from './account';
 import {createCache} from './cache';
 import {createCapture} from './files/capture';
-import {createShelf} from './files/shelf';
+import {createFileStore} from './files/fileStore';
 import {createUploads} from './files/uploads';
 import {createOutbox} from './outbox';
+import {createRepairs} from './repairs';
 import {startSession} from './session';
 import {createView} from './view';
 
@@ -54,7 +55,8 @@ export const openDevice = async parts => {
   device.cache = createCache(device);
   device.view = createView(device);
   device.outbox = createOutbox(device);
-  device.shelf = createShelf(device);
+  device.repairs = createRepairs(device);
+  device.fileStore = createFileStore(device);
   device.capture = createCapture(device);
   device.uploads = createUploads(device);
   device.account = createAccount(device);
@@ -72,7 +74,7 @@ export const openDevice = async parts => {
     if (ended || !memberId) {
       // A cache that could not be cleared is still never opened for anyone else.
       await device.cache.clear().catch(() => {});
-      await device.shelf.clearCopies().catch(() => {});
+      await device.fileStore.clearCopies().catch(() => {});
     }
     if (memberId) {
       await device.cache.open(memberId);

@@ -30,7 +30,7 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
     }
   };
 
-  const absorb = async page => {
+  const storePage = async page => {
     const {cursor, counter, generation, now} = page;
     let edits = editsOf(page);
     load = page.reset ? {edits: {}} : load;
@@ -56,7 +56,7 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
     const wait = mayWait ? WAIT_SECONDS : undefined;
     const page = await api.changes({since, wait}, request.signal);
     await correctClock(page.now, askedAt);
-    await absorb(page);
+    await storePage(page);
     return page;
   };
 

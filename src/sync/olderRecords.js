@@ -45,10 +45,10 @@ export const createOlderRecords = (
 ) => {
   // The feed will bring whatever changes after the page was read, but cannot
   // correct a page that is older than the cursor. That one is fetched again.
-  const absorb = async (kind, page) => {
-    let absorbed = false;
+  const storePage = async (kind, page) => {
+    let stored = false;
     await cache.change(confirmed => {
-      absorbed =
+      stored =
         !signal.aborted &&
         !!confirmed.cursor &&
         page.counter >= confirmed.counter;
@@ -61,16 +61,16 @@ export const createOlderRecords = (
         ...confirmed.usedOn,
         ...Object.fromEntries(used.map(({id}) => [id, today])),
       };
-      return absorbed && {edits: editsOf(page), usedOn};
+      return stored && {edits: editsOf(page), usedOn};
     });
-    return absorbed;
+    return stored;
   };
 
   // `filters` are those of the kind's list, or `{id}`. Gives the next page's cursor.
   const fetch = async (kind, filters) => {
     for (let attempt = 0; attempt < ATTEMPTS; attempt += 1) {
       const page = await api.history(kind, filters);
-      if (await absorb(kind, page)) {
+      if (await storePage(kind, page)) {
         return page.nextCursor;
       }
     }

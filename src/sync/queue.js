@@ -51,7 +51,7 @@ export const queueOf = writes => {
 };
 
 // Whether the confirmed records have caught up with a sent write.
-export const isAbsorbed = ({sent}, confirmed) =>
+export const isInCache = ({sent}, confirmed) =>
   sent.generation !== confirmed.generation || sent.counter <= confirmed.counter;
 
 export const idsMadeBy = write => write.steps.flatMap(madeBy);

@@ -2,7 +2,7 @@
 import {connectionNoted} from '~redux/connection';
 import {selectWrites, writeChanged, writesRemoved} from '~redux/outbox';
 import {startLoop} from './loop';
-import {isAbsorbed, queueOf} from './queue';
+import {isInCache, queueOf} from './queue';
 
 // These are about the account or the moment, not the write, so it keeps its place.
 const HOLDS = ['read_only', 'unauthenticated', 'removed', 'rate_limited'];
@@ -57,15 +57,15 @@ export const startReplay = ({store, commit, cache, tabs, pacing}, session) => {
   };
 
   // A sent write stays applied until the feed has brought its effect.
-  const retireAbsorbed = async () => {
+  const retireConfirmed = async () => {
     const confirmed = cache.get();
-    const absorbed = confirmed.cursor
-      ? queue().sent.filter(write => isAbsorbed(write, confirmed))
+    const done = confirmed.cursor
+      ? queue().sent.filter(write => isInCache(write, confirmed))
       : [];
-    if (absorbed.length) {
-      await sentLog.keep(absorbed);
+    if (done.length) {
+      await sentLog.keep(done);
       await commit(() =>
-        writesRemoved({memberId, keys: absorbed.map(write => write.key)}),
+        writesRemoved({memberId, keys: done.map(write => write.key)}),
       );
     }
   };
@@ -79,7 +79,7 @@ export const startReplay = ({store, commit, cache, tabs, pacing}, session) => {
   const step = () =>
     tabs.lock('replay', async () => {
       try {
-        await retireAbsorbed();
+        await retireConfirmed();
         const more = await sendNext();
         noteHold(null);
         return more;

@@ -12,7 +12,7 @@ const recordsNamedBy = ({steps}, tables) =>
     .filter(Boolean);
 
 // Gives the function to call each time that the feed has caught up.
-export const createRestoreRetries = ({store, cache, outbox}, memberId) => {
+export const createRestoreRetries = ({store, cache, repairs}, memberId) => {
   const triedAgainst = new Map();
   return async () => {
     const {tables} = cache.get();
@@ -24,7 +24,7 @@ export const createRestoreRetries = ({store, cache, outbox}, memberId) => {
         const records = JSON.stringify(recordsNamedBy(write, tables));
         if (triedAgainst.get(write.key) !== records) {
           triedAgainst.set(write.key, records);
-          await outbox.retry(write.key);
+          await repairs.retry(write.key);
         }
       }
     }

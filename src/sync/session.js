@@ -3,13 +3,13 @@ import {createFilesApi} from '~services/filesApi';
 import {createOfficeApi} from '~services/officeApi';
 import {createRecordsApi} from '~services/recordsApi';
 import {startFeed} from './feed';
+import {startFileSync} from './files/fileSync';
+import {startUploader} from './files/uploader';
 import {createKeptReports} from './keptReports';
 import {createOlderRecords} from './olderRecords';
 import {startReplay} from './replay';
 import {createRestoreRetries} from './restoreRetries';
 import {createSentLog} from './sentLog';
-import {startShelfKeeper} from './files/shelfKeeper';
-import {startUploader} from './files/uploader';
 
 export const startSession = (device, memberId) => {
   const {store, cache, http} = device;
@@ -29,7 +29,7 @@ export const startSession = (device, memberId) => {
   const senders = [
     startReplay(device, session),
     startUploader(device, session),
-    startShelfKeeper(device, session),
+    startFileSync(device, session),
   ];
   const wakeSenders = () => senders.forEach(sender => sender.wake());
   const nudgeSenders = () => senders.forEach(sender => sender.nudge());
@@ -41,7 +41,7 @@ export const startSession = (device, memberId) => {
     if (recovered || page.changes.business) {
       wakeSenders();
     }
-    await device.outbox.resumeSends();
+    await device.repairs.resumeSends();
     await retryAfterRestore();
     await session.older.evict();
     await session.keptReports.review();

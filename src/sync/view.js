@@ -1,7 +1,7 @@
 // What the screens show: the confirmed records with the queued writes applied.
 import {selectWrites} from '~redux/outbox';
 import {Overlay} from './overlay';
-import {idsMadeBy, isAbsorbed, queueOf} from './queue';
+import {idsMadeBy, isInCache, queueOf} from './queue';
 import {EMPTY_TABLES} from './table';
 
 const NOT_LOADED = {loaded: false, tables: EMPTY_TABLES, unsentIds: new Set()};
@@ -15,7 +15,7 @@ export const createView = ({store, cache}) => {
   const build = (confirmed, writes) => {
     const {sent, waiting} = queueOf(writes);
     const applied = [
-      ...sent.filter(write => !isAbsorbed(write, confirmed)),
+      ...sent.filter(write => !isInCache(write, confirmed)),
       ...waiting,
     ];
     // A save only adds to the end of the queue, so only that write is applied.

@@ -104,12 +104,12 @@ export class Phone {
   async answerRefusal() {
     const group = this.random.pick(queueOn(this.device).refused);
     if (group && this.random.chance(0.5)) {
-      await this.device.outbox.retry(group.write.key);
+      await this.device.repairs.retry(group.write.key);
     } else if (group) {
       [group.write, ...group.dependents].forEach(({key}) =>
         this.discarded.add(key),
       );
-      await this.device.outbox.discard(group.write.key);
+      await this.device.repairs.discard(group.write.key);
     }
   }
 

@@ -9,7 +9,7 @@ const FAILED = {label: 'Failed', tone: 'danger'};
 const UNSAVED = {label: 'Unsaved', tone: 'danger'};
 
 const ownStanding = (
-  {failure, unfinished, progress, awaitsWifi, snag},
+  {failure, unfinished, progress, awaitsWifi, lastError},
   readOnly,
 ) => {
   if (failure) {
@@ -24,7 +24,9 @@ const ownStanding = (
   }
   return {
     pill: PENDING,
-    phrase: awaitsWifi ? 'Waiting for Wi-Fi' : snag || 'Saved on this phone',
+    phrase: awaitsWifi
+      ? 'Waiting for Wi-Fi'
+      : lastError || 'Saved on this phone',
   };
 };
 

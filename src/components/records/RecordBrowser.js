@@ -14,8 +14,8 @@ import {
   TwoPane,
 } from '~components/kit';
 import {LIMITS} from '~domain/limits';
-import {useDevice} from '~hooks/useDevice';
 import {useLayout} from '~hooks/useLayout';
+import {useRefresh} from '~hooks/useSyncStatus';
 import {OlderRecords} from './OlderRecords';
 import {RECORD_SCREENS} from './recordScreens';
 
@@ -50,7 +50,7 @@ export const RecordBrowser = ({
   const {list, screen, icon, add, choose} = RECORD_SCREENS[kind];
   const {navigate, setParams} = useNavigation();
   const {params} = useRoute();
-  const {refresh} = useDevice();
+  const refresh = useRefresh();
   const {wide, short} = useLayout();
   const chosenId = wide && params?.id;
   const oneLine = short && !wide;

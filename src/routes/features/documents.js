@@ -1,9 +1,7 @@
-// Documents, expenses and the upload queue.
-import {OtherExpenses} from '~screens/documents/Costs';
+// Documents and the upload queue.
 import {CustomerDocumentsPage} from '~screens/documents/CustomerDocuments';
 import {DocumentForm} from '~screens/documents/DocumentForm';
 import {DocumentPage} from '~screens/documents/DocumentPage';
-import {ExpenseForm} from '~screens/documents/ExpenseForm';
 import {InterruptedCapture} from '~screens/documents/InterruptedCapture';
 import {PhotoJob} from '~screens/documents/PhotoJob';
 import {PicturePreview} from '~screens/documents/PicturePreview';
@@ -32,19 +30,6 @@ export default [
     title: 'Document',
     component: DocumentForm,
     writes: true,
-  },
-  {
-    name: 'ExpenseForm',
-    path: 'expense-form/:id?',
-    title: 'Expense',
-    component: ExpenseForm,
-    writes: true,
-  },
-  {
-    name: 'OtherExpenses',
-    path: 'other-expenses',
-    title: 'Other expenses',
-    component: OtherExpenses,
   },
   {
     name: 'PhotoJob',

@@ -21,8 +21,7 @@ import {
   TRIAL_DAYS,
   trialEndFor,
 } from '~domain/subscription/subscription';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {useClock} from '~hooks/useNow';
 import {countOf} from '~utils/countOf';
 import {AccountFrame, SendToServer} from './AccountFrame';
@@ -50,7 +49,7 @@ const TrialNotice = () => {
 };
 
 export const BusinessSetup = ({navigation}) => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {stage, user} = useAccount();
   const [passedOver, setPassedOver] = useState(false);
   if (user?.invite && !passedOver) {

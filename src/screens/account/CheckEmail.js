@@ -1,23 +1,19 @@
 // Waits for the address to be confirmed, here or on any other device.
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import {Button, showToast, Text} from '~components/kit';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useClock} from '~hooks/useNow';
-import {useWatch} from '~hooks/useWatch';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {openScreen} from '~routes/navigation';
 import {AccountFrame} from './AccountFrame';
+import {usePolling} from './usePolling';
+import {useResendWait} from './useResendWait';
 
 const ASK_EVERY_MS = 3000;
 
 export const CheckEmail = () => {
-  const {account, deviceTime} = useDevice();
-  const {email, resendAt = 0} = useAccount();
-  const seconds = useClock(
-    () => Math.max(0, Math.ceil((resendAt - deviceTime()) / 1000)),
-    250,
-  );
-  useWatch(account.checkConfirmed, ASK_EVERY_MS);
+  const account = useAccountActions();
+  const {email} = useAccount();
+  const seconds = useResendWait();
+  usePolling(account.checkConfirmed, ASK_EVERY_MS);
 
   const resend = async () => {
     await account.resend();

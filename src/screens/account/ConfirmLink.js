@@ -2,15 +2,14 @@
 import {useEffect} from 'react';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import {Button} from '~components/kit';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useMailLink} from '~hooks/useMailLink';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {goHome} from '~routes/navigation';
 import {AccountFrame} from './AccountFrame';
 import {LinkOutcome} from './LinkOutcome';
+import {useMailLink} from './useMailLink';
 
 export const ConfirmLink = () => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {user} = useAccount();
   const {query} = useMailLink(async token => {
     const confirmed = await account.confirm(token);

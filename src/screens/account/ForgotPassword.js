@@ -5,7 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {OwnEmailField} from '~components/account/accountFields';
 import {Banner, Button, Form} from '~components/kit';
 import {emailOnlySchema} from '~domain/schemas/accounts';
-import {useDevice} from '~hooks/useDevice';
+import {useAccountActions} from '~hooks/useAccount';
 import {AccountFrame, SendToServer} from './AccountFrame';
 
 export const ForgotLink = ({email}) => {
@@ -20,7 +20,7 @@ export const ForgotLink = ({email}) => {
 };
 
 export const ForgotPassword = ({navigation, route}) => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {email = ''} = route.params ?? {};
   const [sentTo, setSentTo] = useState(null);
   const send = async values => {

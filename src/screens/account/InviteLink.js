@@ -2,16 +2,15 @@
 import {OwnNameField} from '~components/account/accountFields';
 import {Banner, Button, Form, TextField, ValueLine} from '~components/kit';
 import {inviteAcceptSchema} from '~domain/schemas/team';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useMailLink} from '~hooks/useMailLink';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {goHome} from '~routes/navigation';
 import {InviteFrame, SendToServer} from './AccountFrame';
 import {ForgotLink} from './ForgotPassword';
 import {LinkOutcome} from './LinkOutcome';
+import {useMailLink} from './useMailLink';
 
 export const InviteLink = () => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {user} = useAccount();
   const {token, query} = useMailLink(account.previewInvite);
   if (!query.data) {

@@ -3,12 +3,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {NewPasswordField} from '~components/account/accountFields';
 import {Button, Form, showToast} from '~components/kit';
 import {passwordResetSchema} from '~domain/schemas/accounts';
-import {useDevice} from '~hooks/useDevice';
+import {useAccountActions} from '~hooks/useAccount';
 import {goHome} from '~routes/navigation';
 import {AccountFrame, SendToServer} from './AccountFrame';
 
 export const ResetLink = ({navigation, route}) => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const reset = async values => {
     const signedIn = await account.reset(values);
     showToast(

@@ -3,8 +3,7 @@ import {OwnEmailField} from '~components/account/accountFields';
 import {Banner, Button, Form, TextField, useForm} from '~components/kit';
 import {signInSchema} from '~domain/schemas/accounts';
 import {TRIAL_DAYS} from '~domain/subscription/subscription';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {AccountFrame, SendToServer} from './AccountFrame';
 import {ForgotLink} from './ForgotPassword';
 
@@ -13,7 +12,7 @@ const ForgotLinkForTypedEmail = () => (
 );
 
 export const SignIn = ({navigation}) => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {email = '', expired} = useAccount();
   return (
     <AccountFrame

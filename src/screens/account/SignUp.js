@@ -7,13 +7,12 @@ import {
 import {Button, Form} from '~components/kit';
 import {signUpSchema} from '~domain/schemas/accounts';
 import {TRIAL_DAYS} from '~domain/subscription/subscription';
-import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {goHome} from '~routes/navigation';
 import {AccountFrame, SendToServer} from './AccountFrame';
 
 export const SignUp = () => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {email = ''} = useAccount();
   return (
     <AccountFrame

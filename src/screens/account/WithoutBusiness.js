@@ -1,18 +1,17 @@
 // What is left to someone who is signed in and belongs to no business.
 import {Button, Text} from '~components/kit';
-import {useAccount} from '~hooks/useAccount';
+import {useAccount, useAccountActions} from '~hooks/useAccount';
 import {useDeletionRequest} from '~hooks/useDeletionRequest';
-import {useDevice} from '~hooks/useDevice';
-import {useWatch} from '~hooks/useWatch';
 import {FormerWork} from '~screens/sync/FormerWork';
+import {usePolling} from './usePolling';
 
 const ASK_EVERY_MS = 15000;
 
 export const WithoutBusiness = () => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const {user} = useAccount();
   const deletion = useDeletionRequest();
-  useWatch(account.recheck, ASK_EVERY_MS);
+  usePolling(account.recheck, ASK_EVERY_MS);
   return (
     <>
       <FormerWork />

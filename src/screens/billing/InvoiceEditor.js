@@ -2,8 +2,6 @@
 import {memo, useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import {EmailInvoiceSheet} from '~components/billing/EmailInvoiceSheet';
-import {TotalBand} from '~components/billing/TotalBand';
 import {
   Banner,
   BlankState,
@@ -21,16 +19,18 @@ import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
 import {billedOf} from '~domain/billing/invoicing';
 import {isPositive} from '~domain/money/money';
-import {useDevice} from '~hooks/useDevice';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {useSharePdf} from '~hooks/useInvoicePdf';
-import {useKeyboardOpen} from '~hooks/useKeyboardOpen';
 import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
-import {useBusiness, useRecord, useRelated} from '~hooks/useRecords';
+import {
+  useBusiness,
+  useReadTables,
+  useRecord,
+  useRelated,
+} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
+import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
 import {
   draftValues,
@@ -40,6 +40,10 @@ import {
   totalsOf,
 } from './invoiceForm';
 import {LineFields} from './LineFields';
+import {TotalBand} from './TotalBand';
+import {useInvoiceActions} from './useInvoiceActions';
+import {useSharePdf} from './useInvoicePdf';
+import {useKeyboardOpen} from './useKeyboardOpen';
 
 const OTHER_ACTIONS = [
   {label: 'Save draft', intent: 'draft'},
@@ -77,7 +81,7 @@ const RunningTotal = () => {
 
 const DraftForm = ({draft, job}) => {
   const showSaved = useShowSaved('invoices');
-  const {view} = useDevice();
+  const readTables = useReadTables();
   const save = useSave();
   const sharePdf = useSharePdf();
   const {markSent} = useInvoiceActions();
@@ -95,7 +99,7 @@ const DraftForm = ({draft, job}) => {
   const lastSaved = useRef(opening);
   const [emailing, setEmailing] = useState(null);
 
-  const stored = () => view.get().tables.invoices.get(draftId.current);
+  const stored = () => readTables().invoices.get(draftId.current);
   const showInvoice = () => showSaved(draftId.current);
 
   const submit = async (values, {intent}) => {

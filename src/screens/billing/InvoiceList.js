@@ -1,14 +1,14 @@
 // Every invoice, by where it stands.
 import {useState} from 'react';
 import Receipt from 'lucide-react-native/icons/receipt';
-import {InvoiceCard} from '~components/billing/InvoiceCard';
 import {BlankState} from '~components/kit';
 import {RecordBrowser} from '~components/records/RecordBrowser';
 import {useAccount} from '~hooks/useAccount';
-import {useInvoiceList} from '~hooks/useInvoiceList';
 import {useMoney} from '~hooks/useMoney';
 import {INVOICE_FILTERS} from '~utils/invoiceLists';
+import {InvoiceCard} from './InvoiceCard';
 import {InvoiceView} from './InvoiceView';
+import {useInvoiceList} from './useInvoiceList';
 
 const NoInvoices = ({shown, query, onShow, onAdd}) => {
   const {label, none} = INVOICE_FILTERS[shown];

@@ -8,11 +8,6 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import {EmailInvoiceSheet} from '~components/billing/EmailInvoiceSheet';
-import {InvoiceLog} from '~components/billing/InvoiceLog';
-import {InvoiceNotices} from '~components/billing/InvoiceNotices';
-import {InvoicePaper} from '~components/billing/InvoicePaper';
-import {PaymentsCard} from '~components/billing/PaymentsCard';
 import {
   ActionSheet,
   Button,
@@ -26,10 +21,15 @@ import {amountWordsOf} from '~domain/billing/invoiceWording';
 import {isBilled, isUnpaid} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceRecords} from '~hooks/useInvoice';
-import {useInvoiceActions} from '~hooks/useInvoiceActions';
-import {useSharePdf} from '~hooks/useInvoicePdf';
 import {useMoney} from '~hooks/useMoney';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {EmailInvoiceSheet} from './EmailInvoiceSheet';
+import {InvoiceLog} from './InvoiceLog';
+import {InvoiceNotices} from './InvoiceNotices';
+import {InvoicePaper} from './InvoicePaper';
+import {PaymentsCard} from './PaymentsCard';
+import {useInvoiceActions} from './useInvoiceActions';
+import {useSharePdf} from './useInvoicePdf';
 
 const HeldInvoice = ({invoice, onDeleted}) => {
   const navigation = useNavigation();

@@ -2,8 +2,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
-import {InvoiceCards} from '~components/billing/InvoiceCards';
-import {PaymentsCard} from '~components/billing/PaymentsCard';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {
   BlankState,
@@ -26,6 +24,8 @@ import {useMoney} from '~hooks/useMoney';
 import {useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {updateStep} from '~utils/steps';
+import {InvoiceCards} from './InvoiceCards';
+import {PaymentsCard} from './PaymentsCard';
 
 export const JobBillingTab = ({job}) => {
   const navigation = useNavigation();

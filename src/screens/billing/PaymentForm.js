@@ -14,16 +14,16 @@ import {
 import {MissingRecord} from '~components/records/MissingRecord';
 import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
 import {paymentSchema} from '~domain/schemas/billing';
-import {invoiceOptionOf, useInvoiceOptions} from '~hooks/useInvoiceOptions';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
-import {usePaymentActions} from '~hooks/usePaymentActions';
 import {usePreference} from '~hooks/usePreference';
 import {useRecord} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
+import {invoiceOptionOf, useInvoiceOptions} from './useInvoiceOptions';
+import {usePaymentActions} from './usePaymentActions';
 
 const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
   value,

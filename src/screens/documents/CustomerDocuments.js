@@ -1,7 +1,5 @@
 // A customer's documents and those of their jobs: a card on their page, and all of them.
 import {useNavigation} from '@react-navigation/native';
-import {TileRow} from '~components/documents/DocumentMarks';
-import {useTileGrid} from '~components/documents/useTileGrid';
 import {Page, Stack, Text, TitledCard} from '~components/kit';
 import {OlderRecords} from '~components/records/OlderRecords';
 import {useAccount} from '~hooks/useAccount';
@@ -9,6 +7,8 @@ import {useDocumentsOf} from '~hooks/useDocuments';
 import {useOlderRecords} from '~hooks/useOlderRecords';
 import {useRecord} from '~hooks/useRecords';
 import {DocumentBrowser} from './DocumentBrowser';
+import {TileRow} from './DocumentMarks';
+import {useTileGrid} from './useTileGrid';
 
 export const CustomerDocumentsCard = ({customer: {id: customerId}}) => {
   const navigation = useNavigation();

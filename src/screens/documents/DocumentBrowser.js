@@ -4,9 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {CaptureBar} from '~components/documents/CaptureBar';
-import {DocumentCard, TileRow} from '~components/documents/DocumentMarks';
 import {UploadSummary} from '~components/documents/UploadSummary';
-import {useTileGrid} from '~components/documents/useTileGrid';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {
   BlankState,
@@ -19,12 +17,14 @@ import {
   Text,
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useDocumentsOf} from '~hooks/useDocuments';
 import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
+import {useRefresh} from '~hooks/useSyncStatus';
 import {filterOptions, narrowed, rowsByDay} from './documentList';
+import {DocumentCard, TileRow} from './DocumentMarks';
 import {SelectionBar} from './SelectionBar';
+import {useTileGrid} from './useTileGrid';
 
 const ROOMY_WIDTH = 640;
 const ONE_LINE_WIDTH = 960;
@@ -37,7 +37,7 @@ const toggled = (ids, id) => {
 
 export const DocumentBrowser = ({jobId, customerId, footer}) => {
   const navigation = useNavigation();
-  const {refresh} = useDevice();
+  const refresh = useRefresh();
   const {business, canChange} = useAccount();
   const today = useToday();
   const place = useMemo(

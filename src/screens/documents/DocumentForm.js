@@ -7,14 +7,14 @@ import {
   SwitchField,
   TextField,
 } from '~components/kit';
+import {Found} from '~components/records/Found';
 import {retitled} from '~domain/documents/files';
 import {documentEditSchema, PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
-import {documentValues, noteSchema} from './forms';
-import {Found} from './Found';
+import {documentValues, noteSchema} from './documentValues';
 
 const LABELS = [['', 'None'], ...Object.entries(PHOTO_LABEL_NAMES)].map(
   ([value, label]) => ({value, label}),

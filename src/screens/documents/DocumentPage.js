@@ -17,11 +17,11 @@ import {
   Stack,
   Text,
 } from '~components/kit';
+import {Found} from '~components/records/Found';
 import {isPicture, titleOf} from '~domain/documents/files';
 import {useDocumentsOf} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
 import {narrowed} from './documentList';
-import {Found} from './Found';
 import {PictureViewer} from './PictureViewer';
 import {useDocumentMenu} from './useDocumentMenu';
 

@@ -1,20 +1,7 @@
 // A look at a file that is only on this device, and may have no document.
-import {useNavigation} from '@react-navigation/native';
-import {showingFailure} from '~components/kit';
-import {isPicture} from '~domain/documents/files';
-import {useFileSharing} from '~hooks/useFileSharing';
 import {useRecord} from '~hooks/useRecords';
 import {useQueuedFile} from '~hooks/useUploads';
 import {Darkness, Picture, TopBar} from './Picture';
-
-export const usePreview = () => {
-  const navigation = useNavigation();
-  const {open} = useFileSharing();
-  return file =>
-    isPicture(file)
-      ? navigation.navigate('PicturePreview', {id: file.id})
-      : showingFailure(() => open(file));
-};
 
 export const PicturePreview = ({route: {params: {id} = {}}}) => {
   const queued = useQueuedFile(id);

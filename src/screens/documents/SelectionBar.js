@@ -1,9 +1,9 @@
 // What can be done with the selected documents.
 import {useState} from 'react';
-import {JobChoice} from '~components/documents/JobChoice';
 import {ActionSheet, Button, Row, Stack, Text} from '~components/kit';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
+import {JobChoice} from './JobChoice';
 import {useMarkActions} from './useMarkActions';
 
 export const SelectionBar = ({documents, jobId, roomy, onAll, onDone}) => {

@@ -16,15 +16,14 @@ import {
 } from '~components/kit';
 import {formatBytes, titleOf} from '~domain/documents/files';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {usePreview} from '~hooks/usePreview';
 import {useReceipts} from '~hooks/useReceipts';
 import {useRecord} from '~hooks/useRecords';
-import {isUnfinished} from '~hooks/useUploads';
-import {usePreview} from './PicturePreview';
+import {isUnfinished, useUploadActions} from '~hooks/useUploads';
 
 // Retry is offered only where it can help.
 const Remedy = ({upload, onMove}) => {
-  const {uploads} = useDevice();
+  const uploads = useUploadActions();
   const {finish} = useReceipts();
   const writable = useAccount().canChange('work');
   if (isUnfinished(upload)) {

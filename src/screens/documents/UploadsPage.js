@@ -8,7 +8,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {FormerFiles} from '~components/documents/FormerFiles';
-import {JobChoice} from '~components/documents/JobChoice';
 import {UploadSummary} from '~components/documents/UploadSummary';
 import {
   ActionSheet,
@@ -31,6 +30,7 @@ import {useFileSharing} from '~hooks/useFileSharing';
 import {usePreference} from '~hooks/usePreference';
 import {useRecord} from '~hooks/useRecords';
 import {isUnfinished, useUploads, WIFI_ONLY} from '~hooks/useUploads';
+import {JobChoice} from './JobChoice';
 import {UploadCard} from './UploadCard';
 
 const WifiOnly = () => {

@@ -6,14 +6,14 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Trash from 'lucide-react-native/icons/trash';
-import {useDocumentSummary} from '~components/documents/DocumentMarks';
-import {JobChoice} from '~components/documents/JobChoice';
 import {useShortDates} from '~components/documents/useShortDates';
 import {ActionSheet} from '~components/kit';
 import {titleOf} from '~domain/documents/files';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useRecord} from '~hooks/useRecords';
 import {useUpload} from '~hooks/useUploads';
+import {useDocumentSummary} from './DocumentMarks';
+import {JobChoice} from './JobChoice';
 
 // `onGone` runs once the document has been deleted or moved. Draw `sheets`.
 export const useDocumentMenu = (document, onGone) => {

@@ -10,8 +10,8 @@ import {
   TextField,
 } from '~components/kit';
 import {useShowSaved} from '~components/records/useShowSaved';
-import {useDevice} from '~hooks/useDevice';
 import {useLayout} from '~hooks/useLayout';
+import {useReadNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -28,7 +28,7 @@ const SAVE_AND_BOOK = {label: 'Save and book', intent: 'book'};
 
 const AssigneesField = ({job}) => {
   const {all} = usePeople();
-  const {now} = useDevice();
+  const now = useReadNow();
   const booked = useRelated('visits', 'jobId', job?.id)
     .filter(visit => visit.endAt > now())
     .map(visit => visit.assigneeId);

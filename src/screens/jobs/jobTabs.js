@@ -1,9 +1,9 @@
 // The job's tabs, in order. A tab's component gets `{job}`, and owns its
 // scrolling body and its footer. `needs` is the ability that shows it.
-import {JobCostsTab} from '../documents/Costs';
-import {JobDocumentsTab} from '../documents/DocumentBrowser';
-import {JobBillingTab} from '../billing/JobBillingTab';
+import {JobCostsTab} from '~screens/expenses/Costs';
 import {JobVisits} from '~screens/schedule/JobVisits';
+import {JobBillingTab} from '../billing/JobBillingTab';
+import {JobDocumentsTab} from '../documents/DocumentBrowser';
 import {JobTimeTab} from '../time/JobTimeTab';
 import {JobOverview} from './JobOverview';
 

@@ -3,8 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import {askChoice, confirmAction, showToast} from '~components/kit';
 import {hasMoreToBill, NEXT_JOB_STATUS} from '~domain/jobs/jobStatus';
 import {JOB_PARTS} from '~domain/records/kinds';
-import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
+import {useReadNow} from '~hooks/useNow';
+import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {deleteStep, updateStep} from '~utils/steps';
 import {
@@ -14,7 +15,8 @@ import {
 } from './jobQuestions';
 
 export const useJobActions = job => {
-  const {view, now} = useDevice();
+  const readTables = useReadTables();
+  const now = useReadNow();
   const navigation = useNavigation();
   const save = useSave();
   const money = useMoney();
@@ -22,7 +24,7 @@ export const useJobActions = job => {
 
   // Read at the tap, so that a question is never about stale records.
   const readParts = () => {
-    const {tables} = view.get();
+    const tables = readTables();
     const parts = Object.fromEntries(
       JOB_PARTS.map(kind => [kind, tables[kind].by('jobId', job.id)]),
     );

@@ -9,9 +9,9 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {useReminderChoices} from '~hooks/useReminderChoices';
 import {openSystemSettings} from '~native/links';
 import {reminders} from '~native/reminders';
+import {useReminderChoices} from './useReminderChoices';
 
 const LEAD_TIMES = [
   {value: 10, label: '10 min'},

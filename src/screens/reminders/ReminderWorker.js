@@ -4,12 +4,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import {confirmAction, showingFailure} from '~components/kit';
 import {planReminders} from '~domain/schedule/reminders';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useNow} from '~hooks/useNow';
+import {useNow, useReadNow} from '~hooks/useNow';
 import {useRelated, useTable} from '~hooks/useRecords';
-import {useReminderChoices} from '~hooks/useReminderChoices';
 import {reminders} from '~native/reminders';
 import {openScreen} from '~routes/navigation';
+import {useClearingAtSignOut} from './useClearingAtSignOut';
+import {useReminderChoices} from './useReminderChoices';
 
 const OFFER = {
   icon: Bell,
@@ -33,8 +33,7 @@ const usePlan = leadMinutes => {
 };
 
 const KeepReminders = () => {
-  const {memberId} = useAccount();
-  const {now, store} = useDevice();
+  const now = useReadNow();
   const {on, turn, leadMinutes, access} = useReminderChoices();
   const plan = usePlan(leadMinutes);
   const offered = useRef(false);
@@ -47,15 +46,7 @@ const KeepReminders = () => {
     }
   }, [wanted, access, now]);
 
-  // Closing the app unmounts this too, and must leave the reminders alone.
-  useEffect(
-    () => () => {
-      if (store.getState().account.memberId !== memberId) {
-        showingFailure(reminders.clear);
-      }
-    },
-    [store, memberId],
-  );
+  useClearingAtSignOut();
 
   useEffect(() => reminders.onTap(id => openScreen('Job', {id})), []);
 

@@ -5,13 +5,13 @@ import {Banner, ErrorState, List, LoadingState, Page} from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
 import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
-import {useReport} from '~hooks/useReport';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
 import {JobProfitHeading, JobProfitRow, useJobTable} from './JobProfitRow';
 import {periodAround} from './periodChoice';
 import {PeriodPicker} from './PeriodPicker';
 import {ReportChart} from './ReportChart';
 import {ReportFigures, ReportProjection} from './ReportFigures';
+import {useReport} from './useReport';
 
 const NEVER_OPENED =
   'A period needs a connection the first time that it is opened, unless it lies within the last three months.';

@@ -5,9 +5,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {Banner, BlankState, Button, List, Text} from '~components/kit';
-import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
-import {VisitCard} from '~components/schedule/VisitCard';
-import {useVisitMenu} from '~components/schedule/VisitMenu';
 import {dayOf} from '~domain/calendar/calendar';
 import {overlappingIds} from '~domain/schedule/overlaps';
 import {seriesToExtend} from '~domain/schedule/toBook';
@@ -19,6 +16,9 @@ import {usePeople} from '~hooks/usePeople';
 import {useRelated, useTable} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {countOf} from '~utils/countOf';
+import {useVisitMenu} from './sheets/VisitMenu';
+import {VisitCard} from './tiles/VisitCard';
+import {useScheduledVisits} from './useScheduledVisits';
 
 const section = (name, visits) =>
   visits.length

@@ -1,11 +1,11 @@
 // The chosen view, with the tray beside or under it.
 import {useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {DayView} from '~components/schedule/DayView';
-import {ListView} from '~components/schedule/ListView';
-import {Tray} from '~components/schedule/Tray';
-import {WeekView} from '~components/schedule/WeekView';
 import {useLayout} from '~hooks/useLayout';
+import {DayView} from './DayView';
+import {ListView} from './ListView';
+import {Tray} from './Tray';
+import {WeekView} from './week/WeekView';
 
 const Calendar = ({
   shown: {view, day, week, crew, chosenPerson, visits, setDay, turn},

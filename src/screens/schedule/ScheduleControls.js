@@ -4,11 +4,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Chip, IconButton} from '~components/kit';
-import {useBoard} from '~components/schedule/boardContext';
-import {ViewSwitch} from '~components/schedule/ViewSwitch';
-import {WeekStrip} from '~components/schedule/WeekStrip';
 import {formatDay} from '~domain/calendar/calendar';
 import {useLayout} from '~hooks/useLayout';
+import {useBoard} from './boardContext';
+import {ViewSwitch} from './ViewSwitch';
+import {WeekStrip} from './WeekStrip';
 
 const WIDTH_FOR = {strip: 820, arrows: 920};
 

@@ -6,11 +6,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import styled from 'styled-components/native';
 import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
-import {useBoard} from '~components/schedule/boardContext';
-import {steadyButton, steadyFrame} from '~hooks/useSteady';
 import {dayText, weekText} from '~domain/schedule/wording';
+import {steadyButton, steadyFrame} from '~hooks/useSteady';
 import {paint} from '~theme';
 import {countOf} from '~utils/countOf';
+import {useBoard} from './boardContext';
 
 const HeaderContext = createContext(null);
 const SteadyPage = steadyFrame(Page);

@@ -2,13 +2,13 @@
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Users from 'lucide-react-native/icons/users';
 import {ActionSheet, PickerPanel} from '~components/kit';
-import {useBoard} from '~components/schedule/boardContext';
-import {CallListSheet} from '~components/schedule/CallListSheet';
-import {MonthSheet} from '~components/schedule/MonthSheet';
-import {MoveDaySheet} from '~components/schedule/MoveDaySheet';
-import {EVERYONE, personOption} from '~components/schedule/personOption';
-import {useNoToast} from '~components/schedule/useNoToast';
 import {dayText} from '~domain/schedule/wording';
+import {useBoard} from './boardContext';
+import {EVERYONE, personOption} from './personOption';
+import {CallListSheet} from './sheets/CallListSheet';
+import {MonthSheet} from './sheets/MonthSheet';
+import {MoveDaySheet} from './sheets/MoveDaySheet';
+import {useNoToast} from './useNoToast';
 
 export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
   const {day, personId} = shown;

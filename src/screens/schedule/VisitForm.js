@@ -18,19 +18,6 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
-import {ClashBanner} from '~components/schedule/ClashBanner';
-import {FreeSlots} from '~components/schedule/form/FreeSlots';
-import {RepeatFields, RunFields} from '~components/schedule/form/RepeatFields';
-import {useOpeningValues} from '~components/schedule/form/useOpeningValues';
-import {
-  bookingOf,
-  visitFormSchema,
-} from '~components/schedule/form/visitValues';
-import {WhenFields} from '~components/schedule/form/WhenFields';
-import {WhoField} from '~components/schedule/form/WhoField';
-import {useNoToast} from '~components/schedule/useNoToast';
-import {useScheduledVisits} from '~components/schedule/useScheduledVisits';
-import {useVisitWrites} from '~components/schedule/useVisitWrites';
 import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {planEdit, planVisits} from '~domain/schedule/booking';
 import {clashesOf} from '~domain/schedule/overlaps';
@@ -38,6 +25,16 @@ import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
 import {repeatText, whenText} from '~domain/schedule/wording';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
+import {ClashBanner} from './banners/ClashBanner';
+import {FreeSlots} from './form/FreeSlots';
+import {RepeatFields, RunFields} from './form/RepeatFields';
+import {useOpeningValues} from './form/useOpeningValues';
+import {bookingOf, visitFormSchema} from './form/visitValues';
+import {WhenFields} from './form/WhenFields';
+import {WhoField} from './form/WhoField';
+import {useNoToast} from './useNoToast';
+import {useScheduledVisits} from './useScheduledVisits';
+import {useVisitWrites} from './useVisitWrites';
 
 const JOB_CHOICES = [
   {value: false, label: 'Existing job'},

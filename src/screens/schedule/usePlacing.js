@@ -1,12 +1,12 @@
 // What happens when a visit, a job or nothing yet is put on the calendar.
 import {useNavigation} from '@react-navigation/native';
 import {showingFailure} from '~components/kit';
-import {useOverlapText} from '~components/schedule/useOverlapText';
-import {useVisitWrites} from '~components/schedule/useVisitWrites';
 import {droppedOn} from '~domain/schedule/moves';
 import {timeOfMinute} from '~domain/schedule/wallTime';
 import {moveText} from '~domain/schedule/wording';
 import {useBusiness} from '~hooks/useRecords';
+import {useOverlapText} from './useOverlapText';
+import {useVisitWrites} from './useVisitWrites';
 
 export const usePlacing = (visits, people, personId) => {
   const navigation = useNavigation();

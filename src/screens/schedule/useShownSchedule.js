@@ -1,12 +1,12 @@
 // What the schedule is showing: which view, day and people, and their visits.
 import {useEffect, useMemo, useState} from 'react';
-import {DAY} from '~components/schedule/form/visitValues';
 import {addDays, startOfWeek} from '~domain/calendar/calendar';
 import {piecesByDay, piecesOf} from '~domain/schedule/days';
 import {useAccount} from '~hooks/useAccount';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
 import {useSteady} from '~hooks/useSteady';
+import {DAY} from './form/visitValues';
 
 const dayIn = params =>
   DAY.isValidSync(params?.day) ? DAY.cast(params.day) : null;

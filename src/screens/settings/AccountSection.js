@@ -14,13 +14,13 @@ import {
 } from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
 import {passwordChangeSchema} from '~domain/schemas/accounts';
+import {useAccountActions} from '~hooks/useAccount';
 import {useDeletionRequest} from '~hooks/useDeletionRequest';
-import {useDevice} from '~hooks/useDevice';
 import {useBusiness} from '~hooks/useRecords';
 import {useSignOut} from '~hooks/useSignOut';
 
 const PasswordSheet = ({onClose}) => {
-  const {account} = useDevice();
+  const account = useAccountActions();
   const change = async values => {
     await account.changePassword(values);
     onClose();

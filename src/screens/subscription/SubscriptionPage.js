@@ -17,11 +17,11 @@ import {
 import {PLAN_PERIODS, PLANS} from '~domain/subscription/plans';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
-import {usePlanStore} from '~hooks/usePlanStore';
 import {useSeats} from '~hooks/useTeam';
 import {countOf} from '~utils/countOf';
 import {PlanOffer} from './PlanOffer';
 import {StandingCard} from './StandingCard';
+import {usePlanStore} from './usePlanStore';
 
 const PERIODS = Object.entries(PLAN_PERIODS).map(([value, {name}]) => ({
   value,

@@ -9,11 +9,10 @@ import {
   ValueLine,
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
 import {useTables} from '~hooks/useRecords';
 import {useQueue} from '~hooks/useSyncStatus';
-import {agreesToOverlap} from '~screens/time/agreesToOverlap';
+import {useOverlapQuestion} from '~screens/time/useOverlapQuestion';
 import {countOf} from '~utils/countOf';
 import {FixField} from './FixField';
 import {
@@ -23,6 +22,7 @@ import {
   refusedStepOf,
   strandedWith,
 } from './fixForm';
+import {useRepairs} from './useUnsent';
 import {titlesOf, wordsFor} from './wording';
 
 const InvoiceAsItStands = ({invoice, seenTotal}) => {
@@ -46,8 +46,8 @@ const InvoiceAsItStands = ({invoice, seenTotal}) => {
 };
 
 export const FixSheet = ({group, onClose}) => {
-  const device = useDevice();
-  const {outbox} = device;
+  const repairs = useRepairs();
+  const agreesToOverlap = useOverlapQuestion();
   const {memberId} = useAccount();
   const tables = useTables();
   const money = useMoney();
@@ -56,7 +56,7 @@ export const FixSheet = ({group, onClose}) => {
   const step = refusedStepOf(write);
   const {paths, stepsFor, replacing, invoice, ...form} = fixFormOf(
     group,
-    outbox.tablesMetBy(write),
+    repairs.tablesMetBy(write),
   );
 
   const bringAlong = async jobId => {
@@ -77,17 +77,17 @@ export const FixSheet = ({group, onClose}) => {
         cancel: 'Decide one by one',
       }));
     for (const other of agreed ? others : []) {
-      await fixWith(outbox, other, {jobId});
+      await fixWith(repairs, other, {jobId});
     }
   };
 
   const submit = async body => {
     // A second clock is refused because the first was counting the same hours.
     const addsHours = step.op === 'timeEntries.create' && body.endAt;
-    if (addsHours && !(await agreesToOverlap({memberId, ...body}, device))) {
+    if (addsHours && !(await agreesToOverlap({memberId, ...body}))) {
       return;
     }
-    await outbox.revise(write.key, stepsFor(body), {replacing});
+    await repairs.revise(write.key, stepsFor(body), {replacing});
     onClose();
     showToast('Fixed, and back in the queue');
     showingFailure(() => bringAlong(body.jobId));

@@ -1,10 +1,10 @@
 // Work saved under a membership that has ended. It never goes to another business.
 import {FormerFiles} from '~components/documents/FormerFiles';
 import {Button, confirmAction, Text, TitledCard} from '~components/kit';
-import {useFormerWork} from '~hooks/useUnsent';
 import {useFormerFiles} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 import {ShareCopyButton} from './ShareCopyButton';
+import {useFormerWork} from './useUnsent';
 import {titlesOf} from './wording';
 
 export const FormerWork = () => {

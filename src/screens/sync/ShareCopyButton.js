@@ -1,7 +1,7 @@
 // Hands over, as text, work that can no longer be sent.
 import {Button} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {shareUnsentText} from '~hooks/useUnsent';
+import {shareUnsentText} from './useUnsent';
 import {writesAsText} from './wording';
 
 export const ShareCopyButton = ({writes}) => {

@@ -16,11 +16,11 @@ import {
   TitledCard,
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useClock} from '~hooks/useNow';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 import {useUploads} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
+import {useRestoreOffer} from './useUnsent';
 
 const LOOKS = {
   synced: {icon: CloudCheck, tone: 'success'},
@@ -107,8 +107,7 @@ export const SyncSummary = () => {
 };
 
 export const RestoreOffer = () => {
-  const device = useDevice();
-  const {offered} = useSyncStatus();
+  const {offered, sendAgain, dismissOffer} = useRestoreOffer();
   const dismiss = async () => {
     const agreed = await confirmAction({
       title: 'Do not send them?',
@@ -118,7 +117,7 @@ export const RestoreOffer = () => {
       danger: true,
     });
     if (agreed) {
-      await device.session.sentLog.dismissOffer();
+      await dismissOffer();
     }
   };
   return (
@@ -129,12 +128,7 @@ export const RestoreOffer = () => {
           phone. Sending again is safe: nothing that it still has is doubled.
         </Text>
         <Row wrap>
-          <Button
-            grow
-            variant="main"
-            label="Send again"
-            onPress={() => device.session.sentLog.sendAgain()}
-          />
+          <Button grow variant="main" label="Send again" onPress={sendAgain} />
           <Button
             grow
             variant="outline"

@@ -2,18 +2,18 @@
 import {useState} from 'react';
 import {UploadSummary} from '~components/documents/UploadSummary';
 import {List, Page, Stack} from '~components/kit';
-import {useDevice} from '~hooks/useDevice';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
 import {FixSheet} from './FixSheet';
 import {FormerWork} from './FormerWork';
 import {NextNumberPrompt} from './NextNumberPrompt';
 import {RestoreOffer, SyncSummary} from './SyncSummary';
+import {useRepairs} from './useUnsent';
 import {RefusedWrite, WaitingWrite} from './writeCards';
 
 export const UnsentPage = ({navigation}) => {
   const {waiting, refused} = useQueue();
   const {refresh, hold} = useSyncStatus();
-  const {outbox} = useDevice();
+  const repairs = useRepairs();
   const [retriedKey, setRetriedKey] = useState(null);
   const [fixingKey, setFixingKey] = useState(null);
   const fixing = refused.find(({write}) => write.key === fixingKey);
@@ -46,7 +46,7 @@ export const UnsentPage = ({navigation}) => {
               group={group}
               wasRetried={id === retriedKey}
               onFix={() => setFixingKey(id)}
-              onRetry={() => outbox.retry(id).then(() => setRetriedKey(id))}
+              onRetry={() => repairs.retry(id).then(() => setRetriedKey(id))}
             />
           ) : (
             <WaitingWrite write={write} blocks={blocks} />

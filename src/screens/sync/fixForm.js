@@ -195,11 +195,11 @@ export const fixFormOf = ({write, dependents}, tables) => {
 };
 
 // Saves the form as it opens, but for `changes`.
-export const fixWith = (outbox, group, changes) => {
+export const fixWith = (repairs, group, changes) => {
   const {initialValues, prepare, stepsFor, replacing} = fixFormOf(
     group,
-    outbox.tablesMetBy(group.write),
+    repairs.tablesMetBy(group.write),
   );
   const steps = stepsFor(prepare({...initialValues, ...changes}));
-  return outbox.revise(group.write.key, steps, {replacing});
+  return repairs.revise(group.write.key, steps, {replacing});
 };

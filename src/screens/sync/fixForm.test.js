@@ -1,3 +1,4 @@
+import {actionStep, createStep, updateStep} from '~utils/steps';
 import {newJob, newMember, newOwner, sentInvoice} from '../../../testing/api';
 import {
   makeHardware,
@@ -7,7 +8,6 @@ import {
   tablesOf,
 } from '../../../testing/device';
 import {startServerProcess} from '../../../testing/serverProcess';
-import {actionStep, createStep, updateStep} from '~utils/steps';
 import {fixWith, newDraftSteps, remedyFor, strandedWith} from './fixForm';
 import {wordsFor, writesAsText} from './wording';
 
@@ -37,7 +37,7 @@ const refused = async (writes, meanwhile) => {
   hardware.setOnline(true);
   await synced(phone);
   const [group] = queueOn(phone).refused;
-  const tables = phone.outbox.tablesMetBy(group.write);
+  const tables = phone.repairs.tablesMetBy(group.write);
   return {
     ...group,
     tables,
@@ -47,7 +47,7 @@ const refused = async (writes, meanwhile) => {
 };
 
 const fix = async (group, typed) => {
-  await fixWith(phone.outbox, group, typed);
+  await fixWith(phone.repairs, group, typed);
   await synced(phone);
   expect(queueOn(phone).refused).toEqual([]);
 };
@@ -137,7 +137,7 @@ test('changes to an invoice that was sent meanwhile become a new draft', async (
     () => owner.post(`/invoices/${id}/send`),
   );
   expect(remedy).toBe('newDraft');
-  await phone.outbox.revise(write.key, newDraftSteps(write, tables));
+  await phone.repairs.revise(write.key, newDraftSteps(write, tables));
   await synced(phone);
   const invoices = await itemsOf('/invoices');
   expect(
@@ -201,9 +201,9 @@ test("a deleted job's work moves together, and a note is never left with no job"
     ],
     () => owner.delete(`/jobs/${job.id}`),
   );
-  expect(() => fixWith(phone.outbox, group, {})).toThrow('Choose the job');
+  expect(() => fixWith(phone.repairs, group, {})).toThrow('Choose the job');
   for (const each of strandedWith(group, queueOn(phone).refused)) {
-    await fixWith(phone.outbox, each, {jobId: other.id});
+    await fixWith(phone.repairs, each, {jobId: other.id});
   }
   await fix(group, {jobId: other.id});
   expect(await itemsOf(`/documents?jobId=${other.id}`)).toHaveLength(2);

@@ -14,16 +14,16 @@ import {
   ValueLine,
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
 import {ShareCopyButton} from './ShareCopyButton';
+import {useRepairs} from './useUnsent';
 import {titlesOf, wordsFor} from './wording';
 
 // `blocks` marks the write that the server keeps failing on.
 export const WaitingWrite = ({write, blocks}) => {
-  const {outbox} = useDevice();
+  const repairs = useRepairs();
   const {title, savedAt, details} = wordsFor(write, useTables());
   const typed = details
     .filter(([, text]) => !title.includes(text) && text !== savedAt)
@@ -45,7 +45,7 @@ export const WaitingWrite = ({write, blocks}) => {
         <Button
           variant="outline"
           label="Set aside, and send the rest"
-          onPress={() => outbox.setAside(write.key)}
+          onPress={() => repairs.setAside(write.key)}
         />
       )}
     </Card>
@@ -53,12 +53,12 @@ export const WaitingWrite = ({write, blocks}) => {
 };
 
 export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
-  const {outbox} = useDevice();
+  const repairs = useRepairs();
   const {readOnly} = useAccount();
   const tables = useTables();
   const {write, dependents} = group;
   const {title, savedAt, details} = wordsFor(write, tables);
-  const met = outbox.tablesMetBy(write);
+  const met = repairs.tablesMetBy(write);
   const remedy = remedyFor(write, met);
   const behind = titlesOf(dependents, tables)
     .map(line => `• ${line}`)
@@ -81,7 +81,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
       cancel: 'Keep it',
       danger: true,
     },
-    () => outbox.discard(write.key),
+    () => repairs.discard(write.key),
   );
   const skip = ifAgreed(
     {
@@ -89,7 +89,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
       message: `This part is dropped for good:\n${wordsFor({...write, steps: [refusedStepOf(write)], refusal: null}, tables).title}`,
       action: 'Send the rest',
     },
-    () => outbox.skipStep(write.key),
+    () => repairs.skipStep(write.key),
   );
   const keepAsDraft = ifAgreed(
     {
@@ -99,7 +99,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
       action: 'Make a draft',
     },
     async () => {
-      await outbox.revise(write.key, newDraftSteps(write, met));
+      await repairs.revise(write.key, newDraftSteps(write, met));
       showToast('Saved as a new draft');
     },
   );

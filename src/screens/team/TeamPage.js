@@ -12,7 +12,7 @@ import {
 } from '~components/kit';
 import {ROLES} from '~domain/records/permissions';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {useRefresh} from '~hooks/useSyncStatus';
 import {useSeats, useTeam} from '~hooks/useTeam';
 import {InviteSheet} from './InviteSheet';
 import {MemberCard, STANDINGS} from './MemberCard';
@@ -44,7 +44,7 @@ const SeatsCard = ({seats: {taken, limit}, link}) => (
 
 const TeamPage = ({navigation}) => {
   const {member, business, can, canChange} = useAccount();
-  const {refresh} = useDevice();
+  const refresh = useRefresh();
   const team = useTeam().sort(byStanding);
   const seats = useSeats();
   const promptForSeat = useSeatPrompt();

@@ -12,7 +12,7 @@ import {
 import {dayOf} from '~domain/calendar/calendar';
 import {isOpenJob} from '~domain/jobs/jobStatus';
 import {dayText, startText, timesText} from '~domain/schedule/wording';
-import {useDevice} from '~hooks/useDevice';
+import {useReadNow} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useStops} from '~hooks/useStops';
 import {DayAndTime} from './DayAndTime';
@@ -65,7 +65,7 @@ const JobQuestion = ({onClose}) => {
 const FinishQuestion = ({next, onClose}) => {
   const {running, runningName, forgotten, finish, switchTo} = useClocking();
   const {timeZone} = useBusiness();
-  const {now} = useDevice();
+  const now = useReadNow();
   const gone = !forgotten;
   // It can also be stopped from another device.
   useEffect(() => {

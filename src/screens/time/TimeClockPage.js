@@ -22,10 +22,10 @@ import {addDays, startOfWeek} from '~domain/calendar/calendar';
 import {weekText} from '~domain/schedule/wording';
 import {durationText, minutesIn} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useToday} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useTable} from '~hooks/useRecords';
+import {useRefresh} from '~hooks/useSyncStatus';
 import {ClockCard} from './ClockCard';
 import {TimeDayCard} from './TimeDayCard';
 import {useWeekSheet} from './useWeekSheet';
@@ -47,7 +47,7 @@ const TotalsByPerson = ({days, people}) => {
 
 export const TimeClockPage = ({navigation, route}) => {
   const {memberId: me, can, canChange} = useAccount();
-  const {refresh} = useDevice();
+  const refresh = useRefresh();
   const people = usePeople();
   const jobs = useTable('jobs');
   const office = can('manageTeam');

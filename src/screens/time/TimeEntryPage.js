@@ -17,13 +17,11 @@ import {
 import {isLongShift, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
-import {useToday} from '~hooks/useNow';
+import {useReadNow, useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {usePeople} from '~hooks/usePeople';
 import {useSave} from '~hooks/useSave';
 import {createStep, deleteStep, editStep} from '~utils/steps';
-import {agreesToOverlap} from './agreesToOverlap';
 import {DayAndTime} from './DayAndTime';
 import {
   entryFormSchema,
@@ -32,11 +30,12 @@ import {
   finishedEntryFrom,
   isRetimed,
 } from './timeEntryForm';
+import {useOverlapQuestion} from './useOverlapQuestion';
 import {GENERAL_TIME} from './wording';
 
 const EntryTimes = ({form, entry, running}) => {
   const {business, can} = useAccount();
-  const {now} = useDevice();
+  const now = useReadNow();
   const {values, setFieldValue} = form;
   const finished = finishedEntryFrom(values, business.timeZone, entry);
   const long = finished
@@ -72,7 +71,8 @@ const EntryTimes = ({form, entry, running}) => {
 
 const EntryForm = ({entry, day, navigation}) => {
   const {business, can} = useAccount();
-  const device = useDevice();
+  const now = useReadNow();
+  const agreesToOverlap = useOverlapQuestion();
   const people = usePeople();
   const today = useToday();
   const save = useSave();
@@ -82,7 +82,7 @@ const EntryForm = ({entry, day, navigation}) => {
   const submit = async values => {
     const body = entryFrom(values, business.timeZone, entry);
     const moved = isRetimed(body, entry) || body.memberId !== entry.memberId;
-    if (moved && !(await agreesToOverlap({...entry, ...body}, device))) {
+    if (moved && !(await agreesToOverlap({...entry, ...body}))) {
       return;
     }
     await save(
@@ -114,7 +114,7 @@ const EntryForm = ({entry, day, navigation}) => {
     <FormPage
       title={entry.id ? 'Edit time' : 'Add time'}
       initialValues={entryValues(entry, business.timeZone, day ?? today)}
-      schema={entryFormSchema(entry, business.timeZone, device.now)}
+      schema={entryFormSchema(entry, business.timeZone, now)}
       onSubmit={submit}>
       {form => (
         <>

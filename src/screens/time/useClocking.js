@@ -11,7 +11,7 @@ import {currentStop, likelyFinishOf} from '~domain/time/attendance';
 import {CORRECTING_MS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
+import {useReadNow} from '~hooks/useNow';
 import {useRelated, useTable, useView} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
@@ -38,8 +38,8 @@ export const useRunningEntry = memberId =>
 
 export const useClocking = () => {
   const {memberId, canChange} = useAccount();
-  const device = useDevice();
-  const now = () => toWholeSecond(device.now());
+  const readNow = useReadNow();
+  const now = () => toWholeSecond(readNow());
   const save = useSave();
   const jobs = useTable('jobs');
   const visits = useRelated('visits', 'assigneeId', memberId);

@@ -11,13 +11,20 @@ import {Refusal} from '~domain/refusals';
 import {selectHeldFile, uploadQueued, uploadsRemoved} from '~redux/uploads';
 import {createStep} from '~utils/steps';
 import {troubleOf} from '../replay';
-import {nameOf} from './shelf';
+import {nameOf} from './fileStore';
 import {UNFINISHED} from './uploadList';
 
 // Small print on a receipt needs more than a photo does.
 const QUALITY = {photo: 80, receipt: 90, thumb: 70};
 
-export const createCapture = ({files, shelf, outbox, store, commit, now}) => {
+export const createCapture = ({
+  files,
+  fileStore,
+  outbox,
+  store,
+  commit,
+  now,
+}) => {
   const keepPicked = async (picked, purpose, temporary) => {
     const label = picked.name || 'That file';
     // A long video is refused without being copied first.
@@ -53,10 +60,10 @@ export const createCapture = ({files, shelf, outbox, store, commit, now}) => {
     };
     const thumbnail =
       shrunk && (await shrink(shrunk, LIMITS.thumbnailSide, QUALITY.thumb));
-    await shelf.keep(source, nameOf(file));
+    await fileStore.keep(source, nameOf(file));
     if (thumbnail) {
       // The picture can stand in for it, so a full disk here loses nothing.
-      await shelf.keep(thumbnail, nameOf(file, 'thumb')).catch(() => {});
+      await fileStore.keep(thumbnail, nameOf(file, 'thumb')).catch(() => {});
     }
     return {file, unconverted: resizable && !shrunk};
   };
@@ -77,7 +84,7 @@ export const createCapture = ({files, shelf, outbox, store, commit, now}) => {
   };
 
   const whileStored = (file, work) =>
-    shelf.undisturbed(async () => {
+    fileStore.undisturbed(async () => {
       if (!(await files.find(nameOf(file)))) {
         throw new Error('The file is no longer on this phone. Add it again.');
       }

@@ -5,7 +5,7 @@ import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
 import {uploadsChanged} from '~redux/uploads';
 import {backoffMs, startLoop} from '../loop';
 import {isRefusedForGood, troubleOf} from '../replay';
-import {nameOf} from './shelf';
+import {nameOf} from './fileStore';
 import {selectReadyUploads, selectUnsentUploads} from './uploadList';
 
 const LANES = [1, 2];
@@ -17,7 +17,7 @@ const TRIES_A_TURN = 3;
 const LASTING_FAULT = {failures: 6, delayFactor: 20};
 
 export const startUploader = (device, {memberId, filesApi, signal}) => {
-  const {store, commit, cache, tabs, files, shelf, pacing} = device;
+  const {store, commit, cache, tabs, files, fileStore, pacing} = device;
   const {stallMs = STALL_MS, delayFor = backoffMs} = pacing ?? {};
   // The way to stop each upload that is under way.
   const running = new Map();
@@ -78,13 +78,13 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
     const outcome = {id};
     try {
       const counter = await send(upload, stopper);
-      await shelf.touch(nameOf(upload.document));
+      await fileStore.touch(nameOf(upload.document));
       await note({sent: {counter, generation}});
       outcome.finished = true;
     } catch (error) {
       if (!isRefusedForGood(error)) {
         tries.set(id, (tries.get(id) ?? 0) + 1);
-        outcome.snag = error.code !== 'offline' && error.message;
+        outcome.lastError = error.code !== 'offline' && error.message;
         throw error;
       }
       await note({failure: troubleOf(error)});
@@ -123,9 +123,10 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
   };
 
   const laneDelay = failures => {
-    const {snags} = store.getState().transfers;
+    const {lastErrors} = store.getState().transfers;
     const lasts =
-      failures >= LASTING_FAULT.failures && ready().every(({id}) => snags[id]);
+      failures >= LASTING_FAULT.failures &&
+      ready().every(({id}) => lastErrors[id]);
     return delayFor(failures) * (lasts ? LASTING_FAULT.delayFactor : 1);
   };
 

@@ -8,7 +8,7 @@ import {idsMadeBy} from '../queue';
 import {selectUnsentUploads, selectUploadsById} from './uploadList';
 
 export const createUploads = device => {
-  const {store, commit, outbox, view, capture} = device;
+  const {store, commit, outbox, repairs, view, capture} = device;
   const target = ids => ({memberId: store.getState().account.memberId, ids});
   const unsent = () => selectUnsentUploads(store.getState());
   const uploadOf = id => selectUploadsById(store.getState()).get(id);
@@ -38,7 +38,7 @@ export const createUploads = device => {
   const retry = async ids => {
     const keys = new Set(ids.map(id => uploadOf(id)?.refusedKey));
     for (const key of [...keys].filter(Boolean)) {
-      await outbox.retry(key);
+      await repairs.retry(key);
     }
     await commit(() =>
       uploadsChanged({...target(ids), fields: {failure: null}}),
@@ -85,7 +85,7 @@ export const createUploads = device => {
       }),
     ];
     if (steps) {
-      await outbox.revise(
+      await repairs.revise(
         upload.refusedKey,
         steps.map(step =>
           step.id === id ? {...step, body: {...step.body, jobId}} : step,

@@ -161,7 +161,9 @@ test('files that the server keeps choking on stay pending and let the rest by', 
   expect(unsent().map(({id, failure}) => [id, failure])).toEqual(
     choking.map(id => [id, undefined]),
   );
-  expect(phone.store.getState().transfers.snags[choking[0]]).toBe('Disk full.');
+  expect(phone.store.getState().transfers.lastErrors[choking[0]]).toBe(
+    'Disk full.',
+  );
 });
 
 test('Retry cuts short the long wait that follows a lasting fault of the server', async () => {
@@ -258,7 +260,7 @@ test('an expired sign-in and a read-only spell each hold a file until they end',
   hardware.link.fault = () => null;
   await signIn(phone, owner);
   await waitFor(() =>
-    /read-only/.test(phone.store.getState().transfers.snags[id]),
+    /read-only/.test(phone.store.getState().transfers.lastErrors[id]),
   );
   expect(unsent()[0].failure).toBeUndefined();
   expect(hardware.link.requests.filter(line => /file$/.test(line))).toEqual([]);
@@ -343,7 +345,7 @@ test('discarding a refused receipt keeps its expense, and discarding its write d
   hardware.setOnline(true);
   await waitFor(() => unsent().every(upload => upload.failure));
   await phone.uploads.discard(receipt);
-  await phone.outbox.discard(unsent()[0].refusedKey);
+  await phone.repairs.discard(unsent()[0].refusedKey);
   await drained();
   expect(await listed('/expenses')).toMatchObject([
     {jobId: null, documentId: null, amount: '42.10'},
@@ -475,19 +477,19 @@ test("the coming week's files are fetched ahead, within a cap that spares unsent
   await restart({pacing: {...hardware.pacing, capBytes: 4000}});
   await book(far.id, 20);
   await book(jobId, 3);
-  await waitFor(() => phone.shelf.has(nearFile.checksum));
-  expect(phone.shelf.has(farFile.checksum)).toBe(false);
+  await waitFor(() => phone.fileStore.has(nearFile.checksum));
+  expect(phone.fileStore.has(farFile.checksum)).toBe(false);
 
-  await phone.shelf.obtain(farFile);
+  await phone.fileStore.obtain(farFile);
   hardware.setOnline(false);
   const mine = randomBytes(9000);
   await take({}, mine);
-  await waitFor(() => !phone.shelf.has(farFile.checksum));
+  await waitFor(() => !phone.fileStore.has(farFile.checksum));
   expect([...hardware.files.stored.keys()].sort()).toEqual(
     [nearFile.checksum, checksumOf(mine)].sort(),
   );
-  expect(await phone.shelf.obtain(nearFile)).toBeTruthy();
-  await expect(phone.shelf.obtain(farFile)).rejects.toMatchObject({
+  expect(await phone.fileStore.obtain(nearFile)).toBeTruthy();
+  await expect(phone.fileStore.obtain(farFile)).rejects.toMatchObject({
     code: 'offline',
   });
 });
@@ -513,20 +515,21 @@ test('fetching ahead covers a job in progress, leaves room for new photos, and p
     url.endsWith('/file') && (broken ??= url) === url && 'drop';
   hardware.files.freeBytes = Infinity;
   await phone.refresh();
-  const held = () => added.filter(({checksum}) => phone.shelf.has(checksum));
+  const held = () =>
+    added.filter(({checksum}) => phone.fileStore.has(checksum));
   await waitFor(() => held().length === 2);
   hardware.link.fault = () => null;
   await waitFor(() => held().length === 3 || void phone.refresh());
 });
 
-test('a receipt that is waiting in its form is spared by a full shelf', async () => {
+test('a receipt that is waiting in its form is spared by a full store', async () => {
   await restart({pacing: {...hardware.pacing, capBytes: 100}});
   const bytes = randomBytes(2000);
   const {file} = await phone.capture.prepare({open: async () => bytes});
   const photo = randomBytes(2000);
   await take({}, photo);
   await drained();
-  await waitFor(() => !phone.shelf.has(checksumOf(photo)));
+  await waitFor(() => !phone.fileStore.has(checksumOf(photo)));
   const id = await phone.capture.add({...RECEIPT, ...file, jobId});
   await drained();
   expect((await fetchFile(owner, id)).body).toEqual(bytes);

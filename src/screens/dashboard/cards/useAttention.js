@@ -3,10 +3,9 @@
 import {isPositive} from '~domain/money/money';
 import {LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {useAccount} from '~hooks/useAccount';
-import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
 import {useStuckCounts} from '~hooks/useSyncStatus';
-import {useUploads} from '~hooks/useUploads';
+import {useUploadActions, useUploads} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 import {abilityToSee, FIGURE_LISTS} from '../figures/lists';
 import {useFigureContext} from '../figures/useFigures';
@@ -66,7 +65,7 @@ const useStalledWork = () => {
 };
 
 export const useAttention = () => {
-  const {uploads} = useDevice();
+  const uploads = useUploadActions();
   const {refused, failed} = useStuckCounts();
   // Trying again does nothing for a file that has no job or amount yet.
   const unfiled = useUploads().items.some(item => item.unfiled);

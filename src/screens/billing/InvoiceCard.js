@@ -1,0 +1,88 @@
+// An invoice in a list.
+import {memo} from 'react';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Flag from 'lucide-react-native/icons/flag';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import {InvoicePill} from '~components/billing/InvoicePill';
+import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
+import {isUnpaid, isWaitingToSend} from '~domain/billing/invoicing';
+import {formatDay} from '~domain/calendar/calendar';
+import {useInvoiceRecords} from '~hooks/useInvoice';
+import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
+import {useIsUnsent} from '~hooks/useRecords';
+import {countOf} from '~utils/countOf';
+import {latenessOf} from '~utils/invoiceLists';
+
+const datingOf = invoice => {
+  if (invoice.status === 'draft') {
+    return 'Not sent yet';
+  }
+  return isUnpaid(invoice)
+    ? `Due ${formatDay(invoice.dueDate)}`
+    : `Issued ${formatDay(invoice.issueDate)}`;
+};
+
+export const InvoiceCard = memo(
+  ({record: invoice, selected, onJob, onOpen}) => {
+    const {parties, payments} = useInvoiceRecords(invoice);
+    const money = useMoney();
+    const lateness = latenessOf(invoice, useToday());
+    const unsent = useIsUnsent(invoice.id);
+    const {status, number, total, balance} = invoice;
+    // On a job's own tab, a deposit is told from the rest by its first line.
+    const [title, detail] = onJob
+      ? [number ?? 'No number yet', invoice.lines[0].description]
+      : [
+          parties?.customer.name,
+          [number, parties?.job.title].filter(Boolean).join(' · '),
+        ];
+    return (
+      <Card gap={6} selected={selected} onPress={() => onOpen(invoice.id)}>
+        <Stack gap={0}>
+          <Row align="flex-start">
+            <Text grow variant="subheading" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text
+              variant="subheading"
+              color={status === 'void' ? 'muted' : 'text'}>
+              {money(isUnpaid(invoice) ? balance : total)}
+            </Text>
+          </Row>
+          <Row align="flex-start">
+            <Text grow variant="small" color="muted" numberOfLines={2}>
+              {detail}
+            </Text>
+            {status === 'partially_paid' && (
+              <Text variant="small" color="muted">
+                of {money(total)}
+              </Text>
+            )}
+          </Row>
+        </Stack>
+        <Row wrap>
+          <Stack style={DATING}>
+            <Fact icon={CalendarClock} color={lateness ? 'danger' : 'muted'}>
+              {lateness || datingOf(invoice)}
+            </Fact>
+          </Stack>
+          {unsent && !isWaitingToSend(invoice) && <UnsentPill />}
+          <InvoicePill invoice={invoice} />
+        </Row>
+        <Fact icon={MailWarning} color="danger">
+          {isUnpaid(invoice) &&
+            invoice.delivery?.state === 'failed' &&
+            'The email was not delivered'}
+        </Fact>
+        <Fact icon={Flag} color="warning">
+          {status === 'void' &&
+            payments.length > 0 &&
+            `${countOf(payments.length, 'payment')} to move or delete`}
+        </Fact>
+      </Card>
+    );
+  },
+);
+
+const DATING = {flexGrow: 1, flexBasis: 130};

@@ -1,0 +1,30 @@
+// Writes of several steps that billing makes.
+import {subtract} from '~domain/money/money';
+import {createStep, updateStep} from '~utils/steps';
+
+// `moves` come from fitPayments. A payment that does not fit whole is split, so revenue stays the same.
+export const moveSteps = (moves, invoiceId) =>
+  moves.flatMap(({payment, amount}) => {
+    const {id, date, method, reference} = payment;
+    return amount === payment.amount
+      ? [updateStep('payments', id, {invoiceId})]
+      : [
+          updateStep('payments', id, {
+            amount: subtract(payment.amount, amount),
+          }),
+          createStep('payments', {invoiceId, amount, date, method, reference}),
+        ];
+  });
+
+// A due date that was agreed is kept, unless the copy would be born overdue.
+export const correctionStep = (invoice, today) => {
+  const {id, jobId, lines, taxRatePct, notes, dueDate, dueDateChosen} = invoice;
+  return createStep('invoices', {
+    jobId,
+    lines,
+    taxRatePct,
+    notes,
+    ...(dueDateChosen && dueDate >= today && {dueDate}),
+    correctsInvoiceId: id,
+  });
+};

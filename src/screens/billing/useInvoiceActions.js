@@ -1,0 +1,136 @@
+// Sending, voiding and deleting an invoice, each with the question that it needs.
+import {fitPayments, voidsBehind} from '~domain/billing/invoicing';
+import {subtract, sumField, ZERO} from '~domain/money/money';
+import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
+import {useReadTables} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {askChoice, confirmAction, showToast} from '~utils/notices';
+import {actionStep, deleteStep, updateStep} from '~utils/steps';
+import {correctionStep, moveSteps} from './billingSteps';
+
+// Gives `send(invoice, {email, keepAddress})`, which resolves to false when the user backs out.
+export const useSendInvoice = () => {
+  const readTables = useReadTables();
+  const save = useSave();
+  const money = useMoney();
+
+  // The steps that bring a void invoice's payments across, or null to stop.
+  const askAboutPayments = async draft => {
+    const {invoices, payments} = readTables();
+    const voids = voidsBehind(
+      draft,
+      invoices.by('customerId', draft.customerId),
+    ).filter(({id}) => payments.by('invoiceId', id).length);
+    const held = voids.flatMap(({id}) => payments.by('invoiceId', id));
+    const moves = fitPayments(held, draft.total);
+    if (!moves.length) {
+      return [];
+    }
+    const paid = sumField(held, 'amount');
+    const moved = sumField(moves, 'amount');
+    const over = subtract(paid, moved);
+    const choice = await askChoice({
+      title: 'Move the payments?',
+      message: [
+        `${money(paid)} was paid on ${voids.map(({number}) => number ?? 'a void invoice').join(' and ')}.`,
+        over !== ZERO &&
+          `This invoice can take ${money(moved)}, and the other ${money(over)} stays flagged there.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
+      choices: [
+        {label: `Move ${money(moved)}`, value: 'move', variant: 'primary'},
+        {label: 'Send without moving', value: 'leave', variant: 'outline'},
+      ],
+    });
+    return choice && (choice === 'move' ? moveSteps(moves, draft.id) : []);
+  };
+
+  return async (invoice, {email, keepAddress} = {}) => {
+    const moves =
+      invoice.status === 'draft' ? await askAboutPayments(invoice) : [];
+    if (!moves) {
+      return false;
+    }
+    await save([
+      keepAddress && updateStep('customers', invoice.customerId, {email}),
+      actionStep('invoices.send', invoice.id, {
+        email,
+        expectedTotal: invoice.total,
+      }),
+      ...moves,
+    ]);
+    return true;
+  };
+};
+
+export const useInvoiceActions = () => {
+  const save = useSave();
+  const send = useSendInvoice();
+  const today = useToday();
+  const money = useMoney();
+
+  const markSent = async invoice =>
+    (await confirmAction({
+      title: `Send for ${money(invoice.total)}?`,
+      message:
+        'It gets its number and can no longer be edited. Nothing is emailed.',
+      action: 'Mark sent',
+    })) && send(invoice);
+
+  const agreesToVoid = (invoice, action, next) =>
+    confirmAction({
+      title: `Void ${invoice.number ?? 'this invoice'}?`,
+      message: [
+        'Nothing will be owed on it. This cannot be undone.',
+        invoice.balance !== invoice.total &&
+          `The ${money(subtract(invoice.total, invoice.balance))} already paid is kept, for you to move or delete.`,
+        next,
+      ]
+        .filter(Boolean)
+        .join(' '),
+      action,
+      danger: true,
+    });
+
+  const makeVoid = async invoice => {
+    if (await agreesToVoid(invoice, 'Void invoice')) {
+      await save(actionStep('invoices.void', invoice.id));
+    }
+  };
+
+  // Gives the id of the copy, or null.
+  const correct = async invoice => {
+    const standing = invoice.status !== 'void';
+    if (
+      standing &&
+      !(await agreesToVoid(
+        invoice,
+        'Void and correct',
+        'A copy opens as a draft.',
+      ))
+    ) {
+      return null;
+    }
+    const copy = correctionStep(invoice, today);
+    await save([standing && actionStep('invoices.void', invoice.id), copy]);
+    return copy.id;
+  };
+
+  const deleteDraft = async invoice => {
+    const agreed = await confirmAction({
+      title: 'Delete this draft?',
+      message: `Its lines, for ${money(invoice.total)}, will be lost.`,
+      action: 'Delete',
+      danger: true,
+    });
+    if (agreed) {
+      await save(deleteStep('invoices', invoice.id));
+      showToast('Draft deleted');
+    }
+    return agreed;
+  };
+
+  return {markSent, makeVoid, correct, deleteDraft};
+};
