@@ -1,5 +1,6 @@
 // Installs and builds whatever a clone still lacks.
 import fs from 'node:fs';
+import {listKinds} from './listKinds.js';
 import {filesUnder, inProject, readJson, succeeds} from './project.js';
 
 const INSTALLED_LOCK = 'node_modules/.package-lock.json';
@@ -69,6 +70,7 @@ const appIsBuilt = () => {
 };
 
 export const buildIfNeeded = async () => {
+  listKinds();
   if (!appIsBuilt()) {
     await npm('Building the app for browsers.', 'run', 'build');
   }

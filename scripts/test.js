@@ -1,6 +1,7 @@
 // `npm test` runs every part but the slow `install`; `npm test -- server app` runs those named.
-import {startPostgres} from '../testing/postgres.js';
 import {findChromium} from '../testing/findChromium.js';
+import {startPostgres} from '../testing/postgres.js';
+import {listKinds} from './listKinds.js';
 import {filesUnder} from './project.js';
 import {buildIfNeeded, installIfNeeded} from './readiness.js';
 import {runJest, runNodeTests} from './testRun/runners.js';
@@ -72,6 +73,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 
 const parts = chosenParts(process.argv.slice(2));
 await installIfNeeded();
+listKinds();
 
 const total = {passed: 0, failed: 0, skipped: 0};
 const summary = [];

@@ -4,8 +4,8 @@
 // answers from memory and the server from SQL, so the same rule serves both.
 // Changes gather here, and are stored only if the rule ends without refusing.
 import {Refusal} from '../refusals.js';
-import {BLANK_RECORDS, KINDS} from './kinds.js';
-import {isOffice, maySee, reachOver} from './permissions.js';
+import {KINDS} from './kinds.js';
+import {jobsDeciding, maySee, reachOver} from './permissions.js';
 
 // A criterion is a value to equal, or `{from}` for a lower bound.
 export const meets = (record, criteria) =>
@@ -78,11 +78,15 @@ export class Books {
   }
 
   *isVisible(kind, record) {
-    if (isOffice(this.member)) {
-      return true;
+    const jobs = [];
+    for (const [field, value] of jobsDeciding(this.member, kind, record)) {
+      jobs.push(
+        field === 'id'
+          ? yield* this.find('jobs', value)
+          : yield* this.where('jobs', {[field]: value}),
+      );
     }
-    const job = record.jobId && (yield* this.find('jobs', record.jobId));
-    const reach = reachOver(this.member, job ? [job] : []);
+    const reach = reachOver(this.member, jobs.flat().filter(Boolean));
     return maySee(this.member, kind, record, reach);
   }
 
@@ -97,7 +101,7 @@ export class Books {
 
   add(kind, fields) {
     return this.set(kind, fields.id, {
-      ...BLANK_RECORDS[kind],
+      ...KINDS[kind].blank,
       businessId: this.businessId,
       createdAt: this.at,
       updatedAt: this.at,

@@ -1,19 +1,15 @@
 // What follows from any write, whichever rule made it.
 import {isOpenJob, isSettled} from '../jobs/jobStatus.js';
-import {isPositive} from '../money/money.js';
-import {DATING_FIELDS} from './workingSet.js';
+import {KINDS} from './kinds.js';
+import {lastDatedField} from './workingSet.js';
 
-const recordsMoney = ({kind, after}) =>
-  after &&
-  (kind === 'invoices' ||
-    kind === 'expenses' ||
-    (kind === 'jobs' && isPositive(after.quotedAmount ?? 0)));
+const recordsMoney = ({kind, after}) => after && KINDS[kind].holdsMoney(after);
 
 // Each job that the changes touch, with the latest day that they reach.
 const touchedJobs = (changes, today) => {
   const days = new Map();
   for (const {kind, id, before, after} of changes) {
-    const day = after?.[DATING_FIELDS[kind]]?.slice(0, 10) ?? today;
+    const day = after?.[lastDatedField(kind)]?.slice(0, 10) ?? today;
     for (const jobId of kind === 'jobs'
       ? [id]
       : [before?.jobId, after?.jobId]) {
@@ -35,13 +31,13 @@ function* isDoneWith(books, job) {
   );
 }
 
-export function* keepUp(books) {
+export function* updateDerivedFields(books) {
   const {changes} = books;
   if (!books.business.currencyLocked && changes.some(recordsMoney)) {
     books.change('business', books.businessId, {currencyLocked: true});
   }
   // `touchedOn` and `settled` decide which jobs a device is sent.
-  if (!books.deciding) {
+  if (!books.onServer) {
     return;
   }
   for (const [jobId, day] of touchedJobs(changes, books.now.slice(0, 10))) {

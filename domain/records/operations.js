@@ -2,67 +2,96 @@
 // The server's routes and the device's queue are both made from this table.
 //
 // A step is `{op, id, body}`. A write is one or more steps, saved whole or not at all.
+// A kind's own operations.js adds verbs, or gives a plain one any of:
+//   run      its rule: `function* (books, id, body)`
+//   ability  who may, where that is not the kind's
+//   inputs   what it takes beyond the kind's fields
+//   title    `({subject, record, body}, words) => parts`, for Unsent work
+//   since    the number of the migration that it came with
 import {parseWith} from '../schemas/fields.js';
-import {businessOperations} from './business/operations.js';
-import {customerOperations} from './customers/operations.js';
-import {documentOperations} from './documents/operations.js';
-import {expenseOperations} from './expenses/operations.js';
-import {invoiceOperations} from './invoices/operations.js';
-import {jobOperations} from './jobs/operations.js';
-import {KINDS} from './kinds.js';
-import {memberOperations} from './members/operations.js';
-import {paymentOperations} from './payments/operations.js';
-import {demand} from './permissions.js';
+import {integer, schemaFrom} from './fieldTypes.js';
+import {KIND_NAMES, KINDS} from './kinds.js';
+import {demandLinked, linksRemovedWith, removeRecord} from './links.js';
+import * as ownOperations from './operationList.js';
+import {demandWritable} from './permissions.js';
 import {demandRestored} from './restores.js';
-import {timeEntryOperations} from './timeEntries/operations.js';
-import {visitOperations} from './visits/operations.js';
 
-const BY_KIND = {
-  business: businessOperations,
-  members: memberOperations,
-  customers: customerOperations,
-  jobs: jobOperations,
-  visits: visitOperations,
-  timeEntries: timeEntryOperations,
-  documents: documentOperations,
-  expenses: expenseOperations,
-  invoices: invoiceOperations,
-  payments: paymentOperations,
+const EXPECTED_PARTS = {
+  expectedParts: integer({label: false, max: Number.MAX_SAFE_INTEGER}),
 };
 
-const routeOf = (kind, verb) => {
-  const {path} = KINDS[kind];
-  const one = kind === 'business' ? path : `${path}/:id`;
-  const standard = {
-    create: {method: 'POST', path, status: 201},
-    update: {method: 'PATCH', path: one, status: 200},
-    delete: {method: 'DELETE', path: one, status: 204},
-  };
-  return (
-    standard[verb] ?? {method: 'POST', path: `${one}/${verb}`, status: 200}
-  );
-};
+const plainOperations = (kind, one) => ({
+  create: {
+    method: 'POST',
+    path: KINDS[kind].path,
+    status: 201,
+    *run(books, id, body) {
+      books.add(kind, {id, ...body});
+    },
+    title: ({subject}) => ['New', subject],
+  },
+  update: {
+    method: 'PATCH',
+    path: one,
+    *run(books, id, body) {
+      yield* books.need(kind, id);
+      books.edit(kind, id, body);
+    },
+    title: ({subject}) => ['Change to', subject],
+  },
+  delete: {
+    method: 'DELETE',
+    path: one,
+    status: 204,
+    inputs: linksRemovedWith(kind).length ? EXPECTED_PARTS : {},
+    *run(books, id, body) {
+      yield* books.need(kind, id);
+      yield* removeRecord(books, kind, id, body);
+    },
+  },
+});
 
-export const OPERATIONS = Object.fromEntries(
-  Object.entries(BY_KIND).flatMap(([kind, verbs]) =>
-    Object.entries(verbs).map(([verb, {schema, ...rule}]) => [
+const operationsOf = kind => {
+  const {path, single, verbs, ability, since, written} = KINDS[kind];
+  const one = single ? path : `${path}/:id`;
+  const plain = plainOperations(kind, one);
+  const own = ownOperations[kind] ?? {};
+  return [...new Set([...verbs, ...Object.keys(own)])].map(verb => {
+    const {inputs, ...operation} = {
+      kind,
+      verb,
+      ability,
+      since,
+      method: 'POST',
+      path: `${one}/${verb}`,
+      status: 200,
+      title: ({subject}) => [verb, subject],
+      ...plain[verb],
+      ...own[verb],
+    };
+    const fields = {...written[verb], ...inputs};
+    const schema = schemaFrom(fields);
+    return [
       `${kind}.${verb}`,
       {
-        kind,
-        verb,
+        ...operation,
+        fields,
         schema: verb === 'update' ? schema.partial() : schema,
-        ...routeOf(kind, verb),
-        ...rule,
       },
-    ]),
-  ),
-);
+    ];
+  });
+};
+
+export const OPERATIONS = Object.fromEntries(KIND_NAMES.flatMap(operationsOf));
+
+// For a form, so that it checks what the server will.
+export const schemaOf = op => OPERATIONS[op].schema;
 
 // Checks the role, then gives the step with a clean body.
 export const readStep = (member, {op, id, body}) => {
-  const {ability, schema} = OPERATIONS[op];
-  demand(member, ability);
-  return {op, id, body: schema ? parseWith(schema, body) : {}};
+  const operation = OPERATIONS[op];
+  demandWritable(member, operation, body);
+  return {op, id, body: parseWith(operation.schema, body)};
 };
 
 export function* runStep(books, {op, id, body}) {
@@ -70,9 +99,11 @@ export function* runStep(books, {op, id, body}) {
   if (verb === 'delete') {
     yield* demandRestored(books, kind, id);
   }
+  const before = yield* books.find(kind, id);
   // A create of a record that is already there is a repeat.
-  if (verb !== 'create' || !(yield* books.find(kind, id))) {
+  if (verb !== 'create' || !before) {
     yield* run(books, id, body);
+    yield* demandLinked(books, kind, id, body, before);
   }
 }
 

@@ -1,7 +1,7 @@
-// What each role may do and see. The app hides by this table; the server refuses by it.
+// What each role may do and see. The app hides by this; the server refuses by it.
+// A technician gets only what a kind's declaration opens by name.
 import {Refusal} from '../refusals.js';
-import {subscriptionStateAt} from '../subscription/subscription.js';
-import {KIND_NAMES, KINDS, PRIVATE_FIELDS} from './kinds.js';
+import {KINDS} from './kinds.js';
 
 const OFFICE = ['owner', 'manager'];
 export const ROLES = [...OFFICE, 'technician'];
@@ -28,98 +28,54 @@ export const demand = (member, ability) => {
 
 export const isOffice = member => OFFICE.includes(member.role);
 
-const everyRow = () => true;
-
-// A kind that is missing here is closed to technicians. `reach` tells whether
-// they are on a job (`onJob`), or on one of a customer's jobs (`serves`).
-const TECHNICIAN = {
-  business: {
-    sees: everyRow,
-    only: [
-      'id',
-      'name',
-      'phone',
-      'address',
-      'country',
-      'timeZone',
-      'currency',
-      'trialEndsAt',
-      'plan',
-      'planPeriod',
-      'subscriptionState',
-      'graceStartedAt',
-      'restoredAt',
-      'createdAt',
-    ],
-  },
-  members: {
-    sees: everyRow,
-    only: ['id', 'businessId', 'name', 'role', 'status', 'createdAt'],
-  },
-  customers: {
-    sees: (customer, me, reach) => reach.serves(customer.id),
-    only: ['id', 'businessId', 'name', 'phoneE164', 'address'],
-  },
-  jobs: {
-    sees: (job, me) => job.assigneeIds.includes(me),
-    never: ['quotedAmount', 'noInvoiceNeeded', 'settled'],
-  },
-  visits: {
-    sees: (visit, me, reach) =>
-      visit.assigneeId === me && reach.onJob(visit.jobId),
-  },
-  timeEntries: {
-    sees: (entry, me) => entry.memberId === me,
-    never: ['laborRate'],
-  },
-  documents: {
-    sees: (document, me, reach) =>
-      document.kind === 'receipt'
-        ? document.createdBy === me
-        : !document.officeOnly &&
-          (document.createdBy === me || reach.onJob(document.jobId)),
-  },
-  expenses: {sees: (expense, me) => expense.createdBy === me},
-};
-
-export const mayRead = (member, kind) => isOffice(member) || kind in TECHNICIAN;
-
-export const maySee = (member, kind, record, reach) =>
-  isOffice(member) || !!TECHNICIAN[kind]?.sees(record, member.id, reach);
-
-// What a technician's `reach` is, given the jobs that might be in it.
-export const reachOver = (member, jobs) => {
-  const own = jobs.filter(job => job.assigneeIds.includes(member.id));
-  const jobIds = new Set(own.map(job => job.id));
-  const customerIds = new Set(own.map(job => job.customerId));
-  return {onJob: id => jobIds.has(id), serves: id => customerIds.has(id)};
-};
-
-const fieldsByKind = cutOf =>
-  Object.fromEntries(
-    KIND_NAMES.map(kind => {
-      const {only = Object.keys(KINDS[kind].fields), never = []} = cutOf(kind);
-      const hidden = [...never, ...PRIVATE_FIELDS];
-      return [kind, only.filter(field => !hidden.includes(field))];
-    }),
-  );
-
-const OFFICE_FIELDS = fieldsByKind(() => ({}));
-const TECHNICIAN_FIELDS = fieldsByKind(
-  kind => TECHNICIAN[kind] ?? {only: ['id']},
-);
+export const mayRead = (member, kind) =>
+  isOffice(member) || !!KINDS[kind].technician;
 
 export const readableFields = (member, kind) =>
-  (isOffice(member) ? OFFICE_FIELDS : TECHNICIAN_FIELDS)[kind];
+  isOffice(member)
+    ? KINDS[kind].publicFields
+    : (KINDS[kind].technician?.fields ?? ['id']);
+
+// Nobody writes a kind or a field that they may not read.
+export const demandWritable = (member, {kind, verb, ability}, body) => {
+  demand(member, ability);
+  const isClosed = field =>
+    body?.[field] !== undefined &&
+    !readableFields(member, kind).includes(field);
+  if (
+    !mayRead(member, kind) ||
+    Object.keys(KINDS[kind].written[verb] ?? {}).some(isClosed)
+  ) {
+    throw new Refusal('forbidden');
+  }
+};
+
+// The jobs that decide whether a member sees a record, each as `[jobField, value]`.
+export const jobsDeciding = (member, kind, record) =>
+  isOffice(member)
+    ? []
+    : (KINDS[kind].technician?.rows.jobLinks ?? [])
+        .map(({jobField, field}) => [jobField, record[field]])
+        .filter(([, value]) => value);
+
+// Gives `reach(jobField, value)`: whether the member is on one of `jobs` with that value.
+export const reachOver = (member, jobs) => {
+  const own = jobs.filter(job => job.assigneeIds.includes(member.id));
+  const values = {};
+  return (jobField, value) =>
+    (values[jobField] ??= new Set(own.map(job => job[jobField]))).has(value);
+};
+
+export const maySee = (member, kind, record, reach) =>
+  isOffice(member) ||
+  !!KINDS[kind].technician?.rows.holds(record, member.id, reach);
 
 // The record as this member may have it.
 export const present = (member, kind, record, now) => {
+  const current = KINDS[kind].asOf(record, now);
   const shown = {};
   for (const field of readableFields(member, kind)) {
-    shown[field] = record[field];
-  }
-  if (kind === 'business') {
-    shown.subscriptionState = subscriptionStateAt(record, now);
+    shown[field] = current[field];
   }
   return shown;
 };

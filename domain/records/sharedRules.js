@@ -1,6 +1,6 @@
 // Checks that several kinds of write have in common.
 import {v5} from 'uuid';
-import {fieldRefusal, Refusal} from '../refusals.js';
+import {fieldRefusal} from '../refusals.js';
 import {notFound} from './books.js';
 import {isOffice} from './permissions.js';
 
@@ -42,15 +42,10 @@ export const setAssignees = (books, job, assigneeIds) => {
   });
 };
 
-// A delete made with no signal must not take work that its user never saw.
-export const demandPartsSeen = (name, parts, {expectedParts}) => {
-  if (parts.length > (expectedParts ?? Infinity)) {
-    throw new Refusal(
-      'delete_blocked',
-      `${name} has work that you had not seen, so nothing was deleted. Look it over before you delete again.`,
-    );
-  }
-};
+export const changesOnly = (body, field) => String(Object.keys(body)) === field;
+
+// For a create whose subject says it all: "Visit for Boiler", not "New visit for Boiler".
+export const titledBySubject = ({subject}) => [subject];
 
 // What follows from a user's edit. It always applies, and no older edit undoes it.
 export const followEdit = (books, kind, id, fields) => {

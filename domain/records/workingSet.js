@@ -1,23 +1,21 @@
 // Which records a device holds, so that it works with no signal.
 import {addDays} from '../calendar/calendar.js';
 import {isOpenJob} from '../jobs/jobStatus.js';
+import {KINDS} from './kinds.js';
 
 // A quarter, and a day's slack for time zones.
 const RECENT_DAYS = 93;
 
 export const recentSince = now => addDays(now.slice(0, 10), -RECENT_DAYS);
 
-// The field that dates a record. Where it is null, the record is still running.
-export const DATING_FIELDS = {
-  visits: 'endAt',
-  timeEntries: 'endAt',
-  documents: 'createdAt',
-  expenses: 'date',
-  payments: 'date',
+// The field that says how recent a record is. Where it is null, the record is still running.
+export const lastDatedField = kind => {
+  const {startField, endField} = KINDS[kind].dated;
+  return endField ?? startField;
 };
 
 export const isRecent = (kind, record, since) =>
-  (record[DATING_FIELDS[kind]] ?? since) >= since;
+  (record[lastDatedField(kind)] ?? since) >= since;
 
 // Some device may lack this job, so its next change must bring all of it.
 export const isDormant = (job, since) =>

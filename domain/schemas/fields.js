@@ -42,9 +42,6 @@ export const textField = (max = LIMITS.name) =>
     },
   );
 
-// Text that is stored as '' when it is left empty.
-export const plainText = max => textField(max).transform(value => value ?? '');
-
 const patternField = (meta, pattern, message, read) =>
   field(
     {type: 'string', ...meta},

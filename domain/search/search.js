@@ -1,4 +1,5 @@
 // Search that ignores case, accents, punctuation and how a phone number is written.
+import {KINDS} from '../records/kinds.js';
 
 const UNACCENTED = {
   ł: 'l',
@@ -31,31 +32,21 @@ export const searchableText = parts => {
   return [text, ...joined].join('\n');
 };
 
-const SEARCHED = {
-  customers: customer => [
-    customer.name,
-    customer.phoneE164,
-    customer.email,
-    customer.address,
-  ],
-  jobs: job => [job.title, job.address],
-  documents: document => [document.title, document.caption, document.body],
-  invoices: invoice => [
-    invoice.number,
-    invoice.number?.replace(/-0+/, ''),
-    invoice.frozen?.customer.name,
-    invoice.frozen?.job.title,
-    invoice.frozen?.job.address,
-  ],
-};
+export const isSearchable = kind => KINDS[kind].searchedFields.length > 0;
 
-export const isSearchable = kind => kind in SEARCHED;
+const searchedParts = (kind, record) =>
+  KINDS[kind].searchedFields.flatMap(name => {
+    const {search} = KINDS[kind].fields[name];
+    return record[name] && search !== true
+      ? search(record[name])
+      : record[name];
+  });
 
 const folded = new WeakMap();
 
 export const searchTextOf = (kind, record) => {
   if (!folded.has(record)) {
-    folded.set(record, searchableText(SEARCHED[kind](record)));
+    folded.set(record, searchableText(searchedParts(kind, record)));
   }
   return folded.get(record);
 };

@@ -1,10 +1,12 @@
 // Setting up a business, and reading it. Changing it is a domain operation.
 import {randomUUID} from 'node:crypto';
 import {Books} from '../../domain/records/books.js';
-import {newBusiness} from '../../domain/records/business/operations.js';
+import {
+  businessSetupSchema,
+  newBusiness,
+} from '../../domain/records/business/operations.js';
 import {present} from '../../domain/records/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
-import {businessSetupSchema} from '../../domain/schemas/accounts.js';
 import {parseWith} from '../../domain/schemas/fields.js';
 import {joinBusiness, userWith} from '../accounts/users.js';
 import {businessById, toRow} from '../db/records.js';

@@ -1,27 +1,32 @@
 // What the log keeps of a write, so that the feed can tell each device its part.
+import {KINDS, LINKED_FROM_JOBS} from '../../domain/records/kinds.js';
 import {isDormant, recentSince} from '../../domain/records/workingSet.js';
 
-// The fields that decide whether a technician sees a record.
-const SIGHT_FIELDS = {
-  visits: ['jobId', 'assigneeId'],
-  timeEntries: ['memberId'],
-  documents: ['jobId', 'kind', 'officeOnly', 'createdBy'],
-  expenses: ['createdBy'],
-};
-
-const sightOf = (kind, record) =>
-  record &&
-  SIGHT_FIELDS[kind] &&
-  Object.fromEntries(SIGHT_FIELDS[kind].map(field => [field, record[field]]));
-
-// The people for whom a job, or its customer, came into sight or left it.
-const rescopedFor = ({before, after}) => {
-  const [was, is] = [before?.assigneeIds ?? [], after?.assigneeIds ?? []];
-  const sameCustomer = before?.customerId === after?.customerId;
-  return [...new Set([...was, ...is])].filter(
-    id => !(sameCustomer && was.includes(id) && is.includes(id)),
+// The fields that decided whether a technician saw the record before the write.
+const decidingFieldsOf = (kind, before) => {
+  const reads = before && KINDS[kind].technician?.rows.reads;
+  return (
+    reads && Object.fromEntries(reads.map(field => [field, before[field]]))
   );
 };
+
+// The people who gained or lost a job, or a record that they get with it.
+const rescopedFor = ({before, after}) => {
+  const [was, is] = [before?.assigneeIds ?? [], after?.assigneeIds ?? []];
+  const sameLinks = LINKED_FROM_JOBS.every(
+    ({jobField}) => before?.[jobField] === after?.[jobField],
+  );
+  return [...new Set([...was, ...is])].filter(
+    id => !(sameLinks && was.includes(id) && is.includes(id)),
+  );
+};
+
+const linkedFrom = ({before, after}) =>
+  LINKED_FROM_JOBS.flatMap(({kind, jobField}) =>
+    [...new Set([before?.[jobField], after?.[jobField]])]
+      .filter(Boolean)
+      .map(id => [kind, id]),
+  );
 
 export const describeChanges = (changes, now) => {
   const jobs = changes.filter(change => change.kind === 'jobs');
@@ -29,7 +34,7 @@ export const describeChanges = (changes, now) => {
     rows: changes.map(({kind, id, before}) => [
       kind,
       id,
-      sightOf(kind, before),
+      decidingFieldsOf(kind, before),
     ]),
     revived: jobs
       .filter(({before}) => before && isDormant(before, recentSince(now)))
@@ -37,7 +42,7 @@ export const describeChanges = (changes, now) => {
     rescoped: jobs
       .map(job => ({
         jobId: job.id,
-        customerIds: [job.before?.customerId, job.after?.customerId],
+        linked: linkedFrom(job),
         memberIds: rescopedFor(job),
       }))
       .filter(({memberIds}) => memberIds.length),

@@ -3,38 +3,42 @@
 import {sql} from 'kysely';
 import {isOffice, mayRead, maySee} from '../../domain/records/permissions.js';
 import {prepared} from '../db/prepared.js';
-import {jobsBehind} from '../records/visibility.js';
+import {recordsAmong} from '../db/records.js';
 import {RecordSet} from './recordSet.js';
 
 const WRITES_A_PAGE = 200;
 
-// Of the records that a technician does not see now, those that they may hold.
-const onceSeen = async (db, member, pairs) => {
-  const jobs = new Map(
-    (await jobsBehind(db, member, pairs)).map(job => [job.id, job]),
-  );
-  const wasOn = job =>
-    !job ||
-    job.assigneeIds.includes(member.id) ||
-    !!job.formerAssignees?.[member.id];
-  const reach = {onJob: id => !!id && wasOn(jobs.get(id))};
-  return pairs.filter(([kind, record]) => maySee(member, kind, record, reach));
-};
-
-const technicianRemovals = async (db, member, {rows, rescoped, hidden}) => {
-  const underJobs = [
+// Of the records that a technician is not sent, those that they may hold.
+const technicianRemovals = async (
+  db,
+  member,
+  {rows, hidden, linked},
+  isUnsent,
+) => {
+  const pairs = [
     ...rows
       .filter(([, , was]) => was)
       .map(([kind, id, was]) => [kind, {...was, id}]),
-    ...hidden.filter(([kind]) => kind !== 'jobs' && kind !== 'customers'),
-  ];
-  const seen = await onceSeen(db, member, underJobs);
+    ...hidden,
+  ].filter(([kind, {id}]) => isUnsent([kind, id]));
+  const jobIds = pairs.map(([, record]) => record.jobId);
+  const jobs = await recordsAmong(db, member.businessId, 'jobs', 'id', jobIds);
+  const neverOn = new Set(
+    jobs
+      .filter(
+        job =>
+          !job.assigneeIds.includes(member.id) &&
+          !job.formerAssignees?.[member.id],
+      )
+      .map(job => job.id),
+  );
+  const wasOnJob = (jobField, id) =>
+    jobField === 'id' && !!id && !neverOn.has(id);
   return [
-    ...seen.map(([kind, {id}]) => [kind, id]),
-    ...rescoped.flatMap(({jobId, customerIds}) => [
-      ['jobs', jobId],
-      ...customerIds.filter(Boolean).map(id => ['customers', id]),
-    ]),
+    ...pairs
+      .filter(([kind, record]) => maySee(member, kind, record, wasOnJob))
+      .map(([kind, {id}]) => [kind, id]),
+    ...linked.filter(isUnsent),
   ];
 };
 
@@ -75,27 +79,25 @@ export const logPage = async (server, member, since, until) => {
     );
 
   const recordSet = new RecordSet(server, member);
-  const customers = rescoped.flatMap(({customerIds}) =>
-    customerIds.map(id => ['customers', id]),
-  );
-  for (const [kind, ids] of idsByKind([...rows, ...customers])) {
+  const linked = rescoped.flatMap(job => job.linked);
+  for (const [kind, ids] of idsByKind([...rows, ...linked])) {
     await recordSet.addAmong(kind, 'id', ids);
   }
   await recordSet.addWholeJobs([
     ...touched.flatMap(write => write.revived),
     ...rescoped.map(({jobId}) => jobId),
   ]);
-  const {changes, hidden} = await recordSet.wrap();
+  const {changes, hidden} = await recordSet.forMember();
 
   const sent = new Set(
     Object.entries(changes).flatMap(([kind, records]) =>
       records.map(({id}) => `${kind}/${id}`),
     ),
   );
-  const mayBeHeld = isOffice(member)
-    ? rows
-    : await technicianRemovals(db, member, {rows, rescoped, hidden});
-  const gone = mayBeHeld.filter(([kind, id]) => !sent.has(`${kind}/${id}`));
+  const isUnsent = ([kind, id]) => !sent.has(`${kind}/${id}`);
+  const gone = isOffice(member)
+    ? rows.filter(isUnsent)
+    : await technicianRemovals(db, member, {rows, hidden, linked}, isUnsent);
   return {
     changes,
     removed: Object.fromEntries(idsByKind(gone)),

@@ -1,15 +1,10 @@
 // Records gathered for one device, each once, cut to the member's role.
-import {JOB_PARTS} from '../../domain/records/kinds.js';
-import {
-  mayRead,
-  maySee,
-  present,
-  reachOver,
-} from '../../domain/records/permissions.js';
+import {JOB_PARTS, LINKED_FROM_JOBS} from '../../domain/records/kinds.js';
+import {mayRead, maySee, present} from '../../domain/records/permissions.js';
 import {recordsAmong} from '../db/records.js';
-import {jobsBehind} from '../records/visibility.js';
+import {reachFor} from '../records/visibility.js';
 
-export class Parcel {
+export class RecordSet {
   pairs = new Map();
 
   constructor({db, clock}, member) {
@@ -35,24 +30,26 @@ export class Parcel {
       : [];
   }
 
-  // A job goes with its customer and all that hangs under it.
+  // A job goes with what it links to, such as its customer, and all that hangs under it.
   async addWholeJobs(jobIds) {
     const jobs = await this.addAmong('jobs', 'id', jobIds);
-    await this.addAmong(
-      'customers',
-      'id',
-      jobs.map(job => job.customerId),
-    );
+    for (const {kind, jobField} of LINKED_FROM_JOBS) {
+      await this.addAmong(
+        kind,
+        'id',
+        jobs.map(job => job[jobField]),
+      );
+    }
     for (const kind of JOB_PARTS) {
       await this.addAmong(kind, 'jobId', jobIds);
     }
   }
 
   // `changes` is what the member may see, by kind. `hidden` is the rest.
-  async wrap() {
+  async forMember() {
     const {db, member, now} = this;
     const pairs = [...this.pairs.values()];
-    const reach = reachOver(member, await jobsBehind(db, member, pairs));
+    const reach = await reachFor(db, member, pairs);
     const changes = {};
     const hidden = [];
     for (const [kind, record] of pairs) {

@@ -96,7 +96,7 @@ export const changeRoutes = (app, server) => {
       await recordSet.addWholeJobs(
         records.map(record => (kind === 'jobs' ? record.id : record.jobId)),
       );
-      const {changes} = await recordSet.wrap();
+      const {changes} = await recordSet.forMember();
       return sendCompressed(reply, {counter, changes, nextCursor});
     };
 

@@ -1,8 +1,9 @@
 // A device's first load, a page at a time. `place` is `[part, last id sent]`.
 import {sql} from 'kysely';
 import {OPEN_JOB_STATUSES} from '../../domain/jobs/jobStatus.js';
+import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
 import {isOffice, mayRead} from '../../domain/records/permissions.js';
-import {DATING_FIELDS, recentSince} from '../../domain/records/workingSet.js';
+import {lastDatedField, recentSince} from '../../domain/records/workingSet.js';
 import {fetchRecords} from '../db/records.js';
 import {selectVisible} from '../records/visibility.js';
 import {RecordSet} from './recordSet.js';
@@ -33,10 +34,12 @@ const withNoJob = query => query.where('jobId', 'is', null);
 const looseAndRecent =
   kind =>
   (query, {member, now}) => {
-    const dated = DATING_FIELDS[kind];
+    const dated = lastDatedField(kind);
+    const mayBeRunning =
+      dated !== 'createdAt' && !KINDS[kind].fields[dated].required;
     return (isOffice(member) ? withNoJob(query) : query).where(eb => {
       const recent = eb(dated, '>=', recentSince(now));
-      return kind === 'timeEntries' ? recent.or(dated, 'is', null) : recent;
+      return mayBeRunning ? recent.or(dated, 'is', null) : recent;
     });
   };
 
@@ -60,22 +63,25 @@ const heldJobs = async (recordSet, afterId) => {
   return left.length > page.length ? page.at(-1) : null;
 };
 
-// A technician gets a customer only with one of their jobs.
-const officeOnly = part => (recordSet, afterId) =>
-  isOffice(recordSet.member) ? part(recordSet, afterId) : null;
+// What a technician sees only because their jobs link to it comes with those jobs.
+const everyRowPart = kind => {
+  const part = rowsPart(kind);
+  const {type, field} = KINDS[kind].technician?.rows ?? {};
+  const comesWithJobs = type === 'viaMyJob' && field === 'id';
+  return (recordSet, afterId) =>
+    comesWithJobs && !isOffice(recordSet.member)
+      ? null
+      : part(recordSet, afterId);
+};
 
-const PARTS = [
-  rowsPart('business'),
-  rowsPart('members'),
-  rowsPart('invites'),
-  officeOnly(rowsPart('customers')),
-  heldJobs,
-  rowsPart('timeEntries', looseAndRecent('timeEntries')),
-  rowsPart('expenses', looseAndRecent('expenses')),
-  rowsPart('documents', looseAndRecent('documents')),
-  rowsPart('invoices', withNoJob),
-  rowsPart('payments', withNoJob),
-];
+const PART_FOR = {
+  always: everyRowPart,
+  whileActive: () => heldJobs,
+  withJob: kind => rowsPart(kind, withNoJob),
+  withJobOrRecent: kind => rowsPart(kind, looseAndRecent(kind)),
+};
+
+const PARTS = KIND_NAMES.map(kind => PART_FOR[KINDS[kind].held](kind));
 
 export const workingSetPage = async (server, member, [firstPart, firstId]) => {
   const recordSet = new RecordSet(server, member);
@@ -87,6 +93,6 @@ export const workingSetPage = async (server, member, [firstPart, firstId]) => {
     );
     place = lastId && [part, lastId];
   }
-  const {changes} = await recordSet.wrap();
+  const {changes} = await recordSet.forMember();
   return {changes, removed: {}, place};
 };

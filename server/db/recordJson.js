@@ -25,7 +25,7 @@ export const recordJson = (db, kind, fields) => {
   const spell = SPELLINGS[databaseOf(db)];
   const pairs = fields.map(field => {
     const column = sql.ref(field);
-    const convert = spell[KINDS[kind].fields[field]];
+    const convert = spell[KINDS[kind].fields[field].storage];
     return spell.pair(field, convert ? convert(column) : column);
   });
   return spell.object(sql.join(pairs));

@@ -1,47 +1,36 @@
 // Records to rows and back, and the queries that every kind shares.
 // Each kind has a table of the same name, with a column a field.
-import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
-import {present} from '../../domain/records/permissions.js';
-import {isSearchable, searchTextOf} from '../../domain/search/search.js';
+import {byKind, KINDS} from '../../domain/records/kinds.js';
 import {preparedByShape, preparedInsert} from './prepared.js';
+import {SEARCH_COLUMNS} from './searchColumns.js';
 
 // Both databases limit how many values one statement may hold.
 const IDS_A_QUERY = 5000;
 
-const byKind = build =>
-  Object.fromEntries(KIND_NAMES.map(kind => [kind, build(KINDS[kind].fields)]));
+const FIELDS = byKind(kind => Object.keys(KINDS[kind].fields));
 
-const fieldsOfType = type =>
-  byKind(fields => Object.keys(fields).filter(name => fields[name] === type));
+const fieldsStoredAs = storage =>
+  byKind(kind =>
+    FIELDS[kind].filter(name => KINDS[kind].fields[name].storage === storage),
+  );
 
-const FIELDS = byKind(Object.keys);
-const JSON_FIELDS = fieldsOfType('json');
-const FLAG_FIELDS = fieldsOfType('boolean');
+const JSON_FIELDS = fieldsStoredAs('json');
+const FLAG_FIELDS = fieldsStoredAs('boolean');
 
 export const toColumn = (kind, field, value) => {
-  const type = KINDS[kind].fields[field];
-  if (type === 'json') {
+  const storage = KINDS[kind].fields[field]?.storage;
+  if (storage === 'json') {
     return value === null ? null : JSON.stringify(value);
   }
-  return type === 'boolean' ? Number(value) : value;
+  return storage === 'boolean' ? Number(value) : value;
 };
-
-// A technician must not find a customer by what they may not read.
-const technicianTextOf = (kind, record) =>
-  searchTextOf(kind, present({role: 'technician'}, kind, record));
-
-// `[column, textOf]` for each text that a kind is searched by.
-const searchColumnsOf = kind => [
-  ...(isSearchable(kind) ? [['searchText', searchTextOf]] : []),
-  ...(kind === 'customers' ? [['technicianText', technicianTextOf]] : []),
-];
 
 export const toRow = (kind, record, fields = FIELDS[kind]) => {
   const row = {};
   for (const field of fields) {
     row[field] = toColumn(kind, field, record[field]);
   }
-  for (const [column, textOf] of searchColumnsOf(kind)) {
+  for (const [column, textOf] of SEARCH_COLUMNS[kind]) {
     row[column] = textOf(kind, record);
   }
   return row;
@@ -57,7 +46,7 @@ export const fromRow = (kind, row) => {
   return row;
 };
 
-const ownerColumn = kind => (kind === 'business' ? 'id' : 'businessId');
+const ownerColumn = kind => (KINDS[kind].single ? 'id' : 'businessId');
 
 // Every read of records starts here, so none can forget the business.
 export const selectRecords = (db, businessId, kind, fields = FIELDS[kind]) =>
@@ -120,15 +109,12 @@ export const recordsAmong = async (
   return pages.flat();
 };
 
-const INSERTS = Object.fromEntries(
-  KIND_NAMES.map(kind => [
-    kind,
-    preparedInsert(kind, [
-      ...FIELDS[kind],
-      ...searchColumnsOf(kind).map(([column]) => column),
-    ]),
-  ]),
-);
+export const columnsOf = kind => [
+  ...FIELDS[kind],
+  ...SEARCH_COLUMNS[kind].map(([column]) => column),
+];
+
+const INSERTS = byKind(kind => preparedInsert(kind, columnsOf(kind)));
 
 export const storeChange = (tx, businessId, {kind, id, before, after}) => {
   if (!before) {

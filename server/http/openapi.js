@@ -7,7 +7,8 @@ const toJsonSchema = ({type, fields, innerType, meta}) => {
     return {type, items: toJsonSchema(innerType)};
   }
   if (type !== 'object') {
-    return {...meta};
+    const {since, ...described} = meta ?? {};
+    return described;
   }
   const names = Object.keys(fields);
   return {

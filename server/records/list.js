@@ -63,7 +63,11 @@ const readCursor = cursor => {
 // `json` is a list of records, with only the fields that the member may read.
 export const listRecords = async (db, member, kind, input) => {
   demandReadable(member, kind);
-  const {limit, cursor, from, to, q, ...filters} = readListQuery(kind, input);
+  const {limit, cursor, from, to, q, ...filters} = readListQuery(
+    member,
+    kind,
+    input,
+  );
   const size = Math.min(limit ?? USUAL_SIZE, LIMITS.pageSize);
   const filtered = Object.keys(filters)
     .filter(field => filters[field] !== null)

@@ -1,16 +1,11 @@
 // The filters that each kind's list takes, and their SQL.
 import {sql} from 'kysely';
-import {INVOICE_STATUS_NAMES} from '../../domain/billing/invoicing.js';
 import {spanOfDays} from '../../domain/calendar/calendar.js';
-import {JOB_STATUS_NAMES} from '../../domain/jobs/jobStatus.js';
-import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
-import {isOffice} from '../../domain/records/permissions.js';
+import {byKind, KINDS, LINKS} from '../../domain/records/kinds.js';
+import {mayRead, readableFields} from '../../domain/records/permissions.js';
 import {fieldRefusal} from '../../domain/refusals.js';
-import {DOCUMENT_KINDS} from '../../domain/schemas/documents.js';
 import {
-  choiceField,
   dayField,
-  flagField,
   idField,
   integerField,
   parseWith,
@@ -19,33 +14,21 @@ import {
 } from '../../domain/schemas/fields.js';
 import {isSearchable, readQuery} from '../../domain/search/search.js';
 import {selectRecords} from '../db/records.js';
+import {searchColumnFor} from '../db/searchColumns.js';
 
-const ID_FILTERS = [
-  'jobId',
-  'customerId',
-  'invoiceId',
-  'documentId',
-  'memberId',
-  'assigneeId',
-];
+// A kind that names no customer itself has that of the first link that leads to one.
+const linkToCustomer = kind =>
+  !KINDS[kind].fields.customerId &&
+  LINKS.find(
+    link =>
+      link.kind === kind &&
+      link.to !== kind &&
+      (KINDS[link.to].fields.customerId || linkToCustomer(link.to)),
+  );
 
-const OWN_FILTERS = {
-  members: {status: choiceField(['invited', 'active', 'removed'])},
-  customers: {archived: flagField()},
-  jobs: {status: choiceField(Object.keys(JOB_STATUS_NAMES))},
-  documents: {kind: choiceField(DOCUMENT_KINDS)},
-  invoices: {status: choiceField(Object.keys(INVOICE_STATUS_NAMES))},
-};
+const CUSTOMER_THROUGH = byKind(linkToCustomer);
 
-// These name no customer themselves.
-const CUSTOMER_THROUGH = {
-  visits: ['jobId', 'jobs'],
-  timeEntries: ['jobId', 'jobs'],
-  expenses: ['jobId', 'jobs'],
-  payments: ['invoiceId', 'invoices'],
-};
-
-const querySchemaOf = kind =>
+export const LIST_QUERIES = byKind(kind =>
   recordOf({
     limit: integerField(1, Number.MAX_SAFE_INTEGER),
     cursor: textField(),
@@ -53,93 +36,102 @@ const querySchemaOf = kind =>
     to: dayField(),
     ...(isSearchable(kind) && {q: textField()}),
     ...Object.fromEntries(
-      ID_FILTERS.filter(name => name in KINDS[kind].fields).map(name => [
-        name,
-        idField(),
-      ]),
+      Object.entries(KINDS[kind].fields)
+        .filter(([, {filter}]) => filter)
+        .map(([name, {schema}]) => [name, schema]),
     ),
     ...(CUSTOMER_THROUGH[kind] && {customerId: idField()}),
-    ...OWN_FILTERS[kind],
-  });
-
-export const LIST_QUERIES = Object.fromEntries(
-  KIND_NAMES.map(kind => [kind, querySchemaOf(kind)]),
+  }),
 );
 
 const ANY_LISTS_FILTER = new Set(
   Object.values(LIST_QUERIES).flatMap(({fields}) => Object.keys(fields)),
 );
 
-// Ignoring another list's filter would pass off every record as a match.
-export const readListQuery = (kind, input) => {
+// Ignoring another list's filter would pass off every record as a match, and
+// filtering by a field that the member may not read would give its value away.
+export const readListQuery = (member, kind, input) => {
   const given = Object.keys(input).filter(name => input[name] !== '');
-  const foreign = given.find(
-    name => ANY_LISTS_FILTER.has(name) && !LIST_QUERIES[kind].fields[name],
+  const isClosed = name =>
+    name in KINDS[kind].fields && !readableFields(member, kind).includes(name);
+  const refused = given.find(
+    name =>
+      ANY_LISTS_FILTER.has(name) &&
+      (!LIST_QUERIES[kind].fields[name] || isClosed(name)),
   );
-  if (foreign) {
-    throw fieldRefusal(foreign, `This list cannot be filtered by ${foreign}.`);
+  if (refused) {
+    throw fieldRefusal(refused, `This list cannot be filtered by ${refused}.`);
   }
   return given.length ? parseWith(LIST_QUERIES[kind], input) : {};
 };
 
-export const equalling =
-  ({businessId}, kind, field, value) =>
-  eb => {
-    const [link, parent] =
-      (field === 'customerId' && CUSTOMER_THROUGH[kind]) || [];
-    return link
-      ? eb(
-          link,
-          'in',
-          selectRecords(eb, businessId, parent, ['id']).where(
-            field,
-            '=',
-            value,
-          ),
-        )
-      : eb(field, '=', value);
-  };
-
-const DAY_FIELDS = {expenses: 'date', payments: 'date', invoices: 'issueDate'};
-
-// Visits and time entries count on every day that they touch.
-export const withinDays = (query, kind, {from, to}, timeZone) => {
-  const dayColumn = DAY_FIELDS[kind];
-  if (dayColumn) {
-    return query.where(dayColumn, '>=', from).where(dayColumn, '<=', to);
-  }
-  const {start, end} = spanOfDays(from, to, timeZone);
-  if (!('startAt' in KINDS[kind].fields)) {
-    return query.where('createdAt', '>=', start).where('createdAt', '<', end);
-  }
-  const reachesStart = eb =>
-    kind === 'visits'
-      ? eb('endAt', '>', start)
-      : eb('endAt', '>=', start).or('endAt', 'is', null);
-  return query.where('startAt', '<', end).where(reachesStart);
+export const equalling = (member, kind, field, value) => eb => {
+  const link = field === 'customerId' && CUSTOMER_THROUGH[kind];
+  return link
+    ? eb(
+        link.field,
+        'in',
+        selectRecords(eb, member.businessId, link.to, ['id']).where(
+          equalling(member, link.to, field, value),
+        ),
+      )
+    : eb(field, '=', value);
 };
 
-// A technician searches only the fields that they may read.
-const ownText = (member, kind) =>
-  sql.ref(
-    kind === 'customers' && !isOffice(member) ? 'technicianText' : 'searchText',
+// A record with a start and an end counts on every day that it touches.
+export const withinDays = (query, kind, {from, to}, timeZone) => {
+  const {
+    fields,
+    dated: {startField, endField},
+  } = KINDS[kind];
+  if (fields[startField].type === 'day') {
+    return query
+      .where(endField ?? startField, '>=', from)
+      .where(startField, '<=', to);
+  }
+  const {start, end} = spanOfDays(from, to, timeZone);
+  const reachesStart = eb => {
+    if (!endField) {
+      return eb(startField, '>=', start);
+    }
+    // A clock may still be running, or have run for no time at all.
+    return fields[endField].required
+      ? eb(endField, '>', start)
+      : eb(endField, '>=', start).or(endField, 'is', null);
+  };
+  return query.where(startField, '<', end).where(reachesStart);
+};
+
+// A record is also found by those that its searched links lead to.
+const searchedText = (member, kind) => {
+  const linked = LINKS.filter(
+    link =>
+      link.kind === kind &&
+      KINDS[kind].fields[link.field].search &&
+      mayRead(member, link.to),
+  ).map(
+    ({
+      field,
+      to,
+    }) => sql`coalesce((select ${sql.ref(searchColumnFor(member, to))} from ${sql.table(to)} linked
+      where linked."businessId" = ${sql.ref(`${kind}.businessId`)} and linked.id = ${sql.ref(`${kind}.${field}`)}), '')`,
   );
+  return sql.join(
+    [sql.ref(searchColumnFor(member, kind)), ...linked],
+    sql` || ' ' || `,
+  );
+};
 
-// A job is also found by its customer.
-const searchedText = (member, kind) =>
-  kind === 'jobs'
-    ? sql`"searchText" || ' ' || (select ${ownText(member, 'customers')} from customers
-        where customers."businessId" = jobs."businessId" and customers.id = jobs."customerId")`
-    : ownText(member, kind);
-
-export const matching = (member, kind, q) => eb =>
-  eb.or(
+export const matching = (member, kind, q) => eb => {
+  const text = searchedText(member, kind);
+  return eb.or(
     readQuery(q).map(words =>
       eb.and(
         words.map(
           word =>
-            sql`${searchedText(member, kind)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+            sql`${text} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
         ),
       ),
     ),
   );
+};

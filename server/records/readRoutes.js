@@ -1,12 +1,12 @@
 // List and get, for every kind of record.
-import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
+import {KINDS, kindsWhere} from '../../domain/records/kinds.js';
 import {present} from '../../domain/records/permissions.js';
 import {listRecords} from './list.js';
 import {LIST_QUERIES} from './listFilters.js';
 import {pageShape, recordShape} from './shapes.js';
 import {needVisible} from './visibility.js';
 
-export const LISTED_KINDS = KIND_NAMES.filter(kind => kind !== 'business');
+export const LISTED_KINDS = kindsWhere(({single}) => !single);
 
 export const readRoutes = (app, {db}) => {
   for (const kind of LISTED_KINDS) {

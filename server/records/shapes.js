@@ -1,5 +1,5 @@
 // What a record looks like in an answer, as JSON Schema.
-import {KINDS, PRIVATE_FIELDS} from '../../domain/records/kinds.js';
+import {KINDS} from '../../domain/records/kinds.js';
 
 const TYPES = {
   text: {type: 'string', nullable: true},
@@ -15,9 +15,10 @@ export const recordShape = kind => ({
   type: 'object',
   required: ['id'],
   properties: Object.fromEntries(
-    Object.entries(KINDS[kind].fields)
-      .filter(([field]) => !PRIVATE_FIELDS.includes(field))
-      .map(([field, type]) => [field, TYPES[type]]),
+    KINDS[kind].publicFields.map(field => [
+      field,
+      TYPES[KINDS[kind].fields[field].storage],
+    ]),
   ),
 });
 

@@ -1,57 +1,52 @@
-// What a member may see, applied to rows. The rule itself is domain/permissions.js;
-// the SQL here only narrows a list to it, so that pages come out full.
+// What a member may see, in SQL. Each kind's rule comes from domain/records/rowRules.js.
 import {sql} from 'kysely';
 import {notFound} from '../../domain/records/books.js';
+import {KINDS} from '../../domain/records/kinds.js';
 import {
   isOffice,
+  jobsDeciding,
   mayRead,
   maySee,
   reachOver,
 } from '../../domain/records/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
-import {recordById, recordsAmong, selectRecords} from '../db/records.js';
+import {
+  recordById,
+  recordsAmong,
+  selectRecords,
+  toColumn,
+} from '../db/records.js';
 import {recordIdFrom} from './recordId.js';
-
-// In a prepared statement a plain value is taken for a name.
-const RECEIPT = sql.lit('receipt');
 
 const naming = member => sql`'%' || ${member.id} || '%'`;
 
-// These ask about one row's jobs at a time, so a page costs the same in any year.
-const assigneesWhere = (eb, {businessId}, jobColumn, column) =>
-  eb
-    .selectFrom('jobs')
-    .select('assigneeIds')
-    .where('jobs.businessId', '=', businessId)
-    .whereRef(`jobs.${jobColumn}`, '=', column);
+// In a prepared statement a plain value is taken for a name.
+const comparing =
+  operator =>
+  ({field, value}, {eb, kind}) =>
+    eb(field, operator, sql.lit(toColumn(kind, field, value)));
 
-const onOwnJob = (eb, me, kind) =>
-  eb(assigneesWhere(eb, me, 'id', `${kind}.jobId`), 'like', naming(me));
-
-const TECHNICIAN_FILTERS = {
-  customers: (eb, me) =>
-    eb.exists(
-      assigneesWhere(eb, me, 'customerId', 'customers.id').where(
-        'assigneeIds',
-        'like',
-        naming(me),
-      ),
-    ),
-  jobs: (eb, me) => eb('assigneeIds', 'like', naming(me)),
-  visits: (eb, me) =>
-    eb('assigneeId', '=', me.id).and(onOwnJob(eb, me, 'visits')),
-  timeEntries: (eb, me) => eb('memberId', '=', me.id),
-  expenses: (eb, me) => eb('createdBy', '=', me.id),
-  documents: (eb, me) =>
-    eb.or([
-      eb('kind', '=', RECEIPT).and('createdBy', '=', me.id),
-      eb.and([
-        eb('kind', '!=', RECEIPT),
-        eb('officeOnly', '=', sql.lit(0)),
-        eb('createdBy', '=', me.id).or(onOwnJob(eb, me, 'documents')),
-      ]),
-    ]),
+const CONDITIONS = {
+  allOf: ({rules}, scope) =>
+    scope.eb.and(rules.map(rule => conditionOf(rule, scope))),
+  anyOf: ({rules}, scope) =>
+    scope.eb.or(rules.map(rule => conditionOf(rule, scope))),
+  isMe: ({field}, {eb, me}) => eb(field, '=', me.id),
+  listsMe: ({field}, {eb, me}) => eb(field, 'like', naming(me)),
+  equals: comparing('is not distinct from'),
+  differs: comparing('is distinct from'),
+  // This asks about one row's jobs at a time, so a page costs the same in any year.
+  viaMyJob: ({jobField, field}, {eb, me, kind}) => {
+    const assignees = selectRecords(eb, me.businessId, 'jobs', [
+      'assigneeIds',
+    ]).whereRef(`jobs.${jobField}`, '=', `${kind}.${field}`);
+    return jobField === 'id'
+      ? eb(assignees, 'like', naming(me))
+      : eb.exists(assignees.where('assigneeIds', 'like', naming(me)));
+  },
 };
+
+const conditionOf = (rule, scope) => CONDITIONS[rule.type](rule, scope);
 
 export const demandReadable = (member, kind) => {
   if (!mayRead(member, kind)) {
@@ -62,42 +57,42 @@ export const demandReadable = (member, kind) => {
 export const selectVisible = (db, member, kind, fields) => {
   demandReadable(member, kind);
   const query = selectRecords(db, member.businessId, kind, fields);
-  const filter = !isOffice(member) && TECHNICIAN_FILTERS[kind];
-  return filter ? query.where(eb => filter(eb, member)) : query;
+  return isOffice(member)
+    ? query
+    : query.where(eb =>
+        conditionOf(KINDS[kind].technician.rows, {eb, me: member, kind}),
+      );
 };
 
-// The jobs that decide whether a technician sees these `[kind, record]` pairs.
-export const jobsBehind = async (db, member, pairs) => {
-  if (isOffice(member)) {
-    return [];
+// The member's reach over the jobs that decide whether they see these `[kind, record]` pairs.
+export const reachFor = async (db, member, pairs) => {
+  const jobs = pairs.filter(([kind]) => kind === 'jobs').map(([, job]) => job);
+  const isKnown = reachOver(member, jobs);
+  const wanted = {};
+  for (const [kind, record] of pairs) {
+    for (const [jobField, value] of jobsDeciding(member, kind, record)) {
+      if (!isKnown(jobField, value)) {
+        (wanted[jobField] ??= []).push(value);
+      }
+    }
   }
-  const ofKind = wanted =>
-    pairs.filter(([kind]) => kind === wanted).map(([, record]) => record);
-  const among = (field, ids) =>
-    recordsAmong(db, member.businessId, 'jobs', field, ids);
-  const atHand = ofKind('jobs');
-  const {onJob, serves} = reachOver(member, atHand);
-  const jobIds = pairs.map(([, record]) => record.jobId);
-  const customerIds = ofKind('customers').map(({id}) => id);
-  return [
-    ...atHand,
-    ...(await among(
-      'id',
-      jobIds.filter(id => !onJob(id)),
-    )),
-    ...(await among(
-      'customerId',
-      customerIds.filter(id => !serves(id)),
-    )),
-  ];
+  const found = [jobs];
+  for (const [jobField, values] of Object.entries(wanted)) {
+    found.push(
+      await recordsAmong(db, member.businessId, 'jobs', jobField, values),
+    );
+  }
+  return reachOver(member, found.flat());
 };
 
 export const needVisible = async (db, member, kind, pathId) => {
   demandReadable(member, kind);
   const id = recordIdFrom(kind, pathId);
   const record = await recordById(db, member.businessId, kind, id);
-  const jobs = record ? await jobsBehind(db, member, [[kind, record]]) : [];
-  if (!record || !maySee(member, kind, record, reachOver(member, jobs))) {
+  if (
+    !record ||
+    !maySee(member, kind, record, await reachFor(db, member, [[kind, record]]))
+  ) {
     throw notFound(kind);
   }
   return record;

@@ -47,7 +47,7 @@ const applyWrite = async ({books, run}, op, pathId, input) => {
     if (!ownId) {
       books.assumeNew(kind, id);
     }
-  } else if (kind !== 'business') {
+  } else if (!KINDS[kind].single) {
     id = recordIdFrom(kind, pathId);
   }
   // A device's clock may run ahead, and must not win every later edit.
@@ -78,11 +78,13 @@ const matchRoute = ({method, path}, index) => {
 
 export const writeRoutes = (app, server) => {
   for (const [op, operation] of Object.entries(OPERATIONS)) {
-    const {kind, verb, method, path, status, schema} = operation;
+    const {kind, verb, method, path, status, fields, schema} = operation;
     const {id, updatedAt} = envelope;
     const config = {
       summary: `${verb[0].toUpperCase()}${verb.slice(1)} one ${KINDS[kind].noun}`,
-      body: schema?.shape({updatedAt, ...(verb === 'create' && {id})}),
+      body:
+        Object.keys(fields).length > 0 &&
+        schema.shape({updatedAt, ...(verb === 'create' && {id})}),
       status,
       answer: recordShape(kind),
     };

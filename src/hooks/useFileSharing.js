@@ -2,7 +2,7 @@
 import {formatInstant} from '~domain/calendar/calendar';
 import {distinctNames} from '~domain/documents/fileNames';
 import {fileNameOf, titleOf} from '~domain/documents/files';
-import {PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
+import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
 import {openFile} from '~native/openFile';
 import {shareFiles} from '~native/share';
 import {countOf} from '~utils/countOf';

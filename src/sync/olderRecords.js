@@ -1,6 +1,6 @@
 // Records outside the working set: fetched when asked for, evicted once unused.
 import {addDays} from '~domain/calendar/calendar';
-import {JOB_PARTS} from '~domain/records/kinds';
+import {JOB_PARTS, KINDS} from '~domain/records/kinds';
 import {isOffice} from '~domain/records/permissions';
 import {isJobHeld, isRecent, recentSince} from '~domain/records/workingSet';
 import {selectWrites} from '~redux/outbox';
@@ -11,8 +11,6 @@ const UNUSED_DAYS = 7;
 const MARGIN_DAYS = 2;
 const ATTEMPTS = 5;
 
-const AGEING_KINDS = ['timeEntries', 'documents', 'expenses'];
-
 const staleEdits = ({tables, usedOn, memberId}, since, wanted) => {
   const keeps = id => id in usedOn || wanted.includes(id);
   const jobs = tables.jobs.all.filter(
@@ -21,7 +19,8 @@ const staleEdits = ({tables, usedOn, memberId}, since, wanted) => {
   const office = isOffice(tables.members.get(memberId));
   const removed = {jobs: jobs.map(job => job.id)};
   for (const kind of JOB_PARTS) {
-    const loose = AGEING_KINDS.includes(kind)
+    const ages = KINDS[kind].held === 'withJobOrRecent';
+    const loose = ages
       ? tables[kind].all.filter(
           record =>
             !tables.jobs.get(record.jobId) && !isRecent(kind, record, since),
@@ -29,9 +28,7 @@ const staleEdits = ({tables, usedOn, memberId}, since, wanted) => {
       : [];
     const underJobs = jobs
       .flatMap(job => tables[kind].by('jobId', job.id))
-      .filter(
-        record => office || kind === 'visits' || !isRecent(kind, record, since),
-      );
+      .filter(record => office || !ages || !isRecent(kind, record, since));
     removed[kind] = [...loose, ...underJobs]
       .map(record => record.id)
       .filter(id => !keeps(id));

@@ -1,29 +1,24 @@
 // Setting up a business and changing its details.
+import {formatInvoiceNumber} from '../../billing/invoicing.js';
 import {dayOf, startOfDay} from '../../calendar/calendar.js';
 import {countryOfBusiness} from '../../contacts/phoneNumbers.js';
 import {fieldRefusal} from '../../refusals.js';
-import {businessSchema, numberingSchema} from '../../schemas/accounts.js';
 import {trialEndFor} from '../../subscription/subscription.js';
 import {withLaborRate} from '../../time/labor.js';
+import {day, instant, integer, schemaFrom} from '../fieldTypes.js';
 import {resumeNumbering} from '../invoices/numbering.js';
-import {BLANK_RECORDS} from '../kinds.js';
+import {KINDS} from '../kinds.js';
+import {invoiceSequenceSchema} from './kind.js';
+
+export const businessSetupSchema = schemaFrom(KINDS.business.written.create);
 
 export const newBusiness = ({id, details, confirmedAt, now}) => {
   const business = {
-    ...BLANK_RECORDS.business,
+    ...KINDS.business.blank,
     id,
-    address: '',
-    taxNumber: '',
-    paymentInstructions: '',
-    paymentTermsDays: 14,
-    timeZone: 'UTC',
-    currency: 'USD',
     ...details,
     laborRates: [{from: null, rate: details.laborCostPerHour}],
-    nextInvoiceNumber: 1,
     trialEndsAt: trialEndFor(confirmedAt),
-    plan: 'none',
-    subscriptionState: 'trial',
     createdAt: now,
     updatedAt: now,
   };
@@ -72,11 +67,28 @@ function* update(books, _id, {laborRateFrom, ...body}) {
   }
 }
 
-export const businessOperations = {
-  update: {ability: 'manageBusiness', schema: businessSchema, run: update},
+export default {
+  update: {
+    inputs: {laborRateFrom: day({label: 'New rate applies from'})},
+    run: update,
+  },
   resume: {
     ability: 'resumeNumbering',
-    schema: numberingSchema,
+    inputs: {
+      nextInvoiceNumber: integer({
+        label: 'Next invoice number',
+        schema: invoiceSequenceSchema,
+        required: 'Enter a number.',
+      }),
+      restoredAt: instant({
+        label: false,
+        required: "Give the business's restoredAt.",
+      }),
+    },
     run: resumeNumbering,
+    title: ({body}) => [
+      'Next invoice number',
+      formatInvoiceNumber(body.nextInvoiceNumber),
+    ],
   },
 };

@@ -1,11 +1,19 @@
 // Adding, editing, moving and deleting documents.
 import {dayOf} from '../../calendar/calendar.js';
 import {fieldRefusal} from '../../refusals.js';
-import {documentEditSchema, documentSchema} from '../../schemas/documents.js';
+import {idField} from '../../schemas/fields.js';
 import {notFound} from '../books.js';
 import {addExpense} from '../expenses/operations.js';
+import {day, nested, text} from '../fieldTypes.js';
+import {KINDS, readOnlyFieldsOf} from '../kinds.js';
+import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {derivedId, followEdit, needJobToRecordOn} from '../sharedRules.js';
+import {
+  derivedId,
+  followEdit,
+  needJobToRecordOn,
+  titledBySubject,
+} from '../sharedRules.js';
 
 // A document on a job belongs to that job's customer.
 function* file(books, {id, jobId, customerId}) {
@@ -41,10 +49,8 @@ function* create(books, id, {expense, ...body}) {
   const isNote = body.kind === 'note';
   const document = books.add('documents', {
     id,
-    title: '',
     ...body,
-    mimeType: isNote ? 'text/plain' : (body.mimeType ?? ''),
-    sizeBytes: body.sizeBytes ?? 0,
+    ...(isNote && {mimeType: 'text/plain'}),
     uploadState: isNote ? 'uploaded' : 'pending',
     createdBy: books.member.id,
   });
@@ -110,21 +116,31 @@ function* update(books, id, {uploadState, ...body}) {
   }
 }
 
-// Money that was spent stays spent when its receipt goes.
-export function* removeDocument(books, id) {
-  for (const expense of yield* books.where('expenses', {documentId: id})) {
-    books.change('expenses', expense.id, {documentId: null});
-  }
-  books.remove('documents', id);
-}
-
 function* remove(books, id) {
   yield* needOwnDocument(books, id);
-  yield* removeDocument(books, id);
+  yield* removeRecord(books, 'documents', id);
 }
 
-export const documentOperations = {
-  create: {ability: 'work', schema: documentSchema, run: create},
-  update: {ability: 'work', schema: documentEditSchema, run: update},
-  delete: {ability: 'work', run: remove},
+const {amount, category, note} = KINDS.expenses.fields;
+
+// A receipt may bring its expense, which takes the receipt's job.
+const receiptExpense = nested(
+  {
+    id: text({label: false, schema: idField()}),
+    amount,
+    date: day({label: 'Date'}),
+    category,
+    note,
+  },
+  readOnlyFieldsOf('expenses'),
+);
+
+export default {
+  create: {
+    inputs: {expense: receiptExpense},
+    run: create,
+    title: titledBySubject,
+  },
+  update: {run: update},
+  delete: {run: remove},
 };

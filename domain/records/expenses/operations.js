@@ -1,6 +1,9 @@
-// Recording, correcting and deleting expenses.
-import {expenseSchema} from '../../schemas/documents.js';
-import {followEdit, needJobToRecordOn} from '../sharedRules.js';
+// Recording and correcting expenses.
+import {
+  followEdit,
+  needJobToRecordOn,
+  titledBySubject,
+} from '../sharedRules.js';
 
 function* checkLinks(books, expense, before = {}) {
   if (expense.jobId && expense.jobId !== before.jobId) {
@@ -13,7 +16,7 @@ function* checkLinks(books, expense, before = {}) {
 
 export function* addExpense(books, id, body) {
   const createdBy = books.member.id;
-  const expense = books.add('expenses', {note: '', ...body, id, createdBy});
+  const expense = books.add('expenses', {...body, id, createdBy});
   yield* checkLinks(books, expense);
 }
 
@@ -38,13 +41,7 @@ function* update(books, id, body) {
   }
 }
 
-function* remove(books, id) {
-  yield* books.need('expenses', id);
-  books.remove('expenses', id);
-}
-
-export const expenseOperations = {
-  create: {ability: 'work', schema: expenseSchema, run: addExpense},
-  update: {ability: 'work', schema: expenseSchema, run: update},
-  delete: {ability: 'work', run: remove},
+export default {
+  create: {run: addExpense, title: titledBySubject},
+  update: {run: update},
 };

@@ -18,7 +18,7 @@ function* mayHaveBack(books, number) {
 
 // Only the server gives out numbers.
 export function* takeNumber(books, formerNumber) {
-  if (!books.deciding) {
+  if (!books.onServer) {
     return null;
   }
   const {id, nextInvoiceNumber, numberingUnconfirmed} = books.business;

@@ -4,9 +4,10 @@ import {addDays, dayOf} from '../../calendar/calendar.js';
 import {LIMITS} from '../../limits.js';
 import {compareAmounts, formatMoney} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
-import {invoiceSchema, invoiceSendSchema} from '../../schemas/billing.js';
+import {removeRecord} from '../links.js';
 import {derivedId} from '../sharedRules.js';
 import {takeNumber} from './numbering.js';
+import {SEND_INPUTS} from './sendInputs.js';
 
 export const logOnInvoice = (books, invoiceId, entry) => {
   const {member, at} = books;
@@ -38,9 +39,6 @@ function* completeDraft(books, id, edits) {
   if ('dueDate' in edits) {
     books.change('invoices', id, {dueDateChosen: !!edits.dueDate});
   }
-  if (edits.correctsInvoiceId) {
-    yield* books.need('invoices', edits.correctsInvoiceId);
-  }
   const draft = books.peek('invoices', id);
   const job = yield* books.need('jobs', draft.jobId);
   const lines = draft.lines.map((line, index) => ({
@@ -66,15 +64,7 @@ function* completeDraft(books, id, edits) {
 
 function* create(books, id, body) {
   const {taxRatePct, currency} = books.business;
-  books.add('invoices', {
-    id,
-    status: 'draft',
-    taxRatePct,
-    currency,
-    notes: '',
-    log: [],
-    ...body,
-  });
+  books.add('invoices', {id, taxRatePct, currency, ...body});
   yield* completeDraft(books, id, body);
 }
 
@@ -94,7 +84,7 @@ function* update(books, id, body) {
 
 function* remove(books, id) {
   yield* needDraft(books, id);
-  books.remove('invoices', id);
+  yield* removeRecord(books, 'invoices', id);
 }
 
 // The customer is told which of their invoices this one takes the place of.
@@ -172,10 +162,10 @@ function* makeVoid(books, id) {
   }
 }
 
-export const invoiceOperations = {
-  create: {ability: 'billing', schema: invoiceSchema, run: create},
-  update: {ability: 'billing', schema: invoiceSchema, run: update},
-  delete: {ability: 'billing', run: remove},
-  send: {ability: 'billing', schema: invoiceSendSchema, run: send},
-  void: {ability: 'billing', run: makeVoid},
+export default {
+  create: {run: create},
+  update: {run: update},
+  delete: {run: remove},
+  send: {inputs: SEND_INPUTS, run: send},
+  void: {run: makeVoid},
 };

@@ -1,10 +1,8 @@
 // Adding, editing, moving and deleting jobs.
 import {JOB_STATUS_NAMES, mayMoveJob} from '../../jobs/jobStatus.js';
-import {ZERO} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
-import {deletionSchema, jobSchema} from '../../schemas/work.js';
-import {removeDocument} from '../documents/operations.js';
-import {demandPartsSeen, needWorker, setAssignees} from '../sharedRules.js';
+import {removeRecord} from '../links.js';
+import {changesOnly, needWorker, setAssignees} from '../sharedRules.js';
 
 const moveJob = (books, job, status) => {
   if (!mayMoveJob(job.status, status)) {
@@ -42,11 +40,8 @@ function* create(books, id, {status = 'lead', assigneeIds = [], ...body}) {
   yield* checkNewAssignees(books, assigneeIds);
   const job = books.add('jobs', {
     id,
-    description: '',
     address: customer.address ?? '',
-    quotedAmount: ZERO,
     ...body,
-    status: 'lead',
     assigneeIds: [...new Set(assigneeIds)],
   });
   checkPin(job);
@@ -109,32 +104,21 @@ export const whyJobStays = invoices => {
 };
 
 function* remove(books, id, body) {
-  const {title} = yield* books.need('jobs', id);
-  const under = {jobId: id};
-  const obstacle = whyJobStays(yield* books.where('invoices', under));
+  yield* books.need('jobs', id);
+  const obstacle = whyJobStays(yield* books.where('invoices', {jobId: id}));
   if (obstacle) {
     throw new Refusal('delete_blocked', obstacle);
   }
-  const visits = yield* books.where('visits', under);
-  const expenses = yield* books.where('expenses', under);
-  const documents = yield* books.where('documents', under);
-  demandPartsSeen(title, [...visits, ...expenses, ...documents], body);
-  // Hours worked, invoice numbers and revenue outlive the job.
-  for (const kind of ['timeEntries', 'invoices', 'payments']) {
-    for (const record of yield* books.where(kind, under)) {
-      books.change(kind, record.id, {jobId: null});
-    }
-  }
-  visits.forEach(visit => books.remove('visits', visit.id));
-  expenses.forEach(expense => books.remove('expenses', expense.id));
-  for (const document of documents) {
-    yield* removeDocument(books, document.id);
-  }
-  books.remove('jobs', id);
+  yield* removeRecord(books, 'jobs', id, body);
 }
 
-export const jobOperations = {
-  create: {ability: 'runJobs', schema: jobSchema, run: create},
-  update: {ability: 'runJobs', schema: jobSchema, run: update},
-  delete: {ability: 'runJobs', schema: deletionSchema, run: remove},
+const editTitle = ({subject, body}) =>
+  changesOnly(body, 'status')
+    ? ['Mark', subject, 'as', JOB_STATUS_NAMES[body.status].toLowerCase()]
+    : ['Change to', subject];
+
+export default {
+  create: {run: create},
+  update: {run: update, title: editTitle},
+  delete: {run: remove},
 };

@@ -1,6 +1,5 @@
 // Renaming a member, changing their role, and removing them.
 import {Refusal} from '../../refusals.js';
-import {memberSchema} from '../../schemas/work.js';
 import {demand} from '../permissions.js';
 import {finishEntry} from '../timeEntries/operations.js';
 
@@ -40,7 +39,8 @@ function* remove(books, id) {
   }
 }
 
-export const memberOperations = {
-  update: {ability: 'work', schema: memberSchema, run: update},
-  delete: {ability: 'manageTeam', run: remove},
+export default {
+  // Anyone may change their own name.
+  update: {ability: 'work', run: update},
+  delete: {run: remove},
 };

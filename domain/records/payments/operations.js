@@ -2,8 +2,9 @@
 import {standingOf} from '../../billing/invoicing.js';
 import {compareAmounts, formatMoney, isPositive} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
-import {paymentSchema} from '../../schemas/billing.js';
 import {logOnInvoice, recalculate} from '../invoices/operations.js';
+import {removeRecord} from '../links.js';
+import {titledBySubject} from '../sharedRules.js';
 
 function* settleAgainstInvoice(books, {id, invoiceId, amount}) {
   const invoice = yield* books.need('invoices', invoiceId);
@@ -76,13 +77,13 @@ function* update(books, id, body) {
 
 function* remove(books, id) {
   const {invoiceId, amount} = yield* books.need('payments', id);
-  books.remove('payments', id);
+  yield* removeRecord(books, 'payments', id);
   yield* recalculate(books, invoiceId);
   logOnInvoice(books, invoiceId, {event: 'payment_deleted', amount});
 }
 
-export const paymentOperations = {
-  create: {ability: 'billing', schema: paymentSchema, run: create},
-  update: {ability: 'billing', schema: paymentSchema, run: update},
-  delete: {ability: 'billing', run: remove},
+export default {
+  create: {run: create, title: titledBySubject},
+  update: {run: update},
+  delete: {run: remove},
 };

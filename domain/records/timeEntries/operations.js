@@ -1,15 +1,20 @@
 // Clocking in and out, and correcting time.
 import {msBetween} from '../../calendar/calendar.js';
 import {Refusal} from '../../refusals.js';
-import {timeEntrySchema} from '../../schemas/work.js';
 import {
   checkEntryOrder,
   CORRECTING_MS,
   isLongShift,
   laborRateAt,
 } from '../../time/labor.js';
+import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {followEdit, needJobToRecordOn, needWorker} from '../sharedRules.js';
+import {
+  changesOnly,
+  followEdit,
+  needJobToRecordOn,
+  needWorker,
+} from '../sharedRules.js';
 
 export const finishEntry = (books, {id, startAt, endAt}) => {
   checkEntryOrder({startAt, endAt});
@@ -77,7 +82,6 @@ function* create(books, id, {memberId = books.member.id, ...body}) {
   const entry = books.add('timeEntries', {
     id,
     memberId,
-    note: '',
     ...body,
     laborRate: laborRateAt(books.business, body.startAt),
   });
@@ -116,12 +120,20 @@ function* update(books, id, body) {
 
 function* remove(books, id) {
   const entry = yield* books.need('timeEntries', id);
-  books.remove('timeEntries', id);
+  yield* removeRecord(books, 'timeEntries', id);
   yield* takeBackStart(books, entry);
 }
 
-export const timeEntryOperations = {
-  create: {ability: 'work', schema: timeEntrySchema, run: create},
-  update: {ability: 'work', schema: timeEntrySchema, run: update},
-  delete: {ability: 'work', run: remove},
+const createTitle = ({subject, body}, {forJob}) =>
+  body.endAt ? [subject] : ['Clock-in', forJob(body.jobId)];
+
+const editTitle = ({subject, record, body}, {forJob}) =>
+  changesOnly(body, 'endAt')
+    ? [body.endAt ? 'Clock-out' : 'Undo of the clock-out', forJob(record.jobId)]
+    : ['Change to', subject];
+
+export default {
+  create: {run: create, title: createTitle},
+  update: {run: update, title: editTitle},
+  delete: {run: remove},
 };

@@ -11,7 +11,7 @@ const clockIn = (time, id = 'entry', memberId = 'olive') => [
   {jobId: 'job', memberId, startAt: at(time)},
 ];
 const change = (time, body) => [time, 'timeEntries.update', 'entry', body];
-const undo = time => [time, 'timeEntries.delete', 'entry'];
+const undo = time => [time, 'timeEntries.delete', 'entry', {}];
 const mark = (time, status) => [time, 'jobs.update', 'job', {status}];
 
 const statusAfter = (...steps) => {

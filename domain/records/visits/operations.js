@@ -1,7 +1,6 @@
-// Booking, changing and deleting visits.
+// Booking and changing visits.
 import {fieldRefusal} from '../../refusals.js';
-import {visitSchema} from '../../schemas/work.js';
-import {needWorker, setAssignees} from '../sharedRules.js';
+import {needWorker, setAssignees, titledBySubject} from '../sharedRules.js';
 
 function* book(books, visit) {
   if (visit.endAt <= visit.startAt) {
@@ -18,7 +17,7 @@ function* book(books, visit) {
 
 function* create(books, id, body) {
   yield* needWorker(books, body.assigneeId, 'assigneeId');
-  yield* book(books, books.add('visits', {id, notes: '', ...body}));
+  yield* book(books, books.add('visits', {id, ...body}));
 }
 
 function* update(books, id, body) {
@@ -33,13 +32,7 @@ function* update(books, id, body) {
   }
 }
 
-function* remove(books, id) {
-  yield* books.need('visits', id);
-  books.remove('visits', id);
-}
-
-export const visitOperations = {
-  create: {ability: 'runJobs', schema: visitSchema, run: create},
-  update: {ability: 'runJobs', schema: visitSchema, run: update},
-  delete: {ability: 'runJobs', run: remove},
+export default {
+  create: {run: create, title: titledBySubject},
+  update: {run: update},
 };

@@ -1,7 +1,7 @@
 // The values, rules and steps of NewJobFields: a job for a new or an existing customer.
 import {toE164} from '~domain/contacts/phoneNumbers';
+import {schemaOf} from '~domain/records/operations';
 import {recordOf} from '~domain/schemas/fields';
-import {customerSchema, jobSchema} from '~domain/schemas/work';
 import {createStep} from '~utils/steps';
 
 export const newJobValues = customer => ({
@@ -16,12 +16,12 @@ export const newJobValues = customer => ({
 export const newJobSchema = ({customerId}) =>
   recordOf({
     ...(!customerId && {
-      customerName: customerSchema.fields.name,
-      customerPhone: customerSchema.fields.phoneE164,
-      customerEmail: customerSchema.fields.email,
+      customerName: schemaOf('customers.create').fields.name,
+      customerPhone: schemaOf('customers.create').fields.phoneE164,
+      customerEmail: schemaOf('customers.create').fields.email,
     }),
-    title: jobSchema.fields.title,
-    address: jobSchema.fields.address,
+    title: schemaOf('jobs.create').fields.title,
+    address: schemaOf('jobs.create').fields.address,
   });
 
 // Gives the job's `customerId`, and the `step` that makes them when they are new.

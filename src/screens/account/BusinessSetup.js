@@ -15,7 +15,7 @@ import {
   Text,
   TextField,
 } from '~components/kit';
-import {businessSetupSchema} from '~domain/schemas/accounts';
+import {businessSetupSchema} from '~domain/records/business/operations';
 import {
   daysLeftUntil,
   TRIAL_DAYS,

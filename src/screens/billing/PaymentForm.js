@@ -13,7 +13,7 @@ import {
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
-import {paymentSchema} from '~domain/schemas/billing';
+import {schemaOf} from '~domain/records/operations';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
@@ -75,7 +75,7 @@ const PaymentFields = ({invoice, payment}) => {
         method: payment?.method ?? lastMethod,
         reference: payment?.reference ?? '',
       }}
-      schema={paymentSchema}
+      schema={schemaOf('payments.create')}
       submitLabel="Save payment"
       onSubmit={submit}>
       <DecimalField

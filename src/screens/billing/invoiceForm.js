@@ -2,7 +2,8 @@
 import {array, lazy, mixed} from 'yup';
 import {billedOf, leftToBill, priceLines} from '~domain/billing/invoicing';
 import {isPositive, multiply} from '~domain/money/money';
-import {invoiceLineSchema, invoiceSchema} from '~domain/schemas/billing';
+import {invoiceLineSchema} from '~domain/records/invoices/kind';
+import {schemaOf} from '~domain/records/operations';
 
 let linesMade = 0;
 
@@ -58,12 +59,12 @@ export const invoiceBodyOf = values => ({
 });
 
 // Blank rows are passed over where they stand, so that each error lands on its own row.
-const skippingBlanks = invoiceSchema.shape({
+const skippingBlanks = schemaOf('invoices.create').shape({
   lines: array(lazy(line => (isBlankLine(line) ? mixed() : invoiceLineSchema))),
 });
 
 export const editorSchema = ({lines}) =>
-  lines.every(isBlankLine) ? invoiceSchema : skippingBlanks;
+  lines.every(isBlankLine) ? schemaOf('invoices.create') : skippingBlanks;
 
 // A DecimalField holds raw text while it cannot be read.
 const readable = value => (/^\d+(\.\d+)?$/.test(value) ? value : '0');

@@ -5,7 +5,7 @@ import {FormPage, TextField, useForm} from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
 import {formatPhone} from '~domain/contacts/phoneNumbers';
-import {customerSchema} from '~domain/schemas/work';
+import {schemaOf} from '~domain/records/operations';
 import {lookalikesOf} from '~domain/search/customerSearch';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useBusiness, useRecord, useRelated, useTable} from '~hooks/useRecords';
@@ -80,7 +80,7 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
           ? {...valuesOf(customer, country), jobsFollow: true}
           : valuesOf({name, phoneE164: phone}, country)
       }
-      schema={customerSchema}
+      schema={schemaOf('customers.create')}
       onSubmit={id ? edit : add}>
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />
       <TextField name="phoneE164" label="Phone" kind="phone" />

@@ -1,13 +1,14 @@
 // Archiving and deleting a customer. One with jobs or invoices can only be archived.
 import {askChoice, showToast} from '~components/kit';
-import {whyCustomerStays} from '~domain/records/customers/operations';
-import {useRelated} from '~hooks/useRecords';
+import {KINDS} from '~domain/records/kinds';
+import {partsRemovedWith} from '~domain/records/links';
+import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
-import {countOf} from '~utils/countOf';
-import {deleteStep, updateStep} from '~utils/steps';
+import {countsOf, deleteWithParts, listOf} from '~utils/deletion';
+import {updateStep} from '~utils/steps';
 import {useCustomerHistory} from './useCustomerHistory';
 
-const deletingQuestion = ({name, archived}, {jobs, invoices, documents}) => {
+const deletingQuestion = ({name, archived}, {jobs, invoices}, parts) => {
   const archive = archived ? [] : [{label: 'Archive', value: 'archive'}];
   const kept =
     (jobs.records.length && 'jobs') || (invoices.records.length && 'invoices');
@@ -17,11 +18,12 @@ const deletingQuestion = ({name, archived}, {jobs, invoices, documents}) => {
       tone: 'warning',
       message: archived
         ? `${name} has ${kept}, so they stay in the archive.`
-        : whyCustomerStays(name, kept),
+        : KINDS.customers.whyKept(name, kept),
       choices: archive,
       cancel: 'Close',
     };
   }
+  const lost = countsOf(parts);
   const unchecked = [jobs, invoices].some(
     ({older}) => older?.loading || older?.error,
   );
@@ -29,8 +31,7 @@ const deletingQuestion = ({name, archived}, {jobs, invoices, documents}) => {
     title: `Delete ${name}?`,
     tone: 'danger',
     message: [
-      documents.length > 0 &&
-        `This also deletes ${countOf(documents.length, 'document')}.`,
+      lost.length > 0 && `This also deletes ${listOf(lost)}.`,
       'Deleting cannot be undone.',
       unchecked &&
         'The server has not said whether they have older jobs. If they do, it will refuse the delete.',
@@ -46,10 +47,10 @@ const deletingQuestion = ({name, archived}, {jobs, invoices, documents}) => {
 
 export const useCustomerActions = (customer, onDeleted) => {
   const save = useSave();
+  const readTables = useReadTables();
   const history = {
     jobs: useCustomerHistory('jobs', customer),
     invoices: useCustomerHistory('invoices', customer),
-    documents: useRelated('documents', 'customerId', customer.id),
   };
   const setArchived = archived =>
     save(updateStep('customers', customer.id, {archived}));
@@ -64,12 +65,12 @@ export const useCustomerActions = (customer, onDeleted) => {
   };
 
   const remove = async () => {
-    const choice = await askChoice(deletingQuestion(customer, history));
+    const parts = partsRemovedWith(readTables(), 'customers', customer.id);
+    const choice = await askChoice(deletingQuestion(customer, history, parts));
     if (choice === 'archive') {
       await archive();
     } else if (choice === 'delete') {
-      const expectedParts = history.documents.length;
-      await save(deleteStep('customers', customer.id, {expectedParts}));
+      await save(deleteWithParts('customers', customer.id, parts));
       onDeleted();
       showToast('Customer deleted');
     }

@@ -9,7 +9,8 @@ import {
 } from '~components/kit';
 import {Found} from '~components/records/Found';
 import {retitled} from '~domain/documents/files';
-import {documentEditSchema, PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
+import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
+import {schemaOf} from '~domain/records/operations';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useSave} from '~hooks/useSave';
@@ -46,7 +47,7 @@ const Editor = ({document}) => {
       title={id ? `Edit ${kind}` : 'New note'}
       submitLabel="Save"
       initialValues={documentValues(document)}
-      schema={isNote ? noteSchema : documentEditSchema}
+      schema={isNote ? noteSchema : schemaOf('documents.update')}
       onSubmit={submit}>
       {isNote ? (
         <TextField

@@ -17,10 +17,8 @@ import {
   Touch,
 } from '~components/kit';
 import {formatBytes, isPicture, titleOf} from '~domain/documents/files';
-import {
-  EXPENSE_CATEGORY_NAMES,
-  PHOTO_LABEL_NAMES,
-} from '~domain/schemas/documents';
+import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
+import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {useMoney} from '~hooks/useMoney';
 import {useView} from '~hooks/useRecords';
 import {paint} from '~theme';

@@ -10,7 +10,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useFileStanding} from '~components/documents/useFileStanding';
 import {Chip, Row, showingFailure, Stack, Text} from '~components/kit';
 import {titleOf} from '~domain/documents/files';
-import {PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
+import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
 import {useLayout} from '~hooks/useLayout';

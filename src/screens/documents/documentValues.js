@@ -1,8 +1,8 @@
 // What the document form holds.
-import {documentEditSchema} from '~domain/schemas/documents';
+import {schemaOf} from '~domain/records/operations';
 
-export const noteSchema = documentEditSchema.shape({
-  body: documentEditSchema.fields.body.required('Write the note.'),
+export const noteSchema = schemaOf('documents.update').shape({
+  body: schemaOf('documents.update').fields.body.required('Write the note.'),
 });
 
 export const documentValues = ({title, body, caption, label, officeOnly}) => ({

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import {showToast} from '~components/kit';
-import {PHOTO_LABEL_NAMES} from '~domain/schemas/documents';
+import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
 import {useAccount} from '~hooks/useAccount';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {countOf} from '~utils/countOf';

@@ -24,7 +24,7 @@ import {
 } from '~components/kit';
 import {OlderRecords} from '~components/records/OlderRecords';
 import {sumAmounts} from '~domain/money/money';
-import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
+import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
 import {useMoney} from '~hooks/useMoney';

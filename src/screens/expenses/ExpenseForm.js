@@ -22,7 +22,8 @@ import {
 } from '~components/kit';
 import {Found} from '~components/records/Found';
 import {isPicture, retitled} from '~domain/documents/files';
-import {EXPENSE_CATEGORY_NAMES, expenseSchema} from '~domain/schemas/documents';
+import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
+import {schemaOf} from '~domain/records/operations';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
 import {usePreview} from '~hooks/usePreview';
@@ -204,7 +205,7 @@ const Editor = ({expense, params}) => {
       initialValues={expenseValues(
         expense ?? {category: lastCategory, date: today, jobId: params.jobId},
       )}
-      schema={expenseSchema}
+      schema={schemaOf('expenses.create')}
       prepare={expenseOfValues}
       discardMessage={
         held.file &&

@@ -6,7 +6,7 @@ import {
   newJobValues,
 } from '~components/jobs/newJob';
 import {isPositive} from '~domain/money/money';
-import {jobSchema} from '~domain/schemas/work';
+import {schemaOf} from '~domain/records/operations';
 import {editStep} from '~utils/steps';
 
 const detailsOf = ({description, assigneeIds, quotedAmount}) => ({
@@ -30,7 +30,7 @@ export const valuesOfJob = job => ({
 });
 
 export const jobFormSchema = values =>
-  newJobSchema(values).shape(detailsOf(jobSchema.fields));
+  newJobSchema(values).shape(detailsOf(schemaOf('jobs.create').fields));
 
 export const stepsToAdd = (values, business) =>
   newJobSteps(values, business, detailsOf(values));

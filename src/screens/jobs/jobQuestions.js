@@ -3,11 +3,9 @@ import {mayMoveJob} from '~domain/jobs/jobStatus';
 import {sumField} from '~domain/money/money';
 import {whyJobStays} from '~domain/records/jobs/operations';
 import {countOf} from '~utils/countOf';
+import {countsOf, listOf} from '~utils/deletion';
 
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
-
-const listOf = words =>
-  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 
 const counted = ({length}, noun) => length > 0 && countOf(length, noun);
 
@@ -54,10 +52,9 @@ export const cancellingQuestion = ({clockedIn, coming}) => ({
   danger: true,
 });
 
-const whatGoes = ({visits, documents, expenses}, money) => {
+const whatGoes = ({visits, expenses, ...others}, money) => {
   const lost = [
-    counted(visits, 'visit'),
-    counted(documents, 'document'),
+    ...countsOf({visits, ...others}),
     expenses.length > 0 &&
       `${counted(expenses, 'expense')} totalling ${money(sumField(expenses, 'amount'))}`,
   ].filter(Boolean);
@@ -83,7 +80,7 @@ export const deletingQuestion = (job, parts, money) => {
         title: 'Delete this job?',
         tone: 'danger',
         message: sentences(
-          whatGoes(parts, money),
+          whatGoes(parts.removed, money),
           parts.timeEntries.length > 0 && 'Its hours stay as general time.',
           parts.invoices.length > 0 &&
             'Its void invoices and their payments stay.',

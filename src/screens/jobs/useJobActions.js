@@ -3,10 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import {askChoice, confirmAction, showToast} from '~components/kit';
 import {hasMoreToBill, NEXT_JOB_STATUS} from '~domain/jobs/jobStatus';
 import {JOB_PARTS} from '~domain/records/kinds';
+import {partsRemovedWith} from '~domain/records/links';
 import {useMoney} from '~hooks/useMoney';
 import {useReadNow} from '~hooks/useNow';
 import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
+import {deleteWithParts} from '~utils/deletion';
 import {deleteStep, updateStep} from '~utils/steps';
 import {
   cancellingQuestion,
@@ -30,6 +32,7 @@ export const useJobActions = job => {
     );
     return {
       ...parts,
+      removed: partsRemovedWith(tables, 'jobs', job.id),
       coming: parts.visits.filter(visit => visit.startAt > now()),
       clockedIn: parts.timeEntries
         .filter(entry => !entry.endAt)
@@ -79,14 +82,12 @@ export const useJobActions = job => {
 
   const remove = async ({onDeleted, onBilling}) => {
     const parts = readParts();
-    const {visits, documents, expenses} = parts;
-    const expectedParts = visits.length + documents.length + expenses.length;
     const outcomes = {
       billing: onBilling,
       // It asks again, since "Cancel job" is easily taken for the dialog's way out.
       cancel,
       delete: async () => {
-        await save(deleteStep('jobs', job.id, {expectedParts}));
+        await save(deleteWithParts('jobs', job.id, parts.removed));
         onDeleted();
         showToast('Job deleted');
       },

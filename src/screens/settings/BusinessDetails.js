@@ -10,7 +10,7 @@ import {
   TitledCard,
 } from '~components/kit';
 import {formatInvoiceNumber, isWaitingToSend} from '~domain/billing/invoicing';
-import {businessSchema} from '~domain/schemas/accounts';
+import {schemaOf} from '~domain/records/operations';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -54,7 +54,7 @@ export const BusinessDetails = ({navigation}) => {
     <FormPage
       title="Business details"
       initialValues={businessValuesOf(business, today)}
-      schema={businessSchema}
+      schema={schemaOf('business.update')}
       onSubmit={submit}>
       {({values, initialValues}) => (
         <>

@@ -11,14 +11,14 @@ import {
   Text,
   TextField,
 } from '~components/kit';
-import {memberSchema} from '~domain/schemas/work';
+import {ROLE_NAMES} from '~domain/records/members/kind';
+import {schemaOf} from '~domain/records/operations';
 import {useAccount} from '~hooks/useAccount';
 import {usePeople} from '~hooks/usePeople';
 import {useSave} from '~hooks/useSave';
 import {editStep} from '~utils/steps';
-import {ROLE_NAMES} from '../team/wording';
 
-const nameSchema = memberSchema.pick(['name']);
+const nameSchema = schemaOf('members.update').pick(['name']);
 
 export const ProfileSection = () => {
   const {user, member, canChange} = useAccount();

@@ -1,10 +1,10 @@
 // What the business details form holds, and the step that it saves.
-import {businessSchema} from '~domain/schemas/accounts';
+import {schemaOf} from '~domain/records/operations';
 import {editStep} from '~utils/steps';
 
 export const businessValuesOf = (business, today) => ({
   ...Object.fromEntries(
-    Object.keys(businessSchema.fields).map(field => [
+    Object.keys(schemaOf('business.update').fields).map(field => [
       field,
       String(business[field] ?? ''),
     ]),
@@ -13,7 +13,8 @@ export const businessValuesOf = (business, today) => ({
 });
 
 // Both are read the same way, so that 40 and 40.00 are one rate.
-const cleaned = values => businessSchema.cast(values, {assert: false});
+const cleaned = values =>
+  schemaOf('business.update').cast(values, {assert: false});
 
 export const changesLaborRate = (opened, values) =>
   cleaned(opened).laborCostPerHour !== cleaned(values).laborCostPerHour;

@@ -17,10 +17,12 @@ import {
 } from '~components/kit';
 import {isUnpaid} from '~domain/billing/invoicing';
 import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
+import {KINDS} from '~domain/records/kinds';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
-import {useBusiness, useTable} from '~hooks/useRecords';
-import {specOf} from './fixForm';
+import {useBusiness, useTable, useTables} from '~hooks/useRecords';
+import {nameOfRecord} from './wording';
+import {shownFieldsOf} from './writeFields';
 
 const InvoiceChoice = props => {
   const invoices = useTable('invoices');
@@ -48,21 +50,18 @@ const InvoiceChoice = props => {
   );
 };
 
-const CustomerChoice = ({optional, ...props}) => {
-  const options = useTable('customers')
-    .all.map(({id, name, address}) => ({
-      value: id,
-      label: name,
-      detail: address,
+const RecordChoice = ({kind, optional, ...props}) => {
+  const tables = useTables();
+  const options = tables[kind].all
+    .map(record => ({
+      value: record.id,
+      label: nameOfRecord(kind, record, tables),
+      detail: record.address,
     }))
     .sort((a, b) => a.label.localeCompare(b.label));
+  const none = {value: null, label: `No ${KINDS[kind].noun}`};
   return (
-    <PickerField
-      {...props}
-      options={
-        optional ? [{value: null, label: 'No customer'}, ...options] : options
-      }
-    />
+    <PickerField {...props} options={optional ? [none, ...options] : options} />
   );
 };
 
@@ -121,8 +120,17 @@ const MomentField = ({name, label}) => {
 };
 
 // `mayStandAlone` says that the record being fixed needs no job.
-export const FixField = ({name, mayStandAlone}) => {
-  const {label, type, keys, multiline, names, kind: linked} = specOf(name);
+export const FixField = ({op, name, mayStandAlone}) => {
+  const {
+    label,
+    type,
+    keys,
+    multiline,
+    names,
+    required,
+    places = 2,
+    kind: linked,
+  } = shownFieldsOf(op)[name];
   const props = {name, label};
   switch (linked ?? type) {
     case 'jobs':
@@ -135,7 +143,7 @@ export const FixField = ({name, mayStandAlone}) => {
     case 'invoices':
       return <InvoiceChoice {...props} />;
     case 'customers':
-      return <CustomerChoice {...props} optional={mayStandAlone} />;
+      return <RecordChoice {...props} kind={linked} optional={mayStandAlone} />;
     case 'members':
       return <PersonChoice {...props} />;
     case 'choice':
@@ -149,7 +157,7 @@ export const FixField = ({name, mayStandAlone}) => {
         />
       );
     case 'money':
-      return <DecimalField {...props} places={2} signed={mayStandAlone} />;
+      return <DecimalField {...props} places={places} signed={mayStandAlone} />;
     case 'decimal':
       return <DecimalField {...props} />;
     case 'day':
@@ -159,6 +167,10 @@ export const FixField = ({name, mayStandAlone}) => {
     case 'flag':
       return <SwitchField {...props} />;
     default:
-      return <TextField {...props} kind={keys} multiline={multiline} />;
+      return linked ? (
+        <RecordChoice {...props} kind={linked} optional={!required} />
+      ) : (
+        <TextField {...props} kind={keys} multiline={multiline} />
+      );
   }
 };

@@ -111,7 +111,12 @@ export const FixSheet = ({group, onClose}) => {
         />
       )}
       {paths.map(path => (
-        <FixField key={path} name={path} mayStandAlone={mayHaveNoJob(step)} />
+        <FixField
+          key={path}
+          op={step.op}
+          name={path}
+          mayStandAlone={mayHaveNoJob(step)}
+        />
       ))}
     </FormSheet>
   );

@@ -9,7 +9,7 @@ import {
   TitledCard,
 } from '~components/kit';
 import {formatInvoiceNumber} from '~domain/billing/invoicing';
-import {numberingSchema} from '~domain/schemas/accounts';
+import {schemaOf} from '~domain/records/operations';
 import {useAccount} from '~hooks/useAccount';
 import {useSave} from '~hooks/useSave';
 import {actionStep} from '~utils/steps';
@@ -39,7 +39,7 @@ export const NextNumberPrompt = () => {
       <Form
         key={nextInvoiceNumber}
         initialValues={{nextInvoiceNumber: String(nextInvoiceNumber)}}
-        schema={numberingSchema}
+        schema={schemaOf('business.resume')}
         prepare={values => ({
           ...values,
           restoredAt,

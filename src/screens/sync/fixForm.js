@@ -4,7 +4,7 @@ import {isUnpaid} from '~domain/billing/invoicing';
 import {OPERATIONS} from '~domain/records/operations';
 import {fieldRefusal} from '~domain/refusals';
 import {createStep} from '~utils/steps';
-import {WRITE_FIELDS} from './writeFields';
+import {shownFieldsOf} from './writeFields';
 
 // Offered even when the step left them out, since they are the usual way out.
 const WAYS_OUT = {
@@ -14,8 +14,6 @@ const WAYS_OUT = {
 };
 
 export const refusedStepOf = ({steps, refusal}) => steps[refusal.step];
-
-export const specOf = path => WRITE_FIELDS[path.replace('expense.', '')];
 
 const pathsOf = ({op, body}, {fields}) => {
   // An invoice is checked as it stands. Only a refused address is typed again.
@@ -28,10 +26,9 @@ const pathsOf = ({op, body}, {fields}) => {
     ...Object.keys(fields ?? {}),
     ...(WAYS_OUT[op] ?? []),
   ]);
-  const order = Object.values(WRITE_FIELDS);
-  return [...offered]
-    .filter(path => specOf(path) && !['lines', 'expectedTotal'].includes(path))
-    .sort((a, b) => order.indexOf(specOf(a)) - order.indexOf(specOf(b)));
+  return Object.keys(shownFieldsOf(op)).filter(
+    path => offered.has(path) && !['lines', 'expectedTotal'].includes(path),
+  );
 };
 
 // `form`, `newDraft` (for an invoice sent meanwhile), or null when only Retry and Discard are left.
@@ -76,11 +73,10 @@ const laterEditsOf = ({op, id}, dependents) =>
   );
 
 // A link to a record that has gone is shown, and saved, as none.
-const withoutDeadLinks = (body, tables) => {
+const withoutDeadLinks = (body, fields, tables) => {
   const kept = {...body};
   for (const [field, value] of Object.entries(body)) {
-    const kind =
-      field === 'documentId' ? 'documents' : WRITE_FIELDS[field]?.kind;
+    const kind = fields[field]?.kind;
     const isLive = id => {
       const record = tables[kind].get(id);
       return record && record.status !== 'removed';
@@ -105,7 +101,7 @@ const correctionOf = ({invoiceId}, {invoices}) =>
 const relink = (other, before, after) => {
   const moved = Object.keys(before).filter(
     field =>
-      WRITE_FIELDS[field]?.kind &&
+      OPERATIONS[other.op].fields[field]?.kind &&
       before[field] &&
       other.body[field] === before[field],
   );
@@ -149,7 +145,7 @@ export const strandedWith = (group, refused) => {
 
 export const fixFormOf = ({write, dependents}, tables) => {
   const step = refusedStepOf(write);
-  const {kind, schema, verb} = OPERATIONS[step.op];
+  const {kind, fields, schema, verb} = OPERATIONS[step.op];
   const record = tables[kind].get(step.id);
   const takenIn = verb === 'create' ? laterEditsOf(step, dependents) : [];
   const typed = Object.assign(
@@ -162,7 +158,7 @@ export const fixFormOf = ({write, dependents}, tables) => {
   const correction = correctionOf(typed, tables);
   const initialValues = {
     ...Object.fromEntries(added.map(field => [field, record?.[field] ?? null])),
-    ...withoutDeadLinks(typed, tables),
+    ...withoutDeadLinks(typed, fields, tables),
     ...(correction && {invoiceId: correction.id}),
     ...(paths.includes('email') && typed.email === true && {email: ''}),
   };

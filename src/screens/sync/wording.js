@@ -1,103 +1,55 @@
 // A queued write in a contractor's words.
-import {formatInvoiceNumber} from '~domain/billing/invoicing';
+import {getIn} from 'formik';
 import {formatDay, formatInstant} from '~domain/calendar/calendar';
-import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {formatMoney} from '~domain/money/money';
-import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
+import {joinParts, namingFieldsOf, wordsWith} from '~domain/records/wording';
 import {countOf} from '~utils/countOf';
-import {WRITE_FIELDS} from './writeFields';
+import {shownFieldsOf} from './writeFields';
 
 const {locale} = new Intl.NumberFormat().resolvedOptions();
 
 const capitalized = text => text.charAt(0).toUpperCase() + text.slice(1);
-const joined = (...parts) => parts.filter(Boolean).join(' ');
 
 // Records are named as they stand now, or else as they were when the write was made.
-const vocabularyOf = ({mentions}, tables) => {
+const vocabularyOf = (mentions, tables) => {
   const {records = {}, currency = 'USD', timeZone = 'UTC'} = mentions ?? {};
-  const find = (kind, id) => ({...records[id], ...tables?.[kind].get(id)});
+  const find = (kind, id) => ({
+    ...records[id],
+    ...namingFieldsOf(kind, tables?.[kind].get(id)),
+  });
   const money = (amount, places) =>
     formatMoney(amount, currency, {locale, places});
   const when = instant =>
     formatInstant(instant, timeZone, 'MMM D, YYYY, h:mm A');
-  const forJob = jobId =>
-    find('jobs', jobId).title && `for ${find('jobs', jobId).title}`;
-  const fromCustomer = id =>
-    find('customers', id).name && `from ${find('customers', id).name}`;
-  const ofAmount = amount => amount && `of ${money(amount)}`;
-  const invoice = ({number, jobId}) =>
-    number ?? joined('invoice', forJob(jobId));
-  const subjects = {
-    business: () => 'the business details',
-    members: ({name}) => joined('team member', name),
-    customers: ({name}) => joined('customer', name),
-    jobs: ({title}) => joined('job', title),
-    visits: ({jobId}) => joined('visit', forJob(jobId)),
-    timeEntries: ({jobId}) => joined('time', forJob(jobId)),
-    documents: ({kind = 'document', title, expense, jobId}) =>
-      joined(
-        kind,
-        title && `“${title}”`,
-        ofAmount(expense?.amount),
-        forJob(jobId),
-      ),
-    expenses: ({amount, jobId}) =>
-      joined('expense', ofAmount(amount), forJob(jobId)),
-    invoices: invoice,
-    payments: ({amount, invoiceId}) =>
-      joined(
-        'payment',
-        ofAmount(amount),
-        'on',
-        invoice(find('invoices', invoiceId)),
-        fromCustomer(find('invoices', invoiceId).customerId),
-      ),
-  };
-  return {find, money, when, forJob, subjects};
+  return {...wordsWith({find, money}), when};
 };
 
-const titleOf = ({op, id, body}, {find, forJob, subjects}) => {
-  const {kind, verb} = OPERATIONS[op];
-  const record = {...find(kind, id), ...body};
-  const subject = subjects[kind]?.(record) ?? KINDS[kind].noun;
-  if (op === 'timeEntries.create' && !body.endAt) {
-    return joined('Clock-in', forJob(record.jobId));
-  }
-  if (op === 'timeEntries.update' && String(Object.keys(body)) === 'endAt') {
-    return joined(
-      body.endAt ? 'Clock-out' : 'Undo of the clock-out',
-      forJob(record.jobId),
-    );
-  }
-  if (op === 'jobs.update' && String(Object.keys(body)) === 'status') {
-    return `Mark ${subject} as ${JOB_STATUS_NAMES[body.status].toLowerCase()}`;
-  }
-  if (op === 'business.resume') {
-    return `Next invoice number ${formatInvoiceNumber(body.nextInvoiceNumber)}`;
-  }
-  if (verb === 'create') {
-    const isNew = ['customers', 'jobs', 'invoices'].includes(kind);
-    return isNew ? `New ${subject}` : capitalized(subject);
-  }
-  return `${verb === 'update' ? 'Change to' : capitalized(verb)} ${subject}`;
+const titleOf = ({op, id, body}, words) => {
+  const {kind, title} = OPERATIONS[op];
+  const record = {...words.find(kind, id), ...body};
+  const subject = words.subjectOf(kind, record);
+  return capitalized(joinParts(title({subject, record, body}, words)));
 };
 
-const valueText = (
-  {type, kind, names},
-  value,
-  {find, money, when, subjects},
-) => {
-  const nameOf = id => {
-    const record = find(kind, id);
-    return record.name ?? record.title ?? subjects[kind](record);
-  };
+const nameIn = (words, kind, record) =>
+  record.name ?? record.title ?? words.subjectOf(kind, record);
+
+export const nameOfRecord = (kind, record, tables) =>
+  nameIn(vocabularyOf(tables.business.all[0], tables), kind, record);
+
+const valueText = ({type, kind, names, places}, value, words) => {
+  const {find, money, when} = words;
   const forms = {
-    money: () => money(value),
+    money: () => money(value, places),
     day: () => formatDay(value),
     instant: () => when(value),
     choice: () => names[value],
-    link: () => [value].flat().map(nameOf).join(', ') || 'nobody',
+    link: () =>
+      [value]
+        .flat()
+        .map(id => nameIn(words, kind, find(kind, id)))
+        .join(', ') || 'nobody',
     lines: () =>
       value
         .map(
@@ -113,9 +65,9 @@ const valueText = (
 };
 
 // What was typed, as `[label, text]`. A change also lists what it emptied.
-const detailsOf = ({op, body: {expense, ...body}}, vocabulary) =>
-  Object.entries(WRITE_FIELDS)
-    .map(([field, spec]) => [spec, expense?.[field] ?? body[field]])
+const detailsOf = ({op, body}, vocabulary) =>
+  Object.entries(shownFieldsOf(op))
+    .map(([path, spec]) => [spec, getIn(body, path)])
     .filter(([, value]) => value !== undefined)
     .map(([spec, value]) => [spec, value === '' ? null : value])
     .filter(
@@ -129,15 +81,15 @@ const detailsOf = ({op, body: {expense, ...body}}, vocabulary) =>
 
 // `tables` may be missing: a removed member's device has none.
 export const wordsFor = (write, tables) => {
-  const vocabulary = vocabularyOf(write, tables);
+  const vocabulary = vocabularyOf(write.mentions, tables);
   const {steps, refusal} = write;
   const step = steps[refusal?.step ?? 0];
   const others = steps.length - 1;
   return {
-    title: joined(
+    title: joinParts([
       titleOf(step, vocabulary),
       others > 0 && `and ${countOf(others, 'more change')}`,
-    ),
+    ]),
     savedAt: vocabulary.when(write.at),
     details: detailsOf(step, vocabulary),
   };

@@ -1,59 +1,14 @@
-// How each field of a write is labelled, shown and edited. `type` is plain text when left out.
-import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
-import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
-import {
-  EXPENSE_CATEGORY_NAMES,
-  PHOTO_LABEL_NAMES,
-} from '~domain/schemas/documents';
+// The fields of a step that users see, from its kind's declaration.
+import {OPERATIONS} from '~domain/records/operations';
 
-const choice = (label, names) => ({label, type: 'choice', names});
+const labelled = (fields, prefix = '') =>
+  Object.entries(fields).flatMap(([name, field]) => {
+    if (field.fields) {
+      return labelled(field.fields, `${prefix}${name}.`);
+    }
+    return field.label ? [[prefix + name, field]] : [];
+  });
 
-export const WRITE_FIELDS = {
-  jobId: {label: 'Job', type: 'link', kind: 'jobs'},
-  customerId: {label: 'Customer', type: 'link', kind: 'customers'},
-  invoiceId: {label: 'Invoice', type: 'link', kind: 'invoices'},
-  assigneeId: {label: 'Who goes', type: 'link', kind: 'members'},
-  assigneeIds: {label: 'Assigned to', type: 'link', kind: 'members'},
-  memberId: {label: 'Person', type: 'link', kind: 'members'},
-  name: {label: 'Name'},
-  title: {label: 'Title'},
-  caption: {label: 'Caption'},
-  label: choice('Label', PHOTO_LABEL_NAMES),
-  status: choice('Status', JOB_STATUS_NAMES),
-  role: choice('Role', {manager: 'Manager', technician: 'Technician'}),
-  startAt: {label: 'Start', type: 'instant'},
-  endAt: {label: 'End', type: 'instant'},
-  lines: {label: 'Lines', type: 'lines'},
-  amount: {label: 'Amount', type: 'money'},
-  quotedAmount: {label: 'Quote', type: 'money'},
-  expectedTotal: {label: 'Total', type: 'money'},
-  laborCostPerHour: {label: 'Labor cost per hour', type: 'money'},
-  laborRateFrom: {label: 'New rate applies from', type: 'day'},
-  taxRatePct: {label: 'Tax rate %', type: 'decimal'},
-  date: {label: 'Date', type: 'day'},
-  issueDate: {label: 'Issue date', type: 'day'},
-  dueDate: {label: 'Due date', type: 'day'},
-  method: choice('Method', PAYMENT_METHOD_NAMES),
-  category: choice('Category', EXPENSE_CATEGORY_NAMES),
-  reference: {label: 'Reference'},
-  phone: {label: 'Phone', keys: 'phone'},
-  phoneE164: {label: 'Phone', keys: 'phone'},
-  email: {label: 'Email', keys: 'email'},
-  address: {label: 'Address'},
-  latitude: {label: 'Latitude'},
-  longitude: {label: 'Longitude'},
-  description: {label: 'Description', multiline: true},
-  body: {label: 'Text', multiline: true},
-  note: {label: 'Note'},
-  notes: {label: 'Notes', multiline: true},
-  taxNumber: {label: 'Tax number'},
-  paymentInstructions: {label: 'Payment instructions', multiline: true},
-  paymentTermsDays: {label: 'Payment terms, in days', keys: 'integer'},
-  nextInvoiceNumber: {label: 'First invoice number', keys: 'integer'},
-  timeZone: {label: 'Time zone'},
-  currency: {label: 'Currency'},
-  reviewed: {label: 'Reviewed', type: 'flag'},
-  archived: {label: 'Archived', type: 'flag'},
-  officeOnly: {label: 'Office only', type: 'flag'},
-  noInvoiceNeeded: {label: 'Needs no invoice', type: 'flag'},
-};
+// By path, such as `title` or `expense.amount`, in the order to show them.
+export const shownFieldsOf = op =>
+  Object.fromEntries(labelled(OPERATIONS[op].fields));

@@ -11,8 +11,8 @@ import {
   UnsentPill,
 } from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
+import {ROLE_NAMES} from '~domain/records/members/kind';
 import {useBusiness, useIsUnsent} from '~hooks/useRecords';
-import {ROLE_NAMES} from './wording';
 
 export const STANDINGS = {
   active: {label: 'Active', tone: 'success'},

@@ -1,11 +1,6 @@
 // How roles and seats are put into words.
+import {ROLE_NAMES} from '~domain/records/members/kind';
 import {countOf} from '~utils/countOf';
-
-export const ROLE_NAMES = {
-  owner: 'Owner',
-  manager: 'Manager',
-  technician: 'Technician',
-};
 
 export const ROLE_DETAILS = {
   technician:

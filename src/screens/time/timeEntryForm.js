@@ -1,8 +1,8 @@
 // A time entry as its form holds it: days and times on the business's wall clock.
 import {object} from 'yup';
 import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
+import {schemaOf} from '~domain/records/operations';
 import {clockTimeField, dayField} from '~domain/schemas/fields';
-import {timeEntrySchema} from '~domain/schemas/work';
 import {ENDS_TOO_SOON} from '~domain/time/labor';
 
 export const endValues = (endAt, zone) => ({
@@ -99,8 +99,8 @@ export const entryFormSchema = (original, zone, now) => values => {
     entryFrom(values, zone, original);
   return withPossibleTimes(
     {
-      memberId: timeEntrySchema.fields.memberId,
-      note: timeEntrySchema.fields.note,
+      memberId: schemaOf('timeEntries.create').fields.memberId,
+      note: schemaOf('timeEntries.create').fields.note,
       startDay: dayField().required('Choose the day it started.'),
       startTime: clockTimeField().required('Enter the time it started.'),
       ...((!mayRunOn || endTime) && END_FIELDS),

@@ -3,8 +3,8 @@
 import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
 import {dayOf, daysBetween, formatDay} from '~domain/calendar/calendar';
 import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
+import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
-import {EXPENSE_CATEGORY_NAMES} from '~domain/schemas/documents';
 import {exactDurationText} from '~domain/time/timesheet';
 import {workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';

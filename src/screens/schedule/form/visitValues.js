@@ -2,6 +2,7 @@
 import {newJobSchema} from '~components/jobs/newJob';
 import {formatDay} from '~domain/calendar/calendar';
 import {LIMITS} from '~domain/limits';
+import {schemaOf} from '~domain/records/operations';
 import {daysInARow} from '~domain/schedule/booking';
 import {firstRepeat, repeatsFrom, yearAfter} from '~domain/schedule/repeats';
 import {
@@ -13,7 +14,6 @@ import {
   listField,
   recordOf,
 } from '~domain/schemas/fields';
-import {visitSchema} from '~domain/schemas/work';
 
 export const ONCE = {
   dayCount: '1',
@@ -83,13 +83,13 @@ export const visitFormSchema = values =>
   recordOf({
     ...(values.forNewJob
       ? newJobSchema(values).fields
-      : {jobId: visitSchema.fields.jobId}),
+      : {jobId: schemaOf('visits.create').fields.jobId}),
     assigneeIds: listField(idField(), LIMITS.assignees).min(
       1,
       'Choose who goes.',
     ),
     ...whenSchema(values).fields,
-    notes: visitSchema.fields.notes,
+    notes: schemaOf('visits.create').fields.notes,
   });
 
 // What domain/schedule/booking.js takes, or null while the times are unfinished.

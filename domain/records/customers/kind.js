@@ -1,0 +1,33 @@
+// Someone whom the business works for.
+import {LIMITS} from '../../limits.js';
+import {emailField} from '../../schemas/fields.js';
+import {defineKind} from '../defineKind.js';
+import {flag, longText, text} from '../fieldTypes.js';
+import {linkedFromMyJob} from '../rowRules.js';
+
+export default defineKind({
+  noun: 'customer',
+  fields: {
+    name: text({
+      label: 'Name',
+      required: "Enter the customer's name.",
+      search: true,
+    }),
+    phoneE164: text({label: 'Phone', keys: 'phone', max: 40, search: true}),
+    email: text({
+      label: 'Email',
+      keys: 'email',
+      schema: emailField(),
+      search: true,
+    }),
+    address: text({label: 'Address', max: LIMITS.address, search: true}),
+    notes: longText({label: 'Notes', default: ''}),
+    archived: flag({label: 'Archived', filter: true}),
+  },
+  technician: {
+    rows: linkedFromMyJob('customerId'),
+    fields: ['id', 'businessId', 'name', 'phoneE164', 'address'],
+  },
+  whyKept: (name, plural) =>
+    `${name} has ${plural}, so they cannot be deleted. Archive them instead.`,
+});

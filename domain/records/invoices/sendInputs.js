@@ -1,0 +1,34 @@
+// What sending an invoice takes.
+import {sequenceOfInvoiceNumber} from '../../billing/invoicing.js';
+import {emailField, field} from '../../schemas/fields.js';
+import {money, text} from '../fieldTypes.js';
+
+const anAddress = emailField();
+
+const recipientSchema = field(
+  {anyOf: [{type: 'string', format: 'email'}, {type: 'boolean'}]},
+  {
+    read: address => address.toLowerCase(),
+    fault: value =>
+      typeof value !== 'boolean' &&
+      !anAddress.isValidSync(value) &&
+      'Enter an email address, like name@example.com.',
+  },
+);
+
+const numberSchema = field(
+  {type: 'string'},
+  {
+    fault: value =>
+      !(typeof value === 'string' && sequenceOfInvoiceNumber(value)) &&
+      'Give an invoice number, like INV-0001.',
+  },
+);
+
+export const SEND_INPUTS = {
+  expectedTotal: money({label: 'Total'}),
+  // An address, or true for the customer's own.
+  email: text({label: 'Email', keys: 'email', schema: recipientSchema}),
+  // The number that this send got before the server was restored from a backup.
+  formerNumber: text({label: false, schema: numberSchema}),
+};

@@ -1,0 +1,82 @@
+// A piece of work for a customer. What a device holds, and what a technician sees, follows it.
+import {JOB_STATUS_NAMES} from '../../jobs/jobStatus.js';
+import {LIMITS} from '../../limits.js';
+import {ZERO} from '../../money/money.js';
+import {defineKind} from '../defineKind.js';
+import {
+  choice,
+  day,
+  degrees,
+  flag,
+  instant,
+  json,
+  link,
+  longText,
+  money,
+  people,
+  text,
+} from '../fieldTypes.js';
+import {listsMe} from '../rowRules.js';
+
+export default defineKind({
+  noun: 'job',
+  // See workingSet.js.
+  held: 'whileActive',
+  fields: {
+    customerId: link('customers', {
+      label: 'Customer',
+      required: 'Choose a customer.',
+      filter: true,
+      search: true,
+    }),
+    assigneeIds: people({label: 'Assigned to'}),
+    title: text({
+      label: 'Title',
+      required: 'Give the job a title.',
+      search: true,
+    }),
+    status: choice(JOB_STATUS_NAMES, {
+      label: 'Status',
+      default: 'lead',
+      notEmpty: 'Choose a status.',
+      filter: true,
+    }),
+    quotedAmount: money({label: 'Quote', default: ZERO}),
+    address: text({
+      label: 'Address',
+      max: LIMITS.address,
+      default: '',
+      search: true,
+    }),
+    latitude: degrees(90, {label: 'Latitude'}),
+    longitude: degrees(180, {label: 'Longitude'}),
+    description: longText({label: 'Description', default: ''}),
+    noInvoiceNeeded: flag({label: 'Needs no invoice'}),
+  },
+  readOnly: {
+    // When each person was last taken off it.
+    formerAssignees: json({private: true}),
+    completedAt: instant(),
+    settled: flag(),
+    touchedOn: day(),
+  },
+  technician: {
+    rows: listsMe('assigneeIds'),
+    fields: [
+      'id',
+      'businessId',
+      'createdAt',
+      'updatedAt',
+      'customerId',
+      'assigneeIds',
+      'title',
+      'status',
+      'address',
+      'latitude',
+      'longitude',
+      'description',
+      'completedAt',
+      'touchedOn',
+    ],
+  },
+});

@@ -1,0 +1,42 @@
+// Time that one person worked. With no end, their clock is running.
+import {defineKind} from '../defineKind.js';
+import {flag, instant, link, money, text} from '../fieldTypes.js';
+import {isMe} from '../rowRules.js';
+
+export default defineKind({
+  noun: 'time entry',
+  plural: 'time entries',
+  ability: 'work',
+  held: 'withJobOrRecent',
+  dated: ['startAt', 'endAt'],
+  fields: {
+    jobId: link('jobs', {label: 'Job', onDelete: 'clear', filter: true}),
+    memberId: link('members', {
+      label: 'Person',
+      notEmpty: 'Choose a person.',
+      filter: true,
+    }),
+    startAt: instant({label: 'Start', required: 'Choose when it started.'}),
+    endAt: instant({label: 'End'}),
+    note: text({label: 'Note', max: 2000, default: ''}),
+    reviewed: flag({label: 'Reviewed'}),
+  },
+  readOnly: {laborRate: money(), flagged: flag()},
+  technician: {
+    rows: isMe('memberId'),
+    fields: [
+      'id',
+      'businessId',
+      'createdAt',
+      'updatedAt',
+      'jobId',
+      'memberId',
+      'startAt',
+      'endAt',
+      'note',
+      'reviewed',
+      'flagged',
+    ],
+  },
+  describe: ({jobId}, {forJob}) => ['time', forJob(jobId)],
+});
