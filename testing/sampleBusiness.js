@@ -1,6 +1,7 @@
 // A small business with a record of every kind, and all that the API shows of one.
 import {KIND_NAMES, KINDS} from '../domain/records/kinds.js';
 import {freshEmail, newJob, newMember, newOwner, sentInvoice} from './api.js';
+import {sampleBody, SAMPLED_KINDS} from './kindSamples.js';
 import {checksumOf, fetchFile, newDocument} from './uploads.js';
 
 const DAY = '2025-03-10';
@@ -53,6 +54,17 @@ export const sampleBusiness = async site => {
     jobId,
     lines: [{description: 'Wire', qty: 935, unitPrice: '0.2185'}],
   });
+  const ids = {
+    customers: customer.id,
+    jobs: jobId,
+    invoices: invoice.id,
+    members: technician.member.id,
+  };
+  for (const kind of SAMPLED_KINDS) {
+    if (!(await allOf(owner, KINDS[kind].path)).length) {
+      await owner.post(KINDS[kind].path, await sampleBody(owner, kind, ids));
+    }
+  }
   return {owner, technician, customer, job, invoice, draft};
 };
 

@@ -26,6 +26,8 @@ const offlineStart = () =>
       maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
       navigateFallback: 'index.html',
       inlineWorkboxRuntime: true,
+      // A waiting worker would keep the old build until every tab had closed.
+      skipWaiting: true,
       clientsClaim: true,
     },
   });

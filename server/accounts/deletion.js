@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import {runStep} from '../../domain/records/operations.js';
 import {recordsWhere} from '../db/records.js';
 import {pathOf} from '../files/store.js';
-import {commit} from '../http/write.js';
+import {commit} from '../records/commit.js';
 import {clearThrottle} from './throttle.js';
 
 const ERASED_NAME = 'Former team member';

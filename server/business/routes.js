@@ -9,13 +9,20 @@ import {present} from '../../domain/records/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
 import {parseWith} from '../../domain/schemas/fields.js';
 import {joinBusiness, userWith} from '../accounts/users.js';
+import {logWrite} from '../changes/writeLog.js';
 import {businessById, toRow} from '../db/records.js';
+import {repeatOf} from '../http/caller.js';
 import {write} from '../http/write.js';
+import {demandKnownFields} from '../records/knownFields.js';
 
 const alreadyMember = () =>
   new Refusal('invalid', 'You already belong to a business.');
 
 const setUp = async ({db, clock}, request) => {
+  demandKnownFields(
+    {kind: 'business', schema: businessSetupSchema},
+    request.body,
+  );
   const details = parseWith(businessSetupSchema, request.body);
   const user = await userWith(db, 'id', request.caller.userId);
   const now = clock.now();
@@ -39,19 +46,17 @@ const setUp = async ({db, clock}, request) => {
       .values({...toRow('business', business), counter: 0})
       .execute();
     await tx.insertInto('members').values(toRow('members', owner)).execute();
-    await tx
-      .insertInto('writes')
-      .values({
-        businessId: business.id,
-        counter: 0,
-        memberId: owner.id,
-        key: request.headers['idempotency-key']?.slice(0, 200) || null,
-        request: `${request.method} ${request.url}`,
-        results: JSON.stringify([{kind: 'business', id: business.id}]),
-        touched: '{}',
-        at: now,
-      })
-      .execute();
+    const {key, request: line} = repeatOf(request);
+    await logWrite(tx, {
+      businessId: business.id,
+      counter: 0,
+      memberId: owner.id,
+      key: key?.slice(0, 200) ?? null,
+      request: line,
+      results: JSON.stringify([{kind: 'business', id: business.id}]),
+      touched: '{}',
+      at: now,
+    });
   });
   return present(owner, 'business', business, now);
 };
@@ -62,6 +67,7 @@ export const businessRoutes = (app, server) => {
     {
       config: {
         access: 'user',
+        ability: 'work',
         status: 201,
         summary: 'Set up a business and start its trial',
         body: businessSetupSchema,
@@ -80,7 +86,7 @@ export const businessRoutes = (app, server) => {
 
   app.get(
     '/business',
-    {config: {summary: "The caller's business"}},
+    {config: {summary: "The caller's business", ability: 'work'}},
     async ({caller: {member}}) => {
       const business = await businessById(server.db, member.businessId);
       return present(member, 'business', business, server.clock.now());

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {addMs, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {JOB_PARTS, KINDS} from '../../domain/records/kinds.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
+import {follower} from '../../testing/follower.js';
 import {startTestServer} from '../../testing/server.js';
 
 let site;
@@ -13,30 +14,6 @@ before(async () => {
 after(() => site.stop());
 
 const FOLLOWED = ['customers', 'jobs', ...JOB_PARTS];
-
-// Follows the feed as a device does.
-const follower = user => {
-  const held = Object.fromEntries(
-    Object.keys(KINDS).map(kind => [kind, new Map()]),
-  );
-  let cursor = '';
-  const pull = async () => {
-    const pages = [];
-    do {
-      const page = await user.get(`/changes?since=${cursor}`);
-      pages.push(page);
-      for (const [kind, records] of Object.entries(page.changes)) {
-        records.forEach(record => held[kind].set(record.id, record));
-      }
-      for (const [kind, ids] of Object.entries(page.removed)) {
-        ids.forEach(id => held[kind].delete(id));
-      }
-      cursor = page.cursor;
-    } while (pages.at(-1).more);
-    return pages;
-  };
-  return {user, held, pull};
-};
 
 const listed = async (user, kind) => {
   const {body} = await user.send('GET', `${KINDS[kind].path}?limit=200`);

@@ -1,5 +1,6 @@
 // The change feed, and older records for a device that asks for them.
 import {JOB_PARTS, KINDS} from '../../domain/records/kinds.js';
+import {SCHEMA_VERSION} from '../../domain/records/versions.js';
 import {
   integerField,
   parseWith,
@@ -11,7 +12,7 @@ import {demandActive, findCaller} from '../http/caller.js';
 import {listRecords} from '../records/list.js';
 import {LIST_QUERIES} from '../records/listFilters.js';
 import {needVisible} from '../records/visibility.js';
-import {readCursor, writeCursor} from './cursor.js';
+import {cursorOwner, readCursor, writeCursor} from './cursor.js';
 import {logPage} from './log.js';
 import {RecordSet} from './recordSet.js';
 import {workingSetPage} from './workingSet.js';
@@ -30,8 +31,9 @@ const heads = prepared(db =>
 const headOf = async (db, member) => (await heads(db, member))[0];
 
 // The head is read first, so rows may be newer than the cursor, never older.
-const feedPage = async (server, member, since, head) => {
-  const cursor = readCursor(since, head, member);
+const feedPage = async (server, member, {since, appSchema}, head) => {
+  const owner = cursorOwner(head, member, appSchema);
+  const cursor = readCursor(since, owner, head);
   const loading = !cursor || !!cursor.place;
   const {changes, removed, place, counter} = loading
     ? {
@@ -40,9 +42,10 @@ const feedPage = async (server, member, since, head) => {
       }
     : await logPage(server, member, cursor.counter, head.counter);
   return {
-    cursor: writeCursor(head.generation, member, counter, place),
+    cursor: writeCursor(owner, counter, place),
     counter,
     generation: head.generation,
+    schema: SCHEMA_VERSION,
     reset: !cursor,
     loading: !!place,
     more: !!place || counter < head.counter,
@@ -62,12 +65,23 @@ export const changeRoutes = (app, server) => {
 
   app.get(
     '/changes',
-    {config: {summary: 'What changed since a cursor', query: feedQuery}},
+    {
+      config: {
+        summary: 'What changed since a cursor',
+        ability: 'work',
+        query: feedQuery,
+      },
+    },
     async (request, reply) => {
       const {since, wait} = parseWith(feedQuery, request.query);
       let {member} = request.caller;
       let head = await headOf(db, member);
-      const cursor = readCursor(since, head, member);
+      const appSchema = parseInt(request.headers['schema-version'], 10) || 0;
+      const cursor = readCursor(
+        since,
+        cursorOwner(head, member, appSchema),
+        head,
+      );
       if (wait && cursor?.counter === head.counter && !cursor.place) {
         const askedAt = server.clock.now();
         const ms = Math.min(wait, LONGEST_WAIT_SECONDS) * 1000;
@@ -81,7 +95,10 @@ export const changeRoutes = (app, server) => {
         member = caller.member;
         head = await headOf(db, member);
       }
-      return sendCompressed(reply, await feedPage(server, member, since, head));
+      return sendCompressed(
+        reply,
+        await feedPage(server, member, {since, appSchema}, head),
+      );
     },
   );
 
@@ -97,7 +114,12 @@ export const changeRoutes = (app, server) => {
         records.map(record => (kind === 'jobs' ? record.id : record.jobId)),
       );
       const {changes} = await recordSet.forMember();
-      return sendCompressed(reply, {counter, changes, nextCursor});
+      return sendCompressed(reply, {
+        counter,
+        schema: SCHEMA_VERSION,
+        changes,
+        nextCursor,
+      });
     };
 
     app.get(
@@ -105,6 +127,7 @@ export const changeRoutes = (app, server) => {
       {
         config: {
           summary: `List each ${noun} with its whole job`,
+          ability: 'work',
           query: LIST_QUERIES[kind],
         },
       },
@@ -116,7 +139,12 @@ export const changeRoutes = (app, server) => {
 
     app.get(
       `/history${path}/:id`,
-      {config: {summary: `Get one ${noun} with its whole job`}},
+      {
+        config: {
+          summary: `Get one ${noun} with its whole job`,
+          ability: 'work',
+        },
+      },
       withWholeJobs(async (member, {params}) => ({
         records: [await needVisible(db, member, kind, params.id)],
       })),

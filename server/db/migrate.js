@@ -1,9 +1,20 @@
 // Runs the migrations in order. A released migration is never edited.
+import fs from 'node:fs';
 import {DEFAULT_MIGRATION_TABLE, Migrator, sql} from 'kysely';
-import {firstRelease} from './migrations/001-first-release.js';
 
-const MIGRATIONS = {'001-first-release': firstRelease};
-const LATEST = Object.keys(MIGRATIONS).at(-1);
+const FOLDER = new URL('migrations/', import.meta.url);
+
+// Each file there exports one function: `(db, {isPostgres}) => promise`.
+const MIGRATIONS = {};
+for (const file of fs.readdirSync(FOLDER).sort()) {
+  const name = file.match(/^(\d{3}-[\w-]+)\.js$/)?.[1];
+  if (name) {
+    [MIGRATIONS[name]] = Object.values(await import(new URL(file, FOLDER)));
+  }
+}
+
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+export const LATEST_MIGRATION = MIGRATION_NAMES.at(-1);
 
 // The migrations that this database has had. Refuses one from a later release.
 const appliedTo = async db => {
@@ -35,7 +46,7 @@ export const releaseOf = async db => {
   return last.name;
 };
 
-export const migrate = async (db, dialect, release = LATEST) => {
+export const migrate = async (db, dialect, release = LATEST_MIGRATION) => {
   if ((await appliedTo(db)).some(({name}) => name === release)) {
     return;
   }

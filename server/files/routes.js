@@ -122,6 +122,7 @@ export const fileRoutes = async (app, server) => {
     {
       config: {
         summary: "Download a document's file, or a picture's thumbnail",
+        ability: 'work',
         query: downloadQuery,
       },
     },

@@ -1,9 +1,12 @@
 // Walks every route as each role, as another business, signed out and read-only.
-// A route that is missing from ROUTES fails the first test.
+// A route that is missing from ROUTES fails the first test. Those of a plain kind are
+// added from its declaration.
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import diagnostics from 'node:diagnostics_channel';
 import {after, before, test} from 'node:test';
+import {KINDS} from '../../domain/records/kinds.js';
+import {can} from '../../domain/records/permissions.js';
 import {
   clientFor,
   freshEmail,
@@ -14,6 +17,11 @@ import {
   sentInvoice,
   subscribe,
 } from '../../testing/api.js';
+import {
+  sampleBody,
+  SAMPLED_KINDS,
+  sampleEdit,
+} from '../../testing/kindSamples.js';
 import {startTestServer} from '../../testing/server.js';
 import {formWith, newDocument} from '../../testing/uploads.js';
 
@@ -54,8 +62,8 @@ const NEW = {
   invites: () => ({email: freshEmail(), role: 'technician'}),
 };
 
-const create = (at, resource, role = 'owner') =>
-  at[role].post(`/${resource}`, NEW[resource](at));
+const create = async (at, resource, role = 'owner') =>
+  at[role].post(`/${resource}`, await NEW[resource](at));
 
 // A record to aim at. Where a technician can have one, it is theirs.
 const TARGETS = {
@@ -130,6 +138,28 @@ const ROUTES = {
   },
 };
 
+for (const kind of SAMPLED_KINDS.filter(
+  each => !ROUTES[`GET ${KINDS[each].path}`],
+)) {
+  const {path, ability, technician, fields} = KINDS[kind];
+  const resource = path.slice(1);
+  const readers = technician ? TEAM : OFFICE;
+  const writers = readers.filter(role => can({role}, ability));
+  NEW[resource] = at =>
+    sampleBody(at.owner, kind, {
+      jobs: at.job.id,
+      customers: at.job.customerId,
+      members: at.technician.member.id,
+    });
+  const edit = await sampleEdit(kind);
+  Object.assign(
+    ROUTES,
+    fields.jobId
+      ? jobRecords(resource, readers, writers, edit)
+      : {...reads(path, readers), ...writes(resource, writers, edit)},
+  );
+}
+
 // These are about the user, whatever their business and role.
 const SIGNED_IN = ['POST /business', 'POST /auth/password'];
 
@@ -184,7 +214,7 @@ const requestFor = async route => {
   const resource = path.match(/([\w-]+)\/:id/)?.[1];
   const find = target ?? TARGETS[resource] ?? create;
   const record = resource && (await find(ours, resource));
-  return [method, path.replace(':id', record?.id) + query, body?.(ours)];
+  return [method, path.replace(':id', record?.id) + query, await body?.(ours)];
 };
 
 const setState = state => subscribe(ours.owner, {plan: 'unlimited', state});
@@ -228,7 +258,7 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
       const traces = new RegExp(`${ours.job.businessId}|${ours.job.id}`);
       assert.doesNotMatch(JSON.stringify(answer.body), traces);
     }
-    // A key puts off the checks of a write, and must not skip those of a read.
+    // Only the key of a write that was made gets past the checks.
     const [method, url, body] = request;
     for (const refused of [
       ...(aboutTheUser ? [] : [former]),

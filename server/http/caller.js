@@ -1,13 +1,12 @@
 // Finds out who is calling. Membership and role are read at every request.
 //
 // A route's `config.access` is 'public', 'user' (signed in) or, by default,
-// 'member'. `config.ability` names what a read needs.
-import {demand} from '../../domain/records/permissions.js';
+// 'member'. A member also needs `config.ability`, which by default is the office's.
+import {can, demand} from '../../domain/records/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
 import {hashToken} from '../accounts/secrets.js';
+import {earlierWrite} from '../changes/writeLog.js';
 import {prepared} from '../db/prepared.js';
-
-const WRITE_METHODS = ['POST', 'PATCH', 'DELETE'];
 
 export const bearerOf = request =>
   request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -62,21 +61,37 @@ export const demandActive = ({member, isActive}) => {
   }
 };
 
+export const abilityOf = request =>
+  request.routeOptions.config.ability ?? 'runJobs';
+
+// What the log knows a write by.
+export const repeatOf = ({headers, method, url}) => ({
+  key: headers['idempotency-key'] || null,
+  request: `${method} ${url}`,
+});
+
+const isRepeatedWrite = async ({db}, request) => {
+  const {member} = request.caller;
+  const repeat = repeatOf(request);
+  const earlier = member && (await earlierWrite(db, member, repeat.key));
+  return earlier?.request === repeat.request;
+};
+
 export const authenticate = server => async request => {
-  const {access = 'member', ability} = request.routeOptions.config;
+  const {access = 'member'} = request.routeOptions.config;
   if (access === 'public' || request.is404) {
     return;
   }
   request.caller = await findCaller(server, request);
-  // A repeated write succeeds before any refusal, so `write` checks these itself.
-  const mayBeRepeat =
-    WRITE_METHODS.includes(request.method) &&
-    request.caller.member &&
-    request.headers['idempotency-key'];
-  if (access === 'member' && !mayBeRepeat) {
+  const {member, isActive} = request.caller;
+  const ability = abilityOf(request);
+  // A write that was made before a removal or a change of role may still be repeated.
+  if (
+    access === 'member' &&
+    !(isActive && can(member, ability)) &&
+    !(await isRepeatedWrite(server, request))
+  ) {
     demandActive(request.caller);
-    if (ability) {
-      demand(request.caller.member, ability);
-    }
+    demand(member, ability);
   }
 };

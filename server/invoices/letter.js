@@ -10,7 +10,7 @@ import {isOverdue, isUnpaid} from '../../domain/billing/invoicing.js';
 import {dayOf, formatDay} from '../../domain/calendar/calendar.js';
 import {formatMoney} from '../../domain/money/money.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
-import {commit} from '../http/write.js';
+import {commit} from '../records/commit.js';
 import {storedInvoicePdf} from './pdf.js';
 
 const REASON_LENGTH = 200;

@@ -8,6 +8,7 @@ import {needVisible} from './visibility.js';
 
 export const LISTED_KINDS = kindsWhere(({single}) => !single);
 
+// Any member may ask. What they get is cut to their role, kind by kind.
 export const readRoutes = (app, {db}) => {
   for (const kind of LISTED_KINDS) {
     const {path, noun} = KINDS[kind];
@@ -17,6 +18,7 @@ export const readRoutes = (app, {db}) => {
       {
         config: {
           summary: `List each ${noun}`,
+          ability: 'work',
           query: LIST_QUERIES[kind],
           answer: pageShape(kind),
         },
@@ -30,7 +32,13 @@ export const readRoutes = (app, {db}) => {
 
     app.get(
       `${path}/:id`,
-      {config: {summary: `Get one ${noun}`, answer: recordShape(kind)}},
+      {
+        config: {
+          summary: `Get one ${noun}`,
+          ability: 'work',
+          answer: recordShape(kind),
+        },
+      },
       async ({caller: {member}, params}) =>
         present(member, kind, await needVisible(db, member, kind, params.id)),
     );

@@ -18,6 +18,7 @@ import {
   textField,
 } from '../../domain/schemas/fields.js';
 import {write} from '../http/write.js';
+import {demandKnownFields} from './knownFields.js';
 import {recordIdFrom} from './recordId.js';
 import {recordShape} from './shapes.js';
 
@@ -39,6 +40,7 @@ const batchSchema = recordOf({
 
 const applyWrite = async ({books, run}, op, pathId, input) => {
   const {kind, verb} = OPERATIONS[op];
+  demandKnownFields(OPERATIONS[op], input);
   const {body} = readStep(books.member, {op, body: input});
   const {id: ownId, updatedAt} = parseWith(envelopeSchema, input);
   let id = books.businessId;
@@ -78,13 +80,15 @@ const matchRoute = ({method, path}, index) => {
 
 export const writeRoutes = (app, server) => {
   for (const [op, operation] of Object.entries(OPERATIONS)) {
-    const {kind, verb, method, path, status, fields, schema} = operation;
+    const {kind, verb, method, path, status, ability, fields, schema} =
+      operation;
     const {id, updatedAt} = envelope;
     const config = {
       summary: `${verb[0].toUpperCase()}${verb.slice(1)} one ${KINDS[kind].noun}`,
       body:
         Object.keys(fields).length > 0 &&
         schema.shape({updatedAt, ...(verb === 'create' && {id})}),
+      ability,
       status,
       answer: recordShape(kind),
     };
@@ -103,7 +107,13 @@ export const writeRoutes = (app, server) => {
 
   app.post(
     '/batch',
-    {config: {summary: 'Several writes in one transaction', body: batchSchema}},
+    {
+      config: {
+        summary: 'Several writes in one transaction',
+        ability: 'work',
+        body: batchSchema,
+      },
+    },
     async (request, reply) => ({
       results: await write(server, request, reply, async context => {
         const {writes} = parseWith(batchSchema, request.body);

@@ -8,7 +8,7 @@ import {openSession} from '../accounts/sessions.js';
 import {voidTickets} from '../accounts/tickets.js';
 import {claimAddress, joinBusiness, userWith} from '../accounts/users.js';
 import {businessById, recordById} from '../db/records.js';
-import {commit} from '../http/write.js';
+import {commit} from '../records/commit.js';
 
 const invitesWith = (db, field, value) =>
   db.selectFrom('invites').selectAll().where(field, '=', value).execute();

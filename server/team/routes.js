@@ -1,20 +1,27 @@
 // Invites. Listing them, and changing members, are among the records' routes.
 import {tokenOnlySchema} from '../../domain/schemas/accounts.js';
-import {parseWith} from '../../domain/schemas/fields.js';
+import {parseWith, recordOf} from '../../domain/schemas/fields.js';
 import {inviteAcceptSchema, inviteSchema} from '../../domain/schemas/team.js';
 import {repeatKeyOf} from '../accounts/secrets.js';
 import {write} from '../http/write.js';
+import {demandKnownFields} from '../records/knownFields.js';
 import {recordIdFrom} from '../records/recordId.js';
 import {acceptInvite, previewInvite} from './accept.js';
 import {invite, inviteAgain, withdrawInvite} from './invites.js';
+
+const NO_FIELDS = recordOf({});
 
 export const teamRoutes = (app, server) => {
   const managerWrite = (config, rule) => ({
     config: {ability: 'manageTeam', ...config},
     handler: async (request, reply) => {
-      const [record] = await write(server, request, reply, ({books, run}) =>
-        run(rule(books, request)),
-      );
+      const [record] = await write(server, request, reply, ({books, run}) => {
+        demandKnownFields(
+          {kind: 'invites', schema: config.body ?? NO_FIELDS},
+          request.body,
+        );
+        return run(rule(books, request));
+      });
       return reply.code(config.status).send(record);
     },
   });

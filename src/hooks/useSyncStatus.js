@@ -1,25 +1,45 @@
 // How syncing stands, for the header's cloud and the banners.
+import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {selectWrites} from '~redux/outbox';
 import {selectUnsentUploads} from '~sync/files/uploadList';
-import {queueOf} from '~sync/queue';
+import {keysAwaitingServer, queueOf} from '~sync/queue';
 import {useDevice} from './useDevice';
 import {useUploads} from './useUploads';
 import {useWhileShown} from './useWhileShown';
+
+export {APP_OUTDATED, isFault} from '~sync/queue';
 
 // `{waiting, refused}`; each of `refused` is `{write, dependents}`.
 export const useQueue = () =>
   useSelector(state => queueOf(selectWrites(state)));
 
+// The keys of the writes that wait for the server to be upgraded.
+export const useKeysAwaitingServer = () => {
+  const {cache} = useDevice();
+  const {waiting} = useQueue();
+  const serverSchema = useWhileShown(
+    cache.subscribe,
+    () => cache.get().serverSchema,
+  );
+  return useMemo(
+    () => keysAwaitingServer(waiting, serverSchema),
+    [waiting, serverSchema],
+  );
+};
+
 const refusedIn = ({refused}) =>
   refused.reduce((sum, group) => sum + 1 + group.dependents.length, 0);
 
-const stateOf = ({refused, offered, offline, unsent}) => {
+const stateOf = ({refused, offered, offline, unsent, forServer}) => {
   if (refused || offered) {
     return 'attention';
   }
   if (offline) {
     return 'offline';
+  }
+  if (forServer) {
+    return 'held';
   }
   return unsent ? 'sending' : 'synced';
 };
@@ -36,6 +56,7 @@ export const useSyncStatus = () => {
   const counts = {
     unsent: queue.waiting.length + files.length - failedFiles,
     refused: refusedIn(queue) + failedFiles,
+    forServer: useKeysAwaitingServer().size,
     offered,
     offline: !!trouble || hold?.code === 'offline',
   };

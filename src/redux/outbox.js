@@ -1,7 +1,8 @@
 // Each member's queue of writes, in the order that they were made.
 //
-// A write is `{key, at, steps, mentions, userId}`. Once the server has answered, it also
-// has `sent: {counter, generation}` or `refusal: {code, message, fields}`.
+// A write is `{key, at, steps, schema, mentions, userId}`, where `schema` is the version
+// that it needs of an app and a server. Once the server has answered, it also has
+// `sent: {counter, generation}` or `refusal: {code, message, fields}`.
 import {createAction, createSlice, original} from '@reduxjs/toolkit';
 
 const NO_WRITES = [];

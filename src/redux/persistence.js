@@ -2,9 +2,8 @@
 // so nothing on screen is ever unsaved, and a failed write changes nothing.
 import {createPersistoid, getStoredState} from 'redux-persist';
 import {v4 as newId} from 'uuid';
+import {DEVICE_FORMAT, upgradedState} from './deviceFormat';
 import {reducer, STORED_NAMES, STORED_STATE_ADOPTED} from './store';
-
-const STATE_FORMAT = 1;
 
 // Android cannot read a row of more than 2 MB, and a save rewrites only the pieces that differ.
 const PIECE_LENGTH = 50000;
@@ -37,7 +36,7 @@ export const createPersistence = ({store, storage, tabs}) => {
   const writePieces = async text => {
     const pieces = cutIntoPieces(text);
     const next = {
-      format: STATE_FORMAT,
+      format: DEVICE_FORMAT,
       revision: newId(),
       pieces: pieces.length,
     };
@@ -57,7 +56,7 @@ export const createPersistence = ({store, storage, tabs}) => {
     if (!stored || stored.revision === onDisk.revision) {
       return;
     }
-    if (stored.format > STATE_FORMAT) {
+    if (stored.format > DEVICE_FORMAT) {
       throw new Error(
         'A newer version of the app saved this work. Update the app.',
       );
@@ -71,7 +70,10 @@ export const createPersistence = ({store, storage, tabs}) => {
       throw new Error('The work saved on this device could not be read.');
     }
     onDisk = {revision: stored.revision, pieces};
-    store.dispatch({type: STORED_STATE_ADOPTED, payload});
+    store.dispatch({
+      type: STORED_STATE_ADOPTED,
+      payload: upgradedState(stored.format, payload),
+    });
   };
 
   const write = async state => {

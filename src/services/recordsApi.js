@@ -1,6 +1,7 @@
 // The calls that carry a member's records up and down.
 import {KINDS} from '~domain/records/kinds';
 import {requestOf} from '~domain/records/operations';
+import {SCHEMA_VERSION} from '~domain/records/versions';
 import {jsonOf} from './accountApi';
 import {noAnswer} from './http';
 
@@ -35,6 +36,7 @@ export const createRecordsApi = (http, memberId) => ({
       .asMember(memberId, {
         url: '/changes',
         params: {since, wait},
+        headers: {'Schema-Version': SCHEMA_VERSION},
         timeout: 1000 * (wait ? wait + SLACK_SECONDS : DOWNLOAD_SECONDS),
         signal,
       })

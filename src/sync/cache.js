@@ -2,9 +2,9 @@
 // in pieces, so that an edit rewrites only its piece.
 import {v4 as newId} from 'uuid';
 import {KIND_NAMES} from '~domain/records/kinds';
-import {editTables, EMPTY_TABLES} from './table';
+import {DEVICE_FORMAT, upgraded} from '~redux/deviceFormat';
+import {editsOf, editTables, EMPTY_TABLES} from './table';
 
-const CACHE_FORMAT = 1;
 const CONFIRMED_KEY = ['confirmed'];
 
 const PIECES_A_KIND = 32;
@@ -16,6 +16,7 @@ const NOTHING_CONFIRMED = {
   cursor: null,
   counter: 0,
   generation: null,
+  serverSchema: null,
   syncedAt: null,
   // The day on which each older job was last asked for.
   usedOn: {},
@@ -52,22 +53,29 @@ export const createCache = ({queryClient, storage, tabs}) => {
   const readHead = async () => JSON.parse(await storage.getItem(HEAD_KEY));
 
   const read = async memberId => {
-    const {format, revision: found, ...head} = (await readHead()) ?? {};
-    if (format !== CACHE_FORMAT || head.memberId !== memberId) {
+    const {format, revision: found, ...stored} = (await readHead()) ?? {};
+    if (!(format <= DEVICE_FORMAT) || stored.memberId !== memberId) {
       return NOTHING_CONFIRMED;
     }
+    const {kinds, ...head} = upgraded('cacheHead', format, stored);
+    // A kind that is new to this app starts empty, and the feed fills it.
+    const held = KIND_NAMES.filter(kind => kinds.includes(kind));
     const keysOf = kind => EVERY_PIECE.map(piece => pieceKey(kind, piece));
-    const pieces = await storage.getMany(KIND_NAMES.flatMap(keysOf));
-    const changes = KIND_NAMES.map(kind => [
-      kind,
-      keysOf(kind).flatMap(key =>
-        JSON.parse(pieces[key]).map(record => [record.id, record]),
-      ),
-    ]);
-    revision = found;
+    const pieces = await storage.getMany(held.flatMap(keysOf));
+    const changes = Object.fromEntries(
+      held.map(kind => [
+        kind,
+        keysOf(kind).flatMap(key => JSON.parse(pieces[key])),
+      ]),
+    );
+    // Otherwise the next change writes every piece.
+    revision = held.length === KIND_NAMES.length ? found : null;
     return {
       ...head,
-      tables: editTables(EMPTY_TABLES, Object.fromEntries(changes)),
+      tables: editTables(
+        EMPTY_TABLES,
+        editsOf({changes, schema: head.serverSchema}),
+      ),
     };
   };
 
@@ -108,7 +116,8 @@ export const createCache = ({queryClient, storage, tabs}) => {
         ...Object.fromEntries(pieces),
         [HEAD_KEY]: JSON.stringify({
           ...head,
-          format: CACHE_FORMAT,
+          format: DEVICE_FORMAT,
+          kinds: KIND_NAMES,
           revision: next,
         }),
       });

@@ -1,4 +1,5 @@
 // Pulls the server's changes into the cache, waiting on the server between them.
+import {FIRST_SCHEMA} from '~domain/records/versions';
 import {clockCorrected} from '~redux/clock';
 import {connectionNoted} from '~redux/connection';
 import {selectWrites} from '~redux/outbox';
@@ -9,7 +10,8 @@ import {editsOf} from './table';
 
 const WAIT_SECONDS = 25;
 const CLOCK_SLACK_MS = 1000;
-// Each page has the whole queue applied again, so behind a long one changes are left to gather.
+// Each page has the whole queue applied again. With a long queue, wait a moment
+// between pages, so that more changes come in one.
 const REST_MS_A_WRITE = 2;
 
 export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
@@ -31,7 +33,7 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
   };
 
   const storePage = async page => {
-    const {cursor, counter, generation, now} = page;
+    const {cursor, counter, generation, now, schema = FIRST_SCHEMA} = page;
     let edits = editsOf(page);
     load = page.reset ? {edits: {}} : load;
     if (load) {
@@ -44,7 +46,14 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
     if (!page.loading) {
       const afresh = !!load;
       load = null;
-      const head = {memberId, cursor, counter, generation, syncedAt: now};
+      const head = {
+        memberId,
+        cursor,
+        counter,
+        generation,
+        serverSchema: schema,
+        syncedAt: now,
+      };
       await cache.change(() => !signal.aborted && {edits, afresh, ...head});
     }
   };

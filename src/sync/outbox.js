@@ -2,6 +2,7 @@
 import {v4 as newId} from 'uuid';
 import {LIMITS} from '~domain/limits';
 import {OPERATIONS, readStep} from '~domain/records/operations';
+import {schemaNeededBy} from '~domain/records/versions';
 import {Refusal} from '~domain/refusals';
 import {isReadOnly} from '~domain/subscription/subscription';
 import {writeQueued} from '~redux/outbox';
@@ -9,7 +10,7 @@ import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
 
 export const createOutbox = ({commit, view, now}) => {
-  // Gives the clean steps and what they mention, or throws what the server would answer.
+  // Gives the write's clean steps, schema and mentions, or throws what the server would answer.
   const checkSteps = (state, given, at) => {
     const {loaded, tables} = view.get();
     const {memberId} = state.account;
@@ -30,7 +31,11 @@ export const createOutbox = ({commit, view, now}) => {
     );
     const overlay = new Overlay(tables, memberId);
     overlay.apply({at, steps});
-    return {steps, mentions: mentionsOf(steps, overlay)};
+    return {
+      steps,
+      schema: schemaNeededBy(steps),
+      mentions: mentionsOf(steps, overlay),
+    };
   };
 
   // An edit comes after every edit that the user could see, whatever the clock says.

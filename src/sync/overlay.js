@@ -2,7 +2,7 @@
 import {Books, meets} from '~domain/records/books';
 import {updateDerivedFields} from '~domain/records/derivedFields';
 import {OPERATIONS, runStep} from '~domain/records/operations';
-import {demand} from '~domain/records/permissions';
+import {demandWritable} from '~domain/records/permissions';
 import {Refusal} from '~domain/refusals';
 import {editTables} from './table';
 
@@ -53,30 +53,37 @@ export class Overlay {
     }
   }
 
-  // Throws the Refusal that the server would give. `lenient` passes over such a
-  // step instead: a queued write may already have had its effect.
-  apply({at, steps}, {lenient = false} = {}) {
-    for (const step of steps) {
-      const books = new Books({
-        business: this.get('business', this.businessId),
-        member: this.get('members', this.memberId),
-        now: at,
-      });
-      try {
-        // A role may have narrowed since, and with it the fields that a rule needs.
-        demand(books.member, OPERATIONS[step.op].ability);
-        this.run(runStep(books, step));
-        this.run(updateDerivedFields(books));
-      } catch (error) {
-        if (lenient && error instanceof Refusal) {
-          continue;
-        }
-        throw error;
-      }
-      for (const {kind, id, after} of books.changes) {
-        (this.edits[kind] ??= new Map()).set(id, after);
-      }
+  applyStep(step, at) {
+    const books = new Books({
+      business: this.get('business', this.businessId),
+      member: this.get('members', this.memberId),
+      now: at,
+    });
+    // A role may have narrowed since, and with it the fields that a rule needs.
+    demandWritable(books.member, OPERATIONS[step.op], step.body);
+    this.run(runStep(books, step));
+    this.run(updateDerivedFields(books));
+    for (const {kind, id, after} of books.changes) {
+      (this.edits[kind] ??= new Map()).set(id, after);
     }
+  }
+
+  // For a new write. Throws the Refusal that the server would give.
+  apply({at, steps}) {
+    steps.forEach(step => this.applyStep(step, at));
+  }
+
+  // For a queued write, and it never throws. A refused step is passed over, since it
+  // may already have had its effect. Gives the index of a step that cannot be run, or -1.
+  applyQueued({at, steps}) {
+    return steps.findIndex(step => {
+      try {
+        this.applyStep(step, at);
+        return false;
+      } catch (error) {
+        return !(error instanceof Refusal);
+      }
+    });
   }
 
   get tables() {

@@ -1,5 +1,32 @@
 // Sorts a member's writes by where they stand.
+import {OPERATIONS} from '~domain/records/operations';
 import {derivedId} from '~domain/records/sharedRules';
+import {SCHEMA_VERSION} from '~domain/records/versions';
+import {UUID_PATTERN} from '~domain/schemas/fields';
+
+// This device's own reasons to set a write aside.
+export const APP_OUTDATED = {
+  code: 'app_outdated',
+  message:
+    'A newer version of the app saved this. Update the app, and it is sent by itself.',
+};
+export const CANNOT_RUN = {
+  code: 'cannot_run',
+  message:
+    'The app could not apply this change, so your screens leave it out. Retry sends it to the server as it is.',
+};
+
+// A refusal that says nothing about what the user typed.
+export const isFault = ({code}) =>
+  [APP_OUTDATED.code, CANNOT_RUN.code, 'server_error'].includes(code);
+
+// It is not stored, so the write goes on as soon as an app that knows it opens the queue.
+const asideIfTooNew = write => {
+  const unknown = write.steps.findIndex(({op}) => !OPERATIONS[op]);
+  return !write.sent && (unknown >= 0 || write.schema > SCHEMA_VERSION)
+    ? {...write, refusal: {...APP_OUTDATED, step: Math.max(unknown, 0)}}
+    : write;
+};
 
 // The records that later writes could only use if this step went through.
 const madeBy = ({op, id, body}) => {
@@ -16,7 +43,7 @@ const sortQueue = writes => {
   const waiting = [];
   const refused = [];
   const missing = new Map();
-  for (const write of writes) {
+  for (const write of writes.map(asideIfTooNew)) {
     const cause =
       missing.size > 0 &&
       write.steps
@@ -48,6 +75,26 @@ export const queueOf = writes => {
     sorted.set(writes, sortQueue(writes));
   }
   return sorted.get(writes);
+};
+
+// The keys of the `waiting` writes that the server is too old for. Later writes of the
+// same kind, or about the same records, wait too, so that they arrive in order.
+export const keysAwaitingServer = (waiting, serverSchema) => {
+  const keys = new Set();
+  const held = new Set();
+  for (const {key, steps, schema} of serverSchema < SCHEMA_VERSION
+    ? waiting
+    : []) {
+    const subjects = steps.flatMap(step => [
+      OPERATIONS[step.op].kind,
+      ...[...idsIn(step), ...madeBy(step)].filter(id => UUID_PATTERN.test(id)),
+    ]);
+    if (schema > serverSchema || subjects.some(subject => held.has(subject))) {
+      keys.add(key);
+      subjects.forEach(subject => held.add(subject));
+    }
+  }
+  return keys;
 };
 
 // Whether the confirmed records have caught up with a sent write.

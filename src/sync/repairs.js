@@ -8,7 +8,7 @@ import {
 } from '~redux/outbox';
 import {selectUploads, uploadsRemoved} from '~redux/uploads';
 import {Overlay} from './overlay';
-import {idsMadeBy, queueOf} from './queue';
+import {CANNOT_RUN, idsMadeBy, queueOf} from './queue';
 
 export const createRepairs = ({store, commit, cache, view, outbox}) => {
   const onRefused = (key, decide) =>
@@ -21,9 +21,16 @@ export const createRepairs = ({store, commit, cache, view, outbox}) => {
       );
     });
 
+  // The server may well take a write that this device cannot run.
   const retry = key =>
-    onRefused(key, (_state, target) =>
-      writeChanged({...target, fields: {refusal: null}}),
+    onRefused(key, (_state, target, {write}) =>
+      writeChanged({
+        ...target,
+        fields: {
+          refusal: null,
+          ...(write.refusal.code === CANNOT_RUN.code && {sendAnyway: true}),
+        },
+      }),
     );
 
   // Sends that a restored server set aside go on once the owner has confirmed the numbering.
@@ -93,7 +100,7 @@ export const createRepairs = ({store, commit, cache, view, outbox}) => {
       view.get().tables,
       store.getState().account.memberId,
     );
-    overlay.apply({at, steps: steps.slice(0, refusal.step)}, {lenient: true});
+    overlay.applyQueued({at, steps: steps.slice(0, refusal.step)});
     return overlay.tables;
   };
 

@@ -2,7 +2,7 @@
 import {connectionNoted} from '~redux/connection';
 import {selectWrites, writeChanged, writesRemoved} from '~redux/outbox';
 import {startLoop} from './loop';
-import {isInCache, queueOf} from './queue';
+import {CANNOT_RUN, isInCache, keysAwaitingServer, queueOf} from './queue';
 
 // These are about the account or the moment, not the write, so it keeps its place.
 const HOLDS = ['read_only', 'unauthenticated', 'removed', 'rate_limited'];
@@ -15,7 +15,10 @@ export const troubleOf = ({code, message}) => ({
   message,
 });
 
-export const startReplay = ({store, commit, cache, tabs, pacing}, session) => {
+export const startReplay = (
+  {store, commit, cache, view, tabs, pacing},
+  session,
+) => {
   const {memberId, api, signal, sentLog} = session;
   const queue = () => queueOf(selectWrites(store.getState(), memberId));
 
@@ -34,9 +37,30 @@ export const startReplay = ({store, commit, cache, tabs, pacing}, session) => {
     });
   };
 
+  // Otherwise its work would be missing from the screens with no word.
+  const setAsideFailed = async () => {
+    const {failedSteps} = view.get();
+    const failed = queue().waiting.filter(
+      ({key, sendAnyway}) => failedSteps.has(key) && !sendAnyway,
+    );
+    if (failed.length) {
+      await commit(() =>
+        failed.map(({key}) =>
+          writeChanged({
+            memberId,
+            key,
+            fields: {refusal: {...CANNOT_RUN, step: failedSteps.get(key)}},
+          }),
+        ),
+      );
+    }
+  };
+
   const sendNext = async () => {
-    const [write] = queue().waiting;
-    const {generation} = cache.get();
+    const {generation, serverSchema} = cache.get();
+    const {waiting} = queue();
+    const held = keysAwaitingServer(waiting, serverSchema);
+    const write = waiting.find(({key}) => !held.has(key));
     if (!write || !generation || signal.aborted) {
       return false;
     }
@@ -80,6 +104,7 @@ export const startReplay = ({store, commit, cache, tabs, pacing}, session) => {
     tabs.lock('replay', async () => {
       try {
         await retireConfirmed();
+        await setAsideFailed();
         const more = await sendNext();
         noteHold(null);
         return more;

@@ -3,7 +3,7 @@
 import {KIND_NAMES} from '~domain/records/kinds';
 import {predatesRestore} from '~domain/records/restores';
 import {selectWrites} from '~redux/outbox';
-import {queueOf} from './queue';
+import {isFault, queueOf} from './queue';
 
 const recordsNamedBy = ({steps}, tables) =>
   steps
@@ -19,8 +19,11 @@ export const createRestoreRetries = ({store, cache, repairs}, memberId) => {
     const [business] = tables.business.all;
     const {refused} = queueOf(selectWrites(store.getState(), memberId));
     for (const {write} of refused) {
-      const setAsideByUser = write.refusal.code === 'server_error';
-      if (business && predatesRestore(business, write.at) && !setAsideByUser) {
+      if (
+        business &&
+        predatesRestore(business, write.at) &&
+        !isFault(write.refusal)
+      ) {
         const records = JSON.stringify(recordsNamedBy(write, tables));
         if (triedAgainst.get(write.key) !== records) {
           triedAgainst.set(write.key, records);

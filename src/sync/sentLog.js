@@ -2,6 +2,7 @@
 // from a backup, this device may hold their only copy.
 import {addDays} from '~domain/calendar/calendar';
 import {connectionNoted} from '~redux/connection';
+import {DEVICE_FORMAT, upgraded} from '~redux/deviceFormat';
 import {writesBroughtBack} from '~redux/outbox';
 
 const KEPT_DAYS = 7;
@@ -12,14 +13,17 @@ const partsOf = key => {
   return {generation, day};
 };
 
+const readLogged = text => {
+  const {format = 1, ...write} = JSON.parse(text);
+  return upgraded('write', format, write);
+};
+
 // The files that sending any member's work again would need.
 export const checksumsInSentLogs = async ({storage, store}) => {
   const keys = (await storage.getAllKeys()).filter(key =>
     key.startsWith('sent/'),
   );
-  const logged = Object.values(await storage.getMany(keys)).map(text =>
-    JSON.parse(text),
-  );
+  const logged = Object.values(await storage.getMany(keys)).map(readLogged);
   const {outbox, account} = store.getState();
   // These reach the log at the next sign-in.
   const queued = account.expired ? Object.values(outbox).flat() : [];
@@ -58,7 +62,10 @@ export const createSentLog = (
       Object.fromEntries(
         writes.map(({sent, ...write}) => [
           `${prefix}${sent.generation}/${now().slice(0, 10)}/${String(sent.counter).padStart(15, '0')}`,
-          JSON.stringify(withNumbers(write, tables)),
+          JSON.stringify({
+            ...withNumbers(write, tables),
+            format: DEVICE_FORMAT,
+          }),
         ]),
       ),
     );
@@ -90,7 +97,7 @@ export const createSentLog = (
     const found = (await offeredKeys()).sort();
     const stored = await storage.getMany(found);
     const earlier = found
-      .map(key => JSON.parse(stored[key]))
+      .map(key => readLogged(stored[key]))
       .sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
     await commit(() => writesBroughtBack({memberId, earlier}));
     await dismissOffer();

@@ -1,5 +1,6 @@
 // One kind's records. A table never changes, so React can compare by identity.
 import {KIND_NAMES} from '~domain/records/kinds';
+import {FIRST_SCHEMA, withLaterFields} from '~domain/records/versions';
 
 const NONE = Object.freeze([]);
 
@@ -85,12 +86,15 @@ export const editTables = (tables, edits) => ({
 });
 
 // A page from the server, as edits. A newer server's unknown kinds are left out.
-export const editsOf = ({changes = {}, removed = {}}) =>
+export const editsOf = ({changes = {}, removed = {}, schema = FIRST_SCHEMA}) =>
   Object.fromEntries(
     KIND_NAMES.map(kind => [
       kind,
       [
-        ...(changes[kind] ?? []).map(record => [record.id, record]),
+        ...withLaterFields(kind, changes[kind] ?? [], schema).map(record => [
+          record.id,
+          record,
+        ]),
         ...(removed[kind] ?? []).map(id => [id, null]),
       ],
     ]).filter(([, entries]) => entries.length),

@@ -4,7 +4,12 @@ import {Overlay} from './overlay';
 import {idsMadeBy, isInCache, queueOf} from './queue';
 import {EMPTY_TABLES} from './table';
 
-const NOT_LOADED = {loaded: false, tables: EMPTY_TABLES, unsentIds: new Set()};
+const NOT_LOADED = {
+  loaded: false,
+  tables: EMPTY_TABLES,
+  unsentIds: new Set(),
+  failedSteps: new Map(),
+};
 
 const startsWith = (writes, first) =>
   first.every((write, index) => writes[index]?.steps === write.steps);
@@ -23,9 +28,16 @@ export const createView = ({store, cache}) => {
       last.base === confirmed.tables && startsWith(applied, last.applied);
     const fresh = continues ? applied.slice(last.applied.length) : applied;
     let tables = continues ? last.view.tables : confirmed.tables;
+    // By a write's key, the step whose rule failed on this device.
+    const failedSteps = new Map(continues ? last.view.failedSteps : []);
     if (fresh.length) {
       const overlay = new Overlay(tables, confirmed.memberId);
-      fresh.forEach(write => overlay.apply(write, {lenient: true}));
+      for (const write of fresh) {
+        const step = overlay.applyQueued(write);
+        if (step >= 0) {
+          failedSteps.set(write.key, step);
+        }
+      }
       tables = overlay.tables;
     }
     const unsentIds = new Set(
@@ -34,7 +46,7 @@ export const createView = ({store, cache}) => {
         ...idsMadeBy(write),
       ]),
     );
-    const view = {loaded: true, tables, unsentIds};
+    const view = {loaded: true, tables, unsentIds, failedSteps};
     return {confirmed, writes, base: confirmed.tables, applied, view};
   };
 

@@ -50,9 +50,8 @@ export default defineKind({
     mimeType: text({...SET_AT_CAPTURE, default: ''}),
     sizeBytes: integer({...SET_AT_CAPTURE, max: LIMITS.fileBytes, default: 0}),
     checksum: text({...SET_AT_CAPTURE, schema: checksumSchema}),
-    // Only the arrival of its bytes makes a document `uploaded`.
     uploadState: choice(
-      {pending: 'Pending', failed: 'Failed'},
+      {pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed'},
       {label: false, only: 'update'},
     ),
   },

@@ -99,6 +99,12 @@ export function* attachFile(books, id, stored) {
 function* update(books, id, {uploadState, ...body}) {
   const before = yield* needOwnDocument(books, id);
   if (uploadState && before.uploadState !== 'uploaded') {
+    if (uploadState === 'uploaded') {
+      throw fieldRefusal(
+        'uploadState',
+        'Only the arrival of its file makes a document uploaded.',
+      );
+    }
     books.change('documents', id, {uploadState});
   }
   const document = books.edit('documents', id, body);

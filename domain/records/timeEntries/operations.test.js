@@ -11,7 +11,7 @@ const clockIn = (time, id = 'entry', memberId = 'olive') => [
   {jobId: 'job', memberId, startAt: at(time)},
 ];
 const change = (time, body) => [time, 'timeEntries.update', 'entry', body];
-const undo = time => [time, 'timeEntries.delete', 'entry', {}];
+const undo = time => [time, 'timeEntries.delete', 'entry'];
 const mark = (time, status) => [time, 'jobs.update', 'job', {status}];
 
 const statusAfter = (...steps) => {
@@ -20,7 +20,7 @@ const statusAfter = (...steps) => {
   books.add('members', member);
   books.add('members', {id: 'sam'});
   books.add('jobs', {id: 'job', status: 'scheduled'});
-  for (const [time, op, id, body] of steps) {
+  for (const [time, op, id, body = {}] of steps) {
     books.at = at(time);
     const rule = runStep(books, {op, id, body});
     // Every record is in the books already, so a read finds nothing more.

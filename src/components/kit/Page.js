@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import {paint, useLook} from '~theme';
 import {StatusBanners} from './accountStatus';
 import {Stack} from './layout';
+import {NewBuildBanner} from './NewBuildBanner';
 import {PageHeader} from './PageHeader';
 import {PaneContext} from './TwoPane';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -35,6 +36,7 @@ export const Page = ({
     <Ground behavior="padding">
       <PageHeader {...header} />
       <Stack grow gap={0} style={[sides, !footer && {paddingBottom: bottom}]}>
+        {!inDetailPane && <NewBuildBanner style={[column, ABOVE_BODY]} />}
         {banners && !inDetailPane && <StatusBanners style={column} />}
         {toolbar && (
           <Stack gap={8} style={[column, TOOLBAR]}>
@@ -81,6 +83,7 @@ export const PlainPage = ({maxWidth = 440, children}) => {
           CENTRED,
           {maxWidth, paddingBottom: bottom + 16},
         ]}>
+        <NewBuildBanner />
         {children}
       </ScrollView>
     </Ground>
@@ -89,6 +92,7 @@ export const PlainPage = ({maxWidth = 440, children}) => {
 
 const BODY = {flexGrow: 1, padding: 16, paddingTop: 12, gap: 12};
 const CENTRED = {width: '100%', alignSelf: 'center', justifyContent: 'center'};
+const ABOVE_BODY = {paddingHorizontal: 16, paddingTop: 12};
 const TOOLBAR = {paddingHorizontal: 16, paddingTop: 10};
 const FOOTER = {paddingHorizontal: 16, paddingVertical: 10};
 

@@ -18,6 +18,7 @@ const CLOUDS = {
   synced: {icon: CloudCheck, label: 'Sync: up to date'},
   sending: {icon: CloudUpload, label: 'Sync: sending'},
   offline: {icon: CloudOff, label: 'Sync: offline'},
+  held: {icon: CloudAlert, label: 'Sync: waiting for the server'},
   attention: {
     icon: CloudAlert,
     label: 'Sync: needs attention',

@@ -34,7 +34,7 @@ const KEPT = 'Your work is saved on this phone';
 
 // A headline, and what it means for the user.
 const standingOf = (
-  {trouble, hold, unsent, refused, offered},
+  {trouble, hold, unsent, refused, offered, forServer},
   {readOnly, forWifi},
 ) => {
   const cause = trouble ?? hold;
@@ -57,6 +57,12 @@ const standingOf = (
     return [
       `${countOf(refused, 'item')} not accepted`,
       'Nothing is lost. Decide below what happens to each.',
+    ];
+  }
+  if (forServer) {
+    return [
+      'Waiting for a server update',
+      `This app is newer than your server. ${KEPT}, and is sent once the person who runs the server has updated it.`,
     ];
   }
   if (unsent && unsent === forWifi) {

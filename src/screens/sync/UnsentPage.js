@@ -2,7 +2,11 @@
 import {useState} from 'react';
 import {UploadSummary} from '~components/documents/UploadSummary';
 import {List, Page, Stack} from '~components/kit';
-import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
+import {
+  useKeysAwaitingServer,
+  useQueue,
+  useSyncStatus,
+} from '~hooks/useSyncStatus';
 import {FixSheet} from './FixSheet';
 import {FormerWork} from './FormerWork';
 import {NextNumberPrompt} from './NextNumberPrompt';
@@ -17,12 +21,15 @@ export const UnsentPage = ({navigation}) => {
   const [retriedKey, setRetriedKey] = useState(null);
   const [fixingKey, setFixingKey] = useState(null);
   const fixing = refused.find(({write}) => write.key === fixingKey);
+  const forServer = useKeysAwaitingServer();
+  const next = waiting.find(({key}) => !forServer.has(key));
   const rows = [
     ...refused.map(group => ({id: group.write.key, group})),
-    ...waiting.map((write, index) => ({
+    ...waiting.map(write => ({
       id: write.key,
       write,
-      blocks: index === 0 && hold?.code === 'server_error',
+      awaitsServer: forServer.has(write.key),
+      blocks: write === next && hold?.code === 'server_error',
     })),
   ];
 
@@ -40,7 +47,7 @@ export const UnsentPage = ({navigation}) => {
             <FormerWork />
           </Stack>
         }
-        renderRow={({id, group, write, blocks}) =>
+        renderRow={({id, group, ...row}) =>
           group ? (
             <RefusedWrite
               group={group}
@@ -49,7 +56,7 @@ export const UnsentPage = ({navigation}) => {
               onRetry={() => repairs.retry(id).then(() => setRetriedKey(id))}
             />
           ) : (
-            <WaitingWrite write={write} blocks={blocks} />
+            <WaitingWrite {...row} />
           )
         }
       />

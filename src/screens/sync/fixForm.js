@@ -3,6 +3,7 @@
 import {isUnpaid} from '~domain/billing/invoicing';
 import {OPERATIONS} from '~domain/records/operations';
 import {fieldRefusal} from '~domain/refusals';
+import {isFault} from '~hooks/useSyncStatus';
 import {createStep} from '~utils/steps';
 import {shownFieldsOf} from './writeFields';
 
@@ -33,13 +34,13 @@ const pathsOf = ({op, body}, {fields}) => {
 
 // `form`, `newDraft` (for an invoice sent meanwhile), or null when only Retry and Discard are left.
 export const remedyFor = (write, tables) => {
+  // The server may have taken it after all, and would then pass over a correction as a repeat.
+  if (isFault(write.refusal)) {
+    return null;
+  }
   const step = refusedStepOf(write);
   const record = tables[OPERATIONS[step.op].kind].get(step.id);
   const {code, fields} = write.refusal;
-  // The server may have taken it after all, and would then pass over a correction as a repeat.
-  if (code === 'server_error') {
-    return null;
-  }
   // An edit never brings a deleted record back.
   if (code === 'forbidden' || (!step.op.endsWith('.create') && !record)) {
     return null;

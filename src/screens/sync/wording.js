@@ -79,19 +79,37 @@ const detailsOf = ({op, body}, vocabulary) =>
       value === null ? 'none' : valueText(spec, value, vocabulary),
     ]);
 
+// A step that this app does not know, or cannot read, is shown as it was stored.
+const stepWords = (step, vocabulary) => {
+  try {
+    return {
+      title: titleOf(step, vocabulary),
+      details: detailsOf(step, vocabulary),
+    };
+  } catch {
+    return {
+      title: 'A change that this app cannot read',
+      details: Object.entries(step.body).map(([name, value]) => [
+        name,
+        typeof value === 'string' ? value : JSON.stringify(value),
+      ]),
+    };
+  }
+};
+
 // `tables` may be missing: a removed member's device has none.
 export const wordsFor = (write, tables) => {
   const vocabulary = vocabularyOf(write.mentions, tables);
   const {steps, refusal} = write;
-  const step = steps[refusal?.step ?? 0];
+  const {title, details} = stepWords(steps[refusal?.step ?? 0], vocabulary);
   const others = steps.length - 1;
   return {
     title: joinParts([
-      titleOf(step, vocabulary),
+      title,
       others > 0 && `and ${countOf(others, 'more change')}`,
     ]),
     savedAt: vocabulary.when(write.at),
-    details: detailsOf(step, vocabulary),
+    details,
   };
 };
 

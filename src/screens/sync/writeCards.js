@@ -15,6 +15,7 @@ import {
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useTables} from '~hooks/useRecords';
+import {APP_OUTDATED} from '~hooks/useSyncStatus';
 import {countOf} from '~utils/countOf';
 import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
 import {ShareCopyButton} from './ShareCopyButton';
@@ -22,7 +23,7 @@ import {useRepairs} from './useUnsent';
 import {titlesOf, wordsFor} from './wording';
 
 // `blocks` marks the write that the server keeps failing on.
-export const WaitingWrite = ({write, blocks}) => {
+export const WaitingWrite = ({write, blocks, awaitsServer}) => {
   const repairs = useRepairs();
   const {title, savedAt, details} = wordsFor(write, useTables());
   const typed = details
@@ -40,6 +41,11 @@ export const WaitingWrite = ({write, blocks}) => {
         <Text variant="small" numberOfLines={2}>
           {typed}
         </Text>
+      )}
+      {awaitsServer && (
+        <Fact icon={CircleAlert} color="warning">
+          Waits until your server is updated.
+        </Fact>
       )}
       {blocks && (
         <Button
@@ -60,6 +66,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
   const {title, savedAt, details} = wordsFor(write, tables);
   const met = repairs.tablesMetBy(write);
   const remedy = remedyFor(write, met);
+  const maySend = write.refusal.code !== APP_OUTDATED.code;
   const behind = titlesOf(dependents, tables)
     .map(line => `• ${line}`)
     .join('\n');
@@ -133,7 +140,9 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
             onPress={remedy === 'form' ? onFix : keepAsDraft}
           />
         )}
-        <Button grow variant="outline" label="Retry" onPress={onRetry} />
+        {maySend && (
+          <Button grow variant="outline" label="Retry" onPress={onRetry} />
+        )}
         <Button
           grow
           variant="dangerOutline"
@@ -141,7 +150,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
           onPress={discard}
         />
       </Row>
-      {write.steps.length > 1 && (
+      {maySend && write.steps.length > 1 && (
         <Button
           variant="link"
           label="Send the rest without this part"

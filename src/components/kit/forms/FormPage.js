@@ -1,5 +1,6 @@
 // A form as a whole screen or as a sheet. Both ask before dropping what was typed.
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useReloadGuard} from '~hooks/useNewBuild';
 import {confirmAction, showingFailure} from '~utils/notices';
 import {Button} from '../Button';
 import {Row} from '../layout';
@@ -70,6 +71,7 @@ const GuardedPage = ({
 }) => {
   const navigation = useNavigation();
   const {dirty, savingNow} = useForm();
+  useReloadGuard(dirty);
 
   // A screen usually leaves from inside onSubmit, and that needs no question.
   usePreventRemove(dirty, async ({data}) => {
@@ -105,6 +107,7 @@ const GuardedSheet = ({
   ...sheet
 }) => {
   const {dirty} = useForm();
+  useReloadGuard(dirty);
   const close = async () => {
     if (!dirty || (await agreesToDiscard())) {
       onClose();

@@ -1,0 +1,297 @@
+// Takes every declared kind, and every role, through a record's whole life.
+// A new kind is covered once it has a sample.js.
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {
+  KIND_NAMES,
+  KINDS,
+  LINKED_FROM_JOBS,
+  LINKS,
+} from '../../domain/records/kinds.js';
+import {OPERATIONS} from '../../domain/records/operations.js';
+import {can, isOffice} from '../../domain/records/permissions.js';
+import {clientFor, freshEmail, newMember, newOwner} from '../../testing/api.js';
+import {
+  emptyInstallation,
+  installationOf,
+  serveInstallation,
+} from '../../testing/cleanUp.js';
+import {runCommand} from '../../testing/commands.js';
+import {follower} from '../../testing/follower.js';
+import {
+  linksOf,
+  sampleBody,
+  SAMPLED_KINDS,
+  sampleEdit,
+  SAMPLES_NOW,
+  urlOf,
+} from '../../testing/kindSamples.js';
+import {allOf} from '../../testing/sampleBusiness.js';
+import {startTestServer} from '../../testing/server.js';
+
+let site, owner, manager, ann, bob, devices;
+
+before(async () => {
+  site = await startTestServer({startAt: SAMPLES_NOW});
+  owner = await newOwner(site);
+  manager = await newMember(site, owner, 'manager');
+  ann = await newMember(site, owner, 'technician', 'Ann');
+  bob = await newMember(site, owner, 'technician', 'Bob');
+  await owner.post('/invites', {email: freshEmail(), role: 'technician'});
+  devices = [owner, manager, ann, bob].map(follower);
+});
+after(() => site.stop());
+
+const byId = records => new Map(records.map(record => [record.id, record]));
+
+const listed = async (user, kind) =>
+  KINDS[kind].single
+    ? [await user.get(KINDS[kind].path)]
+    : allOf(user, KINDS[kind].path);
+
+// What the declaration gives a member, of all that the owner has.
+const allowedOf = ({member}, kind, all, jobs) => {
+  const {technician} = KINDS[kind];
+  if (isOffice(member) || !technician) {
+    return isOffice(member) ? all : [];
+  }
+  const own = jobs.filter(job => job.assigneeIds.includes(member.id));
+  const reach = (jobField, value) => own.some(job => job[jobField] === value);
+  return all
+    .filter(record => technician.rows.holds(record, member.id, reach))
+    .map(record =>
+      Object.fromEntries(technician.fields.map(name => [name, record[name]])),
+    );
+};
+
+// The list, the feed, a first load and a get of each of `records` all agree with it.
+const assertEveryoneHasTheirs = async (kind, stage, records = []) => {
+  const [all, jobs] = [await listed(owner, kind), await listed(owner, 'jobs')];
+  for (const device of devices) {
+    const {user} = device;
+    const where = `${user.member.name}, ${stage}`;
+    const expected = byId(allowedOf(user, kind, all, jobs));
+    const newDevice = follower(user);
+    await Promise.all([device.pull(), newDevice.pull()]);
+    assert.deepEqual(device.held[kind], expected, `The feed of ${where}`);
+    assert.deepEqual(
+      newDevice.held[kind],
+      expected,
+      `A first load of ${where}`,
+    );
+    if (isOffice(user.member) || KINDS[kind].technician) {
+      assert.deepEqual(
+        byId(await listed(user, kind)),
+        expected,
+        `The list of ${where}`,
+      );
+    } else {
+      await assert.rejects(listed(user, kind), {code: 'forbidden'});
+    }
+    for (const record of records) {
+      const {status, body} = await user.send('GET', urlOf(kind, record));
+      assert.deepEqual(
+        status === 200 ? body : undefined,
+        expected.get(record.id),
+        `A get of ${where}`,
+      );
+    }
+  }
+};
+
+const assertNoOrphans = async () => {
+  const {held, pull} = follower(owner);
+  await pull();
+  for (const {kind, field, to} of LINKS) {
+    for (const {[field]: id} of held[kind].values()) {
+      assert.ok(!id || held[to].has(id), `${kind}.${field} leads nowhere`);
+    }
+  }
+};
+
+const assertHolds = (stored, given, path) =>
+  given && typeof given === 'object'
+    ? Object.keys(given).forEach(key =>
+        assertHolds(stored?.[key], given[key], `${path}.${key}`),
+      )
+    : assert.equal(stored, given, path);
+
+const mayWrite = ({member}, kind, verb) =>
+  can(member, OPERATIONS[`${kind}.${verb}`].ability) &&
+  (isOffice(member) || !!KINDS[kind].technician);
+
+// One by each role that may, linked to Ann and her job, and one with no optional link.
+const createAsEachRole = async (kind, ids) => {
+  const {path} = KINDS[kind];
+  const body = await sampleBody(owner, kind, ids);
+  const records = [];
+  for (const user of [owner, manager, ann]) {
+    if (mayWrite(user, kind, 'create')) {
+      records.push(await user.post(path, body));
+      assertHolds(await owner.get(urlOf(kind, records.at(-1))), body, kind);
+    } else {
+      await assert.rejects(user.post(path, body), {code: 'forbidden'});
+    }
+  }
+  const optional = linksOf(kind).filter(([, field]) => !field.required);
+  const unlinked = Object.fromEntries(
+    optional.map(([name]) => [name, undefined]),
+  );
+  return [...records, await owner.post(path, {...body, ...unlinked})];
+};
+
+const assertOnlyKnownFieldsPass = async (kind, record, ids) => {
+  const url = urlOf(kind, record);
+  const body = await sampleBody(owner, kind, ids);
+  for (const [method, to] of [
+    ['POST', KINDS[kind].path],
+    ['PATCH', url],
+  ]) {
+    const answer = await owner.send(method, to, {...body, notAField: 1});
+    assert.deepEqual(
+      [answer.status, Object.keys(answer.body.fields)],
+      [422, ['notAField']],
+    );
+  }
+  // A program may send back the record that it got.
+  const whole = await owner.get(url);
+  const sentBack = await owner.patch(url, {...whole, createdAt: 'ignored'});
+  assertHolds(
+    sentBack,
+    {...body, ...(await sampleEdit(kind)), createdAt: whole.createdAt},
+    kind,
+  );
+  for (const [name, field] of linksOf(kind).filter(
+    ([, each]) => each.required,
+  )) {
+    const nowhere = {...body, [name]: crypto.randomUUID()};
+    await assert.rejects(
+      owner.post(KINDS[kind].path, nowhere),
+      {code: 'not_found'},
+      field.kind,
+    );
+  }
+};
+
+const assertFound = async (kind, record) => {
+  const {path, fields} = KINDS[kind];
+  const finds = async params =>
+    (await owner.get(`${path}?${new URLSearchParams(params)}`)).items.some(
+      ({id}) => id === record.id,
+    );
+  for (const [name, {filter, search, kind: linked}] of Object.entries(fields)) {
+    const value = record[name];
+    if (filter && value !== null) {
+      assert.ok(await finds({[name]: value}), `The filter ${name}`);
+    }
+    if (search === true && value && !linked) {
+      assert.ok(await finds({q: value}), `A search by ${name}`);
+      assert.ok(!(await finds({q: `${value} xylophone`})));
+    }
+  }
+};
+
+const editAsEachRole = async (kind, record) => {
+  const edit = await sampleEdit(kind);
+  if (!mayWrite(ann, kind, 'update')) {
+    await assert.rejects(ann.patch(urlOf(kind, record), edit), {
+      code: 'forbidden',
+    });
+  }
+  assertHolds(await manager.patch(urlOf(kind, record), edit), edit, kind);
+};
+
+const handOver = async (kind, record, {member}) => {
+  for (const [name, field] of linksOf(kind).filter(
+    ([, each]) => each.kind === 'members',
+  )) {
+    const value = field.storage === 'json' ? [member.id] : member.id;
+    await owner.patch(urlOf(kind, record), {[name]: value});
+  }
+};
+
+// Each link gets a record of its own, whose target is then deleted.
+const assertDeletesCascade = async kind => {
+  const links = LINKS.filter(
+    link => link.kind === kind && SAMPLED_KINDS.includes(link.to),
+  );
+  for (const {field, to, onDelete} of links) {
+    const body = await sampleBody(owner, kind, {members: ann.member.id});
+    const record = await owner.post(KINDS[kind].path, body);
+    if (!record[field]) {
+      continue;
+    }
+    await Promise.all(devices.map(device => device.pull()));
+    const answer = await owner.send('DELETE', urlOf(to, {id: record[field]}));
+    const {status, body: left} = await owner.send('GET', urlOf(kind, record));
+    const outcome = status === 404 ? 'remove' : left[field] ? 'block' : 'clear';
+    // Another link, or a rule of the target's own, may also refuse the delete.
+    assert.equal(outcome, answer.status === 204 ? onDelete : 'block', field);
+    assert.ok(answer.status < 500, field);
+    await assertEveryoneHasTheirs(kind, `after the delete of its ${field}`);
+    await assertNoOrphans();
+  }
+};
+
+for (const kind of SAMPLED_KINDS) {
+  test(`${kind}: each role gets what is declared, from create to delete`, async () => {
+    await assertEveryoneHasTheirs(kind, 'at the start');
+    const ids = {members: ann.member.id};
+    const records = await createAsEachRole(kind, ids);
+    const [first, second] = records;
+    for (const {jobField} of LINKED_FROM_JOBS.filter(
+      link => link.kind === kind,
+    )) {
+      const job = await sampleBody(owner, 'jobs', {...ids, [kind]: first.id});
+      ids.jobs = (await owner.post('/jobs', {...job, [jobField]: first.id})).id;
+    }
+    const check = stage => assertEveryoneHasTheirs(kind, stage, records);
+    await check('after the creates');
+    await assertFound(kind, first);
+
+    await editAsEachRole(kind, first);
+    await assertOnlyKnownFieldsPass(kind, first, ids);
+    await check('after an edit');
+
+    await owner.delete(urlOf(kind, second));
+    await check('after a delete');
+
+    if (ids.jobs) {
+      await owner.patch(`/jobs/${ids.jobs}`, {assigneeIds: [bob.member.id]});
+      await check('after its job went to Bob');
+    }
+    await handOver(kind, first, bob);
+    await check('after it went to Bob');
+
+    await assertDeletesCascade(kind);
+  });
+}
+
+for (const kind of KIND_NAMES.filter(name => !SAMPLED_KINDS.includes(name))) {
+  test(`${kind}: each role gets what is declared`, async () => {
+    assert.ok((await listed(owner, kind)).length);
+    await assertEveryoneHasTheirs(kind, 'as it stands');
+  });
+}
+
+test('a backup restores every kind, for every role', async () => {
+  const backup = `${site.dataDir}/backup`;
+  await runCommand(installationOf(site), 'backup', backup);
+  const env = await emptyInstallation();
+  await runCommand(env, 'restore', backup);
+  const restored = await serveInstallation(env, site.clock);
+  // A restore marks the business, and changes nothing else.
+  const unmarked = ({held: {business, ...held}}) => ({
+    ...held,
+    business: [...business.values()].map(
+      ({restoredAt, numberingUnconfirmed, ...rest}) => rest,
+    ),
+  });
+  for (const device of devices) {
+    const afterwards = follower(
+      clientFor(restored, {email: device.user.email}),
+    );
+    await Promise.all([device.pull(), afterwards.pull()]);
+    assert.deepEqual(unmarked(afterwards), unmarked(device));
+  }
+});
