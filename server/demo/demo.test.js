@@ -21,6 +21,7 @@ test('the sample business has some of everything, even early on a Sunday', async
     ...['draft', 'partially_paid', 'paid'].map(
       status => `/invoices?status=${status}`,
     ),
+    '/price-items',
     `/visits?from=${today}&to=${today}`,
   ]) {
     assert.ok((await list(url)).length, url);

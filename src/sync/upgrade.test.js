@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {createStep} from '~utils/steps';
 import {clientFor} from '../../testing/api';
 import {
   makeHardware,
@@ -8,6 +9,7 @@ import {
   tablesOf,
 } from '../../testing/device';
 import {copyOfServer, factsOf, releases} from '../../testing/releases/fixtures';
+import {allOf} from '../../testing/sampleBusiness';
 import {startServerProcess} from '../../testing/serverProcess';
 import {fetchFile} from '../../testing/uploads';
 import {waitFor} from '../../testing/waitFor';
@@ -35,6 +37,8 @@ const hardwareWith = async ({tokens, storage, files}, madeAt) => {
   return hardware;
 };
 
+const byId = records => new Map(records.map(record => [record.id, record]));
+
 const expectTheWorkIn = ({jobs, invoices, expenses}) => {
   expect(jobs.all).toMatchObject([{title: 'Edited offline'}]);
   expect(invoices.by('number', 'INV-0001')[0].balance).toBe('200.00');
@@ -45,7 +49,7 @@ const expectTheWorkIn = ({jobs, invoices, expenses}) => {
 };
 
 test.each(releases())(
-  'what release %s stored on a device opens with no signal, and its queues are sent',
+  'what release %s stored on a device opens with no signal, sends its queues and gains the newer kinds',
   async release => {
     const {email, madeAt} = factsOf(release, 'server');
     site = await startServerProcess({
@@ -58,6 +62,16 @@ test.each(releases())(
     expectTheWorkIn(tablesOf(phone));
     const [{id}] = tablesOf(phone).documents.by('uploadState', 'pending');
 
+    // The first is there before the device has caught up. The second is added with no signal.
+    const owner = clientFor(site, {email});
+    await owner.post('/price-items', {name: 'From the office', unitPrice: 5});
+    await phone.outbox.save(
+      createStep('priceItems', {name: 'From here', unitPrice: 7}),
+    );
+    await phone.close();
+    phone = await openDevice(hardware);
+    expectTheWorkIn(tablesOf(phone));
+
     hardware.setOnline(true);
     await synced(phone);
     const confirmed = () => phone.cache.get().tables;
@@ -66,7 +80,12 @@ test.each(releases())(
     expect(queueOn(phone).refused).toMatchObject([
       {write: {refusal: {code: 'exceeds_balance'}}},
     ]);
-    const owner = clientFor(site, {email});
+    expect(byId(confirmed().priceItems.all)).toEqual(
+      byId(await allOf(owner, '/price-items')),
+    );
+    expect(confirmed().priceItems.all.map(({name}) => name)).toEqual(
+      expect.arrayContaining(['From the office', 'From here']),
+    );
     expect((await owner.get('/business')).nextInvoiceNumber).toBe(3);
     expect(String((await fetchFile(owner, id)).body)).toBe(
       'A receipt taken offline',

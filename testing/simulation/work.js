@@ -276,5 +276,19 @@ export const OFFICE_WORK = [
       ];
     },
   ],
+  [
+    1,
+    ({random}) =>
+      createStep('priceItems', {name: words(random), unitPrice: money(random)}),
+  ],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('priceItems', some('priceItems').id, {
+        unitPrice: money(random),
+        taxable: random.chance(0.5),
+      }),
+  ],
+  [1, ({some}) => deleteStep('priceItems', some('priceItems').id)],
   ...FIELD_WORK,
 ];
