@@ -1,5 +1,5 @@
-// The app's tests run once as iOS and once as Android. The sync engine has no
-// React in it, so its tests run once, in plain Node.
+// The app's tests run once as iOS and once as Android. Those that draw nothing and
+// touch no phone ability run once, in plain Node.
 const path = require('node:path');
 const preset = require('@react-native/jest-preset');
 
@@ -18,9 +18,22 @@ const UNCOMPILED_PACKAGES = [
   '@reduxjs',
 ];
 
+const BABEL = '<rootDir>/testing/jest/cachedBabel.cjs';
+
+const IN_PLAIN_NODE = [
+  'src/sync/.*',
+  'src/(theme|utils)/.*',
+  'src/screens/dashboard/figures/lists',
+  'src/screens/sync/fixForm',
+].map(files => `${files}\\.test\\.js$`);
+
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/testing/jest'],
-  transform: {...preset.transform, '\\.mjs$': 'babel-jest'},
+  transform: {
+    ...preset.transform,
+    '^.+\\.(js|ts|tsx)$': BABEL,
+    '\\.mjs$': BABEL,
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],
@@ -41,7 +54,8 @@ const phoneProject = platform => ({
   setupFiles: [...preset.setupFiles, '<rootDir>/testing/jest/libraries.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/jest/patience.js'],
   testMatch: ['**/*.test.js'],
-  testPathIgnorePatterns: ['<rootDir>/src/sync/'],
+  // src/wholeApp.test.js runs each .app.test.js.
+  testPathIgnorePatterns: [...IN_PLAIN_NODE, '\\.app\\.test\\.js$'],
 });
 
 module.exports = {
@@ -51,9 +65,9 @@ module.exports = {
     phoneProject('android'),
     {
       ...shared,
-      displayName: 'sync',
+      displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/sync/**/*.test.js'],
+      testRegex: IN_PLAIN_NODE,
     },
   ],
 };

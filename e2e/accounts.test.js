@@ -11,7 +11,8 @@ import {
   PASSWORD,
   sentInvoice,
 } from '../testing/api.js';
-import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {button, input, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {
   openJobTab,
   pictureFile,

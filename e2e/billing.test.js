@@ -14,13 +14,13 @@ import {
   startInvoice,
 } from '../testing/billingScreens.js';
 import {
-  browserRig,
   button,
   input,
   installedForOffline,
   see,
   seeNo,
 } from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {openTab} from '../testing/jobScreens.js';
 import {mailsTo} from '../testing/mailbox.js';
 import {pdfText} from '../testing/pdfText.js';

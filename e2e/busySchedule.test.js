@@ -1,7 +1,8 @@
 // The schedule with 20 people and 600 visits in the week.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {browserRig, button, see} from '../testing/browser.js';
+import {button, see} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {busyWeek} from '../testing/busyWeek.js';
 import {THIS_MORNING} from '../testing/crew.js';
 import {

@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {clientFor, freshEmail, newOwner, PASSWORD} from '../testing/api.js';
 import {recordPayment} from '../testing/billingScreens.js';
-import {
-  browserRig,
-  button,
-  installedForOffline,
-  see,
-} from '../testing/browser.js';
+import {button, installedForOffline, see} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {allSent, fillIn, openTab, seeJobStatus} from '../testing/jobScreens.js';
 import {linkFor, mailsTo} from '../testing/mailbox.js';
 import {waitFor} from '../testing/waitFor.js';

@@ -1,6 +1,7 @@
 import {test} from 'node:test';
 import {newJob, newOwner} from '../testing/api.js';
-import {browserRig, button, see, seeNo} from '../testing/browser.js';
+import {button, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {openTab} from '../testing/jobScreens.js';
 
 const rig = browserRig();

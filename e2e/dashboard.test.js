@@ -3,14 +3,8 @@ import {beforeEach, test} from 'node:test';
 import {DAY_MS} from '../domain/calendar/calendar.js';
 import {formatMoney, sumAmounts} from '../domain/money/money.js';
 import {newJob, newMember, newOwner, sentInvoice} from '../testing/api.js';
-import {
-  browserRig,
-  button,
-  input,
-  SCREENS,
-  see,
-  seeNo,
-} from '../testing/browser.js';
+import {button, input, SCREENS, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {
   bookedJob,
   card,

@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import {addMs, DAY_MS, HOUR_MS} from '../domain/calendar/calendar.js';
 import {LIMITS} from '../domain/limits.js';
 import {newJob, newMember, newOwner} from '../testing/api.js';
-import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {button, input, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {
   openJobTab,
   pictureFile,

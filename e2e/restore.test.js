@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {newJob, newOwner, sentInvoice} from '../testing/api.js';
-import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {button, input, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig();

@@ -2,7 +2,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '../domain/calendar/calendar.js';
-import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {button, input, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {newCrew, THIS_MORNING} from '../testing/crew.js';
 import {
   drag,

@@ -3,12 +3,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {newOwner} from '../testing/api.js';
 import {answer} from '../testing/billingScreens.js';
-import {
-  browserRig,
-  button,
-  installedForOffline,
-  see,
-} from '../testing/browser.js';
+import {button, installedForOffline, see} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {newCrew, THIS_MORNING} from '../testing/crew.js';
 import {fillIn, fromMenu} from '../testing/jobScreens.js';
 import {linkFor} from '../testing/mailbox.js';

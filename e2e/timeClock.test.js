@@ -3,7 +3,8 @@ import {beforeEach, test} from 'node:test';
 import {toInstant} from '../domain/calendar/calendar.js';
 import {newMember, newOwner} from '../testing/api.js';
 import {answer} from '../testing/billingScreens.js';
-import {browserRig, button, input, see, seeNo} from '../testing/browser.js';
+import {button, input, see, seeNo} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 import {
   bookedJob,
   card,

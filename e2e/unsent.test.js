@@ -3,7 +3,8 @@ import {test} from 'node:test';
 import {DAY_MS} from '../domain/calendar/calendar.js';
 import {newJob, newOwner, sentInvoice} from '../testing/api.js';
 import {answer, recordPayment} from '../testing/billingScreens.js';
-import {browserRig, button, input, see} from '../testing/browser.js';
+import {button, input, see} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
 
 const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});
 

@@ -1,11 +1,11 @@
 // `npm run test:crashes`: the crash test at full length, on both databases.
-import {surviveKills} from '../testing/crashes.js';
+import {SEED, surviveKills} from '../testing/crashes.js';
 import {startPostgres} from '../testing/postgres.js';
 
 const KILLS = 50;
 
 const report = async (name, onPostgres) => {
-  console.log(`${name}: killing the server ${KILLS} times…`);
+  console.log(`${name}: killing the server ${KILLS} times, with seed ${SEED}…`);
   const {acknowledged, files, cut} = await surviveKills(KILLS, {onPostgres});
   console.log(
     `${name}: ${acknowledged} writes acknowledged (${files} of them uploads), ${cut} cut short and repeated. None lost, none doubled.`,

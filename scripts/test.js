@@ -1,58 +1,18 @@
-// `npm test` runs every part but the slow `install`; `npm test -- server app` runs those named.
-import {findChromium} from '../testing/findChromium.js';
-import {startPostgres} from '../testing/postgres.js';
+// `npm test` runs every part but the slow `phones` and `install`.
+// `npm test -- server app` runs those named, and `npm test -- all` every one.
+import os from 'node:os';
 import {listKinds} from './listKinds.js';
-import {filesUnder} from './project.js';
 import {buildIfNeeded, installIfNeeded} from './readiness.js';
-import {runJest, runNodeTests} from './testRun/runners.js';
+import {PARTS} from './testRun/parts.js';
 
-const INSTALL_TEST = 'scripts/install.test.js';
-const ON_SQLITE = {TEST_DATABASE_URL: undefined};
-
-const testsUnder = folder =>
-  filesUnder(folder).filter(
-    file => file.endsWith('.test.js') && file !== INSTALL_TEST,
-  );
-
-// CI installs both programs, so there a missing one is a fault.
-const leftOut = reason => ({leftOut: reason, failed: process.env.CI ? 1 : 0});
-
-const PARTS = {
-  domain: () => runNodeTests(testsUnder('domain')),
-  server: () => runNodeTests(testsUnder('server'), ON_SQLITE),
-  postgres: async () => {
-    if (process.env.TEST_DATABASE_URL) {
-      return runNodeTests(testsUnder('server'));
-    }
-    const cluster = await startPostgres();
-    if (!cluster) {
-      return leftOut(
-        'PostgreSQL is not installed, so the server was tested on SQLite only. Install it, or set TEST_DATABASE_URL.',
-      );
-    }
-    return runNodeTests(testsUnder('server'), {
-      TEST_DATABASE_URL: cluster.url,
-    }).finally(cluster.stop);
-  },
-  app: () => runJest(ON_SQLITE),
-  browser: async () => {
-    if (!findChromium()) {
-      return leftOut(
-        'Chromium was not found, so no browser test ran. Install it, or set CHROMIUM_PATH.',
-      );
-    }
-    await buildIfNeeded();
-    return runNodeTests(testsUnder('e2e'), ON_SQLITE);
-  },
-  scripts: () => runNodeTests(testsUnder('scripts')),
-  install: () => runNodeTests([INSTALL_TEST]),
-};
+const SLOW_PARTS = ['phones', 'install'];
+// Several jobs would otherwise build it at once.
+const NEED_THE_BUILD = ['browser', 'scripts', 'install'];
+// Jobs also wait for disks and timers, so one more than the cores keeps them busy.
+const JOBS_AT_ONCE = Math.min(os.availableParallelism() + 1, 6);
 
 const chosenParts = asked => {
   const names = Object.keys(PARTS);
-  if (asked.length === 0) {
-    return names.filter(name => name !== 'install');
-  }
   const unknown = asked.find(name => name !== 'all' && !names.includes(name));
   if (unknown) {
     console.error(
@@ -60,13 +20,20 @@ const chosenParts = asked => {
     );
     process.exit(2);
   }
-  return asked.includes('all') ? names : asked;
+  return names.filter(name =>
+    asked.length
+      ? asked.includes('all') || asked.includes(name)
+      : !SLOW_PARTS.includes(name),
+  );
 };
 
-const describe = ({passed = 0, failed = 0, skipped = 0}) =>
-  `${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`;
+const describe = results => {
+  const sum = key =>
+    results.reduce((total, result) => total + (result[key] ?? 0), 0);
+  return `${sum('passed')} passed, ${sum('failed')} failed${sum('skipped') ? `, ${sum('skipped')} skipped` : ''}`;
+};
 
-// Leaving through exit() lets the cluster and the temporary folders be removed.
+// Leaving through exit() stops the jobs and the cluster, and removes the temporary folders.
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.on(signal, () => process.exit(1));
 }
@@ -74,21 +41,41 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 const parts = chosenParts(process.argv.slice(2));
 await installIfNeeded();
 listKinds();
-
-const total = {passed: 0, failed: 0, skipped: 0};
-const summary = [];
-for (const name of parts) {
-  console.log(`\n=== ${name} ===`);
-  const started = Date.now();
-  const result = await PARTS[name]();
-  const seconds = Math.round((Date.now() - started) / 1000);
-  for (const key of Object.keys(total)) {
-    total[key] += result[key] ?? 0;
-  }
-  summary.push(
-    `${name.padEnd(9)}${result.leftOut ? `LEFT OUT. ${result.leftOut}` : `${describe(result)} (${seconds} s)`}`,
-  );
+if (parts.some(part => NEED_THE_BUILD.includes(part))) {
+  await buildIfNeeded();
 }
 
-console.log(['', ...summary, '', describe(total)].join('\n'));
-process.exitCode = total.failed ? 1 : 0;
+const queue = [];
+const results = [];
+for (const part of parts) {
+  const jobs = await PARTS[part]();
+  if (Array.isArray(jobs)) {
+    queue.push(...jobs.map(run => ({part, run})));
+  } else {
+    // CI installs every program, so there a missing one is a fault.
+    results.push({part, leftOut: jobs, failed: process.env.CI ? 1 : 0});
+  }
+}
+
+const work = async () => {
+  while (queue.length) {
+    const {part, run} = queue.shift();
+    const started = Date.now();
+    const {output, ...counts} = await run();
+    const seconds = Math.round((Date.now() - started) / 1000);
+    console.log(`\n=== ${part} (${seconds} s) ===\n${output}`);
+    results.push({part, ...counts});
+  }
+};
+console.log(`Running ${parts.join(', ')}. Each job prints when it ends.`);
+await Promise.all(Array.from({length: JOBS_AT_ONCE}, work));
+
+for (const part of parts) {
+  const own = results.filter(result => result.part === part);
+  console.log(
+    part.padEnd(9) +
+      (own[0].leftOut ? `LEFT OUT. ${own[0].leftOut}` : describe(own)),
+  );
+}
+console.log(`\n${describe(results)}`);
+process.exitCode = results.some(({failed}) => failed) ? 1 : 0;

@@ -1,10 +1,8 @@
 // Drives the browser build in Chromium, by touch, against a test server.
 import assert from 'node:assert/strict';
-import {after, afterEach, before} from 'node:test';
 import {chromium} from 'playwright-core';
 import {PASSWORD} from './api.js';
 import {findChromium} from './findChromium.js';
-import {startTestServer} from './server.js';
 
 export const SCREENS = {
   phone: {width: 360, height: 760},
@@ -19,19 +17,23 @@ export const launchBrowser = () =>
     args: ['--disable-quic', '--disable-background-networking'],
   });
 
+export const lookOf = ({screen = 'phone', dark, viewport}) => ({
+  viewport: viewport ?? SCREENS[screen],
+  colorScheme: dark ? 'dark' : 'light',
+});
+
 // A fresh device. `page.faults` gathers uncaught errors, and `page.taps()`
 // counts the taps since it was last asked. Other options go to Playwright.
 export const openPage = async (
   browser,
   site,
-  {screen = 'phone', dark, ...options} = {},
+  {screen, dark, ...options} = {},
 ) => {
   const context = await browser.newContext({
     baseURL: `${site.url}/app/`,
-    viewport: SCREENS[screen],
+    ...lookOf({screen, dark}),
     hasTouch: true,
     isMobile: true,
-    colorScheme: dark ? 'dark' : 'light',
     locale: 'en-US',
     timezoneId: 'America/New_York',
     // Only a test that reloads with no signal needs it: pass 'allow'.
@@ -67,12 +69,30 @@ export const input = (scope, label) =>
 export const see = (scope, text) =>
   scope.getByText(text).filter({visible: true}).first().waitFor();
 
-export const seeNo = (scope, text) =>
-  scope
-    .getByText(text)
+// A screen is drawn once it has a heading and no spinner, and no part of it has crashed.
+export const waitUntilDrawn = async (page, options) => {
+  await page
+    .locator('h1, h2, h3, [role=heading]')
     .filter({visible: true})
     .first()
-    .waitFor({state: 'detached'});
+    .waitFor(options);
+  await page
+    .locator('[role=progressbar]:not([aria-valuenow])')
+    .filter({visible: true})
+    .first()
+    .waitFor({...options, state: 'detached'});
+  const crashed = page.getByText('could not be shown').filter({visible: true});
+  assert.deepEqual(await crashed.allTextContents(), []);
+};
+
+// Waits until a drawn screen lacks the text. A blank one would lack any text.
+export const seeNo = async (page, text, options) => {
+  const found = page.getByText(text).filter({visible: true});
+  do {
+    await found.first().waitFor({...options, state: 'detached'});
+    await waitUntilDrawn(page, options);
+  } while (await found.count());
+};
 
 export const signInOn = async (page, {email}) => {
   await page.goto('./');
@@ -91,34 +111,19 @@ export const installedForOffline = page =>
 export const shoot = (page, name) =>
   page.screenshot({path: `shots/${name}.png`, animations: 'disabled'});
 
-// Gives a test file `rig.site`, `rig.open(options)` and `rig.openAs(user, options)`.
-// After each test its pages close, and must have had no uncaught error.
-export const browserRig = serverOptions => {
-  const pages = [];
-  const rig = {
-    open: async options => {
-      pages.push(await openPage(rig.browser, rig.site, options));
-      return pages.at(-1);
-    },
-    openAs: async (user, options) => signInOn(await rig.open(options), user),
-  };
-  before(async () => {
-    [rig.site, rig.browser] = await Promise.all([
-      startTestServer(serverOptions),
-      launchBrowser(),
-    ]);
-  });
-  afterEach(async () => {
-    const used = pages.splice(0);
-    await Promise.all(used.map(page => page.context().close()));
-    assert.deepEqual(
-      used.flatMap(page => page.faults),
-      [],
+// Follows a link without loading the app again.
+// It goes by way of a dead link, so that the last screen is not taken for this one.
+export const follow = async (page, link) => {
+  const go = to =>
+    page.evaluate(
+      `history.pushState(null, '', '/app/${to}'); dispatchEvent(new PopStateEvent('popstate'))`,
     );
-  });
-  after(async () => {
-    await rig.browser?.close();
-    await rig.site?.stop();
-  });
-  return rig;
+  const deadEnd = page.getByText('This link leads nowhere');
+  await go('nowhere');
+  await deadEnd.waitFor();
+  await go(link);
+  await deadEnd.waitFor({state: 'hidden'});
+  await waitUntilDrawn(page);
 };
+
+export const outlineOf = page => page.locator('body').ariaSnapshot();

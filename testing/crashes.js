@@ -6,10 +6,13 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {formatInvoiceNumber} from '../domain/billing/invoicing.js';
 import {newJob, newOwner} from './api.js';
 import {serveInProcess} from './commands.js';
+import {seededRandom} from './random.js';
 import {everythingOf} from './sampleBusiness.js';
 import {makeInstallation} from './server.js';
 import {checksumOf, formWith} from './uploads.js';
 import {waitFor} from './waitFor.js';
+
+export const SEED = Number(process.env.CRASH_SEED ?? 1);
 
 const DAY = '2025-03-10';
 const PAUSE_MS = 300;
@@ -61,7 +64,9 @@ const assertAllThere = async (owner, made) => {
 };
 
 // Gives how many requests were `acknowledged`, and how many a kill `cut` short.
+// CRASH_SEED decides how long each kill waits.
 export const surviveKills = async (kills, options) => {
+  const random = seededRandom(SEED);
   const {env, remove} = await makeInstallation(options);
   const site = await serveInProcess(env);
   const counts = {acknowledged: 0, cut: 0};
@@ -98,7 +103,7 @@ export const surviveKills = async (kills, options) => {
           () => over || counts.acknowledged > before + 10,
           'writes',
         );
-        await sleep(Math.random() * PAUSE_MS);
+        await sleep(random.between(0, PAUSE_MS));
         restarting =
           over ||
           site

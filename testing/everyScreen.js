@@ -1,5 +1,4 @@
 // A link to every member's screen, and a business to open them in.
-import assert from 'node:assert/strict';
 import {sentInvoice} from './api.js';
 import {newCrew} from './crew.js';
 import {plainPicture} from './pictures.js';
@@ -104,22 +103,4 @@ export const fillBusiness = async site => {
     {role: 'manager', link: `invoices/${draft.id}`},
   ];
   return {owner, ann, invoice, links};
-};
-
-// Follows a link without loading the app again, and gives the screen's outline.
-// It goes by way of a dead link, so that the last screen is not taken for this one.
-export const follow = async (page, link) => {
-  const go = to =>
-    page.evaluate(
-      `history.pushState(null, '', '/app/${to}'); dispatchEvent(new PopStateEvent('popstate'))`,
-    );
-  const deadEnd = page.getByText('This link leads nowhere');
-  await go('nowhere');
-  await deadEnd.waitFor();
-  await go(link);
-  await deadEnd.waitFor({state: 'hidden'});
-  await page.getByRole('heading').first().waitFor();
-  const outline = await page.locator('body').ariaSnapshot();
-  assert.doesNotMatch(outline, /went wrong/, link);
-  return outline;
 };

@@ -1,6 +1,7 @@
 // A real server in this process, on a database of its own, with a clock that a
 // test can move. TEST_DATABASE_URL puts it on PostgreSQL.
 import {randomUUID} from 'node:crypto';
+import diagnostics from 'node:diagnostics_channel';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -100,4 +101,13 @@ export const startTestServer = async ({env, startAt} = {}) => {
       await installation.remove();
     },
   };
+};
+
+// `alter(fastify)` gets the server's Fastify before any route is added.
+export const startServerWith = async alter => {
+  const listener = ({fastify}) => alter(fastify);
+  diagnostics.subscribe('fastify.initialization', listener);
+  return startTestServer().finally(() =>
+    diagnostics.unsubscribe('fastify.initialization', listener),
+  );
 };

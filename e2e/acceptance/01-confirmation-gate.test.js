@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {clientFor, freshEmail, PASSWORD} from '../../testing/api.js';
-import {browserRig, button, input, see} from '../../testing/browser.js';
+import {button, input, see} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {linkFor} from '../../testing/mailbox.js';
 
 const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});

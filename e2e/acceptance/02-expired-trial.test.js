@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '../../domain/calendar/calendar.js';
 import {newJob, newOwner} from '../../testing/api.js';
-import {browserRig, button, see, seeNo} from '../../testing/browser.js';
+import {button, see, seeNo} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {openTab, seeJobStatus} from '../../testing/jobScreens.js';
 import {editControlsOn} from '../../testing/teamScreens.js';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {newMember, newOwner, subscribe} from '../../testing/api.js';
-import {browserRig, button, input, see} from '../../testing/browser.js';
+import {button, input, see} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {linkFor} from '../../testing/mailbox.js';
 import {openFromDrawer} from '../../testing/teamScreens.js';
 

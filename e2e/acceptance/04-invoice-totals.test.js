@@ -7,7 +7,8 @@ import {
   seeTotals,
   startInvoice,
 } from '../../testing/billingScreens.js';
-import {browserRig, button, see} from '../../testing/browser.js';
+import {button, see} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {waitFor} from '../../testing/waitFor.js';
 
 const rig = browserRig();

@@ -6,7 +6,8 @@ import {
   recordPayment,
   seeTotals,
 } from '../../testing/billingScreens.js';
-import {browserRig, button, input, see} from '../../testing/browser.js';
+import {button, input, see} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 
 const rig = browserRig();
 

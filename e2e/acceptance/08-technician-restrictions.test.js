@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sentInvoice} from '../../testing/api.js';
-import {browserRig, button, see} from '../../testing/browser.js';
+import {button, see} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {newCrew, THIS_MORNING} from '../../testing/crew.js';
 import {openTab, seeJobStatus} from '../../testing/jobScreens.js';
 import {controlsOn} from '../../testing/teamScreens.js';

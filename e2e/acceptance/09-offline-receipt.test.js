@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {newJob, newMember, newOwner} from '../../testing/api.js';
 import {
-  browserRig,
   button,
   input,
   installedForOffline,
   see,
 } from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {
   openJobTab,
   pictureFile,

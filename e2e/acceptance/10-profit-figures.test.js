@@ -1,6 +1,7 @@
 import {test} from 'node:test';
 import {newJob, newOwner, sentInvoice} from '../../testing/api.js';
-import {browserRig, button} from '../../testing/browser.js';
+import {button} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {inMarch} from '../../testing/dashboardScreens.js';
 import {openFromDrawer} from '../../testing/teamScreens.js';
 

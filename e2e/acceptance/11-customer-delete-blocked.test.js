@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {newJob, newOwner} from '../../testing/api.js';
-import {browserRig, button, see} from '../../testing/browser.js';
+import {button, see} from '../../testing/browser.js';
+import {browserRig} from '../../testing/browserRig.js';
 import {allSent, fromMenu, openTab} from '../../testing/jobScreens.js';
 
 const rig = browserRig();

@@ -21,6 +21,7 @@ process.on('exit', () => fs.rmSync(output, {recursive: true}));
 const run = (program, args) =>
   execFileSync(program, args, {
     cwd: ROOT,
+    env: {...process.env, SHARED_TRANSFORMS: output},
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: Infinity,
@@ -90,13 +91,15 @@ const makeBundle = (platform, bundle) => {
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
+    `--config=${inProject('scripts/phones/metro.config.cjs')}`,
     // As in a release build, where Hermes does the minifying.
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
     `--assets-dest=${bundle}.assets`,
-    `--max-workers=${Math.min(os.availableParallelism(), 4)}`,
+    // Each worker would warm up a Babel of its own.
+    '--max-workers=1',
   );
   return megabytes(bundle);
 };

@@ -1,60 +1,79 @@
-// Runs node:test or Jest, and resolves to {passed, failed, skipped}.
+// The ways to run a job. Each resolves to {passed, failed, skipped, output}.
+import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {succeeds} from '../project.js';
+import {ROOT} from '../project.js';
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'test-run-'));
-process.on('exit', () => fs.rmSync(scratch, {recursive: true, force: true}));
+const running = new Set();
+process.on('exit', () => {
+  running.forEach(child => child.kill());
+  fs.rmSync(scratch, {recursive: true, force: true});
+});
 
-const FILES_AT_ONCE = Math.min(os.availableParallelism(), 4);
-
+// The output is kept until the end, so that jobs do not print into each other.
 const count = async (argsFor, env, countsIn) => {
   const report = path.join(scratch, randomUUID());
-  const ok = await succeeds(process.execPath, argsFor(report), {
+  const log = fs.openSync(`${report}.log`, 'w');
+  const child = spawn(process.execPath, argsFor(report), {
+    cwd: ROOT,
     env: {...process.env, ...env},
+    stdio: ['ignore', log, log],
   });
+  running.add(child);
+  const [code] = await once(child, 'close');
+  running.delete(child);
+  fs.closeSync(log);
   const counts = fs.existsSync(report)
     ? countsIn(fs.readFileSync(report, 'utf8'))
     : {};
-  // A runner that crashed counts as a failure, whatever it reported.
-  return {...counts, failed: counts.failed || (ok ? 0 : 1)};
+  return {
+    ...counts,
+    // A runner that crashed counts as a failure, whatever it reported.
+    failed: counts.failed || (code === 0 ? 0 : 1),
+    output: fs.readFileSync(`${report}.log`, 'utf8'),
+  };
 };
 
-export const runNodeTests = async (files, env) =>
-  // Given no files, Node would look for tests everywhere.
-  files.length === 0
-    ? {}
-    : count(
-        report => [
-          '--test',
-          `--test-concurrency=${FILES_AT_ONCE}`,
-          '--test-reporter=spec',
-          '--test-reporter-destination=stdout',
-          '--test-reporter=tap',
-          `--test-reporter-destination=${report}`,
-          ...files,
-        ],
-        env,
-        tap => {
-          const total = name =>
-            Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
-          return {
-            passed: total('pass'),
-            failed: total('fail') + total('cancelled'),
-            skipped: total('skipped'),
-          };
-        },
-      );
+export const runScript = async file => {
+  const result = await count(() => [file]);
+  return {...result, passed: 1 - result.failed};
+};
 
-export const runJest = env =>
+export const runNodeTests = (files, env) =>
+  count(
+    report => [
+      '--test-reporter=spec',
+      '--test-reporter-destination=stdout',
+      '--test-reporter=tap',
+      `--test-reporter-destination=${report}`,
+      'testing/together.js',
+      ...files,
+    ],
+    env,
+    tap => {
+      const total = name =>
+        Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
+      return {
+        passed: total('pass'),
+        failed: total('fail') + total('cancelled'),
+        skipped: total('skipped'),
+      };
+    },
+  );
+
+export const runJest = (projects, env) =>
   count(
     report => [
       'node_modules/jest/bin/jest.js',
-      `--maxWorkers=${FILES_AT_ONCE}`,
+      '--runInBand',
       '--json',
       `--outputFile=${report}`,
+      '--selectProjects',
+      ...projects,
     ],
     {...env, TEST_DEVICES: scratch},
     json => {

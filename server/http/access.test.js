@@ -3,7 +3,6 @@
 // added from its declaration.
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import diagnostics from 'node:diagnostics_channel';
 import {after, before, test} from 'node:test';
 import {KINDS} from '../../domain/records/kinds.js';
 import {can} from '../../domain/records/permissions.js';
@@ -22,7 +21,7 @@ import {
   SAMPLED_KINDS,
   sampleEdit,
 } from '../../testing/kindSamples.js';
-import {startTestServer} from '../../testing/server.js';
+import {startServerWith} from '../../testing/server.js';
 import {formWith, newDocument} from '../../testing/uploads.js';
 
 const OWNER = ['owner'];
@@ -189,13 +188,12 @@ const served = [];
 let site, ours, stranger, former;
 
 before(async () => {
-  diagnostics.subscribe('fastify.initialization', ({fastify}) =>
+  site = await startServerWith(fastify =>
     fastify.addHook('onRoute', ({method, url}) => {
       const methods = [method].flat().filter(each => each !== 'HEAD');
       served.push(...methods.map(each => `${each} ${url}`));
     }),
   );
-  site = await startTestServer();
   const owner = await newOwner(site);
   const manager = await newMember(site, owner, 'manager');
   const technician = await newMember(site, owner, 'technician');

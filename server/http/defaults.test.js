@@ -1,19 +1,17 @@
 // What a route gets without asking for it.
 import assert from 'node:assert/strict';
-import diagnostics from 'node:diagnostics_channel';
 import {after, before, test} from 'node:test';
 import {freshEmail, newJob, newMember, newOwner} from '../../testing/api.js';
-import {startTestServer} from '../../testing/server.js';
+import {startServerWith} from '../../testing/server.js';
 
 let site, owner, job;
 
 before(async () => {
-  diagnostics.subscribe('fastify.initialization', ({fastify}) =>
+  site = await startServerWith(fastify =>
     fastify.register(async scope =>
       scope.post('/careless', async () => ({secret: true})),
     ),
   );
-  site = await startTestServer();
   owner = await newOwner(site);
   job = await newJob(owner);
 });

@@ -8,8 +8,6 @@ import {useDevice} from './useDevice';
 import {useUploads} from './useUploads';
 import {useWhileShown} from './useWhileShown';
 
-export {APP_OUTDATED, isFault} from '~sync/queue';
-
 // `{waiting, refused}`; each of `refused` is `{write, dependents}`.
 export const useQueue = () =>
   useSelector(state => queueOf(selectWrites(state)));

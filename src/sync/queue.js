@@ -3,22 +3,7 @@ import {OPERATIONS} from '~domain/records/operations';
 import {derivedId} from '~domain/records/sharedRules';
 import {SCHEMA_VERSION} from '~domain/records/versions';
 import {UUID_PATTERN} from '~domain/schemas/fields';
-
-// This device's own reasons to set a write aside.
-export const APP_OUTDATED = {
-  code: 'app_outdated',
-  message:
-    'A newer version of the app saved this. Update the app, and it is sent by itself.',
-};
-export const CANNOT_RUN = {
-  code: 'cannot_run',
-  message:
-    'The app could not apply this change, so your screens leave it out. Retry sends it to the server as it is.',
-};
-
-// A refusal that says nothing about what the user typed.
-export const isFault = ({code}) =>
-  [APP_OUTDATED.code, CANNOT_RUN.code, 'server_error'].includes(code);
+import {APP_OUTDATED} from '~utils/setAside';
 
 // It is not stored, so the write goes on as soon as an app that knows it opens the queue.
 const asideIfTooNew = write => {

@@ -7,8 +7,9 @@ import {
   writesRemoved,
 } from '~redux/outbox';
 import {selectUploads, uploadsRemoved} from '~redux/uploads';
+import {CANNOT_RUN} from '~utils/setAside';
 import {Overlay} from './overlay';
-import {CANNOT_RUN, idsMadeBy, queueOf} from './queue';
+import {idsMadeBy, queueOf} from './queue';
 
 export const createRepairs = ({store, commit, cache, view, outbox}) => {
   const onRefused = (key, decide) =>

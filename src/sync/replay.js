@@ -1,8 +1,9 @@
 // Sends the queued writes, one at a time and in order.
 import {connectionNoted} from '~redux/connection';
 import {selectWrites, writeChanged, writesRemoved} from '~redux/outbox';
+import {CANNOT_RUN} from '~utils/setAside';
 import {startLoop} from './loop';
-import {CANNOT_RUN, isInCache, keysAwaitingServer, queueOf} from './queue';
+import {isInCache, keysAwaitingServer, queueOf} from './queue';
 
 // These are about the account or the moment, not the write, so it keeps its place.
 const HOLDS = ['read_only', 'unauthenticated', 'removed', 'rate_limited'];

@@ -3,7 +3,8 @@
 import {KIND_NAMES} from '~domain/records/kinds';
 import {predatesRestore} from '~domain/records/restores';
 import {selectWrites} from '~redux/outbox';
-import {isFault, queueOf} from './queue';
+import {isFault} from '~utils/setAside';
+import {queueOf} from './queue';
 
 const recordsNamedBy = ({steps}, tables) =>
   steps

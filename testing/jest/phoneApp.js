@@ -1,6 +1,7 @@
 // The real App in Jest, with each library's native half replaced, against a real server.
 import {timeoutManager} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import Config from 'react-native-config';
 import {PASSWORD} from '../api';
 import {startServerProcess} from '../serverProcess';
@@ -51,15 +52,32 @@ export const openAppAs = async ({email}) => {
   await screen.findByRole('button', {name: 'Sync: up to date'});
 };
 
-// Gives a test file `rig.site`. Each test starts on a phone with nothing stored.
-export const phoneRig = serverOptions => {
+let site;
+let filesOpen = 0;
+
+// Gives a test file `rig.site`, with its clock at `startAt`. Each test starts on a
+// phone with nothing stored, and the next file on a phone as this one found it.
+export const phoneRig = ({startAt} = {}) => {
   const rig = {};
+  const usualWindow = Dimensions.get('window');
+  filesOpen += 1;
   beforeAll(async () => {
-    rig.site = await startServerProcess(serverOptions);
-    Config.API_URL = rig.site.url;
+    rig.site = site ??= await startServerProcess();
+    await site.clock.set(startAt ?? new Date().toISOString());
+    // They last for an hour by a clock that has just been moved.
+    await site.sql('delete from throttles');
+    Config.API_URL = site.url;
     App = require('../../src/App').default;
   }, LOADING_MS);
   beforeEach(() => require('~native/storage').storage.clear());
-  afterAll(() => rig.site.stop());
+  afterAll(async () => {
+    Dimensions.set({window: usualWindow});
+    delete Config.GOOGLE_MAPS_API_KEY;
+    jest.clearAllMocks();
+    filesOpen -= 1;
+    if (!filesOpen) {
+      await site.stop();
+    }
+  });
   return rig;
 };

@@ -1,3 +1,4 @@
+// Not an .app.test.js: the app reads the tap that launched it only once in a process.
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,

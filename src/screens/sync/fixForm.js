@@ -3,7 +3,7 @@
 import {isUnpaid} from '~domain/billing/invoicing';
 import {OPERATIONS} from '~domain/records/operations';
 import {fieldRefusal} from '~domain/refusals';
-import {isFault} from '~hooks/useSyncStatus';
+import {isFault} from '~utils/setAside';
 import {createStep} from '~utils/steps';
 import {shownFieldsOf} from './writeFields';
 

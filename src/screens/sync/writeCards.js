@@ -15,8 +15,8 @@ import {
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useTables} from '~hooks/useRecords';
-import {APP_OUTDATED} from '~hooks/useSyncStatus';
 import {countOf} from '~utils/countOf';
+import {APP_OUTDATED} from '~utils/setAside';
 import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
 import {ShareCopyButton} from './ShareCopyButton';
 import {useRepairs} from './useUnsent';

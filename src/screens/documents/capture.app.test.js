@@ -34,7 +34,14 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
 }));
-global.FormData = PhoneFormData;
+
+const NodeFormData = FormData;
+beforeAll(() => {
+  global.FormData = PhoneFormData;
+});
+afterAll(() => {
+  global.FormData = NodeFormData;
+});
 
 const rig = phoneRig();
 let owner, technician, job, picture;

@@ -47,6 +47,10 @@ beforeEach(() => {
   }
 });
 
+afterEach(() =>
+  [console.error, console.warn].forEach(spy => spy.mockRestore()),
+);
+
 // Grids and charts draw nothing until they know their size.
 const measured = new WeakSet();
 const layOut = async () => {

@@ -1,0 +1,13 @@
+// Runs every .app.test.js, so that the app and its server are loaded once for them all.
+// To run one: npx jest wholeApp -t billing
+import fs from 'node:fs';
+
+const files = fs
+  .readdirSync(__dirname, {recursive: true})
+  .filter(file => file.endsWith('.app.test.js'));
+
+for (const file of files.sort()) {
+  describe(file, () => {
+    require(`./${file}`);
+  });
+}
