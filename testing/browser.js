@@ -11,10 +11,10 @@ export const SCREENS = {
   tabletOnSide: {width: 1180, height: 820},
 };
 
-export const launchBrowser = () =>
+export const launchBrowser = (args = []) =>
   chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-quic', '--disable-background-networking'],
+    args: ['--disable-quic', '--disable-background-networking', ...args],
   });
 
 export const lookOf = ({screen = 'phone', dark, viewport}) => ({

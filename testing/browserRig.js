@@ -7,6 +7,12 @@ import {clientFor, PASSWORD} from './api.js';
 import {launchBrowser, lookOf, openPage} from './browser.js';
 import {startTestServer} from './server.js';
 
+// No page lives long enough to repay the optimising compilers.
+const FOR_SHORT_LIVES = [
+  '--disable-gpu',
+  '--js-flags=--no-opt --no-maglev --min-semi-space-size=32',
+];
+
 let browser;
 let filesOpen = 0;
 let lastPort = '0';
@@ -24,7 +30,7 @@ const startSite = async ({env, ...options} = {}) => {
 
 const newPage = async (site, options) => {
   const page = await openPage(
-    await (browser ??= launchBrowser()),
+    await (browser ??= launchBrowser(FOR_SHORT_LIVES)),
     site,
     options,
   );

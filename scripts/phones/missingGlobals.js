@@ -85,10 +85,26 @@ export const missingGlobalsIn = code => {
   return found;
 };
 
+const scanned = new Map();
+
+// A module that both phones share is read once. Its last line has only ids, which differ.
+const missingGlobalsInBundle = bundle => {
+  let firstLine = 0;
+  return bundle.split(/^(?=__d\()/m).flatMap(code => {
+    const offset = firstLine;
+    firstLine += code.split('\n').length - 1;
+    const key = code.replace(/^\},\d+,.*$/m, '');
+    if (!scanned.has(key)) {
+      scanned.set(key, missingGlobalsIn(code));
+    }
+    return scanned.get(key).map(use => ({...use, line: use.line + offset}));
+  });
+};
+
 // Returns [{name, file}], with a library's file named from its package.
 export const missingGlobalsByFile = (code, mapJson) => {
   const map = new SourceMap(mapJson);
-  const uses = missingGlobalsIn(code).map(({name, line, column}) => {
+  const uses = missingGlobalsInBundle(code).map(({name, line, column}) => {
     const source = map.findEntry(line, column).originalSource ?? 'prelude';
     return {
       name,

@@ -10,7 +10,7 @@ exports.getCacheKey = metro.getCacheKey;
 
 exports.transform = async (config, root, file, data, options) => {
   const compile = () => metro.transform(config, root, file, data, options);
-  if (options.type === 'asset' || data.includes('Platform')) {
+  if (options.type === 'asset' || /\bPlatform\b/.test(data)) {
     return compile();
   }
   const key = hash('sha256', `${file}\n${options.type}`);

@@ -14,13 +14,16 @@ process.on('exit', () => {
   fs.rmSync(scratch, {recursive: true, force: true});
 });
 
+// Babel and React make much short-lived garbage, which a larger nursery collects less often.
+const NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
+
 // The output is kept until the end, so that jobs do not print into each other.
 const count = async (argsFor, env, countsIn) => {
   const report = path.join(scratch, randomUUID());
   const log = fs.openSync(`${report}.log`, 'w');
   const child = spawn(process.execPath, argsFor(report), {
     cwd: ROOT,
-    env: {...process.env, ...env},
+    env: {...process.env, NODE_OPTIONS, ...env},
     stdio: ['ignore', log, log],
   });
   running.add(child);
