@@ -3,8 +3,9 @@ import {test} from 'node:test';
 import {DAY_MS} from '../domain/calendar/calendar.js';
 import {newJob, newOwner, sentInvoice} from '../testing/api.js';
 import {answer, recordPayment} from '../testing/billingScreens.js';
-import {button, input, see} from '../testing/browser.js';
+import {button, follow, input, see} from '../testing/browser.js';
 import {browserRig} from '../testing/browserRig.js';
+import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});
 
@@ -102,4 +103,35 @@ test('the screen says why the queue is held, and offers work again after a resto
   await button(page, 'Sync: offline').waitFor();
   await button(page, 'Sign out').tap();
   await see(page, 'You cannot sign in again');
+});
+
+test('work that the server is too old for waits, and says why', async () => {
+  const owner = await newOwner(rig.site);
+  const page = await rig.openAs(owner);
+  let pagesAsked = 0;
+  // To a server of version 0, every write is too new.
+  await page.route('**/changes*', async route => {
+    const url = route
+      .request()
+      .url()
+      .replace(/wait=\d+/, 'wait=1');
+    const json = await (await route.fetch({url})).json();
+    await route.fulfill({json: {...json, schema: 0}});
+  });
+  await follow(page, 'unsent');
+  await button(page, 'Sync now').tap();
+  // The device asks for a page only once it has stored the one before.
+  await waitFor(() => pagesAsked > 1);
+  await follow(page, 'customer-form');
+  await input(page, 'Name').fill('Early Eve');
+  await button(page, 'Save').tap();
+  await button(page, 'Sync: waiting for the server').tap();
+  await see(page, 'Waiting for a server update');
+  await see(page, 'Waits until your server is updated.');
+  assert.deepEqual((await owner.get('/customers')).items, []);
+
+  await page.unrouteAll({behavior: 'wait'});
+  await button(page, 'Sync now').tap();
+  await see(page, 'Everything is sent');
+  assert.equal((await owner.get('/customers')).items[0].name, 'Early Eve');
 });
