@@ -111,6 +111,7 @@ test('work that the server is too old for waits, and says why', async () => {
   let pagesAsked = 0;
   // To a server of version 0, every write is too new.
   await page.route('**/changes*', async route => {
+    pagesAsked += 1;
     const url = route
       .request()
       .url()
