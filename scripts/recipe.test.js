@@ -20,6 +20,7 @@ const NEW_FILES = {
     export default defineKind({
       noun: 'tool loan',
       since: 900,
+      ability: 'work',
       fields: {
         jobId: link('jobs', {label: 'Job', required: 'Choose a job.', onDelete: 'remove'}),
         memberId: link('members', {label: 'Person'}),
@@ -31,13 +32,17 @@ const NEW_FILES = {
         fields: ['id', 'createdAt', 'jobId', 'memberId', 'name'],
       },
     });`,
-  'domain/records/toolLoans/sample.js': `export default {name: 'Drill', serial: 'A1'};`,
+  'domain/records/toolLoans/sample.js': `export default {name: 'Drill'};`,
   'server/db/migrations/900-tool-loans.js': `
     export const toolLoans = async db => {
       await 'businessId id createdAt updatedAt stamps jobId memberId name serial'
         .split(' ')
         .reduce((table, name) => table.addColumn(name, 'text'), db.schema.createTable('toolLoans'))
+        .addPrimaryKeyConstraint('toolLoans_key', ['businessId', 'id'])
         .execute();
+      for (const columns of [['createdAt', 'id'], ['jobId']]) {
+        await db.schema.createIndex('toolLoans_' + columns[0]).on('toolLoans').columns(['businessId', ...columns]).execute();
+      }
       await db.schema.alterTable('jobs').addColumn('margin', 'text').execute();
       await db.updateTable('jobs').set({margin: 'thin'}).execute();
     };`,
@@ -93,7 +98,7 @@ after(() => fs.rmSync(copy, {recursive: true}));
 test('a folder and a migration make a kind that keeps the whole contract', async () => {
   const report = await node(
     '--test',
-    '--test-name-pattern=toolLoans|migration|column|0.1.0',
+    '--test-name-pattern=toolLoans|migration|column|index|0.1.0',
     'server/records/contract.test.js',
     'server/db/declarations.test.js',
     'domain/records/kinds.test.js',

@@ -2,8 +2,9 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import {test} from 'node:test';
-import {KINDS, LINKS} from './kinds.js';
+import {KINDS, LINKED_FROM_JOBS, LINKS} from './kinds.js';
 import {OPERATIONS} from './operations.js';
+import {can} from './permissions.js';
 import {FIRST_SCHEMA, schemaNeededBy} from './versions.js';
 
 const KIND_KEYS = `noun plural since ability verbs technician held dated namedBy describe
@@ -63,6 +64,21 @@ test('every link leads to a kind, and says what its delete does', () => {
     assert.ok(
       ['block', 'remove', 'clear'].includes(onDelete),
       `${kind}.${field}`,
+    );
+  }
+});
+
+test('a technician can tell which of their jobs links to a record', () => {
+  for (const {jobField} of LINKED_FROM_JOBS) {
+    assert.ok(KINDS.jobs.technician.fields.includes(jobField), jobField);
+  }
+});
+
+test('every operation names an ability that exists', () => {
+  for (const [op, {ability}] of Object.entries(OPERATIONS)) {
+    assert.doesNotThrow(
+      () => can({role: 'owner'}, ability),
+      `${op} needs "${ability}"`,
     );
   }
 });

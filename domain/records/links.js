@@ -2,19 +2,32 @@
 import {Refusal} from '../refusals.js';
 import {notFound} from './books.js';
 import {KINDS, LINKS_TO} from './kinds.js';
+import {needJobToRecordOn} from './sharedRules.js';
 
-// Each link that `body` has just set must lead to a record of this business.
-export function* demandLinked(books, kind, id, body, before) {
-  const record = books.peek(kind, id);
-  for (const [field, value] of Object.entries(body)) {
+// The records that `body` has just linked one to, each as `[kind, id]`.
+const newlyLinked = (kind, body, record, before) =>
+  Object.entries(body).flatMap(([field, value]) => {
     const to = KINDS[kind].fields[field]?.kind;
-    if (to && value && record[field] === value && before?.[field] !== value) {
-      for (const linkedId of [value].flat()) {
-        if (!(yield* books.find(to, linkedId))) {
-          throw notFound(to);
-        }
-      }
+    return to && value && record[field] === value && before?.[field] !== value
+      ? [value].flat().map(id => [to, id])
+      : [];
+  });
+
+// For every write: they must be records of this business.
+export function* demandLinked(books, kind, body, record, before) {
+  for (const [to, linkedId] of newlyLinked(kind, body, record, before)) {
+    if (!(yield* books.find(to, linkedId))) {
+      throw notFound(to);
     }
+  }
+}
+
+// For a write with no rule of its own: they must also be the member's to see.
+export function* demandLinksVisible(books, kind, body, record, before) {
+  for (const [to, linkedId] of newlyLinked(kind, body, record, before)) {
+    yield* to === 'jobs'
+      ? needJobToRecordOn(books, linkedId)
+      : books.need(to, linkedId);
   }
 }
 

@@ -11,7 +11,12 @@
 import {parseWith} from '../schemas/fields.js';
 import {integer, schemaFrom} from './fieldTypes.js';
 import {KIND_NAMES, KINDS} from './kinds.js';
-import {demandLinked, linksRemovedWith, removeRecord} from './links.js';
+import {
+  demandLinked,
+  demandLinksVisible,
+  linksRemovedWith,
+  removeRecord,
+} from './links.js';
 import * as ownOperations from './operationList.js';
 import {demandWritable} from './permissions.js';
 import {demandRestored} from './restores.js';
@@ -26,7 +31,12 @@ const plainOperations = (kind, one) => ({
     path: KINDS[kind].path,
     status: 201,
     *run(books, id, body) {
-      books.add(kind, {id, ...body});
+      yield* demandLinksVisible(
+        books,
+        kind,
+        body,
+        books.add(kind, {id, ...body}),
+      );
     },
     title: ({subject}) => ['New', subject],
   },
@@ -34,8 +44,9 @@ const plainOperations = (kind, one) => ({
     method: 'PATCH',
     path: one,
     *run(books, id, body) {
-      yield* books.need(kind, id);
-      books.edit(kind, id, body);
+      const before = yield* books.need(kind, id);
+      const record = books.edit(kind, id, body);
+      yield* demandLinksVisible(books, kind, body, record, before);
     },
     title: ({subject}) => ['Change to', subject],
   },
@@ -103,7 +114,7 @@ export function* runStep(books, {op, id, body}) {
   // A create of a record that is already there is a repeat.
   if (verb !== 'create' || !before) {
     yield* run(books, id, body);
-    yield* demandLinked(books, kind, id, body, before);
+    yield* demandLinked(books, kind, body, books.peek(kind, id), before);
   }
 }
 

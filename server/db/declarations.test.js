@@ -1,7 +1,13 @@
 // The migrations are written by hand, so this holds them to the kinds' declarations.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
+import {sql} from 'kysely';
+import {
+  KIND_NAMES,
+  KINDS,
+  kindsWhere,
+  LINKS,
+} from '../../domain/records/kinds.js';
 import {SCHEMA_VERSION} from '../../domain/records/versions.js';
 import {emptyInstallation} from '../../testing/cleanUp.js';
 import {withDatabase} from '../backup/databases.js';
@@ -56,19 +62,24 @@ test('each kind and field comes with the migration that its `since` names', asyn
   }
 });
 
-test('each column has the type that its field needs, and a link that is cleared may be empty', async () => {
+test('each column has the type that its field needs, and is empty only where the field may be', async () => {
   const env = await emptyInstallation();
   const tables = await tablesAfter(env, LATEST_MIGRATION);
   for (const kind of KIND_NAMES) {
     for (const {name, dataType, isNullable} of tables[kind].filter(isField)) {
-      const {storage, onDelete} = KINDS[kind].fields[name];
+      const {storage, onDelete, default: usual} = KINDS[kind].fields[name];
       const where = `${kind}.${name}`;
       assert.equal(
         dataType.toLowerCase(),
         COLUMN_TYPES[storage][env.DATABASE_URL ? 1 : 0],
         where,
       );
-      assert.ok(isNullable || onDelete !== 'clear', where);
+      assert.ok(isNullable || onDelete !== 'clear', `${where} must allow null`);
+      // Otherwise the rows from before its migration would hold null.
+      assert.ok(
+        !isNullable || usual === null,
+        `${where} has a default, so make its column NOT NULL with that default`,
+      );
     }
     assert.deepEqual(
       tables[kind]
@@ -79,4 +90,31 @@ test('each column has the type that its field needs, and a link that is cleared 
       kind,
     );
   }
+});
+
+test('each table has its key, and an index for its list and for each link that a delete follows', async () => {
+  const {DATA_DIR: dataDir} = await emptyInstallation({onPostgres: false});
+  const {rows} = await withDatabase({dataDir}, ({db}) =>
+    sql`select t.name || ' ' || iif(i.origin = 'pk', 'key', 'index') || ' ' ||
+          (select group_concat(name, ' ') from pragma_index_info(i.name)) || ' ' as text
+        from sqlite_schema t, pragma_index_list(t.name) i where t.type = 'table'`.execute(
+      db,
+    ),
+  );
+  const needed = [
+    ...kindsWhere(({single}) => !single).flatMap(kind => [
+      `${kind} key businessId id`,
+      `${kind} index businessId createdAt id`,
+    ]),
+    // Members are never deleted.
+    ...LINKS.filter(({to}) => to !== 'members').map(
+      ({kind, field}) => `${kind} index businessId ${field}`,
+    ),
+  ];
+  assert.deepEqual(
+    needed.filter(
+      index => !rows.some(({text}) => text.startsWith(`${index} `)),
+    ),
+    [],
+  );
 });

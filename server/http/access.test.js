@@ -4,7 +4,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
-import {KINDS} from '../../domain/records/kinds.js';
+import {KINDS, LINKED_FROM_JOBS} from '../../domain/records/kinds.js';
 import {can} from '../../domain/records/permissions.js';
 import {
   clientFor,
@@ -150,6 +150,14 @@ for (const kind of SAMPLED_KINDS.filter(
       customers: at.job.customerId,
       members: at.technician.member.id,
     });
+  const {jobField} = LINKED_FROM_JOBS.find(link => link.kind === kind) ?? {};
+  if (jobField) {
+    TARGETS[resource] = async at => {
+      const record = await create(at, resource);
+      await at.owner.patch(`/jobs/${at.job.id}`, {[jobField]: record.id});
+      return record;
+    };
+  }
   const edit = await sampleEdit(kind);
   Object.assign(
     ROUTES,
@@ -157,6 +165,10 @@ for (const kind of SAMPLED_KINDS.filter(
       ? jobRecords(resource, readers, writers, edit)
       : {...reads(path, readers), ...writes(resource, writers, edit)},
   );
+  // A job's link to it might block the delete.
+  if (jobField && !writers.includes('technician')) {
+    ROUTES[`DELETE ${path}/:id`].target = create;
+  }
 }
 
 // These are about the user, whatever their business and role.

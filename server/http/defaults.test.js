@@ -56,6 +56,12 @@ test('a field that would be dropped is named, at any depth, and nothing is saved
     ['POST', `/invoices/${draft.id}/send`, {notes: 'Thanks'}, 'notes'],
     ['POST', '/documents', {kind: 'receipt', expense}, 'expense.vat'],
     ['POST', '/batch', {writes: [inBatch]}, 'fax'],
+    [
+      'POST',
+      '/batch',
+      {writes: [{method: 'PATCH', path: '/business', data: {name: 'New'}}]},
+      'writes[0].data',
+    ],
     ['PATCH', '/business', {logo: 'x'}, 'logo'],
     ['POST', '/invites', {email: freshEmail(), role: 'manager', cc: 'x'}, 'cc'],
   ]) {
@@ -66,7 +72,8 @@ test('a field that would be dropped is named, at any depth, and nothing is saved
   assert.equal((await owner.get('/changes')).counter, counter);
 });
 
-test('a technician cannot filter by a field that is closed to them', async () => {
+test('a list refuses a field that is no filter, or that is closed to the caller', async () => {
+  await assert.rejects(owner.get('/price-items?taxable=true'), {status: 422});
   const technician = await newMember(site, owner, 'technician');
   await assert.rejects(technician.get('/customers?archived=true'), {
     status: 422,

@@ -121,6 +121,7 @@ const mayWrite = ({member}, kind, verb) =>
   (isOffice(member) || !!KINDS[kind].technician);
 
 // One by each role that may, linked to Ann and her job, and one with no optional link.
+// Bob is not on that job.
 const createAsEachRole = async (kind, ids) => {
   const {path} = KINDS[kind];
   const body = await sampleBody(owner, kind, ids);
@@ -132,6 +133,11 @@ const createAsEachRole = async (kind, ids) => {
     } else {
       await assert.rejects(user.post(path, body), {code: 'forbidden'});
     }
+  }
+  if (body.jobId) {
+    await assert.rejects(bob.post(path, body), {
+      code: /^(forbidden|not_found)$/,
+    });
   }
   const optional = linksOf(kind).filter(([, field]) => !field.required);
   const unlinked = Object.fromEntries(

@@ -10,7 +10,7 @@ const LONGEST_NAME = 100;
 const READ_ONLY = byKind(readOnlyFieldsOf);
 
 export const demandKnownFields = ({kind, verb, schema}, body) => {
-  // A delete stores nothing, so it may bring the whole record.
+  // A delete stores nothing, so it may bring the whole record. A batch has no kind.
   const ignored =
     verb === 'delete' ? KINDS[kind].publicFields : READ_ONLY[kind];
   const unknown = [];

@@ -48,15 +48,16 @@ const ANY_LISTS_FILTER = new Set(
   Object.values(LIST_QUERIES).flatMap(({fields}) => Object.keys(fields)),
 );
 
-// Ignoring another list's filter would pass off every record as a match, and
+// Ignoring a field, or another list's filter, would pass off every record as a match, and
 // filtering by a field that the member may not read would give its value away.
 export const readListQuery = (member, kind, input) => {
   const given = Object.keys(input).filter(name => input[name] !== '');
+  const isField = name => Object.hasOwn(KINDS[kind].fields, name);
   const isClosed = name =>
-    name in KINDS[kind].fields && !readableFields(member, kind).includes(name);
+    isField(name) && !readableFields(member, kind).includes(name);
   const refused = given.find(
     name =>
-      ANY_LISTS_FILTER.has(name) &&
+      (ANY_LISTS_FILTER.has(name) || isField(name)) &&
       (!LIST_QUERIES[kind].fields[name] || isClosed(name)),
   );
   if (refused) {

@@ -116,6 +116,7 @@ export const writeRoutes = (app, server) => {
     },
     async (request, reply) => ({
       results: await write(server, request, reply, async context => {
+        demandKnownFields({schema: batchSchema}, request.body);
         const {writes} = parseWith(batchSchema, request.body);
         const results = [];
         for (const [index, each] of writes.entries()) {

@@ -1,4 +1,4 @@
-// The steps that a write is made of. See domain/operations.
+// The steps that a write is made of. See domain/records/operations.js.
 import {v4 as newId} from 'uuid';
 
 export const createStep = (kind, {id = newId(), ...body}) => ({

@@ -2,7 +2,7 @@
 const {projects, testTimeout} = require('../../jest.config.cjs');
 
 module.exports = {
-  ...projects.find(project => project.displayName === 'sync'),
+  ...projects.find(project => project.displayName === 'node'),
   testTimeout,
   rootDir: '../..',
   roots: ['<rootDir>/testing/releases'],
