@@ -6,7 +6,10 @@ const files = fs
   .readdirSync(__dirname, {recursive: true})
   .filter(file => file.endsWith('.app.test.js'));
 
-for (const file of files.sort()) {
+// The app reads the tap that launched it only once.
+const FIRST = 'screens/reminders/reminders.app.test.js';
+
+for (const file of new Set([FIRST, ...files.sort()])) {
   describe(file, () => {
     require(`./${file}`);
   });

@@ -10,7 +10,7 @@ export const accessibilityFaults = async page => {
     await page.evaluate(axe.source);
   }
   const violations = await page.evaluate(
-    "axe.run({resultTypes: ['violations']}).then(found => found.violations)",
+    "axe.run({resultTypes: ['violations'], selectors: false}).then(found => found.violations)",
   );
   return violations
     .filter(({impact}) => SERIOUS.includes(impact))

@@ -111,19 +111,22 @@ export const installedForOffline = page =>
 export const shoot = (page, name) =>
   page.screenshot({path: `shots/${name}.png`, animations: 'disabled'});
 
-// Follows a link without loading the app again.
-// It goes by way of a dead link, so that the last screen is not taken for this one.
+// Follows a link without loading the app again. It goes by way of the dashboard, so that
+// the last screen is not taken for this one, and screens do not pile up under it.
 export const follow = async (page, link) => {
   const go = to =>
     page.evaluate(
       `history.pushState(null, '', '/app/${to}'); dispatchEvent(new PopStateEvent('popstate'))`,
     );
-  const deadEnd = page.getByText('This link leads nowhere');
-  await go('nowhere');
-  await deadEnd.waitFor();
-  await go(link);
-  await deadEnd.waitFor({state: 'hidden'});
+  const dashboard = page.getByRole('heading', {name: 'Dashboard'});
+  await go('dashboard');
+  await dashboard.waitFor();
+  if (link !== 'dashboard') {
+    await go(link);
+    await dashboard.waitFor({state: 'hidden'});
+  }
   await waitUntilDrawn(page);
+  assert.equal(await page.getByText('This link leads nowhere').count(), 0, link);
 };
 
 export const outlineOf = page => page.locator('body').ariaSnapshot();

@@ -1,19 +1,22 @@
 // The server's real command line, in processes of its own.
 import {execFile} from 'node:child_process';
 import path from 'node:path';
-import {environmentFor, launch} from './launch.js';
+import {environmentFor, launch, SHORT_LIVED} from './launch.js';
 
 const MAIN = path.resolve('server/cli/main.js');
 
 export const serveInProcess = env =>
-  launch(process.execPath, [MAIN], {dataDir: env.DATA_DIR, env});
+  launch(process.execPath, [...SHORT_LIVED, MAIN], {
+    dataDir: env.DATA_DIR,
+    env,
+  });
 
 // Gives `{code, output}`, whether or not it succeeded.
 export const tryCommand = (env, ...args) =>
   new Promise(resolve =>
     execFile(
       process.execPath,
-      [MAIN, ...args],
+      [...SHORT_LIVED, MAIN, ...args],
       {env: environmentFor(env)},
       (error, stdout, stderr) =>
         resolve({code: error ? error.code : 0, output: stdout + stderr}),

@@ -2,6 +2,9 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 
+// A third of a short-lived process's work is optimising code that it never runs again.
+export const SHORT_LIVED = ['--no-opt'];
+
 // None of the developer's own settings reach a test's server.
 export const environmentFor = settings => ({
   ...process.env,

@@ -2,13 +2,14 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
+import {SHORT_LIVED} from './launch.js';
 
 export const startServerProcess = async (options = {}) => {
   const child = fork(
     path.resolve('testing/serverChild.js'),
     [JSON.stringify(options)],
     {
-      execArgv: [],
+      execArgv: SHORT_LIVED,
     },
   );
   const [{url, dataDir}] = await once(child, 'message');

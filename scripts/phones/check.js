@@ -104,10 +104,13 @@ const makeBundle = (platform, bundle) => {
   return megabytes(bundle);
 };
 
-const compile = bundle => {
+// Optimising takes six times as long as compiling, and the bundles differ in few modules.
+const OPTIMISING = {android: '-O', ios: '-O0'};
+
+const compile = (platform, bundle) => {
   run(inProject('node_modules/hermes-compiler/hermesc', HERMESC), [
     '-emit-binary',
-    '-O',
+    OPTIMISING[platform],
     '-w',
     `-out=${bundle}.hbc`,
     bundle,
@@ -136,7 +139,7 @@ step('codegen', generateCode);
 for (const platform of PLATFORMS) {
   const bundle = path.join(output, `${platform}.bundle`);
   if (step(`${platform} bundle`, () => makeBundle(platform, bundle))) {
-    step(`${platform} Hermes`, () => compile(bundle));
+    step(`${platform} Hermes`, () => compile(platform, bundle));
     step(`${platform} globals`, () => checkGlobals(bundle));
   }
 }

@@ -1,4 +1,3 @@
-// Not an .app.test.js: the app reads the tap that launched it only once in a process.
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,
