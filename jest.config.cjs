@@ -24,7 +24,7 @@ const IN_PLAIN_NODE = [
   'src/sync/.*',
   'src/(theme|utils)/.*',
   'src/screens/dashboard/figures/lists',
-  'src/screens/sync/fixForm',
+  'src/screens/sync/(fixForm|wording)',
 ].map(files => `${files}\\.test\\.js$`);
 
 const shared = {

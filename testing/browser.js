@@ -126,7 +126,11 @@ export const follow = async (page, link) => {
     await dashboard.waitFor({state: 'hidden'});
   }
   await waitUntilDrawn(page);
-  assert.equal(await page.getByText('This link leads nowhere').count(), 0, link);
+  assert.equal(
+    await page.getByText('This link leads nowhere').count(),
+    0,
+    link,
+  );
 };
 
 export const outlineOf = page => page.locator('body').ariaSnapshot();
