@@ -71,8 +71,9 @@ const detailsOf = ({op, body}, vocabulary) =>
     .filter(([, value]) => value !== undefined)
     .map(([spec, value]) => [spec, value === '' ? null : value])
     .filter(
-      ([, value]) =>
-        op.endsWith('.update') || (value !== null && value !== false),
+      ([{type, default: usual}, value]) =>
+        op.endsWith('.update') ||
+        (value !== null && !(type === 'flag' && value === usual)),
     )
     .map(([spec, value]) => [
       spec.label,

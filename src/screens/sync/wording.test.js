@@ -12,6 +12,7 @@ test.each(SAMPLED_KINDS)(
     const sample = require(`../../../domain/records/${kind}/sample`).default;
     const {fields} = KINDS[kind];
     const labels = Object.keys(sample)
+      .filter(name => sample[name] !== fields[name].default)
       .map(name => fields[name].label)
       .filter(Boolean);
     const {title, details} = wordsOf(createStep(kind, sample));
