@@ -42,7 +42,7 @@ export const PARTS = {
       ? nodeJobs('server', 3, {TEST_DATABASE_URL: url})
       : 'PostgreSQL is not installed, so the server was tested on SQLite only. Install it, or set TEST_DATABASE_URL.';
   },
-  server: () => nodeJobs('server', 3, ON_SQLITE),
+  server: () => nodeJobs('server', 4, ON_SQLITE),
   scripts: () => nodeJobs('scripts', 1),
   domain: () => nodeJobs('domain', 1),
 };
