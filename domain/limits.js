@@ -13,6 +13,8 @@ export const LIMITS = {
   quantity: '9999999',
   assignees: 200,
   batchWrites: 2000,
+  groupWrites: 100,
+  idempotencyKey: 200,
   pageSize: 200,
   bodyBytes: 1024 * 1024,
   fileBytes: 25 * 1024 * 1024,

@@ -39,3 +39,9 @@ export class Refusal extends Error {
 
 export const fieldRefusal = (field, message, code = 'invalid') =>
   new Refusal(code, message, {fields: {[field]: message}});
+
+// These are about the account or the moment, not the write, so it keeps its place.
+const HOLDS = ['read_only', 'unauthenticated', 'removed', 'rate_limited'];
+
+export const isRefusedForGood = error =>
+  error.status < 500 && !HOLDS.includes(error.code);

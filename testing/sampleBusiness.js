@@ -35,12 +35,18 @@ export const sampleBusiness = async site => {
     Buffer.from('Copper pipe, 42.10'),
     'text/plain',
   );
-  await owner.post('/documents', {
+  const note = await owner.post('/documents', {
     jobId,
     kind: 'note',
     title: 'Gate',
     body: 'Code 1234',
   });
+  for (const title of ['Side gate', 'Back gate']) {
+    await owner.patch(`/documents/${note.id}`, {
+      title,
+      basedOn: {title: 'Gate'},
+    });
+  }
   const invoice = await sentInvoice(owner, jobId, '349.99', {
     taxRatePct: '8.25',
   });

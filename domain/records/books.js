@@ -26,6 +26,8 @@ export class Books {
   changed = new Map();
   // Work for the server to do in the same transaction, such as mail.
   effects = [];
+  // True during an edit that gives way to any other, earlier or later.
+  givesWay = false;
 
   // `onServer` is true on the server. `at` is when the user made the write.
   constructor({business, member, now, onServer = false}) {
@@ -77,17 +79,17 @@ export class Books {
       .filter(record => record && meets(record, criteria));
   }
 
-  *isVisible(kind, record) {
+  *isVisible(kind, record, member = this.member) {
     const jobs = [];
-    for (const [field, value] of jobsDeciding(this.member, kind, record)) {
+    for (const [field, value] of jobsDeciding(member, kind, record)) {
       jobs.push(
         field === 'id'
           ? yield* this.find('jobs', value)
           : yield* this.where('jobs', {[field]: value}),
       );
     }
-    const reach = reachOver(this.member, jobs.flat().filter(Boolean));
-    return maySee(this.member, kind, record, reach);
+    const reach = reachOver(member, jobs.flat().filter(Boolean));
+    return maySee(member, kind, record, reach);
   }
 
   // A record that this member may not see is the same as one that is missing.
@@ -117,26 +119,30 @@ export class Books {
       : this.set(kind, id, {...record, ...fields});
   }
 
-  // The fields of an edit that no later edit has overtaken.
-  winning(record, fields) {
-    return Object.fromEntries(
-      Object.entries(fields).filter(
-        ([field]) => !(record.stamps?.[field] > this.at),
-      ),
-    );
+  // A time in the future comes from a clock that has since stepped back, and counts for nothing.
+  isLater(time) {
+    return time > this.at && time <= this.now;
   }
 
-  // Last write wins, field by field.
+  // Whether someone edited the field after this write was made.
+  isOvertaken(record, field) {
+    return this.isLater(record.stamps?.[field]);
+  }
+
+  // A user's own edit. It notes when, and who, for edits.js to weigh the next one against.
   edit(kind, id, fields) {
     const record = this.peek(kind, id);
-    const won = this.winning(record, fields);
-    const stamps = Object.keys(won).map(field => [field, this.at]);
-    return stamps.length
-      ? this.change(kind, id, {
-          ...won,
-          stamps: {...record.stamps, ...Object.fromEntries(stamps)},
-          updatedAt: record.updatedAt > this.at ? record.updatedAt : this.at,
-        })
+    const stamps = {...record.stamps, editors: {...record.stamps?.editors}};
+    for (const field of Object.keys(fields)) {
+      const keepsTime = this.givesWay || this.isLater(stamps[field]);
+      stamps[field] = keepsTime ? (stamps[field] ?? '') : this.at;
+      stamps.editors[field] = this.member.id;
+    }
+    const updatedAt = this.isLater(record.updatedAt)
+      ? record.updatedAt
+      : this.at;
+    return Object.keys(fields).length
+      ? this.change(kind, id, {...fields, stamps, updatedAt})
       : record;
   }
 

@@ -3,6 +3,7 @@
 //   since         the number of the migration that added it
 //   fields        what users write, in the order shown. See fieldTypes.js
 //   readOnly      what rules work out
+//   together      fields that win or lose as one when two edits meet: `[{names, merge}]`
 //   ability       who writes it: the office by default
 //   verbs         which of create, update and delete it has
 //   technician    `{rows, fields}`: a rule of rowRules.js, and the fields by name.
@@ -28,7 +29,7 @@ export const defineKind = ({fields: written = {}, readOnly, ...declared}) => {
     id: text(),
     createdAt: instant(),
     updatedAt: instant(),
-    // When each field was last edited, for last-write-wins.
+    // When each field was last edited, and under `editors` by whom.
     stamps: json({private: true}),
     ...(!single && {businessId: text()}),
     ...written,
@@ -45,6 +46,7 @@ export const defineKind = ({fields: written = {}, readOnly, ...declared}) => {
     since: 1,
     ability: 'runJobs',
     verbs: ['create', 'update', 'delete'],
+    together: [],
     held: fields.jobId ? 'withJob' : 'always',
     namedBy: ['name', 'title', 'jobId'].filter(name => name in fields),
     describe: ({name, title, jobId}, {forJob}) => [

@@ -6,9 +6,12 @@
 //   only       'create' or 'update', when the other may not write it
 //   search     true, or `value => texts`. On a link, the linked record is searched too
 //   filter     true when a list can be narrowed to one value of it
+//   merge      joins two people's changes to it. See ../edits/merges.js
+//   byRule     true when its kind's rule decides on a change, not the later edit
 //   since      the number of the migration that added it
 //   private    true when it never leaves the server
 //   schema     a yup schema in place of the type's own
+import {mergeSets, mergeText} from '../edits/merges.js';
 import {LIMITS} from '../limits.js';
 import {
   amountField,
@@ -41,7 +44,7 @@ export const text = ({max, ...options} = {}) =>
   fieldOf('text', 'text', textField(max), options);
 
 export const longText = options =>
-  text({max: LIMITS.longText, multiline: true, ...options});
+  text({max: LIMITS.longText, multiline: true, merge: mergeText, ...options});
 
 // Two decimals. `zero` is the message when it may not be 0.
 export const money = ({min, max, zero, ...options} = {}) =>
@@ -89,7 +92,7 @@ export const people = options =>
     'link',
     'json',
     listField(idField().required('Choose a person.'), LIMITS.assignees),
-    {kind: 'members', default: [], ...options},
+    {kind: 'members', default: [], merge: mergeSets, ...options},
   );
 
 // A list or an object. If users write it, it needs a `schema`.

@@ -9,5 +9,6 @@ export {default as jobs} from './jobs/kind.js';
 export {default as members} from './members/kind.js';
 export {default as payments} from './payments/kind.js';
 export {default as priceItems} from './priceItems/kind.js';
+export {default as replacedValues} from './replacedValues/kind.js';
 export {default as timeEntries} from './timeEntries/kind.js';
 export {default as visits} from './visits/kind.js';

@@ -8,9 +8,9 @@ import {can} from './permissions.js';
 import {FIRST_SCHEMA, schemaNeededBy} from './versions.js';
 
 const KIND_KEYS = `noun plural since ability verbs technician held dated namedBy describe
-  whyKept holdsMoney asOf single fields written publicFields searchedFields blank path`;
+  together whyKept holdsMoney asOf single fields written publicFields searchedFields blank path`;
 const FIELD_KEYS = `type storage schema default since label required notEmpty only search
-  filter private keys multiline places names kind onDelete fields`;
+  merge byRule filter private keys multiline places names kind onDelete fields`;
 
 const strayKeys = (object, known) =>
   Object.keys(object).filter(key => !known.split(/\s+/).includes(key));

@@ -7,5 +7,6 @@ export {default as invoices} from './invoices/operations.js';
 export {default as jobs} from './jobs/operations.js';
 export {default as members} from './members/operations.js';
 export {default as payments} from './payments/operations.js';
+export {default as replacedValues} from './replacedValues/operations.js';
 export {default as timeEntries} from './timeEntries/operations.js';
 export {default as visits} from './visits/operations.js';

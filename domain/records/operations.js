@@ -1,7 +1,8 @@
 // Every write that works offline, by name (`jobs.create`, `invoices.send`).
 // The server's routes and the device's queue are both made from this table.
 //
-// A step is `{op, id, body}`. A write is one or more steps, saved whole or not at all.
+// A step is `{op, id, body}`, and an edit's also has what edits.js asks for. A write is
+// one or more steps, saved whole or not at all.
 // A kind's own operations.js adds verbs, or gives a plain one any of:
 //   run      its rule: `function* (books, id, body)`
 //   ability  who may, where that is not the kind's
@@ -9,6 +10,7 @@
 //   title    `({subject, record, body}, words) => parts`, for Unsent work
 //   since    the number of the migration that it came with
 import {parseWith} from '../schemas/fields.js';
+import {demandUnchanged, settleEdit} from './edits.js';
 import {integer, schemaFrom} from './fieldTypes.js';
 import {KIND_NAMES, KINDS} from './kinds.js';
 import {
@@ -19,6 +21,7 @@ import {
 } from './links.js';
 import * as ownOperations from './operationList.js';
 import {demandWritable} from './permissions.js';
+import {noteClashes} from './replacedValues/operations.js';
 import {demandRestored} from './restores.js';
 
 const EXPECTED_PARTS = {
@@ -99,31 +102,54 @@ export const OPERATIONS = Object.fromEntries(KIND_NAMES.flatMap(operationsOf));
 export const schemaOf = op => OPERATIONS[op].schema;
 
 // Checks the role, then gives the step with a clean body.
-export const readStep = (member, {op, id, body}) => {
-  const operation = OPERATIONS[op];
-  demandWritable(member, operation, body);
-  return {op, id, body: parseWith(operation.schema, body)};
+export const readStep = (member, step) => {
+  const operation = OPERATIONS[step.op];
+  demandWritable(member, operation, step.body);
+  return {...step, body: parseWith(operation.schema, step.body)};
 };
 
-export function* runStep(books, {op, id, body}) {
+function* runEdit(books, operation, before, step) {
+  const {kind, run} = operation;
+  const {body, clashes} = settleEdit(books, operation, before, step);
+  books.givesWay = !!step.ifUnchanged;
+  yield* run(books, step.id, body);
+  books.givesWay = false;
+  if (books.onServer) {
+    yield* noteClashes(books, kind, before, step, clashes);
+  }
+}
+
+export function* runStep(books, step) {
+  const {op, id, body} = step;
   const {kind, verb, run} = OPERATIONS[op];
   if (verb === 'delete') {
     yield* demandRestored(books, kind, id);
+    if (step.ifUnchanged) {
+      demandUnchanged(kind, yield* books.need(kind, id), step);
+    }
   }
   const before = yield* books.find(kind, id);
   // A create of a record that is already there is a repeat.
   if (verb !== 'create' || !before) {
-    yield* run(books, id, body);
+    yield* verb === 'update' && before
+      ? runEdit(books, OPERATIONS[op], before, step)
+      : run(books, id, body);
     yield* demandLinked(books, kind, body, books.peek(kind, id), before);
   }
 }
 
 // The HTTP request that a step stands for.
-export const requestOf = ({op, id, body}, updatedAt) => {
+export const requestOf = ({op, id, body, basedOn, ifUnchanged}, updatedAt) => {
   const {method, path, verb} = OPERATIONS[op];
   return {
     method,
     path: path.replace(':id', id),
-    body: {...body, ...(verb === 'create' && {id}), updatedAt},
+    body: {
+      ...body,
+      ...(verb === 'create' && {id}),
+      updatedAt,
+      basedOn,
+      ifUnchanged,
+    },
   };
 };

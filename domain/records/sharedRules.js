@@ -46,9 +46,3 @@ export const changesOnly = (body, field) => String(Object.keys(body)) === field;
 
 // For a create whose subject says it all: "Visit for Boiler", not "New visit for Boiler".
 export const titledBySubject = ({subject}) => [subject];
-
-// What follows from a user's edit. It always applies, and no older edit undoes it.
-export const followEdit = (books, kind, id, fields) => {
-  books.edit(kind, id, fields);
-  books.change(kind, id, fields);
-};

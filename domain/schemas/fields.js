@@ -220,7 +220,7 @@ export const listField = (item, max) =>
     .transform(list => (Array.isArray(list) ? list.slice(0, max + 1) : list))
     .max(max, `Use at most ${max}.`);
 
-const isObject = value =>
+export const isObject = value =>
   !!value && typeof value === 'object' && !Array.isArray(value);
 
 // Unknown keys are dropped before yup sees them: it throws on `constructor`.

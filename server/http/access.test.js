@@ -69,6 +69,16 @@ const TARGETS = {
   'time-entries': at => create(at, 'time-entries', 'technician'),
   expenses: at => create(at, 'expenses', 'technician'),
   documents: at => newDocument(at.technician, NEW.documents(at), FILE),
+  'replaced-values': async at => {
+    const {id} = await create(at, 'expenses', 'technician');
+    await at.technician.patch(`/expenses/${id}`, {note: 'First'});
+    await at.owner.patch(`/expenses/${id}`, {
+      note: 'Next',
+      basedOn: {note: ''},
+    });
+    const query = `recordId=${id}&memberId=${at.technician.member.id}`;
+    return (await at.owner.get(`/replaced-values?${query}`)).items[0];
+  },
   members: async at => ({id: (await create(at, 'invites')).memberId}),
 };
 
@@ -120,6 +130,21 @@ const ROUTES = {
       writes: [{method: 'POST', path: '/invoices', body: NEW.invoices(at)}],
     }),
   },
+  'POST /queue': {
+    who: TEAM,
+    body: () => ({
+      writes: [
+        {
+          key: randomUUID().slice(0, 8),
+          method: 'POST',
+          path: '/expenses',
+          body: {amount: 5, category: 'fuel', date: DAY},
+        },
+      ],
+    }),
+  },
+  ...reads('/replaced-values', TEAM),
+  'DELETE /replaced-values/:id': {who: ['technician']},
   'GET /changes': {who: TEAM},
   'GET /reports': {who: OFFICE, query: `?from=${DAY}&to=${DAY}`},
   'GET /me': {who: TEAM},

@@ -29,21 +29,25 @@ const asRefusal = (error, request, log) => {
   return new Refusal('server_error');
 };
 
+export const bodyOfRefusal = ({code, message, fields, retryAfter, step}) => ({
+  code,
+  message,
+  fields,
+  retryAfter,
+  step,
+});
+
 export const answerError = server => (error, request, reply) => {
   // A request whose sender hung up can outlive the database.
   if (server.hasStopped) {
     reply.code(503).send();
     return;
   }
-  const {status, code, message, fields, retryAfter, step} = asRefusal(
-    error,
-    request,
-    server.log,
-  );
-  if (retryAfter) {
-    reply.header('Retry-After', retryAfter);
+  const refusal = asRefusal(error, request, server.log);
+  if (refusal.retryAfter) {
+    reply.header('Retry-After', refusal.retryAfter);
   }
-  reply.code(status).send({code, message, fields, retryAfter, step});
+  reply.code(refusal.status).send(bodyOfRefusal(refusal));
 };
 
 export const answerUnknownRoute = () => {

@@ -1,11 +1,10 @@
 // A member's write over HTTP: its key, its checks, and the records that answer it.
+import {LIMITS} from '../../domain/limits.js';
 import {demand, present} from '../../domain/records/permissions.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {isReadOnly} from '../../domain/subscription/subscription.js';
 import {commit} from '../records/commit.js';
 import {abilityOf, demandActive, repeatOf} from './caller.js';
-
-const KEY_LENGTH = 200;
 
 // A record that is gone, or hidden from the caller, answers with its id alone.
 function* showResults(books, results, isActive) {
@@ -21,34 +20,43 @@ function* showResults(books, results, isActive) {
 }
 
 // Membership and role are checked again in the transaction, after the repeat check.
+export const commitAsCaller = (
+  server,
+  caller,
+  {ability, evenReadOnly, ...options},
+  work,
+) =>
+  commit(server, {member: caller.member, ...options}, context => {
+    const {business, member, now} = context.books;
+    demandActive({member, isActive: caller.isActive && context.isActive});
+    if (!evenReadOnly && isReadOnly(business, now)) {
+      throw new Refusal('read_only');
+    }
+    demand(member, ability);
+    return work(context);
+  });
+
 // Gives the records to answer with.
 export const write = async (server, request, reply, work) => {
   const {caller} = request;
-  const {evenReadOnly} = request.routeOptions.config;
   const repeat = repeatOf(request);
-  if (repeat.key?.length > KEY_LENGTH) {
+  if (repeat.key?.length > LIMITS.idempotencyKey) {
     throw fieldRefusal(
       'Idempotency-Key',
-      `Use at most ${KEY_LENGTH} characters.`,
+      `Use at most ${LIMITS.idempotencyKey} characters.`,
     );
   }
-  const {counter, records} = await commit(
+  const {counter, records} = await commitAsCaller(
     server,
+    caller,
     {
-      member: caller.member,
       ...repeat,
+      ability: abilityOf(request),
+      evenReadOnly: request.routeOptions.config.evenReadOnly,
       answer: ({books, run, isActive}, results) =>
         run(showResults(books, results, caller.isActive && isActive)),
     },
-    context => {
-      const {business, member, now} = context.books;
-      demandActive({member, isActive: caller.isActive && context.isActive});
-      if (!evenReadOnly && isReadOnly(business, now)) {
-        throw new Refusal('read_only');
-      }
-      demand(member, abilityOf(request));
-      return work(context);
-    },
+    work,
   );
   reply.header('Change-Counter', counter);
   return records;

@@ -24,11 +24,9 @@ const ownerOf = async (db, {businessId}) =>
 const isLatest = ({delivery}, {recipient, details}) =>
   delivery.to === recipient && delivery.at === details.at;
 
-// "Email again" replaces a mail to the same address that is still being retried.
+// "Email again" replaces a mail that was still being retried, or still waiting on a device.
 const isReplaced = (invoice, mail) =>
-  mail.attempts > 1 &&
-  invoice.delivery.to === mail.recipient &&
-  !isLatest(invoice, mail);
+  (mail.attempts > 1 || mail.details.wasQueued) && !isLatest(invoice, mail);
 
 // Plain text only, so that a user's words can never be markup.
 const wordsOf = (invoice, today) => {

@@ -4,8 +4,13 @@
 const NEVER = '9999-12-31T00:00:00.000Z';
 
 export const holdMail = async tx =>
-  (await tx.updateTable('mails').set({dueAt: NEVER}).returning('id').execute())
-    .length;
+  (
+    await tx
+      .updateTable('mails')
+      .set({dueAt: NEVER, waitsFor: null})
+      .returning('id')
+      .execute()
+  ).length;
 
 // All of it, or the mails with these ids.
 export const heldMail = async (db, ids = []) => {

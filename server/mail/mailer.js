@@ -32,6 +32,7 @@ export const createMailer = server => {
       .updateTable('mails')
       .set(({eb}) => ({
         dueAt: addMs(now, CLAIM_MS),
+        waitsFor: null,
         attempts: eb('attempts', '+', 1),
       }))
       .where('id', '=', next)

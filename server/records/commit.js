@@ -47,7 +47,7 @@ const raiseCounter = prepared(db =>
 // `answer` turns those into the reply, and also serves a repeat of `key`.
 export const commit = async (
   server,
-  {member, key = null, request, answer = () => undefined},
+  {member, key = null, request, mailWaitsFor, answer = () => undefined},
   work,
 ) => {
   const {businessId, id: memberId} = member;
@@ -84,7 +84,7 @@ export const commit = async (
     for (const change of changes) {
       await storeChange(tx, businessId, change);
     }
-    const afterwards = await runEffects(server, context);
+    const afterwards = await runEffects(server, context, mailWaitsFor);
     await logWrite(tx, {
       businessId,
       counter: business.counter,

@@ -38,6 +38,9 @@ before(async () => {
   ann = await newMember(site, owner, 'technician', 'Ann');
   bob = await newMember(site, owner, 'technician', 'Bob');
   await owner.post('/invites', {email: freshEmail(), role: 'technician'});
+  const {id} = ann.member;
+  await ann.patch(`/members/${id}`, {name: 'Annie'});
+  await owner.patch(`/members/${id}`, {name: 'Ann', basedOn: {name: 'Ann B'}});
   devices = [owner, manager, ann, bob].map(follower);
 });
 after(() => site.stop());

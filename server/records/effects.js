@@ -3,12 +3,13 @@ import {finishRemovals, noteRemovals} from '../files/removals.js';
 import {queueMail} from '../mail/queue.js';
 
 // Runs inside the write's transaction. Gives what to do once it has committed.
-export const runEffects = async (server, {books, tx}) => {
+export const runEffects = async (server, {books, tx}, mailWaitsFor) => {
   for (const {type, to, ...details} of books.effects) {
     await queueMail(tx, books.now, {
       type,
       to,
-      details,
+      details: {...details, wasQueued: !!mailWaitsFor},
+      waitsFor: mailWaitsFor,
       businessId: books.businessId,
     });
   }

@@ -8,11 +8,17 @@ const MOST_NAMED = 10;
 const LONGEST_NAME = 100;
 
 const READ_ONLY = byKind(readOnlyFieldsOf);
+// What an edit or a delete says of the values that its author saw.
+const BASIS = ['basedOn', 'ifUnchanged'];
+const IGNORED_BY = {
+  update: byKind(kind => [...READ_ONLY[kind], ...BASIS]),
+  // A delete stores nothing, so it may bring the whole record.
+  delete: byKind(kind => [...KINDS[kind].publicFields, ...BASIS]),
+};
 
 export const demandKnownFields = ({kind, verb, schema}, body) => {
-  // A delete stores nothing, so it may bring the whole record. A batch has no kind.
-  const ignored =
-    verb === 'delete' ? KINDS[kind].publicFields : READ_ONLY[kind];
+  // A batch has no kind.
+  const ignored = (IGNORED_BY[verb] ?? READ_ONLY)[kind];
   const unknown = [];
   for (const {path, key, keySchema, parent} of keysIn(schema, body)) {
     const readOnly = parent === schema ? ignored : parent.meta()?.readOnly;

@@ -9,20 +9,45 @@ const SLACK_SECONDS = 20;
 // A first load over a weak signal is slow, not stalled.
 const DOWNLOAD_SECONDS = 180;
 
+const requestFor = ({at, steps}) => {
+  const writes = steps.map(step => requestOf(step, at));
+  // A delete has a body too, which a proxy may drop from a DELETE.
+  return writes.length > 1 || writes[0].method === 'DELETE'
+    ? {method: 'POST', path: '/batch', body: {writes}}
+    : writes[0];
+};
+
 export const createRecordsApi = (http, memberId) => ({
+  // Gives `{key, counter}` or `{key, refusal}` for the writes that were tried.
+  // `more` keeps their mail waiting for the next group.
+  sendGroup: async (group, more, signal) => {
+    const writes = group.map(write => ({
+      key: write.key,
+      needs: write.needs,
+      ...requestFor(write),
+    }));
+    const {results} = await http
+      .asMember(memberId, {
+        method: 'POST',
+        url: '/queue',
+        data: {writes, more},
+        signal,
+      })
+      .then(jsonOf);
+    if (!results) {
+      throw noAnswer();
+    }
+    return results.filter(({skipped}) => !skipped);
+  },
+
   // Gives the write's counter.
-  send: async ({key, at, steps}, signal) => {
-    const writes = steps.map(step => requestOf(step, at));
-    // A delete has a body too, which a proxy may drop from a DELETE.
-    const {method, path, body} =
-      writes.length > 1 || writes[0].method === 'DELETE'
-        ? {method: 'POST', path: '/batch', body: {writes}}
-        : writes[0];
+  send: async (write, signal) => {
+    const {method, path, body} = requestFor(write);
     const {headers} = await http.asMember(memberId, {
       method,
       url: path,
       data: body,
-      headers: {'Idempotency-Key': key},
+      headers: {'Idempotency-Key': write.key},
       signal,
     });
     if (!headers['change-counter']) {

@@ -1,6 +1,8 @@
 // Saving a write: it is checked by the server's own rules, then stored.
 import {v4 as newId} from 'uuid';
 import {LIMITS} from '~domain/limits';
+import {asWritten} from '~domain/records/edits';
+import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS, readStep} from '~domain/records/operations';
 import {schemaNeededBy} from '~domain/records/versions';
 import {Refusal} from '~domain/refusals';
@@ -8,6 +10,20 @@ import {isReadOnly} from '~domain/subscription/subscription';
 import {writeQueued} from '~redux/outbox';
 import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
+
+// An edit says what its author saw: unless the step has its own `basedOn`, what the device shows.
+const withBasis = (step, overlay) => {
+  const {kind, verb} = OPERATIONS[step.op];
+  const record = overlay.get(kind, step.id);
+  if (!record || !(verb === 'update' || step.ifUnchanged)) {
+    return step;
+  }
+  const names = Object.keys(KINDS[kind].written.update).filter(
+    name => name in (verb === 'update' ? step.body : record),
+  );
+  const seen = {...record, ...step.basedOn};
+  return {...step, basedOn: asWritten(kind, seen, names)};
+};
 
 export const createOutbox = ({commit, view, now}) => {
   // Gives the write's clean steps, schema and mentions, or throws what the server would answer.
@@ -26,11 +42,14 @@ export const createOutbox = ({commit, view, now}) => {
         `Save at most ${LIMITS.batchWrites} changes at once.`,
       );
     }
-    const steps = given.map(step =>
-      readStep(tables.members.get(memberId), step),
-    );
     const overlay = new Overlay(tables, memberId);
-    overlay.apply({at, steps});
+    const steps = given
+      .map(step => readStep(tables.members.get(memberId), step))
+      .map(read => {
+        const step = withBasis(read, overlay);
+        overlay.applyStep(step, at);
+        return step;
+      });
     return {
       steps,
       schema: schemaNeededBy(steps),

@@ -53,6 +53,7 @@ export class Overlay {
     }
   }
 
+  // Throws the Refusal that the server would give.
   applyStep(step, at) {
     const books = new Books({
       business: this.get('business', this.businessId),
@@ -66,11 +67,6 @@ export class Overlay {
     for (const {kind, id, after} of books.changes) {
       (this.edits[kind] ??= new Map()).set(id, after);
     }
-  }
-
-  // For a new write. Throws the Refusal that the server would give.
-  apply({at, steps}) {
-    steps.forEach(step => this.applyStep(step, at));
   }
 
   // For a queued write, and it never throws. A refused step is passed over, since it

@@ -21,7 +21,7 @@ const madeBy = ({op, id, body}) => {
   return op.endsWith('.create') || op === 'invoices.send' ? [id] : [];
 };
 
-const idsIn = ({id, body}) => [id, ...Object.values(body).flat()];
+export const idsIn = ({id, body}) => [id, ...Object.values(body).flat()];
 
 const sortQueue = writes => {
   const sent = [];

@@ -1,15 +1,14 @@
-// Sends the queued writes, one at a time and in order.
+// Sends the queued writes in order, a group at a time.
+import {isRefusedForGood} from '~domain/refusals';
 import {connectionNoted} from '~redux/connection';
 import {selectWrites, writeChanged, writesRemoved} from '~redux/outbox';
 import {CANNOT_RUN} from '~utils/setAside';
+import {nextGroup} from './groups';
 import {startLoop} from './loop';
 import {isInCache, keysAwaitingServer, queueOf} from './queue';
 
-// These are about the account or the moment, not the write, so it keeps its place.
-const HOLDS = ['read_only', 'unauthenticated', 'removed', 'rate_limited'];
-
-export const isRefusedForGood = error =>
-  error.status < 500 && !HOLDS.includes(error.code);
+// The first server that takes a group.
+const GROUPS_SINCE = 4;
 
 export const troubleOf = ({code, message}) => ({
   code: code ?? 'device',
@@ -57,27 +56,50 @@ export const startReplay = (
     }
   };
 
+  const sendAlone = write =>
+    api.send(write, signal).then(
+      counter => [{key: write.key, counter}],
+      refusal =>
+        isRefusedForGood(refusal)
+          ? [{key: write.key, refusal}]
+          : Promise.reject(refusal),
+    );
+
+  // A group that is refused as a whole says nothing of which write is at fault.
+  const sendGroup = ready => {
+    const group = nextGroup(ready);
+    return api
+      .sendGroup(group, ready.length > group.length, signal)
+      .catch(error =>
+        isRefusedForGood(error) ? sendAlone(ready[0]) : Promise.reject(error),
+      );
+  };
+
   const sendNext = async () => {
     const {generation, serverSchema} = cache.get();
     const {waiting} = queue();
     const held = keysAwaitingServer(waiting, serverSchema);
-    const write = waiting.find(({key}) => !held.has(key));
-    if (!write || !generation || signal.aborted) {
+    const ready = waiting.filter(({key}) => !held.has(key));
+    if (!ready.length || !generation || signal.aborted) {
       return false;
     }
-    const action = await api.send(write, signal).then(
-      counter =>
-        writeChanged({
-          memberId,
-          key: write.key,
-          fields: {sent: {counter, generation}},
-        }),
-      error =>
-        isRefusedForGood(error)
-          ? afterRefusal(write, error)
-          : Promise.reject(error),
+    const results = await (serverSchema < GROUPS_SINCE
+      ? sendAlone(ready[0])
+      : sendGroup(ready));
+    await commit(() =>
+      results.map(({key, counter, refusal}) =>
+        refusal
+          ? afterRefusal(
+              ready.find(write => write.key === key),
+              refusal,
+            )
+          : writeChanged({
+              memberId,
+              key,
+              fields: {sent: {counter, generation}},
+            }),
+      ),
     );
-    await commit(() => action);
     return true;
   };
 

@@ -31,3 +31,6 @@ export const deleteStep = (kind, id, body) => ({
 });
 
 export const actionStep = (op, id, body) => ({op, id, body});
+
+// For a guess or an Undo: the step gives way to any change that this device has not seen.
+export const ifUnchanged = step => step && {...step, ifUnchanged: true};

@@ -41,9 +41,8 @@ function* changeLaborRate(books, rate, chosenDay) {
   }
 }
 
-function* update(books, _id, {laborRateFrom, ...body}) {
+function* update(books, _id, {laborRateFrom, ...edits}) {
   const before = books.business;
-  const edits = books.winning(before, body);
   const changes = field => field in edits && edits[field] !== before[field];
   if (changes('currency') && before.currencyLocked) {
     throw fieldRefusal(

@@ -52,7 +52,7 @@ export default defineKind({
     checksum: text({...SET_AT_CAPTURE, schema: checksumSchema}),
     uploadState: choice(
       {pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed'},
-      {label: false, only: 'update'},
+      {label: false, only: 'update', byRule: true},
     ),
   },
   readOnly: {storageKey: text(), createdBy: link('members')},

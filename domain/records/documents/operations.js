@@ -8,12 +8,7 @@ import {day, nested, text} from '../fieldTypes.js';
 import {KINDS, readOnlyFieldsOf} from '../kinds.js';
 import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {
-  derivedId,
-  followEdit,
-  needJobToRecordOn,
-  titledBySubject,
-} from '../sharedRules.js';
+import {derivedId, needJobToRecordOn, titledBySubject} from '../sharedRules.js';
 
 // A document on a job belongs to that job's customer.
 function* file(books, {id, jobId, customerId}) {
@@ -117,7 +112,7 @@ function* update(books, id, {uploadState, ...body}) {
   }
   if (moved) {
     for (const expense of yield* books.where('expenses', {documentId: id})) {
-      followEdit(books, 'expenses', expense.id, {jobId: document.jobId});
+      books.edit('expenses', expense.id, {jobId: document.jobId});
     }
   }
 }

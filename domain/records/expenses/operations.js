@@ -1,9 +1,5 @@
 // Recording and correcting expenses.
-import {
-  followEdit,
-  needJobToRecordOn,
-  titledBySubject,
-} from '../sharedRules.js';
+import {needJobToRecordOn, titledBySubject} from '../sharedRules.js';
 
 function* checkLinks(books, expense, before = {}) {
   if (expense.jobId && expense.jobId !== before.jobId) {
@@ -25,7 +21,7 @@ function* moveReceipt(books, {documentId, jobId}) {
   const receipt = yield* books.find('documents', documentId);
   if (receipt?.kind === 'receipt') {
     const job = jobId && (yield* books.find('jobs', jobId));
-    followEdit(books, 'documents', documentId, {
+    books.edit('documents', documentId, {
       jobId,
       customerId: job ? job.customerId : null,
     });

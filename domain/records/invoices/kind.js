@@ -1,5 +1,6 @@
 // A bill for a job. Sending numbers it and freezes what it says.
 import {INVOICE_STATUS_NAMES} from '../../billing/invoicing.js';
+import {mergeRows} from '../../edits/mergeRows.js';
 import {LIMITS} from '../../limits.js';
 import {
   decimalField,
@@ -55,6 +56,7 @@ export default defineKind({
         NO_LINES,
       ),
       required: NO_LINES,
+      merge: mergeRows,
     }),
     taxRatePct: percent({
       label: 'Tax rate %',

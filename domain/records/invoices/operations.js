@@ -76,8 +76,8 @@ function* needDraft(books, id) {
   return invoice;
 }
 
-function* update(books, id, body) {
-  const edits = books.winning(yield* needDraft(books, id), body);
+function* update(books, id, edits) {
+  yield* needDraft(books, id);
   books.edit('invoices', id, edits);
   yield* completeDraft(books, id, edits);
 }

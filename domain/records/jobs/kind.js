@@ -39,6 +39,7 @@ export default defineKind({
       label: 'Status',
       default: 'lead',
       notEmpty: 'Choose a status.',
+      byRule: true,
       filter: true,
     }),
     quotedAmount: money({label: 'Quote', default: ZERO}),
@@ -53,6 +54,7 @@ export default defineKind({
     description: longText({label: 'Description', default: ''}),
     noInvoiceNeeded: flag({label: 'Needs no invoice'}),
   },
+  together: [{names: ['latitude', 'longitude']}],
   readOnly: {
     // When each person was last taken off it.
     formerAssignees: json({private: true}),

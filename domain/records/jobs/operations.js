@@ -47,7 +47,7 @@ function* create(books, id, {status = 'lead', assigneeIds = [], ...body}) {
   checkPin(job);
   moveJob(books, job, status);
   // Someone who calls again belongs back on the list.
-  if (customer.archived) {
+  if (customer.archived && !books.isOvertaken(customer, 'archived')) {
     books.edit('customers', customer.id, {archived: false});
   }
 }
@@ -76,9 +76,8 @@ function* handToCustomer(books, jobId, customerId) {
   }
 }
 
-function* update(books, id, {status, ...body}) {
+function* update(books, id, {status, ...edits}) {
   const before = yield* books.need('jobs', id);
-  const edits = books.winning(before, body);
   const job = books.edit('jobs', id, edits);
   checkPin(job);
   if (job.customerId !== before.customerId) {

@@ -9,12 +9,7 @@ import {
 } from '../../time/labor.js';
 import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {
-  changesOnly,
-  followEdit,
-  needJobToRecordOn,
-  needWorker,
-} from '../sharedRules.js';
+import {changesOnly, needJobToRecordOn, needWorker} from '../sharedRules.js';
 
 export const finishEntry = (books, {id, startAt, endAt}) => {
   checkEntryOrder({startAt, endAt});
@@ -108,7 +103,7 @@ function* update(books, id, body) {
   const retimed =
     entry.startAt !== before.startAt || entry.endAt !== before.endAt;
   if (retimed && !body.reviewed) {
-    followEdit(books, 'timeEntries', id, {reviewed: false});
+    books.edit('timeEntries', id, {reviewed: false});
   }
   if (entry.startAt !== before.startAt) {
     const laborRate = laborRateAt(books.business, entry.startAt);

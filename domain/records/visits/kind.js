@@ -1,4 +1,5 @@
 // One person's booked time on a job.
+import {mergeSpans} from '../../edits/merges.js';
 import {
   choiceField,
   clockTimeField,
@@ -43,6 +44,7 @@ export default defineKind({
     seriesId: text({label: false, schema: idField()}),
     repeat: json({label: false, schema: repeatSchema.nullable()}),
   },
+  together: [{names: ['startAt', 'endAt'], merge: mergeSpans}],
   technician: {
     rows: allOf(isMe('assigneeId'), onMyJob),
     fields: [

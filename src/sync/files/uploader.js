@@ -1,10 +1,10 @@
 // Sends the queued files, two at a time, each after the write that made its document.
-import {Refusal} from '~domain/refusals';
+import {isRefusedForGood, Refusal} from '~domain/refusals';
 import {isReadOnly} from '~domain/subscription/subscription';
 import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
 import {uploadsChanged} from '~redux/uploads';
 import {backoffMs, startLoop} from '../loop';
-import {isRefusedForGood, troubleOf} from '../replay';
+import {troubleOf} from '../replay';
 import {nameOf} from './fileStore';
 import {selectReadyUploads, selectUnsentUploads} from './uploadList';
 

@@ -1,0 +1,91 @@
+// Telling both people of a replaced value, and taking the notice away.
+import isSame from 'fast-deep-equal';
+import {v4 as newId} from 'uuid';
+import {Refusal} from '../../refusals.js';
+import {flag} from '../fieldTypes.js';
+import {KINDS} from '../kinds.js';
+import {isOffice} from '../permissions.js';
+
+const KIND = 'replacedValues';
+
+function* tellBoth(books, recordKind, recordId, clash) {
+  const {lost, loserId = null, winnerId = null} = clash;
+  for (const memberId of new Set([loserId, winnerId].filter(Boolean))) {
+    books.add(KIND, {
+      id: newId(),
+      createdAt: books.now,
+      updatedAt: books.now,
+      memberId,
+      recordKind,
+      recordId,
+      lost,
+      loserId,
+      winnerId,
+      officeOnly: isOffice(yield* books.find('members', memberId)),
+    });
+  }
+}
+
+// A technician keeps their own lost words, but not another's about a record that is now hidden.
+function* isNowHidden(books, notice, record) {
+  const {memberId, loserId, officeOnly, recordKind} = notice;
+  const asTechnician = {id: memberId, role: 'technician'};
+  return (
+    !officeOnly &&
+    memberId !== loserId &&
+    !(yield* books.isVisible(recordKind, record, asTechnician))
+  );
+}
+
+// Its author has edited on from it, so it is no longer what they want.
+const isOutgrown = ({loserId, lost}, member, basedOn = {}) =>
+  loserId === member.id &&
+  Object.entries(lost).every(([name, value]) => isSame(value, basedOn[name]));
+
+// After an edit of `before`, on the server.
+export function* noteClashes(books, kind, before, {basedOn}, clashes) {
+  const {ability, technician} = KINDS[kind];
+  const record = books.peek(kind, before.id);
+  const mayHide =
+    ability === 'work' &&
+    technician.rows.reads.some(name => record[name] !== before[name]);
+  if (!clashes.length && !mayHide) {
+    return;
+  }
+  const about = {recordId: record.id};
+  for (const notice of yield* books.where(KIND, about)) {
+    if (isOutgrown(notice, books.member, basedOn)) {
+      books.remove(KIND, notice.id);
+    }
+  }
+  for (const clash of clashes) {
+    yield* tellBoth(books, kind, record.id, clash);
+  }
+  for (const notice of yield* books.where(KIND, about)) {
+    if (yield* isNowHidden(books, notice, record)) {
+      books.remove(KIND, notice.id);
+    }
+  }
+}
+
+// Once the value has been put back, the other person has nothing left to decide.
+function* remove(books, id, {wasPutBack}) {
+  const {memberId, recordId, lost} = yield* books.need(KIND, id);
+  if (memberId !== books.member.id) {
+    throw new Refusal('forbidden', 'That notice is for someone else.');
+  }
+  books.remove(KIND, id);
+  for (const other of wasPutBack ? yield* books.where(KIND, {recordId}) : []) {
+    if (isSame(other.lost, lost)) {
+      books.remove(KIND, other.id);
+    }
+  }
+}
+
+export default {
+  delete: {
+    inputs: {wasPutBack: flag({label: false})},
+    run: remove,
+    title: ({subject}) => ['Closing the', subject],
+  },
+};

@@ -1,0 +1,118 @@
+// Reads a request's body as steps, and runs them inside a commit.
+import {randomUUID} from 'node:crypto';
+import {mixed} from 'yup';
+import {LIMITS} from '../../domain/limits.js';
+import {KINDS} from '../../domain/records/kinds.js';
+import {
+  OPERATIONS,
+  readStep,
+  runStep,
+} from '../../domain/records/operations.js';
+import {fieldRefusal} from '../../domain/refusals.js';
+import {
+  field,
+  flagField,
+  idField,
+  instantField,
+  isObject,
+  listField,
+  parseWith,
+  recordOf,
+  textField,
+} from '../../domain/schemas/fields.js';
+import {demandKnownFields} from './knownFields.js';
+import {recordIdFrom} from './recordId.js';
+
+// What a write may bring beside its own fields.
+export const ENVELOPE = {
+  id: idField(),
+  updatedAt: instantField(),
+  basedOn: field(
+    {type: 'object', description: 'The values that the author saw, by field'},
+    {fault: value => !isObject(value) && 'Give an object.'},
+  ),
+  ifUnchanged: flagField(),
+};
+const envelopeSchema = recordOf(ENVELOPE);
+
+export const REQUEST_FIELDS = {
+  method: textField().required('Give the method.'),
+  path: textField().required('Give the path.'),
+  body: mixed().nullable().meta({type: 'object'}),
+};
+
+export const batchSchema = recordOf({
+  writes: listField(recordOf(REQUEST_FIELDS), LIMITS.batchWrites)
+    .required('Give a list of writes.')
+    .min(1, 'Give at least one write.'),
+});
+
+const readEnvelope = input => {
+  const {basedOn, ...envelope} = parseWith(envelopeSchema, input);
+  if (envelope.ifUnchanged && !basedOn) {
+    throw fieldRefusal('basedOn', 'Give the values that must be unchanged.');
+  }
+  return {...envelope, basedOn: basedOn ?? undefined};
+};
+
+export const applyWrite = async ({books, run}, op, pathId, input) => {
+  const {kind, verb} = OPERATIONS[op];
+  demandKnownFields(OPERATIONS[op], input);
+  const {body} = readStep(books.member, {op, body: input});
+  const {id: ownId, updatedAt, ...basis} = readEnvelope(input);
+  let id = books.businessId;
+  if (verb === 'create') {
+    id = ownId ?? randomUUID();
+    if (!ownId) {
+      books.assumeNew(kind, id);
+    }
+  } else if (!KINDS[kind].single) {
+    id = recordIdFrom(kind, pathId);
+  }
+  // A device's clock may run ahead, and must not win every later edit.
+  books.at = updatedAt && updatedAt < books.now ? updatedAt : books.now;
+  await run(runStep(books, {op, id, body, ...basis}));
+  return {kind, id};
+};
+
+const OP_BY_ROUTE = new Map(
+  Object.entries(OPERATIONS).map(([op, {method, path}]) => [
+    `${method} ${path}`,
+    op,
+  ]),
+);
+
+// `index` is the request's place in its list.
+export const matchRoute = ({method, path}, index) => {
+  const [root, resource, id, ...rest] = path.split('/');
+  const pattern = [root, resource, ...(id ? [':id', ...rest] : [])].join('/');
+  const op =
+    OP_BY_ROUTE.get(`${method.toUpperCase()} ${path}`) ??
+    OP_BY_ROUTE.get(`${method.toUpperCase()} ${pattern}`);
+  if (!op) {
+    throw fieldRefusal(
+      `writes[${index}].path`,
+      `${method} ${path} cannot be part of a batch.`,
+    );
+  }
+  return {op, id};
+};
+
+// With `goneIsDone`, a delete of what has already gone is passed over.
+export const applyBatch = async (context, input, {goneIsDone} = {}) => {
+  demandKnownFields({schema: batchSchema}, input);
+  const results = [];
+  for (const [index, each] of parseWith(batchSchema, input).writes.entries()) {
+    const {op, id} = matchRoute(each, index);
+    const {kind, verb} = OPERATIONS[op];
+    try {
+      results.push(await applyWrite(context, op, id, each.body));
+    } catch (error) {
+      if (!(goneIsDone && verb === 'delete' && error.code === 'not_found')) {
+        throw Object.assign(error, {step: index});
+      }
+      results.push({kind, id: recordIdFrom(kind, id)});
+    }
+  }
+  return results;
+};

@@ -1,0 +1,119 @@
+// Takes a device's queued writes in one request. Each is saved or refused on its own,
+// and their mail waits until the last of that queue is in.
+import {LIMITS} from '../../domain/limits.js';
+import {isRefusedForGood, Refusal} from '../../domain/refusals.js';
+import {
+  flagField,
+  listField,
+  parseWith,
+  recordOf,
+  textField,
+} from '../../domain/schemas/fields.js';
+import {bodyOfRefusal} from '../http/errors.js';
+import {commitAsCaller} from '../http/write.js';
+import {keepMailWaiting, releaseWaitingMail} from '../mail/queue.js';
+import {
+  applyBatch,
+  applyWrite,
+  matchRoute,
+  REQUEST_FIELDS,
+} from './applyWrite.js';
+import {demandKnownFields} from './knownFields.js';
+
+const keyField = textField(LIMITS.idempotencyKey).required('Give a key.');
+
+const queueSchema = recordOf({
+  writes: listField(
+    recordOf({
+      key: keyField,
+      ...REQUEST_FIELDS,
+      needs: listField(keyField, LIMITS.groupWrites),
+    }),
+    LIMITS.groupWrites,
+  ).required('Give a list of writes.'),
+  more: flagField(),
+});
+
+const demandFewSteps = writes => {
+  const steps = writes.reduce(
+    (sum, {body}) => sum + (body?.writes?.length || 1),
+    0,
+  );
+  if (steps > LIMITS.batchWrites) {
+    throw new Refusal(
+      'too_large',
+      `Send at most ${LIMITS.batchWrites} changes at once.`,
+    );
+  }
+};
+
+const apply = async (context, write, index) => {
+  if (write.path === '/batch') {
+    return applyBatch(context, write.body, {goneIsDone: true});
+  }
+  const {op, id} = matchRoute(write, index);
+  return [await applyWrite(context, op, id, write.body)];
+};
+
+// Stops at a failure that is not the write's own fault, since later ones must not pass it.
+const commitEach = async (server, caller, writes) => {
+  const results = [];
+  const unsaved = new Set();
+  for (const [index, write] of writes.entries()) {
+    const {key, method, path, needs = []} = write;
+    if (needs.some(needed => unsaved.has(needed))) {
+      unsaved.add(key);
+      results.push({key, skipped: true});
+      continue;
+    }
+    try {
+      const {counter} = await commitAsCaller(
+        server,
+        caller,
+        {
+          key,
+          request: `${method} ${path}`,
+          ability: 'work',
+          mailWaitsFor: caller.family,
+        },
+        context => apply(context, write, index),
+      );
+      results.push({key, counter});
+    } catch (error) {
+      if (!(error instanceof Refusal && isRefusedForGood(error))) {
+        if (index) {
+          break;
+        }
+        throw error;
+      }
+      unsaved.add(key);
+      results.push({key, refusal: bodyOfRefusal(error)});
+    }
+  }
+  return results;
+};
+
+export const queueRoute = (app, server) => {
+  app.post(
+    '/queue',
+    {
+      config: {
+        summary: "A device's queued writes, with a result for each",
+        ability: 'work',
+        body: queueSchema,
+      },
+    },
+    async ({body, caller}) => {
+      demandKnownFields({schema: queueSchema}, body);
+      const {writes, more} = parseWith(queueSchema, body);
+      demandFewSteps(writes);
+      const results = await commitEach(server, caller, writes);
+      const isAllIn = !more && results.length === writes.length;
+      await (isAllIn ? releaseWaitingMail : keepMailWaiting)(
+        server,
+        caller.family,
+      );
+      return {results};
+    },
+  );
+};
