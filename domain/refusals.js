@@ -26,7 +26,7 @@ export const REFUSALS = {
 };
 
 export class Refusal extends Error {
-  constructor(code, message, {fields, retryAfter, step} = {}) {
+  constructor(code, message, {fields, retryAfter, step, missing} = {}) {
     super(message ?? REFUSALS[code][1]);
     this.code = code;
     this.status = REFUSALS[code]?.[0];
@@ -34,6 +34,8 @@ export class Refusal extends Error {
     this.retryAfter = retryAfter;
     // Which write of a batch was refused.
     this.step = step;
+    // The kind of the record that was not found.
+    this.missing = missing;
   }
 }
 

@@ -17,6 +17,7 @@ export const notFound = kind =>
   new Refusal(
     'not_found',
     `That ${KINDS[kind].noun} was not found. It may have been deleted.`,
+    {missing: kind},
   );
 
 const slot = (kind, id) => `${kind}/${id}`;

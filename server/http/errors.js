@@ -29,12 +29,20 @@ const asRefusal = (error, request, log) => {
   return new Refusal('server_error');
 };
 
-export const bodyOfRefusal = ({code, message, fields, retryAfter, step}) => ({
+export const bodyOfRefusal = ({
   code,
   message,
   fields,
   retryAfter,
   step,
+  missing,
+}) => ({
+  code,
+  message,
+  fields,
+  retryAfter,
+  step,
+  missing,
 });
 
 export const answerError = server => (error, request, reply) => {

@@ -28,6 +28,7 @@ const queueSchema = recordOf({
       key: keyField,
       ...REQUEST_FIELDS,
       needs: listField(keyField, LIMITS.groupWrites),
+      stopIfRefused: flagField(),
     }),
     LIMITS.groupWrites,
   ).required('Give a list of writes.'),
@@ -82,15 +83,18 @@ const commitEach = async (server, caller, writes) => {
     } catch (error) {
       if (!(error instanceof Refusal && isRefusedForGood(error))) {
         if (index) {
-          break;
+          return {results, stopped: true};
         }
         throw error;
       }
       unsaved.add(key);
       results.push({key, refusal: bodyOfRefusal(error)});
+      if (write.stopIfRefused) {
+        return {results, stopped: true};
+      }
     }
   }
-  return results;
+  return {results, stopped: false};
 };
 
 export const queueRoute = (app, server) => {
@@ -107,9 +111,8 @@ export const queueRoute = (app, server) => {
       demandKnownFields({schema: queueSchema}, body);
       const {writes, more} = parseWith(queueSchema, body);
       demandFewSteps(writes);
-      const results = await commitEach(server, caller, writes);
-      const isAllIn = !more && results.length === writes.length;
-      await (isAllIn ? releaseWaitingMail : keepMailWaiting)(
+      const {results, stopped} = await commitEach(server, caller, writes);
+      await (more || stopped ? keepMailWaiting : releaseWaitingMail)(
         server,
         caller.family,
       );

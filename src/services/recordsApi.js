@@ -24,6 +24,7 @@ export const createRecordsApi = (http, memberId) => ({
     const writes = group.map(write => ({
       key: write.key,
       needs: write.needs,
+      stopIfRefused: write.stopIfRefused,
       ...requestFor(write),
     }));
     const {results} = await http

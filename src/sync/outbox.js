@@ -7,7 +7,8 @@ import {OPERATIONS, readStep} from '~domain/records/operations';
 import {schemaNeededBy} from '~domain/records/versions';
 import {Refusal} from '~domain/refusals';
 import {isReadOnly} from '~domain/subscription/subscription';
-import {writeQueued} from '~redux/outbox';
+import {selectWrites, writeChanged, writeQueued} from '~redux/outbox';
+import {ifUnchanged} from '~utils/steps';
 import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
 
@@ -23,6 +24,23 @@ const withBasis = (step, overlay) => {
   );
   const seen = {...record, ...step.basedOn};
   return {...step, basedOn: asWritten(kind, seen, names)};
+};
+
+// A write that is undone before it is sent must not replace anyone's work on its way.
+const givingWay = (state, undoneKey) => {
+  const {key, steps, sent} =
+    selectWrites(state).find(write => write.key === undoneKey) ?? {};
+  return (
+    key &&
+    !sent &&
+    writeChanged({
+      memberId: state.account.memberId,
+      key,
+      fields: {
+        steps: steps.map(step => (step.basedOn ? ifUnchanged(step) : step)),
+      },
+    })
+  );
 };
 
 export const createOutbox = ({commit, view, now}) => {
@@ -66,10 +84,12 @@ export const createOutbox = ({commit, view, now}) => {
     return [now(), ...seen].sort().pop();
   };
 
-  // Resolves once the write is on disk. Its steps are saved whole or not at all,
+  // Resolves to the write's key once it is on disk. Its steps are saved whole or not at all,
   // together with any other redux actions in `alongside`. Null steps are skipped.
-  const save = (given, {alongside = []} = {}) =>
-    commit(state => {
+  // `undoing` is the key of the write that this one takes back.
+  const save = async (given, {alongside = [], undoing} = {}) => {
+    const key = newId();
+    await commit(state => {
       const wanted = [given].flat().filter(Boolean);
       if (!wanted.length) {
         return alongside;
@@ -77,13 +97,19 @@ export const createOutbox = ({commit, view, now}) => {
       const at = stampFor(wanted);
       const {memberId, user} = state.account;
       const write = {
-        key: newId(),
+        key,
         at,
         ...checkSteps(state, wanted, at),
         userId: user.id,
       };
-      return [writeQueued({memberId, write}), ...alongside];
+      return [
+        undoing && givingWay(state, undoing),
+        writeQueued({memberId, write}),
+        ...alongside,
+      ];
     });
+    return key;
+  };
 
   return {save, checkSteps, stampFor};
 };

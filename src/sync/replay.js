@@ -1,9 +1,16 @@
 // Sends the queued writes in order, a group at a time.
+import {v4 as newId} from 'uuid';
+import {OPERATIONS} from '~domain/records/operations';
 import {isRefusedForGood} from '~domain/refusals';
 import {connectionNoted} from '~redux/connection';
-import {selectWrites, writeChanged, writesRemoved} from '~redux/outbox';
+import {
+  selectWrites,
+  writeChanged,
+  writeQueued,
+  writesRemoved,
+} from '~redux/outbox';
 import {CANNOT_RUN} from '~utils/setAside';
-import {nextGroup} from './groups';
+import {isSeparable, nextGroup} from './groups';
 import {startLoop} from './loop';
 import {isInCache, keysAwaitingServer, queueOf} from './queue';
 
@@ -22,19 +29,27 @@ export const startReplay = (
   const {memberId, api, signal, sentLog} = session;
   const queue = () => queueOf(selectWrites(store.getState(), memberId));
 
-  const afterRefusal = ({key, steps}, {code, message, fields, step = 0}) => {
+  const afterRefusal = (write, {code, message, fields, missing, step = 0}) => {
+    const {key, steps} = write;
+    const {kind, verb} = OPERATIONS[steps[step].op];
+    const rest = steps.filter((_, index) => index !== step);
+    const sendRest = rest.length
+      ? writeChanged({memberId, key, fields: {steps: rest}})
+      : writesRemoved({memberId, keys: [key]});
     // What was to be deleted has already gone.
-    if (code === 'not_found' && steps[step].op.endsWith('.delete')) {
-      const rest = steps.filter((_, index) => index !== step);
-      return rest.length
-        ? writeChanged({memberId, key, fields: {steps: rest}})
-        : writesRemoved({memberId, keys: [key]});
+    if (code === 'not_found' && verb === 'delete') {
+      return [sendRest];
     }
-    return writeChanged({
-      memberId,
-      key,
-      fields: {refusal: {code, message, fields, step}},
-    });
+    const refusal = {code, message, fields, step};
+    if (missing === kind && isSeparable(write)) {
+      const alone = {
+        key: newId(),
+        steps: [steps[step]],
+        refusal: {...refusal, step: 0},
+      };
+      return [sendRest, writeQueued({memberId, write: {...write, ...alone}})];
+    }
+    return [writeChanged({memberId, key, fields: {refusal}})];
   };
 
   // Otherwise its work would be missing from the screens with no word.
@@ -87,7 +102,7 @@ export const startReplay = (
       ? sendAlone(ready[0])
       : sendGroup(ready));
     await commit(() =>
-      results.map(({key, counter, refusal}) =>
+      results.flatMap(({key, counter, refusal}) =>
         refusal
           ? afterRefusal(
               ready.find(write => write.key === key),

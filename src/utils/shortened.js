@@ -1,11 +1,9 @@
-const MOST = 24;
-
 // For a name in a toast, which would otherwise grow over the buttons behind it.
-export const shortened = name => {
+export const shortened = (name, most = 24) => {
   const letters = [...name];
-  return letters.length > MOST
+  return letters.length > most
     ? `${letters
-        .slice(0, MOST - 2)
+        .slice(0, most - 2)
         .join('')
         .trimEnd()}…`
     : name;

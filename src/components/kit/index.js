@@ -18,7 +18,7 @@ export {
   TimeField,
   WhenInput,
 } from './forms/chosenFields';
-export {Field, useFormField} from './forms/Field';
+export {Field, useFormField, useSharedField} from './forms/Field';
 export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
 export {FormPage, FormSheet} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';

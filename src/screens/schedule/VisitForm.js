@@ -1,5 +1,5 @@
 // Books visits, or edits one. Params: `id`, or any of `jobId`, `assigneeId`, `day`, `time` and `minutes`.
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo} from 'react';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {v4 as newId} from 'uuid';
@@ -23,13 +23,14 @@ import {planEdit, planVisits} from '~domain/schedule/booking';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
 import {repeatText, whenText} from '~domain/schedule/wording';
+import {useLastKnown} from '~hooks/useLastKnown';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 import {ClashBanner} from './banners/ClashBanner';
 import {FreeSlots} from './form/FreeSlots';
 import {RepeatFields, RunFields} from './form/RepeatFields';
 import {useOpeningValues} from './form/useOpeningValues';
-import {bookingOf, visitFormSchema} from './form/visitValues';
+import {bookingOf, valuesOfVisit, visitFormSchema} from './form/visitValues';
 import {WhenFields} from './form/WhenFields';
 import {WhoField} from './form/WhoField';
 import {useNoToast} from './useNoToast';
@@ -155,6 +156,7 @@ const Editor = ({visit, params, onDone}) => {
     <FormPage
       title={visit ? 'Edit visit' : 'Book a visit'}
       initialValues={{...newJobValues(), ...opening}}
+      stored={visit && valuesOfVisit(visit, zone)}
       schema={visitFormSchema}
       submitLabel={visit ? 'Save' : 'Book'}
       summary={<Summary plan={plan} visits={visits} />}
@@ -162,7 +164,7 @@ const Editor = ({visit, params, onDone}) => {
       {later.length > 0 && (
         <ChoiceField name="andFollowing" label="Change" options={SCOPES} />
       )}
-      <JobFields offerNew={!opening.jobId} />
+      <JobFields offerNew={!visit && !opening.jobId} />
       <FormPart names={['assigneeIds', 'day', 'time', 'minutes']}>
         <WhoAndWhen others={others} />
       </FormPart>
@@ -180,8 +182,7 @@ const Editor = ({visit, params, onDone}) => {
 };
 
 export const VisitForm = ({route: {params = {}}, navigation}) => {
-  // The visit as it was opened, so that only what the user changes is sent.
-  const [visit] = useState(useRecord('visits', params.id));
+  const visit = useLastKnown(params.id, useRecord('visits', params.id));
   return params.id && !visit ? (
     <Page title="Edit visit">
       <BlankState

@@ -53,7 +53,8 @@ export const BusinessDetails = ({navigation}) => {
   return (
     <FormPage
       title="Business details"
-      initialValues={businessValuesOf(business, today)}
+      initialValues={{laborRateFrom: today}}
+      stored={businessValuesOf(business)}
       schema={schemaOf('business.update')}
       onSubmit={submit}>
       {({values, initialValues}) => (

@@ -54,7 +54,7 @@ export const ProfileSection = () => {
       <FormSheet
         open={editing}
         title="Change name"
-        initialValues={{name: member.name}}
+        stored={{name: member.name}}
         schema={nameSchema}
         onSubmit={rename}
         onClose={() => setEditing(false)}>

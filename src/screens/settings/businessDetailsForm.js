@@ -1,16 +1,15 @@
 // What the business details form holds, and the step that it saves.
+import {KINDS} from '~domain/records/kinds';
 import {schemaOf} from '~domain/records/operations';
 import {editStep} from '~utils/steps';
 
-export const businessValuesOf = (business, today) => ({
-  ...Object.fromEntries(
-    Object.keys(schemaOf('business.update').fields).map(field => [
+export const businessValuesOf = business =>
+  Object.fromEntries(
+    Object.keys(KINDS.business.written.update).map(field => [
       field,
       String(business[field] ?? ''),
     ]),
-  ),
-  laborRateFrom: today,
-});
+  );
 
 // Both are read the same way, so that 40 and 40.00 are one rate.
 const cleaned = values =>

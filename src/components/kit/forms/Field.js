@@ -7,11 +7,20 @@ import {Stack} from '../layout';
 import {Text} from '../Text';
 import {samePath, useForm} from './Form';
 
+// Says how to speak of a field, and how to join its values, when someone else changes it too.
+export const useSharedField = (name, sharing) => {
+  const {sharedFields} = useForm();
+  useLayoutEffect(() => {
+    sharedFields.current.set(name, sharing);
+  });
+};
+
 // Errors wait for the first try at saving: one that appeared on blur would move the control being tapped.
-export const useFormField = (name, onChange) => {
+export const useFormField = (name, onChange, sharing) => {
   const {values, problems, controls, setFieldValue} = useForm();
   const path = samePath(name);
   const ref = useRef(null);
+  useSharedField(name, sharing);
 
   useLayoutEffect(() => {
     const registered = controls.current;

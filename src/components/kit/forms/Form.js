@@ -2,9 +2,11 @@
 import {createContext, use, useMemo, useRef, useState} from 'react';
 import {FormikProvider, getIn, useFormik} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Users from 'lucide-react-native/icons/users';
 import {ValidationError} from 'yup';
 import {Button} from '../Button';
 import {Banner} from '../states';
+import {useOthersChanges} from './useOthersChanges';
 
 const SavingContext = createContext(null);
 // Apart from the form's: React renders every reader of a changed context, even under a nearer provider of it.
@@ -31,15 +33,19 @@ const schemaProblems = (schema, body) => {
   }
 };
 
+// A form that edits a record passes `stored`: its values as the record stands now, at every
+// render. They join `initialValues`, and onSubmit's `initialValues` follow them.
+// If onSubmit may still fail after it has saved, it calls `markSaved()` at that point.
 export const Form = ({
   initialValues,
+  stored,
   schema,
   prepare = values => values,
   onSubmit,
   children,
 }) => {
   const formik = useFormik({
-    initialValues,
+    initialValues: {...initialValues, ...stored},
     validateOnChange: false,
     validateOnBlur: false,
   });
@@ -54,6 +60,7 @@ export const Form = ({
   const [saving, setSaving] = useState(false);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
+  const others = useOthersChanges(formik, stored, saving);
 
   const focusFirst = paths => {
     const first = [...controls.current.keys()].find(path =>
@@ -68,12 +75,20 @@ export const Form = ({
       focusFirst(invalid.map(([path]) => path));
       return;
     }
+    if (stored && !(await others.settle())) {
+      return;
+    }
+    const markSaved = () => {
+      others.noteSaved();
+      formik.resetForm({values});
+    };
     await onSubmit(prepare(values), {
       intent,
       values,
       initialValues: formik.initialValues,
+      markSaved,
     });
-    formik.resetForm({values});
+    markSaved();
     setTried(false);
   };
 
@@ -122,6 +137,8 @@ export const Form = ({
     failure,
     problems,
     controls,
+    sharedFields: others.fields,
+    tookIn: others.tookIn,
   };
 
   return (
@@ -163,6 +180,15 @@ export const FormFailure = () => {
     />
   );
 };
+
+export const OthersChangesNote = () =>
+  useForm().tookIn && (
+    <Banner
+      tone="info"
+      icon={Users}
+      message="Someone else changed this meanwhile. The form has been updated."
+    />
+  );
 
 // Spares a long form's other rows at each keystroke. Fields inside it are drawn again only when
 // the values or problems under `names` change, as long as `children` is a memoised component.

@@ -3,7 +3,8 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {object} from 'yup';
 import {amountField, textField} from '~domain/schemas/fields';
 import {LookProvider} from '~theme';
-import {Form, FormFailure, SubmitButton} from './Form';
+import {readNotices} from '~utils/notices';
+import {Form, FormFailure, OthersChangesNote, SubmitButton} from './Form';
 import {DecimalField, TextField} from './typedFields';
 
 const schema = object({
@@ -117,4 +118,79 @@ test('Enter moves to the next field, and puts the keyboard away after the last',
   expect(dismiss).not.toHaveBeenCalled();
   fireEvent(screen.getByLabelText('Tax'), 'submitEditing');
   expect(dismiss).toHaveBeenCalled();
+});
+
+describe('while someone else edits the record', () => {
+  const OPENED = {name: 'Ada', amount: '10.00'};
+  const open = () => {
+    const onSubmit = jest.fn();
+    const formOn = stored => (
+      <LookProvider>
+        <Form stored={stored} schema={schema} onSubmit={onSubmit}>
+          <TextField name="name" label="Name" />
+          <DecimalField name="amount" label="Amount" places={2} />
+          <OthersChangesNote />
+          <SubmitButton />
+        </Form>
+      </LookProvider>
+    );
+    render(formOn(OPENED));
+    return {
+      onSubmit,
+      store: changes => screen.rerender(formOn({...OPENED, ...changes})),
+    };
+  };
+  const answer = choice =>
+    act(async () => readNotices().questions[0].answer(choice));
+
+  test('their change to another field is taken in, and is not saved as mine', async () => {
+    const {onSubmit, store} = open();
+    await type('Name', 'Grace');
+    store({amount: '25.00'});
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('25.00');
+    expect(screen.getByText(/Someone else changed/)).toBeOnTheScreen();
+    await press('Save');
+    expect(onSubmit.mock.calls[0]).toMatchObject([
+      {name: 'Grace', amount: '25.00'},
+      {initialValues: {name: 'Ada', amount: '25.00'}},
+    ]);
+  });
+
+  test('a field that both changed is asked about before anything is saved', async () => {
+    const {onSubmit, store} = open();
+    await type('Name', 'Grace');
+    store({name: 'Edith'});
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Grace');
+    await press('Save');
+    expect(readNotices().questions).toMatchObject([
+      {message: 'Theirs: Edith\nYours: Grace'},
+    ]);
+    await answer(null);
+    await press('Save');
+    expect(onSubmit).not.toHaveBeenCalled();
+    await answer('mine');
+    expect(onSubmit.mock.calls[0][0].name).toBe('Grace');
+  });
+
+  test('choosing theirs shows it in the form first', async () => {
+    const {onSubmit, store} = open();
+    await type('Name', 'Grace');
+    store({name: 'Edith'});
+    await press('Save');
+    await answer('theirs');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Edith');
+    expect(onSubmit).not.toHaveBeenCalled();
+    await press('Save');
+    expect(onSubmit.mock.calls[0][0].name).toBe('Edith');
+  });
+
+  test('my own save, as the record spells it, is no news', async () => {
+    const {onSubmit, store} = open();
+    onSubmit.mockImplementation(async () => store({amount: '12.00'}));
+    await type('Amount', '12');
+    await press('Save');
+    await press('Save');
+    expect(onSubmit).toHaveBeenCalledTimes(2);
+    expect(screen.queryByText(/Someone else changed/)).toBeNull();
+  });
 });

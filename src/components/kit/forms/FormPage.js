@@ -6,7 +6,13 @@ import {Button} from '../Button';
 import {Row} from '../layout';
 import {Page} from '../Page';
 import {Sheet} from '../Sheet';
-import {Form, FormFailure, SubmitButton, useForm} from './Form';
+import {
+  Form,
+  FormFailure,
+  OthersChangesNote,
+  SubmitButton,
+  useForm,
+} from './Form';
 
 const agreesToDiscard = (message = 'What you typed has not been saved.') =>
   confirmAction({
@@ -27,6 +33,7 @@ const FormActions = ({
   const extras = extraActions.filter(Boolean);
   return (
     <>
+      <OthersChangesNote />
       <FormFailure />
       {summary}
       {extras.length > 0 && (
@@ -130,13 +137,14 @@ const GuardedSheet = ({
 const FormIn = ({
   frame: Frame,
   initialValues,
+  stored,
   schema,
   prepare,
   onSubmit,
   children,
   ...rest
 }) => (
-  <Form {...{initialValues, schema, prepare, onSubmit}}>
+  <Form {...{initialValues, stored, schema, prepare, onSubmit}}>
     {form => (
       <Frame {...rest}>
         {typeof children === 'function' ? children(form) : children}

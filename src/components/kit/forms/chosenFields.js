@@ -3,6 +3,8 @@ import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import styled from 'styled-components/native';
+import {formatDay} from '~domain/calendar/calendar';
+import {mergeSets} from '~domain/edits/merges';
 import {DateTimeInput} from '~native/DateTimeInput';
 import {useLook} from '~theme';
 import {Button} from '../Button';
@@ -13,8 +15,17 @@ import {ListRow} from '../rows';
 import {Icon, Text} from '../Text';
 import {Field, useFormField, useInputStyles} from './Field';
 
+const namesOf = (options, chosen) =>
+  options
+    .filter(option => [chosen].flat().includes(option.value))
+    .map(option => option.label)
+    .join(', ');
+
 export const ChoiceField = ({name, options, onChange, ...frame}) => {
-  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const {ref, value, error, setValue} = useFormField(name, onChange, {
+    label: frame.label,
+    textOf: chosen => namesOf(options, chosen),
+  });
   return (
     <Field error={error} {...frame}>
       <Chips
@@ -33,20 +44,21 @@ export const PickerField = ({
   name,
   options,
   multiple,
+  merge = multiple && mergeSets,
   addNew,
   placeholder = 'Choose…',
   disabled,
   onChange,
   ...frame
 }) => {
-  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const {ref, value, error, setValue} = useFormField(name, onChange, {
+    label: frame.label,
+    textOf: chosen => namesOf(options, chosen),
+    merge,
+  });
   const {boxStyle} = useInputStyles(error);
   const [open, setOpen] = useState(false);
-  const chosen = multiple ? (value ?? []) : [value];
-  const text = options
-    .filter(option => chosen.includes(option.value))
-    .map(option => option.label)
-    .join(', ');
+  const text = namesOf(options, value);
 
   const show = () => {
     Keyboard.dismiss();
@@ -88,7 +100,10 @@ export const WhenInput = ({mode = 'date', error, ...rest}) => (
 );
 
 const WhenField = ({name, mode, clearable, onChange, ...frame}) => {
-  const {ref, value, error, setValue} = useFormField(name, onChange);
+  const {ref, value, error, setValue} = useFormField(name, onChange, {
+    label: frame.label,
+    textOf: when => (when && mode === 'date' ? formatDay(when) : when),
+  });
   return (
     <Field error={error} {...frame}>
       <WhenInput
@@ -137,7 +152,10 @@ export const SwitchRow = ({label, hint, value, onChange, ...rest}) => {
 };
 
 export const SwitchField = ({name, label, hint, onChange}) => {
-  const {value, error, setValue} = useFormField(name, onChange);
+  const {value, error, setValue} = useFormField(name, onChange, {
+    label,
+    textOf: on => (on ? 'Yes' : 'No'),
+  });
   return (
     <Field error={error}>
       <SwitchRow label={label} hint={hint} value={value} onChange={setValue} />

@@ -60,7 +60,10 @@ export const TextField = ({
   submitOnEnter,
   ...rest
 }) => {
-  const {ref, value, error, setValue, moveOn} = useFormField(name, onChange);
+  const {ref, value, error, setValue, moveOn} = useFormField(name, onChange, {
+    label: rest.label,
+    textOf: String,
+  });
   const {submit} = useForm();
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
@@ -113,7 +116,10 @@ export const DecimalField = ({
   onChange,
   ...rest
 }) => {
-  const {ref, value, error, setValue, moveOn} = useFormField(name, onChange);
+  const {ref, value, error, setValue, moveOn} = useFormField(name, onChange, {
+    label: rest.label,
+    textOf: String,
+  });
   const [lastTyped, setLastTyped] = useState(null);
   const stored = String(value ?? '');
   const typed = lastTyped?.stored === stored ? lastTyped : null;

@@ -33,7 +33,12 @@ export const WhenFields = () => {
   const {day, time} = useForm().values;
   const today = useToday();
   const start = minuteOfTime(time);
-  const {ref, value: minutes, error, setValue} = useFormField('minutes');
+  const {
+    ref,
+    value: minutes,
+    error,
+    setValue,
+  } = useFormField('minutes', null, {label: 'Length', textOf: lengthText});
   const known = minutes !== '';
   const nights = known ? Math.floor((start + minutes) / DAY_MINUTES) : 0;
   const grow = Pair === Row;

@@ -41,6 +41,8 @@ export const WhoField = ({others}) => {
   return (
     <PickerField
       multiple
+      // Two people who each hand the visit over do not mean to send a crew.
+      merge={null}
       name="assigneeIds"
       label="Who goes"
       options={options}

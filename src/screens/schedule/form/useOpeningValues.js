@@ -4,7 +4,6 @@ import {dayOf} from '~domain/calendar/calendar';
 import {freeSlots, WORKING_DAY} from '~domain/schedule/freeSlots';
 import {
   DAY_MINUTES,
-  placeOf,
   timeOfMinute,
   USUAL_MINUTES,
 } from '~domain/schedule/wallTime';
@@ -57,14 +56,7 @@ export const useOpeningValues = (visit, params, visits) => {
     ...ONCE,
     forNewJob: false,
     andFollowing: false,
-    ...(visit
-      ? {
-          jobId: visit.jobId,
-          assigneeIds: [visit.assigneeId],
-          notes: visit.notes,
-          ...placeOf(visit, timeZone),
-        }
-      : fresh()),
+    ...(!visit && fresh()),
   }));
   return values;
 };

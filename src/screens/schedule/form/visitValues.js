@@ -5,6 +5,7 @@ import {LIMITS} from '~domain/limits';
 import {schemaOf} from '~domain/records/operations';
 import {daysInARow} from '~domain/schedule/booking';
 import {firstRepeat, repeatsFrom, yearAfter} from '~domain/schedule/repeats';
+import {placeOf} from '~domain/schedule/wallTime';
 import {
   clockTimeField,
   dayField,
@@ -24,6 +25,13 @@ export const ONCE = {
   count: '6',
   until: '',
 };
+
+export const valuesOfVisit = (visit, zone) => ({
+  jobId: visit.jobId,
+  assigneeIds: [visit.assigneeId],
+  notes: visit.notes,
+  ...placeOf(visit, zone),
+});
 
 export const DAY = dayField().required('Choose the day.');
 export const TIME = clockTimeField().required('Choose when it starts.');

@@ -1,0 +1,94 @@
+// Keeps an open form in step with its record. Another person's change to a field that
+// was not touched is taken in. Where both changed one, the form asks before it saves.
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import isSame from 'fast-deep-equal';
+import {takeOneSide} from '~domain/edits/merges';
+import {askChoice} from '~utils/notices';
+import {shortened} from '~utils/shortened';
+
+const LONGEST_SHOWN = 400;
+
+const ask = ({label = 'A field', textOf} = {}, theirs, mine) => {
+  const show = value => shortened(textOf(value) || 'none', LONGEST_SHOWN);
+  return askChoice({
+    title: `${label}: someone else changed this too`,
+    tone: 'warning',
+    message: textOf && `Theirs: ${show(theirs)}\nYours: ${show(mine)}`,
+    choices: [
+      {label: 'Keep mine', value: 'mine'},
+      {label: 'Use theirs', value: 'theirs', variant: 'outline'},
+    ],
+    cancel: 'Keep editing',
+  });
+};
+
+// `stored` has the form's values as the record stands now.
+export const useOthersChanges = (formik, stored, saving) => {
+  // By name, each field's `{label, textOf, merge}`.
+  const fields = useRef(new Map());
+  // By name, what a field held before both changed it.
+  const disputed = useRef(new Map());
+  // The record may spell what was just saved another way, and that is no news.
+  const isOwnSave = useRef(false);
+  const [tookIn, setTookIn] = useState(false);
+  const {values, initialValues: base, resetForm, setValues} = formik;
+
+  const merge = useCallback(
+    (name, from, preferred) =>
+      (fields.current.get(name)?.merge || takeOneSide)(
+        {base: from, theirs: stored[name], mine: values[name]},
+        preferred,
+      ),
+    [stored, values],
+  );
+
+  useLayoutEffect(() => {
+    if (saving) {
+      return;
+    }
+    const changed = Object.keys(stored ?? {}).filter(
+      name => !isSame(stored[name], base[name]),
+    );
+    const next = {...values};
+    for (const name of changed) {
+      next[name] = merge(name, base[name], 'mine');
+      const isJoined = isSame(next[name], merge(name, base[name], 'theirs'));
+      if (!isJoined && !disputed.current.has(name)) {
+        disputed.current.set(name, base[name]);
+      }
+    }
+    if (changed.length) {
+      resetForm({values: {...base, ...stored}});
+      setValues(next);
+      setTookIn(!isOwnSave.current);
+    }
+    isOwnSave.current = false;
+  }, [saving, stored, base, values, merge, resetForm, setValues]);
+
+  // Resolves to true if saving may go on. Their value is shown in the form first.
+  const settle = async () => {
+    let isAsTyped = true;
+    for (const [name, from] of disputed.current) {
+      const theirs = merge(name, from, 'theirs');
+      const choice = isSame(theirs, values[name])
+        ? 'mine'
+        : await ask(fields.current.get(name), theirs, values[name]);
+      if (!choice) {
+        return false;
+      }
+      disputed.current.delete(name);
+      if (choice === 'theirs') {
+        formik.setFieldValue(name, theirs);
+        isAsTyped = false;
+      }
+    }
+    return isAsTyped;
+  };
+
+  const noteSaved = () => {
+    isOwnSave.current = true;
+    setTookIn(false);
+  };
+
+  return {fields, tookIn, settle, noteSaved};
+};
