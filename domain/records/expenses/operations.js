@@ -1,4 +1,6 @@
 // Recording and correcting expenses.
+import {Refusal} from '../../refusals.js';
+import {isOffice} from '../permissions.js';
 import {needJobToRecordOn, titledBySubject} from '../sharedRules.js';
 
 function* checkLinks(books, expense, before = {}) {
@@ -28,9 +30,26 @@ function* moveReceipt(books, {documentId, jobId}) {
   }
 }
 
+// A technician is not sent the office's receipt, so cannot know what would be lost.
+function* demandReplaceable(books, documentId) {
+  if (isOffice(books.member)) {
+    return;
+  }
+  const receipt = yield* books.find('documents', documentId);
+  if (!receipt || !(yield* books.isVisible('documents', receipt))) {
+    throw new Refusal(
+      'forbidden',
+      'The office has already added a receipt to this expense. Only they can replace it.',
+    );
+  }
+}
+
 function* update(books, id, body) {
   const before = yield* books.need('expenses', id);
   const expense = books.edit('expenses', id, body);
+  if (before.documentId && expense.documentId !== before.documentId) {
+    yield* demandReplaceable(books, before.documentId);
+  }
   yield* checkLinks(books, expense, before);
   if (expense.documentId && expense.jobId !== before.jobId) {
     yield* moveReceipt(books, expense);

@@ -77,7 +77,8 @@ const ExpenseCard = ({expense}) => {
               expense.amount.startsWith('-') && 'Return',
               shortDay(expense.date),
               expense.createdBy !== memberId && spender?.name,
-              !receipt && 'No receipt',
+              !receipt &&
+                (expense.documentId ? 'Receipt with the office' : 'No receipt'),
             ]
               .filter(Boolean)
               .join(' · ')}
