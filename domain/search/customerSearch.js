@@ -1,6 +1,7 @@
 // Finding customers, and spotting one who is about to be added twice.
 import {
   fold,
+  LOCAL_NUMBER_DIGITS,
   matchesQuery,
   phoneDigitsOf,
   readQuery,
@@ -35,8 +36,6 @@ export const searchCustomers = (customers, query) => {
 };
 
 // A shorter run of digits would match the ends of strangers' numbers.
-const LOCAL_NUMBER_DIGITS = 7;
-
 export const isWholePhone = text =>
   phoneDigitsOf(text)?.length >= LOCAL_NUMBER_DIGITS;
 

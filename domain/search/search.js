@@ -22,14 +22,21 @@ export const fold = text =>
     .replace(/[“”]/g, '"')
     .replace(/[łøđßæıœς]/g, letter => UNACCENTED[letter]);
 
-// O'Neil and Mei-Ling are also found as oneil and meiling.
+// A whole number outside North America, from after its country code.
+const NATIONAL_PART =
+  /^\+(?:7|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|[2-9]\d\d)(\d+)$/gm;
+
+// O'Neil and Mei-Ling are also found as oneil and meiling, and +44 20 as 020.
 export const searchableText = parts => {
   const text = fold(parts.filter(Boolean).join('\n'));
   const joined = text
     .split(/\s/)
     .filter(word => /['-]/.test(word))
     .map(word => word.replace(/['-]/g, ''));
-  return [text, ...joined].join('\n');
+  const dialled = [...text.matchAll(NATIONAL_PART)].map(
+    ([, national]) => `0${national}`,
+  );
+  return [text, ...joined, ...dialled].join('\n');
 };
 
 export const isSearchable = kind => KINDS[kind].searchedFields.length > 0;
@@ -52,11 +59,19 @@ export const searchTextOf = (kind, record) => {
 };
 
 const NATIONAL_DIGITS = 10;
+// A shorter run of digits is only part of a number.
+export const LOCAL_NUMBER_DIGITS = 7;
+// Four digits alone, such as 0012, are the end of a number.
+const DIALLED_ABROAD = /^(?=\d{5})(?:00|011)(\d+)$/;
+
+const digitsIn = text => text.replace(/\(0\)|\D/g, '');
 
 // The digits to look for when a text could be part of a phone number, else null.
-// A stored number lacks dialling prefixes, such as 0, 8 and 011.
+// A stored number lacks dialling prefixes, such as 0, 8 and 011, but the 0 of 0142 is its own.
 export const phoneDigitsOf = text => {
-  const digits = text.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+  const typed = digitsIn(text);
+  const bare = typed.replace(/^0+/, '');
+  const digits = bare.length < LOCAL_NUMBER_DIGITS ? typed : bare;
   // A number copied from a contact brings invisible direction marks and odd hyphens.
   if (
     digits.length < 3 ||
@@ -74,9 +89,12 @@ export const readQuery = query => {
   const typed = fold(query);
   const bare = typed.replace(/['-]/g, '').replace(/[,"#()]|\.(?!\S)/g, ' ');
   const digits = phoneDigitsOf(query);
-  const looser = digits ? [digits] : wordsOf(bare);
-  return looser.length && (digits || bare !== typed)
-    ? [wordsOf(typed), looser]
+  if (digits) {
+    const abroad = DIALLED_ABROAD.exec(digitsIn(query));
+    return [wordsOf(typed), [digits], ...(abroad ? [[`+${abroad[1]}`]] : [])];
+  }
+  return bare !== typed && wordsOf(bare).length
+    ? [wordsOf(typed), wordsOf(bare)]
     : [wordsOf(typed)];
 };
 

@@ -40,6 +40,29 @@ test('a customer stays in the list at every keystroke of their number', () => {
   }
 });
 
+test('a zero that starts a few digits is a digit, or a dialling prefix at the start of a number', () => {
+  const customers = [
+    {name: 'Dana', phoneE164: '+12125550142'},
+    {name: 'Eli', phoneE164: '+12125551429'},
+    {name: 'Mei', phoneE164: '+442079460958'},
+    {name: 'Luc', phoneE164: '+33612314256'},
+  ];
+  const among = query => namesOf(searchCustomers(customers, query));
+  assert.deepEqual(among('0142'), ['Dana']);
+  assert.deepEqual(among('0012'), []);
+  assert.deepEqual(among('0111'), []);
+  for (const [typed, shortest] of [
+    ['020 7946 0958', 3],
+    ['0044 20 7946 0958', 6],
+    ['011 44 20 7946 0958', 6],
+  ]) {
+    for (let length = shortest; length <= typed.length; length += 1) {
+      const query = typed.slice(0, length);
+      assert.deepEqual(among(query), ['Mei'], query);
+    }
+  }
+});
+
 test('a lookalike has the whole local number or the whole name', () => {
   const like = (name, phone) => namesOf(lookalikesOf(CUSTOMERS, {name, phone}));
   assert.deepEqual(like('', '555 0110'), ['Dana Ruiz']);
