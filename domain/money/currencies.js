@@ -1,4 +1,19 @@
-// The currency to offer in a country. It is only a first guess, which the user can change.
+// The currencies, and the one to offer in a country.
+
+// Those of ISO 4217 that people pay in. Hermes has no `Intl.supportedValuesOf` to ask.
+export const CURRENCY_CODES =
+  `AED AFN ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB
+  BRL BSD BTN BWP BYN BZD CAD CDF CHF CLP CNY COP CRC CUP CVE CZK DJF DKK DOP
+  DZD EGP ERN ETB EUR FJD FKP GBP GEL GHS GIP GMD GNF GTQ GYD HKD HNL HTG HUF
+  IDR ILS INR IQD IRR ISK JMD JOD JPY KES KGS KHR KMF KPW KRW KWD KYD KZT LAK
+  LBP LKR LRD LSL LYD MAD MDL MGA MKD MMK MNT MOP MRU MUR MVR MWK MXN MYR MZN
+  NAD NGN NIO NOK NPR NZD OMR PAB PEN PGK PHP PKR PLN PYG QAR RON RSD RUB RWF
+  SAR SBD SCR SDG SEK SGD SHP SLE SOS SRD SSP STN SVC SYP SZL THB TJS TMT TND
+  TOP TRY TTD TWD TZS UAH UGX USD UYU UZS VED VES VND VUV WST XAF XCD XCG XOF
+  XPF YER ZAR ZMW ZWG`.split(/\s+/);
+
+export const isCurrency = code => CURRENCY_CODES.includes(code);
+
 const COUNTRIES = {
   EUR: 'AD AT BE BG CY DE EE ES FI FR GF GP GR HR IE IT LT LU LV MC ME MQ MT NL PT RE SI SK SM VA XK',
   GBP: 'GB GG IM JE',
@@ -17,8 +32,7 @@ const NATIONAL =
   NZD OMR PEN PHP PKR PLN PYG QAR RON RSD RUB RWF SAR SEK SGD THB TND TRY TTD
   TWD TZS UAH UGX UYU UZS VND ZAR ZMW`.split(/\s+/);
 
-export const CURRENCY_CODES = ['USD', ...Object.keys(COUNTRIES), ...NATIONAL];
-
+// It is only a first guess, which the user can change.
 export const currencyOfCountry = country =>
   Object.keys(COUNTRIES).find(code =>
     COUNTRIES[code].split(' ').includes(country),

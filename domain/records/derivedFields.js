@@ -1,9 +1,7 @@
 // What follows from any write, whichever rule made it.
 import {isOpenJob, isSettled} from '../jobs/jobStatus.js';
-import {KINDS} from './kinds.js';
+import {updateCurrencyLock} from './business/currencyLock.js';
 import {lastDatedField} from './workingSet.js';
-
-const recordsMoney = ({kind, after}) => after && KINDS[kind].holdsMoney(after);
 
 // Each job that the changes touch, with the latest day that they reach.
 const touchedJobs = (changes, today) => {
@@ -33,9 +31,7 @@ function* isDoneWith(books, job) {
 
 export function* updateDerivedFields(books) {
   const {changes} = books;
-  if (!books.business.currencyLocked && changes.some(recordsMoney)) {
-    books.change('business', books.businessId, {currencyLocked: true});
-  }
+  yield* updateCurrencyLock(books);
   // `touchedOn` and `settled` decide which jobs a device is sent.
   if (!books.onServer) {
     return;

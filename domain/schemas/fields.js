@@ -4,6 +4,7 @@ import Big from 'big.js';
 import {array, mixed, object, ValidationError} from 'yup';
 import {toInstant} from '../calendar/calendar.js';
 import {LIMITS} from '../limits.js';
+import {isCurrency} from '../money/currencies.js';
 import {toAmount} from '../money/money.js';
 import {readTypedDecimal} from '../money/typedNumbers.js';
 import {Refusal} from '../refusals.js';
@@ -66,8 +67,12 @@ export const idField = () =>
   );
 
 export const currencyField = () =>
-  patternField({}, /^[A-Z]{3}$/, 'Use three letters, like USD.', code =>
-    code.toUpperCase(),
+  field(
+    {type: 'string', description: 'An ISO 4217 code'},
+    {
+      read: code => code.toUpperCase(),
+      fault: code => !isCurrency(code) && "Use a currency's code, like USD.",
+    },
   );
 
 export const choiceField = choices =>

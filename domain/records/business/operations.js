@@ -8,6 +8,7 @@ import {withLaborRate} from '../../time/labor.js';
 import {day, instant, integer, schemaFrom} from '../fieldTypes.js';
 import {resumeNumbering} from '../invoices/numbering.js';
 import {KINDS} from '../kinds.js';
+import {isCurrencyFixed} from './currencyLock.js';
 import {invoiceSequenceSchema} from './kind.js';
 
 export const businessSetupSchema = schemaFrom(KINDS.business.written.create);
@@ -44,10 +45,10 @@ function* changeLaborRate(books, rate, chosenDay) {
 function* update(books, _id, {laborRateFrom, ...edits}) {
   const before = books.business;
   const changes = field => field in edits && edits[field] !== before[field];
-  if (changes('currency') && before.currencyLocked) {
+  if (changes('currency') && isCurrencyFixed(before)) {
     throw fieldRefusal(
       'currency',
-      'The currency cannot change once money has been recorded.',
+      'The currency cannot change while money is on record.',
     );
   }
   if (changes('nextInvoiceNumber') && before.invoiceNumberLocked) {
@@ -58,6 +59,11 @@ function* update(books, _id, {laborRateFrom, ...edits}) {
   }
   const business = books.edit('business', before.id, edits);
   books.change('business', before.id, {country: countryOfBusiness(business)});
+  if (changes('currency')) {
+    for (const {id} of yield* books.where('invoices', {status: 'draft'})) {
+      books.change('invoices', id, {currency: business.currency});
+    }
+  }
   if (
     changes('laborCostPerHour') ||
     (edits.laborCostPerHour && laborRateFrom)

@@ -7,7 +7,7 @@ import {
   EVERYDAY_ZONE_NAMES,
   zonesAround,
 } from '~domain/calendar/zones';
-import {currencyOfCountry} from '~domain/money/currencies';
+import {currencyOfCountry, isCurrency} from '~domain/money/currencies';
 import {useMoney} from '~hooks/useMoney';
 
 export const regionOfDevice = () => {
@@ -42,16 +42,16 @@ export const TimeZoneField = () => {
 export const CurrencyField = () => {
   const money = useMoney();
   const currency = useForm().values.currency.trim().toUpperCase();
-  const example = /^[A-Z]{3}$/.test(currency)
+  const example = isCurrency(currency)
     ? `Amounts read ${money('1250', {currency})}.`
-    : 'Three letters, like USD.';
+    : "A currency's code, like USD.";
   return (
     <TextField
       name="currency"
       label="Currency"
       autoCapitalize="characters"
       autoCorrect={false}
-      hint={`${example} It is fixed once money is recorded.`}
+      hint={`${example} It is fixed while money is on record.`}
     />
   );
 };
