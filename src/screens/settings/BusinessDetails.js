@@ -10,6 +10,7 @@ import {
   TitledCard,
 } from '~components/kit';
 import {formatInvoiceNumber, isWaitingToSend} from '~domain/billing/invoicing';
+import {isCurrencyFixed} from '~domain/records/business/currencyLock';
 import {schemaOf} from '~domain/records/operations';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useTable} from '~hooks/useRecords';
@@ -107,10 +108,10 @@ export const BusinessDetails = ({navigation}) => {
           </TitledCard>
           <TitledCard title="Region" gap={12}>
             <TimeZoneField />
-            {business.currencyLocked ? (
+            {isCurrencyFixed(business) ? (
               <ListRow
                 title="Currency"
-                subtitle="Fixed, because money has been recorded."
+                subtitle="Fixed, because money is on record."
                 value={business.currency}
               />
             ) : (
