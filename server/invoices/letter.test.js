@@ -124,6 +124,17 @@ test('emailing again replaces a mail that is still being tried', async () => {
   assert.equal((await inbox()).length, 1);
 });
 
+test('a corrected address takes the place of one that is still being tried', async () => {
+  const {path, send, accept, reaches, inbox} = await start({refusedWith: 451});
+  await send();
+  await reaches('retrying');
+  const email = freshEmail('corrected');
+  await owner.post(`${path}/send`, {email});
+  accept();
+  assert.deepEqual(await inbox(), []);
+  assert.equal((await mailsTo(site, email)).length, 1);
+});
+
 test('an invoice that is voided before its mail goes is not mailed', async () => {
   const {path, send, accept, reaches, inbox} = await start({refusedWith: 451});
   await send();

@@ -1,0 +1,332 @@
+// Two people work on one record, and one of them has no signal.
+import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
+import {undoOf, visitSteps} from '~screens/schedule/visitSteps';
+import {actionStep, createStep, updateStep} from '~utils/steps';
+import {freshEmail, newJob, newMember, newOwner} from '../../testing/api';
+import {
+  makeHardware,
+  queueOn,
+  signedInDevice,
+  synced,
+  tablesOf,
+} from '../../testing/device';
+import {mailsTo} from '../../testing/mailbox';
+import {startServerProcess} from '../../testing/serverProcess';
+import {waitFor} from '../../testing/waitFor';
+
+let site, owner, technician, job, manager, van;
+
+const openFor = async user => {
+  const hardware = makeHardware(site);
+  const device = await signedInDevice(site, user, hardware);
+  return {
+    device,
+    hardware,
+    save: device.outbox.save,
+    tables: () => tablesOf(device),
+    goOffline: async () => {
+      await device.refresh();
+      hardware.setOnline(false);
+    },
+    reconnect: () => {
+      hardware.setOnline(true);
+      return synced(device);
+    },
+    refusals: () => queueOn(device).refused.map(({write}) => write),
+    lostOf: ({id}) =>
+      tablesOf(device)
+        .replacedValues.by('recordId', id)
+        .filter(notice => notice.memberId === user.member.id)
+        .map(({lost}) => lost),
+  };
+};
+
+beforeAll(async () => {
+  site = await startServerProcess();
+  owner = await newOwner(site);
+  technician = await newMember(site, owner, 'technician');
+  manager = await openFor(await newMember(site, owner, 'manager'));
+  van = await openFor(technician);
+});
+afterAll(async () => {
+  await Promise.all([manager, van].map(({device}) => device.close()));
+  await site.stop();
+});
+beforeEach(async () => {
+  job = await newJob(owner, {assigneeIds: [technician.member.id]});
+});
+afterEach(async () => {
+  for (const {key} of manager.refusals()) {
+    await manager.device.repairs.discard(key);
+  }
+});
+
+const line = (description, unitPrice) => ({description, qty: '1', unitPrice});
+const newDraft = (lines, taxRatePct = 0) =>
+  owner.post('/invoices', {jobId: job.id, taxRatePct, lines});
+
+test('a typo is mended and marked sent while a 650.00 line is added: it is not sent at 100.00', async () => {
+  const {id, lines} = await newDraft([line('Labuor', '100.00')]);
+  await manager.goOffline();
+  await owner.patch(`/invoices/${id}`, {
+    lines: [...lines, line('Heater', '650.00')],
+  });
+  await manager.save(
+    updateStep('invoices', id, {lines: [line('Labor', '100.00')]}),
+  );
+  await manager.save(
+    actionStep('invoices.send', id, {expectedTotal: '100.00'}),
+  );
+  await manager.reconnect();
+  expect(await owner.get(`/invoices/${id}`)).toMatchObject({
+    status: 'draft',
+    total: '750.00',
+    lines: [{description: 'Labor'}, {description: 'Heater'}],
+  });
+  expect(manager.refusals()).toMatchObject([
+    {refusal: {message: expect.stringContaining('now $750.00')}},
+  ]);
+  expect(manager.lostOf({id})).toEqual([]);
+});
+
+test('two assignments to one job both stand', async () => {
+  const {id} = await newJob(owner);
+  await manager.goOffline();
+  await owner.patch(`/jobs/${id}`, {assigneeIds: [owner.member.id]});
+  await manager.save(
+    updateStep('jobs', id, {assigneeIds: [technician.member.id]}),
+  );
+  await manager.reconnect();
+  expect((await owner.get(`/jobs/${id}`)).assigneeIds).toEqual([
+    owner.member.id,
+    technician.member.id,
+  ]);
+});
+
+test("a technician's addition to a note outlives the office's later edit, also when its reply is lost", async () => {
+  const {id} = await technician.post('/documents', {
+    jobId: job.id,
+    kind: 'note',
+    body: 'Gate 1234',
+  });
+  await van.goOffline();
+  await van.save(updateStep('documents', id, {body: 'Gate 1234\nDog in yard'}));
+  await owner.patch(`/documents/${id}`, {body: 'Gate 9999'});
+  van.hardware.link.fault = ({method}) => method === 'post' && 'lose';
+  van.hardware.setOnline(true);
+  const joined = 'Gate 9999\nDog in yard';
+  await waitFor(
+    () => van.device.cache.get().tables.documents.get(id).body === joined,
+  );
+  expect(van.tables().documents.get(id).body).toBe(joined);
+  van.hardware.link.fault = () => null;
+  await van.reconnect();
+  expect((await owner.get(`/documents/${id}`)).body).toBe(joined);
+});
+
+test('of two rewrites in a row that both lose, the last is kept', async () => {
+  const {id} = await technician.post('/documents', {
+    jobId: job.id,
+    kind: 'note',
+    body: 'Gate 1234',
+  });
+  await van.goOffline();
+  await van.save(updateStep('documents', id, {body: 'No gaet'}));
+  await van.save(updateStep('documents', id, {body: 'No gate'}));
+  await site.clock.advance(2000);
+  await owner.patch(`/documents/${id}`, {body: 'Gate 9999'});
+  await van.reconnect();
+  expect(van.tables().documents.get(id).body).toBe('Gate 9999');
+  expect(van.lostOf({id})).toEqual([{body: 'No gate'}]);
+});
+
+describe('on the schedule', () => {
+  const TUESDAY = '2031-03-04T14:00:00.000Z';
+  const span = (days, hours = 1) => {
+    const startAt = addMs(TUESDAY, days * DAY_MS);
+    return {startAt, endAt: addMs(startAt, hours * HOUR_MS)};
+  };
+  const book = () =>
+    owner.post('/visits', {
+      jobId: job.id,
+      assigneeId: technician.member.id,
+      ...span(0),
+    });
+  const stored = ({id}) => owner.get(`/visits/${id}`);
+  const toWednesday = visit => [visit, {...visit, ...span(1)}];
+
+  // As useVisitWrites does. Gives the Undo, which gives how many visits it missed.
+  const write = async changes => {
+    const then = manager.tables();
+    const steps = visitSteps(changes);
+    const undoing = await manager.save(steps);
+    const left = manager.tables();
+    return async () => {
+      const reverse = undoOf(steps, {then, left, now: manager.tables()});
+      await manager.save(reverse.steps, {undoing});
+      return reverse.missed;
+    };
+  };
+
+  test('a visit that a colleague moved is lengthened on its new day', async () => {
+    const visit = await book();
+    await manager.goOffline();
+    await owner.patch(`/visits/${visit.id}`, span(2));
+    await write({change: [[visit, {...visit, ...span(0, 2)}]]});
+    await manager.reconnect();
+    expect(await stored(visit)).toMatchObject(span(2, 2));
+  });
+
+  test('a rain move leaves a moved visit, names a deleted one, and moves the rest', async () => {
+    const [deleted, moved, ...rest] = [
+      await book(),
+      await book(),
+      await book(),
+      await book(),
+    ];
+    await manager.goOffline();
+    await owner.delete(`/visits/${deleted.id}`);
+    await owner.patch(`/visits/${moved.id}`, span(2));
+    await write({
+      change: [deleted, moved, ...rest].map(toWednesday),
+      givesWay: true,
+    });
+    await write({
+      change: [
+        [
+          {...rest[1], ...span(1)},
+          {...rest[1], ...span(3)},
+        ],
+      ],
+    });
+    await manager.reconnect();
+    expect(await Promise.all([moved, ...rest].map(stored))).toMatchObject([
+      span(2),
+      span(1),
+      span(3),
+    ]);
+    expect(manager.refusals()).toMatchObject([
+      {steps: [{id: deleted.id}], refusal: {code: 'not_found'}},
+    ]);
+    expect([moved, ...rest].map(manager.lostOf)).toEqual([[span(1)], [], []]);
+  });
+
+  test.each([
+    ['a move', visit => ({change: [toWednesday(visit)]})],
+    ['a delete', visit => ({remove: [visit]})],
+  ])(
+    "%s and its Undo, both offline, leave a colleague's move standing",
+    async (_name, changes) => {
+      const visit = await book();
+      await manager.goOffline();
+      await owner.patch(`/visits/${visit.id}`, span(2));
+      await (
+        await write(changes(visit))
+      )();
+      await manager.reconnect();
+      expect((await owner.get(`/visits?jobId=${job.id}`)).items).toMatchObject([
+        span(2),
+      ]);
+    },
+  );
+
+  test('Undo puts back only what is as it left it, and counts the rest', async () => {
+    const visits = [await book(), await book(), await book()];
+    await manager.device.refresh();
+    const undo = await write({change: visits.map(toWednesday)});
+    await manager.reconnect();
+    await owner.delete(`/visits/${visits[0].id}`);
+    await owner.patch(`/visits/${visits[1].id}`, span(2));
+    await owner.patch(`/visits/${visits[2].id}`, {notes: 'Bring a ladder'});
+    await manager.device.refresh();
+    expect(await undo()).toBe(2);
+    await manager.reconnect();
+    expect(await Promise.all(visits.slice(1).map(stored))).toMatchObject([
+      span(2),
+      {...span(0), notes: 'Bring a ladder'},
+    ]);
+  });
+
+  test('the Undo of a booking does not delete what a colleague has changed unseen', async () => {
+    await manager.device.refresh();
+    const undo = await write({
+      add: [{jobId: job.id, assigneeId: technician.member.id, ...span(0)}],
+    });
+    await manager.reconnect();
+    await manager.goOffline();
+    const [visit] = manager.tables().visits.by('jobId', job.id);
+    await owner.patch(`/visits/${visit.id}`, span(2));
+    expect(await undo()).toBe(0);
+    await manager.reconnect();
+    expect(await stored(visit)).toMatchObject(span(2));
+    expect(manager.refusals()).toMatchObject([
+      {refusal: {code: 'delete_blocked'}},
+    ]);
+  });
+});
+
+describe('mail that was asked for with no signal', () => {
+  const inboxOf = async email => {
+    await manager.reconnect();
+    await waitFor(
+      async () => !(await site.sql('select id from mails')).length,
+      'the mail to leave',
+    );
+    return (await mailsTo(site, email)).map(({text}) => text);
+  };
+
+  test.each([0, 150])(
+    'says paid when the payment was queued %i writes behind it',
+    async between => {
+      const email = freshEmail('customer');
+      const {id, total} = await newDraft([line('Work', '200.00')], 8.25);
+      await manager.goOffline();
+      await manager.save(actionStep('invoices.send', id, {email}));
+      for (let turn = 0; turn < between; turn += 1) {
+        await manager.save(updateStep('jobs', job.id, {title: `Turn ${turn}`}));
+      }
+      const date = manager.tables().invoices.get(id).issueDate;
+      await manager.save(
+        createStep('payments', {
+          invoiceId: id,
+          amount: total,
+          date,
+          method: 'cash',
+        }),
+      );
+      expect(await inboxOf(email)).toEqual([
+        expect.stringContaining('Total: $216.50\nPaid in full'),
+      ]);
+    },
+  );
+
+  test('is the correction alone, after a void and correct', async () => {
+    const email = freshEmail('customer');
+    const {id} = await newDraft([line('Work', '5000.00')], 8.25);
+    await manager.goOffline();
+    await manager.save(actionStep('invoices.send', id, {email}));
+    const correction = createStep('invoices', {
+      jobId: job.id,
+      taxRatePct: 8.25,
+      lines: [line('Work', '500.00')],
+      correctsInvoiceId: id,
+    });
+    await manager.save([actionStep('invoices.void', id), correction]);
+    await manager.save(actionStep('invoices.send', correction.id, {email}));
+    expect(await inboxOf(email)).toEqual([
+      expect.stringContaining('Total: $541.25'),
+    ]);
+  });
+
+  test('goes to the corrected address alone', async () => {
+    const [wrong, right] = [freshEmail('wrong'), freshEmail('right')];
+    const {id} = await newDraft([line('Work', '200.00')]);
+    await manager.goOffline();
+    await manager.save(actionStep('invoices.send', id, {email: wrong}));
+    await manager.save(actionStep('invoices.send', id, {email: right}));
+    expect([await inboxOf(wrong), await inboxOf(right)]).toEqual([
+      [],
+      [expect.any(String)],
+    ]);
+  });
+});
