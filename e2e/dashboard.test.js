@@ -125,7 +125,7 @@ test('invoicing and emailing one of several jobs takes 4 taps, and a full paymen
   await finishedJob(owner, {customerId: customer.id, quotedAmount: 400});
   await finishedJob(owner, {quotedAmount: 50});
   const page = await rig.openAs(owner);
-  await see(page, '2 finished jobs not invoiced');
+  await see(page, '2 finished jobs to be invoiced');
   await page.taps();
   await button(page, 'Invoice').tap();
   await see(card(page, 'Total'), '$450.00');
@@ -224,7 +224,7 @@ test('the office follows the day as it goes, and what has stalled', async () => 
   await sam.patch(`/time-entries/${entry.id}`, {endAt: inMarch(9, '09:20')});
   await owner.patch(`/jobs/${job.id}`, {status: 'completed'});
   await see(card(page, "Tomorrow's schedule"), 'Drain');
-  await see(page, '1 finished job not invoiced');
+  await see(page, '1 finished job to be invoiced');
   await button(page, '1 visit').tap();
   await page.waitForURL(/schedule\?day=2027-03-10/);
   await page.goto('dashboard');

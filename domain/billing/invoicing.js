@@ -79,15 +79,6 @@ export const fitPayments = (payments, balance) => {
     .filter(({amount}) => isPositive(amount));
 };
 
-// The void invoices whose payments a draft may take over when it is sent.
-export const voidsBehind = (draft, invoices) =>
-  invoices.filter(
-    ({id, status, customerId, jobId}) =>
-      status === 'void' &&
-      customerId === draft.customerId &&
-      (jobId === draft.jobId || id === draft.correctsInvoiceId),
-  );
-
 // The balance and status that a sent invoice's payments give it.
 export const standingOf = (invoice, payments) => {
   if (invoice.status === 'void') {

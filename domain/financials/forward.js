@@ -61,20 +61,20 @@ export const bookedRows = ({business, visits, ...records}, now) => {
   return {quoted, futureLabor};
 };
 
-// What the projection leaves out: the rest of a part-billed open job's quote
-// (before tax), and the quotes of finished jobs that are still to be invoiced.
+// What the projection leaves out: the rest of the quote, before tax, of each part-billed
+// open job and each finished job that is still to be invoiced.
 export const notYetInvoicedRows = ({jobs, invoices}) => {
-  const billedOn = groupedBy(invoices.filter(isBilled), 'jobId');
+  const invoicesOn = groupedBy(invoices, 'jobId');
   return jobs
     .filter(job =>
       isOpenJob(job)
-        ? billedOn(job.id).length
-        : isToBeInvoiced(job, billedOn(job.id)),
+        ? invoicesOn(job.id).some(isBilled)
+        : isToBeInvoiced(job, invoicesOn(job.id)),
     )
     .map(record => ({
       record,
       jobId: record.id,
-      amount: leftToBill(record, billedOn(record.id)),
+      amount: leftToBill(record, invoicesOn(record.id)),
     }))
     .filter(row => isPositive(row.amount));
 };

@@ -8,6 +8,14 @@ export const monthAround = day => ({
   to: addDays(firstOfMonth(addDays(firstOfMonth(day), 31)), -1),
 });
 
+export const monthUpTo = day => ({from: firstOfMonth(day), to: day});
+
+// On a month's last day it holds no day.
+export const restOfMonth = day => ({
+  from: addDays(day, 1),
+  to: monthAround(day).to,
+});
+
 export const quarterAround = day => {
   const last = Math.ceil(day.slice(5, 7) / 3) * 3;
   const firstOf = month =>

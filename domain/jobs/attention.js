@@ -1,5 +1,6 @@
 // Work that has stalled. Each list is of rows (`{record, amount?}`), the oldest first.
 // A table has `.all` and `.by(field, value)`.
+import {leftToBill} from '../billing/invoicing.js';
 import {byDay} from '../financials/rows.js';
 import {jobsToBook} from '../schedule/toBook.js';
 import {byStart} from '../schedule/wallTime.js';
@@ -13,8 +14,14 @@ export const jobsToInvoice = ({jobs, invoices}) =>
     .map(record => ({
       record,
       day: record.completedAt,
-      amount: record.quotedAmount,
+      amount: leftToBill(record, invoices.by('jobId', record.id)),
     }))
+    .sort(byDay);
+
+export const paymentsOnVoids = ({payments}) =>
+  payments
+    .by('flagged', true)
+    .map(record => ({record, day: record.date, amount: record.amount}))
     .sort(byDay);
 
 export const waitingJobs = (jobs, visits, now) =>

@@ -1,4 +1,5 @@
 // A job's states, and what is left to bill on it.
+import {originalOf} from '../billing/corrections.js';
 import {isBilled, isUnpaid, leftToBill} from '../billing/invoicing.js';
 import {isPositive} from '../money/money.js';
 
@@ -25,20 +26,23 @@ export const mayMoveJob = (from, to) =>
   NEXT_JOB_STATUS[from] === to ||
   (to === 'cancelled' && from !== 'completed');
 
-export const isToBeInvoiced = (job, invoices) =>
-  job.status === 'completed' &&
-  !job.noInvoiceNeeded &&
-  !invoices.some(isBilled);
+// A bill first sent once its job was complete is the last, even when it is under the
+// quote. One first sent earlier is a deposit, however late it is corrected.
+const isFinalInvoice = (invoice, job, invoices) =>
+  originalOf(invoice, invoices).sentAt >= job.completedAt;
 
-// Also a job that has had only a deposit. An invoice sent after completion is
-// taken as the last, even when it is under the quote.
-export const hasMoreToBill = (job, invoices) =>
-  isToBeInvoiced(job, invoices) ||
-  (isToBeInvoiced(
-    job,
-    invoices.filter(({sentAt}) => sentAt >= job.completedAt),
-  ) &&
-    isPositive(leftToBill(job, invoices)));
+// The one rule for every list, card and report. `invoices` are all of the job's, void ones too.
+export const isToBeInvoiced = (job, invoices) => {
+  if (job.status !== 'completed' || job.noInvoiceNeeded) {
+    return false;
+  }
+  const billed = invoices.filter(isBilled);
+  return (
+    !billed.length ||
+    (isPositive(leftToBill(job, invoices)) &&
+      !billed.some(invoice => isFinalInvoice(invoice, job, invoices)))
+  );
+};
 
 // Nothing is left to do, to send or to collect.
 export const isSettled = (job, invoices) =>

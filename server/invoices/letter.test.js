@@ -85,6 +85,7 @@ test('a correction names the invoice that it replaces, and a late one says that 
   await assert.rejects(send(), {code: 'invoice_locked'});
   const copy = await sentInvoice(owner, jobId, 300, {
     correctsInvoiceId: id,
+    issueDate: '2020-02-01',
     dueDate: '2020-03-01',
   });
   await owner.post(`/invoices/${copy.id}/send`, {email: true});

@@ -1,4 +1,5 @@
 // Drafting, sending and voiding invoices.
+import {draftDateFault} from '../../billing/dates.js';
 import {partiesOf, priceLines, standingOf} from '../../billing/invoicing.js';
 import {addDays, dayOf} from '../../calendar/calendar.js';
 import {LIMITS} from '../../limits.js';
@@ -7,6 +8,11 @@ import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
 import {derivedId} from '../sharedRules.js';
 import {takeNumber} from './numbering.js';
+import {
+  demandNoneSentInstead,
+  demandOnlyReplacement,
+  numberReplacedBy,
+} from './replacing.js';
 import {SEND_INPUTS} from './sendInputs.js';
 
 export const logOnInvoice = (books, invoiceId, entry) => {
@@ -35,6 +41,13 @@ const datesOf = (books, draft) => {
   return {issueDate, dueDate};
 };
 
+const demandDatesInOrder = (books, draft) => {
+  const fault = draftDateFault(draft, dayOf(books.at, books.business.timeZone));
+  if (fault) {
+    throw fieldRefusal('dueDate', fault);
+  }
+};
+
 function* completeDraft(books, id, edits) {
   if ('dueDate' in edits) {
     books.change('invoices', id, {dueDateChosen: !!edits.dueDate});
@@ -50,15 +63,17 @@ function* completeDraft(books, id, edits) {
   if (compareAmounts(priced.total, LIMITS.amount) > 0) {
     throw fieldRefusal('lines', `The total may be ${LIMITS.amount} at most.`);
   }
-  const {dueDate} = datesOf(books, draft);
-  if (draft.issueDate && dueDate < draft.issueDate) {
-    throw fieldRefusal('dueDate', 'The due date is before the issue date.');
+  if (draft.issueDate) {
+    demandDatesInOrder(books, draft);
+  }
+  if (edits.correctsInvoiceId) {
+    yield* demandOnlyReplacement(books, draft);
   }
   books.change('invoices', id, {
     ...priced,
     balance: priced.total,
     customerId: job.customerId,
-    dueDate,
+    dueDate: datesOf(books, draft).dueDate,
   });
 }
 
@@ -87,14 +102,9 @@ function* remove(books, id) {
   yield* removeRecord(books, 'invoices', id);
 }
 
-// The customer is told which of their invoices this one takes the place of.
-function* numberReplacedBy(books, {correctsInvoiceId, customerId}) {
-  const old =
-    correctsInvoiceId && (yield* books.find('invoices', correctsInvoiceId));
-  return old?.status === 'void' && old.customerId === customerId && old.number;
-}
-
 function* issue(books, draft, customer, formerNumber) {
+  yield* demandNoneSentInstead(books, draft);
+  demandDatesInOrder(books, draft);
   const job = yield* books.need('jobs', draft.jobId);
   const replaces = yield* numberReplacedBy(books, draft);
   books.change('invoices', draft.id, {

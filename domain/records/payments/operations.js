@@ -1,8 +1,18 @@
 // Recording, correcting, moving and deleting payments.
+import {mayMovePayment} from '../../billing/corrections.js';
+import {paymentDateFault} from '../../billing/dates.js';
 import {standingOf} from '../../billing/invoicing.js';
-import {compareAmounts, formatMoney, isPositive} from '../../money/money.js';
+import {dayOf} from '../../calendar/calendar.js';
+import {
+  compareAmounts,
+  formatMoney,
+  isPositive,
+  subtract,
+} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
+import {link} from '../fieldTypes.js';
 import {logOnInvoice, recalculate} from '../invoices/operations.js';
+import {versionsOf} from '../invoices/replacing.js';
 import {removeRecord} from '../links.js';
 import {titledBySubject} from '../sharedRules.js';
 
@@ -32,46 +42,81 @@ function* settleAgainstInvoice(books, {id, invoiceId, amount}) {
   books.change('invoices', invoiceId, standingOf(invoice, payments));
 }
 
-function* create(books, id, body) {
-  const recordedBy = books.member.id;
-  yield* settleAgainstInvoice(
-    books,
-    books.add('payments', {id, ...body, recordedBy}),
-  );
+const checkDate = (books, {date}, earlier) => {
+  const today = dayOf(books.now, books.business.timeZone);
+  const fault = date !== earlier?.date && paymentDateFault(date, today);
+  if (fault) {
+    throw fieldRefusal('date', fault);
+  }
+};
+
+// `payment` has just come from the invoice `source`.
+function* completeMove(books, payment, source) {
+  const target = yield* books.need('invoices', payment.invoiceId);
+  if (!mayMovePayment(source, target, yield* versionsOf(books, source))) {
+    throw fieldRefusal(
+      'invoiceId',
+      "A payment can only move to another of the same customer's invoices, or to its invoice's correction.",
+    );
+  }
+  yield* settleAgainstInvoice(books, payment);
+  yield* recalculate(books, source.id);
+  logOnInvoice(books, source.id, {
+    event: 'payment_moved',
+    amount: payment.amount,
+    to: target.number,
+  });
+}
+
+// The part comes off what is there now, so that two people cannot both move the same money.
+function* splitOff(books, part, whole) {
+  const source = yield* books.need('invoices', whole.invoiceId);
+  if (source.status !== 'void') {
+    throw new Refusal(
+      'not_payable',
+      `That payment is on ${source.number ?? 'another invoice'}, which is not void, so no part of it was moved.`,
+    );
+  }
+  const rest = subtract(whole.amount, part.amount);
+  if (!isPositive(rest)) {
+    throw fieldRefusal(
+      'amount',
+      `Only ${formatMoney(whole.amount, source.currency)} is left of that payment. Move less, or move the payment itself.`,
+    );
+  }
+  books.edit('payments', whole.id, {amount: rest});
+  yield* completeMove(books, part, source);
+}
+
+function* create(books, id, {splitFromId, ...body}) {
+  const whole = splitFromId && (yield* books.need('payments', splitFromId));
+  const recordedBy = whole?.recordedBy ?? books.member.id;
+  const payment = books.add('payments', {id, ...body, recordedBy});
+  checkDate(books, payment, whole);
+  yield* whole
+    ? splitOff(books, payment, whole)
+    : settleAgainstInvoice(books, payment);
 }
 
 function* update(books, id, body) {
   const before = yield* books.need('payments', id);
   const source = yield* books.need('invoices', before.invoiceId);
   const payment = books.edit('payments', id, body);
-  const {amount} = before;
-  if (payment.invoiceId !== source.id) {
-    const target = yield* books.need('invoices', payment.invoiceId);
-    if (target.customerId !== source.customerId) {
-      throw fieldRefusal(
-        'invoiceId',
-        "A payment can only move to another of the same customer's invoices.",
-      );
-    }
-    yield* settleAgainstInvoice(books, payment);
-    yield* recalculate(books, source.id);
-    logOnInvoice(books, source.id, {
-      event: 'payment_moved',
-      amount,
-      to: target.number,
-    });
-  } else if (payment.amount !== amount) {
-    // Part of what a void invoice holds may be refunded or moved.
-    const drawnDown =
-      source.status === 'void' && compareAmounts(payment.amount, amount) < 0;
-    if (!drawnDown) {
-      yield* settleAgainstInvoice(books, payment);
-    }
+  checkDate(books, payment, before);
+  const change = compareAmounts(payment.amount, before.amount);
+  if (change) {
     logOnInvoice(books, source.id, {
       event: 'payment_changed',
-      amount,
+      amount: before.amount,
       to: payment.amount,
     });
+  }
+  // Part of what a void invoice holds may be refunded.
+  const isDrawnDown = source.status === 'void' && change < 0;
+  if (payment.invoiceId !== source.id) {
+    yield* completeMove(books, payment, source);
+  } else if (change && !isDrawnDown) {
+    yield* settleAgainstInvoice(books, payment);
   }
 }
 
@@ -83,7 +128,11 @@ function* remove(books, id) {
 }
 
 export default {
-  create: {run: create, title: titledBySubject},
+  create: {
+    inputs: {splitFromId: link('payments', {label: false, since: 7})},
+    run: create,
+    title: titledBySubject,
+  },
   update: {run: update},
   delete: {run: remove},
 };

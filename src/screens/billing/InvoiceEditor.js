@@ -17,10 +17,13 @@ import {
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
+import {dueDateFault} from '~domain/billing/dates';
 import {billedOf} from '~domain/billing/invoicing';
 import {isPositive} from '~domain/money/money';
+import {fieldRefusal} from '~domain/refusals';
 import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {
   useBusiness,
@@ -89,6 +92,7 @@ const DraftForm = ({draft, job}) => {
   // With little height, the other actions leave the footer for the end of the form.
   const cramped = useKeyboardOpen() || short;
   const business = useBusiness();
+  const today = useToday();
   const customer = useRecord('customers', job?.customerId);
   const earlier = useRelated('invoices', 'jobId', job?.id);
   const draftId = useRef(draft?.id);
@@ -104,7 +108,7 @@ const DraftForm = ({draft, job}) => {
 
   const submit = async (values, {intent}) => {
     const body = invoiceBodyOf(values);
-    // A draft that someone deleted meanwhile is saved as a new one.
+    // A draft that someone deleted meanwhile is saved as a new one, which corrects the same invoice.
     const step = stored()
       ? editStep(
           'invoices',
@@ -112,17 +116,23 @@ const DraftForm = ({draft, job}) => {
           invoiceBodyOf(lastSaved.current),
           body,
         )
-      : createStep('invoices', body);
+      : createStep('invoices', {
+          ...body,
+          correctsInvoiceId: draft?.correctsInvoiceId,
+        });
     await save(step);
     lastSaved.current = values;
     draftId.current = step?.id ?? draftId.current;
     // Sending is refused if someone else's edit has made it another total.
     const seen = {...stored(), total: totalsOf(values).total};
+    const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
       showToast('Draft saved');
       showInvoice();
     } else if (intent === 'share') {
       await sharePdf(draftId.current);
+    } else if (dateFault) {
+      throw fieldRefusal('dueDate', dateFault);
     } else if (intent !== 'markSent') {
       setEmailing(seen);
     } else if (await markSent(seen)) {

@@ -8,8 +8,9 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
+import {dueDateFault} from '~domain/billing/dates';
 import {addDays, formatDay} from '~domain/calendar/calendar';
-import {hasMoreToBill} from '~domain/jobs/jobStatus';
+import {isToBeInvoiced} from '~domain/jobs/jobStatus';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
 import {openingLine} from './invoiceForm';
@@ -22,7 +23,7 @@ export const JobChoice = memo(() => {
   const customer = useRecord('customers', jobs.get(values.jobId)?.customerId);
   const offered = useRef(JSON.stringify(values.lines));
   const isWaiting = useCallback(
-    job => hasMoreToBill(job, invoices.by('jobId', job.id)),
+    job => isToBeInvoiced(job, invoices.by('jobId', job.id)),
     [invoices],
   );
   const offerQuote = jobId => {
@@ -68,8 +69,9 @@ export const TermsFields = memo(() => {
         label="Due date"
         hint={
           dueDate
-            ? dueDate < today &&
-              'This has passed, so it will be overdue at once.'
+            ? dueDateFault({issueDate, dueDate}, today) ||
+              (dueDate < today &&
+                'This has passed, so it will be overdue at once.')
             : `Left empty, it follows your terms: ${usual}.`
         }
       />

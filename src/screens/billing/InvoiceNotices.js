@@ -7,10 +7,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import {Banner} from '~components/kit';
+import {replacementsOf} from '~domain/billing/corrections';
 import {isWaitingToSend} from '~domain/billing/invoicing';
 import {formatInstant} from '~domain/calendar/calendar';
 import {useToday} from '~hooks/useNow';
-import {useBusiness, useIsUnsent, useRelated} from '~hooks/useRecords';
+import {useBusiness, useIsUnsent, useTable} from '~hooks/useRecords';
 import {latenessOf} from '~utils/invoiceLists';
 import {useUnprintableNotice} from './useInvoicePdf';
 
@@ -52,25 +53,33 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
     },
   })[state];
 
-const VoidNotice = ({invoice}) => {
+// Says what stands in a void invoice's place, or that a live one has a double.
+const ReplacementNotice = ({invoice}) => {
   const navigation = useNavigation();
-  const correction = useRelated(
-    'invoices',
-    'correctsInvoiceId',
-    invoice.id,
-  ).find(({status}) => status !== 'void');
+  const others = replacementsOf(invoice, useTable('invoices').all);
+  const names = others.map(({number}) => number ?? 'a draft').join(' and ');
+  const open = others[0] && {
+    label: 'Open',
+    onPress: () => navigation.push('Invoice', {id: others[0].id}),
+  };
+  if (invoice.status === 'void') {
+    return (
+      <Banner
+        tone="neutral"
+        icon={Ban}
+        message={`This invoice is void, and nothing is owed on it.${names && ` It is corrected by ${names}.`}`}
+        action={open}
+      />
+    );
+  }
   return (
-    <Banner
-      tone="neutral"
-      icon={Ban}
-      message={`This invoice is void, and nothing is owed on it.${correction ? ` It is corrected by ${correction.number ?? 'a draft'}.` : ''}`}
-      action={
-        correction && {
-          label: 'Open',
-          onPress: () => navigation.push('Invoice', {id: correction.id}),
-        }
-      }
-    />
+    !!invoice.correctsInvoiceId &&
+    !!names && (
+      <Banner
+        message={`This and ${names} correct the same invoice. Keep one, so that the work is not billed twice.`}
+        action={open}
+      />
+    )
   );
 };
 
@@ -88,7 +97,7 @@ export const InvoiceNotices = ({records, onEmail}) => {
     isVoid && !['sent', 'dropped', 'unknown'].includes(delivery?.state);
   return (
     <>
-      {isVoid && <VoidNotice invoice={invoice} />}
+      <ReplacementNotice invoice={invoice} />
       {lateness && (
         <Banner
           icon={CalendarClock}

@@ -15,14 +15,19 @@ import {
   LoadingState,
   Page,
   Row,
+  showToast,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
+import {replacementsOf} from '~domain/billing/corrections';
+import {draftDateFault} from '~domain/billing/dates';
 import {amountWordsOf} from '~domain/billing/invoiceWording';
 import {isBilled, isUnpaid} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {useTable} from '~hooks/useRecords';
 import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {InvoiceLog} from './InvoiceLog';
 import {InvoiceNotices} from './InvoiceNotices';
@@ -43,11 +48,19 @@ const HeldInvoice = ({invoice, onDeleted}) => {
   const {parties, payments, customer, job} = records;
   const isDraft = status === 'draft';
   const billed = isBilled(invoice);
+  const today = useToday();
+  const dateFault = isDraft && draftDateFault(invoice, today);
+  const isReplaced =
+    replacementsOf(invoice, useTable('invoices').all).length > 0;
 
   const close = () => setSheet(null);
-  const email = () => setSheet('email');
   const edit = draftId =>
     draftId && navigation.navigate('InvoiceEditor', {id: draftId});
+  const fixDate = () => {
+    showToast(dateFault, {tone: 'danger'});
+    edit(id);
+  };
+  const email = dateFault ? fixDate : () => setSheet('email');
   const share = {label: 'Share PDF', icon: Share, onPress: () => sharePdf(id)};
   const emailing = {
     label: invoice.delivery ? 'Email again' : 'Email to customer',
@@ -60,7 +73,7 @@ const HeldInvoice = ({invoice, onDeleted}) => {
       label: 'Mark sent',
       detail: 'When you hand it over yourself',
       icon: Check,
-      onPress: () => markSent(invoice),
+      onPress: dateFault ? fixDate : () => markSent(invoice),
     },
     isDraft && share,
     isDraft && {
@@ -71,6 +84,7 @@ const HeldInvoice = ({invoice, onDeleted}) => {
     },
     billed && emailing,
     !isDraft &&
+      !isReplaced &&
       job && {
         label: billed ? 'Void and correct' : 'Copy as a draft',
         detail: 'Start a new invoice from this one',

@@ -12,6 +12,7 @@ import {
   useForm,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
+import {paymentDateFault} from '~domain/billing/dates';
 import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
 import {schemaOf} from '~domain/records/operations';
 import {useLastKnown} from '~hooks/useLastKnown';
@@ -30,17 +31,20 @@ const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
   label,
 }));
 
-// A post-dated check is allowed, but a slip of the year would hide revenue.
-const PaymentDate = ({today}) => (
-  <DateField
-    name="date"
-    label="Date"
-    hint={
-      useForm().values.date > today &&
-      'This is still to come, so it counts as revenue on that day.'
-    }
-  />
-);
+const PaymentDate = ({today}) => {
+  const {date} = useForm().values;
+  const isPostDated = date > today && !paymentDateFault(date, today);
+  return (
+    <DateField
+      name="date"
+      label="Date"
+      hint={
+        isPostDated &&
+        'This is still to come, so it counts as revenue on that day.'
+      }
+    />
+  );
+};
 
 const PaymentFields = ({invoice, payment}) => {
   const navigation = useNavigation();

@@ -1,19 +1,20 @@
-// Writes of several steps that billing makes.
-import {subtract} from '~domain/money/money';
+// Steps that billing makes from other records.
 import {createStep, updateStep} from '~utils/steps';
 
 // `moves` come from fitPayments. A payment that does not fit whole is split, so revenue stays the same.
 export const moveSteps = (moves, invoiceId) =>
-  moves.flatMap(({payment, amount}) => {
+  moves.map(({payment, amount}) => {
     const {id, date, method, reference} = payment;
     return amount === payment.amount
-      ? [updateStep('payments', id, {invoiceId})]
-      : [
-          updateStep('payments', id, {
-            amount: subtract(payment.amount, amount),
-          }),
-          createStep('payments', {invoiceId, amount, date, method, reference}),
-        ];
+      ? updateStep('payments', id, {invoiceId})
+      : createStep('payments', {
+          invoiceId,
+          amount,
+          date,
+          method,
+          reference,
+          splitFromId: id,
+        });
   });
 
 // A due date that was agreed is kept, unless the copy would be born overdue.

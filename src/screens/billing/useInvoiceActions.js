@@ -1,5 +1,6 @@
 // Sending, voiding and deleting an invoice, each with the question that it needs.
-import {fitPayments, voidsBehind} from '~domain/billing/invoicing';
+import {voidsBehind} from '~domain/billing/corrections';
+import {fitPayments} from '~domain/billing/invoicing';
 import {subtract, sumField, ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
@@ -18,10 +19,9 @@ export const useSendInvoice = () => {
   // The steps that bring a void invoice's payments across, or null to stop.
   const askAboutPayments = async draft => {
     const {invoices, payments} = readTables();
-    const voids = voidsBehind(
-      draft,
-      invoices.by('customerId', draft.customerId),
-    ).filter(({id}) => payments.by('invoiceId', id).length);
+    const voids = voidsBehind(draft, invoices.all).filter(
+      ({id}) => payments.by('invoiceId', id).length,
+    );
     const held = voids.flatMap(({id}) => payments.by('invoiceId', id));
     const moves = fitPayments(held, draft.total);
     if (!moves.length) {
@@ -30,10 +30,12 @@ export const useSendInvoice = () => {
     const paid = sumField(held, 'amount');
     const moved = sumField(moves, 'amount');
     const over = subtract(paid, moved);
+    const nameOf = ({number, customerId, frozen}) =>
+      `${number ?? 'a void invoice'}${customerId === draft.customerId ? '' : ` by ${frozen.customer.name}`}`;
     const choice = await askChoice({
       title: 'Move the payments?',
       message: [
-        `${money(paid)} was paid on ${voids.map(({number}) => number ?? 'a void invoice').join(' and ')}.`,
+        `${money(paid)} was paid on ${voids.map(nameOf).join(' and ')}.`,
         over !== ZERO &&
           `This invoice can take ${money(moved)}, and the other ${money(over)} stays flagged there.`,
       ]

@@ -1,7 +1,7 @@
 // The invoices that a payment on `invoice` could move to, as a picker's options.
-import {isUnpaid} from '~domain/billing/invoicing';
+import {invoicesToMoveTo} from '~domain/billing/corrections';
 import {useMoney} from '~hooks/useMoney';
-import {useRelated} from '~hooks/useRecords';
+import {useTable} from '~hooks/useRecords';
 
 export const invoiceOptionOf = ({id, number, frozen}) => ({
   value: id,
@@ -10,11 +10,9 @@ export const invoiceOptionOf = ({id, number, frozen}) => ({
 
 export const useInvoiceOptions = invoice => {
   const money = useMoney();
-  return useRelated('invoices', 'customerId', invoice.customerId)
-    .filter(target => isUnpaid(target) && target.id !== invoice.id)
-    .map(target => ({
-      ...invoiceOptionOf(target),
-      detail: `${money(target.balance)} due`,
-      target,
-    }));
+  return invoicesToMoveTo(invoice, useTable('invoices').all).map(target => ({
+    ...invoiceOptionOf(target),
+    detail: `${money(target.balance)} due from ${target.frozen.customer.name}`,
+    target,
+  }));
 };

@@ -29,6 +29,7 @@ import {formatPhone} from '~domain/contacts/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
 import {customerSections} from './customerSections';
+import {MoneyOnVoids} from './MoneyOnVoids';
 import {useBalanceOwed} from './useBalanceOwed';
 import {useCustomerActions} from './useCustomerActions';
 
@@ -124,6 +125,7 @@ const FoundCustomer = ({customer, onDeleted}) => {
       )}
       <Contact customer={customer} onEdit={editable && edit} />
       <Balance customer={customer} />
+      <MoneyOnVoids customer={customer} />
       {customerSections.map(({name, component: Section}) => (
         <SectionBoundary key={name} name={name}>
           <Section customer={customer} />

@@ -7,7 +7,7 @@ import {
   leftToBill,
   outstandingOf,
 } from '~domain/billing/invoicing';
-import {hasMoreToBill} from '~domain/jobs/jobStatus';
+import {isToBeInvoiced} from '~domain/jobs/jobStatus';
 import {isPositive} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
@@ -25,7 +25,7 @@ export const BillingFact = ({job}) => {
   const owed = outstandingOf(invoices);
   const late = invoices.some(invoice => isOverdue(invoice, today));
   const words = [
-    hasMoreToBill(job, invoices) &&
+    isToBeInvoiced(job, invoices) &&
       (invoices.some(isBilled)
         ? `${money(leftToBill(job, invoices))} left to invoice`
         : 'Not invoiced yet'),

@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {Banner, Button} from '~components/kit';
 import {isBilled, isUnpaid} from '~domain/billing/invoicing';
-import {hasMoreToBill, isOpenJob} from '~domain/jobs/jobStatus';
+import {isOpenJob, isToBeInvoiced} from '~domain/jobs/jobStatus';
 import {useRelated} from '~hooks/useRecords';
 import {useJobActions} from './useJobActions';
 
@@ -52,7 +52,7 @@ const BillingSteps = ({job}) => {
   const actions = useJobActions(job);
   const invoices = useRelated('invoices', 'jobId', job.id);
   const words = invoices.some(isBilled) ? PART_BILLED : UNBILLED;
-  if (hasMoreToBill(job, invoices)) {
+  if (isToBeInvoiced(job, invoices)) {
     return (
       <>
         <Button
@@ -76,7 +76,7 @@ const BillingSteps = ({job}) => {
       : navigate('PaymentForm', {invoiceId: unpaid[0].id});
   return (
     <>
-      {hasMoreToBill({...job, noInvoiceNeeded: false}, invoices) && (
+      {isToBeInvoiced({...job, noInvoiceNeeded: false}, invoices) && (
         <Banner
           tone="neutral"
           message={words.waived}

@@ -1,7 +1,7 @@
 // What the office can do to a job, each with its question and its toast.
 import {useNavigation} from '@react-navigation/native';
 import {askChoice, confirmAction, showToast} from '~components/kit';
-import {hasMoreToBill, NEXT_JOB_STATUS} from '~domain/jobs/jobStatus';
+import {isToBeInvoiced, NEXT_JOB_STATUS} from '~domain/jobs/jobStatus';
 import {JOB_PARTS} from '~domain/records/kinds';
 import {partsRemovedWith} from '~domain/records/links';
 import {useMoney} from '~hooks/useMoney';
@@ -37,7 +37,7 @@ export const useJobActions = job => {
       clockedIn: parts.timeEntries
         .filter(entry => !entry.endAt)
         .map(entry => tables.members.get(entry.memberId).name),
-      unbilled: hasMoreToBill(
+      unbilled: isToBeInvoiced(
         {...job, status: 'completed', completedAt: now()},
         parts.invoices,
       ),

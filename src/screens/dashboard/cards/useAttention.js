@@ -14,8 +14,14 @@ const STALLED = [
   {
     name: 'toInvoice',
     one: 'finished job',
-    after: 'not invoiced',
-    sum: 'quoted',
+    after: 'to be invoiced',
+    sum: 'to bill',
+  },
+  {
+    name: 'onVoids',
+    one: 'payment',
+    after: 'left on a void invoice',
+    sum: 'to move or refund',
   },
   {name: 'overdue', one: 'overdue invoice', sum: 'owed'},
   {name: 'missed', one: 'visit', after: 'not started'},

@@ -34,6 +34,13 @@ const SO_FAR = [
   },
 ];
 
+// Shown only when there are any.
+const DATED_LATER = [
+  {name: 'laterRevenue', label: 'Payments dated later this month'},
+  {name: 'laterExpenses', label: 'Expenses dated later this month', cost: true},
+  {name: 'laterLabor', label: 'Labor dated later this month', cost: true},
+];
+
 const TO_COME = [
   {name: 'unpaid', label: 'Unpaid invoices', note: 'Balances of sent invoices'},
   {
@@ -94,8 +101,12 @@ export const ProjectionPage = ({navigation}) => {
   const figures = useProjection(context);
   const notYetInvoiced = useFigure('notYetInvoiced', context).total;
   const tax = useFigure('revenueTax', context).total;
+  const toCome = [
+    ...DATED_LATER.filter(({name}) => figures[name] !== ZERO),
+    ...TO_COME,
+  ];
   const largest = Math.max(
-    ...[...SO_FAR, ...TO_COME].map(({name}) => Math.abs(figures[name])),
+    ...[...SO_FAR, ...toCome].map(({name}) => Math.abs(figures[name])),
   );
   const draw = term => (
     <Term
@@ -116,7 +127,7 @@ export const ProjectionPage = ({navigation}) => {
         <Sum label="Profit" amount={figures.profit} />
       </TitledCard>
       <TitledCard title="Still to come">
-        {TO_COME.map(draw)}
+        {toCome.map(draw)}
         <Sum label="Projected profit" amount={figures.projectedProfit} />
       </TitledCard>
       <TitledCard title="Worth knowing">

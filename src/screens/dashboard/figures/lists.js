@@ -15,7 +15,13 @@ import {
   notYetInvoicedRows,
   unpaidRows,
 } from '~domain/financials/forward';
-import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
+import {
+  isWithin,
+  lastMonthToSameDay,
+  monthAround,
+  monthUpTo,
+  restOfMonth,
+} from '~domain/financials/periods';
 import {byDay} from '~domain/financials/rows';
 import {
   jobsLeftOpen,
@@ -23,6 +29,7 @@ import {
   leadsToBook,
   longShifts,
   missedVisits,
+  paymentsOnVoids,
   waitingJobs,
 } from '~domain/jobs/attention';
 import {
@@ -42,6 +49,7 @@ import {
   missedVisitLook,
   paymentLook,
   shiftLook,
+  strayPaymentLook,
   taxLook,
   unbilledJobLook,
   unbookedJobLook,
@@ -102,11 +110,32 @@ const EXPENSES = {
   noun: 'expense',
   look: expenseLook,
 };
-const THIS_MONTH = {chip: 'This month', periodOf: monthAround};
+const THIS_MONTH = {chip: 'This month so far', periodOf: monthUpTo};
+const LATER = {chip: 'Later this month', periodOf: restOfMonth};
 const LAST_MONTH = {
   chip: 'Last month to the same day',
   periodOf: lastMonthToSameDay,
 };
+
+// An entry counts on the day that it starts.
+const labor = (title, periodOf) => ({
+  title,
+  noun: 'shift',
+  periodOf,
+  look: laborLook,
+  select: summing(
+    ['timeEntries', 'today', 'zone'],
+    ({timeEntries, today, zone}) => {
+      const rowOf = keptLaborRows(today, zone);
+      const period = periodOf(today);
+      return latestFirst(
+        timeEntries.all
+          .flatMap(entry => rowOf(entry))
+          .filter(({day}) => isWithin(day, period)),
+      );
+    },
+  ),
+});
 
 const unpaid = (chip, keeps) => ({
   title: 'Unpaid invoices',
@@ -161,14 +190,16 @@ export const FIGURE_LISTS = {
   ),
 
   revenue: dated(REVENUE, THIS_MONTH),
+  laterRevenue: dated(REVENUE, LATER),
   lastRevenue: dated(REVENUE, LAST_MONTH),
   expenses: dated(EXPENSES, THIS_MONTH),
+  laterExpenses: dated(EXPENSES, LATER),
   lastExpenses: dated(EXPENSES, LAST_MONTH),
 
   revenueTax: {
     title: 'Tax in the revenue',
     noun: 'invoice',
-    periodOf: monthAround,
+    periodOf: monthUpTo,
     look: taxLook,
     select: summing(
       ['invoices', 'payments', 'today'],
@@ -176,24 +207,13 @@ export const FIGURE_LISTS = {
         latestFirst(
           taxRows(
             {invoices: invoices.all, payments: payments.all},
-            monthAround(today),
+            monthUpTo(today),
           ),
         ),
     ),
   },
-  labor: {
-    title: 'Labor',
-    noun: 'shift',
-    periodOf: monthAround,
-    look: laborLook,
-    select: summing(
-      ['timeEntries', 'today', 'zone'],
-      ({timeEntries, today, zone}) => {
-        const rowOf = keptLaborRows(today, zone);
-        return latestFirst(timeEntries.all.flatMap(entry => rowOf(entry)));
-      },
-    ),
-  },
+  labor: labor('Labor', monthUpTo),
+  laterLabor: labor('Labor dated later', restOfMonth),
   quoted: {
     title: 'Booked work',
     about: 'Quotes of jobs with no invoice',
@@ -219,11 +239,18 @@ export const FIGURE_LISTS = {
   },
 
   toInvoice: {
-    title: 'Finished, not invoiced',
-    about: 'With their quotes',
+    title: 'To be invoiced',
+    about: 'Finished jobs, with what is left of each quote',
     noun: 'job',
     look: unbilledJobLook,
     select: summing(['jobs', 'invoices'], jobsToInvoice),
+  },
+  onVoids: {
+    title: 'Left on void invoices',
+    about: 'Move each payment, or delete it once refunded',
+    noun: 'payment',
+    look: strayPaymentLook,
+    select: summing(['payments'], paymentsOnVoids),
   },
   leads: {
     title: 'Leads not booked',

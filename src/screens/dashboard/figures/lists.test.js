@@ -121,7 +121,14 @@ const heldPeriodAt = now => ({
 const figuresOn = phone => {
   const given = [tablesOf(phone), contextOf(phone)];
   const total = name => FIGURE_LISTS[name].select(...given).total;
-  const {termRows: _rows, ...terms} = selectProjection(...given);
+  const {
+    termRows: _rows,
+    laterRevenue,
+    laterExpenses,
+    laterLabor,
+    ...terms
+  } = selectProjection(...given);
+  expect([laterRevenue, laterExpenses, laterLabor]).toEqual([ZERO, ZERO, ZERO]);
   expect(sumAmounts(AGE_BANDS.map(({key}) => total(key)))).toBe(terms.unpaid);
   expect(sumAmounts(['notDue', 'overdue'].map(total))).toBe(terms.unpaid);
   for (const {select, look} of Object.values(FIGURE_LISTS)) {
@@ -220,7 +227,7 @@ test('a figure is worked out again only when its own tables change', async () =>
       ),
     ).toEqual(
       // The first money also locks the business's currency.
-      ['expenses', 'lastExpenses', 'quoted', 'futureLabor'],
+      ['expenses', 'laterExpenses', 'lastExpenses', 'quoted', 'futureLabor'],
     );
   });
 });

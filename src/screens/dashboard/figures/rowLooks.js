@@ -29,6 +29,11 @@ export const paymentLook = ({record}, {tables}) => {
   };
 };
 
+export const strayPaymentLook = (row, context) => {
+  const {title, facts, opens} = paymentLook(row, context);
+  return {title, facts, opens, fix: {label: 'Sort out', place: opens}};
+};
+
 export const expenseLook = ({record}, {tables}) => ({
   title: record.note || EXPENSE_CATEGORY_NAMES[record.category],
   facts: [
