@@ -23,7 +23,8 @@ const BABEL = '<rootDir>/testing/jest/cachedBabel.cjs';
 const IN_PLAIN_NODE = [
   'src/sync/.*',
   'src/(theme|utils)/.*',
-  'src/screens/dashboard/figures/lists',
+  'src/screens/billing/billingSteps',
+  'src/screens/dashboard/figures/.*',
   'src/screens/sync/(fixForm|wording)',
 ].map(files => `${files}\\.test\\.js$`);
 
