@@ -26,6 +26,7 @@ const IN_PLAIN_NODE = [
   'src/screens/billing/billingSteps',
   'src/screens/dashboard/figures/.*',
   'src/screens/sync/(fixForm|wording)',
+  'src/screens/time/.*',
 ].map(files => `${files}\\.test\\.js$`);
 
 const shared = {

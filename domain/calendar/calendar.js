@@ -27,6 +27,8 @@ export const toInstant = time => new Date(time).toISOString();
 
 export const addMs = (instant, ms) => toInstant(Date.parse(instant) + ms);
 
+export const toWholeSecond = instant => `${instant.slice(0, 19)}.000Z`;
+
 export const msBetween = (start, end) => Date.parse(end) - Date.parse(start);
 
 // The zone's name as the time zone database spells it, or undefined.

@@ -45,6 +45,7 @@ export const partsRemovedWith = (tables, kind, id) =>
 
 // `expectedParts` is how many records the user was told would go with it. A delete
 // made with no signal must not take work that they never saw.
+// A link's `onCleared(its record, the deleted one)` may give more fields to set.
 export function* removeRecord(books, kind, id, {expectedParts} = {}) {
   const {noun, whyKept} = KINDS[kind];
   const record = books.peek(kind, id);
@@ -69,7 +70,11 @@ export function* removeRecord(books, kind, id, {expectedParts} = {}) {
     );
   }
   for (const each of found.clear) {
-    books.change(each.kind, each.id, {[each.field]: null});
+    const {onCleared} = KINDS[each.kind].fields[each.field];
+    books.change(each.kind, each.id, {
+      [each.field]: null,
+      ...onCleared?.(books.peek(each.kind, each.id), record),
+    });
   }
   books.remove(kind, id);
   for (const each of found.remove) {

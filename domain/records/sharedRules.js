@@ -15,15 +15,16 @@ export function* needWorker(books, memberId, field) {
   return member;
 }
 
+export const isOnJob = (member, job) =>
+  isOffice(member) || job.assigneeIds.includes(member.id);
+
 // What a technician recorded before being taken off a job is still accepted.
 export function* needJobToRecordOn(books, jobId, recordedAt = books.at) {
   const job = yield* books.find('jobs', jobId);
   const {member} = books;
   const allowed =
     job &&
-    (isOffice(member) ||
-      job.assigneeIds.includes(member.id) ||
-      recordedAt <= job.formerAssignees?.[member.id]);
+    (isOnJob(member, job) || recordedAt <= job.formerAssignees?.[member.id]);
   if (!allowed) {
     throw notFound('jobs');
   }

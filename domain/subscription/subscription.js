@@ -18,6 +18,16 @@ export const subscriptionStateAt = (business, now) => {
   return lapsed ? 'expired' : state;
 };
 
+// For a device, which goes by the server's last word of the time and never by its own clock.
+// A trial that the server called over is on again if the server's clock was put back.
+export const subscriptionStateAsHeard = (business, heardAt) =>
+  subscriptionStateAt(
+    business.plan === 'none'
+      ? {...business, subscriptionState: 'trial'}
+      : business,
+    heardAt,
+  );
+
 export const isReadOnly = (business, now) =>
   subscriptionStateAt(business, now) === 'expired';
 

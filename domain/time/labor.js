@@ -2,6 +2,7 @@
 import {dayOf, HOUR_MS, MINUTE_MS, msBetween} from '../calendar/calendar.js';
 import {shareOf} from '../financials/shares.js';
 import {fieldRefusal} from '../refusals.js';
+import {CLOCK_DOUBT_MS} from './wrongClock.js';
 
 export const LONG_SHIFT_HOURS = 16;
 
@@ -10,6 +11,17 @@ export const CORRECTING_MS = 5 * MINUTE_MS;
 
 export const isLongShift = (startAt, endAt) =>
   msBetween(startAt, endAt) > LONG_SHIFT_HOURS * HOUR_MS;
+
+export const isInFuture = ({startAt, endAt}, now) =>
+  msBetween(now, endAt ?? startAt) > CLOCK_DOUBT_MS;
+
+// A clock-out that came before its start is stored with no length.
+export const hasOddLength = ({startAt, endAt}) =>
+  !!endAt && (endAt === startAt || isLongShift(startAt, endAt));
+
+// Flagged for the clock that gave its times, and not for being long.
+export const isMistimed = ({flagged, startAt, endAt}) =>
+  !!flagged && !(endAt && isLongShift(startAt, endAt));
 
 export const ENDS_TOO_SOON = 'A time entry cannot end before it starts.';
 
@@ -45,8 +57,7 @@ export const partWithin = ({startAt, endAt}, {start, end}) => {
   return {...part, ms: msBetween(part.startAt, part.endAt)};
 };
 
-// A long shift that the office has not accepted, or a clock that has run that long.
+// A flagged entry that the office has not accepted, or a clock that has run too long.
 export const needsReview = (entry, now) =>
-  entry.endAt
-    ? entry.flagged && !entry.reviewed
-    : isLongShift(entry.startAt, now);
+  (entry.flagged && !entry.reviewed) ||
+  (!entry.endAt && isLongShift(entry.startAt, now));

@@ -2,18 +2,20 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {can} from '~domain/records/permissions';
-import {subscriptionStateAt} from '~domain/subscription/subscription';
+import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
 import {useDevice} from './useDevice';
-import {useClock} from './useNow';
 import {useBusiness, useRecord, useView} from './useRecords';
+import {useWhileShown} from './useWhileShown';
 
 export const useAccount = () => {
   const account = useSelector(state => state.account);
   const business = useBusiness();
   const member = useRecord('members', account.memberId);
   const owner = useView(({tables}) => tables.members.by('role', 'owner')[0]);
-  const subscriptionState = useClock(
-    now => business && subscriptionStateAt(business, now),
+  const {cache} = useDevice();
+  const subscriptionState = useWhileShown(
+    cache.subscribe,
+    () => business && subscriptionStateAsHeard(business, cache.get().syncedAt),
   );
 
   return useMemo(() => {

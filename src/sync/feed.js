@@ -1,36 +1,27 @@
 // Pulls the server's changes into the cache, waiting on the server between them.
 import {FIRST_SCHEMA} from '~domain/records/versions';
-import {clockCorrected} from '~redux/clock';
 import {connectionNoted} from '~redux/connection';
 import {selectWrites} from '~redux/outbox';
+import {hasUncheckedWrites, noteServerTime} from './clock';
 import {startLoop} from './loop';
 import {queueOf} from './queue';
 import {troubleOf} from './replay';
 import {editsOf} from './table';
 
 const WAIT_SECONDS = 25;
-const CLOCK_SLACK_MS = 1000;
 // Each page has the whole queue applied again. With a long queue, wait a moment
 // between pages, so that more changes come in one.
 const REST_MS_A_WRITE = 2;
 
 export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
-  const {store, commit, cache, deviceTime, pacing} = device;
+  const {store, cache, deviceTime, pacing} = device;
   let request = null;
   let mayWait = false;
   let askers = [];
   // A first load gathers here, so that the old records show until it is whole.
   let load = null;
 
-  // The server read its clock at some moment between our asking and its answer.
-  const correctClock = async (serverNow, askedAt) => {
-    const {offsetMs} = store.getState().clock;
-    const least = Date.parse(serverNow) - deviceTime();
-    const most = Date.parse(serverNow) - askedAt;
-    if (offsetMs < least - CLOCK_SLACK_MS || offsetMs > most + CLOCK_SLACK_MS) {
-      await commit(() => clockCorrected(least));
-    }
-  };
+  const needsTime = () => hasUncheckedWrites(store.getState(), memberId);
 
   const storePage = async page => {
     const {cursor, counter, generation, now, schema = FIRST_SCHEMA} = page;
@@ -64,7 +55,7 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
     const since = load?.cursor ?? cache.get().cursor ?? undefined;
     const wait = mayWait ? WAIT_SECONDS : undefined;
     const page = await api.changes({since, wait}, request.signal);
-    await correctClock(page.now, askedAt);
+    await noteServerTime(device, page.now, askedAt);
     await storePage(page);
     return page;
   };
@@ -72,7 +63,7 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
   const step = async () => {
     const answered = askers;
     askers = [];
-    mayWait &&= !answered.length;
+    mayWait &&= !answered.length && !needsTime();
     try {
       const page = await pull();
       const recovered = !!store.getState().connection.trouble;
@@ -96,7 +87,11 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
     return mayWait && waiting.length ? waiting.length * REST_MS_A_WRITE : true;
   };
 
+  const stopWatching = store.subscribe(
+    () => mayWait && needsTime() && request.abort(),
+  );
   signal.addEventListener('abort', () => {
+    stopWatching();
     request?.abort();
     askers.forEach(resolve => resolve());
   });

@@ -6,9 +6,10 @@ import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS, readStep} from '~domain/records/operations';
 import {schemaNeededBy} from '~domain/records/versions';
 import {Refusal} from '~domain/refusals';
-import {isReadOnly} from '~domain/subscription/subscription';
+import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
 import {selectWrites, writeChanged, writeQueued} from '~redux/outbox';
 import {ifUnchanged} from '~utils/steps';
+import {readingFor} from './clock';
 import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
 
@@ -43,7 +44,7 @@ const givingWay = (state, undoneKey) => {
   );
 };
 
-export const createOutbox = ({commit, view, now}) => {
+export const createOutbox = ({commit, cache, view, now}) => {
   // Gives the write's clean steps, schema and mentions, or throws what the server would answer.
   const checkSteps = (state, given, at) => {
     const {loaded, tables} = view.get();
@@ -51,7 +52,8 @@ export const createOutbox = ({commit, view, now}) => {
     if (!loaded) {
       throw new Refusal('unauthenticated');
     }
-    if (isReadOnly(tables.business.all[0], now())) {
+    const [business] = tables.business.all;
+    if (subscriptionStateAsHeard(business, cache.get().syncedAt) === 'expired') {
       throw new Refusal('read_only');
     }
     if (given.length > LIMITS.batchWrites) {
@@ -101,6 +103,7 @@ export const createOutbox = ({commit, view, now}) => {
         at,
         ...checkSteps(state, wanted, at),
         userId: user.id,
+        reading: readingFor(state, now(), cache.get()),
       };
       return [
         undoing && givingWay(state, undoing),

@@ -10,6 +10,7 @@ import {
   writesRemoved,
 } from '~redux/outbox';
 import {CANNOT_RUN} from '~utils/setAside';
+import {hasUncheckedWrites} from './clock';
 import {isSeparable, nextGroup} from './groups';
 import {startLoop} from './loop';
 import {isInCache, keysAwaitingServer, queueOf} from './queue';
@@ -95,7 +96,8 @@ export const startReplay = (
     const {waiting} = queue();
     const held = keysAwaitingServer(waiting, serverSchema);
     const ready = waiting.filter(({key}) => !held.has(key));
-    if (!ready.length || !generation || signal.aborted) {
+    const awaitsClock = hasUncheckedWrites(store.getState(), memberId);
+    if (!ready.length || !generation || awaitsClock || signal.aborted) {
       return false;
     }
     const results = await (serverSchema < GROUPS_SINCE

@@ -10,7 +10,12 @@ export default defineKind({
   held: 'withJobOrRecent',
   dated: ['startAt', 'endAt'],
   fields: {
-    jobId: link('jobs', {label: 'Job', onDelete: 'clear', filter: true}),
+    jobId: link('jobs', {
+      label: 'Job',
+      onDelete: 'clear',
+      onCleared: ({endAt}, {title}) => !endAt && {deletedJobTitle: title},
+      filter: true,
+    }),
     memberId: link('members', {
       label: 'Person',
       notEmpty: 'Choose a person.',
@@ -21,7 +26,12 @@ export default defineKind({
     note: text({label: 'Note', max: 2000, default: ''}),
     reviewed: flag({label: 'Reviewed'}),
   },
-  readOnly: {laborRate: money(), flagged: flag()},
+  readOnly: {
+    laborRate: money(),
+    flagged: flag(),
+    // The job that was deleted while this clock ran, until someone says where the time belongs.
+    deletedJobTitle: text({since: 8}),
+  },
   technician: {
     rows: isMe('memberId'),
     fields: [
@@ -36,6 +46,7 @@ export default defineKind({
       'note',
       'reviewed',
       'flagged',
+      'deletedJobTitle',
     ],
   },
   describe: ({jobId}, {forJob}) => ['time', forJob(jobId)],

@@ -4,17 +4,34 @@ import {Refusal} from '../../refusals.js';
 import {
   checkEntryOrder,
   CORRECTING_MS,
-  isLongShift,
+  hasOddLength,
+  isInFuture,
   laborRateAt,
 } from '../../time/labor.js';
+import {flag} from '../fieldTypes.js';
 import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {changesOnly, needJobToRecordOn, needWorker} from '../sharedRules.js';
+import {
+  changesOnly,
+  isOnJob,
+  needJobToRecordOn,
+  needWorker,
+} from '../sharedRules.js';
 
-export const finishEntry = (books, {id, startAt, endAt}) => {
-  checkEntryOrder({startAt, endAt});
-  books.change('timeEntries', id, {
-    flagged: !!endAt && isLongShift(startAt, endAt),
+// A device sends this with times that its clock may have got wrong.
+const DOUBT = {timesInDoubt: flag({label: false, since: 4})};
+
+// Stopping a clock, or undoing that, does not put a doubtful start right.
+const staysInDoubt = (before, entry) =>
+  before.flagged &&
+  !hasOddLength(before) &&
+  entry.startAt === before.startAt &&
+  !(before.endAt && entry.endAt);
+
+export const finishEntry = (books, entry, inDoubt) => {
+  checkEntryOrder(entry);
+  books.change('timeEntries', entry.id, {
+    flagged: !!inDoubt || hasOddLength(entry) || isInFuture(entry, books.now),
   });
 };
 
@@ -41,7 +58,7 @@ function* checkWhose(books, memberId) {
   }
 }
 
-// Only the office can accept a long shift as it stands.
+// Only the office can accept a flagged entry as it stands.
 const checkReview = (books, {reviewed}) =>
   reviewed && demand(books.member, 'manageTeam');
 
@@ -52,11 +69,24 @@ const setStatus = (books, job, status, stamp) =>
     stamps: {...job.stamps, status: stamp},
   });
 
-const startWork = (books, entry, job) => {
-  if (!entry.endAt && job.status === 'scheduled') {
+// Both the write and the work must come before its person was taken off the job.
+function* startWork(books, {jobId, startAt, endAt}) {
+  const latest = startAt > books.at ? startAt : books.at;
+  const job = yield* needJobToRecordOn(books, jobId, latest);
+  if (!endAt && job.status === 'scheduled' && isOnJob(books.member, job)) {
     setStatus(books, job, 'in_progress', books.at);
   }
-};
+}
+
+// Nor can an earlier entry be made into later work. Only the server knows when they left.
+function* checkStillOnJob(books, before, {jobId, startAt, endAt}) {
+  if (before.endAt && !endAt) {
+    yield* needJobToRecordOn(books, jobId);
+  }
+  if (startAt > before.startAt && books.onServer) {
+    yield* needJobToRecordOn(books, jobId, startAt);
+  }
+}
 
 // A clock-in that is taken back at once never started its job.
 function* takeBackStart(books, {jobId, endAt}) {
@@ -64,6 +94,7 @@ function* takeBackStart(books, {jobId, endAt}) {
   const startedAt = job?.status === 'in_progress' && job.stamps?.status;
   if (
     startedAt &&
+    isOnJob(books.member, job) &&
     msBetween(startedAt, books.at) < CORRECTING_MS &&
     !(yield* books.where('timeEntries', {jobId})).length
   ) {
@@ -71,7 +102,11 @@ function* takeBackStart(books, {jobId, endAt}) {
   }
 }
 
-function* create(books, id, {memberId = books.member.id, ...body}) {
+function* create(
+  books,
+  id,
+  {memberId = books.member.id, timesInDoubt, ...body},
+) {
   checkReview(books, body);
   yield* checkWhose(books, memberId);
   const entry = books.add('timeEntries', {
@@ -80,24 +115,27 @@ function* create(books, id, {memberId = books.member.id, ...body}) {
     ...body,
     laborRate: laborRateAt(books.business, body.startAt),
   });
-  finishEntry(books, entry);
+  finishEntry(books, entry, timesInDoubt);
   if (entry.jobId) {
-    const recordedAt = entry.startAt < books.at ? entry.startAt : books.at;
-    const job = yield* needJobToRecordOn(books, entry.jobId, recordedAt);
-    startWork(books, entry, job);
+    yield* startWork(books, entry);
   }
   yield* checkOneClock(books, entry);
 }
 
-function* update(books, id, body) {
+function* update(books, id, {timesInDoubt, ...body}) {
   const before = yield* books.need('timeEntries', id);
   const entry = books.edit('timeEntries', id, body);
   yield* checkWhose(books, entry.memberId);
   if (entry.jobId !== before.jobId) {
     yield* takeBackStart(books, before);
     if (entry.jobId) {
-      startWork(books, entry, yield* needJobToRecordOn(books, entry.jobId));
+      yield* startWork(books, entry);
     }
+  } else if (entry.jobId) {
+    yield* checkStillOnJob(books, before, entry);
+  }
+  if ('jobId' in body) {
+    books.change('timeEntries', id, {deletedJobTitle: null});
   }
   checkReview(books, body);
   const retimed =
@@ -109,7 +147,9 @@ function* update(books, id, body) {
     const laborRate = laborRateAt(books.business, entry.startAt);
     books.change('timeEntries', id, {laborRate});
   }
-  finishEntry(books, entry);
+  if (retimed) {
+    finishEntry(books, entry, timesInDoubt || staysInDoubt(before, entry));
+  }
   yield* checkOneClock(books, entry);
 }
 
@@ -122,13 +162,16 @@ function* remove(books, id) {
 const createTitle = ({subject, body}, {forJob}) =>
   body.endAt ? [subject] : ['Clock-in', forJob(body.jobId)];
 
-const editTitle = ({subject, record, body}, {forJob}) =>
+const editTitle = (
+  {subject, record, body: {timesInDoubt, ...body}},
+  {forJob},
+) =>
   changesOnly(body, 'endAt')
     ? [body.endAt ? 'Clock-out' : 'Undo of the clock-out', forJob(record.jobId)]
     : ['Change to', subject];
 
 export default {
-  create: {run: create, title: createTitle},
-  update: {run: update, title: editTitle},
+  create: {run: create, inputs: DOUBT, title: createTitle},
+  update: {run: update, inputs: DOUBT, title: editTitle},
   delete: {run: remove},
 };

@@ -13,6 +13,7 @@ import {useNow, useToday} from '~hooks/useNow';
 import {useRelated} from '~hooks/useRecords';
 import {paint} from '~theme';
 import {ClockButton} from './ClockButton';
+import {DeletedJobBanners} from './DeletedJobBanners';
 import {Stopwatch} from './Stopwatch';
 import {useClocking} from './useClocking';
 
@@ -89,6 +90,7 @@ export const ClockCard = ({button = true, week = true}) => {
           action={{label: 'Set time', onPress: clockOut}}
         />
       )}
+      {allowed && <DeletedJobBanners />}
       <Foot spread wrap gap={0}>
         {allowed && (
           <FootLink

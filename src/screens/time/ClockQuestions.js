@@ -15,9 +15,11 @@ import {dayText, startText, timesText} from '~domain/schedule/wording';
 import {useReadNow} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useStops} from '~hooks/useStops';
+import {clockOutStep, finishStep, suggestedFinishStep} from './clockSteps';
 import {DayAndTime} from './DayAndTime';
 import {endValues, finishSchema, instantOf} from './timeEntryForm';
 import {CLOCK_QUESTION, SWITCH, useClocking} from './useClocking';
+import {useOverlapQuestion} from './useOverlapQuestion';
 import {GENERAL_TIME} from './wording';
 
 const JobQuestion = ({onClose}) => {
@@ -66,7 +68,10 @@ const FinishQuestion = ({next, onClose}) => {
   const {running, runningName, forgotten, finish, switchTo} = useClocking();
   const {timeZone} = useBusiness();
   const now = useReadNow();
-  const gone = !forgotten;
+  const agreesToOverlap = useOverlapQuestion();
+  // As it was first shown, since a visit may move while the question is open.
+  const [suggested] = useState(forgotten);
+  const gone = !forgotten || !suggested;
   // It can also be stopped from another device.
   useEffect(() => {
     if (gone) {
@@ -79,19 +84,28 @@ const FinishQuestion = ({next, onClose}) => {
   }
   const {startAt} = running;
   const endOf = ({endDay, endTime}) =>
-    instantOf(endDay, endTime, timeZone, forgotten.endAt);
-  const stop = endAt => (next ? switchTo(next.jobId, endAt) : finish(endAt));
+    instantOf(endDay, endTime, timeZone, suggested.endAt);
+  const stop = async closing =>
+    (await agreesToOverlap({...running, ...closing.body})) &&
+    (next ? switchTo(next.jobId, closing) : finish(closing));
+  const stopAt = endAt =>
+    stop(
+      (endAt === suggested.endAt ? suggestedFinishStep : finishStep)(
+        running,
+        endAt,
+      ),
+    );
   return (
     <FormSheet
       title="When did you finish?"
       subtitle={`${runningName}, since ${dayText(dayOf(startAt, timeZone))}, ${startText(startAt, timeZone)}`}
-      initialValues={endValues(forgotten.endAt, timeZone)}
+      initialValues={endValues(suggested.endAt, timeZone)}
       schema={finishSchema(startAt, endOf, now)}
       submitLabel={next ? SWITCH : 'Clock out'}
       onClose={onClose}
-      onSubmit={values => stop(endOf(values))}>
+      onSubmit={values => stopAt(endOf(values))}>
       <Text color="muted">
-        {forgotten.byVisit
+        {suggested.byVisit
           ? 'Your visit was due to end at this time. Change it if you worked longer.'
           : 'This is 8 hours after you clocked in. Change it to when you stopped.'}
         {!!next && ` Your clock then starts on ${next.name}.`}
@@ -100,7 +114,7 @@ const FinishQuestion = ({next, onClose}) => {
       <Button
         variant="link"
         label="I finished just now"
-        onPress={() => stop(now())}
+        onPress={() => stop(clockOutStep(running, now()))}
       />
     </FormSheet>
   );

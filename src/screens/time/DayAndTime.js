@@ -4,7 +4,8 @@ import {useLayout} from '~hooks/useLayout';
 
 const VERBS = {start: 'started', end: 'finished'};
 
-export const DayAndTime = ({side, onDayChange, ...time}) => {
+// `onChange` hears of a change to either.
+export const DayAndTime = ({side, onChange, onDayChange, ...time}) => {
   const abreast = useLayout().fontScale <= 1.15;
   const Frame = abreast ? Row : Stack;
   return (
@@ -13,12 +14,16 @@ export const DayAndTime = ({side, onDayChange, ...time}) => {
         grow={abreast}
         name={`${side}Day`}
         label={`Day ${VERBS[side]}`}
-        onChange={onDayChange}
+        onChange={day => {
+          onChange?.();
+          onDayChange?.(day);
+        }}
       />
       <TimeField
         grow={abreast}
         name={`${side}Time`}
         label={`Time ${VERBS[side]}`}
+        onChange={onChange}
         {...time}
       />
     </Frame>

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
 import {Pill, Row, Text, TitledCard, Touch, UnsentPill} from '~components/kit';
 import {dayText} from '~domain/schedule/wording';
-import {LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
+import {isMistimed, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
 import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -17,6 +17,9 @@ const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
   const {fontScale} = useLayout();
   const unsent = useIsUnsent(entry.id);
   const doubtful = needsReview(entry, now);
+  const reason = isMistimed(entry)
+    ? 'Times in doubt'
+    : `Over ${LONG_SHIFT_HOURS} h`;
   const press = canChange('work') && {
     as: Touch,
     onPress: () => navigation.navigate('TimeEntryForm', {id: entry.id}),
@@ -37,7 +40,7 @@ const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
         {!entry.endAt && <Pill label="Running" tone="success" />}
         {(doubtful || entry.flagged) && (
           <Pill
-            label={`Over ${LONG_SHIFT_HOURS} h${doubtful ? '' : ', checked'}`}
+            label={doubtful ? reason : `${reason}, checked`}
             tone={doubtful ? 'danger' : 'neutral'}
           />
         )}

@@ -1,5 +1,4 @@
 // Adds time by hand, or corrects an entry.
-import {useState} from 'react';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {
   Banner,
@@ -14,24 +13,27 @@ import {
   SwitchField,
   TextField,
 } from '~components/kit';
-import {isLongShift, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
+import {isLongShift, isMistimed, LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
+import {useLastKnown} from '~hooks/useLastKnown';
 import {useReadNow, useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {usePeople} from '~hooks/usePeople';
+import {useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
-import {createStep, deleteStep, editStep} from '~utils/steps';
+import {deleteStep} from '~utils/steps';
 import {DayAndTime} from './DayAndTime';
 import {
   entryFormSchema,
   entryFrom,
+  entryStep,
   entryValues,
   finishedEntryFrom,
   isRetimed,
 } from './timeEntryForm';
 import {useOverlapQuestion} from './useOverlapQuestion';
-import {GENERAL_TIME} from './wording';
+import {GENERAL_TIME, workName} from './wording';
 
 const EntryTimes = ({form, entry, running}) => {
   const {business, can} = useAccount();
@@ -40,7 +42,13 @@ const EntryTimes = ({form, entry, running}) => {
   const finished = finishedEntryFrom(values, business.timeZone, entry);
   const long = finished
     ? isLongShift(finished.startAt, finished.endAt)
-    : running && needsReview(entry, now());
+    : running && isLongShift(entry.startAt, now());
+  const mistimed =
+    isMistimed(entry) && !(finished && isRetimed(finished, entry));
+  const doubt = long
+    ? `This shift is over ${LONG_SHIFT_HOURS} hours. Check its times.`
+    : mistimed && 'The phone’s clock may have been wrong. Check these times.';
+  const dropReview = () => setFieldValue('reviewed', false);
   const hint = finished
     ? durationText(minutesOf(finished))
     : running && 'Empty while the clock runs';
@@ -48,17 +56,19 @@ const EntryTimes = ({form, entry, running}) => {
     <>
       <DayAndTime
         side="start"
+        onChange={dropReview}
         onDayChange={day =>
           values.endDay === values.startDay && setFieldValue('endDay', day)
         }
       />
-      <DayAndTime side="end" clearable={running} hint={hint || undefined} />
-      {long && !values.reviewed && (
-        <Banner
-          message={`This shift is over ${LONG_SHIFT_HOURS} hours. Check its times.`}
-        />
-      )}
-      {long && finished && can('manageTeam') && (
+      <DayAndTime
+        side="end"
+        clearable={running}
+        hint={hint || undefined}
+        onChange={dropReview}
+      />
+      {doubt && !values.reviewed && <Banner message={doubt} />}
+      {doubt && finished && can('manageTeam') && (
         <SwitchField
           name="reviewed"
           label="These hours are right"
@@ -74,10 +84,12 @@ const EntryForm = ({entry, day, navigation}) => {
   const now = useReadNow();
   const agreesToOverlap = useOverlapQuestion();
   const people = usePeople();
+  const jobs = useTable('jobs');
   const today = useToday();
   const save = useSave();
   const office = can('manageTeam');
   const running = !!entry.id && !entry.endAt;
+  const stored = entryValues(entry, business.timeZone, day ?? today);
 
   const submit = async values => {
     const body = entryFrom(values, business.timeZone, entry);
@@ -85,11 +97,7 @@ const EntryForm = ({entry, day, navigation}) => {
     if (moved && !(await agreesToOverlap({...entry, ...body}))) {
       return;
     }
-    await save(
-      entry.id
-        ? editStep('timeEntries', entry.id, entry, body)
-        : createStep('timeEntries', body),
-    );
+    await save(entryStep(body, entry));
     showToast('Time saved');
     navigation.goBack();
   };
@@ -113,7 +121,8 @@ const EntryForm = ({entry, day, navigation}) => {
   return (
     <FormPage
       title={entry.id ? 'Edit time' : 'Add time'}
-      initialValues={entryValues(entry, business.timeZone, day ?? today)}
+      initialValues={stored}
+      stored={entry.id && stored}
       schema={entryFormSchema(entry, business.timeZone, now)}
       onSubmit={submit}>
       {form => (
@@ -130,7 +139,10 @@ const EntryForm = ({entry, day, navigation}) => {
                 .map(({id, name}) => ({value: id, label: name}))}
             />
           )}
-          <JobPickerField none={GENERAL_TIME} />
+          <JobPickerField
+            none={GENERAL_TIME}
+            placeholder={workName(form.values.jobId, jobs)}
+          />
           <EntryTimes {...{form, entry, running}} />
           <TextField name="note" label="Note" multiline />
           {!!entry.id && (
@@ -150,14 +162,11 @@ export const TimeEntryPage = ({route, navigation}) => {
   const account = useAccount();
   const {id, jobId, day, memberId = account.memberId} = route.params ?? {};
   const {record, loading, error, retry} = useRecordOrFetch('timeEntries', id);
-  // The entry as it was when the form opened, so that only the user's changes are sent.
-  const [opened, setOpened] = useState(id ? record : {memberId, jobId});
-  if (record && !opened) {
-    setOpened(record);
-  }
+  const known = useLastKnown(id, record);
+  const entry = id ? known : {memberId, jobId};
 
-  return opened ? (
-    <EntryForm entry={opened} day={day} navigation={navigation} />
+  return entry ? (
+    <EntryForm entry={entry} day={day} navigation={navigation} />
   ) : (
     <Page title="Edit time">
       {loading ? (

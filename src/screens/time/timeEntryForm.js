@@ -4,6 +4,7 @@ import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
 import {schemaOf} from '~domain/records/operations';
 import {clockTimeField, dayField} from '~domain/schemas/fields';
 import {ENDS_TOO_SOON} from '~domain/time/labor';
+import {createStep, editStep} from '~utils/steps';
 
 export const endValues = (endAt, zone) => ({
   endDay: dayOf(endAt, zone),
@@ -57,6 +58,14 @@ export const finishedEntryFrom = (values, zone, original) => {
 
 export const isRetimed = (entry, original) =>
   entry.startAt !== original.startAt || entry.endAt !== original.endAt;
+
+// New times undo a review, so one that is given with them is sent even if the old times had it.
+export const entryStep = (entry, original) => {
+  const reviewed = original.reviewed && !isRetimed(entry, original);
+  return original.id
+    ? editStep('timeEntries', original.id, {...original, reviewed}, entry)
+    : createStep('timeEntries', entry);
+};
 
 const END_FIELDS = {
   endDay: dayField().required('Choose the day it ended.'),

@@ -12,11 +12,12 @@ import {CORRECTING_MS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useReadNow} from '~hooks/useNow';
-import {useRelated, useTable, useView} from '~hooks/useRecords';
+import {useReadTables, useRelated, useTable, useView} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
 import {shortened} from '~utils/shortened';
-import {createStep, deleteStep, updateStep} from '~utils/steps';
+import {updateStep} from '~utils/steps';
+import {clockInStep, clockOutStep, undoSteps} from './clockSteps';
 import {workName} from './wording';
 
 // ClockQuestions draws these, so that a toast can ask one after its screen has gone.
@@ -25,9 +26,6 @@ const ask = (question, props) =>
   DeviceEventEmitter.emit(CLOCK_QUESTION, {question, props});
 
 export const SWITCH = 'Clock out and switch';
-
-// So that a cost can be checked, to the cent, against the length that is shown.
-const toWholeSecond = instant => `${instant.slice(0, 19)}.000Z`;
 
 export const useRunningEntry = memberId =>
   useView(({tables}) =>
@@ -38,8 +36,8 @@ export const useRunningEntry = memberId =>
 
 export const useClocking = () => {
   const {memberId, canChange} = useAccount();
-  const readNow = useReadNow();
-  const now = () => toWholeSecond(readNow());
+  const now = useReadNow();
+  const readTables = useReadTables();
   const save = useSave();
   const jobs = useTable('jobs');
   const visits = useRelated('visits', 'assigneeId', memberId);
@@ -50,54 +48,67 @@ export const useClocking = () => {
 
   const chooseJob = () => ask('job');
 
-  const stopAt = endAt =>
-    updateStep('timeEntries', running.id, {
-      endAt: endAt > running.startAt ? endAt : running.startAt,
-    });
+  // `key` is that of the write that stopped a clock.
+  const undoAction = (saved, key) => ({
+    label: 'Undo',
+    onPress: async () => {
+      const steps = undoSteps(saved, readTables().timeEntries, memberId);
+      if (steps) {
+        await save(steps, {undoing: key});
+      } else {
+        showToast('Not undone: it was changed or deleted since', {
+          tone: 'warning',
+        });
+      }
+    },
+  });
 
   // A switch is two writes, so that a refusal of one job's time holds up no other's.
   const start = async (jobId, at, closing) => {
-    const step = createStep('timeEntries', {jobId, startAt: at});
-    await save(closing);
+    const step = clockInStep(jobId, at);
+    const key = await save(closing);
     await save(step);
-    const undo = async () => {
-      await save(deleteStep('timeEntries', step.id));
-      await save(
-        closing && updateStep('timeEntries', closing.id, {endAt: null}),
-      );
-    };
     showToast(`Clocked in: ${shortened(workName(jobId, jobs))}`, {
       action: [
         {label: 'Change', onPress: chooseJob},
-        {label: 'Undo', onPress: undo},
+        undoAction([closing, step].filter(Boolean), key),
       ],
     });
   };
 
-  const finish = async endAt => {
-    const step = stopAt(toWholeSecond(endAt));
-    await save(step);
-    const minutes = minutesOf({...running, ...step.body});
+  const finish = async closing => {
+    const key = await save(closing);
+    const minutes = minutesOf({...running, ...closing.body});
     showToast(`Clocked out after ${durationText(minutes)}`, {
-      action: {
-        label: 'Undo',
-        onPress: () => save(updateStep('timeEntries', step.id, {endAt: null})),
-      },
+      action: undoAction([closing], key),
     });
   };
 
-  const clockOut = () => (forgotten ? ask('finish') : finish(now()));
+  const clockOut = () =>
+    forgotten ? ask('finish') : finish(clockOutStep(running, now()));
 
-  // A forgotten clock ends when its person says, and the new one starts now.
-  const switchTo = (jobId, endAt) => {
+  // A forgotten clock ends by `closing`, as its person says, and the new one starts now.
+  const switchTo = (jobId, closing) => {
     const at = now();
     const next = {jobId, name: workName(jobId, jobs)};
-    return forgotten && !endAt
+    return forgotten && !closing
       ? afterClosing(() => ask('finish', {next}))
-      : start(jobId, at, stopAt(endAt < at ? endAt : at));
+      : start(jobId, at, closing ?? clockOutStep(running, at));
   };
 
+  const agreesToJob = jobId =>
+    jobs.get(jobId)?.status !== 'cancelled' ||
+    confirmAction({
+      tone: 'warning',
+      title: 'This job was cancelled',
+      message: `Time on ${workName(jobId, jobs)} still counts in your hours, and the job stays cancelled.`,
+      action: 'Clock in anyway',
+    });
+
   const clockIn = async (jobId = current?.job.id ?? null) => {
+    if (!(await agreesToJob(jobId))) {
+      return;
+    }
     if (!running) {
       return start(jobId, now());
     }

@@ -1,0 +1,52 @@
+// Tells the member of time whose job was deleted while their clock ran, and lets them place it.
+import {useState} from 'react';
+import {useJobOptions} from '~components/jobs/useJobOptions';
+import {Banner, PickerPanel, showingFailure, showToast} from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
+import {useReadTables, useRelated} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {shortened} from '~utils/shortened';
+import {updateStep} from '~utils/steps';
+import {entryTimesText, workName} from './wording';
+
+const JobChoice = ({entry, onClose}) => {
+  const save = useSave();
+  const readTables = useReadTables();
+  const place = async jobId => {
+    await save(updateStep('timeEntries', entry.id, {jobId}));
+    const name = workName(jobId, readTables().jobs);
+    showToast(`This time now counts for ${shortened(name)}`);
+  };
+  return (
+    <PickerPanel
+      title="Move this time to"
+      options={useJobOptions({none: 'Keep as general time'})}
+      onChange={jobId => showingFailure(() => place(jobId))}
+      onClose={onClose}
+    />
+  );
+};
+
+const DeletedJobBanner = ({entry, zone}) => {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Banner
+        message={`${entry.deletedJobTitle} was deleted, so your time on it (${entryTimesText(entry, zone, {withDay: true})}) is now general time.`}
+        action={{label: 'Move or keep', onPress: () => setChoosing(true)}}
+      />
+      {choosing && (
+        <JobChoice entry={entry} onClose={() => setChoosing(false)} />
+      )}
+    </>
+  );
+};
+
+export const DeletedJobBanners = () => {
+  const {memberId, business} = useAccount();
+  return useRelated('timeEntries', 'memberId', memberId)
+    .filter(entry => entry.deletedJobTitle)
+    .map(entry => (
+      <DeletedJobBanner key={entry.id} entry={entry} zone={business.timeZone} />
+    ));
+};

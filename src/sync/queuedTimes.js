@@ -1,0 +1,100 @@
+// Puts right what a wrong clock gave to queued writes.
+import {addMs, dayOf, toWholeSecond} from '~domain/calendar/calendar';
+import {schemaNeededBy} from '~domain/records/versions';
+import {shiftsOf} from '~domain/time/wrongClock';
+
+// The days that a form fills in with today.
+const DAYS_FILLED_IN = {
+  'expenses.create': 'date',
+  'payments.create': 'date',
+  'business.update': 'laborRateFrom',
+};
+
+const latestOf = (...times) => times.filter(Boolean).sort().pop();
+
+const withDayMoved = ({op, body}, from, to) => {
+  const field = DAYS_FILLED_IN[op];
+  if (body.expense?.date === from) {
+    return {...body, expense: {...body.expense, date: to}};
+  }
+  return field && body[field] === from ? {...body, [field]: to} : body;
+};
+
+// A later edit was based on the value as the device then showed it.
+const createMoves = () => {
+  const moves = new Map();
+  const keyOf = (id, field, value) => JSON.stringify([id, field, value]);
+  const note = (id, before, after) => {
+    for (const [field, value] of Object.entries(before)) {
+      if (field === 'expense' && value) {
+        note(value.id, value, after.expense);
+      } else if (after[field] !== value) {
+        moves.set(keyOf(id, field, value), after[field]);
+      }
+    }
+  };
+  const rebased = ({id, basedOn}) =>
+    Object.fromEntries(
+      Object.entries(basedOn).map(([field, value]) => [
+        field,
+        moves.get(keyOf(id, field, value)) ?? value,
+      ]),
+    );
+  return {note, rebased};
+};
+
+// Takes one member's writes that have a `reading`, and gives the fields to change in each.
+// `confirmed` is the cache.
+export const checkedWrites = (writes, present, confirmed) => {
+  const readings = writes.map(write => write.reading);
+  const shifts = shiftsOf(readings, present);
+  if (shifts.every(({shiftMs, inDoubt}) => !shiftMs && !inDoubt)) {
+    return writes.map(() => ({reading: null}));
+  }
+  const moves = createMoves();
+  const starts = new Map();
+
+  const withTaps = ({id, body, taps = {}}, shiftMs) => {
+    const wholeMs = Math.round(shiftMs / 1000) * 1000;
+    const moved = {...body};
+    for (const [field, tapAt] of Object.entries(taps)) {
+      moved[field] = toWholeSecond(addMs(tapAt, wholeMs));
+    }
+    const startAt =
+      moved.startAt ??
+      starts.get(id) ??
+      confirmed.tables.timeEntries.get(id)?.startAt;
+    starts.set(id, startAt);
+    return taps.endAt
+      ? {...moved, endAt: latestOf(moved.endAt, startAt)}
+      : moved;
+  };
+
+  // A server that cannot be told of the doubt still gets the hours.
+  const withDoubt = step => {
+    const doubted = {...step, body: {...step.body, timesInDoubt: true}};
+    return step.taps && schemaNeededBy([doubted]) <= confirmed.serverSchema
+      ? doubted
+      : step;
+  };
+
+  let at;
+  return writes.map(({reading, steps: given, mentions}, index) => {
+    const {shiftMs, inDoubt} = shifts[index];
+    const madeAt = addMs(reading.at, shiftMs);
+    const [from, to] = [reading.at, madeAt].map(time =>
+      dayOf(time, mentions.timeZone),
+    );
+    const steps = given.map((step, place) => {
+      const timed = {...step, body: withTaps(step, shiftMs)};
+      // The days in a write's later steps are copied from other records.
+      const body = place ? timed.body : withDayMoved(timed, from, to);
+      const basis = step.basedOn && {basedOn: moves.rebased(step)};
+      moves.note(step.id, step.body, body);
+      const moved = {...step, ...basis, body};
+      return inDoubt ? withDoubt(moved) : moved;
+    });
+    at = latestOf(madeAt, reading.notBefore, at);
+    return {reading: null, at, steps, schema: schemaNeededBy(steps)};
+  });
+};
