@@ -3,7 +3,7 @@ import {beforeEach, test} from 'node:test';
 import {toInstant} from '../domain/calendar/calendar.js';
 import {newMember, newOwner} from '../testing/api.js';
 import {answer} from '../testing/billingScreens.js';
-import {button, input, see, seeNo} from '../testing/browser.js';
+import {button, follow, input, see, seeNo} from '../testing/browser.js';
 import {browserRig} from '../testing/browserRig.js';
 import {
   bookedJob,
@@ -106,6 +106,46 @@ test('changing job later in the day leaves the hours where they were worked', as
   await see(page, 'It overlaps General time');
 });
 
+test('the clock asks about an overlap, a cancelled job and a deleted one', async () => {
+  const [left, cancelled] = [
+    await bookedJob(owner, sam, 'Boiler', [8, '09:00', '16:00']),
+    await bookedJob(owner, sam, 'Gutter', [8, '07:00', '08:00']),
+  ];
+  const drain = await bookedJob(owner, sam, 'Drain', [9, '15:00', '16:00']);
+  await sam.post('/time-entries', {
+    jobId: left.id,
+    startAt: inMarch(8, '10:00'),
+    endAt: inMarch(8, '16:00'),
+  });
+  await sam.post('/time-entries', {startAt: inMarch(8, '09:00')});
+  await owner.patch(`/jobs/${left.id}`, {assigneeIds: []});
+  await owner.patch(`/jobs/${cancelled.id}`, {status: 'cancelled'});
+  const page = await rig.openAs(sam);
+  await button(page, 'Set time').tap();
+  await button(page.getByRole('dialog'), 'Clock out').tap();
+  await see(page, 'It overlaps An earlier job');
+  await answer(page, 'Cancel');
+  await input(page, 'Time finished').fill('10:00');
+  await button(page.getByRole('dialog'), 'Clock out').tap();
+  await see(page, 'Clocked out after 1 h 00 min');
+
+  await follow(page, `jobs/${cancelled.id}?tab=time`);
+  await button(page, 'Clock in').tap();
+  await see(page, 'This job was cancelled');
+  await answer(page, 'Clock in anyway');
+  await entries(items => items.length === 3);
+  await owner.delete(`/jobs/${cancelled.id}`);
+  await follow(page, 'time');
+  await see(page, 'Gutter was deleted');
+  await button(page, 'Move or keep').tap();
+  await choose(page, /Drain/);
+  await seeNo(page, 'Gutter was deleted');
+  await entries(items => items.some(entry => entry.jobId === drain.id));
+
+  await button(page, /An earlier job/).tap();
+  await button(page, 'Job: An earlier job').waitFor();
+});
+
 test("a manager reviews, adds, edits and deletes anyone's time", async () => {
   await sam.post('/time-entries', {
     startAt: inMarch(8, '03:00'),
@@ -146,9 +186,11 @@ test("a manager reviews, adds, edits and deletes anyone's time", async () => {
   await see(card(page, 'Week total'), '20 h 30 min');
 
   await button(page, /Over 16 h/).tap();
+  await page.getByRole('switch', {checked: true}).waitFor();
   await input(page, 'Day finished').fill('2027-03-09');
   await input(page, 'Time finished').fill('08:00');
   await see(page, '29 h 00 min');
+  await page.getByRole('switch', {checked: false}).waitFor();
   await button(page, 'Save').tap();
   await see(page, 'It overlaps General time (7:00 – 8:30 AM)');
   await answer(page, 'Cancel');
