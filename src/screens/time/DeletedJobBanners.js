@@ -2,12 +2,13 @@
 import {useState} from 'react';
 import {useJobOptions} from '~components/jobs/useJobOptions';
 import {Banner, PickerPanel, showingFailure, showToast} from '~components/kit';
+import {formatInstant} from '~domain/calendar/calendar';
 import {useAccount} from '~hooks/useAccount';
 import {useReadTables, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {shortened} from '~utils/shortened';
 import {updateStep} from '~utils/steps';
-import {entryTimesText, workName} from './wording';
+import {workName} from './wording';
 
 const JobChoice = ({entry, onClose}) => {
   const save = useSave();
@@ -32,7 +33,7 @@ const DeletedJobBanner = ({entry, zone}) => {
   return (
     <>
       <Banner
-        message={`${entry.deletedJobTitle} was deleted, so your time on it (${entryTimesText(entry, zone, {withDay: true})}) is now general time.`}
+        message={`${entry.deletedJobTitle} was deleted, so your time on it from ${formatInstant(entry.startAt, zone, 'ddd h:mm A')} is now general time.`}
         action={{label: 'Move or keep', onPress: () => setChoosing(true)}}
       />
       {choosing && (

@@ -95,7 +95,7 @@ const EntryForm = ({entry, day, navigation}) => {
     const body = entryFrom(values, business.timeZone, entry);
     const moved = isRetimed(body, entry) || body.memberId !== entry.memberId;
     if (moved && !(await agreesToOverlap({...entry, ...body}))) {
-      return;
+      throw new Error('Not saved: this overlaps other time.');
     }
     await save(entryStep(body, entry));
     showToast('Time saved');
