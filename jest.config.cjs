@@ -25,7 +25,6 @@ const IN_PLAIN_NODE = [
   'src/(theme|utils)/.*',
   'src/screens/billing/billingSteps',
   'src/screens/dashboard/figures/.*',
-  'src/screens/sync/(fixForm|wording)',
   'src/screens/time/.*',
 ].map(files => `${files}\\.test\\.js$`);
 

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {selectWrites} from '~redux/outbox';
 import {selectUnsentUploads} from '~sync/files/uploadList';
 import {keysAwaitingServer, queueOf} from '~sync/queue';
+import {selectStranded} from '~sync/rescue/stranded';
 import {useDevice} from './useDevice';
 import {useUploads} from './useUploads';
 import {useWhileShown} from './useWhileShown';
@@ -26,8 +27,9 @@ export const useKeysAwaitingServer = () => {
   );
 };
 
-const refusedIn = ({refused}) =>
-  refused.reduce((sum, group) => sum + 1 + group.dependents.length, 0);
+// A photo with its later edits is one piece of work, however many writes it took.
+const selectRefusedCount = state =>
+  selectStranded(state).filter(({upload}) => !upload).length;
 
 const stateOf = ({refused, offered, offline, unsent, forServer}) => {
   if (refused || offered) {
@@ -53,7 +55,7 @@ export const useSyncStatus = () => {
   const failedFiles = files.filter(item => item.failure).length;
   const counts = {
     unsent: queue.waiting.length + files.length - failedFiles,
-    refused: refusedIn(queue) + failedFiles,
+    refused: useSelector(selectRefusedCount) + failedFiles,
     forServer: useKeysAwaitingServer().size,
     offered,
     offline: !!trouble || hold?.code === 'offline',
@@ -63,7 +65,7 @@ export const useSyncStatus = () => {
 
 // Counts alone, so that a save that goes well renders nothing again.
 export const useStuckCounts = () => ({
-  refused: useSelector(state => refusedIn(queueOf(selectWrites(state)))),
+  refused: useSelector(selectRefusedCount),
   // A file that waits on a refused write is fixed with that write.
   failed: useSelector(
     state =>

@@ -2,7 +2,7 @@
 //
 // A write is `{key, at, steps, schema, mentions, userId}`, where `schema` is the version
 // that it needs of an app and a server. Once the server has answered, it also has
-// `sent: {counter, generation}` or `refusal: {code, message, fields}`.
+// `sent: {counter, generation}` or `refusal: {code, message, fields, step, noticed}`.
 import {createAction, createSlice, original} from '@reduxjs/toolkit';
 
 const NO_WRITES = [];
@@ -26,6 +26,7 @@ const CHANGES = {
     const gone = new Set(keys);
     return writes.filter(write => !gone.has(write.key));
   },
+  queueReplaced: (_writes, {writes}) => writes,
   // What was refused may have needed the very records that these bring back.
   writesBroughtBack: (writes, {earlier}) => [
     ...earlier.filter(({key}) => !writes.some(write => write.key === key)),
@@ -41,8 +42,13 @@ export const outboxSlice = createSlice({
   ),
 });
 
-export const {writeQueued, writeChanged, writesRemoved, writesBroughtBack} =
-  outboxSlice.actions;
+export const {
+  writeQueued,
+  writeChanged,
+  writesRemoved,
+  queueReplaced,
+  writesBroughtBack,
+} = outboxSlice.actions;
 
 // The user gave up the writes that would have made `{memberId, ids}`.
 export const recordsAbandoned = createAction('outbox/recordsAbandoned');

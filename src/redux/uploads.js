@@ -1,8 +1,9 @@
 // Each member's files that the server has yet to confirm, oldest first.
 //
-// An upload is `{id, at, userId, document}`: the document's id, and the body that
-// created it, whose checksum names the stored file. Once the server has answered,
-// it also has `sent: {counter, generation}` or `failure: {code, message}`.
+// An upload is `{id, at, userId, document}`: the document's id, and a body that would
+// create it as it was last seen, whose checksum names the stored file. sync/rescue/followUploads.js
+// keeps that body current, and adds `followed`. Once the server has answered, the upload
+// also has `sent: {counter, generation}` or `failure: {code, message, noticed}`.
 // One that is `unfiled` has no document yet, and its `failure` says why. A receipt
 // that waits for its form also has `typed`: the form's values so far.
 import {createSlice} from '@reduxjs/toolkit';

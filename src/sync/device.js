@@ -16,6 +16,7 @@ import {createFileStore} from './files/fileStore';
 import {createUploads} from './files/uploads';
 import {createOutbox} from './outbox';
 import {createRepairs} from './repairs';
+import {createRescue} from './rescue/rescue';
 import {startSession} from './session';
 import {createView} from './view';
 
@@ -56,6 +57,7 @@ export const openDevice = async parts => {
   device.view = createView(device);
   device.outbox = createOutbox(device);
   device.repairs = createRepairs(device);
+  device.rescue = createRescue(device);
   device.fileStore = createFileStore(device);
   device.capture = createCapture(device);
   device.uploads = createUploads(device);

@@ -3,6 +3,7 @@
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 import {namingFieldsOf} from '~domain/records/wording';
+import {placingFieldsOf} from '~utils/writeFields';
 
 export const mentionsOf = (steps, overlay) => {
   const records = {};
@@ -19,6 +20,9 @@ export const mentionsOf = (steps, overlay) => {
       !records[id] && (overlay.get(kind, id) ?? overlay.base[kind].get(id));
     if (record) {
       records[id] = namingFieldsOf(kind, record);
+      // As it was before this write, which is where its author knows it from.
+      const before = overlay.base[kind].get(id) ?? record;
+      placingFieldsOf(kind).forEach(name => (records[id][name] = before[name]));
       noteLinks(kind, records[id]);
     }
   };

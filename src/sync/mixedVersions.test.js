@@ -2,8 +2,8 @@
 import {OPERATIONS} from '~domain/records/operations';
 import {SCHEMA_VERSION} from '~domain/records/versions';
 import {selectWrites, writeQueued} from '~redux/outbox';
-import {wordsFor} from '~screens/sync/wording';
 import {createStep, updateStep} from '~utils/steps';
+import {wordsFor} from '~utils/writeWording';
 import {newJob, newOwner} from '../../testing/api';
 import {
   makeHardware,

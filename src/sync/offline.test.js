@@ -159,9 +159,7 @@ test('a payment on an invoice that was voided is kept, and can be moved', async 
   expect(tablesOf(phone).invoices.get(first.id).status).toBe('void');
   expect(await itemsOf('/customers?q=unrelated')).toHaveLength(1);
 
-  await phone.repairs.revise(write.key, [
-    {...paid, body: {...paid.body, invoiceId: second.id}},
-  ]);
+  await phone.rescue.fix(write.key, {invoiceId: second.id});
   await synced(phone);
   expect(await itemsOf('/payments')).toMatchObject([
     {invoiceId: second.id, reference: 'No. 7'},
@@ -184,7 +182,7 @@ test('an edit never brings a deleted record back, and a second delete is no faul
   expect(tablesOf(phone).jobs.all).toEqual([]);
   expect(tablesOf(phone).customers.all).toHaveLength(1);
   expect(queueOn(phone).refused).toHaveLength(1);
-  await phone.repairs.discard(queueOn(phone).refused[0].write.key);
+  await phone.rescue.discard(queueOn(phone).refused[0].write.key);
   expect(queueOn(phone).refused).toEqual([]);
 });
 

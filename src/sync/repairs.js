@@ -1,17 +1,16 @@
-// What can be done about a write that was refused or is stuck.
+// Sends a refused or stuck write on as it is. To change or give up its work, see rescue/.
 import {Refusal} from '~domain/refusals';
 import {
+  queueReplaced,
   recordsAbandoned,
   selectWrites,
   writeChanged,
-  writesRemoved,
 } from '~redux/outbox';
 import {selectUploads, uploadsRemoved} from '~redux/uploads';
 import {CANNOT_RUN} from '~utils/setAside';
-import {Overlay} from './overlay';
 import {idsMadeBy, queueOf} from './queue';
 
-export const createRepairs = ({store, commit, cache, view, outbox}) => {
+export const createRepairs = ({store, commit, cache}) => {
   const onRefused = (key, decide) =>
     commit(state => {
       const group = queueOf(selectWrites(state)).refused.find(
@@ -57,30 +56,6 @@ export const createRepairs = ({store, commit, cache, view, outbox}) => {
     );
   };
 
-  // Sends a refused write again with other steps. What waited for it follows,
-  // except the writes in `replacing`, which the new steps take in.
-  const revise = (key, steps, {replacing = []} = {}) =>
-    onRefused(key, (state, target, {write}) => {
-      // A corrected edit is the user's latest word. Anything else keeps the time at which it happened.
-      const isEdit = steps.every(({op}) => op.endsWith('.update'));
-      const at = isEdit ? outbox.stampFor(steps) : write.at;
-      const fields = {
-        refusal: null,
-        at,
-        ...outbox.checkSteps(state, steps, at),
-      };
-      const made = idsMadeBy(fields);
-      const {memberId} = target;
-      return [
-        writeChanged({...target, fields}),
-        writesRemoved({memberId, keys: replacing}),
-        recordsAbandoned({
-          memberId,
-          ids: idsMadeBy(write).filter(id => !made.includes(id)),
-        }),
-      ];
-    });
-
   // Sends the rest of a write of several steps, without the one that was refused.
   const skipStep = key =>
     onRefused(key, (_state, target, {write}) => {
@@ -95,44 +70,15 @@ export const createRepairs = ({store, commit, cache, view, outbox}) => {
       ];
     });
 
-  // The tables that a write's refused step would meet now, after its earlier steps.
-  const tablesMetBy = ({at, steps, refusal}) => {
-    const overlay = new Overlay(
-      view.get().tables,
-      store.getState().account.memberId,
-    );
-    overlay.applyQueued({at, steps: steps.slice(0, refusal.step)});
-    return overlay.tables;
-  };
-
-  const dropping = (memberId, writes) => [
-    writesRemoved({memberId, keys: writes.map(write => write.key)}),
-    recordsAbandoned({memberId, ids: writes.flatMap(idsMadeBy)}),
-  ];
-
-  const discard = key =>
-    onRefused(key, (_state, {memberId}, {write, dependents}) =>
-      dropping(memberId, [write, ...dependents]),
-    );
-
   // For a membership that has ended, whose work can never be sent.
   const discardAllOf = memberId =>
     commit(state => [
-      ...dropping(memberId, selectWrites(state, memberId)),
+      queueReplaced({memberId, writes: []}),
       uploadsRemoved({
         memberId,
         ids: selectUploads(state, memberId).map(({id}) => id),
       }),
     ]);
 
-  return {
-    retry,
-    resumeSends,
-    setAside,
-    revise,
-    skipStep,
-    tablesMetBy,
-    discard,
-    discardAllOf,
-  };
+  return {retry, resumeSends, setAside, skipStep, discardAllOf};
 };

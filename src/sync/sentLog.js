@@ -92,13 +92,19 @@ export const createSentLog = (
     await review();
   };
 
-  // They go under their old keys, so one that the backup does have is not doubled.
-  const sendAgain = async () => {
-    const found = (await offeredKeys()).sort();
+  const writesUnder = async found => {
     const stored = await storage.getMany(found);
-    const earlier = found
+    return found
+      .sort()
       .map(key => readLogged(stored[key]))
       .sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
+  };
+
+  const read = async () => writesUnder(await keys());
+
+  // They go under their old keys, so one that the backup does have is not doubled.
+  const sendAgain = async () => {
+    const earlier = await writesUnder(await offeredKeys());
     await commit(() => writesBroughtBack({memberId, earlier}));
     await dismissOffer();
   };
@@ -109,5 +115,5 @@ export const createSentLog = (
       (await keys()).filter(key => partsOf(key).generation === generation),
     );
 
-  return {keep, review, sendAgain, dismissOffer, clear};
+  return {keep, read, review, sendAgain, dismissOffer, clear};
 };

@@ -8,6 +8,7 @@ import {startUploader} from './files/uploader';
 import {createKeptReports} from './keptReports';
 import {createOlderRecords} from './olderRecords';
 import {startReplay} from './replay';
+import {startRescueWatch} from './rescue/watch';
 import {createRestoreRetries} from './restoreRetries';
 import {createSentLog} from './sentLog';
 
@@ -27,6 +28,7 @@ export const startSession = (device, memberId) => {
 
   // Each has `nudge` (something changed) and `wake` (worth trying now).
   const senders = [
+    startRescueWatch(device, session),
     startReplay(device, session),
     startUploader(device, session),
     startFileSync(device, session),

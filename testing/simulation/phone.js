@@ -109,7 +109,7 @@ export class Phone {
       [group.write, ...group.dependents].forEach(({key}) =>
         this.discarded.add(key),
       );
-      await this.device.repairs.discard(group.write.key);
+      await this.device.rescue.discard(group.write.key);
     }
   }
 

@@ -1,5 +1,6 @@
-// The header's cloud, and the banners for a read-only business and for no signal.
+// The header's cloud, and the banners that every page shows.
 import {memo} from 'react';
+import {View} from 'react-native';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -7,12 +8,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import styled from 'styled-components/native';
 import {useAccount} from '~hooks/useAccount';
 import {useSyncStatus} from '~hooks/useSyncStatus';
 import {HeaderButton} from './Button';
-import {Stack} from './layout';
-import {Banner} from './states';
+import {PageBanner} from './PageBanner';
+import {RefusalBanner} from './RefusalBanner';
 
 const CLOUDS = {
   synced: {icon: CloudCheck, label: 'Sync: up to date'},
@@ -58,59 +58,66 @@ export const useReadOnlyNotice = () => {
     : {message: `${reason} Ask ${owner?.name ?? 'the owner'} to subscribe.`};
 };
 
-export const StatusBanners = memo(({style}) => {
-  const navigation = useNavigation();
+const ReadOnlyBanner = () => {
   const {name} = useRoute();
-  const {stage, readOnly, business, canChange} = useAccount();
-  const {offline: unreachable, unsent, offered} = useSyncStatus();
+  const {readOnly} = useAccount();
   const {message, action} = useReadOnlyNotice();
-  const offline = unreachable && name !== 'Unsent';
+  return (
+    readOnly && (
+      <PageBanner
+        icon={Lock}
+        message={message}
+        action={name !== 'Subscription' && action}
+      />
+    )
+  );
+};
+
+const ConnectionBanners = () => {
+  const navigation = useNavigation();
+  const {business, canChange} = useAccount();
+  const {offline, unsent, offered} = useSyncStatus();
   const asksNumber =
     business?.numberingUnconfirmed && canChange('resumeNumbering');
-  const restored = (offered > 0 || !!asksNumber) && name !== 'Unsent';
-
-  if (stage !== 'ready' || !(readOnly || offline || restored)) {
-    return null;
-  }
+  const toUnsent = label => ({
+    label,
+    onPress: () => navigation.navigate('Unsent'),
+  });
   return (
-    <Banners gap={8} style={style}>
-      {readOnly && (
-        <Banner
-          icon={Lock}
-          message={message}
-          action={name !== 'Subscription' && action}
-        />
-      )}
-      {restored && (
-        <Banner
+    <>
+      {(offered > 0 || !!asksNumber) && (
+        <PageBanner
           icon={CloudAlert}
           message={`The server was restored from a backup. ${offered ? 'Send your recent work again.' : 'Confirm your next invoice number.'}`}
-          action={{
-            label: 'Review',
-            onPress: () => navigation.navigate('Unsent'),
-          }}
+          action={toUnsent('Review')}
         />
       )}
       {offline && (
-        <Banner
+        <PageBanner
           icon={WifiOff}
           message={
             unsent
               ? `Offline. ${unsent} saved on this phone.`
               : 'Offline. Your work is saved on this phone.'
           }
-          action={
-            unsent > 0 && {
-              label: 'View',
-              onPress: () => navigation.navigate('Unsent'),
-            }
-          }
+          action={unsent > 0 && toUnsent('View')}
         />
       )}
-    </Banners>
+    </>
+  );
+};
+
+// Each of these draws a PageBanner, or nothing.
+export const StatusBanners = memo(({style}) => {
+  const {name} = useRoute();
+  const {stage} = useAccount();
+  return (
+    stage === 'ready' && (
+      <View style={style}>
+        <ReadOnlyBanner />
+        <RefusalBanner />
+        {name !== 'Unsent' && <ConnectionBanners />}
+      </View>
+    )
   );
 });
-
-const Banners = styled(Stack)`
-  padding: 12px 16px 0;
-`;

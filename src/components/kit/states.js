@@ -2,6 +2,7 @@
 import {Component} from 'react';
 import {ActivityIndicator} from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
 import {useLook} from '~theme';
 import {showingFailure} from '~utils/notices';
@@ -11,7 +12,7 @@ import {Touch} from './layout';
 import {IconTile} from './marks';
 import {Icon, Text} from './Text';
 
-export const Banner = ({message, tone = 'warning', icon, action}) => {
+export const Banner = ({message, tone = 'warning', icon, action, onClose}) => {
   const {tint, text} = useLook().tones[tone];
   return (
     <Strip
@@ -28,6 +29,11 @@ export const Banner = ({message, tone = 'warning', icon, action}) => {
           <Text variant="strong" color={text}>
             {action.label}
           </Text>
+        </StripAction>
+      )}
+      {onClose && (
+        <StripAction label="Dismiss" onPress={() => showingFailure(onClose)}>
+          <Icon icon={X} size={18} color={text} />
         </StripAction>
       )}
     </Strip>

@@ -16,10 +16,13 @@ import {
 } from '~components/kit';
 import {formatBytes, titleOf} from '~domain/documents/files';
 import {useAccount} from '~hooks/useAccount';
+import {useMoney} from '~hooks/useMoney';
 import {usePreview} from '~hooks/usePreview';
 import {useReceipts} from '~hooks/useReceipts';
 import {useRecord} from '~hooks/useRecords';
+import {useRescue} from '~hooks/useRescue';
 import {isUnfinished, useUploadActions} from '~hooks/useUploads';
+import {TAKEN_AWAY} from '~utils/setAside';
 
 // Retry is offered only where it can help.
 const Remedy = ({upload, onMove}) => {
@@ -45,11 +48,19 @@ const Remedy = ({upload, onMove}) => {
 
 export const UploadCard = ({upload, onMenu, onMove}) => {
   const record = useRecord('documents', upload.id);
+  const rescue = useRescue();
+  const money = useMoney();
+  const piece = !record && rescue.find(upload.id);
   const document = record ?? {
     id: upload.id,
     createdAt: upload.at,
-    ...upload.document,
+    ...(piece?.step?.body ?? upload.document),
   };
+  const isTakenAway = !!piece && !rescue.mayAddAgain(piece);
+  const facts = [
+    document.expense && money(document.expense.amount),
+    document.officeOnly && 'Office only',
+  ];
   const job = useRecord('jobs', document.jobId);
   const customer = useRecord('customers', document.customerId);
   const {pill, phrase, progress} = useFileStanding(document);
@@ -74,8 +85,8 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
           <Text variant="strong" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {place}
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {[place, ...facts].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="caption" color="muted">
             {`${shortMoment(upload.at)} · ${formatBytes(document.sizeBytes)}`}
@@ -90,9 +101,9 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
       <Row>
         {pill && <Pill {...pill} />}
         <Text grow variant="small" color={upload.failure ? 'danger' : 'muted'}>
-          {phrase}
+          {isTakenAway && upload.failure ? TAKEN_AWAY : phrase}
         </Text>
-        {!!upload.failure && (
+        {!!upload.failure && !isTakenAway && (
           <Remedy
             upload={upload}
             onMove={isHomeless && (() => onMove(document))}

@@ -14,7 +14,6 @@ import {
   BlankState,
   Button,
   Card,
-  confirmAction,
   List,
   ListRow,
   Page,
@@ -22,6 +21,8 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
+import {useDiscardQuestion} from '~components/rescue/useDiscardQuestion';
+import {useOthersOffer} from '~components/rescue/useOthersOffer';
 import {formatBytes, titleOf} from '~domain/documents/files';
 import {LIMITS} from '~domain/limits';
 import {useAccount} from '~hooks/useAccount';
@@ -29,6 +30,7 @@ import {useDocumentChanges} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
 import {usePreference} from '~hooks/usePreference';
 import {useRecord} from '~hooks/useRecords';
+import {useRescue} from '~hooks/useRescue';
 import {isUnfinished, useUploads, WIFI_ONLY} from '~hooks/useUploads';
 import {JobChoice} from './JobChoice';
 import {UploadCard} from './UploadCard';
@@ -46,7 +48,10 @@ const WifiOnly = () => {
 };
 
 export const UploadsPage = () => {
-  const {items, retryAll, discard} = useUploads();
+  const {items, retryAll} = useUploads();
+  const rescue = useRescue();
+  const askToDiscard = useDiscardQuestion();
+  const {offerForOthers, othersSheet} = useOthersOffer();
   const {canChange} = useAccount();
   const {share} = useFileSharing();
   const {move} = useDocumentChanges();
@@ -61,15 +66,15 @@ export const UploadsPage = () => {
   const lacksAmount = id =>
     items.some(item => item.id === id && isUnfinished(item));
 
-  const giveUp = async ({id, kind}) => {
-    const isSavedReceipt = kind === 'receipt' && !lacksAmount(id);
-    const agreed = await confirmAction({
-      title: `Discard this ${kind}?`,
-      message: `This phone has the only copy, and it cannot be brought back.${isSavedReceipt ? ' Its expense is not deleted.' : ''}`,
-      action: 'Discard',
-      danger: true,
-    });
-    return agreed && discard(id);
+  const moveTo = async (id, jobId) => {
+    const others = rescue.othersLike(id, jobId);
+    await move([id], jobId);
+    offerForOthers(others, jobId);
+  };
+
+  const mayMove = id => {
+    const piece = rescue.find(id);
+    return !!piece && !lacksAmount(id) && rescue.mayAddAgain(piece);
   };
 
   return (
@@ -115,7 +120,7 @@ export const UploadsPage = () => {
           actions={[
             {label: 'Share a copy', icon: Share2, onPress: () => share([menu])},
             canChange('work') &&
-              !lacksAmount(menu.id) && {
+              mayMove(menu.id) && {
                 label: 'Move to another job',
                 icon: FolderInput,
                 onPress: () => setMoving(menu),
@@ -124,7 +129,7 @@ export const UploadsPage = () => {
               label: 'Discard',
               icon: Trash,
               danger: true,
-              onPress: () => giveUp(menu),
+              onPress: () => askToDiscard(menu.id),
             },
           ]}
         />
@@ -132,10 +137,11 @@ export const UploadsPage = () => {
       {moving && (
         <JobChoice
           current={movingFrom}
-          onChoose={jobId => move([moving.id], jobId)}
+          onChoose={jobId => moveTo(moving.id, jobId)}
           onClose={() => setMoving(null)}
         />
       )}
+      {othersSheet}
     </Page>
   );
 };

@@ -21,8 +21,8 @@ import {KINDS} from '~domain/records/kinds';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable, useTables} from '~hooks/useRecords';
-import {nameOfRecord} from './wording';
-import {shownFieldsOf} from './writeFields';
+import {shownFieldsOf} from '~utils/writeFields';
+import {nameOfRecord} from '~utils/writeWording';
 
 const InvoiceChoice = props => {
   const invoices = useTable('invoices');

@@ -1,9 +1,7 @@
-// Corrects a refused write and sends it again, in its old place in the queue.
+// Corrects refused work, as its author last saw it, and sends it again.
 import {
   Banner,
-  confirmAction,
   FormSheet,
-  showingFailure,
   showToast,
   TitledCard,
   ValueLine,
@@ -11,19 +9,10 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {useTables} from '~hooks/useRecords';
-import {useQueue} from '~hooks/useSyncStatus';
+import {useRescue} from '~hooks/useRescue';
 import {useOverlapQuestion} from '~screens/time/useOverlapQuestion';
-import {countOf} from '~utils/countOf';
+import {wordsFor} from '~utils/writeWording';
 import {FixField} from './FixField';
-import {
-  fixFormOf,
-  fixWith,
-  mayHaveNoJob,
-  refusedStepOf,
-  strandedWith,
-} from './fixForm';
-import {useRepairs} from './useUnsent';
-import {titlesOf, wordsFor} from './wording';
 
 const InvoiceAsItStands = ({invoice, seenTotal}) => {
   const money = useMoney();
@@ -45,41 +34,16 @@ const InvoiceAsItStands = ({invoice, seenTotal}) => {
   );
 };
 
-export const FixSheet = ({group, onClose}) => {
-  const repairs = useRepairs();
+// `onFixed(others, jobId)` is given the other work that could follow it.
+export const FixSheet = ({piece, onFixed, onClose}) => {
+  const rescue = useRescue();
   const agreesToOverlap = useOverlapQuestion();
   const {memberId} = useAccount();
   const tables = useTables();
   const money = useMoney();
-  const {refused} = useQueue();
-  const {write} = group;
-  const step = refusedStepOf(write);
-  const {paths, stepsFor, replacing, invoice, ...form} = fixFormOf(
-    group,
-    repairs.tablesMetBy(write),
-  );
-
-  const bringAlong = async jobId => {
-    const others = strandedWith(group, refused).filter(
-      other => jobId || mayHaveNoJob(refusedStepOf(other.write)),
-    );
-    const agreed =
-      others.length > 0 &&
-      (await confirmAction({
-        title: `Do the same for ${countOf(others.length, 'other item')}?`,
-        message: titlesOf(
-          others.map(other => other.write),
-          tables,
-        ).join('\n'),
-        action: jobId
-          ? `Move to ${tables.jobs.get(jobId).title}`
-          : 'Keep with no job',
-        cancel: 'Decide one by one',
-      }));
-    for (const other of agreed ? others : []) {
-      await fixWith(repairs, other, {jobId});
-    }
-  };
+  const {key, write, step} = piece;
+  const {paths, initialValues, schema, prepare, mayStandAlone, invoice} =
+    rescue.formFor(piece);
 
   const submit = async body => {
     // A second clock is refused because the first was counting the same hours.
@@ -87,15 +51,16 @@ export const FixSheet = ({group, onClose}) => {
     if (addsHours && !(await agreesToOverlap({memberId, ...body}))) {
       return;
     }
-    await repairs.revise(write.key, stepsFor(body), {replacing});
+    const others = rescue.othersLike(key, body.jobId);
+    await rescue.fix(key, body);
     onClose();
     showToast('Fixed, and back in the queue');
-    showingFailure(() => bringAlong(body.jobId));
+    onFixed(others, body.jobId ?? null);
   };
 
   return (
     <FormSheet
-      {...form}
+      {...{initialValues, schema, prepare}}
       title="Fix"
       subtitle={wordsFor(write, tables).title}
       submitLabel={
@@ -115,7 +80,7 @@ export const FixSheet = ({group, onClose}) => {
           key={path}
           op={step.op}
           name={path}
-          mayStandAlone={mayHaveNoJob(step)}
+          mayStandAlone={mayStandAlone}
         />
       ))}
     </FormSheet>

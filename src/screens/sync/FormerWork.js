@@ -3,9 +3,9 @@ import {FormerFiles} from '~components/documents/FormerFiles';
 import {Button, confirmAction, Text, TitledCard} from '~components/kit';
 import {useFormerFiles} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
+import {titlesOf} from '~utils/writeWording';
 import {ShareCopyButton} from './ShareCopyButton';
 import {useFormerWork} from './useUnsent';
-import {titlesOf} from './wording';
 
 export const FormerWork = () => {
   const {writes, discard} = useFormerWork();

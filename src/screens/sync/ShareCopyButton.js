@@ -1,8 +1,8 @@
 // Hands over, as text, work that can no longer be sent.
 import {Button} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
+import {writesAsText} from '~utils/writeWording';
 import {shareUnsentText} from './useUnsent';
-import {writesAsText} from './wording';
 
 export const ShareCopyButton = ({writes}) => {
   const {user} = useAccount();

@@ -2,6 +2,8 @@
 import {useState} from 'react';
 import {UploadSummary} from '~components/documents/UploadSummary';
 import {List, Page, Stack} from '~components/kit';
+import {useOthersOffer} from '~components/rescue/useOthersOffer';
+import {useStranded} from '~hooks/useRescue';
 import {
   useKeysAwaitingServer,
   useQueue,
@@ -15,16 +17,18 @@ import {useRepairs} from './useUnsent';
 import {RefusedWrite, WaitingWrite} from './writeCards';
 
 export const UnsentPage = ({navigation}) => {
-  const {waiting, refused} = useQueue();
+  const {waiting} = useQueue();
+  const refused = useStranded().filter(({upload}) => !upload);
+  const {offerForOthers, othersSheet} = useOthersOffer();
   const {refresh, hold} = useSyncStatus();
   const repairs = useRepairs();
   const [retriedKey, setRetriedKey] = useState(null);
   const [fixingKey, setFixingKey] = useState(null);
-  const fixing = refused.find(({write}) => write.key === fixingKey);
+  const fixing = refused.find(({key}) => key === fixingKey);
   const forServer = useKeysAwaitingServer();
   const next = waiting.find(({key}) => !forServer.has(key));
   const rows = [
-    ...refused.map(group => ({id: group.write.key, group})),
+    ...refused.map(piece => ({id: piece.key, piece})),
     ...waiting.map(write => ({
       id: write.key,
       write,
@@ -47,10 +51,10 @@ export const UnsentPage = ({navigation}) => {
             <FormerWork />
           </Stack>
         }
-        renderRow={({id, group, ...row}) =>
-          group ? (
+        renderRow={({id, piece, ...row}) =>
+          piece ? (
             <RefusedWrite
-              group={group}
+              piece={piece}
               wasRetried={id === retriedKey}
               onFix={() => setFixingKey(id)}
               onRetry={() => repairs.retry(id).then(() => setRetriedKey(id))}
@@ -60,7 +64,14 @@ export const UnsentPage = ({navigation}) => {
           )
         }
       />
-      {fixing && <FixSheet group={fixing} onClose={() => setFixingKey(null)} />}
+      {fixing && (
+        <FixSheet
+          piece={fixing}
+          onFixed={offerForOthers}
+          onClose={() => setFixingKey(null)}
+        />
+      )}
+      {othersSheet}
     </Page>
   );
 };

@@ -13,14 +13,16 @@ import {
   Text,
   ValueLine,
 } from '~components/kit';
+import {StrandedPicture} from '~components/rescue/StrandedPicture';
+import {useDiscardQuestion} from '~components/rescue/useDiscardQuestion';
 import {useAccount} from '~hooks/useAccount';
 import {useTables} from '~hooks/useRecords';
+import {useRescue} from '~hooks/useRescue';
 import {countOf} from '~utils/countOf';
 import {APP_OUTDATED} from '~utils/setAside';
-import {newDraftSteps, refusedStepOf, remedyFor} from './fixForm';
+import {bulletsOf, wordsFor} from '~utils/writeWording';
 import {ShareCopyButton} from './ShareCopyButton';
 import {useRepairs} from './useUnsent';
-import {titlesOf, wordsFor} from './wording';
 
 // `blocks` marks the write that the server keeps failing on.
 export const WaitingWrite = ({write, blocks, awaitsServer}) => {
@@ -58,42 +60,24 @@ export const WaitingWrite = ({write, blocks, awaitsServer}) => {
   );
 };
 
-export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
+export const RefusedWrite = ({piece, wasRetried, onFix, onRetry}) => {
   const repairs = useRepairs();
+  const rescue = useRescue();
+  const askToDiscard = useDiscardQuestion();
   const {readOnly} = useAccount();
   const tables = useTables();
-  const {write, dependents} = group;
-  const {title, savedAt, details} = wordsFor(write, tables);
-  const met = repairs.tablesMetBy(write);
-  const remedy = remedyFor(write, met);
+  const {write, step} = piece;
+  const {title, placing, savedAt, details} = wordsFor(write, tables);
+  const remedy = rescue.remedyFor(piece);
   const maySend = write.refusal.code !== APP_OUTDATED.code;
-  const behind = titlesOf(dependents, tables)
-    .map(line => `• ${line}`)
-    .join('\n');
+  const dependents = rescue.writesBehind(piece);
 
   const ifAgreed = (question, act) => async () =>
     (await confirmAction(question)) && act();
-  const discard = ifAgreed(
-    {
-      title: 'Discard this for good?',
-      message: [
-        title,
-        write.steps.some(({body}) => body.checksum) &&
-          'Its file is deleted from this phone too.',
-        behind && `These need it, and go with it:\n${behind}`,
-      ]
-        .filter(Boolean)
-        .join('\n\n'),
-      action: 'Discard',
-      cancel: 'Keep it',
-      danger: true,
-    },
-    () => repairs.discard(write.key),
-  );
   const skip = ifAgreed(
     {
       title: 'Send the rest?',
-      message: `This part is dropped for good:\n${wordsFor({...write, steps: [refusedStepOf(write)], refusal: null}, tables).title}`,
+      message: `This part is dropped for good:\n${wordsFor({...write, steps: [step], refusal: null}, tables).title}`,
       action: 'Send the rest',
     },
     () => repairs.skipStep(write.key),
@@ -106,28 +90,32 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
       action: 'Make a draft',
     },
     async () => {
-      await repairs.revise(write.key, newDraftSteps(write, met));
+      await rescue.keepAsDraft(piece.key);
       showToast('Saved as a new draft');
     },
   );
 
   return (
     <Card label={title} edge="danger">
-      <Stack gap={0}>
-        <Text variant="subheading">{title}</Text>
-        <Text variant="small" color="muted">
-          Saved {savedAt}
-        </Text>
-      </Stack>
+      <Row gap={10}>
+        <StrandedPicture piece={piece} size={56} />
+        <Stack grow gap={0}>
+          <Text variant="subheading">{title}</Text>
+          {!!placing && <Text variant="small">{placing}</Text>}
+          <Text variant="small" color="muted">
+            Saved {savedAt}
+          </Text>
+        </Stack>
+      </Row>
       <Fact icon={CircleAlert} color="danger">
         {`${wasRetried ? 'Refused again. ' : ''}${write.refusal.message}`}
       </Fact>
       {details.map(([label, text]) => (
         <ValueLine key={label} label={label} value={text} />
       ))}
-      {!!behind && (
+      {dependents.length > 0 && (
         <Text variant="small" color="muted">
-          {`Waiting behind it, ${countOf(dependents.length, 'item')}:\n${behind}`}
+          {`Waiting behind it, ${countOf(dependents.length, 'change')}:\n${bulletsOf(dependents, tables)}`}
         </Text>
       )}
       {!remedy && <ShareCopyButton writes={[write, ...dependents]} />}
@@ -147,7 +135,7 @@ export const RefusedWrite = ({group, wasRetried, onFix, onRetry}) => {
           grow
           variant="dangerOutline"
           label="Discard"
-          onPress={discard}
+          onPress={() => askToDiscard(piece.key)}
         />
       </Row>
       {maySend && write.steps.length > 1 && (

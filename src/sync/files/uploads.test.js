@@ -330,7 +330,7 @@ describe.each([
   });
 
   test('leaves the device when it is discarded', async () => {
-    await phone.uploads.discard(await strand());
+    await phone.rescue.discard(await strand());
     await drained();
     await waitFor(() => !hardware.files.stored.size);
     expect(await listed('/documents')).toEqual([]);
@@ -344,8 +344,8 @@ test('discarding a refused receipt keeps its expense, and discarding its write d
   await owner.delete(`/jobs/${jobId}`);
   hardware.setOnline(true);
   await waitFor(() => unsent().every(upload => upload.failure));
-  await phone.uploads.discard(receipt);
-  await phone.repairs.discard(unsent()[0].refusedKey);
+  await phone.rescue.discard(receipt, {keepExpense: true});
+  await phone.rescue.discard(unsent()[0].refusedKey);
   await drained();
   expect(await listed('/expenses')).toMatchObject([
     {jobId: null, documentId: null, amount: '42.10'},

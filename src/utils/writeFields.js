@@ -1,4 +1,5 @@
 // The fields of a step that users see, from its kind's declaration.
+import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 
 const labelled = (fields, prefix = '') =>
@@ -12,3 +13,12 @@ const labelled = (fields, prefix = '') =>
 // By path, such as `title` or `expense.amount`, in the order to show them.
 export const shownFieldsOf = op =>
   Object.fromEntries(labelled(OPERATIONS[op].fields));
+
+// The fields that say whose a record is and when it starts, if it is one person's stretch of time.
+export const placingFieldsOf = kind => {
+  const {dated, written} = KINDS[kind];
+  const person = Object.keys(written.create).find(
+    name => written.create[name].kind === 'members',
+  );
+  return dated.endField && person ? [person, dated.startField] : [];
+};

@@ -5,7 +5,7 @@ import {formatMoney} from '~domain/money/money';
 import {OPERATIONS} from '~domain/records/operations';
 import {joinParts, namingFieldsOf, wordsWith} from '~domain/records/wording';
 import {countOf} from '~utils/countOf';
-import {shownFieldsOf} from './writeFields';
+import {placingFieldsOf, shownFieldsOf} from './writeFields';
 
 const {locale} = new Intl.NumberFormat().resolvedOptions();
 
@@ -80,11 +80,22 @@ const detailsOf = ({op, body}, vocabulary) =>
       value === null ? 'none' : valueText(spec, value, vocabulary),
     ]);
 
+// Tells one visit from the job's others: "Tom Reyes, Mar 9, 2027, 9:00 AM".
+const placingOf = ({op, id, body}, {find, when}) => {
+  const {kind} = OPERATIONS[op];
+  const known = {...body, ...find(kind, id)};
+  const [personId, startAt] = placingFieldsOf(kind).map(name => known[name]);
+  return [personId && find('members', personId).name, startAt && when(startAt)]
+    .filter(Boolean)
+    .join(', ');
+};
+
 // A step that this app does not know, or cannot read, is shown as it was stored.
 const stepWords = (step, vocabulary) => {
   try {
     return {
       title: titleOf(step, vocabulary),
+      placing: placingOf(step, vocabulary),
       details: detailsOf(step, vocabulary),
     };
   } catch {
@@ -102,13 +113,17 @@ const stepWords = (step, vocabulary) => {
 export const wordsFor = (write, tables) => {
   const vocabulary = vocabularyOf(write.mentions, tables);
   const {steps, refusal} = write;
-  const {title, details} = stepWords(steps[refusal?.step ?? 0], vocabulary);
+  const {title, placing, details} = stepWords(
+    steps[refusal?.step ?? 0],
+    vocabulary,
+  );
   const others = steps.length - 1;
   return {
     title: joinParts([
       title,
       others > 0 && `and ${countOf(others, 'more change')}`,
     ]),
+    placing,
     savedAt: vocabulary.when(write.at),
     details,
   };
@@ -141,3 +156,15 @@ export const titlesOf = (writes, tables) => [
   ...writes.slice(0, LISTED).map(write => wordsFor(write, tables).title),
   ...(writes.length > LISTED ? [`and ${writes.length - LISTED} more`] : []),
 ];
+
+export const bulletsOf = (writes, tables) =>
+  titlesOf(writes, tables)
+    .map(title => `• ${title}`)
+    .join('\n');
+
+// A piece of stranded work and its reason, in one sentence.
+export const refusalText = ({write, upload}, tables) => {
+  const {title, placing} = wordsFor(write, tables);
+  const name = placing ? `${title} (${placing})` : title;
+  return `${upload ? 'Not uploaded' : 'Not saved'}: ${name}. ${write.refusal.message}`;
+};

@@ -1,4 +1,5 @@
 import {actionStep, createStep, updateStep} from '~utils/steps';
+import {wordsFor, writesAsText} from '~utils/writeWording';
 import {newJob, newMember, newOwner, sentInvoice} from '../../../testing/api';
 import {
   makeHardware,
@@ -8,8 +9,6 @@ import {
   tablesOf,
 } from '../../../testing/device';
 import {startServerProcess} from '../../../testing/serverProcess';
-import {fixWith, newDraftSteps, remedyFor, strandedWith} from './fixForm';
-import {wordsFor, writesAsText} from './wording';
 
 let site;
 let owner;
@@ -36,18 +35,16 @@ const refused = async (writes, meanwhile) => {
   await meanwhile();
   hardware.setOnline(true);
   await synced(phone);
-  const [group] = queueOn(phone).refused;
-  const tables = phone.repairs.tablesMetBy(group.write);
+  const [piece] = phone.rescue.list();
   return {
-    ...group,
-    tables,
-    title: wordsFor(group.write, tablesOf(phone)).title,
-    remedy: remedyFor(group.write, tables),
+    ...piece,
+    title: wordsFor(piece.write, tablesOf(phone)).title,
+    remedy: phone.rescue.remedyFor(piece),
   };
 };
 
-const fix = async (group, typed) => {
-  await fixWith(phone.repairs, group, typed);
+const fix = async (piece, typed) => {
+  await phone.rescue.fix(piece.key, typed);
   await synced(phone);
   expect(queueOn(phone).refused).toEqual([]);
 };
@@ -68,15 +65,15 @@ afterEach(() => phone.close());
 test('hours on a deleted job keep its name, and become general time', async () => {
   const {startAt, endAt} = hour('09', 14);
   const clockIn = createStep('timeEntries', {jobId: job.id, startAt});
-  const group = await refused(
+  const piece = await refused(
     [clockIn, updateStep('timeEntries', clockIn.id, {endAt})],
     () => owner.delete(`/jobs/${job.id}`),
   );
-  expect(group.title).toBe('Clock-in for Water heater swap');
-  expect(writesAsText(group.dependents, 'Unsent')).toMatch(
+  expect(piece.title).toBe('Time for Water heater swap');
+  expect(writesAsText(queueOn(phone).refused[0].dependents, 'Unsent')).toMatch(
     /Clock-out for Water heater swap\n.*\n {2}End: Mar 9, 2027, 10:00 AM/,
   );
-  await fix(group);
+  await fix(piece);
   expect(await itemsOf('/time-entries')).toMatchObject([
     {jobId: null, startAt, endAt},
   ]);
@@ -91,12 +88,12 @@ test('visits booked for someone who has left all go to the person chosen', async
       ...hour(day, 14),
     }),
   );
-  const group = await refused([series], () =>
+  const piece = await refused([series], () =>
     owner.delete(`/members/${member.id}`),
   );
-  expect(group.title).toBe('Visit for Water heater swap and 1 more change');
+  expect(piece.title).toBe('Visit for Water heater swap and 1 more change');
   const assigneeId = owner.member.id;
-  await fix(group, {assigneeId});
+  await fix(piece, {assigneeId});
   expect(await itemsOf('/visits')).toMatchObject([{assigneeId}, {assigneeId}]);
 });
 
@@ -107,24 +104,24 @@ test('a corrected edit stands over an edit made while it was set aside', async (
     ...hour('10', 14),
   });
   const at = time => `2027-03-10T${time}:00.000Z`;
-  const group = await refused(
+  const piece = await refused(
     [updateStep('visits', id, {endAt: at('14:15')})],
     () => owner.patch(`/visits/${id}`, {startAt: at('14:30')}),
   );
   await owner.patch(`/visits/${id}`, {endAt: at('16:00')});
   await synced(phone);
-  await fix(group, {endAt: at('14:45')});
+  await fix(piece, {endAt: at('14:45')});
   expect((await owner.get(`/visits/${id}`)).endAt).toBe(at('14:45'));
 });
 
 test('an invoice that changed before it went out is sent only at its new total', async () => {
   const {id} = await newDraft();
-  const group = await refused(
+  const piece = await refused(
     [actionStep('invoices.send', id, {expectedTotal: '100.00'})],
     () => owner.patch(`/invoices/${id}`, {lines: lineAt('120')}),
   );
   expect((await owner.get(`/invoices/${id}`)).status).toBe('draft');
-  await fix(group);
+  await fix(piece);
   expect(await itemsOf('/invoices')).toMatchObject([
     {number: 'INV-0001', total: '120.00'},
   ]);
@@ -132,12 +129,12 @@ test('an invoice that changed before it went out is sent only at its new total',
 
 test('changes to an invoice that was sent meanwhile become a new draft', async () => {
   const {id} = await newDraft();
-  const {write, tables, remedy} = await refused(
+  const {key, remedy} = await refused(
     [updateStep('invoices', id, {lines: lineAt('150')})],
     () => owner.post(`/invoices/${id}/send`),
   );
   expect(remedy).toBe('newDraft');
-  await phone.repairs.revise(write.key, newDraftSteps(write, tables));
+  await phone.rescue.keepAsDraft(key);
   await synced(phone);
   const invoices = await itemsOf('/invoices');
   expect(
@@ -157,7 +154,7 @@ test('an edit of a deleted job cannot be fixed, and shows what was typed', async
 test('a payment on a void invoice starts out on its correction', async () => {
   const {id} = await sentInvoice(owner, job.id, '100');
   let correction;
-  const group = await refused(
+  const piece = await refused(
     [
       createStep('payments', {
         invoiceId: id,
@@ -174,7 +171,7 @@ test('a payment on a void invoice starts out on its correction', async () => {
       });
     },
   );
-  await fix(group, {});
+  await fix(piece, {});
   expect((await owner.get(`/invoices/${correction.id}`)).balance).toBe('50.00');
 });
 
@@ -193,7 +190,7 @@ test("a deleted job's work moves together, and a note is never left with no job"
   const other = await newJob(owner);
   const note = body =>
     createStep('documents', {kind: 'note', jobId: job.id, body});
-  const group = await refused(
+  const piece = await refused(
     [
       note('Valve seized'),
       note('Valve freed'),
@@ -201,11 +198,15 @@ test("a deleted job's work moves together, and a note is never left with no job"
     ],
     () => owner.delete(`/jobs/${job.id}`),
   );
-  expect(() => fixWith(phone.repairs, group, {})).toThrow('Choose the job');
-  for (const each of strandedWith(group, queueOn(phone).refused)) {
-    await fixWith(phone.repairs, each, {jobId: other.id});
-  }
-  await fix(group, {jobId: other.id});
+  await expect(phone.rescue.fix(piece.key, {})).rejects.toThrow(
+    'Choose the job',
+  );
+  expect(phone.rescue.othersLike(piece.key, null)).toHaveLength(1);
+  await phone.rescue.moveAll(
+    phone.rescue.othersLike(piece.key, other.id),
+    other.id,
+  );
+  await fix(piece, {jobId: other.id});
   expect(await itemsOf(`/documents?jobId=${other.id}`)).toHaveLength(2);
   expect(await itemsOf(`/time-entries?jobId=${other.id}`)).toHaveLength(1);
 });

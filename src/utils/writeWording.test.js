@@ -1,7 +1,7 @@
 import {KINDS} from '~domain/records/kinds';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
-import {SAMPLED_KINDS} from '../../../testing/kindSamples';
-import {wordsFor} from './wording';
+import {SAMPLED_KINDS} from '../../testing/kindSamples';
+import {wordsFor} from './writeWording';
 
 const wordsOf = step =>
   wordsFor({at: '2027-03-09T14:00:00.000Z', steps: [step]});
@@ -9,7 +9,7 @@ const wordsOf = step =>
 test.each(SAMPLED_KINDS)(
   'writes to %s are put into words, with each labelled field',
   kind => {
-    const sample = require(`../../../domain/records/${kind}/sample`).default;
+    const sample = require(`../../domain/records/${kind}/sample`).default;
     const {fields} = KINDS[kind];
     const labels = Object.keys(sample)
       .filter(name => sample[name] !== fields[name].default)

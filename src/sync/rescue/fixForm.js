@@ -1,20 +1,18 @@
-// The form that fixes a refused write, made from the step that was refused.
+// The form that fixes a piece of stranded work, made from its step as last seen.
 // `tables` are always those that the step would meet now.
 import {isUnpaid} from '~domain/billing/invoicing';
+import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 import {fieldRefusal} from '~domain/refusals';
 import {isFault} from '~utils/setAside';
 import {createStep} from '~utils/steps';
-import {shownFieldsOf} from './writeFields';
+import {shownFieldsOf} from '~utils/writeFields';
 
-// Offered even when the step left them out, since they are the usual way out.
-const WAYS_OUT = {
-  'documents.create': ['jobId'],
-  'expenses.create': ['jobId'],
-  'timeEntries.create': ['jobId', 'endAt'],
+// A new record's job and its end are offered even when left out, since they are the usual way out.
+const waysOutOf = op => {
+  const {kind, verb} = OPERATIONS[op];
+  return verb === 'create' ? ['jobId', KINDS[kind].dated.endField] : [];
 };
-
-export const refusedStepOf = ({steps, refusal}) => steps[refusal.step];
 
 const pathsOf = ({op, body}, {fields}) => {
   // An invoice is checked as it stands. Only a refused address is typed again.
@@ -25,7 +23,7 @@ const pathsOf = ({op, body}, {fields}) => {
     ),
     ...Object.keys(body.expense ?? {}).map(field => `expense.${field}`),
     ...Object.keys(fields ?? {}),
-    ...(WAYS_OUT[op] ?? []),
+    ...waysOutOf(op),
   ]);
   return Object.keys(shownFieldsOf(op)).filter(
     path => offered.has(path) && !['lines', 'expectedTotal'].includes(path),
@@ -33,12 +31,11 @@ const pathsOf = ({op, body}, {fields}) => {
 };
 
 // `form`, `newDraft` (for an invoice sent meanwhile), or null when only Retry and Discard are left.
-export const remedyFor = (write, tables) => {
+export const remedyFor = ({write, step}, tables) => {
   // The server may have taken it after all, and would then pass over a correction as a repeat.
   if (isFault(write.refusal)) {
     return null;
   }
-  const step = refusedStepOf(write);
   const record = tables[OPERATIONS[step.op].kind].get(step.id);
   const {code, fields} = write.refusal;
   // An edit never brings a deleted record back.
@@ -53,25 +50,13 @@ export const remedyFor = (write, tables) => {
     : null;
 };
 
-export const newDraftSteps = (write, tables) => {
-  const refused = refusedStepOf(write);
+export const newDraftSteps = ({write, step: refused}, tables) => {
   const {jobId, lines, taxRatePct, notes} = tables.invoices.get(refused.id);
   return [
     ...write.steps.filter(step => step.id !== refused.id),
     createStep('invoices', {jobId, lines, taxRatePct, notes, ...refused.body}),
   ];
 };
-
-// Later edits of a refused new record, such as the clock-out of a clock-in. The
-// form takes them in, or they would undo the fix when they follow it.
-const laterEditsOf = ({op, id}, dependents) =>
-  dependents.filter(
-    ({steps: [step, ...others]}) =>
-      !others.length &&
-      step.id === id &&
-      step.op === op.replace('.create', '.update') &&
-      !('status' in step.body),
-  );
 
 // A link to a record that has gone is shown, and saved, as none.
 const withoutDeadLinks = (body, fields, tables) => {
@@ -104,6 +89,7 @@ const relink = (other, before, after) => {
     field =>
       OPERATIONS[other.op].fields[field]?.kind &&
       before[field] &&
+      field in after &&
       other.body[field] === before[field],
   );
   return {
@@ -115,46 +101,36 @@ const relink = (other, before, after) => {
   };
 };
 
-// No screen shows a photo, file or note that has neither a job nor a customer.
-export const mayHaveNoJob = ({op, body}) =>
-  !!body.expense || ['expenses', 'timeEntries'].includes(OPERATIONS[op].kind);
+// The links that a record is deleted along with, such as a document's job and customer.
+const ownersOf = op =>
+  Object.entries(OPERATIONS[op].fields)
+    .filter(([, {onDelete}]) => onDelete === 'remove')
+    .map(([name]) => name);
 
-const demandHome = step => {
-  const {jobId, customerId} = step.body;
-  if (
-    step.op === 'documents.create' &&
-    !(jobId || customerId || mayHaveNoJob(step))
-  ) {
+// No screen shows a record that may belong to several things, and belongs to none.
+const needsOwner = ({op, body}) =>
+  OPERATIONS[op].verb === 'create' && ownersOf(op).length > 1 && !body.expense;
+
+export const mayHaveNoJob = step => {
+  const {jobId} = KINDS[OPERATIONS[step.op].kind].fields;
+  return (
+    !!jobId?.label &&
+    !jobId.required &&
+    (ownersOf(step.op).length < 2 || !!step.body.expense)
+  );
+};
+
+const demandOwner = step => {
+  if (needsOwner(step) && !ownersOf(step.op).some(name => step.body[name])) {
     throw fieldRefusal('jobId', 'Choose the job to keep it with.');
   }
 };
 
-// The other hours, receipts and photos that were refused because the same job has gone.
-export const strandedWith = (group, refused) => {
-  const lostJobOf = ({write}) => {
-    const {op, body} = refusedStepOf(write);
-    return op in WAYS_OUT && write.refusal.code === 'not_found' && body.jobId;
-  };
-  const jobId = lostJobOf(group);
-  return refused.filter(
-    other =>
-      jobId &&
-      other.write.key !== group.write.key &&
-      lostJobOf(other) === jobId,
-  );
-};
-
-export const fixFormOf = ({write, dependents}, tables) => {
-  const step = refusedStepOf(write);
-  const {kind, fields, schema, verb} = OPERATIONS[step.op];
+export const fixFormOf = ({write, step, original}, tables) => {
+  const {kind, fields, schema} = OPERATIONS[step.op];
   const record = tables[kind].get(step.id);
-  const takenIn = verb === 'create' ? laterEditsOf(step, dependents) : [];
-  const typed = Object.assign(
-    {},
-    step.body,
-    ...takenIn.map(({steps}) => steps[0].body),
-  );
-  const paths = pathsOf({...step, body: typed}, write.refusal);
+  const typed = step.body;
+  const paths = pathsOf(step, write.refusal ?? {});
   const added = paths.filter(path => !(path in typed) && !path.includes('.'));
   const correction = correctionOf(typed, tables);
   const initialValues = {
@@ -163,7 +139,7 @@ export const fixFormOf = ({write, dependents}, tables) => {
     ...(correction && {invoiceId: correction.id}),
     ...(paths.includes('email') && typed.email === true && {email: ''}),
   };
-  const total = step.body.expectedTotal && record?.total;
+  const total = typed.expectedTotal && record?.total;
 
   // A field that the step did not have is sent only if the user fills it in.
   const prepare = values => ({
@@ -175,9 +151,9 @@ export const fixFormOf = ({write, dependents}, tables) => {
     ...(total && {expectedTotal: total}),
   });
   const stepsFor = body => {
-    demandHome({...step, body});
+    demandOwner({...step, body});
     return write.steps.map(each =>
-      each === step ? {...step, body} : relink(each, step.body, body),
+      each === step ? {...step, body} : relink(each, original.body, body),
     );
   };
   return {
@@ -186,17 +162,7 @@ export const fixFormOf = ({write, dependents}, tables) => {
     schema,
     prepare,
     stepsFor,
-    replacing: takenIn.map(({key}) => key),
+    mayStandAlone: mayHaveNoJob(step),
     invoice: total && record,
   };
-};
-
-// Saves the form as it opens, but for `changes`.
-export const fixWith = (repairs, group, changes) => {
-  const {initialValues, prepare, stepsFor, replacing} = fixFormOf(
-    group,
-    repairs.tablesMetBy(group.write),
-  );
-  const steps = stepsFor(prepare({...initialValues, ...changes}));
-  return repairs.revise(group.write.key, steps, {replacing});
 };

@@ -1,0 +1,82 @@
+// Keeps each unsent upload's values the same as its document's and expense's, whoever
+// changes them. When those records are deleted, the upload is all that is left of them.
+//
+// An upload's `followed` has the feed's place when it was last changed, the job that the
+// server had it on, and `takenAway` once the document has gone while that job stood.
+import isSame from 'fast-deep-equal';
+import {OPERATIONS} from '~domain/records/operations';
+import {predatesRestore} from '~domain/records/restores';
+import {expenseIdOf, withoutExpense} from './receipts';
+import {pieceOfFile} from './stranded';
+
+const {expense: EXPENSE, ...DOCUMENT} = OPERATIONS['documents.create'].fields;
+
+// What a body leaves out stays out while the record has its default.
+const withValuesOf = (record, body, fields) => ({
+  ...body,
+  ...Object.fromEntries(
+    Object.entries(fields)
+      .filter(([name, field]) => name in body || record[name] !== field.default)
+      .filter(([name]) => name in record)
+      .map(([name]) => [name, record[name]]),
+  ),
+});
+
+const hasLostItsJob = ({document, followed}, {jobs}) =>
+  [document.jobId, followed.jobId].some(id => id && !jobs.get(id));
+
+const bodyAsShown = (upload, tables, wasTakenAway) => {
+  const {id, document: body} = upload;
+  const record = tables.documents.get(id);
+  const expense =
+    tables.expenses.by('documentId', id)[0] ??
+    (!record && tables.expenses.get(expenseIdOf({id, body})));
+  const shown = record
+    ? withValuesOf(
+        // A document on a job takes that job's customer.
+        {...record, customerId: record.jobId ? null : record.customerId},
+        body,
+        DOCUMENT,
+      )
+    : body;
+  if (expense) {
+    const values = withValuesOf(expense, body.expense ?? {}, EXPENSE.fields);
+    return {...shown, expense: values};
+  }
+  // An expense that was deleted on its own stays deleted. One that went with its job does not.
+  return record || wasTakenAway ? withoutExpense({body: shown}).body : shown;
+};
+
+// `seen` is `{tables, confirmed}`: what the screens show, and the cache behind it.
+// Gives the upload's changed fields, or nothing.
+export const followUpload = (upload, writes, {tables, confirmed}) => {
+  const {id, at, document, unfiled, awaitsWrite} = upload;
+  const {counter, generation} = confirmed;
+  const record = tables.documents.get(id);
+  const {followed = {jobId: document.jobId ?? null, takenAway: false}} = upload;
+  const lagsAnotherTab =
+    followed.generation === generation && followed.counter > counter;
+  if (unfiled || lagsAnotherTab || (awaitsWrite && !record)) {
+    return null;
+  }
+  const takenAway =
+    !record &&
+    (followed.takenAway ||
+      !(
+        hasLostItsJob({document, followed}, tables) ||
+        predatesRestore(tables.business.all[0], at)
+      ));
+  const shown = bodyAsShown(upload, tables, takenAway);
+  // Edits that are too late for the document are still the user's last word.
+  const body = record
+    ? shown
+    : pieceOfFile(writes, {...upload, document: shown}).step.body;
+  const {jobId} = confirmed.tables.documents.get(id) ?? followed;
+  const isUnchanged =
+    isSame(body, document) &&
+    jobId === followed.jobId &&
+    takenAway === followed.takenAway;
+  return isUnchanged
+    ? null
+    : {document: body, followed: {jobId, takenAway, counter, generation}};
+};

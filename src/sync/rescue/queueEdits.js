@@ -1,0 +1,66 @@
+// The changes that a rescue makes to the queue of writes.
+import {OPERATIONS} from '~domain/records/operations';
+import {queueReplaced, recordsAbandoned, selectWrites} from '~redux/outbox';
+import {idsIn, idsMadeBy} from '../queue';
+
+export const verbOf = ({op}) => OPERATIONS[op]?.verb;
+
+export const isEdit = step => ['update', 'delete'].includes(verbOf(step));
+
+// A write that has lost steps is another write, so its refusal no longer stands.
+export const withSteps = (write, steps) =>
+  steps.length ? [{...write, steps, refusal: null}] : [];
+
+// The unsent writes that cannot go without the records `ids`, or without each other.
+export const needing = (writes, ids) => {
+  const missing = new Set(ids);
+  return writes.filter(write => {
+    const needs =
+      !write.sent && write.steps.flatMap(idsIn).some(id => missing.has(id));
+    if (needs) {
+      idsMadeBy(write).forEach(id => missing.add(id));
+    }
+    return needs;
+  });
+};
+
+// The queue once the records `ids` are given up. A change to several records, such as
+// marking photos, still goes for the others.
+export const withoutRecords = (writes, ids) => {
+  const gone = new Set(ids);
+  const isLost = step => idsIn(step).some(id => gone.has(id));
+  return writes.flatMap(write => {
+    if (write.sent || !write.steps.some(isLost)) {
+      return [write];
+    }
+    idsMadeBy(write).forEach(id => gone.add(id));
+    return write.steps.every(isEdit)
+      ? withSteps(
+          write,
+          write.steps.filter(step => !isLost(step)),
+        )
+      : [];
+  });
+};
+
+// A write that goes again joins the end of the queue, since it may now name a record
+// that was made after it. What needs it stays behind it.
+export const requeued = ({earlier, later}, write) => {
+  const behind = needing(later, idsMadeBy(write));
+  return [
+    ...earlier,
+    ...later.filter(each => !behind.includes(each)),
+    ...withSteps(write, write.steps),
+    ...behind,
+  ];
+};
+
+// Stores `writes` as the queue. The file of a document that it no longer makes is dropped.
+export const replacingQueue = (state, writes) => {
+  const {memberId} = state.account;
+  const made = new Set(writes.flatMap(idsMadeBy));
+  const ids = selectWrites(state)
+    .flatMap(idsMadeBy)
+    .filter(id => !made.has(id));
+  return [queueReplaced({memberId, writes}), recordsAbandoned({memberId, ids})];
+};
