@@ -57,7 +57,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   for (const {key} of manager.refusals()) {
-    await manager.device.repairs.discard(key);
+    await manager.device.rescue.discard(key);
   }
 });
 
