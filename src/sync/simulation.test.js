@@ -7,6 +7,9 @@ import {selectWrites} from '~redux/outbox';
 import {selectUploads} from '~redux/uploads';
 import {queueOn, tablesOf} from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
+import {readHistory} from '../../testing/simulation/history';
+import {untrueMails} from '../../testing/simulation/mail';
+import {valuesLostInSilence} from '../../testing/simulation/values';
 import {World} from '../../testing/simulation/world';
 import {checksumOf, fetchFile} from '../../testing/uploads';
 
@@ -77,12 +80,7 @@ const GOOD_FATES = [
   'alreadyDeleted',
 ];
 
-const expectEveryWriteAccountedFor = async world => {
-  const logged = await world.site.sql(
-    'select key from writes where key is not null',
-  );
-  const applied = new Set(logged.map(({key}) => key));
-  expect(applied.size).toBe(logged.length);
+const expectEveryWriteAccountedFor = (world, {applied}) => {
   const fates = world.phones.flatMap(phone =>
     [...phone.saved.values()].map(write => ({
       ...write,
@@ -147,9 +145,13 @@ test.each(SEEDS)(
       for (const phone of world.phones) {
         await expectServersView(phone);
       }
-      await expectEveryWriteAccountedFor(world);
+      const history = await readHistory(site);
+      expectEveryWriteAccountedFor(world, history);
+      expect(valuesLostInSilence(world, history)).toEqual([]);
+      expect(world.phones.flatMap(({leaks}) => leaks)).toEqual([]);
       await expectFilesKept(world);
       await expectSoundBooks(world);
+      expect(await untrueMails(world)).toEqual([]);
     } finally {
       await world.close();
       await site.stop();

@@ -1,5 +1,6 @@
 // Chooses a simulated user's next work from what their device shows.
 import {isOffice} from '~domain/records/permissions';
+import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
 import {FIELD_WORK, OFFICE_WORK} from './work';
 
 // A few of the newest, so that devices often meet on one record.
@@ -8,9 +9,12 @@ const RECORDS_IN_PLAY = 6;
 export const byWeight = choices =>
   choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
 
+const IN_THE_FIELD = byWeight([...FIELD_WORK, ...FIELD_MEETINGS]);
+const IN_THE_OFFICE = byWeight([...OFFICE_WORK, ...OFFICE_MEETINGS]);
+
 class NothingToDo extends Error {}
 
-// Gives the steps of one write, or null when there was nothing to do it to.
+// Gives the steps of one write, or `{inTurn}` with those of several, or null when there was nothing to do it to.
 export const chooseWork = (device, random) => {
   const {tables} = device.view.get();
   const me = tables.members.get(device.store.getState().account.memberId);
@@ -22,7 +26,7 @@ export const chooseWork = (device, random) => {
     return random.pick(candidates.slice(-RECORDS_IN_PLAY));
   };
   const now = device.now();
-  const work = random.pick(byWeight(isOffice(me) ? OFFICE_WORK : FIELD_WORK));
+  const work = random.pick(isOffice(me) ? IN_THE_OFFICE : IN_THE_FIELD);
   try {
     return work({some, random, me, now, today: now.slice(0, 10)});
   } catch (error) {

@@ -1,6 +1,7 @@
 // One simulated user with their device, behind a bad link and with a wrong clock.
 import {randomBytes} from 'node:crypto';
 import {HOUR_MS} from '~domain/calendar/calendar';
+import {OPERATIONS} from '~domain/records/operations';
 import {Refusal} from '~domain/refusals';
 import {selectWrites} from '~redux/outbox';
 import {openDevice} from '~sync/device';
@@ -16,6 +17,11 @@ export class Phone {
   saved = new Map();
   captured = new Map();
   discarded = new Set();
+  everSetAside = new Set();
+  // By a write's key, those behind it in the queue when it first reached the server.
+  queuedBehind = new Map();
+  // What a technician's device held, and should not have.
+  leaks = [];
   faulty = false;
 
   constructor(world, user, random) {
@@ -24,6 +30,14 @@ export class Phone {
     const faultsNow = () => this.faulty && world.weather.chance(FAULT_ODDS);
     hardware.link.fault = () =>
       faultsNow() && world.count(world.weather.pick(['drop', 'lose']));
+    const send = config => {
+      const {length} = hardware.link.requests;
+      const answer = hardware.adapter(config);
+      if (config.url === '/queue' && hardware.link.requests.length > length) {
+        this.noteSending(JSON.parse(config.data).writes);
+      }
+      return answer;
+    };
     this.skewClock();
     this.hardware = {
       ...hardware,
@@ -31,9 +45,9 @@ export class Phone {
       adapter: config => {
         if (config.method !== 'get' && faultsNow()) {
           world.count('repeat');
-          hardware.adapter(config).catch(() => {});
+          send(config).catch(() => {});
         }
-        return hardware.adapter(config);
+        return send(config);
       },
     };
   }
@@ -46,18 +60,64 @@ export class Phone {
     this.skewMs = this.random.between(-9, 9) * HOUR_MS;
   }
 
+  noteSending(writes) {
+    const keys = queueOn(this.device).waiting.map(({key}) => key);
+    for (const {key} of writes) {
+      if (!this.queuedBehind.has(key)) {
+        this.queuedBehind.set(key, keys.slice(keys.indexOf(key) + 1));
+      }
+    }
+  }
+
+  // A write keeps `seen`: its records as the user had them before their eyes.
+  noteQueue() {
+    const {memberId} = this.account;
+    for (const write of selectWrites(this.device.store.getState())) {
+      const seen = this.saved.has(write.key)
+        ? this.saved.get(write.key).seen
+        : this.seenOf(write);
+      this.saved.set(write.key, {...write, memberId, seen});
+    }
+    for (const {write, dependents} of queueOn(this.device).refused) {
+      [write, ...dependents].forEach(({key}) => this.everSetAside.add(key));
+    }
+  }
+
+  seenOf({steps, refusal}) {
+    return (
+      !refusal &&
+      Object.fromEntries(
+        steps.map(({op, id}) => [
+          id,
+          this.shown?.[OPERATIONS[op].kind].get(id),
+        ]),
+      )
+    );
+  }
+
+  noteLeaks() {
+    const {tables, memberId} = this.device.cache.get();
+    if (tables.members.get(memberId)?.role === 'technician') {
+      this.leaks.push(...tables.documents.by('officeOnly', true));
+    }
+  }
+
   async open() {
     this.device = await openDevice(this.hardware);
-    const {store} = this.device;
-    store.subscribe(() => {
-      const newest = selectWrites(store.getState()).at(-1);
-      if (newest && !this.saved.has(newest.key)) {
-        this.saved.set(newest.key, {
-          ...newest,
-          memberId: this.account.memberId,
-        });
+    let last;
+    this.device.store.subscribe(() => {
+      const writes = selectWrites(this.device.store.getState());
+      if (writes !== last) {
+        last = writes;
+        this.noteQueue();
       }
     });
+    this.device.cache.subscribe(() => this.noteLeaks());
+  }
+
+  save(steps) {
+    this.shown = tablesOf(this.device);
+    return this.device.outbox.save(steps);
   }
 
   async signIn() {
@@ -113,22 +173,32 @@ export class Phone {
     }
   }
 
-  // Gives true when a write was saved. A form's own refusal saves nothing.
+  // Work may end in more work, done before the signal is back.
+  async doWork() {
+    const work = chooseWork(this.device, this.random);
+    const [first, ...following] = work?.inTurn ?? [work];
+    if (following.length) {
+      this.hardware.setOnline(false);
+    }
+    for (const steps of [first, ...following]) {
+      await this.save(steps);
+    }
+  }
+
+  // Gives how many writes were saved. A form's own refusal saves nothing.
   async work() {
     await this.signInIfAsked();
     if (!this.device.view.get().loaded) {
-      return false;
+      return 0;
     }
     const before = this.saved.size;
     try {
-      await (this.random.chance(0.04)
-        ? this.takeReceipt()
-        : this.device.outbox.save(chooseWork(this.device, this.random)));
+      await (this.random.chance(0.04) ? this.takeReceipt() : this.doWork());
     } catch (error) {
       if (!(error instanceof Refusal)) {
         throw error;
       }
     }
-    return this.saved.size > before;
+    return this.saved.size - before;
   }
 }

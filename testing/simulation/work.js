@@ -1,26 +1,6 @@
 // The work that a simulated user can do, and how often.
-import {addMs, HOUR_MS} from '~domain/calendar/calendar';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
-
-const money = ({between}) => (between(1, 40000) / 100).toFixed(2);
-const words = ({between}) => `Text ${between(1, 9999)}`;
-
-const linesFor = random =>
-  Array.from({length: random.between(1, 3)}, () => ({
-    description: words(random),
-    qty: random.pick(['1', '1.5', '3']),
-    unitPrice: money(random),
-  }));
-
-const slotNear = ({between}, now) => {
-  const startAt = addMs(now, between(-72, 24) * HOUR_MS);
-  return {startAt, endAt: addMs(startAt, between(1, 4) * HOUR_MS)};
-};
-
-const withStatus =
-  (...statuses) =>
-  ({status}) =>
-    statuses.includes(status);
+import {linesFor, money, slotNear, withStatus, words} from './typing';
 
 // Each is `[weight, scene => steps]`. `some(kind, test)` throws NothingToDo when it finds none.
 export const FIELD_WORK = [

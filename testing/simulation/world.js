@@ -8,6 +8,7 @@ import {queueOn, synced} from '../device';
 import {seededRandom} from '../random';
 import {waitFor} from '../waitFor';
 import {byWeight} from './choosing';
+import {startHistory} from './history';
 import {Phone} from './phone';
 
 const CREW = ['manager', 'manager', 'technician', 'technician', 'technician'];
@@ -95,6 +96,7 @@ export class World {
 
   async open() {
     this.owner = await newOwner(this.site);
+    await startHistory(this.site);
     const users = [this.owner];
     for (const role of CREW) {
       users.push(await newMember(this.site, this.owner, role));
@@ -118,7 +120,7 @@ export class World {
     }
     const saved = await this.random.pick(this.phones).work();
     await sleep(2);
-    return saved ? 1 : 0;
+    return saved;
   }
 
   async run(writes) {

@@ -1,0 +1,7 @@
+// What a person can do about a notice of a replaced value.
+import {deleteStep, updateStep} from './steps';
+
+export const putBackSteps = ({id, recordKind, recordId, lost}) => [
+  updateStep(recordKind, recordId, lost),
+  deleteStep('replacedValues', id, {wasPutBack: true}),
+];

@@ -1,0 +1,114 @@
+// Follows each value that a user saved: it stood, or was replaced by someone who had
+// seen it, or its author was told that it lost.
+import {msBetween} from '~domain/calendar/calendar';
+import {KINDS} from '~domain/records/kinds';
+import {OPERATIONS} from '~domain/records/operations';
+
+// The parts of a field that can stand or fall alone, as text.
+const partsOf = (kind, name, record) => {
+  const value = record?.[name];
+  if (value === undefined) {
+    return [];
+  }
+  if (kind === 'visits' && name === 'endAt') {
+    return [String(msBetween(record.startAt, value))];
+  }
+  if (name === 'lines') {
+    return value.map(
+      line => `${line.description} ${line.qty} ${line.unitPrice}`,
+    );
+  }
+  return KINDS[kind].fields[name].multiline && value
+    ? value.split('\n')
+    : [value].flat().map(part => JSON.stringify(part));
+};
+
+// A rule decides these, or works them out from what is given.
+const isRuled = (kind, name) =>
+  !KINDS[kind].fields[name] ||
+  KINDS[kind].fields[name].byRule ||
+  (kind === 'documents' && name === 'customerId');
+
+const appliedWrites = ({phones}, {applied}) =>
+  phones
+    .flatMap(phone =>
+      [...phone.saved.values()].map(write => ({...write, phone})),
+    )
+    .filter(({key}) => applied.has(key))
+    .map(write => ({...write, counter: applied.get(write.key).counter}))
+    .sort((left, right) => left.counter - right.counter);
+
+const editsIn = ({steps}) =>
+  steps
+    .filter(({op}) => OPERATIONS[op].verb === 'update')
+    .flatMap(step =>
+      Object.keys(step.body)
+        .map(name => ({...step, kind: OPERATIONS[step.op].kind, name}))
+        .filter(({kind, name}) => !isRuled(kind, name)),
+    );
+
+// Gives a line for each value that went in silence.
+export const valuesLostInSilence = (world, history) => {
+  const faults = [];
+  const records = new Map();
+  // By record and field, who wrote each part that stands.
+  const authors = new Map();
+  const changes = [...history.changes];
+  for (const write of appliedWrites(world, history)) {
+    const earlier = new Map();
+    const notices = [];
+    while (changes[0]?.counter <= write.counter) {
+      const {counter, kind, id, after} = changes.shift();
+      if (counter === write.counter && kind === 'replacedValues') {
+        notices.push(after);
+      } else if (counter === write.counter && !earlier.has(id)) {
+        earlier.set(id, records.get(id));
+      }
+      records.set(id, after);
+    }
+    for (const {kind, id, name, body, basedOn} of editsIn(write)) {
+      const parts = record => partsOf(kind, name, record);
+      const [before, after] = [
+        earlier.get(id) ?? records.get(id),
+        records.get(id),
+      ];
+      const seen = parts(write.seen?.[id] ?? basedOn);
+      const slot = `${id} ${name}`;
+      const written = authors.get(slot) ?? new Map();
+      const judge = (part, {memberId}) => {
+        const isTold = notices.some(
+          notice =>
+            notice.recordId === id &&
+            notice.memberId === memberId &&
+            parts(notice.lost).includes(part),
+        );
+        if (isTold) {
+          world.count('values shown as replaced');
+        } else {
+          faults.push({kind, name, part, before, after, write: write.steps});
+        }
+      };
+      for (const part of parts(before)) {
+        const author = written.get(part);
+        if (author && !parts(after).includes(part)) {
+          written.delete(part);
+          if (seen.includes(part) || author.phone === write.phone) {
+            world.count('values replaced by someone who had seen them');
+          } else {
+            judge(part, author);
+          }
+        }
+      }
+      for (const part of parts(body).filter(each => !seen.includes(each))) {
+        world.count('values edited');
+        if (parts(after).includes(part)) {
+          written.set(part, write);
+        } else {
+          judge(part, write);
+        }
+      }
+      authors.set(slot, written);
+    }
+  }
+  return faults;
+};
