@@ -4,6 +4,7 @@
 // answers from memory and the server from SQL, so the same rule serves both.
 // Changes gather here, and are stored only if the rule ends without refusing.
 import {Refusal} from '../refusals.js';
+import {withEditor} from './editors.js';
 import {KINDS} from './kinds.js';
 import {jobsDeciding, maySee, reachOver} from './permissions.js';
 
@@ -133,16 +134,19 @@ export class Books {
   // A user's own edit. It notes when, and who, for edits.js to weigh the next one against.
   edit(kind, id, fields) {
     const record = this.peek(kind, id);
-    const stamps = {...record.stamps, editors: {...record.stamps?.editors}};
-    for (const field of Object.keys(fields)) {
+    const stamps = {...record.stamps};
+    const names = Object.keys(fields);
+    for (const field of names) {
       const keepsTime = this.givesWay || this.isLater(stamps[field]);
       stamps[field] = keepsTime ? (stamps[field] ?? '') : this.at;
-      stamps.editors[field] = this.member.id;
+    }
+    if (this.onServer) {
+      stamps.editors = withEditor(kind, record, names, this.member.id);
     }
     const updatedAt = this.isLater(record.updatedAt)
       ? record.updatedAt
       : this.at;
-    return Object.keys(fields).length
+    return names.length
       ? this.change(kind, id, {...fields, stamps, updatedAt})
       : record;
   }

@@ -5,7 +5,9 @@
 import isSame from 'fast-deep-equal';
 import {takeOneSide} from '../edits/merges.js';
 import {Refusal} from '../refusals.js';
+import {editorsSince} from './editors.js';
 import {KINDS} from './kinds.js';
+import {asWritten} from './writtenValues.js';
 
 const pick = (record, names) =>
   Object.fromEntries(names.map(name => [name, record[name]]));
@@ -36,17 +38,6 @@ const unitsOf = (kind, body) => {
   return [...groups, ...alone];
 };
 
-// Stored values as a write would bring them, such as lines without their totals.
-export const asWritten = (kind, record, names) =>
-  Object.fromEntries(
-    names.map(name => {
-      const {schema, storage} = KINDS[kind].fields[name];
-      const value = record[name];
-      const isRead = storage === 'json' && value && schema.isValidSync(value);
-      return [name, isRead ? schema.cast(value) : value];
-    }),
-  );
-
 // What stands if `preferred` wins.
 const outcomeFor = (preferred, sides, merge, schema) => {
   const merged =
@@ -56,7 +47,7 @@ const outcomeFor = (preferred, sides, merge, schema) => {
     : takeOneSide(sides, preferred);
 };
 
-// Gives the `body` that is left to apply, and its `clashes`: `{lost, loserId, winnerId}`.
+// Gives the `body` that is left to apply, and its `clashes`: `{lost, loserIds, winnerId}`.
 export const settleEdit = (books, {kind, schema}, record, step) => {
   const {basedOn = {}, ifUnchanged} = step;
   const body = {...step.body};
@@ -85,15 +76,25 @@ export const settleEdit = (books, {kind, schema}, record, step) => {
         : sides[side],
     );
     Object.assign(body, standing);
-    if (!mineWins && isSame(standing, sides.theirs)) {
+    const isClash = !isSame(standing, lost);
+    const addsNothing = isClash || isSame(sides.mine, sides.base);
+    if (addsNothing && isSame(standing, sides.theirs)) {
       names.forEach(name => delete body[name]);
     }
     // A value that a rule worked out is nobody's work.
-    const edited = names.find(name => name in (record.stamps ?? {}));
-    if (!isSame(standing, lost) && (edited || !mineWins)) {
-      const [me, other] = [books.member.id, record.stamps?.editors?.[edited]];
-      const [winnerId, loserId] = mineWins ? [me, other] : [other, me];
-      clashes.push({lost, loserId, winnerId});
+    const wasEdited = names.some(name => name in (record.stamps ?? {}));
+    if (books.onServer && isClash && (wasEdited || !mineWins)) {
+      // A value that can be joined may be the work of several people.
+      const seen = merge && mineWins && basedOn;
+      const others = names.flatMap(name =>
+        editorsSince(kind, record, name, seen),
+      );
+      const me = books.member.id;
+      clashes.push(
+        mineWins
+          ? {lost, loserIds: others, winnerId: me}
+          : {lost, loserIds: [me], winnerId: others.at(-1)},
+      );
     }
   }
   return {body, clashes};

@@ -59,6 +59,22 @@ test('the later edit wins in either order of arrival, and both people get the va
   }
 });
 
+test('everyone whose unseen words are replaced is told, and nobody whose words were seen', async () => {
+  const {id} = await newNote();
+  const path = `/documents/${id}`;
+  const other = await newMember(site, owner, 'manager');
+  await other.patch(path, {body: 'Gate 4321'});
+  await technician.patch(path, {body: 'Gate 4321\nDog'});
+  await manager.patch(path, {body: 'Side gate 4321\nDog'});
+  await owner.patch(path, {body: 'No gate', basedOn: {body: 'Gate 4321'}});
+  const told = (await owner.get(`/replaced-values?recordId=${id}`)).items;
+  assert.deepEqual(
+    told.map(({memberId}) => memberId).sort(),
+    [technician, manager, owner].map(({member}) => member.id).sort(),
+  );
+  await owner.delete(`/members/${other.member.id}`);
+});
+
 test('nobody is told of an edit that saw the value, chose the same one, or is of another field', async () => {
   const job = await newJob(owner, {title: 'Leak', address: '1 Elm'});
   const path = `/jobs/${job.id}`;

@@ -1,10 +1,10 @@
 // Saving a write: it is checked by the server's own rules, then stored.
 import {v4 as newId} from 'uuid';
 import {LIMITS} from '~domain/limits';
-import {asWritten} from '~domain/records/edits';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS, readStep} from '~domain/records/operations';
 import {schemaNeededBy} from '~domain/records/versions';
+import {asWritten} from '~domain/records/writtenValues';
 import {Refusal} from '~domain/refusals';
 import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
 import {selectWrites, writeChanged, writeQueued} from '~redux/outbox';
@@ -13,10 +13,14 @@ import {readingFor} from './clock';
 import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
 
-// An edit says what its author saw: unless the step has its own `basedOn`, what the device shows.
-const withBasis = (step, overlay) => {
+// An edit says what its author saw: unless the step has its own `basedOn`, what the device
+// has `shown`, or what an earlier step of the write has made of it.
+const withBasis = (step, overlay, shown) => {
   const {kind, verb} = OPERATIONS[step.op];
-  const record = overlay.get(kind, step.id);
+  const record =
+    overlay.edits[kind]?.get(step.id) ??
+    shown[kind].get(step.id) ??
+    overlay.get(kind, step.id);
   if (!record || !(verb === 'update' || step.ifUnchanged)) {
     return step;
   }
@@ -46,14 +50,16 @@ const givingWay = (state, undoneKey) => {
 
 export const createOutbox = ({commit, cache, view, now}) => {
   // Gives the write's clean steps, schema and mentions, or throws what the server would answer.
-  const checkSteps = (state, given, at) => {
+  const checkSteps = (state, given, at, shown = view.get().tables) => {
     const {loaded, tables} = view.get();
     const {memberId} = state.account;
     if (!loaded) {
       throw new Refusal('unauthenticated');
     }
     const [business] = tables.business.all;
-    if (subscriptionStateAsHeard(business, cache.get().syncedAt) === 'expired') {
+    if (
+      subscriptionStateAsHeard(business, cache.get().syncedAt) === 'expired'
+    ) {
       throw new Refusal('read_only');
     }
     if (given.length > LIMITS.batchWrites) {
@@ -66,7 +72,7 @@ export const createOutbox = ({commit, cache, view, now}) => {
     const steps = given
       .map(step => readStep(tables.members.get(memberId), step))
       .map(read => {
-        const step = withBasis(read, overlay);
+        const step = withBasis(read, overlay, shown);
         overlay.applyStep(step, at);
         return step;
       });
@@ -91,6 +97,8 @@ export const createOutbox = ({commit, cache, view, now}) => {
   // `undoing` is the key of the write that this one takes back.
   const save = async (given, {alongside = [], undoing} = {}) => {
     const key = newId();
+    // Another's change may arrive while this waits for the disk.
+    const shown = view.get().tables;
     await commit(state => {
       const wanted = [given].flat().filter(Boolean);
       if (!wanted.length) {
@@ -101,7 +109,7 @@ export const createOutbox = ({commit, cache, view, now}) => {
       const write = {
         key,
         at,
-        ...checkSteps(state, wanted, at),
+        ...checkSteps(state, wanted, at, shown),
         userId: user.id,
         reading: readingFor(state, now(), cache.get()),
       };

@@ -2,6 +2,6 @@
 import {deleteStep, updateStep} from './steps';
 
 export const putBackSteps = ({id, recordKind, recordId, lost}) => [
-  updateStep(recordKind, recordId, lost),
   deleteStep('replacedValues', id, {wasPutBack: true}),
+  updateStep(recordKind, recordId, lost),
 ];

@@ -85,7 +85,16 @@ export const valuesLostInSilence = (world, history) => {
         if (isTold) {
           world.count('values shown as replaced');
         } else {
-          faults.push({kind, name, part, before, after, write: write.steps});
+          faults.push(
+            JSON.stringify({
+              kind,
+              name,
+              part,
+              before,
+              after,
+              steps: write.steps,
+            }),
+          );
         }
       };
       for (const part of parts(before)) {

@@ -8,9 +8,11 @@ import {isOffice} from '../permissions.js';
 
 const KIND = 'replacedValues';
 
-function* tellBoth(books, recordKind, recordId, clash) {
-  const {lost, loserId = null, winnerId = null} = clash;
-  for (const memberId of new Set([loserId, winnerId].filter(Boolean))) {
+function* tellEach(books, recordKind, recordId, clash) {
+  const {lost, loserIds, winnerId = null} = clash;
+  const lastLoserId =
+    loserIds.filter(id => id !== winnerId).at(-1) ?? loserIds[0] ?? null;
+  for (const memberId of new Set([...loserIds, winnerId].filter(Boolean))) {
     books.add(KIND, {
       id: newId(),
       createdAt: books.now,
@@ -19,7 +21,7 @@ function* tellBoth(books, recordKind, recordId, clash) {
       recordKind,
       recordId,
       lost,
-      loserId,
+      loserId: memberId === winnerId ? lastLoserId : memberId,
       winnerId,
       officeOnly: isOffice(yield* books.find('members', memberId)),
     });
@@ -59,7 +61,7 @@ export function* noteClashes(books, kind, before, {basedOn}, clashes) {
     }
   }
   for (const clash of clashes) {
-    yield* tellBoth(books, kind, record.id, clash);
+    yield* tellEach(books, kind, record.id, clash);
   }
   for (const notice of yield* books.where(KIND, about)) {
     if (yield* isNowHidden(books, notice, record)) {
