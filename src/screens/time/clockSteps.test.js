@@ -1,4 +1,5 @@
 // The time clock on a device with no signal, against the real server.
+import {Buffer} from 'node:buffer';
 import {
   addMs,
   DAY_MS,
@@ -7,6 +8,7 @@ import {
   toWholeSecond,
 } from '~domain/calendar/calendar';
 import {minutesOf} from '~domain/time/timesheet';
+import {selectUploads} from '~redux/uploads';
 import {openDevice} from '~sync/device';
 import {createStep, updateStep} from '~utils/steps';
 import {newJob, newMember, newOwner} from '../../../testing/api';
@@ -17,6 +19,7 @@ import {
   synced,
   tablesOf,
 } from '../../../testing/device';
+import {captureOn} from '../../../testing/memoryFiles';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {waitFor} from '../../../testing/waitFor';
 import {
@@ -188,6 +191,22 @@ describe('a wrong clock', () => {
       '2027-03-09',
     ]);
     expect(tablesOf(phone).replacedValues.all).toEqual([]);
+  });
+
+  test("a receipt's upload keeps the right day for a rescue", async () => {
+    errorMs = DAY_MS;
+    await captureOn(phone, Buffer.from('A receipt'), {
+      kind: 'receipt',
+      jobId: job.id,
+      expense: {amount: '5', category: 'fuel', date: '2027-03-10'},
+    });
+    await owner.delete(`/jobs/${job.id}`);
+    await reconnect();
+    const [{at, document}] = selectUploads(phone.store.getState());
+    expect([at.slice(0, 10), document.expense.date]).toEqual([
+      '2027-03-09',
+      '2027-03-09',
+    ]);
   });
 
   test('putting it back does not get a clock onto a job that was taken away', async () => {
