@@ -26,7 +26,11 @@ export const REFUSALS = {
 };
 
 export class Refusal extends Error {
-  constructor(code, message, {fields, retryAfter, step, missing} = {}) {
+  constructor(
+    code,
+    message,
+    {fields, retryAfter, step, missing, lastState} = {},
+  ) {
     super(message ?? REFUSALS[code][1]);
     this.code = code;
     this.status = REFUSALS[code]?.[0];
@@ -36,6 +40,8 @@ export class Refusal extends Error {
     this.step = step;
     // The kind of the record that was not found.
     this.missing = missing;
+    // How an upload's document stood when it was deleted.
+    this.lastState = lastState;
   }
 }
 

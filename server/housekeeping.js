@@ -9,6 +9,7 @@ const EXPIRY = {
   sessions: 'expiresAt',
   tickets: 'expiresAt',
   throttles: 'endsAt',
+  deletedDocuments: 'expiresAt',
 };
 
 const removeExpired = async ({db, clock}) => {

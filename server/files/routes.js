@@ -17,6 +17,7 @@ import {demandActive} from '../http/caller.js';
 import {write} from '../http/write.js';
 import {recordIdFrom} from '../records/recordId.js';
 import {needVisible} from '../records/visibility.js';
+import {lastStateFor} from './deletedDocuments.js';
 import {receiveFile} from './receive.js';
 import {
   moveIntoStore,
@@ -63,6 +64,14 @@ const upload = async (server, request, reply) => {
   }
   const {storageKey, checksum, sizeBytes, mimeType, uploadState} = stored;
   return {storageKey, checksum, sizeBytes, mimeType, uploadState};
+};
+
+const explainRefusal = async (server, {caller, params}, error) => {
+  if (error instanceof Refusal && error.code === 'not_found') {
+    const id = recordIdFrom('documents', params.id);
+    error.lastState = await lastStateFor(server, caller.member, id);
+  }
+  throw error;
 };
 
 const download = async (server, {caller, params, query}, reply) => {
@@ -114,7 +123,10 @@ export const fileRoutes = async (app, server) => {
         ability: 'work',
       },
     },
-    (request, reply) => upload(server, request, reply),
+    (request, reply) =>
+      upload(server, request, reply).catch(error =>
+        explainRefusal(server, request, error),
+      ),
   );
 
   app.get(

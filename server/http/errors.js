@@ -36,6 +36,7 @@ export const bodyOfRefusal = ({
   retryAfter,
   step,
   missing,
+  lastState,
 }) => ({
   code,
   message,
@@ -43,6 +44,7 @@ export const bodyOfRefusal = ({
   retryAfter,
   step,
   missing,
+  lastState,
 });
 
 export const answerError = server => (error, request, reply) => {

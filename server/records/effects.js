@@ -1,4 +1,5 @@
 // What a write sets off beyond its records.
+import {noteDeletedDocuments} from '../files/deletedDocuments.js';
 import {finishRemovals, noteRemovals} from '../files/removals.js';
 import {queueMail} from '../mail/queue.js';
 
@@ -13,6 +14,7 @@ export const runEffects = async (server, {books, tx}, mailWaitsFor) => {
       businessId: books.businessId,
     });
   }
+  await noteDeletedDocuments(tx, books);
   const removesFiles = await noteRemovals(tx, books.changes);
   return async () => {
     if (books.effects.length) {

@@ -11,8 +11,5 @@ export const CANNOT_RUN = {
     'The app could not apply this change, so your screens leave it out. Retry sends it to the server as it is.',
 };
 
-export const TAKEN_AWAY =
-  'The office deleted this or made it office only, so it cannot be added again.';
-
 export const isFault = ({code}) =>
   [APP_OUTDATED.code, CANNOT_RUN.code, 'server_error'].includes(code);

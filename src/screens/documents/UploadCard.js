@@ -22,7 +22,6 @@ import {useReceipts} from '~hooks/useReceipts';
 import {useRecord} from '~hooks/useRecords';
 import {useRescue} from '~hooks/useRescue';
 import {isUnfinished, useUploadActions} from '~hooks/useUploads';
-import {TAKEN_AWAY} from '~utils/setAside';
 
 // Retry is offered only where it can help.
 const Remedy = ({upload, onMove}) => {
@@ -56,7 +55,9 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
     createdAt: upload.at,
     ...(piece?.step?.body ?? upload.document),
   };
-  const isTakenAway = !!piece && !rescue.mayAddAgain(piece);
+  const isHomeless =
+    !record && (upload.unfiled || upload.failure?.code === 'not_found');
+  const obstacle = isHomeless && piece && rescue.obstacleTo(piece);
   const facts = [
     document.expense && money(document.expense.amount),
     document.officeOnly && 'Office only',
@@ -70,8 +71,6 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
   const place = document.jobId
     ? (job?.title ?? 'Its job is gone')
     : (customer?.name ?? 'No job');
-  const isHomeless =
-    !record && (upload.unfiled || upload.failure?.code === 'not_found');
   return (
     <Card
       padding={12}
@@ -101,9 +100,9 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
       <Row>
         {pill && <Pill {...pill} />}
         <Text grow variant="small" color={upload.failure ? 'danger' : 'muted'}>
-          {isTakenAway && upload.failure ? TAKEN_AWAY : phrase}
+          {obstacle || phrase}
         </Text>
-        {!!upload.failure && !isTakenAway && (
+        {!!upload.failure && !obstacle && (
           <Remedy
             upload={upload}
             onMove={isHomeless && (() => onMove(document))}

@@ -74,7 +74,7 @@ export const UploadsPage = () => {
 
   const mayMove = id => {
     const piece = rescue.find(id);
-    return !!piece && !lacksAmount(id) && rescue.mayAddAgain(piece);
+    return !!piece && !lacksAmount(id) && !rescue.obstacleTo(piece);
   };
 
   return (

@@ -5,6 +5,7 @@ import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
 import {uploadsChanged} from '~redux/uploads';
 import {backoffMs, startLoop} from '../loop';
 import {troubleOf} from '../replay';
+import {asLastStood} from '../rescue/followUploads';
 import {nameOf} from './fileStore';
 import {selectReadyUploads, selectUnsentUploads} from './uploadList';
 
@@ -87,7 +88,11 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
         outcome.lastError = error.code !== 'offline' && error.message;
         throw error;
       }
-      await note({failure: troubleOf(error)});
+      await note({
+        failure: troubleOf(error),
+        ...(error.lastState &&
+          asLastStood(upload, error.lastState, generation)),
+      });
       // Only so that the office can see it. This device's list is what counts.
       filesApi.reportFailure(id, signal).catch(() => {});
     } finally {

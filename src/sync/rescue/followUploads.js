@@ -6,7 +6,7 @@
 import isSame from 'fast-deep-equal';
 import {OPERATIONS} from '~domain/records/operations';
 import {predatesRestore} from '~domain/records/restores';
-import {expenseIdOf, withoutExpense} from './receipts';
+import {expenseIdOf} from './receipts';
 import {pieceOfFile} from './stranded';
 
 const {expense: EXPENSE, ...DOCUMENT} = OPERATIONS['documents.create'].fields;
@@ -25,26 +25,43 @@ const withValuesOf = (record, body, fields) => ({
 const hasLostItsJob = ({document, followed}, {jobs}) =>
   [document.jobId, followed.jobId].some(id => id && !jobs.get(id));
 
-const bodyAsShown = (upload, tables, wasTakenAway) => {
-  const {id, document: body} = upload;
-  const record = tables.documents.get(id);
-  const expense =
-    tables.expenses.by('documentId', id)[0] ??
-    (!record && tables.expenses.get(expenseIdOf({id, body})));
-  const shown = record
-    ? withValuesOf(
-        // A document on a job takes that job's customer.
-        {...record, customerId: record.jobId ? null : record.customerId},
-        body,
-        DOCUMENT,
-      )
-    : body;
-  if (expense) {
-    const values = withValuesOf(expense, body.expense ?? {}, EXPENSE.fields);
-    return {...shown, expense: values};
+// With no `record` the document's values stay as they are. With no `expense`, it has none.
+const bodyWith = (body, record, expense) => {
+  const {expense: spent = {}, ...document} = body;
+  // A document on a job takes that job's customer.
+  const filed = record?.jobId ? {...record, customerId: null} : record;
+  return {
+    ...(filed ? withValuesOf(filed, document, DOCUMENT) : document),
+    ...(expense && {expense: withValuesOf(expense, spent, EXPENSE.fields)}),
+  };
+};
+
+const bodyAsShown = (
+  {id, document: body},
+  {documents, expenses},
+  takenAway,
+) => {
+  const record = documents.get(id);
+  if (record) {
+    return bodyWith(body, record, expenses.by('documentId', id)[0]);
   }
-  // An expense that was deleted on its own stays deleted. One that went with its job does not.
-  return record || wasTakenAway ? withoutExpense({body: shown}).body : shown;
+  const kept = expenses.get(expenseIdOf({id, body}));
+  // An expense that went with its job comes back with its receipt. Any other stays deleted.
+  return kept || takenAway ? bodyWith(body, null, kept) : body;
+};
+
+// The upload's fields, from the server's word on its deleted document.
+export const asLastStood = (upload, lastState, generation) => {
+  const {document, expense, wentWithJob, counter} = lastState;
+  return {
+    document: bodyWith(upload.document, document, expense),
+    followed: {
+      jobId: document?.jobId ?? null,
+      takenAway: !(document && wentWithJob),
+      counter,
+      generation,
+    },
+  };
 };
 
 // `seen` is `{tables, confirmed}`: what the screens show, and the cache behind it.
@@ -54,9 +71,10 @@ export const followUpload = (upload, writes, {tables, confirmed}) => {
   const {counter, generation} = confirmed;
   const record = tables.documents.get(id);
   const {followed = {jobId: document.jobId ?? null, takenAway: false}} = upload;
-  const lagsAnotherTab =
+  // The server or another tab has told of more than this tab's feed has brought.
+  const isBehind =
     followed.generation === generation && followed.counter > counter;
-  if (unfiled || lagsAnotherTab || (awaitsWrite && !record)) {
+  if (unfiled || isBehind || (awaitsWrite && !record)) {
     return null;
   }
   const takenAway =

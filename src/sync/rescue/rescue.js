@@ -7,7 +7,7 @@ import {isOffice} from '~domain/records/permissions';
 import {Refusal} from '~domain/refusals';
 import {selectWrites, writeChanged} from '~redux/outbox';
 import {uploadQueued, uploadsChanged, uploadsRemoved} from '~redux/uploads';
-import {APP_OUTDATED, isFault, TAKEN_AWAY} from '~utils/setAside';
+import {APP_OUTDATED, isFault} from '~utils/setAside';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
 import {selectUploadsById} from '../files/uploadList';
 import {Overlay} from '../overlay';
@@ -28,6 +28,11 @@ import {
   pieceOfRefused,
   selectStranded,
 } from './stranded';
+
+const TAKEN_AWAY =
+  'The office deleted this or made it office only, so it cannot be added again.';
+const NOT_YET_TRIED =
+  'Its document has gone. It can be moved once its upload has been tried.';
 
 // It has no write in the queue that could make its document.
 const isLoneFile = ({upload}) => !!upload && !upload.refusedKey;
@@ -104,16 +109,35 @@ export const createRescue = ({store, commit, cache, view, outbox}) => {
     ]);
   };
 
-  // A technician cannot tell a deleted document from one that is now office only.
-  const mayAddAgain = ({upload, step}) =>
-    !upload?.followed?.takenAway ||
-    step.body.kind === 'receipt' ||
-    isOffice(tables().members.get(store.getState().account.memberId));
+  const isTechnician = () =>
+    !isOffice(tables().members.get(store.getState().account.memberId));
+
+  // Why a file that has lost its document cannot be given a new one, if it cannot.
+  const obstacleTo = piece => {
+    const {upload, step} = piece;
+    if (!isLoneFile(piece) || tables().documents.get(upload.id)) {
+      return null;
+    }
+    // Others see no receipt. Anything else may have been hidden from technicians.
+    if (
+      upload.followed?.takenAway &&
+      step.body.kind !== 'receipt' &&
+      isTechnician()
+    ) {
+      return TAKEN_AWAY;
+    }
+    const isKnownGone =
+      upload.unfiled ||
+      upload.awaitsWrite ||
+      upload.failure?.code === 'not_found';
+    return isKnownGone ? null : NOT_YET_TRIED;
+  };
 
   // The file's document is gone or was never made, so it gets a new one.
   const addingAfresh = (state, piece, [step]) => {
-    if (!mayAddAgain(piece)) {
-      throw new Refusal('forbidden', TAKEN_AWAY);
+    const obstacle = obstacleTo(piece);
+    if (obstacle) {
+      throw new Refusal('invalid', obstacle);
     }
     const {write, upload, later} = piece;
     const id = newId();
@@ -122,6 +146,9 @@ export const createRescue = ({store, commit, cache, view, outbox}) => {
     const create = createStep('documents', {
       ...withoutExpense(step).body,
       ...(step.body.expense && !kept && {expense: {...expense, id: newId()}}),
+      // Only the office sets this, and it hides no receipt from its own taker.
+      ...(step.body.kind === 'receipt' &&
+        isTechnician() && {officeOnly: false}),
       id,
     });
     const relink =
@@ -270,7 +297,7 @@ export const createRescue = ({store, commit, cache, view, outbox}) => {
     formFor: piece => fixFormOf(piece, tablesMetBy(piece)),
     writesBehind: ({write, later}) => needing(later, idsMadeBy(write)),
     expenseOf,
-    mayAddAgain,
+    obstacleTo,
     fix,
     keepAsDraft,
     othersLike,

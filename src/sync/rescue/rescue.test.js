@@ -265,73 +265,72 @@ test('work can be moved to a job that was made after it, with no signal', async 
   expect(await listed('/documents')).toMatchObject([{id, jobId: made.id}]);
 });
 
-describe.each([['saw', () => synced(phone)]])(
-  'what the office did, which the phone %s',
-  (_how, meanwhile) => {
-    // Each of the office's acts is a function.
-    const strand = async (...acts) => {
-      await synced(phone);
-      for (const act of acts) {
-        await meanwhile();
-        await act();
-      }
-      await reconnect();
-    };
-    beforeEach(async () => {
-      await asTechnician();
-      holdFiles();
-    });
+describe.each([
+  ['saw', () => synced(phone)],
+  ['was offline for', () => hardware.setOnline(false)],
+])('what the office did, which the phone %s', (_how, meanwhile) => {
+  const strand = async (...acts) => {
+    await synced(phone);
+    for (const act of acts) {
+      await meanwhile();
+      await act();
+    }
+    await reconnect();
+  };
+  beforeEach(async () => {
+    await asTechnician();
+    holdFiles();
+  });
 
-    test('a corrected amount stands', async () => {
-      const {id, expenseId} = await takeReceipt('450');
-      await strand(
-        () => owner.patch(`/expenses/${expenseId}`, {amount: '45'}),
-        deleteJob,
-      );
-      await phone.uploads.move([id], other.id);
-      await allArrive();
-      expect(await amounts()).toEqual(['45.00']);
-    });
+  test('a corrected amount stands', async () => {
+    const {id, expenseId} = await takeReceipt('450');
+    await strand(
+      () => owner.patch(`/expenses/${expenseId}`, {amount: '45'}),
+      deleteJob,
+    );
+    await phone.uploads.move([id], other.id);
+    await allArrive();
+    expect(await amounts()).toEqual(['45.00']);
+  });
 
-    test.each([
-      ['its receipt', id => owner.delete(`/documents/${id}`)],
-      ['its job', deleteJob],
-    ])('an expense deleted before %s stays deleted', async (_what, remove) => {
-      const {id, expenseId} = await takeReceipt('450');
-      await strand(
-        () => owner.delete(`/expenses/${expenseId}`),
-        () => remove(id),
-      );
-      await phone.uploads.move([id], other.id);
-      await allArrive();
-      expect(await listed('/documents')).toMatchObject([{jobId: other.id}]);
-      expect(await amounts()).toEqual([]);
-    });
+  test.each([
+    ['its receipt', id => owner.delete(`/documents/${id}`)],
+    ['its job', deleteJob],
+  ])('an expense deleted before %s stays deleted', async (_what, remove) => {
+    const {id, expenseId} = await takeReceipt('450');
+    await strand(
+      () => owner.delete(`/expenses/${expenseId}`),
+      () => remove(id),
+    );
+    await phone.uploads.move([id], other.id);
+    await allArrive();
+    expect(await listed('/documents')).toMatchObject([{jobId: other.id}]);
+    expect(await amounts()).toEqual([]);
+  });
 
-    test('an expense that outlived its receipt gets it back, and is not doubled', async () => {
-      const {id, expenseId} = await takeReceipt('450');
-      await strand(() => owner.delete(`/documents/${id}`));
-      await phone.uploads.move([id], job.id);
-      await allArrive();
-      const [document] = await listed('/documents');
-      expect(await listed('/expenses')).toMatchObject([
-        {id: expenseId, documentId: document.id},
-      ]);
-    });
+  test('an expense that outlived its receipt gets it back, and is not doubled', async () => {
+    const {id, expenseId} = await takeReceipt('450');
+    await strand(() => owner.delete(`/documents/${id}`));
+    await phone.uploads.move([id], job.id);
+    await allArrive();
+    const [document] = await listed('/documents');
+    expect(await listed('/expenses')).toMatchObject([
+      {id: expenseId, documentId: document.id},
+    ]);
+  });
 
-    test('a photo made office only is not added again for technicians to see', async () => {
-      const id = await take();
-      await strand(
-        () => owner.patch(`/documents/${id}`, {officeOnly: true}),
-        deleteJob,
-      );
-      await expect(phone.uploads.move([id], other.id)).rejects.toThrow(
-        'office only',
-      );
-      expect(await listed('/documents')).toEqual([]);
-    });
-  },
-);
+  test('a photo made office only is not added again for technicians to see', async () => {
+    const id = await take();
+    await strand(
+      () => owner.patch(`/documents/${id}`, {officeOnly: true}),
+      deleteJob,
+    );
+    await expect(phone.uploads.move([id], other.id)).rejects.toThrow(
+      'office only',
+    );
+    expect(await listed('/documents')).toEqual([]);
+  });
+});
 
 test('an upload that 0.1.0 left failed takes the edits in the log of sent writes', async () => {
   holdFiles();
