@@ -1,7 +1,7 @@
 // A job's states, and what is left to bill on it.
 import {originalOf} from '../billing/corrections.js';
 import {isBilled, isUnpaid, leftToBill} from '../billing/invoicing.js';
-import {isPositive} from '../money/money.js';
+import {compareAmounts, isPositive} from '../money/money.js';
 
 export const JOB_STATUS_NAMES = {
   lead: 'Lead',
@@ -26,10 +26,17 @@ export const mayMoveJob = (from, to) =>
   NEXT_JOB_STATUS[from] === to ||
   (to === 'cancelled' && from !== 'completed');
 
-// A bill first sent once its job was complete is the last, even when it is under the
-// quote. One first sent earlier is a deposit, however late it is corrected.
-const isFinalInvoice = (invoice, job, invoices) =>
-  originalOf(invoice, invoices).sentAt >= job.completedAt;
+// A bill first sent once its job was complete is the last, even when it is under the quote.
+// One first sent earlier, or sent as a deposit, is not, however late it is corrected.
+const isFinalInvoice = (invoice, job, invoices) => {
+  const {isDeposit, sentAt} = originalOf(invoice, invoices);
+  return !isDeposit && sentAt >= job.completedAt;
+};
+
+// Whether sending this draft would leave part of an unfinished job's quote for later.
+export const wouldBeDeposit = (draft, job, invoices) =>
+  isOpenJob(job) &&
+  compareAmounts(draft.subtotal, leftToBill(job, invoices)) < 0;
 
 // The one rule for every list, card and report. `invoices` are all of the job's, void ones too.
 export const isToBeInvoiced = (job, invoices) => {

@@ -91,6 +91,7 @@ test('the upgrade brings back those that 0.1.0 marked settled, and no others', a
   await jobsOfEveryEnding();
   await site.sql('update jobs set settled = 1');
   assert.deepEqual(await titlesHeldMonthsLater(), []);
+  await site.sql('alter table invoices drop column "isDeposit"');
   await jobsWithMoneyLeft(site.server.db);
   assert.deepEqual(await titlesHeldMonthsLater(), UNSETTLED);
   assert.equal((await report()).notYetInvoiced, '8100.00');

@@ -28,6 +28,7 @@ const COLUMNS = {
     'jobId',
     'status',
     'sentAt',
+    'isDeposit',
     'correctsInvoiceId',
     'dueDate',
     'subtotal',

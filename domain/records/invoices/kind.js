@@ -72,6 +72,7 @@ export default defineKind({
     number: text({search: number => [number, number.replace(/-0+/, '')]}),
     status: choice(INVOICE_STATUS_NAMES, {default: 'draft', filter: true}),
     dueDateChosen: flag(),
+    isDeposit: flag({since: 7}),
     currency: text(),
     subtotal: money(),
     tax: money(),

@@ -102,7 +102,7 @@ function* remove(books, id) {
   yield* removeRecord(books, 'invoices', id);
 }
 
-function* issue(books, draft, customer, formerNumber) {
+function* issue(books, draft, customer, {formerNumber, isDeposit}) {
   yield* demandNoneSentInstead(books, draft);
   demandDatesInOrder(books, draft);
   const job = yield* books.need('jobs', draft.jobId);
@@ -112,6 +112,7 @@ function* issue(books, draft, customer, formerNumber) {
     ...standingOf(draft, []),
     number: yield* takeNumber(books, formerNumber),
     sentAt: books.at,
+    isDeposit: !!isDeposit,
     frozen: {
       ...partiesOf({business: books.business, customer, job}),
       ...(replaces && {replaces}),
@@ -120,7 +121,7 @@ function* issue(books, draft, customer, formerNumber) {
 }
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
-function* send(books, id, {email, expectedTotal, formerNumber}) {
+function* send(books, id, {email, expectedTotal, formerNumber, isDeposit}) {
   const invoice = yield* books.need('invoices', id);
   if (invoice.status === 'void') {
     throw new Refusal('invoice_locked', 'A void invoice cannot be sent.');
@@ -134,7 +135,7 @@ function* send(books, id, {email, expectedTotal, formerNumber}) {
   }
   const customer = yield* books.need('customers', invoice.customerId);
   if (invoice.status === 'draft') {
-    yield* issue(books, invoice, customer, formerNumber);
+    yield* issue(books, invoice, customer, {formerNumber, isDeposit});
   }
   if (email) {
     const to = email === true ? customer.email : email;

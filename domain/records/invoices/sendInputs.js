@@ -1,7 +1,7 @@
 // What sending an invoice takes.
 import {sequenceOfInvoiceNumber} from '../../billing/invoicing.js';
 import {emailField, field} from '../../schemas/fields.js';
-import {money, text} from '../fieldTypes.js';
+import {flag, money, text} from '../fieldTypes.js';
 
 const anAddress = emailField();
 
@@ -29,6 +29,8 @@ export const SEND_INPUTS = {
   expectedTotal: money({label: 'Total'}),
   // An address, or true for the customer's own.
   email: text({label: 'Email', keys: 'email', schema: recipientSchema}),
+  // More of the job is to be invoiced, even if it turns out to be complete.
+  isDeposit: flag({label: false, since: 7}),
   // The number that this send got before the server was restored from a backup.
   formerNumber: text({label: false, schema: numberSchema}),
 };

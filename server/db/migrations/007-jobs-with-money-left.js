@@ -1,5 +1,6 @@
-// Reopens jobs that were marked settled with part of the quote still to invoice, or with
-// money on a void invoice. The rule is written out, so that a later one cannot change this.
+// Lets an invoice be sent as a deposit, and reopens jobs that were marked settled with part of
+// the quote still to invoice, or with money on a void invoice. The rule is written out here,
+// so that a later one cannot change what this does.
 import Big from 'big.js';
 
 const firstSentAt = (invoice, invoices) => {
@@ -60,6 +61,10 @@ const reopenPartBilled = async (db, businessId) => {
 };
 
 export const jobsWithMoneyLeft = async db => {
+  await db.schema
+    .alterTable('invoices')
+    .addColumn('isDeposit', 'integer', column => column.notNull().defaultTo(0))
+    .execute();
   for (const {id} of await db.selectFrom('business').select('id').execute()) {
     await reopenPartBilled(db, id);
   }

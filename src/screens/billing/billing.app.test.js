@@ -5,6 +5,7 @@ import {act, screen, within} from '@testing-library/react-native';
 import Share from 'react-native-share';
 import {useFormField} from '~components/kit/forms/Field';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
+import {voidAndCorrect} from '../../../testing/billingStory';
 import {
   fill,
   fire,
@@ -116,4 +117,45 @@ test('an edit that is undone after a failed share is saved as undone, with the k
   expect(scrollsWithForm()).toBe(true);
   await press('Save draft');
   await notesBecome('Thanks');
+});
+
+test("a correction that loses to a colleague's stays in the form, and is not saved beside it", async () => {
+  const owner = await newOwner(rig.site);
+  const invoice = await sentInvoice(owner, (await newJob(owner)).id, 500);
+  await openAppAs(owner);
+  await follow(`invoices/${invoice.id}`);
+  await press('Invoice actions');
+  await press(/^Void and correct/);
+  await see('Void INV-0001?');
+  await press('Void and correct');
+  await fill('Notes', 'As agreed');
+  await act(async () => {
+    const mine = await waitFor(
+      async () => (await owner.get('/invoices?status=draft')).items[0],
+      'the copy',
+    );
+    await owner.delete(`/invoices/${mine.id}`);
+    await voidAndCorrect(owner, invoice, 450);
+  });
+  await see(/\$450\.00 is already invoiced/);
+  await press('Email to customer');
+  await see(/^INV-0001 is already replaced by INV-0002/);
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('As agreed');
+});
+
+test('sending a draft whose due date has passed leads to that date', async () => {
+  const owner = await newOwner(rig.site);
+  const {id} = await owner.post('/invoices', {
+    jobId: (await newJob(owner)).id,
+    lines: [{description: 'Part', qty: 1, unitPrice: 10}],
+    dueDate: '2020-03-01',
+  });
+  await openAppAs(owner);
+  await follow(`invoices/${id}`);
+  await press('Email to customer');
+  await see('Edit draft');
+  await press('Email to customer');
+  await see('Check the marked fields.');
+  await see(/^The due date, Mar 1, 2020, has passed/);
+  expect(screen.queryByText('Email invoice')).toBeNull();
 });

@@ -1,4 +1,9 @@
 import {fitPayments} from '~domain/billing/invoicing';
+import {
+  FIRST_SCHEMA,
+  SCHEMA_VERSION,
+  schemaNeededBy,
+} from '~domain/records/versions';
 import {actionStep, updateStep} from '~utils/steps';
 import {
   freshEmail,
@@ -7,17 +12,23 @@ import {
   newOwner,
   sentInvoice,
 } from '../../../testing/api';
-import {payInvoice, voidAndCorrect} from '../../../testing/billingStory';
+import {
+  completeJob,
+  payInvoice,
+  startedJob,
+  voidAndCorrect,
+} from '../../../testing/billingStory';
 import {
   makeHardware,
   queueOn,
   signedInDevice,
   synced,
+  tablesOf,
 } from '../../../testing/device';
 import {mailsTo} from '../../../testing/mailbox';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {waitFor} from '../../../testing/waitFor';
-import {correctionStep, moveSteps} from './billingSteps';
+import {correctionStep, moveSteps, sendStep} from './billingSteps';
 
 let site;
 let owner;
@@ -111,4 +122,22 @@ test('two people who split one payment do not double the revenue', async () => {
   expect((await itemsOf('/payments')).map(({amount}) => amount).sort()).toEqual(
     ['200.00', '300.00'],
   );
+});
+
+test('a deposit sent with no signal, after a colleague completed the job, is still a deposit', async () => {
+  const job = await startedJob(owner, {quotedAmount: 5000});
+  const draft = await owner.post('/invoices', {
+    jobId: job.id,
+    lines: [{description: 'Deposit', qty: 1, unitPrice: 1000}],
+  });
+  const stepFor = schema => sendStep(draft, undefined, tablesOf(phone), schema);
+  await whileOffline(async () => {
+    const {completedAt} = await completeJob(owner, job);
+    await waitFor(() => phone.now() > completedAt, 'a moment to pass');
+    expect(schemaNeededBy([stepFor(FIRST_SCHEMA)])).toBe(FIRST_SCHEMA);
+    await phone.outbox.save(stepFor(SCHEMA_VERSION));
+  });
+  const {issueDate} = await owner.get(`/invoices/${draft.id}`);
+  const report = await owner.get(`/reports?from=${issueDate}&to=${issueDate}`);
+  expect(report.notYetInvoiced).toBe('4000.00');
 });

@@ -2,16 +2,18 @@
 import {voidsBehind} from '~domain/billing/corrections';
 import {fitPayments} from '~domain/billing/invoicing';
 import {subtract, sumField, ZERO} from '~domain/money/money';
+import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {askChoice, confirmAction, showToast} from '~utils/notices';
 import {actionStep, deleteStep, updateStep} from '~utils/steps';
-import {correctionStep, moveSteps} from './billingSteps';
+import {correctionStep, moveSteps, sendStep} from './billingSteps';
 
 // Gives `send(invoice, {email, keepAddress})`, which resolves to false when the user backs out.
 export const useSendInvoice = () => {
+  const {cache} = useDevice();
   const readTables = useReadTables();
   const save = useSave();
   const money = useMoney();
@@ -57,10 +59,7 @@ export const useSendInvoice = () => {
     }
     await save([
       keepAddress && updateStep('customers', invoice.customerId, {email}),
-      actionStep('invoices.send', invoice.id, {
-        email,
-        expectedTotal: invoice.total,
-      }),
+      sendStep(invoice, email, readTables(), cache.get().serverSchema),
       ...moves,
     ]);
     return true;

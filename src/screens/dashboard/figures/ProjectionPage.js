@@ -140,7 +140,7 @@ export const ProjectionPage = ({navigation}) => {
         <Term
           name="notYetInvoiced"
           label="Quoted, not yet invoiced"
-          note="Not counted above: the rest of part-billed jobs, and finished jobs with no invoice"
+          note="Not counted above: the rest of part-billed jobs, and finished jobs to be invoiced"
           amount={notYetInvoiced}
         />
       </TitledCard>
