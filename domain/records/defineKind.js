@@ -3,7 +3,8 @@
 //   since         the number of the migration that added it
 //   fields        what users write, in the order shown. See fieldTypes.js
 //   readOnly      what rules work out
-//   together      fields that win or lose as one when two edits meet: `[{names, merge}]`
+//   together      fields that win or lose as one when two edits meet: the first of
+//                 `[{names, merge}]` that an edit has whole
 //   ability       who writes it: the office by default
 //   verbs         which of create, update and delete it has
 //   technician    `{rows, fields}`: a rule of rowRules.js, and the fields by name.

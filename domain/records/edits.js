@@ -24,18 +24,15 @@ const mergeOfField =
 // The body's fields, in the sets that win or lose as one, each as `{names, merge}`.
 const unitsOf = (kind, body) => {
   const {written, together} = KINDS[kind];
-  const groups = together.filter(({names}) =>
-    names.every(name => name in body),
-  );
-  const grouped = groups.flatMap(({names}) => names);
+  const group = together.find(({names}) => names.every(name => name in body));
   const alone = Object.entries(written.update)
-    .filter(([name]) => name in body && !grouped.includes(name))
+    .filter(([name]) => name in body && !group?.names.includes(name))
     .filter(([, {byRule}]) => !byRule)
     .map(([name, {merge}]) => ({
       names: [name],
       merge: merge && mergeOfField(name, merge),
     }));
-  return [...groups, ...alone];
+  return group ? [group, ...alone] : alone;
 };
 
 // What stands if `preferred` wins.

@@ -1,7 +1,63 @@
-// What a person can do about a notice of a replaced value.
+// A notice of a replaced value: what it says, and the steps that answer it.
+import isSame from 'fast-deep-equal';
+import {asWritten} from '~domain/records/writtenValues';
 import {deleteStep, updateStep} from './steps';
+import {nameOfRecord, wordsFor} from './writeWording';
 
+export const closeNoticeStep = ({id}) => deleteStep('replacedValues', id);
+
+// The notice goes first, since the edit may meet another and leave a new one.
 export const putBackSteps = ({id, recordKind, recordId, lost}) => [
   deleteStep('replacedValues', id, {wasPutBack: true}),
   updateStep(recordKind, recordId, lost),
 ];
+
+const storyOf = ({memberId, loserId, winnerId}, {members}) => {
+  const nameOf = id => members.get(id)?.name ?? 'Someone else';
+  if (loserId === winnerId) {
+    return {
+      story: 'You changed this on two devices.',
+      lostLabel: 'Replaced',
+    };
+  }
+  return memberId === loserId
+    ? {
+        story: `${nameOf(winnerId)} changed this too, and theirs stands.`,
+        lostLabel: 'Yours was',
+      }
+    : {
+        story: `${nameOf(loserId)} had changed this too, and yours stands.`,
+        lostLabel: 'Theirs was',
+      };
+};
+
+// `fields` are `{label, lost, now}`. A record that is not on this device has no `now`.
+export const noticeWords = (notice, tables) => {
+  const {recordKind: kind, recordId, createdAt: at, lost} = notice;
+  const record = tables[kind].get(recordId);
+  const standing = record && asWritten(kind, record, Object.keys(lost));
+  const wordsOf = values =>
+    wordsFor(
+      {
+        at,
+        steps: [updateStep(kind, recordId, values)],
+        mentions: tables.business.all[0],
+      },
+      tables,
+    );
+  const {placing, details} = wordsOf(standing ?? lost);
+  const name = nameOfRecord(kind, record ?? {}, tables);
+  const nowOf = new Map(record ? details : []);
+  return {
+    ...storyOf(notice, tables),
+    title: name.charAt(0).toUpperCase() + name.slice(1),
+    placing,
+    fields: wordsOf(lost).details.map(([label, text]) => ({
+      label,
+      lost: text,
+      now: nowOf.get(label),
+    })),
+    isHere: !!record,
+    mayPutBack: !!record && !isSame(standing, lost),
+  };
+};

@@ -2,14 +2,8 @@
 // It has the form of that in work.js.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
 import {visitSteps} from '~screens/schedule/visitSteps';
-import {putBackSteps} from '~utils/replacedValues';
-import {
-  actionStep,
-  createStep,
-  deleteStep,
-  ifUnchanged,
-  updateStep,
-} from '~utils/steps';
+import {closeNoticeStep, putBackSteps} from '~utils/replacedValues';
+import {actionStep, createStep, ifUnchanged, updateStep} from '~utils/steps';
 import {freshEmail} from '../api';
 import {linesFor, withStatus, words} from './typing';
 
@@ -45,7 +39,7 @@ export const FIELD_MEETINGS = [
       const notice = some('replacedValues', ({memberId}) => memberId === me.id);
       return random.chance(0.5)
         ? putBackSteps(notice)
-        : deleteStep('replacedValues', notice.id);
+        : closeNoticeStep(notice);
     },
   ],
 ];

@@ -44,7 +44,10 @@ export default defineKind({
     seriesId: text({label: false, schema: idField()}),
     repeat: json({label: false, schema: repeatSchema.nullable()}),
   },
-  together: [{names: ['startAt', 'endAt'], merge: mergeSpans}],
+  together: [
+    {names: ['startAt', 'endAt', 'repeat']},
+    {names: ['startAt', 'endAt'], merge: mergeSpans},
+  ],
   technician: {
     rows: allOf(isMe('assigneeId'), onMyJob),
     fields: [

@@ -13,6 +13,7 @@ import {useSyncStatus} from '~hooks/useSyncStatus';
 import {HeaderButton} from './Button';
 import {PageBanner} from './PageBanner';
 import {RefusalBanner} from './RefusalBanner';
+import {ReplacedBanner} from './ReplacedBanner';
 
 const CLOUDS = {
   synced: {icon: CloudCheck, label: 'Sync: up to date'},
@@ -116,6 +117,7 @@ export const StatusBanners = memo(({style}) => {
       <View style={style}>
         <ReadOnlyBanner />
         <RefusalBanner />
+        <ReplacedBanner />
         {name !== 'Unsent' && <ConnectionBanners />}
       </View>
     )

@@ -1,0 +1,70 @@
+import {KINDS, kindsWhere} from '~domain/records/kinds';
+import {editTables, EMPTY_TABLES} from '~sync/table';
+import {noticeWords} from './replacedValues';
+
+const tablesWith = records =>
+  editTables(
+    EMPTY_TABLES,
+    Object.fromEntries(
+      Object.entries({
+        business: [{id: 'us', name: 'Pipes', currency: 'USD', timeZone: 'UTC'}],
+        members: [{id: 'mia', name: 'Mia Park'}],
+        ...records,
+      }).map(([kind, all]) => [
+        kind,
+        new Map(all.map(each => [each.id, each])),
+      ]),
+    ),
+  );
+
+const noticeOf = (recordKind, lost, people) => ({
+  recordKind,
+  recordId: 'it',
+  createdAt: '2027-03-09T14:00:00.000Z',
+  lost,
+  memberId: 'me',
+  loserId: 'me',
+  winnerId: 'mia',
+  ...people,
+});
+
+test('a notice names the record, the other person and both values', () => {
+  const tables = tablesWith({
+    jobs: [{id: 'it', title: 'Leak', quotedAmount: '600.00'}],
+  });
+  const lost = {quotedAmount: '500.00'};
+  expect(noticeWords(noticeOf('jobs', lost), tables)).toMatchObject({
+    title: 'Leak',
+    story: 'Mia Park changed this too, and theirs stands.',
+    fields: [{label: 'Quote', lost: '$500.00', now: '$600.00'}],
+    mayPutBack: true,
+  });
+  const won = noticeOf('jobs', lost, {loserId: 'mia', winnerId: 'me'});
+  expect(noticeWords(won, tables).story).toBe(
+    'Mia Park had changed this too, and yours stands.',
+  );
+  expect(
+    noticeWords(noticeOf('jobs', {quotedAmount: '600.00'}), tables).mayPutBack,
+  ).toBe(false);
+});
+
+test.each(kindsWhere(({verbs}) => verbs.includes('create')))(
+  'the lost values of %s can still be read once the record has gone',
+  kind => {
+    const sample = require(`../../domain/records/${kind}/sample`);
+    const lost = Object.fromEntries(
+      Object.entries({...sample.default, ...sample.edit}).filter(
+        ([name]) => KINDS[kind].written.update[name]?.label,
+      ),
+    );
+    const {title, fields, mayPutBack} = noticeWords(
+      noticeOf(kind, lost),
+      tablesWith({}),
+    );
+    expect(title).toMatch(/^[A-Z]/);
+    expect([fields.length, mayPutBack]).toEqual([
+      Object.keys(lost).length,
+      false,
+    ]);
+  },
+);
