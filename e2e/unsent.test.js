@@ -3,8 +3,14 @@ import {test} from 'node:test';
 import {DAY_MS} from '../domain/calendar/calendar.js';
 import {newJob, newOwner, sentInvoice} from '../testing/api.js';
 import {answer, recordPayment} from '../testing/billingScreens.js';
-import {button, follow, input, see} from '../testing/browser.js';
+import {button, follow, input, see, seeNo} from '../testing/browser.js';
 import {browserRig} from '../testing/browserRig.js';
+import {
+  openJobTab,
+  pictureFile,
+  tapAndChoose,
+} from '../testing/documentScreens.js';
+import {plainPicture} from '../testing/pictures.js';
 import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig({startAt: '2027-03-09T14:00:00Z'});
@@ -57,6 +63,42 @@ test('a payment on an invoice that was voided meanwhile is kept, and moves to an
     [[corrected.id, '40.00']],
   );
   assert.equal((await owner.get(`/invoices/${voided.id}`)).status, 'void');
+});
+
+test("a deleted job's photos are named in a banner, and move together", async () => {
+  const owner = await newOwner(rig.site);
+  const job = await newJob(owner);
+  const other = await newJob(owner, {title: 'Drain camera'});
+  const page = await rig.openAs(owner);
+  await openJobTab(page, job, 'Documents');
+  await page.context().setOffline(true);
+  for (const [index, colour] of ['red', 'green', 'blue'].entries()) {
+    const picture = pictureFile(await plainPicture(colour));
+    await tapAndChoose(page, button(page, 'Photo'), picture);
+    await button(page, new RegExp(`${index + 1} files? waiting`)).waitFor();
+  }
+  await follow(page, 'schedule');
+  await owner.delete(`/jobs/${job.id}`);
+  await page.context().setOffline(false);
+  await see(page, /Not saved: Photo.* for Water heater swap.* 2 more refused/);
+  await button(page, 'Review').tap();
+  await see(page, '3 items not accepted');
+  await follow(page, 'schedule');
+  await seeNo(page, 'Not saved');
+
+  await follow(page, 'uploads');
+  await button(page, 'Move').first().tap();
+  await page.getByRole('radio', {name: /Drain camera/}).tap();
+  await see(page, 'Do the same for 2 other items?');
+  await page
+    .getByRole('dialog')
+    .locator('img')
+    .nth(1)
+    .waitFor({state: 'attached'});
+  await button(page, 'Move to Drain camera').tap();
+  await see(page, 'Everything is uploaded');
+  const {items} = await owner.get(`/documents?jobId=${other.id}`);
+  assert.equal(items.length, 3);
 });
 
 test('the screen says why the queue is held, and offers work again after a restore', async () => {
