@@ -13,7 +13,11 @@ const capitalized = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 // Records are named as they stand now, or else as they were when the write was made.
 const vocabularyOf = (mentions, tables) => {
-  const {records = {}, currency = 'USD', timeZone = 'UTC'} = mentions ?? {};
+  const {
+    records = {},
+    currency = 'USD',
+    timeZone = 'UTC',
+  } = {...tables?.business.all[0], ...mentions};
   const find = (kind, id) => ({
     ...records[id],
     ...namingFieldsOf(kind, tables?.[kind].get(id)),

@@ -16,7 +16,7 @@ export const useDiscardQuestion = () => {
       return;
     }
     const behind = bulletsOf(rescue.writesBehind(piece), readTables());
-    const amount = rescue.expenseOf(piece)?.body.amount;
+    const amount = rescue.expenseOf(piece)?.amount;
     const choice = await askChoice({
       title: 'Discard this for good?',
       tone: 'danger',

@@ -11,6 +11,8 @@ import {pieceOfFile} from './stranded';
 
 const {expense: EXPENSE, ...DOCUMENT} = OPERATIONS['documents.create'].fields;
 
+const JOB_DELETED = {code: 'not_found', message: 'Its job was deleted.'};
+
 // What a body leaves out stays out while the record has its default.
 const withValuesOf = (record, body, fields) => ({
   ...body,
@@ -54,6 +56,7 @@ const bodyAsShown = (
 export const asLastStood = (upload, lastState, generation) => {
   const {document, expense, wentWithJob, counter} = lastState;
   return {
+    ...(wentWithJob && {failure: JOB_DELETED}),
     document: bodyWith(upload.document, document, expense),
     followed: {
       jobId: document?.jobId ?? null,

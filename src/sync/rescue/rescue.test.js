@@ -60,6 +60,9 @@ const reconnect = async (count = 1) => {
   return phone.rescue.list();
 };
 
+const allFailed = () =>
+  waitFor(() => phone.rescue.list().every(({step}) => step.body.checksum));
+
 const allArrive = async () => {
   await synced(phone);
   await waitFor(() => !uploadsLeft().length, 'the uploads');
@@ -106,7 +109,7 @@ describe.each([
     await afterEdits();
     await deleteJob();
     await reconnect();
-    await waitFor(() => phone.rescue.list()[0].step.body.checksum);
+    await allFailed();
     return receipt.id;
   };
 
@@ -143,9 +146,7 @@ describe.each([
     await afterEdits();
     await deleteJob();
     await reconnect(3);
-    await waitFor(() =>
-      phone.rescue.list().every(({step}) => step.body.checksum),
-    );
+    await allFailed();
     await phone.close();
     phone = await openDevice(hardware);
     await phone.rescue.discard(ids[0]);
@@ -213,6 +214,16 @@ test('a photo that was moved goes to its job, a deleted one goes away, and neith
   expect(
     Object.fromEntries(documents.map(({id, jobId}) => [id, jobId])),
   ).toEqual({[first]: other.id, [second]: other.id, [moved]: third.id});
+});
+
+test('a refused photo does not hold back Office only from the one marked with it', async () => {
+  hardware.setOnline(false);
+  const ids = [await take(), await take({jobId: other.id})];
+  await save(ids.map(id => updateStep('documents', id, MARKS)));
+  await deleteJob();
+  const [{step}] = await reconnect();
+  expect(await listed('/documents')).toMatchObject([{id: ids[1], ...MARKS}]);
+  expect(step.body).toMatchObject(MARKS);
 });
 
 test('a receipt that was deleted leaves its corrected expense to be fixed', async () => {

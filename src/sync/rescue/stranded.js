@@ -105,6 +105,9 @@ export const pieceOfHeldFile = (writes, upload) => {
   return {...pieceOfWrite(writes, write, index), key, upload};
 };
 
+// It has no refused write that could still make its document.
+export const isLoneFile = ({upload}) => !!upload && !upload.refusedKey;
+
 // Its author has since deleted it, or moved it off the record that has gone.
 export const isAnswered = ({step, original, write, upload}) =>
   !upload &&

@@ -1,11 +1,13 @@
 // Keeps stranded work as its author last saw it, and settles what they have already answered.
 // It looks at every change, since a record may be edited and deleted between two turns of a loop.
+import {v4 as newId} from 'uuid';
+import {schemaNeededBy} from '~domain/records/versions';
 import {selectWrites, writeChanged} from '~redux/outbox';
 import {uploadsChanged} from '~redux/uploads';
-import {schemaNeededBy} from '~domain/records/versions';
 import {isFault} from '~utils/setAside';
 import {selectUnsentUploads} from '../files/uploadList';
-import {queueOf} from '../queue';
+import {isSeparable} from '../groups';
+import {idsIn, idsMadeBy, queueOf} from '../queue';
 import {followUpload} from './followUploads';
 import {withLaterValues} from './lastSeen';
 import {replacingQueue, requeued, verbOf} from './queueEdits';
@@ -34,6 +36,27 @@ const editChanges = state => {
       ? []
       : writeChanged({memberId, key, fields: {steps}});
   });
+};
+
+// In a change to several records, such as marking photos, one that is refused holds up no other.
+const freeing = state => {
+  const {refused} = queueOf(selectWrites(state));
+  const held = refused.flatMap(({write, dependents}) => [write, ...dependents]);
+  const missing = new Set(held.flatMap(idsMadeBy));
+  const isHeld = step => idsIn(step).some(id => missing.has(id));
+  const mixed = refused
+    .flatMap(({dependents}) => dependents)
+    .filter(write => isSeparable(write) && !write.steps.every(isHeld));
+  const split = write =>
+    mixed.includes(write)
+      ? [
+          {...write, steps: write.steps.filter(step => !isHeld(step))},
+          {...write, steps: write.steps.filter(isHeld), key: newId()},
+        ]
+      : write;
+  return mixed.length
+    ? replacingQueue(state, selectWrites(state).flatMap(split))
+    : [];
 };
 
 const settling = state => {
@@ -98,7 +121,7 @@ export const startRescueWatch = (device, {memberId, signal, sentLog}) => {
     if (loaded && now.some((part, index) => part !== last[index])) {
       last = now;
       const seen = {tables, confirmed: cache.get()};
-      [current => uploadChanges(current, seen), editChanges, settling]
+      [current => uploadChanges(current, seen), editChanges, freeing, settling]
         .filter(decide => decide(state).length)
         .forEach(keep);
     }
