@@ -15,7 +15,7 @@ import {
   LoadingState,
   Page,
   Row,
-  showToast,
+  confirmAction,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {replacementsOf} from '~domain/billing/corrections';
@@ -56,10 +56,12 @@ const HeldInvoice = ({invoice, onDeleted}) => {
   const close = () => setSheet(null);
   const edit = draftId =>
     draftId && navigation.navigate('InvoiceEditor', {id: draftId});
-  const fixDate = () => {
-    showToast(dateFault, {tone: 'danger'});
-    edit(id);
-  };
+  const fixDate = async () =>
+    (await confirmAction({
+      title: 'Check the due date',
+      message: dateFault,
+      action: 'Edit the draft',
+    })) && edit(id);
   const email = dateFault ? fixDate : () => setSheet('email');
   const share = {label: 'Share PDF', icon: Share, onPress: () => sharePdf(id)};
   const emailing = {

@@ -153,6 +153,7 @@ test('sending a draft whose due date has passed leads to that date', async () =>
   await openAppAs(owner);
   await follow(`invoices/${id}`);
   await press('Email to customer');
+  await press('Edit the draft');
   await see('Edit draft');
   await press('Email to customer');
   await see('Check the marked fields.');

@@ -240,14 +240,14 @@ export const FIGURE_LISTS = {
 
   toInvoice: {
     title: 'To be invoiced',
-    about: 'Finished jobs, with what is left of each quote',
+    about: 'What is left of each quote',
     noun: 'job',
     look: unbilledJobLook,
     select: summing(['jobs', 'invoices'], jobsToInvoice),
   },
   onVoids: {
     title: 'Left on void invoices',
-    about: 'Move each payment, or delete it once refunded',
+    about: 'Payments to move or refund',
     noun: 'payment',
     look: strayPaymentLook,
     select: summing(['payments'], paymentsOnVoids),
