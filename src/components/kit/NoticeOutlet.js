@@ -11,6 +11,7 @@ import {hideToast, openOutlet, readNotices, watchNotices} from '~utils/notices';
 import {Button} from './Button';
 import {Stack} from './layout';
 import {IconTile} from './marks';
+import {TapShield, useShieldOnLeaving, useShieldOnOpening} from './TapShield';
 import {Text} from './Text';
 
 const Toast = ({toast}) => {
@@ -69,6 +70,8 @@ const Question = ({
   answer,
 }) => {
   const dismiss = useCallback(() => answer(null), [answer]);
+  useShieldOnOpening(answer);
+  useShieldOnLeaving();
   return (
     <DialogLayer label={title} onClose={dismiss}>
       <Scrim>
@@ -108,6 +111,7 @@ const Question = ({
           </ScrollView>
         </Dialog>
       </Scrim>
+      <TapShield />
     </DialogLayer>
   );
 };
@@ -126,7 +130,7 @@ export const NoticeOutlet = () => {
   return (
     <>
       {toast && <Toast toast={toast} />}
-      {questions.length > 0 && <Question {...questions[0]} />}
+      {questions.length ? <Question {...questions[0]} /> : <TapShield />}
     </>
   );
 };

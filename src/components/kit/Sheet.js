@@ -17,6 +17,7 @@ import {IconButton} from './Button';
 import {Row, Stack} from './layout';
 import {NoticeOutlet} from './NoticeOutlet';
 import {ListRow} from './rows';
+import {noteTouch, useShieldOnLeaving, useShieldOnOpening} from './TapShield';
 import {Text} from './Text';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -28,29 +29,34 @@ const closeTopmost = onClose => {
 };
 
 // The dimmed ground of a sheet or the drawer. A tap on it closes them.
-export const Overlay = ({label, onClose, style, children}) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={label}
-    supportedOrientations={ORIENTATIONS}
-    onRequestClose={() => closeTopmost(onClose)}>
-    <SafeAreaProvider>
-      <Scrim behavior="padding" style={style}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </Scrim>
-      <NoticeOutlet />
-    </SafeAreaProvider>
-  </Modal>
-);
+export const Overlay = ({label, onClose, style, children}) => {
+  useShieldOnOpening();
+  useShieldOnLeaving();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={() => closeTopmost(onClose)}>
+      <SafeAreaProvider>
+        <Scrim behavior="padding" style={style}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPressIn={noteTouch}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </Scrim>
+        <NoticeOutlet />
+      </SafeAreaProvider>
+    </Modal>
+  );
+};
 
 export const Sheet = ({
   open = true,

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import styled from 'styled-components/native';
 import {paint, sharedStyle} from '~theme';
+import {noteTouch} from './TapShield';
 
 export const Stack = ({gap = 12, grow, align, style, ...rest}) => (
   <View {...rest} style={[spacing(gap, align, grow), style]} />
@@ -28,6 +29,7 @@ export const Touch = ({label, disabled, style, ...rest}) => (
     role="button"
     aria-label={label}
     disabled={disabled}
+    onPressIn={noteTouch}
     {...rest}
     style={({pressed}) => [style, pressed && PRESSED, disabled && DISABLED]}
   />
