@@ -4,14 +4,16 @@ import {useContactLine} from './useContactLine';
 
 const MOST_SHOWN = 3;
 
-export const CustomerMatches = ({title, customers, onChoose}) => {
+// `atLeast` is for those that no more typing could tell apart.
+export const CustomerMatches = ({title, customers, atLeast = 0, onChoose}) => {
   const contactLine = useContactLine();
-  const hidden = customers.length - MOST_SHOWN;
+  const shown = customers.slice(0, Math.max(MOST_SHOWN, atLeast));
+  const hidden = customers.length - shown.length;
   return (
     customers.length > 0 && (
       <Card label={title} fill="band" gap={0} padding={12}>
         <Text variant="label">{title}</Text>
-        {customers.slice(0, MOST_SHOWN).map(customer => (
+        {shown.map(customer => (
           <ListRow
             key={customer.id}
             title={customer.name}

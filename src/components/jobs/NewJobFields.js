@@ -1,6 +1,6 @@
 // Who a new job is for, what it is and where. Typing a name finds a customer or
 // makes one, so a new caller needs no extra screen. newJob.js has the rest.
-import {useMemo} from 'react';
+import {useLayoutEffect, useMemo} from 'react';
 import {CustomerMatches} from '~components/customers/CustomerMatches';
 import {useContactLine} from '~components/customers/useContactLine';
 import {
@@ -8,8 +8,10 @@ import {
   Card,
   Field,
   ListRow,
+  SwitchField,
   TextField,
   useForm,
+  useSharedField,
 } from '~components/kit';
 import {
   isWholePhone,
@@ -35,7 +37,7 @@ const ChosenCustomer = ({customer, onClear}) => {
 };
 
 const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
-  const {values, setValues} = useForm();
+  const {values, setValues, setFieldValue} = useForm();
   const {customerName, customerPhone} = values;
   const {all} = useTable('customers');
   const sorted = useMemo(() => sortedByName(all), [all]);
@@ -47,6 +49,18 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
     () => lookalikesOf(sorted, {name: '', phone: customerPhone}),
     [sorted, customerPhone],
   );
+  const sameName = useMemo(
+    () => lookalikesOf(sorted, {name: customerName, phone: ''}),
+    [sorted, customerName],
+  );
+  const nameIsTaken = sameName.length > 0;
+  // For the form's rules, which see only its values.
+  useLayoutEffect(() => {
+    if (values.nameIsTaken !== nameIsTaken) {
+      setFieldValue('nameIsTaken', nameIsTaken);
+      setFieldValue('isNamesake', false);
+    }
+  }, [values.nameIsTaken, nameIsTaken, setFieldValue]);
   // A caller's number that finds nobody is their phone, and not their name.
   const placeNumber = () => {
     if (isWholePhone(customerName) && !found.length && !customerPhone) {
@@ -65,10 +79,19 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
         hint={customerName.trim() && !found.length && 'A new customer'}
       />
       <CustomerMatches
-        title="Choose one, or type a new name"
-        customers={found}
+        title={
+          nameIsTaken ? 'Already a customer' : 'Choose one, or type a new name'
+        }
+        customers={[...new Set([...sameName, ...found])]}
+        atLeast={sameName.length}
         onChoose={onChoose}
       />
+      {nameIsTaken && (
+        <SwitchField
+          name="isNamesake"
+          label="Someone else with the same name"
+        />
+      )}
       <TextField name="customerPhone" label="Phone" kind="phone" />
       <CustomerMatches
         title="This number is already a customer's"
@@ -82,17 +105,24 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
   );
 };
 
-export const NewJobFields = ({autoFocus, askEmail}) => {
+// `keepsAddress` is for a job that exists: the work stays where it is, whoever pays.
+export const NewJobFields = ({autoFocus, askEmail, keepsAddress}) => {
   const {values, setValues} = useForm();
-  const chosen = useTable('customers').get(values.customerId);
+  const customers = useTable('customers');
+  const chosen = customers.get(values.customerId);
+  useSharedField('customerId', {
+    label: 'Customer',
+    textOf: id => customers.get(id)?.name,
+  });
 
   // The address follows the customer until the user types their own.
   const choose = customer => {
-    const untouched = ['', chosen?.address].includes(values.address);
+    const follows =
+      !keepsAddress && ['', chosen?.address].includes(values.address);
     setValues({
       ...values,
       customerId: customer?.id ?? null,
-      address: untouched ? (customer?.address ?? '') : values.address,
+      address: follows ? (customer?.address ?? '') : values.address,
     });
   };
 

@@ -9,14 +9,24 @@ export const newJobValues = customer => ({
   customerName: '',
   customerPhone: '',
   customerEmail: '',
+  nameIsTaken: false,
+  isNamesake: false,
   title: '',
   address: customer?.address ?? '',
 });
 
-export const newJobSchema = ({customerId}) =>
+// Two customers may share a name, but only when the user says so.
+const nameSchema = ({nameIsTaken, isNamesake}) =>
+  schemaOf('customers.create').fields.name.test(
+    'is meant',
+    'You already have a customer with this name. Choose them, or say that this is someone else.',
+    () => !nameIsTaken || isNamesake,
+  );
+
+export const newJobSchema = values =>
   recordOf({
-    ...(!customerId && {
-      customerName: schemaOf('customers.create').fields.name,
+    ...(!values.customerId && {
+      customerName: nameSchema(values),
       customerPhone: schemaOf('customers.create').fields.phoneE164,
       customerEmail: schemaOf('customers.create').fields.email,
     }),

@@ -36,7 +36,8 @@ export const stepsToAdd = (values, business) =>
   newJobSteps(values, business, detailsOf(values));
 
 export const stepsToEdit = (id, opened, values, business) => {
-  const {customerId, step} = customerFrom(values, business);
+  // A job's new customer, such as its landlord, need not live where the work is.
+  const {customerId, step} = customerFrom({...values, address: ''}, business);
   const {title, address} = values;
   const edited = {customerId, title, address, ...detailsOf(values)};
   return [step, editStep('jobs', id, opened, edited)];
