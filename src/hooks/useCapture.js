@@ -3,12 +3,16 @@ import {useNavigation} from '@react-navigation/native';
 import {v4 as newId} from 'uuid';
 import {kindAndTitleOf} from '~domain/documents/files';
 import {interruptedShot} from '~native/pickers';
+import {resumeBatches, saveBatch} from '~sync/files/batches';
 import {countOf} from '~utils/countOf';
 import {hideToast, showingFailure, showToast} from '~utils/notices';
 import {shortened} from '~utils/shortened';
 import {pickFrom, tell, UNCONVERTED} from './picking';
 import {useDevice} from './useDevice';
 import {useReceipts} from './useReceipts';
+
+const showProgress = (number, count) =>
+  showToast(`Saving ${number} of ${count}…`);
 
 // `onJob` is true where the job and its Photo button are on screen.
 export const useCapture = ({onJob} = {}) => {
@@ -27,12 +31,6 @@ export const useCapture = ({onJob} = {}) => {
     return jobs.get(running?.jobId)?.id;
   };
 
-  const prepare = async (picked, place) => {
-    const {file, unconverted} = await capture.prepare(picked);
-    const fields = {...kindAndTitleOf(file, picked.name), ...place, ...file};
-    return {fields, unconverted};
-  };
-
   const saySaved = (what, {jobId}, action) => {
     const job = !onJob && view.get().tables.jobs.get(jobId);
     const where = job ? `, in ${shortened(job.title)}` : '';
@@ -40,7 +38,8 @@ export const useCapture = ({onJob} = {}) => {
   };
 
   const saveShot = async (picked, place, taker) => {
-    const {fields, unconverted} = await prepare(picked, place);
+    const {file, unconverted} = await capture.prepare(picked);
+    const fields = {...kindAndTitleOf(file, picked.name), ...place, ...file};
     const refusal = await capture.addOrHold(taker, fields);
     if (refusal) {
       tell('The photo is kept under Uploads', [refusal.message]);
@@ -56,34 +55,34 @@ export const useCapture = ({onJob} = {}) => {
     }
   };
 
-  // One bad file does not stop the rest.
-  const saveAll = async (picked, place) => {
-    const remarks = new Set();
-    const kinds = [];
-    for (const [index, each] of picked.entries()) {
-      showToast(`Saving ${index + 1} of ${picked.length}…`);
-      try {
-        const {fields, unconverted} = await prepare(each, place);
-        await capture.add(fields);
-        kinds.push(fields.kind);
-        if (unconverted) {
-          remarks.add(UNCONVERTED);
-        }
-      } catch (error) {
-        remarks.add(error.message);
-      }
-    }
+  const wordsForLost = ({lost, place}) => {
+    const {jobs, customers} = view.get().tables;
+    const owner =
+      jobs.get(place.jobId)?.title ?? customers.get(place.customerId)?.name;
+    return [
+      `The app closed while it was saving files${owner ? ` for ${shortened(owner)}` : ''}. Add the rest again.`,
+      ...lost.map(({name}) => name).filter(Boolean),
+    ];
+  };
+
+  const sayHowItWent = outcome => {
+    const {place, kinds, failures, lost, unconverted} = outcome;
     if (kinds.length) {
       const noun = kinds.includes('file') ? 'file' : 'photo';
       saySaved(countOf(kinds.length, noun), place);
     } else {
       hideToast();
     }
-    if (remarks.size) {
-      const unsaved = picked.length - kinds.length;
+    const unsaved = failures.length + lost.length;
+    const remarks = [
+      ...(lost.length ? wordsForLost(outcome) : []),
+      ...new Set(failures),
+      ...(unconverted ? [UNCONVERTED] : []),
+    ];
+    if (remarks.length) {
       tell(
         unsaved ? `${countOf(unsaved, 'file')} not saved` : 'Saved as it is',
-        [...remarks],
+        remarks,
       );
     }
   };
@@ -98,8 +97,11 @@ export const useCapture = ({onJob} = {}) => {
       await saveShot(picked[0], place, taker).catch(error => {
         tell('The photo was not saved', [error.message]);
       });
-    } else {
-      await saveAll(picked, place);
+    } else if (picked.length) {
+      const outcome = await saveBatch(device, picked, place, showProgress);
+      if (outcome) {
+        sayHowItWent(outcome);
+      }
     }
     return picked.length > 0;
   };
@@ -119,17 +121,20 @@ export const useCapture = ({onJob} = {}) => {
     }
   };
 
-  // Picks up what was being added when the app last closed.
+  // Picks up what was being added when the app last closed. Gives whether a form opened.
   const resume = async () => {
+    (await resumeBatches(device, showProgress)).forEach(sayHowItWent);
     const {purpose, picked} = (await interruptedShot()) ?? {};
     if (purpose?.memberId !== account().memberId) {
-      await receipts.offerUnfinished();
-    } else if (purpose.kind === 'photo') {
-      await saveShot(picked, purpose.place, account());
-    } else {
-      await receipts.keep(picked, purpose.form, account());
-      receipts.openForm(purpose.form);
+      return receipts.offerUnfinished();
     }
+    if (purpose.kind === 'photo') {
+      await saveShot(picked, purpose.place, account());
+      return false;
+    }
+    await receipts.keep(picked, purpose.form, account());
+    receipts.openForm(purpose.form);
+    return true;
   };
 
   return {takePhoto, takeReceipt, addFrom, resume};

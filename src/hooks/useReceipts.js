@@ -1,26 +1,30 @@
 // A receipt's file, from the camera until its form is saved. It is on disk all that time.
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {v4 as newId} from 'uuid';
 import {kindAndTitleOf} from '~domain/documents/files';
+import {receiptDraftKey} from '~redux/drafts';
 import {transfersNoted} from '~redux/transfers';
-import {selectHeld, selectHeldFile, uploadsChanged} from '~redux/uploads';
+import {selectHeldFile} from '~redux/uploads';
 import {isUnfinished, selectUnsentUploads} from '~sync/files/uploadList';
 import {confirmAction} from '~utils/notices';
 import {pickFrom, tell, UNCONVERTED} from './picking';
 import {useDevice} from './useDevice';
 
 // A `form` is the params of the expense's form: `{receiptId, jobId, id}`.
+// One that is open also gives its `draftKey`.
 export const useReceipts = () => {
   const device = useDevice();
   const {capture, store, view} = device;
   const navigation = useNavigation();
 
-  const openForm = form =>
+  const openForm = ({receiptId, jobId, id}) =>
     navigation.navigate(
       'ExpenseForm',
-      Object.fromEntries(Object.entries(form).filter(([, value]) => value)),
+      Object.fromEntries(
+        Object.entries({receiptId, jobId, id}).filter(([, value]) => value),
+      ),
     );
 
   const keep = async (picked, form, account) => {
@@ -30,6 +34,7 @@ export const useReceipts = () => {
       id: form.receiptId,
       jobId: form.jobId,
       expenseId: form.id,
+      draftKey: form.draftKey,
       title: kind === 'file' ? title : undefined,
       ...file,
     });
@@ -38,13 +43,15 @@ export const useReceipts = () => {
     }
   };
 
-  // Gives whether a file was picked.
-  const pick = async (source, form) => {
+  // Gives whether a file was picked. `onKeeping` gets the promise of its being stored.
+  const pick = async (source, form, onKeeping) => {
     const {account} = store.getState();
     const purpose = {kind: 'receipt', form};
     const [picked] = await pickFrom(device, source, {many: false, purpose});
     if (picked) {
-      await keep(picked, form, account);
+      const keeping = keep(picked, form, account);
+      onKeeping?.(keeping);
+      await keeping;
     }
     return !!picked;
   };
@@ -72,59 +79,49 @@ export const useReceipts = () => {
     if (agreed) {
       finish(upload);
     }
+    return !!agreed;
   };
 
   return {pick, keep, openForm, finish, offerUnfinished};
 };
 
-// A job that has gone since is left out.
-const withLiveJob = ({jobId, ...typed} = {}, jobs) =>
-  jobId === null || jobs.get(jobId) ? {...typed, jobId} : typed;
-
-// For the expense's form: the `id` that its receipt will have, the `file` held under
-// it, and what had been `typed` when the form last closed.
+// For the expense's form: the `id` that its receipt will have, and the `file` held under it.
 export const useReceiptInForm = givenId => {
-  const {capture, commit, store, view} = useDevice();
+  const {capture, store} = useDevice();
+  const {pick} = useReceipts();
   // A link may name a receipt that has been saved since.
   const [id] = useState(() =>
     selectHeldFile(store.getState(), givenId) ? givenId : newId(),
   );
-  const [typed] = useState(() =>
-    withLiveJob(
-      selectHeld(store.getState(), id)?.typed,
-      view.get().tables.jobs,
-    ),
-  );
-  const latest = useRef(null);
-  // Keystrokes that outrun the disk make one write. Saving reports a full disk.
-  const keepTyped = useCallback(
-    values => {
-      latest.current = values;
-      commit(
-        state =>
-          latest.current === values &&
-          selectHeld(state, id) &&
-          uploadsChanged({
-            memberId: state.account.memberId,
-            ids: [id],
-            fields: {typed: values},
-          }),
-      ).catch(() => {});
-    },
-    [commit, id],
-  );
+  const preparing = useRef(new Set());
   useEffect(() => {
     store.dispatch(transfersNoted({inForm: id}));
     return () => {
       store.dispatch(transfersNoted({inForm: null}));
     };
   }, [store, id]);
+
+  const notePreparing = keeping => {
+    const over = () => preparing.current.delete(keeping);
+    preparing.current.add(keeping);
+    keeping.then(over, over);
+  };
+
   return {
     id,
+    draftKey: receiptDraftKey(id),
     file: useSelector(state => selectHeldFile(state, id)),
-    typed,
-    keepTyped,
+    attach: (source, form) =>
+      pick(source, {...form, receiptId: id}, notePreparing),
+    // A photo takes a moment to prepare. This waits for it, and throws if it fails.
+    fileOnceReady: async () => {
+      await Promise.all(preparing.current);
+      return selectHeldFile(store.getState(), id);
+    },
     saveWith: capture.add,
-    drop: () => capture.dropHeld(id),
+    drop: async () => {
+      await Promise.allSettled(preparing.current);
+      await capture.dropHeld(id);
+    },
   };
 };

@@ -1,5 +1,6 @@
 // The phone's camera, photo library and file picker. Each gives a list, empty when
 // the user cancels, of `{name, mimeType, sizeBytes, open}`. `open()` gives a path.
+// A picture also has its `path`, where it can be found again after a restart.
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
@@ -29,6 +30,7 @@ const picturesIn = ({errorCode, assets = []}, what) => {
   return assets.map(({uri, fileSize}) => ({
     mimeType: 'image/jpeg',
     sizeBytes: fileSize,
+    path: fileSize ? pathOfUri(uri) : undefined,
     open: async () => {
       // Neither platform reports a picture that it could not fetch from the cloud.
       if (!fileSize) {

@@ -3,10 +3,25 @@
 
 // The first takes format 1 to 2, and so on. Each may change any of:
 //   write      a queued write, or one in the log of sent writes
+//   state      the stored slices, as a whole
 //   cacheHead  what describes the cache
 const MIGRATIONS = [
   {
     write: write => ({...write, schema: 1}),
+    // What was typed for a receipt was kept with its upload, and is now a draft.
+    state: state => ({
+      ...state,
+      drafts: Object.fromEntries(
+        Object.entries(state.uploads).map(([memberId, uploads]) => [
+          memberId,
+          Object.fromEntries(
+            uploads
+              .filter(({typed}) => typed)
+              .map(({id, typed}) => [`receipt/${id}`, {values: typed}]),
+          ),
+        ]),
+      ),
+    }),
     cacheHead: head => ({
       ...head,
       serverSchema: 1,
@@ -36,7 +51,7 @@ export const upgraded = (part, format, stored) =>
   );
 
 export const upgradedState = (format, state) => ({
-  ...state,
+  ...upgraded('state', format, state),
   outbox: Object.fromEntries(
     Object.entries(state.outbox).map(([memberId, writes]) => [
       memberId,

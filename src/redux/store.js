@@ -1,8 +1,10 @@
 // The redux store. What must survive a restart changes through persistence.js.
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {accountSlice} from './account';
+import {batchesSlice} from './batches';
 import {clockSlice} from './clock';
 import {connectionSlice} from './connection';
+import {draftsSlice} from './drafts';
 import {outboxSlice} from './outbox';
 import {preferencesSlice} from './preferences';
 import {transfersSlice} from './transfers';
@@ -10,7 +12,9 @@ import {uploadsSlice} from './uploads';
 
 const STORED_SLICES = [
   accountSlice,
+  batchesSlice,
   clockSlice,
+  draftsSlice,
   outboxSlice,
   preferencesSlice,
   uploadsSlice,

@@ -18,6 +18,7 @@ export {
   TimeField,
   WhenInput,
 } from './forms/chosenFields';
+export {DraftFormPage} from './forms/DraftFormPage';
 export {Field, useFormField, useSharedField} from './forms/Field';
 export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
 export {FormPage, FormSheet} from './forms/FormPage';

@@ -4,7 +4,7 @@ import {BlankState, ErrorState, LoadingState, Page} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 
 // `title` names the kind. The rest is from useRecordOrFetch.
-export const MissingRecord = ({title, loading, error, retry}) => {
+export const MissingRecord = ({title, loading, error, retry, children}) => {
   const {can} = useAccount();
   const subject = `This ${title.toLowerCase()}`;
   return (
@@ -28,6 +28,7 @@ export const MissingRecord = ({title, loading, error, retry}) => {
           }
         />
       )}
+      {!loading && children}
     </Page>
   );
 };

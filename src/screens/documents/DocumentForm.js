@@ -2,16 +2,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   ChoiceField,
-  FormPage,
+  DraftFormPage,
   showToast,
   SwitchField,
   TextField,
 } from '~components/kit';
-import {Found} from '~components/records/Found';
+import {FoundToEdit} from '~components/records/Found';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {retitled} from '~domain/documents/files';
 import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
 import {schemaOf} from '~domain/records/operations';
 import {useAccount} from '~hooks/useAccount';
+import {useDraft} from '~hooks/useDraft';
 import {useLayout} from '~hooks/useLayout';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep} from '~utils/steps';
@@ -21,34 +23,44 @@ const LABELS = [['', 'None'], ...Object.entries(PHOTO_LABEL_NAMES)].map(
   ([value, label]) => ({value, label}),
 );
 
-const Editor = ({document}) => {
+const Editor = ({document, isGone}) => {
   const navigation = useNavigation();
   const save = useSave();
   const {can} = useAccount();
   const {short} = useLayout();
-  const {id, kind} = document;
+  const {id, kind, jobId, customerId} = document;
   const isNote = kind === 'note';
+  // A note that has gone while its form is open can be saved as a new one.
+  const isNew = !id || (isGone && isNote);
+  const draft = useDraft(
+    id ?? `note/${jobId ?? customerId}`,
+    isNote ? 'note' : `${kind}'s details`,
+  );
 
   const submit = async (values, {initialValues}) => {
     await save(
-      id
-        ? editStep('documents', id, initialValues, {
+      isNew
+        ? createStep('documents', {kind, jobId, customerId, ...values})
+        : editStep('documents', id, initialValues, {
             ...values,
             title: retitled(document, values.title),
-          })
-        : createStep('documents', {...document, ...values}),
+          }),
+      {alongside: draft.alongside},
     );
     showToast('Saved on this phone');
     navigation.goBack();
   };
 
   return (
-    <FormPage
+    <DraftFormPage
+      draft={draft}
       title={id ? `Edit ${kind}` : 'New note'}
-      submitLabel="Save"
+      submitLabel={id && isNew ? 'Save as new' : 'Save'}
       initialValues={documentValues(document)}
+      stored={id && documentValues(document)}
       schema={isNote ? noteSchema : schemaOf('documents.update')}
       onSubmit={submit}>
+      {isGone && <GoneBanner noun={kind} />}
       {isNote ? (
         <TextField
           name="body"
@@ -71,7 +83,7 @@ const Editor = ({document}) => {
           hint="Technicians will not see it."
         />
       )}
-    </FormPage>
+    </DraftFormPage>
   );
 };
 
@@ -79,9 +91,9 @@ export const DocumentForm = ({
   route: {params: {id, jobId, customerId} = {}},
 }) =>
   id ? (
-    <Found kind="documents" id={id}>
-      {document => <Editor document={document} />}
-    </Found>
+    <FoundToEdit kind="documents" id={id}>
+      {(document, isGone) => <Editor {...{document, isGone}} />}
+    </FoundToEdit>
   ) : (
     <Editor document={{kind: 'note', jobId, customerId}} />
   );

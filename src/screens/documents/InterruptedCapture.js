@@ -1,13 +1,19 @@
-// Picks up a photo or a receipt that was being added when the app was closed.
+// Picks up the files that were being added, or the form that was being filled in, when the app was closed.
 import {useEffect, useEffectEvent} from 'react';
 import {showingFailure} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
+import {useDraftOffer} from '~hooks/useDraft';
 
 export const InterruptedCapture = () => {
   const writable = useAccount().canChange('work');
   const {resume} = useCapture();
-  const pickUp = useEffectEvent(() => showingFailure(resume));
+  const offerDraft = useDraftOffer();
+  const pickUp = useEffectEvent(async () => {
+    if (!(await showingFailure(resume))) {
+      await offerDraft();
+    }
+  });
   useEffect(() => {
     if (writable) {
       pickUp();

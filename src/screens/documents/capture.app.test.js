@@ -3,12 +3,13 @@ import {Buffer} from 'node:buffer';
 import {randomBytes} from 'node:crypto';
 import {Linking, Platform} from 'react-native';
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {hash} from '@dr.pogodin/react-native-fs';
+import {exists, hash} from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {act, screen} from '@testing-library/react-native';
-import {launchCamera} from 'react-native-image-picker';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
+import {pathOfUri} from '~native/paths';
 import {openScreen} from '~routes/navigation';
 import {newJob, newMember, newOwner} from '../../../testing/api';
 import {closeBehindCamera} from '../../../testing/jest/closeBehindCamera';
@@ -148,6 +149,74 @@ test('an unsaved receipt outlives a kill with what was typed, and goes only when
   await see('Everything is uploaded');
 });
 
+// Holds up the resizer at its `nth` call from now, and gives the way to let it go on.
+const stallResizer = (nth = 1) => {
+  const resize = ImageResizer.createResizedImage.getMockImplementation();
+  const stall = {reached: false};
+  const released = new Promise(resolve => (stall.release = resolve));
+  for (let call = 1; call <= nth; call += 1) {
+    ImageResizer.createResizedImage.mockImplementationOnce(async (...given) => {
+      if (call === nth) {
+        stall.reached = true;
+        await released;
+      }
+      return resize(...given);
+    });
+  }
+  return stall;
+};
+
+test('Save waits for a receipt that is still being prepared, so the cost is booked once and with it', async () => {
+  await openAppAs(technician);
+  await act(async () => openScreen('ExpenseForm', {jobId: job.id}));
+  await fill('Amount', '42.10');
+  aimCamera();
+  const stall = stallResizer();
+  await press('Add receipt');
+  await waitFor(() => stall.reached);
+  await press('Save expense');
+  stall.release();
+  await see('Saved on this phone');
+  const {id} = await arrival();
+  expect(await listed('/expenses')).toMatchObject([
+    {amount: '42.10', documentId: id},
+  ]);
+  await reopenApp();
+  await screen.findByRole('button', {name: 'Sync: up to date'});
+  expect(screen.queryByText(/^Finish your/)).toBeNull();
+});
+
+test('pictures that were left when the app closed are saved at the next start, and any that are gone are told of', async () => {
+  await openAppAs(technician);
+  await openDocuments();
+  const assets = [1, 2, 3, 4].map(mark =>
+    pictureAsset(Buffer.concat([picture, Buffer.from([mark])])),
+  );
+  launchImageLibrary.mockResolvedValueOnce({assets});
+  // Each picture is resized twice: once more for its thumbnail.
+  const stall = stallResizer(3);
+  await press('More');
+  await press(/library/i);
+  await see('Saving 2 of 4…');
+  await waitFor(() => stall.reached);
+  await closeApp();
+  stall.release();
+  // The second picture's temporary file goes with it.
+  await waitFor(async () => !(await exists(pathOfUri(assets[1].uri))));
+  openApp();
+  await see('1 file not saved');
+  await see(/closed while it was saving files for Water heater swap/);
+  await press('OK');
+  await waitFor(async () => {
+    const documents = await listed('/documents');
+    return documents.filter(each => each.storageKey).length === 3;
+  });
+  await reopenApp();
+  await screen.findByRole('button', {name: 'Sync: up to date'});
+  expect(screen.queryByText(/not saved/)).toBeNull();
+  expect(await listed('/documents')).toHaveLength(3);
+});
+
 test('a denied camera is explained with a way to Settings, and a file can still be picked', async () => {
   const pressDenied = async () => {
     Platform.select({
@@ -226,6 +295,19 @@ if (Platform.OS === 'android') {
       });
     },
   );
+
+  test('an amount typed before Android closes the app behind the camera comes back with the receipt, once', async () => {
+    await openAppAs(technician);
+    await act(async () => openScreen('ExpenseForm', {jobId: job.id}));
+    await fill('Amount', '42.10');
+    await closeBehindCamera(picture, () => press('Add receipt'));
+    await reopenApp();
+    await screen.findByDisplayValue('42.10');
+    await press('Save receipt');
+    await arrival();
+    await act(async () => openScreen('ExpenseForm', {jobId: job.id}));
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('');
+  });
 
   test('a photo shows once when Android closes only the screens behind the camera', async () => {
     await openAppAs(technician);

@@ -1,7 +1,9 @@
 // Records or corrects an expense. With a receipt, the two are saved together.
+import {useEffect, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import Receipt from 'lucide-react-native/icons/receipt';
 import {v4 as newId} from 'uuid';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {JobPickerField} from '~components/jobs/JobPickerField';
@@ -11,7 +13,8 @@ import {
   confirmAction,
   DateField,
   DecimalField,
-  FormPage,
+  DraftFormPage,
+  Fact,
   Row,
   showToast,
   Stack,
@@ -20,15 +23,17 @@ import {
   Touch,
   useForm,
 } from '~components/kit';
-import {Found} from '~components/records/Found';
+import {FoundToEdit} from '~components/records/Found';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {isPicture, retitled} from '~domain/documents/files';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {schemaOf} from '~domain/records/operations';
+import {useDraft} from '~hooks/useDraft';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
 import {usePreview} from '~hooks/usePreview';
-import {useReceiptInForm, useReceipts} from '~hooks/useReceipts';
-import {useRecord} from '~hooks/useRecords';
+import {useReceiptInForm} from '~hooks/useReceipts';
+import {useReadTables, useRecord} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useUploadActions} from '~hooks/useUploads';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
@@ -36,23 +41,29 @@ import {
   expenseEditSteps,
   expenseOfValues,
   expenseValues,
+  withLiveJob,
 } from './expenseValues';
-import {useReceiptDraft} from './useReceiptDraft';
 
 const CATEGORIES = Object.entries(EXPENSE_CATEGORY_NAMES).map(
   ([value, label]) => ({value, label}),
 );
 
-const AmountAndReceipt = ({expense, receipt, held}) => {
-  const {values} = useForm();
-  const {pick} = useReceipts();
+const AmountAndReceipt = ({expense, receipt, held, draftKey}) => {
+  const {values, setFieldValue} = useForm();
   const navigation = useNavigation();
   const preview = usePreview();
-  useReceiptDraft(held, {isEdit: !!expense});
   const attach = source =>
-    pick(source, {receiptId: held.id, id: expense?.id, jobId: values.jobId});
+    held.attach(source, {id: expense?.id, jobId: values.jobId, draftKey});
   const shown = held.file ?? receipt;
-  const replaceable = !receipt || !!held.file;
+  const replaceable = !expense?.documentId || !!held.file;
+
+  // As a change, so that leaving asks before the photo is dropped.
+  const checksum = held.file?.checksum ?? null;
+  useEffect(() => {
+    if (checksum) {
+      setFieldValue('checksum', checksum);
+    }
+  }, [checksum, setFieldValue]);
 
   return (
     <>
@@ -82,6 +93,9 @@ const AmountAndReceipt = ({expense, receipt, held}) => {
         )}
       </Row>
       <ChoiceField name="category" label="Category" options={CATEGORIES} />
+      {!replaceable && !receipt && (
+        <Fact icon={Receipt}>The office has added a receipt.</Fact>
+      )}
       {replaceable && (
         <Row wrap>
           <Button
@@ -116,7 +130,7 @@ const ExpenseDate = ({today}) => (
   />
 );
 
-const DeleteExpense = ({expense, receipt}) => {
+const DeleteExpense = ({expense, receipt, draft}) => {
   const navigation = useNavigation();
   const save = useSave();
   const uploads = useUploadActions();
@@ -134,6 +148,7 @@ const DeleteExpense = ({expense, receipt}) => {
       await (receipt
         ? uploads.deleteDocuments([receipt.id], [expense.id])
         : save(deleteStep('expenses', expense.id)));
+      draft.drop();
       savingNow.current = true;
       navigation.goBack();
     }
@@ -143,20 +158,36 @@ const DeleteExpense = ({expense, receipt}) => {
   );
 };
 
-const Editor = ({expense, params}) => {
+// Once there is a receipt, what is typed goes with it, to be finished or discarded together.
+const useExpenseDraft = (expense, params, held) => {
+  const [openedWithFile] = useState(!!held.file);
+  const ownKey = expense?.id ?? `expense/${params.jobId ?? ''}`;
+  return useDraft(
+    openedWithFile || held.file ? held.draftKey : ownKey,
+    'expense',
+  );
+};
+
+// An expense that has gone while its form is open can be saved as a new one.
+const Editor = ({opened, isGone, params}) => {
   const navigation = useNavigation();
   const save = useSave();
+  const readTables = useReadTables();
   const today = useToday();
   const [lastCategory, setLastCategory] = usePreference(
     'expenseCategory',
     'materials',
   );
+  const expense = isGone ? undefined : opened;
   const receipt = useRecord('documents', expense?.documentId);
   const held = useReceiptInForm(params.receiptId);
+  const draft = useExpenseDraft(opened, params, held);
 
-  const store = (spent, {initialValues}) => {
+  const store = async (spent, {initialValues}) => {
     const {jobId, ...spending} = spent;
-    const {id, file} = held;
+    const {id} = held;
+    const {alongside} = draft;
+    const file = await held.fileOnceReady();
     const document = file && {
       ...file,
       id,
@@ -165,8 +196,11 @@ const Editor = ({expense, params}) => {
     };
     if (!expense) {
       return file
-        ? held.saveWith({...document, expense: {...spending, id: newId()}})
-        : save(createStep('expenses', spent));
+        ? held.saveWith(
+            {...document, expense: {...spending, id: newId()}},
+            {alongside},
+          )
+        : save(createStep('expenses', spent), {alongside});
     }
     const steps = expenseEditSteps(
       expense,
@@ -180,8 +214,9 @@ const Editor = ({expense, params}) => {
             ...steps,
             updateStep('expenses', expense.id, {documentId: id}),
           ],
+          alongside,
         })
-      : save(steps);
+      : save(steps, {alongside});
   };
 
   const submit = async (spent, form) => {
@@ -199,12 +234,17 @@ const Editor = ({expense, params}) => {
 
   const noun = params.receiptId ? 'receipt' : 'expense';
   return (
-    <FormPage
-      title={expense ? 'Edit expense' : `New ${noun}`}
-      submitLabel={`Save ${noun}`}
-      initialValues={expenseValues(
-        expense ?? {category: lastCategory, date: today, jobId: params.jobId},
-      )}
+    <DraftFormPage
+      draft={draft}
+      revive={typed => withLiveJob(typed, readTables().jobs)}
+      title={opened ? 'Edit expense' : `New ${noun}`}
+      submitLabel={isGone ? 'Save as new' : `Save ${noun}`}
+      initialValues={expenseValues({
+        category: lastCategory,
+        date: today,
+        jobId: params.jobId,
+      })}
+      stored={opened && expenseValues(opened)}
       schema={schemaOf('expenses.create')}
       prepare={expenseOfValues}
       discardMessage={
@@ -213,7 +253,8 @@ const Editor = ({expense, params}) => {
       }
       onDiscard={held.drop}
       onSubmit={submit}>
-      <AmountAndReceipt {...{expense, receipt, held}} />
+      {isGone && <GoneBanner noun="expense" />}
+      <AmountAndReceipt {...{expense, receipt, held}} draftKey={draft.key} />
       <TextField name="note" label="Supplier or note" />
       <ExpenseDate today={today} />
       <JobPickerField none="No job" />
@@ -222,8 +263,8 @@ const Editor = ({expense, params}) => {
         label="Return to the supplier"
         hint="The amount comes off the costs."
       />
-      {expense && <DeleteExpense expense={expense} receipt={receipt} />}
-    </FormPage>
+      {expense && <DeleteExpense {...{expense, receipt, draft}} />}
+    </DraftFormPage>
   );
 };
 
@@ -231,11 +272,11 @@ const NO_PARAMS = {};
 
 export const ExpenseForm = ({route: {params = NO_PARAMS}}) =>
   params.id ? (
-    <Found kind="expenses" id={params.id}>
-      {expense => (
-        <Editor key={params.receiptId} expense={expense} params={params} />
+    <FoundToEdit kind="expenses" id={params.id}>
+      {(opened, isGone) => (
+        <Editor key={params.receiptId} {...{opened, isGone, params}} />
       )}
-    </Found>
+    </FoundToEdit>
   ) : (
     <Editor key={params.receiptId} params={params} />
   );

@@ -17,6 +17,10 @@ export const expenseValues = ({
   checksum: null,
 });
 
+// A draft's job that has gone since is left out.
+export const withLiveJob = ({jobId, ...typed}, jobs) =>
+  jobId === null || jobs.get(jobId) ? {...typed, jobId} : typed;
+
 // A phone's number pad has no minus, so a return is a switch.
 export const expenseOfValues = ({
   amount,

@@ -9,6 +9,8 @@ import {
   SubmitButton,
   TextField,
 } from '~components/kit';
+import {FoundToEdit} from '~components/records/Found';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {useShowSaved} from '~components/records/useShowSaved';
 import {useLayout} from '~hooks/useLayout';
 import {useReadNow} from '~hooks/useNow';
@@ -22,7 +24,6 @@ import {
   stepsToEdit,
   valuesOfJob,
 } from './jobFormRules';
-import {WithJob} from './WithJob';
 
 const SAVE_AND_BOOK = {label: 'Save and book', intent: 'book'};
 
@@ -55,7 +56,7 @@ const AssigneesField = ({job}) => {
 
 const JobFields = ({job, autoFocus}) => (
   <>
-    <NewJobFields askEmail autoFocus={autoFocus} />
+    <NewJobFields askEmail keepsAddress={!!job} autoFocus={autoFocus} />
     <DecimalField
       name="quotedAmount"
       label="Quoted amount"
@@ -109,7 +110,7 @@ const AddJob = ({customerId, navigation}) => {
   );
 };
 
-const EditJob = ({job, navigation}) => {
+const EditJob = ({job, isGone, navigation}) => {
   const business = useBusiness();
   const save = useSave();
   const submit = async (values, {initialValues}) => {
@@ -119,9 +120,10 @@ const EditJob = ({job, navigation}) => {
   return (
     <FormPage
       title="Edit job"
-      initialValues={valuesOfJob(job)}
+      stored={valuesOfJob(job)}
       schema={jobFormSchema}
       onSubmit={submit}>
+      {isGone && <GoneBanner noun="job" />}
       <JobFields job={job} />
     </FormPage>
   );
@@ -129,9 +131,9 @@ const EditJob = ({job, navigation}) => {
 
 export const JobForm = ({route: {params = {}}, navigation}) =>
   params.id ? (
-    <WithJob id={params.id}>
-      {job => <EditJob {...{job, navigation}} />}
-    </WithJob>
+    <FoundToEdit kind="jobs" id={params.id}>
+      {(job, isGone) => <EditJob {...{job, isGone, navigation}} />}
+    </FoundToEdit>
   ) : (
     <AddJob customerId={params.customerId} navigation={navigation} />
   );

@@ -8,6 +8,7 @@ import {
 } from '~domain/documents/files';
 import {LIMITS} from '~domain/limits';
 import {Refusal} from '~domain/refusals';
+import {draftDropped, draftMoved, receiptDraftKey} from '~redux/drafts';
 import {selectHeldFile, uploadQueued, uploadsRemoved} from '~redux/uploads';
 import {createStep} from '~utils/steps';
 import {troubleOf} from '../replay';
@@ -100,17 +101,28 @@ export const createCapture = ({
     whileStored(fields, async () => {
       const step = createStep('documents', fields);
       const upload = {id: step.id, document: step.body};
+      const {account} = store.getState();
       await outbox.save([step, ...steps], {
-        alongside: [...alongside, queuing(store.getState().account, upload)],
+        alongside: [
+          ...alongside,
+          queuing(account, upload),
+          draftDropped({
+            memberId: account.memberId,
+            key: receiptDraftKey(step.id),
+          }),
+        ],
       });
       return step.id;
     });
 
   // Keeps a file among the uploads until it has a document. `account` is who
   // opened the camera, since their sign-in may have ended behind it.
-  const hold = (account, {id = newId(), ...document}, upload) =>
+  const hold = (account, {id = newId(), ...document}, upload, alongside) =>
     whileStored(document, () =>
-      commit(() => queuing(account, {id, document, unfiled: true, ...upload})),
+      commit(() => [
+        queuing(account, {id, document, unfiled: true, ...upload}),
+        alongside,
+      ]),
     );
 
   // A camera's picture has no other copy, so a refusal must not drop it.
@@ -128,11 +140,17 @@ export const createCapture = ({
   };
 
   // For as long as its amount is being typed. `expenseId` is the expense that it is for.
-  const holdReceipt = (account, {expenseId, ...fields}) =>
+  // What was typed so far, under `draftKey`, goes with the receipt from now on.
+  const holdReceipt = (account, {expenseId, draftKey, ...fields}) =>
     hold(
       account,
       {kind: 'receipt', ...fields},
       {failure: UNFINISHED, expenseId},
+      draftMoved({
+        memberId: account.memberId,
+        key: draftKey,
+        to: receiptDraftKey(fields.id),
+      }),
     );
 
   const dropHeld = id =>

@@ -1,0 +1,73 @@
+// A FormPage that keeps what is typed on disk until it is saved or discarded.
+// `draft` is from useDraft. `revive` may mend the values that come back.
+import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import isSame from 'fast-deep-equal';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import {Banner} from '../states';
+import {useForm} from './Form';
+import {FormPage} from './FormPage';
+
+// An edit keeps only its changes, so that it never undoes someone else's.
+const changesIn = (values, opened) => {
+  const names = Object.keys(values).filter(
+    name => !isSame(values[name], opened[name]),
+  );
+  const among = all => Object.fromEntries(names.map(name => [name, all[name]]));
+  return {values: among(values), from: among(opened)};
+};
+
+const Keeping = ({draft: {found, keep}, isEdit, revive = typed => typed}) => {
+  const form = useForm();
+  const {values, initialValues, dirty, saving} = form;
+
+  // The form starts from what was seen then, and so finds what others have changed since.
+  const bringBack = useEffectEvent(() => {
+    if (found) {
+      form.resetForm({values: {...initialValues, ...found.from}});
+      form.setValues({...initialValues, ...revive(found.values)});
+    }
+  });
+  useLayoutEffect(() => bringBack(), []);
+
+  useEffect(() => {
+    if (!saving) {
+      const typed = isEdit ? changesIn(values, initialValues) : {values};
+      keep(dirty ? typed : null);
+    }
+  }, [values, initialValues, dirty, saving, isEdit, keep]);
+
+  return (
+    found &&
+    dirty && (
+      <Banner
+        tone="info"
+        icon={PencilLine}
+        message="This was not saved last time. Carry on, or cancel to discard it."
+      />
+    )
+  );
+};
+
+export const DraftFormPage = ({
+  draft,
+  revive,
+  onSubmit,
+  onDiscard,
+  children,
+  ...page
+}) => (
+  <FormPage
+    {...page}
+    onSubmit={async (...given) => {
+      draft.flush();
+      await onSubmit(...given);
+      draft.drop();
+    }}
+    onDiscard={async () => {
+      await onDiscard?.();
+      await draft.drop();
+    }}>
+    <Keeping {...{draft, revive}} isEdit={!!page.stored} />
+    {children}
+  </FormPage>
+);
