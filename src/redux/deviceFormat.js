@@ -12,7 +12,7 @@ const MIGRATIONS = [
     state: state => ({
       ...state,
       drafts: Object.fromEntries(
-        Object.entries(state.uploads).map(([memberId, uploads]) => [
+        Object.entries(state.uploads ?? {}).map(([memberId, uploads]) => [
           memberId,
           Object.fromEntries(
             uploads
