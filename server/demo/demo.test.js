@@ -22,6 +22,7 @@ test('the sample business has some of everything, even early on a Sunday', async
       status => `/invoices?status=${status}`,
     ),
     '/price-items',
+    '/replaced-values',
     `/visits?from=${today}&to=${today}`,
   ]) {
     assert.ok((await list(url)).length, url);

@@ -24,6 +24,7 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
   const {delivery} = invoice;
   // A corrected address should replace one that bounced.
   const bounced = delivery?.state === 'failed' && delivery.to === known;
+  const isOnItsWay = ['queued', 'retrying'].includes(delivery?.state);
 
   const submit = async ({email, keep}) => {
     if (await send(invoice, {email, keepAddress: keep && isNew(email)})) {
@@ -60,6 +61,8 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
           {unprintable && <Banner message={unprintable} />}
           <Text variant="small" color="muted">
             The PDF is attached, and replies go to the owner.
+            {isOnItsWay &&
+              ` This takes the place of the email to ${delivery.to}, which has not left yet.`}
             {invoice.status === 'draft' &&
               ' Once sent, the invoice cannot be edited.'}
           </Text>

@@ -1,5 +1,5 @@
 // Writes a new invoice or changes a draft. Every action saves the draft first, so backing out loses nothing.
-import {memo, useRef, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import {
@@ -95,48 +95,47 @@ const DraftForm = ({draft, job}) => {
   const today = useToday();
   const customer = useRecord('customers', job?.customerId);
   const earlier = useRelated('invoices', 'jobId', job?.id);
-  const draftId = useRef(draft?.id);
+  const [draftId, setDraftId] = useState(draft?.id);
+  const current = useRecord('invoices', draftId);
   const [opening] = useState(() =>
     draft ? draftValues(draft) : newInvoiceValues(business, job, earlier),
   );
-  // The form's own baseline stays behind when an action fails after the draft is saved.
-  const lastSaved = useRef(opening);
+  const stored = useMemo(
+    () => (current?.status === 'draft' ? draftValues(current) : undefined),
+    [current],
+  );
   const [emailing, setEmailing] = useState(null);
 
-  const stored = () => readTables().invoices.get(draftId.current);
-  const showInvoice = () => showSaved(draftId.current);
-
-  const submit = async (values, {intent}) => {
+  const submit = async (values, {intent, initialValues, markSaved}) => {
     const body = invoiceBodyOf(values);
     // A draft that someone deleted meanwhile is saved as a new one, which corrects the same invoice.
-    const step = stored()
-      ? editStep(
-          'invoices',
-          draftId.current,
-          invoiceBodyOf(lastSaved.current),
-          body,
-        )
+    const step = readTables().invoices.get(draftId)
+      ? editStep('invoices', draftId, invoiceBodyOf(initialValues), body)
       : createStep('invoices', {
           ...body,
           correctsInvoiceId: draft?.correctsInvoiceId,
         });
     await save(step);
-    lastSaved.current = values;
-    draftId.current = step?.id ?? draftId.current;
+    markSaved();
+    const id = step?.id ?? draftId;
+    setDraftId(id);
     // Sending is refused if someone else's edit has made it another total.
-    const seen = {...stored(), total: totalsOf(values).total};
+    const seen = {
+      ...readTables().invoices.get(id),
+      total: totalsOf(values).total,
+    };
     const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
       showToast('Draft saved');
-      showInvoice();
+      showSaved(id);
     } else if (intent === 'share') {
-      await sharePdf(draftId.current);
+      await sharePdf(id);
     } else if (dateFault) {
       throw fieldRefusal('dueDate', dateFault);
     } else if (intent !== 'markSent') {
       setEmailing(seen);
     } else if (await markSent(seen)) {
-      showInvoice();
+      showSaved(id);
     }
   };
 
@@ -145,6 +144,7 @@ const DraftForm = ({draft, job}) => {
       title={draft ? 'Edit draft' : 'New invoice'}
       subtitle={job && [customer?.name, job.title].filter(Boolean).join(' · ')}
       initialValues={opening}
+      stored={stored}
       schema={editorSchema}
       submitLabel="Email to customer"
       extraActions={cramped ? [] : OTHER_ACTIONS}
@@ -181,7 +181,7 @@ const DraftForm = ({draft, job}) => {
             <EmailInvoiceSheet
               invoice={emailing}
               onClose={() => setEmailing(null)}
-              onSent={showInvoice}
+              onSent={() => showSaved(draftId)}
             />
           )}
         </>

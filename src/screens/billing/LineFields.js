@@ -14,11 +14,12 @@ import {
   TextField,
   showToast,
   useForm,
+  useSharedField,
 } from '~components/kit';
 import {LIMITS} from '~domain/limits';
 import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
-import {editorLine, isBlankLine, lineTotalOf} from './invoiceForm';
+import {editorLine, isBlankLine, lineTotalOf, mergeLines} from './invoiceForm';
 
 // A browser's field does not grow by itself. This many letters fit a small phone's, once words wrap.
 const ROW_LETTERS = 25;
@@ -34,6 +35,11 @@ const rowsFor = text =>
         0,
       ),
   );
+
+const linesText = lines =>
+  lines
+    .map(line => `${line.qty} × ${line.unitPrice} ${line.description}`)
+    .join('; ');
 
 const Line = memo(({line, index, across, onRemove}) => {
   const money = useMoney();
@@ -85,6 +91,11 @@ export const LineFields = () => {
     setFormikState,
   } = useForm();
   const {columns} = useLayout();
+  useSharedField('lines', {
+    label: 'Lines',
+    textOf: linesText,
+    merge: mergeLines,
+  });
   const change = useCallback(
     edit =>
       setFormikState(state => ({

@@ -31,6 +31,14 @@ const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
   label,
 }));
 
+const valuesOf = ({invoiceId, amount, date, method, reference}) => ({
+  invoiceId,
+  amount,
+  date,
+  method,
+  reference: reference ?? '',
+});
+
 const PaymentDate = ({today}) => {
   const {date} = useForm().values;
   const isPostDated = date > today && !paymentDateFault(date, today);
@@ -74,11 +82,12 @@ const PaymentFields = ({invoice, payment}) => {
         .join(' · ')}
       initialValues={{
         invoiceId: invoice.id,
-        amount: payment?.amount ?? invoice.balance,
-        date: payment?.date ?? today,
-        method: payment?.method ?? lastMethod,
-        reference: payment?.reference ?? '',
+        amount: invoice.balance,
+        date: today,
+        method: lastMethod,
+        reference: '',
       }}
+      stored={payment && valuesOf(payment)}
       schema={schemaOf('payments.create')}
       submitLabel="Save payment"
       onSubmit={submit}>

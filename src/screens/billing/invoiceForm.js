@@ -1,6 +1,8 @@
 // What the invoice editor holds, checks and saves.
+import isSame from 'fast-deep-equal';
 import {array, lazy, mixed} from 'yup';
 import {billedOf, leftToBill, priceLines} from '~domain/billing/invoicing';
+import {mergeRows} from '~domain/edits/mergeRows';
 import {isPositive, multiply} from '~domain/money/money';
 import {invoiceLineSchema} from '~domain/records/invoices/kind';
 import {schemaOf} from '~domain/records/operations';
@@ -39,9 +41,31 @@ export const newInvoiceValues = (business, job, invoices) => ({
   notes: '',
 });
 
+const contentOf = ({description, qty, unitPrice}) => ({
+  description,
+  qty,
+  unitPrice,
+});
+
+// Joins the editor's lines with someone else's. A stored line's key is its place, so two may share one.
+export const mergeLines = (sides, preferred) => {
+  if (isSame(sides.base, sides.mine)) {
+    return sides.theirs;
+  }
+  const keys = new Set();
+  return mergeRows(sides, preferred, contentOf).map(line => {
+    let {key} = line;
+    while (keys.has(key)) {
+      key += '+';
+    }
+    keys.add(key);
+    return {...line, key};
+  });
+};
+
 export const draftValues = draft => ({
   jobId: draft.jobId,
-  lines: draft.lines.map(line => editorLine(line)),
+  lines: draft.lines.map(line => ({...contentOf(line), key: line.id})),
   taxRatePct: draft.taxRatePct,
   issueDate: draft.issueDate ?? '',
   dueDate: draft.dueDateChosen ? draft.dueDate : '',
@@ -53,9 +77,7 @@ export const isBlankLine = ({description, qty, unitPrice}) =>
 
 export const invoiceBodyOf = values => ({
   ...values,
-  lines: values.lines
-    .filter(line => !isBlankLine(line))
-    .map(({description, qty, unitPrice}) => ({description, qty, unitPrice})),
+  lines: values.lines.filter(line => !isBlankLine(line)).map(contentOf),
 });
 
 // Blank rows are passed over where they stand, so that each error lands on its own row.

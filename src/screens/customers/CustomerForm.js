@@ -76,10 +76,9 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
     <FormPage
       title={id ? 'Edit customer' : 'New customer'}
       initialValues={
-        id
-          ? {...valuesOf(customer, country), jobsFollow: true}
-          : valuesOf({name, phoneE164: phone}, country)
+        id ? {jobsFollow: true} : valuesOf({name, phoneE164: phone}, country)
       }
+      stored={id && valuesOf(customer, country)}
       schema={schemaOf('customers.create')}
       onSubmit={id ? edit : add}>
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />

@@ -87,7 +87,7 @@ export const JobPin = ({route: {params}, navigation}) => {
         <FormPage
           title="Map pin"
           subtitle={job.title}
-          initialValues={{coordinates: pinOf(job) ? formatPin(job) : ''}}
+          stored={{coordinates: pinOf(job) ? formatPin(job) : ''}}
           schema={pinSchema}
           submitLabel="Save pin"
           onSubmit={place}>
