@@ -57,3 +57,31 @@ test('an open form takes in a colleague’s change, and a value that lost is put
   );
   assert.equal((await owner.get(`/visits/${id}`)).notes, 'Bring a ladder');
 });
+
+test('a line that a colleague adds to an open draft is sent with it', async () => {
+  const owner = await newOwner(rig.site);
+  const job = await newJob(owner);
+  const line = {description: 'Labuor', qty: 1, unitPrice: 100};
+  const {id} = await owner.post('/invoices', {
+    jobId: job.id,
+    taxRatePct: 0,
+    lines: [line],
+  });
+  const page = await rig.openAs(owner);
+  await follow(page, `invoice-editor/${id}`);
+  await input(page, 'Description').fill('Labor');
+  await owner.patch(`/invoices/${id}`, {
+    lines: [line, {description: 'Heater', qty: 1, unitPrice: 650}],
+  });
+  await see(page, '$750.00');
+  await button(page, 'Mark sent').tap();
+  await answer(page, 'Mark sent');
+  const {total, lines} = await waitFor(async () => {
+    const invoice = await owner.get(`/invoices/${id}`);
+    return invoice.number && invoice;
+  });
+  assert.deepEqual(
+    [total, ...lines.map(({description}) => description)],
+    ['750.00', 'Labor', 'Heater'],
+  );
+});

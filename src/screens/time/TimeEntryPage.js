@@ -95,7 +95,7 @@ const EntryForm = ({entry, day, navigation}) => {
     const body = entryFrom(values, business.timeZone, entry);
     const moved = isRetimed(body, entry) || body.memberId !== entry.memberId;
     if (moved && !(await agreesToOverlap({...entry, ...body}))) {
-      throw new Error('Not saved: this overlaps other time.');
+      return false;
     }
     await save(entryStep(body, entry));
     showToast('Time saved');

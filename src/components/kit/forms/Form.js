@@ -35,7 +35,8 @@ const schemaProblems = (schema, body) => {
 
 // A form that edits a record passes `stored`: its values as the record stands now, at every
 // render. They join `initialValues`, and onSubmit's `initialValues` follow them.
-// If onSubmit may still fail after it has saved, it calls `markSaved()` at that point.
+// onSubmit gives false if it stopped without saving, as at a declined question. If it may
+// still fail after it has saved, it calls `markSaved()` at that point.
 export const Form = ({
   initialValues,
   stored,
@@ -82,14 +83,16 @@ export const Form = ({
       others.noteSaved();
       formik.resetForm({values});
     };
-    await onSubmit(prepare(values), {
+    const outcome = await onSubmit(prepare(values), {
       intent,
       values,
       initialValues: formik.initialValues,
       markSaved,
     });
-    markSaved();
-    setTried(false);
+    if (outcome !== false) {
+      markSaved();
+      setTried(false);
+    }
   };
 
   const submit = async intent => {

@@ -184,6 +184,14 @@ describe('while someone else edits the record', () => {
     expect(onSubmit.mock.calls[0][0].name).toBe('Edith');
   });
 
+  test('what was typed stays when the save stops at a question', async () => {
+    const {onSubmit} = open();
+    onSubmit.mockResolvedValue(false);
+    await type('Name', 'Grace');
+    await press('Save');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Grace');
+  });
+
   test('my own save, as the record spells it, is no news', async () => {
     const {onSubmit, store} = open();
     onSubmit.mockImplementation(async () => store({amount: '12.00'}));
