@@ -81,7 +81,7 @@ test("a deleted job's photos are named in a banner, and move together", async ()
   await owner.delete(`/jobs/${job.id}`);
   await page.context().setOffline(false);
   await see(page, /Not saved: Photo.* for Water heater swap.* 2 more refused/);
-  await button(page, 'Review').tap();
+  await button(page, 'Resolve').tap();
   await see(page, '3 items not accepted');
   await follow(page, 'schedule');
   await seeNo(page, 'Not saved');
@@ -104,8 +104,8 @@ test("a deleted job's photos are named in a banner, and move together", async ()
 test('the screen says why the queue is held, and offers work again after a restore', async () => {
   const owner = await newOwner(rig.site);
   const page = await rig.openAs(owner);
-  await page.route(`${rig.site.url}/customers`, route =>
-    route.request().postDataJSON()?.name === 'Ann'
+  await page.route(`${rig.site.url}/queue`, route =>
+    route.request().postDataJSON().writes[0]?.body.name === 'Ann'
       ? route.fulfill({
           status: 500,
           json: {code: 'server_error', message: 'The server failed.'},
@@ -130,7 +130,7 @@ test('the screen says why the queue is held, and offers work again after a resto
   await see(page, 'Everything is sent');
   assert.deepEqual(await namesOn(owner), ['Ann', 'Bea']);
 
-  await page.route(`${rig.site.url}/customers`, route => route.abort());
+  await page.route(`${rig.site.url}/queue`, route => route.abort());
   await addCustomer(page, 'Cal');
   rig.site.clock.advance(31 * DAY_MS);
   await page.unrouteAll();

@@ -27,7 +27,7 @@ const News = ({pieces}) => {
       icon={CircleAlert}
       message={refusalText(first, tables) + more}
       action={{
-        label: 'Review',
+        label: 'Resolve',
         onPress: () => navigation.navigate(screenOf(first)),
       }}
       onClose={() => rescue.noteSeen(keysOf(pieces))}
