@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import {ValidationError} from 'yup';
 import {Button} from '../Button';
 import {Banner} from '../states';
+import {useShieldOnLeaving} from '../TapShield';
 import {useOthersChanges} from './useOthersChanges';
 
 const SavingContext = createContext(null);
@@ -62,6 +63,7 @@ export const Form = ({
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
   const others = useOthersChanges(formik, stored, saving);
+  useShieldOnLeaving();
 
   const focusFirst = paths => {
     const first = [...controls.current.keys()].find(path =>
@@ -141,6 +143,7 @@ export const Form = ({
     problems,
     controls,
     sharedFields: others.fields,
+    disputed: others.disputed,
     tookIn: others.tookIn,
   };
 

@@ -90,5 +90,5 @@ export const useOthersChanges = (formik, stored, saving) => {
     setTookIn(false);
   };
 
-  return {fields, tookIn, settle, noteSaved};
+  return {fields, disputed, tookIn, settle, noteSaved};
 };
