@@ -9,7 +9,15 @@ import {askChoice} from '~utils/notices';
 import {useDevice} from './useDevice';
 import {useSteady} from './useSteady';
 
-const openKeys = new Set();
+let formsOpen = 0;
+
+const useCountedAsOpen = () =>
+  useEffect(() => {
+    formsOpen += 1;
+    return () => {
+      formsOpen -= 1;
+    };
+  }, []);
 
 // `key` tells this form from any other, and `noun` is what it makes. Pass `alongside`
 // to the save, so that a kill cannot leave the draft of something that was saved.
@@ -19,16 +27,14 @@ export const useDraft = (key, noun) => {
   const [keeper] = useState(() => createDraftKeeper(device));
   const [found] = useState(() => selectDrafts(device.store.getState())[key]);
 
+  useCountedAsOpen();
+
   const lastKey = useRef(key);
   useEffect(() => {
     if (lastKey.current !== key) {
       keeper.drop(lastKey.current);
       lastKey.current = key;
     }
-    openKeys.add(key);
-    return () => {
-      openKeys.delete(key);
-    };
   }, [keeper, key]);
 
   // Timers stop in the background, where the app is most likely to be killed.
@@ -59,15 +65,17 @@ export const useDraft = (key, noun) => {
   };
 };
 
+// For a draft whose form cannot open.
 export const useKeptDraft = key => {
   const device = useDevice();
+  useCountedAsOpen();
   return {
     draft: useSelector(state => selectDrafts(state)[key]),
     drop: () => createDraftKeeper(device).drop(key),
   };
 };
 
-// Gives a function that offers the latest draft whose form is not open.
+// Gives a function that offers the latest draft, unless the app started on such a form.
 // A receipt is offered with its photo, by useReceipts.
 export const useDraftOffer = () => {
   const device = useDevice();
@@ -76,10 +84,11 @@ export const useDraftOffer = () => {
     const [[key, draft] = []] = Object.entries(
       selectDrafts(device.store.getState()),
     )
-      .filter(([each]) => !openKeys.has(each) && !isReceiptDraftKey(each))
+      .filter(([each]) => !isReceiptDraftKey(each))
       .sort(([, left], [, right]) => right.at.localeCompare(left.at));
     const choice =
       draft &&
+      !formsOpen &&
       (await askChoice({
         title: `Finish your ${draft.noun}?`,
         message: 'Its form closed before it was saved. What you typed is kept.',

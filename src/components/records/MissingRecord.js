@@ -28,7 +28,7 @@ export const MissingRecord = ({title, loading, error, retry, children}) => {
           }
         />
       )}
-      {!loading && children}
+      {children}
     </Page>
   );
 };

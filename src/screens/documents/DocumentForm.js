@@ -92,10 +92,13 @@ export const DocumentForm = ({
 }) =>
   id ? (
     <FoundToEdit kind="documents" id={id}>
-      {(document, isGone) => <Editor {...{document, isGone}} />}
+      {(document, isGone) => <Editor key={id} {...{document, isGone}} />}
     </FoundToEdit>
   ) : (
-    <Editor document={{kind: 'note', jobId, customerId}} />
+    <Editor
+      key={jobId ?? customerId}
+      document={{kind: 'note', jobId, customerId}}
+    />
   );
 
 const ROOMY = {minHeight: 220};

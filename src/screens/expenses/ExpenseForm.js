@@ -274,9 +274,12 @@ export const ExpenseForm = ({route: {params = NO_PARAMS}}) =>
   params.id ? (
     <FoundToEdit kind="expenses" id={params.id}>
       {(opened, isGone) => (
-        <Editor key={params.receiptId} {...{opened, isGone, params}} />
+        <Editor
+          key={params.receiptId ?? params.id}
+          {...{opened, isGone, params}}
+        />
       )}
     </FoundToEdit>
   ) : (
-    <Editor key={params.receiptId} params={params} />
+    <Editor key={params.receiptId ?? params.jobId} params={params} />
   );

@@ -8,17 +8,21 @@ import {useForm} from './Form';
 import {FormPage} from './FormPage';
 
 // An edit keeps only its changes, so that it never undoes someone else's.
-const changesIn = (values, opened) => {
+// A field that both changed keeps what it held before, so that it is still asked about.
+const changesIn = (values, opened, disputed) => {
   const names = Object.keys(values).filter(
     name => !isSame(values[name], opened[name]),
   );
   const among = all => Object.fromEntries(names.map(name => [name, all[name]]));
-  return {values: among(values), from: among(opened)};
+  return {
+    values: among(values),
+    from: among({...opened, ...Object.fromEntries(disputed)}),
+  };
 };
 
 const Keeping = ({draft: {found, keep}, isEdit, revive = typed => typed}) => {
   const form = useForm();
-  const {values, initialValues, dirty, saving} = form;
+  const {values, initialValues, dirty, saving, disputed} = form;
 
   // The form starts from what was seen then, and so finds what others have changed since.
   const bringBack = useEffectEvent(() => {
@@ -31,10 +35,12 @@ const Keeping = ({draft: {found, keep}, isEdit, revive = typed => typed}) => {
 
   useEffect(() => {
     if (!saving) {
-      const typed = isEdit ? changesIn(values, initialValues) : {values};
+      const typed = isEdit
+        ? changesIn(values, initialValues, disputed.current)
+        : {values};
       keep(dirty ? typed : null);
     }
-  }, [values, initialValues, dirty, saving, isEdit, keep]);
+  }, [values, initialValues, dirty, saving, disputed, isEdit, keep]);
 
   return (
     found &&
@@ -60,8 +66,11 @@ export const DraftFormPage = ({
     {...page}
     onSubmit={async (...given) => {
       draft.flush();
-      await onSubmit(...given);
-      draft.drop();
+      const outcome = await onSubmit(...given);
+      if (outcome !== false) {
+        draft.drop();
+      }
+      return outcome;
     }}
     onDiscard={async () => {
       await onDiscard?.();

@@ -1,0 +1,164 @@
+// Forms and pages whose app is killed, or whose record goes, while they are open.
+import {act, screen} from '@testing-library/react-native';
+import {openScreen} from '~routes/navigation';
+import {newJob, newMember, newOwner, PASSWORD} from '../../../testing/api';
+import {
+  closeApp,
+  fill,
+  openApp,
+  openAppAs,
+  phoneRig,
+  press,
+  see,
+} from '../../../testing/jest/phoneApp';
+import {waitFor} from '../../../testing/waitFor';
+
+const rig = phoneRig();
+let owner, technician, job;
+
+beforeEach(async () => {
+  owner = await newOwner(rig.site);
+  technician = await newMember(rig.site, owner, 'technician');
+  job = await newJob(owner, {assigneeIds: [technician.member.id]});
+});
+
+const open = (name, params) => act(async () => openScreen(name, params));
+const upToDate = () => screen.findByRole('button', {name: 'Sync: up to date'});
+const restart = async between => {
+  await closeApp();
+  await between?.();
+  openApp();
+};
+const onlyOne = async path => {
+  const items = await waitFor(async () => {
+    const found = (await owner.get(path)).items;
+    return found.length > 0 && found;
+  });
+  expect(items).toHaveLength(1);
+  return items[0];
+};
+const switchTo = async ({email}) => {
+  await open('Settings');
+  await press('Sign out');
+  await fill('Email', email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+};
+const newNote = (author, body) =>
+  author.post('/documents', {kind: 'note', jobId: job.id, body});
+
+test('an unsaved note outlives a kill, for its author alone, until it is saved', async () => {
+  await openAppAs(technician);
+  await open('DocumentForm', {jobId: job.id});
+  await fill('Note', 'Gate code 4417');
+  await restart();
+  await see('Finish your note?');
+  await press('Later');
+
+  await switchTo(owner);
+  await upToDate();
+  await open('DocumentForm', {jobId: job.id});
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+  expect(screen.queryByText('Finish your note?')).toBeNull();
+  await press('Cancel');
+
+  await switchTo(technician);
+  await press('Finish it');
+  await screen.findByDisplayValue('Gate code 4417');
+  await press('Save');
+  expect((await onlyOne('/documents')).body).toBe('Gate code 4417');
+  await restart();
+  await upToDate();
+  await open('DocumentForm', {jobId: job.id});
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test("a kept correction leaves the office's changes standing, and asks about the field that both changed", async () => {
+  const spent = {amount: '450', date: '2027-01-04', category: 'fuel'};
+  const {id} = await technician.post('/expenses', {...spent, jobId: job.id});
+  await openAppAs(technician);
+  await open('ExpenseForm', {id});
+  await fill('Amount', '45');
+  await restart(() =>
+    owner.patch(`/expenses/${id}`, {amount: '54', note: 'Shell'}),
+  );
+  await press('Finish it');
+  await screen.findByDisplayValue('Shell');
+  // The question outlives a second kill.
+  await restart();
+  await press('Finish it');
+  await press('Save expense');
+  await see(/^Theirs: 54.00\sYours: 45/);
+  await press('Keep mine');
+  await waitFor(async () => (await onlyOne('/expenses')).amount === '45.00');
+  expect((await onlyOne('/expenses')).note).toBe('Shell');
+});
+
+test("a discarded expense stays discarded, and the office's receipt cannot be replaced", async () => {
+  const receipt = await owner.post('/documents', {kind: 'receipt'});
+  const spent = {amount: '12', date: '2027-01-04', category: 'fuel'};
+  const {id} = await technician.post('/expenses', {...spent, jobId: job.id});
+  await owner.patch(`/expenses/${id}`, {documentId: receipt.id});
+  await openAppAs(technician);
+  await open('Job', {id: job.id, tab: 'costs'});
+  await see(/Receipt with the office/);
+  await open('ExpenseForm', {id});
+  await see('The office has added a receipt.');
+  expect(screen.queryByRole('button', {name: 'Add receipt'})).toBeNull();
+  await fill('Amount', '13');
+  await restart();
+  await press('Finish it');
+  await press('Cancel');
+  await press('Discard');
+  await upToDate();
+  await restart();
+  await upToDate();
+  await open('ExpenseForm', {id});
+  await screen.findByDisplayValue('12.00');
+});
+
+test('a document that is deleted or made office-only does not stay open', async () => {
+  const [hidden, deleted] = [
+    await newNote(owner, 'Margin is thin'),
+    await newNote(owner, 'Wrong job'),
+  ];
+  await openAppAs(technician);
+  for (const [{id, body}, takeAway] of [
+    [hidden, path => owner.patch(path, {officeOnly: true})],
+    [deleted, path => owner.delete(path)],
+  ]) {
+    await open('Document', {id});
+    await screen.findByRole('button', {name: 'Share'});
+    await takeAway(`/documents/${id}`);
+    await see('This document is not here');
+    expect(screen.queryAllByText(body)).toEqual([]);
+    expect(screen.queryByRole('button', {name: 'Share'})).toBeNull();
+    await press('Back');
+  }
+});
+
+test('what is typed outlives its note, in the open form and after a kill', async () => {
+  const [first, second] = [
+    await newNote(technician, 'Valve'),
+    await newNote(technician, 'Pump'),
+  ];
+  await openAppAs(technician);
+  await open('DocumentForm', {id: first.id});
+  await fill('Note', 'Valve is seized');
+  await restart(() => owner.delete(`/documents/${first.id}`));
+  await press('Finish it');
+  await see('You had not saved this');
+  await see('Valve is seized');
+  await press('Discard');
+  await press('Back');
+
+  await open('DocumentForm', {id: second.id});
+  await fill('Note', 'Pump leaks');
+  await owner.delete(`/documents/${second.id}`);
+  await see(/^This note was deleted or hidden from you/);
+  await press('Save as new');
+  expect(await onlyOne('/documents')).toMatchObject({
+    body: 'Pump leaks',
+    jobId: job.id,
+  });
+});
