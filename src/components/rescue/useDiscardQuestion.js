@@ -31,7 +31,7 @@ export const useDiscardQuestion = () => {
       choices: amount
         ? [
             {
-              label: `Keep only the ${money(amount)} expense`,
+              label: `Discard and keep the ${money(amount)} expense`,
               value: 'keepExpense',
               variant: 'danger',
             },
@@ -42,7 +42,6 @@ export const useDiscardQuestion = () => {
             },
           ]
         : [{label: 'Discard', value: 'all', variant: 'danger'}],
-      cancel: 'Keep it',
     });
     if (choice) {
       await rescue.discard(key, {keepExpense: choice === 'keepExpense'});

@@ -44,7 +44,7 @@ const takeReceipt = async amount => {
 };
 const correct = ({expenseId}, amount) =>
   save(updateStep('expenses', expenseId, {amount}));
-const deleteJob = () => owner.delete(`/jobs/${job.id}`);
+const loseTheJob = () => owner.delete(`/jobs/${job.id}`);
 
 const holdFiles = () => {
   hardware.link.fault = ({url}) => url.endsWith('/file') && 'drop';
@@ -107,7 +107,7 @@ describe.each([
     await afterTaking();
     await correct(receipt, corrected);
     await afterEdits();
-    await deleteJob();
+    await loseTheJob();
     await reconnect();
     await allFailed();
     return receipt.id;
@@ -144,7 +144,7 @@ describe.each([
     await afterTaking();
     await save(ids.map(id => updateStep('documents', id, MARKS)));
     await afterEdits();
-    await deleteJob();
+    await loseTheJob();
     await reconnect(3);
     await allFailed();
     await phone.close();
@@ -163,7 +163,7 @@ describe.each([
 test('Fix opens at the corrected amount, and stores what is typed', async () => {
   hardware.setOnline(false);
   await correct(await takeReceipt('300'), '30');
-  await deleteJob();
+  await loseTheJob();
   const [piece] = await reconnect();
   const {expense} = phone.rescue.formFor(piece).initialValues;
   expect(expense.amount).toBe('30.00');
@@ -182,7 +182,7 @@ test('Fix of a refused edit opens at what was typed over it since', async () => 
   hardware.setOnline(false);
   await save(updateStep('expenses', id, {amount: '300', jobId: job.id}));
   await correct({expenseId: id}, '30');
-  await deleteJob();
+  await loseTheJob();
   const [{key}] = await reconnect();
   await phone.rescue.fix(key, {jobId: other.id});
   await allArrive();
@@ -204,7 +204,7 @@ test('a photo that was moved goes to its job, a deleted one goes away, and neith
   await save(updateStep('documents', deleted, {caption: 'Blurred'}));
   await phone.uploads.move([moved], third.id);
   await phone.uploads.deleteDocuments([deleted]);
-  await deleteJob();
+  await loseTheJob();
   const [{key}] = await reconnect(2);
   const others = phone.rescue.othersLike(key, other.id);
   await phone.rescue.fix(key, {jobId: other.id});
@@ -220,7 +220,7 @@ test('a refused photo does not hold back Office only from the one marked with it
   hardware.setOnline(false);
   const ids = [await take(), await take({jobId: other.id})];
   await save(ids.map(id => updateStep('documents', id, MARKS)));
-  await deleteJob();
+  await loseTheJob();
   const [{step}] = await reconnect();
   expect(await listed('/documents')).toMatchObject([{id: ids[1], ...MARKS}]);
   expect(step.body).toMatchObject(MARKS);
@@ -231,7 +231,7 @@ test('a receipt that was deleted leaves its corrected expense to be fixed', asyn
   const receipt = await takeReceipt('700');
   await phone.uploads.deleteDocuments([receipt.id]);
   await correct(receipt, '70');
-  await deleteJob();
+  await loseTheJob();
   const [{key}] = await reconnect();
   await phone.rescue.fix(key, {jobId: other.id});
   await allArrive();
@@ -265,7 +265,7 @@ test('hours outlive a refused job that was then deleted', async () => {
 test('work can be moved to a job that was made after it, with no signal', async () => {
   hardware.setOnline(false);
   const id = await take();
-  await deleteJob();
+  await loseTheJob();
   await reconnect();
   hardware.setOnline(false);
   const made = createStep('jobs', {customerId: job.customerId, title: 'New'});
@@ -297,7 +297,7 @@ describe.each([
     const {id, expenseId} = await takeReceipt('450');
     await strand(
       () => owner.patch(`/expenses/${expenseId}`, {amount: '45'}),
-      deleteJob,
+      loseTheJob,
     );
     await phone.uploads.move([id], other.id);
     await allArrive();
@@ -306,7 +306,7 @@ describe.each([
 
   test.each([
     ['its receipt', id => owner.delete(`/documents/${id}`)],
-    ['its job', deleteJob],
+    ['its job', loseTheJob],
   ])('an expense deleted before %s stays deleted', async (_what, remove) => {
     const {id, expenseId} = await takeReceipt('450');
     await strand(
@@ -334,7 +334,7 @@ describe.each([
     const id = await take();
     await strand(
       () => owner.patch(`/documents/${id}`, {officeOnly: true}),
-      deleteJob,
+      loseTheJob,
     );
     await expect(phone.uploads.move([id], other.id)).rejects.toThrow(
       'office only',
@@ -350,7 +350,7 @@ test('an upload that 0.1.0 left failed takes the edits in the log of sent writes
   await correct(receipt, '45');
   await save(updateStep('documents', receipt.id, MARKS));
   await synced(phone);
-  await deleteJob();
+  await loseTheJob();
   await reconnect();
   await phone.close();
   await phone.commit(() =>
