@@ -1,5 +1,6 @@
 // Six devices do random work against the real server, through every kind of fault.
 // SIMULATION_WRITES and SIMULATION_SEED make a longer or a different run.
+import {replacementsOf} from '~domain/billing/corrections';
 import {formatInvoiceNumber} from '~domain/billing/invoicing';
 import {KIND_NAMES, KINDS} from '~domain/records/kinds';
 import {mayRead} from '~domain/records/permissions';
@@ -9,6 +10,7 @@ import {queueOn, tablesOf} from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
 import {readHistory} from '../../testing/simulation/history';
 import {untrueMails} from '../../testing/simulation/mail';
+import {rescuesGoneStale} from '../../testing/simulation/rescues';
 import {valuesLostInSilence} from '../../testing/simulation/values';
 import {World} from '../../testing/simulation/world';
 import {checksumOf, fetchFile} from '../../testing/uploads';
@@ -59,8 +61,8 @@ const fateOf = (phone, {key, memberId, steps}, applied) => {
   if (applied.has(key)) {
     return refused ? 'applied, yet shown as refused' : 'applied';
   }
-  if (refused || phone.discarded.has(key)) {
-    return 'refused';
+  if (refused || phone.rescued.has(key)) {
+    return refused ? 'refused' : 'refusedAndAnswered';
   }
   const isKept = selectWrites(phone.device.store.getState(), memberId).some(
     isIt,
@@ -76,6 +78,7 @@ const fateOf = (phone, {key, memberId, steps}, applied) => {
 const GOOD_FATES = [
   'applied',
   'refused',
+  'refusedAndAnswered',
   'keptForRemovedMember',
   'alreadyDeleted',
 ];
@@ -120,6 +123,9 @@ const expectSoundBooks = async ({owner}) => {
     expect(paid).toBeLessThanOrEqual(cents(total));
     expect(cents(balance)).toBe(status === 'void' ? 0 : cents(total) - paid);
   }
+  for (const invoice of issued.filter(({status}) => status === 'void')) {
+    expect(replacementsOf(invoice, invoices).length).toBeLessThanOrEqual(1);
+  }
   const running = entries
     .filter(({endAt}) => !endAt)
     .map(entry => entry.memberId);
@@ -148,6 +154,7 @@ test.each(SEEDS)(
       const history = await readHistory(site);
       expectEveryWriteAccountedFor(world, history);
       expect(valuesLostInSilence(world, history)).toEqual([]);
+      expect(rescuesGoneStale(world, history)).toEqual([]);
       expect(world.phones.flatMap(({leaks}) => leaks)).toEqual([]);
       await expectFilesKept(world);
       await expectSoundBooks(world);

@@ -1,12 +1,16 @@
 // Work in which people meet on one value, or in which later work changes what a mail says.
 // It has the form of that in work.js.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
+import {isOffice} from '~domain/records/permissions';
+import {correctionStep, moveSteps} from '~screens/billing/billingSteps';
 import {visitSteps} from '~screens/schedule/visitSteps';
+import {suggestedFinishStep} from '~screens/time/clockSteps';
 import {closeNoticeStep, putBackSteps} from '~utils/replacedValues';
-import {actionStep, createStep, ifUnchanged, updateStep} from '~utils/steps';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 import {freshEmail} from '../api';
-import {linesFor, withStatus, words} from './typing';
+import {linesFor, money, runningFor, withStatus, words} from './typing';
 
+const isUnsent = ({uploadState}) => uploadState === 'pending';
 const isNote = ({kind}) => kind === 'note';
 
 const shifted = (visit, ms) => [
@@ -25,12 +29,22 @@ export const FIELD_MEETINGS = [
   ],
   [
     1,
-    ({some, me, now}) => {
-      const running = some(
-        'timeEntries',
-        entry => entry.memberId === me.id && !entry.endAt,
+    ({some, me, now}) =>
+      suggestedFinishStep(some('timeEntries', runningFor(me)), now),
+  ],
+  [
+    4,
+    ({some, random, me}) => {
+      const {id, kind} = some(
+        'documents',
+        each => isUnsent(each) && each.createdBy === me.id,
       );
-      return ifUnchanged(updateStep('timeEntries', running.id, {endAt: now}));
+      if (kind === 'receipt') {
+        const expense = some('expenses', ({documentId}) => documentId === id);
+        return updateStep('expenses', expense.id, {amount: money(random)});
+      }
+      const hidden = isOffice(me) && {officeOnly: random.chance(0.7)};
+      return updateStep('documents', id, {caption: words(random), ...hidden});
     },
   ],
   [
@@ -109,6 +123,37 @@ export const OFFICE_MEETINGS = [
         {inTurn: [email, actionStep('invoices.void', id)]},
       ]);
     },
+  ],
+  [
+    2,
+    ({some}) =>
+      deleteStep(
+        'jobs',
+        some('documents', each => isUnsent(each) && each.jobId).jobId,
+      ),
+  ],
+  [
+    1,
+    ({some, today}) =>
+      correctionStep(some('invoices', withStatus('void')), today),
+  ],
+  [
+    1,
+    ({some}) => {
+      const payment = some('payments', ({flagged}) => flagged);
+      const {id} = some(
+        'invoices',
+        each => each.correctsInvoiceId === payment.invoiceId,
+      );
+      return moveSteps([{payment, amount: '0.01'}], id);
+    },
+  ],
+  [
+    1,
+    ({some}) =>
+      actionStep('invoices.send', some('invoices', withStatus('draft')).id, {
+        isDeposit: true,
+      }),
   ],
   ...FIELD_MEETINGS,
 ];

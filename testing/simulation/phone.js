@@ -1,7 +1,9 @@
 // One simulated user with their device, behind a bad link and with a wrong clock.
 import {randomBytes} from 'node:crypto';
+import isSame from 'fast-deep-equal';
 import {HOUR_MS} from '~domain/calendar/calendar';
 import {OPERATIONS} from '~domain/records/operations';
+import {isOffice} from '~domain/records/permissions';
 import {Refusal} from '~domain/refusals';
 import {selectWrites} from '~redux/outbox';
 import {openDevice} from '~sync/device';
@@ -9,27 +11,42 @@ import {makeHardware, queueOn, signIn, tablesOf} from '../device';
 import {captureOn} from '../memoryFiles';
 import {checksumOf} from '../uploads';
 import {chooseWork} from './choosing';
+import {takeWayOut} from './rescues';
 
 const FAULT_ODDS = 0.06;
+
+const unlessRefusal = error => {
+  if (!(error instanceof Refusal)) {
+    throw error;
+  }
+};
 
 export class Phone {
   // Every write that this device said was saved, by key, and every file, by document.
   saved = new Map();
   captured = new Map();
-  discarded = new Set();
+  // Each step as it was first typed, and each later form of a file's create, as `{key, step}`.
+  typed = [];
+  // The writes that a rescue took in or gave up.
+  rescued = new Set();
+  queued = [];
+  setAside = new Set();
   everSetAside = new Set();
   // By a write's key, those behind it in the queue when it first reached the server.
   queuedBehind = new Map();
   // What a technician's device held, and should not have.
   leaks = [];
   faulty = false;
+  filesStall = false;
 
   constructor(world, user, random) {
     Object.assign(this, {world, user, random});
     const hardware = makeHardware(world.site);
     const faultsNow = () => this.faulty && world.weather.chance(FAULT_ODDS);
-    hardware.link.fault = () =>
-      faultsNow() && world.count(world.weather.pick(['drop', 'lose']));
+    hardware.link.fault = ({url}) =>
+      this.faulty && this.filesStall && url.endsWith('/file')
+        ? 'drop'
+        : faultsNow() && world.count(world.weather.pick(['drop', 'lose']));
     const send = config => {
       const {length} = hardware.link.requests;
       const answer = hardware.adapter(config);
@@ -72,25 +89,41 @@ export class Phone {
   // A write keeps `seen`: its records as the user had them before their eyes.
   noteQueue() {
     const {memberId} = this.account;
-    for (const write of selectWrites(this.device.store.getState())) {
-      const seen = this.saved.has(write.key)
-        ? this.saved.get(write.key).seen
-        : this.seenOf(write);
-      this.saved.set(write.key, {...write, memberId, seen});
+    const writes = selectWrites(this.device.store.getState());
+    const left = new Set(writes.map(({key}) => key));
+    for (const key of this.queued.filter(each => !left.has(each))) {
+      if (this.isRescuing || this.setAside.has(key)) {
+        this.rescued.add(key);
+      }
     }
-    for (const {write, dependents} of queueOn(this.device).refused) {
-      [write, ...dependents].forEach(({key}) => this.everSetAside.add(key));
+    this.queued = [...left];
+    this.setAside = new Set(
+      queueOn(this.device).refused.flatMap(({write, dependents}) =>
+        [write, ...dependents].map(({key}) => key),
+      ),
+    );
+    this.setAside.forEach(key => this.everSetAside.add(key));
+    for (const write of writes) {
+      const {key, steps} = write;
+      const known = this.saved.get(key);
+      const seen = this.everSetAside.has(key)
+        ? null
+        : known
+          ? known.seen
+          : this.seenOf(write);
+      const isNews = step =>
+        !known ||
+        (step.body.checksum && !known.steps.some(each => isSame(each, step)));
+      this.typed.push(...steps.filter(isNews).map(step => ({key, step})));
+      this.saved.set(key, {...write, memberId, seen});
     }
   }
 
-  seenOf({steps, refusal}) {
+  seenOf({steps}) {
     return (
-      !refusal &&
+      this.shown &&
       Object.fromEntries(
-        steps.map(({op, id}) => [
-          id,
-          this.shown?.[OPERATIONS[op].kind].get(id),
-        ]),
+        steps.map(({op, id}) => [id, this.shown[OPERATIONS[op].kind].get(id)]),
       )
     );
   }
@@ -98,7 +131,12 @@ export class Phone {
   noteLeaks() {
     const {tables, memberId} = this.device.cache.get();
     if (tables.members.get(memberId)?.role === 'technician') {
-      this.leaks.push(...tables.documents.by('officeOnly', true));
+      // Their own receipts are theirs, whatever the office marks.
+      const isLeak = ({kind, createdBy}) =>
+        kind !== 'receipt' || createdBy !== memberId;
+      this.leaks.push(
+        ...tables.documents.by('officeOnly', true).filter(isLeak),
+      );
     }
   }
 
@@ -115,9 +153,11 @@ export class Phone {
     this.device.cache.subscribe(() => this.noteLeaks());
   }
 
-  save(steps) {
+  async save(steps) {
     this.shown = tablesOf(this.device);
-    return this.device.outbox.save(steps);
+    await this.device.outbox.save(steps).finally(() => {
+      this.shown = null;
+    });
   }
 
   async signIn() {
@@ -148,12 +188,15 @@ export class Phone {
     await this.open();
   }
 
-  async takeReceipt() {
+  async takePicture() {
+    const {jobs, members} = tablesOf(this.device);
     const bytes = randomBytes(500);
+    const mayHide = isOffice(members.get(this.account.memberId));
     const id = await captureOn(this.device, bytes, {
-      kind: 'receipt',
-      jobId: tablesOf(this.device).jobs.all.at(-1)?.id,
-      expense: {amount: '42.10', category: 'materials'},
+      jobId: jobs.all.at(-1)?.id,
+      ...(this.random.chance(0.5)
+        ? {kind: 'receipt', expense: {amount: '42.10', category: 'materials'}}
+        : {kind: 'file', officeOnly: mayHide && this.random.chance(0.5)}),
     });
     this.captured.set(id, {
       checksum: checksumOf(bytes),
@@ -162,14 +205,11 @@ export class Phone {
   }
 
   async answerRefusal() {
-    const group = this.random.pick(queueOn(this.device).refused);
-    if (group && this.random.chance(0.5)) {
-      await this.device.repairs.retry(group.write.key);
-    } else if (group) {
-      [group.write, ...group.dependents].forEach(({key}) =>
-        this.discarded.add(key),
-      );
-      await this.device.rescue.discard(group.write.key);
+    this.isRescuing = true;
+    const way = await takeWayOut(this.device, this.random).catch(unlessRefusal);
+    this.isRescuing = false;
+    if (way) {
+      this.world.count(`rescues by ${way}`);
     }
   }
 
@@ -192,13 +232,9 @@ export class Phone {
       return 0;
     }
     const before = this.saved.size;
-    try {
-      await (this.random.chance(0.04) ? this.takeReceipt() : this.doWork());
-    } catch (error) {
-      if (!(error instanceof Refusal)) {
-        throw error;
-      }
-    }
+    await (this.random.chance(0.06) ? this.takePicture() : this.doWork()).catch(
+      unlessRefusal,
+    );
     return this.saved.size - before;
   }
 }

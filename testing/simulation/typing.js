@@ -1,4 +1,4 @@
-// What simulated users type.
+// What simulated users type, and the records that they look for.
 import {addMs, HOUR_MS} from '~domain/calendar/calendar';
 
 export const money = ({between}) => (between(1, 40000) / 100).toFixed(2);
@@ -20,3 +20,6 @@ export const withStatus =
   (...statuses) =>
   ({status}) =>
     statuses.includes(status);
+
+export const runningFor = me => entry =>
+  entry.memberId === me.id && !entry.endAt;

@@ -1,23 +1,26 @@
 // The work that a simulated user can do, and how often.
+import {clockInStep, clockOutStep} from '~screens/time/clockSteps';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
-import {linesFor, money, slotNear, withStatus, words} from './typing';
+import {
+  linesFor,
+  money,
+  runningFor,
+  slotNear,
+  withStatus,
+  words,
+} from './typing';
 
 // Each is `[weight, scene => steps]`. `some(kind, test)` throws NothingToDo when it finds none.
 export const FIELD_WORK = [
+  [3, ({some, now}) => clockInStep(some('jobs').id, now)],
   [
     3,
-    ({some, now}) =>
-      createStep('timeEntries', {jobId: some('jobs').id, startAt: now}),
+    ({some, now, me}) => clockOutStep(some('timeEntries', runningFor(me)), now),
   ],
   [
-    3,
-    ({some, now, me}) =>
-      updateStep(
-        'timeEntries',
-        some('timeEntries', entry => entry.memberId === me.id && !entry.endAt)
-          .id,
-        {endAt: now},
-      ),
+    1,
+    ({some}) =>
+      updateStep('timeEntries', some('timeEntries').id, {jobId: null}),
   ],
   [
     2,

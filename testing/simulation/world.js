@@ -12,7 +12,7 @@ import {startHistory} from './history';
 import {Phone} from './phone';
 
 const CREW = ['manager', 'manager', 'technician', 'technician', 'technician'];
-const TROUBLE_ODDS = 0.08;
+const TROUBLE_ODDS = 0.145;
 const SETTLE_MS = 90000;
 
 const TROUBLES = {
@@ -20,6 +20,9 @@ const TROUBLES = {
   reconnection: (_world, {hardware}) => hardware.setOnline(true),
   appKill: (_world, phone) => phone.kill(),
   clockChange: (_world, phone) => phone.skewClock(),
+  fileStall: (_world, phone) => {
+    phone.filesStall = !phone.filesStall;
+  },
   answeredRefusal: (_world, phone) => phone.answerRefusal(),
   tokenExpiry: world => world.pass(16 * MINUTE_MS),
   roleChange: async ({owner, random, phones}) => {
@@ -57,7 +60,8 @@ const BY_CHANCE = byWeight([
   [20, 'reconnection'],
   [6, 'appKill'],
   [3, 'clockChange'],
-  [6, 'answeredRefusal'],
+  [4, 'fileStall'],
+  [40, 'answeredRefusal'],
   [2, 'tokenExpiry'],
   [1, 'roleChange'],
 ]);
