@@ -58,6 +58,7 @@ export class Phone {
     this.skewClock();
     this.hardware = {
       ...hardware,
+      pacing: {delayFor: failures => Math.min(10 * 2 ** failures, 500)},
       deviceTime: () => Date.now() + world.elapsedMs + this.skewMs,
       adapter: config => {
         if (config.method !== 'get' && faultsNow()) {
