@@ -32,7 +32,7 @@ test("a clock left running ends at its visit's end, and a wrong clock-in is put 
     startAt: inMarch(8, '13:00'),
   });
   const page = await rig.openAs(sam);
-  await see(page, '1 shift over 16 hours');
+  await see(page, '1 shift to review');
   await see(card(page, 'Your visit'), 'Drain');
   await button(page, 'Clock in on this job').tap();
   await answer(page, 'Clock out and switch');

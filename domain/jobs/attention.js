@@ -63,7 +63,12 @@ export const jobsLeftOpen = ({jobs, visits, timeEntries, now}) => {
 };
 
 export const longShifts = ({timeEntries, now}) =>
-  [...timeEntries.by('flagged', true), ...timeEntries.by('endAt', null)]
+  [
+    ...new Set([
+      ...timeEntries.by('flagged', true),
+      ...timeEntries.by('endAt', null),
+    ]),
+  ]
     .filter(entry => needsReview(entry, now))
     .sort(byStart)
     .map(record => ({record}));

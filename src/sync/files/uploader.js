@@ -1,6 +1,6 @@
 // Sends the queued files, two at a time, each after the write that made its document.
 import {isRefusedForGood, Refusal} from '~domain/refusals';
-import {isReadOnly} from '~domain/subscription/subscription';
+import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
 import {transferEnded, transferMoved, transfersNoted} from '~redux/transfers';
 import {uploadsChanged} from '~redux/uploads';
 import {backoffMs, startLoop} from '../loop';
@@ -43,7 +43,10 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
       throw new Refusal('not_found', 'The file is no longer on this phone.');
     }
     // The server would refuse it only after the bytes were spent.
-    if (isReadOnly(cache.get().tables.business.all[0], device.now())) {
+    const {tables, syncedAt} = cache.get();
+    if (
+      subscriptionStateAsHeard(tables.business.all[0], syncedAt) === 'expired'
+    ) {
       throw new Refusal('read_only');
     }
     const factor = stalls.get(id) ?? 1;

@@ -1,7 +1,6 @@
 // What needs attention, as `{key, title, detail, opens, fix}`, the most urgent first.
 // An `unsent` item is work that only this phone holds.
 import {isPositive} from '~domain/money/money';
-import {LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {useAccount} from '~hooks/useAccount';
 import {useTables} from '~hooks/useRecords';
 import {useStuckCounts} from '~hooks/useSyncStatus';
@@ -27,7 +26,7 @@ const STALLED = [
   {name: 'missed', one: 'visit', after: 'not started'},
   {name: 'leftOpen', one: 'started job', after: 'left open'},
   {name: 'leads', one: 'lead', after: 'not booked'},
-  {name: 'longShifts', one: 'shift', after: `over ${LONG_SHIFT_HOURS} hours`},
+  {name: 'longShifts', one: 'shift', after: 'to review'},
 ];
 
 const detailOf = ({title, facts}, count, amount) =>

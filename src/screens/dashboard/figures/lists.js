@@ -38,7 +38,6 @@ import {
   OPEN_JOB_STATUSES,
 } from '~domain/jobs/jobStatus';
 import {byStart} from '~domain/schedule/wallTime';
-import {LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {
   expenseLook,
   invoiceLook,
@@ -273,7 +272,8 @@ export const FIGURE_LISTS = {
     select: counting(['jobs', 'visits', 'timeEntries', 'now'], jobsLeftOpen),
   },
   longShifts: {
-    title: `Shifts over ${LONG_SHIFT_HOURS} hours`,
+    title: 'Shifts to review',
+    about: 'Very long, or timed by a wrong clock',
     noun: 'shift',
     needs: 'work',
     look: shiftLook,
