@@ -49,7 +49,7 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
     // A second clock is refused because the first was counting the same hours.
     const addsHours = step.op === 'timeEntries.create' && body.endAt;
     if (addsHours && !(await agreesToOverlap({memberId, ...body}))) {
-      return;
+      return false;
     }
     const others = rescue.othersLike(key, body.jobId);
     await rescue.fix(key, body);

@@ -1,5 +1,6 @@
 // The form that fixes a piece of stranded work, made from its step as last seen.
 // `tables` are always those that the step would meet now.
+import {replacementsOf} from '~domain/billing/corrections';
 import {isUnpaid} from '~domain/billing/invoicing';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
@@ -78,10 +79,8 @@ const withoutDeadLinks = (body, fields, tables) => {
 
 // A payment on a void invoice most likely belongs on the invoice that corrects it.
 const correctionOf = ({invoiceId}, {invoices}) =>
-  invoiceId &&
-  invoices.all.find(
-    invoice => invoice.correctsInvoiceId === invoiceId && isUnpaid(invoice),
-  );
+  invoices.get(invoiceId) &&
+  replacementsOf(invoices.get(invoiceId), invoices.all).find(isUnpaid);
 
 // A new job or person also goes to the other steps that named the old one, as in a series of visits.
 const relink = (other, before, after) => {

@@ -72,8 +72,10 @@ const useStalledWork = () => {
 export const useAttention = () => {
   const uploads = useUploadActions();
   const {refused, failed} = useStuckCounts();
-  // Trying again does nothing for a file that has no job or amount yet.
-  const unfiled = useUploads().items.some(item => item.unfiled);
+  // Trying again does nothing for a file that has no job or amount yet, or whose document has gone.
+  const unfiled = useUploads().items.some(
+    item => item.unfiled || item.failure?.code === 'not_found',
+  );
   return [
     refused > 0 && {
       key: 'refused',
