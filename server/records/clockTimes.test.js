@@ -51,7 +51,10 @@ test('a technician who was taken off a job starts nothing on it, and moves no st
   });
   const earlier = {startAt: inHours(-5), endAt: inHours(-4)};
   const worked = await sam.post('/time-entries', {jobId, ...earlier});
-  const general = await sam.post('/time-entries', earlier);
+  const general = await sam.post('/time-entries', {
+    startAt: inHours(1),
+    endAt: inHours(1.5),
+  });
   const updatedAt = inHours(-1);
   await owner.patch(`/jobs/${jobId}`, {assigneeIds: []});
   site.clock.advance(2 * HOUR_MS);
@@ -69,6 +72,7 @@ test('a technician who was taken off a job starts nothing on it, and moves no st
   }
 
   await sam.patch(urlOf(worked), {startAt: addMs(earlier.startAt, 60000)});
+  await sam.post('/time-entries', {jobId, ...earlier});
   const queued = await sam.post('/time-entries', {
     jobId,
     startAt: updatedAt,

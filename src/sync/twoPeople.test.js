@@ -1,6 +1,7 @@
 // Two people work on one record, and one of them has no signal.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
 import {undoOf, visitSteps} from '~screens/schedule/visitSteps';
+import {entryStep} from '~screens/time/timeEntryForm';
 import {actionStep, createStep, updateStep} from '~utils/steps';
 import {freshEmail, newJob, newMember, newOwner} from '../../testing/api';
 import {
@@ -138,6 +139,23 @@ test('of two rewrites in a row that both lose, the last is kept', async () => {
   await van.reconnect();
   expect(van.tables().documents.get(id).body).toBe('Gate 9999');
   expect(van.lostOf({id})).toEqual([{body: 'No gate'}]);
+});
+
+test('a review of a long shift does not cover times that its reviewer had not seen', async () => {
+  const span = hours => ({
+    startAt: '2026-03-02T08:00:00.000Z',
+    endAt: addMs('2026-03-02T08:00:00.000Z', hours * HOUR_MS),
+  });
+  const entry = await technician.post('/time-entries', span(17));
+  await manager.goOffline();
+  await technician.patch(`/time-entries/${entry.id}`, span(23));
+  await manager.save(entryStep({...span(17), reviewed: true}, entry));
+  await manager.reconnect();
+  expect(await owner.get(`/time-entries/${entry.id}`)).toMatchObject({
+    ...span(23),
+    reviewed: false,
+  });
+  expect(manager.lostOf(entry)).toEqual([{...span(17), reviewed: true}]);
 });
 
 describe('on the schedule', () => {

@@ -26,6 +26,7 @@ export default defineKind({
     note: text({label: 'Note', max: 2000, default: ''}),
     reviewed: flag({label: 'Reviewed'}),
   },
+  together: [{names: ['startAt', 'endAt', 'reviewed']}],
   readOnly: {
     laborRate: money(),
     flagged: flag(),

@@ -69,10 +69,14 @@ const setStatus = (books, job, status, stamp) =>
     stamps: {...job.stamps, status: stamp},
   });
 
-// Both the write and the work must come before its person was taken off the job.
+// The work must have been recorded, or else finished, before its person was taken off the job.
 function* startWork(books, {jobId, startAt, endAt}) {
-  const latest = startAt > books.at ? startAt : books.at;
-  const job = yield* needJobToRecordOn(books, jobId, latest);
+  const recordedAt = startAt > books.at ? startAt : books.at;
+  const job = yield* needJobToRecordOn(
+    books,
+    jobId,
+    endAt && endAt < recordedAt ? endAt : recordedAt,
+  );
   if (!endAt && job.status === 'scheduled' && isOnJob(books.member, job)) {
     setStatus(books, job, 'in_progress', books.at);
   }

@@ -4,7 +4,7 @@ import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
 import {schemaOf} from '~domain/records/operations';
 import {clockTimeField, dayField} from '~domain/schemas/fields';
 import {ENDS_TOO_SOON} from '~domain/time/labor';
-import {createStep, editStep} from '~utils/steps';
+import {createStep, editStep, ifUnchanged} from '~utils/steps';
 
 export const endValues = (endAt, zone) => ({
   endDay: dayOf(endAt, zone),
@@ -62,9 +62,22 @@ export const isRetimed = (entry, original) =>
 // New times undo a review, so one that is given with them is sent even if the old times had it.
 export const entryStep = (entry, original) => {
   const reviewed = original.reviewed && !isRetimed(entry, original);
-  return original.id
-    ? editStep('timeEntries', original.id, {...original, reviewed}, entry)
-    : createStep('timeEntries', entry);
+  if (!original.id) {
+    return createStep('timeEntries', entry);
+  }
+  const step = editStep(
+    'timeEntries',
+    original.id,
+    {...original, reviewed},
+    entry,
+  );
+  if (!step?.body.reviewed) {
+    return step;
+  }
+  // A review is of these times, and not of any that someone has entered unseen.
+  const {startAt, endAt} = entry;
+  const review = {...step, body: {...step.body, startAt, endAt}};
+  return isRetimed(entry, original) ? review : ifUnchanged(review);
 };
 
 const END_FIELDS = {
