@@ -111,7 +111,7 @@ export const BusinessDetails = ({navigation}) => {
             {isCurrencyFixed(business) ? (
               <ListRow
                 title="Currency"
-                subtitle="Fixed, because money is on record."
+                subtitle="Fixed, because money has been recorded."
                 value={business.currency}
               />
             ) : (
