@@ -36,7 +36,7 @@ const signInAs = async (page, email, password = PASSWORD) => {
 
 // The change stays in the queue, because no write gets through.
 const renameUnsent = async (page, name) => {
-  await page.route('**/members/*', route => route.abort());
+  await page.route('**/queue', route => route.abort());
   await page.goto('settings');
   await button(page, 'Change name').tap();
   await input(page, 'Your name').fill(name);

@@ -292,7 +292,7 @@ for (const screen of ['phone', 'tabletOnSide']) {
       response => response.request().method() !== 'GET',
     );
     await page.context().setOffline(false);
-    assert.match((await sent).url(), /\/batch$/);
+    assert.equal((await sent).request().postDataJSON().writes.length, 1);
     await serverHas('Hose bib', 'Ann 03-04 12:00-13:00');
     await serverHas('Sump pump', 'Bob 03-03 11:00-12:00');
 

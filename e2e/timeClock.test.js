@@ -194,7 +194,7 @@ test("a manager reviews, adds, edits and deletes anyone's time", async () => {
   await button(page, 'Save').tap();
   await see(page, 'It overlaps General time (7:00 – 8:30 AM)');
   await answer(page, 'Cancel');
-  await see(page, 'Not saved');
+  await seeNo(page, 'It overlaps');
   await see(page, '29 h 00 min');
   await input(page, 'Day finished').fill('2027-03-08');
   await input(page, 'Time finished').fill('11:00');

@@ -17,6 +17,8 @@ jest.mock('~hooks/usePeople', () => ({
   usePeople: () => ({get: () => ({colorKey: 0})}),
 }));
 jest.mock('~hooks/useSyncStatus', () => ({useSyncStatus: jest.fn()}));
+jest.mock('~hooks/useRescue', () => ({useStranded: () => []}));
+jest.mock('~hooks/useReplacedValues', () => ({useReplacedValues: () => []}));
 jest.mock('~hooks/useWhileShown', () => ({
   QuietWhileHidden: ({children}) => children,
 }));
