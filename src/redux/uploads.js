@@ -4,8 +4,7 @@
 // create it as it was last seen, whose checksum names the stored file. sync/rescue/followUploads.js
 // keeps that body current, and adds `followed`. Once the server has answered, the upload
 // also has `sent: {counter, generation}` or `failure: {code, message, noticed}`.
-// One that is `unfiled` has no document yet, and its `failure` says why. A receipt
-// that waits for its form also has `typed`: the form's values so far.
+// One that is `unfiled` has no document yet, and its `failure` says why.
 import {createSlice} from '@reduxjs/toolkit';
 import {recordsAbandoned} from './outbox';
 

@@ -29,6 +29,7 @@ export class Phone {
   typed = [];
   // The writes that a rescue took in or gave up.
   rescued = new Set();
+  discarded = new Set();
   queued = [];
   setAside = new Set();
   everSetAside = new Set();
@@ -206,9 +207,13 @@ export class Phone {
   }
 
   async answerRefusal() {
+    const {size} = this.rescued;
     this.isRescuing = true;
     const way = await takeWayOut(this.device, this.random).catch(unlessRefusal);
     this.isRescuing = false;
+    if (way === 'discard') {
+      [...this.rescued].slice(size).forEach(key => this.discarded.add(key));
+    }
     if (way) {
       this.world.count(`rescues by ${way}`);
     }

@@ -76,12 +76,23 @@ export const rescuesGoneStale = (world, {applied, changes}) => {
         );
         const standing = stored?.after ?? valuesOf(earlier.create.body);
         const isUnsent = edit && !applied.has(edit.key);
+        const isOverruled =
+          isUnsent &&
+          (phone.discarded.has(edit.key) ||
+            (stored && standing[name] !== edit.step.basedOn[name]));
+        const hasOtherExpense =
+          kind === 'expenses' &&
+          changes.some(
+            ({id, after}) =>
+              after.documentId === earlier.create.id && id !== oldId,
+          );
         const allowed = [
           ...(isUnsent ? [edit.step.body[name]] : []),
-          ...(!isUnsent || stored ? [standing?.[name]] : []),
+          ...(isUnsent && !isOverruled ? [] : [standing?.[name]]),
         ];
         if (
           arrived &&
+          !hasOtherExpense &&
           !allowed.some(
             value => (value || null) === (arrived.after[name] || null),
           )

@@ -33,6 +33,9 @@ export const useJobOptions = ({
   return useMemo(
     () => [
       ...(none ? [{value: null, label: none}] : []),
+      ...(chosen && !jobs.get(chosen)
+        ? [{value: chosen, label: 'An earlier job'}]
+        : []),
       ...sortedJobs(jobs.all.filter(job => job.id === chosen || filter(job)))
         .sort((a, b) => first(b) - first(a))
         .map(job => optionOf(job, customers.get(job.customerId))),

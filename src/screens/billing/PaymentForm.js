@@ -11,6 +11,7 @@ import {
   showToast,
   useForm,
 } from '~components/kit';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {paymentDateFault} from '~domain/billing/dates';
 import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
@@ -54,7 +55,7 @@ const PaymentDate = ({today}) => {
   );
 };
 
-const PaymentFields = ({invoice, payment}) => {
+const PaymentFields = ({invoice, payment, isGone}) => {
   const navigation = useNavigation();
   const save = useSave();
   const money = useMoney();
@@ -91,6 +92,7 @@ const PaymentFields = ({invoice, payment}) => {
       schema={schemaOf('payments.create')}
       submitLabel="Save payment"
       onSubmit={submit}>
+      {isGone && <GoneBanner noun="payment" />}
       <DecimalField
         name="amount"
         label="Amount"
@@ -129,9 +131,14 @@ const PaymentFields = ({invoice, payment}) => {
 export const PaymentForm = ({route}) => {
   const {invoiceId, id} = route.params;
   const found = useRecordOrFetch('invoices', invoiceId);
-  const payment = useLastKnown(id, useRecord('payments', id));
+  const record = useRecord('payments', id);
+  const payment = useLastKnown(id, record);
   return found.record && (payment || !id) ? (
-    <PaymentFields invoice={found.record} payment={payment} />
+    <PaymentFields
+      invoice={found.record}
+      payment={payment}
+      isGone={!!id && !record}
+    />
   ) : (
     <MissingRecord title="Payment" {...found} />
   );

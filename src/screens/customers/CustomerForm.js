@@ -2,6 +2,7 @@
 import {useMemo} from 'react';
 import {CustomerMatches} from '~components/customers/CustomerMatches';
 import {FormPage, TextField, useForm} from '~components/kit';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
 import {formatPhone} from '~domain/contacts/phoneNumbers';
@@ -45,7 +46,8 @@ const Lookalikes = ({onChoose}) => {
 export const CustomerForm = ({route: {params = {}}, navigation}) => {
   const {id, name, phone} = params;
   const {country} = useBusiness();
-  const customer = useLastKnown(id, useRecord('customers', id));
+  const record = useRecord('customers', id);
+  const customer = useLastKnown(id, record);
   const jobs = useRelated('jobs', 'customerId', id);
   const save = useSave();
   const showSaved = useShowSaved('customers');
@@ -81,6 +83,7 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
       stored={id && valuesOf(customer, country)}
       schema={schemaOf('customers.create')}
       onSubmit={id ? edit : add}>
+      {!!id && !record && <GoneBanner noun="customer" />}
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />
       <TextField name="phoneE164" label="Phone" kind="phone" />
       {!id && (

@@ -9,13 +9,14 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
+import {FoundToEdit} from '~components/records/Found';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {formatPin, pinOf, pinSchema, readPin} from '~domain/jobs/coordinates';
 import {sortedJobs} from '~domain/jobs/jobFilters';
 import {useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {canShowMap, PinMap} from '~native/PinMap';
 import {updateStep} from '~utils/steps';
-import {WithJob} from './WithJob';
 
 const NO_PIN = {latitude: null, longitude: null};
 
@@ -82,8 +83,8 @@ export const JobPin = ({route: {params}, navigation}) => {
   };
 
   return (
-    <WithJob id={params.id}>
-      {job => (
+    <FoundToEdit kind="jobs" id={params.id}>
+      {(job, isGone) => (
         <FormPage
           title="Map pin"
           subtitle={job.title}
@@ -91,9 +92,10 @@ export const JobPin = ({route: {params}, navigation}) => {
           schema={pinSchema}
           submitLabel="Save pin"
           onSubmit={place}>
+          {isGone && <GoneBanner noun="job" />}
           <PinFields job={job} />
         </FormPage>
       )}
-    </WithJob>
+    </FoundToEdit>
   );
 };

@@ -18,6 +18,7 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {planEdit, planVisits} from '~domain/schedule/booking';
 import {clashesOf} from '~domain/schedule/overlaps';
@@ -108,7 +109,7 @@ const Summary = props => {
   );
 };
 
-const Editor = ({visit, params, onDone}) => {
+const Editor = ({visit, isGone, params, onDone}) => {
   const business = useBusiness();
   const zone = business.timeZone;
   const visits = useScheduledVisits();
@@ -161,6 +162,7 @@ const Editor = ({visit, params, onDone}) => {
       submitLabel={visit ? 'Save' : 'Book'}
       summary={<Summary plan={plan} visits={visits} />}
       onSubmit={submit}>
+      {isGone && <GoneBanner noun="visit" />}
       {later.length > 0 && (
         <ChoiceField name="andFollowing" label="Change" options={SCOPES} />
       )}
@@ -182,7 +184,8 @@ const Editor = ({visit, params, onDone}) => {
 };
 
 export const VisitForm = ({route: {params = {}}, navigation}) => {
-  const visit = useLastKnown(params.id, useRecord('visits', params.id));
+  const record = useRecord('visits', params.id);
+  const visit = useLastKnown(params.id, record);
   return params.id && !visit ? (
     <Page title="Edit visit">
       <BlankState
@@ -196,6 +199,11 @@ export const VisitForm = ({route: {params = {}}, navigation}) => {
       />
     </Page>
   ) : (
-    <Editor visit={visit} params={params} onDone={navigation.goBack} />
+    <Editor
+      visit={visit}
+      isGone={!!visit && !record}
+      params={params}
+      onDone={navigation.goBack}
+    />
   );
 };

@@ -13,6 +13,7 @@ import {
   SwitchField,
   TextField,
 } from '~components/kit';
+import {GoneBanner} from '~components/records/GoneBanner';
 import {isLongShift, isMistimed, LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
@@ -79,7 +80,7 @@ const EntryTimes = ({form, entry, running}) => {
   );
 };
 
-const EntryForm = ({entry, day, navigation}) => {
+const EntryForm = ({entry, isGone, day, navigation}) => {
   const {business, can} = useAccount();
   const now = useReadNow();
   const agreesToOverlap = useOverlapQuestion();
@@ -127,6 +128,7 @@ const EntryForm = ({entry, day, navigation}) => {
       onSubmit={submit}>
       {form => (
         <>
+          {isGone && <GoneBanner noun="time entry" />}
           {office && (
             <PickerField
               name="memberId"
@@ -166,7 +168,12 @@ export const TimeEntryPage = ({route, navigation}) => {
   const entry = id ? known : {memberId, jobId};
 
   return entry ? (
-    <EntryForm entry={entry} day={day} navigation={navigation} />
+    <EntryForm
+      entry={entry}
+      isGone={!!id && !record}
+      day={day}
+      navigation={navigation}
+    />
   ) : (
     <Page title="Edit time">
       {loading ? (
