@@ -45,6 +45,12 @@ const eraseMember = (server, member) =>
         email: `${id}@deleted.invalid`,
         userId: null,
       });
+      // A name that lost to another edit is still their name.
+      for (const notice of await run(
+        books.where('replacedValues', {recordId: id}),
+      )) {
+        books.remove('replacedValues', notice.id);
+      }
       const isTheirs = entry => entry.memberId === id;
       for (const invoice of await recordsWhere(tx, businessId, 'invoices')) {
         if (invoice.log.some(isTheirs)) {

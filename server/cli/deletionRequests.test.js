@@ -45,6 +45,12 @@ const storeFile = ({business}) => {
 test("a manager's name and address are erased, and the books keep their work", async () => {
   const owner = await newOwner(site);
   const manager = await newMember(site, owner, 'manager', 'Marta Quill');
+  for (const name of ['Marta Quill Jr', 'Marta Quill']) {
+    await manager.patch(`/members/${manager.member.id}`, {
+      name,
+      basedOn: {name: 'Marta'},
+    });
+  }
   const job = await newJob(owner);
   const invoice = await sentInvoice(manager, job.id, '100');
   await manager.post(`/invoices/${invoice.id}/void`);
