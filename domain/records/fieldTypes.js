@@ -66,6 +66,7 @@ export const integer = ({min, max, ...options} = {}) =>
 export const degrees = (limit, options) =>
   fieldOf('text', 'number', degreesField(limit), options);
 
+// `hides` is true when turning it on hides the record from technicians.
 export const flag = options =>
   fieldOf('flag', 'boolean', flagField(), {default: false, ...options});
 

@@ -1,8 +1,13 @@
 // What the signed-in member has still to be told of values that were replaced.
 import {showToast} from '~utils/notices';
-import {closeNoticeStep, putBackSteps} from '~utils/replacedValues';
+import {
+  closeNoticeStep,
+  noticeWords,
+  putBackSteps,
+} from '~utils/replacedValues';
 import {useAccount} from './useAccount';
-import {useRelated} from './useRecords';
+import {useDevice} from './useDevice';
+import {useRelated, useTables} from './useRecords';
 import {useSave} from './useSave';
 
 const NONE = [];
@@ -12,6 +17,20 @@ export const useReplacedValues = () => {
   const {memberId, readOnly} = useAccount();
   const notices = useRelated('replacedValues', 'memberId', memberId);
   return readOnly ? NONE : notices;
+};
+
+// The notice in words. `obstacle` says why a rule would refuse to put its value back.
+export const useNoticeWords = notice => {
+  const {outbox, store, now} = useDevice();
+  const words = noticeWords(notice, useTables());
+  try {
+    if (words.mayPutBack) {
+      outbox.checkSteps(store.getState(), putBackSteps(notice), now());
+    }
+    return words;
+  } catch (error) {
+    return {...words, mayPutBack: false, obstacle: error.message};
+  }
 };
 
 export const useNoticeAnswers = () => {

@@ -7,9 +7,9 @@ import {schemaNeededBy} from '~domain/records/versions';
 import {asWritten} from '~domain/records/writtenValues';
 import {Refusal} from '~domain/refusals';
 import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
-import {selectWrites, writeChanged, writeQueued} from '~redux/outbox';
-import {ifUnchanged} from '~utils/steps';
+import {writeQueued} from '~redux/outbox';
 import {readingFor} from './clock';
+import {changesToEarlier} from './earlierWrites';
 import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
 
@@ -29,23 +29,6 @@ const withBasis = (step, overlay, shown) => {
   );
   const seen = {...record, ...step.basedOn};
   return {...step, basedOn: asWritten(kind, seen, names)};
-};
-
-// A write that is undone before it is sent must not replace anyone's work on its way.
-const givingWay = (state, undoneKey) => {
-  const {key, steps, sent} =
-    selectWrites(state).find(write => write.key === undoneKey) ?? {};
-  return (
-    key &&
-    !sent &&
-    writeChanged({
-      memberId: state.account.memberId,
-      key,
-      fields: {
-        steps: steps.map(step => (step.basedOn ? ifUnchanged(step) : step)),
-      },
-    })
-  );
 };
 
 export const createOutbox = ({commit, cache, view, now}) => {
@@ -114,7 +97,7 @@ export const createOutbox = ({commit, cache, view, now}) => {
         reading: readingFor(state, now(), cache.get()),
       };
       return [
-        undoing && givingWay(state, undoing),
+        ...changesToEarlier(state, write.steps, undoing),
         writeQueued({memberId, write}),
         ...alongside,
       ];

@@ -1,5 +1,6 @@
 // Two people work on one record, and one of them has no signal.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
+import {LIMITS} from '~domain/limits';
 import {undoOf, visitSteps} from '~screens/schedule/visitSteps';
 import {entryStep} from '~screens/time/timeEntryForm';
 import {actionStep, createStep, updateStep} from '~utils/steps';
@@ -139,6 +140,42 @@ test('of two rewrites in a row that both lose, the last is kept', async () => {
   await van.reconnect();
   expect(van.tables().documents.get(id).body).toBe('Gate 9999');
   expect(van.lostOf({id})).toEqual([{body: 'No gate'}]);
+});
+
+test('what is marked office only before it is sent never reaches a technician', async () => {
+  const shown = await owner.post('/documents', {
+    jobId: job.id,
+    kind: 'note',
+    body: 'Gate 1234',
+  });
+  await manager.goOffline();
+  const added = createStep('documents', {
+    jobId: job.id,
+    kind: 'note',
+    body: 'Margin 2000',
+  });
+  await manager.save(added);
+  await manager.save(updateStep('documents', shown.id, {body: 'Margin 3000'}));
+  for (let turn = 0; turn < LIMITS.groupWrites; turn += 1) {
+    await manager.save(updateStep('jobs', job.id, {title: `Turn ${turn}`}));
+  }
+  await manager.save(
+    [added, shown].map(({id}) =>
+      updateStep('documents', id, {officeOnly: true}),
+    ),
+  );
+  let groups = 0;
+  manager.hardware.link.fault = ({url}) =>
+    url === '/queue' && (groups += 1) > 1 && 'drop';
+  manager.hardware.setOnline(true);
+  await waitFor(() => groups > 1, 'the first group');
+  expect((await owner.get(`/documents?jobId=${job.id}`)).items).toHaveLength(2);
+  expect((await technician.get(`/documents?jobId=${job.id}`)).items).toEqual(
+    [],
+  );
+  manager.hardware.link.fault = () => null;
+  await manager.reconnect();
+  expect([added, shown].flatMap(manager.lostOf)).toEqual([]);
 });
 
 test('a review of a long shift does not cover times that its reviewer had not seen', async () => {

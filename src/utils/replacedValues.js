@@ -1,8 +1,9 @@
 // A notice of a replaced value: what it says, and the steps that answer it.
 import isSame from 'fast-deep-equal';
+import {KINDS} from '~domain/records/kinds';
 import {asWritten} from '~domain/records/writtenValues';
 import {deleteStep, updateStep} from './steps';
-import {nameOfRecord, wordsFor} from './writeWording';
+import {capitalized, nameOfRecord, wordsFor} from './writeWording';
 
 export const closeNoticeStep = ({id}) => deleteStep('replacedValues', id);
 
@@ -31,6 +32,19 @@ const storyOf = ({memberId, loserId, winnerId}, {members}) => {
       };
 };
 
+// A link that no form shows as a field, such as an expense's receipt.
+const unlabelledLinks = (kind, lost, standing) =>
+  Object.keys(lost).flatMap(name => {
+    const {label, kind: linked} = KINDS[kind].fields[name] ?? {};
+    return linked && !label
+      ? {
+          label: `Attached ${KINDS[linked].noun}`,
+          lost: lost[name] ? 'a different one' : 'none',
+          now: standing && (standing[name] ? 'the one shown' : 'none'),
+        }
+      : [];
+  });
+
 // `fields` are `{label, lost, now}`. A record that is not on this device has no `now`.
 export const noticeWords = (notice, tables) => {
   const {recordKind: kind, recordId, createdAt: at, lost} = notice;
@@ -50,13 +64,16 @@ export const noticeWords = (notice, tables) => {
   const nowOf = new Map(record ? details : []);
   return {
     ...storyOf(notice, tables),
-    title: name.charAt(0).toUpperCase() + name.slice(1),
+    title: capitalized(name),
     placing,
-    fields: wordsOf(lost).details.map(([label, text]) => ({
-      label,
-      lost: text,
-      now: nowOf.get(label),
-    })),
+    fields: [
+      ...wordsOf(lost).details.map(([label, text]) => ({
+        label,
+        lost: text,
+        now: nowOf.get(label),
+      })),
+      ...unlabelledLinks(kind, lost, standing),
+    ],
     isHere: !!record,
     mayPutBack: !!record && !isSame(standing, lost),
   };

@@ -68,3 +68,16 @@ test.each(kindsWhere(({verbs}) => verbs.includes('create')))(
     ]);
   },
 );
+
+test('an untitled note and a replaced receipt still have words', () => {
+  const tables = tablesWith({
+    documents: [{id: 'it', kind: 'note', title: '', body: 'New'}],
+    expenses: [{id: 'it', amount: '5.00', documentId: 'theirs'}],
+  });
+  expect(noticeWords(noticeOf('documents', {body: 'Old'}), tables).title).toBe(
+    'Note',
+  );
+  expect(
+    noticeWords(noticeOf('expenses', {documentId: 'mine'}), tables).fields,
+  ).toMatchObject([{label: 'Attached document'}]);
+});

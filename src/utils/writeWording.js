@@ -9,7 +9,7 @@ import {placingFieldsOf, shownFieldsOf} from './writeFields';
 
 const {locale} = new Intl.NumberFormat().resolvedOptions();
 
-const capitalized = text => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalized = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 // Records are named as they stand now, or else as they were when the write was made.
 const vocabularyOf = (mentions, tables) => {
@@ -37,7 +37,7 @@ const titleOf = ({op, id, body}, words) => {
 };
 
 const nameIn = (words, kind, record) =>
-  record.name ?? record.title ?? words.subjectOf(kind, record);
+  record.name || record.title || words.subjectOf(kind, record);
 
 export const nameOfRecord = (kind, record, tables) =>
   nameIn(vocabularyOf(tables.business.all[0], tables), kind, record);

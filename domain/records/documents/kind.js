@@ -41,7 +41,7 @@ export default defineKind({
     caption: text({label: 'Caption', max: LIMITS.address, search: true}),
     label: choice(PHOTO_LABEL_NAMES, {label: 'Label'}),
     body: longText({label: 'Text', search: true}),
-    officeOnly: flag({label: 'Office only'}),
+    officeOnly: flag({label: 'Office only', hides: true}),
     kind: choice(DOCUMENT_KIND_NAMES, {
       ...SET_AT_CAPTURE,
       required: 'Choose a kind of document.',

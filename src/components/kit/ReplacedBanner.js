@@ -1,9 +1,11 @@
 // Says, on whichever screen is open, that a value lost when two edits met.
 import {useState} from 'react';
 import Users from 'lucide-react-native/icons/users';
-import {useTables} from '~hooks/useRecords';
-import {useNoticeAnswers, useReplacedValues} from '~hooks/useReplacedValues';
-import {noticeWords} from '~utils/replacedValues';
+import {
+  useNoticeAnswers,
+  useNoticeWords,
+  useReplacedValues,
+} from '~hooks/useReplacedValues';
 import {PageBanner} from './PageBanner';
 import {ReplacedSheet} from './ReplacedSheet';
 
@@ -23,7 +25,7 @@ const News = ({notices}) => {
   const [isReviewing, setReviewing] = useState(false);
   const {close, putBack} = useNoticeAnswers();
   const [first, ...others] = notices;
-  const words = noticeWords(first, useTables());
+  const words = useNoticeWords(first);
   const values = valuesText(words);
   const told = `${words.title}: ${words.story}`;
   const isShownWhole =

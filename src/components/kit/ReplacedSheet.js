@@ -1,7 +1,5 @@
 // Each value that lost when two edits met, beside the one that stands.
-import {useTables} from '~hooks/useRecords';
-import {useNoticeAnswers} from '~hooks/useReplacedValues';
-import {noticeWords} from '~utils/replacedValues';
+import {useNoticeAnswers, useNoticeWords} from '~hooks/useReplacedValues';
 import {Button} from './Button';
 import {Card} from './Card';
 import {Row, Stack} from './layout';
@@ -17,7 +15,7 @@ const Value = ({label, text}) => (
 
 const NoticeCard = ({notice}) => {
   const {close, putBack} = useNoticeAnswers();
-  const words = noticeWords(notice, useTables());
+  const words = useNoticeWords(notice);
   return (
     <Card label={words.title} edge="warning">
       <Stack gap={0}>
@@ -35,6 +33,11 @@ const NoticeCard = ({notice}) => {
           {!!now && <Value label="Now" text={now} />}
         </Stack>
       ))}
+      {!!words.obstacle && (
+        <Text variant="small" color="muted">
+          It cannot be put back. {words.obstacle}
+        </Text>
+      )}
       <Row wrap>
         <Button
           grow
