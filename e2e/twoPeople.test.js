@@ -48,7 +48,7 @@ test('an open form takes in a colleague’s change, and a value that lost is put
   });
   await see(
     page,
-    'Mia Park changed this too, and theirs stands. Notes is now “Side door”. Yours was “Bring a ladder”.',
+    'Mia Park changed this too, and theirs stands. Notes now: “Side door”. Yours was “Bring a ladder”.',
   );
   await button(page, 'Put it back').tap();
   await seeNo(page, 'changed this too');

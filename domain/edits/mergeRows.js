@@ -2,25 +2,46 @@
 import isSame from 'fast-deep-equal';
 import {takeOneSide} from './merges.js';
 
-const differences = (left, right) =>
-  Object.keys(left).filter(key => left[key] !== right[key]).length;
+const keysChanged = (left, right) =>
+  Object.keys(left).filter(key => left[key] !== right[key]);
+
+// From the surest: the same row, one with the same name (its first value), one renamed.
+const LIKENESSES = [
+  (row, other) => !keysChanged(row, other).length,
+  (row, other) => Object.values(row)[0] === other[Object.keys(row)[0]],
+  (row, other) => keysChanged(row, other).length === 1,
+];
 
 // For each row of `base`, the index of the row in `list` that it became, if any.
-// The most alike are paired first, so that a rewritten row never counts as a new one.
 const trace = (base, list) => {
   const became = base.map(() => undefined);
   const free = new Set(list.keys());
-  const most = Object.keys(base[0] ?? {}).length;
-  for (let allowed = 0; allowed <= most; allowed += 1) {
+  for (const isAlike of LIKENESSES) {
     for (const [index, row] of base.entries()) {
-      became[index] ??= [...free].find(
-        other => differences(row, list[other]) <= allowed,
-      );
+      became[index] ??= [...free].find(other => isAlike(row, list[other]));
       free.delete(became[index]);
     }
   }
   return became;
 };
+
+// One may mend a row's words while the other changes its price.
+const mergeRow = (sides, preferred) =>
+  sides.theirs && sides.mine
+    ? Object.fromEntries(
+        Object.keys(sides.base).map(key => [
+          key,
+          takeOneSide(
+            {
+              base: sides.base[key],
+              theirs: sides.theirs[key],
+              mine: sides.mine[key],
+            },
+            preferred,
+          ),
+        ]),
+      )
+    : takeOneSide(sides, preferred);
 
 // A merge like those of merges.js. `contentOf` leaves out what a row has beyond its values.
 export const mergeRows = (sides, preferred, contentOf = row => row) => {
@@ -33,15 +54,17 @@ export const mergeRows = (sides, preferred, contentOf = row => row) => {
   const placeOfMine = [];
   base.forEach((row, index) => {
     const [their, my] = [inTheirs[index], inMine[index]];
-    const chosen = takeOneSide(
+    const chosen = mergeRow(
       {base: row, theirs: theirs[their], mine: mine[my]},
       preferred,
     );
     const place = their ?? (placed.at(-1)?.place ?? -1) + 0.1;
     placeOfMine[my] = place;
     if (chosen) {
-      const isMine = isSame(chosen, mine[my]);
-      placed.push({place, row: isMine ? sides.mine[my] : sides.theirs[their]});
+      placed.push({
+        place,
+        row: {...(sides.mine[my] ?? sides.theirs[their]), ...chosen},
+      });
     }
   });
   const addedByThem = [...theirs.keys()].filter(at => !inTheirs.includes(at));

@@ -18,7 +18,7 @@ export const mergeSets = ({base, theirs, mine}) => [
 
 const additionTo = (base, text) => {
   const rest = base && text?.startsWith(base) ? text.slice(base.length) : '';
-  return /^\s/.test(rest) ? rest : '';
+  return /^[,;.!?]?\s/.test(rest) ? rest : '';
 };
 
 // Words added at the end join the other side's text. Two rewrites do not join.

@@ -23,6 +23,7 @@ test('words added at the end join a rewrite, once', () => {
   assertJoined(mergeText, base, 'Gate 9999', added, joined);
   assertJoined(mergeText, base, added, 'Gate 9999', joined);
   assertJoined(mergeText, base, joined, added, joined);
+  assertJoined(mergeText, base, 'Gate 9999', `${base}, dog`, 'Gate 9999, dog');
   assertJoined(
     mergeText,
     base,
@@ -35,6 +36,7 @@ test('words added at the end join a rewrite, once', () => {
 test('a lengthened word, two rewrites and an emptied text do not join', () => {
   for (const [theirs, mine] of [
     ['No gate', 'Gate 12345'],
+    ['No gate', 'Gate 1234.5'],
     ['No gate', 'Gate 9999'],
     ['', 'Gate 1234 side'],
   ]) {
@@ -94,14 +96,18 @@ test('a line that one adds and a typo that the other mends both stand', () => {
   assertJoined(mergeRows, [LABOR], [LABOR, PIPE], [LABOR, PIPE], [LABOR, PIPE]);
 });
 
-test('a line that both changed is never doubled, and the other lines still join', () => {
-  const [cheaper, rewritten] = [
-    line('Labour', '90.00'),
-    line('Call-out', '45.00'),
-  ];
-  assert.deepEqual(outcomes(mergeRows, [LABOR], [cheaper, PIPE], [rewritten]), [
+test('changes to one line join value by value, and only a value that both changed is lost', () => {
+  const [dearer, cheaper] = [line('Labour', '750.00'), line('Labour', '90.00')];
+  assertJoined(
+    mergeRows,
+    [LABOR],
+    [dearer],
+    [line('Labor')],
+    [line('Labor', '750.00')],
+  );
+  assert.deepEqual(outcomes(mergeRows, [LABOR], [dearer, PIPE], [cheaper]), [
+    [dearer, PIPE],
     [cheaper, PIPE],
-    [rewritten, PIPE],
   ]);
   assert.deepEqual(
     outcomes(mergeRows, [LABOR, PIPE], [PIPE], [cheaper, PIPE]),
@@ -109,13 +115,34 @@ test('a line that both changed is never doubled, and the other lines still join'
   );
 });
 
+test('a new line is not taken for a rewrite of one that both removed', () => {
+  const tap = line('Tap', '45.00');
+  assertJoined(
+    mergeRows,
+    [LABOR, PIPE],
+    [LABOR, HEATER],
+    [LABOR],
+    [LABOR, HEATER],
+  );
+  assertJoined(
+    mergeRows,
+    [LABOR, PIPE],
+    [LABOR, HEATER],
+    [LABOR, tap],
+    [LABOR, HEATER, tap],
+  );
+});
+
 test('whatever a side wrote stands when it wins, and a side that changed nothing changes nothing', () => {
   const lines = fc.array(
-    fc.record({
-      description: fc.constantFrom('a', 'b', 'c', 'd'),
-      qty: fc.constantFrom('1', '2'),
-      unitPrice: fc.constantFrom('5.00', '6.00', '7.00'),
-    }),
+    fc.record(
+      {
+        description: fc.constantFrom('a', 'b', 'c', 'd'),
+        qty: fc.constantFrom('1', '2'),
+        unitPrice: fc.constantFrom('5.00', '6.00', '7.00'),
+      },
+      {noNullPrototype: true},
+    ),
     {maxLength: 5},
   );
   const sorted = rows => rows.map(row => JSON.stringify(row)).sort();
@@ -123,14 +150,14 @@ test('whatever a side wrote stands when it wins, and a side that changed nothing
     fc.property(lines, lines, lines, (base, theirs, mine) => {
       const sides = {base, theirs, mine};
       for (const side of ['theirs', 'mine']) {
-        const standing = sorted(mergeRows(sides, side));
-        const written = sorted(sides[side]).filter(
-          row => !sorted(base).includes(row),
-        );
-        assert.deepEqual(
-          written.filter(row => !standing.includes(row)),
-          [],
-        );
+        const standing = mergeRows(sides, side);
+        for (const key of ['description', 'qty', 'unitPrice']) {
+          const has = (rows, value) => rows.some(row => row[key] === value);
+          const lost = sides[side].filter(
+            row => !has(base, row[key]) && !has(standing, row[key]),
+          );
+          assert.deepEqual(lost, []);
+        }
         assert.deepEqual(mergeRows({base, theirs, mine: base}, side), theirs);
         assert.deepEqual(
           sorted(mergeRows({base, theirs: base, mine}, side)),

@@ -44,7 +44,7 @@ const outcomeFor = (preferred, sides, merge, schema) => {
     : takeOneSide(sides, preferred);
 };
 
-// Gives the `body` that is left to apply, and its `clashes`: `{lost, loserIds, winnerId}`.
+// Gives the `body` that is left to apply, and its `clashes`: `{lost, kept, loserIds, winnerId}`.
 export const settleEdit = (books, {kind, schema}, record, step) => {
   const {basedOn = {}, ifUnchanged} = step;
   const body = {...step.body};
@@ -89,24 +89,41 @@ export const settleEdit = (books, {kind, schema}, record, step) => {
       const me = books.member.id;
       clashes.push(
         mineWins
-          ? {lost, loserIds: others, winnerId: me}
-          : {lost, loserIds: [me], winnerId: others.at(-1)},
+          ? {lost, kept: standing, loserIds: others, winnerId: me}
+          : {lost, kept: standing, loserIds: [me], winnerId: others.at(-1)},
       );
     }
   }
   return {body, clashes};
 };
 
-// For a delete that is `ifUnchanged`, such as the Undo of a create.
-export const demandUnchanged = (kind, record, {basedOn = {}}) => {
+// What puts a notice's `lost` values back. What has been added since `kept` stood stays.
+export const valuesToPutBack = (kind, record, {lost, kept}) => {
+  const [{names, merge}] = unitsOf(kind, lost);
+  return merge && kept
+    ? merge(
+        {base: kept, theirs: asWritten(kind, record, names), mine: lost},
+        'mine',
+      )
+    : lost;
+};
+
+// A delete must not take with it a change that its author had not seen.
+export const demandSeen = (books, kind, record, basedOn) => {
   const {noun, written} = KINDS[kind];
-  const names = Object.keys(written.update).filter(name => name in basedOn);
-  if (
-    !isSame(asWritten(kind, record, names), asWritten(kind, basedOn, names))
-  ) {
+  const isUnseen = name =>
+    name in basedOn &&
+    !isSame(
+      asWritten(kind, record, [name]),
+      asWritten(kind, basedOn, [name]),
+    ) &&
+    editorsSince(kind, record, name, basedOn).some(
+      id => id !== books.member.id,
+    );
+  if (Object.keys(written.update).some(isUnseen)) {
     throw new Refusal(
       'delete_blocked',
-      `That ${noun} has been changed since, so it was not deleted.`,
+      `Someone has changed that ${noun} since you saw it, so it was not deleted. Look it over before you delete again.`,
     );
   }
 };

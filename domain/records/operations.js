@@ -1,16 +1,17 @@
 // Every write that works offline, by name (`jobs.create`, `invoices.send`).
 // The server's routes and the device's queue are both made from this table.
 //
-// A step is `{op, id, body}`, and an edit's also has what edits.js asks for. A write is
+// A step is `{op, id, body}`, and an edit's or a delete's also has what edits.js asks for. A write is
 // one or more steps, saved whole or not at all.
 // A kind's own operations.js adds verbs, or gives a plain one any of:
 //   run      its rule: `function* (books, id, body)`
 //   ability  who may, where that is not the kind's
 //   inputs   what it takes beyond the kind's fields
 //   title    `({subject, record, body}, words) => parts`, for Unsent work
+//   keepsRecord  true for a delete that takes nobody's changes with it
 //   since    the number of the migration that it came with
 import {parseWith} from '../schemas/fields.js';
-import {demandUnchanged, settleEdit} from './edits.js';
+import {demandSeen, settleEdit} from './edits.js';
 import {integer, schemaFrom} from './fieldTypes.js';
 import {KIND_NAMES, KINDS} from './kinds.js';
 import {
@@ -124,8 +125,8 @@ export function* runStep(books, step) {
   const {kind, verb, run} = OPERATIONS[op];
   if (verb === 'delete') {
     yield* demandRestored(books, kind, id);
-    if (step.ifUnchanged) {
-      demandUnchanged(kind, yield* books.need(kind, id), step);
+    if (step.basedOn && books.onServer) {
+      demandSeen(books, kind, yield* books.need(kind, id), step.basedOn);
     }
   }
   const before = yield* books.find(kind, id);

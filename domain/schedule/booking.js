@@ -24,7 +24,7 @@ export const daysInARow = (first, count, weekends) => {
 };
 
 // `rule` is `{unit, every, until or count}`. Each person and day is a series of
-// its own, so that one can be changed without the others.
+// its own, so that one can be changed without the others. `newId(part)` names a series.
 export const planVisits = (booking, zone, newId) => {
   const {jobId, assigneeIds, notes, days, time, minutes, rule} = booking;
   const repeatsOn = (day, end) =>
@@ -38,8 +38,8 @@ export const planVisits = (booking, zone, newId) => {
       : [spanAt({day, time, minutes}, zone)],
   );
   return assigneeIds.flatMap(assigneeId =>
-    runs.flatMap(run => {
-      const seriesId = rule ? newId() : undefined;
+    runs.flatMap((run, index) => {
+      const seriesId = rule ? newId(`${assigneeId}/${index}`) : undefined;
       return run.map(when => ({...when, jobId, assigneeId, notes, seriesId}));
     }),
   );
@@ -80,7 +80,7 @@ export const planEdit = (visits, booking, zone, newId) => {
   return {
     change: edited.map((after, index) => [visits[index], after]),
     add: joining.flatMap(id => {
-      const seriesId = visits.length > 1 ? newId() : null;
+      const seriesId = visits.length > 1 ? newId(`${id}/joining`) : null;
       return edited.map(({id: _own, repeat, ...copy}) => ({
         ...copy,
         assigneeId: id,

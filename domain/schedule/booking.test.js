@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
+import crypto from 'node:crypto';
 import {test} from 'node:test';
 import {NEW_YORK, visitAt, wallClockOf} from '../../testing/visits.js';
 import {daysInARow, planEdit, planVisits} from './booking.js';
@@ -7,6 +7,8 @@ import {freeSlots} from './freeSlots.js';
 import {nextRepeat, thisAndFollowing} from './repeats.js';
 import {seriesToExtend} from './toBook.js';
 import {minutesUntil} from './wallTime.js';
+
+const newId = () => crypto.randomUUID();
 
 const BOOKING = {
   jobId: 'job',
@@ -18,12 +20,12 @@ const BOOKING = {
 };
 const weekly = more => ({unit: 'week', every: 1, ...more});
 const plan = (booking, zone = NEW_YORK) =>
-  planVisits({...BOOKING, ...booking}, zone, randomUUID).map(visit => ({
-    id: randomUUID(),
+  planVisits({...BOOKING, ...booking}, zone, newId).map(visit => ({
+    id: newId(),
     ...visit,
   }));
 const edit = (visits, booking) =>
-  planEdit(visits, {...BOOKING, ...booking}, NEW_YORK, randomUUID);
+  planEdit(visits, {...BOOKING, ...booking}, NEW_YORK, newId);
 const places = visits => visits.map(wallClockOf);
 const afters = ({change}) => change.map(([, after]) => after);
 

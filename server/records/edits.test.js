@@ -170,6 +170,17 @@ test('a notice never brings a technician the words of an office-only note', asyn
   assert.deepEqual(await lostBy(technician, hiddenAtOnce), []);
   assert.deepEqual(await lostBy(owner, hiddenAtOnce), [{body: 'Bad payer'}]);
 
+  const lostToOffice = await newNote();
+  await owner.patch(`/documents/${lostToOffice.id}`, {body: 'Bad payer'});
+  await technician.patch(`/documents/${lostToOffice.id}`, {
+    body: 'Mine',
+    basedOn,
+    updatedAt: earlier(),
+  });
+  await owner.patch(`/documents/${lostToOffice.id}`, {officeOnly: true});
+  const [{lost, kept}] = await noticesOf(technician, lostToOffice);
+  assert.deepEqual([lost, kept], [{body: 'Mine'}, null]);
+
   const hiddenLater = await newNote();
   await owner.patch(`/documents/${hiddenLater.id}`, {body: 'Bad payer'});
   await technician.patch(`/documents/${hiddenLater.id}`, {

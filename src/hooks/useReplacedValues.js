@@ -7,7 +7,7 @@ import {
 } from '~utils/replacedValues';
 import {useAccount} from './useAccount';
 import {useDevice} from './useDevice';
-import {useRelated, useTables} from './useRecords';
+import {useReadTables, useRelated, useTables} from './useRecords';
 import {useSave} from './useSave';
 
 const NONE = [];
@@ -22,10 +22,11 @@ export const useReplacedValues = () => {
 // The notice in words. `obstacle` says why a rule would refuse to put its value back.
 export const useNoticeWords = notice => {
   const {outbox, store, now} = useDevice();
-  const words = noticeWords(notice, useTables());
+  const tables = useTables();
+  const words = noticeWords(notice, tables);
   try {
     if (words.mayPutBack) {
-      outbox.checkSteps(store.getState(), putBackSteps(notice), now());
+      outbox.checkSteps(store.getState(), putBackSteps(notice, tables), now());
     }
     return words;
   } catch (error) {
@@ -35,10 +36,11 @@ export const useNoticeWords = notice => {
 
 export const useNoticeAnswers = () => {
   const save = useSave();
+  const readTables = useReadTables();
   return {
     close: notices => save(notices.map(closeNoticeStep)),
     putBack: async notice => {
-      await save(putBackSteps(notice));
+      await save(putBackSteps(notice, readTables()));
       showToast('Put back');
     },
   };

@@ -13,15 +13,15 @@ import {changesToEarlier} from './earlierWrites';
 import {mentionsOf} from './mentions';
 import {Overlay} from './overlay';
 
-// An edit says what its author saw: unless the step has its own `basedOn`, what the device
+// An edit or a delete says what its author saw: unless the step has its own `basedOn`, what the device
 // has `shown`, or what an earlier step of the write has made of it.
 const withBasis = (step, overlay, shown) => {
-  const {kind, verb} = OPERATIONS[step.op];
+  const {kind, verb, keepsRecord} = OPERATIONS[step.op];
   const record =
     overlay.edits[kind]?.get(step.id) ??
     shown[kind].get(step.id) ??
     overlay.get(kind, step.id);
-  if (!record || !(verb === 'update' || step.ifUnchanged)) {
+  if (!record || !['update', 'delete'].includes(verb) || keepsRecord) {
     return step;
   }
   const names = Object.keys(KINDS[kind].written.update).filter(

@@ -23,6 +23,13 @@ export const troubleOf = ({code, message}) => ({
   message,
 });
 
+// Such as several visits. An expense and its receipt go together or not at all.
+const deletesAlike = ({steps}, kind) =>
+  steps.every(
+    ({op}) =>
+      (OPERATIONS[op].kind === kind) === (OPERATIONS[op].verb === 'delete'),
+  );
+
 export const startReplay = (
   {store, commit, cache, view, tabs, pacing},
   session,
@@ -42,7 +49,10 @@ export const startReplay = (
       return [sendRest];
     }
     const refusal = {code, message, fields, step};
-    if (missing === kind && isSeparable(write)) {
+    const isOwnFault =
+      missing === kind ||
+      (code === 'delete_blocked' && deletesAlike(write, kind));
+    if (isOwnFault && isSeparable(write)) {
       const alone = {
         key: newId(),
         steps: [steps[step]],

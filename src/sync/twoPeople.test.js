@@ -1,9 +1,13 @@
 // Two people work on one record, and one of them has no signal.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
 import {LIMITS} from '~domain/limits';
+import {requestOf} from '~domain/records/operations';
+import {derivedId} from '~domain/records/sharedRules';
+import {planEdit} from '~domain/schedule/booking';
 import {undoOf, visitSteps} from '~screens/schedule/visitSteps';
 import {entryStep} from '~screens/time/timeEntryForm';
-import {actionStep, createStep, updateStep} from '~utils/steps';
+import {putBackSteps} from '~utils/replacedValues';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 import {freshEmail, newJob, newMember, newOwner} from '../../testing/api';
 import {
   makeHardware,
@@ -24,6 +28,7 @@ const openFor = async user => {
   return {
     device,
     hardware,
+    memberId: user.member.id,
     save: device.outbox.save,
     tables: () => tablesOf(device),
     goOffline: async () => {
@@ -89,6 +94,73 @@ test('a typo is mended and marked sent while a 650.00 line is added: it is not s
     {refusal: {message: expect.stringContaining('now $750.00')}},
   ]);
   expect(manager.lostOf({id})).toEqual([]);
+});
+
+test('a price that changed under a mended typo is not sent at the old total', async () => {
+  const {id} = await newDraft([line('Labuor', '100.00')]);
+  await manager.goOffline();
+  await owner.patch(`/invoices/${id}`, {lines: [line('Labuor', '750.00')]});
+  await manager.save(
+    updateStep('invoices', id, {lines: [line('Labor', '100.00')]}),
+  );
+  await manager.save(
+    actionStep('invoices.send', id, {expectedTotal: '100.00'}),
+  );
+  await manager.reconnect();
+  expect(await owner.get(`/invoices/${id}`)).toMatchObject({
+    status: 'draft',
+    lines: [line('Labor', '750.00')],
+  });
+});
+
+test('putting a price back keeps a line that was added since', async () => {
+  const {id} = await newDraft([line('Labor', '100.00')]);
+  await manager.goOffline();
+  await manager.save(
+    updateStep('invoices', id, {lines: [line('Labor', '120.00')]}),
+  );
+  await site.clock.advance(2000);
+  await owner.patch(`/invoices/${id}`, {lines: [line('Labor', '110.00')]});
+  await manager.reconnect();
+  await owner.patch(`/invoices/${id}`, {
+    lines: [line('Labor', '110.00'), line('Heater', '650.00')],
+  });
+  await manager.device.refresh();
+  const notice = manager
+    .tables()
+    .replacedValues.by('recordId', id)
+    .find(({memberId}) => memberId === manager.memberId);
+  await manager.save(putBackSteps(notice, manager.tables()));
+  await manager.reconnect();
+  expect((await owner.get(`/invoices/${id}`)).total).toBe('770.00');
+});
+
+test("a delete does not take a colleague's unseen change with it, but passes one's own", async () => {
+  const [changed, own] = [
+    await newDraft([line('Labor', '100.00')]),
+    await newDraft([line('Labor', '100.00')]),
+  ];
+  await owner.patch(`/invoices/${own.id}`, {notes: 'Seen'});
+  await manager.goOffline();
+  await owner.patch(`/invoices/${changed.id}`, {
+    lines: [...changed.lines, line('Heater', '650.00')],
+  });
+  await manager.save(
+    updateStep('invoices', own.id, {
+      notes: 'Mine',
+      lines: [line('Tap', '5.00')],
+    }),
+  );
+  for (const {id} of [changed, own]) {
+    await manager.save(deleteStep('invoices', id));
+  }
+  await manager.reconnect();
+  expect((await owner.get(`/invoices?jobId=${job.id}`)).items).toMatchObject([
+    {total: '750.00'},
+  ]);
+  expect(manager.refusals()).toMatchObject([
+    {refusal: {code: 'delete_blocked'}},
+  ]);
 });
 
 test('two assignments to one job both stand', async () => {
@@ -213,11 +285,16 @@ describe('on the schedule', () => {
   // As useVisitWrites does. Gives the Undo, which gives how many visits it missed.
   const write = async changes => {
     const then = manager.tables();
-    const steps = visitSteps(changes);
+    const steps = visitSteps(changes, then);
     const undoing = await manager.save(steps);
     const left = manager.tables();
     return async () => {
-      const reverse = undoOf(steps, {then, left, now: manager.tables()});
+      const reverse = undoOf(steps, {
+        then,
+        left,
+        now: manager.tables(),
+        memberId: manager.memberId,
+      });
       await manager.save(reverse.steps, {undoing});
       return reverse.missed;
     };
@@ -244,7 +321,7 @@ describe('on the schedule', () => {
     await owner.patch(`/visits/${moved.id}`, span(2));
     await write({
       change: [deleted, moved, ...rest].map(toWednesday),
-      givesWay: true,
+      givesWay: () => true,
     });
     await write({
       change: [
@@ -284,6 +361,62 @@ describe('on the schedule', () => {
       ]);
     },
   );
+
+  test("an Undo after the move has arrived goes back to a colleague's unseen move", async () => {
+    const visit = await book();
+    await manager.goOffline();
+    await owner.patch(`/visits/${visit.id}`, span(3));
+    const undo = await write({change: [toWednesday(visit)]});
+    await manager.reconnect();
+    await undo();
+    await manager.reconnect();
+    expect(await stored(visit)).toMatchObject(span(3));
+    expect(manager.tables().replacedValues.by('recordId', visit.id)).toEqual(
+      [],
+    );
+  });
+
+  test('deleting several spares the one that a colleague moved', async () => {
+    const [moved, ...rest] = [await book(), await book(), await book()];
+    await manager.goOffline();
+    await owner.patch(`/visits/${moved.id}`, span(3));
+    await write({remove: [moved, ...rest]});
+    await manager.reconnect();
+    expect((await owner.get(`/visits?jobId=${job.id}`)).items).toMatchObject([
+      span(3),
+    ]);
+    expect(manager.refusals()).toMatchObject([{steps: [{id: moved.id}]}]);
+  });
+
+  test('two people who each make a visit weekly book its repeats once', async () => {
+    const visit = await book();
+    await manager.goOffline();
+    const weekly = planEdit(
+      [visit],
+      {
+        jobId: job.id,
+        assigneeIds: [visit.assigneeId],
+        notes: '',
+        days: ['2031-03-04'],
+        time: '09:00',
+        minutes: 60,
+        rule: {unit: 'week', every: 1, count: 3},
+      },
+      'America/New_York',
+      part => derivedId(visit.id, part),
+    );
+    const writes = visitSteps(weekly, manager.tables()).map(({op, id, body}) =>
+      requestOf({op, id, body}),
+    );
+    await owner.post('/batch', {writes});
+    await write(weekly);
+    await manager.reconnect();
+    const {items} = await owner.get(`/visits?jobId=${job.id}`);
+    expect(items.map(({seriesId}) => seriesId)).toEqual(
+      Array(3).fill(weekly.add[0].seriesId),
+    );
+    expect(manager.lostOf(visit)).toEqual([]);
+  });
 
   test('Undo puts back only what is as it left it, and counts the rest', async () => {
     const visits = [await book(), await book(), await book()];

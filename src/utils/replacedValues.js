@@ -1,5 +1,6 @@
 // A notice of a replaced value: what it says, and the steps that answer it.
 import isSame from 'fast-deep-equal';
+import {valuesToPutBack} from '~domain/records/edits';
 import {KINDS} from '~domain/records/kinds';
 import {asWritten} from '~domain/records/writtenValues';
 import {deleteStep, updateStep} from './steps';
@@ -7,10 +8,20 @@ import {capitalized, nameOfRecord, wordsFor} from './writeWording';
 
 export const closeNoticeStep = ({id}) => deleteStep('replacedValues', id);
 
+export const putBackNoticeStep = ({id}) =>
+  deleteStep('replacedValues', id, {wasPutBack: true});
+
+const valuesFor = (notice, tables) => {
+  const record = tables[notice.recordKind].get(notice.recordId);
+  return record
+    ? valuesToPutBack(notice.recordKind, record, notice)
+    : notice.lost;
+};
+
 // The notice goes first, since the edit may meet another and leave a new one.
-export const putBackSteps = ({id, recordKind, recordId, lost}) => [
-  deleteStep('replacedValues', id, {wasPutBack: true}),
-  updateStep(recordKind, recordId, lost),
+export const putBackSteps = (notice, tables) => [
+  putBackNoticeStep(notice),
+  updateStep(notice.recordKind, notice.recordId, valuesFor(notice, tables)),
 ];
 
 const storyOf = ({memberId, loserId, winnerId}, {members}) => {
@@ -47,7 +58,8 @@ const unlabelledLinks = (kind, lost, standing) =>
 
 // `fields` are `{label, lost, now}`. A record that is not on this device has no `now`.
 export const noticeWords = (notice, tables) => {
-  const {recordKind: kind, recordId, createdAt: at, lost} = notice;
+  const {recordKind: kind, recordId, createdAt: at} = notice;
+  const lost = valuesFor(notice, tables);
   const record = tables[kind].get(recordId);
   const standing = record && asWritten(kind, record, Object.keys(lost));
   const wordsOf = values =>

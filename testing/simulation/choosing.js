@@ -28,7 +28,7 @@ export const chooseWork = (device, random) => {
   const now = device.now();
   const work = random.pick(isOffice(me) ? IN_THE_OFFICE : IN_THE_FIELD);
   try {
-    return work({some, random, me, now, today: now.slice(0, 10)});
+    return work({some, random, me, tables, now, today: now.slice(0, 10)});
   } catch (error) {
     if (error instanceof NothingToDo) {
       return null;

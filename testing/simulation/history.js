@@ -14,16 +14,17 @@ const rowAsJson = (kind, row) =>
     .join(', ')})`;
 
 export const startHistory = async site => {
-  await site.sql('create table history (counter, kind, id, before, after)');
+  await site.sql('create table history (counter, kind, id, event, record)');
   for (const kind of KIND_NAMES) {
-    for (const [event, before] of [
-      ['insert', 'null'],
-      ['update', rowAsJson(kind, 'old')],
+    for (const [event, row] of [
+      ['insert', 'new'],
+      ['update', 'new'],
+      ['delete', 'old'],
     ]) {
       await site.sql(
         `create trigger history_${kind}_${event} after ${event} on ${kind} begin
-           insert into history values ((select counter from business), '${kind}', new.id,
-             ${before}, ${rowAsJson(kind, 'new')});
+           insert into history values ((select counter from business), '${kind}', ${row}.id,
+             '${event}', ${rowAsJson(kind, row)});
          end`,
       );
     }
@@ -32,13 +33,13 @@ export const startHistory = async site => {
 
 const recordFrom = (kind, text) => {
   const record = JSON.parse(text);
-  for (const [name, {storage}] of record ? fieldsOf(kind) : []) {
+  for (const [name, {storage}] of fieldsOf(kind)) {
     record[name] = storage === 'boolean' ? !!record[name] : record[name];
   }
   return record;
 };
 
-// `changes` are `{counter, kind, id, before, after}`, oldest first.
+// `changes` are `{counter, kind, id, after}`, oldest first, and `deletes` are `{counter, id}`.
 // `applied` has each write's `{counter, at}` by its key.
 export const readHistory = async site => {
   const rows = await site.sql('select * from history order by rowid');
@@ -47,10 +48,9 @@ export const readHistory = async site => {
   );
   const applied = new Map(logged.map(({key, ...write}) => [key, write]));
   expect(applied.size).toBe(logged.length);
-  const changes = rows.map(({before, after, ...row}) => ({
-    ...row,
-    before: recordFrom(row.kind, before),
-    after: recordFrom(row.kind, after),
-  }));
-  return {applied, changes};
+  const isDelete = ({event}) => event === 'delete';
+  const changes = rows
+    .filter(row => !isDelete(row))
+    .map(({record, ...row}) => ({...row, after: recordFrom(row.kind, record)}));
+  return {applied, changes, deletes: rows.filter(isDelete)};
 };

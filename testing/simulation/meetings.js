@@ -49,10 +49,10 @@ export const FIELD_MEETINGS = [
   ],
   [
     2,
-    ({some, random, me}) => {
+    ({some, random, me, tables}) => {
       const notice = some('replacedValues', ({memberId}) => memberId === me.id);
       return random.chance(0.5)
-        ? putBackSteps(notice)
+        ? putBackSteps(notice, tables)
         : closeNoticeStep(notice);
     },
   ],
@@ -98,7 +98,7 @@ export const OFFICE_MEETINGS = [
         change: [
           ...new Set([some('visits'), some('visits'), some('visits')]),
         ].map(visit => shifted(visit, DAY_MS)),
-        givesWay: true,
+        givesWay: () => true,
       }),
   ],
   [

@@ -38,14 +38,20 @@ const appliedWrites = ({phones}, {applied}) =>
     .map(write => ({...write, counter: applied.get(write.key).counter}))
     .sort((left, right) => left.counter - right.counter);
 
-const editsIn = ({steps}) =>
-  steps
-    .filter(({op}) => OPERATIONS[op].verb === 'update')
-    .flatMap(step =>
-      Object.keys(step.body)
-        .map(name => ({...step, kind: OPERATIONS[step.op].kind, name}))
-        .filter(({kind, name}) => !isRuled(kind, name)),
-    );
+// A delete counts as an edit of every field, which leaves nothing.
+const editsIn = ({steps, counter}, {deletes}) =>
+  steps.flatMap(step => {
+    const {kind, verb} = OPERATIONS[step.op];
+    const isDelete =
+      verb === 'delete' &&
+      deletes.some(each => each.id === step.id && each.counter === counter);
+    const fields = isDelete
+      ? KINDS[kind].written.update
+      : verb === 'update' && step.body;
+    return Object.keys(fields || {})
+      .filter(name => !isRuled(kind, name))
+      .map(name => ({...step, kind, name, isDelete}));
+  });
 
 // Gives a line for each value that went in silence.
 export const valuesLostInSilence = (world, history) => {
@@ -66,12 +72,13 @@ export const valuesLostInSilence = (world, history) => {
       }
       records.set(id, after);
     }
-    for (const {kind, id, name, body, basedOn} of editsIn(write)) {
+    for (const {kind, id, name, body, basedOn, isDelete} of editsIn(
+      write,
+      history,
+    )) {
       const parts = record => partsOf(kind, name, record);
-      const [before, after] = [
-        earlier.get(id) ?? records.get(id),
-        records.get(id),
-      ];
+      const before = earlier.get(id) ?? records.get(id);
+      const after = isDelete ? null : records.get(id);
       const seen = parts(write.seen?.[id] ?? basedOn);
       const slot = `${id} ${name}`;
       const written = authors.get(slot) ?? new Map();

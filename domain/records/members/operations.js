@@ -42,5 +42,5 @@ function* remove(books, id) {
 export default {
   // Anyone may change their own name.
   update: {ability: 'work', run: update},
-  delete: {run: remove},
+  delete: {run: remove, keepsRecord: true},
 };

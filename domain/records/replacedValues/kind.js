@@ -13,8 +13,9 @@ export default defineKind({
     memberId: link('members', {filter: true}),
     recordKind: text(),
     recordId: text({filter: true}),
-    // The fields that lost, with their values.
+    // The fields that lost, with their values, and the values that stood in their place.
     lost: json(),
+    kept: json(),
     loserId: link('members'),
     winnerId: link('members'),
     // A manager who becomes a technician does not keep what they were told as one.
@@ -31,6 +32,7 @@ export default defineKind({
       'recordKind',
       'recordId',
       'lost',
+      'kept',
       'loserId',
       'winnerId',
       'officeOnly',

@@ -9,7 +9,7 @@ import {isOffice} from '../permissions.js';
 const KIND = 'replacedValues';
 
 function* tellEach(books, recordKind, recordId, clash) {
-  const {lost, loserIds, winnerId = null} = clash;
+  const {lost, kept, loserIds, winnerId = null} = clash;
   const lastLoserId =
     loserIds.filter(id => id !== winnerId).at(-1) ?? loserIds[0] ?? null;
   for (const memberId of new Set([...loserIds, winnerId].filter(Boolean))) {
@@ -21,6 +21,7 @@ function* tellEach(books, recordKind, recordId, clash) {
       recordKind,
       recordId,
       lost,
+      kept,
       loserId: memberId === winnerId ? lastLoserId : memberId,
       winnerId,
       officeOnly: isOffice(yield* books.find('members', memberId)),
@@ -28,15 +29,21 @@ function* tellEach(books, recordKind, recordId, clash) {
   }
 }
 
-// A technician keeps their own lost words, but not another's about a record that is now hidden.
-function* isNowHidden(books, notice, record) {
-  const {memberId, loserId, officeOnly, recordKind} = notice;
+// Once a record is hidden from a technician, they keep only their own lost words.
+function* hideFromTechnician(books, notice, record) {
+  const {id, memberId, loserId, officeOnly, recordKind} = notice;
   const asTechnician = {id: memberId, role: 'technician'};
-  return (
-    !officeOnly &&
-    memberId !== loserId &&
-    !(yield* books.isVisible(recordKind, record, asTechnician))
-  );
+  if (
+    officeOnly ||
+    (yield* books.isVisible(recordKind, record, asTechnician))
+  ) {
+    return;
+  }
+  if (memberId === loserId) {
+    books.change(KIND, id, {kept: null});
+  } else {
+    books.remove(KIND, id);
+  }
 }
 
 // Its author has edited on from it, so it is no longer what they want.
@@ -64,9 +71,7 @@ export function* noteClashes(books, kind, before, {basedOn}, clashes) {
     yield* tellEach(books, kind, record.id, clash);
   }
   for (const notice of yield* books.where(KIND, about)) {
-    if (yield* isNowHidden(books, notice, record)) {
-      books.remove(KIND, notice.id);
-    }
+    yield* hideFromTechnician(books, notice, record);
   }
 }
 

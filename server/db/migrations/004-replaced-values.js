@@ -15,6 +15,7 @@ export const replacedValues = async (db, {isPostgres}) => {
     .addColumn('recordKind', text, required)
     .addColumn('recordId', text, required)
     .addColumn('lost', text, required)
+    .addColumn('kept', text)
     .addColumn('loserId', text)
     .addColumn('winnerId', text)
     .addColumn('officeOnly', 'integer', required)

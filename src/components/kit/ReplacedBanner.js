@@ -16,8 +16,7 @@ const valuesText = ({fields, lostLabel}) =>
   fields
     .filter(({lost, now}) => lost !== now)
     .map(
-      ({label, lost, now}) =>
-        `${label} is now “${now}”. ${lostLabel} “${lost}”.`,
+      ({label, lost, now}) => `${label} now: “${now}”. ${lostLabel} “${lost}”.`,
     )
     .join(' ');
 

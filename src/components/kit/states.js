@@ -4,33 +4,42 @@ import {ActivityIndicator} from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
+import {useLayout} from '~hooks/useLayout';
 import {useLook} from '~theme';
 import {showingFailure} from '~utils/notices';
 import {Button} from './Button';
 import {Card} from './Card';
-import {Touch} from './layout';
+import {Stack, Touch} from './layout';
 import {IconTile} from './marks';
 import {Icon, Text} from './Text';
 
+// With both an action and a way to dismiss it, the action goes under the words, which need the width.
 export const Banner = ({message, tone = 'warning', icon, action, onClose}) => {
   const {tint, text} = useLook().tones[tone];
+  const {wide, short} = useLayout();
+  const isStacked = !!onClose && !wide && !short;
+  const actionButton = action && (
+    <StripAction
+      label={action.label}
+      onPress={() => showingFailure(action.onPress)}
+      style={isStacked && UNDER_WORDS}>
+      <Text variant="strong" color={text}>
+        {action.label}
+      </Text>
+    </StripAction>
+  );
   return (
     <Strip
       role={tone === 'danger' ? 'alert' : 'status'}
       style={{backgroundColor: tint}}>
       {icon && <Icon icon={icon} size={18} color={text} />}
-      <StripText grow variant="small" color={text}>
-        {message}
-      </StripText>
-      {action && (
-        <StripAction
-          label={action.label}
-          onPress={() => showingFailure(action.onPress)}>
-          <Text variant="strong" color={text}>
-            {action.label}
-          </Text>
-        </StripAction>
-      )}
+      <Stack grow gap={0}>
+        <StripText variant="small" color={text}>
+          {message}
+        </StripText>
+        {isStacked && actionButton}
+      </Stack>
+      {!isStacked && actionButton}
       {onClose && (
         <StripAction label="Dismiss" onPress={() => showingFailure(onClose)}>
           <Icon icon={X} size={18} color={text} />
@@ -113,6 +122,8 @@ export class SectionBoundary extends Component {
     return fallback ? fallback(failure) : <Card>{failure}</Card>;
   }
 }
+
+const UNDER_WORDS = {alignSelf: 'flex-start', marginTop: -10};
 
 const Strip = styled.View`
   min-height: 44px;

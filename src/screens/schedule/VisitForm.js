@@ -20,6 +20,7 @@ import {
 } from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {dayOf, formatDay} from '~domain/calendar/calendar';
+import {derivedId} from '~domain/records/sharedRules';
 import {planEdit, planVisits} from '~domain/schedule/booking';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
@@ -132,9 +133,9 @@ const Editor = ({visit, isGone, params, onDone}) => {
             [visit, ...(booking.andFollowing ? later : [])],
             booking,
             zone,
-            newId,
+            part => derivedId(visit.id, `series/${part}`),
           )
-        : {add: planVisits(booking, zone, newId)},
+        : {add: planVisits(booking, zone, () => newId())},
     [visit, later, zone],
   );
 
@@ -145,7 +146,8 @@ const Editor = ({visit, isGone, params, onDone}) => {
     const {add, change = []} = plan(bookingOf({...values, jobId}));
     const count = add.length + change.length;
     await write(
-      {first: steps, add, change},
+      // A later visit that someone has moved meanwhile stays where they put it.
+      {first: steps, add, change, givesWay: ({id}) => id !== visit.id},
       visit || count > 1
         ? `${countOf(count, 'visit')} ${visit ? 'saved' : 'booked'}`
         : `Booked for ${whenText(add[0], zone)}`,

@@ -1,6 +1,7 @@
 // Saves changes to visits as one write, and offers one Undo for all of it.
 import {useCallback} from 'react';
 import {showToast} from '~components/kit';
+import {useAccount} from '~hooks/useAccount';
 import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {countOf} from '~utils/countOf';
@@ -24,18 +25,24 @@ const tellUndone = (missed, total) => {
 // `write({first, ...changes}, message)`: `first` are other steps, and visitSteps.js has
 // the changes. It gives the Undo, which a `message` offers in a toast.
 export const useVisitWrites = () => {
+  const {memberId} = useAccount();
   const save = useSave();
   const readTables = useReadTables();
 
   return useCallback(
     async ({first = [], ...changes}, message) => {
       const then = readTables();
-      const steps = visitSteps(changes);
+      const steps = visitSteps(changes, then);
       const key = await save([...first, ...steps]);
       const left = readTables();
 
       const undo = async () => {
-        const reverse = undoOf(steps, {then, left, now: readTables()});
+        const reverse = undoOf(steps, {
+          then,
+          left,
+          now: readTables(),
+          memberId,
+        });
         await save(reverse.steps, {undoing: key});
         tellUndone(reverse.missed, steps.length);
       };
@@ -44,6 +51,6 @@ export const useVisitWrites = () => {
       }
       return undo;
     },
-    [save, readTables],
+    [save, readTables, memberId],
   );
 };

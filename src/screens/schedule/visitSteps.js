@@ -1,6 +1,8 @@
 // The steps that save changes to visits, and those that undo them.
 import isSame from 'fast-deep-equal';
 import {KINDS} from '~domain/records/kinds';
+import {derivedId} from '~domain/records/sharedRules';
+import {putBackNoticeStep} from '~utils/replacedValues';
 import {
   createStep,
   deleteStep,
@@ -23,29 +25,63 @@ const changeStep = ([before, after]) => {
   return step && {...step, body: {...step.body, ...times}, basedOn: before};
 };
 
-// `change` has `[before, after]` pairs. With `givesWay`, others' changes stand.
-export const visitSteps = ({add = [], change = [], remove = [], givesWay}) => [
-  ...add.map(visit => createStep('visits', pick(visit))),
+// Two people who add the same repeats or crew make the same visits, once.
+const idFor = (visit, [[grownFrom] = []], {visits}) => {
+  const origin = visit.seriesId ?? grownFrom?.id;
+  const id =
+    origin && derivedId(origin, `${visit.assigneeId}/${visit.startAt}`);
+  return id && !visits.get(id) ? id : undefined;
+};
+
+// `change` has `[before, after]` pairs. Where `givesWay(visit)`, others' changes stand.
+export const visitSteps = (
+  {add = [], change = [], remove = [], givesWay},
+  tables,
+) => [
+  ...add.map(visit =>
+    createStep('visits', {id: idFor(visit, change, tables), ...pick(visit)}),
+  ),
   ...change
-    .map(changeStep)
-    .filter(Boolean)
-    .map(step => (givesWay ? ifUnchanged(step) : step)),
-  ...remove.map(visit => ({
-    ...deleteStep('visits', visit.id),
-    basedOn: pick(visit),
-  })),
+    .map(pair =>
+      givesWay?.(pair[0]) ? ifUnchanged(changeStep(pair)) : changeStep(pair),
+    )
+    .filter(Boolean),
+  ...remove.map(visit => ({...deleteStep('visits', visit.id), basedOn: visit})),
 ];
 
-const reverseOf = ({op, id, body}, then) =>
+// An edit that replaced someone's unseen work goes back to that work.
+const reversedEdit = ({id, body}, {then, left, now, memberId}) => {
+  const replaced = now.replacedValues
+    .by('recordId', id)
+    .filter(
+      notice =>
+        !then.replacedValues.get(notice.id) &&
+        notice.memberId === memberId &&
+        notice.winnerId === memberId,
+    )
+    .filter(({kept}) =>
+      isSame(kept, pick(left.visits.get(id), Object.keys(kept))),
+    );
+  const values = Object.assign(
+    pick(then.visits.get(id), Object.keys(body)),
+    ...replaced.map(({lost}) => lost),
+  );
+  return [
+    ...replaced.map(putBackNoticeStep),
+    ifUnchanged(updateStep('visits', id, values)),
+  ];
+};
+
+const reverseOf = (step, tables) =>
   ({
-    'visits.create': () => ifUnchanged(deleteStep('visits', id)),
-    'visits.update': () =>
-      ifUnchanged(
-        updateStep('visits', id, pick(then.visits.get(id), Object.keys(body))),
-      ),
+    'visits.create': () => deleteStep('visits', step.id),
+    'visits.update': () => reversedEdit(step, tables),
     'visits.delete': () =>
-      createStep('visits', {id, ...pick(then.visits.get(id))}),
-  })[op]();
+      createStep('visits', {
+        id: step.id,
+        ...pick(tables.then.visits.get(step.id)),
+      }),
+  })[step.op]();
 
 const isAsLeft = ({op, id, body}, {then, left, now}) => {
   const visit = now.visits.get(id);
@@ -71,7 +107,7 @@ const releaseSteps = (placed, {then, now}) =>
     );
   });
 
-// `tables` are as they were before the steps (`then`), just after (`left`), and `now`.
+// `tables` are as they were before `memberId` saved the steps (`then`), just after (`left`), and `now`.
 // `missed` counts the visits that someone has changed or deleted since.
 export const undoOf = (steps, tables) => {
   const undone = steps.filter(step => isAsLeft(step, tables));
@@ -80,7 +116,7 @@ export const undoOf = (steps, tables) => {
     .filter(Boolean);
   return {
     steps: [
-      ...undone.map(step => reverseOf(step, tables.then)),
+      ...undone.flatMap(step => reverseOf(step, tables)),
       ...releaseSteps(placed, tables),
     ],
     missed: steps.length - undone.length,

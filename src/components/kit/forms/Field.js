@@ -11,7 +11,9 @@ import {samePath, useForm} from './Form';
 export const useSharedField = (name, sharing) => {
   const {sharedFields} = useForm();
   useLayoutEffect(() => {
-    sharedFields.current.set(name, sharing);
+    const registered = sharedFields.current;
+    registered.set(name, sharing);
+    return () => registered.delete(name);
   });
 };
 

@@ -161,7 +161,11 @@ export const Form = ({
 // Says why the save did not happen, including any problem that has no field on screen.
 export const FormFailure = () => {
   const {tried, failure, problems, controls, submit} = useForm();
-  if (!tried || !(failure || problems.size)) {
+  // A refusal that is one field's message goes when that field is changed.
+  const isStanding =
+    failure &&
+    !failure.fields.some(([, message]) => message === failure.message);
+  if (!tried || !(isStanding || problems.size)) {
     return null;
   }
   const placed = [...problems]
@@ -171,7 +175,7 @@ export const FormFailure = () => {
     .filter(([path]) => !controls.current.has(path))
     .map(([, message]) => message);
   const reasons = new Set(
-    [failure?.message, ...unplaced].filter(
+    [isStanding && failure.message, ...unplaced].filter(
       message => message && !placed.includes(message),
     ),
   );

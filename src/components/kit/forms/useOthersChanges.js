@@ -60,7 +60,8 @@ export const useOthersChanges = (formik, stored, saving) => {
     if (changed.length) {
       resetForm({values: {...base, ...stored}});
       setValues(next);
-      setTookIn(!isOwnSave.current);
+      const isShown = changed.some(name => fields.current.has(name));
+      setTookIn(was => !isOwnSave.current && (was || isShown));
     }
     isOwnSave.current = false;
   }, [saving, stored, base, values, merge, resetForm, setValues]);

@@ -131,7 +131,7 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
       onAnotherDay(visit, values.to, zone),
     ]);
     // A visit that someone has taken off this day meanwhile stays where they put it.
-    const undo = await write({change, givesWay: true});
+    const undo = await write({change, givesWay: () => true});
     const moved = change.map(([, after]) => after);
     onClose();
     afterClosing(() => onMoved({day: values.to, moved, undo, called: []}));
