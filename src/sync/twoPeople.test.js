@@ -365,7 +365,10 @@ describe('on the schedule', () => {
   test("an Undo after the move has arrived goes back to a colleague's unseen move", async () => {
     const visit = await book();
     await manager.goOffline();
-    await owner.patch(`/visits/${visit.id}`, span(3));
+    await owner.patch(`/visits/${visit.id}`, {
+      ...span(3),
+      updatedAt: addMs(visit.createdAt, -HOUR_MS),
+    });
     const undo = await write({change: [toWednesday(visit)]});
     await manager.reconnect();
     await undo();

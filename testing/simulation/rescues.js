@@ -57,7 +57,10 @@ export const rescuesGoneStale = (world, {applied, changes}) => {
         phone.typed.findLastIndex(
           each => each.step.id === create.id && each.step.body.checksum,
         ) === turn;
-      if (!earlier || !isLast || !applied.has(key)) {
+      const isRescue =
+        earlier &&
+        (earlier.create.id !== create.id || phone.everSetAside.has(key));
+      if (!isRescue || !isLast || !applied.has(key)) {
         continue;
       }
       world.count('files rescued');
@@ -86,7 +89,17 @@ export const rescuesGoneStale = (world, {applied, changes}) => {
             ({id, after}) =>
               after.documentId === earlier.create.id && id !== oldId,
           );
+        // A later mark of Office only reaches back to the writes before it.
+        const wasHidden =
+          name === 'officeOnly' &&
+          phone.typed.some(
+            ({step}) =>
+              step.id === newId &&
+              step.op === 'documents.update' &&
+              step.body.officeOnly,
+          );
         const allowed = [
+          ...(wasHidden ? [true] : []),
           ...(isUnsent ? [edit.step.body[name]] : []),
           ...(isUnsent && !isOverruled ? [] : [standing?.[name]]),
         ];

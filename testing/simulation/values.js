@@ -38,18 +38,27 @@ const appliedWrites = ({phones}, {applied}) =>
     .map(write => ({...write, counter: applied.get(write.key).counter}))
     .sort((left, right) => left.counter - right.counter);
 
+// A later mark of Office only is added to the writes before it, which may have arrived already.
+const wasTyped = ({phone, key}, {id, body}, name) =>
+  name !== 'officeOnly' ||
+  phone.typed.find(each => each.key === key && each.step.id === id)?.step.body[
+    name
+  ] === body[name];
+
 // A delete counts as an edit of every field, which leaves nothing.
-const editsIn = ({steps, counter}, {deletes}) =>
-  steps.flatMap(step => {
+const editsIn = (write, {deletes}) =>
+  write.steps.flatMap(step => {
     const {kind, verb} = OPERATIONS[step.op];
     const isDelete =
       verb === 'delete' &&
-      deletes.some(each => each.id === step.id && each.counter === counter);
+      deletes.some(
+        each => each.id === step.id && each.counter === write.counter,
+      );
     const fields = isDelete
       ? KINDS[kind].written.update
       : verb === 'update' && step.body;
     return Object.keys(fields || {})
-      .filter(name => !isRuled(kind, name))
+      .filter(name => !isRuled(kind, name) && wasTyped(write, step, name))
       .map(name => ({...step, kind, name, isDelete}));
   });
 
