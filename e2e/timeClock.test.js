@@ -146,6 +146,36 @@ test('the clock asks about an overlap, a cancelled job and a deleted one', async
   await button(page, 'Job: An earlier job').waitFor();
 });
 
+test('hours that met at the server are reviewed, and ones saved anyway are not', async () => {
+  const day = {startAt: inMarch(8, '09:00'), endAt: inMarch(8, '16:00')};
+  await sam.post('/time-entries', day);
+  await owner.post('/time-entries', {...day, memberId: sam.member.id});
+  const page = await rig.openAs(owner);
+  await see(page, '2 shifts to review');
+  await button(page, 'Review').tap();
+  await page
+    .getByText('Overlaps General time (9:00 AM – 4:00 PM)')
+    .first()
+    .waitFor();
+  await button(page, 'Review').last().tap();
+  await see(page, 'so that time counts twice');
+  await page.getByRole('switch', {name: /These hours are right/}).tap();
+  await button(page, 'Save').tap();
+  await entries(items => items.some(entry => entry.reviewed));
+
+  await follow(page, `time?who=${sam.member.id}`);
+  await button(page, 'Add time').tap();
+  await input(page, 'Day started').fill('2027-03-08');
+  await input(page, 'Time started').fill('10:00');
+  await input(page, 'Time finished').fill('11:00');
+  await button(page, 'Save').tap();
+  await see(page, '4:00 PM) and 1 more');
+  await answer(page, 'Save anyway');
+  await entries(items => items.length === 3);
+  await see(card(page, 'Week total'), '15 h 00 min');
+  await seeNo(page, 'Overlaps');
+});
+
 test("a manager reviews, adds, edits and deletes anyone's time", async () => {
   await sam.post('/time-entries', {
     startAt: inMarch(8, '03:00'),

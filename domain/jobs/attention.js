@@ -4,6 +4,7 @@ import {leftToBill} from '../billing/invoicing.js';
 import {byDay} from '../financials/rows.js';
 import {jobsToBook} from '../schedule/toBook.js';
 import {byStart} from '../schedule/wallTime.js';
+import {doubledAmong} from '../time/doubledTime.js';
 import {needsReview} from '../time/labor.js';
 import {isToBeInvoiced} from './jobStatus.js';
 
@@ -62,13 +63,20 @@ export const jobsLeftOpen = ({jobs, visits, timeEntries, now}) => {
   return waitingJobs(active.filter(isLeft), visits, now);
 };
 
-export const longShifts = ({timeEntries, now}) =>
-  [
-    ...new Set([
-      ...timeEntries.by('flagged', true),
-      ...timeEntries.by('endAt', null),
+// A row has the entry that it `overlaps`, if that is a reason.
+export const shiftsToReview = ({members, timeEntries, now}) => {
+  const doubled = new Map(
+    members.all.flatMap(({id}) => [
+      ...doubledAmong(timeEntries.by('memberId', id)),
     ]),
-  ]
-    .filter(entry => needsReview(entry, now))
+  );
+  const doubtful = [
+    ...timeEntries.by('flagged', true),
+    ...timeEntries.by('endAt', null),
+  ].filter(entry => needsReview(entry, now));
+  const ids = new Set([...doubtful.map(({id}) => id), ...doubled.keys()]);
+  return [...ids]
+    .map(id => timeEntries.get(id))
     .sort(byStart)
-    .map(record => ({record}));
+    .map(record => ({record, overlaps: doubled.get(record.id)}));
+};

@@ -6,7 +6,7 @@
 import {Refusal} from '../refusals.js';
 import {withEditor} from './editors.js';
 import {KINDS} from './kinds.js';
-import {jobsDeciding, maySee, reachOver} from './permissions.js';
+import {isOffice, jobsDeciding, maySee, reachOver} from './permissions.js';
 
 // A criterion is a value to equal, or `{from}` for a lower bound.
 export const meets = (record, criteria) =>
@@ -14,12 +14,18 @@ export const meets = (record, criteria) =>
     wanted?.from ? record[field] >= wanted.from : record[field] === wanted,
   );
 
-export const notFound = kind =>
-  new Refusal(
+// A technician gets the same words for a record that is gone and one that is hidden.
+export const notFound = (kind, member) => {
+  const orHidden =
+    kind === 'jobs'
+      ? ', or you may no longer be on it'
+      : ', or you may no longer have access to it';
+  return new Refusal(
     'not_found',
-    `That ${KINDS[kind].noun} was not found. It may have been deleted.`,
+    `That ${KINDS[kind].noun} was not found. It may have been deleted${member && !isOffice(member) ? orHidden : ''}.`,
     {missing: kind},
   );
+};
 
 const slot = (kind, id) => `${kind}/${id}`;
 
@@ -98,7 +104,7 @@ export class Books {
   *need(kind, id) {
     const record = yield* this.find(kind, id);
     if (!record || !(yield* this.isVisible(kind, record))) {
-      throw notFound(kind);
+      throw notFound(kind, this.member);
     }
     return record;
   }

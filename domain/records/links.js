@@ -17,7 +17,7 @@ const newlyLinked = (kind, body, record, before) =>
 export function* demandLinked(books, kind, body, record, before) {
   for (const [to, linkedId] of newlyLinked(kind, body, record, before)) {
     if (!(yield* books.find(to, linkedId))) {
-      throw notFound(to);
+      throw notFound(to, books.member);
     }
   }
 }

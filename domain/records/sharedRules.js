@@ -26,7 +26,7 @@ export function* needJobToRecordOn(books, jobId, recordedAt = books.at) {
     job &&
     (isOnJob(member, job) || recordedAt <= job.formerAssignees?.[member.id]);
   if (!allowed) {
-    throw notFound('jobs');
+    throw notFound('jobs', member);
   }
   return job;
 }

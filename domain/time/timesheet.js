@@ -62,18 +62,6 @@ export const jobSheetOf = (entries, zone, now) => {
   return [...days].map(([day, lines]) => dayFrom(day, lines)).reverse();
 };
 
-// Another entry of the same person that shares time with this one. A form holds
-// whole minutes and a tap does not, so less than a minute is let pass.
-export const doubledEntryOf = (entry, others, now) => {
-  const {startAt: start, endAt: end} = closedAt(entry, now);
-  return others.find(
-    other =>
-      other.id !== entry.id &&
-      other.memberId === entry.memberId &&
-      partWithin(closedAt(other, now), {start, end})?.ms >= MINUTE_MS,
-  );
-};
-
 export const durationText = minutes =>
   minutes < 60
     ? `${minutes} min`

@@ -93,7 +93,7 @@ export const needVisible = async (db, member, kind, pathId) => {
     !record ||
     !maySee(member, kind, record, await reachFor(db, member, [[kind, record]]))
   ) {
-    throw notFound(kind);
+    throw notFound(kind, member);
   }
   return record;
 };

@@ -1,7 +1,8 @@
 // Puts right what a wrong clock gave to queued writes.
-import {addMs, dayOf, toWholeSecond} from '~domain/calendar/calendar';
+import {addMs, dayOf} from '~domain/calendar/calendar';
 import {schemaNeededBy} from '~domain/records/versions';
 import {shiftsOf} from '~domain/time/wrongClock';
+import {createShiftCorrector} from './queuedShifts';
 
 // The days that a form fills in with today.
 const DAYS_FILLED_IN = {
@@ -12,7 +13,7 @@ const DAYS_FILLED_IN = {
 
 const latestOf = (...times) => times.filter(Boolean).sort().pop();
 
-const withDayMoved = ({op, body}, from, to) => {
+const withDayMoved = (op, body, from, to) => {
   const field = DAYS_FILLED_IN[op];
   if (body.expense?.date === from) {
     return {...body, expense: {...body.expense, date: to}};
@@ -52,43 +53,24 @@ export const checkedWrites = (writes, present, confirmed) => {
     return writes.map(() => ({reading: null}));
   }
   const moves = createMoves();
-  const starts = new Map();
-
-  const withTaps = ({id, body, taps = {}}, shiftMs) => {
-    const wholeMs = Math.round(shiftMs / 1000) * 1000;
-    const moved = {...body};
-    for (const [field, tapAt] of Object.entries(taps)) {
-      moved[field] = toWholeSecond(addMs(tapAt, wholeMs));
-    }
-    const startAt =
-      moved.startAt ??
-      starts.get(id) ??
-      confirmed.tables.timeEntries.get(id)?.startAt;
-    starts.set(id, startAt);
-    return taps.endAt
-      ? {...moved, endAt: latestOf(moved.endAt, startAt)}
-      : moved;
-  };
+  const correctShift = createShiftCorrector(confirmed.tables.timeEntries);
 
   // A server that cannot be told of the doubt still gets the hours.
   const withDoubt = step => {
     const doubted = {...step, body: {...step.body, timesInDoubt: true}};
-    return step.taps && schemaNeededBy([doubted]) <= confirmed.serverSchema
-      ? doubted
-      : step;
+    return schemaNeededBy([doubted]) <= confirmed.serverSchema ? doubted : step;
   };
 
   let at;
   return writes.map(({reading, steps: given, mentions}, index) => {
-    const {shiftMs, inDoubt} = shifts[index];
-    const madeAt = addMs(reading.at, shiftMs);
-    const [from, to] = [reading.at, madeAt].map(time =>
-      dayOf(time, mentions.timeZone),
-    );
+    const madeAt = addMs(reading.at, shifts[index].shiftMs);
+    const zone = mentions.timeZone;
+    const [from, to] = [reading.at, madeAt].map(time => dayOf(time, zone));
+    const correction = {...shifts[index], madeAt, from, to, zone};
     const steps = given.map((step, place) => {
-      const timed = {...step, body: withTaps(step, shiftMs)};
+      const {body: timed, inDoubt} = correctShift(step, correction);
       // The days in a write's later steps are copied from other records.
-      const body = place ? timed.body : withDayMoved(timed, from, to);
+      const body = place ? timed : withDayMoved(step.op, timed, from, to);
       const basis = step.basedOn && {basedOn: moves.rebased(step)};
       moves.note(step.id, step.body, body);
       const moved = {...step, ...basis, body};

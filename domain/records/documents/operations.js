@@ -77,7 +77,7 @@ export const demandUploader = (member, document) => {
 export function* attachFile(books, id, stored) {
   const document = yield* books.find('documents', id);
   if (!document) {
-    throw notFound('documents');
+    throw notFound('documents', books.member);
   }
   demandUploader(books.member, document);
   if (document.checksum && document.checksum !== stored.checksum) {

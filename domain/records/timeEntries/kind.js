@@ -1,7 +1,20 @@
 // Time that one person worked. With no end, their clock is running.
+import {LIMITS} from '../../limits.js';
+import {
+  idField,
+  instantField,
+  listField,
+  recordOf,
+} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
-import {flag, instant, link, money, text} from '../fieldTypes.js';
+import {flag, instant, json, link, money, text} from '../fieldTypes.js';
 import {isMe} from '../rowRules.js';
+
+const OVERLAP = recordOf({
+  id: idField().required('Give the other entry.'),
+  startAt: instantField().required('Give when the overlap starts.'),
+  endAt: instantField().required('Give when the overlap ends.'),
+});
 
 export default defineKind({
   noun: 'time entry',
@@ -25,6 +38,13 @@ export default defineKind({
     endAt: instant({label: 'End'}),
     note: text({label: 'Note', max: 2000, default: ''}),
     reviewed: flag({label: 'Reviewed'}),
+    // Each names what was seen, so no edit of it needs weighing against another.
+    acceptedOverlaps: json({
+      label: false,
+      schema: listField(OVERLAP, LIMITS.batchWrites).nullable(),
+      byRule: true,
+      since: 10,
+    }),
   },
   together: [{names: ['startAt', 'endAt', 'reviewed']}],
   readOnly: {
@@ -46,6 +66,7 @@ export default defineKind({
       'endAt',
       'note',
       'reviewed',
+      'acceptedOverlaps',
       'flagged',
       'deletedJobTitle',
     ],

@@ -167,7 +167,7 @@ const createTitle = ({subject, body}, {forJob}) =>
   body.endAt ? [subject] : ['Clock-in', forJob(body.jobId)];
 
 const editTitle = (
-  {subject, record, body: {timesInDoubt, ...body}},
+  {subject, record, body: {timesInDoubt, acceptedOverlaps, ...body}},
   {forJob},
 ) =>
   changesOnly(body, 'endAt')

@@ -37,7 +37,7 @@ const InvoiceAsItStands = ({invoice, seenTotal}) => {
 // `onFixed(others, jobId)` is given the other work that could follow it.
 export const FixSheet = ({piece, onFixed, onClose}) => {
   const rescue = useRescue();
-  const agreesToOverlap = useOverlapQuestion();
+  const askAboutOverlaps = useOverlapQuestion();
   const {memberId} = useAccount();
   const tables = useTables();
   const money = useMoney();
@@ -48,11 +48,14 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
   const submit = async body => {
     // A second clock is refused because the first was counting the same hours.
     const addsHours = step.op === 'timeEntries.create' && body.endAt;
-    if (addsHours && !(await agreesToOverlap({memberId, ...body}))) {
+    const accepted = addsHours
+      ? await askAboutOverlaps({id: step.id, memberId, ...body})
+      : {};
+    if (!accepted) {
       return false;
     }
     const others = rescue.othersLike(key, body.jobId);
-    await rescue.fix(key, body);
+    await rescue.fix(key, {...body, ...accepted});
     onClose();
     showToast('Fixed, and back in the queue');
     onFixed(others, body.jobId ?? null);

@@ -68,7 +68,7 @@ const FinishQuestion = ({next, onClose}) => {
   const {running, runningName, forgotten, finish, switchTo} = useClocking();
   const {timeZone} = useBusiness();
   const now = useReadNow();
-  const agreesToOverlap = useOverlapQuestion();
+  const askAboutOverlaps = useOverlapQuestion();
   // As it was first shown, since a visit may move while the question is open.
   const [suggested] = useState(forgotten);
   const gone = !forgotten || !suggested;
@@ -85,15 +85,19 @@ const FinishQuestion = ({next, onClose}) => {
   const {startAt} = running;
   const endOf = ({endDay, endTime}) =>
     instantOf(endDay, endTime, timeZone, suggested.endAt);
-  const stop = async closing =>
-    (await agreesToOverlap({...running, ...closing.body})) &&
-    (next ? switchTo(next.jobId, closing) : finish(closing));
+  const stop = async step => {
+    const accepted = await askAboutOverlaps({...running, ...step.body});
+    if (!accepted) {
+      return false;
+    }
+    const closing = {...step, body: {...step.body, ...accepted}};
+    return next ? switchTo(next.jobId, closing) : finish(closing);
+  };
   const stopAt = endAt =>
     stop(
-      (endAt === suggested.endAt ? suggestedFinishStep : finishStep)(
-        running,
-        endAt,
-      ),
+      endAt === suggested.endAt
+        ? suggestedFinishStep(running, endAt, suggested)
+        : finishStep(running, endAt),
     );
   return (
     <FormSheet

@@ -7,15 +7,18 @@ import {isMistimed, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
 import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
-import {useIsUnsent} from '~hooks/useRecords';
+import {useIsUnsent, useTable} from '~hooks/useRecords';
 import {paint} from '~theme';
-import {entryTimesText} from './wording';
+import {useDoubledEntry} from './useDoubledEntry';
+import {entryTimesText, overlappedText} from './wording';
 
 const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
   const {fontScale} = useLayout();
   const unsent = useIsUnsent(entry.id);
+  const jobs = useTable('jobs');
+  const doubled = useDoubledEntry(entry);
   const doubtful = needsReview(entry, now);
   const reason = isMistimed(entry)
     ? 'Times in doubt'
@@ -46,6 +49,11 @@ const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
         )}
         {unsent && <UnsentPill />}
       </Row>
+      {doubled && (
+        <Text variant="small" color="danger">
+          {`Overlaps ${overlappedText(doubled, jobs, business.timeZone)}`}
+        </Text>
+      )}
       {!!entry.note && (
         <Text variant="small" color="muted" numberOfLines={3}>
           {entry.note}

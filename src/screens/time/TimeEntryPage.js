@@ -14,6 +14,7 @@ import {
   TextField,
 } from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
+import {overlapsOf} from '~domain/time/doubledTime';
 import {isLongShift, isMistimed, LONG_SHIFT_HOURS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
@@ -21,11 +22,12 @@ import {useLastKnown} from '~hooks/useLastKnown';
 import {useReadNow, useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {usePeople} from '~hooks/usePeople';
-import {useTable} from '~hooks/useRecords';
+import {useReadTables, useRelated, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {deleteStep} from '~utils/steps';
 import {DayAndTime} from './DayAndTime';
 import {
+  acceptedByReview,
   entryFormSchema,
   entryFrom,
   entryStep,
@@ -33,12 +35,15 @@ import {
   finishedEntryFrom,
   isRetimed,
 } from './timeEntryForm';
+import {useDoubledEntry} from './useDoubledEntry';
 import {useOverlapQuestion} from './useOverlapQuestion';
-import {GENERAL_TIME, workName} from './wording';
+import {GENERAL_TIME, overlappedText, workName} from './wording';
 
-const EntryTimes = ({form, entry, running}) => {
+const EntryTimes = ({form, entry, running, doubled}) => {
   const {business, can} = useAccount();
   const now = useReadNow();
+  const jobs = useTable('jobs');
+  const entries = useRelated('timeEntries', 'memberId', entry.memberId);
   const {values, setFieldValue} = form;
   const finished = finishedEntryFrom(values, business.timeZone, entry);
   const long = finished
@@ -46,9 +51,16 @@ const EntryTimes = ({form, entry, running}) => {
     : running && isLongShift(entry.startAt, now());
   const mistimed =
     isMistimed(entry) && !(finished && isRetimed(finished, entry));
-  const doubt = long
-    ? `This shift is over ${LONG_SHIFT_HOURS} hours. Check its times.`
-    : mistimed && 'The phone’s clock may have been wrong. Check these times.';
+  const overlaps = doubled ? overlapsOf({...entry, ...finished}, entries) : [];
+  const doubt = [
+    long
+      ? `This shift is over ${LONG_SHIFT_HOURS} hours. Check its times.`
+      : mistimed && 'The phone’s clock may have been wrong. Check these times.',
+    overlaps.some(({id}) => id === doubled.id) &&
+      `This overlaps ${overlappedText(doubled, jobs, business.timeZone, overlaps.length - 1)}, so that time counts twice.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
   const dropReview = () => setFieldValue('reviewed', false);
   const hint = finished
     ? durationText(minutesOf(finished))
@@ -68,8 +80,8 @@ const EntryTimes = ({form, entry, running}) => {
         hint={hint || undefined}
         onChange={dropReview}
       />
-      {doubt && !values.reviewed && <Banner message={doubt} />}
-      {doubt && finished && can('manageTeam') && (
+      {!!doubt && !values.reviewed && <Banner message={doubt} />}
+      {!!doubt && finished && can('manageTeam') && (
         <SwitchField
           name="reviewed"
           label="These hours are right"
@@ -80,10 +92,14 @@ const EntryTimes = ({form, entry, running}) => {
   );
 };
 
-const EntryForm = ({entry, isGone, day, navigation}) => {
+const EntryForm = ({entry: saved, isGone, day, navigation}) => {
+  const doubled = useDoubledEntry(saved);
+  // An earlier review did not see this overlap.
+  const entry = doubled ? {...saved, reviewed: false} : saved;
+  const readTables = useReadTables();
   const {business, can} = useAccount();
   const now = useReadNow();
-  const agreesToOverlap = useOverlapQuestion();
+  const askAboutOverlaps = useOverlapQuestion();
   const people = usePeople();
   const jobs = useTable('jobs');
   const today = useToday();
@@ -95,10 +111,13 @@ const EntryForm = ({entry, isGone, day, navigation}) => {
   const submit = async values => {
     const body = entryFrom(values, business.timeZone, entry);
     const moved = isRetimed(body, entry) || body.memberId !== entry.memberId;
-    if (moved && !(await agreesToOverlap({...entry, ...body}))) {
+    const accepted = moved
+      ? await askAboutOverlaps({...entry, ...body})
+      : acceptedByReview(body, entry, readTables().timeEntries.all);
+    if (!accepted) {
       return false;
     }
-    await save(entryStep(body, entry));
+    await save(entryStep({...body, ...accepted}, entry));
     showToast('Time saved');
     navigation.goBack();
   };
@@ -145,7 +164,7 @@ const EntryForm = ({entry, isGone, day, navigation}) => {
             none={GENERAL_TIME}
             placeholder={workName(form.values.jobId, jobs)}
           />
-          <EntryTimes {...{form, entry, running}} />
+          <EntryTimes {...{form, entry, running, doubled}} />
           <TextField name="note" label="Note" multiline />
           {!!entry.id && (
             <Button

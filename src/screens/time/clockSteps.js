@@ -24,9 +24,10 @@ export const clockOutStep = (running, now) => ({
   taps: {endAt: toWholeSecond(now)},
 });
 
-// The app's guess never replaces a time that a person set.
-export const suggestedFinishStep = (running, endAt) =>
-  ifUnchanged(finishStep(running, endAt));
+// The app's guess never replaces a time that a person set. One that `isFromStart` was
+// counted from the start, and is corrected with it.
+export const suggestedFinishStep = (running, endAt, {byVisit} = {}) =>
+  ifUnchanged({...finishStep(running, endAt), isFromStart: !byVisit});
 
 const valuesLeftBy = ({op, body}, memberId) => {
   const {note, reviewed} = KINDS.timeEntries.blank;

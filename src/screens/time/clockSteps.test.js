@@ -5,6 +5,7 @@ import {
   DAY_MS,
   dayOf,
   HOUR_MS,
+  MINUTE_MS,
   toWholeSecond,
 } from '~domain/calendar/calendar';
 import {minutesOf} from '~domain/time/timesheet';
@@ -116,6 +117,108 @@ describe('a wrong clock', () => {
       expect(minutesFrom(began, entry.startAt)).toBe(0);
       expect(minutesFrom(began, entry.createdAt)).toBe(0);
       expect([minutesOf(entry), entry.flagged]).toEqual([480, flagged]);
+      expect(tablesOf(phone).replacedValues.all).toEqual([]);
+    },
+  );
+
+  describe.each([-24, -3, 2, 24])('%i hours out', hours => {
+    let began;
+    let id;
+    beforeEach(async () => {
+      began = trueTime();
+      errorMs = hours * HOUR_MS;
+      ({id} = await clockIn());
+    });
+    const retime = async minutesBy => {
+      const entry = shown(id);
+      const times = {startAt: entry.startAt, endAt: entry.endAt};
+      for (const [field, minutes] of Object.entries(minutesBy)) {
+        times[field] = addMs(entry[field], minutes * MINUTE_MS);
+      }
+      await save(entryStep(times, entry));
+    };
+    // The minutes from the true clock-in to the start, the length, and the flag.
+    const outcome = async () => {
+      await reconnect();
+      expect(queueOn(phone).refused).toEqual([]);
+      expect(tablesOf(phone).replacedValues.all).toEqual([]);
+      const entry = await stored(id);
+      const late = minutesOf({startAt: began, endAt: entry.startAt});
+      return [late + 0, minutesOf(entry), entry.flagged];
+    };
+
+    test.each([
+      ['8 hours after the start', false],
+      ["at the visit's end", true],
+    ])('a suggested end %s keeps its length', async (_, byVisit) => {
+      await pass(23);
+      const endAt = addMs(shown(id).startAt, 8 * HOUR_MS);
+      await save(suggestedFinishStep(shown(id), endAt, {byVisit}));
+      // A clock 2 hours ahead may as well have gone wrong after the clock-in.
+      expect(await outcome()).toEqual([0, 480, byVisit || hours === 2]);
+    });
+
+    test.each([
+      ['an end', [{endAt: -15}], [0, 465]],
+      ['a start', [{startAt: 15}], [15, 465]],
+      ['each in turn', [{endAt: -15}, {startAt: 15}], [15, 450]],
+      ['both', [{startAt: 15, endAt: -15}], [hours * 60 + 15, 450]],
+    ])('typing %s over taps keeps the length', async (_, edits, times) => {
+      await pass(8);
+      await clockOut(id);
+      for (const edit of edits) {
+        await retime(edit);
+      }
+      expect(await outcome()).toEqual([...times, true]);
+    });
+
+    test('a start that was typed while the clock ran keeps the length', async () => {
+      await retime({startAt: -15});
+      await pass(8);
+      await clockOut(id);
+      expect(await outcome()).toEqual([-15, 495, true]);
+    });
+  });
+
+  test("a clock-out that moves away from the office's start is flagged", async () => {
+    const {id, startAt} = await owner.post('/time-entries', {
+      memberId: sam.member.id,
+      startAt: MORNING,
+    });
+    await reconnect();
+    hardware.setOnline(false);
+    await pass(7);
+    errorMs = 3 * HOUR_MS;
+    await clockOut(id);
+    await reconnect();
+    const entry = await stored(id);
+    expect([entry.startAt, minutesOf(entry), entry.flagged]).toEqual([
+      startAt,
+      480,
+      true,
+    ]);
+  });
+
+  test.each([
+    ['a day behind', 8, -24, '08'],
+    ['a day ahead', 8, 24, '10'],
+    ['still short of midnight', 15, -3, '09'],
+  ])(
+    'time that is added for today on a phone %s lands on the day worked',
+    async (_, later, hours, day) => {
+      await pass(later);
+      errorMs = hours * HOUR_MS;
+      const startAt = `2027-03-${day}T14:00:00.000Z`;
+      const endAt = addMs(startAt, 7 * HOUR_MS);
+      const {id} = await save(entryStep({startAt, endAt}, {}));
+      const trimmed = {startAt, endAt: addMs(endAt, -HOUR_MS)};
+      await save(entryStep(trimmed, shown(id)));
+      await reconnect();
+      expect(await stored(id)).toMatchObject({
+        startAt: MORNING,
+        endAt: addMs(MORNING, 6 * HOUR_MS),
+        flagged: false,
+      });
       expect(tablesOf(phone).replacedValues.all).toEqual([]);
     },
   );

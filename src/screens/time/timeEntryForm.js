@@ -3,6 +3,7 @@ import {object} from 'yup';
 import {dayOf, instantAt, timeOf} from '~domain/calendar/calendar';
 import {schemaOf} from '~domain/records/operations';
 import {clockTimeField, dayField} from '~domain/schemas/fields';
+import {overlapsOf} from '~domain/time/doubledTime';
 import {ENDS_TOO_SOON} from '~domain/time/labor';
 import {createStep, editStep, ifUnchanged} from '~utils/steps';
 
@@ -58,6 +59,13 @@ export const finishedEntryFrom = (values, zone, original) => {
 
 export const isRetimed = (entry, original) =>
   entry.startAt !== original.startAt || entry.endAt !== original.endAt;
+
+// Turning the review on accepts the overlaps that the entry has.
+export const acceptedByReview = ({reviewed}, original, entries) => {
+  const overlaps =
+    reviewed && !original.reviewed ? overlapsOf(original, entries) : [];
+  return overlaps.length ? {acceptedOverlaps: overlaps} : {};
+};
 
 // New times undo a review, so one that is given with them is sent even if the old times had it.
 export const entryStep = (entry, original) => {

@@ -15,3 +15,7 @@ export const entryTimesText = (entry, zone, {withDay} = {}) => {
     ? day + timesText(entry, zone)
     : `Since ${day}${startText(entry.startAt, zone)}`;
 };
+
+// "Boiler (9:00 AM – 4:00 PM) and 2 more"
+export const overlappedText = (entry, jobs, zone, more = 0) =>
+  `${workName(entry.jobId, jobs)} (${entryTimesText(entry, zone)})${more ? ` and ${more} more` : ''}`;

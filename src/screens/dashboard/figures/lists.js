@@ -27,9 +27,9 @@ import {
   jobsLeftOpen,
   jobsToInvoice,
   leadsToBook,
-  longShifts,
   missedVisits,
   paymentsOnVoids,
+  shiftsToReview,
   waitingJobs,
 } from '~domain/jobs/attention';
 import {
@@ -273,11 +273,11 @@ export const FIGURE_LISTS = {
   },
   longShifts: {
     title: 'Shifts to review',
-    about: 'Very long, or timed by a wrong clock',
+    about: 'Very long, overlapping or mistimed',
     noun: 'shift',
     needs: 'work',
     look: shiftLook,
-    select: counting(['timeEntries', 'now'], longShifts),
+    select: counting(['members', 'timeEntries', 'now'], shiftsToReview),
   },
 };
 

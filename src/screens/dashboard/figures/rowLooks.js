@@ -6,7 +6,7 @@ import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
 import {exactDurationText} from '~domain/time/timesheet';
-import {workName} from '~screens/time/wording';
+import {overlappedText, workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';
 
 const shortDay = day => formatDay(day, 'MMM D');
@@ -127,7 +127,7 @@ export const missedVisitLook = (row, context) => ({
   fix: {label: 'Rebook', place: ['VisitForm', {id: row.record.id}]},
 });
 
-export const shiftLook = ({record}, {tables, zone}) => ({
+export const shiftLook = ({record, overlaps}, {tables, zone}) => ({
   title: nameIn(tables.members, record.memberId),
   facts: [
     record.endAt
@@ -135,5 +135,6 @@ export const shiftLook = ({record}, {tables, zone}) => ({
       : `Running since ${dayText(dayOf(record.startAt, zone))}, ${startText(record.startAt, zone)}`,
     workName(record.jobId, tables.jobs),
   ],
+  alert: overlaps && `Overlaps ${overlappedText(overlaps, tables.jobs, zone)}`,
   fix: {label: 'Review', place: ['TimeEntryForm', {id: record.id}]},
 });
