@@ -56,9 +56,18 @@ export const lastStateFor = async ({db, clock}, member, id) => {
     record && maySee(member, kind, record, () => false)
       ? present(member, kind, record, clock.now())
       : null;
-  return {
-    ...facts,
+  const told = {
     document: shown('documents', document),
     expense: shown('expenses', expense),
   };
+  // So that an edit which never arrived replaces no later one.
+  const editedAt = Object.fromEntries(
+    [told.document && document, told.expense && expense]
+      .filter(Boolean)
+      .map(record => {
+        const {editors, ...times} = record.stamps ?? {};
+        return [record.id, times];
+      }),
+  );
+  return {...facts, ...told, editedAt};
 };

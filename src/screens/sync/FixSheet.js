@@ -55,9 +55,14 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
       return false;
     }
     const others = rescue.othersLike(key, body.jobId);
+    const known = rescue.list().map(each => each.key);
     await rescue.fix(key, {...body, ...accepted});
     onClose();
-    showToast('Fixed, and back in the queue');
+    showToast(
+      rescue.list().every(each => known.includes(each.key))
+        ? 'Fixed, and back in the queue'
+        : 'Part of it is back in the queue. The rest needs your decision',
+    );
     onFixed(others, body.jobId ?? null);
   };
 

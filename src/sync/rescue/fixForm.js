@@ -8,6 +8,7 @@ import {fieldRefusal} from '~domain/refusals';
 import {isFault} from '~utils/setAside';
 import {createStep} from '~utils/steps';
 import {shownFieldsOf} from '~utils/writeFields';
+import {relink} from './queueEdits';
 
 // A new record's job and its end are offered even when left out, since they are the usual way out.
 const waysOutOf = op => {
@@ -81,24 +82,6 @@ const withoutDeadLinks = (body, fields, tables) => {
 const correctionOf = ({invoiceId}, {invoices}) =>
   invoices.get(invoiceId) &&
   replacementsOf(invoices.get(invoiceId), invoices.all).find(isUnpaid);
-
-// A new job or person also goes to the other steps that named the old one, as in a series of visits.
-const relink = (other, before, after) => {
-  const moved = Object.keys(before).filter(
-    field =>
-      OPERATIONS[other.op].fields[field]?.kind &&
-      before[field] &&
-      field in after &&
-      other.body[field] === before[field],
-  );
-  return {
-    ...other,
-    body: {
-      ...other.body,
-      ...Object.fromEntries(moved.map(field => [field, after[field]])),
-    },
-  };
-};
 
 // The links that a record is deleted along with, such as a document's job and customer.
 const ownersOf = op =>

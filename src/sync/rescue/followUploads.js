@@ -3,6 +3,7 @@
 //
 // An upload's `followed` has the feed's place when it was last changed, the job that the
 // server had it on, and `takenAway` once the document has gone while that job stood.
+// Its `editedAt` has, by record and field, when the server last took an edit.
 import isSame from 'fast-deep-equal';
 import {OPERATIONS} from '~domain/records/operations';
 import {predatesRestore} from '~domain/records/restores';
@@ -54,10 +55,11 @@ const bodyAsShown = (
 
 // The upload's fields, from the server's word on its deleted document.
 export const asLastStood = (upload, lastState, generation) => {
-  const {document, expense, wentWithJob, counter} = lastState;
+  const {document, expense, wentWithJob, counter, editedAt} = lastState;
   return {
     ...(wentWithJob && {failure: JOB_DELETED}),
     document: bodyWith(upload.document, document, expense),
+    editedAt,
     followed: {
       jobId: document?.jobId ?? null,
       takenAway: !(document && wentWithJob),

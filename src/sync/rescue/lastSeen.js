@@ -15,12 +15,14 @@ const isAbout = (create, {id}) =>
   !!create && (id === create.id || id === expenseIdOf(create));
 
 // A value stays an edit if a rule acts on its change, or it names a record that must come later.
-const divide = ({op, body}, laterIds) => {
+// It is lost if the server took a later one.
+const divide = ({op, body}, laterIds, isOvertaken) => {
   const {fields} = OPERATIONS[op.replace('.update', '.create')];
-  const parts = {taken: {}, left: {}};
+  const parts = {};
   for (const [name, value] of Object.entries(body)) {
     const fits = fields[name] && !fields[name].byRule && !laterIds.has(value);
-    parts[fits ? 'taken' : 'left'][name] = value;
+    const part = !fits ? 'left' : isOvertaken(name) ? 'lost' : 'taken';
+    parts[part] = {...parts[part], [name]: value};
   }
   return parts;
 };
@@ -38,24 +40,29 @@ const afterDelete = (create, {id}, write) =>
 const inOrderMade = writes =>
   [...writes].sort((left, right) => Date.parse(left.at) - Date.parse(right.at));
 
-const fold = (write, create, later, {takesDeletes}) => {
+const fold = (write, create, later, {takesDeletes, editedAt}) => {
   const laterIds = new Set(
     needing(later, idsMadeBy({steps: [create]})).flatMap(idsMadeBy),
   );
   let step = create;
   // Edits that come after another verb, such as send, keep their place after it.
   let isOpen = true;
-  const leftOf = each => {
+  const overtaken = [];
+  const leftOf = (each, from) => {
     if (!isOpen || !isAbout(step, each)) {
       return [each];
     }
     if (verbOf(each) === 'update') {
-      const {taken, left} = divide(each, laterIds);
-      if (!Object.keys(taken).length) {
+      const isOvertaken = name => editedAt?.[each.id]?.[name] > from.at;
+      const {taken, left, lost} = divide(each, laterIds, isOvertaken);
+      if (lost && !isSame(afterEdit(step, each, lost), step)) {
+        overtaken.push({...from, steps: [{...each, body: lost}]});
+      }
+      if (!taken && !lost) {
         return [each];
       }
-      step = afterEdit(step, each, taken);
-      return Object.keys(left).length ? [{...each, body: left}] : [];
+      step = afterEdit(step, each, {...taken});
+      return left ? [{...each, body: left}] : [];
     }
     if (verbOf(each) === 'delete' && takesDeletes) {
       step = afterDelete(step, each, write);
@@ -67,23 +74,27 @@ const fold = (write, create, later, {takesDeletes}) => {
   const isRelated = ({steps}) => steps.some(each => isAbout(create, each));
   const changed = new Map();
   for (const each of inOrderMade(later.filter(isRelated))) {
-    const steps = each.steps.flatMap(leftOf);
+    const steps = each.steps.flatMap(other => leftOf(other, each));
     if (each.steps.some((other, index) => other !== steps[index])) {
       changed.set(each, withSteps(each, steps));
     }
   }
-  return {step, changed};
+  return {step, changed, overtaken};
 };
 
 // `create` is a step of `write`, and `later` are the writes after it. Gives that `step` as
 // last seen, or nothing if it was deleted, the writes that it `tookIn`, and the `rest`.
-export const lastSeen = (write, create, later) => {
+// Edits from before an upload's `editedAt` are left out, and given as `overtaken` writes.
+export const lastSeen = (write, create, later, editedAt) => {
   const ids = idsMadeBy({steps: [create]});
   // What was recorded on it meanwhile, such as hours, may outlive its delete.
   const takesDeletes = needing(later, ids).every(({steps}) =>
     steps.every(isEdit),
   );
-  const {step, changed} = fold(write, create, later, {takesDeletes});
+  const {step, changed, overtaken} = fold(write, create, later, {
+    takesDeletes,
+    editedAt,
+  });
   // What is left of a deleted record's edits goes with it.
   const isMoot = ({id}) => ids.includes(id) && !isAbout(step, {id});
   const rest = later
@@ -96,7 +107,7 @@ export const lastSeen = (write, create, later) => {
           )
         : [each],
     );
-  return {step, rest, tookIn: [...changed.keys()]};
+  return {step, rest, overtaken, tookIn: [...changed.keys()]};
 };
 
 // A refused edit, with the values that its author has since typed over it.

@@ -43,15 +43,36 @@ export const withoutRecords = (writes, ids) => {
   });
 };
 
+// A new job or person also goes to the other steps that named the old one, as in a series of visits.
+export const relink = (other, before, after) => {
+  const moved = Object.keys(before).filter(
+    field =>
+      OPERATIONS[other.op]?.fields[field]?.kind &&
+      before[field] &&
+      field in after &&
+      after[field] !== before[field] &&
+      other.body[field] === before[field],
+  );
+  const links = Object.fromEntries(moved.map(field => [field, after[field]]));
+  return moved.length ? {...other, body: {...other.body, ...links}} : other;
+};
+
 // A write that goes again joins the end of the queue, since it may now name a record
-// that was made after it. What needs it stays behind it.
-export const requeued = ({earlier, later}, write) => {
+// that was made after it. What needs it stays behind it, and follows it to its new job.
+export const requeued = ({earlier, later, original}, write) => {
   const behind = needing(later, idsMadeBy(write));
+  const {body = {}} = write.steps.find(({id}) => id === original.id) ?? {};
+  const following = each => {
+    const steps = each.steps.map(step => relink(step, original.body, body));
+    return steps.every(step => each.steps.includes(step))
+      ? each
+      : withSteps(each, steps);
+  };
   return [
     ...earlier,
     ...later.filter(each => !behind.includes(each)),
     ...withSteps(write, write.steps),
-    ...behind,
+    ...behind.flatMap(following),
   ];
 };
 

@@ -2,6 +2,7 @@
 import {v4 as newId} from 'uuid';
 import {isOffice} from '~domain/records/permissions';
 import {Refusal} from '~domain/refusals';
+import {selectWrites} from '~redux/outbox';
 import {uploadQueued, uploadsRemoved} from '~redux/uploads';
 import {createStep, updateStep} from '~utils/steps';
 import {replacingQueue} from './queueEdits';
@@ -12,6 +13,11 @@ const TAKEN_AWAY =
   'The office deleted this or made it office only, so it cannot be added again.';
 const NOT_YET_TRIED =
   'Its document has gone. It can be moved once its upload has been tried.';
+const OVERTAKEN = {
+  code: 'overtaken',
+  message: 'Someone else changed this later, so their change stands.',
+  step: 0,
+};
 
 const isReceipt = ({body}) => body.kind === 'receipt';
 
@@ -45,6 +51,20 @@ const stepsThatRefile = (step, write, {tables, member}) => {
     : [create];
 };
 
+// An expense that still stands is not made again, so its edits stay in the queue.
+const queueLeftBy = ({step, later, overtaken}, {state, tables}) => {
+  const kept = tables.expenses.get(expenseIdOf(step));
+  const isOfKept = ({steps}) => steps.some(({id}) => id === kept?.id);
+  return [
+    ...selectWrites(state).flatMap(write =>
+      isOfKept(write) ? write : later.filter(({key}) => key === write.key),
+    ),
+    ...overtaken
+      .filter(write => !isOfKept(write))
+      .map(write => ({...write, key: newId(), refusal: OVERTAKEN})),
+  ];
+};
+
 export const refiling = (piece, [step], context) => {
   const {state, member, writeOf} = context;
   const obstacle = obstacleTo(piece, context);
@@ -55,7 +75,7 @@ export const refiling = (piece, [step], context) => {
   const [{id, body: document}] = added.steps;
   const {at, userId} = piece.upload;
   return [
-    ...replacingQueue(state, [...piece.later, added]),
+    ...replacingQueue(state, [...queueLeftBy(piece, context), added]),
     uploadsRemoved({memberId: member.id, ids: [piece.key]}),
     uploadQueued({memberId: member.id, upload: {id, at, userId, document}}),
   ];

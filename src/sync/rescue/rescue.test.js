@@ -1,5 +1,6 @@
 // Rescued work comes back as its author last saw it, against a real server.
-import {randomBytes} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
+import {setTimeout as pause} from 'node:timers/promises';
 import {selectWrites} from '~redux/outbox';
 import {selectUploads, uploadsChanged} from '~redux/uploads';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
@@ -78,6 +79,9 @@ const asTechnician = async () => {
   hardware = makeHardware(site);
   phone = await signedInDevice(site, technician, hardware);
 };
+
+// Longer than the phone's and the server's clocks can differ.
+const A_MOMENT_MS = 300;
 
 const MARKS = {caption: 'Mould', label: 'before', officeOnly: true};
 
@@ -341,6 +345,150 @@ describe.each([
     );
     expect(await listed('/documents')).toEqual([]);
   });
+});
+
+describe('a correction with no signal, and one by the office, before the job went', () => {
+  const strand = async order => {
+    await asTechnician();
+    holdFiles();
+    const receipt = await takeReceipt('450');
+    await synced(phone);
+    hardware.setOnline(false);
+    const edits = {
+      own: () =>
+        save(
+          updateStep('expenses', receipt.expenseId, {
+            amount: '405',
+            note: 'Shell',
+          }),
+        ),
+      office: () =>
+        owner.patch(`/expenses/${receipt.expenseId}`, {amount: '45'}),
+    };
+    for (const who of order) {
+      await pause(A_MOMENT_MS);
+      await edits[who]();
+    }
+    await loseTheJob();
+    await reconnect();
+    await allFailed();
+    await phone.uploads.move([receipt.id], other.id);
+    await synced(phone);
+  };
+
+  test("the office's later amount stands, and the one that lost is shown", async () => {
+    await strand(['own', 'office']);
+    expect(await listed('/expenses')).toMatchObject([
+      {amount: '45.00', note: 'Shell', jobId: other.id},
+    ]);
+    expect(
+      phone.rescue.list().map(piece => refusalText(piece, tablesOf(phone))),
+    ).toEqual([expect.stringMatching(/\$405.00.*changed this later/)]);
+  });
+
+  test('the later amount stands when it is their own', async () => {
+    await strand(['office', 'own']);
+    await allArrive();
+    expect(await amounts()).toEqual(['405.00']);
+  });
+});
+
+test('Move keeps an unsent correction of an expense that outlived its receipt', async () => {
+  holdFiles();
+  const receipt = await takeReceipt('450');
+  await synced(phone);
+  await owner.delete(`/documents/${receipt.id}`);
+  await reconnect();
+  hardware.setOnline(false);
+  await correct(receipt, '45');
+  await phone.uploads.move([receipt.id], job.id);
+  hardware.setOnline(true);
+  await allArrive();
+  expect(await amounts()).toEqual(['45.00']);
+});
+
+describe('a receipt added to an expense with no signal', () => {
+  const SPENT = {amount: '80', date: '2027-03-01', category: 'fuel'};
+  const addReceipt = async expenseId => {
+    const id = randomUUID();
+    const {file} = await phone.capture.prepare({
+      open: async () => randomBytes(200),
+    });
+    await phone.capture.add(
+      {...file, id, kind: 'receipt', jobId: job.id},
+      {
+        steps: [
+          updateStep('expenses', expenseId, {amount: '88'}),
+          updateStep('expenses', expenseId, {documentId: id}),
+        ],
+      },
+    );
+    return id;
+  };
+  const onStoredExpense = async () => {
+    const {id} = await owner.post('/expenses', {...SPENT, jobId: job.id});
+    await synced(phone);
+    hardware.setOnline(false);
+    return {expenseId: id, id: await addReceipt(id)};
+  };
+  const expectTogetherOnOther = async (id, amount = '88.00') => {
+    await allArrive();
+    expect(await listed('/documents')).toMatchObject([{id, jobId: other.id}]);
+    expect(await listed('/expenses')).toMatchObject([
+      {...SPENT, amount, documentId: id, jobId: other.id},
+    ]);
+  };
+
+  test('joins it on the job that the office moved it to', async () => {
+    const {id, expenseId} = await onStoredExpense();
+    await owner.patch(`/expenses/${expenseId}`, {jobId: other.id});
+    await reconnect(0);
+    await loseTheJob();
+    await expectTogetherOnOther(id);
+  });
+
+  test('leaves the cost to be booked again, as last seen, when the job has gone', async () => {
+    const receipt = await onStoredExpense();
+    await correct(receipt, '89');
+    await loseTheJob();
+    const [{key}] = await reconnect(2);
+    await phone.rescue.fix(key, {jobId: other.id});
+    const [cost] = await reconnect();
+    // The office may have deleted it on purpose, before the job.
+    expect(await amounts()).toEqual([]);
+    expect(phone.rescue.remedyFor(cost)).toBe('form');
+    await phone.rescue.fix(cost.key, {});
+    await expectTogetherOnOther(receipt.id, '89.00');
+  });
+
+  test('does not offer an expense that the office deleted from a standing job', async () => {
+    const {id, expenseId} = await onStoredExpense();
+    await owner.delete(`/expenses/${expenseId}`);
+    await reconnect();
+    await phone.uploads.move([id], other.id);
+    const left = await reconnect(2);
+    expect(left.map(phone.rescue.remedyFor)).toEqual([null, null]);
+    expect(await amounts()).toEqual([]);
+  });
+
+  test.each(['Fix', 'its author'])(
+    'goes with an unsent expense that %s moves off a deleted job',
+    async mover => {
+      hardware.setOnline(false);
+      const made = createStep('expenses', {...SPENT, jobId: job.id});
+      await save(made);
+      const id = await addReceipt(made.id);
+      await loseTheJob();
+      if (mover === 'Fix') {
+        const [{key}] = await reconnect();
+        await phone.rescue.fix(key, {jobId: other.id});
+      } else {
+        await save(updateStep('expenses', made.id, {jobId: other.id}));
+        await reconnect(0);
+      }
+      await expectTogetherOnOther(id);
+    },
+  );
 });
 
 test('an upload that 0.1.0 left failed takes the edits in the log of sent writes', async () => {

@@ -5,10 +5,12 @@ import {Refusal} from '~domain/refusals';
 import {isFault} from '~utils/setAside';
 import {idsMadeBy} from '../queue';
 import {replacingQueue, requeued, verbOf} from './queueEdits';
+import {offeringLostCost} from './rebook';
 
 const isUpdate = step => verbOf(step) === 'update';
 
-export const resending = (piece, given, {state, tables, writeOf}) => {
+export const resending = (piece, given, context) => {
+  const {state, tables, writeOf} = context;
   const {write} = piece;
   if (write.refusal && isFault(write.refusal)) {
     throw new Refusal('invalid', 'The server may have this. Retry it first.');
@@ -24,13 +26,15 @@ export const resending = (piece, given, {state, tables, writeOf}) => {
   const steps = given.filter(step => !lapsed.includes(step));
   // A corrected edit is the user's latest word. Anything else keeps the time at which it happened.
   const at = steps.every(isUpdate) ? undefined : write.at;
-  return replacingQueue(state, [
-    ...requeued(piece, {...writeOf(steps, at), key: write.key}),
+  const fixed = {...writeOf(steps, at), key: write.key};
+  const queue = [
+    ...requeued(piece, fixed),
     ...lapsed.map(step => ({
       ...write,
       key: newId(),
       steps: [step],
       refusal: null,
     })),
-  ]);
+  ];
+  return replacingQueue(state, offeringLostCost(queue, piece, fixed, context));
 };

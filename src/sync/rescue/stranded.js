@@ -3,6 +3,7 @@
 // A piece is `{key, write, step, original, upload, earlier, later}`. `key` is a refused write's,
 // or an upload's id. `step` is what the piece is about, folded from `original`, and `write`
 // holds it. `earlier` and `later` are the rest of the queue, less the edits that were folded in.
+// A file's piece also has the edits that lost to a later one, as `overtaken`.
 import {createSelector} from '@reduxjs/toolkit';
 import {OPERATIONS} from '~domain/records/operations';
 import {selectWrites} from '~redux/outbox';
@@ -60,7 +61,7 @@ export const pieceOfRefused = (writes, write) =>
 
 // Its document is on the server, or was, or was never made. The upload keeps its values.
 export const pieceOfFile = (writes, upload, mentions) => {
-  const {id, at, document, failure} = upload;
+  const {id, at, document, failure, editedAt} = upload;
   const original = createStep('documents', {...document, id});
   const write = {key: id, at, mentions};
   const isItsCreate = step => step.id === id && step.op === original.op;
@@ -74,7 +75,12 @@ export const pieceOfFile = (writes, upload, mentions) => {
         )
       : [each],
   );
-  const {step: folded, rest, tookIn} = lastSeen(write, original, open);
+  const {
+    step: folded,
+    rest,
+    tookIn,
+    overtaken,
+  } = lastSeen(write, original, open, editedAt);
   const step = folded?.id === id ? folded : original;
   const left = new Map(rest.map(each => [each.key, each]));
   return {
@@ -88,6 +94,7 @@ export const pieceOfFile = (writes, upload, mentions) => {
     step,
     original,
     upload,
+    overtaken,
     earlier: [],
     later: writes.flatMap(each =>
       isOpen(each) ? (left.get(each.key) ?? []) : each,
