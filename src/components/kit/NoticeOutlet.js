@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import styled from 'styled-components/native';
+import {useLayout} from '~hooks/useLayout';
 import {DialogLayer} from '~native/DialogLayer';
 import {paint, useLook} from '~theme';
 import {hideToast, openOutlet, readNotices, watchNotices} from '~utils/notices';
@@ -70,22 +71,27 @@ const Question = ({
   answer,
 }) => {
   const dismiss = useCallback(() => answer(null), [answer]);
+  // A phone on its side has no height to spare.
+  const {short} = useLayout();
   useShieldOnOpening(answer);
   useShieldOnLeaving();
   return (
     <DialogLayer label={title} onClose={dismiss}>
       <Scrim>
-        <Dialog>
+        <Dialog style={short && WIDE}>
           <ScrollView contentContainerStyle={DIALOG_CONTENT}>
             <Stack align="center" gap={8}>
-              <IconTile
-                round
-                size={56}
-                tone={tone}
-                icon={
-                  icon ?? (tone === 'info' ? CircleQuestionMark : TriangleAlert)
-                }
-              />
+              {!short && (
+                <IconTile
+                  round
+                  size={56}
+                  tone={tone}
+                  icon={
+                    icon ??
+                    (tone === 'info' ? CircleQuestionMark : TriangleAlert)
+                  }
+                />
+              )}
               <Text role="heading" variant="heading" align="center">
                 {title}
               </Text>
@@ -135,6 +141,7 @@ export const NoticeOutlet = () => {
   );
 };
 
+const WIDE = {maxWidth: 520};
 const DIALOG_CONTENT = {padding: 20, gap: 18};
 
 // Only a toast's button takes taps, so a toast never blocks what is under it.
