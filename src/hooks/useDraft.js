@@ -3,10 +3,13 @@ import {useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
+import {v4 as newId} from 'uuid';
 import {isReceiptDraftKey, selectDrafts} from '~redux/drafts';
-import {createDraftKeeper} from '~sync/draftKeeper';
+import {createDraftKeeper, isWithheld} from '~sync/draftKeeper';
 import {askChoice} from '~utils/notices';
+import {useAccount} from './useAccount';
 import {useDevice} from './useDevice';
+import {useRecord, useView} from './useRecords';
 import {useSteady} from './useSteady';
 
 let formsOpen = 0;
@@ -19,13 +22,24 @@ const useCountedAsOpen = () =>
     };
   }, []);
 
-// `key` tells this form from any other, and `noun` is what it makes. Pass `alongside`
-// to the save, so that a kill cannot leave the draft of something that was saved.
-export const useDraft = (key, noun) => {
+const useIsWithheld = draft => {
+  const {member} = useAccount();
+  return useView(({tables}) => !!draft && isWithheld(draft, member, tables));
+};
+
+// `key` tells this form from any other, and `noun` is what it makes, a record of `kind`. Pass
+// `alongside` to the save, so that a kill cannot leave the draft of something that was saved.
+// Add the record as `recordId`. If another tab has done so from the same draft, it is `saved`.
+export const useDraft = (key, kind, noun) => {
   const device = useDevice();
+  const {can} = useAccount();
   const {name, params} = useRoute();
   const [keeper] = useState(() => createDraftKeeper(device));
   const [found] = useState(() => selectDrafts(device.store.getState())[key]);
+  const [{recordId, asOffice}] = useState(() => ({
+    recordId: found?.recordId ?? newId(),
+    asOffice: !!found?.asOffice || can('runJobs'),
+  }));
 
   useCountedAsOpen();
 
@@ -49,7 +63,14 @@ export const useDraft = (key, noun) => {
   const keep = useSteady(typed =>
     keeper.keep(
       key,
-      typed && {...typed, noun, screen: {name, params}, at: device.now()},
+      typed && {
+        ...typed,
+        noun,
+        screen: {name, params},
+        at: device.now(),
+        recordId,
+        asOffice,
+      },
     ),
   );
 
@@ -58,6 +79,8 @@ export const useDraft = (key, noun) => {
   return {
     key,
     found,
+    recordId,
+    saved: useRecord(kind, recordId),
     keep,
     flush: keeper.flush,
     drop,
@@ -68,11 +91,27 @@ export const useDraft = (key, noun) => {
 // For a draft whose form cannot open.
 export const useKeptDraft = key => {
   const device = useDevice();
+  const draft = useSelector(state => selectDrafts(state)[key]);
   useCountedAsOpen();
   return {
-    draft: useSelector(state => selectDrafts(state)[key]),
+    draft: useIsWithheld(draft) ? undefined : draft,
     drop: () => createDraftKeeper(device).drop(key),
   };
+};
+
+// Takes from the disk, one at a time, the drafts that a change of role has put out of bounds.
+export const useDroppingWithheldDrafts = () => {
+  const device = useDevice();
+  const {member} = useAccount();
+  const drafts = useSelector(selectDrafts);
+  const key = useView(({tables}) =>
+    Object.keys(drafts).find(each => isWithheld(drafts[each], member, tables)),
+  );
+  useEffect(() => {
+    if (key) {
+      createDraftKeeper(device).drop(key);
+    }
+  }, [device, key]);
 };
 
 // Gives a function that offers the latest draft, unless the app started on such a form.
@@ -81,10 +120,12 @@ export const useDraftOffer = () => {
   const device = useDevice();
   const navigation = useNavigation();
   return async () => {
-    const [[key, draft] = []] = Object.entries(
-      selectDrafts(device.store.getState()),
-    )
+    const state = device.store.getState();
+    const {tables} = device.view.get();
+    const member = tables.members.get(state.account.memberId);
+    const [[key, draft] = []] = Object.entries(selectDrafts(state))
       .filter(([each]) => !isReceiptDraftKey(each))
+      .filter(([, each]) => !isWithheld(each, member, tables))
       .sort(([, left], [, right]) => right.at.localeCompare(left.at));
     const choice =
       draft &&

@@ -1,9 +1,9 @@
 // What each member has typed into forms and not yet saved, by the form's key.
 //
-// A draft is `{values, from, noun, screen, at}`. That of an edit has only the changed
-// `values`, and what they were changed `from`. `screen` is the `{name, params}` that
-// opens its form. The key of an edit is its record's id, and that of a form with an
-// unsaved receipt is the receipt's.
+// A draft is `{values, from, noun, screen, at, recordId, asOffice}`. That of an edit has only
+// the changed `values`, and what they were changed `from`. `screen` is the `{name, params}`
+// that opens its form, and `recordId` the id of the record that it would add. The key of an
+// edit is its record's id, and that of a form with an unsaved receipt is the receipt's.
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {recordsAbandoned} from './outbox';
 import {uploadsRemoved} from './uploads';

@@ -1,7 +1,20 @@
 // Writes one form's draft to disk as it is typed, a few keystrokes at a time.
+import {isOffice} from '~domain/records/permissions';
 import {draftDropped, draftKept, selectDrafts} from '~redux/drafts';
 
 const GATHERING_MS = 400;
+
+// A manager who becomes a technician does not keep a draft of what only the office sees.
+export const isWithheld = ({asOffice, values, screen}, member, tables) => {
+  const id = screen.params?.id;
+  return (
+    !!asOffice &&
+    !!member &&
+    !isOffice(member) &&
+    (!!values.officeOnly ||
+      (!!id && !Object.values(tables).some(table => table.get(id))))
+  );
+};
 
 export const createDraftKeeper = ({store, commit}) => {
   // The form's own member, even if the sign-in has ended when the last keystrokes are written.

@@ -1,4 +1,6 @@
 // Draws `children(record)` while a record is here, and says why when it is not.
+import {maySee} from '~domain/records/permissions';
+import {useAccount} from '~hooks/useAccount';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {LeftoverDraft} from './LeftoverDraft';
@@ -16,10 +18,12 @@ export const Found = ({kind, id, children}) => {
 };
 
 // A form stays open when its record goes: `children(record, isGone)`.
+// It closes on a record that its user's role no longer allows.
 export const FoundToEdit = ({kind, id, children}) => {
   const {record, ...fetching} = useRecordOrFetch(kind, id);
   const known = useLastKnown(id, record);
-  return known ? (
+  const {member} = useAccount();
+  return known && (!member || maySee(member, kind, known, () => true)) ? (
     children(known, !record)
   ) : (
     <MissingRecord title={TITLES[kind]} {...fetching}>

@@ -3,12 +3,13 @@ import {useEffect, useEffectEvent} from 'react';
 import {showingFailure} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
-import {useDraftOffer} from '~hooks/useDraft';
+import {useDraftOffer, useDroppingWithheldDrafts} from '~hooks/useDraft';
 
 export const InterruptedCapture = () => {
   const writable = useAccount().canChange('work');
   const {resume} = useCapture();
   const offerDraft = useDraftOffer();
+  useDroppingWithheldDrafts();
   const pickUp = useEffectEvent(async () => {
     if (!(await showingFailure(resume))) {
       await offerDraft();

@@ -44,6 +44,10 @@ const switchTo = async ({email}) => {
   await fill('Password', PASSWORD);
   await press('Sign in');
 };
+const onDisk = async () => {
+  const {storage} = require('~native/storage');
+  return JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+};
 const newNote = (author, body) =>
   author.post('/documents', {kind: 'note', jobId: job.id, body});
 
@@ -139,10 +143,10 @@ test('a document that is deleted or made office-only does not stay open', async 
 
 test('what is typed outlives its note, in the open form and after a kill', async () => {
   const [first, second] = [
-    await newNote(technician, 'Valve'),
-    await newNote(technician, 'Pump'),
+    await newNote(owner, 'Valve'),
+    await newNote(owner, 'Pump'),
   ];
-  await openAppAs(technician);
+  await openAppAs(owner);
   await open('DocumentForm', {id: first.id});
   await fill('Note', 'Valve is seized');
   await restart(() => owner.delete(`/documents/${first.id}`));
@@ -155,10 +159,101 @@ test('what is typed outlives its note, in the open form and after a kill', async
   await open('DocumentForm', {id: second.id});
   await fill('Note', 'Pump leaks');
   await owner.delete(`/documents/${second.id}`);
-  await see(/^This note was deleted or hidden from you/);
+  await see(/^This note was deleted/);
   await press('Save as new');
   expect(await onlyOne('/documents')).toMatchObject({
     body: 'Pump leaks',
     jobId: job.id,
   });
+});
+
+test('a technician can share, and cannot add again, a note that was hidden while they edited it', async () => {
+  const {id} = await newNote(technician, 'Bad payer');
+  await openAppAs(technician);
+  await open('DocumentForm', {id});
+  await fill('Note', 'Bad payer, twice');
+  await owner.patch(`/documents/${id}`, {officeOnly: true});
+  await see(/^This note was deleted or hidden from you/);
+  expect(screen.queryByRole('button', {name: /^Save/})).toBeNull();
+  await owner.delete(`/jobs/${job.id}`);
+  await newJob(owner, {title: 'Gutter', assigneeIds: [technician.member.id]});
+  await waitFor(async () => (await onDisk()).includes('Gutter'));
+  await screen.findByRole('button', {name: 'Share a copy'});
+  await screen.findByDisplayValue('Bad payer, twice');
+});
+
+test('a manager who becomes a technician loses the draft of an office-only note, and keeps their own', async () => {
+  const manager = await newMember(rig.site, owner, 'manager');
+  await owner.patch(`/jobs/${job.id}`, {assigneeIds: [manager.member.id]});
+  const {id} = await newNote(owner, 'Margin 2,000');
+  await owner.patch(`/documents/${id}`, {officeOnly: true});
+  await openAppAs(manager);
+  await open('DocumentForm', {jobId: job.id});
+  await fill('Note', 'Gate code 4417');
+  await restart();
+  await press('Later');
+  await open('DocumentForm', {id});
+  await fill('Note', 'Margin 2,000, agreed');
+  await owner.patch(`/members/${manager.member.id}`, {role: 'technician'});
+  await waitFor(() => !screen.queryByDisplayValue(/Margin/));
+  await restart();
+  await press('Finish it');
+  await screen.findByDisplayValue('Gate code 4417');
+  await open('DocumentForm', {id});
+  await see('This document is not here');
+  expect(screen.queryAllByText(/Margin/)).toEqual([]);
+  await waitFor(async () => !(await onDisk()).includes('agreed'));
+});
+
+describe('a form whose job is deleted while it is open', () => {
+  const SPENT = {amount: '40', date: '2027-01-04', category: 'fuel'};
+  const newExpense = () =>
+    technician.post('/expenses', {...SPENT, jobId: job.id});
+  const NOTE = ['DocumentForm', 'Note', '/documents', {body: '44'}];
+  const EXPENSE = ['ExpenseForm', 'Amount', '/expenses', {amount: '44.00'}];
+
+  test.each([
+    ['a new note', NOTE, () => {}],
+    ['an edited note', NOTE, () => newNote(technician, 'Valve')],
+    ['an edited expense', EXPENSE, newExpense],
+  ])('saves %s on another job', async (_what, form, make) => {
+    const [name, label, path, stored] = form;
+    const other = await newJob(owner, {
+      title: 'Drain camera',
+      assigneeIds: [technician.member.id],
+    });
+    const record = await make();
+    await openAppAs(technician);
+    await open(name, record ? {id: record.id} : {jobId: job.id});
+    await fill(label, '44');
+    await owner.delete(`/jobs/${job.id}`);
+    await see(/^Its job has gone/);
+    await press(/^Job/);
+    await press(/Drain camera/, 'radio');
+    await press(/^Save/);
+    expect(await onlyOne(path)).toMatchObject({...stored, jobId: other.id});
+  });
+});
+
+test('a draft that another tab has saved is corrected, and not booked twice', async () => {
+  await openAppAs(technician);
+  await open('ExpenseForm', {jobId: job.id});
+  await fill('Amount', '45');
+  await closeApp();
+  const stored = await waitFor(async () =>
+    /recordId\W+([\w-]{36})/.exec(await onDisk()),
+  );
+  openApp();
+  await press('Finish it');
+  await technician.post('/expenses', {
+    id: stored[1],
+    jobId: job.id,
+    amount: '45',
+    date: '2027-01-04',
+    category: 'fuel',
+  });
+  await see(/^This has been saved in another tab/);
+  await fill('Amount', '54');
+  await press('Save expense');
+  await waitFor(async () => (await onlyOne('/expenses')).amount === '54.00');
 });

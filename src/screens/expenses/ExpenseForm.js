@@ -4,7 +4,6 @@ import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Receipt from 'lucide-react-native/icons/receipt';
-import {v4 as newId} from 'uuid';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {
@@ -43,6 +42,7 @@ import {
   expenseValues,
   withLiveJob,
 } from './expenseValues';
+import {LostJobBanner} from './LostJobBanner';
 
 const CATEGORIES = Object.entries(EXPENSE_CATEGORY_NAMES).map(
   ([value, label]) => ({value, label}),
@@ -164,6 +164,7 @@ const useExpenseDraft = (expense, params, held) => {
   const ownKey = expense?.id ?? `expense/${params.jobId ?? ''}`;
   return useDraft(
     openedWithFile || held.file ? held.draftKey : ownKey,
+    'expenses',
     'expense',
   );
 };
@@ -194,17 +195,20 @@ const Editor = ({opened, isGone, params}) => {
       jobId,
       title: retitled(file, spent.note || (file.title ?? '')),
     };
-    if (!expense) {
+    const edited = expense ?? draft.saved;
+    if (!edited) {
       return file
         ? held.saveWith(
-            {...document, expense: {...spending, id: newId()}},
+            {...document, expense: {...spending, id: draft.recordId}},
             {alongside},
           )
-        : save(createStep('expenses', spent), {alongside});
+        : save(createStep('expenses', {...spent, id: draft.recordId}), {
+            alongside,
+          });
     }
     const steps = expenseEditSteps(
-      expense,
-      expenseOfValues(initialValues),
+      edited,
+      expenseOfValues(expense ? initialValues : expenseValues(edited)),
       spent,
       receipt,
     );
@@ -212,7 +216,7 @@ const Editor = ({opened, isGone, params}) => {
       ? held.saveWith(document, {
           steps: [
             ...steps,
-            updateStep('expenses', expense.id, {documentId: id}),
+            updateStep('expenses', edited.id, {documentId: id}),
           ],
           alongside,
         })
@@ -254,6 +258,7 @@ const Editor = ({opened, isGone, params}) => {
       onDiscard={held.drop}
       onSubmit={submit}>
       {isGone && <GoneBanner noun="expense" />}
+      {!expense && <LostJobBanner />}
       <AmountAndReceipt {...{expense, receipt, held}} draftKey={draft.key} />
       <TextField name="note" label="Supplier or note" />
       <ExpenseDate today={today} />

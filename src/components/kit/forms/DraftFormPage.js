@@ -20,7 +20,11 @@ const changesIn = (values, opened, disputed) => {
   };
 };
 
-const Keeping = ({draft: {found, keep}, isEdit, revive = typed => typed}) => {
+const Keeping = ({
+  draft: {found, saved, keep},
+  isEdit,
+  revive = typed => typed,
+}) => {
   const form = useForm();
   const {values, initialValues, dirty, saving, disputed} = form;
 
@@ -42,15 +46,13 @@ const Keeping = ({draft: {found, keep}, isEdit, revive = typed => typed}) => {
     }
   }, [values, initialValues, dirty, saving, disputed, isEdit, keep]);
 
+  const message = saved
+    ? !saving && 'This has been saved in another tab. Saving here changes it.'
+    : found &&
+      'This was not saved last time. Carry on, or cancel to discard it.';
   return (
-    found &&
-    dirty && (
-      <Banner
-        tone="info"
-        icon={PencilLine}
-        message="This was not saved last time. Carry on, or cancel to discard it."
-      />
-    )
+    dirty &&
+    message && <Banner tone="info" icon={PencilLine} message={message} />
   );
 };
 
