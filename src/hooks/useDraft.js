@@ -132,7 +132,7 @@ export const useDraftOffer = () => {
       !formsOpen &&
       (await askChoice({
         title: `Finish your ${draft.noun}?`,
-        message: 'Its form closed before it was saved. What you typed is kept.',
+        message: 'It has not been saved yet. What you typed is kept.',
         choices: [
           {label: 'Finish it', value: 'finish'},
           {label: 'Discard', value: 'discard', variant: 'dangerOutline'},

@@ -20,6 +20,7 @@ export const offeringLostCost = (queue, piece, fixed, {state, tables}) => {
   const {id, body} = piece.original;
   const {expense} = selectUploadsById(state).get(id)?.document ?? {};
   const isLost =
+    piece.write.refusal?.code === 'not_found' &&
     expense?.id &&
     !tables.expenses.get(expense.id) &&
     !queue.flatMap(idsMadeBy).includes(expense.id) &&
