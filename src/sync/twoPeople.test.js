@@ -4,11 +4,18 @@ import {LIMITS} from '~domain/limits';
 import {requestOf} from '~domain/records/operations';
 import {derivedId} from '~domain/records/sharedRules';
 import {planEdit} from '~domain/schedule/booking';
+import {correctionStep} from '~screens/billing/billingSteps';
 import {undoOf, visitSteps} from '~screens/schedule/visitSteps';
 import {entryStep} from '~screens/time/timeEntryForm';
 import {putBackSteps} from '~utils/replacedValues';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
-import {freshEmail, newJob, newMember, newOwner} from '../../testing/api';
+import {
+  freshEmail,
+  newJob,
+  newMember,
+  newOwner,
+  sentInvoice,
+} from '../../testing/api';
 import {
   makeHardware,
   queueOn,
@@ -161,6 +168,36 @@ test("a delete does not take a colleague's unseen change with it, but passes one
   expect(manager.refusals()).toMatchObject([
     {refusal: {code: 'delete_blocked'}},
   ]);
+});
+
+test('a payment on a correction that is given up moves to the one that stands', async () => {
+  const original = await sentInvoice(owner, job.id, 200);
+  await manager.goOffline();
+  await owner.post(`/invoices/${original.id}/void`);
+  const standing = await sentInvoice(owner, job.id, 180, {
+    correctsInvoiceId: original.id,
+  });
+  const mine = correctionStep(original, original.issueDate);
+  await manager.save([actionStep('invoices.void', original.id), mine]);
+  await manager.save(actionStep('invoices.send', mine.id));
+  await manager.save(
+    createStep('payments', {
+      invoiceId: mine.id,
+      amount: 150,
+      date: original.issueDate,
+      method: 'cash',
+    }),
+  );
+  await manager.reconnect();
+  const {rescue} = manager.device;
+  expect(rescue.writesLostWith(rescue.list()[0])).toMatchObject([
+    {steps: [{op: 'invoices.send'}]},
+  ]);
+  await rescue.discard(rescue.list()[0].key);
+  await manager.reconnect();
+  await rescue.fix(rescue.list()[0].key, {invoiceId: standing.id});
+  await manager.reconnect();
+  expect((await owner.get(`/invoices/${standing.id}`)).balance).toBe('30.00');
 });
 
 test('two assignments to one job both stand', async () => {

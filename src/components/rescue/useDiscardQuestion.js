@@ -15,7 +15,7 @@ export const useDiscardQuestion = () => {
     if (!piece?.step) {
       return;
     }
-    const behind = bulletsOf(rescue.writesBehind(piece), readTables());
+    const behind = bulletsOf(rescue.writesLostWith(piece), readTables());
     const amount = rescue.expenseOf(piece)?.amount;
     const choice = await askChoice({
       title: 'Discard this for good?',

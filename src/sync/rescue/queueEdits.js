@@ -24,13 +24,16 @@ export const needing = (writes, ids) => {
   });
 };
 
+// Money that was received outlives its invoice. It is refused on its own, and can be moved.
+const isPayment = ({steps}) => steps.every(({op}) => op === 'payments.create');
+
 // The queue once the records `ids` are given up. A change to several records, such as
 // marking photos, still goes for the others.
 export const withoutRecords = (writes, ids) => {
   const gone = new Set(ids);
   const isLost = step => idsIn(step).some(id => gone.has(id));
   return writes.flatMap(write => {
-    if (write.sent || !write.steps.some(isLost)) {
+    if (write.sent || isPayment(write) || !write.steps.some(isLost)) {
       return [write];
     }
     idsMadeBy(write).forEach(id => gone.add(id));

@@ -12,7 +12,7 @@ import {idsMadeBy, queueOf} from '../queue';
 import {discarding} from './discard';
 import {fixFormOf, mayHaveNoJob, newDraftSteps, remedyFor} from './fixForm';
 import {followUpload} from './followUploads';
-import {needing, verbOf} from './queueEdits';
+import {needing, verbOf, withoutRecords} from './queueEdits';
 import {expenseAlone} from './receipts';
 import {obstacleTo, refiling} from './refile';
 import {resending} from './resend';
@@ -154,6 +154,10 @@ export const createRescue = ({store, commit, cache, view, outbox}) => {
     remedyFor: piece => remedyFor(piece, tablesMetBy(piece)),
     formFor: piece => fixFormOf(piece, tablesMetBy(piece)),
     writesBehind: ({write, later}) => needing(later, idsMadeBy(write)),
+    writesLostWith: ({write, later}) => {
+      const left = withoutRecords(later, idsMadeBy(write));
+      return later.filter(each => !left.includes(each));
+    },
     expenseOf: ({write, step}) => expenseAlone(step, write)?.body,
     obstacleTo: piece => obstacleTo(piece, contextOf(store.getState())),
     fix,
