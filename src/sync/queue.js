@@ -23,18 +23,23 @@ const madeBy = ({op, id, body}) => {
 
 export const idsIn = ({id, body}) => [id, ...Object.values(body).flat()];
 
+// Made while the invoice showed as a draft, so it does not need an earlier send that was refused.
+const isForDraft = ({op, body}) =>
+  ['invoices.update', 'invoices.delete'].includes(op) || !!body.expectedBilled;
+
 const sortQueue = writes => {
   const sent = [];
   const waiting = [];
   const refused = [];
   const missing = new Map();
+  const unissued = new Map();
+  const causesOf = step =>
+    idsIn(step).map(
+      id => missing.get(id) ?? (!isForDraft(step) && unissued.get(id)),
+    );
   for (const write of writes.map(asideIfTooNew)) {
     const cause =
-      missing.size > 0 &&
-      write.steps
-        .flatMap(idsIn)
-        .map(id => missing.get(id))
-        .find(Boolean);
+      refused.length > 0 && write.steps.flatMap(causesOf).find(Boolean);
     if (write.sent) {
       sent.push(write);
     } else if (cause || write.refusal) {
@@ -44,7 +49,10 @@ const sortQueue = writes => {
       } else {
         refused.push(group);
       }
-      write.steps.flatMap(madeBy).forEach(id => missing.set(id, group));
+      for (const step of write.steps) {
+        const lacking = step.op === 'invoices.send' ? unissued : missing;
+        madeBy(step).forEach(id => lacking.set(id, group));
+      }
     } else {
       waiting.push(write);
     }
