@@ -2,7 +2,7 @@
 import {isUnpaid} from './invoicing.js';
 
 // An invoice, the one that it corrects, and so on back to the first among `invoices`.
-const lineageOf = (invoice, invoices) => {
+export const lineageOf = (invoice, invoices) => {
   const lineage = [];
   const correctedBy = ({correctsInvoiceId}) =>
     correctsInvoiceId && invoices.find(({id}) => id === correctsInvoiceId);
@@ -32,6 +32,10 @@ export const replacementsOf = (invoice, invoices) => {
       areOneBill(invoice, other, invoices),
   );
 };
+
+// For a new draft made from an invoice that was sent meanwhile. A correction's copy stays a version of that bill.
+export const linkForCopyOf = ({id, correctsInvoiceId}) =>
+  correctsInvoiceId && {correctsInvoiceId: id};
 
 // A payment stays with its customer, unless the bill itself went to someone else.
 export const mayMovePayment = (source, target, invoices) =>

@@ -1,7 +1,7 @@
 // A job's states, and what is left to bill on it.
-import {originalOf} from '../billing/corrections.js';
+import {lineageOf} from '../billing/corrections.js';
 import {isBilled, isUnpaid, leftToBill} from '../billing/invoicing.js';
-import {compareAmounts, isPositive} from '../money/money.js';
+import {compareAmounts, isPositive, percentOf} from '../money/money.js';
 
 export const JOB_STATUS_NAMES = {
   lead: 'Lead',
@@ -29,8 +29,11 @@ export const mayMoveJob = (from, to) =>
 // A bill first sent once its job was complete is the last, even when it is under the quote.
 // One first sent earlier, or sent as a deposit, is not, however late it is corrected.
 const isFinalInvoice = (invoice, job, invoices) => {
-  const {isDeposit, sentAt} = originalOf(invoice, invoices);
-  return !isDeposit && sentAt >= job.completedAt;
+  const lineage = lineageOf(invoice, invoices);
+  return (
+    !lineage.some(({isDeposit}) => isDeposit) &&
+    lineage.at(-1).sentAt >= job.completedAt
+  );
 };
 
 // Whether sending this draft would leave part of an unfinished job's quote for later.
@@ -49,6 +52,26 @@ export const isToBeInvoiced = (job, invoices) => {
     (isPositive(leftToBill(job, invoices)) &&
       !billed.some(invoice => isFinalInvoice(invoice, job, invoices)))
   );
+};
+
+// A bill within this percentage of what was left is most likely the last.
+const FINAL_SHORTFALL_PCT = '10';
+
+// What would drop out of the lists if this draft were sent as the final invoice, or null.
+export const restEndedBy = (draft, job, invoices) => {
+  const sentAs = isDeposit => [
+    ...invoices.filter(({id}) => id !== draft.id),
+    {...draft, status: 'sent', sentAt: job.completedAt, isDeposit},
+  ];
+  if (
+    !isToBeInvoiced(job, sentAs(true)) ||
+    isToBeInvoiced(job, sentAs(false))
+  ) {
+    return null;
+  }
+  const amount = leftToBill(job, sentAs(true));
+  const little = percentOf(leftToBill(job, invoices), FINAL_SHORTFALL_PCT);
+  return {amount, isLarge: compareAmounts(amount, little) > 0};
 };
 
 // Nothing is left to do, to send or to collect.

@@ -2,7 +2,14 @@
 // It has the form of that in work.js.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
 import {isOffice} from '~domain/records/permissions';
-import {correctionStep, moveSteps} from '~screens/billing/billingSteps';
+import {SCHEMA_VERSION} from '~domain/records/versions';
+import {
+  correctionStep,
+  moveSteps,
+  sendingOf,
+  sendStep,
+  waiveStep,
+} from '~screens/billing/billingSteps';
 import {visitSteps} from '~screens/schedule/visitSteps';
 import {suggestedFinishStep} from '~screens/time/clockSteps';
 import {closeNoticeStep, putBackSteps} from '~utils/replacedValues';
@@ -154,6 +161,23 @@ export const OFFICE_MEETINGS = [
       actionStep('invoices.send', some('invoices', withStatus('draft')).id, {
         isDeposit: true,
       }),
+  ],
+  [
+    2,
+    ({some, tables}) =>
+      sendStep(
+        sendingOf(
+          some('invoices', withStatus('draft')),
+          tables,
+          SCHEMA_VERSION,
+        ),
+      ),
+  ],
+  [1, ({some}) => waiveStep(some('jobs'), SCHEMA_VERSION)],
+  [
+    1,
+    ({some, random}) =>
+      updateStep('jobs', some('jobs').id, {quotedAmount: money(random)}),
   ],
   ...FIELD_MEETINGS,
 ];

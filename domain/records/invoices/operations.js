@@ -3,10 +3,11 @@ import {draftDateFault} from '../../billing/dates.js';
 import {partiesOf, priceLines, standingOf} from '../../billing/invoicing.js';
 import {addDays, dayOf} from '../../calendar/calendar.js';
 import {LIMITS} from '../../limits.js';
-import {compareAmounts, formatMoney} from '../../money/money.js';
+import {compareAmounts} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
 import {derivedId} from '../sharedRules.js';
+import {demandAsSeen} from './asSeen.js';
 import {takeNumber} from './numbering.js';
 import {
   demandNoneSentInstead,
@@ -121,21 +122,16 @@ function* issue(books, draft, customer, {formerNumber, isDeposit}) {
 }
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
-function* send(books, id, {email, expectedTotal, formerNumber, isDeposit}) {
+function* send(books, id, inputs) {
+  const {email, formerNumber} = inputs;
   const invoice = yield* books.need('invoices', id);
   if (invoice.status === 'void') {
     throw new Refusal('invoice_locked', 'A void invoice cannot be sent.');
   }
-  if (expectedTotal && compareAmounts(expectedTotal, invoice.total) !== 0) {
-    const total = formatMoney(invoice.total, invoice.currency);
-    throw fieldRefusal(
-      'expectedTotal',
-      `This invoice was changed, and its total is now ${total}. Check it before you send it.`,
-    );
-  }
   const customer = yield* books.need('customers', invoice.customerId);
+  yield* demandAsSeen(books, invoice, customer, inputs);
   if (invoice.status === 'draft') {
-    yield* issue(books, invoice, customer, {formerNumber, isDeposit});
+    yield* issue(books, invoice, customer, inputs);
   }
   if (email) {
     const to = email === true ? customer.email : email;

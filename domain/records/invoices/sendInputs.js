@@ -27,6 +27,10 @@ const numberSchema = field(
 
 export const SEND_INPUTS = {
   expectedTotal: money({label: 'Total'}),
+  expectedCustomerId: text({label: false, since: 7}),
+  expectedCurrency: text({label: false, since: 7}),
+  // The subtotals of the job's other sent invoices.
+  expectedBilled: money({label: false, max: Number.MAX_SAFE_INTEGER, since: 7}),
   // An address, or true for the customer's own.
   email: text({label: 'Email', keys: 'email', schema: recipientSchema}),
   // More of the job is to be invoiced, even if it turns out to be complete.

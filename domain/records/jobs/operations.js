@@ -1,6 +1,8 @@
 // Adding, editing, moving and deleting jobs.
 import {JOB_STATUS_NAMES, mayMoveJob} from '../../jobs/jobStatus.js';
+import {compareAmounts, ZERO} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
+import {money} from '../fieldTypes.js';
 import {removeRecord} from '../links.js';
 import {changesOnly, needWorker, setAssignees} from '../sharedRules.js';
 
@@ -76,10 +78,21 @@ function* handToCustomer(books, jobId, customerId) {
   }
 }
 
-function* update(books, id, {status, ...edits}) {
+// "Nothing more to invoice" holds for the quote that it was said of, whichever arrives first.
+const unmarkIfQuotedHigher = (books, before, job, waivedQuote) => {
+  const waived = before.noInvoiceNeeded
+    ? (before.quotedAmount ?? ZERO)
+    : waivedQuote;
+  if (waived && compareAmounts(job.quotedAmount ?? ZERO, waived) > 0) {
+    books.change('jobs', job.id, {noInvoiceNeeded: false});
+  }
+};
+
+function* update(books, id, {status, waivedQuote, ...edits}) {
   const before = yield* books.need('jobs', id);
   const job = books.edit('jobs', id, edits);
   checkPin(job);
+  unmarkIfQuotedHigher(books, before, job, waivedQuote);
   if (job.customerId !== before.customerId) {
     yield* handToCustomer(books, id, job.customerId);
   }
@@ -118,6 +131,10 @@ const editTitle = ({subject, body}) =>
 
 export default {
   create: {run: create},
-  update: {run: update, title: editTitle},
+  update: {
+    inputs: {waivedQuote: money({label: false, since: 7})},
+    run: update,
+    title: editTitle,
+  },
   delete: {run: remove},
 };

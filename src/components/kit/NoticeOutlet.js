@@ -66,6 +66,7 @@ const Question = ({
   message,
   tone = 'info',
   icon,
+  extra,
   choices,
   cancel = 'Cancel',
   answer,
@@ -101,6 +102,7 @@ const Question = ({
                 </Text>
               )}
             </Stack>
+            {extra}
             <Stack gap={8}>
               {choices.map(({label, value, variant}) => (
                 <Button

@@ -5,7 +5,8 @@ import {amountWordsOf} from '~domain/billing/invoiceWording';
 import {emailField, recordOf} from '~domain/schemas/fields';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useMoney} from '~hooks/useMoney';
-import {useSendInvoice} from './useInvoiceActions';
+import {MoreToCome} from './MoreToCome';
+import {useReadSending, useSendInvoice} from './useInvoiceActions';
 import {useUnprintableNotice} from './useInvoicePdf';
 
 const addressSchema = recordOf({
@@ -13,8 +14,10 @@ const addressSchema = recordOf({
 });
 
 export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
-  // What is sent is the total that was on screen when this opened.
-  const [invoice] = useState(opened);
+  const readSending = useReadSending();
+  // What is sent is what was on screen when this opened.
+  const [sending, setSending] = useState(() => readSending(opened));
+  const {invoice, rest} = sending;
   const records = useInvoiceRecords(invoice);
   const unprintable = useUnprintableNotice(records);
   const send = useSendInvoice();
@@ -27,7 +30,7 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
   const isOnItsWay = ['queued', 'retrying'].includes(delivery?.state);
 
   const submit = async ({email, keep}) => {
-    if (await send(invoice, {email, keepAddress: keep && isNew(email)})) {
+    if (await send(sending, {email, keepAddress: keep && isNew(email)})) {
       onClose();
       onSent?.();
     }
@@ -57,6 +60,13 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
           />
           {isNew(values.email) && (
             <SwitchField name="keep" label="Keep as this customer's address" />
+          )}
+          {rest && (
+            <MoreToCome
+              rest={rest}
+              money={money}
+              onChange={isDeposit => setSending({...sending, isDeposit})}
+            />
           )}
           {unprintable && <Banner message={unprintable} />}
           <Text variant="small" color="muted">

@@ -17,6 +17,7 @@ import {
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
+import {linkForCopyOf} from '~domain/billing/corrections';
 import {dueDateFault} from '~domain/billing/dates';
 import {billedOf} from '~domain/billing/invoicing';
 import {isPositive} from '~domain/money/money';
@@ -82,8 +83,23 @@ const RunningTotal = () => {
   );
 };
 
+const SentMeanwhile = ({invoice: {number, status, total}}) => {
+  const money = useMoney();
+  const name = number ? ` as ${number}` : '';
+  const next =
+    status === 'void'
+      ? 'It is now void.'
+      : 'Void it before you bill the same work again.';
+  return (
+    <Banner
+      icon={Lock}
+      message={`This draft was sent meanwhile${name}, for ${money(total)}. ${next}`}
+    />
+  );
+};
+
 const DraftForm = ({draft, job}) => {
-  const showSaved = useShowSaved('invoices');
+  const showInvoice = useShowSaved('invoices');
   const readTables = useReadTables();
   const save = useSave();
   const sharePdf = useSharePdf();
@@ -93,7 +109,8 @@ const DraftForm = ({draft, job}) => {
   const cramped = useKeyboardOpen() || short;
   const business = useBusiness();
   const today = useToday();
-  const customer = useRecord('customers', job?.customerId);
+  const {customerId} = useRecord('jobs', job?.id) ?? job ?? {};
+  const customer = useRecord('customers', customerId);
   const earlier = useRelated('invoices', 'jobId', job?.id);
   const [draftId, setDraftId] = useState(draft?.id);
   const current = useRecord('invoices', draftId);
@@ -105,6 +122,23 @@ const DraftForm = ({draft, job}) => {
     [current],
   );
   const [emailing, setEmailing] = useState(null);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const wasSent = !!current && !stored && !isLeaving;
+
+  const showSaved = id => {
+    setIsLeaving(true);
+    showInvoice(id);
+  };
+
+  const keepAsDraft = async values => {
+    const step = createStep('invoices', {
+      ...invoiceBodyOf(values),
+      ...linkForCopyOf(current),
+    });
+    await save(step);
+    showToast('Kept as a new draft');
+    showInvoice(step.id);
+  };
 
   const submit = async (values, {intent, initialValues, markSaved}) => {
     const body = invoiceBodyOf(values);
@@ -120,10 +154,8 @@ const DraftForm = ({draft, job}) => {
     const id = step?.id ?? draftId;
     setDraftId(id);
     // Sending is refused if someone else's edit has made it another total.
-    const seen = {
-      ...readTables().invoices.get(id),
-      total: totalsOf(values).total,
-    };
+    const {subtotal, total} = totalsOf(values);
+    const seen = {...readTables().invoices.get(id), subtotal, total};
     const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
       showToast('Draft saved');
@@ -149,7 +181,14 @@ const DraftForm = ({draft, job}) => {
       submitLabel="Email to customer"
       extraActions={cramped ? [] : OTHER_ACTIONS}
       summary={!short && <RunningTotal />}
-      onSubmit={submit}>
+      onSubmit={submit}
+      {...(wasSent && {
+        title: 'Already sent',
+        submitLabel: 'Keep as a new draft',
+        extraActions: [],
+        summary: <SentMeanwhile invoice={current} />,
+        onSubmit: keepAsDraft,
+      })}>
       {({values}) => (
         <>
           {!job && (
@@ -165,7 +204,7 @@ const DraftForm = ({draft, job}) => {
           <FormPart names={TERMS_FIELDS}>
             <TermsFields />
           </FormPart>
-          {cramped && (
+          {cramped && !wasSent && (
             <Row wrap>
               {OTHER_ACTIONS.map(action => (
                 <SubmitButton

@@ -26,10 +26,12 @@ import {useSave} from '~hooks/useSave';
 import {updateStep} from '~utils/steps';
 import {InvoiceCards} from './InvoiceCards';
 import {PaymentsCard} from './PaymentsCard';
+import {useWaive} from './useInvoiceActions';
 
 export const JobBillingTab = ({job}) => {
   const navigation = useNavigation();
   const save = useSave();
+  const waive = useWaive();
   const money = useMoney();
   const editable = useAccount().canChange('billing');
   const invoices = useRelated('invoices', 'jobId', job.id);
@@ -37,8 +39,12 @@ export const JobBillingTab = ({job}) => {
   const quoted = isPositive(job.quotedAmount ?? 0);
   const write = () =>
     navigation.navigate('InvoiceEditor', {jobId: job.id, another: 'yes'});
-  const waive = noInvoiceNeeded =>
-    showingFailure(() => save(updateStep('jobs', job.id, {noInvoiceNeeded})));
+  const mark = noInvoiceNeeded =>
+    showingFailure(() =>
+      noInvoiceNeeded
+        ? waive(job)
+        : save(updateStep('jobs', job.id, {noInvoiceNeeded})),
+    );
 
   return (
     <JobTabBody
@@ -96,7 +102,7 @@ export const JobBillingTab = ({job}) => {
             label="No invoice needed"
             hint="For warranty work or a favor."
             value={job.noInvoiceNeeded}
-            onChange={waive}
+            onChange={mark}
           />
         </Card>
       )}

@@ -5,7 +5,11 @@ import {act, screen, within} from '@testing-library/react-native';
 import Share from 'react-native-share';
 import {useFormField} from '~components/kit/forms/Field';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
-import {voidAndCorrect} from '../../../testing/billingStory';
+import {
+  completeJob,
+  startedJob,
+  voidAndCorrect,
+} from '../../../testing/billingStory';
 import {
   fill,
   fire,
@@ -141,6 +145,56 @@ test("a correction that loses to a colleague's stays in the form, and is not sav
   await press('Email to customer');
   await see(/^INV-0001 is already replaced by INV-0002/);
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('As agreed');
+});
+
+test('a correction that a colleague sends while it is open can be kept, as a version of that one', async () => {
+  const owner = await newOwner(rig.site, {taxRatePct: 0});
+  const first = await sentInvoice(owner, (await newJob(owner)).id, 500);
+  await owner.post(`/invoices/${first.id}/void`);
+  const {id} = await owner.post('/invoices', {
+    jobId: first.jobId,
+    lines: first.lines,
+    correctsInvoiceId: first.id,
+  });
+  await openAppAs(owner);
+  await follow(`invoice-editor/${id}`);
+  await fill('Notes', 'As agreed');
+  await act(() => owner.post(`/invoices/${id}/send`));
+  await see(/^This draft was sent meanwhile as INV-0002, for \$500\.00/);
+  expect(screen.queryByText('Save draft')).toBeNull();
+  await press('Keep as a new draft');
+  await act(async () => {
+    const kept = await waitFor(
+      async () => (await owner.get('/invoices?status=draft')).items[0],
+      'the new draft',
+    );
+    expect(kept).toMatchObject({notes: 'As agreed', correctsInvoiceId: id});
+  });
+});
+
+test('Mark sent says what is left of the quote, and its switch ends the billing', async () => {
+  const owner = await newOwner(rig.site, {taxRatePct: 0});
+  const job = await startedJob(owner, {quotedAmount: 5000});
+  await completeJob(owner, job);
+  const {id} = await owner.post('/invoices', {
+    jobId: job.id,
+    lines: [{description: 'Half price', qty: 1, unitPrice: 2500}],
+  });
+  await openAppAs(owner);
+  await follow(`invoices/${id}`);
+  await press('Invoice actions');
+  await press(/^Mark sent/);
+  await see('$2,500.00 of the quote is left, and stays to be invoiced.');
+  await fire(screen.getByLabelText('More to invoice later'), 'press');
+  await see(/will not be listed to be invoiced/);
+  await press('Mark sent');
+  await act(async () => {
+    const sent = await waitFor(
+      async () => (await owner.get('/invoices?status=sent')).items[0],
+      'the send',
+    );
+    expect(sent.isDeposit).toBe(false);
+  });
 });
 
 test('sending a draft whose due date has passed leads to that date', async () => {

@@ -1,22 +1,57 @@
 // Steps that billing makes from other records.
-import {wouldBeDeposit} from '~domain/jobs/jobStatus';
+import {billedOf} from '~domain/billing/invoicing';
+import {restEndedBy, wouldBeDeposit} from '~domain/jobs/jobStatus';
 import {schemaNeededBy} from '~domain/records/versions';
 import {actionStep, createStep, updateStep} from '~utils/steps';
 
-// A deposit says that it is one, since someone may have completed the job unseen.
-// For a server that cannot store that, it goes plain rather than wait.
-export const sendStep = (invoice, email, {jobs, invoices}, serverSchema) => {
-  const {id, jobId, status, total} = invoice;
-  const sending = more =>
-    actionStep('invoices.send', id, {email, expectedTotal: total, ...more});
-  const asDeposit = sending({isDeposit: true});
-  return status === 'draft' &&
-    jobs.get(jobId) &&
-    wouldBeDeposit(invoice, jobs.get(jobId), invoices.by('jobId', jobId)) &&
-    schemaNeededBy([asDeposit]) <= serverSchema
-    ? asDeposit
-    : sending();
+const fits = (step, serverSchema) => schemaNeededBy([step]) <= serverSchema;
+
+// For a server that cannot take `more`, a step goes plain rather than wait.
+const withIfTaken = (step, more, serverSchema) => {
+  const whole = {...step, body: {...step.body, ...more}};
+  return fits(whole, serverSchema) ? whole : step;
 };
+
+// What a sender sees when asked to confirm. `rest` is the part of the quote that the invoice may end.
+// A deposit says that it is one, since someone may have completed the job unseen.
+export const sendingOf = (invoice, {jobs, invoices}, serverSchema) => {
+  const job = invoice.status === 'draft' && jobs.get(invoice.jobId);
+  const others = job ? invoices.by('jobId', job.id) : [];
+  const rest = job && restEndedBy(invoice, job, others);
+  const mayCome = fits(
+    actionStep('invoices.send', invoice.id, {isDeposit: true}),
+    serverSchema,
+  );
+  return {
+    invoice,
+    serverSchema,
+    billed: job ? billedOf(others) : undefined,
+    isDeposit: !!job && (rest?.isLarge ?? wouldBeDeposit(invoice, job, others)),
+    rest: rest && {amount: rest.amount, mayCome, isToCome: rest.isLarge},
+  };
+};
+
+export const sendStep = ({invoice, billed, isDeposit, serverSchema}, email) =>
+  withIfTaken(
+    actionStep('invoices.send', invoice.id, {
+      email,
+      expectedTotal: invoice.total,
+    }),
+    {
+      expectedCustomerId: invoice.customerId,
+      expectedCurrency: invoice.currency,
+      expectedBilled: billed,
+      isDeposit,
+    },
+    serverSchema,
+  );
+
+export const waiveStep = (job, serverSchema) =>
+  withIfTaken(
+    updateStep('jobs', job.id, {noInvoiceNeeded: true}),
+    {waivedQuote: job.quotedAmount},
+    serverSchema,
+  );
 
 // `moves` come from fitPayments. A payment that does not fit whole is split, so revenue stays the same.
 export const moveSteps = (moves, invoiceId) =>

@@ -28,7 +28,7 @@ import {
 import {mailsTo} from '../../../testing/mailbox';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {waitFor} from '../../../testing/waitFor';
-import {correctionStep, moveSteps, sendStep} from './billingSteps';
+import {correctionStep, moveSteps, sendingOf, sendStep} from './billingSteps';
 
 let site;
 let owner;
@@ -130,7 +130,7 @@ test('a deposit sent with no signal, after a colleague completed the job, is sti
     jobId: job.id,
     lines: [{description: 'Deposit', qty: 1, unitPrice: 1000}],
   });
-  const stepFor = schema => sendStep(draft, undefined, tablesOf(phone), schema);
+  const stepFor = schema => sendStep(sendingOf(draft, tablesOf(phone), schema));
   await whileOffline(async () => {
     const {completedAt} = await completeJob(owner, job);
     await waitFor(() => phone.now() > completedAt, 'a moment to pass');

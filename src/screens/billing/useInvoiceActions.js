@@ -9,11 +9,31 @@ import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {askChoice, confirmAction, showToast} from '~utils/notices';
 import {actionStep, deleteStep, updateStep} from '~utils/steps';
-import {correctionStep, moveSteps, sendStep} from './billingSteps';
+import {
+  correctionStep,
+  moveSteps,
+  sendingOf,
+  sendStep,
+  waiveStep,
+} from './billingSteps';
+import {MoreToCome} from './MoreToCome';
 
-// Gives `send(invoice, {email, keepAddress})`, which resolves to false when the user backs out.
-export const useSendInvoice = () => {
+// Gives `waive(job)`, which marks it as needing no more invoices.
+export const useWaive = () => {
   const {cache} = useDevice();
+  const save = useSave();
+  return job => save(waiveStep(job, cache.get().serverSchema));
+};
+
+// Gives `readSending(invoice)`. Call it as the question opens, so that later changes refuse the send.
+export const useReadSending = () => {
+  const {cache} = useDevice();
+  const readTables = useReadTables();
+  return invoice => sendingOf(invoice, readTables(), cache.get().serverSchema);
+};
+
+// Gives `send(sending, {email, keepAddress})`, which resolves to false when the user backs out.
+export const useSendInvoice = () => {
   const readTables = useReadTables();
   const save = useSave();
   const money = useMoney();
@@ -51,7 +71,8 @@ export const useSendInvoice = () => {
     return choice && (choice === 'move' ? moveSteps(moves, draft.id) : []);
   };
 
-  return async (invoice, {email, keepAddress} = {}) => {
+  return async (sending, {email, keepAddress} = {}) => {
+    const {invoice} = sending;
     const moves =
       invoice.status === 'draft' ? await askAboutPayments(invoice) : [];
     if (!moves) {
@@ -59,7 +80,7 @@ export const useSendInvoice = () => {
     }
     await save([
       keepAddress && updateStep('customers', invoice.customerId, {email}),
-      sendStep(invoice, email, readTables(), cache.get().serverSchema),
+      sendStep(sending, email),
       ...moves,
     ]);
     return true;
@@ -69,16 +90,30 @@ export const useSendInvoice = () => {
 export const useInvoiceActions = () => {
   const save = useSave();
   const send = useSendInvoice();
+  const readSending = useReadSending();
   const today = useToday();
   const money = useMoney();
 
-  const markSent = async invoice =>
-    (await confirmAction({
+  const markSent = async invoice => {
+    const sending = readSending(invoice);
+    let {isDeposit} = sending;
+    const agreed = await confirmAction({
       title: `Send for ${money(invoice.total)}?`,
       message:
         'It gets its number and can no longer be edited. Nothing is emailed.',
+      extra: sending.rest && (
+        <MoreToCome
+          rest={sending.rest}
+          money={money}
+          onChange={value => {
+            isDeposit = value;
+          }}
+        />
+      ),
       action: 'Mark sent',
-    })) && send(invoice);
+    });
+    return agreed && send({...sending, isDeposit});
+  };
 
   const agreesToVoid = (invoice, action, next) =>
     confirmAction({

@@ -8,6 +8,7 @@ import {useMoney} from '~hooks/useMoney';
 import {useReadNow} from '~hooks/useNow';
 import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
+import {useWaive} from '~screens/billing/useInvoiceActions';
 import {deleteWithParts} from '~utils/deletion';
 import {deleteStep, updateStep} from '~utils/steps';
 import {
@@ -21,6 +22,7 @@ export const useJobActions = job => {
   const now = useReadNow();
   const navigation = useNavigation();
   const save = useSave();
+  const waive = useWaive();
   const money = useMoney();
   const change = fields => updateStep('jobs', job.id, fields);
 
@@ -99,7 +101,7 @@ export const useJobActions = job => {
   const needInvoice = () => save(change({noInvoiceNeeded: false}));
 
   const needNoInvoice = async () => {
-    await save(change({noInvoiceNeeded: true}));
+    await waive(job);
     showToast('Marked as needing no invoice', {
       action: {label: 'Undo', onPress: needInvoice},
     });
