@@ -8,6 +8,7 @@
 //   ability  who may, where that is not the kind's
 //   inputs   what it takes beyond the kind's fields
 //   title    `({subject, record, body}, words) => parts`, for Unsent work
+//   lostInputs  `(books, lost, before, body) => inputs`, to keep beside a value that lost
 //   keepsRecord  true for a delete that takes nobody's changes with it
 //   since    the number of the migration that it came with
 import {parseWith} from '../schemas/fields.js';
@@ -110,12 +111,18 @@ export const readStep = (member, step) => {
 };
 
 function* runEdit(books, operation, before, step) {
-  const {kind, run} = operation;
+  const {kind, run, lostInputs} = operation;
   const {body, clashes} = settleEdit(books, operation, before, step);
   books.givesWay = !!step.ifUnchanged;
   yield* run(books, step.id, body);
   books.givesWay = false;
   if (books.onServer) {
+    for (const clash of clashes) {
+      clash.lost = {
+        ...clash.lost,
+        ...lostInputs?.(books, clash.lost, before, step.body),
+      };
+    }
     yield* noteClashes(books, kind, before, step, clashes);
   }
 }

@@ -61,7 +61,9 @@ export const noticeWords = (notice, tables) => {
   const {recordKind: kind, recordId, createdAt: at} = notice;
   const lost = valuesFor(notice, tables);
   const record = tables[kind].get(recordId);
-  const standing = record && asWritten(kind, record, Object.keys(lost));
+  // The rest are inputs, such as the day from which a rate applies.
+  const names = Object.keys(lost).filter(name => name in KINDS[kind].fields);
+  const standing = record && asWritten(kind, record, names);
   const wordsOf = values =>
     wordsFor(
       {
@@ -87,6 +89,7 @@ export const noticeWords = (notice, tables) => {
       ...unlabelledLinks(kind, lost, standing),
     ],
     isHere: !!record,
-    mayPutBack: !!record && !isSame(standing, lost),
+    mayPutBack:
+      !!record && names.some(key => !isSame(standing[key], lost[key])),
   };
 };

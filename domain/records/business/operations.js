@@ -72,10 +72,20 @@ function* update(books, _id, {laborRateFrom, ...edits}) {
   }
 }
 
+// A rate that lost keeps its day, so that putting it back prices the same hours.
+const dayOfLostRate = (books, {laborCostPerHour: lost}, before, body) =>
+  lost && {
+    laborRateFrom:
+      (lost === before.laborCostPerHour
+        ? before.laborRates.at(-1).from
+        : body.laborRateFrom) ?? dayOf(books.at, before.timeZone),
+  };
+
 export default {
   update: {
     inputs: {laborRateFrom: day({label: 'New rate applies from'})},
     run: update,
+    lostInputs: dayOfLostRate,
   },
   resume: {
     ability: 'resumeNumbering',
