@@ -219,6 +219,23 @@ test('a copy of a sent correction cannot be sent beside it', async () => {
   expect((await stored(id)).frozen.replaces).toBe('INV-0002');
 });
 
+test('an edit of a correction that was sent meanwhile is kept as a version of it', async () => {
+  const {job, deposit} = await finishedJob();
+  await phone.outbox.save(actionStep('invoices.void', deposit.id));
+  const id = await draftOn(job, '900', {correctsInvoiceId: deposit.id});
+  await whileOffline(async () => {
+    await phone.outbox.save(
+      updateStep('invoices', id, {lines: linesAt('950')}),
+    );
+    await owner.post(`/invoices/${id}/send`);
+  });
+  await phone.rescue.keepAsDraft(phone.rescue.list()[0].key);
+  await synced(phone);
+  expect((await owner.get('/invoices?status=draft')).items).toMatchObject([
+    {total: '950.00', correctsInvoiceId: id},
+  ]);
+});
+
 describe('on a completed job with a deposit', () => {
   test.each([
     ['85', '3915.00', '3915.00'],

@@ -1,6 +1,6 @@
 // The form that fixes a piece of stranded work, made from its step as last seen.
 // `tables` are always those that the step would meet now.
-import {replacementsOf} from '~domain/billing/corrections';
+import {linkForCopyOf, replacementsOf} from '~domain/billing/corrections';
 import {isUnpaid} from '~domain/billing/invoicing';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
@@ -53,10 +53,18 @@ export const remedyFor = ({write, step}, tables) => {
 };
 
 export const newDraftSteps = ({write, step: refused}, tables) => {
-  const {jobId, lines, taxRatePct, notes} = tables.invoices.get(refused.id);
+  const sent = tables.invoices.get(refused.id);
+  const {jobId, lines, taxRatePct, notes} = sent;
   return [
     ...write.steps.filter(step => step.id !== refused.id),
-    createStep('invoices', {jobId, lines, taxRatePct, notes, ...refused.body}),
+    createStep('invoices', {
+      jobId,
+      lines,
+      taxRatePct,
+      notes,
+      ...refused.body,
+      ...linkForCopyOf(sent),
+    }),
   ];
 };
 
