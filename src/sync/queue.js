@@ -13,33 +13,47 @@ const asideIfTooNew = write => {
     : write;
 };
 
+// Stands for an invoice once it is sent, which a payment needs and an edit of its draft does not.
+const issued = id => `issued/${id}`;
+
 // The records that later writes could only use if this step went through.
 const madeBy = ({op, id, body}) => {
   if (body.expense) {
     return [id, body.expense.id ?? derivedId(id, 'expense')];
   }
-  return op.endsWith('.create') || op === 'invoices.send' ? [id] : [];
+  if (op === 'invoices.send') {
+    return [issued(id)];
+  }
+  return op.endsWith('.create') ? [id] : [];
 };
 
-export const idsIn = ({id, body}) => [id, ...Object.values(body).flat()];
+// Only the send of a draft says what was billed before it.
+const issuedIn = ({op, id, body}) => {
+  const isOfSent =
+    op === 'invoices.void' || (op === 'invoices.send' && !body.expectedBilled);
+  return [isOfSent && id, body.invoiceId, body.correctsInvoiceId]
+    .filter(Boolean)
+    .map(issued);
+};
 
-// Made while the invoice showed as a draft, so it does not need an earlier send that was refused.
-const isForDraft = ({op, body}) =>
-  ['invoices.update', 'invoices.delete'].includes(op) || !!body.expectedBilled;
+export const idsIn = step => [
+  step.id,
+  ...Object.values(step.body).flat(),
+  ...issuedIn(step),
+];
 
 const sortQueue = writes => {
   const sent = [];
   const waiting = [];
   const refused = [];
   const missing = new Map();
-  const unissued = new Map();
-  const causesOf = step =>
-    idsIn(step).map(
-      id => missing.get(id) ?? (!isForDraft(step) && unissued.get(id)),
-    );
   for (const write of writes.map(asideIfTooNew)) {
     const cause =
-      refused.length > 0 && write.steps.flatMap(causesOf).find(Boolean);
+      missing.size > 0 &&
+      write.steps
+        .flatMap(idsIn)
+        .map(id => missing.get(id))
+        .find(Boolean);
     if (write.sent) {
       sent.push(write);
     } else if (cause || write.refusal) {
@@ -49,10 +63,7 @@ const sortQueue = writes => {
       } else {
         refused.push(group);
       }
-      for (const step of write.steps) {
-        const lacking = step.op === 'invoices.send' ? unissued : missing;
-        madeBy(step).forEach(id => lacking.set(id, group));
-      }
+      write.steps.flatMap(madeBy).forEach(id => missing.set(id, group));
     } else {
       waiting.push(write);
     }

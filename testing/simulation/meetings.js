@@ -2,6 +2,7 @@
 // It has the form of that in work.js.
 import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
 import {isOffice} from '~domain/records/permissions';
+import {overlapsOf} from '~domain/time/doubledTime';
 import {SCHEMA_VERSION} from '~domain/records/versions';
 import {
   correctionStep,
@@ -178,6 +179,16 @@ export const OFFICE_MEETINGS = [
     1,
     ({some, random}) =>
       updateStep('jobs', some('jobs').id, {quotedAmount: money(random)}),
+  ],
+  [
+    1,
+    ({some, tables}) => {
+      const entry = some('timeEntries', ({endAt}) => endAt);
+      const others = tables.timeEntries.by('memberId', entry.memberId);
+      return updateStep('timeEntries', entry.id, {
+        acceptedOverlaps: overlapsOf(entry, others),
+      });
+    },
   ],
   ...FIELD_MEETINGS,
 ];
