@@ -6,5 +6,5 @@ module.exports = {
   testTimeout,
   rootDir: '../..',
   roots: ['<rootDir>/testing/releases'],
-  testMatch: ['**/make.js'],
+  testRegex: '/make\\.js$',
 };
