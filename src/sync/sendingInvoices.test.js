@@ -290,6 +290,16 @@ describe('on a completed job with a deposit', () => {
         }
       });
       expect(await toBeInvoiced()).toBe('6000.00');
+      const {rescue} = phone;
+      expect(
+        rescue
+          .list()
+          .map(piece => [piece.write.refusal.message, rescue.remedyFor(piece)]),
+      ).toEqual(
+        order.includes('sync')
+          ? []
+          : [[expect.stringContaining('raised to $7,000.00'), null]],
+      );
     },
   );
 });

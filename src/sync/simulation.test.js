@@ -132,6 +132,9 @@ const expectSoundBooks = async ({owner}) => {
   expect(running).toEqual([...new Set(running)]);
 };
 
+// Every dropped request makes an error, and deep stacks are slow to map.
+Error.stackTraceLimit = 5;
+
 const counts = {};
 afterAll(() => {
   if (process.env.SIMULATION_WRITES) {

@@ -106,6 +106,8 @@ export const rescuesGoneStale = (world, {applied, changes}) => {
         if (
           arrived &&
           !hasOtherExpense &&
+          // No other technician sees a receipt, and the mark hides none from its own taker.
+          !(name === 'officeOnly' && arrived.after.kind === 'receipt') &&
           !allowed.some(
             value => (value || null) === (arrived.after[name] || null),
           )

@@ -91,14 +91,15 @@ export const valuesLostInSilence = (world, history) => {
       const seen = parts(write.seen?.[id] ?? basedOn);
       const slot = `${id} ${name}`;
       const written = authors.get(slot) ?? new Map();
-      const judge = (part, {memberId}) => {
-        const isTold = notices.some(
+      const isTold = (part, {memberId}) =>
+        notices.some(
           notice =>
             notice.recordId === id &&
             notice.memberId === memberId &&
             parts(notice.lost).includes(part),
         );
-        if (isTold) {
+      const judge = (part, author) => {
+        if (isTold(part, author)) {
           world.count('values shown as replaced');
         } else {
           faults.push(
@@ -126,7 +127,12 @@ export const valuesLostInSilence = (world, history) => {
       }
       for (const part of parts(body).filter(each => !seen.includes(each))) {
         world.count('values edited');
-        if (parts(after).includes(part)) {
+        // A visit's times lose as one, even where the start that stands is the same.
+        const lostWhole =
+          kind === 'visits' &&
+          isTold(part, write) &&
+          parts(before).includes(part);
+        if (parts(after).includes(part) && !lostWhole) {
           written.set(part, write);
         } else {
           judge(part, write);

@@ -1,6 +1,6 @@
 // Adding, editing, moving and deleting jobs.
 import {JOB_STATUS_NAMES, mayMoveJob} from '../../jobs/jobStatus.js';
-import {compareAmounts, ZERO} from '../../money/money.js';
+import {compareAmounts, formatMoney, ZERO} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {money} from '../fieldTypes.js';
 import {removeRecord} from '../links.js';
@@ -80,10 +80,16 @@ function* handToCustomer(books, jobId, customerId) {
 
 // "Nothing more to invoice" holds for the quote that it was said of, whichever arrives first.
 const unmarkIfQuotedHigher = (books, before, job, waivedQuote) => {
-  const waived = before.noInvoiceNeeded
-    ? (before.quotedAmount ?? ZERO)
-    : waivedQuote;
-  if (waived && compareAmounts(job.quotedAmount ?? ZERO, waived) > 0) {
+  const isAbove = seen =>
+    compareAmounts(job.quotedAmount ?? ZERO, seen ?? ZERO) > 0;
+  if (waivedQuote && isAbove(waivedQuote)) {
+    const quote = formatMoney(job.quotedAmount, books.business.currency);
+    throw fieldRefusal(
+      'waivedQuote',
+      `The quote was raised to ${quote} meanwhile, so this job is still to be invoiced.`,
+    );
+  }
+  if (before.noInvoiceNeeded && isAbove(before.quotedAmount)) {
     books.change('jobs', job.id, {noInvoiceNeeded: false});
   }
 };

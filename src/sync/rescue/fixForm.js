@@ -44,6 +44,15 @@ export const remedyFor = ({write, step}, tables) => {
   if (code === 'forbidden' || (!step.op.endsWith('.create') && !record)) {
     return null;
   }
+  // What was refused is no field that a form could show.
+  const isUnshown = name => OPERATIONS[step.op].fields[name]?.label === false;
+  if (
+    step.op.endsWith('.update') &&
+    fields &&
+    Object.keys(fields).every(isUnshown)
+  ) {
+    return null;
+  }
   if (code === 'invoice_locked') {
     return step.op === 'invoices.update' && record.jobId ? 'newDraft' : null;
   }
