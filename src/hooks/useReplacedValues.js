@@ -10,13 +10,11 @@ import {useDevice} from './useDevice';
 import {useReadTables, useRelated, useTables} from './useRecords';
 import {useSave} from './useSave';
 
-const NONE = [];
-
 // They wait while the business is read-only, since they could not be answered.
 export const useReplacedValues = () => {
   const {memberId, readOnly} = useAccount();
   const notices = useRelated('replacedValues', 'memberId', memberId);
-  return readOnly ? NONE : notices;
+  return readOnly ? [] : notices.filter(isReadable);
 };
 
 // The notice in words. `obstacle` says why a rule would refuse to put its value back.

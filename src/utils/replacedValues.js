@@ -2,9 +2,16 @@
 import isSame from 'fast-deep-equal';
 import {valuesToPutBack} from '~domain/records/edits';
 import {KINDS} from '~domain/records/kinds';
+import {OPERATIONS} from '~domain/records/operations';
 import {asWritten} from '~domain/records/writtenValues';
 import {deleteStep, updateStep} from './steps';
 import {capitalized, nameOfRecord, wordsFor} from './writeWording';
+
+// One about a kind or field of a newer release waits for the app that knows it.
+export const isReadable = ({recordKind, lost}) =>
+  Object.keys(lost).every(
+    name => OPERATIONS[`${recordKind}.update`]?.fields[name],
+  );
 
 export const closeNoticeStep = ({id}) => deleteStep('replacedValues', id);
 
