@@ -13,6 +13,17 @@ const writesWithKey = prepared(db =>
 export const earlierWrite = async (db, {businessId, id: memberId}, key) =>
   key && (await writesWithKey(db, {businessId, memberId, key}))[0];
 
+export const isAnyLogged = async (db, {businessId, id: memberId}, keys) =>
+  keys.length > 0 &&
+  !!(await db
+    .selectFrom('writes')
+    .select('counter')
+    .where('businessId', '=', businessId)
+    .where('memberId', '=', memberId)
+    .where('key', 'in', keys)
+    .limit(1)
+    .executeTakeFirst());
+
 export const logWrite = preparedInsert('writes', [
   'businessId',
   'counter',

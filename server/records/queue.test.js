@@ -67,6 +67,19 @@ test('a write is not doubled when it comes again, alone or in a group', async ()
   assert.equal((await owner.get('/customers?q=Once')).items.length, 1);
 });
 
+test('a late copy of a request does not save what the first refused', async () => {
+  const startAt = site.clock.now();
+  const running = await owner.post('/time-entries', {startAt});
+  const clockIn = write('POST', '/time-entries', {startAt});
+  const writes = [clockIn, write('DELETE', `/time-entries/${running.id}`)];
+  assert.deepEqual(outcomesOf(await send(writes)), [
+    'already_clocked_in',
+    'saved',
+  ]);
+  assert.deepEqual(outcomesOf(await send(writes)), ['skipped', 'saved']);
+  assert.deepEqual(outcomesOf(await send([clockIn])), ['saved']);
+});
+
 test('too many writes, or too many steps in all, are refused at once', async () => {
   const many = Array.from({length: 101}, () => newCustomer({name: 'Many'}));
   await assert.rejects(send(many), {code: 'invalid'});

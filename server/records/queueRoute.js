@@ -9,6 +9,7 @@ import {
   recordOf,
   textField,
 } from '../../domain/schemas/fields.js';
+import {isAnyLogged} from '../changes/writeLog.js';
 import {bodyOfRefusal} from '../http/errors.js';
 import {commitAsCaller} from '../http/write.js';
 import {keepMailWaiting, releaseWaitingMail} from '../mail/queue.js';
@@ -48,7 +49,16 @@ const demandFewSteps = writes => {
   }
 };
 
-const apply = async (context, write, index) => {
+// An earlier copy of this request has gone past the write, and may have told its device
+// that it was refused. If the device still wants it, it sends it again.
+class AlreadyPassed extends Error {}
+
+const apply = async (context, writes, index) => {
+  const [write, ...later] = writes.slice(index);
+  const laterKeys = later.map(({key}) => key);
+  if (await isAnyLogged(context.tx, context.books.member, laterKeys)) {
+    throw new AlreadyPassed();
+  }
   if (write.path === '/batch') {
     return applyBatch(context, write.body, {goneIsDone: true});
   }
@@ -60,11 +70,15 @@ const apply = async (context, write, index) => {
 const commitEach = async (server, caller, writes) => {
   const results = [];
   const unsaved = new Set();
+  const skip = key => {
+    unsaved.add(key);
+    results.push({key, skipped: true});
+  };
+  let isToComeAgain = false;
   for (const [index, write] of writes.entries()) {
     const {key, method, path, needs = []} = write;
     if (needs.some(needed => unsaved.has(needed))) {
-      unsaved.add(key);
-      results.push({key, skipped: true});
+      skip(key);
       continue;
     }
     try {
@@ -77,24 +91,29 @@ const commitEach = async (server, caller, writes) => {
           ability: 'work',
           mailWaitsFor: caller.family,
         },
-        context => apply(context, write, index),
+        context => apply(context, writes, index),
       );
       results.push({key, counter});
     } catch (error) {
+      if (error instanceof AlreadyPassed) {
+        skip(key);
+        isToComeAgain = true;
+        continue;
+      }
       if (!(error instanceof Refusal && isRefusedForGood(error))) {
         if (index) {
-          return {results, stopped: true};
+          return {results, unfinished: true};
         }
         throw error;
       }
       unsaved.add(key);
       results.push({key, refusal: bodyOfRefusal(error)});
       if (write.stopIfRefused) {
-        return {results, stopped: true};
+        return {results, unfinished: true};
       }
     }
   }
-  return {results, stopped: false};
+  return {results, unfinished: isToComeAgain};
 };
 
 export const queueRoute = (app, server) => {
@@ -111,8 +130,8 @@ export const queueRoute = (app, server) => {
       demandKnownFields({schema: queueSchema}, body);
       const {writes, more} = parseWith(queueSchema, body);
       demandFewSteps(writes);
-      const {results, stopped} = await commitEach(server, caller, writes);
-      await (more || stopped ? keepMailWaiting : releaseWaitingMail)(
+      const {results, unfinished} = await commitEach(server, caller, writes);
+      await (more || unfinished ? keepMailWaiting : releaseWaitingMail)(
         server,
         caller.family,
       );

@@ -2,6 +2,7 @@
 import {showToast} from '~utils/notices';
 import {
   closeNoticeStep,
+  isReadable,
   noticeWords,
   putBackSteps,
 } from '~utils/replacedValues';

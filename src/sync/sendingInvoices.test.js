@@ -213,6 +213,8 @@ test('a copy of a sent correction cannot be sent beside it', async () => {
   await synced(phone);
   const id = await draftOn(job, '950', linkForCopyOf(correction));
   await expect(send(id)).rejects.toThrow(/place of INV-0002\. Void that/);
+  await synced(phone);
+  await expect(owner.post(`/invoices/${id}/send`)).rejects.toThrow(/Void that/);
   await phone.outbox.save(actionStep('invoices.void', correction.id));
   await send(id);
   await synced(phone);

@@ -1,6 +1,6 @@
 import {KINDS, kindsWhere} from '~domain/records/kinds';
 import {editTables, EMPTY_TABLES} from '~sync/table';
-import {noticeWords} from './replacedValues';
+import {isReadable, noticeWords} from './replacedValues';
 
 const tablesWith = records =>
   editTables(
@@ -80,4 +80,17 @@ test('an untitled note and a replaced receipt still have words', () => {
   expect(
     noticeWords(noticeOf('expenses', {documentId: 'mine'}), tables).fields,
   ).toMatchObject([{label: 'Attached document'}]);
+});
+
+test('a notice from a newer release is left for the app that knows its record', () => {
+  const notices = [
+    noticeOf('jobs', {title: 'Leak'}),
+    noticeOf('business', {
+      laborCostPerHour: '50.00',
+      laborRateFrom: '2027-02-01',
+    }),
+    noticeOf('jobs', {notYetAField: 1}),
+    noticeOf('notYetAKind', {title: 'Leak'}),
+  ];
+  expect(notices.map(isReadable)).toEqual([true, true, false, false]);
 });

@@ -25,9 +25,14 @@ function* demandNoticesAnswered(books, {id}) {
   }
 }
 
-function* demandCorrectedIsVoid(books, {correctsInvoiceId: id}) {
+// A second live version of a void invoice is refused whether or not the sender checks anything.
+function* demandCorrectedIsVoid(books, {correctsInvoiceId: id}, isChecked) {
   const corrected = id && (yield* books.find('invoices', id));
-  if (corrected && isBilled(corrected)) {
+  if (
+    corrected &&
+    isBilled(corrected) &&
+    (isChecked || corrected.correctsInvoiceId)
+  ) {
     throw new Refusal(
       'invoice_locked',
       `This takes the place of ${corrected.number ?? 'an invoice that is waiting to send'}. Void that one first, so that nobody is billed twice.`,
@@ -56,8 +61,8 @@ export function* demandAsSeen(books, invoice, customer, inputs) {
     if (expectedBilled) {
       yield* demandNoMoreBilled(books, invoice, expectedBilled);
     }
+    yield* demandCorrectedIsVoid(books, invoice, !!expectedTotal);
     if (expectedTotal) {
-      yield* demandCorrectedIsVoid(books, invoice);
       yield* demandNoticesAnswered(books, invoice);
     }
   }
