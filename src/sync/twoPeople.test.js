@@ -200,6 +200,33 @@ test('a payment on a correction that is given up moves to the one that stands', 
   expect((await owner.get(`/invoices/${standing.id}`)).balance).toBe('30.00');
 });
 
+test('edits back and forth after a refused one settle', async () => {
+  const other = await newJob(owner);
+  const {id} = await owner.post('/expenses', {
+    amount: 5,
+    category: 'fuel',
+    date: '2026-03-02',
+  });
+  await manager.goOffline();
+  await owner.delete(`/jobs/${other.id}`);
+  await manager.save(updateStep('expenses', id, {jobId: other.id, amount: 6}));
+  await manager.reconnect();
+  await manager.goOffline();
+  for (const [from, amount] of [
+    ['6.00', 7],
+    ['7.00', 6],
+  ]) {
+    await manager.save({
+      ...updateStep('expenses', id, {amount}),
+      basedOn: {amount: from},
+    });
+  }
+  await manager.reconnect();
+  expect(manager.refusals()).toMatchObject([
+    {steps: [{body: {amount: '6.00'}}]},
+  ]);
+});
+
 test('two assignments to one job both stand', async () => {
   const {id} = await newJob(owner);
   await manager.goOffline();

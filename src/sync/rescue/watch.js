@@ -21,12 +21,17 @@ const uploadChanges = (state, seen) =>
   });
 
 // Later edits of a stored record pass the refused one, and then leave the queue.
+// Each is taken in once, or edits back and forth would change it without end.
 const editChanges = state => {
   const writes = selectWrites(state);
   return queueOf(writes).refused.flatMap(({write}) => {
-    const {key, at, refusal} = write;
+    const {key, at, refusal, editsTaken = []} = write;
     const later = writes.filter(
-      each => each.key !== key && !each.refusal && each.at >= at,
+      each =>
+        each.key !== key &&
+        !each.refusal &&
+        each.at >= at &&
+        !editsTaken.includes(each.key),
     );
     const steps = write.steps.map(step =>
       verbOf(step) === 'update' ? withLaterValues(step, later) : step,
@@ -34,7 +39,14 @@ const editChanges = state => {
     const {memberId} = state.account;
     return isFault(refusal) || steps.every(step => write.steps.includes(step))
       ? []
-      : writeChanged({memberId, key, fields: {steps}});
+      : writeChanged({
+          memberId,
+          key,
+          fields: {
+            steps,
+            editsTaken: [...editsTaken, ...later.map(each => each.key)],
+          },
+        });
   });
 };
 
