@@ -10,11 +10,13 @@ import {KEPT_STATEMENTS} from './prepared.js';
 
 export const sqliteFileIn = dataDir => path.join(dataDir, 'database.sqlite');
 
-const sqliteDialect = dataDir => {
-  const database = new Sqlite(sqliteFileIn(dataDir));
-  database.pragma('journal_mode = WAL');
-  // WAL alone does not sync at commit.
-  database.pragma('synchronous = FULL');
+const sqliteDialect = (dataDir, {readonly = false} = {}) => {
+  const database = new Sqlite(sqliteFileIn(dataDir), {readonly});
+  if (!readonly) {
+    database.pragma('journal_mode = WAL');
+    // WAL alone does not sync at commit.
+    database.pragma('synchronous = FULL');
+  }
   const prepare = database.prepare.bind(database);
   const kept = new Map();
   database.prepare = text => {
@@ -62,4 +64,19 @@ export const openDatabase = async (
     throw error;
   }
   return db;
+};
+
+// Gives `work` the database as it stands at one moment, on a connection of its own.
+export const readSnapshot = async ({dataDir, databaseUrl}, work) => {
+  const db = new Kysely({
+    dialect: databaseUrl
+      ? postgresDialect(databaseUrl, console)
+      : sqliteDialect(dataDir, {readonly: true}),
+  });
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(work)
+    .finally(() => db.destroy());
 };

@@ -52,13 +52,14 @@ const wordsOf = (invoice, today) => {
   return `${paragraphs.filter(Boolean).join('\n\n')}\n`;
 };
 
-const compose = async ({db, settings, clock}, mail) => {
+const compose = async (server, mail) => {
+  const {db, settings, clock} = server;
   const invoice = await invoiceOf(db, mail);
   if (!invoice || invoice.status === 'void' || isReplaced(invoice, mail)) {
     return null;
   }
   const name = invoice.frozen.business.name.replace(/\s+/g, ' ');
-  const pdf = await storedInvoicePdf(db, invoice);
+  const pdf = await storedInvoicePdf(server, invoice);
   const {timeZone} = await businessById(db, mail.businessId);
   return {
     from: {name, address: parseAddresses(settings.mailFrom)[0].address},

@@ -1,11 +1,9 @@
 // Makes a stored invoice's PDF.
-import fs from 'node:fs/promises';
 import {standingOf} from '../../domain/billing/invoicing.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
+import {workerTask} from '../workers/pool.js';
 
-const FONTS = new URL('../../src/assets/fonts/', import.meta.url);
-
-const readFont = name => fs.readFile(new URL(`${name}.ttf`, FONTS));
+const drawInvoice = workerTask(new URL('pdfTask.js', import.meta.url));
 
 const recordsBehind = async (db, invoice) => {
   const {id: invoiceId, businessId, customerId, jobId} = invoice;
@@ -23,10 +21,8 @@ const recordsBehind = async (db, invoice) => {
   return {invoice: {...invoice, ...standingOf(invoice, payments)}, payments};
 };
 
-export const storedInvoicePdf = async (db, invoice) => {
-  const records = await recordsBehind(db, invoice);
-  // The PDF libraries would be a third of every command's start.
-  const {invoicePdf} = await import('../../domain/pdf/invoicePdf.js');
-  const pdf = await invoicePdf(records, readFont);
+export const storedInvoicePdf = async (server, invoice) => {
+  const records = await recordsBehind(server.db, invoice);
+  const pdf = await drawInvoice(server, invoice.businessId, records);
   return {...pdf, bytes: Buffer.from(pdf.bytes)};
 };

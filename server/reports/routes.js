@@ -1,10 +1,11 @@
 // A period's financial report.
-import {reportOf} from '../../domain/financials/report.js';
 import {parseWith} from '../../domain/schemas/fields.js';
 import {periodSchema} from '../../domain/schemas/reports.js';
-import {loadForReport} from './load.js';
+import {workerTask} from '../workers/pool.js';
 
-export const reportRoutes = (app, {db, clock}) => {
+const makeReport = workerTask(new URL('task.js', import.meta.url));
+
+export const reportRoutes = (app, server) => {
   app.get(
     '/reports',
     {
@@ -14,15 +15,10 @@ export const reportRoutes = (app, {db, clock}) => {
         query: periodSchema,
       },
     },
-    async ({caller: {member}, query}) => {
-      const period = parseWith(periodSchema, query);
-      // One snapshot, so that a payment made meanwhile is not also counted as owed.
-      const records = await db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute(tx => loadForReport(tx, member.businessId, period));
-      const asOf = clock.now();
-      return {...reportOf(records, period, asOf), asOf};
-    },
+    async ({caller: {member}, query}) =>
+      makeReport(server, member.businessId, {
+        period: parseWith(periodSchema, query),
+        asOf: server.clock.now(),
+      }),
   );
 };
