@@ -1,7 +1,9 @@
 // An invoice's words, the same on the screen, in the PDF and in the email.
 import {formatDay} from '../calendar/calendar.js';
 import {formatPhone} from '../contacts/phoneNumbers.js';
+import {isPositive} from '../money/money.js';
 import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
+import {isTaxable, termsDaysOf} from './pricing.js';
 
 export const invoiceTitle = invoice =>
   invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
@@ -13,13 +15,13 @@ export const replacementNoteOf = ({frozen}) =>
   frozen?.replaces && `This replaces ${frozen.replaces}, which is void.`;
 
 // A draft's dates are not known until it is sent, unless they were chosen.
-export const dateWordsOf = ({invoice, business}) => {
+export const dateWordsOf = ({invoice, business, customer}) => {
   const {issueDate, dueDate, dueDateChosen} = invoice;
   if (issueDate) {
     return {issued: formatDay(issueDate), due: formatDay(dueDate)};
   }
   const issued = 'When sent';
-  const days = business.paymentTermsDays;
+  const days = termsDaysOf(business, customer);
   const byTerms = days
     ? `${days} ${days === 1 ? 'day' : 'days'} later`
     : issued;
@@ -49,6 +51,24 @@ export const howToPay = ({status}, {business}) =>
   status === 'paid' || status === 'void' ? null : business.paymentInstructions;
 
 export const taxLabelOf = ({taxRatePct}) => `Tax (${taxRatePct}%)`;
+
+const discountLabelOf = ({discountPct}) =>
+  discountPct ? `Discount (${discountPct}%)` : 'Discount';
+
+// The sums between the lines and the total, as `{label, amount}`. What is taken off is negative.
+export const sumRowsOf = bill =>
+  [
+    {label: 'Subtotal', amount: bill.subtotal},
+    isPositive(bill.discount ?? 0) && {
+      label: discountLabelOf(bill),
+      amount: `-${bill.discount}`,
+    },
+    {label: taxLabelOf(bill), amount: bill.tax},
+  ].filter(Boolean);
+
+// Said beside a line, unless there is no tax on any.
+export const untaxedNoteOf = (line, {taxRatePct}) =>
+  !isTaxable(line) && isPositive(taxRatePct) && 'Not taxed';
 
 export const describePayment = ({date, method, reference}) =>
   [formatDay(date), PAYMENT_METHOD_NAMES[method], reference]

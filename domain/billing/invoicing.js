@@ -1,14 +1,13 @@
-// An invoice's arithmetic and states.
+// An invoice's states and balance.
 import {
   compareAmounts,
   isPositive,
-  multiply,
-  percentOf,
   subtract,
   sumAmounts,
   sumField,
   ZERO,
 } from '../money/money.js';
+import {netOf} from './pricing.js';
 
 export const INVOICE_STATUS_NAMES = {
   draft: 'Draft',
@@ -26,17 +25,6 @@ export const PAYMENT_METHOD_NAMES = {
   other: 'Other',
 };
 
-// Tax is taken once, on the subtotal.
-export const priceLines = (lines, taxRatePct) => {
-  const priced = lines.map(line => ({
-    ...line,
-    lineTotal: multiply(line.qty, line.unitPrice),
-  }));
-  const subtotal = sumField(priced, 'lineTotal');
-  const tax = percentOf(subtotal, taxRatePct);
-  return {lines: priced, subtotal, tax, total: sumAmounts([subtotal, tax])};
-};
-
 export const isUnpaid = invoice =>
   invoice.status === 'sent' || invoice.status === 'partially_paid';
 
@@ -52,9 +40,9 @@ export const isWaitingToSend = invoice => isBilled(invoice) && !invoice.number;
 export const outstandingOf = invoices =>
   sumField(invoices.filter(isUnpaid), 'balance');
 
-// A quote is before tax, so it is set against subtotals.
+// A quote is before tax, so it is set against totals before tax.
 export const billedOf = invoices =>
-  sumField(invoices.filter(isBilled), 'subtotal');
+  sumAmounts(invoices.filter(isBilled).map(netOf));
 
 export const leftToBill = (job, invoices) => {
   const left = subtract(job.quotedAmount ?? ZERO, billedOf(invoices));

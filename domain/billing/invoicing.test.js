@@ -3,19 +3,14 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {safeFileName} from '../documents/fileNames.js';
 import {dateWordsOf} from './invoiceWording.js';
-import {
-  fitPayments,
-  isOverdue,
-  leftToBill,
-  priceLines,
-  standingOf,
-} from './invoicing.js';
+import {fitPayments, isOverdue, leftToBill, standingOf} from './invoicing.js';
+import {totalsOf} from './pricing.js';
 
 const priced = (rate, ...lines) =>
-  priceLines(
-    lines.map(([qty, unitPrice]) => ({qty, unitPrice})),
-    rate,
-  );
+  totalsOf({
+    lines: lines.map(([qty, unitPrice]) => ({qty, unitPrice})),
+    taxRatePct: rate,
+  });
 
 test('tax is taken once, on the subtotal', () => {
   const {tax, total} = priced('23', ['1', '55.55'], ['1', '11.11']);
@@ -44,7 +39,7 @@ const written = (units, places) => {
 const halfUp = (value, divisor) => (value + divisor / 2n) / divisor;
 const sum = values => values.reduce((total, value) => total + value, 0n);
 
-test('totals equal integer arithmetic', () => {
+test('with no discount and every line taxable, totals are the plain formula in integer arithmetic', () => {
   // Round figures land on half cents far more often than random ones.
   const tenThousandths = max =>
     fc.oneof(

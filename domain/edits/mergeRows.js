@@ -2,8 +2,16 @@
 import isSame from 'fast-deep-equal';
 import {takeOneSide} from './merges.js';
 
+// A row may leave out a value that is the usual one.
+const keysOf = (...rows) => Object.keys(Object.assign({}, ...rows));
+
+const withoutGaps = row =>
+  Object.fromEntries(
+    Object.entries(row).filter(([, value]) => value !== undefined),
+  );
+
 const keysChanged = (left, right) =>
-  Object.keys(left).filter(key => left[key] !== right[key]);
+  keysOf(left, right).filter(key => !isSame(left[key], right[key]));
 
 // From the surest: the same row, one with the same name (its first value), one renamed.
 const LIKENESSES = [
@@ -29,7 +37,7 @@ const trace = (base, list) => {
 const mergeRow = (sides, preferred) =>
   sides.theirs && sides.mine
     ? Object.fromEntries(
-        Object.keys(sides.base).map(key => [
+        keysOf(sides.base, sides.theirs, sides.mine).map(key => [
           key,
           takeOneSide(
             {
@@ -63,7 +71,10 @@ export const mergeRows = (sides, preferred, contentOf = row => row) => {
     if (chosen) {
       placed.push({
         place,
-        row: {...(sides.mine[my] ?? sides.theirs[their]), ...chosen},
+        row: withoutGaps({
+          ...(sides.mine[my] ?? sides.theirs[their]),
+          ...chosen,
+        }),
       });
     }
   });

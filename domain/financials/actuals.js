@@ -1,6 +1,12 @@
 // What a period brought in and cost: its payments, expenses and labor.
 import {dayOf, spanOfDays} from '../calendar/calendar.js';
-import {isPositive, subtract, sumField} from '../money/money.js';
+import {
+  hasCents,
+  isPayable,
+  isPositive,
+  subtract,
+  sumField,
+} from '../money/money.js';
 import {costOfTime, partWithin} from '../time/labor.js';
 import {isWithin} from './periods.js';
 import {groupedBy} from './rows.js';
@@ -35,8 +41,10 @@ export const laborRowIn = ({from, to}, zone) => {
   };
 };
 
-const taxInPayments = ({tax, total}, payments) =>
-  shareOf(tax, sumField(payments, 'amount'), total);
+const taxInPayments = ({tax, total, currency}, payments) =>
+  shareOf(tax, sumField(payments, 'amount'), total, {
+    isWhole: !hasCents(currency) && isPayable(tax, currency),
+  });
 
 // The tax in all that was paid by the period's end, less that in what was paid
 // before it. However an invoice is paid, its parts then sum to its tax.

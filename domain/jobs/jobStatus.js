@@ -1,7 +1,15 @@
 // A job's states, and what is left to bill on it.
 import {lineageOf} from '../billing/corrections.js';
 import {isBilled, isUnpaid, leftToBill} from '../billing/invoicing.js';
-import {compareAmounts, isPositive, percentOf} from '../money/money.js';
+import {netOf} from '../billing/pricing.js';
+import {
+  compareAmounts,
+  isPositive,
+  percentOf,
+  subtract,
+  sumAmounts,
+  ZERO,
+} from '../money/money.js';
 
 export const JOB_STATUS_NAMES = {
   lead: 'Lead',
@@ -36,10 +44,13 @@ const isFinalInvoice = (invoice, job, invoices) => {
   );
 };
 
+// What a discount takes off is given away, not left for later.
+const coveredBy = draft => sumAmounts([netOf(draft), draft.discount ?? ZERO]);
+
 // Whether sending this draft would leave part of an unfinished job's quote for later.
 export const wouldBeDeposit = (draft, job, invoices) =>
   isOpenJob(job) &&
-  compareAmounts(draft.subtotal, leftToBill(job, invoices)) < 0;
+  compareAmounts(coveredBy(draft), leftToBill(job, invoices)) < 0;
 
 // The one rule for every list, card and report. `invoices` are all of the job's, void ones too.
 export const isToBeInvoiced = (job, invoices) => {
@@ -70,8 +81,10 @@ export const restEndedBy = (draft, job, invoices) => {
     return null;
   }
   const amount = leftToBill(job, sentAs(true));
-  const little = percentOf(leftToBill(job, invoices), FINAL_SHORTFALL_PCT);
-  return {amount, isLarge: compareAmounts(amount, little) > 0};
+  const left = leftToBill(job, invoices);
+  const shortfall = subtract(left, coveredBy(draft));
+  const little = percentOf(left, FINAL_SHORTFALL_PCT);
+  return {amount, isLarge: compareAmounts(shortfall, little) > 0};
 };
 
 // Nothing is left to do, to send or to collect.

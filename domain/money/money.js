@@ -8,6 +8,20 @@ export const toAmount = value => {
   return rounded.eq(0) ? ZERO : rounded.toFixed(2);
 };
 
+// Those that ISO 4217 gives no minor unit.
+const WHOLE_CURRENCIES = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),
+);
+
+export const hasCents = currency => !WHOLE_CURRENCIES.has(currency);
+
+// Rounded to what can be paid: the cent, or the whole unit where there are no cents.
+export const payable = (value, currency) =>
+  toAmount(hasCents(currency) ? value : Big(value).round(0, Big.roundHalfUp));
+
+export const isPayable = (amount, currency) =>
+  Big(amount).eq(payable(amount, currency));
+
 export const sumAmounts = amounts =>
   toAmount(amounts.reduce((total, amount) => total.plus(amount), Big(0)));
 

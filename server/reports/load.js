@@ -31,7 +31,7 @@ const COLUMNS = {
     'isDeposit',
     'correctsInvoiceId',
     'dueDate',
-    'subtotal',
+    'currency',
     'tax',
     'total',
     'balance',

@@ -3,6 +3,7 @@ import {zoneNamed} from '../../calendar/calendar.js';
 import {LIMITS} from '../../limits.js';
 import {
   currencyField,
+  decimalField,
   field,
   integerField,
   textField,
@@ -68,6 +69,13 @@ export default defineKind({
       label: 'Labor cost per hour',
       max: 99999,
       required: 'Enter what an hour of labor costs you, or 0.',
+    }),
+    chargePerHour: money({label: 'Charge per hour', max: 9999999, since: 11}),
+    expenseMarkupPct: percent({
+      label: 'Markup on expenses %',
+      schema: decimalField({max: 1000}),
+      default: '0',
+      since: 11,
     }),
     taxNumber: text({label: 'Tax number', default: ''}),
     paymentInstructions: longText({

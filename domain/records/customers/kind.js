@@ -2,7 +2,7 @@
 import {LIMITS} from '../../limits.js';
 import {emailField} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
-import {flag, longText, text} from '../fieldTypes.js';
+import {flag, integer, longText, text} from '../fieldTypes.js';
 import {linkedFromMyJob} from '../rowRules.js';
 
 export default defineKind({
@@ -22,6 +22,13 @@ export default defineKind({
     }),
     address: text({label: 'Address', max: LIMITS.address, search: true}),
     notes: longText({label: 'Notes', default: ''}),
+    // Left empty, the business's terms apply.
+    paymentTermsDays: integer({
+      label: 'Payment terms, in days',
+      max: 365,
+      since: 11,
+    }),
+    taxExempt: flag({label: 'Tax exempt', since: 11}),
     archived: flag({label: 'Archived', filter: true}),
   },
   technician: {

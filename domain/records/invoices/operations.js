@@ -1,12 +1,10 @@
 // Drafting, sending and voiding invoices.
 import {draftDateFault} from '../../billing/dates.js';
-import {partiesOf, priceLines, standingOf} from '../../billing/invoicing.js';
+import {partiesOf, standingOf} from '../../billing/invoicing.js';
+import {termsDaysOf} from '../../billing/pricing.js';
 import {addDays, dayOf} from '../../calendar/calendar.js';
-import {LIMITS} from '../../limits.js';
-import {compareAmounts} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
-import {derivedId} from '../sharedRules.js';
 import {demandAsSeen} from './asSeen.js';
 import {takeNumber} from './numbering.js';
 import {
@@ -14,7 +12,10 @@ import {
   demandOnlyReplacement,
   numberReplacedBy,
 } from './replacing.js';
+import {reprice} from './repricing.js';
 import {SEND_INPUTS} from './sendInputs.js';
+
+const PRICED = {kind: 'invoices', parentKey: 'invoiceId'};
 
 export const logOnInvoice = (books, invoiceId, entry) => {
   const {member, at} = books;
@@ -33,12 +34,12 @@ export function* recalculate(books, invoiceId) {
 }
 
 // A due date that nobody chose follows the issue date by the payment terms.
-const datesOf = (books, draft) => {
-  const {timeZone, paymentTermsDays} = books.business;
+const datesOf = (books, draft, customer) => {
+  const {timeZone} = books.business;
   const issueDate = draft.issueDate ?? dayOf(books.at, timeZone);
   const dueDate = draft.dueDateChosen
     ? draft.dueDate
-    : addDays(issueDate, paymentTermsDays);
+    : addDays(issueDate, termsDaysOf(books.business, customer));
   return {issueDate, dueDate};
 };
 
@@ -53,17 +54,8 @@ function* completeDraft(books, id, edits) {
   if ('dueDate' in edits) {
     books.change('invoices', id, {dueDateChosen: !!edits.dueDate});
   }
-  const draft = books.peek('invoices', id);
-  const job = yield* books.need('jobs', draft.jobId);
-  const lines = draft.lines.map((line, index) => ({
-    ...line,
-    id: derivedId(id, index),
-    invoiceId: id,
-  }));
-  const priced = priceLines(lines, draft.taxRatePct);
-  if (compareAmounts(priced.total, LIMITS.amount) > 0) {
-    throw fieldRefusal('lines', `The total may be ${LIMITS.amount} at most.`);
-  }
+  const draft = yield* reprice(books, PRICED, id, edits);
+  const customer = yield* books.find('customers', draft.customerId);
   if (draft.issueDate) {
     demandDatesInOrder(books, draft);
   }
@@ -71,16 +63,13 @@ function* completeDraft(books, id, edits) {
     yield* demandOnlyReplacement(books, draft);
   }
   books.change('invoices', id, {
-    ...priced,
-    balance: priced.total,
-    customerId: job.customerId,
-    dueDate: datesOf(books, draft).dueDate,
+    balance: draft.total,
+    dueDate: datesOf(books, draft, customer).dueDate,
   });
 }
 
 function* create(books, id, body) {
-  const {taxRatePct, currency} = books.business;
-  books.add('invoices', {id, taxRatePct, currency, ...body});
+  books.add('invoices', {id, ...body});
   yield* completeDraft(books, id, body);
 }
 
@@ -109,7 +98,7 @@ function* issue(books, draft, customer, {formerNumber, isDeposit}) {
   const job = yield* books.need('jobs', draft.jobId);
   const replaces = yield* numberReplacedBy(books, draft);
   books.change('invoices', draft.id, {
-    ...datesOf(books, draft),
+    ...datesOf(books, draft, customer),
     ...standingOf(draft, []),
     number: yield* takeNumber(books, formerNumber),
     sentAt: books.at,

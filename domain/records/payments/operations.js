@@ -6,6 +6,7 @@ import {dayOf} from '../../calendar/calendar.js';
 import {
   compareAmounts,
   formatMoney,
+  isPayable,
   isPositive,
   subtract,
 } from '../../money/money.js';
@@ -36,6 +37,18 @@ function* settleAgainstInvoice(books, {id, invoiceId, amount}) {
         ? `That is more than the balance of ${formatMoney(balance, invoice.currency)}.`
         : 'This invoice is paid in full.',
       'exceeds_balance',
+    );
+  }
+  // An invoice from before whole units may be owed a fraction, which must stay payable.
+  const {currency, total} = invoice;
+  if (
+    !isPayable(amount, currency) &&
+    isPayable(total, currency) &&
+    isPayable(balance, currency)
+  ) {
+    throw fieldRefusal(
+      'amount',
+      `${currency} has no cents. Enter a whole amount.`,
     );
   }
   books.change('payments', id, {jobId: invoice.jobId, flagged: false});

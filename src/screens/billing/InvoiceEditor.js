@@ -154,8 +154,8 @@ const DraftForm = ({draft, job}) => {
     const id = step?.id ?? draftId;
     setDraftId(id);
     // Sending is refused if someone else's edit has made it another total.
-    const {subtotal, total} = totalsOf(values);
-    const seen = {...readTables().invoices.get(id), subtotal, total};
+    const {tax, total} = totalsOf(values);
+    const seen = {...readTables().invoices.get(id), tax, total};
     const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
       showToast('Draft saved');

@@ -1,7 +1,7 @@
 // The sums under an invoice's lines.
 import styled from 'styled-components/native';
 import {Stack, ValueLine} from '~components/kit';
-import {taxLabelOf} from '~domain/billing/invoiceWording';
+import {sumRowsOf} from '~domain/billing/invoiceWording';
 import {voidedOf} from '~domain/billing/invoicing';
 import {isPositive, sumField} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
@@ -9,7 +9,7 @@ import {paint} from '~theme';
 
 export const TotalBand = ({invoice, payments = []}) => {
   const money = useMoney();
-  const {status, subtotal, tax, total, balance} = invoice;
+  const {status, total, balance} = invoice;
   const sent = !!status && status !== 'draft';
   const deductions = [
     ['Payments', sumField(payments, 'amount')],
@@ -18,8 +18,9 @@ export const TotalBand = ({invoice, payments = []}) => {
   return (
     <Stack gap={6} role="group" aria-label="Totals">
       <Sums gap={6}>
-        <ValueLine label="Subtotal" value={money(subtotal)} />
-        <ValueLine label={taxLabelOf(invoice)} value={money(tax)} />
+        {sumRowsOf(invoice).map(({label, amount}) => (
+          <ValueLine key={label} label={label} value={money(amount)} />
+        ))}
         {sent && <ValueLine label="Total" value={money(total)} />}
         {deductions.map(([label, amount]) => (
           <ValueLine key={label} label={label} value={money(`-${amount}`)} />

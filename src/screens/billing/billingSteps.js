@@ -72,9 +72,12 @@ export const moveSteps = (moves, invoiceId) =>
 // A due date that was agreed is kept, unless the copy would be born overdue.
 export const correctionStep = (invoice, today) => {
   const {id, jobId, lines, taxRatePct, notes, dueDate, dueDateChosen} = invoice;
+  const {discountPct, discountAmount} = invoice;
   return createStep('invoices', {
     jobId,
     lines,
+    ...(discountPct && {discountPct}),
+    ...(discountAmount && {discountAmount}),
     taxRatePct,
     notes,
     ...(dueDateChosen && dueDate >= today && {dueDate}),

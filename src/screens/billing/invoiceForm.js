@@ -1,10 +1,11 @@
 // What the invoice editor holds, checks and saves.
 import isSame from 'fast-deep-equal';
 import {array, lazy, mixed} from 'yup';
-import {billedOf, leftToBill, priceLines} from '~domain/billing/invoicing';
+import {billedOf, leftToBill} from '~domain/billing/invoicing';
+import {totalsOf as price} from '~domain/billing/pricing';
 import {mergeRows} from '~domain/edits/mergeRows';
 import {isPositive, multiply} from '~domain/money/money';
-import {invoiceLineSchema} from '~domain/records/invoices/kind';
+import {lineSchema} from '~domain/records/invoices/pricedFields';
 import {schemaOf} from '~domain/records/operations';
 
 let linesMade = 0;
@@ -82,7 +83,7 @@ export const invoiceBodyOf = values => ({
 
 // Blank rows are passed over where they stand, so that each error lands on its own row.
 const skippingBlanks = schemaOf('invoices.create').shape({
-  lines: array(lazy(line => (isBlankLine(line) ? mixed() : invoiceLineSchema))),
+  lines: array(lazy(line => (isBlankLine(line) ? mixed() : lineSchema))),
 });
 
 export const editorSchema = ({lines}) =>
@@ -100,5 +101,5 @@ export const totalsOf = ({lines, taxRatePct}) => {
     qty: readable(qty),
     unitPrice: readable(unitPrice),
   }));
-  return {...priceLines(priced, rate), taxRatePct: rate};
+  return {...price({lines: priced, taxRatePct: rate}), taxRatePct: rate};
 };
