@@ -17,6 +17,7 @@ import {
   amountField,
   choiceField,
   dayField,
+  decimalField,
   degreesField,
   flagField,
   idField,
@@ -56,6 +57,9 @@ export const price = options =>
 
 export const percent = options =>
   fieldOf('decimal', 'decimal', percentField(), options);
+
+export const quantity = options =>
+  fieldOf('decimal', 'decimal', decimalField({max: LIMITS.quantity, zero: 'The quantity must be more than 0.'}), options);
 
 export const integer = ({min, max, ...options} = {}) =>
   fieldOf('text', 'integer', integerField(min, max), {

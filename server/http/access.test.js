@@ -183,6 +183,9 @@ for (const kind of SAMPLED_KINDS.filter(
       return record;
     };
   }
+  if (fields.createdBy && writers.includes('technician')) {
+    TARGETS[resource] = at => create(at, resource, 'technician');
+  }
   const edit = await sampleEdit(kind);
   Object.assign(
     ROUTES,

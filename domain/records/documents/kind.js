@@ -50,6 +50,8 @@ export default defineKind({
     mimeType: text({...SET_AT_CAPTURE, default: ''}),
     sizeBytes: integer({...SET_AT_CAPTURE, max: LIMITS.fileBytes, default: 0}),
     checksum: text({...SET_AT_CAPTURE, schema: checksumSchema}),
+    // See domain/documents/signatures.js.
+    signedBy: text({label: 'Signed by', only: 'create', since: 12}),
     uploadState: choice(
       {pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed'},
       {label: false, only: 'update', byRule: true},
@@ -81,6 +83,7 @@ export default defineKind({
       'mimeType',
       'sizeBytes',
       'checksum',
+      'signedBy',
       'uploadState',
       'storageKey',
       'createdBy',

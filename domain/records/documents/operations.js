@@ -1,5 +1,6 @@
 // Adding, editing, moving and deleting documents.
 import {dayOf} from '../../calendar/calendar.js';
+import {demandAsSigned} from '../../documents/signatures.js';
 import {fieldRefusal} from '../../refusals.js';
 import {idField} from '../../schemas/fields.js';
 import {notFound} from '../books.js';
@@ -8,7 +9,7 @@ import {day, nested, text} from '../fieldTypes.js';
 import {KINDS, readOnlyFieldsOf} from '../kinds.js';
 import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {derivedId, needJobToRecordOn, titledBySubject} from '../sharedRules.js';
+import {demandAuthor, derivedId, needJobToRecordOn, titledBySubject} from '../sharedRules.js';
 
 // A document on a job belongs to that job's customer.
 function* file(books, {id, jobId, customerId}) {
@@ -57,9 +58,7 @@ function* create(books, id, {expense, ...body}) {
 
 function* needOwnDocument(books, id) {
   const document = yield* books.need('documents', id);
-  if (document.createdBy !== books.member.id) {
-    demand(books.member, 'runJobs');
-  }
+  demandAuthor(books, document);
   return document;
 }
 
@@ -103,6 +102,7 @@ function* update(books, id, {uploadState, ...body}) {
     books.change('documents', id, {uploadState});
   }
   const document = books.edit('documents', id, body);
+  demandAsSigned(before, document);
   if (document.officeOnly !== before.officeOnly) {
     demand(books.member, 'runJobs');
   }

@@ -43,6 +43,7 @@ export default defineKind({
       filter: true,
     }),
     quotedAmount: money({label: 'Quote', default: ZERO}),
+    siteId: link('sites', {label: 'Site', onDelete: 'clear', filter: true, since: 12}),
     address: text({
       label: 'Address',
       max: LIMITS.address,
@@ -73,6 +74,7 @@ export default defineKind({
       'assigneeIds',
       'title',
       'status',
+      'siteId',
       'address',
       'latitude',
       'longitude',

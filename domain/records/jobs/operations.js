@@ -4,7 +4,8 @@ import {compareAmounts, formatMoney, ZERO} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {money} from '../fieldTypes.js';
 import {removeRecord} from '../links.js';
-import {changesOnly, needWorker, setAssignees} from '../sharedRules.js';
+import {changesOnly, demandWholePin, needWorker, setAssignees} from '../sharedRules.js';
+import {placeFromSite} from '../sites/operations.js';
 
 const moveJob = (books, job, status) => {
   if (!mayMoveJob(job.status, status)) {
@@ -22,15 +23,6 @@ const moveJob = (books, job, status) => {
   }
 };
 
-const checkPin = ({latitude, longitude}) => {
-  if ((latitude === null) !== (longitude === null)) {
-    throw fieldRefusal(
-      latitude === null ? 'latitude' : 'longitude',
-      'A pin needs both a latitude and a longitude.',
-    );
-  }
-};
-
 function* checkNewAssignees(books, assigneeIds, current = []) {
   for (const id of assigneeIds.filter(each => !current.includes(each))) {
     yield* needWorker(books, id, 'assigneeIds');
@@ -43,10 +35,11 @@ function* create(books, id, {status = 'lead', assigneeIds = [], ...body}) {
   const job = books.add('jobs', {
     id,
     address: customer.address ?? '',
+    ...(body.siteId && (yield* placeFromSite(books, body, body))),
     ...body,
     assigneeIds: [...new Set(assigneeIds)],
   });
-  checkPin(job);
+  demandWholePin(job);
   moveJob(books, job, status);
   // Someone who calls again belongs back on the list.
   if (customer.archived && !books.isOvertaken(customer, 'archived')) {
@@ -94,14 +87,24 @@ const unmarkIfQuotedHigher = (books, before, job, waivedQuote) => {
   }
 };
 
+// A site stays with its customer, so a job that changes hands leaves it.
+function* followSite(books, before, job, edits) {
+  if (job.siteId && job.siteId !== before.siteId) {
+    books.change('jobs', job.id, yield* placeFromSite(books, job, edits));
+  } else if (job.siteId && job.customerId !== before.customerId) {
+    books.change('jobs', job.id, {siteId: null});
+  }
+}
+
 function* update(books, id, {status, waivedQuote, ...edits}) {
   const before = yield* books.need('jobs', id);
   const job = books.edit('jobs', id, edits);
-  checkPin(job);
+  demandWholePin(job);
   unmarkIfQuotedHigher(books, before, job, waivedQuote);
   if (job.customerId !== before.customerId) {
     yield* handToCustomer(books, id, job.customerId);
   }
+  yield* followSite(books, before, job, edits);
   if (edits.assigneeIds) {
     yield* reassign(books, before, edits.assigneeIds);
   }

@@ -2,6 +2,7 @@
 import {LIMITS} from '../../limits.js';
 import {defineKind} from '../defineKind.js';
 import {flag, longText, price, text} from '../fieldTypes.js';
+import {everyRow} from '../rowRules.js';
 
 export default defineKind({
   noun: 'price item',
@@ -18,4 +19,6 @@ export default defineKind({
     }),
     taxable: flag({label: 'Taxable', default: true}),
   },
+  // For naming the parts that they used.
+  technician: {rows: everyRow, fields: ['id', 'name']},
 });

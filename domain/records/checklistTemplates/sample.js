@@ -1,0 +1,2 @@
+// The row that the contract test makes.
+export default {name: 'Water heater', items: 'Drain the tank\nCheck the flue'};

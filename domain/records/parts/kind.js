@@ -1,0 +1,38 @@
+// Something that was used on a job. It has no price: an invoice takes that from the price list.
+import {defineKind} from '../defineKind.js';
+import {link, quantity, text} from '../fieldTypes.js';
+import {onMyJob} from '../rowRules.js';
+
+export default defineKind({
+  noun: 'part',
+  since: 12,
+  ability: 'work',
+  fields: {
+    jobId: link('jobs', {
+      label: 'Job',
+      required: 'Choose a job.',
+      only: 'create',
+      onDelete: 'remove',
+      filter: true,
+    }),
+    priceItemId: link('priceItems', {label: false, onDelete: 'clear'}),
+    name: text({label: 'Part', required: 'Name the part.'}),
+    quantity: quantity({label: 'Quantity', required: 'Enter a quantity.'}),
+  },
+  together: [{names: ['name', 'priceItemId']}],
+  readOnly: {createdBy: link('members')},
+  technician: {
+    rows: onMyJob,
+    fields: [
+      'id',
+      'businessId',
+      'createdAt',
+      'updatedAt',
+      'jobId',
+      'priceItemId',
+      'name',
+      'quantity',
+      'createdBy',
+    ],
+  },
+});
