@@ -93,6 +93,7 @@ export const newOwner = async (
     taxRatePct: '8.25',
     laborCostPerHour: '40',
     timeZone: 'America/New_York',
+    weekStartsOn: 'monday',
     ...details,
   });
   return introduce(owner);

@@ -55,9 +55,32 @@ export const addDays = (day, count) => addMs(day, count * DAY_MS).slice(0, 10);
 
 export const daysBetween = (from, to) => msBetween(from, to) / DAY_MS;
 
-// Weeks start on Monday.
-export const startOfWeek = day =>
-  addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+export const WEEKDAY_NAMES = {
+  sunday: 'Sunday',
+  monday: 'Monday',
+  tuesday: 'Tuesday',
+  wednesday: 'Wednesday',
+  thursday: 'Thursday',
+  friday: 'Friday',
+  saturday: 'Saturday',
+};
+
+export const WEEKDAYS = Object.keys(WEEKDAY_NAMES);
+
+export const weekdayOf = day => WEEKDAYS[new Date(day).getUTCDay()];
+
+// `weekStartsOn` is the business's.
+export const startOfWeek = (day, weekStartsOn) =>
+  addDays(
+    day,
+    -((new Date(day).getUTCDay() + 7 - WEEKDAYS.indexOf(weekStartsOn)) % 7),
+  );
+
+// The day on which a country's calendars start the week. Only the server's engine knows.
+export const usualWeekStart = country => {
+  const locale = new Intl.Locale('und', {region: country ?? '001'});
+  return WEEKDAYS[(locale.getWeekInfo?.() ?? locale.weekInfo).firstDay % 7];
+};
 
 // The instants that bound two days, both included. `end` is exclusive.
 export const spanOfDays = (from, to, zone) => ({

@@ -42,6 +42,6 @@ test('a wall-clock time that is skipped lands just after the gap', () => {
 
 test('days add across months and leap years, and weeks start on Monday', () => {
   assert.equal(addDays('2028-02-28', 2), '2028-03-01');
-  assert.equal(startOfWeek('2026-03-08'), '2026-03-02');
-  assert.equal(startOfWeek('2026-03-09'), '2026-03-09');
+  assert.equal(startOfWeek('2026-03-08', 'monday'), '2026-03-02');
+  assert.equal(startOfWeek('2026-03-09', 'monday'), '2026-03-09');
 });

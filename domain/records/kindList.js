@@ -15,5 +15,6 @@ export {default as priceItems} from './priceItems/kind.js';
 export {default as replacedValues} from './replacedValues/kind.js';
 export {default as sites} from './sites/kind.js';
 export {default as timeEntries} from './timeEntries/kind.js';
+export {default as timeOff} from './timeOff/kind.js';
 export {default as visits} from './visits/kind.js';
 export {default as wrapUps} from './wrapUps/kind.js';

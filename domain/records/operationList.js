@@ -12,5 +12,6 @@ export {default as payments} from './payments/operations.js';
 export {default as replacedValues} from './replacedValues/operations.js';
 export {default as sites} from './sites/operations.js';
 export {default as timeEntries} from './timeEntries/operations.js';
+export {default as timeOff} from './timeOff/operations.js';
 export {default as visits} from './visits/operations.js';
 export {default as wrapUps} from './wrapUps/operations.js';

@@ -30,7 +30,7 @@ const lineOf = (entry, whole, part = whole) => ({
 
 const dayFrom = (id, lines) => ({id, lines, minutes: minutesIn(lines)});
 
-// The days that have time in the week from Monday `first`, the latest first. An entry
+// The days that have time in the week from the day `first`, the latest first. An entry
 // that crosses midnight has a line on both days.
 export const weekSheetOf = (entries, first, zone, now) => {
   const {start, end} = spanOfDays(first, addDays(first, 6), zone);

@@ -21,6 +21,7 @@ import {
   text,
 } from '../fieldTypes.js';
 import {everyRow} from '../rowRules.js';
+import {WEEK_FIELDS} from './weekFields.js';
 
 const phoneSchema = textField(40).test(
   'has digits',
@@ -107,7 +108,9 @@ export default defineKind({
       default: 'USD',
       notEmpty: 'Choose a currency.',
     }),
+    ...WEEK_FIELDS,
   },
+  together: [{names: ['workStartsAt', 'workEndsAt']}],
   readOnly: {
     country: text(),
     laborRates: json(),
@@ -138,6 +141,7 @@ export default defineKind({
       'subscriptionState',
       'graceStartedAt',
       'restoredAt',
+      ...Object.keys(WEEK_FIELDS),
     ],
   },
   describe: () => ['the business details'],

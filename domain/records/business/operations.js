@@ -1,6 +1,6 @@
 // Setting up a business and changing its details.
 import {formatInvoiceNumber} from '../../billing/invoicing.js';
-import {dayOf, startOfDay} from '../../calendar/calendar.js';
+import {dayOf, startOfDay, usualWeekStart} from '../../calendar/calendar.js';
 import {countryOfBusiness} from '../../contacts/phoneNumbers.js';
 import {fieldRefusal} from '../../refusals.js';
 import {trialEndFor} from '../../subscription/subscription.js';
@@ -10,8 +10,15 @@ import {resumeNumbering} from '../invoices/numbering.js';
 import {KINDS} from '../kinds.js';
 import {isCurrencyFixed} from './currencyLock.js';
 import {invoiceSequenceSchema} from './kind.js';
+import {hoursFault} from './weekFields.js';
 
 export const businessSetupSchema = schemaFrom(KINDS.business.written.create);
+
+const demandHours = business => {
+  if (hoursFault(business)) {
+    throw fieldRefusal('workEndsAt', hoursFault(business));
+  }
+};
 
 export const newBusiness = ({id, details, confirmedAt, now}) => {
   const business = {
@@ -23,7 +30,10 @@ export const newBusiness = ({id, details, confirmedAt, now}) => {
     createdAt: now,
     updatedAt: now,
   };
-  return {...business, country: countryOfBusiness(business)};
+  demandHours(business);
+  const country = countryOfBusiness(business);
+  const weekStartsOn = details.weekStartsOn ?? usualWeekStart(country);
+  return {...business, country, weekStartsOn};
 };
 
 function* changeLaborRate(books, rate, chosenDay) {
@@ -58,6 +68,7 @@ function* update(books, _id, {laborRateFrom, ...edits}) {
     );
   }
   const business = books.edit('business', before.id, edits);
+  demandHours(business);
   books.change('business', before.id, {country: countryOfBusiness(business)});
   if (changes('currency')) {
     for (const {id} of yield* books.where('invoices', {status: 'draft'})) {

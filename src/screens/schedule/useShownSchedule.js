@@ -32,7 +32,7 @@ export const useShownSchedule = (params, allVisits, people) => {
     () => allVisits.filter(visit => !personId || visit.assigneeId === personId),
     [allVisits, personId],
   );
-  const monday = startOfWeek(day);
+  const monday = startOfWeek(day, business.weekStartsOn);
   const week = useMemo(
     () => piecesByDay(visits, monday, 7, business.timeZone),
     [visits, monday, business.timeZone],

@@ -28,7 +28,7 @@ const WeekLink = () => {
   const navigation = useNavigation();
   const {memberId, business} = useAccount();
   const entries = useRelated('timeEntries', 'memberId', memberId);
-  const week = startOfWeek(useToday());
+  const week = startOfWeek(useToday(), business.weekStartsOn);
   const now = useNow();
   const minutes = useMemo(
     () => minutesIn(weekSheetOf(entries, week, business.timeZone, now)),

@@ -46,7 +46,7 @@ const TotalsByPerson = ({days, people}) => {
 };
 
 export const TimeClockPage = ({navigation, route}) => {
-  const {memberId: me, can, canChange} = useAccount();
+  const {memberId: me, business, can, canChange} = useAccount();
   const refresh = useRefresh();
   const people = usePeople();
   const jobs = useTable('jobs');
@@ -54,8 +54,10 @@ export const TimeClockPage = ({navigation, route}) => {
   // Both live in the route, so that a plain link to the tab opens one's own week.
   const {who = me, week: chosenWeek} = route.params ?? {};
   const today = useToday();
-  const thisWeek = startOfWeek(today);
-  const week = Date.parse(chosenWeek) ? startOfWeek(chosenWeek) : thisWeek;
+  const thisWeek = startOfWeek(today, business.weekStartsOn);
+  const week = Date.parse(chosenWeek)
+    ? startOfWeek(chosenWeek, business.weekStartsOn)
+    : thisWeek;
   const memberId = office ? (who === EVERYONE ? undefined : who) : me;
   const {days, now, complete, error, retry} = useWeekSheet(week, memberId);
 

@@ -9,6 +9,7 @@ import {addDays, formatDay, startOfWeek} from '~domain/calendar/calendar';
 import {piecesByDay} from '~domain/schedule/days';
 import {addMonths} from '~domain/schedule/repeats';
 import {daysFrom} from '~domain/schedule/wallTime';
+import {useBusiness} from '~hooks/useRecords';
 import {useBoard} from '../boardContext';
 import {DayButton} from '../DayButton';
 
@@ -17,7 +18,7 @@ const WEEKS = [0, 1, 2, 3, 4, 5];
 export const MonthSheet = ({day, visits, onDay, onClose}) => {
   const {zone, today} = useBoard();
   const [month, setMonth] = useState(addMonths(day, 0, 1));
-  const first = startOfWeek(month);
+  const first = startOfWeek(month, useBusiness().weekStartsOn);
   const pieces = useMemo(
     () => piecesByDay(visits, first, WEEKS.length * 7, zone),
     [visits, first, zone],
