@@ -143,8 +143,11 @@ export const browserRig = serverOptions => {
     openAs: async (user, options) => {
       const page = await rig.open(options);
       await injectSignIn(page, rig.site, user);
+      // The test may cut the signal next.
+      const screens = page.waitForResponse(/\/screens-.*\.js$/);
       await page.goto('./');
       await page.getByRole('heading', {name: 'Dashboard'}).waitFor();
+      await (await screens).finished();
       return page;
     },
   };

@@ -63,6 +63,15 @@ export default defineConfig(({mode}) => ({
     rolldownOptions: {
       checks: {moduleLevelDirective: false},
       moduleTypes: {'.js': 'jsx'},
+      output: {
+        codeSplitting: {
+          groups: [
+            {name: 'start', tags: ['$initial'], priority: 1},
+            // One file, since the app fetches every screen once the dashboard shows.
+            {name: 'screens', test: /src\/screens\/(?!reports\/ChartLines)/},
+          ],
+        },
+      },
       transform: {jsx: {runtime: 'automatic'}},
     },
   },

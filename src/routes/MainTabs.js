@@ -7,6 +7,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {DestinationBar} from './DestinationBar';
 import {FirstLoad, Guarded} from './guards';
+import {loadScreensAhead} from './onDemand';
 import {findRoute, tabRoutes} from './routeTable';
 
 const Tabs = createBottomTabNavigator();
@@ -49,6 +50,10 @@ const drawBar = props => <DestinationBar {...props} />;
 export const MainTabs = () => {
   const {loaded, can} = useAccount();
   const {railed} = useLayout();
+  useEffect(() => {
+    const timer = loaded && setTimeout(loadScreensAhead, BETWEEN_TABS_MS / 2);
+    return () => clearTimeout(timer);
+  }, [loaded]);
   if (!loaded) {
     return <FirstLoad />;
   }

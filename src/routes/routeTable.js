@@ -1,5 +1,6 @@
 // Every screen, gathered from a file a feature. An entry has:
-//   name, component  the route's name and what it draws
+//   name, component  the route's name and what it draws, which is `onDemand` unless
+//                    it is needed before the dashboard shows
 //   path             its link, such as 'jobs/:id'
 //   kind             'tab' (beside the tab bar), 'screen' (above it; the default),
 //                    or 'worker' (invisible, mounted while signed in)

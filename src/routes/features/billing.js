@@ -1,8 +1,5 @@
 // The screens of the billing feature. routeTable.js describes an entry.
-import {InvoiceEditor} from '~screens/billing/InvoiceEditor';
-import {InvoiceList} from '~screens/billing/InvoiceList';
-import {InvoicePage} from '~screens/billing/InvoiceView';
-import {PaymentForm} from '~screens/billing/PaymentForm';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -10,21 +7,30 @@ export default [
     path: 'invoices',
     kind: 'tab',
     title: 'Invoices',
-    component: InvoiceList,
+    component: onDemand(
+      () => import('~screens/billing/InvoiceList'),
+      'InvoiceList',
+    ),
     needs: 'billing',
   },
   {
     name: 'Invoice',
     path: 'invoices/:id',
     title: 'Invoice',
-    component: InvoicePage,
+    component: onDemand(
+      () => import('~screens/billing/InvoiceView'),
+      'InvoicePage',
+    ),
     needs: 'billing',
   },
   {
     name: 'InvoiceEditor',
     path: 'invoice-editor/:id?',
     title: 'Invoice editor',
-    component: InvoiceEditor,
+    component: onDemand(
+      () => import('~screens/billing/InvoiceEditor'),
+      'InvoiceEditor',
+    ),
     needs: 'billing',
     writes: true,
   },
@@ -32,7 +38,10 @@ export default [
     name: 'PaymentForm',
     path: 'invoices/:invoiceId/payment/:id?',
     title: 'Payment',
-    component: PaymentForm,
+    component: onDemand(
+      () => import('~screens/billing/PaymentForm'),
+      'PaymentForm',
+    ),
     needs: 'billing',
     writes: true,
   },

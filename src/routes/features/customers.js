@@ -1,7 +1,5 @@
 // The screens of the customers feature. routeTable.js describes an entry.
-import {CustomerForm} from '~screens/customers/CustomerForm';
-import {CustomerList} from '~screens/customers/CustomerList';
-import {CustomerPage} from '~screens/customers/CustomerPage';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -9,21 +7,30 @@ export default [
     path: 'customers',
     kind: 'tab',
     title: 'Customers',
-    component: CustomerList,
+    component: onDemand(
+      () => import('~screens/customers/CustomerList'),
+      'CustomerList',
+    ),
     needs: 'runJobs',
   },
   {
     name: 'Customer',
     path: 'customers/:id',
     title: 'Customer',
-    component: CustomerPage,
+    component: onDemand(
+      () => import('~screens/customers/CustomerPage'),
+      'CustomerPage',
+    ),
     needs: 'runJobs',
   },
   {
     name: 'CustomerForm',
     path: 'customer-form/:id?',
     title: 'Customer',
-    component: CustomerForm,
+    component: onDemand(
+      () => import('~screens/customers/CustomerForm'),
+      'CustomerForm',
+    ),
     needs: 'runJobs',
     writes: true,
   },

@@ -1,7 +1,6 @@
 // The screens of the dashboard feature. routeTable.js describes an entry.
 import {DashboardPage} from '~screens/dashboard/DashboardPage';
-import {FigurePage} from '~screens/dashboard/figures/FigurePage';
-import {ProjectionPage} from '~screens/dashboard/figures/ProjectionPage';
+import {onDemand} from '../onDemand';
 
 export default [
   {name: 'Dashboard', path: 'dashboard', kind: 'tab', component: DashboardPage},
@@ -9,13 +8,19 @@ export default [
     name: 'Figure',
     path: 'figures/:name',
     title: 'Figures',
-    component: FigurePage,
+    component: onDemand(
+      () => import('~screens/dashboard/figures/FigurePage'),
+      'FigurePage',
+    ),
   },
   {
     name: 'Projection',
     path: 'projected-profit',
     title: 'Projected profit',
-    component: ProjectionPage,
+    component: onDemand(
+      () => import('~screens/dashboard/figures/ProjectionPage'),
+      'ProjectionPage',
+    ),
     needs: 'reports',
   },
 ];

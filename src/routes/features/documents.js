@@ -1,19 +1,25 @@
 // Documents and the upload queue.
-import {CustomerDocumentsPage} from '~screens/documents/CustomerDocuments';
-import {DocumentForm} from '~screens/documents/DocumentForm';
-import {DocumentPage} from '~screens/documents/DocumentPage';
 import {InterruptedCapture} from '~screens/documents/InterruptedCapture';
-import {PhotoJob} from '~screens/documents/PhotoJob';
-import {PicturePreview} from '~screens/documents/PicturePreview';
-import {UploadsPage} from '~screens/documents/UploadsPage';
+import {onDemand} from '../onDemand';
 
 export default [
-  {name: 'Uploads', path: 'uploads', title: 'Uploads', component: UploadsPage},
+  {
+    name: 'Uploads',
+    path: 'uploads',
+    title: 'Uploads',
+    component: onDemand(
+      () => import('~screens/documents/UploadsPage'),
+      'UploadsPage',
+    ),
+  },
   {
     name: 'Document',
     path: 'documents/:id',
     title: 'Document',
-    component: DocumentPage,
+    component: onDemand(
+      () => import('~screens/documents/DocumentPage'),
+      'DocumentPage',
+    ),
     // A swipe turns to the next picture.
     options: {fullScreenGestureEnabled: false},
   },
@@ -21,28 +27,40 @@ export default [
     name: 'PicturePreview',
     path: 'preview',
     title: 'Preview',
-    component: PicturePreview,
+    component: onDemand(
+      () => import('~screens/documents/PicturePreview'),
+      'PicturePreview',
+    ),
     options: {fullScreenGestureEnabled: false},
   },
   {
     name: 'DocumentForm',
     path: 'document-form/:id?',
     title: 'Document',
-    component: DocumentForm,
+    component: onDemand(
+      () => import('~screens/documents/DocumentForm'),
+      'DocumentForm',
+    ),
     writes: true,
   },
   {
     name: 'PhotoJob',
     path: 'photo-job',
     title: 'Which job?',
-    component: PhotoJob,
+    component: onDemand(
+      () => import('~screens/documents/PhotoJob'),
+      'PhotoJob',
+    ),
     writes: true,
   },
   {
     name: 'CustomerDocuments',
     path: 'customer-documents/:id',
     title: 'Documents',
-    component: CustomerDocumentsPage,
+    component: onDemand(
+      () => import('~screens/documents/CustomerDocuments'),
+      'CustomerDocumentsPage',
+    ),
     needs: 'runJobs',
   },
   {name: 'InterruptedCapture', kind: 'worker', component: InterruptedCapture},

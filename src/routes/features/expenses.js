@@ -1,19 +1,24 @@
 // Expenses, with or without a receipt.
-import {OtherExpenses} from '~screens/expenses/Costs';
-import {ExpenseForm} from '~screens/expenses/ExpenseForm';
+import {onDemand} from '../onDemand';
 
 export default [
   {
     name: 'ExpenseForm',
     path: 'expense-form/:id?',
     title: 'Expense',
-    component: ExpenseForm,
+    component: onDemand(
+      () => import('~screens/expenses/ExpenseForm'),
+      'ExpenseForm',
+    ),
     writes: true,
   },
   {
     name: 'OtherExpenses',
     path: 'other-expenses',
     title: 'Other expenses',
-    component: OtherExpenses,
+    component: onDemand(
+      () => import('~screens/expenses/Costs'),
+      'OtherExpenses',
+    ),
   },
 ];

@@ -1,27 +1,35 @@
 // The screens of the jobs feature. routeTable.js describes an entry.
-import {JobForm} from '~screens/jobs/JobForm';
-import {JobList} from '~screens/jobs/JobList';
-import {JobPage} from '~screens/jobs/JobPage';
-import {JobPin} from '~screens/jobs/JobPin';
 import {ReminderWorker} from '~screens/reminders/ReminderWorker';
+import {onDemand} from '../onDemand';
 
 const editing = {needs: 'runJobs', writes: true};
 
 export default [
-  {name: 'Jobs', path: 'jobs', kind: 'tab', title: 'Jobs', component: JobList},
-  {name: 'Job', path: 'jobs/:id', title: 'Job', component: JobPage},
+  {
+    name: 'Jobs',
+    path: 'jobs',
+    kind: 'tab',
+    title: 'Jobs',
+    component: onDemand(() => import('~screens/jobs/JobList'), 'JobList'),
+  },
+  {
+    name: 'Job',
+    path: 'jobs/:id',
+    title: 'Job',
+    component: onDemand(() => import('~screens/jobs/JobPage'), 'JobPage'),
+  },
   {
     name: 'JobForm',
     path: 'job-form/:id?',
     title: 'Job',
-    component: JobForm,
+    component: onDemand(() => import('~screens/jobs/JobForm'), 'JobForm'),
     ...editing,
   },
   {
     name: 'JobPin',
     path: 'job-pin/:id',
     title: 'Map pin',
-    component: JobPin,
+    component: onDemand(() => import('~screens/jobs/JobPin'), 'JobPin'),
     ...editing,
   },
   {name: 'Reminders', kind: 'worker', component: ReminderWorker},

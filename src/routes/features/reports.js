@@ -1,5 +1,5 @@
 // The screens of the reports feature. routeTable.js describes an entry.
-import {lazy} from 'react';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -7,7 +7,10 @@ export default [
     path: 'reports',
     kind: 'tab',
     title: 'Reports',
-    component: lazy(() => import('~screens/reports/ReportsPage')),
+    component: onDemand(
+      () => import('~screens/reports/ReportsPage'),
+      'ReportsPage',
+    ),
     needs: 'reports',
   },
 ];

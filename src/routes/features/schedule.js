@@ -1,6 +1,5 @@
 // The screens of the schedule feature. routeTable.js describes an entry.
-import {SchedulePage} from '~screens/schedule/SchedulePage';
-import {VisitForm} from '~screens/schedule/VisitForm';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -8,13 +7,19 @@ export default [
     path: 'schedule',
     kind: 'tab',
     title: 'Schedule',
-    component: SchedulePage,
+    component: onDemand(
+      () => import('~screens/schedule/SchedulePage'),
+      'SchedulePage',
+    ),
   },
   {
     name: 'VisitForm',
     path: 'visit-form/:id?',
     title: 'Visit',
-    component: VisitForm,
+    component: onDemand(
+      () => import('~screens/schedule/VisitForm'),
+      'VisitForm',
+    ),
     needs: 'runJobs',
     writes: true,
   },

@@ -1,6 +1,5 @@
 // The screens of the settings feature. routeTable.js describes an entry.
-import {BusinessDetails} from '~screens/settings/BusinessDetails';
-import {SettingsPage} from '~screens/settings/SettingsPage';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -8,13 +7,19 @@ export default [
     path: 'settings',
     kind: 'tab',
     title: 'Settings',
-    component: SettingsPage,
+    component: onDemand(
+      () => import('~screens/settings/SettingsPage'),
+      'SettingsPage',
+    ),
   },
   {
     name: 'BusinessDetails',
     path: 'business-details',
     title: 'Business details',
-    component: BusinessDetails,
+    component: onDemand(
+      () => import('~screens/settings/BusinessDetails'),
+      'BusinessDetails',
+    ),
     needs: 'manageBusiness',
     writes: true,
   },

@@ -1,12 +1,15 @@
 // The screens of the subscription feature. routeTable.js describes an entry.
-import {lazy} from 'react';
+import {onDemand} from '../onDemand';
 
 export default [
   {
     name: 'Subscription',
     path: 'subscription',
     title: 'Subscription',
-    component: lazy(() => import('~screens/subscription/SubscriptionPage')),
+    component: onDemand(
+      () => import('~screens/subscription/SubscriptionPage'),
+      'SubscriptionPage',
+    ),
     needs: 'manageSubscription',
   },
 ];

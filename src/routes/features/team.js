@@ -1,5 +1,5 @@
 // The screens of the team feature. routeTable.js describes an entry.
-import {lazy} from 'react';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -7,7 +7,7 @@ export default [
     path: 'team',
     kind: 'tab',
     title: 'Team',
-    component: lazy(() => import('~screens/team/TeamPage')),
+    component: onDemand(() => import('~screens/team/TeamPage'), 'TeamPage'),
     needs: 'manageTeam',
   },
 ];

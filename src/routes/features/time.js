@@ -1,7 +1,6 @@
 // The screens of the time feature. routeTable.js describes an entry.
 import {ClockQuestions} from '~screens/time/ClockQuestions';
-import {TimeClockPage} from '~screens/time/TimeClockPage';
-import {TimeEntryPage} from '~screens/time/TimeEntryPage';
+import {onDemand} from '../onDemand';
 
 export default [
   {
@@ -9,13 +8,19 @@ export default [
     path: 'time',
     kind: 'tab',
     title: 'Time clock',
-    component: TimeClockPage,
+    component: onDemand(
+      () => import('~screens/time/TimeClockPage'),
+      'TimeClockPage',
+    ),
   },
   {
     name: 'TimeEntryForm',
     path: 'time-entry/:id?',
     title: 'Time entry',
-    component: TimeEntryPage,
+    component: onDemand(
+      () => import('~screens/time/TimeEntryPage'),
+      'TimeEntryPage',
+    ),
     writes: true,
   },
   {name: 'ClockQuestions', kind: 'worker', component: ClockQuestions},

@@ -90,7 +90,7 @@ const Report = ({period}) => {
   );
 };
 
-const ReportsPage = () => {
+export const ReportsPage = () => {
   const today = useToday();
   const [chosen, setChosen] = useState(null);
   const period = chosen ?? periodAround('month', today);
@@ -105,5 +105,3 @@ const ReportsPage = () => {
     </Page>
   );
 };
-
-export default ReportsPage;

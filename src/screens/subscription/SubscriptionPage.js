@@ -138,7 +138,7 @@ const Offers = ({store}) => {
   );
 };
 
-const SubscriptionPage = () => {
+export const SubscriptionPage = () => {
   const {business} = useAccount();
   const store = usePlanStore();
   const waiting = store.error ? (
@@ -153,5 +153,3 @@ const SubscriptionPage = () => {
     </Page>
   );
 };
-
-export default SubscriptionPage;

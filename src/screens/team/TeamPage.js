@@ -42,7 +42,7 @@ const SeatsCard = ({seats: {taken, limit}, link}) => (
   </TitledCard>
 );
 
-const TeamPage = ({navigation}) => {
+export const TeamPage = ({navigation}) => {
   const {member, business, can, canChange} = useAccount();
   const refresh = useRefresh();
   const team = useTeam().sort(byStanding);
@@ -118,5 +118,3 @@ const TeamPage = ({navigation}) => {
     </Page>
   );
 };
-
-export default TeamPage;
