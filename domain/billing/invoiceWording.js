@@ -2,11 +2,15 @@
 import {formatDay} from '../calendar/calendar.js';
 import {formatPhone} from '../contacts/phoneNumbers.js';
 import {isPositive} from '../money/money.js';
+import {localWordsOf} from '../paper/localWords.js';
 import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
 import {isTaxable, termsDaysOf} from './pricing.js';
 
 export const invoiceTitle = invoice =>
   invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
+
+export const invoiceHeading = (invoice, words) =>
+  isPositive(invoice.tax) ? words.taxedInvoice : 'Invoice';
 
 export const amountWordsOf = (invoice, money) =>
   isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total);
@@ -14,25 +18,27 @@ export const amountWordsOf = (invoice, money) =>
 export const replacementNoteOf = ({frozen}) =>
   frozen?.replaces && `This replaces ${frozen.replaces}, which is void.`;
 
+const PLAIN_WORDS = {day: formatDay, tax: 'Tax'};
+
 // A draft's dates are not known until it is sent, unless they were chosen.
-export const dateWordsOf = ({invoice, business, customer}) => {
+export const dateWordsOf = ({invoice, business, customer}, {day} = PLAIN_WORDS) => {
   const {issueDate, dueDate, dueDateChosen} = invoice;
   if (issueDate) {
-    return {issued: formatDay(issueDate), due: formatDay(dueDate)};
+    return {issued: day(issueDate), due: day(dueDate)};
   }
   const issued = 'When sent';
   const days = termsDaysOf(business, customer);
   const byTerms = days
     ? `${days} ${days === 1 ? 'day' : 'days'} later`
     : issued;
-  return {issued, due: dueDateChosen ? formatDay(dueDate) : byTerms};
+  return {issued, due: dueDateChosen ? day(dueDate) : byTerms};
 };
 
-export const businessDetailsOf = ({business}) =>
+export const businessDetailsOf = ({business, edition}) =>
   [
     business.address,
     business.phone && formatPhone(business.phone, business.country),
-    business.taxNumber && `Tax number ${business.taxNumber}`,
+    business.taxNumber && `${localWordsOf({business, edition}).taxNumber} ${business.taxNumber}`,
   ]
     .filter(Boolean)
     .join('\n');
@@ -50,27 +56,27 @@ export const customerDetailsOf = ({customer, business}) =>
 export const howToPay = ({status}, {business}) =>
   status === 'paid' || status === 'void' ? null : business.paymentInstructions;
 
-export const taxLabelOf = ({taxRatePct}) => `Tax (${taxRatePct}%)`;
+export const taxLabelOf = ({taxRatePct}, {tax} = PLAIN_WORDS) => `${tax} (${taxRatePct}%)`;
 
 const discountLabelOf = ({discountPct}) =>
   discountPct ? `Discount (${discountPct}%)` : 'Discount';
 
 // The sums between the lines and the total, as `{label, amount}`. What is taken off is negative.
-export const sumRowsOf = bill =>
+export const sumRowsOf = (bill, words) =>
   [
     {label: 'Subtotal', amount: bill.subtotal},
     isPositive(bill.discount ?? 0) && {
       label: discountLabelOf(bill),
       amount: `-${bill.discount}`,
     },
-    {label: taxLabelOf(bill), amount: bill.tax},
+    {label: taxLabelOf(bill, words), amount: bill.tax},
   ].filter(Boolean);
 
 // Said beside a line, unless there is no tax on any.
 export const untaxedNoteOf = (line, {taxRatePct}) =>
   !isTaxable(line) && isPositive(taxRatePct) && 'Not taxed';
 
-export const describePayment = ({date, method, reference}) =>
-  [formatDay(date), PAYMENT_METHOD_NAMES[method], reference]
+export const describePayment = ({date, method, reference}, {day} = PLAIN_WORDS) =>
+  [day(date), PAYMENT_METHOD_NAMES[method], reference]
     .filter(Boolean)
     .join(' · ');

@@ -7,6 +7,7 @@ import {
   sumField,
   ZERO,
 } from '../money/money.js';
+import {WORDING_EDITION} from '../paper/localWords.js';
 import {netOf} from './pricing.js';
 
 export const INVOICE_STATUS_NAMES = {
@@ -98,6 +99,7 @@ const pick = (record, fields) =>
 
 // The details that sending freezes into an invoice.
 export const partiesOf = ({business, customer, job}) => ({
+  edition: WORDING_EDITION,
   business: pick(business, [
     'name',
     'phone',
@@ -107,7 +109,7 @@ export const partiesOf = ({business, customer, job}) => ({
     'paymentInstructions',
   ]),
   customer: pick(customer, ['name', 'phoneE164', 'email', 'address']),
-  job: pick(job, ['title', 'address']),
+  job: job && pick(job, ['title', 'address']),
 });
 
 // A draft shows today's details, and a sent invoice those that it froze.

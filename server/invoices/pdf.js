@@ -1,9 +1,7 @@
-// Makes a stored invoice's PDF.
+// What a stored invoice's PDF says.
 import {standingOf} from '../../domain/billing/invoicing.js';
+import {invoicePaper} from '../../domain/paper/invoicePaper.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
-import {workerTask} from '../workers/pool.js';
-
-const drawInvoice = workerTask(new URL('pdfTask.js', import.meta.url));
 
 const recordsBehind = async (db, invoice) => {
   const {id: invoiceId, businessId, customerId, jobId} = invoice;
@@ -21,8 +19,4 @@ const recordsBehind = async (db, invoice) => {
   return {invoice: {...invoice, ...standingOf(invoice, payments)}, payments};
 };
 
-export const storedInvoicePdf = async (server, invoice) => {
-  const records = await recordsBehind(server.db, invoice);
-  const pdf = await drawInvoice(server, invoice.businessId, records);
-  return {...pdf, bytes: Buffer.from(pdf.bytes)};
-};
+export const storedInvoicePaper = async (db, invoice) => invoicePaper(await recordsBehind(db, invoice));

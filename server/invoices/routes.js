@@ -1,25 +1,17 @@
 // An invoice as a file.
-import contentDisposition from 'content-disposition';
+import {replyWithPaper} from '../paper/print.js';
 import {needVisible} from '../records/visibility.js';
-import {storedInvoicePdf} from './pdf.js';
+import {storedInvoicePaper} from './pdf.js';
 
 export const invoiceRoutes = (app, server) => {
+ const {db} = server;
   app.get(
     '/invoices/:id/pdf',
     {config: {summary: 'Get an invoice as a PDF', ability: 'billing'}},
     async ({caller: {member}, params}, reply) => {
-      const invoice = await needVisible(
-        server.db,
-        member,
-        'invoices',
-        params.id,
-      );
-      const {name, mimeType, bytes} = await storedInvoicePdf(server, invoice);
-      return reply
-        .type(mimeType)
-        .header('Content-Disposition', contentDisposition(name))
-        .header('Cache-Control', 'private, no-store')
-        .send(bytes);
+      const invoice = await needVisible(db, member, 'invoices', params.id);
+const paper = await storedInvoicePaper(db, invoice);
+return replyWithPaper(server, reply, member.businessId, paper);
     },
   );
 };

@@ -1,4 +1,4 @@
-// What needs saying above an invoice: that it is void or late, how its email went, and what its PDF cannot show.
+// What needs saying above an invoice: that it is void or late, and how its email went.
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -13,7 +13,6 @@ import {formatInstant} from '~domain/calendar/calendar';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useIsUnsent, useTable} from '~hooks/useRecords';
 import {latenessOf} from '~utils/invoiceLists';
-import {useUnprintableNotice} from './useInvoicePdf';
 
 const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
   ({
@@ -87,7 +86,6 @@ export const InvoiceNotices = ({records, onEmail}) => {
   const {invoice} = records;
   const {timeZone} = useBusiness();
   const unsent = useIsUnsent(invoice.id);
-  const unprintable = useUnprintableNotice(records);
   const lateness = latenessOf(invoice, useToday());
   const {delivery} = invoice;
   const isVoid = invoice.status === 'void';
@@ -120,7 +118,6 @@ export const InvoiceNotices = ({records, onEmail}) => {
           }
         />
       )}
-      {unprintable && <Banner message={unprintable} />}
     </>
   );
 };

@@ -1,0 +1,72 @@
+// What an invoice's PDF says.
+import {
+  dateWordsOf,
+  describePayment,
+  howToPay,
+  invoiceHeading,
+  invoiceTitle,
+  replacementNoteOf,
+} from '../billing/invoiceWording.js';
+import {inDateOrder, partiesOn, voidedOf} from '../billing/invoicing.js';
+import {isPositive} from '../money/money.js';
+import {localWordsOf} from './localWords.js';
+import {
+  addressees,
+  facts,
+  lineTable,
+  note,
+  paperOf,
+  priceRows,
+  sums,
+} from './sections.js';
+
+const stampOf = ({status, number}) =>
+  (status === 'void' && 'VOID') ||
+  (!number && 'DRAFT') ||
+  (status === 'paid' && 'PAID');
+
+const deductionRows = ({invoice, payments}, words) =>
+  [
+    ...inDateOrder(payments).map(payment => [
+      `Paid ${describePayment(payment, words)}`,
+      payment.amount,
+    ]),
+    ['Voided', voidedOf(invoice, payments)],
+  ]
+    .filter(([, amount]) => isPositive(amount))
+    .map(([label, amount]) => [label, words.money(`-${amount}`)]);
+
+// `records` is `{invoice, payments, business, customer, job}`; the last three matter only for a draft.
+export const invoicePaper = records => {
+  const {invoice} = records;
+  const parties = partiesOn(records);
+  const words = localWordsOf(parties, invoice.currency);
+  const {issued, due} = dateWordsOf(records, words);
+  return paperOf(
+    {
+      parties,
+      heading: invoiceHeading(invoice, words),
+      title: invoiceTitle(invoice),
+      number: invoice.number,
+      stamp: stampOf(invoice),
+    },
+    [
+      facts([
+        ['Number', invoice.number ?? 'To follow'],
+        ['Issued', issued],
+        ['Due', due],
+      ]),
+      addressees(parties, 'Bill to'),
+      lineTable(invoice, words),
+      sums([
+        ...priceRows(invoice, words),
+        ['Total', words.money(invoice.total), true],
+        ...deductionRows(records, words),
+        ['Balance due', words.money(invoice.balance)],
+      ]),
+      note('Correction', replacementNoteOf(invoice)),
+      note('How to pay', howToPay(invoice, parties)),
+      note('Notes', invoice.notes),
+    ],
+  );
+};

@@ -1,0 +1,69 @@
+// What a paper is made of. A paper is plain data, which ../pdf/drawPaper.js turns into a PDF.
+import {
+  businessDetailsOf,
+  customerDetailsOf,
+ sumRowsOf, untaxedNoteOf,} from '../billing/invoiceWording.js';
+import {safeFileName} from '../documents/fileNames.js';
+
+// `heading` is the word at its top right, `title` names it, and `stamp` is a word such as DRAFT.
+// Sections that are not there may be left in as null or false.
+export const paperOf = ({parties, heading, title, number, stamp}, sections) => {
+  const {business, customer} = parties;
+  return {
+    heading,
+    title,
+    stamp: stamp || null,
+    fileName: safeFileName(`${title} ${customer.name}.pdf`),
+    footer: [stamp, number, business.name].filter(Boolean).join(' · '),
+    business: {
+      name: business.name,
+      details: businessDetailsOf(parties),
+      country: business.country,
+      logoId: business.logoId ?? null,
+    },
+    sections: sections.filter(Boolean),
+  };
+};
+
+// Up to three `[label, value]`, side by side under the letterhead.
+export const facts = pairs => ({type: 'facts', pairs: pairs.filter(Boolean)});
+
+// The customer, and the job if there is one.
+export const addressees = (parties, label) => ({
+  type: 'columns',
+  columns: [
+    [label, parties.customer.name, customerDetailsOf(parties)],
+    parties.job && ['Job', parties.job.title, parties.job.address],
+  ].filter(Boolean),
+});
+
+// The column at `wide` wraps, and the others are as wide as their longest text. Those after it hold
+// figures. A cell of the wide column may be `[text, remark]`.
+export const table = (titles, rows, {wide = 0} = {}) => ({
+  type: 'table',
+  titles,
+  rows,
+  wide,
+});
+
+export const lineTable = (bill, {money}) =>
+  table(
+    ['Description', 'Qty', 'Unit price', 'Amount'],
+    bill.lines.map(line => [
+      [line.description, untaxedNoteOf(line, bill)],
+      line.qty,
+      money(line.unitPrice, 4),
+      money(line.lineTotal),
+    ]),
+  );
+
+// Each row is `[label, figure, isStrong]`. The last one is set large, on a band.
+export const sums = rows => ({type: 'sums', rows: rows.filter(Boolean)});
+
+// From an invoice's or a quote's subtotal down to its tax.
+export const priceRows = (bill, words) => sumRowsOf(bill, words).map(({label, amount}) => [label, words.money(amount)]);
+
+// `path` is an SVG path in the signature pad's box. `caption` says who signed, and when.
+export const signature = (label, {path, caption}) => ({type: 'signature', label, path, caption});
+
+export const note = (label, text) => text && {type: 'note', label, text};

@@ -1,0 +1,46 @@
+// The note on a record of how its latest email went: `delivery: {to, at, state, reason}`.
+import {recordById} from '../db/records.js';
+import {commit} from '../records/commit.js';
+import {ownerOf} from './letter.js';
+
+const REASON_LENGTH = 200;
+
+const isLatest = ({delivery}, {recipient, details}) =>
+  delivery?.to === recipient && delivery.at === details.at;
+
+// "Email again" replaces a mail that was still being retried, or still waiting on a device.
+export const isReplaced = (record, mail) =>
+  (mail.attempts > 1 || mail.details.wasQueued) && !isLatest(record, mail);
+
+// Only what was said about this address or message is shown. The rest is the operator's.
+const reasonOf = error =>
+  ['RCPT TO', 'DATA'].includes(error.command) && error.response
+    ? error.response.slice(0, REASON_LENGTH)
+    : 'The mail server is not available.';
+
+// Gives a letter's `report`. `idKey` is where the mail's details hold the record's id.
+export const reportDeliveryOn =
+  (kind, idKey) => async (server, mail, outcome) => {
+    const {businessId, details} = mail;
+    const id = details[idKey];
+    // With no mail service the letter only reaches a folder, and the customer has nothing.
+    const filed = outcome.state === 'sent' && !server.settings.smtpUrl;
+    const state = filed ? 'filed' : outcome.state;
+    const reason = outcome.error ? reasonOf(outcome.error) : null;
+    const isNews = record =>
+      record &&
+      isLatest(record, mail) &&
+      (record.delivery.state !== state || record.delivery.reason !== reason);
+    if (!isNews(await recordById(server.db, businessId, kind, id))) {
+      return;
+    }
+    const member = await ownerOf(server.db, businessId);
+    await commit(server, {member, request: 'mail'}, async ({books, run}) => {
+      const record = await run(books.find(kind, id));
+      if (isNews(record)) {
+        books.change(kind, id, {
+          delivery: {...record.delivery, state, reason, reportedAt: books.now},
+        });
+      }
+    });
+  };
