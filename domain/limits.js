@@ -9,6 +9,9 @@ export const LIMITS = {
   longText: 20000,
   lineDescription: 10000,
   invoiceLines: 200,
+  // In all the lines of one invoice or quote.
+  invoiceCharacters: 100000,
+  invoiceLineBreaks: 5000,
   amount: '9999999999.99',
   quantity: '9999999',
   assignees: 200,
@@ -17,6 +20,11 @@ export const LIMITS = {
   idempotencyKey: 200,
   pageSize: 200,
   bodyBytes: 1024 * 1024,
+  // Of records in a page of a list or of the feed, or in a batch's answer.
+  answerBytes: 2 * 1024 * 1024,
+  // Of stored records that one write may read, and how long it may take.
+  writeReadBytes: 32 * 1024 * 1024,
+  writeSeconds: 20,
   fileBytes: 25 * 1024 * 1024,
   reportYears: 10,
   largeFileBytes: 2 * 1024 * 1024,

@@ -1,6 +1,7 @@
 // Takes a device's queued writes in one request. Each is saved or refused on its own,
 // and their mail waits until the last of that queue is in.
 import {LIMITS} from '../../domain/limits.js';
+import {demandFewSteps} from '../../domain/records/writeSize.js';
 import {isRefusedForGood, Refusal} from '../../domain/refusals.js';
 import {
   flagField,
@@ -36,18 +37,8 @@ const queueSchema = recordOf({
   more: flagField(),
 });
 
-const demandFewSteps = writes => {
-  const steps = writes.reduce(
-    (sum, {body}) => sum + (body?.writes?.length || 1),
-    0,
-  );
-  if (steps > LIMITS.batchWrites) {
-    throw new Refusal(
-      'too_large',
-      `Send at most ${LIMITS.batchWrites} changes at once.`,
-    );
-  }
-};
+const stepsIn = writes =>
+  writes.reduce((sum, {body}) => sum + (body?.writes?.length || 1), 0);
 
 // An earlier copy of this request has gone past the write, and may have told its device
 // that it was refused. If the device still wants it, it sends it again.
@@ -129,7 +120,7 @@ export const queueRoute = (app, server) => {
     async ({body, caller}) => {
       demandKnownFields({schema: queueSchema}, body);
       const {writes, more} = parseWith(queueSchema, body);
-      demandFewSteps(writes);
+      demandFewSteps(stepsIn(writes));
       const {results, unfinished} = await commitEach(server, caller, writes);
       await (more || unfinished ? keepMailWaiting : releaseWaitingMail)(
         server,

@@ -224,11 +224,16 @@ test('a queue that cannot be read is not written over', async () => {
 test('a long queue is stored in rows that Android can read, and a save rewrites only its end', async () => {
   hardware.setOnline(false);
   const notes = '🔧'.repeat(9999);
-  await phone.outbox.save(
-    Array.from({length: 45}, () =>
-      createStep('customers', {name: 'Long', notes}),
-    ),
-  );
+  const saveLong = length =>
+    phone.outbox.save(
+      Array.from({length}, () =>
+        createStep('customers', {name: 'Long', notes}),
+      ),
+    );
+  // More than the server takes in one request is never called saved.
+  await expect(saveLong(45)).rejects.toMatchObject({code: 'too_large'});
+  await saveLong(25);
+  await saveLong(20);
   for (const row of hardware.storage.rows.values()) {
     expect(Buffer.from(row).toString()).toBe(row);
     expect(Buffer.byteLength(row)).toBeLessThan(1e6);

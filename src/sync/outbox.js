@@ -1,9 +1,9 @@
 // Saving a write: it is checked by the server's own rules, then stored.
 import {v4 as newId} from 'uuid';
-import {LIMITS} from '~domain/limits';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS, readStep} from '~domain/records/operations';
 import {schemaNeededBy} from '~domain/records/versions';
+import {demandFewSteps, demandSendable} from '~domain/records/writeSize';
 import {asWritten} from '~domain/records/writtenValues';
 import {Refusal} from '~domain/refusals';
 import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
@@ -45,12 +45,7 @@ export const createOutbox = ({commit, cache, view, now}) => {
     ) {
       throw new Refusal('read_only');
     }
-    if (given.length > LIMITS.batchWrites) {
-      throw new Refusal(
-        'too_large',
-        `Save at most ${LIMITS.batchWrites} changes at once.`,
-      );
-    }
+    demandFewSteps(given.length);
     const overlay = new Overlay(tables, memberId);
     const steps = given
       .map(step => readStep(tables.members.get(memberId), step))
@@ -59,6 +54,7 @@ export const createOutbox = ({commit, cache, view, now}) => {
         overlay.applyStep(step, at);
         return step;
       });
+    demandSendable(steps, at);
     return {
       steps,
       schema: schemaNeededBy(steps),

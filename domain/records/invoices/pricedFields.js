@@ -10,6 +10,7 @@ import {
   recordOf,
   textField,
 } from '../../schemas/fields.js';
+import {withinLineSizes} from '../../schemas/lineSizes.js';
 import {json, money, percent, text} from '../fieldTypes.js';
 
 const since = 11;
@@ -35,7 +36,9 @@ export const linesField = (schema = lineSchema) =>
   json({
     label: 'Lines',
     type: 'lines',
-    schema: listField(schema, LIMITS.invoiceLines).min(1, NO_LINES),
+    schema: withinLineSizes(
+      listField(schema, LIMITS.invoiceLines).min(1, NO_LINES),
+    ),
     required: NO_LINES,
     merge: mergeRows,
   });
