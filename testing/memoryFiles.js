@@ -35,6 +35,8 @@ export const memoryFiles = adapter => {
       sizeBytes: bytes.length,
       head: bytes.toString('latin1', 0, HEAD_LENGTH),
     }),
+    read: async (bytes, start, length) =>
+      bytes.toString('latin1', start, start + length),
     checksum: async bytes => checksumOf(bytes),
     shrink: async bytes => bytes,
     formPart: async (name, type) =>

@@ -1,7 +1,8 @@
 // Opens the camera or a picker, and tells the user what went wrong with it.
 import {openSystemSettings} from '~native/links';
 import {fromCamera, fromFiles, fromLibrary} from '~native/pickers';
-import {askChoice, hideToast} from '~utils/notices';
+import {countOf} from '~utils/countOf';
+import {askChoice, confirmAction, hideToast, showToast} from '~utils/notices';
 
 const PICKERS = {camera: fromCamera, library: fromLibrary, files: fromFiles};
 
@@ -46,6 +47,24 @@ export const pickFrom = async (device, source, {many, purpose}) => {
       await openSystemSettings();
     }
     return choice === 'files' ? fromFiles(options) : [];
+  }
+};
+
+// `flawed` lists `{fields, flaw}` of files that are not what they were picked as.
+export const offerAsPlainFiles = async ({capture}, flawed) => {
+  const many = flawed.length > 1;
+  const agreed = await confirmAction({
+    title: many ? 'Keep them as plain files?' : 'Keep it as a plain file?',
+    message: flawed.map(({flaw}) => flaw).join('\n'),
+    tone: 'warning',
+    action: many ? 'Keep as files' : 'Keep as a file',
+    cancel: 'Leave out',
+  });
+  if (agreed) {
+    for (const {fields} of flawed) {
+      await capture.add(fields);
+    }
+    showToast(`${countOf(flawed.length, 'file')} saved on this phone`);
   }
 };
 

@@ -7,7 +7,7 @@ import {resumeBatches, saveBatch} from '~sync/files/batches';
 import {countOf} from '~utils/countOf';
 import {hideToast, showingFailure, showToast} from '~utils/notices';
 import {shortened} from '~utils/shortened';
-import {pickFrom, tell, UNCONVERTED} from './picking';
+import {offerAsPlainFiles, pickFrom, tell, UNCONVERTED} from './picking';
 import {useDevice} from './useDevice';
 import {useReceipts} from './useReceipts';
 
@@ -38,8 +38,12 @@ export const useCapture = ({onJob} = {}) => {
   };
 
   const saveShot = async (picked, place, taker) => {
-    const {file, unconverted} = await capture.prepare(picked);
+    const {file, unconverted, flaw} = await capture.prepare(picked);
     const fields = {...kindAndTitleOf(file, picked.name), ...place, ...file};
+    if (flaw) {
+      await offerAsPlainFiles(device, [{fields, flaw}]);
+      return;
+    }
     const refusal = await capture.addOrHold(taker, fields);
     if (refusal) {
       tell('The photo is kept under Uploads', [refusal.message]);
@@ -49,7 +53,11 @@ export const useCapture = ({onJob} = {}) => {
       label: 'Take another',
       onPress: () => showingFailure(() => addFrom('camera', place)),
     };
-    saySaved('Photo', place, onJob ? undefined : again);
+    saySaved(
+      fields.kind === 'photo' ? 'Photo' : 'File',
+      place,
+      onJob ? undefined : again,
+    );
     if (unconverted) {
       tell('Saved as it is', [UNCONVERTED]);
     }
@@ -65,13 +73,16 @@ export const useCapture = ({onJob} = {}) => {
     ];
   };
 
-  const sayHowItWent = outcome => {
-    const {place, kinds, failures, lost, unconverted} = outcome;
+  const sayHowItWent = async outcome => {
+    const {place, kinds, failures, flawed, lost, unconverted} = outcome;
     if (kinds.length) {
       const noun = kinds.includes('file') ? 'file' : 'photo';
       saySaved(countOf(kinds.length, noun), place);
     } else {
       hideToast();
+    }
+    if (flawed.length) {
+      await showingFailure(() => offerAsPlainFiles(device, flawed));
     }
     const unsaved = failures.length + lost.length;
     const remarks = [
@@ -132,9 +143,11 @@ export const useCapture = ({onJob} = {}) => {
       await saveShot(picked, purpose.place, account());
       return false;
     }
-    await receipts.keep(picked, purpose.form, account());
-    receipts.openForm(purpose.form);
-    return true;
+    const kept = await receipts.keep(picked, purpose.form, account());
+    if (kept) {
+      receipts.openForm(purpose.form);
+    }
+    return kept;
   };
 
   return {takePhoto, takeReceipt, addFrom, resume};

@@ -1,6 +1,7 @@
 // Reading documents and their files, and what can be done with them.
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
+import {momentOf} from '~domain/documents/takenAt';
 import {sumAmounts} from '~domain/money/money';
 import {countOf} from '~utils/countOf';
 import {askChoice, showToast} from '~utils/notices';
@@ -12,8 +13,8 @@ import {useTable} from './useRecords';
 
 // Stamps have one form, so they compare as text.
 const latestFirst = (left, right) => {
-  const field = left.createdAt === right.createdAt ? 'id' : 'createdAt';
-  return left[field] < right[field] ? 1 : -1;
+  const [one, other] = [momentOf(left), momentOf(right)];
+  return (one === other ? left.id < right.id : one < other) ? 1 : -1;
 };
 
 // A job's documents, or a customer's own with those of all their jobs.

@@ -2,6 +2,7 @@
 import {formatInstant} from '~domain/calendar/calendar';
 import {distinctNames} from '~domain/documents/fileNames';
 import {fileNameOf, titleOf} from '~domain/documents/files';
+import {momentOf} from '~domain/documents/takenAt';
 import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
 import {openFile} from '~native/openFile';
 import {shareFiles} from '~native/share';
@@ -21,9 +22,9 @@ export const useFileSharing = () => {
     return [
       [...jobTitle].slice(0, JOB_TITLE_LETTERS).join(''),
       PHOTO_LABEL_NAMES[document.label] ?? titleOf(document),
-      document.createdAt &&
+      momentOf(document) &&
         formatInstant(
-          document.createdAt,
+          momentOf(document),
           business.all[0].timeZone,
           'YYYY-MM-DD',
         ),

@@ -4,12 +4,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {v4 as newId} from 'uuid';
 import {kindAndTitleOf} from '~domain/documents/files';
+import {can} from '~domain/records/permissions';
 import {receiptDraftKey} from '~redux/drafts';
 import {transfersNoted} from '~redux/transfers';
 import {selectHeldFile} from '~redux/uploads';
 import {isUnfinished, selectUnsentUploads} from '~sync/files/uploadList';
 import {confirmAction} from '~utils/notices';
-import {pickFrom, tell, UNCONVERTED} from './picking';
+import {offerAsPlainFiles, pickFrom, tell, UNCONVERTED} from './picking';
 import {useDevice} from './useDevice';
 
 // A `form` is the params of the expense's form: `{receiptId, jobId, id}`.
@@ -27,9 +28,26 @@ export const useReceipts = () => {
       ),
     );
 
+  // A plain file needs a job. It may show prices, so the office's stays with the office.
+  const turnAway = (fields, flaw, {memberId}) => {
+    const member = view.get().tables.members.get(memberId);
+    const officeOnly = can(member, 'runJobs');
+    const why = `${flaw} It cannot be a receipt.`;
+    return fields.jobId
+      ? offerAsPlainFiles(device, [
+          {fields: {...fields, officeOnly}, flaw: why},
+        ])
+      : tell('Not a receipt', [why]);
+  };
+
+  // Gives whether the file is held as the receipt.
   const keep = async (picked, form, account) => {
-    const {file, unconverted} = await capture.prepare(picked, 'receipt');
+    const {file, unconverted, flaw} = await capture.prepare(picked, 'receipt');
     const {kind, title} = kindAndTitleOf(file, picked.name);
+    if (flaw) {
+      await turnAway({kind, title, jobId: form.jobId, ...file}, flaw, account);
+      return false;
+    }
     await capture.holdReceipt(account, {
       id: form.receiptId,
       jobId: form.jobId,
@@ -41,19 +59,20 @@ export const useReceipts = () => {
     if (unconverted) {
       tell('Kept as it is', [UNCONVERTED]);
     }
+    return true;
   };
 
-  // Gives whether a file was picked. `onKeeping` gets the promise of its being stored.
+  // Gives whether a receipt was picked. `onKeeping` gets the promise of its being stored.
   const pick = async (source, form, onKeeping) => {
     const {account} = store.getState();
     const purpose = {kind: 'receipt', form};
     const [picked] = await pickFrom(device, source, {many: false, purpose});
-    if (picked) {
-      const keeping = keep(picked, form, account);
-      onKeeping?.(keeping);
-      await keeping;
+    if (!picked) {
+      return false;
     }
-    return !!picked;
+    const keeping = keep(picked, form, account);
+    onKeeping?.(keeping);
+    return keeping;
   };
 
   const finish = ({id, expenseId, document}) => {

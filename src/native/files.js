@@ -51,6 +51,10 @@ const download = async ({url, headers, signal}) => {
   }
 };
 
+// A letter a byte.
+const read = async (source, start, length) =>
+  atob(await disk.read(source, length, start, 'base64'));
+
 export const files = {
   list: async () =>
     ((await disk.exists(FOLDER)) ? await disk.readDir(FOLDER) : []).map(
@@ -89,11 +93,11 @@ export const files = {
 
   inspect: async source => {
     const sizeBytes = Number((await disk.stat(source)).size);
-    const head = sizeBytes
-      ? await disk.read(source, HEAD_LENGTH, 0, 'base64')
-      : '';
-    return {sizeBytes, head: atob(head)};
+    const length = Math.min(sizeBytes, HEAD_LENGTH);
+    return {sizeBytes, head: length ? await read(source, 0, length) : ''};
   },
+
+  read,
 
   checksum: source => disk.hash(source, 'sha256'),
 

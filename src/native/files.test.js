@@ -5,6 +5,7 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import * as disk from '@dr.pogodin/react-native-fs';
 import {LIMITS} from '~domain/limits';
 import {createCapture} from '~sync/files/capture';
+import {EMPTY_TABLES} from '~sync/table';
 import {
   bytesAt,
   cachedFile,
@@ -20,7 +21,11 @@ const resize = ImageResizer.createResizedImage;
 
 // Pickers call every picture a JPEG.
 const prepare = (bytes, purpose) =>
-  createCapture({files, fileStore: files}).prepare(
+  createCapture({
+    view: {get: () => ({tables: EMPTY_TABLES})},
+    files,
+    fileStore: files,
+  }).prepare(
     {
       mimeType: 'image/jpeg',
       sizeBytes: bytes.length,

@@ -29,7 +29,15 @@ const change = async work => {
   });
 };
 
-const read = async name => (await opened).get('bytes', name);
+const blobOf = async name => (await opened).get('bytes', name);
+
+// A letter a byte. TextDecoder has no encoding that leaves every byte as it is.
+const read = async (source, start, length) => {
+  const part = await source.slice(start, start + length).arrayBuffer();
+  return Array.from(new Uint8Array(part), byte =>
+    String.fromCharCode(byte),
+  ).join('');
+};
 
 // Gives up on silence, never on slowness.
 const download = async ({url, headers, signal}) => {
@@ -64,7 +72,7 @@ export const files = {
   list: async () => (await opened).getAll('facts'),
 
   find: async name => {
-    const blob = await read(name);
+    const blob = await blobOf(name);
     if (blob && !addresses.has(name)) {
       addresses.set(name, URL.createObjectURL(blob));
     }
@@ -113,10 +121,10 @@ export const files = {
 
   inspect: async source => ({
     sizeBytes: source.size,
-    head: String.fromCharCode(
-      ...new Uint8Array(await source.slice(0, HEAD_LENGTH).arrayBuffer()),
-    ),
+    head: await read(source, 0, HEAD_LENGTH),
   }),
+
+  read,
 
   // crypto.subtle is missing on an office network without HTTPS.
   checksum: async source =>
@@ -142,7 +150,8 @@ export const files = {
     return canvas.convertToBlob({type: format, quality: quality / 100});
   },
 
-  formPart: async (name, type) => new File([await read(name)], 'file', {type}),
+  formPart: async (name, type) =>
+    new File([await blobOf(name)], 'file', {type}),
 
   download,
 };

@@ -73,6 +73,8 @@ export const fromLibrary = async ({many}) =>
     await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: many ? PICTURES_AT_ONCE : 1,
+      // Android's picker would convert a HEIC itself, and lose when it was taken.
+      ...(Platform.OS === 'android' && {assetRepresentationMode: 'current'}),
     }),
     'library',
   );

@@ -37,6 +37,7 @@ test('pictures come as paths, whatever their addresses escape', async () => {
   expect(launchImageLibrary).toHaveBeenCalledWith({
     mediaType: 'photo',
     selectionLimit: 50,
+    ...Platform.select({android: {assetRepresentationMode: 'current'}}),
   });
 });
 

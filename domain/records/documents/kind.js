@@ -2,7 +2,15 @@
 import {LIMITS} from '../../limits.js';
 import {field} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
-import {choice, flag, integer, link, longText, text} from '../fieldTypes.js';
+import {
+  choice,
+  flag,
+  instant,
+  integer,
+  link,
+  longText,
+  text,
+} from '../fieldTypes.js';
 import {allOf, anyOf, differs, equals, isMe, onMyJob} from '../rowRules.js';
 
 const DOCUMENT_KIND_NAMES = {
@@ -52,6 +60,7 @@ export default defineKind({
     checksum: text({...SET_AT_CAPTURE, schema: checksumSchema}),
     // See domain/documents/signatures.js.
     signedBy: text({label: 'Signed by', only: 'create', since: 12}),
+    takenAt: instant({...SET_AT_CAPTURE, since: 13}),
     uploadState: choice(
       {pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed'},
       {label: false, only: 'update', byRule: true},
@@ -84,6 +93,7 @@ export default defineKind({
       'sizeBytes',
       'checksum',
       'signedBy',
+      'takenAt',
       'uploadState',
       'storageKey',
       'createdBy',

@@ -1,5 +1,6 @@
 // Filters documents, and lays them out as the rows of a list.
 import {addDays, dayOf, formatDay} from '~domain/calendar/calendar';
+import {momentOf} from '~domain/documents/takenAt';
 import {matchesQuery, readQuery, searchTextOf} from '~domain/search/search';
 
 const FILTERS = {
@@ -43,7 +44,7 @@ const dayName = (day, today) =>
 export const rowsByDay = (documents, {columns, timeZone, today}) => {
   const days = new Map();
   for (const document of documents) {
-    const day = dayOf(document.createdAt, timeZone);
+    const day = dayOf(momentOf(document), timeZone);
     const group = days.get(day) ?? {photos: [], others: []};
     group[document.kind === 'photo' ? 'photos' : 'others'].push(document);
     days.set(day, group);

@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useShortDates} from '~components/documents/useShortDates';
 import {ActionSheet} from '~components/kit';
 import {titleOf} from '~domain/documents/files';
+import {momentOf} from '~domain/documents/takenAt';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useRecord} from '~hooks/useRecords';
 import {useUpload} from '~hooks/useUploads';
@@ -72,7 +73,7 @@ export const useDocumentMenu = (document, onGone) => {
 
   return {
     editable: mayChange(document),
-    byline: [shortMoment(document.createdAt), creator?.name]
+    byline: [shortMoment(momentOf(document)), creator?.name]
       .filter(Boolean)
       .join(' · '),
     jobTitle: job?.title,

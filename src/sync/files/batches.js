@@ -21,18 +21,30 @@ const storeEach = async (device, {id, place, picked, lost}, onProgress) => {
     });
   // A full disk is reported by the files themselves.
   const noteNow = left => commit(() => note(left)).catch(() => {});
-  const outcome = {place, lost, kinds: [], failures: [], unconverted: false};
+  const outcome = {
+    place,
+    lost,
+    kinds: [],
+    failures: [],
+    flawed: [],
+    unconverted: false,
+  };
   const unsaved = [...lost];
 
   await noteNow([...unsaved, ...picked]);
   for (const [index, each] of picked.entries()) {
     onProgress(index + 1, picked.length);
     try {
-      const {file, unconverted} = await capture.prepare(each);
+      const {file, unconverted, flaw} = await capture.prepare(each);
       if (signal.aborted) {
         return;
       }
       const fields = {...kindAndTitleOf(file, each.name), ...place, ...file};
+      if (flaw) {
+        unsaved.push({name: each.name});
+        outcome.flawed.push({fields, flaw});
+        continue;
+      }
       await capture.add(fields, {
         alongside: [note([...unsaved, ...picked.slice(index + 1)])],
       });
@@ -49,8 +61,9 @@ const storeEach = async (device, {id, place, picked, lost}, onProgress) => {
   return outcome;
 };
 
-// Gives `{place, kinds, failures, lost, unconverted}`: the kind of each stored file, the
-// reason for each refused one, and `{name}` of each that a closed app could not reach again.
+// Gives `{place, kinds, failures, flawed, lost, unconverted}`: the kind of each stored file,
+// the reason for each refused one, `{fields, flaw}` of each that the user must decide on,
+// and `{name}` of each that a closed app could not reach again.
 export const saveBatch = (device, picked, place, onProgress) => {
   const id = newId();
   return inTurn(device, id, () =>

@@ -6,26 +6,24 @@ import {
   mayBeClear,
   typeByHead,
 } from '~domain/documents/files';
+import {flawOf} from '~domain/documents/flaws';
 import {LIMITS} from '~domain/limits';
+import {KINDS} from '~domain/records/kinds';
 import {Refusal} from '~domain/refusals';
 import {draftDropped, draftMoved, receiptDraftKey} from '~redux/drafts';
 import {selectHeldFile, uploadQueued, uploadsRemoved} from '~redux/uploads';
 import {createStep} from '~utils/steps';
 import {troubleOf} from '../replay';
+import {examinePicture} from './examine';
 import {nameOf} from './fileStore';
 import {UNFINISHED} from './uploadList';
 
 // Small print on a receipt needs more than a photo does.
 const QUALITY = {photo: 80, receipt: 90, thumb: 70};
 
-export const createCapture = ({
-  files,
-  fileStore,
-  outbox,
-  store,
-  commit,
-  now,
-}) => {
+export const createCapture = device => {
+  const {files, fileStore, outbox, cache, store, commit, now} = device;
+
   const keepPicked = async (picked, purpose, temporary) => {
     const label = picked.name || 'That file';
     // A long video is refused without being copied first.
@@ -34,30 +32,44 @@ export const createCapture = ({
     }
     await files.demandRoom(picked.sizeBytes ?? 0);
     const original = temporary(await picked.open());
-    const {head} = await files.inspect(original);
+    const {head, sizeBytes: pickedBytes} = await files.inspect(original);
+    if (!pickedBytes) {
+      throw new Refusal('invalid', `${label} is empty.`);
+    }
     const type = typeByHead(head);
     // A library also holds pictures with no signature of ours, such as raw ones.
     const resizable = isResizable(type ?? picked.mimeType);
+    const {takenAt, whole} = resizable
+      ? await examinePicture(device, original, {type, sizeBytes: pickedBytes})
+      : {};
     // A drawing's clear ground would turn black in a JPEG.
     const format = mayBeClear(head) ? 'image/png' : 'image/jpeg';
     const shrink = (from, side, quality) =>
       files.shrink(from, {side, quality, format}).then(temporary, () => null);
     const shrunk =
       resizable &&
+      whole !== false &&
       (await shrink(original, LIMITS.pictureSide, QUALITY[purpose]));
     const source = shrunk || original;
     const {sizeBytes} = await files.inspect(source);
     if (sizeBytes > LIMITS.fileBytes) {
       throw fileTooLarge(label);
     }
-    if (!sizeBytes) {
-      throw new Refusal('invalid', `${label} is empty.`);
-    }
-    const claimed = resizable ? '' : (picked.mimeType ?? '');
+    const claimed = picked.mimeType ?? '';
+    const unread = resizable && !shrunk;
+    const flaw = flawOf({
+      type,
+      claimed,
+      whole,
+      unread,
+      converted: !!shrunk,
+      purpose,
+    });
     const file = {
       checksum: await files.checksum(source),
       sizeBytes,
-      mimeType: shrunk ? format : (type ?? claimed),
+      mimeType: shrunk ? format : flaw ? '' : (type ?? claimed),
+      ...(takenAt && !flaw && {takenAt}),
     };
     const thumbnail =
       shrunk && (await shrink(shrunk, LIMITS.thumbnailSide, QUALITY.thumb));
@@ -66,11 +78,16 @@ export const createCapture = ({
       // The picture can stand in for it, so a full disk here loses nothing.
       await fileStore.keep(thumbnail, nameOf(file, 'thumb')).catch(() => {});
     }
-    return {file, unconverted: resizable && !shrunk};
+    return {
+      file,
+      unconverted: unread && !flaw,
+      flaw: flaw && `${label} ${flaw}.`,
+    };
   };
 
   // `picked` is `{name, mimeType, sizeBytes, open, close}`, and `open()` gives its source.
-  // Resolves to `{file, unconverted}` once the file is in permanent storage.
+  // Resolves to `{file, unconverted, flaw}` once the file is in permanent storage.
+  // One with a `flaw`, which is a sentence, can only be kept as a plain file.
   const prepare = async (picked, purpose = 'photo') => {
     const sources = [];
     const temporary = source => {
@@ -95,11 +112,17 @@ export const createCapture = ({
   const queuing = ({memberId, user}, upload) =>
     uploadQueued({memberId, upload: {at: now(), userId: user?.id, ...upload}});
 
+  // A photo goes undated rather than wait for its server's upgrade.
+  const asServerTakes = ({takenAt, ...fields}) =>
+    takenAt && cache.get().serverSchema >= KINDS.documents.fields.takenAt.since
+      ? {...fields, takenAt}
+      : fields;
+
   // `fields` are a document's, with those of a prepared file. The document, any
   // `steps` after it and its upload are stored together or not at all.
   const add = (fields, {steps = [], alongside = []} = {}) =>
     whileStored(fields, async () => {
-      const step = createStep('documents', fields);
+      const step = createStep('documents', asServerTakes(fields));
       const upload = {id: step.id, document: step.body};
       const {account} = store.getState();
       await outbox.save([step, ...steps], {
