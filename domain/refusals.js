@@ -28,23 +28,29 @@ export const REFUSALS = {
   unavailable: [503, 'The server cannot do that just now. Please try again.'],
 };
 
+// What a refusal may say beside its code and message.
+const DETAILS = [
+  'fields',
+  'retryAfter',
+  // Which write of a batch was refused.
+  'step',
+  // The kind of the record that was not found.
+  'missing',
+  // How an upload's document stood when it was deleted.
+  'lastState',
+  // What signs in once the address is confirmed.
+  'pendingToken',
+];
+
+export const detailsOf = refusal =>
+  Object.fromEntries(DETAILS.map(name => [name, refusal[name]]));
+
 export class Refusal extends Error {
-  constructor(
-    code,
-    message,
-    {fields, retryAfter, step, missing, lastState} = {},
-  ) {
+  constructor(code, message, details = {}) {
     super(message ?? REFUSALS[code][1]);
     this.code = code;
     this.status = REFUSALS[code]?.[0];
-    this.fields = fields;
-    this.retryAfter = retryAfter;
-    // Which write of a batch was refused.
-    this.step = step;
-    // The kind of the record that was not found.
-    this.missing = missing;
-    // How an upload's document stood when it was deleted.
-    this.lastState = lastState;
+    Object.assign(this, detailsOf(details));
   }
 }
 

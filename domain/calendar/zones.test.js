@@ -39,3 +39,11 @@ test("an Auckland business reads its customers' numbers as New Zealand's", () =>
   });
   assert.equal(toE164('021 555 0199', country), '+64215550199');
 });
+
+test('a change of time zone moves a business only where its number is real there alone', () => {
+  const inLondon = phone =>
+    countryOfBusiness({phone, country: 'US', timeZone: 'Europe/London'});
+  assert.equal(inLondon('(207) 946-0123'), 'US');
+  assert.equal(inLondon('555-0100'), 'US');
+  assert.equal(inLondon('020 7946 0123'), 'GB');
+});

@@ -30,6 +30,9 @@ const knownPassword = () => passwordField(1, 'Enter your password.');
 export const linkToken = () =>
   textField().required('Open the link in your email again.');
 
+// How long a `pendingToken` waits for its address to be confirmed.
+export const PENDING_DAYS = 7;
+
 export const signUpSchema = recordOf({
   email: accountEmail(),
   password: newPassword(),

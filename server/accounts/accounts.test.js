@@ -13,8 +13,9 @@ import {
   newOwner,
   PASSWORD,
 } from '../../testing/api.js';
-import {linkFor} from '../../testing/mailbox.js';
+import {linkFor, mailsTo} from '../../testing/mailbox.js';
 import {startTestServer} from '../../testing/server.js';
+import {waitFor} from '../../testing/waitFor.js';
 
 let site;
 let guest;
@@ -211,4 +212,45 @@ test('setting a password succeeds again under the same key, and changes nothing 
   await phone.post('/auth/password', change, key);
   await phone.post('/auth/password', change, key);
   assert.ok((await signIn(email)).accessToken);
+});
+
+test('a sign-in before confirming gives a token to wait with, as does one at a taken address', async () => {
+  const waitingWith = async (email, password) => {
+    await guest.post('/auth/signup', {email, password});
+    const {body} = await guest.send('POST', '/auth/signin', {email, password});
+    assert.equal(body.code, 'email_unconfirmed');
+    return {pendingToken: body.pendingToken};
+  };
+  const email = freshEmail();
+  const own = await waitingWith(email, PASSWORD);
+  await guest.post('/auth/confirm', await linkFor(site, email, 'confirm'));
+  assert.ok((await guest.post('/auth/signin', own)).accessToken);
+
+  const decoy = await waitingWith(email, 'another password');
+  assert.equal(decoy.pendingToken.length, own.pendingToken.length);
+  await assert.rejects(guest.post('/auth/signin', decoy), {
+    code: 'email_unconfirmed',
+  });
+});
+
+test('Resend tells an address that already has an account so', async () => {
+  const {email} = await confirmedUser(site);
+  site.clock.advance(2 * MINUTE_MS);
+  await guest.post('/auth/resend', {email});
+  const told = await waitFor(
+    async () => (await mailsTo(site, email))[1],
+    'a second mail',
+  );
+  assert.equal(told.subject, 'You already have an account');
+});
+
+test('a reset link can be checked without using it up', async () => {
+  const {email} = await confirmedUser(site);
+  await guest.post('/auth/forgot', {email});
+  const {token} = await linkFor(site, email, 'reset');
+  assert.deepEqual(await guest.post('/auth/reset/preview', {token}), {email});
+  await guest.post('/auth/reset', {token, password: 'a new password'});
+  await assert.rejects(guest.post('/auth/reset/preview', {token}), {
+    status: 422,
+  });
 });

@@ -1,15 +1,15 @@
 // Signing in with a password, and changing or resetting it.
 import {RATES} from '../../domain/limits.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
-import {hashPassword, passwordMatches} from './secrets.js';
+import {hashPassword, newToken, passwordMatches} from './secrets.js';
 import {closeOtherSessions, openSession} from './sessions.js';
 import {expiredLink, withAccountMail} from './signUp.js';
 import {clearThrottle, refundThrottle, throttle} from './throttle.js';
 import {holderOf, issueTicket, voidTickets} from './tickets.js';
 import {changeUser, userWith} from './users.js';
 
-// A sign-up that awaits confirming, or one at a taken address, which looks the same.
-const UNCONFIRMED = {confirmedAt: null};
+// A sign-up at a taken address, which must look like one that awaits confirming.
+const DECOY = {confirmedAt: null};
 
 const accountWithPassword = async ({db, clock}, {email, password}) => {
   const key = `guess ${email}`;
@@ -29,7 +29,7 @@ const accountWithPassword = async ({db, clock}, {email, password}) => {
   }
   // Anyone can set such a password, so it must not wipe out their wrong guesses.
   await refundThrottle(db, key);
-  return UNCONFIRMED;
+  return isOwn ? user : DECOY;
 };
 
 export const userWithPassword = async (server, credentials) => {
@@ -43,7 +43,10 @@ export const signIn = async (server, credentials) => {
     throw new Refusal('bad_credentials');
   }
   if (!user.confirmedAt) {
-    throw new Refusal('email_unconfirmed');
+    const pendingToken = user.id
+      ? await issueTicket(server.db, server.clock.now(), user.id, 'pending')
+      : newToken();
+    throw new Refusal('email_unconfirmed', null, {pendingToken});
   }
   return openSession(server.db, server.clock.now(), {userId: user.id});
 };
@@ -86,16 +89,25 @@ export const mailResetLink = (server, {email}) =>
     }
   });
 
+const needResetLink = async ({db, clock}, token) => {
+  const user = await holderOf(db, clock.now(), token, 'reset');
+  if (!user) {
+    throw expiredLink();
+  }
+  return user;
+};
+
+export const previewReset = async (server, {token}) => ({
+  email: (await needResetLink(server, token)).email,
+});
+
 export const resetWithLink = async (server, {token, password}, {key}) => {
   const attempt = key && `${token} ${key}`;
   const served = await alreadySetBy(server, attempt, password);
   if (served) {
     return {email: served.email};
   }
-  const user = await holderOf(server.db, server.clock.now(), token, 'reset');
-  if (!user) {
-    throw expiredLink();
-  }
+  const user = await needResetLink(server, token);
   await setPassword(server, user, password, {attempt});
   return {email: user.email};
 };

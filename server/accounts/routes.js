@@ -15,6 +15,7 @@ import {inviteAwaiting} from '../team/accept.js';
 import {
   changePassword,
   mailResetLink,
+  previewReset,
   resetWithLink,
   signIn,
 } from './passwords.js';
@@ -41,6 +42,13 @@ const CALLS = [
     resendConfirmation,
   ],
   ['/auth/forgot', 202, 'Mail a reset link', emailOnlySchema, mailResetLink],
+  [
+    '/auth/reset/preview',
+    200,
+    'Check a reset link',
+    tokenOnlySchema,
+    previewReset,
+  ],
   [
     '/auth/reset',
     200,

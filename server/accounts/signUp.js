@@ -49,7 +49,9 @@ export const resendConfirmation = (server, {email}) =>
   withAccountMail(server, email, async ({tx, now, mail}) => {
     await throttle(tx, now, `resend ${email}`, RESEND_GAP);
     const user = await userWith(tx, 'email', email);
-    if (user && !user.confirmedAt) {
+    if (user?.confirmedAt) {
+      await mail('alreadySignedUp', {});
+    } else if (user) {
       const token = await issueTicket(tx, now, user.id, 'confirm');
       await mail('confirm', {token});
     }
@@ -77,7 +79,10 @@ export const signInWhenConfirmed = async ({db, clock}, pendingToken) => {
   const now = clock.now();
   const user = await holderOf(db, now, pendingToken, 'pending');
   if (!user?.confirmedAt) {
-    throw new Refusal('email_unconfirmed');
+    const outdated = await holderOf(db, now, pendingToken, 'outdated');
+    throw new Refusal(
+      outdated?.confirmedAt ? 'bad_credentials' : 'email_unconfirmed',
+    );
   }
   await endTicketBy(db, pendingToken, addMs(now, PENDING_TOKEN_AFTERLIFE_MS));
   return openSession(db, now, {userId: user.id});

@@ -1,11 +1,12 @@
 // Secrets that stand for a user for one purpose: the links in mail, the token
 // with which "Check your email" waits, and the proof that a password was just set.
 import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar/calendar.js';
+import {PENDING_DAYS} from '../../domain/schemas/accounts.js';
 import {hashToken, newToken} from './secrets.js';
 
 const LIFETIMES = {
   confirm: 7 * DAY_MS,
-  pending: 7 * DAY_MS,
+  pending: PENDING_DAYS * DAY_MS,
   reset: HOUR_MS,
   passwordSet: HOUR_MS,
 };
@@ -43,5 +44,20 @@ export const endTicketBy = (db, token, expiresAt) =>
     .where('expiresAt', '>', expiresAt)
     .execute();
 
-export const voidTickets = (tx, userId) =>
-  tx.deleteFrom('tickets').where('userId', '=', userId).execute();
+// A device that waits on "Check your email" keeps its token, to learn that it must sign in.
+// With `evenPending` false, that token still signs in.
+export const voidTickets = async (tx, userId, {evenPending = true} = {}) => {
+  if (evenPending) {
+    await tx
+      .updateTable('tickets')
+      .set({purpose: 'outdated'})
+      .where('userId', '=', userId)
+      .where('purpose', '=', 'pending')
+      .execute();
+  }
+  await tx
+    .deleteFrom('tickets')
+    .where('userId', '=', userId)
+    .where('purpose', 'not in', ['pending', 'outdated'])
+    .execute();
+};

@@ -1,5 +1,5 @@
 // Turns whatever went wrong into `{code, message, fields}`.
-import {Refusal} from '../../domain/refusals.js';
+import {detailsOf, Refusal} from '../../domain/refusals.js';
 import {isOutage} from './outages.js';
 
 const OUTAGE_RETRY_SECONDS = 5;
@@ -29,22 +29,10 @@ const asRefusal = (error, request, log) => {
   return new Refusal('server_error');
 };
 
-export const bodyOfRefusal = ({
-  code,
-  message,
-  fields,
-  retryAfter,
-  step,
-  missing,
-  lastState,
-}) => ({
-  code,
-  message,
-  fields,
-  retryAfter,
-  step,
-  missing,
-  lastState,
+export const bodyOfRefusal = refusal => ({
+  code: refusal.code,
+  message: refusal.message,
+  ...detailsOf(refusal),
 });
 
 export const answerError = server => (error, request, reply) => {

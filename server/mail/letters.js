@@ -2,6 +2,7 @@
 // to drop it; an optional `report(server, mail, outcome)` hears how delivery went.
 import {INVITE_DAYS} from '../../domain/subscription/seats.js';
 import {invoiceLetter} from '../invoices/letter.js';
+import {reportDeliveryOn} from '../paper/delivery.js';
 
 // Plain text only, so that a user's words can never be markup.
 const linkLetter = (screen, words) => ({
@@ -30,9 +31,12 @@ export const LETTERS = {
     before: 'Open this link within an hour to choose a new password:',
     after: 'If you did not ask for this, ignore this email.',
   })),
-  invite: linkLetter('invite', ({businessName, inviterName}) => ({
-    subject: `Join ${businessName} on Field Service`,
-    before: `${inviterName} has invited you to join ${businessName}. Open this link to accept:`,
-    after: `The link works once, for ${INVITE_DAYS} days. Once you have joined, sign in to the phone app with this address.`,
-  })),
+  invite: {
+    report: reportDeliveryOn('invites', 'inviteId'),
+    ...linkLetter('invite', ({businessName, inviterName}) => ({
+      subject: `Join ${businessName} on Field Service`,
+      before: `${inviterName} has invited you to join ${businessName}. Open this link to accept:`,
+      after: `The link works once, for ${INVITE_DAYS} days. Once you have joined, sign in to the phone app with this address.`,
+    })),
+  },
 };

@@ -1,13 +1,13 @@
 // Accepting an invite. Its link proves the address.
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
-import {isPendingInvite} from '../../domain/subscription/seats.js';
+import {isPendingInvite, seatLimitOf} from '../../domain/subscription/seats.js';
 import {isReadOnly} from '../../domain/subscription/subscription.js';
 import {userWithPassword} from '../accounts/passwords.js';
-import {hashPassword, hashToken} from '../accounts/secrets.js';
+import {hashPassword, hashToken, passwordMatches} from '../accounts/secrets.js';
 import {openSession} from '../accounts/sessions.js';
 import {voidTickets} from '../accounts/tickets.js';
 import {claimAddress, joinBusiness, userWith} from '../accounts/users.js';
-import {businessById, recordById} from '../db/records.js';
+import {businessById, recordById, recordsWhere} from '../db/records.js';
 import {commit} from '../records/commit.js';
 
 const invitesWith = (db, field, value) =>
@@ -46,8 +46,30 @@ const describeInvite = async (db, invite) => {
   };
 };
 
-export const previewInvite = async ({db, clock}, {token}) =>
-  describeInvite(db, await needInvite(db, clock.now(), token));
+// The plan may have shrunk or lapsed since the invite was sent.
+const demandRoom = async (db, business, now) => {
+  if (isReadOnly(business, now)) {
+    throw new Refusal(
+      'read_only',
+      `${business.name} has no subscription just now, so nobody can join. Ask its owner, then open this link again.`,
+    );
+  }
+  const active = await recordsWhere(db, business.id, 'members', {
+    status: 'active',
+  });
+  if (active.length >= seatLimitOf(business)) {
+    throw new Refusal(
+      'seat_limit',
+      `Every seat on the plan of ${business.name} is taken. Ask its owner, then open this link again.`,
+    );
+  }
+};
+
+export const previewInvite = async ({db, clock}, {token}) => {
+  const invite = await needInvite(db, clock.now(), token);
+  await demandRoom(db, await businessById(db, invite.businessId), clock.now());
+  return describeInvite(db, invite);
+};
 
 // What an address has been invited to, or null.
 export const inviteAwaiting = async ({db, clock}, email) => {
@@ -79,6 +101,9 @@ export const acceptInvite = async (server, {token, name, password}, key) => {
     throw wrongPassword();
   }
   const passwordHash = known ? null : await hashPassword(password);
+  // The same password shows that whoever signed up at this address is the one who joins.
+  const signedUp = !known && (await userWith(db, 'email', email));
+  const isOwnSignUp = signedUp && (await passwordMatches(signedUp, password));
   const member = {id: memberId, businessId};
   const answer = async ({books, tx}) => {
     const {id} = await userWith(tx, 'email', email);
@@ -90,9 +115,8 @@ export const acceptInvite = async (server, {token, name, password}, key) => {
     async ({books, tx, run}) => {
       const {now} = books;
       const invite = await needInvite(tx, now, token);
-      if (isReadOnly(books.business, now)) {
-        throw new Refusal('read_only');
-      }
+      await demandRoom(tx, books.business, now);
+      const before = await userWith(tx, 'email', email);
       const user =
         known ||
         (await claimAddress(tx, now, {
@@ -110,7 +134,10 @@ export const acceptInvite = async (server, {token, name, password}, key) => {
           'This address belongs to another business, and can be in one at a time. Ask for an invite to a different address.',
         );
       }
-      await voidTickets(tx, user.id);
+      await voidTickets(tx, user.id, {
+        evenPending:
+          !isOwnSignUp || before.passwordHash !== signedUp.passwordHash,
+      });
       await run(books.find('invites', invite.id));
       await run(books.find('members', memberId));
       books.change('invites', invite.id, {acceptedAt: now});

@@ -17,6 +17,7 @@ function* sendInvite(books, {id, email}) {
     tokenHash: hashToken(token),
     expiresAt: addMs(books.now, INVITE_DAYS * DAY_MS),
     acceptedAt: null,
+    delivery: {to: email, at: books.now, state: 'queued'},
   });
   const members = yield* books.where('members', {});
   const invites = yield* books.where('invites', {});
@@ -31,6 +32,8 @@ function* sendInvite(books, {id, email}) {
     type: 'invite',
     to: email,
     token,
+    inviteId: id,
+    at: books.now,
     businessName: books.business.name,
     inviterName: books.member.name,
   });

@@ -12,6 +12,8 @@ import {
 } from '../../testing/api.js';
 import {linkFor, mailsTo} from '../../testing/mailbox.js';
 import {startTestServer} from '../../testing/server.js';
+import {startSmtpListener} from '../../testing/smtpListener.js';
+import {waitFor} from '../../testing/waitFor.js';
 
 let site;
 before(async () => {
@@ -137,4 +139,54 @@ test("a mail file shows its link unbroken, whatever letters the business's name 
   const {link} = await linkFor(site, email, 'invite');
   const [{headerLines}] = await mailsTo(site, email);
   assert.ok(headerLines.some(({line}) => line === `X-Link: ${link}`));
+});
+
+test('an invite says before its form that the plan is full or has lapsed', async () => {
+  const owner = await newOwner(site);
+  const invited = await invite(owner);
+  const {token} = await linkFor(site, invited.email, 'invite');
+  const preview = () => clientFor(site).post('/invites/preview', {token});
+  await subscribe(owner, {plan: 'solo'});
+  await assert.rejects(preview(), NO_SEAT);
+  await assert.rejects(accept(invited), NO_SEAT);
+  await subscribe(owner, {plan: 'crew', state: 'expired'});
+  await assert.rejects(preview(), {code: 'read_only'});
+  await subscribe(owner, {plan: 'crew'});
+  assert.ok((await accept(invited)).accessToken);
+});
+
+test('joining ends the wait of a sign-up, and signs it in only if the password is the same', async () => {
+  const guest = clientFor(site);
+  const signInAfterJoining = async password => {
+    const invited = await invite(await newOwner(site));
+    const {email} = invited;
+    const waiting = await guest.post('/auth/signup', {email, password});
+    await accept(invited);
+    return guest.post('/auth/signin', waiting);
+  };
+  assert.ok((await signInAfterJoining(PASSWORD)).accessToken);
+  await assert.rejects(signInAfterJoining('another password'), {
+    code: 'bad_credentials',
+  });
+});
+
+test('an invite that the mail server refuses says why', async t => {
+  const smtp = await startSmtpListener(() => mailing);
+  const mailing = await startTestServer({
+    env: {MAIL_FROM: 'mail@example.test', SMTP_URL: smtp.url},
+  });
+  t.after(() => mailing.stop().then(smtp.stop));
+  const owner = await newOwner(mailing);
+  const email = freshEmail();
+  smtp.refusals.set(email, 550);
+  const {id} = await invite(owner, email);
+  const deliveryIs = state =>
+    waitFor(async () => {
+      const {delivery} = await owner.get(`/invites/${id}`);
+      return delivery.state === state && delivery;
+    }, state);
+  assert.match((await deliveryIs('failed')).reason, /^550/);
+  smtp.refusals.delete(email);
+  await owner.post(`/invites/${id}/resend`);
+  await deliveryIs('sent');
 });

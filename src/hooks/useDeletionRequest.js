@@ -1,4 +1,6 @@
 // Asks, after a warning that fits the role, for the account to be deleted.
+import {useCallback} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
 import {confirmAction, showToast} from '~utils/notices';
 import {useAccount} from './useAccount';
 import {useDevice} from './useDevice';
@@ -6,6 +8,12 @@ import {useDevice} from './useDevice';
 export const useDeletionRequest = () => {
   const {account} = useDevice();
   const {user, member, business} = useAccount();
+  // It may have been made on another device, or withdrawn. With no signal the last word stands.
+  useFocusEffect(
+    useCallback(() => {
+      account.recheck().catch(() => {});
+    }, [account]),
+  );
   const requestedAt = user?.deletionRequestedAt;
   const loss =
     member?.role === 'owner'

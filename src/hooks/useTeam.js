@@ -23,7 +23,14 @@ export const useSeats = () => {
   return {taken, limit, full: taken >= limit};
 };
 
-// Each person's `standing` is active, invited, expired or removed. Someone who
+const standingOfInvite = (invite, now) => {
+  if (!isPendingInvite(invite, now)) {
+    return 'expired';
+  }
+  return invite.delivery?.state === 'failed' ? 'undelivered' : 'invited';
+};
+
+// Each person's `standing` is active, invited, undelivered, expired or removed. Someone who
 // never joined, or whose account was deleted, is not listed once they are removed.
 export const useTeam = () => {
   const invites = useTable('invites');
@@ -34,8 +41,8 @@ export const useTeam = () => {
   return listed.map(person => {
     const invite =
       person.status === 'invited' && invites.by('memberId', person.id)[0];
-    const expired = invite && !isPendingInvite(invite, now);
-    return {...person, invite, standing: expired ? 'expired' : person.status};
+    const standing = invite ? standingOfInvite(invite, now) : person.status;
+    return {...person, invite, standing};
   });
 };
 

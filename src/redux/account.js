@@ -31,6 +31,8 @@ export const accountSlice = createSlice({
       ...SIGNED_OUT,
       ...(email && {email}),
     }),
+    // The address was confirmed with another password, or the wait has run out.
+    waitEnded: ({email}) => ({...SIGNED_OUT, email, waited: true}),
     signInExpired: ({user}) => ({
       ...SIGNED_OUT,
       email: user?.email,
@@ -44,6 +46,7 @@ export const {
   confirmationAwaited,
   signedIn,
   signedOut,
+  waitEnded,
   signInExpired,
   membershipEnded,
 } = accountSlice.actions;

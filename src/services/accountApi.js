@@ -28,6 +28,7 @@ export const createAccountApi = http => {
     signIn: open('/auth/signin'),
     forgot: open('/auth/forgot'),
     reset: spendingLink('/auth/reset'),
+    previewReset: open('/auth/reset/preview'),
     previewInvite: open('/invites/preview'),
     acceptInvite: spendingLink('/invites/accept'),
     signOut: refreshToken =>

@@ -1,5 +1,12 @@
 // Moves the account between its stages. These calls need a connection.
-import {confirmationAwaited, signedIn, signedOut} from '~redux/account';
+import {DAY_MS} from '~domain/calendar/calendar';
+import {PENDING_DAYS} from '~domain/schemas/accounts';
+import {
+  confirmationAwaited,
+  signedIn,
+  signedOut,
+  waitEnded,
+} from '~redux/account';
 import {clockCorrected} from '~redux/clock';
 import {createAccountApi} from '~services/accountApi';
 
@@ -40,12 +47,16 @@ export const createAccount = device => {
     await reload();
   };
 
-  const signUp = async details => {
-    await http.storeTokens(await api.signUp(details));
-    await awaitConfirmation(details.email.trim().toLowerCase(), RESEND_SECONDS);
+  const waitWith = async ({pendingToken}, {email}, seconds) => {
+    const pendingUntil = deviceTime() + PENDING_DAYS * DAY_MS;
+    await http.storeTokens({pendingToken, pendingUntil});
+    await awaitConfirmation(email.trim().toLowerCase(), seconds);
   };
 
-  // Kept in memory only, so that an unconfirmed sign-in also moves on by itself.
+  const signUp = async details =>
+    waitWith(await api.signUp(details), details, RESEND_SECONDS);
+
+  // A 0.1.0 server gives an unconfirmed sign-in no token to wait with.
   let unconfirmed = null;
 
   const signIn = async credentials => {
@@ -55,18 +66,26 @@ export const createAccount = device => {
       if (error.code !== 'email_unconfirmed') {
         throw error;
       }
-      unconfirmed = credentials;
-      await http.storeTokens({});
-      await awaitConfirmation(credentials.email.trim().toLowerCase(), 0);
+      unconfirmed = error.pendingToken ? null : credentials;
+      await waitWith(error, credentials, 0);
     }
+  };
+
+  const askForSignIn = async () => {
+    unconfirmed = null;
+    await commit(({account}) => account.stage === 'confirming' && waitEnded());
+    return false;
   };
 
   // Gives true once the address is confirmed and the account has moved on.
   const checkConfirmed = async () => {
-    const {pendingToken, accessToken} = await http.readTokens();
-    const proof = pendingToken ? {pendingToken} : unconfirmed;
-    if (current().stage !== 'confirming' || !(proof || accessToken)) {
+    if (current().stage !== 'confirming') {
       return false;
+    }
+    const {pendingToken, pendingUntil, accessToken} = await http.readTokens();
+    const proof = pendingToken ? {pendingToken} : unconfirmed;
+    if (!(proof || accessToken) || pendingUntil < deviceTime()) {
+      return askForSignIn();
     }
     try {
       const tokens = !accessToken && (await api.signIn(proof));
@@ -78,8 +97,9 @@ export const createAccount = device => {
       return true;
     } catch (error) {
       if (error.code === 'bad_credentials') {
-        unconfirmed = null;
-      } else if (error.code !== 'email_unconfirmed') {
+        return askForSignIn();
+      }
+      if (error.code !== 'email_unconfirmed') {
         throw error;
       }
       return false;
@@ -149,6 +169,13 @@ export const createAccount = device => {
     recheck,
     confirm: token => api.confirm({token}),
     forgot: api.forgot,
+    // A 0.1.0 server cannot tell before the form is sent.
+    previewReset: token =>
+      api
+        .previewReset({token})
+        .catch(error =>
+          error.code === 'not_found' ? {} : Promise.reject(error),
+        ),
     reset,
     changePassword: api.changePassword,
     requestDeletion: () => api.requestDeletion().then(recheck),

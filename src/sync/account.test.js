@@ -1,15 +1,23 @@
 import {HOUR_MS} from '~domain/calendar/calendar';
 import {createHttp} from '~services/http';
 import {createStep} from '~utils/steps';
-import {newMember, newOwner} from '../../testing/api';
+import {
+  clientFor,
+  freshEmail,
+  newMember,
+  newOwner,
+  PASSWORD,
+} from '../../testing/api';
 import {
   makeHardware,
   signedInDevice,
   signIn,
   synced,
 } from '../../testing/device';
+import {linkFor} from '../../testing/mailbox';
 import {startServerProcess} from '../../testing/serverProcess';
 import {waitFor} from '../../testing/waitFor';
+import {openDevice} from './device';
 
 let site;
 let owner;
@@ -80,4 +88,38 @@ test('a phone that sleeps between a refresh and its retry stays signed in', asyn
   const http = createHttp({...hardware, adapter, onShutOut});
   expect((await http.asMember(null, {url: '/me'})).status).toBe(200);
   expect(onShutOut).not.toHaveBeenCalled();
+});
+
+test('a sign-in before confirming moves on by itself after a restart', async () => {
+  const guest = clientFor(site);
+  const details = {email: freshEmail(), password: PASSWORD};
+  await guest.post('/auth/signup', details);
+  await phone.account.signOut();
+  await phone.account.signIn(details);
+  await phone.close();
+  phone = await openDevice(hardware);
+  await guest.post(
+    '/auth/confirm',
+    await linkFor(site, details.email, 'confirm'),
+  );
+  expect(await phone.account.checkConfirmed()).toBe(true);
+  await reach('setup');
+});
+
+test('a sign-up that joined a team elsewhere, with another password, is asked to sign in', async () => {
+  const email = freshEmail();
+  await owner.post('/invites', {email, role: 'technician'});
+  await phone.account.signOut();
+  await phone.account.signUp({email, password: 'the first password'});
+  const {token} = await linkFor(site, email, 'invite');
+  await clientFor(site).post('/invites/accept', {
+    token,
+    name: 'Sam',
+    password: PASSWORD,
+  });
+  await phone.account.checkConfirmed();
+  expect(phone.store.getState().account).toMatchObject({
+    stage: 'signedOut',
+    email,
+  });
 });

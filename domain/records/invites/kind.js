@@ -1,6 +1,6 @@
 // An invite to join the team. It needs the server's secrets, so server/team writes it.
 import {defineKind} from '../defineKind.js';
-import {instant, link, text} from '../fieldTypes.js';
+import {instant, json, link, text} from '../fieldTypes.js';
 
 export default defineKind({
   noun: 'invite',
@@ -13,5 +13,6 @@ export default defineKind({
     tokenHash: text({private: true}),
     expiresAt: instant(),
     acceptedAt: instant(),
+    delivery: json({since: 19}),
   },
 });

@@ -48,10 +48,10 @@ const TrialNotice = () => {
   );
 };
 
-export const BusinessSetup = ({navigation}) => {
+export const BusinessSetup = ({navigation, route}) => {
   const account = useAccountActions();
   const {stage, user} = useAccount();
-  const [passedOver, setPassedOver] = useState(false);
+  const [passedOver, setPassedOver] = useState(!!route.params?.anyway);
   if (user?.invite && !passedOver) {
     return (
       <InviteWaiting

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import {Button} from '~components/kit';
 import {useAccount, useAccountActions} from '~hooks/useAccount';
+import {openPhoneApp} from '~native/phoneApp';
 import {goHome} from '~routes/navigation';
 import {AccountFrame} from './AccountFrame';
 import {LinkOutcome} from './LinkOutcome';
@@ -44,6 +45,9 @@ export const ConfirmLink = () => {
       tone="success"
       title="Email confirmed"
       message={`${email} is confirmed. Go back to the app where you signed up: it moves on by itself.`}>
+      {openPhoneApp && (
+        <Button variant="main" label="Open the app" onPress={openPhoneApp} />
+      )}
       {user ? (
         <Button
           variant="outline"

@@ -7,6 +7,7 @@ import {goHome} from '~routes/navigation';
 import {InviteFrame, SendToServer} from './AccountFrame';
 import {ForgotLink} from './ForgotPassword';
 import {LinkOutcome} from './LinkOutcome';
+import {offerPhoneApp} from './offerPhoneApp';
 import {useMailLink} from './useMailLink';
 
 export const InviteLink = () => {
@@ -21,6 +22,7 @@ export const InviteLink = () => {
   const accept = async values => {
     await account.acceptInvite(values);
     goHome();
+    offerPhoneApp();
   };
   return (
     <InviteFrame

@@ -4,8 +4,8 @@ import {Button, LoadingState, PlainPage} from '~components/kit';
 import {goHome} from '~routes/navigation';
 import {AccountFrame} from './AccountFrame';
 
-// `advice` says how to get a link that works.
-export const LinkOutcome = ({query: {error, refetch}, advice}) => {
+// `advice` says how to get a link that works, or `renewal` is the action that does.
+export const LinkOutcome = ({query: {error, refetch}, advice, renewal}) => {
   if (!error) {
     return (
       <PlainPage>
@@ -22,6 +22,7 @@ export const LinkOutcome = ({query: {error, refetch}, advice}) => {
         isDead ? 'This link no longer works' : 'This link could not be opened'
       }
       message={[error.message, isDead && advice].filter(Boolean).join(' ')}>
+      {isDead && renewal && <Button variant="main" {...renewal} />}
       {!isDead && (
         <Button variant="main" label="Retry" onPress={() => refetch()} />
       )}

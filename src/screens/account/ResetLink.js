@@ -6,9 +6,24 @@ import {passwordResetSchema} from '~domain/schemas/accounts';
 import {useAccountActions} from '~hooks/useAccount';
 import {goHome} from '~routes/navigation';
 import {AccountFrame, SendToServer} from './AccountFrame';
+import {LinkOutcome} from './LinkOutcome';
+import {offerPhoneApp} from './offerPhoneApp';
+import {useMailLink} from './useMailLink';
 
-export const ResetLink = ({navigation, route}) => {
+export const ResetLink = ({navigation}) => {
   const account = useAccountActions();
+  const {token, query} = useMailLink(account.previewReset);
+  if (!query.data) {
+    return (
+      <LinkOutcome
+        query={query}
+        renewal={{
+          label: 'Get a new link',
+          onPress: () => navigation.navigate('ForgotPassword'),
+        }}
+      />
+    );
+  }
   const reset = async values => {
     const signedIn = await account.reset(values);
     showToast(
@@ -17,6 +32,7 @@ export const ResetLink = ({navigation, route}) => {
         : 'Password changed. Use it when you next sign in.',
     );
     goHome();
+    offerPhoneApp();
   };
   return (
     <AccountFrame
@@ -35,7 +51,7 @@ export const ResetLink = ({navigation, route}) => {
       }>
       <Form
         initialValues={{password: ''}}
-        prepare={values => ({...values, token: route.params?.token})}
+        prepare={values => ({...values, token})}
         schema={passwordResetSchema}
         onSubmit={reset}>
         <NewPasswordField />

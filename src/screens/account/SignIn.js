@@ -13,7 +13,7 @@ const ForgotLinkForTypedEmail = () => (
 
 export const SignIn = ({navigation}) => {
   const account = useAccountActions();
-  const {email = '', expired} = useAccount();
+  const {email = '', expired, waited} = useAccount();
   return (
     <AccountFrame
       title="Field Service"
@@ -27,6 +27,9 @@ export const SignIn = ({navigation}) => {
       }>
       {expired && (
         <Banner message="Your sign-in has expired. Any unsent work is still on this phone, and goes out when you sign in." />
+      )}
+      {waited && (
+        <Banner message="Sign in to carry on, with the password that you chose last." />
       )}
       <Form
         initialValues={{email, password: ''}}

@@ -26,7 +26,7 @@ export const InviteSheet = ({person, onClose}) => {
       throw error;
     }
     onClose();
-    showToast(`Invite sent to ${values.email.trim()}`);
+    showToast(`Sending the invite to ${values.email.trim()}`);
   };
 
   return (

@@ -17,9 +17,19 @@ import {useBusiness, useIsUnsent} from '~hooks/useRecords';
 export const STANDINGS = {
   active: {label: 'Active', tone: 'success'},
   invited: {label: 'Invited', tone: 'info'},
+  undelivered: {label: 'Invite not delivered', tone: 'danger'},
   expired: {label: 'Invite expired', tone: 'warning'},
   removed: {label: 'Removed', tone: 'danger'},
 };
+
+const inviteNote = ({delivery, expiresAt}, timeZone) =>
+  ({
+    queued: 'The email is on its way',
+    retrying: `The email has not gone yet, and is being tried again. ${delivery?.reason}`,
+    failed: `Check the address, and invite them again. ${delivery?.reason}`,
+    filed: 'This server sends no email. Ask whoever runs it for the link',
+  })[delivery?.state] ??
+  `The link works until ${formatInstant(expiresAt, timeZone, 'MMM D')}`;
 
 export const MemberCard = ({person, isYou, onPress}) => {
   const {id, name, email, role, standing, invite, colorKey} = person;
@@ -44,10 +54,9 @@ export const MemberCard = ({person, isYou, onPress}) => {
             <Pill {...status} />
             {unsent && <UnsentPill />}
           </Row>
-          {standing === 'invited' && (
+          {invite && standing !== 'expired' && (
             <Text variant="caption" color="muted">
-              The link works until{' '}
-              {formatInstant(invite.expiresAt, timeZone, 'MMM D')}
+              {inviteNote(invite, timeZone)}
             </Text>
           )}
         </Stack>

@@ -30,7 +30,7 @@ export const MemberMenu = ({person, onRemove, onClose}) => {
     try {
       showToast('Sending the invite…');
       await resend(person);
-      showToast(`Invite sent again to ${person.email}`);
+      showToast(`Sending the invite again to ${person.email}`);
     } catch (error) {
       if (error.code === 'seat_limit') {
         promptForSeat();
