@@ -216,6 +216,7 @@ const PUBLIC = [
     'forgot',
     'reset',
   ].map(call => `POST /auth/${call}`),
+  'POST /auth/reset/preview',
   'POST /invites/preview',
   'POST /invites/accept',
 ];
