@@ -8,6 +8,7 @@ import {
   invoiceAction,
   invoiceReaches,
   lineCard,
+  openLine,
   recordPayment,
   seeTotals,
   sharedPdf,
@@ -78,8 +79,8 @@ test('the editor reads numbers as typed, adds up to the cent and keeps its dates
   await fillLine(page, 2, ['Valve', '1', '55.55']);
   await button(page, 'Add a line').tap();
   await fillLine(page, 3, ['Washer', '0', '11.11']);
-  await button(page, 'Remove line 1').tap();
-  await button(page, 'Remove line 1').tap();
+  await button(await openLine(page, 1), 'Remove line 1').tap();
+  await button(await openLine(page, 1), 'Remove line 1').tap();
   await button(page, 'Undo').tap();
   await input(page, 'Due date').fill('2026-03-01');
   await button(page, 'Save draft').tap();
@@ -98,7 +99,7 @@ test('the editor reads numbers as typed, adds up to the cent and keeps its dates
     dueDate: '2026-03-01',
     total: '81.99',
   });
-  await button(page, 'Cancel').tap();
+  await button(page, 'Back').tap();
   await invoiceAction(page, 'Delete draft');
   await answer(page, 'Delete');
   await see(page, 'No invoices yet');

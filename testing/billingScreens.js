@@ -7,8 +7,17 @@ import {waitFor} from './waitFor.js';
 export const lineCard = (page, number) =>
   page.getByRole('group', {name: `Line ${number}`, exact: true});
 
-export const fillLine = async (page, number, [description, qty, price]) => {
+export const openLine = async (page, number) => {
   const line = lineCard(page, number);
+  await line.waitFor();
+  if (await button(line, /^Edit /).count()) {
+    await button(line, /^Edit /).tap();
+  }
+  return line;
+};
+
+export const fillLine = async (page, number, [description, qty, price]) => {
+  const line = await openLine(page, number);
   await input(line, 'Description').fill(description);
   await input(line, 'Quantity').fill(qty);
   await input(line, 'Unit price').fill(price);

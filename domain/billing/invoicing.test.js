@@ -116,7 +116,7 @@ test('an invoice is overdue from the day after it is due, while it has a balance
 test('what is left of a quote ignores tax, drafts and voids', () => {
   const invoices = ['paid', 'draft', 'void'].map(status => ({
     status,
-    subtotal: '400.00',
+    tax: '33.00',
     total: '433.00',
   }));
   assert.equal(leftToBill({quotedAmount: '1000.00'}, invoices), '600.00');

@@ -33,6 +33,11 @@ const trace = (base, list) => {
   return became;
 };
 
+const isInOrder = places =>
+  places
+    .filter(place => place !== undefined)
+    .every((place, index, all) => !index || all[index - 1] < place);
+
 // One may mend a row's words while the other changes its price.
 const mergeRow = (sides, preferred) =>
   sides.theirs && sides.mine
@@ -57,6 +62,14 @@ export const mergeRows = (sides, preferred, contentOf = row => row) => {
     rows => rows.map(contentOf),
   );
   const [inTheirs, inMine] = [trace(base, theirs), trace(base, mine)];
+  // The result follows their order, so the sides change places when only I reordered.
+  if (isInOrder(inTheirs) && !isInOrder(inMine)) {
+    return mergeRows(
+      {base: sides.base, theirs: sides.mine, mine: sides.theirs},
+      preferred === 'mine' ? 'theirs' : 'mine',
+      contentOf,
+    );
+  }
   // Each row of the result, by where it belongs among theirs.
   const placed = [];
   const placeOfMine = [];

@@ -1,17 +1,14 @@
 // Writes a new invoice or changes a draft. Every action saves the draft first, so backing out loses nothing.
 import {memo, useMemo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share-2';
 import {
   Banner,
   BlankState,
-  Card,
-  FormPage,
   FormPart,
   Page,
-  Row,
-  SubmitButton,
-  ValueLine,
   showToast,
   useForm,
 } from '~components/kit';
@@ -22,7 +19,6 @@ import {dueDateFault} from '~domain/billing/dates';
 import {billedOf} from '~domain/billing/invoicing';
 import {isPositive} from '~domain/money/money';
 import {fieldRefusal} from '~domain/refusals';
-import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
@@ -33,26 +29,26 @@ import {
   useRelated,
 } from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
-import {createStep, editStep} from '~utils/steps';
 import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
+import {draftValues, newInvoiceValues} from './invoiceForm';
+import {BillFormPage} from './lines/BillFormPage';
 import {
-  draftValues,
-  editorSchema,
-  invoiceBodyOf,
-  newInvoiceValues,
-  totalsOf,
-} from './invoiceForm';
-import {LineFields} from './LineFields';
-import {TotalBand} from './TotalBand';
+  billOf,
+  billSchemaFor,
+  createBillStep,
+  editBillStep,
+} from './lines/billValues';
+import {LineFields} from './lines/LineFields';
+import {SumsFields} from './lines/SumsFields';
 import {useInvoiceActions} from './useInvoiceActions';
 import {useSharePdf} from './useInvoicePdf';
-import {useKeyboardOpen} from './useKeyboardOpen';
+
+const SCHEMA = billSchemaFor('invoices');
 
 const OTHER_ACTIONS = [
-  {label: 'Save draft', intent: 'draft'},
-  {label: 'Mark sent', intent: 'markSent'},
-  {label: 'Share PDF', intent: 'share'},
+  {label: 'Share PDF', icon: Share, intent: 'share'},
+  {label: 'Mark sent', icon: Check, intent: 'markSent'},
 ];
 
 const QuoteNote = memo(({jobId}) => {
@@ -72,17 +68,6 @@ const QuoteNote = memo(({jobId}) => {
   );
 });
 
-const RunningTotal = () => {
-  const money = useMoney();
-  return (
-    <ValueLine
-      strong
-      label="Total"
-      value={money(totalsOf(useForm().values).total)}
-    />
-  );
-};
-
 const SentMeanwhile = ({invoice: {number, status, total}}) => {
   const money = useMoney();
   const name = number ? ` as ${number}` : '';
@@ -98,24 +83,42 @@ const SentMeanwhile = ({invoice: {number, status, total}}) => {
   );
 };
 
+const DraftFields = ({choosesJob}) => {
+  const {values} = useForm();
+  const {currency} = useBusiness();
+  const job = useRecord('jobs', values.jobId);
+  const customer = useRecord('customers', job?.customerId);
+  return (
+    <>
+      {choosesJob && (
+        <FormPart names={['jobId']}>
+          <JobChoice />
+        </FormPart>
+      )}
+      <QuoteNote jobId={values.jobId} />
+      <LineFields />
+      <SumsFields bill={billOf(values, currency)} customer={customer} />
+      <FormPart names={TERMS_FIELDS}>
+        <TermsFields customer={customer} />
+      </FormPart>
+    </>
+  );
+};
+
 const DraftForm = ({draft, job}) => {
   const showInvoice = useShowSaved('invoices');
   const readTables = useReadTables();
   const save = useSave();
   const sharePdf = useSharePdf();
   const {markSent} = useInvoiceActions();
-  const {short} = useLayout();
-  // With little height, the other actions leave the footer for the end of the form.
-  const cramped = useKeyboardOpen() || short;
-  const business = useBusiness();
+  const {currency} = useBusiness();
   const today = useToday();
   const {customerId} = useRecord('jobs', job?.id) ?? job ?? {};
   const customer = useRecord('customers', customerId);
-  const earlier = useRelated('invoices', 'jobId', job?.id);
   const [draftId, setDraftId] = useState(draft?.id);
   const current = useRecord('invoices', draftId);
   const [opening] = useState(() =>
-    draft ? draftValues(draft) : newInvoiceValues(business, job, earlier),
+    draft ? draftValues(draft) : newInvoiceValues(job, readTables()),
   );
   const stored = useMemo(
     () => (current?.status === 'draft' ? draftValues(current) : undefined),
@@ -131,8 +134,8 @@ const DraftForm = ({draft, job}) => {
   };
 
   const keepAsDraft = async values => {
-    const step = createStep('invoices', {
-      ...invoiceBodyOf(values),
+    const step = createBillStep('invoices', {
+      ...values,
       ...linkForCopyOf(current),
     });
     await save(step);
@@ -141,12 +144,11 @@ const DraftForm = ({draft, job}) => {
   };
 
   const submit = async (values, {intent, initialValues, markSaved}) => {
-    const body = invoiceBodyOf(values);
     // A draft that someone deleted meanwhile is saved as a new one, which corrects the same invoice.
     const step = readTables().invoices.get(draftId)
-      ? editStep('invoices', draftId, invoiceBodyOf(initialValues), body)
-      : createStep('invoices', {
-          ...body,
+      ? editBillStep('invoices', draftId, initialValues, values)
+      : createBillStep('invoices', {
+          ...values,
           correctsInvoiceId: draft?.correctsInvoiceId,
         });
     await save(step);
@@ -154,7 +156,7 @@ const DraftForm = ({draft, job}) => {
     const id = step?.id ?? draftId;
     setDraftId(id);
     // Sending is refused if someone else's edit has made it another total.
-    const {tax, total} = totalsOf(values);
+    const {tax, total} = billOf(values, currency);
     const seen = {...readTables().invoices.get(id), tax, total};
     const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
@@ -172,50 +174,27 @@ const DraftForm = ({draft, job}) => {
   };
 
   return (
-    <FormPage
+    <BillFormPage
       title={draft ? 'Edit draft' : 'New invoice'}
       subtitle={job && [customer?.name, job.title].filter(Boolean).join(' · ')}
       initialValues={opening}
       stored={stored}
-      schema={editorSchema}
+      schema={SCHEMA}
       submitLabel="Email to customer"
-      extraActions={cramped ? [] : OTHER_ACTIONS}
-      summary={!short && <RunningTotal />}
+      otherActions={OTHER_ACTIONS}
+      totalOf={values => billOf(values, currency).total}
       onSubmit={submit}
       {...(wasSent && {
         title: 'Already sent',
         submitLabel: 'Keep as a new draft',
-        extraActions: [],
+        actions: null,
+        otherActions: [],
         summary: <SentMeanwhile invoice={current} />,
         onSubmit: keepAsDraft,
       })}>
-      {({values}) => (
+      {() => (
         <>
-          {!job && (
-            <FormPart names={['jobId']}>
-              <JobChoice />
-            </FormPart>
-          )}
-          <QuoteNote jobId={values.jobId} />
-          <LineFields />
-          <Card>
-            <TotalBand invoice={totalsOf(values)} />
-          </Card>
-          <FormPart names={TERMS_FIELDS}>
-            <TermsFields />
-          </FormPart>
-          {cramped && !wasSent && (
-            <Row wrap>
-              {OTHER_ACTIONS.map(action => (
-                <SubmitButton
-                  key={action.label}
-                  grow
-                  variant="outline"
-                  {...action}
-                />
-              ))}
-            </Row>
-          )}
+          <DraftFields choosesJob={!job} />
           {emailing && (
             <EmailInvoiceSheet
               invoice={emailing}
@@ -225,7 +204,7 @@ const DraftForm = ({draft, job}) => {
           )}
         </>
       )}
-    </FormPage>
+    </BillFormPage>
   );
 };
 

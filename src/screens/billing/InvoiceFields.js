@@ -1,40 +1,49 @@
 // The editor's fields above and below its lines.
 import {memo, useCallback, useRef} from 'react';
+import isSame from 'fast-deep-equal';
 import {JobPickerField} from '~components/jobs/JobPickerField';
-import {
-  Card,
-  DateField,
-  DecimalField,
-  TextField,
-  useForm,
-} from '~components/kit';
+import {Card, DateField, TextField, useForm} from '~components/kit';
 import {dueDateFault} from '~domain/billing/dates';
+import {termsDaysOf} from '~domain/billing/pricing';
 import {addDays, formatDay} from '~domain/calendar/calendar';
 import {isToBeInvoiced} from '~domain/jobs/jobStatus';
 import {useToday} from '~hooks/useNow';
-import {useBusiness, useRecord, useTable} from '~hooks/useRecords';
-import {openingLine} from './invoiceForm';
+import {
+  useBusiness,
+  useReadTables,
+  useRecord,
+  useTable,
+} from '~hooks/useRecords';
+import {openingValues} from './invoiceForm';
 
-// Choosing a job fills in its quote, unless the lines have been worked on.
+// Choosing a job fills in what follows from it, apart from what has been worked on.
 export const JobChoice = memo(() => {
-  const jobs = useTable('jobs');
+  const readTables = useReadTables();
   const invoices = useTable('invoices');
   const {values, setFormikState} = useForm();
-  const customer = useRecord('customers', jobs.get(values.jobId)?.customerId);
-  const offered = useRef(JSON.stringify(values.lines));
+  const customer = useRecord(
+    'customers',
+    useRecord('jobs', values.jobId)?.customerId,
+  );
+  const offered = useRef(values);
   const isWaiting = useCallback(
     job => isToBeInvoiced(job, invoices.by('jobId', job.id)),
     [invoices],
   );
   const offerQuote = jobId => {
-    const lines = [openingLine(jobs.get(jobId), invoices.by('jobId', jobId))];
-    const untouched = offered.current;
-    offered.current = JSON.stringify(lines);
-    setFormikState(state =>
-      JSON.stringify(state.values.lines) === untouched
-        ? {...state, values: {...state.values, lines}}
-        : state,
-    );
+    const tables = readTables();
+    const before = offered.current;
+    const next = openingValues(tables.jobs.get(jobId), tables);
+    offered.current = next;
+    setFormikState(state => {
+      const untouched = Object.entries(next).filter(([name]) =>
+        isSame(state.values[name], before[name]),
+      );
+      return {
+        ...state,
+        values: {...state.values, ...Object.fromEntries(untouched)},
+      };
+    });
   };
   return (
     <JobPickerField
@@ -47,16 +56,15 @@ export const JobChoice = memo(() => {
   );
 });
 
-export const TERMS_FIELDS = ['taxRatePct', 'issueDate', 'dueDate', 'notes'];
+export const TERMS_FIELDS = ['issueDate', 'dueDate', 'notes'];
 
-export const TermsFields = memo(() => {
+export const TermsFields = memo(({customer}) => {
   const {issueDate, dueDate} = useForm().values;
-  const {paymentTermsDays} = useBusiness();
+  const days = termsDaysOf(useBusiness(), customer);
   const today = useToday();
-  const usual = formatDay(addDays(issueDate || today, paymentTermsDays));
+  const usual = formatDay(addDays(issueDate || today, days));
   return (
     <Card gap={12}>
-      <DecimalField percent name="taxRatePct" label="Tax rate (%)" />
       <DateField
         clearable
         name="issueDate"
@@ -72,7 +80,7 @@ export const TermsFields = memo(() => {
             ? dueDateFault({issueDate, dueDate}, today) ||
               (dueDate < today &&
                 'This has passed, so it will be overdue at once.')
-            : `Left empty, it follows your terms: ${usual}.`
+            : `Left empty, it follows the payment terms: ${usual}.`
         }
       />
       <TextField

@@ -179,13 +179,16 @@ export const FormFailure = () => {
       message => message && !placed.includes(message),
     ),
   );
+  // A value that was refused would only be refused again.
+  const mayPass =
+    failure && !failure.fields.some(([path]) => problems.has(path));
   return (
     <Banner
       tone="danger"
       icon={CircleAlert}
       message={[...reasons].join('\n') || 'Check the marked fields.'}
       action={
-        failure && {label: 'Retry', onPress: () => submit(failure.intent)}
+        mayPass && {label: 'Retry', onPress: () => submit(failure.intent)}
       }
     />
   );

@@ -23,11 +23,13 @@ const agreesToDiscard = (message = 'What you typed has not been saved.') =>
     danger: true,
   });
 
+// `besideSubmit` takes Cancel's place, which leaves Back as the way out.
 const FormActions = ({
   submitLabel,
   submitVariant,
   extraActions = [],
   summary,
+  besideSubmit,
   onCancel,
 }) => {
   const extras = extraActions.filter(Boolean);
@@ -49,16 +51,18 @@ const FormActions = ({
         </Row>
       )}
       <Row align="stretch">
-        <Button
-          grow={1}
-          variant="outline"
-          label="Cancel"
-          onPress={() => {
-            onCancel();
-          }}
-        />
+        {besideSubmit ?? (
+          <Button
+            grow={1}
+            variant="outline"
+            label="Cancel"
+            onPress={() => {
+              onCancel();
+            }}
+          />
+        )}
         <SubmitButton
-          grow={2}
+          grow={besideSubmit ? true : 2}
           label={submitLabel}
           variant={submitVariant ?? 'main'}
         />
@@ -71,6 +75,7 @@ const GuardedPage = ({
   submitLabel,
   extraActions,
   summary,
+  besideSubmit,
   onCancel,
   discardMessage,
   onDiscard,
@@ -97,7 +102,7 @@ const GuardedPage = ({
       {...page}
       footer={
         <FormActions
-          {...{submitLabel, extraActions, summary}}
+          {...{submitLabel, extraActions, summary, besideSubmit}}
           onCancel={onCancel ?? navigation.goBack}
         />
       }

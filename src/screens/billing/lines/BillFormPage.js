@@ -1,0 +1,56 @@
+// The frame of an invoice's or a quote's editor. The footer has only the total and the main action.
+import {
+  FormPage,
+  Row,
+  Stack,
+  SubmitButton,
+  Text,
+  useForm,
+} from '~components/kit';
+import {useMoney} from '~hooks/useMoney';
+
+const RunningTotal = ({totalOf}) => {
+  const money = useMoney();
+  return (
+    <Stack gap={0} style={TOTAL}>
+      <Text variant="caption" color="muted">
+        Total
+      </Text>
+      <Text variant="subheading">{money(totalOf(useForm().values))}</Text>
+    </Stack>
+  );
+};
+
+// Takes FormPage's props, and `totalOf(values)`. Save draft submits with the intent 'draft'.
+// `otherActions` are `[{label, icon, intent}]`, and end the form.
+export const BillFormPage = ({
+  totalOf,
+  otherActions = [],
+  children,
+  ...page
+}) => (
+  <FormPage
+    actions={
+      <SubmitButton variant="header" label="Save draft" intent="draft" />
+    }
+    besideSubmit={<RunningTotal totalOf={totalOf} />}
+    {...page}>
+    {form => (
+      <>
+        {children(form)}
+        <Row wrap>
+          {otherActions.map(action => (
+            <SubmitButton
+              key={action.label}
+              grow
+              variant="outline"
+              {...action}
+            />
+          ))}
+        </Row>
+      </>
+    )}
+  </FormPage>
+);
+
+const TOTAL = {flexGrow: 1, flexShrink: 1, justifyContent: 'center'};

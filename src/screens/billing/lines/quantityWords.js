@@ -1,0 +1,9 @@
+// "3 × $45.00", under a line's description.
+
+// The device's way, like the price beside it: 1.125 is over a thousand in German.
+const QUANTITY = new Intl.NumberFormat(undefined, {maximumFractionDigits: 4});
+
+export const quantityWordsOf = ({qty, unitPrice}, money, note) =>
+  [`${QUANTITY.format(qty)} × ${money(unitPrice, {places: 4})}`, note]
+    .filter(Boolean)
+    .join(' · ');
