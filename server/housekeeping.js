@@ -8,6 +8,7 @@ import {sweepIncoming} from './files/store.js';
 const EXPIRY = {
   sessions: 'expiresAt',
   tickets: 'expiresAt',
+  quoteLinks: 'expiresAt',
   throttles: 'endsAt',
   deletedDocuments: 'expiresAt',
 };

@@ -1,8 +1,9 @@
 // An invoice's words, the same on the screen, in the PDF and in the email.
 import {formatDay} from '../calendar/calendar.js';
 import {formatPhone} from '../contacts/phoneNumbers.js';
-import {isPositive} from '../money/money.js';
+import {isPositive, subtract} from '../money/money.js';
 import {localWordsOf} from '../paper/localWords.js';
+import {wholeOf} from './invoicedBefore.js';
 import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
 import {isTaxable, termsDaysOf} from './pricing.js';
 
@@ -61,6 +62,24 @@ export const taxLabelOf = ({taxRatePct}, {tax} = PLAIN_WORDS) => `${tax} (${taxR
 const discountLabelOf = ({discountPct}) =>
   discountPct ? `Discount (${discountPct}%)` : 'Discount';
 
+// What a final invoice takes off, with the tax that each earlier one carried.
+const invoicedBeforeRows = bill =>
+  bill.invoicedBefore?.length
+    ? [
+        {label: 'Whole price', amount: wholeOf(bill).total},
+        ...bill.invoicedBefore.map(({number, total}) => ({
+          label: ['Invoiced before', number].filter(Boolean).join(', '),
+          amount: subtract(0, total),
+        })),
+      ]
+    : [];
+
+// A final invoice's sums show the whole job's tax, so this says its own.
+export const ownTaxNoteOf = (bill, {tax, money}) =>
+  bill.invoicedBefore?.length > 0 &&
+  isPositive(wholeOf(bill).tax) &&
+  `${tax} in this invoice: ${money(bill.tax)}`;
+
 // The sums between the lines and the total, as `{label, amount}`. What is taken off is negative.
 export const sumRowsOf = (bill, words) =>
   [
@@ -69,7 +88,8 @@ export const sumRowsOf = (bill, words) =>
       label: discountLabelOf(bill),
       amount: `-${bill.discount}`,
     },
-    {label: taxLabelOf(bill, words), amount: bill.tax},
+    {label: taxLabelOf(bill, words), amount: wholeOf(bill).tax},
+    ...invoicedBeforeRows(bill),
   ].filter(Boolean);
 
 // Said beside a line, unless there is no tax on any.

@@ -15,7 +15,7 @@ export const isTaxable = line => line.taxable !== false;
 export const lineTotalOf = ({qty, unitPrice}, currency) =>
   payable(Big(qty).times(unitPrice), currency);
 
-const percentIn = (currency, amount, percent) =>
+export const percentIn = (currency, amount, percent) =>
   payable(Big(amount).times(percent).div(100), currency);
 
 // What is taxed: the taxable lines, less their share of the discount.

@@ -1,9 +1,8 @@
 // What a period brought in and cost: its payments, expenses and labor.
 import {dayOf, spanOfDays} from '../calendar/calendar.js';
 import {
-  hasCents,
+  compareAmounts, hasCents,
   isPayable,
-  isPositive,
   subtract,
   sumField,
 } from '../money/money.js';
@@ -53,7 +52,7 @@ export const taxRows = ({invoices, payments}, period) => {
   return invoices.flatMap(record => {
     const paid = paymentsOf(record.id).filter(({date}) => date <= period.to);
     const earlier = paid.filter(({date}) => date < period.from);
-    return paid.length > earlier.length && isPositive(record.tax)
+    return paid.length > earlier.length && compareAmounts(record.tax, 0) !== 0
       ? {
           record,
           jobId: record.jobId,

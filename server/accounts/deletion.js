@@ -100,11 +100,11 @@ const eraseUser = (db, {id, email}) =>
   db.transaction().execute(async tx => {
     await tx.deleteFrom('sessions').where('userId', '=', id).execute();
     await tx.deleteFrom('tickets').where('userId', '=', id).execute();
-    // A business's invoice to the same address is that business's own mail.
+    // A business's invoice or quote to the same address is that business's own mail.
     await tx
       .deleteFrom('mails')
       .where('recipient', '=', email)
-      .where('type', '!=', 'emailInvoice')
+      .where('type', 'not in', ['emailInvoice', 'emailQuote', 'quoteCopy'])
       .execute();
     await tx
       .deleteFrom('throttles')

@@ -9,6 +9,7 @@ import {changeRoutes} from '../changes/routes.js';
 import {fileRoutes} from '../files/routes.js';
 import {startHousekeeping} from '../housekeeping.js';
 import {invoiceRoutes} from '../invoices/routes.js';
+import {quoteRoutes} from '../quotes/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
 import {reportRoutes} from '../reports/routes.js';
@@ -32,6 +33,7 @@ const FEATURES = [
   writeRoutes,
   changeRoutes,
   invoiceRoutes,
+  quoteRoutes,
   reportRoutes,
   fileRoutes,
   startHousekeeping,

@@ -4,7 +4,7 @@ import {isOutage} from './outages.js';
 
 const OUTAGE_RETRY_SECONDS = 5;
 
-const asRefusal = (error, request, log) => {
+export const asRefusal = (error, request, log) => {
   if (error instanceof Refusal) {
     return error;
   }

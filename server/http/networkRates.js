@@ -11,7 +11,7 @@ const RATE_BY_ROUTE = {
 };
 
 // Nothing for this computer: that is the operator, or a proxy that stands for everyone.
-const networkOf = ({ip = ''}) => {
+export const networkOf = ({ip = ''}) => {
   // Some proxies add the caller's port.
   const text = ip.replace(/^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/, '$1$2');
   if (!ipaddr.isValid(text)) {

@@ -2,6 +2,7 @@
 // to drop it; an optional `report(server, mail, outcome)` hears how delivery went.
 import {INVITE_DAYS} from '../../domain/subscription/seats.js';
 import {invoiceLetter} from '../invoices/letter.js';
+import {QUOTE_LETTERS} from '../quotes/letters.js';
 import {reportDeliveryOn} from '../paper/delivery.js';
 
 // Plain text only, so that a user's words can never be markup.
@@ -16,6 +17,7 @@ const linkLetter = (screen, words) => ({
 
 export const LETTERS = {
   emailInvoice: invoiceLetter,
+  ...QUOTE_LETTERS,
   confirm: linkLetter('confirm', () => ({
     subject: 'Confirm your email address',
     before: 'Open this link to confirm your address and start your free trial:',

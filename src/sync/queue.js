@@ -13,7 +13,7 @@ const asideIfTooNew = write => {
     : write;
 };
 
-// Stands for an invoice once it is sent, which a payment needs and an edit of its draft does not.
+// Stands for an invoice or quote once it is sent, which a payment needs and an edit of its draft does not.
 const issued = id => `issued/${id}`;
 
 // The records that later writes could only use if this step went through.
@@ -21,7 +21,7 @@ const madeBy = ({op, id, body}) => {
   if (body.expense) {
     return [id, body.expense.id ?? derivedId(id, 'expense')];
   }
-  if (op === 'invoices.send') {
+  if (op.endsWith('.send')) {
     return [issued(id)];
   }
   return op.endsWith('.create') ? [id] : [];
@@ -30,8 +30,9 @@ const madeBy = ({op, id, body}) => {
 // Only the send of a draft says what was billed before it.
 const issuedIn = ({op, id, body}) => {
   const isOfSent =
-    op === 'invoices.void' || (op === 'invoices.send' && !body.expectedBilled);
-  return [isOfSent && id, body.invoiceId, body.correctsInvoiceId]
+    ['invoices.void', 'quotes.accept', 'quotes.decline'].includes(op) || (op === 'invoices.send' && !body.expectedBilled);
+  const {invoiceId, correctsInvoiceId, revisesQuoteId, deductedIds = []} = body;
+  return [isOfSent && id, invoiceId, correctsInvoiceId, revisesQuoteId, ...deductedIds]
     .filter(Boolean)
     .map(issued);
 };

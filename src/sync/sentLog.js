@@ -34,12 +34,12 @@ export const checksumsInSentLogs = async ({storage, store}) => {
   );
 };
 
-// An invoice that is sent again asks for the number that its customer already has.
-const withNumbers = (write, {invoices}) => ({
+// An invoice or quote that is sent again asks for the number that its customer already has.
+const withNumbers = (write, tables) => ({
   ...write,
   steps: write.steps.map(step => {
-    const formerNumber =
-      step.op === 'invoices.send' && invoices.get(step.id)?.number;
+    const [kind, verb] = step.op.split('.');
+    const formerNumber = verb === 'send' && tables[kind].get(step.id)?.number;
     return formerNumber ? {...step, body: {...step.body, formerNumber}} : step;
   }),
 });

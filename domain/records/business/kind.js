@@ -116,6 +116,7 @@ export default defineKind({
     laborRates: json(),
     currencyLocked: flag(),
     invoiceNumberLocked: flag(),
+    nextQuoteNumber: integer({default: 1, since: 17}),
     restoredAt: instant(),
     numberingUnconfirmed: flag(),
     trialEndsAt: instant(),

@@ -1,5 +1,7 @@
 // A bill for a job. Sending numbers it and freezes what it says.
 import {INVOICE_STATUS_NAMES} from '../../billing/invoicing.js';
+import {LIMITS} from '../../limits.js';
+import {idField, listField} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
 import {
   choice,
@@ -13,6 +15,14 @@ import {
   text,
 } from '../fieldTypes.js';
 import {ONE_DISCOUNT, PRICED_FIELDS, PRICED_TOTALS} from './pricedFields.js';
+
+const ids = () =>
+  json({
+    label: false,
+    schema: listField(idField().required('Give an id.'), LIMITS.invoiceLines),
+    default: [],
+    since: 17,
+  });
 
 export default defineKind({
   noun: 'invoice',
@@ -31,6 +41,9 @@ export default defineKind({
     dueDate: day({label: 'Due date'}),
     notes: longText({label: 'Notes', default: ''}),
     correctsInvoiceId: link('invoices', {label: false, onDelete: 'clear'}),
+    // The accepted quotes that it bills in full, and the earlier invoices that it takes off.
+    quoteIds: ids(),
+    deductedIds: ids(),
   },
   together: [ONE_DISCOUNT],
   readOnly: {
@@ -40,6 +53,8 @@ export default defineKind({
     dueDateChosen: flag(),
     isDeposit: flag({since: 7}),
     ...PRICED_TOTALS,
+    // See ../../billing/invoicedBefore.js.
+    invoicedBefore: json({default: [], since: 17}),
     balance: money(),
     sentAt: instant(),
     frozen: json({

@@ -6,6 +6,7 @@ import {addDays, dayOf} from '../../calendar/calendar.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
+import {deductEarlier, demandDeductible, demandNotTakenOff, refreshDeductions} from './deducting.js';
 import {takeNumber} from './numbering.js';
 import {
   demandNoneSentInstead,
@@ -54,7 +55,8 @@ function* completeDraft(books, id, edits) {
   if ('dueDate' in edits) {
     books.change('invoices', id, {dueDateChosen: !!edits.dueDate});
   }
-  const draft = yield* reprice(books, PRICED, id, edits);
+  const priced = yield* reprice(books, PRICED, id, edits);
+  const draft = yield* deductEarlier(books, priced, edits);
   const customer = yield* books.find('customers', draft.customerId);
   if (draft.issueDate) {
     demandDatesInOrder(books, draft);
@@ -94,6 +96,7 @@ function* remove(books, id) {
 
 function* issue(books, draft, customer, {formerNumber, isDeposit}) {
   yield* demandNoneSentInstead(books, draft);
+  yield* demandDeductible(books, draft);
   demandDatesInOrder(books, draft);
   const job = yield* books.need('jobs', draft.jobId);
   const replaces = yield* numberReplacedBy(books, draft);
@@ -108,6 +111,7 @@ function* issue(books, draft, customer, {formerNumber, isDeposit}) {
       ...(replaces && {replaces}),
     },
   });
+  yield* refreshDeductions(books, job.id);
 }
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
@@ -151,7 +155,9 @@ function* makeVoid(books, id) {
   if (invoice.status === 'void') {
     return;
   }
+  yield* demandNotTakenOff(books, invoice);
   books.change('invoices', id, standingOf({status: 'void'}, []));
+  yield* refreshDeductions(books, invoice.jobId);
   logOnInvoice(books, id, {event: 'voided', amount: invoice.total});
   for (const payment of yield* books.where('payments', {invoiceId: id})) {
     books.change('payments', payment.id, {flagged: true});

@@ -5,25 +5,24 @@ import {compareAmounts, formatMoney} from '../../money/money.js';
 import {fieldRefusal} from '../../refusals.js';
 import {derivedId} from '../sharedRules.js';
 
-// There is one discount, so setting it in one form takes off the other.
-const keepOneDiscount = (books, kind, id, {discountPct, discountAmount}) => {
-  if (discountPct && discountAmount) {
+// A discount or a deposit is a percentage or an amount, so setting one form takes off the other.
+export const keepOneForm = (books, {kind, id, of}, edits) => {
+  const [pct, amount] = [`${of}Pct`, `${of}Amount`];
+  if (edits[pct] && edits[amount]) {
     throw fieldRefusal(
-      'discountAmount',
-      'Give the discount as a percentage or as an amount, not both.',
+      amount,
+      `Give the ${of} as a percentage or as an amount, not both.`,
     );
   }
-  if (discountPct || discountAmount) {
-    books.change(kind, id, {
-      [discountPct ? 'discountAmount' : 'discountPct']: null,
-    });
+  if (edits[pct] || edits[amount]) {
+    books.change(kind, id, {[edits[pct] ? amount : pct]: null});
   }
 };
 
 // Call it after a create or an edit, with what that wrote. `parentKey` names the draft on its lines.
 // It also fills in the job's customer, and on a new draft the currency and the tax rate.
 export function* reprice(books, {kind, parentKey}, id, edits) {
-  keepOneDiscount(books, kind, id, edits);
+  keepOneForm(books, {kind, id, of: 'discount'}, edits);
   const draft = books.peek(kind, id);
   const {customerId} = yield* books.need('jobs', draft.jobId);
   const customer = yield* books.find('customers', customerId);

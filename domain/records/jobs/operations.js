@@ -57,17 +57,16 @@ function* reassign(books, job, chosen) {
   setAssignees(books, job, [...new Set([...chosen, ...booked])]);
 }
 
-// A sent invoice stays with the customer that it was sent to.
+// A sent invoice or quote stays with the customer that it was sent to.
 function* handToCustomer(books, jobId, customerId) {
   yield* books.need('customers', customerId);
   for (const document of yield* books.where('documents', {jobId})) {
     books.change('documents', document.id, {customerId});
   }
-  for (const draft of yield* books.where('invoices', {
-    jobId,
-    status: 'draft',
-  })) {
-    books.change('invoices', draft.id, {customerId});
+  for (const kind of ['invoices', 'quotes']) {
+    for (const draft of yield* books.where(kind, {jobId, status: 'draft'})) {
+      books.change(kind, draft.id, {customerId});
+    }
   }
 }
 

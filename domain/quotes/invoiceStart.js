@@ -1,0 +1,115 @@
+// What an invoice starts with when its job has accepted quotes.
+import {takerOf} from '../billing/invoicedBefore.js';
+import {isBilled} from '../billing/invoicing.js';
+import {isTaxable, taxedOf, totalsOf} from '../billing/pricing.js';
+import {LIMITS} from '../limits.js';
+import {isPositive, sumAmounts, sumField} from '../money/money.js';
+import {depositPartsOf, partsOf} from './deposits.js';
+import {isAccepted, oldestFirst} from './standing.js';
+
+const nameOf = ({number}) => number ?? 'the quote';
+
+// The accepted quotes that no invoice bills in full. An invoice has one tax rate, so a
+// quote at another waits for the next.
+export const quotesToBill = (quotes, invoices) => {
+  const billed = invoices.filter(isBilled).flatMap(({quoteIds}) => quoteIds);
+  const left = oldestFirst(quotes).filter(
+    quote => isAccepted(quote) && !billed.includes(quote.id),
+  );
+  return left.filter(({taxRatePct}) => taxRatePct === left[0].taxRatePct);
+};
+
+// The deposits and other part bills that no final invoice has taken off.
+// One for hours, expenses or parts is on top of the quote.
+export const partBillsAmong = invoices =>
+  invoices.filter(
+    invoice =>
+      isBilled(invoice) &&
+      !invoice.quoteIds.length &&
+      !invoice.lines.some(line => line.sourceIds?.length) &&
+      !takerOf(invoice, invoices),
+  );
+
+const linesOfParts = ({taxed, untaxed}, describe) =>
+  [
+    {description: describe(true), qty: '1', unitPrice: taxed},
+    {description: describe(false), qty: '1', unitPrice: untaxed, taxable: false},
+  ].filter(({unitPrice}) => isPositive(unitPrice));
+
+const copiedLinesOf = ({lines}) =>
+  lines.map(({description, qty, unitPrice, taxable}) => ({
+    description,
+    qty,
+    unitPrice,
+    ...(!taxable && {taxable}),
+  }));
+
+const summaryLinesOf = quote =>
+  linesOfParts(partsOf(quote), taxable =>
+    [
+      `As in ${nameOf(quote)}${isPositive(quote.discount) ? ', after its discount' : ''}:`,
+      ...quote.lines
+        .filter(line => isTaxable(line) === taxable)
+        .map(({description}) => description.split('\n')[0]),
+    ]
+      .join('\n')
+      .slice(0, LIMITS.lineDescription),
+  );
+
+const wholePartsOf = quotes => {
+  const parts = quotes.map(partsOf);
+  return {taxed: sumField(parts, 'taxed'), untaxed: sumField(parts, 'untaxed')};
+};
+
+// An invoice spreads its one discount over every line. Where that would move the tax that was
+// agreed, the discounted quotes come as sums. All do where there are too many lines.
+const workIn = quotes => {
+  const [{currency}] = quotes;
+  const discount = sumAmounts(quotes.map(quote => quote.discount));
+  const work = {
+    lines: quotes.flatMap(copiedLinesOf),
+    ...(isPositive(discount) && {discountAmount: discount}),
+  };
+  if (work.lines.length > LIMITS.invoiceLines) {
+    return {lines: quotes.flatMap(summaryLinesOf)};
+  }
+  const priced = {...totalsOf({...work, currency, taxRatePct: '0'}), currency};
+  return taxedOf(priced) === wholePartsOf(quotes).taxed
+    ? work
+    : {
+        lines: quotes.flatMap(quote =>
+          isPositive(quote.discount)
+            ? summaryLinesOf(quote)
+            : copiedLinesOf(quote),
+        ),
+      };
+};
+
+// The fields of an invoice for the whole work, or null. Both lists are the job's.
+export const invoiceFromQuotes = (quotes, invoices) => {
+  const billed = quotesToBill(quotes, invoices);
+  return billed.length
+    ? {
+        ...workIn(billed),
+        taxRatePct: billed[0].taxRatePct,
+        quoteIds: billed.map(({id}) => id),
+        deductedIds: partBillsAmong(invoices).map(({id}) => id),
+      }
+    : null;
+};
+
+// The fields of an invoice for a share of these quotes: a `depositPct`, or a `depositAmount` with tax.
+export const depositInvoiceFor = (quotes, share) => {
+  const [{taxRatePct, currency}] = quotes;
+  const whole = wholePartsOf(quotes);
+  const parts = depositPartsOf(whole, {taxRatePct, currency}, share);
+  const size = share.depositAmount ? 'on' : `of ${share.depositPct}% on`;
+  const words = `Deposit ${size} ${quotes.map(nameOf).join(' and ')}`;
+  const rest = isPositive(whole.untaxed) ? 'untaxed part' : 'rounding';
+  return {
+    taxRatePct,
+    lines: linesOfParts(parts, taxable =>
+      taxable || !isPositive(parts.taxed) ? words : `${words} (${rest})`,
+    ),
+  };
+};

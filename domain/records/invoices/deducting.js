@@ -1,0 +1,92 @@
+// Keeps what a final invoice takes off true: nothing is taken off twice, or after it is void.
+import {
+  invoicedBeforeOf,
+  ownTotalsOf,
+  standingFor,
+  takerOf,
+} from '../../billing/invoicedBefore.js';
+import {netOf} from '../../billing/pricing.js';
+import {compareAmounts, ZERO} from '../../money/money.js';
+import {fieldRefusal, Refusal} from '../../refusals.js';
+
+const nameOf = ({number}) => number ?? 'An invoice that is waiting to send';
+
+const takeOff = (books, draft, invoices) => {
+  const invoicedBefore = invoicedBeforeOf(draft.deductedIds, invoices);
+  const {tax, total} = ownTotalsOf({...draft, invoicedBefore});
+  const own = {invoicedBefore, tax, total, balance: total};
+  return books.change('invoices', draft.id, own);
+};
+
+const demandSomethingLeft = draft => {
+  if ([draft.total, netOf(draft)].some(sum => compareAmounts(sum, ZERO) < 0)) {
+    throw fieldRefusal(
+      'lines',
+      'More was invoiced before than these lines come to. List the whole work, or take off less.',
+    );
+  }
+};
+
+// Call it on a draft that has just been priced. It gives the draft.
+export function* deductEarlier(books, priced, edits) {
+  if (!priced.deductedIds.length && !priced.invoicedBefore.length) {
+    return priced;
+  }
+  const invoices = yield* books.where('invoices', {jobId: priced.jobId});
+  const isEarlier = id =>
+    invoices.some(each => each.id === id && each.status !== 'draft');
+  if (edits.deductedIds && !edits.deductedIds.every(isEarlier)) {
+    throw fieldRefusal(
+      'deductedIds',
+      'Only sent invoices of the same job can be taken off.',
+    );
+  }
+  const draft = takeOff(books, priced, invoices);
+  demandSomethingLeft(draft);
+  return draft;
+}
+
+// For when one of a job's invoices has been sent or voided.
+export function* refreshDeductions(books, jobId) {
+  const invoices = yield* books.where('invoices', {jobId});
+  for (const draft of invoices) {
+    if (draft.status === 'draft' && draft.deductedIds.length) {
+      takeOff(books, draft, invoices);
+    }
+  }
+}
+
+export function* demandDeductible(books, draft) {
+  if (!draft.deductedIds.length) {
+    return;
+  }
+  demandSomethingLeft(draft);
+  const invoices = yield* books.where('invoices', {jobId: draft.jobId});
+  const named = standingFor(draft.deductedIds, invoices);
+  for (const earlier of named.filter(({id}) => id !== draft.id)) {
+    const taker = takerOf(earlier, invoices);
+    if (earlier.status === 'draft') {
+      throw new Refusal(
+        'invoice_locked',
+        'An invoice that this one takes off is being corrected. Send or delete that draft first.',
+      );
+    }
+    if (taker && !named.includes(taker)) {
+      throw new Refusal(
+        'invoice_locked',
+        `${nameOf(taker)} already bills the rest of this work. Void that one first, so that nobody is billed twice.`,
+      );
+    }
+  }
+}
+
+export function* demandNotTakenOff(books, invoice) {
+  const invoices = yield* books.where('invoices', {jobId: invoice.jobId});
+  const taker = takerOf(invoice, invoices);
+  if (taker) {
+    throw new Refusal('invoice_locked', whyTakenOffStays(taker));
+  }
+}
+
+export const whyTakenOffStays = taker =>
+  `${nameOf(taker)} takes this invoice off its price. Void that one first, then correct this one and send both again.`;
