@@ -18,7 +18,12 @@ export const sentQuote = async (office, jobId, fields, sending) => {
 };
 
 // A quote on a job of its own, with its link. `say(verb, body)` calls as its customer.
-export const emailedQuote = async (site, office, fields, name = 'Dana Ruiz') => {
+export const emailedQuote = async (
+  site,
+  office,
+  fields,
+  name = 'Dana Ruiz',
+) => {
   const email = freshEmail('customer');
   const customer = await office.post('/customers', {name, email});
   const job = await newJob(office, {customerId: customer.id});

@@ -33,6 +33,17 @@ export const replacementsOf = (invoice, invoices) => {
   );
 };
 
+const COPIED =
+  `jobId lines taxRatePct notes discountPct discountAmount depositPct depositAmount
+  quoteIds deductedIds`.split(/\s+/);
+
+// What a copy of an invoice or a quote starts with. What is unused is left out, so
+// that the copy of a plain invoice suits any server.
+export const copiedFieldsOf = bill =>
+  Object.fromEntries(
+    COPIED.filter(name => bill[name]?.length).map(name => [name, bill[name]]),
+  );
+
 // For a new draft made from an invoice that was sent meanwhile. A correction's copy stays a version of that bill.
 export const linkForCopyOf = ({id, correctsInvoiceId}) =>
   correctsInvoiceId && {correctsInvoiceId: id};

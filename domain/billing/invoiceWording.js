@@ -5,7 +5,7 @@ import {isPositive, subtract} from '../money/money.js';
 import {localWordsOf} from '../paper/localWords.js';
 import {wholeOf} from './invoicedBefore.js';
 import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
-import {isTaxable, termsDaysOf} from './pricing.js';
+import {isTaxable, netOf, termsDaysOf} from './pricing.js';
 
 export const invoiceTitle = invoice =>
   invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
@@ -22,7 +22,10 @@ export const replacementNoteOf = ({frozen}) =>
 const PLAIN_WORDS = {day: formatDay, tax: 'Tax'};
 
 // A draft's dates are not known until it is sent, unless they were chosen.
-export const dateWordsOf = ({invoice, business, customer}, {day} = PLAIN_WORDS) => {
+export const dateWordsOf = (
+  {invoice, business, customer},
+  {day} = PLAIN_WORDS,
+) => {
   const {issueDate, dueDate, dueDateChosen} = invoice;
   if (issueDate) {
     return {issued: day(issueDate), due: day(dueDate)};
@@ -39,7 +42,8 @@ export const businessDetailsOf = ({business, edition}) =>
   [
     business.address,
     business.phone && formatPhone(business.phone, business.country),
-    business.taxNumber && `${localWordsOf({business, edition}).taxNumber} ${business.taxNumber}`,
+    business.taxNumber &&
+      `${localWordsOf({business, edition}).taxNumber} ${business.taxNumber}`,
   ]
     .filter(Boolean)
     .join('\n');
@@ -57,7 +61,8 @@ export const customerDetailsOf = ({customer, business}) =>
 export const howToPay = ({status}, {business}) =>
   status === 'paid' || status === 'void' ? null : business.paymentInstructions;
 
-export const taxLabelOf = ({taxRatePct}, {tax} = PLAIN_WORDS) => `${tax} (${taxRatePct}%)`;
+export const taxLabelOf = ({taxRatePct}, {tax} = PLAIN_WORDS) =>
+  `${tax} (${taxRatePct}%)`;
 
 const discountLabelOf = ({discountPct}) =>
   discountPct ? `Discount (${discountPct}%)` : 'Discount';
@@ -78,7 +83,7 @@ const invoicedBeforeRows = bill =>
 export const ownTaxNoteOf = (bill, {tax, money}) =>
   bill.invoicedBefore?.length > 0 &&
   isPositive(wholeOf(bill).tax) &&
-  `${tax} in this invoice: ${money(bill.tax)}`;
+  `Work ${money(netOf(bill))} · ${tax} ${money(bill.tax)}`;
 
 // The sums between the lines and the total, as `{label, amount}`. What is taken off is negative.
 export const sumRowsOf = (bill, words) =>
@@ -96,7 +101,10 @@ export const sumRowsOf = (bill, words) =>
 export const untaxedNoteOf = (line, {taxRatePct}) =>
   !isTaxable(line) && isPositive(taxRatePct) && 'Not taxed';
 
-export const describePayment = ({date, method, reference}, {day} = PLAIN_WORDS) =>
+export const describePayment = (
+  {date, method, reference},
+  {day} = PLAIN_WORDS,
+) =>
   [day(date), PAYMENT_METHOD_NAMES[method], reference]
     .filter(Boolean)
     .join(' · ');

@@ -1,7 +1,8 @@
 // What a period brought in and cost: its payments, expenses and labor.
 import {dayOf, spanOfDays} from '../calendar/calendar.js';
 import {
-  compareAmounts, hasCents,
+  compareAmounts,
+  hasCents,
   isPayable,
   subtract,
   sumField,

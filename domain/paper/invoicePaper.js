@@ -5,6 +5,7 @@ import {
   howToPay,
   invoiceHeading,
   invoiceTitle,
+  ownTaxNoteOf,
   replacementNoteOf,
 } from '../billing/invoiceWording.js';
 import {inDateOrder, partiesOn, voidedOf} from '../billing/invoicing.js';
@@ -64,6 +65,7 @@ export const invoicePaper = records => {
         ...deductionRows(records, words),
         ['Balance due', words.money(invoice.balance)],
       ]),
+      note('This invoice', ownTaxNoteOf(invoice, words)),
       note('Correction', replacementNoteOf(invoice)),
       note('How to pay', howToPay(invoice, parties)),
       note('Notes', invoice.notes),

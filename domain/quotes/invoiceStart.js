@@ -26,14 +26,19 @@ export const partBillsAmong = invoices =>
     invoice =>
       isBilled(invoice) &&
       !invoice.quoteIds.length &&
-      !invoice.lines.some(line => line.sourceIds?.length) &&
+      !invoice.lines.some(line => line.work) &&
       !takerOf(invoice, invoices),
   );
 
 const linesOfParts = ({taxed, untaxed}, describe) =>
   [
     {description: describe(true), qty: '1', unitPrice: taxed},
-    {description: describe(false), qty: '1', unitPrice: untaxed, taxable: false},
+    {
+      description: describe(false),
+      qty: '1',
+      unitPrice: untaxed,
+      taxable: false,
+    },
   ].filter(({unitPrice}) => isPositive(unitPrice));
 
 const copiedLinesOf = ({lines}) =>

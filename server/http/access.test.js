@@ -21,6 +21,7 @@ import {
   SAMPLED_KINDS,
   sampleEdit,
 } from '../../testing/kindSamples.js';
+import {sentQuote} from '../../testing/quotes.js';
 import {startServerWith} from '../../testing/server.js';
 import {formWith, newDocument} from '../../testing/uploads.js';
 
@@ -82,6 +83,8 @@ const TARGETS = {
   members: async at => ({id: (await create(at, 'invites')).memberId}),
 };
 
+const quoteToAnswer = at => sentQuote(at.owner, at.job.id);
+
 const reads = (path, who, one) => ({
   [`GET ${path}`]: {who},
   [`GET ${path}/:id`]: {who, ...one},
@@ -122,6 +125,10 @@ const ROUTES = {
     target: at => sentInvoice(at.owner, at.job.id, 10),
   },
   'GET /invoices/:id/pdf': {who: OFFICE},
+  'POST /quotes/:id/send': {who: OFFICE},
+  'POST /quotes/:id/accept': {who: OFFICE, target: quoteToAnswer},
+  'POST /quotes/:id/decline': {who: OFFICE, target: quoteToAnswer},
+  'GET /quotes/:id/pdf': {who: OFFICE},
   'GET /documents/:id/file': {who: TEAM},
   'POST /documents/:id/file': {who: TEAM, body: () => formWith(FILE)},
   'POST /batch': {
@@ -217,6 +224,10 @@ const PUBLIC = [
     'reset',
   ].map(call => `POST /auth/${call}`),
   'POST /auth/reset/preview',
+  ...['', '/accept', '/decline'].map(verb => `POST /customer/quote${verb}`),
+  'GET /quote',
+  'POST /quote',
+  'GET /quote/pdf',
   'POST /invites/preview',
   'POST /invites/accept',
 ];

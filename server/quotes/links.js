@@ -1,5 +1,9 @@
 // The secret link in a quote's email. It is stored hashed, and opens that quote alone.
-import {addDays, MINUTE_MS, startOfDay} from '../../domain/calendar/calendar.js';
+import {
+  addDays,
+  MINUTE_MS,
+  startOfDay,
+} from '../../domain/calendar/calendar.js';
 import {Refusal} from '../../domain/refusals.js';
 import {hashToken, newToken} from '../accounts/secrets.js';
 import {throttle} from '../accounts/throttle.js';

@@ -186,7 +186,7 @@ test('a 30% deposit, then the rest, with nothing taxed twice', async () => {
   );
   assert.match(
     (await textOfPdf(owner, `/invoices/${rest.id}/pdf`)).replace(/\s+/g, ' '),
-    /\$82\.50 Whole price \$1,157\.50 Invoiced before, INV-0001 -\$347\.25 Total \$810\.25.*Tax in this invoice: \$57\.75/,
+    /\$82\.50 Whole price \$1,157\.50 Invoiced before, INV-0001 -\$347\.25 Total \$810\.25.*Work \$752\.50 · Tax \$57\.75/,
   );
   await assert.rejects(act(rival, 'send'), /INV-0002 already bills the rest/);
   await assert.rejects(act(deposit, 'void'), /INV-0002 takes this invoice off/);

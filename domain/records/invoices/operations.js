@@ -6,7 +6,12 @@ import {addDays, dayOf} from '../../calendar/calendar.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
-import {deductEarlier, demandDeductible, demandNotTakenOff, refreshDeductions} from './deducting.js';
+import {
+  deductEarlier,
+  demandDeductible,
+  demandNotTakenOff,
+  refreshDeductions,
+} from './deducting.js';
 import {takeNumber} from './numbering.js';
 import {
   demandNoneSentInstead,

@@ -4,7 +4,12 @@ import {compareAmounts, formatMoney, ZERO} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {money} from '../fieldTypes.js';
 import {removeRecord} from '../links.js';
-import {changesOnly, demandWholePin, needWorker, setAssignees} from '../sharedRules.js';
+import {
+  changesOnly,
+  demandWholePin,
+  needWorker,
+  setAssignees,
+} from '../sharedRules.js';
 import {placeFromSite} from '../sites/operations.js';
 
 const moveJob = (books, job, status) => {

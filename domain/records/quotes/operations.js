@@ -27,7 +27,12 @@ export default {
   update: {run: update},
   delete: {run: remove},
   send: {
-    inputs: {...MAIL_INPUTS, expectedTotal, expectedCustomerId, formerNumber: text({label: false})},
+    inputs: {
+      ...MAIL_INPUTS,
+      expectedTotal,
+      expectedCustomerId,
+      formerNumber: text({label: false}),
+    },
     run: send,
   },
   accept: {

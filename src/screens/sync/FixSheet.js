@@ -6,6 +6,7 @@ import {
   TitledCard,
   ValueLine,
 } from '~components/kit';
+import {sumRowsOf} from '~domain/billing/invoiceWording';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {useTables} from '~hooks/useRecords';
@@ -17,7 +18,7 @@ import {FixField} from './FixField';
 const InvoiceAsItStands = ({invoice, seenTotal}) => {
   const money = useMoney();
   return (
-    <TitledCard title="The invoice now">
+    <TitledCard title="As it stands now">
       {invoice.lines.map(({id, qty, description, lineTotal}) => (
         <ValueLine
           key={id}
@@ -25,7 +26,11 @@ const InvoiceAsItStands = ({invoice, seenTotal}) => {
           value={money(lineTotal)}
         />
       ))}
-      <ValueLine label="Tax" value={money(invoice.tax)} />
+      {sumRowsOf(invoice)
+        .slice(1)
+        .map(({label, amount}) => (
+          <ValueLine key={label} label={label} value={money(amount)} />
+        ))}
       <ValueLine strong label="Total" value={money(invoice.total)} />
       {seenTotal !== invoice.total && (
         <ValueLine label="When you sent it" value={money(seenTotal)} />

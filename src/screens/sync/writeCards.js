@@ -86,7 +86,9 @@ export const RefusedWrite = ({piece, wasRetried, onFix, onRetry}) => {
     {
       title: 'Keep your version as a new draft?',
       message:
-        'The invoice was sent before your changes arrived, and stays as it is. Void it if your draft should replace it.',
+        step.op === 'quotes.update'
+          ? 'The quote was sent before your changes arrived. Sending your draft will replace it.'
+          : 'The invoice was sent before your changes arrived, and stays as it is. Void it if your draft should replace it.',
       action: 'Make a draft',
     },
     async () => {

@@ -1,6 +1,10 @@
 // The form that fixes a piece of stranded work, made from its step as last seen.
 // `tables` are always those that the step would meet now.
-import {linkForCopyOf, replacementsOf} from '~domain/billing/corrections';
+import {
+  copiedFieldsOf,
+  linkForCopyOf,
+  replacementsOf,
+} from '~domain/billing/corrections';
 import {isUnpaid} from '~domain/billing/invoicing';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
@@ -17,8 +21,8 @@ const waysOutOf = op => {
 };
 
 const pathsOf = ({op, body}, {fields}) => {
-  // An invoice is checked as it stands. Only a refused address is typed again.
-  const typed = op === 'invoices.send' ? [] : Object.keys(body);
+  // An invoice or quote is checked as it stands. Only a refused address is typed again.
+  const typed = /\.(send|accept|decline)$/.test(op) ? [] : Object.keys(body);
   const offered = new Set([
     ...typed.filter(
       field => field !== 'customerId' || (body.customerId && !body.jobId),
@@ -32,7 +36,7 @@ const pathsOf = ({op, body}, {fields}) => {
   );
 };
 
-// `form`, `newDraft` (for an invoice sent meanwhile), or null when only Retry and Discard are left.
+// `form`, `newDraft` (for an invoice or quote sent meanwhile), or null when only Retry and Discard are left.
 export const remedyFor = ({write, step}, tables) => {
   // The server may have taken it after all, and would then pass over a correction as a repeat.
   if (isFault(write.refusal)) {
@@ -54,7 +58,9 @@ export const remedyFor = ({write, step}, tables) => {
     return null;
   }
   if (code === 'invoice_locked') {
-    return step.op === 'invoices.update' && record.jobId ? 'newDraft' : null;
+    return /^(invoices|quotes)\.update$/.test(step.op) && record.jobId
+      ? 'newDraft'
+      : null;
   }
   return fields?.expectedTotal || pathsOf(step, write.refusal).length
     ? 'form'
@@ -62,17 +68,14 @@ export const remedyFor = ({write, step}, tables) => {
 };
 
 export const newDraftSteps = ({write, step: refused}, tables) => {
-  const sent = tables.invoices.get(refused.id);
-  const {jobId, lines, taxRatePct, notes} = sent;
+  const {kind} = OPERATIONS[refused.op];
+  const sent = tables[kind].get(refused.id);
   return [
     ...write.steps.filter(step => step.id !== refused.id),
-    createStep('invoices', {
-      jobId,
-      lines,
-      taxRatePct,
-      notes,
+    createStep(kind, {
+      ...copiedFieldsOf(sent),
       ...refused.body,
-      ...linkForCopyOf(sent),
+      ...(kind === 'quotes' ? {revisesQuoteId: sent.id} : linkForCopyOf(sent)),
     }),
   ];
 };
