@@ -1,6 +1,7 @@
 // An invoice's words, the same on the screen, in the PDF and in the email.
 import {formatDay} from '../calendar/calendar.js';
-import {formatPhone} from '../contacts/phoneNumbers.js';
+import {addressesIn} from '../contacts/emailLists.js';
+import {formatPhone, phoneOf} from '../contacts/phoneNumbers.js';
 import {isPositive, subtract} from '../money/money.js';
 import {localWordsOf} from '../paper/localWords.js';
 import {wholeOf} from './invoicedBefore.js';
@@ -51,8 +52,8 @@ export const businessDetailsOf = ({business, edition}) =>
 export const customerDetailsOf = ({customer, business}) =>
   [
     customer.address,
-    customer.phoneE164 && formatPhone(customer.phoneE164, business.country),
-    customer.email,
+    customer.phoneE164 && formatPhone(phoneOf(customer), business.country),
+    ...addressesIn(customer.email),
   ]
     .filter(Boolean)
     .join('\n');

@@ -107,8 +107,15 @@ export const partiesOf = ({business, customer, job}) => ({
     'country',
     'taxNumber',
     'paymentInstructions',
+    'logoId',
   ]),
-  customer: pick(customer, ['name', 'phoneE164', 'email', 'address']),
+  customer: pick(customer, [
+    'name',
+    'phoneE164',
+    'phoneExtension',
+    'email',
+    'address',
+  ]),
   job: job && pick(job, ['title', 'address']),
 });
 

@@ -19,7 +19,7 @@ export const countryOfBusiness = ({phone, timeZone, country}) => {
   return parsed?.country ?? parsed?.getPossibleCountries()[0] ?? home;
 };
 
-export const toE164 = (typed, country, field) => {
+export const readPhone = (typed, country, field) => {
   const parsed = parsePhoneNumberFromString(typed, country);
   if (!parsed?.isPossible()) {
     throw fieldRefusal(
@@ -27,11 +27,21 @@ export const toE164 = (typed, country, field) => {
       'Enter one full phone number, with its area code. Start a foreign number with +.',
     );
   }
-  if (parsed.ext) {
-    throw fieldRefusal(field, 'Put the extension in the notes.');
-  }
-  return parsed.number;
+  return {number: parsed.number, extension: parsed.ext};
 };
+
+const withExtension = (number, extension) =>
+  extension ? `${number} ext. ${extension}` : number;
+
+// An extension follows the number, in a form that every function here reads.
+export const toE164 = (typed, country, field) => {
+  const {number, extension} = readPhone(typed, country, field);
+  return withExtension(number, extension);
+};
+
+// A customer's number, to show or to dial. Null when they have none.
+export const phoneOf = ({phoneE164, phoneExtension}) =>
+  withExtension(phoneE164, phoneExtension);
 
 export const formatPhone = (number, country) => {
   const parsed = parsePhoneNumberFromString(number, country);

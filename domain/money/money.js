@@ -1,5 +1,6 @@
 // Exact decimal arithmetic. An amount is a string with two decimals.
 import Big from 'big.js';
+import {currencyOfCountry} from './currencies.js';
 
 export const ZERO = '0.00';
 
@@ -42,20 +43,25 @@ export const isPositive = amount => Big(amount).gt(0);
 
 const formats = new Map();
 
-// Unit prices pass `places: 4`, so that 0.2185 is not shown as 0.22.
+// Unit prices pass `places: 4`, so that 0.2185 is not shown as 0.22. In its `homeCountry` a dollar is a
+// plain $. Where there are no cents none are shown, unless the amount has some or `withCents` asks.
 export const formatMoney = (
   amount,
   currency,
-  {locale = 'en-US', places = 2} = {},
+  {locale = 'en-US', places = 2, homeCountry, withCents} = {},
 ) => {
-  const key = `${locale} ${currency} ${places}`;
+  const isWhole =
+    !withCents && !hasCents(currency) && Number.isInteger(Number(amount));
+  const key = `${locale} ${currency} ${places} ${homeCountry} ${isWhole}`;
   if (!formats.has(key)) {
+    const isHome = homeCountry && currencyOfCountry(homeCountry) === currency;
     formats.set(
       key,
       new Intl.NumberFormat(locale, {
         style: 'currency',
         currency,
-        minimumFractionDigits: 2,
+        currencyDisplay: isHome ? 'narrowSymbol' : 'symbol',
+        minimumFractionDigits: isWhole ? 0 : 2,
         maximumFractionDigits: places,
       }),
     );

@@ -2,7 +2,9 @@
 import {
   businessDetailsOf,
   customerDetailsOf,
- sumRowsOf, untaxedNoteOf,} from '../billing/invoiceWording.js';
+  sumRowsOf,
+  untaxedNoteOf,
+} from '../billing/invoiceWording.js';
 import {safeFileName} from '../documents/fileNames.js';
 
 // `heading` is the word at its top right, `title` names it, and `stamp` is a word such as DRAFT.
@@ -61,9 +63,15 @@ export const lineTable = (bill, {money}) =>
 export const sums = rows => ({type: 'sums', rows: rows.filter(Boolean)});
 
 // From an invoice's or a quote's subtotal down to its tax.
-export const priceRows = (bill, words) => sumRowsOf(bill, words).map(({label, amount}) => [label, words.money(amount)]);
+export const priceRows = (bill, words) =>
+  sumRowsOf(bill, words).map(({label, amount}) => [label, words.money(amount)]);
 
 // `path` is an SVG path in the signature pad's box. `caption` says who signed, and when.
-export const signature = (label, {path, caption}) => ({type: 'signature', label, path, caption});
+export const signature = (label, {path, caption}) => ({
+  type: 'signature',
+  label,
+  path,
+  caption,
+});
 
 export const note = (label, text) => text && {type: 'note', label, text};

@@ -54,7 +54,8 @@ const drawLetterhead = (flow, {business, heading, stamp}) => {
   flow.bleed(4, ORANGE);
   flow.skip(28);
   if (stamp) {
- drawStamp(flow, stamp);}
+    drawStamp(flow, stamp);
+  }
 };
 
 const drawStamp = (flow, stamp) => {
@@ -76,7 +77,7 @@ const drawColumns = (flow, across, columns) => {
       leftCell(
         at * step,
         step - GUTTER,
-[label.toUpperCase(), LABEL],
+        [label.toUpperCase(), LABEL],
         [title, TITLE],
         [details, QUIET],
       ),
@@ -105,12 +106,20 @@ const drawTable = (flow, {titles, rows}) => {
   columns[0] = leftCell(PAD, edge - PAD);
   const drawRow = (texts, style) =>
     flow.row(
-      columns.map((cell, at) => ({...cell, texts: [texts[at]].flat().map((text, part) => [text, part ? SMALL : style])})),
+      columns.map((cell, at) => ({
+        ...cell,
+        texts: [texts[at]]
+          .flat()
+          .map((text, part) => [text, part ? SMALL : style]),
+      })),
     );
   const drawTitles = () => {
     flow.box(24, NAVY);
     flow.skip(6);
-    drawRow(titles.map(title => title.toUpperCase()), {...LABEL, color: WHITE});
+    drawRow(
+      titles.map(title => title.toUpperCase()),
+      {...LABEL, color: WHITE},
+    );
     flow.skip(13);
   };
 
@@ -138,9 +147,11 @@ const drawSums = (flow, {rows}) => {
     flow.skip(4);
   };
 
-flow.needRoom(24 + 19 * Math.min(rows.length, 10));
-flow.skip(2);
-for (const [label, figure, isStrong] of rows.slice(0, -1)) {drawSum(label, figure, isStrong ? STRONG : QUIET, isStrong ? STRONG : BODY);}
+  flow.needRoom(24 + 19 * Math.min(rows.length, 10));
+  flow.skip(2);
+  for (const [label, figure, isStrong] of rows.slice(0, -1)) {
+    drawSum(label, figure, isStrong ? STRONG : QUIET, isStrong ? STRONG : BODY);
+  }
   flow.needRoom(40);
   flow.skip(4);
   flow.box(34, BAND, x);
@@ -150,10 +161,22 @@ for (const [label, figure, isStrong] of rows.slice(0, -1)) {drawSum(label, figur
 };
 
 const drawNote = (flow, {label, text}) => {
-    flow.skip(14);
-    flow.row([leftCell(0, flow.width, [label.toUpperCase(), LABEL], [text, BODY])]);
+  flow.skip(14);
+  flow.row([
+    leftCell(0, flow.width, [label.toUpperCase(), LABEL], [text, BODY]),
+  ]);
 };
-const SECTIONS = {facts: drawFacts, columns: (flow, {columns}) => {drawColumns(flow, 2, columns); flow.skip(22);}, table: drawTable, sums: drawSums, note: drawNote, signature: (flow, {label, caption}) => drawNote(flow, {label, text: caption}),};
+const SECTIONS = {
+  facts: drawFacts,
+  columns: (flow, {columns}) => {
+    drawColumns(flow, 2, columns);
+    flow.skip(22);
+  },
+  table: drawTable,
+  sums: drawSums,
+  note: drawNote,
+  signature: (flow, {label, caption}) => drawNote(flow, {label, text: caption}),
+};
 
 const layOut = async (paper, readFont, fontChoice) => {
   const {business} = paper;
@@ -168,12 +191,23 @@ const layOut = async (paper, readFont, fontChoice) => {
   paper.sections.forEach(section => SECTIONS[section.type](flow, section));
   const missing = [...typesetter.missing];
   if (missing.length) {
-    drawNote(flow, {label: '', text: `Some characters could not be printed, and show as “${STAND_IN}”.`});
+    drawNote(flow, {
+      label: '',
+      text: `Some characters could not be printed, and show as “${STAND_IN}”.`,
+    });
   }
   const side = 100;
   flow.footers((number, count) => [
-    {...leftCell(0, flow.width - side - GUTTER), text: paper.footer, style: SMALL},
-    {...rightCell(flow.width - side, side), text: `Page ${number} of ${count}`, style: SMALL},
+    {
+      ...leftCell(0, flow.width - side - GUTTER),
+      text: paper.footer,
+      style: SMALL,
+    },
+    {
+      ...rightCell(flow.width - side, side),
+      text: `Page ${number} of ${count}`,
+      style: SMALL,
+    },
   ]);
   return {document, missing};
 };
@@ -181,6 +215,12 @@ const layOut = async (paper, readFont, fontChoice) => {
 // `readFont(name)` gives a font file's bytes or base64. Gives `{name, mimeType, bytes}`.
 export const drawPaper = async (paper, {readFont}) => {
   const plain = await layOut(paper, readFont, {wide: false});
-  const {document} = plain.missing.length ? await layOut(paper, readFont, {wide: true}) : plain;
-  return {name: paper.fileName, mimeType: 'application/pdf', bytes: await document.save()};
+  const {document} = plain.missing.length
+    ? await layOut(paper, readFont, {wide: true})
+    : plain;
+  return {
+    name: paper.fileName,
+    mimeType: 'application/pdf',
+    bytes: await document.save(),
+  };
 };

@@ -8,6 +8,7 @@ export {default as expenses} from './expenses/kind.js';
 export {default as invites} from './invites/kind.js';
 export {default as invoices} from './invoices/kind.js';
 export {default as jobs} from './jobs/kind.js';
+export {default as logos} from './logos/kind.js';
 export {default as members} from './members/kind.js';
 export {default as parts} from './parts/kind.js';
 export {default as payments} from './payments/kind.js';

@@ -6,6 +6,7 @@ export {default as documents} from './documents/operations.js';
 export {default as expenses} from './expenses/operations.js';
 export {default as invoices} from './invoices/operations.js';
 export {default as jobs} from './jobs/operations.js';
+export {default as logos} from './logos/operations.js';
 export {default as members} from './members/operations.js';
 export {default as parts} from './parts/operations.js';
 export {default as payments} from './payments/operations.js';

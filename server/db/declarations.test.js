@@ -107,9 +107,9 @@ test('each table has its key, and an index for its list and for each link that a
       `${kind} index businessId createdAt id`,
     ]),
     // Members are never deleted.
-    ...LINKS.filter(({to}) => to !== 'members').map(
-      ({kind, field}) => `${kind} index businessId ${field}`,
-    ),
+    ...LINKS.filter(
+      ({kind, to}) => to !== 'members' && !KINDS[kind].single,
+    ).map(({kind, field}) => `${kind} index businessId ${field}`),
   ];
   assert.deepEqual(
     needed.filter(

@@ -33,7 +33,12 @@ const paragraphsOf = (invoice, today) => {
 const compose = async (server, mail) => {
   const {db, clock} = server;
   const {businessId, details} = mail;
-  const invoice = await recordById(db, businessId, 'invoices', details.invoiceId);
+  const invoice = await recordById(
+    db,
+    businessId,
+    'invoices',
+    details.invoiceId,
+  );
   if (!invoice || invoice.status === 'void' || isReplaced(invoice, mail)) {
     return null;
   }

@@ -19,4 +19,5 @@ const recordsBehind = async (db, invoice) => {
   return {invoice: {...invoice, ...standingOf(invoice, payments)}, payments};
 };
 
-export const storedInvoicePaper = async (db, invoice) => invoicePaper(await recordsBehind(db, invoice));
+export const storedInvoicePaper = async (db, invoice) =>
+  invoicePaper(await recordsBehind(db, invoice));

@@ -7,9 +7,10 @@ const {locale} = new Intl.NumberFormat().resolvedOptions();
 
 export const useMoney = () => {
   const own = useView(({tables}) => tables.business.all[0]?.currency ?? 'USD');
+  const homeCountry = useView(({tables}) => tables.business.all[0]?.country);
   return useCallback(
     (amount, {currency = own, places} = {}) =>
-      formatMoney(amount, currency, {locale, places}),
-    [own],
+      formatMoney(amount, currency, {locale, places, homeCountry}),
+    [own, homeCountry],
   );
 };

@@ -8,4 +8,7 @@ export const phoneAddress = phone =>
     .replace(/[^\d+,]/g, '')}`;
 
 export const mailAddress = email =>
-  `mailto:${encodeURIComponent(email.trim()).replace('%40', '@')}`;
+  `mailto:${email
+    .split(',')
+    .map(address => encodeURIComponent(address.trim()).replace('%40', '@'))
+    .join(',')}`;

@@ -15,6 +15,7 @@ import {
   instant,
   integer,
   json,
+  link,
   longText,
   money,
   percent,
@@ -62,6 +63,7 @@ export default defineKind({
       required: 'Enter the phone number of your business.',
     }),
     address: text({label: 'Address', max: LIMITS.address, default: ''}),
+    logoId: link('logos', {label: 'Logo', only: 'update', since: 16}),
     taxRatePct: percent({
       label: 'Tax rate %',
       required: 'Enter your tax rate, or 0.',

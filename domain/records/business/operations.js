@@ -70,6 +70,10 @@ function* update(books, _id, {laborRateFrom, ...edits}) {
   const business = books.edit('business', before.id, edits);
   demandHours(business);
   books.change('business', before.id, {country: countryOfBusiness(business)});
+  if (edits.logoId) {
+    yield* books.need('logos', edits.logoId);
+    books.change('logos', edits.logoId, {wasUsed: true});
+  }
   if (changes('currency')) {
     for (const {id} of yield* books.where('invoices', {status: 'draft'})) {
       books.change('invoices', id, {currency: business.currency});

@@ -1,6 +1,6 @@
 // Someone whom the business works for.
+import {emailListField} from '../../contacts/emailLists.js';
 import {LIMITS} from '../../limits.js';
-import {emailField} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
 import {flag, integer, longText, text} from '../fieldTypes.js';
 import {linkedFromMyJob} from '../rowRules.js';
@@ -17,7 +17,7 @@ export default defineKind({
     email: text({
       label: 'Email',
       keys: 'email',
-      schema: emailField(),
+      schema: emailListField(),
       search: true,
     }),
     address: text({label: 'Address', max: LIMITS.address, search: true}),
@@ -31,9 +31,18 @@ export default defineKind({
     taxExempt: flag({label: 'Tax exempt', since: 11}),
     archived: flag({label: 'Archived', filter: true}),
   },
+  // It is typed as part of the phone number.
+  readOnly: {phoneExtension: text({since: 16})},
   technician: {
     rows: linkedFromMyJob('customerId'),
-    fields: ['id', 'businessId', 'name', 'phoneE164', 'address'],
+    fields: [
+      'id',
+      'businessId',
+      'name',
+      'phoneE164',
+      'phoneExtension',
+      'address',
+    ],
   },
   whyKept: (name, plural) =>
     `${name} has ${plural}, so they cannot be deleted. Archive them instead.`,

@@ -3,6 +3,7 @@ import {draftDateFault} from '../../billing/dates.js';
 import {partiesOf, standingOf} from '../../billing/invoicing.js';
 import {termsDaysOf} from '../../billing/pricing.js';
 import {addDays, dayOf} from '../../calendar/calendar.js';
+import {recipientOf} from '../../paper/mailInputs.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
@@ -121,7 +122,7 @@ function* issue(books, draft, customer, {formerNumber, isDeposit}) {
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
 function* send(books, id, inputs) {
-  const {email, formerNumber} = inputs;
+  const {email, message, formerNumber} = inputs;
   const invoice = yield* books.need('invoices', id);
   if (invoice.status === 'void') {
     throw new Refusal('invoice_locked', 'A void invoice cannot be sent.');
@@ -132,10 +133,7 @@ function* send(books, id, inputs) {
     yield* issue(books, invoice, customer, inputs);
   }
   if (email) {
-    const to = email === true ? customer.email : email;
-    if (!to) {
-      throw fieldRefusal('email', `${customer.name} has no email address.`);
-    }
+    const to = recipientOf(email, customer);
     // Before a restore, the server most likely sent this very email.
     const isRepeat =
       formerNumber && formerNumber === books.peek('invoices', id).number;
@@ -144,7 +142,13 @@ function* send(books, id, inputs) {
       delivery: {to, state: isRepeat ? 'unknown' : 'queued', at},
     });
     if (!isRepeat) {
-      books.effects.push({type: 'emailInvoice', invoiceId: id, to, at});
+      books.effects.push({
+        type: 'emailInvoice',
+        invoiceId: id,
+        to,
+        at,
+        message,
+      });
     }
   }
 }

@@ -1,20 +1,8 @@
 // What sending an invoice takes.
 import {sequenceOfInvoiceNumber} from '../../billing/invoicing.js';
-import {emailField, field} from '../../schemas/fields.js';
+import {MAIL_INPUTS} from '../../paper/mailInputs.js';
+import {field} from '../../schemas/fields.js';
 import {flag, money, text} from '../fieldTypes.js';
-
-const anAddress = emailField();
-
-const recipientSchema = field(
-  {anyOf: [{type: 'string', format: 'email'}, {type: 'boolean'}]},
-  {
-    read: address => address.toLowerCase(),
-    fault: value =>
-      typeof value !== 'boolean' &&
-      !anAddress.isValidSync(value) &&
-      'Enter an email address, like name@example.com.',
-  },
-);
 
 const numberSchema = field(
   {type: 'string'},
@@ -31,8 +19,7 @@ export const SEND_INPUTS = {
   expectedCurrency: text({label: false, since: 7}),
   // The subtotals of the job's other sent invoices.
   expectedBilled: money({label: false, max: Number.MAX_SAFE_INTEGER, since: 7}),
-  // An address, or true for the customer's own.
-  email: text({label: 'Email', keys: 'email', schema: recipientSchema}),
+  ...MAIL_INPUTS,
   // More of the job is to be invoiced, even if it turns out to be complete.
   isDeposit: flag({label: false, since: 7}),
   // The number that this send got before the server was restored from a backup.

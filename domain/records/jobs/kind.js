@@ -43,7 +43,12 @@ export default defineKind({
       filter: true,
     }),
     quotedAmount: money({label: 'Quote', default: ZERO}),
-    siteId: link('sites', {label: 'Site', onDelete: 'clear', filter: true, since: 12}),
+    siteId: link('sites', {
+      label: 'Site',
+      onDelete: 'clear',
+      filter: true,
+      since: 12,
+    }),
     address: text({
       label: 'Address',
       max: LIMITS.address,
@@ -57,6 +62,8 @@ export default defineKind({
   },
   together: [{names: ['latitude', 'longitude']}],
   readOnly: {
+    // How the job's report was last emailed.
+    reportDelivery: json({since: 16}),
     // When each person was last taken off it.
     formerAssignees: json({private: true}),
     completedAt: instant(),

@@ -2,9 +2,13 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import {Button, Row} from '~components/kit';
+import {phoneOf} from '~domain/contacts/phoneNumbers';
 import {callNumber, writeEmail} from '~native/links';
 
-export const ContactButtons = ({customer: {phoneE164, email}, callVariant}) =>
+export const ContactButtons = ({
+  customer: {phoneE164, phoneExtension, email},
+  callVariant,
+}) =>
   !!(phoneE164 || email) && (
     <Row align="stretch">
       {!!phoneE164 && (
@@ -13,7 +17,7 @@ export const ContactButtons = ({customer: {phoneE164, email}, callVariant}) =>
           variant={callVariant ?? 'outline'}
           icon={Phone}
           label="Call"
-          onPress={() => callNumber(phoneE164)}
+          onPress={() => callNumber(phoneOf({phoneE164, phoneExtension}))}
         />
       )}
       {!!email && (

@@ -31,10 +31,15 @@ export const sendingOf = (invoice, {jobs, invoices}, serverSchema) => {
   };
 };
 
-export const sendStep = ({invoice, billed, isDeposit, serverSchema}, email) =>
+export const sendStep = (
+  {invoice, billed, isDeposit, serverSchema},
+  email,
+  message,
+) =>
   withIfTaken(
     actionStep('invoices.send', invoice.id, {
       email,
+      ...(message && {message}),
       expectedTotal: invoice.total,
     }),
     {

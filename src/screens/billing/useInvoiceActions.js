@@ -32,7 +32,7 @@ export const useReadSending = () => {
   return invoice => sendingOf(invoice, readTables(), cache.get().serverSchema);
 };
 
-// Gives `send(sending, {email, keepAddress})`, which resolves to false when the user backs out.
+// Gives `send(sending, {email, message, keepAddress})`, which resolves to false when the user backs out.
 export const useSendInvoice = () => {
   const readTables = useReadTables();
   const save = useSave();
@@ -71,7 +71,7 @@ export const useSendInvoice = () => {
     return choice && (choice === 'move' ? moveSteps(moves, draft.id) : []);
   };
 
-  return async (sending, {email, keepAddress} = {}) => {
+  return async (sending, {keepAddress, ...mail} = {}) => {
     const {invoice} = sending;
     const moves =
       invoice.status === 'draft' ? await askAboutPayments(invoice) : [];
@@ -79,8 +79,9 @@ export const useSendInvoice = () => {
       return false;
     }
     await save([
-      keepAddress && updateStep('customers', invoice.customerId, {email}),
-      sendStep(sending, email),
+      keepAddress &&
+        updateStep('customers', invoice.customerId, {email: mail.email}),
+      sendStep(sending, mail.email, mail.message),
       ...moves,
     ]);
     return true;

@@ -5,7 +5,7 @@ import {FormPage, TextField, useForm} from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
-import {formatPhone} from '~domain/contacts/phoneNumbers';
+import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {schemaOf} from '~domain/records/operations';
 import {lookalikesOf} from '~domain/search/customerSearch';
 import {useLastKnown} from '~hooks/useLastKnown';
@@ -14,9 +14,14 @@ import {useSave} from '~hooks/useSave';
 import {createStep, editStep, updateStep} from '~utils/steps';
 import {JobsFollow, jobsToFollow} from './JobsFollow';
 
-const valuesOf = ({name, phoneE164, email, address, notes}, country) => ({
+const valuesOf = (
+  {name, phoneE164, phoneExtension, email, address, notes},
+  country,
+) => ({
   name: name ?? '',
-  phoneE164: phoneE164 ? formatPhone(phoneE164, country) : '',
+  phoneE164: phoneE164
+    ? formatPhone(phoneOf({phoneE164, phoneExtension}), country)
+    : '',
   email: email ?? '',
   address: address ?? '',
   notes: notes ?? '',
@@ -85,13 +90,23 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
       onSubmit={id ? edit : add}>
       {!!id && !record && <GoneBanner noun="customer" />}
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />
-      <TextField name="phoneE164" label="Phone" kind="phone" />
+      <TextField
+        name="phoneE164"
+        label="Phone"
+        kind="phone"
+        hint="For an extension, add # and its number."
+      />
       {!id && (
         <Lookalikes
           onChoose={other => navigation.navigate('Customer', {id: other.id})}
         />
       )}
-      <TextField name="email" label="Email" kind="email" />
+      <TextField
+        name="email"
+        label="Email"
+        kind="email"
+        hint="For several, put a comma or a space between them."
+      />
       <TextField name="address" label="Address" kind="name" />
       {id && <JobsFollow jobs={jobs} />}
       <TextField

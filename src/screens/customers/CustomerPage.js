@@ -25,7 +25,7 @@ import {
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {formatInstant} from '~domain/calendar/calendar';
-import {formatPhone} from '~domain/contacts/phoneNumbers';
+import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
 import {customerSections} from './customerSections';
@@ -46,7 +46,7 @@ const Contact = ({customer, onEdit}) => {
         {name}
       </Fact>
       <Fact icon={Phone} color="text">
-        {phoneE164 && formatPhone(phoneE164, country)}
+        {phoneE164 && formatPhone(phoneOf(customer), country)}
       </Fact>
       <Fact icon={Mail} color="text">
         {email}

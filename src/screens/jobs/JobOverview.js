@@ -7,7 +7,7 @@ import {ContactButtons} from '~components/customers/ContactButtons';
 import {CaptureBar} from '~components/documents/CaptureBar';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {Card, Fact, ListRow, TitledCard} from '~components/kit';
-import {formatPhone} from '~domain/contacts/phoneNumbers';
+import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {formatPin, pinOf} from '~domain/jobs/coordinates';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -25,7 +25,7 @@ const JobCustomer = ({customer}) => {
       <ListRow
         icon={User}
         title={name}
-        subtitle={phoneE164 && formatPhone(phoneE164, business.country)}
+        subtitle={phoneE164 && formatPhone(phoneOf(customer), business.country)}
         onPress={can('runJobs') && (() => navigate('Customer', {id}))}
       />
       <ContactButtons customer={customer} />

@@ -19,6 +19,7 @@ import {
   Touch,
 } from '~components/kit';
 import {dayOf} from '~domain/calendar/calendar';
+import {phoneOf} from '~domain/contacts/phoneNumbers';
 import {timesText, whenText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
@@ -105,7 +106,7 @@ const Visit = ({
             variant="outline"
             icon={Phone}
             label="Call"
-            onPress={() => callNumber(customer.phoneE164)}
+            onPress={() => callNumber(phoneOf(customer))}
           />
         )}
       </Row>

@@ -1,6 +1,7 @@
 // Calls a customer, when they have a number.
 import Phone from 'lucide-react-native/icons/phone';
 import {IconButton} from '~components/kit';
+import {phoneOf} from '~domain/contacts/phoneNumbers';
 import {callNumber} from '~native/links';
 
 export const CallButton = ({customer, onCall}) =>
@@ -11,7 +12,7 @@ export const CallButton = ({customer, onCall}) =>
       label={`Call ${customer.name}`}
       onPress={() => {
         onCall?.();
-        return callNumber(customer.phoneE164);
+        return callNumber(phoneOf(customer));
       }}
     />
   );

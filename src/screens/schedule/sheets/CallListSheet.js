@@ -9,7 +9,7 @@ import {
   showToast,
   Text,
 } from '~components/kit';
-import {formatPhone} from '~domain/contacts/phoneNumbers';
+import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {callList} from '~domain/schedule/moves';
 import {dayText, timesText} from '~domain/schedule/wording';
 import {useBusiness, useTable} from '~hooks/useRecords';
@@ -62,7 +62,7 @@ export const CallListSheet = ({move, onShow, onClose}) => {
             title={customer?.name}
             subtitle={
               customer?.phoneE164
-                ? formatPhone(customer.phoneE164, country)
+                ? formatPhone(phoneOf(customer), country)
                 : 'No phone number'
             }
             right={
