@@ -7,6 +7,7 @@ import {byStart} from '../schedule/wallTime.js';
 import {doubledAmong} from '../time/doubledTime.js';
 import {needsReview} from '../time/labor.js';
 import {isToBeInvoiced} from './jobStatus.js';
+import {waitingWrapUp} from './wrapUps.js';
 
 export const jobsToInvoice = ({jobs, invoices}) =>
   jobs
@@ -35,10 +36,11 @@ export const leadsToBook = ({jobs, visits, now}) =>
   waitingJobs(jobs.by('status', 'lead'), visits, now);
 
 // The last visit of each job that never started. Booking another clears it.
-export const missedVisits = ({jobs, visits, timeEntries, now}) =>
+export const missedVisits = ({jobs, visits, timeEntries, wrapUps, now}) =>
   jobs
     .by('status', 'scheduled')
     .filter(job => !timeEntries.by('jobId', job.id).length)
+    .filter(job => !waitingWrapUp(job, {wrapUps, visits}))
     .map(job => visits.by('jobId', job.id))
     .filter(own => own.length && own.every(visit => visit.endAt <= now))
     .map(own => [...own].sort(byStart).pop())
@@ -47,13 +49,14 @@ export const missedVisits = ({jobs, visits, timeEntries, now}) =>
 
 // Worked on, with its visits over and nobody there. Only the office can complete
 // a job, and until it does the job is never offered for invoicing.
-export const jobsLeftOpen = ({jobs, visits, timeEntries, now}) => {
+export const jobsLeftOpen = ({jobs, visits, timeEntries, wrapUps, now}) => {
   const isLeft = job => {
     const worked = timeEntries.by('jobId', job.id);
     return (
       (job.status === 'in_progress' || worked.length) &&
       visits.by('jobId', job.id).length &&
-      worked.every(entry => entry.endAt)
+      worked.every(entry => entry.endAt) &&
+ !waitingWrapUp(job, {wrapUps, visits})
     );
   };
   const active = [

@@ -28,6 +28,7 @@ test('a job whose visits are over is either not started or left open', () => {
       jobs: tableOf([{id: 'job', status, createdAt: at('07:00')}]),
       visits: tableOf(visits),
       timeEntries: tableOf(entries),
+      wrapUps: tableOf([]),
       now: at('12:00'),
     };
     assert.deepEqual(

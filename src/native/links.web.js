@@ -1,8 +1,10 @@
 // Hands over to the computer's own apps.
-import {mailAddress, phoneAddress} from '~utils/contactAddresses';
+import {mailAddress, phoneAddress, textAddress} from '~utils/contactAddresses';
 
 export const callNumber = async phone =>
   window.location.assign(phoneAddress(phone));
+export const textNumber = async phone =>
+  window.location.assign(textAddress(phone));
 export const writeEmail = async email =>
   window.location.assign(mailAddress(email));
 

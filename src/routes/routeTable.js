@@ -24,6 +24,7 @@ import subscription from './features/subscription';
 import sync from './features/sync';
 import team from './features/team';
 import time from './features/time';
+import work from './features/work';
 
 const entries = [
   account,
@@ -40,6 +41,7 @@ const entries = [
   sync,
   team,
   time,
+  work,
 ]
   .flat()
   .map(entry => ({kind: 'screen', stages: ['ready'], ...entry}));

@@ -1,4 +1,4 @@
-// tel: and mailto: addresses from what people typed.
+// tel:, sms: and mailto: addresses from what people typed.
 
 // A comma makes the dialler pause before an extension. "(0)" is not dialled after a country code.
 export const phoneAddress = phone =>
@@ -6,6 +6,10 @@ export const phoneAddress = phone =>
     .replace(/^(\s*\+\d+\s*)\(0\)/, '$1')
     .replace(/(ext\w*|x|#)\W*(?=\d)/i, ',')
     .replace(/[^\d+,]/g, '')}`;
+
+// A text cannot go to an extension.
+export const textAddress = phone =>
+  phoneAddress(phone).replace('tel:', 'sms:').replace(/,.*/, '');
 
 export const mailAddress = email =>
   `mailto:${email

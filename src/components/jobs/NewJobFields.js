@@ -13,6 +13,7 @@ import {
   useForm,
   useSharedField,
 } from '~components/kit';
+import {siteAt} from '~domain/jobs/places';
 import {
   isWholePhone,
   lookalikesOf,
@@ -20,6 +21,7 @@ import {
   sortedByName,
 } from '~domain/search/customerSearch';
 import {useTable} from '~hooks/useRecords';
+import {AddressFields} from './AddressFields';
 
 const ChosenCustomer = ({customer, onClear}) => {
   const contactLine = useContactLine();
@@ -109,6 +111,7 @@ const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
 export const NewJobFields = ({autoFocus, askEmail, keepsAddress}) => {
   const {values, setValues} = useForm();
   const customers = useTable('customers');
+  const sites = useTable('sites');
   const chosen = customers.get(values.customerId);
   useSharedField('customerId', {
     label: 'Customer',
@@ -118,11 +121,15 @@ export const NewJobFields = ({autoFocus, askEmail, keepsAddress}) => {
   // The address follows the customer until the user types their own.
   const choose = customer => {
     const follows =
-      !keepsAddress && ['', chosen?.address].includes(values.address);
+      !keepsAddress &&
+      (values.siteId || ['', chosen?.address].includes(values.address));
+    const address = follows ? (customer?.address ?? '') : values.address;
+    const site = customer && siteAt(sites.by('customerId', customer.id), address);
     setValues({
       ...values,
       customerId: customer?.id ?? null,
-      address: follows ? (customer?.address ?? '') : values.address,
+      address,
+      siteId: site?.id ?? null,
     });
   };
 
@@ -134,7 +141,7 @@ export const NewJobFields = ({autoFocus, askEmail, keepsAddress}) => {
         <TypedCustomer onChoose={choose} {...{autoFocus, askEmail}} />
       )}
       <TextField name="title" label="Job title" />
-      <TextField name="address" label="Job address" kind="name" />
+      <AddressFields />
     </>
   );
 };

@@ -4,7 +4,7 @@ import {schemaOf} from '~domain/records/operations';
 import {recordOf} from '~domain/schemas/fields';
 import {createStep} from '~utils/steps';
 
-export const newJobValues = customer => ({
+export const newJobValues = (customer, site) => ({
   customerId: customer?.id ?? null,
   customerName: '',
   customerPhone: '',
@@ -12,7 +12,8 @@ export const newJobValues = customer => ({
   nameIsTaken: false,
   isNamesake: false,
   title: '',
-  address: customer?.address ?? '',
+  address: (site ?? customer)?.address ?? '',
+  siteId: site?.id ?? null,
 });
 
 // Two customers may share a name, but only when the user says so.
@@ -52,7 +53,7 @@ export const customerFrom = (values, business) => {
 // Gives `{jobId, steps}`. `more` holds any other fields of the job.
 export const newJobSteps = (values, business, more) => {
   const {customerId, step} = customerFrom(values, business);
-  const {title, address} = values;
-  const job = createStep('jobs', {customerId, title, address, ...more});
+  const {title, address, siteId} = values;
+  const job = createStep('jobs', {customerId, title, address, ...(siteId && {siteId}), ...more});
   return {jobId: job.id, steps: [step, job].filter(Boolean)};
 };

@@ -12,6 +12,7 @@ import {
 import {FoundToEdit} from '~components/records/Found';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {useShowSaved} from '~components/records/useShowSaved';
+import {siteAt} from '~domain/jobs/places';
 import {useLayout} from '~hooks/useLayout';
 import {useReadNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
@@ -73,9 +74,11 @@ const JobFields = ({job, autoFocus}) => (
   </>
 );
 
-const AddJob = ({customerId, navigation}) => {
+const AddJob = ({customerId, siteId, navigation}) => {
   const business = useBusiness();
   const customer = useRecord('customers', customerId);
+  const sites = useRelated('sites', 'customerId', customerId);
+  const site = sites.find(({id}) => id === siteId) ?? siteAt(sites, customer?.address);
   const save = useSave();
   const {short} = useLayout();
   const showSaved = useShowSaved('jobs');
@@ -100,7 +103,7 @@ const AddJob = ({customerId, navigation}) => {
   return (
     <FormPage
       title="New job"
-      initialValues={blankJobValues(customer)}
+      initialValues={blankJobValues(customer, site)}
       schema={jobFormSchema}
       extraActions={[!short && SAVE_AND_BOOK]}
       onSubmit={submit}>
@@ -135,5 +138,5 @@ export const JobForm = ({route: {params = {}}, navigation}) =>
       {(job, isGone) => <EditJob {...{job, isGone, navigation}} />}
     </FoundToEdit>
   ) : (
-    <AddJob customerId={params.customerId} navigation={navigation} />
+    <AddJob customerId={params.customerId} siteId={params.siteId} navigation={navigation} />
   );

@@ -15,8 +15,8 @@ const detailsOf = ({description, assigneeIds, quotedAmount}) => ({
   quotedAmount,
 });
 
-export const blankJobValues = customer => ({
-  ...newJobValues(customer),
+export const blankJobValues = (customer, site) => ({
+  ...newJobValues(customer, site),
   description: '',
   assigneeIds: [],
   quotedAmount: '',
@@ -26,6 +26,7 @@ export const valuesOfJob = job => ({
   ...newJobValues({id: job.customerId, address: job.address}),
   ...detailsOf(job),
   title: job.title,
+  siteId: job.siteId,
   quotedAmount: isPositive(job.quotedAmount) ? job.quotedAmount : '',
 });
 
@@ -38,7 +39,7 @@ export const stepsToAdd = (values, business) =>
 export const stepsToEdit = (id, opened, values, business) => {
   // A job's new customer, such as its landlord, need not live where the work is.
   const {customerId, step} = customerFrom({...values, address: ''}, business);
-  const {title, address} = values;
-  const edited = {customerId, title, address, ...detailsOf(values)};
+  const {title, address, siteId} = values;
+  const edited = {customerId, title, address, siteId, ...detailsOf(values)};
   return [step, editStep('jobs', id, opened, edited)];
 };

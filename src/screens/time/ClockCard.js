@@ -16,6 +16,7 @@ import {ClockButton} from './ClockButton';
 import {DeletedJobBanners} from './DeletedJobBanners';
 import {Stopwatch} from './Stopwatch';
 import {useClocking} from './useClocking';
+import {WrapUpOffer} from './WrapUpOffer';
 
 const FootLink = ({label, icon, onPress}) => (
   <Link label={label} onPress={onPress}>
@@ -91,6 +92,7 @@ export const ClockCard = ({button = true, week = true}) => {
         />
       )}
       {allowed && <DeletedJobBanners />}
+{allowed && <WrapUpOffer />}
       <Foot spread wrap gap={0}>
         {allowed && (
           <FootLink

@@ -7,6 +7,7 @@ import {
   showToast,
 } from '~components/kit';
 import {msBetween} from '~domain/calendar/calendar';
+import {isOpenJob} from '~domain/jobs/jobStatus';
 import {currentStop, likelyFinishOf} from '~domain/time/attendance';
 import {CORRECTING_MS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
@@ -15,6 +16,7 @@ import {useReadNow} from '~hooks/useNow';
 import {useReadTables, useRelated, useTable, useView} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
+import {openScreen} from '~routes/navigation';
 import {shortened} from '~utils/shortened';
 import {updateStep} from '~utils/steps';
 import {clockInStep, clockOutStep, undoSteps} from './clockSteps';
@@ -79,8 +81,13 @@ export const useClocking = () => {
   const finish = async closing => {
     const key = await save(closing);
     const minutes = minutesOf({...running, ...closing.body});
+    const job = jobs.get(running.jobId);
+    const wrapUp = job && isOpenJob(job) && {
+      label: 'Wrap up',
+      onPress: () => openScreen('WrapUp', {jobId: job.id}),
+    };
     showToast(`Clocked out after ${durationText(minutes)}`, {
-      action: undoAction([closing], key),
+      action: [wrapUp, undoAction([closing], key)],
     });
   };
 

@@ -42,13 +42,7 @@ export const AttentionCard = () => {
                 </Text>
               </Words>
               {!readOnly && (
-                <FixButton
-                  variant="outline"
-                  label={fix.label}
-                  onPress={() =>
-                    fix.run ? fix.run() : navigation.navigate(...fix.place)
-                  }
-                />
+                <FixButton fix={fix} />
               )}
             </Row>
           </Fragment>

@@ -10,6 +10,8 @@ import {abilityToSee, FIGURE_LISTS} from '../figures/lists';
 import {useFigureContext} from '../figures/useFigures';
 
 const STALLED = [
+  {name: 'workDone', one: 'job', after: 'with the work done'},
+  {name: 'anotherVisit', one: 'job', after: 'to go back to'},
   {
     name: 'toInvoice',
     one: 'finished job',
@@ -29,9 +31,9 @@ const STALLED = [
   {name: 'longShifts', one: 'shift', after: 'to review'},
 ];
 
-const detailOf = ({title, facts}, count, amount) =>
+const detailOf = ({title, facts, said}, count, amount) =>
   count === 1
-    ? `${title} · ${amount || facts[0]}`
+    ? `${title} · ${amount || said || facts[0]}`
     : amount || `${title} and ${count - 1} more`;
 
 // With one row, the button goes straight to its fix. With more, to their list.
@@ -44,6 +46,7 @@ const itemOf = ({name, one, after = '', sum}, tables, context) => {
   const first = list.look(rows[0], {...context, tables});
   const opens = ['Figure', {name}];
   const single = rows.length === 1;
+  const label = first.fix.short ?? first.fix.label;
   return {
     key: name,
     title: `${countOf(rows.length, one)} ${after}`.trim(),
@@ -53,10 +56,9 @@ const itemOf = ({name, one, after = '', sum}, tables, context) => {
       total && isPositive(total) && `${context.money(total)} ${sum}`,
     ),
     opens,
-    fix: {
-      label: first.fix.short ?? first.fix.label,
-      place: single ? first.fix.place : opens,
-    },
+    fix: single
+      ? {...first.fix, label}
+      : {label: first.fix.forMany ?? label, place: opens},
   };
 };
 

@@ -73,11 +73,7 @@ const FigureRow = ({row, list, context}) => {
           )}
           {!!status && <JobStatusPill status={status} />}
           {fix && !readOnly && (
-            <FixButton
-              variant="outline"
-              label={fix.label}
-              onPress={() => navigation.navigate(...fix.place)}
-            />
+            <FixButton fix={fix} />
           )}
         </Ending>
       </Row>

@@ -37,8 +37,10 @@ import {
   JOB_STATUS_NAMES,
   OPEN_JOB_STATUSES,
 } from '~domain/jobs/jobStatus';
+import {jobsWrappedUpAs} from '~domain/jobs/wrapUps';
 import {byStart} from '~domain/schedule/wallTime';
 import {
+  anotherVisitLook,
   expenseLook,
   invoiceLook,
   jobLook,
@@ -52,6 +54,7 @@ import {
   taxLook,
   unbilledJobLook,
   unbookedJobLook,
+  workDoneLook,
 } from './rowLooks';
 import {counting, from, summing, withTotal} from './selectors';
 
@@ -237,6 +240,20 @@ export const FIGURE_LISTS = {
     ),
   },
 
+  workDone: {
+    title: 'Work done',
+    about: 'Finished, says the crew',
+    noun: 'job',
+    look: workDoneLook,
+    select: counting(['jobs', 'visits', 'wrapUps'], jobsWrappedUpAs('done')),
+  },
+  anotherVisit: {
+    title: 'Needs another visit',
+    about: 'Not finished, and not booked again',
+    noun: 'job',
+    look: anotherVisitLook,
+    select: counting(['jobs', 'visits', 'wrapUps'], jobsWrappedUpAs('another_visit')),
+  },
   toInvoice: {
     title: 'To be invoiced',
     about: 'What is left of each quote',
@@ -262,14 +279,14 @@ export const FIGURE_LISTS = {
     about: 'Past, on jobs that never started',
     noun: 'visit',
     look: missedVisitLook,
-    select: counting(['jobs', 'visits', 'timeEntries', 'now'], missedVisits),
+    select: counting(['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'], missedVisits),
   },
   leftOpen: {
     title: 'Started, no next visit',
     about: 'Complete each job, or book a visit',
     noun: 'job',
     look: leftOpenLook,
-    select: counting(['jobs', 'visits', 'timeEntries', 'now'], jobsLeftOpen),
+    select: counting(['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'], jobsLeftOpen),
   },
   longShifts: {
     title: 'Shifts to review',

@@ -2,12 +2,14 @@
 // Each takes the row and `{tables, zone, today, money}`. A place is `[route, params]`.
 import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
 import {dayOf, daysBetween, formatDay} from '~domain/calendar/calendar';
+import {unticked} from '~domain/jobs/checklist';
 import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
 import {exactDurationText} from '~domain/time/timesheet';
 import {overlappedText, workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';
+import {shortened} from '~utils/shortened';
 
 const shortDay = day => formatDay(day, 'MMM D');
 const costedAs = (ms, hourly) =>
@@ -109,6 +111,36 @@ export const unbookedJobLook = stalledJobLook(jobId => ({
 export const leftOpenLook = stalledJobLook(id => ({
   label: 'Wrap up',
   place: ['Job', {id}],
+}));
+
+// What the crew `said` stands in for the customer, where there is room for only one.
+const wrapUpLook = fixOf => (row, context) => {
+  const {title, facts, opens} = jobLook(row, context);
+  const {tables, zone} = context;
+  const {note, createdBy, createdAt} = row.wrapUp;
+  const name = nameIn(tables.members, createdBy);
+  const said = note && `${name}: ${shortened(note, 90)}`;
+  const left = unticked(tables.checklistItems.by('jobId', row.record.id));
+  return {
+    title,
+    facts: [...facts, shortDay(dayOf(createdAt, zone))],
+    said,
+    workings: said || name,
+    alert: left.length > 0 && `${countOf(left.length, 'item')} not ticked`,
+    opens,
+    fix: fixOf(row.record),
+  };
+};
+
+export const workDoneLook = wrapUpLook(job => ({
+  label: 'Complete and invoice',
+  forMany: 'Review',
+  completes: job,
+}));
+
+export const anotherVisitLook = wrapUpLook(({id}) => ({
+  label: 'Book',
+  place: ['VisitForm', {jobId: id}],
 }));
 
 const visitLook = ({record}, {tables, zone}) => ({
