@@ -1,6 +1,7 @@
 // Chores that run at start and every hour. Any number of processes may run them at once.
 import {sql} from 'kysely';
 import {HOUR_MS} from '../domain/calendar/calendar.js';
+import {removeUnconfirmed} from './accounts/unconfirmed.js';
 import {databaseOf} from './db/prepared.js';
 import {finishRemovals} from './files/removals.js';
 import {sweepIncoming} from './files/store.js';
@@ -25,6 +26,7 @@ const refreshStatistics = async ({db}) =>
 
 const CHORES = [
   removeExpired,
+  removeUnconfirmed,
   sweepIncoming,
   finishRemovals,
   refreshStatistics,

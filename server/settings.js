@@ -31,6 +31,16 @@ const publicUrlIn = env => {
   return address?.replace(/\/+$/, '') ?? null;
 };
 
+const smtpUrlIn = env => {
+  const address = addressIn(env, 'SMTP_URL', ['smtps', 'smtp']);
+  if (address && !URL.canParse(address)) {
+    throw new Error(
+      'SMTP_URL must be like smtps://user:password@host, with any / ? or # in the password percent-encoded.',
+    );
+  }
+  return address;
+};
+
 const certificateIn = ({TLS_CERT, TLS_KEY}) => {
   if (!TLS_CERT !== !TLS_KEY) {
     throw new Error('Set both TLS_CERT and TLS_KEY, or neither.');
@@ -46,12 +56,14 @@ export const readSettings = env => {
     dataDir: path.resolve(env.DATA_DIR || 'data'),
     appDir: path.resolve(import.meta.dirname, '../dist/app'),
     databaseUrl: addressIn(env, 'DATABASE_URL', ['postgres', 'postgresql']),
-    smtpUrl: addressIn(env, 'SMTP_URL', ['smtps', 'smtp']),
+    smtpUrl: smtpUrlIn(env),
     mailFrom: env.MAIL_FROM || 'Field Service <no-reply@localhost>',
     publicUrl: publicUrlIn(env),
     certificate: certificateIn(env),
     trustProxy: env.TRUST_PROXY || false,
     stopSeconds: numberIn(env, 'STOP_SECONDS', 8, 3600),
+    trialMailsPerDay: numberIn(env, 'TRIAL_MAILS_PER_DAY', 100, 1e6),
+    storageMb: numberIn(env, 'STORAGE_MB_PER_BUSINESS', 50 * 1024, 1e9),
     allowLocalReceipts: /^(1|true)$/i.test(env.ALLOW_LOCAL_RECEIPTS),
     // Only someone at this computer can reach a local server.
     isLocal: LOOPBACK.test(host) && !env.PUBLIC_URL && !env.TRUST_PROXY,

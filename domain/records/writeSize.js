@@ -1,4 +1,5 @@
 // What the server takes in one request. The device asks before it says Saved.
+/* global TextEncoder */
 import {LIMITS} from '../limits.js';
 import {Refusal} from '../refusals.js';
 import {requestOf} from './operations.js';

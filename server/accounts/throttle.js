@@ -2,8 +2,14 @@
 import {addMs, msBetween} from '../../domain/calendar/calendar.js';
 import {Refusal} from '../../domain/refusals.js';
 
-export const throttle = async (db, now, key, {times, ms, reason = ''}) => {
-  const fresh = {count: 1, endsAt: addMs(now, ms)};
+const waitInWords = seconds =>
+  (seconds > 2 * 3600 && `${Math.ceil(seconds / 3600)} hours`) ||
+  (seconds > 90 && `${Math.ceil(seconds / 60)} minutes`) ||
+  `${seconds} second${seconds === 1 ? '' : 's'}`;
+
+export const throttle = async (db, now, key, rate, tries = 1) => {
+  const {times, ms, reason = '', code = 'rate_limited'} = rate;
+  const fresh = {count: tries, endsAt: addMs(now, ms)};
   const {count, endsAt} = await db
     .insertInto('throttles')
     .values({key, ...fresh})
@@ -17,7 +23,7 @@ export const throttle = async (db, now, key, {times, ms, reason = ''}) => {
             .else(otherwise)
             .end();
         return {
-          count: ifEnded(1, eb('throttles.count', '+', 1)),
+          count: ifEnded(tries, eb('throttles.count', '+', tries)),
           endsAt: ifEnded(fresh.endsAt, eb.ref('throttles.endsAt')),
         };
       }),
@@ -26,13 +32,9 @@ export const throttle = async (db, now, key, {times, ms, reason = ''}) => {
     .executeTakeFirstOrThrow();
   if (count > times) {
     const retryAfter = Math.ceil(msBetween(now, endsAt) / 1000);
-    const wait =
-      retryAfter > 90
-        ? `${Math.ceil(retryAfter / 60)} minutes`
-        : `${retryAfter} second${retryAfter === 1 ? '' : 's'}`;
     throw new Refusal(
-      'rate_limited',
-      `${reason} Please try again in ${wait}.`.trim(),
+      code,
+      `${reason} Please try again in ${waitInWords(retryAfter)}.`.trim(),
       {
         retryAfter,
       },

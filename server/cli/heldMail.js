@@ -1,11 +1,13 @@
-// The operator's commands for the mail that a restore has held.
-import {dropMail, heldMail, releaseMail} from '../mail/held.js';
+// The operator's commands for mail that a restore has held, or that kept failing.
+import {dropMail, heldMail, keptFailing, releaseMail} from '../mail/held.js';
 import {withServer} from './withServer.js';
 
 const list = async ({db}) => {
-  const lines = (await heldMail(db)).map(({id, createdAt, type, recipient}) =>
-    [id, createdAt, type, JSON.stringify(recipient)].join('  '),
-  );
+  const lines = (await heldMail(db)).map(mail => {
+    const {id, createdAt, type, recipient} = mail;
+    const why = keptFailing(mail) ? ['(kept failing)'] : [];
+    return [id, createdAt, type, JSON.stringify(recipient), ...why].join('  ');
+  });
   console.log(lines.join('\n') || 'No mail is held.');
 };
 
@@ -17,7 +19,7 @@ const DECISIONS = [
 export const addHeldMailCommands = program => {
   const held = program
     .command('held-mail')
-    .description('mail that a restore has held');
+    .description('mail that a restore has held, or that kept failing');
   held
     .command('list')
     .description('list it, oldest first')

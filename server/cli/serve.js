@@ -16,7 +16,7 @@ export const serve = async settings => {
     console.warn(`Warning: ${warning}`);
   }
   if ((await heldMail(running.server.db)).length) {
-    console.warn('Warning: a restore has held mail. See "held-mail list".');
+    console.warn('Warning: some mail is held. See "held-mail list".');
   }
   console.log(
     `Field Service is running. Open ${running.server.publicUrl}/app/`,

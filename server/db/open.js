@@ -31,8 +31,16 @@ const sqliteDialect = (dataDir, {readonly = false} = {}) => {
 // Counters and counts stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-const postgresDialect = (connectionString, log) => {
+// DATABASE_URL may give others, as in `?statement_timeout=60000`.
+const TIMEOUTS_MS = {
+  statement_timeout: 30000,
+  lock_timeout: 25000,
+  idle_in_transaction_session_timeout: 60000,
+};
+
+const postgresDialect = (connectionString, log, timeouts) => {
   const pool = new pg.Pool({
+    ...timeouts,
     Client: PostgresClient,
     connectionString,
     connectionTimeoutMillis: 10000,
@@ -66,11 +74,23 @@ export const openDatabase = async (
   return db;
 };
 
+// An upgrade or an operator's command takes as long as it needs. Requests do not.
+export const openForServing = async (settings, log) => {
+  const upgraded = await openDatabase(settings, log);
+  if (!settings.databaseUrl) {
+    return upgraded;
+  }
+  await upgraded.destroy();
+  return new Kysely({
+    dialect: postgresDialect(settings.databaseUrl, log, TIMEOUTS_MS),
+  });
+};
+
 // Gives `work` the database as it stands at one moment, on a connection of its own.
 export const readSnapshot = async ({dataDir, databaseUrl}, work) => {
   const db = new Kysely({
     dialect: databaseUrl
-      ? postgresDialect(databaseUrl, console)
+      ? postgresDialect(databaseUrl, console, TIMEOUTS_MS)
       : sqliteDialect(dataDir, {readonly: true}),
   });
   return db

@@ -19,6 +19,7 @@ import {recordIdFrom} from '../records/recordId.js';
 import {needVisible} from '../records/visibility.js';
 import {lastStateFor} from './deletedDocuments.js';
 import {receiveFile} from './receive.js';
+import {demandRoomFor} from './storageUse.js';
 import {
   moveIntoStore,
   pathOf,
@@ -31,7 +32,7 @@ const FILE_PATH = '/documents/:id/file';
 const downloadQuery = recordOf({size: choiceField(['thumb'])});
 
 // Refuses before a byte is stored. The write checks again, since an upload takes time.
-const needUploadable = async ({db, clock}, {caller, params}) => {
+const needUploadable = async ({db, clock, settings}, {caller, params}) => {
   demandActive(caller);
   const {member} = caller;
   if (isReadOnly(await businessById(db, member.businessId), clock.now())) {
@@ -44,6 +45,7 @@ const needUploadable = async ({db, clock}, {caller, params}) => {
       ? found
       : await needVisible(db, member, 'documents', id);
   demandUploader(member, document);
+  await demandRoomFor(db, settings, document, 1);
   return document;
 };
 
@@ -53,8 +55,10 @@ const upload = async (server, request, reply) => {
   await withTemporaryFile(server, async file => {
     const arrived = await receiveFile(request, reply, file, document.mimeType);
     const storageKey = storageKeyOf(document, arrived.checksum);
-    await write(server, request, reply, async ({books, run}) => {
+    await write(server, request, reply, async ({books, tx, run}) => {
+      const before = await run(books.find('documents', id));
       await run(attachFile(books, id, {...arrived, storageKey}));
+      await demandRoomFor(tx, server.settings, before, arrived.sizeBytes);
       await moveIntoStore(server, file, storageKey);
     });
   });

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {isPicture} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
 import {Refusal} from '../../domain/refusals.js';
+import {takingTurns} from '../workers/turns.js';
 import {
   isStored,
   pathOf,
@@ -29,12 +30,12 @@ const draw = source =>
     .catch(() => Promise.reject(noThumbnail()));
 
 // One at a time, so that they never take every thread that reads and writes files.
-let turn = Promise.resolve();
+const inTurn = takingTurns({atOnce: 1});
 
-const make = async (server, storageKey, key) => {
-  const drawing = turn.then(() => draw(pathOf(server, storageKey)));
-  turn = drawing.catch(() => {});
-  const bytes = await drawing;
+const make = async (server, {businessId, storageKey}, key) => {
+  const bytes = await inTurn(businessId, () =>
+    draw(pathOf(server, storageKey)),
+  );
   await withTemporaryFile(server, async file => {
     await fs.writeFile(file, bytes, {flush: true});
     await fs.rename(file, pathOf(server, key));
@@ -52,7 +53,7 @@ export const needThumbnail = async (server, document) => {
   }
   const key = thumbnailKeyOf(document.storageKey);
   if (!(await isStored(server, key))) {
-    await make(server, document.storageKey, key);
+    await make(server, document, key);
   }
   return key;
 };

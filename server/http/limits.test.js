@@ -14,7 +14,9 @@ import {startTestServer} from '../../testing/server.js';
 
 let site, owner, job;
 before(async () => {
-  site = await startTestServer({env: {TRUST_PROXY: 'loopback'}});
+  site = await startTestServer({
+    env: {TRUST_PROXY: 'loopback', TRIAL_MAILS_PER_DAY: '1000'},
+  });
   owner = await newOwner(site);
   job = await newJob(owner);
 });

@@ -4,8 +4,8 @@
 const SYSTEM =
   /^E(NOSPC|DQUOT|FBIG|ROFS|IO|STALE|[MN]FILE|CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(HOST|NET)UNREACH)$/;
 const SQLITE = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/;
-// Connection, sign-in, deadlock, resources, shutdown, system; and a standby.
-const POSTGRES = /^((08|28|40|53|57|58)\w{3}|25006)$/;
+// Connection, sign-in, deadlock, resources, shutdown, system; a standby; and timeouts.
+const POSTGRES = /^((08|28|40|53|57|58)\w{3}|25006|25P03|55P03)$/;
 // These have no code. The last is what follows when SQLite, out of space, has
 // already rolled the transaction back.
 const MESSAGES =

@@ -1,7 +1,12 @@
 // Mail that a backup shows as unsent may have gone since. After a restore it
-// waits for the operator's word.
+// waits for the operator's word, as does mail that keeps failing.
 
-const NEVER = '9999-12-31T00:00:00.000Z';
+export const NEVER = '9999-12-31T00:00:00.000Z';
+
+// A fault is a try in which the mail could not be made, or its process died.
+export const MOST_FAULTS = 3;
+
+export const keptFailing = mail => mail.faults >= MOST_FAULTS;
 
 export const holdMail = async tx =>
   (
@@ -32,13 +37,16 @@ export const heldMail = async (db, ids = []) => {
 export const releaseMail = ({db, clock}, {id}) =>
   db
     .updateTable('mails')
-    .set({dueAt: clock.now()})
+    .set({dueAt: clock.now(), faults: 0})
     .where('id', '=', id)
     .execute();
 
 export const dropMail = async (server, mail) => {
   // The letters bring the PDF library, which a restore has no use for.
   const {LETTERS} = await import('./letters.js');
-  await LETTERS[mail.type].report?.(server, mail, {state: 'unknown'});
+  // The sender of one that kept failing has been told so.
+  if (!keptFailing(mail)) {
+    await LETTERS[mail.type].report?.(server, mail, {state: 'unknown'});
+  }
   await server.db.deleteFrom('mails').where('id', '=', mail.id).execute();
 };

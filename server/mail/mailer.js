@@ -1,95 +1,60 @@
-// Sends queued mail, with retries. Several processes may share the queue.
-import {addMs, HOUR_MS, MINUTE_MS} from '../../domain/calendar/calendar.js';
-import {LETTERS} from './letters.js';
-import {createSender} from './transport.js';
+// Decides whose mail goes next. Account mail waits for nobody, and businesses take turns.
+import {takingTurns} from '../workers/turns.js';
+import {createDeliverer} from './deliver.js';
 
 const LOOK_EVERY_MS = 1000;
-// If a process dies while sending, another takes the mail up after this long.
-const CLAIM_MS = 5 * MINUTE_MS;
-
-const retryDelay = attempts => Math.min(1000 * 2 ** attempts, HOUR_MS / 4);
-
-// Only a refusal of this recipient or message is final; a bad sign-in is not.
-const isFinal = error =>
-  error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
+// Mail servers limit how many connections one sender may hold.
+const BUSINESSES_AT_ONCE = 3;
 
 export const createMailer = server => {
-  const {db, clock, log, settings} = server;
-  const send = createSender(server);
+  const {db, clock, log} = server;
+  const deliverNext = createDeliverer(server);
+  const inTurn = takingTurns({atOnce: BUSINESSES_AT_ONCE});
+  // What is under way, by business, with null for account mail.
+  const loops = new Map();
   let timer;
-  let running = null;
-  let wanted = false;
 
-  const claimNext = async () => {
-    const now = clock.now();
-    const next = db
+  // Runs `step` while it finds work, and once more if it was asked for meanwhile.
+  const keepGoing = (name, step) => {
+    if (loops.has(name)) {
+      loops.get(name).wanted = true;
+      return;
+    }
+    const loop = {wanted: true};
+    const run = async () => {
+      try {
+        while (loop.wanted && timer) {
+          loop.wanted = false;
+          if (await step()) {
+            loop.wanted = true;
+          }
+        }
+      } catch (error) {
+        log.error(`Mail is waiting: ${error.message}`);
+      }
+      loops.delete(name);
+    };
+    loops.set(name, loop);
+    loop.done = run();
+  };
+
+  const look = async () => {
+    const senders = await db
       .selectFrom('mails')
-      .select('id')
-      .where('dueAt', '<=', now)
-      .orderBy('dueAt')
-      .limit(1);
-    const mail = await db
-      .updateTable('mails')
-      .set(({eb}) => ({
-        dueAt: addMs(now, CLAIM_MS),
-        waitsFor: null,
-        attempts: eb('attempts', '+', 1),
-      }))
-      .where('id', '=', next)
-      .where('dueAt', '<=', now)
-      .returningAll()
-      .executeTakeFirst();
-    return mail && {...mail, details: JSON.parse(mail.details)};
-  };
-
-  const attempt = async mail => {
-    try {
-      const message = await LETTERS[mail.type].compose(server, mail);
-      if (!message) {
-        return {state: 'dropped'};
-      }
-      const to = {address: mail.recipient};
-      const messageId = `<${mail.id}@${new URL(server.publicUrl).hostname}>`;
-      await send({from: settings.mailFrom, messageId, ...message, to}, mail);
-      return {state: 'sent'};
-    } catch (error) {
-      // A spam filter's refusal may quote the link.
-      const reason = error.message.replace(/token=\S+/g, 'token=…');
-      log.error(`Mail for ${mail.recipient} was not sent: ${reason}`);
-      return {state: isFinal(error) ? 'failed' : 'retrying', error};
+      .select('businessId')
+      .distinct()
+      .where('dueAt', '<=', clock.now())
+      .execute();
+    for (const {businessId} of senders) {
+      const deliver = async () => !!timer && deliverNext(businessId);
+      keepGoing(
+        businessId,
+        businessId ? () => inTurn(businessId, deliver) : deliver,
+      );
     }
   };
 
-  const deliver = async mail => {
-    const outcome = await attempt(mail);
-    const dueAt = addMs(clock.now(), retryDelay(mail.attempts));
-    const statement =
-      outcome.state === 'retrying'
-        ? db.updateTable('mails').set({dueAt})
-        : db.deleteFrom('mails');
-    await statement.where('id', '=', mail.id).execute();
-    await LETTERS[mail.type].report?.(server, mail, outcome);
-  };
-
-  const drain = async () => {
-    while (wanted && timer) {
-      wanted = false;
-      const mail = await claimNext();
-      if (mail) {
-        wanted = true;
-        await deliver(mail);
-      }
-    }
-  };
-
-  const wake = () => {
-    wanted = true;
-    running ??= drain()
-      .catch(error => log.error(`Mail is waiting: ${error.message}`))
-      .finally(() => {
-        running = null;
-      });
-  };
+  const wake = () => keepGoing('look', look);
 
   return {
     wake,
@@ -100,7 +65,7 @@ export const createMailer = server => {
     stop: async () => {
       clearInterval(timer);
       timer = null;
-      await running;
+      await Promise.all([...loops.values()].map(loop => loop.done));
     },
   };
 };

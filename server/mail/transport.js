@@ -5,9 +5,18 @@ import nodemailer from 'nodemailer';
 
 const SMTP_PATIENCE_MS = 30000;
 
-const smtpSender = url => {
+// A password goes only over TLS, unless the address itself says `requireTLS=false`.
+const guardingPassword = address => {
+  const url = new URL(address);
+  if (url.password && !url.searchParams.has('requireTLS')) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+};
+
+const smtpSender = address => {
   const transport = nodemailer.createTransport({
-    url,
+    url: guardingPassword(address),
     connectionTimeout: SMTP_PATIENCE_MS,
     socketTimeout: SMTP_PATIENCE_MS,
   });
@@ -20,7 +29,7 @@ const folderSender = ({settings, log}) => {
     buffer: true,
   });
   const folder = path.join(settings.dataDir, 'mail');
-  return async (message, {id, createdAt}) => {
+  return async (message, {id, createdAt, recipient}) => {
     const file = path.join(folder, `${createdAt.replace(/\D/g, '')}-${id}`);
     await fs.mkdir(folder, {recursive: true});
     // The body's encoding may break the link, and these files are also read as plain text.
@@ -32,7 +41,7 @@ const folderSender = ({settings, log}) => {
     await fs.rename(`${file}.part`, `${file}.eml`);
     // A deployed server's log must hold no link.
     const shown = (settings.isLocal && message.link) || `${file}.eml`;
-    log.info(`Mail for ${message.to.address}: ${shown}`);
+    log.info(`Mail for ${recipient}: ${shown}`);
   };
 };
 

@@ -13,10 +13,14 @@ export const isReplaced = (record, mail) =>
   (mail.attempts > 1 || mail.details.wasQueued) && !isLatest(record, mail);
 
 // Only what was said about this address or message is shown. The rest is the operator's.
-const reasonOf = error =>
-  ['RCPT TO', 'DATA'].includes(error.command) && error.response
+const reasonOf = ({error, couldNotBeMade}) => {
+  if (couldNotBeMade) {
+    return 'The PDF could not be made. It may be too long.';
+  }
+  return ['RCPT TO', 'DATA'].includes(error.command) && error.response
     ? error.response.slice(0, REASON_LENGTH)
     : 'The mail server is not available.';
+};
 
 // Gives a letter's `report`. `idKey` is where the mail's details hold the record's id.
 export const reportDeliveryOn =
@@ -26,7 +30,7 @@ export const reportDeliveryOn =
     // With no mail service the letter only reaches a folder, and the customer has nothing.
     const filed = outcome.state === 'sent' && !server.settings.smtpUrl;
     const state = filed ? 'filed' : outcome.state;
-    const reason = outcome.error ? reasonOf(outcome.error) : null;
+    const reason = outcome.error ? reasonOf(outcome) : null;
     const isNews = record =>
       record &&
       isLatest(record, mail) &&

@@ -1,19 +1,13 @@
 // What a write sets off beyond its records.
 import {noteDeletedDocuments} from '../files/deletedDocuments.js';
 import {finishRemovals, noteRemovals} from '../files/removals.js';
-import {queueMail} from '../mail/queue.js';
+import {countStorage} from '../files/storageUse.js';
+import {queueBusinessMail} from '../mail/queue.js';
 
 // Runs inside the write's transaction. Gives what to do once it has committed.
 export const runEffects = async (server, {books, tx}, mailWaitsFor) => {
-  for (const {type, to, ...details} of books.effects) {
-    await queueMail(tx, books.now, {
-      type,
-      to,
-      details: {...details, wasQueued: !!mailWaitsFor},
-      waitsFor: mailWaitsFor,
-      businessId: books.businessId,
-    });
-  }
+  await queueBusinessMail(tx, server.settings, books, mailWaitsFor);
+  await countStorage(tx, books);
   await noteDeletedDocuments(tx, books);
   const removesFiles = await noteRemovals(tx, books.changes);
   return async () => {
