@@ -89,6 +89,7 @@ const eraseBusiness = async ({db, settings}, businessId) => {
       await tx.deleteFrom(name).where('businessId', '=', businessId).execute();
     }
     await clearThrottle(tx, `mail ${businessId}`);
+    await clearThrottle(tx, `trial mail ${businessId}`);
     await fs.rm(pathOf({settings}, businessId), {
       recursive: true,
       force: true,

@@ -46,12 +46,16 @@ const eventually = check =>
 const invoiceOf = async owner =>
   sentInvoice(owner, (await newJob(owner)).id, 10);
 
-test('a trial sends a few mails a day, counted by address, and a subscriber sends more', async () => {
+test('a trial sends a few mails a day, and a subscriber sends more', async () => {
   const owner = await newOwner(site);
   const {id} = await invoiceOf(owner);
   const emailTo = count =>
-    owner.send('POST', `/invoices/${id}/send`, {
-      email: Array.from({length: count}, () => freshEmail()).join(', '),
+    owner.send('POST', '/batch', {
+      writes: Array.from({length: count}, () => ({
+        method: 'POST',
+        path: `/invoices/${id}/send`,
+        body: {email: freshEmail()},
+      })),
     });
   assert.equal((await emailTo(2)).status, 200);
   const {status, body} = await emailTo(2);
