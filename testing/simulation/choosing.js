@@ -1,6 +1,7 @@
 // Chooses a simulated user's next work from what their device shows.
 import {isOffice} from '~domain/records/permissions';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
+import {FIELD_SITE_WORK, OFFICE_SITE_WORK} from './siteWork';
 import {FIELD_WORK, OFFICE_WORK} from './work';
 
 // A few of the newest, so that devices often meet on one record.
@@ -9,8 +10,8 @@ const RECORDS_IN_PLAY = 6;
 export const byWeight = choices =>
   choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
 
-const IN_THE_FIELD = byWeight([...FIELD_WORK, ...FIELD_MEETINGS]);
-const IN_THE_OFFICE = byWeight([...OFFICE_WORK, ...OFFICE_MEETINGS]);
+const IN_THE_FIELD = byWeight([...FIELD_WORK, ...FIELD_SITE_WORK, ...FIELD_MEETINGS]);
+const IN_THE_OFFICE = byWeight([...OFFICE_WORK, ...OFFICE_SITE_WORK, ...OFFICE_MEETINGS]);
 
 class NothingToDo extends Error {}
 

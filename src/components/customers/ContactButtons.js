@@ -1,9 +1,10 @@
-// Call and Email, for whichever of the two a customer has.
+// Call, Text and Email, for a customer or a site's contact who can be reached that way.
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import {Button, Row} from '~components/kit';
 import {phoneOf} from '~domain/contacts/phoneNumbers';
-import {callNumber, writeEmail} from '~native/links';
+import {callNumber, textNumber, writeEmail} from '~native/links';
 
 export const ContactButtons = ({
   customer: {phoneE164, phoneExtension, email},
@@ -19,6 +20,9 @@ export const ContactButtons = ({
           label="Call"
           onPress={() => callNumber(phoneOf({phoneE164, phoneExtension}))}
         />
+      )}
+      {!!phoneE164 && (
+        <Button grow={1} variant="outline" icon={MessageSquare} label="Text" onPress={() => textNumber(phoneE164)} />
       )}
       {!!email && (
         <Button

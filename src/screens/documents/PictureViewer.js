@@ -10,6 +10,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useFileStanding} from '~components/documents/useFileStanding';
 import {Chip, Row, showingFailure, Stack, Text} from '~components/kit';
 import {titleOf} from '~domain/documents/files';
+import {isSignature} from '~domain/documents/signatures';
 import {PHOTO_LABEL_NAMES} from '~domain/records/documents/kind';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
@@ -68,6 +69,8 @@ export const PictureViewer = ({document, pictures}) => {
   const menu = useDocumentMenu(document, () =>
     next || previous ? show(next ?? previous) : navigation.goBack(),
   );
+  const isSigned = isSignature(document);
+  const words = isSigned ? document.body : document.caption;
   const facts = [
     menu.jobTitle,
     menu.expense && menu.summary,
@@ -104,8 +107,8 @@ export const PictureViewer = ({document, pictures}) => {
         />
         <Stack gap={4} style={[DETAILS, short && AT_SIDE]}>
           <ScrollView tabIndex={0} style={!short && FEW_LINES}>
-            {!!document.caption && (
-              <Text color="onViewer">{document.caption}</Text>
+            {!!words && (
+              <Text color="onViewer">{words}</Text>
             )}
             <Text variant="caption" color="onViewer">
               {facts.filter(Boolean).join(' · ')}
@@ -116,7 +119,7 @@ export const PictureViewer = ({document, pictures}) => {
               {menu.editable && document.kind === 'photo' && (
                 <LabelChips document={document} />
               )}
-              {menu.editable && (
+              {menu.editable && !isSigned && (
                 <Chip label="Caption" icon={Pencil} onPress={menu.edit} />
               )}
             </Row>

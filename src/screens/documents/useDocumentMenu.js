@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useShortDates} from '~components/documents/useShortDates';
 import {ActionSheet} from '~components/kit';
 import {titleOf} from '~domain/documents/files';
+import {isSignature} from '~domain/documents/signatures';
 import {momentOf} from '~domain/documents/takenAt';
 import {useDocumentChanges} from '~hooks/useDocuments';
 import {useRecord} from '~hooks/useRecords';
@@ -36,14 +37,14 @@ export const useDocumentMenu = (document, onGone) => {
         title={titleOf(document)}
         onClose={close}
         actions={[
-          {label: 'Rename or edit', icon: Pencil, onPress: edit},
+          !isSignature(document) && {label: 'Rename or edit', icon: Pencil, onPress: edit},
           expense && {
             label: 'Edit the expense',
             detail: summary,
             icon: Receipt,
             onPress: () => navigation.navigate('ExpenseForm', {id: expense.id}),
           },
-          {
+          !isSignature(document) && {
             label: 'Move to another job',
             icon: FolderInput,
             onPress: () => setSheet('move'),

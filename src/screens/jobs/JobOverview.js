@@ -1,18 +1,23 @@
 // A job's first tab. A technician gets it with no money and nothing to edit.
 import {useNavigation} from '@react-navigation/native';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import User from 'lucide-react-native/icons/user';
 import {ContactButtons} from '~components/customers/ContactButtons';
 import {CaptureBar} from '~components/documents/CaptureBar';
 import {JobTabBody} from '~components/jobs/JobTabBody';
-import {Card, Fact, ListRow, TitledCard} from '~components/kit';
+import {Button, Card, Fact, ListRow, TitledCard} from '~components/kit';
 import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {formatPin, pinOf} from '~domain/jobs/coordinates';
+import {isOpenJob} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useRecord} from '~hooks/useRecords';
 import {canShowMap, PinMap} from '~native/PinMap';
+import {JobSite} from '../sites/JobSite';
+import {AddressLine} from '../sites/SiteDetails';
+import {JobWork} from '../work/JobWork';
+import {WrapUpCards} from '../work/WrapUpCards';
 import {JobSummary} from './JobSummary';
 import {NextSteps} from './NextSteps';
 
@@ -33,19 +38,25 @@ const JobCustomer = ({customer}) => {
   );
 };
 
-const JobPlace = ({job, editable}) => {
+const JobPlace = ({job, site, editable}) => {
   const {navigate} = useNavigation();
+  const {customerId} = job;
+  // A site's own card has the address.
+  const address = !site && job.address;
   const pin = pinOf(job);
   const link = editable && {
     label: pin ? 'Move pin' : 'Set a pin',
     onPress: () => navigate('JobPin', {id: job.id}),
   };
   return (
-    !!(pin || editable) && (
+    !!(pin || address || editable) && (
       <TitledCard title="Location" link={link}>
         {pin && canShowMap() && <PinMap pin={pin} centre={pin} height={180} />}
-        <Fact icon={MapPin}>{pin ? job.address : 'No pin on the map yet'}</Fact>
-        <Fact icon={Crosshair}>{pin && formatPin(pin)}</Fact>
+        <AddressLine address={address} />
+        <Fact icon={Crosshair}>{pin ? formatPin(pin) : editable && 'No pin on the map yet'}</Fact>
+        {editable && !!address && isOpenJob(job) && (
+          <Button variant="link" icon={KeyRound} label="Add a site contact or notes" onPress={() => navigate('SiteForm', {customerId, address})} />
+        )}
       </TitledCard>
     )
   );
@@ -60,13 +71,17 @@ export const JobOverview = ({job}) => {
     <CaptureBar place={{jobId: job.id}} main={!editable} />
   );
   const customer = useRecord('customers', job.customerId);
+  const site = useRecord('sites', job.siteId);
   return (
     <JobTabBody footer={!short && capture}>
       <JobSummary job={job} />
+      <WrapUpCards job={job} />
       {editable && <NextSteps job={job} />}
       {short && capture}
+      {site && <JobSite {...{job, site}} />}
+      <JobWork job={job} />
       {customer && <JobCustomer customer={customer} />}
-      <JobPlace {...{job, editable}} />
+      <JobPlace {...{job, site, editable}} />
     </JobTabBody>
   );
 };

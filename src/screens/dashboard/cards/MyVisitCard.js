@@ -1,5 +1,6 @@
 // The current or next visit, with what is done on site one tap away.
 import {useNavigation} from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -23,6 +24,7 @@ import {phoneOf} from '~domain/contacts/phoneNumbers';
 import {timesText, whenText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
+import {useJobContact} from '~hooks/useJobContact';
 import {useToday} from '~hooks/useNow';
 import {useRecord} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
@@ -59,6 +61,8 @@ const Visit = ({
   const {business, can} = useAccount();
   const {labelOf, markSeen} = useVisitChanges();
   const customer = useRecord('customers', job.customerId);
+  const site = useRecord('sites', job.siteId);
+  const contact = useJobContact(job);
   const today = useToday();
   const zone = business.timeZone;
   const when =
@@ -91,22 +95,23 @@ const Visit = ({
         </Row>
         <Rule />
         <Text variant="subheading">{job.title}</Text>
-        <Fact icon={User}>{customer?.name}</Fact>
+        <Fact icon={User}>{[customer?.name, site?.contactName && `ask for ${site.contactName}`].filter(Boolean).join(' · ')}</Fact>
         <Fact icon={MapPin}>{job.address}</Fact>
+        <Fact icon={KeyRound} color="text" lines={4}>{site?.crewNotes}</Fact>
         <Fact icon={StickyNote} lines={4}>
           {visit?.notes || job.description}
         </Fact>
       </Details>
       <Row wrap gap={6}>
         {allowed && <CaptureButtons jobId={job.id} main={!can('runJobs')} />}
-        {!!customer?.phoneE164 && (
+        {!!contact?.phoneE164 && (
           <Button
             style={SNUG}
             grow
             variant="outline"
             icon={Phone}
             label="Call"
-            onPress={() => callNumber(phoneOf(customer))}
+            onPress={() => callNumber(phoneOf(contact))}
           />
         )}
       </Row>

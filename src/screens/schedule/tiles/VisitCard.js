@@ -22,6 +22,7 @@ import {isFinished, isUnstaffed, placeInRun} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
 import {repeatText, runText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
+import {useJobContact} from '~hooks/useJobContact';
 import {useClock} from '~hooks/useNow';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
 import {CallButton} from '../sheets/CallButton';
@@ -43,6 +44,7 @@ export const VisitCard = ({
   const underWay = useClock(now => visit.startAt <= now && now < visit.endAt);
   const unstaffed = useClock(now => isUnstaffed(visit, person, now));
   const customer = useRecord('customers', job?.customerId);
+  const contact = useJobContact(job);
   const unsent = useIsUnsent(visit.id);
   const run = placeInRun(
     visit,
@@ -113,7 +115,7 @@ export const VisitCard = ({
             onPress={onMenu}
           />
         )}
-        <CallButton customer={customer} />
+        <CallButton customer={contact} />
       </View>
     </Card>
   );
