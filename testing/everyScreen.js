@@ -10,6 +10,7 @@ export const LINKS = {
     views: [
       'dashboard',
       'schedule',
+      'time-off',
       'jobs',
       'jobs/:id',
       'documents/:id',

@@ -67,6 +67,9 @@ export const WEEKDAY_NAMES = {
 
 export const WEEKDAYS = Object.keys(WEEKDAY_NAMES);
 
+export const weekdaysFrom = first =>
+  WEEKDAYS.map((_, index) => WEEKDAYS[(WEEKDAYS.indexOf(first) + index) % 7]);
+
 export const weekdayOf = day => WEEKDAYS[new Date(day).getUTCDay()];
 
 // `weekStartsOn` is the business's.

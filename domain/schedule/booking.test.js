@@ -3,6 +3,7 @@ import crypto from 'node:crypto';
 import {test} from 'node:test';
 import {NEW_YORK, visitAt, wallClockOf} from '../../testing/visits.js';
 import {daysInARow, planEdit, planVisits} from './booking.js';
+import {KINDS} from '../records/kinds.js';
 import {freeSlots} from './freeSlots.js';
 import {nextRepeat, thisAndFollowing} from './repeats.js';
 import {seriesToExtend} from './toBook.js';
@@ -147,7 +148,7 @@ test('free slots are the gaps that fit, from now, in working hours', () => {
     day: '2026-03-02',
     minutes: 120,
     now: '2026-03-06T14:05:00.000Z',
-    zone: NEW_YORK,
+    business: {...KINDS.business.blank, timeZone: NEW_YORK},
   });
   assert.deepEqual(
     slots.map(({day, time}) => `${day} ${time}`),

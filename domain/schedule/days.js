@@ -9,6 +9,7 @@ import {
 } from '../calendar/calendar.js';
 import {isOpenJob} from '../jobs/jobStatus.js';
 import {overlappingIds} from './overlaps.js';
+import {timeOffClashes} from './timeOff.js';
 import {
   byStart,
   DAY_MINUTES,
@@ -32,13 +33,17 @@ export const isUnstaffed = (visit, person, now) =>
 
 // For each day, the part of every visit that touches it, earliest first. A piece
 // has its own `startAt` and `endAt`, and `from` and `to` as wall-clock minutes.
-export const piecesByDay = (visits, firstDay, count, zone) => {
+// It `overlaps` when its person has another visit then, or is off: `inTimeOff`.
+export const piecesByDay = (visits, firstDay, count, zone, timeOff = []) => {
   const days = daysFrom(firstDay, count + 1);
   const edges = days.map(day => startOfDay(day, zone));
   const within = (list, start, end) =>
     list.filter(visit => visit.startAt < end && visit.endAt > start);
   const inRange = within(visits, edges[0], edges[count]).sort(byStart);
   const overlapping = overlappingIds(inRange);
+  const off = new Set(
+    timeOffClashes(inRange, timeOff, zone).map(({visit}) => visit.id),
+  );
 
   return new Map(
     days.slice(0, count).map((day, index) => {
@@ -56,7 +61,8 @@ export const piecesByDay = (visits, firstDay, count, zone) => {
           day,
           continues,
           runsOn,
-          overlaps: overlapping.has(visit.id),
+          overlaps: overlapping.has(visit.id) || off.has(visit.id),
+          inTimeOff: off.has(visit.id),
           startAt: continues ? start : visit.startAt,
           endAt: runsOn ? end : visit.endAt,
           from: continues ? 0 : minuteOf(visit.startAt),

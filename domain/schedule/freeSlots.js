@@ -1,32 +1,47 @@
 // The next gaps in people's working days.
 import {dayOf} from '../calendar/calendar.js';
 import {sharesTime} from './overlaps.js';
+import {keepsAway, spanOfTimeOff} from './timeOff.js';
 import {
   daysFrom,
-  isWeekend,
   minuteOn,
   spanAt,
   STEP_MINUTES,
   timeOfMinute,
 } from './wallTime.js';
+import {workingDaysOf, workingHoursOf} from './workingWeek.js';
 
-export const WORKING_DAY = {from: 8 * 60, to: 17 * 60};
 const DAYS_SEARCHED = 90;
 
 const stepUp = minute => Math.ceil(minute / STEP_MINUTES) * STEP_MINUTES;
 
-// The start of each gap that fits `minutes` around the `busy` visits, from `day`
-// on and never before `now`. A weekend counts only when it is `day` itself.
-export const freeSlots = ({busy, day, minutes, now, zone, count = 3}) => {
+// The start of each gap that fits `minutes` around the `busy` visits and time off of `memberIds`,
+// from `day` on and never before `now`. A weekday that is not worked counts only when it is `day` itself.
+export const freeSlots = ({
+  business,
+  timeOff = [],
+  memberIds = [],
+  busy,
+  day,
+  minutes,
+  now,
+  count = 3,
+}) => {
+  const zone = business.timeZone;
+  const hours = workingHoursOf(business);
+  const isWorkingDay = workingDaysOf(business);
   const today = dayOf(now, zone);
-  const coming = busy.filter(visit => visit.endAt > now);
+  const away = timeOff
+    .filter(off => off.lastDay >= today && keepsAway(off, ...memberIds))
+    .map(off => spanOfTimeOff(off, zone));
+  const coming = [...busy, ...away].filter(visit => visit.endAt > now);
   // A visit longer than the working day is offered at the start of one.
-  const latest = Math.max(WORKING_DAY.from, WORKING_DAY.to - minutes);
+  const latest = Math.max(hours.from, hours.to - minutes);
   const slots = [];
 
   for (const each of daysFrom(day > today ? day : today, DAYS_SEARCHED)) {
-    let minute = Math.max(WORKING_DAY.from, stepUp(minuteOn(each, now, zone)));
-    while ((each === day || !isWeekend(each)) && minute <= latest) {
+    let minute = Math.max(hours.from, stepUp(minuteOn(each, now, zone)));
+    while ((each === day || isWorkingDay(each)) && minute <= latest) {
       const slot = {day: each, time: timeOfMinute(minute), minutes};
       const span = spanAt(slot, zone);
       if (!coming.some(visit => sharesTime(visit, span))) {

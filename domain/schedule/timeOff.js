@@ -2,6 +2,7 @@
 // It runs from `firstDay` to `lastDay`. `fromTime` cuts the first short, and `toTime` the last.
 import {
   addDays,
+  dayOf,
   formatDay,
   instantAt,
   startOfDay,
@@ -19,8 +20,8 @@ export const spanOfTimeOff = ({firstDay, lastDay, fromTime, toTime}, zone) => ({
 
 const touches = (off, day) => off.firstDay <= day && day <= off.lastDay;
 
-export const keepsAway = (off, memberId) =>
-  !off.memberId || off.memberId === memberId;
+export const keepsAway = (off, ...memberIds) =>
+  !off.memberId || memberIds.includes(off.memberId);
 
 const minutesOn = ({firstDay, lastDay, fromTime, toTime}, day) => ({
   from: fromTime && day === firstDay ? minuteOfTime(fromTime) : 0,
@@ -44,7 +45,15 @@ export const absencesOn = (timeOff, day) =>
 
 // Each `{visit, off}` where a visit falls in its person's time off, or in a closure.
 export const timeOffClashes = (visits, timeOff, zone) => {
-  const spans = timeOff.map(off => ({off, ...spanOfTimeOff(off, zone)}));
+  // Years of past time off are passed over without asking the zone's rules.
+  const earliest = visits.reduce(
+    (first, {startAt}) => (startAt < first ? startAt : first),
+    visits[0]?.startAt,
+  );
+  const since = earliest && dayOf(earliest, zone);
+  const spans = timeOff
+    .filter(off => off.lastDay >= since)
+    .map(off => ({off, ...spanOfTimeOff(off, zone)}));
   return visits.flatMap(visit =>
     spans
       .filter(
@@ -64,7 +73,16 @@ export const timeOffFault = ({firstDay, lastDay, fromTime, toTime}) => {
     : null;
 };
 
+export const clashWord = ({overlaps, inTimeOff}) =>
+  overlaps && (inTimeOff ? 'Time off' : 'Overlaps');
+
 const wordFor = off => (off.memberId ? 'Off' : 'Closed');
+
+// "Closed" or "Off", when one of a day's absences takes all of it.
+export const awayWord = absences => {
+  const absence = absences.find(({whole}) => whole);
+  return absence && wordFor(absence.off);
+};
 
 const clockOf = time => shortClockText(minuteOfTime(time));
 

@@ -1,6 +1,6 @@
 // The days and hours that a business works.
 import {addDays, weekdayOf} from '../calendar/calendar.js';
-import {isWholeDayOff} from './timeOff.js';
+import {isWholeDayOff, keepsAway} from './timeOff.js';
 import {minuteOfTime} from './wallTime.js';
 
 // A long absence must not make a search for a working day endless.
@@ -15,9 +15,7 @@ export const workingHoursOf = ({workStartsAt, workEndsAt}) => ({
 // Gives `isWorkingDay(day)`: the business works on that weekday and is not closed,
 // and none of `memberIds` has the whole day off.
 export const workingDaysOf = ({workDays}, timeOff = [], memberIds = []) => {
-  const counted = timeOff.filter(
-    ({memberId}) => !memberId || memberIds.includes(memberId),
-  );
+  const counted = timeOff.filter(off => keepsAway(off, ...memberIds));
   return day =>
     workDays.includes(weekdayOf(day)) &&
     !counted.some(off => isWholeDayOff(off, day));

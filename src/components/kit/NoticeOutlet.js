@@ -15,10 +15,11 @@ import {IconTile} from './marks';
 import {TapShield, useShieldOnLeaving, useShieldOnOpening} from './TapShield';
 import {Text} from './Text';
 
+// One that is `high` lies over the header, clear of work at the bottom of the screen.
 const Toast = ({toast}) => {
-  const {message, action, tone} = toast;
+  const {message, action, tone, high} = toast;
   const {colors, shadows} = useLook();
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -35,7 +36,7 @@ const Toast = ({toast}) => {
   };
 
   return (
-    <ToastArea style={{bottom: bottom + 88}}>
+    <ToastArea style={high ? {top: top + 8} : {bottom: bottom + 88}}>
       <ToastBox
         role={tone === 'danger' ? 'alert' : 'status'}
         style={{

@@ -13,6 +13,15 @@ export default [
     ),
   },
   {
+    name: 'TimeOff',
+    path: 'time-off',
+    title: 'Time off',
+    component: onDemand(
+      () => import('~screens/schedule/timeOff/TimeOffPage'),
+      'TimeOffPage',
+    ),
+  },
+  {
     name: 'VisitForm',
     path: 'visit-form/:id?',
     title: 'Visit',

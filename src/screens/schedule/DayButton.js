@@ -1,4 +1,5 @@
 // A day in the week strip or the month: its number, and a dot for each of its first visits.
+// `away` is the word for a day that is closed, or taken off.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, Touch} from '~components/kit';
@@ -8,19 +9,19 @@ import {countOf} from '~utils/countOf';
 import {useDragState} from './drag/dragContext';
 
 export const DayButton = memo(
-  ({day, count, chosen, isToday, named, faint, onPress}) => {
+  ({day, count, chosen, isToday, named, faint, away, onPress}) => {
     const {colors} = useLook();
     const aimedAt = useDragState(
       ({target}) => target?.day === day && !target.assigneeId,
     );
-    const ink = faint ? 'muted' : 'text';
+    const ink = faint || away ? 'muted' : 'text';
     const text = {
       color: chosen ? 'onPrimary' : ink,
       maxFontSizeMultiplier: 1.3,
     };
     return (
       <Touch
-        label={`${formatDay(day, 'ddd D MMMM')}, ${countOf(count, 'visit')}`}
+        label={`${formatDay(day, 'ddd D MMMM')}, ${countOf(count, 'visit')}${away ? `, ${away}` : ''}`}
         aria-current={chosen ? 'date' : undefined}
         accessibilityState={{selected: chosen}}
         onPress={() => onPress(day)}
@@ -35,7 +36,10 @@ export const DayButton = memo(
             {formatDay(day, 'ddd')}
           </Text>
         )}
-        <Text {...text} variant={faint ? 'body' : 'strong'}>
+        <Text
+          {...text}
+          variant={faint ? 'body' : 'strong'}
+          style={away && styles.struck}>
           {Number(day.slice(8))}
         </Text>
         <View style={styles.dots}>
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: 10,
   },
+  struck: {textDecorationLine: 'line-through'},
   dots: {height: 6, flexDirection: 'row', gap: 2},
   dot: {width: 4, height: 4, borderRadius: 2},
 });

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {Button, Icon, Text, Touch} from '~components/kit';
 import {piecesOf} from '~domain/schedule/days';
+import {awayWord} from '~domain/schedule/timeOff';
 import {hoursOf} from '~domain/schedule/wallTime';
 import {useLayout} from '~hooks/useLayout';
 import {steadyButton, useSteady} from '~hooks/useSteady';
@@ -57,7 +58,7 @@ const usePaging = (opened, pieces) => {
 };
 
 export const DayView = memo(({day, pieces, crew, filtered, width, onSwipe}) => {
-  const {showPerson} = useBoard();
+  const {showPerson, absencesOn} = useBoard();
   const {wide, short, fontScale} = useLayout();
   const fitting = each =>
     Math.max(1, Math.floor((width - GUTTER) / (each * fontScale)));
@@ -106,6 +107,7 @@ export const DayView = memo(({day, pieces, crew, filtered, width, onSwipe}) => {
           key={column.assigneeId}
           person={column.person}
           booked={hoursOf(column.pieces)}
+          away={awayWord(absencesOn(day, column.assigneeId))}
           narrow={(width - GUTTER) / shown.length < 150}
           style={styles.person}
         />

@@ -1,5 +1,6 @@
-// Four weeks of visits from a day on, as cards under their days.
+// Four weeks of visits from a day on, as cards under their days, with any time off.
 import {memo, useLayoutEffect, useMemo, useRef} from 'react';
+import {View} from 'react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {BlankState, Button, List, Row, Text} from '~components/kit';
 import {addDays, dayOf, startOfDay} from '~domain/calendar/calendar';
@@ -15,24 +16,28 @@ import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
 import {DragSurface} from './drag/DragSurface';
 import {VisitCard} from './tiles/VisitCard';
+import {Absences} from './timeOff/Absences';
 
 export const LISTED_DAYS = 28;
 
 const DayHeading = ({day, pieces}) => {
-  const {today} = useBoard();
+  const {today, absencesOn, showPerson} = useBoard();
   const near = {[today]: 'Today · ', [addDays(today, 1)]: 'Tomorrow · '};
   return (
-    <Row spread wrap style={HEADING}>
-      <Text role="heading" aria-level={2} variant="strong">
-        {near[day]}
-        {dayText(day, today)}
-      </Text>
-      <Text variant="small" color="muted">
-        {pieces.length
-          ? `${countOf(pieces.length, 'visit')} · ${hoursText(hoursOf(pieces))}`
-          : 'Nothing booked'}
-      </Text>
-    </Row>
+    <View style={HEADING}>
+      <Row spread wrap>
+        <Text role="heading" aria-level={2} variant="strong">
+          {near[day]}
+          {dayText(day, today)}
+        </Text>
+        <Text variant="small" color="muted">
+          {pieces.length
+            ? `${countOf(pieces.length, 'visit')} · ${hoursText(hoursOf(pieces))}`
+            : 'Nothing booked'}
+        </Text>
+      </Row>
+      <Absences absences={absencesOn(day)} named={Boolean(showPerson)} />
+    </View>
   );
 };
 
@@ -59,26 +64,29 @@ const renderRow = ({piece, day, pieces}) =>
     <DayHeading day={day} pieces={pieces} />
   );
 
-const listFrom = (visits, first, zone) => {
+const listFrom = (visits, first, zone, absencesOn) => {
   const end = startOfDay(addDays(first, LISTED_DAYS), zone);
   const [next] = visits.filter(visit => visit.startAt >= end).sort(byStart);
   const rows = [...piecesByDay(visits, first, LISTED_DAYS, zone)]
-    .filter(([day, pieces]) => pieces.length || day === first)
+    .filter(
+      ([day, pieces]) =>
+        pieces.length || day === first || absencesOn(day).length,
+    )
     .flatMap(([day, pieces]) => [
       {id: day, day, pieces},
       ...pieces.map(piece => ({id: day + piece.visit.id, piece})),
     ]);
   return {
-    rows: rows.length > 1 ? rows : [],
+    rows: rows.length > 1 || absencesOn(first).length ? rows : [],
     later: next && dayOf(next.startAt, zone),
   };
 };
 
 export const ListView = memo(({day, visits, onDay, onSwipe}) => {
-  const {zone, today, editable, book} = useBoard();
+  const {zone, today, editable, book, absencesOn} = useBoard();
   const {rows, later} = useMemo(
-    () => listFrom(visits, day, zone),
-    [visits, day, zone],
+    () => listFrom(visits, day, zone, absencesOn),
+    [visits, day, zone, absencesOn],
   );
   const list = useRef(null);
   useLayoutEffect(() => {

@@ -1,4 +1,5 @@
-// A person over their column or beside their row, with their booked hours. A tap shows them alone.
+// A person over their column or beside their row, with their booked hours, and a word if they are `away`.
+// A tap shows them alone.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Text, Touch} from '~components/kit';
@@ -31,16 +32,16 @@ const Person = steadyFrame(
   },
 );
 
-export const PersonHeading = memo(({booked, ...rest}) => {
+export const PersonHeading = memo(({booked, away, ...rest}) => {
   const gone = rest.person.status === 'removed';
-  const hours = booked ? hoursText(booked) : 'Free';
+  const hours = [away, booked && hoursText(booked)].filter(Boolean).join(' · ');
   return (
     <Person {...rest}>
       <Text
         variant="caption"
         color={gone ? 'danger' : 'muted'}
         numberOfLines={1}>
-        {gone ? 'Has left' : hours}
+        {gone ? 'Has left' : hours || 'Free'}
       </Text>
     </Person>
   );

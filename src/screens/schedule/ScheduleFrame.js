@@ -1,5 +1,6 @@
 // The page around the schedule. Its subtitle and actions read the context, so the header is drawn once.
 import {createContext, useContext} from 'react';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +9,7 @@ import styled from 'styled-components/native';
 import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
 import {dayText, weekText} from '~domain/schedule/wording';
 import {steadyButton, steadyFrame} from '~hooks/useSteady';
+import {openScreen} from '~routes/navigation';
 import {paint} from '~theme';
 import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
@@ -31,11 +33,11 @@ const NamedAction = steadyButton(({icon, label, ...rest}) => (
 ));
 
 const Subtitle = () => {
-  const {view, day, today, monday, week, chosenPerson} =
+  const {view, day, today, firstDay, week, chosenPerson} =
     useContext(HeaderContext).shown;
   const count = view === 'day' && countOf(week.get(day).length, 'visit');
   return [
-    view === 'week' ? weekText(monday, today) : dayText(day, today),
+    view === 'week' ? weekText(firstDay, today) : dayText(day, today),
     chosenPerson?.shortName ?? count,
   ]
     .filter(Boolean)
@@ -71,6 +73,13 @@ const Actions = () => {
           icon={CloudRain}
           label="Move this day"
           onPress={() => onSheet('move')}
+        />
+      )}
+      {roomy && (
+        <Action
+          icon={CalendarOff}
+          label="Time off"
+          onPress={() => openScreen('TimeOff')}
         />
       )}
       {!roomy && (editable || shown.filters) && (

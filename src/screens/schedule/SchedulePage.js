@@ -11,6 +11,7 @@ import {usePeople} from '~hooks/usePeople';
 import {useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {useVisitChanges} from '~hooks/useVisitChanges';
+import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {ChangesBanner} from './banners/ChangesBanner';
 import {OlderVisits} from './banners/OlderVisits';
 import {UnstaffedBanner} from './banners/UnstaffedBanner';
@@ -23,6 +24,7 @@ import {ScheduleControls} from './ScheduleControls';
 import {ScheduleFrame} from './ScheduleFrame';
 import {ScheduleSheet} from './ScheduleSheet';
 import {useVisitMenu} from './sheets/VisitMenu';
+import {useAbsences} from './timeOff/useAbsences';
 import {usePlacing} from './usePlacing';
 import {useScheduledVisits} from './useScheduledVisits';
 import {useShownSchedule} from './useShownSchedule';
@@ -41,8 +43,10 @@ export const SchedulePage = ({route, navigation}) => {
   const people = usePeople();
   const visits = useScheduledVisits();
   const shown = useShownSchedule(route.params, visits, people);
-  const {day, today, monday, showDay} = shown;
+  const {day, today, firstDay, showDay} = shown;
   const showPerson = shown.filters && shown.showPerson;
+  const {hours, worksOn} = useWorkingWeek();
+  const {absencesOn, awayOn} = useAbsences(people, shown.personId);
   const tray = useTray(editable);
   const place = usePlacing(visits, people, shown.personId);
   const {changes, labelOf, markSeen} = useVisitChanges();
@@ -72,6 +76,10 @@ export const SchedulePage = ({route, navigation}) => {
       jobs,
       customers,
       people,
+      hours,
+      worksOn,
+      absencesOn,
+      awayOn,
       labelOf,
       editable,
       open,
@@ -86,6 +94,10 @@ export const SchedulePage = ({route, navigation}) => {
       jobs,
       customers,
       people,
+      hours,
+      worksOn,
+      absencesOn,
+      awayOn,
       labelOf,
       editable,
       open,
@@ -119,11 +131,11 @@ export const SchedulePage = ({route, navigation}) => {
             {changes.length > 0 && (
               <ChangesBanner changes={changes} markSeen={markSeen} />
             )}
-            {monday <= recentSince(today) && (
+            {firstDay <= recentSince(today) && (
               <OlderVisits
-                from={monday}
+                from={firstDay}
                 to={addDays(
-                  monday,
+                  firstDay,
                   6 + (shown.view === 'list' ? LISTED_DAYS : 0),
                 )}
               />

@@ -1,8 +1,10 @@
 // Whichever of the schedule's sheets is open.
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Users from 'lucide-react-native/icons/users';
 import {ActionSheet, PickerPanel} from '~components/kit';
 import {dayText} from '~domain/schedule/wording';
+import {openScreen} from '~routes/navigation';
 import {useBoard} from './boardContext';
 import {EVERYONE, personOption} from './personOption';
 import {CallListSheet} from './sheets/CallListSheet';
@@ -70,6 +72,12 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
               detail: `${dayText(day)}, for rain or sickness`,
               icon: CloudRain,
               onPress: () => onSheet('move'),
+            },
+            {
+              label: 'Time off',
+              detail: 'Holidays, sick days and closures',
+              icon: CalendarOff,
+              onPress: () => openScreen('TimeOff'),
             },
           ]}
         />

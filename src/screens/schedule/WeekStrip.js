@@ -23,7 +23,7 @@ const MonthButton = steadyButton(({month, onPress}) => (
 ));
 
 export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
-  const {zone, today} = useBoard();
+  const {zone, today, awayOn} = useBoard();
   const area = useDropZone({
     locate: (point, {piece}) => ({
       day: startDayFor(piece, partAt([...week.keys()], point), zone),
@@ -44,6 +44,7 @@ export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
             day={each}
             count={pieces.length}
             chosen={marksDay && each === day}
+            away={awayOn(each)}
             isToday={each === today}
             onPress={onDay}
           />

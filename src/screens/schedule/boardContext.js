@@ -1,5 +1,6 @@
 // What every view of the schedule shares: `zone`, `today`, `jobs`, `customers`, `people`,
-// `labelOf`, `editable`, and the actions `open(visit)`, `showMenu({id})`, `book(target)`,
+// `hours`, `worksOn(day)`, `absencesOn(day)`, `awayOn(day)`, `labelOf`, `editable`, and
+// the actions `open(visit)`, `showMenu({id})`, `book(target)`,
 // `showDay(day)` and `showPerson(id)`.
 import {createContext, useContext} from 'react';
 

@@ -4,6 +4,7 @@ import {showingFailure} from '~components/kit';
 import {droppedOn} from '~domain/schedule/moves';
 import {timeOfMinute} from '~domain/schedule/wallTime';
 import {moveText} from '~domain/schedule/wording';
+import {useLayout} from '~hooks/useLayout';
 import {useBusiness} from '~hooks/useRecords';
 import {useOverlapText} from './useOverlapText';
 import {useVisitWrites} from './useVisitWrites';
@@ -11,6 +12,7 @@ import {useVisitWrites} from './useVisitWrites';
 export const usePlacing = (visits, people, personId) => {
   const navigation = useNavigation();
   const {timeZone} = useBusiness();
+  const {wide, height} = useLayout();
   const write = useVisitWrites();
   const overlapText = useOverlapText(visits);
 
@@ -22,7 +24,8 @@ export const usePlacing = (visits, people, personId) => {
       ...(to && {time: timeOfMinute(from), minutes: String(to - from)}),
     });
 
-  return ({visit, job}, target) =>
+  // `point` is where the finger let go. The toast keeps to the other half of the screen.
+  return ({visit, job}, target, point) =>
     showingFailure(() => {
       if (!visit && !(job && target.to)) {
         return openForm(job, target);
@@ -36,6 +39,7 @@ export const usePlacing = (visits, people, personId) => {
       return write(
         visit ? {change: [[visit, placed]]} : {add: [placed]},
         told.filter(Boolean).join('. '),
+        {high: point ? point.y > height / 2 : wide},
       );
     });
 };

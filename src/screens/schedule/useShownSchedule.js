@@ -5,6 +5,7 @@ import {piecesByDay, piecesOf} from '~domain/schedule/days';
 import {useAccount} from '~hooks/useAccount';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
+import {useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {DAY} from './form/visitValues';
 
@@ -15,6 +16,7 @@ export const useShownSchedule = (params, allVisits, people) => {
   const {business, memberId, can} = useAccount();
   const office = can('runJobs');
   const today = useToday();
+  const timeOff = useTable('timeOff').all;
   const [view, setView] = usePreference(
     'scheduleView',
     office ? 'day' : 'list',
@@ -32,10 +34,10 @@ export const useShownSchedule = (params, allVisits, people) => {
     () => allVisits.filter(visit => !personId || visit.assigneeId === personId),
     [allVisits, personId],
   );
-  const monday = startOfWeek(day, business.weekStartsOn);
+  const firstDay = startOfWeek(day, business.weekStartsOn);
   const week = useMemo(
-    () => piecesByDay(visits, monday, 7, business.timeZone),
-    [visits, monday, business.timeZone],
+    () => piecesByDay(visits, firstDay, 7, business.timeZone, timeOff),
+    [visits, firstDay, business.timeZone, timeOff],
   );
   // Someone who has left keeps a column while visits of theirs are in view.
   const crew = useMemo(() => {
@@ -48,7 +50,7 @@ export const useShownSchedule = (params, allVisits, people) => {
   }, [people, personId, week]);
 
   return {
-    ...{view, today, day, monday, personId, visits, week, crew},
+    ...{view, today, day, firstDay, personId, visits, week, crew},
     ...{setView, setDay, setPersonId},
     chosenPerson: office && filter ? people.get(filter) : undefined,
     filters: office && people.all.length > 1,

@@ -30,7 +30,7 @@ export const useVisitWrites = () => {
   const readTables = useReadTables();
 
   return useCallback(
-    async ({first = [], ...changes}, message) => {
+    async ({first = [], ...changes}, message, toastOptions) => {
       const then = readTables();
       const steps = visitSteps(changes, then);
       const key = await save([...first, ...steps]);
@@ -47,7 +47,10 @@ export const useVisitWrites = () => {
         tellUndone(reverse.missed, steps.length);
       };
       if (message && steps.length) {
-        showToast(message, {action: {label: 'Undo', onPress: undo}});
+        showToast(message, {
+          action: {label: 'Undo', onPress: undo},
+          ...toastOptions,
+        });
       }
       return undo;
     },

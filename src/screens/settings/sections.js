@@ -4,10 +4,12 @@ import {FileSettings} from '../documents/UploadsPage';
 import {AccountSection} from './AccountSection';
 import {BusinessSection} from './BusinessSection';
 import {ProfileSection} from './ProfileSection';
+import {WorkingWeekSection} from './WorkingWeekSection';
 
 export const SETTINGS_SECTIONS = [
   {key: 'profile', component: ProfileSection},
   {key: 'business', component: BusinessSection, needs: 'manageBusiness'},
+  {key: 'week', component: WorkingWeekSection},
   {key: 'reminders', component: ReminderSettings},
   {key: 'files', component: FileSettings},
   {key: 'account', component: AccountSection},

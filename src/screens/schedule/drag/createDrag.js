@@ -126,6 +126,7 @@ export const createDrag = onDrop => {
     },
     release: () => {
       const {item, target} = state;
+      const point = held?.point;
       const onHold = held && !held.point && held.onHold;
       cancel();
       if (onHold) {
@@ -134,7 +135,9 @@ export const createDrag = onDrop => {
         // The item stays where it was dropped until the save shows it there.
         const landing = {item, target, moved: true};
         publish(landing);
-        onDrop(item, target).then(() => state === landing && publish(IDLE));
+        onDrop(item, target, point).then(
+          () => state === landing && publish(IDLE),
+        );
       }
     },
   };

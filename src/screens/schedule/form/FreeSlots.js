@@ -11,12 +11,12 @@ import {
   useForm,
 } from '~components/kit';
 import {dayOf} from '~domain/calendar/calendar';
-import {freeSlots} from '~domain/schedule/freeSlots';
 import {minuteOfTime} from '~domain/schedule/wallTime';
 import {clockText, lengthText, nearDayText} from '~domain/schedule/wording';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness} from '~hooks/useRecords';
+import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {DAY} from './visitValues';
 
 const SHOWN_AT_FIRST = 3;
@@ -25,13 +25,14 @@ const SlotsOf = ({person, ids, others, from, onTake}) => {
   const {values, setValues} = useForm();
   const {timeZone: zone} = useBusiness();
   const now = useNow();
+  const {findFree} = useWorkingWeek();
   const {minutes} = values;
   const who = ids.join();
   const name = person?.name ?? 'Together';
   const slots = useMemo(() => {
     const busy = others.filter(visit => who.includes(visit.assigneeId));
-    return freeSlots({busy, day: from, minutes, now, zone});
-  }, [others, who, from, minutes, now, zone]);
+    return findFree({memberIds: who.split(','), busy, day: from, minutes, now});
+  }, [others, who, from, minutes, now, findFree]);
 
   const take = slot => {
     const [day, time] = slot.split(' ');

@@ -1,7 +1,6 @@
 // What the visit form opens with. Params can come from a link, so each is checked.
 import {useState} from 'react';
 import {dayOf} from '~domain/calendar/calendar';
-import {freeSlots, WORKING_DAY} from '~domain/schedule/freeSlots';
 import {
   DAY_MINUTES,
   timeOfMinute,
@@ -11,6 +10,7 @@ import {integerField} from '~domain/schemas/fields';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
+import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {DAY, ONCE, TIME} from './visitValues';
 
 const MINUTES = integerField(1, DAY_MINUTES).required();
@@ -19,17 +19,15 @@ const ifValid = (schema, value) =>
   schema.isValidSync(value) ? schema.cast(value) : undefined;
 
 // Without a time, the first gap: on the day asked for, or on any day.
-const suggestPlace = (params, busy, now, zone) => {
+const suggestPlace = (params, crew, now, zone, {hours, findFree}) => {
   const asked = ifValid(DAY, params.day);
   const day = asked ?? dayOf(now, zone);
   const time = ifValid(TIME, params.time);
   const minutes = ifValid(MINUTES, params.minutes) ?? USUAL_MINUTES;
-  const [gap] = time
-    ? []
-    : freeSlots({busy, day, minutes, now, zone, count: 1});
+  const [gap] = time ? [] : findFree({...crew, day, minutes, now, count: 1});
   return gap && (!asked || gap.day === asked)
     ? gap
-    : {day, time: time ?? timeOfMinute(WORKING_DAY.from), minutes};
+    : {day, time: time ?? timeOfMinute(hours.from), minutes};
 };
 
 export const useOpeningValues = (visit, params, visits) => {
@@ -37,6 +35,7 @@ export const useOpeningValues = (visit, params, visits) => {
   const job = useRecord('jobs', params.jobId);
   const {bookable} = usePeople();
   const now = useNow();
+  const week = useWorkingWeek();
 
   const fresh = () => {
     const wanted = params.assigneeId ? [params.assigneeId] : job?.assigneeIds;
@@ -48,7 +47,13 @@ export const useOpeningValues = (visit, params, visits) => {
       jobId: job?.id ?? null,
       assigneeIds,
       notes: '',
-      ...suggestPlace(params, busy, now, timeZone),
+      ...suggestPlace(
+        params,
+        {busy, memberIds: assigneeIds},
+        now,
+        timeZone,
+        week,
+      ),
     };
   };
 

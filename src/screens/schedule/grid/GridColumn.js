@@ -9,6 +9,7 @@ import {useSteady} from '~hooks/useSteady';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
+import {ClosedHours} from './ClosedHours';
 import {frameOf} from './geometry';
 import {VisitBlock} from './VisitBlock';
 
@@ -59,6 +60,7 @@ export const GridColumn = memo(({column, minuteHeight, width}) => {
   const pieces = useMemo(() => sideBySide(column.pieces), [column]);
   return (
     <View style={[styles.column, {borderColor}]}>
+      <ClosedHours {...{day, assigneeId, minuteHeight}} />
       {editable && people.get(assigneeId).status !== 'removed' && (
         <EmptySlots
           label={`Book ${person?.name ?? `a visit on ${dayText(day)}`}`}

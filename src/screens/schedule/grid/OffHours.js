@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {Pill, Touch} from '~components/kit';
-import {WORKING_DAY} from '~domain/schedule/freeSlots';
 import {DAY_MINUTES, STEP_MINUTES} from '~domain/schedule/wallTime';
 import {shortClockText} from '~domain/schedule/wording';
 
@@ -29,16 +28,16 @@ const Pointer = ({pieces, when, icon, style, onShow}) =>
   );
 
 // The grid calls `ref.current(top, bottom)` with the minutes that it has in view.
-export const OffHours = ({ref, pieces, onShow}) => {
+export const OffHours = ({ref, pieces, hours, onShow}) => {
   const [before, setBefore] = useState(0);
   const [after, setAfter] = useState(DAY_MINUTES);
   useImperativeHandle(
     ref,
     () => (top, bottom) => {
-      setBefore(Math.min(WORKING_DAY.from, toStep(top)));
-      setAfter(Math.max(WORKING_DAY.to, toStep(bottom)));
+      setBefore(Math.min(hours.from, toStep(top)));
+      setAfter(Math.max(hours.to, toStep(bottom)));
     },
-    [],
+    [hours],
   );
   return (
     <>

@@ -37,7 +37,7 @@ const Hours = memo(({height}) => {
 
 // `onSide(direction)` runs when a drag rests at the left or right edge.
 export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
-  const {zone, today, editable} = useBoard();
+  const {zone, today, hours, editable} = useBoard();
   const now = useReadNow();
   const minuteHeight = useMinuteHeight();
   const scroller = useRef(null);
@@ -94,7 +94,9 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
     if (!unlessInView || (pieces.length && !pieces.some(inView))) {
       const isToday = columns.every(column => column.day === today);
       const present = isToday ? minuteOn(today, now(), zone) : 0;
-      scrollTo(openingMinute(pieces, present, bottom - top) * minuteHeight);
+      scrollTo(
+        openingMinute(pieces, present, bottom - top, hours) * minuteHeight,
+      );
     }
   });
   // Turning or resizing the screen keeps the same hour at the top.
@@ -150,6 +152,7 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       <OffHours
         ref={offHours}
         pieces={pieces}
+        hours={hours}
         onShow={minute => scrollTo(Math.max(0, minute - 60) * minuteHeight)}
       />
     </View>

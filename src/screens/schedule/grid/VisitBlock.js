@@ -1,6 +1,7 @@
 // A visit on the time grid. It says as much as its size allows.
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {clashWord} from '~domain/schedule/timeOff';
 import {runText, shortTimeText} from '~domain/schedule/wording';
 import {useBoard} from '../boardContext';
 import {Grip} from '../drag/Grip';
@@ -28,7 +29,7 @@ export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
   const facts = [
     change,
     letters < LETTERS_FOR.times ? shortTimeText(piece) : times,
-    piece.overlaps && 'Overlaps',
+    clashWord(piece),
     run && runText(run),
     job.address,
     piece.visit.notes,

@@ -1,6 +1,5 @@
 // Where things sit on the time grid.
 import {PixelRatio} from 'react-native';
-import {WORKING_DAY} from '~domain/schedule/freeSlots';
 import {useLayout} from '~hooks/useLayout';
 
 export const GUTTER = 44;
@@ -52,13 +51,13 @@ export const titleRows = (title, letters, lines) => {
 
 // The top of a grid that shows `span` minutes: a little before the work starts, and
 // while there is work to come, far enough down to show what follows the minute `present`.
-export const openingMinute = (pieces, present, span) => {
+export const openingMinute = (pieces, present, span, hours) => {
   const starts = pieces
     .filter(piece => !piece.continues || pieces.length === 1)
     .map(piece => piece.from);
-  const first = starts.length ? Math.min(...starts) : WORKING_DAY.from;
-  const work = Math.min(first, Math.max(WORKING_DAY.from, first - span / 2));
-  const working = present < Math.max(WORKING_DAY.to, ...starts);
+  const first = starts.length ? Math.min(...starts) : hours.from;
+  const work = Math.min(first, Math.max(hours.from, first - span / 2));
+  const working = present < Math.max(hours.to, ...starts);
   return Math.max(0, work - 30, working ? present - span * 0.6 : 0);
 };
 

@@ -16,7 +16,7 @@ import {DayButton} from '../DayButton';
 const WEEKS = [0, 1, 2, 3, 4, 5];
 
 export const MonthSheet = ({day, visits, onDay, onClose}) => {
-  const {zone, today} = useBoard();
+  const {zone, today, awayOn} = useBoard();
   const [month, setMonth] = useState(addMonths(day, 0, 1));
   const first = startOfWeek(month, useBusiness().weekStartsOn);
   const pieces = useMemo(
@@ -70,6 +70,7 @@ export const MonthSheet = ({day, visits, onDay, onClose}) => {
                 day={each}
                 count={pieces.get(each).length}
                 chosen={each === day}
+                away={awayOn(each)}
                 isToday={each === today}
                 faint={each.slice(0, 7) !== month.slice(0, 7)}
                 onPress={choose}

@@ -16,12 +16,13 @@ import {
   useForm,
   useFormField,
 } from '~components/kit';
-import {daysInARow} from '~domain/schedule/booking';
 import {isFinished} from '~domain/schedule/days';
 import {onAnotherDay, visitsStartingOn} from '~domain/schedule/moves';
 import {clashesOf} from '~domain/schedule/overlaps';
 import {dayText, pastDayHint, timesText} from '~domain/schedule/wording';
+import {nextWorkingDay} from '~domain/schedule/workingWeek';
 import {field, recordOf} from '~domain/schemas/fields';
+import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {countOf} from '~utils/countOf';
 import {useBoard} from '../boardContext';
 import {DAY} from '../form/visitValues';
@@ -37,10 +38,13 @@ const useWarnings = (moving, visits) => {
     ? moving.map(visit => onAnotherDay(visit, to, zone))
     : [];
   const clashes = clashesOf(planned, visits);
+  const away = useWorkingWeek().clashesOff(planned);
   const overlapText = useOverlapText([
     ...new Set(clashes.map(({other}) => other)),
   ]);
-  return new Map(clashes.map(({visit}) => [visit.id, overlapText(visit)]));
+  return new Map(
+    [...clashes, ...away].map(({visit}) => [visit.id, overlapText(visit)]),
+  );
 };
 
 const VisitChecklist = ({offered, moving, visits}) => {
@@ -108,7 +112,8 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
   const write = useVisitWrites();
 
   const onDay = visitsStartingOn(visits, day, zone);
-  const [, nextDay] = daysInARow(day, 2);
+  const {workingDaysFor} = useWorkingWeek();
+  const nextDay = nextWorkingDay(day, workingDaysFor([personId]));
   const working = people.all.filter(
     ({id}) => id === personId || onDay.some(visit => visit.assigneeId === id),
   );

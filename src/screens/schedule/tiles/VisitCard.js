@@ -21,10 +21,12 @@ import {
 import {isFinished, isUnstaffed, placeInRun} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
 import {repeatText, runText} from '~domain/schedule/wording';
+import {clashWord} from '~domain/schedule/timeOff';
 import {useAccount} from '~hooks/useAccount';
 import {useJobContact} from '~hooks/useJobContact';
 import {useClock} from '~hooks/useNow';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
+import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {CallButton} from '../sheets/CallButton';
 
 // Without `job`, the card leaves out what the job's own screen already shows.
@@ -51,6 +53,8 @@ export const VisitCard = ({
     useRelated('visits', 'jobId', visit.jobId),
     business.timeZone,
   );
+  const inTimeOff = useWorkingWeek().clashesOff([visit]).length > 0;
+  const clash = clashWord({overlaps: overlaps || inTimeOff, inTimeOff});
   const marks = [
     can('runJobs') && (
       <Row key="person" gap={6} style={NAME}>
@@ -61,13 +65,8 @@ export const VisitCard = ({
       </Row>
     ),
     unstaffed && <Pill key="left" label="Left the team" tone="danger" />,
-    overlaps && (
-      <Pill
-        key="overlaps"
-        label="Overlaps"
-        tone="warning"
-        icon={TriangleAlert}
-      />
+    clash && (
+      <Pill key="overlaps" label={clash} tone="warning" icon={TriangleAlert} />
     ),
     run && <Pill key="run" label={runText(run)} />,
     isRepeating(visit) && (

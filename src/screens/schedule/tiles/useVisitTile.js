@@ -5,6 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {isFinished} from '~domain/schedule/days';
 import {isRepeating} from '~domain/schedule/repeats';
+import {clashWord} from '~domain/schedule/timeOff';
 import {pieceTimesText} from '~domain/schedule/wording';
 import {useIsUnsent} from '~hooks/useRecords';
 import {useLook} from '~theme';
@@ -39,7 +40,7 @@ export const useVisitTile = piece => {
     person.name,
     change,
     done && 'Job completed',
-    overlaps && 'Overlaps',
+    clashWord(piece),
     unsent && 'Unsent',
   ];
   const onHold = editable ? () => showMenu({id: visit.id}) : undefined;

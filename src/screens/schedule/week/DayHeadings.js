@@ -7,7 +7,7 @@ import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 
 export const DayHeadings = ({week, inset}) => {
-  const {today, showDay} = useBoard();
+  const {today, showDay, awayOn} = useBoard();
   const {colors} = useLook();
   return (
     <Row gap={0} style={{paddingLeft: inset}}>
@@ -23,7 +23,8 @@ export const DayHeadings = ({week, inset}) => {
             {formatDay(day, 'ddd D')}
           </Text>
           <Text variant="caption" color={day === today ? 'onPrimary' : 'muted'}>
-            {pieces.length ? hoursText(hoursOf(pieces)) : 'Free'}
+            {awayOn(day) ??
+              (pieces.length ? hoursText(hoursOf(pieces)) : 'Free')}
           </Text>
         </Touch>
       ))}

@@ -8,12 +8,14 @@ import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 import {useDropZone} from '../drag/dragContext';
 import {Grip} from '../drag/Grip';
+import {Absences} from '../timeOff/Absences';
 import {VisitChips} from './VisitChips';
 import {WeekCell} from './WeekCell';
 
-// `person` is given when the week is one person's.
-export const DayRow = ({day, pieces, person, within}) => {
-  const {zone, today, editable, showDay} = useBoard();
+// `person` is given when the week is one person's. `sides` has the ids of those in each column.
+export const DayRow = ({day, pieces, person, sides, within}) => {
+  const {zone, today, editable, showDay, absencesOn} = useBoard();
+  const absences = absencesOn(day);
   const {colors} = useLook();
   const area = useDropZone({
     within,
@@ -43,14 +45,27 @@ export const DayRow = ({day, pieces, person, within}) => {
             {formatDay(day, 'D')}
           </Text>
         </Grip>
-        <VisitChips
-          pieces={pieces}
-          most={8}
-          paired={!person}
-          whole={Boolean(person)}
-          named={!person}
-          onMore={() => showDay(day)}
-        />
+        <View pointerEvents="box-none" style={styles.work}>
+          {absences.length > 0 && (
+            <View pointerEvents="none" style={styles.absences}>
+              <Absences absences={absences} named={!person} />
+            </View>
+          )}
+          <View pointerEvents="box-none" style={styles.sides}>
+            {sides.map((ids, index) => (
+              <VisitChips
+                key={index}
+                pieces={pieces.filter(({visit}) =>
+                  ids.includes(visit.assigneeId),
+                )}
+                most={8 / sides.length}
+                whole={Boolean(person)}
+                named={!person}
+                onMore={() => showDay(day)}
+              />
+            ))}
+          </View>
+        </View>
         {editable && (
           <View pointerEvents="none" style={styles.plus}>
             <Icon icon={Plus} size={18} color="muted" />
@@ -76,5 +91,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 10,
   },
+  work: {flex: 1},
+  absences: {padding: 4},
+  sides: {flexDirection: 'row'},
   plus: {width: 36, height: 48, alignItems: 'center', justifyContent: 'center'},
 });

@@ -8,6 +8,7 @@ import {useBoard} from '../boardContext';
 import {partAt, useDropZone} from '../drag/dragContext';
 import {Grip} from '../drag/Grip';
 import {PersonHeading} from '../PersonHeading';
+import {absencesText} from '../timeOff/Absences';
 import {VisitChips} from './VisitChips';
 import {WeekCell} from './WeekCell';
 
@@ -18,7 +19,7 @@ export const nameWidthIn = width =>
   width < 720 ? NAME_WIDTH.stacked : NAME_WIDTH.beside;
 
 export const PersonRow = ({person, week, nameWidth, within}) => {
-  const {zone, showDay, showPerson} = useBoard();
+  const {zone, showDay, showPerson, absencesOn} = useBoard();
   const borderColor = useLook().colors.border;
   const days = [...week].map(([day, all]) => ({
     day,
@@ -45,6 +46,8 @@ export const PersonRow = ({person, week, nameWidth, within}) => {
       {days.map(({day, pieces}, index) => (
         <WeekCell key={index} day={day} person={person} style={styles.cell}>
           <VisitChips
+            placed
+            note={absencesText(absencesOn(day, person.id))}
             pieces={pieces}
             most={4}
             onMore={() => {

@@ -8,10 +8,17 @@ import {Grip} from '../drag/Grip';
 import {TileMark} from '../tiles/TileMark';
 import {useVisitTile} from '../tiles/useVisitTile';
 
-// `named` says whose it is, and `whole` adds the end and the address.
-const VisitChip = ({piece, named, whole}) => {
+// A customer with sites of their own has many jobs, which only the street tells apart.
+const whereText = (job, customer) => {
+  const [street] = job.address.split(/[,\n]/);
+  return job.siteId ? street : (customer?.name ?? street);
+};
+
+// `named` says whose it is, `placed` who or where it is for, and `whole` adds the end and the address.
+const VisitChip = ({piece, named, placed, whole}) => {
   const {job, person, look, change, times, icon, grip} = useVisitTile(piece);
-  const {people} = useBoard();
+  const {people, customers} = useBoard();
+  const where = placed && whereText(job, customers.get(job.customerId));
   const facts = [
     whole ? times : shortTimeText(piece),
     named && personTag(person, people.bookable),
@@ -19,10 +26,15 @@ const VisitChip = ({piece, named, whole}) => {
     whole && job.address,
   ].filter(Boolean);
   return (
-    <Grip {...grip([job.title, ...facts], styles.chip)}>
+    <Grip {...grip([job.title, ...facts, where], styles.chip)}>
       <PlainText numberOfLines={named || whole ? 1 : 2} style={look.title}>
         {job.title}
       </PlainText>
+      {!!where && (
+        <PlainText numberOfLines={1} style={look.facts}>
+          {where}
+        </PlainText>
+      )}
       <PlainText
         numberOfLines={1}
         style={[look.facts, icon && look.besideIcon]}>
@@ -33,20 +45,26 @@ const VisitChip = ({piece, named, whole}) => {
   );
 };
 
-export const VisitChips = ({pieces, most, paired, onMore, ...chip}) => {
+export const VisitChips = ({pieces, most, note, onMore, ...chip}) => {
   const backgroundColor = useLook().colors.tile;
   const shown = pieces.length > most ? pieces.slice(0, most - 1) : pieces;
   const rest = pieces.length - shown.length;
-  const place = paired ? styles.half : styles.full;
   return (
     <View pointerEvents="box-none" style={styles.chips}>
+      {!!note && (
+        <View pointerEvents="none" style={styles.note}>
+          <Text variant="tag" color="muted" numberOfLines={2}>
+            {note}
+          </Text>
+        </View>
+      )}
       {shown.map((piece, index) => (
-        <View key={index} style={place}>
+        <View key={index} style={styles.place}>
           <VisitChip piece={piece} {...chip} />
         </View>
       ))}
       {rest > 0 && (
-        <View style={place}>
+        <View style={styles.place}>
           <Grip
             label={`${rest} more on ${dayText(pieces[0].day)}`}
             onPress={onMore}
@@ -62,14 +80,8 @@ export const VisitChips = ({pieces, most, paired, onMore, ...chip}) => {
 };
 
 const styles = StyleSheet.create({
-  chips: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
-    alignItems: 'flex-start',
-  },
-  full: {width: '100%', padding: 2},
-  half: {width: '50%', padding: 2},
+  chips: {flex: 1},
+  place: {padding: 2},
+  note: {padding: 4},
   chip: {minHeight: 44, justifyContent: 'center', borderRadius: 8},
 });

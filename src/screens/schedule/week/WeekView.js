@@ -9,6 +9,17 @@ import {DayRow} from './DayRow';
 import {nameWidthIn, PersonRow} from './PersonRow';
 import {WeekRows} from './WeekRows';
 
+// Those with work this week take turns at left and right, and keep their side on every day.
+const sidesOf = (crew, week) => {
+  const busy = new Set(
+    [...week.values()].flat().map(({visit}) => visit.assigneeId),
+  );
+  const ids = crew.map(({id}) => id).filter(id => busy.has(id));
+  return [0, 1]
+    .map(side => ids.filter((_, index) => index % 2 === side))
+    .filter(side => side.length);
+};
+
 export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
   const {today} = useBoard();
   const nameWidth = nameWidthIn(width);
@@ -21,6 +32,7 @@ export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
   }));
 
   if (!across) {
+    const sides = sidesOf(crew, week);
     return (
       <CalendarCard>
         <WeekRows
@@ -28,7 +40,7 @@ export const WeekView = memo(({week, crew, width, across, onSwipe}) => {
           opensOn={week.has(today) ? today : days[0].day}
           onSwipe={onSwipe}
           renderRow={({day, pieces}, within) => (
-            <DayRow {...{day, pieces, within}} person={alone} />
+            <DayRow {...{day, pieces, sides, within}} person={alone} />
           )}
         />
       </CalendarCard>
