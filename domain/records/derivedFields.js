@@ -1,13 +1,16 @@
 // What follows from any write, whichever rule made it.
 import {isOpenJob, isSettled} from '../jobs/jobStatus.js';
 import {updateCurrencyLock} from './business/currencyLock.js';
+import {KINDS} from './kinds.js';
 import {lastDatedField} from './workingSet.js';
 
 // Each job that the changes touch, with the latest day that they reach.
 const touchedJobs = (changes, today) => {
   const days = new Map();
   for (const {kind, id, before, after} of changes) {
-    const day = after?.[lastDatedField(kind)]?.slice(0, 10) ?? today;
+    const reached =
+      after && (KINDS[kind].neededOn?.(after) ?? after[lastDatedField(kind)]);
+    const day = reached?.slice(0, 10) ?? today;
     for (const jobId of kind === 'jobs'
       ? [id]
       : [before?.jobId, after?.jobId]) {

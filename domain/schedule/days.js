@@ -10,6 +10,7 @@ import {
 import {isOpenJob} from '../jobs/jobStatus.js';
 import {overlappingIds} from './overlaps.js';
 import {timeOffClashes} from './timeOff.js';
+import {isRepeating} from './repeats.js';
 import {
   byStart,
   DAY_MINUTES,
@@ -17,6 +18,7 @@ import {
   isWeekend,
   minuteOn,
 } from './wallTime.js';
+import {bookingWith, placeInBooking} from './wholeBooking.js';
 
 // `jobs` is anything with `get(id)`. A cancelled job's visits leave the schedule.
 export const isOnSchedule = (visit, jobs) =>
@@ -102,10 +104,19 @@ export const sideBySide = pieces => {
   return drawn.map((piece, index) => ({...piece, lanes: groups[index].length}));
 };
 
-// "Day 2 of 3" for a job worked on days in a row. A weekend does not break the run.
+// "Day 2 of 3": of the visit's booking, or else of days in a row that were booked one
+// by one. A weekend does not break those.
 export const placeInRun = (visit, jobVisits, zone) => {
   if (visit.seriesId || jobVisits.length < 2) {
     return null;
+  }
+  const booking = bookingWith(visit, jobVisits);
+  if (booking.some(isRepeating)) {
+    return null;
+  }
+  const booked = placeInBooking(visit, booking, zone);
+  if (booked) {
+    return booked;
   }
   const worked = new Set(
     jobVisits

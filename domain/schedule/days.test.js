@@ -191,7 +191,7 @@ test('a technician is told what is new, moved, changed and removed, soonest firs
       same: usual,
       moved: glance('2026-03-04 10:00'),
       noted: glance('2026-03-04 09:00', 'Dog'),
-      added: usual,
+      added: glance('2026-03-04 09:00', 'Ladder'),
     },
     '2026-03-03T16:00:00.000Z',
   );

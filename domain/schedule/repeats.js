@@ -1,12 +1,13 @@
-// A series is ordinary visits that share a `seriesId`. Each carries `repeat`: the
-// rule (`unit`, `every`, `monthDay`), its `turn` in the series, and the wall-clock
-// place that the rule gives it (`day`, `time`, `minutes`). Moving one visit leaves
-// its `repeat` alone, so the series goes on from the rule and not from the exception.
+// A series is one person's ordinary visits that share a `seriesId`. Each carries `repeat`:
+//   unit, every          its pace, in weeks or months
+//   monthDay, nth        by the month: on that date, or on the nth (-1: last) weekday
+//   turn                 its place in the series
+//   day, time, minutes   where the rule puts it. Moving one visit leaves these alone
+//   usualFrom            the turn at which the series last changed its person or notes
+// A crew, or several days a week, is several series in one booking.
 import moment from 'moment-timezone';
-import {addDays, addMs, DAY_MS} from '../calendar/calendar.js';
-import {placeOf, spanAt} from './wallTime.js';
-
-const RUNNING_OUT_MS = 31 * DAY_MS;
+import {addDays} from '../calendar/calendar.js';
+import {spanAt} from './wallTime.js';
 
 const monthDayOf = day => Number(day.slice(8));
 
@@ -20,96 +21,65 @@ export const addMonths = (day, count, monthDay = monthDayOf(day)) => {
 
 export const yearAfter = day => addMonths(day, 12);
 
-export const firstRepeat = ({unit, every}, place) => ({
-  unit,
-  every,
-  turn: 0,
-  monthDay: monthDayOf(place.day),
-  ...place,
-});
+// Which of its weekday in the month a day is. The fourth may be the last too.
+export const nthsOf = day => [
+  ...(monthDayOf(day) <= 28 ? [Math.ceil(monthDayOf(day) / 7)] : []),
+  ...(monthDayOf(addDays(day, 7)) <= 7 ? [-1] : []),
+];
 
-const repeatAfter = (repeat, turns) => ({
+// The same kind of rule, going on from another day.
+export const repeatOn = (repeat, day) => ({
   ...repeat,
-  turn: repeat.turn + turns,
-  day:
-    repeat.unit === 'week'
-      ? addDays(repeat.day, 7 * repeat.every * turns)
-      : addMonths(repeat.day, repeat.every * turns, repeat.monthDay),
+  day,
+  monthDay: monthDayOf(day),
+  ...(repeat.nth && {
+    nth: nthsOf(day).includes(repeat.nth) ? repeat.nth : nthsOf(day)[0],
+  }),
 });
 
-// `first` and those after it, up to a day or a count, and never past a year.
-export const repeatsFrom = (first, {until, count = Infinity} = {}) => {
-  const limit = yearAfter(first.day);
-  const last = until && until < limit ? until : limit;
-  const repeats = [];
-  let next = first;
-  while (next.day <= last && repeats.length < count) {
-    repeats.push(next);
-    next = repeatAfter(next, 1);
-  }
-  return repeats;
-};
+export const firstRepeat = ({unit, every, nth}, place) =>
+  repeatOn({unit, every, turn: 0, ...(nth && {nth}), ...place}, place.day);
 
 export const isRepeating = visit => Boolean(visit.seriesId && visit.repeat);
 
-// The visit and the later ones of its series, in turn.
-export const thisAndFollowing = (visit, visits) =>
-  isRepeating(visit)
-    ? visits
-        .filter(
-          each =>
-            each.seriesId === visit.seriesId &&
-            each.repeat?.turn >= visit.repeat.turn,
-        )
-        .sort((a, b) => a.repeat.turn - b.repeat.turn)
-    : [visit];
+// Quarterly or rarer. It is booked as it falls due, often long after its job was completed.
+export const isService = repeat =>
+  repeat?.unit === 'month' && repeat.every >= 3;
 
-// Carries a change of day, time or length (`change` has only what changed) from the
-// first of `following` to the rest. What was not changed stays as each visit has it.
-export const replaceInSeries = (following, change, zone) => {
-  const [{repeat: first}] = following;
-  const anchor = change.day && {
-    ...first,
-    day: change.day,
-    monthDay: monthDayOf(change.day),
-  };
-  return following.map(visit => {
-    const planned =
-      anchor && repeatAfter(anchor, visit.repeat.turn - first.turn);
-    const own = {...change, ...(planned && {day: planned.day})};
-    return {
-      ...visit,
-      ...spanAt({...placeOf(visit, zone), ...own}, zone),
-      repeat: {
-        ...visit.repeat,
-        ...own,
-        ...(planned && {monthDay: planned.monthDay}),
-      },
-    };
-  });
-};
+// To within a week, for one that goes by its weekday.
+export const dueDayOf = ({day, every}) => addMonths(day, every);
 
-// The last visit of each series.
-export const seriesEnds = visits => {
-  const ends = new Map();
+export const byPlan = ({repeat: a}, {repeat: b}) =>
+  Date.parse(a.day) - Date.parse(b.day) || a.turn - b.turn;
+
+// The series among these visits, each in the order of its rule.
+export const seriesIn = visits => {
+  const series = new Map();
   for (const visit of visits.filter(isRepeating)) {
-    if (!(ends.get(visit.seriesId)?.repeat.turn > visit.repeat.turn)) {
-      ends.set(visit.seriesId, visit);
+    if (!series.has(visit.seriesId)) {
+      series.set(visit.seriesId, []);
     }
+    series.get(visit.seriesId).push(visit);
   }
-  return [...ends.values()];
+  return [...series.values()].map(own => own.sort(byPlan));
 };
 
-export const isRunningOut = (last, now) =>
-  last.startAt < addMs(now, RUNNING_OUT_MS);
+export const goesOn = series => !series.at(-1).endsSeries;
 
-// The first turn after a series' last visit that is not already in the past.
-export const nextRepeat = (last, today) => {
-  let next = repeatAfter(last.repeat, 1);
-  while (next.day < today) {
-    next = repeatAfter(next, 1);
-  }
-  return next;
+const commonest = values => {
+  const countOf = value => values.filter(each => each === value).length;
+  return [...new Set(values)].sort((a, b) => countOf(b) - countOf(a))[0];
+};
+
+// The series' own person and notes, whatever was done to one visit.
+export const usualOf = series => {
+  const from = series.at(-1).repeat.usualFrom ?? 0;
+  const since = series.filter(({repeat}) => repeat.turn >= from);
+  const counted = since.length ? since : series;
+  return {
+    assigneeId: commonest(counted.map(visit => visit.assigneeId)),
+    notes: commonest(counted.map(visit => visit.notes)),
+  };
 };
 
 export const visitsOfSeries = (model, repeats, zone) =>
@@ -117,6 +87,7 @@ export const visitsOfSeries = (model, repeats, zone) =>
     jobId: model.jobId,
     assigneeId: model.assigneeId,
     notes: model.notes,
+    bookingKey: model.bookingKey,
     seriesId: model.seriesId,
     repeat,
     ...spanAt(repeat, zone),

@@ -92,8 +92,29 @@ export const pastDayHint = (day, today) =>
 
 export const hoursText = hours => `${Number(hours.toFixed(2))} h`;
 
-export const repeatText = ({unit, every}) =>
-  every === 1 ? `Every ${unit}` : `Every ${every} ${unit}s`;
+const MONTHLY = {3: 'Quarterly', 6: 'Twice a year', 12: 'Yearly'};
+const NTH = {1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last'};
+
+// "second Tuesday"
+export const nthText = ({nth, day}) => `${NTH[nth]} ${formatDay(day, 'dddd')}`;
+
+export const repeatText = repeat => {
+  const {unit, every, nth} = repeat;
+  const pace =
+    (unit === 'month' && MONTHLY[every]) ||
+    (every === 1 ? `Every ${unit}` : `Every ${every} ${unit}s`);
+  return nth ? `${pace}, ${nthText(repeat)}` : pace;
+};
+
+// "Mon, Mar 9 – Fri, Mar 20", for visits in order.
+export const daysText = (visits, zone) =>
+  [
+    ...new Set(
+      [visits[0], visits.at(-1)].map(each => dayOf(each.startAt, zone)),
+    ),
+  ]
+    .map(day => dayText(day))
+    .join(' – ');
 
 export const lengthText = minutes =>
   minutes < 60 ? `${minutes} min` : hoursText(minutes / 60);

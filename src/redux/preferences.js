@@ -1,5 +1,9 @@
 // Each member's own choices on this device, by name.
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {membershipEnded, signedOut} from './account';
+
+// These hold the business's words, so they go with the cache.
+const UNTIL_SIGN_OUT = ['seenJobTitles'];
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -9,6 +13,12 @@ export const preferencesSlice = createSlice({
       (state[memberId] ??= {})[name] = value;
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(signedOut, membershipEnded), state => {
+      for (const own of Object.values(state)) {
+        UNTIL_SIGN_OUT.forEach(name => delete own[name]);
+      }
+    }),
 });
 
 export const {preferenceSet} = preferencesSlice.actions;

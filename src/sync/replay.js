@@ -24,9 +24,11 @@ export const troubleOf = ({code, message}) => ({
 });
 
 // Such as several visits. An expense and its receipt go together or not at all.
+// An edit that gives way, such as the mark that ends a series, depends on no delete.
 const deletesAlike = ({steps}, kind) =>
   steps.every(
-    ({op}) =>
+    ({op, ifUnchanged}) =>
+      (ifUnchanged && OPERATIONS[op].verb === 'update') ||
       (OPERATIONS[op].kind === kind) === (OPERATIONS[op].verb === 'delete'),
   );
 

@@ -3,7 +3,7 @@ import {addMs, DAY_MS, HOUR_MS} from '~domain/calendar/calendar';
 import {LIMITS} from '~domain/limits';
 import {requestOf} from '~domain/records/operations';
 import {derivedId} from '~domain/records/sharedRules';
-import {planEdit} from '~domain/schedule/booking';
+import {planEdit} from '~domain/schedule/bookingEdits';
 import {correctionStep} from '~screens/billing/billingSteps';
 import {undoOf, visitSteps} from '~screens/schedule/visitSteps';
 import {entryStep} from '~screens/time/timeEntryForm';
@@ -459,18 +459,22 @@ describe('on the schedule', () => {
     const visit = await book();
     await manager.goOffline();
     const weekly = planEdit(
+      visit,
       [visit],
       {
         jobId: job.id,
         assigneeIds: [visit.assigneeId],
         notes: '',
-        days: ['2031-03-04'],
+        day: '2031-03-04',
         time: '09:00',
         minutes: 60,
         rule: {unit: 'week', every: 1, count: 3},
       },
-      'America/New_York',
-      part => derivedId(visit.id, part),
+      {
+        zone: 'America/New_York',
+        workDays: [],
+        newId: part => derivedId(visit.id, part),
+      },
     );
     const writes = visitSteps(weekly, manager.tables()).map(({op, id, body}) =>
       requestOf({op, id, body}),

@@ -5,15 +5,16 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {Banner, BlankState, Button, List, Text} from '~components/kit';
-import {dayOf} from '~domain/calendar/calendar';
+import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {overlappingIds} from '~domain/schedule/overlaps';
+import {dueDayOf, isService} from '~domain/schedule/repeats';
 import {seriesToExtend} from '~domain/schedule/toBook';
 import {byStart, hoursOf} from '~domain/schedule/wallTime';
 import {dayText, hoursText, whenText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
-import {useRelated, useTable} from '~hooks/useRecords';
+import {useRelated} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {countOf} from '~utils/countOf';
 import {useVisitMenu} from './sheets/VisitMenu';
@@ -38,7 +39,6 @@ export const JobVisits = ({job}) => {
   const own = useRelated('visits', 'jobId', job.id);
   const all = useScheduledVisits();
   const overlapping = useMemo(() => overlappingIds(all), [all]);
-  const jobs = useTable('jobs');
   const people = usePeople();
   const {labelOf} = useVisitChanges();
   const now = useNow();
@@ -54,15 +54,19 @@ export const JobVisits = ({job}) => {
     ),
     ...section('Past', visits.filter(visit => visit.endAt <= now).reverse()),
   ];
-  const endings = seriesToExtend(editable ? visits : [], jobs, now).map(
+  const endings = seriesToExtend(editable ? [job] : [], () => own, now).map(
     last => (
       <Banner
         key={last.id}
         tone="info"
         icon={Repeat}
-        message={`${people.get(last.assigneeId).name}'s last repeat: ${dayText(dayOf(last.startAt, zone))}`}
+        message={
+          isService(last.repeat)
+            ? `The next service is due in ${formatDay(dueDayOf(last.repeat), 'MMMM YYYY')}`
+            : `The last repeat is on ${dayText(dayOf(last.startAt, zone))}`
+        }
         action={{
-          label: 'Extend',
+          label: isService(last.repeat) ? 'Book' : 'Extend',
           onPress: () => showMenu({id: last.id, step: 'extend'}),
         }}
       />

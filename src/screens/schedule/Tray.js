@@ -1,11 +1,12 @@
-// The jobs that wait for a visit, then the series that are running out: beside the calendar, or under it.
+// Services that are due, jobs that wait for a visit, then series that are running out: beside the calendar, or under it.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FlashList} from '@shopify/flash-list';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {Icon, Pill, Row, Stack, Text} from '~components/kit';
-import {dayOf} from '~domain/calendar/calendar';
+import {dayOf, formatDay} from '~domain/calendar/calendar';
+import {dueDayOf, isService} from '~domain/schedule/repeats';
 import {dayText} from '~domain/schedule/wording';
 import {useLayout} from '~hooks/useLayout';
 import {useRecord} from '~hooks/useRecords';
@@ -68,13 +69,25 @@ const WaitingJob = ({entry: {job, days}, chosen, onChoose}) => {
 const EndingSeries = ({entry: {last}}) => {
   const {zone, jobs, showMenu} = useBoard();
   const job = jobs.get(last.jobId);
+  const customer = useRecord('customers', job.customerId);
   return (
     <TrayCard
       job={job}
       icon={Repeat}
-      detail={`Ends ${dayText(dayOf(last.startAt, zone))}`}
-      pill={{label: 'Extend', tone: 'info'}}
-      purpose="Running out"
+      {...(isService(last.repeat)
+        ? {
+            purpose: 'Due',
+            detail: customer?.name,
+            pill: {
+              label: `Due ${formatDay(dueDayOf(last.repeat), 'MMM')}`,
+              tone: 'warning',
+            },
+          }
+        : {
+            purpose: 'Running out',
+            detail: `Ends ${dayText(dayOf(last.startAt, zone))}`,
+            pill: {label: 'Extend', tone: 'info'},
+          })}
       onPress={() => showMenu({id: last.id, step: 'extend'})}
     />
   );

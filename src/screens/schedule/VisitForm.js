@@ -1,15 +1,13 @@
 // Books visits, or edits one. Params: `id`, or any of `jobId`, `assigneeId`, `day`, `time` and `minutes`.
-import {memo, useCallback, useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
-import {v4 as newId} from 'uuid';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {newJobSteps, newJobValues} from '~components/jobs/newJob';
 import {NewJobFields} from '~components/jobs/NewJobFields';
 import {
   BlankState,
   Chips,
-  ChoiceField,
   Fact,
   FormPage,
   FormPart,
@@ -20,32 +18,31 @@ import {
 } from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {dayOf, formatDay} from '~domain/calendar/calendar';
-import {derivedId} from '~domain/records/sharedRules';
-import {planEdit, planVisits} from '~domain/schedule/booking';
-import {clashesOf} from '~domain/schedule/overlaps';
-import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
+import {mergeSets} from '~domain/edits/merges';
+import {isRepeating} from '~domain/schedule/repeats';
+import {crewAt, daysIn, inScope} from '~domain/schedule/wholeBooking';
 import {repeatText, whenText} from '~domain/schedule/wording';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 import {ClashBanner} from './banners/ClashBanner';
 import {FreeSlots} from './form/FreeSlots';
+import {PlanPreview} from './form/PlanPreview';
 import {RepeatFields, RunFields} from './form/RepeatFields';
+import {ScopeFields} from './form/ScopeFields';
+import {useFormPlan} from './form/useFormPlan';
 import {useOpeningValues} from './form/useOpeningValues';
-import {bookingOf, valuesOfVisit, visitFormSchema} from './form/visitValues';
+import {valuesOfVisit, visitFormSchema, wantedOf} from './form/visitValues';
 import {WhenFields} from './form/WhenFields';
 import {WhoField} from './form/WhoField';
 import {useNoToast} from './useNoToast';
+import {useBooking, usePreviewer} from './usePlanning';
 import {useScheduledVisits} from './useScheduledVisits';
 import {useVisitWrites} from './useVisitWrites';
 
 const JOB_CHOICES = [
   {value: false, label: 'Existing job'},
   {value: true, label: 'New job'},
-];
-const SCOPES = [
-  {value: false, label: 'Only this visit'},
-  {value: true, label: 'This and the following'},
 ];
 
 const JobFields = ({offerNew}) => {
@@ -81,32 +78,52 @@ const WhoAndWhen = memo(({others}) => (
   </>
 ));
 
-// It takes the booking as text, so that typing a name or a note does not plan a year again.
-const Outcome = memo(({bookingJson, plan, visits}) => {
+// Only whether the notes have changed matters to a preview, so typing them plans nothing again.
+const useShown = preview => {
+  const {values, initialValues} = useForm();
+  const isNoted = values.notes !== initialValues.notes;
+  const notes = `${initialValues.notes}${isNoted ? '…' : ''}`;
+  return preview(wantedOf({...values, notes}));
+};
+
+const Summary = ({preview}) => {
   const {timeZone} = useBusiness();
-  const {add = [], change = []} = plan(JSON.parse(bookingJson));
-  const planned = [...change.map(([, after]) => after), ...add];
-  const lastStart = planned
-    .map(visit => visit.startAt)
-    .sort()
-    .pop();
+  const {rows, clashes, count} = useShown(preview);
   return (
     <>
-      <ClashBanner clashes={clashesOf(planned, visits)} />
-      {planned.length > 1 && (
+      <ClashBanner clashes={clashes} />
+      {count > 1 && (
         <Text variant="label" align="center">
-          {planned.length} visits, the last on{' '}
-          {formatDay(dayOf(lastStart, timeZone), 'ddd, MMM D, YYYY')}
+          {count} visits, the last on{' '}
+          {formatDay(dayOf(rows.at(-1).startAt, timeZone), 'ddd, MMM D, YYYY')}
         </Text>
       )}
     </>
   );
+};
+
+// One visit needs no list: the form is its preview.
+const Preview = ({preview}) => {
+  const shown = useShown(preview);
+  const isWide = useForm().values.reach !== 'this';
+  return (shown.count > 1 || isWide) && <PlanPreview preview={shown} />;
+};
+
+// "Who goes" follows the choice of crew, and keeps whom the user has added or taken off.
+const crewFollowing = (visit, booking, zone) => (scope, values) => ({
+  assigneeIds: mergeSets({
+    base: crewAt(visit, booking, values, zone),
+    theirs: crewAt(visit, booking, scope, zone),
+    mine: values.assigneeIds,
+  }),
 });
 
-const Summary = props => {
-  const booking = bookingOf({...useForm().values, notes: ''});
+const RepeatFact = ({visit, booking, zone}) => {
+  const rest = inScope(visit, booking, {reach: 'following'}, zone);
   return (
-    booking && <Outcome bookingJson={JSON.stringify(booking)} {...props} />
+    <Fact icon={Repeat}>
+      {`${repeatText(visit.repeat)}, ${countOf(daysIn(rest, zone).length - 1, 'more time')}`}
+    </Fact>
   );
 };
 
@@ -114,43 +131,30 @@ const Editor = ({visit, isGone, params, onDone}) => {
   const business = useBusiness();
   const zone = business.timeZone;
   const visits = useScheduledVisits();
+  const booking = useBooking(visit);
   const write = useVisitWrites();
   useNoToast();
   const opening = useOpeningValues(visit, params, visits);
-  const others = useMemo(
-    () => visits.filter(each => each.id !== visit?.id),
-    [visits, visit],
-  );
-  const later = useMemo(
-    () => (visit && isRepeating(visit) ? thisAndFollowing(visit, others) : []),
-    [visit, others],
-  );
-
-  const plan = useCallback(
-    booking =>
-      visit
-        ? planEdit(
-            [visit, ...(booking.andFollowing ? later : [])],
-            booking,
-            zone,
-            part => derivedId(visit.id, `series/${part}`),
-          )
-        : {add: planVisits(booking, zone, () => newId())},
-    [visit, later, zone],
-  );
+  const others = useMemo(() => {
+    const beside = visit ? inScope(visit, booking, {crew: true}, zone) : [];
+    return visits.filter(each => !beside.includes(each));
+  }, [visits, visit, booking, zone]);
+  const plan = useFormPlan(visit, booking);
+  const preview = usePreviewer(plan);
 
   const submit = async values => {
     const {jobId, steps} = values.forNewJob
       ? newJobSteps(values, business)
       : values;
-    const {add, change = []} = plan(bookingOf({...values, jobId}));
-    const count = add.length + change.length;
+    const wanted = wantedOf({...values, jobId});
+    const changes = plan(wanted);
+    const count = preview(wanted).count || 1;
     await write(
-      // A later visit that someone has moved meanwhile stays where they put it.
-      {first: steps, add, change, givesWay: ({id}) => id !== visit.id},
+      // Another visit that someone has moved meanwhile stays where they put it.
+      {first: steps, ...changes, givesWay: ({id}) => id !== visit.id},
       visit || count > 1
         ? `${countOf(count, 'visit')} ${visit ? 'saved' : 'booked'}`
-        : `Booked for ${whenText(add[0], zone)}`,
+        : `Booked for ${whenText(changes.add[0], zone)}`,
     );
     onDone();
   };
@@ -162,25 +166,29 @@ const Editor = ({visit, isGone, params, onDone}) => {
       stored={visit && valuesOfVisit(visit, zone)}
       schema={visitFormSchema}
       submitLabel={visit ? 'Save' : 'Book'}
-      summary={<Summary plan={plan} visits={visits} />}
+      summary={<Summary preview={preview} />}
       onSubmit={submit}>
       {isGone && <GoneBanner noun="visit" />}
-      {later.length > 0 && (
-        <ChoiceField name="andFollowing" label="Change" options={SCOPES} />
+      {visit && (
+        <ScopeFields
+          {...{visit, booking}}
+          label="Change"
+          onChange={crewFollowing(visit, booking, zone)}
+        />
       )}
       <JobFields offerNew={!visit && !opening.jobId} />
       <FormPart names={['assigneeIds', 'day', 'time', 'minutes']}>
         <WhoAndWhen others={others} />
       </FormPart>
       {!visit && <RunFields />}
-      {visit && isRepeating(visit) ? (
-        <Fact icon={Repeat}>
-          {`${repeatText(visit.repeat)}, ${countOf(later.length, 'more time')}`}
-        </Fact>
-      ) : (
+      {visit && isRepeating(visit) && (
+        <RepeatFact {...{visit, booking, zone}} />
+      )}
+      {daysIn(booking, zone).length < 2 && !booking.some(isRepeating) && (
         <RepeatFields />
       )}
       <TextField multiline name="notes" label="Notes for the visit" />
+      <Preview preview={preview} />
     </FormPage>
   );
 };

@@ -1,5 +1,6 @@
 // What is in the To book tray, whether it is open, and which job was tapped.
 import {useMemo, useState} from 'react';
+import {isService} from '~domain/schedule/repeats';
 import {jobsToBook, seriesToExtend} from '~domain/schedule/toBook';
 import {useLayout} from '~hooks/useLayout';
 import {useNow} from '~hooks/useNow';
@@ -13,14 +14,24 @@ export const useTray = enabled => {
   const [toggled, setToggled] = useState(null);
   const [tappedId, choose] = useState(null);
 
-  const {waiting, entries} = useMemo(() => {
-    const list = enabled
-      ? jobsToBook(jobs.all, id => visits.by('jobId', id), now)
-      : [];
-    const endings = seriesToExtend(enabled ? visits.all : [], jobs, now)
-      .filter(last => last.endAt > now)
-      .map(last => ({id: last.id, last}));
-    return {waiting: list, entries: [...list, ...endings]};
+  const {waiting, count, entries} = useMemo(() => {
+    const all = enabled ? jobs.all : [];
+    const visitsOf = id => visits.by('jobId', id);
+    const list = jobsToBook(all, visitsOf, now);
+    const ends = seriesToExtend(all, visitsOf, now).map(last => ({
+      id: last.id,
+      last,
+    }));
+    const due = ends.filter(({last}) => isService(last.repeat));
+    // A series that has run out is among the waiting jobs.
+    const endings = ends.filter(
+      end => !due.includes(end) && end.last.endAt > now,
+    );
+    return {
+      waiting: list,
+      count: due.length + list.length,
+      entries: [...due, ...list, ...endings],
+    };
   }, [enabled, jobs, visits, now]);
   const open = enabled && (toggled ?? (wide && !short));
 
@@ -28,7 +39,7 @@ export const useTray = enabled => {
     entries,
     open,
     choose,
-    count: waiting.length,
+    count,
     beside: width > height,
     chosen: open ? waiting.find(({id}) => id === tappedId)?.job : undefined,
     toggle: () => {

@@ -2,10 +2,11 @@
 import {useCallback} from 'react';
 import {showToast} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
+import {useDevice} from '~hooks/useDevice';
 import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {countOf} from '~utils/countOf';
-import {undoOf, visitSteps} from './visitSteps';
+import {forServer, undoOf, visitSteps} from './visitSteps';
 
 const tellUndone = (missed, total) => {
   const since = 'changed or deleted since';
@@ -28,11 +29,13 @@ export const useVisitWrites = () => {
   const {memberId} = useAccount();
   const save = useSave();
   const readTables = useReadTables();
+  const {cache} = useDevice();
 
   return useCallback(
     async ({first = [], ...changes}, message, toastOptions) => {
       const then = readTables();
-      const steps = visitSteps(changes, then);
+      const {serverSchema} = cache.get();
+      const steps = forServer(visitSteps(changes, then), serverSchema);
       const key = await save([...first, ...steps]);
       const left = readTables();
 
@@ -43,7 +46,7 @@ export const useVisitWrites = () => {
           now: readTables(),
           memberId,
         });
-        await save(reverse.steps, {undoing: key});
+        await save(forServer(reverse.steps, serverSchema), {undoing: key});
         tellUndone(reverse.missed, steps.length);
       };
       if (message && steps.length) {
@@ -54,6 +57,6 @@ export const useVisitWrites = () => {
       }
       return undo;
     },
-    [save, readTables, memberId],
+    [save, readTables, cache, memberId],
   );
 };

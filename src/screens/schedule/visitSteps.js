@@ -1,7 +1,9 @@
 // The steps that save changes to visits, and those that undo them.
 import isSame from 'fast-deep-equal';
+import {v4 as newId} from 'uuid';
 import {KINDS} from '~domain/records/kinds';
 import {derivedId} from '~domain/records/sharedRules';
+import {bookingKeyOf} from '~domain/schedule/wholeBooking';
 import {putBackNoticeStep} from '~utils/replacedValues';
 import {
   createStep,
@@ -25,12 +27,26 @@ const changeStep = ([before, after]) => {
   return step && {...step, body: {...step.body, ...times}, basedOn: before};
 };
 
-// Two people who add the same repeats or crew make the same visits, once.
-const idFor = (visit, [[grownFrom] = []], {visits}) => {
-  const origin = visit.seriesId ?? grownFrom?.id;
-  const id =
-    origin && derivedId(origin, `${visit.assigneeId}/${visit.startAt}`);
+// Two people who add the same repeats, days or crew make the same visits, once.
+const idFor = (
+  {seriesId, bookingKey, jobId, assigneeId, startAt},
+  {visits},
+) => {
+  const origin = seriesId ?? (bookingKey && `${jobId}/${bookingKey}`);
+  const id = origin && derivedId(origin, `${assigneeId}/${startAt}`);
   return id && !visits.get(id) ? id : undefined;
+};
+
+// Those that belong to no booking yet become one.
+const addSteps = (visits, tables) => {
+  const fresh = newId();
+  return visits.map(visit =>
+    createStep('visits', {
+      id: idFor(visit, tables),
+      ...pick(visit),
+      bookingKey: visit.bookingKey ?? fresh,
+    }),
+  );
 };
 
 // `change` has `[before, after]` pairs. Where `givesWay(visit)`, others' changes stand.
@@ -38,9 +54,7 @@ export const visitSteps = (
   {add = [], change = [], remove = [], givesWay},
   tables,
 ) => [
-  ...add.map(visit =>
-    createStep('visits', {id: idFor(visit, change, tables), ...pick(visit)}),
-  ),
+  ...addSteps(add, tables),
   ...change
     .map(pair =>
       givesWay?.(pair[0]) ? ifUnchanged(changeStep(pair)) : changeStep(pair),
@@ -48,6 +62,28 @@ export const visitSteps = (
     .filter(Boolean),
   ...remove.map(visit => ({...deleteStep('visits', visit.id), basedOn: visit})),
 ];
+
+const withoutTies = ({bookingKey: _key, endsSeries: _ends, ...body}) => {
+  const {usualFrom: _from, ...repeat} = body.repeat ?? {};
+  return body.repeat ? {...body, repeat} : body;
+};
+
+// For a server that cannot store how visits belong together, they go without, rather than wait.
+export const forServer = (steps, serverSchema) => {
+  if (serverSchema >= KINDS.visits.fields.bookingKey.since) {
+    return steps;
+  }
+  const plain = steps
+    .map(step =>
+      /^visits\.(create|update)$/.test(step?.op)
+        ? {...step, body: withoutTies(step.body)}
+        : step,
+    )
+    .filter(
+      step => step?.op !== 'visits.update' || Object.keys(step.body).length,
+    );
+  return plain.length ? plain : steps;
+};
 
 // An edit that replaced someone's unseen work goes back to that work.
 const reversedEdit = ({id, body}, {then, left, now, memberId}) => {
@@ -80,6 +116,7 @@ const reverseOf = (step, tables) =>
       createStep('visits', {
         id: step.id,
         ...pick(tables.then.visits.get(step.id)),
+        bookingKey: bookingKeyOf(tables.then.visits.get(step.id)),
       }),
   })[step.op]();
 
@@ -94,16 +131,29 @@ const isAsLeft = ({op, id, body}, {then, left, now}) => {
   );
 };
 
-// Whoever joined a job only through the undone visits leaves it again.
-const releaseSteps = (placed, {then, now}) =>
+// Whoever joined a job only through the undone visits leaves it again, and whoever left it is back.
+const crewSteps = (placed, {then, left, now}) =>
   [...new Set(placed.map(visit => visit.jobId))].map(jobId => {
-    const job = now.jobs.get(jobId);
+    const [before, after, job] = [then, left, now].map(({jobs}) =>
+      jobs.get(jobId),
+    );
+    const own = placed.filter(visit => visit.jobId === jobId);
     const stays = id =>
-      then.jobs.get(jobId)?.assigneeIds.includes(id) ||
-      !placed.some(visit => visit.jobId === jobId && visit.assigneeId === id);
+      before?.assigneeIds.includes(id) ||
+      !own.some(visit => visit.assigneeId === id);
+    const released = (before?.assigneeIds ?? []).filter(
+      id => !after.assigneeIds.includes(id),
+    );
+    const assigneeIds = job && [
+      ...new Set([...job.assigneeIds.filter(stays), ...released]),
+    ];
+    // Handing a visit back releases its last holder, who may have been on the job all along.
+    const isHandedBack = own.some(
+      ({id, assigneeId}) =>
+        (then.visits.get(id)?.assigneeId ?? assigneeId) !== assigneeId,
+    );
     return (
-      job &&
-      editStep('jobs', jobId, job, {assigneeIds: job.assigneeIds.filter(stays)})
+      job && editStep('jobs', jobId, isHandedBack ? {} : job, {assigneeIds})
     );
   });
 
@@ -117,7 +167,7 @@ export const undoOf = (steps, tables) => {
   return {
     steps: [
       ...undone.flatMap(step => reverseOf(step, tables)),
-      ...releaseSteps(placed, tables),
+      ...crewSteps(placed, tables),
     ],
     missed: steps.length - undone.length,
   };

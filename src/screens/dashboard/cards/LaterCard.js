@@ -14,7 +14,9 @@ export const LaterCard = () => {
   const {changes, labelOf, markSeen} = useVisitChanges();
   const today = useToday();
   const shown = [stop, ...laterToday, ...tomorrow].map(each => each?.visit?.id);
-  const elsewhere = changes.filter(change => !shown.includes(change.id)).length;
+  const elsewhere = changes.filter(({ids}) =>
+    ids.some(id => !shown.includes(id)),
+  ).length;
   const openerOf = day => () => navigation.navigate('Schedule', {day});
 
   const dayCard = (title, day, stops) => (

@@ -2,32 +2,51 @@
 import {useState} from 'react';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import {Banner, Button, ListRow, Pill, Sheet, Text} from '~components/kit';
-import {whenText} from '~domain/schedule/wording';
-import {useRecord} from '~hooks/useRecords';
+import {
+  briefTitle,
+  daysText,
+  timesText,
+  whenText,
+} from '~domain/schedule/wording';
 import {countOf} from '~utils/countOf';
 import {useBoard} from '../boardContext';
 
-const Change = ({change: {id, was, label}}) => {
-  const {zone, jobs} = useBoard();
-  const visit = useRecord('visits', id);
+// The hours are named when every visit has the same.
+const spanText = (visits, zone) => {
+  if (visits.length === 1) {
+    return whenText(visits[0], zone);
+  }
+  const [hours, others] = new Set(visits.map(each => timesText(each, zone)));
+  return `${daysText(visits, zone)}${others ? '' : `, ${hours}`}`;
+};
+
+const Change = ({change: {title, label, ids, were, are}}) => {
+  const {zone} = useBoard();
   return (
     <ListRow
-      title={jobs.get((visit ?? was)?.jobId)?.title ?? 'A visit'}
+      title={title}
+      subtitle={ids.length > 1 && countOf(ids.length, 'visit')}
       right={
         <Pill label={label} tone={label === 'Removed' ? 'danger' : 'warning'} />
       }>
-      {label !== 'Removed' && (
-        <Text variant="small">{whenText(visit, zone)}</Text>
-      )}
-      {was && (
+      {are.length > 0 && <Text variant="small">{spanText(are, zone)}</Text>}
+      {were.length > 0 && (
         <Text variant="small" color="muted">
           {label === 'Changed'
             ? 'Check the address and notes.'
-            : `Was ${whenText(was, zone)}`}
+            : `Was ${spanText(were, zone)}`}
         </Text>
       )}
     </ListRow>
   );
+};
+
+const summaryOf = changes => {
+  const [{title, label}] = changes;
+  const count = changes.flatMap(change => change.ids).length;
+  return changes.length === 1 && count > 1
+    ? `${briefTitle(title)}: ${count} visits ${label === 'New' ? 'booked' : label.toLowerCase()}`
+    : `${countOf(count, 'visit')} changed`;
 };
 
 export const ChangesBanner = ({changes, markSeen}) => {
@@ -40,7 +59,7 @@ export const ChangesBanner = ({changes, markSeen}) => {
     <>
       <Banner
         icon={BellRing}
-        message={`${countOf(changes.length, 'visit')} changed`}
+        message={summaryOf(changes)}
         action={{label: 'Review', onPress: () => setOpen(true)}}
       />
       <Sheet

@@ -7,19 +7,25 @@ import {briefTitle, whenText} from '~domain/schedule/wording';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';
 
-export const ClashBanner = ({clashes: [first, ...rest]}) => {
+export const useClashText = () => {
   const {timeZone} = useBusiness();
   const jobs = useTable('jobs');
   const people = usePeople();
-  if (!first) {
-    return null;
-  }
-  const {visit, other, off} = first;
-  const what = off
-    ? timeOffText(off)
-    : `overlaps ${briefTitle(jobs.get(other.jobId).title)}, ${whenText(other, timeZone)}`;
-  const who =
-    off && !off.memberId ? '' : `${people.get(visit.assigneeId).name}: `;
+  return ({visit, other, off}) => {
+    // A booking for a new job can overlap itself.
+    const what = off
+      ? timeOffText(off)
+      : `overlaps ${briefTitle(jobs.get(other.jobId)?.title ?? 'this job')}, ${whenText(other, timeZone)}`;
+    const who =
+      off && !off.memberId ? '' : `${people.get(visit.assigneeId).name}: `;
+    return `${who}${what}`;
+  };
+};
+
+export const ClashBanner = ({clashes: [first, ...rest]}) => {
+  const clashText = useClashText();
   const more = rest.length ? `, and ${rest.length} more` : '';
-  return <Banner icon={TriangleAlert} message={`${who}${what}${more}`} />;
+  return first ? (
+    <Banner icon={TriangleAlert} message={`${clashText(first)}${more}`} />
+  ) : null;
 };

@@ -11,6 +11,7 @@ import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {useWorkingWeek} from '~hooks/useWorkingWeek';
+import {ONLY_THIS} from './ScopeFields';
 import {DAY, ONCE, TIME} from './visitValues';
 
 const MINUTES = integerField(1, DAY_MINUTES).required();
@@ -60,7 +61,7 @@ export const useOpeningValues = (visit, params, visits) => {
   const [values] = useState(() => ({
     ...ONCE,
     forNewJob: false,
-    andFollowing: false,
+    ...ONLY_THIS,
     ...(!visit && fresh()),
   }));
   return values;

@@ -3,8 +3,13 @@ import {newJobSchema} from '~components/jobs/newJob';
 import {formatDay} from '~domain/calendar/calendar';
 import {LIMITS} from '~domain/limits';
 import {schemaOf} from '~domain/records/operations';
-import {daysInARow} from '~domain/schedule/booking';
-import {firstRepeat, repeatsFrom, yearAfter} from '~domain/schedule/repeats';
+import {firstDaysOf, repeatsFrom} from '~domain/schedule/recurrence';
+import {
+  firstRepeat,
+  isService,
+  repeatOn,
+  yearAfter,
+} from '~domain/schedule/repeats';
 import {placeOf} from '~domain/schedule/wallTime';
 import {
   clockTimeField,
@@ -21,6 +26,8 @@ export const ONCE = {
   weekends: false,
   repeats: 'never',
   every: '2',
+  weekdays: [],
+  nth: 0,
   ends: 'count',
   count: '6',
   until: '',
@@ -37,10 +44,48 @@ export const DAY = dayField().required('Choose the day.');
 export const TIME = clockTimeField().required('Choose when it starts.');
 const EVERY = integerField(1, 52).required('Say how many weeks apart.');
 
-const paceOf = ({repeats, every}) => ({
-  unit: repeats === 'month' ? 'month' : 'week',
-  every: repeats === 'weeks' ? EVERY.cast(every) : 1,
+export const CREW = listField(idField(), LIMITS.assignees).min(
+  1,
+  'Choose who goes.',
+);
+export const DAY_COUNT = integerField(1, 60).required('Say how many days.');
+
+// 'weeks' takes its `every` from the form.
+export const PACES = {
+  week: {unit: 'week', every: 1},
+  weeks: {unit: 'week'},
+  month: {unit: 'month', every: 1},
+  quarter: {unit: 'month', every: 3},
+  half: {unit: 'month', every: 6},
+  year: {unit: 'month', every: 12},
+};
+
+// Six times, or as many as a year holds.
+export const usualCountOf = pace => {
+  const inAYear = isService(pace) ? 12 / pace.every : 52 / (pace?.every ?? 1);
+  return String(Math.max(1, Math.min(6, Math.floor(inAYear))));
+};
+
+// Days in a row each repeat by their own date or weekday.
+export const patternOf = ({repeats, day, dayCount, weekdays, nth}) => {
+  if (dayCount > 1) {
+    return {};
+  }
+  return PACES[repeats].unit === 'week'
+    ? {weekdays: weekdays.length ? weekdays : undefined}
+    : {nth: repeatOn({nth}, day).nth};
+};
+
+const paceOf = values => ({
+  ...PACES[values.repeats],
+  ...(values.repeats === 'weeks' && {every: EVERY.cast(values.every)}),
+  ...patternOf(values),
 });
+
+const firstRepeatOf = values => {
+  const pace = paceOf(values);
+  return firstRepeat(pace, {day: firstDaysOf(pace, values.day)[0]});
+};
 
 // The rules of SeriesEndFields, for a series that goes on from the repeat `first`.
 export const seriesEndShape = ({ends}, first) => {
@@ -71,7 +116,7 @@ const repeatShape = values => {
     ...(!paced && {every: EVERY}),
     ...(paced &&
       DAY.isValidSync(values.day) &&
-      seriesEndShape(values, firstRepeat(paceOf(values), {day: values.day}))),
+      seriesEndShape(values, firstRepeatOf(values))),
   };
 };
 
@@ -83,7 +128,7 @@ const whenSchema = values =>
       {},
       {fault: minutes => minutes <= 0 && 'A visit must end after it starts.'},
     ).required('Choose when it ends.'),
-    dayCount: integerField(1, 60).required('Say how many days.'),
+    dayCount: DAY_COUNT,
     ...(values.repeats !== 'never' && repeatShape(values)),
   });
 
@@ -92,16 +137,13 @@ export const visitFormSchema = values =>
     ...(values.forNewJob
       ? newJobSchema(values).fields
       : {jobId: schemaOf('visits.create').fields.jobId}),
-    assigneeIds: listField(idField(), LIMITS.assignees).min(
-      1,
-      'Choose who goes.',
-    ),
+    assigneeIds: CREW,
     ...whenSchema(values).fields,
     notes: schemaOf('visits.create').fields.notes,
   });
 
-// What domain/schedule/booking.js takes, or null while the times are unfinished.
-export const bookingOf = values => {
+// What the form asks for, or null while the times are unfinished.
+export const wantedOf = values => {
   const schema = whenSchema(values);
   if (!schema.isValidSync(values)) {
     return null;
@@ -111,8 +153,11 @@ export const bookingOf = values => {
     jobId: values.jobId,
     assigneeIds: values.assigneeIds,
     notes: values.notes,
-    andFollowing: values.andFollowing,
-    days: daysInARow(day, dayCount, values.weekends),
+    reach: values.reach,
+    crew: values.crew,
+    day,
+    dayCount,
+    weekends: values.weekends,
     time,
     minutes: values.minutes,
     rule: values.repeats !== 'never' && {...paceOf(values), count, until},

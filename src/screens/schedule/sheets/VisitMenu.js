@@ -1,26 +1,46 @@
-// Everything that can be done to one visit, by taps.
+// Everything that can be done to a visit and its booking, by taps.
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {ActionSheet, PickerPanel, showingFailure} from '~components/kit';
-import {isRepeating, thisAndFollowing} from '~domain/schedule/repeats';
+import {
+  ActionSheet,
+  afterClosing,
+  PickerPanel,
+  showingFailure,
+} from '~components/kit';
+import {planRemoval} from '~domain/schedule/bookingEdits';
+import {isRepeating} from '~domain/schedule/repeats';
+import {isRun} from '~domain/schedule/runs';
+import {inScope} from '~domain/schedule/wholeBooking';
 import {repeatText, whenText} from '~domain/schedule/wording';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
-import {deleteVisit} from '../deleteVisit';
 import {personOption} from '../personOption';
 import {useNoToast} from '../useNoToast';
 import {useOverlapText} from '../useOverlapText';
+import {useBooking} from '../usePlanning';
 import {useScheduledVisits} from '../useScheduledVisits';
 import {useVisitWrites} from '../useVisitWrites';
-import {ExtendSheet} from './ExtendSheet';
+import {ExtendSheet, MoreDaysSheet} from './ExtendSheet';
+import {PutBackSheet} from './PutBackSheet';
+import {DeleteSheet, HandOverSheet} from './ScopeSheets';
 
-const Menu = ({visit, step, onStep}) => {
+const SHEETS = {
+  putBack: PutBackSheet,
+  moreDays: MoreDaysSheet,
+  extend: ExtendSheet,
+  handOver: HandOverSheet,
+  delete: DeleteSheet,
+};
+
+const Menu = ({visit, step, details, onStep}) => {
   const navigation = useNavigation();
   const {timeZone} = useBusiness();
   const job = useRecord('jobs', visit.jobId);
@@ -30,8 +50,17 @@ const Menu = ({visit, step, onStep}) => {
   const write = useVisitWrites();
   useNoToast();
   const close = () => onStep(null);
+  const booking = useBooking(visit);
+  const isAlone = scope => inScope(visit, booking, scope, timeZone).length < 2;
+  const hasDays = isRun(booking, timeZone);
+
+  const removeOne = told =>
+    write(planRemoval(visit, booking, {}, {zone: timeZone}), told);
 
   const handTo = assigneeId => {
+    if (assigneeId !== visit.assigneeId && !isAlone({reach: 'all'})) {
+      return afterClosing(() => onStep('handOver', {assigneeId}));
+    }
     const handed = {...visit, assigneeId};
     const told = [
       `Handed to ${people.get(assigneeId).name}`,
@@ -40,10 +69,12 @@ const Menu = ({visit, step, onStep}) => {
     return write({change: [[visit, handed]]}, told.filter(Boolean).join('. '));
   };
 
-  if (step === 'extend') {
+  const StepSheet = SHEETS[step];
+  if (StepSheet) {
     return (
-      <ExtendSheet
-        last={thisAndFollowing(visit, visits).pop() ?? visit}
+      <StepSheet
+        {...{visit, booking, ...details}}
+        subtitle={job?.title}
         onClose={close}
       />
     );
@@ -74,6 +105,17 @@ const Menu = ({visit, step, onStep}) => {
           icon: CalendarClock,
           onPress: () => navigation.navigate('VisitForm', {id: visit.id}),
         },
+        hasDays && {
+          label: 'Put back',
+          detail: 'The job or the rest of it, over working days',
+          icon: CloudRain,
+          onPress: () => onStep('putBack'),
+        },
+        hasDays && {
+          label: 'Add days',
+          icon: CalendarRange,
+          onPress: () => onStep('moreDays'),
+        },
         people.bookable.some(({id}) => id !== visit.assigneeId) && {
           label: 'Hand to someone else',
           icon: UserRound,
@@ -92,7 +134,10 @@ const Menu = ({visit, step, onStep}) => {
           label: 'Skip this one',
           detail: 'The rest of the series stays',
           icon: SkipForward,
-          onPress: () => write({remove: [visit]}, 'Visit skipped'),
+          onPress: () =>
+            isAlone({crew: true})
+              ? removeOne('Visit skipped')
+              : onStep('delete', {crew: true}),
         },
         isRepeating(visit) && {
           label: 'Extend the series',
@@ -104,7 +149,10 @@ const Menu = ({visit, step, onStep}) => {
           label: 'Delete visit',
           icon: Trash,
           danger: true,
-          onPress: () => deleteVisit(visit, visits, write),
+          onPress: () =>
+            booking.length > 1
+              ? onStep('delete')
+              : removeOne('1 visit deleted'),
         },
       ]}
     />
@@ -113,11 +161,14 @@ const Menu = ({visit, step, onStep}) => {
 
 // Gives `[menu, show]`. Draw `menu`; `show({id})` opens it, and `step: 'extend'` skips ahead.
 export const useVisitMenu = () => {
-  const [{id, step = 'actions'}, show] = useState({});
+  const [{id, step = 'actions', details}, show] = useState({});
   const visit = useRecord('visits', step && id);
   return [
     visit && (
-      <Menu visit={visit} step={step} onStep={next => show({id, step: next})} />
+      <Menu
+        {...{visit, step, details}}
+        onStep={(next, more) => show({id, step: next, details: more})}
+      />
     ),
     show,
   ];
