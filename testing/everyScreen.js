@@ -2,6 +2,7 @@
 import {sentInvoice} from './api.js';
 import {newCrew} from './crew.js';
 import {plainPicture} from './pictures.js';
+import {sentQuote} from './quotes.js';
 import {newDocument} from './uploads.js';
 
 // By the lowest role that may open them. A form does not open while read-only.
@@ -35,6 +36,8 @@ export const LINKS = {
       'customer-documents/:id',
       'invoices',
       'invoices/:id',
+      'quotes',
+      'quotes/:id',
       'figures/:name',
       'projected-profit',
       'reports',
@@ -46,6 +49,7 @@ export const LINKS = {
       'job-pin/:id',
       'visit-form/:id?',
       'invoice-editor/:id?',
+      'quote-editor/:id?',
       'invoices/:invoiceId/payment/:id?',
       'business-details',
     ],
@@ -88,6 +92,7 @@ export const fillBusiness = async site => {
     job: jobId,
     customer: job.customerId,
     invoice: invoice.id,
+    quote: (await sentQuote(owner, jobId)).id,
     document: document.id,
     figure: 'unpaid',
   };

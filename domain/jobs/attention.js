@@ -2,6 +2,7 @@
 // A table has `.all` and `.by(field, value)`.
 import {leftToBill} from '../billing/invoicing.js';
 import {byDay} from '../financials/rows.js';
+import {hasLiveQuote} from '../quotes/attention.js';
 import {jobsToBook} from '../schedule/toBook.js';
 import {byStart} from '../schedule/wallTime.js';
 import {doubledAmong} from '../time/doubledTime.js';
@@ -32,8 +33,12 @@ export const waitingJobs = (jobs, visits, now) =>
     days,
   }));
 
-export const leadsToBook = ({jobs, visits, now}) =>
-  waitingJobs(jobs.by('status', 'lead'), visits, now);
+export const leadsToBook = ({jobs, visits, now, ...given}) =>
+  waitingJobs(
+    jobs.by('status', 'lead').filter(job => !hasLiveQuote(job, given)),
+    visits,
+    now,
+  );
 
 // The last visit of each job that never started. Booking another clears it.
 export const missedVisits = ({jobs, visits, timeEntries, wrapUps, now}) =>
@@ -56,7 +61,7 @@ export const jobsLeftOpen = ({jobs, visits, timeEntries, wrapUps, now}) => {
       (job.status === 'in_progress' || worked.length) &&
       visits.by('jobId', job.id).length &&
       worked.every(entry => entry.endAt) &&
- !waitingWrapUp(job, {wrapUps, visits})
+      !waitingWrapUp(job, {wrapUps, visits})
     );
   };
   const active = [

@@ -1,34 +1,71 @@
 // What an invoice starts with when its job has accepted quotes.
-import {takerOf} from '../billing/invoicedBefore.js';
+import {takerOf, wholeOf} from '../billing/invoicedBefore.js';
 import {isBilled} from '../billing/invoicing.js';
-import {isTaxable, taxedOf, totalsOf} from '../billing/pricing.js';
+import {isTaxable, netOf, taxedOf, totalsOf} from '../billing/pricing.js';
 import {LIMITS} from '../limits.js';
-import {isPositive, sumAmounts, sumField} from '../money/money.js';
+import {
+  compareAmounts,
+  isPositive,
+  sumAmounts,
+  sumField,
+} from '../money/money.js';
 import {depositPartsOf, partsOf} from './deposits.js';
-import {isAccepted, oldestFirst} from './standing.js';
+import {agreedOf, isAccepted, oldestFirst} from './standing.js';
 
 const nameOf = ({number}) => number ?? 'the quote';
 
+// One that was cut down and sent as a deposit is a part bill, though it began as the whole.
+const billsInFull = (invoice, quotes) => {
+  const listed = quotes.filter(({id}) => invoice.quoteIds.includes(id));
+  const isShort = compareAmounts(netOf(wholeOf(invoice)), agreedOf(listed)) < 0;
+  return (
+    isBilled(invoice) && listed.length > 0 && !(invoice.isDeposit && isShort)
+  );
+};
+
 // The accepted quotes that no invoice bills in full. An invoice has one tax rate, so a
-// quote at another waits for the next.
+// quote at another waits for the next. Here and below, both lists are the job's.
 export const quotesToBill = (quotes, invoices) => {
-  const billed = invoices.filter(isBilled).flatMap(({quoteIds}) => quoteIds);
+  const billed = invoices
+    .filter(invoice => billsInFull(invoice, quotes))
+    .flatMap(({quoteIds}) => quoteIds);
   const left = oldestFirst(quotes).filter(
     quote => isAccepted(quote) && !billed.includes(quote.id),
   );
   return left.filter(({taxRatePct}) => taxRatePct === left[0].taxRatePct);
 };
 
-// The deposits and other part bills that no final invoice has taken off.
-// One for hours, expenses or parts is on top of the quote.
-export const partBillsAmong = invoices =>
-  invoices.filter(
+// The sent invoices that are neither a final one nor taken off by one.
+export const openToDeduct = (quotes, invoices) => {
+  const finals = invoices.filter(invoice => billsInFull(invoice, quotes));
+  return invoices.filter(
     invoice =>
       isBilled(invoice) &&
-      !invoice.quoteIds.length &&
-      !invoice.lines.some(line => line.work) &&
-      !takerOf(invoice, invoices),
+      !finals.includes(invoice) &&
+      !takerOf(invoice, finals),
   );
+};
+
+// One for hours, expenses or parts is on top of the quote.
+export const partBillsAmong = (quotes, invoices) =>
+  openToDeduct(quotes, invoices).filter(
+    ({lines}) => !lines.some(line => line.work),
+  );
+
+// An accepted quote whose deposit has not been invoiced, if there is one.
+export const quoteOwedDeposit = (quotes, invoices) => {
+  const asking = quotesToBill(quotes, invoices).filter(({deposit}) =>
+    isPositive(deposit),
+  );
+  const invoiced = sumField(partBillsAmong(quotes, invoices), 'total');
+  const isAnswered = ({answer}) =>
+    invoices.some(
+      ({status, createdAt}) => status !== 'void' && createdAt >= answer.at,
+    );
+  return compareAmounts(invoiced, sumField(asking, 'deposit')) < 0
+    ? asking.find(quote => !isAnswered(quote))
+    : undefined;
+};
 
 const linesOfParts = ({taxed, untaxed}, describe) =>
   [
@@ -61,6 +98,10 @@ const summaryLinesOf = quote =>
       .slice(0, LIMITS.lineDescription),
   );
 
+// A quote's lines, for an invoice that does not take its discount.
+export const linesToAddFor = quote =>
+  isPositive(quote.discount) ? summaryLinesOf(quote) : copiedLinesOf(quote);
+
 const wholePartsOf = quotes => {
   const parts = quotes.map(partsOf);
   return {taxed: sumField(parts, 'taxed'), untaxed: sumField(parts, 'untaxed')};
@@ -81,16 +122,10 @@ const workIn = quotes => {
   const priced = {...totalsOf({...work, currency, taxRatePct: '0'}), currency};
   return taxedOf(priced) === wholePartsOf(quotes).taxed
     ? work
-    : {
-        lines: quotes.flatMap(quote =>
-          isPositive(quote.discount)
-            ? summaryLinesOf(quote)
-            : copiedLinesOf(quote),
-        ),
-      };
+    : {lines: quotes.flatMap(linesToAddFor)};
 };
 
-// The fields of an invoice for the whole work, or null. Both lists are the job's.
+// The fields of an invoice for the whole work, or null.
 export const invoiceFromQuotes = (quotes, invoices) => {
   const billed = quotesToBill(quotes, invoices);
   return billed.length
@@ -98,7 +133,7 @@ export const invoiceFromQuotes = (quotes, invoices) => {
         ...workIn(billed),
         taxRatePct: billed[0].taxRatePct,
         quoteIds: billed.map(({id}) => id),
-        deductedIds: partBillsAmong(invoices).map(({id}) => id),
+        deductedIds: partBillsAmong(quotes, invoices).map(({id}) => id),
       }
     : null;
 };

@@ -93,3 +93,16 @@ test('a change order after the final invoice, or at another rate, is billed by i
   const start = invoiceFromQuotes([first, extra], [deposit, final]);
   assert.deepEqual([start.deductedIds, sent(start).total], [[], '210.00']);
 });
+
+test('an invoice that was cut down to a deposit is taken off, with what it took off', () => {
+  const quote = accepted({lines: [line('1000')]});
+  const deposit = sent(depositInvoiceFor([quote], {depositPct: '30'}));
+  const start = invoiceFromQuotes([quote], [deposit]);
+  const stage = {...start, lines: [line('600')], isDeposit: true};
+  const earlier = [deposit, sent(stage, [deposit])];
+  const final = sent(invoiceFromQuotes([quote], earlier), earlier);
+  assert.deepEqual(
+    [...earlier, final].map(({total}) => total),
+    ['324.75', '324.75', '433.00'],
+  );
+});

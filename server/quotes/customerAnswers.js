@@ -53,11 +53,10 @@ export const whyClosed = ({frozen, currency, validUntil}, state) => {
   }[state];
 };
 
-// These count against no allowance of the business: there is one answer to a quote, and
-// it must never be refused for its mail.
+// Not effects of the write, so that an answer is never refused for the business's mail allowance.
 const queueNotices = async (tx, {books, owner, quote, recipient}) => {
-  const details = {businessId: quote.businessId, quoteId: quote.id};
-  const tell = (type, to) => queueMail(tx, books.now, {type, to, details});
+  const mail = {businessId: quote.businessId, details: {quoteId: quote.id}};
+  const tell = (type, to) => queueMail(tx, books.now, {...mail, type, to});
   await tell('quoteAnswered', owner.email);
   if (books.peek('quotes', quote.id).status === 'accepted') {
     await tell('quoteCopy', recipient);

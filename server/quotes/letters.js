@@ -13,31 +13,27 @@ import {customerLetter} from '../paper/letter.js';
 import {issueLink} from './links.js';
 
 const quoteOf = ({db}, {businessId, details}) =>
-  recordById(db, businessId ?? details.businessId, 'quotes', details.quoteId);
+  recordById(db, businessId, 'quotes', details.quoteId);
 
 const letterWith = async (server, mail, quote) => {
   const {money, day} = localWordsOf(quote.frozen, quote.currency);
-  const {status, answer, validUntil, businessId} = quote;
+  const {status, answer, validUntil} = quote;
   const title = quoteTitle(quote);
-  return customerLetter(
-    server,
-    {...mail, businessId},
-    {
-      parties: quote.frozen,
-      title: status === 'accepted' ? `Accepted: ${title}` : title,
-      paragraphs: [
-        `${title} for ${quote.frozen.job.title} is attached.`,
-        revisionNoteOf(quote),
-        `Total: ${money(quote.total)}\n${answer ? answerNoteOf(quote, day) : `Valid until ${day(validUntil)}`}`,
-        status !== 'declined' &&
-          depositNoteOf(quote, money) &&
-          `A deposit of ${depositNoteOf(quote, money)}`,
-        !answer &&
-          `To accept or decline it, open this link:\n${await issueLink(server, quote, mail.recipient)}`,
-      ],
-      papers: [quotePaper({quote})],
-    },
-  );
+  return customerLetter(server, mail, {
+    parties: quote.frozen,
+    title: status === 'accepted' ? `Accepted: ${title}` : title,
+    paragraphs: [
+      `${title} for ${quote.frozen.job.title} is attached.`,
+      revisionNoteOf(quote),
+      `Total: ${money(quote.total)}\n${answer ? answerNoteOf(quote, day) : `Valid until ${day(validUntil)}`}`,
+      status !== 'declined' &&
+        depositNoteOf(quote, money) &&
+        `A deposit of ${depositNoteOf(quote, money)}`,
+      !answer &&
+        `To accept or decline it, open this link:\n${await issueLink(server, quote, mail.recipient)}`,
+    ],
+    papers: [quotePaper({quote})],
+  });
 };
 
 const composeQuote = async (server, mail) => {

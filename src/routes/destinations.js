@@ -4,6 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -31,6 +32,7 @@ const OFFICE_BAR = [
   {name: 'Customers', label: 'Customers', icon: Users},
 ];
 const RAIL_OR_DRAWER = [
+  {name: 'Quotes', label: 'Quotes', icon: FileText},
   {name: 'Invoices', label: 'Invoices', icon: Receipt},
   timeClock,
   {name: 'Reports', label: 'Reports', icon: ChartLine},

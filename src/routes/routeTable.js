@@ -17,6 +17,7 @@ import dashboard from './features/dashboard';
 import documents from './features/documents';
 import expenses from './features/expenses';
 import jobs from './features/jobs';
+import quotes from './features/quotes';
 import reports from './features/reports';
 import schedule from './features/schedule';
 import settings from './features/settings';
@@ -29,6 +30,7 @@ import work from './features/work';
 const entries = [
   account,
   billing,
+  quotes,
   customers,
   dashboard,
   documents,

@@ -7,6 +7,7 @@ import {
 } from '../../billing/invoicedBefore.js';
 import {netOf} from '../../billing/pricing.js';
 import {compareAmounts, ZERO} from '../../money/money.js';
+import {partBillsAmong} from '../../quotes/invoiceStart.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 
 const nameOf = ({number}) => number ?? 'An invoice that is waiting to send';
@@ -46,13 +47,21 @@ export function* deductEarlier(books, priced, edits) {
   return draft;
 }
 
-// For when one of a job's invoices has been sent or voided.
-export function* refreshDeductions(books, jobId) {
+// For when an invoice has been sent or voided. A final invoice that was drafted before
+// a deposit went takes that off too.
+export function* refreshDeductions(books, {id, jobId}) {
   const invoices = yield* books.where('invoices', {jobId});
-  for (const draft of invoices) {
-    if (draft.status === 'draft' && draft.deductedIds.length) {
-      takeOff(books, draft, invoices);
-    }
+  const drafts = invoices.filter(
+    ({status, quoteIds, deductedIds}) =>
+      status === 'draft' && quoteIds.length + deductedIds.length > 0,
+  );
+  const quotes = drafts.length ? yield* books.where('quotes', {jobId}) : [];
+  const added = partBillsAmong(quotes, invoices).find(each => each.id === id);
+  for (const {id: draftId, deductedIds} of drafts) {
+    const isNew = added && !standingFor(deductedIds, invoices).includes(added);
+    const ids = isNew ? [...deductedIds, id] : deductedIds;
+    const draft = books.change('invoices', draftId, {deductedIds: ids});
+    takeOff(books, draft, invoices);
   }
 }
 
@@ -63,15 +72,16 @@ export function* demandDeductible(books, draft) {
   demandSomethingLeft(draft);
   const invoices = yield* books.where('invoices', {jobId: draft.jobId});
   const named = standingFor(draft.deductedIds, invoices);
+  const others = invoices.filter(invoice => !named.includes(invoice));
   for (const earlier of named.filter(({id}) => id !== draft.id)) {
-    const taker = takerOf(earlier, invoices);
+    const taker = takerOf(earlier, others);
     if (earlier.status === 'draft') {
       throw new Refusal(
         'invoice_locked',
         'An invoice that this one takes off is being corrected. Send or delete that draft first.',
       );
     }
-    if (taker && !named.includes(taker)) {
+    if (taker) {
       throw new Refusal(
         'invoice_locked',
         `${nameOf(taker)} already bills the rest of this work. Void that one first, so that nobody is billed twice.`,

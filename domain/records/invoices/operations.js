@@ -117,7 +117,7 @@ function* issue(books, draft, customer, {formerNumber, isDeposit}) {
       ...(replaces && {replaces}),
     },
   });
-  yield* refreshDeductions(books, job.id);
+  yield* refreshDeductions(books, draft);
 }
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
@@ -166,7 +166,7 @@ function* makeVoid(books, id) {
   }
   yield* demandNotTakenOff(books, invoice);
   books.change('invoices', id, standingOf({status: 'void'}, []));
-  yield* refreshDeductions(books, invoice.jobId);
+  yield* refreshDeductions(books, invoice);
   logOnInvoice(books, id, {event: 'voided', amount: invoice.total});
   for (const payment of yield* books.where('payments', {invoiceId: id})) {
     books.change('payments', payment.id, {flagged: true});

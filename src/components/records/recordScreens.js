@@ -1,5 +1,6 @@
 // The routes and words of the kinds of record that have a list of their own.
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import FileText from 'lucide-react-native/icons/file-text';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Users from 'lucide-react-native/icons/users';
 
@@ -17,6 +18,13 @@ export const RECORD_SCREENS = {
     icon: Briefcase,
     add: 'New job',
     choose: 'Choose a job to see it here.',
+  },
+  quotes: {
+    list: 'Quotes',
+    screen: 'Quote',
+    icon: FileText,
+    add: 'New quote',
+    choose: 'Choose a quote to see it here.',
   },
   invoices: {
     list: 'Invoices',

@@ -22,23 +22,19 @@ import {fieldRefusal} from '~domain/refusals';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
-import {
-  useBusiness,
-  useReadTables,
-  useRecord,
-  useRelated,
-} from '~hooks/useRecords';
+import {useReadTables, useRecord, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
+import {
+  EarlierInvoices,
+  isFromQuotes,
+  LaterQuotes,
+  useTypedInvoice,
+} from '~screens/quotes/QuotedWork';
 import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
 import {draftValues, newInvoiceValues} from './invoiceForm';
 import {BillFormPage} from './lines/BillFormPage';
-import {
-  billOf,
-  billSchemaFor,
-  createBillStep,
-  editBillStep,
-} from './lines/billValues';
+import {billSchemaFor, createBillStep, editBillStep} from './lines/billValues';
 import {LineFields} from './lines/LineFields';
 import {SumsFields} from './lines/SumsFields';
 import {useInvoiceActions} from './useInvoiceActions';
@@ -85,7 +81,7 @@ const SentMeanwhile = ({invoice: {number, status, total}}) => {
 
 const DraftFields = ({choosesJob}) => {
   const {values} = useForm();
-  const {currency} = useBusiness();
+  const invoiceOf = useTypedInvoice();
   const job = useRecord('jobs', values.jobId);
   const customer = useRecord('customers', job?.customerId);
   return (
@@ -95,9 +91,14 @@ const DraftFields = ({choosesJob}) => {
           <JobChoice />
         </FormPart>
       )}
-      <QuoteNote jobId={values.jobId} />
+      {isFromQuotes(values) ? (
+        <LaterQuotes />
+      ) : (
+        <QuoteNote jobId={values.jobId} />
+      )}
       <LineFields />
-      <SumsFields bill={billOf(values, currency)} customer={customer} />
+      {isFromQuotes(values) && <EarlierInvoices />}
+      <SumsFields bill={invoiceOf(values)} customer={customer} />
       <FormPart names={TERMS_FIELDS}>
         <TermsFields customer={customer} />
       </FormPart>
@@ -105,20 +106,20 @@ const DraftFields = ({choosesJob}) => {
   );
 };
 
-const DraftForm = ({draft, job}) => {
+const DraftForm = ({draft, job, asked}) => {
   const showInvoice = useShowSaved('invoices');
   const readTables = useReadTables();
   const save = useSave();
   const sharePdf = useSharePdf();
   const {markSent} = useInvoiceActions();
-  const {currency} = useBusiness();
+  const invoiceOf = useTypedInvoice();
   const today = useToday();
   const {customerId} = useRecord('jobs', job?.id) ?? job ?? {};
   const customer = useRecord('customers', customerId);
   const [draftId, setDraftId] = useState(draft?.id);
   const current = useRecord('invoices', draftId);
   const [opening] = useState(() =>
-    draft ? draftValues(draft) : newInvoiceValues(job, readTables()),
+    draft ? draftValues(draft) : newInvoiceValues(job, readTables(), asked),
   );
   const stored = useMemo(
     () => (current?.status === 'draft' ? draftValues(current) : undefined),
@@ -156,7 +157,7 @@ const DraftForm = ({draft, job}) => {
     const id = step?.id ?? draftId;
     setDraftId(id);
     // Sending is refused if someone else's edit has made it another total.
-    const {tax, total} = billOf(values, currency);
+    const {tax, total} = invoiceOf(values);
     const seen = {...readTables().invoices.get(id), tax, total};
     const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
@@ -182,7 +183,7 @@ const DraftForm = ({draft, job}) => {
       schema={SCHEMA}
       submitLabel="Email to customer"
       otherActions={OTHER_ACTIONS}
-      totalOf={values => billOf(values, currency).total}
+      totalOf={values => invoiceOf(values).total}
       onSubmit={submit}
       {...(wasSent && {
         title: 'Already sent',
@@ -226,7 +227,7 @@ const Locked = ({id}) => {
 };
 
 // Given only a job, it opens that job's draft if there is one, unless `another` is set.
-const Opening = ({id, jobId, another}) => {
+const Opening = ({id, jobId, another, ...asked}) => {
   const invoice = useRecordOrFetch('invoices', id);
   const wantedJobId = invoice.record?.jobId ?? jobId;
   const job = useRecordOrFetch('jobs', wantedJobId);
@@ -250,7 +251,7 @@ const Opening = ({id, jobId, another}) => {
   return opened.draft && opened.draft.status !== 'draft' ? (
     <Locked id={id} />
   ) : (
-    <DraftForm {...opened} />
+    <DraftForm {...opened} asked={asked} />
   );
 };
 

@@ -3,12 +3,15 @@ import {InvoicePill} from '~components/billing/InvoicePill';
 import {
   dateWordsOf,
   howToPay,
+  ownTaxNoteOf,
   replacementNoteOf,
 } from '~domain/billing/invoiceWording';
+import {useMoney} from '~hooks/useMoney';
 import {BillPaper} from './BillPaper';
 
 export const InvoicePaper = ({records, ...links}) => {
   const {invoice, parties, payments} = records;
+  const money = useMoney();
   const {issued, due} = dateWordsOf(records);
   return (
     <BillPaper
@@ -21,6 +24,7 @@ export const InvoicePaper = ({records, ...links}) => {
         ['Due', due],
       ]}
       notes={[
+        ['This invoice', ownTaxNoteOf(invoice, {tax: 'Tax', money})],
         ['Correction', replacementNoteOf(invoice)],
         ['How to pay', howToPay(invoice, parties)],
         ['Notes', invoice.notes],

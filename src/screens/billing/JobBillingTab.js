@@ -23,6 +23,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
+import {JobQuotes} from '~screens/quotes/JobQuotes';
 import {updateStep} from '~utils/steps';
 import {InvoiceCards} from './InvoiceCards';
 import {PaymentsCard} from './PaymentsCard';
@@ -90,10 +91,11 @@ export const JobBillingTab = ({job}) => {
           title="No invoices yet"
           message={
             quoted &&
-            `A new invoice starts from the ${money(job.quotedAmount)} quote. Lower the price to ask for a deposit.`
+            `A new invoice starts from the ${money(job.quotedAmount)} quote.`
           }
         />
       )}
+      <JobQuotes job={job} />
       <InvoiceCards invoices={invoices} />
       <PaymentsCard showInvoice payments={payments} />
       {editable && job.status === 'completed' && !invoices.some(isBilled) && (

@@ -10,7 +10,8 @@ import {paint} from '~theme';
 export const TotalBand = ({invoice, payments = []}) => {
   const money = useMoney();
   const {status, total, balance} = invoice;
-  const sent = !!status && status !== 'draft';
+  // A quote has no balance.
+  const sent = !!balance && status !== 'draft';
   const deductions = [
     ['Payments', sumField(payments, 'amount')],
     ['Voided', voidedOf(invoice, payments)],

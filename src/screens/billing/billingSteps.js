@@ -1,4 +1,5 @@
 // Steps that billing makes from other records.
+import {copiedFieldsOf} from '~domain/billing/corrections';
 import {billedOf} from '~domain/billing/invoicing';
 import {restEndedBy, wouldBeDeposit} from '~domain/jobs/jobStatus';
 import {schemaNeededBy} from '~domain/records/versions';
@@ -76,15 +77,9 @@ export const moveSteps = (moves, invoiceId) =>
 
 // A due date that was agreed is kept, unless the copy would be born overdue.
 export const correctionStep = (invoice, today) => {
-  const {id, jobId, lines, taxRatePct, notes, dueDate, dueDateChosen} = invoice;
-  const {discountPct, discountAmount} = invoice;
+  const {id, dueDate, dueDateChosen} = invoice;
   return createStep('invoices', {
-    jobId,
-    lines,
-    ...(discountPct && {discountPct}),
-    ...(discountAmount && {discountAmount}),
-    taxRatePct,
-    notes,
+    ...copiedFieldsOf(invoice),
     ...(dueDateChosen && dueDate >= today && {dueDate}),
     correctsInvoiceId: id,
   });

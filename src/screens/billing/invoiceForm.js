@@ -2,6 +2,8 @@
 import {billedOf, leftToBill} from '~domain/billing/invoicing';
 import {usualTaxRate} from '~domain/billing/pricing';
 import {isPositive} from '~domain/money/money';
+import {invoiceFromQuotes} from '~domain/quotes/invoiceStart';
+import {depositStartOn} from '~screens/quotes/depositStart';
 import {billValuesOf} from './lines/billValues';
 
 // The job's quote, or what is left of it after earlier invoices.
@@ -14,19 +16,36 @@ const quoteLine = (job, invoices) => {
   };
 };
 
+const startOn = (job, tables, asked) => {
+  const invoices = tables.invoices.by('jobId', job.id);
+  return (
+    depositStartOn(job, tables, asked) ||
+    invoiceFromQuotes(tables.quotes.by('jobId', job.id), invoices) || {
+      lines: [quoteLine(job, invoices)],
+    }
+  );
+};
+
+const pricedValuesOf = invoice => ({
+  ...billValuesOf(invoice),
+  quoteIds: invoice.quoteIds ?? [],
+  deductedIds: invoice.deductedIds ?? [],
+});
+
 // The values that follow from the job, which may be chosen after the editor has opened.
-export const openingValues = (job, tables) =>
-  billValuesOf({
-    lines: [job ? quoteLine(job, tables.invoices.by('jobId', job.id)) : {}],
+// `asked` may ask for a deposit.
+export const openingValues = (job, tables, asked = {}) =>
+  pricedValuesOf({
     taxRatePct: usualTaxRate(
       tables.business.all[0],
       tables.customers.get(job?.customerId),
     ),
+    ...(job ? startOn(job, tables, asked) : {lines: [{}]}),
   });
 
-export const newInvoiceValues = (job, tables) => ({
+export const newInvoiceValues = (job, tables, asked) => ({
   jobId: job?.id ?? '',
-  ...openingValues(job, tables),
+  ...openingValues(job, tables, asked),
   issueDate: '',
   dueDate: '',
   notes: '',
@@ -34,7 +53,7 @@ export const newInvoiceValues = (job, tables) => ({
 
 export const draftValues = draft => ({
   jobId: draft.jobId,
-  ...billValuesOf(draft),
+  ...pricedValuesOf(draft),
   issueDate: draft.issueDate ?? '',
   dueDate: draft.dueDateChosen ? draft.dueDate : '',
   notes: draft.notes,

@@ -10,6 +10,7 @@ import {MonthCard} from './cards/MonthCard';
 import {MyVisitCard} from './cards/MyVisitCard';
 import {OpenJobsCard} from './cards/OpenJobsCard';
 import {ProjectionCard} from './cards/ProjectionCard';
+import {QuotesCard} from './cards/QuotesCard';
 import {ScheduleCard} from './cards/ScheduleCard';
 import {UnpaidCard} from './cards/UnpaidCard';
 
@@ -63,6 +64,13 @@ export const OFFICE_CARDS = [
     name: 'Projected profit',
     component: ProjectionCard,
     size: 170,
+  },
+  {
+    key: 'quotes',
+    name: 'Quotes',
+    component: QuotesCard,
+    size: 140,
+    occasional: true,
   },
   // The office's Clock in is among the action buttons.
   {...CLOCK, props: {button: false}},

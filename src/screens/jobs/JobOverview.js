@@ -14,6 +14,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useRecord} from '~hooks/useRecords';
 import {canShowMap, PinMap} from '~native/PinMap';
+import {QuoteStep} from '../quotes/JobQuotes';
 import {JobSite} from '../sites/JobSite';
 import {AddressLine} from '../sites/SiteDetails';
 import {JobWork} from '../work/JobWork';
@@ -53,9 +54,16 @@ const JobPlace = ({job, site, editable}) => {
       <TitledCard title="Location" link={link}>
         {pin && canShowMap() && <PinMap pin={pin} centre={pin} height={180} />}
         <AddressLine address={address} />
-        <Fact icon={Crosshair}>{pin ? formatPin(pin) : editable && 'No pin on the map yet'}</Fact>
+        <Fact icon={Crosshair}>
+          {pin ? formatPin(pin) : editable && 'No pin on the map yet'}
+        </Fact>
         {editable && !!address && isOpenJob(job) && (
-          <Button variant="link" icon={KeyRound} label="Add a site contact or notes" onPress={() => navigate('SiteForm', {customerId, address})} />
+          <Button
+            variant="link"
+            icon={KeyRound}
+            label="Add a site contact or notes"
+            onPress={() => navigate('SiteForm', {customerId, address})}
+          />
         )}
       </TitledCard>
     )
@@ -76,6 +84,7 @@ export const JobOverview = ({job}) => {
     <JobTabBody footer={!short && capture}>
       <JobSummary job={job} />
       <WrapUpCards job={job} />
+      {canChange('billing') && <QuoteStep job={job} />}
       {editable && <NextSteps job={job} />}
       {short && capture}
       {site && <JobSite {...{job, site}} />}

@@ -60,24 +60,31 @@ const bodyOf = values => ({
   lines: values.lines.filter(line => !isBlankLine(line)).map(contentOf),
 });
 
-// With no discount it names none, so that an older server takes it.
-export const createBillStep = (
-  kind,
-  {discountPct, discountAmount, ...values},
-) =>
-  createStep(kind, {
-    ...bodyOf(values),
-    ...(discountPct && {discountPct}),
-    ...(discountAmount && {discountAmount}),
-  });
+// Each is a percentage or an amount.
+const SHARES = [
+  ['discountPct', 'discountAmount'],
+  ['depositPct', 'depositAmount'],
+];
+const OPTIONAL = [...SHARES.flat(), 'quoteIds', 'deductedIds'];
 
-// The discount's two forms go as one, so that two people's discounts are seen to clash.
+// It names nothing that is unused, so that an older server takes a plain invoice.
+export const createBillStep = (kind, values) =>
+  createStep(
+    kind,
+    Object.fromEntries(
+      Object.entries(bodyOf(values)).filter(
+        ([name, value]) => !OPTIONAL.includes(name) || value?.length,
+      ),
+    ),
+  );
+
+// A share's two forms go as one, so that two people's changes are seen to clash.
 export const editBillStep = (kind, id, opened, values) => {
   const step = editStep(kind, id, bodyOf(opened), bodyOf(values));
-  const {discountPct, discountAmount} = values;
-  return step && ('discountPct' in step.body || 'discountAmount' in step.body)
-    ? {...step, body: {...step.body, discountPct, discountAmount}}
-    : step;
+  const paired = SHARES.filter(names =>
+    names.some(name => step && name in step.body),
+  ).flatMap(names => names.map(name => [name, values[name]]));
+  return step && {...step, body: {...step.body, ...Object.fromEntries(paired)}};
 };
 
 // Blank rows are passed over where they stand, so that each error lands on its own row.
@@ -91,7 +98,7 @@ export const billSchemaFor = kind => {
 };
 
 // A DecimalField holds raw text while it cannot be read.
-const readable = value => (/^\d+(\.\d+)?$/.test(value) ? value : null);
+export const readable = value => (/^\d+(\.\d+)?$/.test(value) ? value : null);
 
 export const figuresOf = ({qty, unitPrice, taxable}) => ({
   qty: readable(qty) ?? '0',

@@ -25,9 +25,16 @@ const STALLED = [
     sum: 'to move or refund',
   },
   {name: 'overdue', one: 'overdue invoice', sum: 'owed'},
+  {name: 'quotesToBook', one: 'accepted quote', after: 'to book'},
   {name: 'missed', one: 'visit', after: 'not started'},
   {name: 'leftOpen', one: 'started job', after: 'left open'},
   {name: 'leads', one: 'lead', after: 'not booked'},
+  {
+    name: 'quotesWaiting',
+    one: 'quote',
+    after: 'waiting for an answer',
+    sum: 'quoted',
+  },
   {name: 'longShifts', one: 'shift', after: 'to review'},
 ];
 
@@ -53,7 +60,7 @@ const itemOf = ({name, one, after = '', sum}, tables, context) => {
     detail: detailOf(
       first,
       rows.length,
-      total && isPositive(total) && `${context.money(total)} ${sum}`,
+      sum && isPositive(total) && `${context.money(total)} ${sum}`,
     ),
     opens,
     fix: single

@@ -39,6 +39,7 @@ import {
 } from '~domain/jobs/jobStatus';
 import {jobsWrappedUpAs} from '~domain/jobs/wrapUps';
 import {byStart} from '~domain/schedule/wallTime';
+import {QUOTE_LISTS} from './quoteLists';
 import {
   anotherVisitLook,
   expenseLook,
@@ -252,8 +253,13 @@ export const FIGURE_LISTS = {
     about: 'Not finished, and not booked again',
     noun: 'job',
     look: anotherVisitLook,
-    select: counting(['jobs', 'visits', 'wrapUps'], jobsWrappedUpAs('another_visit')),
+    select: counting(
+      ['jobs', 'visits', 'wrapUps'],
+      jobsWrappedUpAs('another_visit'),
+    ),
   },
+  ...QUOTE_LISTS,
+
   toInvoice: {
     title: 'To be invoiced',
     about: 'What is left of each quote',
@@ -272,21 +278,27 @@ export const FIGURE_LISTS = {
     title: 'Leads not booked',
     noun: 'lead',
     look: unbookedJobLook,
-    select: counting(['jobs', 'visits', 'now'], leadsToBook),
+    select: counting(['jobs', 'visits', 'quotes', 'now', 'today'], leadsToBook),
   },
   missed: {
     title: 'Visits not started',
     about: 'Past, on jobs that never started',
     noun: 'visit',
     look: missedVisitLook,
-    select: counting(['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'], missedVisits),
+    select: counting(
+      ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
+      missedVisits,
+    ),
   },
   leftOpen: {
     title: 'Started, no next visit',
     about: 'Complete each job, or book a visit',
     noun: 'job',
     look: leftOpenLook,
-    select: counting(['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'], jobsLeftOpen),
+    select: counting(
+      ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
+      jobsLeftOpen,
+    ),
   },
   longShifts: {
     title: 'Shifts to review',

@@ -1,0 +1,64 @@
+// A quote in a list.
+import {memo} from 'react';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
+import {formatDay} from '~domain/calendar/calendar';
+import {answerNoteOf} from '~domain/quotes/quoteWording';
+import {useMoney} from '~hooks/useMoney';
+import {useIsUnsent} from '~hooks/useRecords';
+import {QuotePill} from './QuotePill';
+import {useQuoteRecords} from './useQuote';
+
+const datingOf = (quote, state) =>
+  ({
+    draft: () => 'Not sent yet',
+    sent: () => `Valid until ${formatDay(quote.validUntil)}`,
+    expired: () => `Was valid until ${formatDay(quote.validUntil)}`,
+    replaced: () => `Issued ${formatDay(quote.issueDate)}`,
+  })[state]?.() ?? answerNoteOf(quote, formatDay);
+
+export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
+  const {parties, state} = useQuoteRecords(quote);
+  const money = useMoney();
+  const unsent = useIsUnsent(quote.id);
+  const {number, lines, total, delivery} = quote;
+  const [title, detail] = onJob
+    ? [number ?? 'Quote', lines[0].description]
+    : [
+        parties?.customer.name,
+        [number, parties?.job.title].filter(Boolean).join(' · '),
+      ];
+  const isOver = state === 'replaced' || state === 'declined';
+  return (
+    <Card gap={6} selected={selected} onPress={() => onOpen(quote.id)}>
+      <Stack gap={0}>
+        <Row align="flex-start">
+          <Text grow variant="subheading" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="subheading" color={isOver ? 'muted' : 'text'}>
+            {money(total)}
+          </Text>
+        </Row>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {detail}
+        </Text>
+      </Stack>
+      <Row wrap>
+        <Stack style={DATING}>
+          <Fact icon={CalendarClock}>{datingOf(quote, state)}</Fact>
+        </Stack>
+        {unsent && (!!number || state !== 'sent') && <UnsentPill />}
+        <QuotePill {...{quote, state}} />
+      </Row>
+      <Fact icon={MailWarning} color="danger">
+        {state === 'sent' &&
+          delivery?.state === 'failed' &&
+          'The email was not delivered'}
+      </Fact>
+    </Card>
+  );
+});
+
+const DATING = {flexGrow: 1, flexBasis: 130};

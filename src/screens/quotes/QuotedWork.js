@@ -1,0 +1,105 @@
+// In the editor of an invoice that starts from quotes: what it takes off, and quotes accepted since.
+import {useCallback} from 'react';
+import {
+  Banner,
+  SwitchRow,
+  TitledCard,
+  useForm,
+  useSharedField,
+} from '~components/kit';
+import {
+  invoicedBeforeOf,
+  ownTotalsOf,
+  standingFor,
+} from '~domain/billing/invoicedBefore';
+import {
+  linesToAddFor,
+  openToDeduct,
+  quotesToBill,
+} from '~domain/quotes/invoiceStart';
+import {useMoney} from '~hooks/useMoney';
+import {useBusiness, useRelated, useTable} from '~hooks/useRecords';
+import {billOf, editorLine} from '~screens/billing/lines/billValues';
+
+export const isFromQuotes = ({quoteIds, deductedIds}) =>
+  quoteIds.length + deductedIds.length > 0;
+
+// Gives `invoiceOf(values)`: the invoice as typed so far, less what was invoiced before.
+export const useTypedInvoice = () => {
+  const {currency} = useBusiness();
+  const invoices = useTable('invoices');
+  return useCallback(
+    values => {
+      const whole = billOf(values, currency);
+      if (!values.deductedIds.length) {
+        return whole;
+      }
+      const earlier = invoices.by('jobId', values.jobId);
+      const invoicedBefore = invoicedBeforeOf(values.deductedIds, earlier);
+      const bill = {...whole, invoicedBefore};
+      return {...bill, ...ownTotalsOf(bill)};
+    },
+    [currency, invoices],
+  );
+};
+
+const useJobBills = () => {
+  const {jobId} = useForm().values;
+  return [
+    useRelated('quotes', 'jobId', jobId),
+    useRelated('invoices', 'jobId', jobId),
+  ];
+};
+
+export const LaterQuotes = () => {
+  const {values, setValues} = useForm();
+  const money = useMoney();
+  const add = quote =>
+    setValues({
+      ...values,
+      lines: [...values.lines, ...linesToAddFor(quote).map(editorLine)],
+      quoteIds: [...values.quoteIds, quote.id],
+    });
+  return quotesToBill(...useJobBills())
+    .filter(({id}) => !values.quoteIds.includes(id))
+    .map(quote => (
+      <Banner
+        key={quote.id}
+        message={`${quote.number ?? 'A quote'} for ${money(quote.total)} is accepted, and is not on this invoice.`}
+        action={{label: 'Add it', onPress: () => add(quote)}}
+      />
+    ));
+};
+
+export const EarlierInvoices = () => {
+  const {values, setFieldValue} = useForm();
+  const money = useMoney();
+  const [quotes, invoices] = useJobBills();
+  useSharedField('deductedIds', {label: 'Invoiced before'});
+  const taken = standingFor(values.deductedIds, invoices);
+  const offered = [...new Set([...openToDeduct(quotes, invoices), ...taken])]
+    .filter(({status}) => status !== 'draft')
+    .sort((a, b) => (a.sentAt < b.sentAt ? -1 : 1));
+  const choose = (invoice, isOn) =>
+    setFieldValue(
+      'deductedIds',
+      offered
+        .filter(each => (each === invoice ? isOn : taken.includes(each)))
+        .map(({id}) => id),
+    );
+  return (
+    offered.length > 0 && (
+      <TitledCard title="Invoiced before" gap={4}>
+        {offered.map(invoice => (
+          <SwitchRow
+            key={invoice.id}
+            label={`Take off ${invoice.number ?? 'an invoice'}, ${money(invoice.total)}`}
+            hint={invoice.lines[0].description.split('\n')[0]}
+            value={taken.includes(invoice)}
+            onChange={isOn => choose(invoice, isOn)}
+          />
+        ))}
+      </TitledCard>
+    )
+  );
+};
