@@ -246,7 +246,8 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await submit(page, 'Extend');
     await seriesIs('03-17', '03-24', '03-31', '04-07');
     await fromMenu(page, 'Pool', 'Delete visit');
-    await button(page, 'This and the following').tap();
+    await radio(page, 'This and the following').tap();
+    await submit(page, 'Delete');
     await seriesIs();
     await undo(page);
     await seriesIs('03-17', '03-24', '03-31', '04-07');

@@ -29,15 +29,21 @@ import {DAY} from '../form/visitValues';
 import {EVERYONE, personOption} from '../personOption';
 import {useOverlapText} from '../useOverlapText';
 import {useVisitWrites} from '../useVisitWrites';
+import {PushRest, useRestOf} from './PushRest';
 
 // What each of the `moving` visits would overlap on the chosen day, by its id.
 const useWarnings = (moving, visits) => {
   const {zone} = useBoard();
-  const {to} = useForm().values;
+  const {to, pushesRest} = useForm().values;
+  const restOf = useRestOf();
+  const pushed = pushesRest ? restOf(moving, to).map(([before]) => before) : [];
   const planned = DAY.isValidSync(to)
     ? moving.map(visit => onAnotherDay(visit, to, zone))
     : [];
-  const clashes = clashesOf(planned, visits);
+  const clashes = clashesOf(
+    planned,
+    visits.filter(visit => !pushed.includes(visit)),
+  );
   const away = useWorkingWeek().clashesOff(planned);
   const overlapText = useOverlapText([
     ...new Set(clashes.map(({other}) => other)),
@@ -110,6 +116,7 @@ const ClashCount = ({movingOf, visits}) => {
 export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
   const {zone, today, jobs, people} = useBoard();
   const write = useVisitWrites();
+  const restOf = useRestOf();
 
   const onDay = visitsStartingOn(visits, day, zone);
   const {workingDaysFor} = useWorkingWeek();
@@ -135,8 +142,12 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
       visit,
       onAnotherDay(visit, values.to, zone),
     ]);
+    const rest = values.pushesRest ? restOf(moving(values), values.to) : [];
     // A visit that someone has taken off this day meanwhile stays where they put it.
-    const undo = await write({change, givesWay: () => true});
+    const undo = await write({
+      change: [...change, ...rest],
+      givesWay: () => true,
+    });
     const moved = change.map(([, after]) => after);
     onClose();
     afterClosing(() => onMoved({day: values.to, moved, undo, called: []}));
@@ -148,6 +159,7 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
       subtitle={`${dayText(day)}. Times and people stay.`}
       initialValues={{
         who: personId,
+        pushesRest: true,
         to: nextDay < today ? today : nextDay,
         staying: onDay
           .filter(visit => isFinished(visit, jobs.get(visit.jobId)))
@@ -175,6 +187,7 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
             moving={moving(values)}
             visits={visits}
           />
+          <PushRest moving={moving(values)} />
         </>
       )}
     </FormSheet>
