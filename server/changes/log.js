@@ -4,9 +4,11 @@ import {sql} from 'kysely';
 import {isOffice, mayRead, maySee} from '../../domain/records/permissions.js';
 import {prepared} from '../db/prepared.js';
 import {recordsAmong} from '../db/records.js';
-import {RecordSet} from './recordSet.js';
+import {isAfter, RecordSet} from './recordSet.js';
 
 const WRITES_A_PAGE = 200;
+// A write that touched more than about 150 records gets a page to itself.
+const SHORT_LINE_BYTES = 10000;
 
 // Of the records that a technician is not sent, those that they may hold.
 const technicianRemovals = async (
@@ -53,7 +55,12 @@ const idsByKind = pairs => {
 const writesBetween = prepared(db =>
   db
     .selectFrom('writes')
-    .select(['counter', 'touched'])
+    .select([
+      'counter',
+      sql`case when octet_length(touched) <= ${sql.lit(SHORT_LINE_BYTES)} then touched end`.as(
+        'touched',
+      ),
+    ])
     .where('businessId', '=', 'businessId')
     .where('counter', '>', 'since')
     .where('counter', '<=', 'until')
@@ -61,13 +68,33 @@ const writesBetween = prepared(db =>
     .limit(sql.lit(WRITES_A_PAGE)),
 );
 
-export const logPage = async (server, member, since, until) => {
+const writeAt = prepared(db =>
+  db
+    .selectFrom('writes')
+    .select('touched')
+    .where('businessId', '=', 'businessId')
+    .where('counter', '=', 'counter'),
+);
+
+// Gives the next `writes`, and the counter that they reach.
+const nextWrites = async (db, {businessId}, since, until) => {
+  const lines = await writesBetween(db, {businessId, since, until});
+  const long = lines.findIndex(line => !line.touched);
+  if (long === 0) {
+    const {counter} = lines[0];
+    return {writes: await writeAt(db, {businessId, counter}), reached: counter};
+  }
+  const writes = long > 0 ? lines.slice(0, long) : lines;
+  const isCut = long > 0 || lines.length === WRITES_A_PAGE;
+  return {writes, reached: isCut ? writes.at(-1).counter : until};
+};
+
+// The counter stays where it is until all that those writes touched has been sent.
+export const logPage = async (server, member, cursor, headCounter) => {
   const {db} = server;
-  const writes = await writesBetween(db, {
-    businessId: member.businessId,
-    since,
-    until,
-  });
+  const until = Number(cursor.rest?.until ?? headCounter);
+  const from = cursor.rest?.mark;
+  const {writes, reached} = await nextWrites(db, member, cursor.counter, until);
   const touched = writes.map(write => JSON.parse(write.touched));
   const rows = touched
     .flatMap(write => write.rows)
@@ -80,13 +107,14 @@ export const logPage = async (server, member, since, until) => {
 
   const recordSet = new RecordSet(server, member);
   const linked = rescoped.flatMap(job => job.linked);
-  for (const [kind, ids] of idsByKind([...rows, ...linked])) {
-    await recordSet.addAmong(kind, 'id', ids);
-  }
-  await recordSet.addWholeJobs([
+  const wholeJobs = [
     ...touched.flatMap(write => write.revived),
     ...rescoped.map(({jobId}) => jobId),
-  ]);
+  ];
+  const mark = await recordSet.addInOrder(
+    {rows: [...rows, ...linked], wholeJobs},
+    from,
+  );
   const {changes, hidden} = await recordSet.forMember();
 
   const sent = new Set(
@@ -94,13 +122,16 @@ export const logPage = async (server, member, since, until) => {
       records.map(({id}) => `${kind}/${id}`),
     ),
   );
-  const isUnsent = ([kind, id]) => !sent.has(`${kind}/${id}`);
+  const isOnPage = row => isAfter(row, from) && !(mark && isAfter(row, mark));
+  const isUnsent = ([kind, id]) =>
+    !sent.has(`${kind}/${id}`) && isOnPage({kind, id});
   const gone = isOffice(member)
     ? rows.filter(isUnsent)
     : await technicianRemovals(db, member, {rows, hidden, linked}, isUnsent);
   return {
     changes,
     removed: Object.fromEntries(idsByKind(gone)),
-    counter: writes.length === WRITES_A_PAGE ? writes.at(-1).counter : until,
+    counter: mark ? cursor.counter : reached,
+    rest: mark && {until: reached, mark},
   };
 };

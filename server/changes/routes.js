@@ -9,12 +9,11 @@ import {
 } from '../../domain/schemas/fields.js';
 import {prepared} from '../db/prepared.js';
 import {demandActive, findCaller} from '../http/caller.js';
-import {listRecords} from '../records/list.js';
 import {LIST_QUERIES} from '../records/listFilters.js';
 import {needVisible} from '../records/visibility.js';
 import {cursorOwner, readCursor, writeCursor} from './cursor.js';
+import {historyOfOne, historyPage} from './history.js';
 import {logPage} from './log.js';
-import {RecordSet} from './recordSet.js';
 import {workingSetPage} from './workingSet.js';
 
 const LONGEST_WAIT_SECONDS = 55;
@@ -35,14 +34,14 @@ const feedPage = async (server, member, {since, appSchema}, head) => {
   const owner = cursorOwner(head, member, appSchema);
   const cursor = readCursor(since, owner, head);
   const loading = !cursor || !!cursor.place;
-  const {changes, removed, place, counter} = loading
+  const {changes, removed, place, rest, counter} = loading
     ? {
         counter: (cursor ?? head).counter,
-        ...(await workingSetPage(server, member, cursor?.place ?? [0, ''])),
+        ...(await workingSetPage(server, member, cursor ?? {place: [0, '']})),
       }
-    : await logPage(server, member, cursor.counter, head.counter);
+    : await logPage(server, member, cursor, head.counter);
   return {
-    cursor: writeCursor(owner, counter, place),
+    cursor: writeCursor(owner, {counter, place, rest}),
     counter,
     generation: head.generation,
     schema: SCHEMA_VERSION,
@@ -107,13 +106,7 @@ export const changeRoutes = (app, server) => {
     const withWholeJobs = load => async (request, reply) => {
       const {member} = request.caller;
       const {counter} = await headOf(db, member);
-      const {records, nextCursor = null} = await load(member, request);
-      const recordSet = new RecordSet(server, member);
-      recordSet.add(kind, records);
-      await recordSet.addWholeJobs(
-        records.map(record => (kind === 'jobs' ? record.id : record.jobId)),
-      );
-      const {changes} = await recordSet.forMember();
+      const {changes, nextCursor} = await load(member, request);
       return sendCompressed(reply, {
         counter,
         schema: SCHEMA_VERSION,
@@ -131,10 +124,9 @@ export const changeRoutes = (app, server) => {
           query: LIST_QUERIES[kind],
         },
       },
-      withWholeJobs(async (member, {query}) => {
-        const {json, nextCursor} = await listRecords(db, member, kind, query);
-        return {records: JSON.parse(json), nextCursor};
-      }),
+      withWholeJobs((member, {query}) =>
+        historyPage(server, member, kind, query),
+      ),
     );
 
     app.get(
@@ -145,9 +137,14 @@ export const changeRoutes = (app, server) => {
           ability: 'work',
         },
       },
-      withWholeJobs(async (member, {params}) => ({
-        records: [await needVisible(db, member, kind, params.id)],
-      })),
+      withWholeJobs(async (member, {params}) =>
+        historyOfOne(
+          server,
+          member,
+          kind,
+          await needVisible(db, member, kind, params.id),
+        ),
+      ),
     );
   }
 };

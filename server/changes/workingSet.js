@@ -1,31 +1,27 @@
 // A device's first load, a page at a time. `place` is `[part, last id sent]`.
-import {sql} from 'kysely';
 import {OPEN_JOB_STATUSES} from '../../domain/jobs/jobStatus.js';
 import {KIND_NAMES, KINDS} from '../../domain/records/kinds.js';
 import {isOffice, mayRead} from '../../domain/records/permissions.js';
 import {lastDatedField, recentSince} from '../../domain/records/workingSet.js';
-import {fetchRecords} from '../db/records.js';
+import {sizeColumns} from '../db/sizes.js';
 import {selectVisible} from '../records/visibility.js';
 import {RecordSet} from './recordSet.js';
 
 const JOBS_A_PAGE = 250;
-const ROWS_A_PAGE = 2500;
 
-// Each part adds a page to the recordSet, and gives the last id if there is more.
+// Each part adds a page to the recordSet, and gives `{lastId, rest}` if there is more.
 const rowsPart = (kind, narrow) => async (recordSet, afterId) => {
   const {db, member} = recordSet;
   if (!mayRead(member, kind)) {
     return null;
   }
-  // As an expression, so that the database narrows by an index rather than walk every id.
-  const id = narrow ? sql`id || ''` : 'id';
-  const query = selectVisible(db, member, kind)
-    .$if(!!narrow, all => narrow(all, recordSet))
-    .where(id, '>', afterId)
-    .orderBy(id)
-    .limit(ROWS_A_PAGE);
-  const records = recordSet.add(kind, await fetchRecords(kind, query));
-  return records.length === ROWS_A_PAGE ? records.at(-1).id : null;
+  const all = selectVisible(db, member, kind, sizeColumns(kind));
+  const query = narrow ? narrow(all, recordSet) : all;
+  const sizes = await recordSet.sizesAfter(query, afterId, {
+    narrowed: !!narrow,
+  });
+  const lastId = await recordSet.addLeading(kind, sizes, afterId);
+  return lastId === null ? null : {lastId};
 };
 
 const withNoJob = query => query.where('jobId', 'is', null);
@@ -43,7 +39,7 @@ const looseAndRecent =
     });
   };
 
-const heldJobs = async (recordSet, afterId) => {
+const heldJobs = async (recordSet, afterId, rest) => {
   const {db, member, now} = recordSet;
   const jobs = selectVisible(db, member, 'jobs', ['id']);
   const since = recentSince(now);
@@ -58,9 +54,17 @@ const heldJobs = async (recordSet, afterId) => {
     .unionAll(jobs.where('settled', '=', 1).where('touchedOn', '>=', since))
     .execute();
   const left = rows.map(row => row.id).filter(id => id > afterId);
-  const page = left.sort().slice(0, JOBS_A_PAGE);
-  await recordSet.addWholeJobs(page);
-  return left.length > page.length ? page.at(-1) : null;
+  // A page that was cut takes in no later job, whose first records would be missed.
+  const page = left
+    .filter(id => !rest || id <= rest.until)
+    .sort()
+    .slice(0, JOBS_A_PAGE);
+  const lastId = page.at(-1) ?? afterId;
+  const mark = await recordSet.addInOrder({wholeJobs: page}, rest?.mark);
+  if (mark) {
+    return {lastId: afterId, rest: {until: lastId, mark}};
+  }
+  return left.length > page.length ? {lastId} : null;
 };
 
 // What a technician sees only because their jobs link to it comes with those jobs.
@@ -83,16 +87,18 @@ const PART_FOR = {
 
 const PARTS = KIND_NAMES.map(kind => PART_FOR[KINDS[kind].held](kind));
 
-export const workingSetPage = async (server, member, [firstPart, firstId]) => {
+export const workingSetPage = async (server, member, cursor) => {
+  const [firstPart, firstId] = cursor.place;
   const recordSet = new RecordSet(server, member);
-  let place = null;
-  for (let part = firstPart; part < PARTS.length && !place; part += 1) {
-    const lastId = await PARTS[part](
-      recordSet,
-      part === firstPart ? firstId : '',
-    );
-    place = lastId && [part, lastId];
+  let next = {place: null};
+  for (let part = firstPart; part < PARTS.length && !next.place; part += 1) {
+    const more = await (part === firstPart
+      ? PARTS[part](recordSet, firstId, cursor.rest)
+      : PARTS[part](recordSet, ''));
+    if (more) {
+      next = {place: [part, more.lastId], rest: more.rest};
+    }
   }
   const {changes} = await recordSet.forMember();
-  return {changes, removed: {}, place};
+  return {changes, removed: {}, ...next};
 };

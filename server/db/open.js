@@ -4,6 +4,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
 import pg from 'pg';
+import {teachDeadlines} from './deadline.js';
 import {migrate} from './migrate.js';
 import {PostgresClient} from './postgresClient.js';
 import {KEPT_STATEMENTS} from './prepared.js';
@@ -17,6 +18,7 @@ const sqliteDialect = (dataDir, {readonly = false} = {}) => {
     // WAL alone does not sync at commit.
     database.pragma('synchronous = FULL');
   }
+  teachDeadlines(database);
   const prepare = database.prepare.bind(database);
   const kept = new Map();
   database.prepare = text => {

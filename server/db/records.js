@@ -1,11 +1,16 @@
 // Records to rows and back, and the queries that every kind shares.
 // Each kind has a table of the same name, with a column a field.
+import {sql} from 'kysely';
 import {byKind, KINDS} from '../../domain/records/kinds.js';
-import {preparedByShape, preparedInsert} from './prepared.js';
+import {giveWay} from '../workers/giveWay.js';
+import {preparedByShape} from './prepared.js';
 import {SEARCH_COLUMNS} from './searchColumns.js';
+import {leadingWithin, sizeColumns} from './sizes.js';
 
 // Both databases limit how many values one statement may hold.
 const IDS_A_QUERY = 5000;
+// Read in a few milliseconds.
+const BYTES_A_QUERY = 256 * 1024;
 
 const FIELDS = byKind(kind => Object.keys(KINDS[kind].fields));
 
@@ -46,7 +51,7 @@ export const fromRow = (kind, row) => {
   return row;
 };
 
-const ownerColumn = kind => (KINDS[kind].single ? 'id' : 'businessId');
+export const ownerColumn = kind => (KINDS[kind].single ? 'id' : 'businessId');
 
 // Every read of records starts here, so none can forget the business.
 export const selectRecords = (db, businessId, kind, fields = FIELDS[kind]) =>
@@ -59,29 +64,47 @@ export const fetchRecords = async (kind, query) =>
 const operatorFor = wanted =>
   wanted === null ? 'is' : wanted.from ? '>=' : '=';
 
-const lookUp = preparedByShape((db, {kind, tests}) =>
-  tests.reduce(
-    (query, [field, operator]) =>
-      query.where(field, operator, operator === 'is' ? null : field),
-    selectRecords(db, 'owner', kind),
-  ),
+const lookUp = preparedByShape((db, {kind, tests, limit, sizesOnly}) =>
+  tests
+    .reduce(
+      (query, [field, operator]) =>
+        query.where(field, operator, operator === 'is' ? null : field),
+      selectRecords(db, 'owner', kind, sizesOnly && sizeColumns(kind)),
+    )
+    .$if(!!limit, query => query.limit(sql.lit(limit))),
 );
 
-export const recordsWhere = async (db, businessId, kind, criteria = {}) => {
+// `options` may give a fixed `limit`, and `sizesOnly` for `{id, bytes}` in place of rows.
+export const rowsWhere = (db, businessId, kind, criteria, options) => {
   const tests = [];
   const values = {owner: businessId};
   for (const [field, wanted] of Object.entries(criteria)) {
     tests.push([field, operatorFor(wanted)]);
     values[field] = wanted?.from ?? toColumn(kind, field, wanted);
   }
-  const rows = await lookUp(db, {kind, tests}, values);
-  return rows.map(row => fromRow(kind, row));
+  return lookUp(db, {kind, tests, ...options}, values);
 };
+
+export const recordsWhere = async (db, businessId, kind, criteria = {}) =>
+  (await rowsWhere(db, businessId, kind, criteria)).map(row =>
+    fromRow(kind, row),
+  );
 
 export const recordById = async (db, businessId, kind, id) =>
   (await recordsWhere(db, businessId, kind, {id}))[0];
 
 export const businessById = (db, id) => recordById(db, id, 'business', id);
+
+// Runs `query(some)` until it has had each distinct value, and joins what it gives.
+export const inBatches = async (values, query) => {
+  const distinct = [...new Set(values)];
+  const pages = [];
+  for (let start = 0; start < distinct.length; start += IDS_A_QUERY) {
+    await giveWay();
+    pages.push(await query(distinct.slice(start, start + IDS_A_QUERY)));
+  }
+  return pages.flat();
+};
 
 export const recordsAmong = async (
   db,
@@ -96,38 +119,29 @@ export const recordsAmong = async (
   if (wanted.length === 1 && !fields) {
     return recordsWhere(db, businessId, kind, {[field]: wanted[0]});
   }
-  const pages = [];
-  for (let start = 0; start < wanted.length; start += IDS_A_QUERY) {
-    const some = wanted.slice(start, start + IDS_A_QUERY);
-    const query = selectRecords(db, businessId, kind, fields).where(
-      field,
-      'in',
-      some,
-    );
-    pages.push(await fetchRecords(kind, query));
+  return inBatches(wanted, some =>
+    fetchRecords(
+      kind,
+      selectRecords(db, businessId, kind, fields).where(field, 'in', some),
+    ),
+  );
+};
+
+// The records of a list of `{id, bytes}`, in its order, read a little at a time.
+export const recordsSized = async (db, businessId, kind, sizes) => {
+  const found = new Map();
+  for (let left = sizes; left.length;) {
+    const ids = leadingWithin(left, BYTES_A_QUERY).map(({id}) => id);
+    await giveWay();
+    for (const record of await recordsAmong(db, businessId, kind, 'id', ids)) {
+      found.set(record.id, record);
+    }
+    left = left.slice(ids.length);
   }
-  return pages.flat();
+  return sizes.map(({id}) => found.get(id)).filter(Boolean);
 };
 
 export const columnsOf = kind => [
   ...FIELDS[kind],
   ...SEARCH_COLUMNS[kind].map(([column]) => column),
 ];
-
-const INSERTS = byKind(kind => preparedInsert(kind, columnsOf(kind)));
-
-export const storeChange = (tx, businessId, {kind, id, before, after}) => {
-  if (!before) {
-    return INSERTS[kind](tx, toRow(kind, after));
-  }
-  const edited = field => after[field] !== before[field];
-  const statement = after
-    ? tx
-        .updateTable(kind)
-        .set(toRow(kind, after, ['id', ...FIELDS[kind].filter(edited)]))
-    : tx.deleteFrom(kind);
-  return statement
-    .where(ownerColumn(kind), '=', businessId)
-    .where('id', '=', id)
-    .execute();
-};

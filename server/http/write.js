@@ -7,14 +7,19 @@ import {commit} from '../records/commit.js';
 import {abilityOf, demandActive, repeatOf} from './caller.js';
 
 // A record that is gone, or hidden from the caller, answers with its id alone.
+// So do the last of a batch whose answer has grown too large.
 function* showResults(books, results, isActive) {
   const records = [];
+  let room = LIMITS.answerBytes;
   for (const {kind, id} of results) {
-    const record = isActive && (yield* books.find(kind, id));
+    const record = isActive && room > 0 && (yield* books.find(kind, id));
     const visible = record && (yield* books.isVisible(kind, record));
     records.push(
       visible ? present(books.member, kind, record, books.now) : {id},
     );
+    if (records.length < results.length) {
+      room -= JSON.stringify(records.at(-1)).length;
+    }
   }
   return records;
 }
@@ -37,7 +42,7 @@ export const commitAsCaller = (
   });
 
 // Gives the records to answer with.
-export const write = async (server, request, reply, work) => {
+export const write = async (server, request, reply, work, {rulesOnly} = {}) => {
   const {caller} = request;
   const repeat = repeatOf(request);
   if (repeat.key?.length > LIMITS.idempotencyKey) {
@@ -51,6 +56,7 @@ export const write = async (server, request, reply, work) => {
     caller,
     {
       ...repeat,
+      rulesOnly,
       ability: abilityOf(request),
       evenReadOnly: request.routeOptions.config.evenReadOnly,
       answer: ({books, run, isActive}, results) =>

@@ -6,98 +6,131 @@ import {KINDS} from '../../domain/records/kinds.js';
 import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {describeChanges} from '../changes/describe.js';
 import {earlierWrite, logWrite} from '../changes/writeLog.js';
-import {prepared} from '../db/prepared.js';
-import {
-  fromRow,
-  recordsWhere,
-  selectRecords,
-  storeChange,
-} from '../db/records.js';
+import {databaseOf, prepared} from '../db/prepared.js';
+import {fromRow, selectRecords} from '../db/records.js';
+import {storeChanges} from '../db/storeChanges.js';
 import {runEffects} from './effects.js';
+import {ruleRunner, WRITE_BUDGET} from './ruleRunner.js';
 
-// Runs a domain rule, answering its reads from the database.
-const ruleRunner = (db, businessId) => async rule => {
-  let step = rule.next();
-  while (!step.done) {
-    const {kind, criteria} = step.value;
-    step = rule.next(await recordsWhere(db, businessId, kind, criteria));
-  }
-  return step.value;
-};
+// The member is read again, since a request's body may take minutes to arrive.
+const businessAndRole = eb => [
+  ...Object.keys(KINDS.business.fields),
+  selectRecords(eb, 'businessId', 'members', ['role'])
+    .where('id', '=', 'memberId')
+    .where('status', '=', sql.lit('active'))
+    .as('activeRole'),
+];
 
 // Raising the counter locks the row, which puts a business's writes in order.
-// The member is read again with it, since a request's body may take minutes to arrive.
 const raiseCounter = prepared(db =>
   db
     .updateTable('business')
     .set({counter: sql`counter + 1`})
     .where('id', '=', 'businessId')
-    .returning(eb => [
-      'counter',
-      ...Object.keys(KINDS.business.fields),
-      selectRecords(eb, 'businessId', 'members', ['role'])
-        .where('id', '=', 'memberId')
-        .where('status', '=', sql.lit('active'))
-        .as('activeRole'),
-    ]),
+    .returning(eb => ['counter', ...businessAndRole(eb)]),
 );
+
+const foreseeCounter = prepared(db =>
+  db
+    .selectFrom('business')
+    .select(eb => [sql`counter + 1`.as('counter'), ...businessAndRole(eb)])
+    .where('id', '=', 'businessId'),
+);
+
+// Runs `work`, unless the write is a repeat. Nothing of its books is stored yet.
+const decide = async (server, tx, raised, options, work) => {
+  const {member, key, request, rulesOnly} = options;
+  if (!raised) {
+    throw new Refusal('removed');
+  }
+  const {activeRole, ...row} = raised;
+  const books = new Books({
+    business: fromRow('business', row),
+    member: {...member, role: activeRole ?? member.role},
+    now: server.clock.now(),
+    onServer: true,
+  });
+  const decided = {books, counter: row.counter, isActive: !!activeRole};
+  const earlier = await earlierWrite(tx, member, key);
+  if (earlier) {
+    if (earlier.request !== request) {
+      throw fieldRefusal(
+        'Idempotency-Key',
+        'That Idempotency-Key was used for a different request.',
+      );
+    }
+    return {...decided, earlier, results: JSON.parse(earlier.results)};
+  }
+  const run = ruleRunner(tx, member.businessId, rulesOnly && WRITE_BUDGET);
+  const results =
+    (await work({books, tx, run, isActive: decided.isActive})) ?? [];
+  await run(updateDerivedFields(books));
+  return {...decided, results};
+};
+
+// Gives what to do once the transaction has committed.
+const store = async (server, tx, {books, counter, results}, options) => {
+  const {member, key = null, request, mailWaitsFor} = options;
+  const {businessId, changes, now} = books;
+  await storeChanges(tx, businessId, changes);
+  const afterwards = await runEffects(server, {books, tx}, mailWaitsFor);
+  await logWrite(tx, {
+    businessId,
+    counter,
+    memberId: member.id,
+    key,
+    request,
+    results: JSON.stringify(results),
+    touched: JSON.stringify(describeChanges(changes, now)),
+    at: now,
+  });
+  return afterwards;
+};
+
+const transact = async (server, options, work) => {
+  const {db} = server;
+  const {member, rulesOnly, answer} = options;
+  const caller = {businessId: member.businessId, memberId: member.id};
+  // A transaction on SQLite keeps out every business, so rules run ahead of it.
+  // What they decide stands if the counter shows that no write came between.
+  const ahead =
+    rulesOnly &&
+    databaseOf(db) === 'sqlite' &&
+    (await decide(
+      server,
+      db,
+      (await foreseeCounter(db, caller))[0],
+      options,
+      work,
+    ));
+  return db.transaction().execute(async tx => {
+    const [raised] = await raiseCounter(tx, caller);
+    const decided =
+      ahead && ahead.counter === raised?.counter
+        ? ahead
+        : await decide(server, tx, raised, options, work);
+    const {books, isActive, earlier, results} = decided;
+    const afterwards = earlier
+      ? null
+      : await store(server, tx, decided, options);
+    const run = ruleRunner(tx, member.businessId);
+    const records = await answer?.({books, tx, run, isActive}, results);
+    return {counter: (earlier ?? decided).counter, records, afterwards};
+  });
+};
 
 // One transaction: the counter, `work`, its changes and their line in the log.
 // `work({books, tx, run})` gives the `{kind, id}` of each record to answer with.
-// `answer` turns those into the reply, and also serves a repeat of `key`.
-export const commit = async (
-  server,
-  {member, key = null, request, mailWaitsFor, answer = () => undefined},
-  work,
-) => {
-  const {businessId, id: memberId} = member;
-  const outcome = await server.db.transaction().execute(async tx => {
-    const [raised] = await raiseCounter(tx, {businessId, memberId});
-    if (!raised) {
-      throw new Refusal('removed');
-    }
-    const {activeRole, ...row} = raised;
-    const business = fromRow('business', row);
-    const now = server.clock.now();
-    const books = new Books({
-      business,
-      member: {...member, role: activeRole ?? member.role},
-      now,
-      onServer: true,
-    });
-    const run = ruleRunner(tx, businessId);
-    const context = {books, tx, run, isActive: !!activeRole};
-    const earlier = await earlierWrite(tx, member, key);
-    if (earlier) {
-      if (earlier.request !== request) {
-        throw fieldRefusal(
-          'Idempotency-Key',
-          'That Idempotency-Key was used for a different request.',
-        );
-      }
-      const records = await answer(context, JSON.parse(earlier.results));
-      return {counter: earlier.counter, records};
-    }
-    const results = (await work(context)) ?? [];
-    await run(updateDerivedFields(books));
-    const {changes} = books;
-    for (const change of changes) {
-      await storeChange(tx, businessId, change);
-    }
-    const afterwards = await runEffects(server, context, mailWaitsFor);
-    await logWrite(tx, {
-      businessId,
-      counter: business.counter,
-      memberId,
-      key,
-      request,
-      results: JSON.stringify(results),
-      touched: JSON.stringify(describeChanges(changes, now)),
-      at: now,
-    });
-    const records = await answer(context, results);
-    return {counter: business.counter, records, afterwards};
-  });
+//   member, key, request  who writes, and what a repeat is known by
+//   answer        turns those ids into the reply, also for a repeat
+//   mailWaitsFor  see ../mail/queue.js
+//   rulesOnly     true when `work` changes nothing but `books`. It then has a budget of
+//                 time and memory, and may be run twice
+export const commit = async (server, options, work) => {
+  const {businessId} = options.member;
+  const outcome = await server.inWritingTurn(businessId, () =>
+    transact(server, options, work),
+  );
   server.watcher.announce(businessId, outcome.counter);
   await outcome.afterwards?.();
   return outcome;

@@ -123,16 +123,13 @@ const searchedText = (member, kind) => {
   );
 };
 
+const holding = word =>
+  sql`searched.words like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+// The limit makes the database join a record's text once, and not once for each word.
 export const matching = (member, kind, q) => eb => {
-  const text = searchedText(member, kind);
-  return eb.or(
-    readQuery(q).map(words =>
-      eb.and(
-        words.map(
-          word =>
-            sql`${text} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
-        ),
-      ),
-    ),
+  const anyReading = eb.or(
+    readQuery(q).map(words => eb.and([...new Set(words)].map(holding))),
   );
+  return sql`exists (select 1 from (select ${searchedText(member, kind)} as words limit 1) searched where ${anyReading})`;
 };

@@ -81,6 +81,7 @@ const commitEach = async (server, caller, writes) => {
           request: `${method} ${path}`,
           ability: 'work',
           mailWaitsFor: caller.family,
+          rulesOnly: true,
         },
         context => apply(context, writes, index),
       );

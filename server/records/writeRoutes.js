@@ -9,6 +9,8 @@ import {recordShape} from './shapes.js';
 const {id, updatedAt, basedOn, ifUnchanged} = ENVELOPE;
 const ENVELOPES = {create: {id}, update: {basedOn, ifUnchanged}};
 
+const applyRules = (...call) => write(...call, {rulesOnly: true});
+
 export const writeRoutes = (app, server) => {
   for (const [op, operation] of Object.entries(OPERATIONS)) {
     const {kind, verb, method, path, status, ability, fields, schema} =
@@ -27,9 +29,14 @@ export const writeRoutes = (app, server) => {
       url: path,
       config,
       handler: async (request, reply) => {
-        const [record] = await write(server, request, reply, async context => [
-          await applyWrite(context, op, request.params.id, request.body),
-        ]);
+        const [record] = await applyRules(
+          server,
+          request,
+          reply,
+          async context => [
+            await applyWrite(context, op, request.params.id, request.body),
+          ],
+        );
         return reply.code(status).send(status === 204 ? undefined : record);
       },
     });
@@ -45,7 +52,7 @@ export const writeRoutes = (app, server) => {
       },
     },
     async (request, reply) => ({
-      results: await write(server, request, reply, context =>
+      results: await applyRules(server, request, reply, context =>
         applyBatch(context, request.body),
       ),
     }),
