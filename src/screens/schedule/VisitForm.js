@@ -12,12 +12,10 @@ import {
   FormPage,
   FormPart,
   Page,
-  Text,
   TextField,
   useForm,
 } from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
-import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {mergeSets} from '~domain/edits/merges';
 import {isRepeating} from '~domain/schedule/repeats';
 import {crewAt, daysIn, inScope} from '~domain/schedule/wholeBooking';
@@ -25,9 +23,8 @@ import {repeatText, whenText} from '~domain/schedule/wording';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
-import {ClashBanner} from './banners/ClashBanner';
 import {FreeSlots} from './form/FreeSlots';
-import {PlanPreview} from './form/PlanPreview';
+import {PlanPreview, PlanSummary} from './form/PlanPreview';
 import {RepeatFields, RunFields} from './form/RepeatFields';
 import {ScopeFields} from './form/ScopeFields';
 import {useFormPlan} from './form/useFormPlan';
@@ -86,21 +83,7 @@ const useShown = preview => {
   return preview(wantedOf({...values, notes}));
 };
 
-const Summary = ({preview}) => {
-  const {timeZone} = useBusiness();
-  const {rows, clashes, count} = useShown(preview);
-  return (
-    <>
-      <ClashBanner clashes={clashes} />
-      {count > 1 && (
-        <Text variant="label" align="center">
-          {count} visits, the last on{' '}
-          {formatDay(dayOf(rows.at(-1).startAt, timeZone), 'ddd, MMM D, YYYY')}
-        </Text>
-      )}
-    </>
-  );
-};
+const Summary = ({preview}) => <PlanSummary preview={useShown(preview)} />;
 
 // One visit needs no list: the form is its preview.
 const Preview = ({preview}) => {

@@ -10,14 +10,14 @@ import {
   Text,
   TitledCard,
 } from '~components/kit';
-import {dayOf} from '~domain/calendar/calendar';
+import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {peopleIn} from '~domain/schedule/wholeBooking';
 import {dayText, timesText, whenText} from '~domain/schedule/wording';
 import {useToday} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
-import {useClashText} from '../banners/ClashBanner';
+import {ClashBanner, useClashText} from '../banners/ClashBanner';
 
 const SHOWN_AT_FIRST = 10;
 const SHOWN_AT_A_TAP = 60;
@@ -92,3 +92,19 @@ export const PlanPreview = memo(({preview: {rows, clashes, count}}) => {
     </TitledCard>
   );
 });
+
+// Pinned over the buttons, so that it is seen however long the list is.
+export const PlanSummary = ({preview: {rows, clashes, count}}) => {
+  const {timeZone} = useBusiness();
+  return (
+    <>
+      <ClashBanner clashes={clashes} />
+      {count > 1 && (
+        <Text variant="label" align="center">
+          {count} visits, the last on{' '}
+          {formatDay(dayOf(rows.at(-1).startAt, timeZone), 'ddd, MMM D, YYYY')}
+        </Text>
+      )}
+    </>
+  );
+};

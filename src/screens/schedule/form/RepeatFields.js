@@ -84,7 +84,7 @@ const WeekdayChips = () => {
     );
   return (
     <Field label="On">
-      <Row wrap gap={6} role="group" aria-label="Days of the week">
+      <Row wrap gap={2} role="group" aria-label="Days of the week">
         {daysFrom(startOfWeek(day, weekStartsOn), 7).map(each => {
           const index = weekdayIndexOf(each);
           return (
@@ -93,7 +93,8 @@ const WeekdayChips = () => {
               role="checkbox"
               aria-checked={chosen.includes(index)}
               selected={chosen.includes(index)}
-              label={formatDay(each, 'ddd')}
+              label={formatDay(each, 'dd')}
+              aria-label={formatDay(each, 'dddd')}
               onPress={() => toggle(index)}
             />
           );

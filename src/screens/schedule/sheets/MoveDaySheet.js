@@ -29,7 +29,7 @@ import {DAY} from '../form/visitValues';
 import {EVERYONE, personOption} from '../personOption';
 import {useOverlapText} from '../useOverlapText';
 import {useVisitWrites} from '../useVisitWrites';
-import {PushRest, useRestOf} from './PushRest';
+import {PushRest, useRest, useRestOf} from './PushRest';
 
 // What each of the `moving` visits would overlap on the chosen day, by its id.
 const useWarnings = (moving, visits) => {
@@ -99,6 +99,7 @@ const ClashCount = ({movingOf, visits}) => {
   const {values} = useForm();
   const moving = movingOf(values);
   const {size} = useWarnings(moving, visits);
+  const later = useRest(moving).preview.clashes.length;
   return (
     moving.length > 0 &&
     DAY.isValidSync(values.to) && (
@@ -106,8 +107,9 @@ const ClashCount = ({movingOf, visits}) => {
         role="status"
         variant="strong"
         align="center"
-        color={size ? 'warning' : 'success'}>
+        color={size || later ? 'warning' : 'success'}>
         {`${size ? countOf(size, 'clash', 'clashes') : 'No clashes'} on ${dayText(values.to)}`}
+        {later > 0 && `, ${later} on later days`}
       </Text>
     )
   );

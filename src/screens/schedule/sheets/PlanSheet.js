@@ -1,8 +1,7 @@
 // A sheet whose fields make a plan. It shows the plan, and saves that same plan.
 import {FormSheet, useForm} from '~components/kit';
 import {countOf} from '~utils/countOf';
-import {ClashBanner} from '../banners/ClashBanner';
-import {PlanPreview} from '../form/PlanPreview';
+import {PlanPreview, PlanSummary} from '../form/PlanPreview';
 import {usePreviewer} from '../usePlanning';
 import {useVisitWrites} from '../useVisitWrites';
 
@@ -14,7 +13,7 @@ const useShown = ({schema, preview}) => {
 };
 
 const Preview = props => <PlanPreview preview={useShown(props)} />;
-const Clashes = props => <ClashBanner clashes={useShown(props).clashes} />;
+const Summary = props => <PlanSummary preview={useShown(props)} />;
 
 // `plan(values)` gives what useVisitWrites takes. `done` ends the toast: "3 visits moved".
 export const PlanSheet = ({plan, schema, done, children, ...sheet}) => {
@@ -33,7 +32,7 @@ export const PlanSheet = ({plan, schema, done, children, ...sheet}) => {
     <FormSheet
       {...sheet}
       schema={schema}
-      summary={<Clashes {...{schema, preview}} />}
+      summary={<Summary {...{schema, preview}} />}
       onSubmit={save}>
       {children}
       <Preview {...{schema, preview}} />

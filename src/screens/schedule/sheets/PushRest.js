@@ -21,10 +21,17 @@ export const useRestOf = () => {
   );
 };
 
-export const PushRest = ({moving}) => {
+// The later days that would move, and their preview.
+export const useRest = moving => {
   const {to, pushesRest} = useForm().values;
   const rest = useRestOf()(moving, to);
-  const preview = usePreviewer(() => ({change: rest}));
+  const preview = usePreviewer(change => ({change}));
+  return {rest, preview: preview(pushesRest ? rest : [])};
+};
+
+export const PushRest = ({moving}) => {
+  const {pushesRest} = useForm().values;
+  const {rest, preview} = useRest(moving);
   return (
     rest.length > 0 && (
       <>
@@ -33,7 +40,7 @@ export const PushRest = ({moving}) => {
           label="Put back the rest too"
           hint={`Longer jobs have ${countOf(rest.length, 'later visit')}`}
         />
-        {pushesRest && <PlanPreview preview={preview({})} />}
+        {pushesRest && <PlanPreview preview={preview} />}
       </>
     )
   );
