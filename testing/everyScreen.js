@@ -36,6 +36,7 @@ export const LINKS = {
       'customer-documents/:id',
       'invoices',
       'invoices/:id',
+      'price-list',
       'quotes',
       'quotes/:id',
       'figures/:name',

@@ -1,6 +1,6 @@
 // Between the price list and a line, whose first row of text is the item's name.
 import {LIMITS} from '../limits.js';
-import {fold} from '../search/search.js';
+import {fold, matchesQuery, readQuery, searchTextOf} from '../search/search.js';
 import {isTaxable} from './pricing.js';
 
 export const lineOfItem = ({name, description, unitPrice, taxable}) => ({
@@ -24,6 +24,13 @@ export const itemOfLine = line => {
 
 export const itemNamed = (items, name) =>
   items.find(item => fold(item.name) === fold(name.trim()));
+
+export const itemsMatching = (items, typed) => {
+  const readings = readQuery(typed);
+  return items.filter(item =>
+    matchesQuery(readings, searchTextOf('priceItems', item)),
+  );
+};
 
 const {compare} = new Intl.Collator(undefined, {numeric: true});
 

@@ -1,6 +1,7 @@
 // Labor rates over time, what time costs, and shifts that need a second look.
 import {dayOf, HOUR_MS, MINUTE_MS, msBetween} from '../calendar/calendar.js';
 import {shareOf} from '../financials/shares.js';
+import {sumAmounts} from '../money/money.js';
 import {fieldRefusal} from '../refusals.js';
 import {CLOCK_DOUBT_MS} from './wrongClock.js';
 
@@ -44,6 +45,15 @@ export const withLaborRate = (laborRates, from, rate) => [
 ];
 
 export const costOfTime = (ms, rate) => shareOf(rate, ms, HOUR_MS);
+
+export const laborCostOf = entries =>
+  sumAmounts(
+    entries
+      .filter(entry => entry.endAt)
+      .map(entry =>
+        costOfTime(msBetween(entry.startAt, entry.endAt), entry.laborRate),
+      ),
+  );
 
 // The part of a closed entry that lies in a span, or null. `end` is exclusive.
 export const partWithin = ({startAt, endAt}, {start, end}) => {

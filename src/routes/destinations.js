@@ -9,6 +9,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
+import Tags from 'lucide-react-native/icons/tags';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import {findRoute} from './routeTable';
@@ -38,6 +39,7 @@ const RAIL_OR_DRAWER = [
   {name: 'Reports', label: 'Reports', icon: ChartLine},
 ];
 const DRAWER = [
+  {name: 'PriceList', label: 'Price list', icon: Tags},
   {name: 'Team', label: 'Team', icon: HardHat},
   {name: 'Subscription', label: 'Subscription', icon: CreditCard},
   {name: 'Settings', label: 'Settings', icon: Settings},

@@ -2,6 +2,7 @@
 import {LIMITS} from '../../limits.js';
 import {defineKind} from '../defineKind.js';
 import {choice, day, link, money, text} from '../fieldTypes.js';
+import {BILLED_ON} from '../invoices/workFields.js';
 import {isMe} from '../rowRules.js';
 
 export const EXPENSE_CATEGORY_NAMES = {
@@ -38,7 +39,7 @@ export default defineKind({
     }),
     note: text({label: 'Note', default: ''}),
   },
-  readOnly: {createdBy: link('members')},
+  readOnly: {createdBy: link('members'), ...BILLED_ON},
   technician: {
     rows: isMe('createdBy'),
     fields: [

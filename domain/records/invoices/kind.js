@@ -15,6 +15,7 @@ import {
   text,
 } from '../fieldTypes.js';
 import {ONE_DISCOUNT, PRICED_FIELDS, PRICED_TOTALS} from './pricedFields.js';
+import {LINES_WITH_WORK} from './workFields.js';
 
 const ids = () =>
   json({
@@ -37,6 +38,7 @@ export default defineKind({
       filter: true,
     }),
     ...PRICED_FIELDS,
+    lines: LINES_WITH_WORK,
     issueDate: day({label: 'Issue date'}),
     dueDate: day({label: 'Due date'}),
     notes: longText({label: 'Notes', default: ''}),

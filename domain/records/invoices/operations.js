@@ -7,6 +7,7 @@ import {recipientOf} from '../../paper/mailInputs.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
+import {claimWork, freeWork} from './billedWork.js';
 import {
   deductEarlier,
   demandDeductible,
@@ -79,6 +80,7 @@ function* completeDraft(books, id, edits) {
 function* create(books, id, body) {
   books.add('invoices', {id, ...body});
   yield* completeDraft(books, id, body);
+  yield* claimWork(books, books.peek('invoices', id), {isNew: true});
 }
 
 function* needDraft(books, id) {
@@ -93,6 +95,9 @@ function* update(books, id, edits) {
   yield* needDraft(books, id);
   books.edit('invoices', id, edits);
   yield* completeDraft(books, id, edits);
+  if (edits.lines) {
+    yield* claimWork(books, books.peek('invoices', id), {isNew: false});
+  }
 }
 
 function* remove(books, id) {
@@ -167,6 +172,7 @@ function* makeVoid(books, id) {
   yield* demandNotTakenOff(books, invoice);
   books.change('invoices', id, standingOf({status: 'void'}, []));
   yield* refreshDeductions(books, invoice);
+  yield* freeWork(books, id);
   logOnInvoice(books, id, {event: 'voided', amount: invoice.total});
   for (const payment of yield* books.where('payments', {invoiceId: id})) {
     books.change('payments', payment.id, {flagged: true});

@@ -1,6 +1,7 @@
 // Something that was used on a job. It has no price: an invoice takes that from the price list.
 import {defineKind} from '../defineKind.js';
 import {link, quantity, text} from '../fieldTypes.js';
+import {BILLED_ON} from '../invoices/workFields.js';
 import {onMyJob} from '../rowRules.js';
 
 export default defineKind({
@@ -20,7 +21,7 @@ export default defineKind({
     quantity: quantity({label: 'Quantity', required: 'Enter a quantity.'}),
   },
   together: [{names: ['name', 'priceItemId']}],
-  readOnly: {createdBy: link('members')},
+  readOnly: {createdBy: link('members'), ...BILLED_ON},
   technician: {
     rows: onMyJob,
     fields: [

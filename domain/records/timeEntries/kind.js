@@ -8,6 +8,7 @@ import {
 } from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
 import {flag, instant, json, link, money, text} from '../fieldTypes.js';
+import {BILLED_ON} from '../invoices/workFields.js';
 import {isMe} from '../rowRules.js';
 
 const OVERLAP = recordOf({
@@ -50,6 +51,7 @@ export default defineKind({
   readOnly: {
     laborRate: money(),
     flagged: flag(),
+    ...BILLED_ON,
     // The job that was deleted while this clock ran, until someone says where the time belongs.
     deletedJobTitle: text({since: 8}),
   },

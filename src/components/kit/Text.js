@@ -34,7 +34,7 @@ const textStyle = sharedStyle((face, color, textAlign, grow) => ({
   ...face,
   color,
   textAlign,
-  ...(grow && {flex: 1}),
+  ...(grow && {flex: 1, minWidth: 0}),
 }));
 
 const FIXED = {flexShrink: 0};

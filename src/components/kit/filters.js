@@ -1,6 +1,7 @@
 // Ways to narrow what a screen shows: chips, underlined tabs and search.
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView} from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
@@ -73,12 +74,33 @@ export const Chips = ({options, value, onChange, label, wrap, ref}) => {
   return wrap ? chips : <Sideways ref={scroller}>{chips}</Sideways>;
 };
 
+// What a tab takes where there is room. With less, tabs close up before they scroll.
+const ROOMY_TAB = 92;
+
 export const UnderlineTabs = ({options, value, onChange, label}) => {
   const {scroller, chosen} = useChosenInView(value);
+  const [room, setRoom] = useState(0);
+  const [width, setWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  const overflow = width - room;
   return (
     <TabStrip>
-      <Sideways ref={scroller}>
-        <Row gap={0} role="tablist" aria-label={label}>
+      <Sideways
+        ref={scroller}
+        scrollEventThrottle={50}
+        onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.width)}
+        onContentSizeChange={setWidth}
+        onScroll={({nativeEvent}) =>
+          setIsAtEnd(nativeEvent.contentOffset.x > overflow - 8)
+        }>
+        <Row
+          gap={0}
+          role="tablist"
+          aria-label={label}
+          style={[
+            TABS,
+            {minWidth: Math.min(room, options.length * ROOMY_TAB)},
+          ]}>
           {options.map(tab => {
             const active = tab.value === value;
             return (
@@ -89,7 +111,10 @@ export const UnderlineTabs = ({options, value, onChange, label}) => {
                 $active={active}
                 ref={active ? chosen : undefined}
                 onPress={() => onChange(tab.value)}>
-                <Text variant="medium" color={active ? 'text' : 'muted'}>
+                <Text
+                  variant="label"
+                  align="center"
+                  color={active ? 'text' : 'muted'}>
                   {withCount(tab.label, tab.count)}
                 </Text>
               </Tab>
@@ -97,6 +122,13 @@ export const UnderlineTabs = ({options, value, onChange, label}) => {
           })}
         </Row>
       </Sideways>
+      {overflow > 8 && !isAtEnd && (
+        <MoreTabs
+          label="More tabs"
+          onPress={() => scroller.current.scrollToEnd()}>
+          <Icon icon={ChevronRight} size={18} />
+        </MoreTabs>
+      )}
     </TabStrip>
   );
 };
@@ -135,6 +167,7 @@ export const SearchBox = ({
 };
 
 const WITHIN_CHIP = {flexShrink: 1, minWidth: 0};
+const TABS = {paddingHorizontal: 4};
 const CHIP_GAPS = {columnGap: 8, rowGap: 0};
 
 const Sideways = styled(ScrollView).attrs({
@@ -169,10 +202,23 @@ const TabStrip = styled.View`
 
 const Tab = styled(Touch)`
   min-height: 44px;
-  padding: 0 10px;
+  min-width: 44px;
+  padding: 0 4px;
+  flex-grow: 1;
   justify-content: center;
   border-bottom-width: 2px;
   border-bottom-color: ${({$active, theme}) => ($active ? theme.colors.primary : 'transparent')};
+`;
+
+const MoreTabs = styled(Touch)`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  width: 44px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${paint('page')};
 `;
 
 const SearchInput = styled.TextInput`

@@ -35,6 +35,17 @@ export default [
     writes: true,
   },
   {
+    name: 'PriceList',
+    path: 'price-list',
+    kind: 'tab',
+    title: 'Price list',
+    component: onDemand(
+      () => import('~screens/billing/prices/PriceList'),
+      'PriceList',
+    ),
+    needs: 'billing',
+  },
+  {
     name: 'PaymentForm',
     path: 'invoices/:invoiceId/payment/:id?',
     title: 'Payment',

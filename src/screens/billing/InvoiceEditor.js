@@ -9,6 +9,7 @@ import {
   BlankState,
   FormPart,
   Page,
+  showingFailure,
   showToast,
   useForm,
 } from '~components/kit';
@@ -30,6 +31,7 @@ import {
   LaterQuotes,
   useTypedInvoice,
 } from '~screens/quotes/QuotedWork';
+import {deleteStep} from '~utils/steps';
 import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
 import {draftValues, newInvoiceValues} from './invoiceForm';
@@ -37,8 +39,11 @@ import {BillFormPage} from './lines/BillFormPage';
 import {billSchemaFor, createBillStep, editBillStep} from './lines/billValues';
 import {LineFields} from './lines/LineFields';
 import {SumsFields} from './lines/SumsFields';
+import {NoInvoiceNeeded} from './NoInvoiceNeeded';
 import {useInvoiceActions} from './useInvoiceActions';
 import {useSharePdf} from './useInvoicePdf';
+import {AddUnbilledWork} from './work/AddUnbilledWork';
+import {useTracksWork} from './work/useUnbilledWork';
 
 const SCHEMA = billSchemaFor('invoices');
 
@@ -46,6 +51,8 @@ const OTHER_ACTIONS = [
   {label: 'Share PDF', icon: Share, intent: 'share'},
   {label: 'Mark sent', icon: Check, intent: 'markSent'},
 ];
+
+const SNUG = {marginVertical: -8};
 
 const QuoteNote = memo(({jobId}) => {
   const money = useMoney();
@@ -79,7 +86,8 @@ const SentMeanwhile = ({invoice: {number, status, total}}) => {
   );
 };
 
-const DraftFields = ({choosesJob}) => {
+const DraftFields = ({choosesJob, draftId}) => {
+  const navigation = useNavigation();
   const {values} = useForm();
   const invoiceOf = useTypedInvoice();
   const job = useRecord('jobs', values.jobId);
@@ -96,7 +104,16 @@ const DraftFields = ({choosesJob}) => {
       ) : (
         <QuoteNote jobId={values.jobId} />
       )}
-      <LineFields />
+      <LineFields>
+        <AddUnbilledWork draftId={draftId} jobTitle={job?.title} />
+      </LineFields>
+      {!draftId && (
+        <NoInvoiceNeeded
+          jobId={values.jobId}
+          style={SNUG}
+          onDone={navigation.goBack}
+        />
+      )}
       {isFromQuotes(values) && <EarlierInvoices />}
       <SumsFields bill={invoiceOf(values)} customer={customer} />
       <FormPart names={TERMS_FIELDS}>
@@ -114,12 +131,15 @@ const DraftForm = ({draft, job, asked}) => {
   const {markSent} = useInvoiceActions();
   const invoiceOf = useTypedInvoice();
   const today = useToday();
+  const tracksWork = useTracksWork();
   const {customerId} = useRecord('jobs', job?.id) ?? job ?? {};
   const customer = useRecord('customers', customerId);
   const [draftId, setDraftId] = useState(draft?.id);
   const current = useRecord('invoices', draftId);
   const [opening] = useState(() =>
-    draft ? draftValues(draft) : newInvoiceValues(job, readTables(), asked),
+    draft
+      ? draftValues(draft)
+      : newInvoiceValues(job, readTables(), {...asked, tracksWork}),
   );
   const stored = useMemo(
     () => (current?.status === 'draft' ? draftValues(current) : undefined),
@@ -143,6 +163,14 @@ const DraftForm = ({draft, job, asked}) => {
     showToast('Kept as a new draft');
     showInvoice(step.id);
   };
+
+  // A new invoice for nothing, which was saved only to be sent, is not left behind as a draft.
+  const backOut = ({id, lines, subtotal}) =>
+    !draft &&
+    lines.length === 1 &&
+    !isPositive(subtotal) &&
+    readTables().invoices.get(id)?.status === 'draft' &&
+    save(deleteStep('invoices', id));
 
   const submit = async (values, {intent, initialValues, markSaved}) => {
     // A draft that someone deleted meanwhile is saved as a new one, which corrects the same invoice.
@@ -171,6 +199,8 @@ const DraftForm = ({draft, job, asked}) => {
       setEmailing(seen);
     } else if (await markSent(seen)) {
       showSaved(id);
+    } else {
+      await backOut(seen);
     }
   };
 
@@ -195,11 +225,14 @@ const DraftForm = ({draft, job, asked}) => {
       })}>
       {() => (
         <>
-          <DraftFields choosesJob={!job} />
+          <DraftFields choosesJob={!job} draftId={current?.id} />
           {emailing && (
             <EmailInvoiceSheet
               invoice={emailing}
-              onClose={() => setEmailing(null)}
+              onClose={() => {
+                setEmailing(null);
+                showingFailure(() => backOut(emailing));
+              }}
               onSent={() => showSaved(draftId)}
             />
           )}

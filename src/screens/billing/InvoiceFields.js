@@ -15,10 +15,12 @@ import {
   useTable,
 } from '~hooks/useRecords';
 import {openingValues} from './invoiceForm';
+import {useTracksWork} from './work/useUnbilledWork';
 
 // Choosing a job fills in what follows from it, apart from what has been worked on.
 export const JobChoice = memo(() => {
   const readTables = useReadTables();
+  const tracksWork = useTracksWork();
   const invoices = useTable('invoices');
   const {values, setFormikState} = useForm();
   const customer = useRecord(
@@ -33,7 +35,7 @@ export const JobChoice = memo(() => {
   const offerQuote = jobId => {
     const tables = readTables();
     const before = offered.current;
-    const next = openingValues(tables.jobs.get(jobId), tables);
+    const next = openingValues(tables.jobs.get(jobId), tables, {tracksWork});
     offered.current = next;
     setFormikState(state => {
       const untouched = Object.entries(next).filter(([name]) =>

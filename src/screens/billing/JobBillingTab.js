@@ -1,43 +1,28 @@
-// A job's quote, invoices and payments.
+// A job's quotes, invoices, payments and profit.
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Receipt from 'lucide-react-native/icons/receipt';
 import {JobTabBody} from '~components/jobs/JobTabBody';
-import {
-  BlankState,
-  Button,
-  Card,
-  Divider,
-  SwitchRow,
-  ValueLine,
-  showingFailure,
-} from '~components/kit';
-import {
-  billedOf,
-  isBilled,
-  leftToBill,
-  outstandingOf,
-} from '~domain/billing/invoicing';
-import {isPositive, sumField} from '~domain/money/money';
+import {Button, Card, SwitchRow, showingFailure} from '~components/kit';
+import {isBilled} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
-import {useMoney} from '~hooks/useMoney';
 import {useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {JobQuotes} from '~screens/quotes/JobQuotes';
 import {updateStep} from '~utils/steps';
 import {InvoiceCards} from './InvoiceCards';
+import {BillingSummary, JobProfit, useJobFigures} from './JobFigures';
 import {PaymentsCard} from './PaymentsCard';
 import {useWaive} from './useInvoiceActions';
+import {UnbilledNote} from './work/UnbilledNote';
 
 export const JobBillingTab = ({job}) => {
   const navigation = useNavigation();
   const save = useSave();
   const waive = useWaive();
-  const money = useMoney();
   const editable = useAccount().canChange('billing');
   const invoices = useRelated('invoices', 'jobId', job.id);
   const payments = useRelated('payments', 'jobId', job.id);
-  const quoted = isPositive(job.quotedAmount ?? 0);
+  const figures = useJobFigures(job);
   const write = () =>
     navigation.navigate('InvoiceEditor', {jobId: job.id, another: 'yes'});
   const mark = noInvoiceNeeded =>
@@ -59,44 +44,11 @@ export const JobBillingTab = ({job}) => {
           />
         )
       }>
-      {invoices.length ? (
-        <Card label="Billing summary" gap={6}>
-          {quoted && (
-            <ValueLine label="Quoted" value={money(job.quotedAmount)} />
-          )}
-          <ValueLine
-            label="Invoiced, before tax"
-            value={money(billedOf(invoices))}
-          />
-          {quoted && (
-            <ValueLine
-              label="Left to invoice"
-              value={money(leftToBill(job, invoices))}
-            />
-          )}
-          <Divider />
-          <ValueLine
-            label="Received"
-            value={money(sumField(payments, 'amount'))}
-          />
-          <ValueLine
-            strong
-            label="Unpaid"
-            value={money(outstandingOf(invoices))}
-          />
-        </Card>
-      ) : (
-        <BlankState
-          icon={Receipt}
-          title="No invoices yet"
-          message={
-            quoted &&
-            `A new invoice starts from the ${money(job.quotedAmount)} quote.`
-          }
-        />
-      )}
-      <JobQuotes job={job} />
+      <UnbilledNote {...{job, invoices}} />
+      <BillingSummary {...{job, figures}} />
       <InvoiceCards invoices={invoices} />
+      <JobQuotes job={job} />
+      <JobProfit figures={figures} />
       <PaymentsCard showInvoice payments={payments} />
       {editable && job.status === 'completed' && !invoices.some(isBilled) && (
         <Card>

@@ -1,6 +1,12 @@
 // What the invoice editor opens with.
 import {billedOf, leftToBill} from '~domain/billing/invoicing';
 import {usualTaxRate} from '~domain/billing/pricing';
+import {
+  isBilledByWork,
+  linesForWork,
+  unbilledWorkOf,
+  usuallyBilled,
+} from '~domain/billing/unbilledWork';
 import {isPositive} from '~domain/money/money';
 import {invoiceFromQuotes} from '~domain/quotes/invoiceStart';
 import {depositStartOn} from '~screens/quotes/depositStart';
@@ -16,11 +22,19 @@ const quoteLine = (job, invoices) => {
   };
 };
 
+const workStartOn = (job, tables, invoices) => {
+  const lines = isBilledByWork(job, invoices)
+    ? linesForWork(usuallyBilled(unbilledWorkOf(job.id, tables)))
+    : [];
+  return lines.length > 0 && {lines};
+};
+
 const startOn = (job, tables, asked) => {
   const invoices = tables.invoices.by('jobId', job.id);
   return (
     depositStartOn(job, tables, asked) ||
-    invoiceFromQuotes(tables.quotes.by('jobId', job.id), invoices) || {
+    invoiceFromQuotes(tables.quotes.by('jobId', job.id), invoices) ||
+    (asked.tracksWork && workStartOn(job, tables, invoices)) || {
       lines: [quoteLine(job, invoices)],
     }
   );
@@ -33,7 +47,7 @@ const pricedValuesOf = invoice => ({
 });
 
 // The values that follow from the job, which may be chosen after the editor has opened.
-// `asked` may ask for a deposit.
+// `asked` may ask for a deposit, and says whether the server `tracksWork`.
 export const openingValues = (job, tables, asked = {}) =>
   pricedValuesOf({
     taxRatePct: usualTaxRate(

@@ -25,6 +25,18 @@ export const useWaive = () => {
   return job => save(waiveStep(job, cache.get().serverSchema));
 };
 
+export const useWaiveWithUndo = () => {
+  const waive = useWaive();
+  const save = useSave();
+  return async job => {
+    await waive(job);
+    const undo = updateStep('jobs', job.id, {noInvoiceNeeded: false});
+    showToast('Marked as needing no invoice', {
+      action: {label: 'Undo', onPress: () => save(undo)},
+    });
+  };
+};
+
 // Gives `readSending(invoice)`. Call it as the question opens, so that later changes refuse the send.
 export const useReadSending = () => {
   const {cache} = useDevice();

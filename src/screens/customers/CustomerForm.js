@@ -12,10 +12,11 @@ import {useLastKnown} from '~hooks/useLastKnown';
 import {useBusiness, useRecord, useRelated, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep, updateStep} from '~utils/steps';
+import {BillingTerms, termsValuesOf, withoutUsualTerms} from './BillingTerms';
 import {JobsFollow, jobsToFollow} from './JobsFollow';
 
 const valuesOf = (
-  {name, phoneE164, phoneExtension, email, address, notes},
+  {name, phoneE164, phoneExtension, email, address, notes, ...terms},
   country,
 ) => ({
   name: name ?? '',
@@ -25,6 +26,7 @@ const valuesOf = (
   email: email ?? '',
   address: address ?? '',
   notes: notes ?? '',
+  ...termsValuesOf(terms),
 });
 
 // Only a hint: two customers may share a name or a number.
@@ -61,7 +63,7 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
   }
 
   const add = async values => {
-    const step = createStep('customers', values);
+    const step = createStep('customers', withoutUsualTerms(values));
     await save(step);
     showSaved(step.id);
   };
@@ -115,6 +117,7 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
         label="Notes"
         hint="For the office. Technicians never see these."
       />
+      <BillingTerms />
     </FormPage>
   );
 };

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {InvoicePill} from '~components/billing/InvoicePill';
 import {ListRow, Stack, Text} from '~components/kit';
 import {isUnpaid} from '~domain/billing/invoicing';
+import {formatDay} from '~domain/calendar/calendar';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useMoney} from '~hooks/useMoney';
 import {unsettledFirst} from '~utils/invoiceLists';
@@ -15,7 +16,6 @@ const InvoiceRow = ({invoice}) => {
   return (
     <ListRow
       title={invoice.number ?? 'No number yet'}
-      subtitle={parties?.job.title}
       right={
         <Stack gap={2} align="flex-end">
           <Text variant="strong">
@@ -24,8 +24,19 @@ const InvoiceRow = ({invoice}) => {
           <InvoicePill invoice={invoice} />
         </Stack>
       }
-      onPress={() => navigation.navigate('Invoice', {id: invoice.id})}
-    />
+      onPress={() => navigation.navigate('Invoice', {id: invoice.id})}>
+      <Text variant="small" numberOfLines={2}>
+        {parties?.job.title}
+      </Text>
+      <Text variant="small" color="muted" numberOfLines={2}>
+        {[
+          invoice.issueDate && formatDay(invoice.issueDate),
+          parties?.job.address,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+    </ListRow>
   );
 };
 

@@ -28,6 +28,7 @@ import {formatInstant} from '~domain/calendar/calendar';
 import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
+import {termsWordsOf} from './BillingTerms';
 import {customerSections} from './customerSections';
 import {MoneyOnVoids} from './MoneyOnVoids';
 import {useBalanceOwed} from './useBalanceOwed';
@@ -57,6 +58,7 @@ const Contact = ({customer, onEdit}) => {
       {!(phoneE164 || email || address) && (
         <Text color="muted">No phone, email or address yet.</Text>
       )}
+      <Fact icon={Receipt}>{termsWordsOf(customer)}</Fact>
       <Fact icon={StickyNote}>{notes}</Fact>
       <ContactButtons customer={customer} callVariant="main" />
     </TitledCard>

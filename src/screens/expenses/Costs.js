@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
+import {BilledPill} from '~components/billing/BilledPill';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {useFileStanding} from '~components/documents/useFileStanding';
 import {useShortDates} from '~components/documents/useShortDates';
@@ -87,6 +88,7 @@ const ExpenseCard = ({expense}) => {
         </Stack>
         <Stack gap={2} align="flex-end">
           <Text variant="strong">{money(expense.amount)}</Text>
+          <BilledPill work={expense} />
           {isUnsent && <UnsentPill />}
         </Stack>
       </Row>

@@ -7,9 +7,9 @@ import {
   UnderlineTabs,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
+import {useRecord} from '~hooks/useRecords';
 import {JobMenu} from './JobMenu';
 import {jobTabs} from './jobTabs';
 
@@ -18,6 +18,7 @@ export const JobDetail = ({id, onDeleted}) => {
   const {params} = useRoute();
   const {can, canChange} = useAccount();
   const {record: job, ...fetching} = useRecordOrFetch('jobs', id);
+  const customer = useRecord('customers', job?.customerId);
   if (!job) {
     return <MissingRecord title="Job" {...fetching} />;
   }
@@ -30,9 +31,7 @@ export const JobDetail = ({id, onDeleted}) => {
       maxWidth={null}
       title={job.title}
       actions={canChange('runJobs') && <JobMenu {...{job, onTab, onDeleted}} />}
-      subtitle={[JOB_STATUS_NAMES[job.status], job.address]
-        .filter(Boolean)
-        .join(' · ')}>
+      subtitle={customer?.name}>
       <UnderlineTabs
         label="Parts of the job"
         options={tabs}

@@ -1,8 +1,7 @@
-// The card at the top of a job: how it stands, where and when it is, who goes and the quote.
+// The card at the top of a job: how it stands, when it is, who goes and the quote.
 import {useNavigation} from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {JobStatusPill} from '~components/jobs/JobStatusPill';
@@ -26,6 +25,9 @@ import {usePeople} from '~hooks/usePeople';
 import {useIsUnsent} from '~hooks/useRecords';
 import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
+
+// A longer title may be cut short in the header, so it is given in full here.
+const HEADER_LETTERS = 32;
 
 const Crew = ({ids}) => {
   const people = usePeople();
@@ -72,9 +74,10 @@ export const JobSummary = ({job}) => {
           />
         )}
       </Row>
-      <Text variant="heading">{job.title}</Text>
+      {job.title.length > HEADER_LETTERS && (
+        <Text variant="subheading">{job.title}</Text>
+      )}
       {!!job.description && <Text selectable>{job.description}</Text>}
-      <Fact icon={MapPin}>{job.address}</Fact>
       <Fact icon={Calendar}>
         {nextVisit?.when ?? (isOpenJob(job) && 'No visit coming up')}
       </Fact>

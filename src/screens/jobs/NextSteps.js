@@ -8,6 +8,7 @@ import {Banner, Button} from '~components/kit';
 import {isBilled, isUnpaid} from '~domain/billing/invoicing';
 import {isOpenJob, isToBeInvoiced} from '~domain/jobs/jobStatus';
 import {useRelated} from '~hooks/useRecords';
+import {NoInvoiceNeeded} from '~screens/billing/NoInvoiceNeeded';
 import {useJobActions} from './useJobActions';
 
 const NEXT_MOVES = {
@@ -18,13 +19,34 @@ const NEXT_MOVES = {
 
 const UNBILLED = {
   bill: 'Invoice',
-  waive: 'No invoice needed',
   waived: 'This job needs no invoice.',
 };
 const PART_BILLED = {
   bill: 'Invoice the rest',
-  waive: 'Nothing more to invoice',
   waived: 'This job needs no further invoice.',
+};
+
+// Collecting what is owed, or else finishing a draft.
+const MoneySteps = ({job, variant}) => {
+  const {navigate, setParams} = useNavigation();
+  const invoices = useRelated('invoices', 'jobId', job.id);
+  const unpaid = invoices.filter(isUnpaid);
+  const draft = invoices.find(({status}) => status === 'draft');
+  const step = [
+    unpaid.length > 1 && {
+      label: 'See the unpaid invoices',
+      onPress: () => setParams({tab: 'billing'}),
+    },
+    unpaid.length === 1 && {
+      label: 'Record payment',
+      onPress: () => navigate('PaymentForm', {invoiceId: unpaid[0].id}),
+    },
+    draft && {
+      label: 'Finish the draft invoice',
+      onPress: () => navigate('InvoiceEditor', {id: draft.id}),
+    },
+  ].find(Boolean);
+  return step && <Button variant={variant} {...step} />;
 };
 
 const WorkSteps = ({job}) => {
@@ -43,12 +65,12 @@ const WorkSteps = ({job}) => {
         onPress={() => navigate('VisitForm', {jobId: job.id})}
       />
       {isLead && move}
+      <MoneySteps job={job} variant="outline" />
     </>
   );
 };
 
 const BillingSteps = ({job}) => {
-  const {navigate, setParams} = useNavigation();
   const actions = useJobActions(job);
   const invoices = useRelated('invoices', 'jobId', job.id);
   const words = invoices.some(isBilled) ? PART_BILLED : UNBILLED;
@@ -61,19 +83,10 @@ const BillingSteps = ({job}) => {
           label={words.bill}
           onPress={actions.invoice}
         />
-        <Button
-          variant="outline"
-          label={words.waive}
-          onPress={actions.needNoInvoice}
-        />
+        <NoInvoiceNeeded variant="outline" jobId={job.id} />
       </>
     );
   }
-  const unpaid = invoices.filter(isUnpaid);
-  const collect = () =>
-    unpaid.length > 1
-      ? setParams({tab: 'billing'})
-      : navigate('PaymentForm', {invoiceId: unpaid[0].id});
   return (
     <>
       {isToBeInvoiced({...job, noInvoiceNeeded: false}, invoices) && (
@@ -83,15 +96,7 @@ const BillingSteps = ({job}) => {
           action={{label: 'It does', onPress: actions.needInvoice}}
         />
       )}
-      {unpaid.length > 0 && (
-        <Button
-          variant="main"
-          label={
-            unpaid.length > 1 ? 'See the unpaid invoices' : 'Record payment'
-          }
-          onPress={collect}
-        />
-      )}
+      <MoneySteps job={job} variant="main" />
     </>
   );
 };

@@ -3,19 +3,14 @@ import {askChoice, confirmAction, showToast} from '~components/kit';
 import {NEXT_JOB_STATUS} from '~domain/jobs/jobStatus';
 import {useMoney} from '~hooks/useMoney';
 import {useSave} from '~hooks/useSave';
-import {useWaive} from '~screens/billing/useInvoiceActions';
 import {deleteWithParts} from '~utils/deletion';
 import {updateStep} from '~utils/steps';
-import {
-  cancellingQuestion,
-  deletingQuestion,
-} from './jobQuestions';
+import {cancellingQuestion, deletingQuestion} from './jobQuestions';
 import {useCompletion} from './useCompletion';
 
 export const useJobActions = job => {
   const completion = useCompletion();
   const save = useSave();
-  const waive = useWaive();
   const money = useMoney();
   const change = fields => updateStep('jobs', job.id, fields);
 
@@ -24,7 +19,9 @@ export const useJobActions = job => {
 
   const advance = () => {
     const status = NEXT_JOB_STATUS[job.status];
-    return status === 'completed' ? completion.complete(job) : save(change({status}));
+    return status === 'completed'
+      ? completion.complete(job)
+      : save(change({status}));
   };
 
   const cancel = async () => {
@@ -52,12 +49,5 @@ export const useJobActions = job => {
 
   const needInvoice = () => save(change({noInvoiceNeeded: false}));
 
-  const needNoInvoice = async () => {
-    await waive(job);
-    showToast('Marked as needing no invoice', {
-      action: {label: 'Undo', onPress: needInvoice},
-    });
-  };
-
-  return {advance, cancel, remove, invoice, needInvoice, needNoInvoice};
+  return {advance, cancel, remove, invoice, needInvoice};
 };

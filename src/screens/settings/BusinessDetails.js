@@ -106,6 +106,20 @@ export const BusinessDetails = ({navigation}) => {
               />
             )}
           </TitledCard>
+          <TitledCard title="Billing time and materials" gap={12}>
+            <DecimalField
+              name="chargePerHour"
+              label="Charge per hour"
+              places={2}
+              hint="What a customer pays for an hour that you add to an invoice."
+            />
+            <DecimalField
+              percent
+              name="expenseMarkupPct"
+              label="Markup on expenses %"
+              hint="Added to the cost of an expense that you bill. Customers do not see it."
+            />
+          </TitledCard>
           <TitledCard title="Region" gap={12}>
             <TimeZoneField />
             {isCurrencyFixed(business) ? (

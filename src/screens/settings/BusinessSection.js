@@ -21,6 +21,8 @@ export const BusinessSection = () => {
     'Tax number': business.taxNumber,
     'Tax rate': `${Number(business.taxRatePct)}%`,
     'Labor cost': `${money(business.laborCostPerHour)} an hour`,
+    'You charge':
+      business.chargePerHour && `${money(business.chargePerHour)} an hour`,
     'Invoices are due': paymentTermsDays
       ? `in ${countOf(paymentTermsDays, 'day')}`
       : 'on receipt',

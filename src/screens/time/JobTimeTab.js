@@ -4,9 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {BlankState, Button, Card, List, Row, ValueLine} from '~components/kit';
-import {msBetween} from '~domain/calendar/calendar';
-import {sumAmounts} from '~domain/money/money';
-import {costOfTime} from '~domain/time/labor';
+import {laborCostOf} from '~domain/time/labor';
 import {durationText, jobSheetOf, minutesIn} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
@@ -15,15 +13,6 @@ import {usePeople} from '~hooks/usePeople';
 import {useRelated} from '~hooks/useRecords';
 import {ClockButton} from './ClockButton';
 import {TimeDayCard} from './TimeDayCard';
-
-const laborCostOf = entries =>
-  sumAmounts(
-    entries
-      .filter(entry => entry.endAt)
-      .map(entry =>
-        costOfTime(msBetween(entry.startAt, entry.endAt), entry.laborRate),
-      ),
-  );
 
 export const JobTimeTab = ({job}) => {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 // One day's time entries and their total.
 import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
+import {BilledPill} from '~components/billing/BilledPill';
 import {Pill, Row, Text, TitledCard, Touch, UnsentPill} from '~components/kit';
 import {dayText} from '~domain/schedule/wording';
 import {isMistimed, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
@@ -47,6 +48,7 @@ const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
             tone={doubtful ? 'danger' : 'neutral'}
           />
         )}
+        <BilledPill work={entry} />
         {unsent && <UnsentPill />}
       </Row>
       {doubled && (

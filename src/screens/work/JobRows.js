@@ -1,6 +1,7 @@
 // The parts and signatures of a job, as rows for its Overview and its wrap-up.
 import {useNavigation} from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
+import {BilledPill} from '~components/billing/BilledPill';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {ListRow} from '~components/kit';
 import {isSignature} from '~domain/documents/signatures';
@@ -19,6 +20,7 @@ export const PartRows = ({job, onOpen}) => {
         title={part.name}
         subtitle={byline(part.createdBy, part.createdAt)}
         value={`× ${part.quantity}`}
+        right={part.invoiceId && <BilledPill work={part} />}
         onPress={mayChange(part) && (() => onOpen(part))}
       />
     ));

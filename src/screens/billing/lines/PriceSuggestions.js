@@ -2,8 +2,11 @@
 import {useMemo, useState} from 'react';
 import styled from 'styled-components/native';
 import {Button, PickerPanel, Text, Touch} from '~components/kit';
-import {lineOfItem, mostUsedFirst} from '~domain/billing/priceList';
-import {matchesQuery, readQuery, searchTextOf} from '~domain/search/search';
+import {
+  itemsMatching,
+  lineOfItem,
+  mostUsedFirst,
+} from '~domain/billing/priceList';
 import {useMoney} from '~hooks/useMoney';
 import {useReadTables, useTable} from '~hooks/useRecords';
 import {paint} from '~theme';
@@ -19,10 +22,7 @@ export const PriceSuggestions = ({typed, onChoose}) => {
     () => mostUsedFirst(table.all, readTables().invoices.all),
     [table, readTables],
   );
-  const readings = readQuery(typed);
-  const found = items.filter(item =>
-    matchesQuery(readings, searchTextOf('priceItems', item)),
-  );
+  const found = itemsMatching(items, typed);
   const priceOf = item => money(item.unitPrice, {places: 4});
   if (!found.length) {
     return null;

@@ -21,6 +21,7 @@ import {
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent, useTables} from '~hooks/useRecords';
+import {NoInvoiceNeeded} from '~screens/billing/NoInvoiceNeeded';
 import {countOf} from '~utils/countOf';
 import {FixButton} from '../FixButton';
 import {abilityToSee, FIGURE_LISTS} from './lists';
@@ -72,11 +73,12 @@ const FigureRow = ({row, list, context}) => {
             </Text>
           )}
           {!!status && <JobStatusPill status={status} />}
-          {fix && !readOnly && (
-            <FixButton fix={fix} />
-          )}
+          {fix && !readOnly && <FixButton fix={fix} />}
         </Ending>
       </Row>
+      {fix?.mayBeWaived && !readOnly && (
+        <NoInvoiceNeeded jobId={row.record.id} style={UNDER_ROW} />
+      )}
     </Card>
   );
 };
@@ -169,6 +171,8 @@ export const FigurePage = ({route, navigation}) => {
     </Page>
   );
 };
+
+const UNDER_ROW = {alignSelf: 'flex-start', margin: -12, marginTop: -10};
 
 const Words = styled.View`
   flex-grow: 1;

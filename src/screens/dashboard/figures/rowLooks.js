@@ -99,7 +99,11 @@ const stalledJobLook = (fixOf, tab) => (row, context) => {
 };
 
 export const unbilledJobLook = stalledJobLook(
-  jobId => ({label: 'Invoice', place: ['InvoiceEditor', {jobId}]}),
+  jobId => ({
+    label: 'Invoice',
+    place: ['InvoiceEditor', {jobId}],
+    mayBeWaived: true,
+  }),
   'billing',
 );
 

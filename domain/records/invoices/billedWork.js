@@ -1,0 +1,58 @@
+// Keeps each hour, expense and part to one live invoice, draft or sent.
+import {fieldRefusal} from '../../refusals.js';
+import {WORK_KINDS} from './workFields.js';
+
+export function* freeWork(books, invoiceId, isKept = () => false) {
+  for (const kind of WORK_KINDS) {
+    for (const {id} of yield* books.where(kind, {invoiceId})) {
+      if (!isKept(id)) {
+        books.change(kind, id, {invoiceId: null});
+      }
+    }
+  }
+}
+
+const NAME_LETTERS = 60;
+
+const billedTwice = ({description}, index, where) =>
+  fieldRefusal(
+    `lines[${index}].description`,
+    `“${description.split('\n')[0].slice(0, NAME_LETTERS)}” is already on ${where}. Take this line off, so that it is not billed twice.`,
+  );
+
+const nameOf = ({number, status}) =>
+  number ??
+  (status === 'draft' ? 'another draft' : 'an invoice that is waiting to send');
+
+// Marks the work that a draft's lines name, and frees what they no longer do.
+// Work that was deleted meanwhile is passed over: the line stays as its author saw it.
+export function* claimWork(books, {id: invoiceId, jobId, lines}, {isNew}) {
+  const claimed = new Set();
+  // One read a kind, in place of one a record.
+  for (const kind of new Set(lines.flatMap(({work}) => work?.kind ?? []))) {
+    yield* books.where(kind, {jobId});
+  }
+  for (const [index, line] of lines.entries()) {
+    for (const id of new Set(line.work?.ids)) {
+      if (claimed.has(id)) {
+        throw billedTwice(line, index, 'an earlier line');
+      }
+      claimed.add(id);
+      const record = yield* books.find(line.work.kind, id);
+      if (record?.invoiceId && record.invoiceId !== invoiceId) {
+        const other = yield* books.find('invoices', record.invoiceId);
+        throw billedTwice(
+          line,
+          index,
+          other ? nameOf(other) : 'another invoice',
+        );
+      }
+      if (record) {
+        books.change(line.work.kind, id, {invoiceId});
+      }
+    }
+  }
+  if (!isNew) {
+    yield* freeWork(books, invoiceId, id => claimed.has(id));
+  }
+}

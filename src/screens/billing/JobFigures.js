@@ -1,0 +1,75 @@
+// What a job has been quoted, invoiced and paid, what it has cost, and what that leaves.
+import {useMemo} from 'react';
+import {Card, Divider, Text, TitledCard, ValueLine} from '~components/kit';
+import {MINUTE_MS} from '~domain/calendar/calendar';
+import {jobProfitOf} from '~domain/financials/jobProfit';
+import {compareAmounts, isPositive, subtract, ZERO} from '~domain/money/money';
+import {durationText} from '~domain/time/timesheet';
+import {useMoney} from '~hooks/useMoney';
+import {useRelated} from '~hooks/useRecords';
+
+export const useJobFigures = job => {
+  const invoices = useRelated('invoices', 'jobId', job.id);
+  const payments = useRelated('payments', 'jobId', job.id);
+  const expenses = useRelated('expenses', 'jobId', job.id);
+  const timeEntries = useRelated('timeEntries', 'jobId', job.id);
+  return useMemo(
+    () => jobProfitOf(job, {invoices, payments, expenses, timeEntries}),
+    [job, invoices, payments, expenses, timeEntries],
+  );
+};
+
+export const BillingSummary = ({job, figures}) => {
+  const money = useMoney();
+  const {invoiced, toInvoice, unpaid} = figures;
+  return (
+    <Card label="Billing summary" gap={6}>
+      {isPositive(job.quotedAmount ?? 0) && (
+        <ValueLine label="Quoted" value={money(job.quotedAmount)} />
+      )}
+      <ValueLine label="Invoiced, before tax" value={money(invoiced)} />
+      {isPositive(toInvoice) && (
+        <ValueLine label="Left to invoice" value={money(toInvoice)} />
+      )}
+      <Divider />
+      <ValueLine strong label="Unpaid" value={money(unpaid)} />
+    </Card>
+  );
+};
+
+// Gone until the job has a payment or a cost.
+export const JobProfit = ({figures}) => {
+  const money = useMoney();
+  const {received, receivedTax, workedMs, labor, expenses} = figures;
+  const {toInvoice, unpaid, profit, expectedProfit} = figures;
+  if (!workedMs && expenses === ZERO && received === ZERO) {
+    return null;
+  }
+  const less = amount => money(subtract(ZERO, amount));
+  const isMoreToCome = isPositive(toInvoice) || isPositive(unpaid);
+  return (
+    <TitledCard title="This job's profit" gap={6}>
+      <ValueLine label="Received" value={money(received)} />
+      <ValueLine
+        label={`Labor, ${durationText(Math.round(workedMs / MINUTE_MS))}`}
+        value={less(labor)}
+      />
+      <ValueLine label="Expenses" value={less(expenses)} />
+      <Divider />
+      <ValueLine
+        strong
+        label="Profit so far"
+        value={money(profit)}
+        color={compareAmounts(profit, ZERO) < 0 ? 'danger' : 'success'}
+      />
+      {isPositive(receivedTax) && (
+        <ValueLine label="Of which tax" value={money(receivedTax)} />
+      )}
+      {isMoreToCome && (
+        <Text variant="small" color="muted">
+          {`Once ${isPositive(toInvoice) ? 'the quote is invoiced and paid' : 'it is paid'}, it makes ${money(expectedProfit)} without tax, if it costs no more.`}
+        </Text>
+      )}
+    </TitledCard>
+  );
+};
