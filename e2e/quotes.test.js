@@ -87,7 +87,7 @@ test('from a quote, through a deposit and a change order, to paid, every figure 
   await see(theirs, 'Accepted online by Dana R. Ruiz');
   await see(page, 'Accepted online by Dana R. Ruiz');
 
-  await button(page, 'Invoice the $347.25 deposit').tap();
+  await button(page, 'Invoice deposit').tap();
   await emailIt(page);
   await agree('Invoice INV-0001', {'Tax (8.25%)': '$24.75', Total: '$347.25'});
   await payInFull();

@@ -19,9 +19,9 @@ import {
 } from './sections.js';
 
 const stampOf = ({status, number, replacedAt}) =>
+  (!number && 'DRAFT') ||
   (replacedAt && 'REPLACED') ||
-  (['accepted', 'declined'].includes(status) && status.toUpperCase()) ||
-  (!number && 'DRAFT');
+  (status !== 'sent' && status.toUpperCase());
 
 const answerOn = (quote, {day}) => {
   const caption = answerNoteOf(quote, day);

@@ -1,6 +1,9 @@
 // Quotes for the dashboard, as rows (`{record, day, amount}`), the oldest first. Amounts are with tax.
+import {isBilled, leftToBill} from '../billing/invoicing.js';
 import {isWithin} from '../financials/periods.js';
 import {byDay} from '../financials/rows.js';
+import {isToBeInvoiced} from '../jobs/jobStatus.js';
+import {isPositive} from '../money/money.js';
 import {isAccepted, stateOf} from './standing.js';
 
 const rowsOf = (quotes, dayField) =>
@@ -26,6 +29,23 @@ export const quotesToBook = ({quotes, jobs}) =>
     jobs
       .by('status', 'lead')
       .flatMap(job => quotes.by('jobId', job.id).filter(isAccepted)),
+    'answeredOn',
+  );
+
+// Extra work agreed after a job's final invoice, which does not make the job to be invoiced again.
+export const quotesToInvoice = ({quotes, jobs, invoices}) =>
+  rowsOf(
+    quotes.by('status', 'accepted').filter(({jobId, answer}) => {
+      const job = jobs.get(jobId);
+      const own = invoices.by('jobId', jobId);
+      return (
+        job?.status === 'completed' &&
+        !job.noInvoiceNeeded &&
+        !own.some(each => isBilled(each) && each.sentAt >= answer.at) &&
+        !isToBeInvoiced(job, own) &&
+        isPositive(leftToBill(job, own))
+      );
+    }),
     'answeredOn',
   );
 

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import {test} from 'node:test';
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {JOB_STATUS_NAMES} from '../../domain/jobs/jobStatus.js';
+import {QUOTE_STATUS_NAMES} from '../../domain/quotes/standing.js';
 import {clientFor} from '../../testing/api.js';
 import {launch} from '../../testing/launch.js';
 import {makeInstallation, startTestServer} from '../../testing/server.js';
@@ -21,6 +22,7 @@ test('the sample business has some of everything, even early on a Sunday', async
     ...['draft', 'partially_paid', 'paid'].map(
       status => `/invoices?status=${status}`,
     ),
+    ...Object.keys(QUOTE_STATUS_NAMES).map(name => `/quotes?status=${name}`),
     '/price-items',
     '/replaced-values',
     `/visits?from=${today}&to=${today}`,
@@ -30,6 +32,8 @@ test('the sample business has some of everything, even early on a Sunday', async
   const sent = await list('/invoices?status=sent');
   assert.ok(sent.some(invoice => invoice.dueDate < today));
   assert.ok(sent.some(invoice => invoice.dueDate > today));
+  const [final] = await list('/invoices?q=boiler replacement');
+  assert.deepEqual([final.status, final.invoicedBefore.length], ['paid', 1]);
   const states = (await list('/documents')).map(each => each.uploadState);
   assert.deepEqual([...new Set(states)], ['uploaded']);
   const august = await owner.get('/reports?from=2026-08-01&to=2026-08-31');

@@ -19,7 +19,8 @@ const letterWith = async (server, mail, quote) => {
   const {money, day} = localWordsOf(quote.frozen, quote.currency);
   const {status, answer, validUntil} = quote;
   const title = quoteTitle(quote);
-  return customerLetter(server, mail, {
+  const link = !answer && (await issueLink(server, quote, mail.recipient));
+  const letter = await customerLetter(server, mail, {
     parties: quote.frozen,
     title: status === 'accepted' ? `Accepted: ${title}` : title,
     paragraphs: [
@@ -29,11 +30,11 @@ const letterWith = async (server, mail, quote) => {
       status !== 'declined' &&
         depositNoteOf(quote, money) &&
         `A deposit of ${depositNoteOf(quote, money)}`,
-      !answer &&
-        `To accept or decline it, open this link:\n${await issueLink(server, quote, mail.recipient)}`,
+      link && `To accept or decline it, open this link:\n${link}`,
     ],
     papers: [quotePaper({quote})],
   });
+  return {...letter, link};
 };
 
 const composeQuote = async (server, mail) => {

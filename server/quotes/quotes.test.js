@@ -142,6 +142,7 @@ test('a revision replaces a quote when it is sent, unless that was accepted firs
   await assert.rejects(mark(quote, 'accept'), replaced);
   await assert.rejects(sentQuote(owner, job.id, revising(quote)), replaced);
 
+  await assert.rejects(mark(revision, 'accept', {agreedTotal: 900}), /changed/);
   await mark(revision, 'accept', {name: 'Dana', signature: 'M1 1L90 90'});
   await assert.rejects(
     sentQuote(owner, job.id, revising(revision)),

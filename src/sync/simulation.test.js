@@ -10,6 +10,7 @@ import {queueOn, tablesOf} from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
 import {readHistory} from '../../testing/simulation/history';
 import {untrueMails} from '../../testing/simulation/mail';
+import {unsoundQuoting} from '../../testing/simulation/quoting';
 import {rescuesGoneStale} from '../../testing/simulation/rescues';
 import {valuesLostInSilence} from '../../testing/simulation/values';
 import {World} from '../../testing/simulation/world';
@@ -131,6 +132,7 @@ const expectSoundBooks = async ({owner}) => {
     );
     expect(live.slice(1)).toEqual([]);
   }
+  expect(unsoundQuoting(await listAll(owner, 'quotes'), invoices)).toEqual([]);
   const running = entries
     .filter(({endAt}) => !endAt)
     .map(entry => entry.memberId);

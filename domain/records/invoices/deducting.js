@@ -94,9 +94,9 @@ export function* demandNotTakenOff(books, invoice) {
   const invoices = yield* books.where('invoices', {jobId: invoice.jobId});
   const taker = takerOf(invoice, invoices);
   if (taker) {
-    throw new Refusal('invoice_locked', whyTakenOffStays(taker));
+    throw new Refusal(
+      'invoice_locked',
+      `${nameOf(taker)} takes this invoice off its price. Void that one first.`,
+    );
   }
 }
-
-export const whyTakenOffStays = taker =>
-  `${nameOf(taker)} takes this invoice off its price. Void that one first, then correct this one and send both again.`;

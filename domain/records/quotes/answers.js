@@ -1,6 +1,6 @@
 // Accepting and declining a quote, by the office or by the customer.
 import {dayOf} from '../../calendar/calendar.js';
-import {compareAmounts, ZERO} from '../../money/money.js';
+import {compareAmounts, formatMoney, ZERO} from '../../money/money.js';
 import {
   agreedOf,
   isAccepted,
@@ -44,12 +44,18 @@ export function* recordAnswer(books, quote, status, given) {
 
 // The office may answer a quote that has expired, and may change an answer that it has seen.
 export const answerAs = status =>
-  function* answer(books, id, {expectedStatus, ...given}) {
+  function* answer(books, id, {expectedStatus, agreedTotal, ...given}) {
     const quote = yield* books.need('quotes', id);
     if (quote.status === 'draft') {
       throw new Refusal('bad_status_move', 'Send this quote first.');
     }
     yield* demandNotReplaced(books, quote);
+    if (agreedTotal && compareAmounts(agreedTotal, quote.total) !== 0) {
+      throw fieldRefusal(
+        'agreedTotal',
+        `This was accepted at ${formatMoney(agreedTotal, quote.currency)}, and the quote has been changed. Ask the customer again.`,
+      );
+    }
     // A signature is kept even where a plain yes came first.
     const isNews =
       quote.status !== status || (given.signature && !quote.answer.signature);

@@ -2,7 +2,7 @@
 import {signaturePathField} from '../../documents/signatures.js';
 import {MAIL_INPUTS} from '../../paper/mailInputs.js';
 import {QUOTE_STATUS_NAMES} from '../../quotes/standing.js';
-import {choice, text} from '../fieldTypes.js';
+import {choice, money, text} from '../fieldTypes.js';
 import {SEND_INPUTS} from '../invoices/sendInputs.js';
 import {answerAs} from './answers.js';
 import {create, remove, update} from './drafts.js';
@@ -39,6 +39,8 @@ export default {
     inputs: {
       name: ANSWER_INPUTS.name,
       signature: text({label: false, schema: signaturePathField()}),
+      // The total that the customer agreed to, which a draft may no longer have.
+      agreedTotal: money({label: false}),
       expectedStatus,
     },
     run: answerAs('accepted'),

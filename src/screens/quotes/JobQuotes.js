@@ -43,7 +43,7 @@ export const JobQuotes = ({job}) => {
       <QuoteCards quotes={quotes} />
       {editable && job.status !== 'cancelled' && (
         <Row wrap>
-          <WriteButton grow {...{job, quotes}} />
+          <WriteButton grow icon={null} {...{job, quotes}} />
           {!!room && isOpenJob(job) && (
             <Button
               grow

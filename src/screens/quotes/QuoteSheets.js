@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {
   FormSheet,
   showToast,
+  Stack,
   SwitchField,
   Text,
   TextField,
@@ -13,6 +14,7 @@ import {hasLine} from '~components/signature/strokes';
 import {depositNoteOf} from '~domain/quotes/quoteWording';
 import {isAccepted} from '~domain/quotes/standing';
 import {schemaOf} from '~domain/records/operations';
+import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useRecord} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -47,6 +49,18 @@ const Emailing = ({quote, customer, finish, ...sheet}) => (
 const Signing = ({quote, customer, finish, ...sheet}) => {
   const money = useMoney();
   const deposit = depositNoteOf(quote, money);
+  const {short} = useLayout();
+  const terms = (
+    <Stack gap={2}>
+      <Text variant="medium">
+        I accept this quote for {money(quote.total)}.
+        {deposit && ` A deposit of ${deposit}`}
+      </Text>
+      <Text variant="small" color="muted" numberOfLines={3}>
+        {quote.lines.map(line => line.description.split('\n')[0]).join(' · ')}
+      </Text>
+    </Stack>
+  );
   const submit = ({copies, ...given}) =>
     finish(
       [
@@ -67,15 +81,23 @@ const Signing = ({quote, customer, finish, ...sheet}) => {
       schema={SIGNING}
       submitLabel="Accept quote"
       onSubmit={submit}>
-      <Text>
-        I accept this quote for {money(quote.total)}.
-        {deposit && ` A deposit of ${deposit}`}
-      </Text>
-      <SignatureField name="signature" />
-      <TextField name="name" kind="name" label="Signed by" />
-      {!!customer.email && (
-        <SwitchField name="copies" label="Email a copy" hint={customer.email} />
-      )}
+      {!short && terms}
+      <Stack gap={12} style={short && SIDE_BY_SIDE}>
+        <Stack grow={short}>
+          <SignatureField name="signature" />
+        </Stack>
+        <Stack grow={short} gap={12}>
+          {short && terms}
+          <TextField name="name" kind="name" label="Signed by" />
+          {!!customer.email && (
+            <SwitchField
+              name="copies"
+              label="Email a copy"
+              hint={customer.email}
+            />
+          )}
+        </Stack>
+      </Stack>
     </FormSheet>
   );
 };
@@ -132,3 +154,6 @@ export const QuoteSheet = ({to, quote: opened, onClose, onDone}) => {
     )
   );
 };
+
+// On a phone on its side, so that the whole pad shows.
+const SIDE_BY_SIDE = {flexDirection: 'row'};

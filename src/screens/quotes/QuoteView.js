@@ -122,7 +122,9 @@ const useStepAfterYes = (quote, job) => {
     job.status === 'lead'
       ? ['Book a visit', 'VisitForm']
       : ['Write the invoice', 'InvoiceEditor'];
-  return deposit || {label, onPress: () => navigate(screen, {jobId})};
+  return deposit
+    ? {...deposit, label: 'Invoice deposit'}
+    : {label, onPress: () => navigate(screen, {jobId})};
 };
 
 const HeldQuote = ({quote, onDeleted}) => {

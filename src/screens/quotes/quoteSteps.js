@@ -9,11 +9,17 @@ export const sendQuoteStep = ({id, total, customerId}, mail) =>
   });
 
 // `verb` is accept or decline. A draft is sent first, so that what was agreed is frozen.
-export const answerSteps = (quote, verb, given) => {
+// A signature stands whatever was answered meanwhile.
+export const answerSteps = (quote, verb, given = {}) => {
   const isDraft = quote.status === 'draft';
-  const expectedStatus = isDraft ? 'sent' : quote.status;
   return [
     isDraft && sendQuoteStep(quote),
-    actionStep(`quotes.${verb}`, quote.id, {...given, expectedStatus}),
+    actionStep(`quotes.${verb}`, quote.id, {
+      ...given,
+      ...(verb === 'accept' && {agreedTotal: quote.total}),
+      ...(!given.signature && {
+        expectedStatus: isDraft ? 'sent' : quote.status,
+      }),
+    }),
   ].filter(Boolean);
 };

@@ -4,6 +4,7 @@ import {monthAround} from '~domain/financials/periods';
 import {
   quotesAcceptedIn,
   quotesToBook,
+  quotesToInvoice,
   quotesWaiting,
 } from '~domain/quotes/attention';
 import {answerNoteOf} from '~domain/quotes/quoteWording';
@@ -43,6 +44,16 @@ export const QUOTE_LISTS = {
       place: ['VisitForm', {jobId}],
     })),
     select: summing(['quotes', 'jobs'], quotesToBook),
+  },
+  quotesToInvoice: {
+    ...QUOTES,
+    chip: 'To invoice',
+    about: 'Accepted after the final invoice',
+    look: quoteLook(({jobId}) => ({
+      label: 'Invoice',
+      place: ['InvoiceEditor', {jobId}],
+    })),
+    select: summing(['quotes', 'jobs', 'invoices'], quotesToInvoice),
   },
   quotesAccepted: {
     ...QUOTES,
