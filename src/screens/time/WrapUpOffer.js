@@ -26,7 +26,7 @@ export const WrapUpOffer = () => {
   }
   const {jobId} = entry;
   return (
-    <Stack role="group" aria-label="Wrap up" gap={0}>
+    <Stack role="group" aria-label="Wrap up" gap={0} style={APART}>
       <Divider />
       <Row>
         <Text grow variant="strong">
@@ -50,3 +50,4 @@ export const WrapUpOffer = () => {
 };
 
 const IN_CORNER = {marginRight: -10};
+const APART = {marginTop: 8};

@@ -1,5 +1,5 @@
 // Says how a job was left. Ticks, parts and a signature made here are saved at once.
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Signature from 'lucide-react-native/icons/signature';
@@ -19,6 +19,7 @@ import {OUTCOME_NAMES} from '~domain/records/wrapUps/kind';
 import {useDraft} from '~hooks/useDraft';
 import {useRecord, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
+import {hideToast} from '~utils/notices';
 import {createStep, editStep} from '~utils/steps';
 import {ChecklistRow} from './ChecklistRow';
 import {DeleteButton} from './DeleteButton';
@@ -80,6 +81,8 @@ const Editor = ({job, isGone, id, outcome}) => {
   const save = useSave();
   const draft = useDraft(id ?? `wrap-up/${job.id}`, 'wrapUps', 'wrap-up');
   const stored = useRecord('wrapUps', id);
+  // The clock-out's toast would cover the form that it offers.
+  useEffect(hideToast, []);
 
   // One that was deleted while it was being changed is saved as new.
   const submit = async (values, {initialValues}) => {

@@ -6,6 +6,7 @@ import {
   replacementsOf,
 } from '~domain/billing/corrections';
 import {isUnpaid} from '~domain/billing/invoicing';
+import {isSignature} from '~domain/documents/signatures';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 import {fieldRefusal} from '~domain/refusals';
@@ -21,8 +22,9 @@ const waysOutOf = op => {
 };
 
 const pathsOf = ({op, body}, {fields}) => {
-  // An invoice or quote is checked as it stands. Only a refused address is typed again.
-  const typed = /\.(send|accept|decline)$/.test(op) ? [] : Object.keys(body);
+  // An invoice, a quote or a signature goes as it stands. Only a refused address is typed again.
+  const isFinal = /\.(send|accept|decline)$/.test(op) || isSignature(body);
+  const typed = isFinal ? [] : Object.keys(body);
   const offered = new Set([
     ...typed.filter(
       field => field !== 'customerId' || (body.customerId && !body.jobId),

@@ -210,3 +210,20 @@ test("a deleted job's work moves together, and a note is never left with no job"
   expect(await itemsOf(`/documents?jobId=${other.id}`)).toHaveLength(2);
   expect(await itemsOf(`/time-entries?jobId=${other.id}`)).toHaveLength(1);
 });
+
+test('a signature for a deleted job can be given another job, and nothing else', async () => {
+  const signed = {kind: 'file', jobId: job.id, signedBy: 'Dana', body: 'Boiler'};
+  const piece = await refused([createStep('documents', signed)], () =>
+    owner.delete(`/jobs/${job.id}`),
+  );
+  expect(phone.rescue.formFor(piece).paths).toEqual(['jobId']);
+});
+
+test('a job at a deleted site is saved without it, at its address', async () => {
+  const {customerId} = job;
+  const place = await owner.post('/sites', {customerId, address: '40 Mill Rd'});
+  const step = createStep('jobs', {customerId, title: 'Tap', address: place.address, siteId: place.id});
+  const piece = await refused([step], () => owner.delete(`/sites/${place.id}`));
+  await fix(piece, phone.rescue.formFor(piece).initialValues);
+  expect(await owner.get(`/jobs/${step.id}`)).toMatchObject({address: '40 Mill Rd', siteId: null});
+});
