@@ -25,6 +25,8 @@ export const LINKS = {
     forms: [
       'document-form/:id?',
       'expense-form/:id?',
+      'jobs/:jobId/sign',
+      'jobs/:jobId/wrap-up/:id?',
       'photo-job',
       'time-entry/:id?',
     ],
@@ -42,12 +44,14 @@ export const LINKS = {
       'figures/:name',
       'projected-profit',
       'reports',
+      'sites/:id',
       'team',
     ],
     forms: [
       'customer-form/:id?',
       'job-form/:id?',
       'job-pin/:id',
+      'site-form/:id?',
       'visit-form/:id?',
       'invoice-editor/:id?',
       'quote-editor/:id?',
@@ -89,7 +93,13 @@ export const fillBusiness = async site => {
     {jobId, kind: 'receipt', expense: {amount: 8, category: 'fuel'}},
     await plainPicture('gray'),
   );
+  const place = await owner.post('/sites', {customerId: job.customerId, address: job.address, crewNotes: 'Lockbox 4471'});
+  await owner.patch(`/jobs/${jobId}`, {siteId: place.id});
+  await owner.post('/checklist-items', {jobId, text: 'Check the flue'});
+  await ann.post('/parts', {jobId, name: 'Relief valve', quantity: 1});
+  await ann.post('/wrap-ups', {jobId, outcome: 'done'});
   const ids = {
+    site: place.id,
     job: jobId,
     customer: job.customerId,
     invoice: invoice.id,
@@ -103,6 +113,7 @@ export const fillBusiness = async site => {
       .replace(/:\w+/, () => ids[path.match(/^\w+?(?=s?\b)/)]);
   const links = [
     ...ROUTES.map(route => ({...route, link: linkTo(route.path)})),
+    {role: 'manager', link: `site-form/${place.id}`},
     ...JOB_TABS.map(tab => ({
       role: tab === 'billing' ? 'manager' : 'technician',
       link: `jobs/${jobId}?tab=${tab}`,

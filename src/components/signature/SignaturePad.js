@@ -32,8 +32,13 @@ export const SignaturePad = ({value, onChange, invalid, ref}) => {
   const at = touch => pointOf(touch, padWidth.current);
 
   useImperativeHandle(ref, () => ({
-    toPng: () =>
-      new Promise(resolve => svg.current.toDataURL(resolve, PICTURE)),
+    toPng: async () => {
+      const png = await new Promise(resolve => svg.current.toDataURL(resolve, PICTURE));
+      if (!png) {
+        throw new Error('The signature could not be drawn. Try again.');
+      }
+      return png;
+    },
   }));
 
   const gesture = usePanGesture({
