@@ -1,0 +1,111 @@
+// One day of the month. A tap opens it, and a hold picks up all its visits.
+import {Text, View} from 'react-native';
+import {dayText, hoursText} from '~domain/schedule/wording';
+import {useLook} from '~theme';
+import {countOf} from '~utils/countOf';
+import {useBoard} from '../boardContext';
+import {useDragState} from '../drag/dragContext';
+import {Grip} from '../drag/Grip';
+import {absencesText} from '../timeOff/Absences';
+import {MOST_TEXT_SCALE, monthStyles} from './monthStyles';
+
+const LINE = {numberOfLines: 1, maxFontSizeMultiplier: MOST_TEXT_SCALE};
+
+// A day's column has no room for quarters.
+const roughHours = minutes =>
+  hoursText(
+    minutes < 600 ? Math.ceil(minutes / 30) / 2 : Math.round(minutes / 60),
+  );
+
+const briefAbsence = (absences, away) => {
+  const people = new Set(absences.map(({off}) => off.memberId ?? 'all'));
+  return (
+    away ?? (people.has('all') ? 'Part day' : people.size && `${people.size} off`)
+  );
+};
+
+// With no `lanes`, it shows its load. With them, `hidden` jobs are counted in the last.
+export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
+  const {day, pieces, inMonth, booked, available} = cell;
+  const {today, people, showPerson, worksOn, absencesOn, awayOn} = useBoard();
+  const styles = monthStyles(useLook());
+  const aimedAt = useDragState(
+    ({item, target}) => target?.day === day || item?.wholeDay === day,
+  );
+  const absences = absencesOn(day);
+  const away = awayOn(day);
+  const off = absencesText(absences, showPerson ? people : undefined);
+  const clashes = pieces.some(piece => piece.overlaps);
+  const load = booked > 0 && roughHours(booked);
+  const told = [
+    dayText(day),
+    countOf(pieces.length, 'visit'),
+    load,
+    clashes && 'with a clash',
+    off,
+  ];
+  const date = (
+    <Text
+      {...LINE}
+      style={[
+        styles.date,
+        !inMonth && styles.faint,
+        day === today && styles.today,
+      ]}>
+      {Number(day.slice(8))}
+    </Text>
+  );
+  const brief = !lanes && briefAbsence(absences, away);
+
+  return (
+    <Grip
+      label={told.filter(Boolean).join(', ')}
+      item={pieces.length ? {wholeDay: day} : undefined}
+      onPress={() => onPress(day)}
+      style={[
+        styles.day,
+        first && styles.first,
+        !lanes && styles.compact,
+        !worksOn(day) && styles.idle,
+        away && styles.away,
+        aimedAt && styles.aimedAt,
+      ]}>
+      {lanes ? (
+        <View style={styles.top}>
+          {date}
+          <Text {...LINE} style={[styles.note, styles.beside]}>
+            {off || load || ''}
+          </Text>
+        </View>
+      ) : (
+        date
+      )}
+      {hidden > 0 && (
+        <Text {...LINE} style={[styles.load, styles.more, {top: lanes.last}]}>
+          +{hidden} more
+        </Text>
+      )}
+      {!lanes && load && (
+        <>
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.fill,
+                booked >= available && styles.full,
+                {width: `${Math.min(100, 8 + (92 * booked) / available)}%`},
+              ]}
+            />
+          </View>
+          <Text {...LINE} style={[styles.load, clashes && styles.warning]}>
+            {clashes ? `${load}!` : load}
+          </Text>
+        </>
+      )}
+      {!!brief && (
+        <Text {...LINE} style={styles.note}>
+          {brief}
+        </Text>
+      )}
+    </Grip>
+  );
+};
