@@ -285,15 +285,16 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await button(page, 'Move').tap();
     await button(page, 'Close').tap();
     await button(page, 'Calls').tap();
-    await see(page, 'Hose bib, 12:00 – 1:00 PM');
-    await button(page, 'Done').tap();
+    await see(page, 'Hose bib, now Wed, Mar 4, 12:00 – 1:00 PM');
+    await button(page, 'Finish later').tap();
     await stripDay(page, 'Wed').tap();
     await button(page, /^Hose bib, .*Unsent/).waitFor();
     const sent = page.waitForResponse(
       response => response.request().method() !== 'GET',
     );
     await page.context().setOffline(false);
-    assert.equal((await sent).request().postDataJSON().writes.length, 1);
+    const [move] = (await sent).request().postDataJSON().writes;
+    assert.equal(move.body.writes.length, 2);
     await serverHas('Hose bib', 'Ann 03-04 12:00-13:00');
     await serverHas('Sump pump', 'Bob 03-03 11:00-12:00');
 

@@ -1,5 +1,6 @@
 // Written by scripts/listKinds.js, which npm start and npm test run.
 export {default as business} from './business/kind.js';
+export {default as calls} from './calls/kind.js';
 export {default as checklistItems} from './checklistItems/kind.js';
 export {default as checklistTemplates} from './checklistTemplates/kind.js';
 export {default as customers} from './customers/kind.js';

@@ -1,5 +1,6 @@
 // Written by scripts/listKinds.js, which npm start and npm test run.
 export {default as business} from './business/operations.js';
+export {default as calls} from './calls/operations.js';
 export {default as checklistItems} from './checklistItems/operations.js';
 export {default as customers} from './customers/operations.js';
 export {default as documents} from './documents/operations.js';

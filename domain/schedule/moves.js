@@ -66,20 +66,3 @@ export const startDayFor = (piece, day, zone) =>
 // A night's visit belongs to the day on which it starts.
 export const visitsStartingOn = (visits, day, zone) =>
   visits.filter(visit => dayOf(visit.startAt, zone) === day).sort(byStart);
-
-const isSameCall = (a, b) =>
-  a.jobId === b.jobId && a.startAt === b.startAt && a.endAt === b.endAt;
-
-// Each customer once, with their visits, in the order that they were due.
-// A crew that comes together is one visit to the customer.
-export const callList = (visits, jobs) => {
-  const calls = new Map();
-  for (const visit of [...visits].sort(byStart)) {
-    const {customerId} = jobs.get(visit.jobId);
-    const listed = calls.get(customerId) ?? [];
-    if (!listed.some(other => isSameCall(visit, other))) {
-      calls.set(customerId, [...listed, visit]);
-    }
-  }
-  return [...calls].map(([customerId, own]) => ({customerId, visits: own}));
-};

@@ -119,6 +119,7 @@ const ROUTES = {
   'POST /invites': {who: OFFICE, body: NEW.invites},
   'POST /invites/:id/resend': {who: OFFICE},
   'DELETE /invites/:id': {who: OFFICE},
+  'POST /jobs/:id/confirm': {who: OFFICE, body: () => ({email: 'dana@example.test'})},
   'POST /invoices/:id/send': {who: OFFICE},
   'POST /invoices/:id/void': {
     who: OFFICE,

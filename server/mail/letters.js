@@ -4,6 +4,7 @@ import {INVITE_DAYS} from '../../domain/subscription/seats.js';
 import {invoiceLetter} from '../invoices/letter.js';
 import {QUOTE_LETTERS} from '../quotes/letters.js';
 import {reportDeliveryOn} from '../paper/delivery.js';
+import {confirmationLetter} from '../visits/letter.js';
 
 // Plain text only, so that a user's words can never be markup.
 const linkLetter = (screen, words) => ({
@@ -17,6 +18,7 @@ const linkLetter = (screen, words) => ({
 
 export const LETTERS = {
   emailInvoice: invoiceLetter,
+  confirmVisits: confirmationLetter,
   ...QUOTE_LETTERS,
   confirm: linkLetter('confirm', () => ({
     subject: 'Confirm your email address',

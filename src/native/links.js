@@ -1,5 +1,5 @@
 // Hands over to the phone's own apps. Each rejects when no app can take it.
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {mailAddress, phoneAddress, textAddress} from '~utils/contactAddresses';
 
 const open = (address, failure) =>
@@ -9,8 +9,8 @@ const open = (address, failure) =>
 
 export const callNumber = phone =>
   open(phoneAddress(phone), 'This device cannot make calls.');
-export const textNumber = phone =>
-  open(textAddress(phone), 'This device cannot send texts.');
+export const textNumber = (phone, words) =>
+  open(textAddress(phone, words, Platform.OS === 'ios' ? '&' : '?'), 'This device cannot send texts.');
 export const writeEmail = email =>
   open(mailAddress(email), 'This device has no mail app.');
 export const openSystemSettings = () => Linking.openSettings();

@@ -3,8 +3,8 @@ import {mailAddress, phoneAddress, textAddress} from '~utils/contactAddresses';
 
 export const callNumber = async phone =>
   window.location.assign(phoneAddress(phone));
-export const textNumber = async phone =>
-  window.location.assign(textAddress(phone));
+export const textNumber = async (phone, words) =>
+  window.location.assign(textAddress(phone, words));
 export const writeEmail = async email =>
   window.location.assign(mailAddress(email));
 

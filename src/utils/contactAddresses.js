@@ -7,9 +7,10 @@ export const phoneAddress = phone =>
     .replace(/(ext\w*|x|#)\W*(?=\d)/i, ',')
     .replace(/[^\d+,]/g, '')}`;
 
-// A text cannot go to an extension.
-export const textAddress = phone =>
-  phoneAddress(phone).replace('tel:', 'sms:').replace(/,.*/, '');
+// A text cannot go to an extension. iOS reads its words after "&", and Android after "?".
+export const textAddress = (phone, words, separator = '?&') =>
+  phoneAddress(phone).replace('tel:', 'sms:').replace(/,.*/, '') +
+  (words ? `${separator}body=${encodeURIComponent(words)}` : '');
 
 export const mailAddress = email =>
   `mailto:${email

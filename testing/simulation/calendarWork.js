@@ -1,6 +1,6 @@
 // Simulated time off, working weeks and calls, in the form of work.js.
 import {addDays, WEEKDAYS} from '~domain/calendar/calendar';
-import {createStep, deleteStep, updateStep} from '~utils/steps';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
 
 const daysOff = ({some, random}) => {
   const firstDay = some('visits').startAt.slice(0, 10);
@@ -26,6 +26,7 @@ const WRITES = [
   },
   ({some, random}) =>
     updateStep('calls', some('calls').id, {done: random.chance(0.7)}),
+  ({some}) => actionStep('jobs.confirm', some('visits').jobId, {}),
 ];
 
 export const CALENDAR_WORK = [[3, scene => scene.random.pick(WRITES)(scene)]];

@@ -1,5 +1,6 @@
 // Chooses a simulated user's next work from what their device shows.
 import {isOffice} from '~domain/records/permissions';
+import {CALENDAR_WORK} from './calendarWork';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
 import {FIELD_SITE_WORK, OFFICE_SITE_WORK} from './siteWork';
 import {FIELD_WORK, OFFICE_WORK} from './work';
@@ -11,7 +12,7 @@ export const byWeight = choices =>
   choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
 
 const IN_THE_FIELD = byWeight([...FIELD_WORK, ...FIELD_SITE_WORK, ...FIELD_MEETINGS]);
-const IN_THE_OFFICE = byWeight([...OFFICE_WORK, ...OFFICE_SITE_WORK, ...OFFICE_MEETINGS]);
+const IN_THE_OFFICE = byWeight([...OFFICE_WORK, ...OFFICE_SITE_WORK, ...CALENDAR_WORK, ...OFFICE_MEETINGS]);
 
 class NothingToDo extends Error {}
 

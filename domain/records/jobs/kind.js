@@ -69,6 +69,8 @@ export default defineKind({
     completedAt: instant(),
     settled: flag(),
     touchedOn: day(),
+    // How the last emailed confirmation of its visits went.
+    delivery: json({since: 20}),
   },
   technician: {
     rows: listsMe('assigneeIds'),

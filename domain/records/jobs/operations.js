@@ -11,6 +11,7 @@ import {
   setAssignees,
 } from '../sharedRules.js';
 import {placeFromSite} from '../sites/operations.js';
+import {CONFIRM_VISITS} from './confirming.js';
 
 const moveJob = (books, job, status) => {
   if (!mayMoveJob(job.status, status)) {
@@ -150,4 +151,5 @@ export default {
     title: editTitle,
   },
   delete: {run: remove},
+  confirm: CONFIRM_VISITS,
 };

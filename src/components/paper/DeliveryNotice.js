@@ -7,7 +7,7 @@ import {Banner} from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
 import {useBusiness, useIsUnsent} from '~hooks/useRecords';
 
-const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
+const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone, words}) =>
   ({
     queued: {
       tone: 'info',
@@ -23,7 +23,7 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
     },
     filed: {
       icon: MailWarning,
-      message: `The server has no mail service, so the email to ${to} stayed in its mail folder. Share the PDF instead.`,
+      message: `The server has no mail service, so the email to ${to} stayed in its mail folder. ${words.instead}`,
     },
     retrying: {
       icon: MailWarning,
@@ -41,30 +41,41 @@ const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone}) =>
     dropped: {
       tone: 'neutral',
       icon: Mail,
-      message: `Voided before it was emailed to ${to}.`,
+      message: `${words.dropped} ${to}.`,
     },
   })[state];
 
-export const DeliveryNotice = ({record: {id, number, delivery}, onEmail}) => {
+const FOR_A_PAPER = {
+  instead: 'Share the PDF instead.',
+  dropped: 'Voided before it was emailed to',
+};
+
+// How any record's last email went.
+export const DeliveryBanner = ({record, words = FOR_A_PAPER, onEmail}) => {
+  const {id, delivery} = record;
   const {timeZone} = useBusiness();
   const unsent = useIsUnsent(id);
-  if (!number) {
-    return (
-      <Banner
-        icon={CloudUpload}
-        message={`It gets its number${delivery ? ` and goes to ${delivery.to}` : ''} once it reaches the server. Until then its PDF says DRAFT.`}
-      />
-    );
-  }
   return (
     !!delivery && (
       <Banner
-        {...deliveryNotice(delivery, {unsent, timeZone})}
+        {...deliveryNotice(delivery, {unsent, timeZone, words})}
         action={
           ['failed', 'unknown'].includes(delivery.state) &&
           onEmail && {label: 'Email again', onPress: onEmail}
         }
       />
     )
+  );
+};
+
+export const DeliveryNotice = ({record, onEmail}) => {
+  const {number, delivery} = record;
+  return number ? (
+    <DeliveryBanner record={record} onEmail={onEmail} />
+  ) : (
+    <Banner
+      icon={CloudUpload}
+      message={`It gets its number${delivery ? ` and goes to ${delivery.to}` : ''} once it reaches the server. Until then its PDF says DRAFT.`}
+    />
   );
 };

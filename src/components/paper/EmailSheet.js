@@ -14,6 +14,7 @@ const schema = recordOf({
 export const EmailSheet = ({
   customer: {name, email: known},
   delivery,
+  attached = 'The PDF',
   footnote,
   onSend,
   children,
@@ -56,7 +57,7 @@ export const EmailSheet = ({
           <TextField name="message" label="Message (optional)" multiline />
           {children}
           <Text variant="small" color="muted">
-            The PDF is attached, and replies go to the owner.
+            {attached} is attached, and replies go to the owner.
             {isOnItsWay &&
               ` This takes the place of the email to ${delivery.to}, which has not left yet.`}
             {!!footnote && ` ${footnote}`}

@@ -4,16 +4,21 @@ import {StyleSheet, View} from 'react-native';
 import {useLayout} from '~hooks/useLayout';
 import {DayView} from './DayView';
 import {ListView} from './ListView';
+import {MonthView} from './month/MonthView';
 import {Tray} from './Tray';
 import {WeekView} from './week/WeekView';
 
 const Calendar = ({
   shown: {view, day, week, crew, chosenPerson, visits, setDay, turn},
   width,
+  onMonthDay,
 }) => {
   const {wide, short} = useLayout();
   if (view === 'list') {
     return <ListView day={day} visits={visits} onDay={setDay} onSwipe={turn} />;
+  }
+  if (view === 'month') {
+    return <MonthView month={`${day.slice(0, 7)}-01`} visits={visits} bars={wide && !short} onDay={onMonthDay} onSwipe={turn} />;
   }
   return view === 'week' ? (
     <WeekView {...{week, crew, width}} across={wide || short} onSwipe={turn} />
@@ -27,7 +32,7 @@ const Calendar = ({
   );
 };
 
-export const ScheduleBody = ({shown, tray, onChoose}) => {
+export const ScheduleBody = ({shown, tray, onChoose, onMonthDay}) => {
   const [width, setWidth] = useState(0);
   const calendar = useRef(null);
   // Sooner than onLayout, which a browser holds back until the tab shows.
@@ -45,7 +50,7 @@ export const ScheduleBody = ({shown, tray, onChoose}) => {
         onLayout={({nativeEvent}) =>
           setWidth(nativeEvent.layout.width || width)
         }>
-        {width > 0 && <Calendar shown={shown} width={width} />}
+        {width > 0 && <Calendar {...{shown, width, onMonthDay}} />}
       </View>
       {tray.open && (
         <Tray

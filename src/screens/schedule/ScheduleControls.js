@@ -3,36 +3,43 @@ import {StyleSheet, View} from 'react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Inbox from 'lucide-react-native/icons/inbox';
 import {Chip, IconButton} from '~components/kit';
 import {formatDay} from '~domain/calendar/calendar';
 import {useLayout} from '~hooks/useLayout';
 import {useBoard} from './boardContext';
+import {MonthStepper} from './month/MonthStepper';
 import {ViewSwitch} from './ViewSwitch';
 import {WeekStrip} from './WeekStrip';
 
-const WIDTH_FOR = {strip: 820, arrows: 920};
+const WIDTH_FOR = {toBook: 390, strip: 860, arrows: 960};
 
 export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
   const {view, day, today} = shown;
   const {editable} = useBoard();
   const {wide, short, width, fontScale} = useLayout();
   const inOneLine = short || width >= WIDTH_FOR.strip * fontScale;
-  const period = view === 'day' ? 'day' : 'week';
+  const period = view === 'list' ? 'week' : view;
   const pickDate = () => onSheet('month');
 
-  // A week in seven columns has its own headings.
-  const strip = !(view === 'week' && (wide || short)) && (
+  // A week or a month in seven columns has its own headings.
+  const headed = (view === 'week' || view === 'month') && (wide || short);
+  const strip = !headed && (view === 'month' ? <MonthStepper day={day} onTurn={shown.turn} onPick={pickDate} /> : 
     <WeekStrip
       week={shown.week}
       day={day}
       marksDay={view !== 'week'}
       onDay={view === 'week' ? shown.showDay : shown.setDay}
       onMonth={pickDate}
-      onSwipe={shown.turnWeek}
+      onSwipe={shown.turnPage}
     />
   );
   const crowded = inOneLine && strip && width < WIDTH_FOR.arrows * fontScale;
   const arrows = wide && !short && !crowded;
+  const count = tray.count || undefined;
+  const toBook = width < WIDTH_FOR.toBook
+      ? {icon: Inbox, label: String(tray.count), 'aria-label': `To book ${count ?? ''}`.trim()}
+      : {label: 'To book', count};
 
   return (
     <View style={styles.line}>
@@ -63,8 +70,7 @@ export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
       <View style={styles.spare}>{inOneLine && strip}</View>
       {editable && !cramped && (
         <Chip
-          label="To book"
-          count={tray.count || undefined}
+          {...toBook}
           tone={tray.count ? 'warning' : 'neutral'}
           selected={tray.open}
           aria-expanded={tray.open}

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import styled from 'styled-components/native';
 import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
+import {formatDay} from '~domain/calendar/calendar';
 import {dayText, weekText} from '~domain/schedule/wording';
 import {steadyButton, steadyFrame} from '~hooks/useSteady';
 import {openScreen} from '~routes/navigation';
@@ -37,7 +38,7 @@ const Subtitle = () => {
     useContext(HeaderContext).shown;
   const count = view === 'day' && countOf(week.get(day).length, 'visit');
   return [
-    view === 'week' ? weekText(firstDay, today) : dayText(day, today),
+    {week: weekText(firstDay, today), month: formatDay(day, 'MMMM YYYY')}[view] ?? dayText(day, today),
     chosenPerson?.shortName ?? count,
   ]
     .filter(Boolean)
@@ -68,7 +69,7 @@ const Actions = () => {
           onPress={() => onSheet('person')}
         />
       )}
-      {roomy && editable && shown.view !== 'week' && (
+      {roomy && editable && ['day', 'list'].includes(shown.view) && (
         <NamedAction
           icon={CloudRain}
           label="Move this day"

@@ -1,9 +1,8 @@
-// The Schedule tab. Its `day` param opens it on that day.
-import {useMemo, useState} from 'react';
+// The Schedule tab. Its `day` param opens it on that day, and `sheet=calls` on the calls to make.
+import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {Banner} from '~components/kit';
-import {addDays} from '~domain/calendar/calendar';
 import {recentSince} from '~domain/records/workingSet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -12,13 +11,13 @@ import {useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {useWorkingWeek} from '~hooks/useWorkingWeek';
+import {CallsBanner} from './banners/CallsBanner';
 import {ChangesBanner} from './banners/ChangesBanner';
 import {OlderVisits} from './banners/OlderVisits';
 import {UnstaffedBanner} from './banners/UnstaffedBanner';
 import {BoardContext} from './boardContext';
 import {DragProvider} from './drag/dragContext';
 import {DragOverlay} from './drag/DragOverlay';
-import {LISTED_DAYS} from './ListView';
 import {ScheduleBody} from './ScheduleBody';
 import {ScheduleControls} from './ScheduleControls';
 import {ScheduleFrame} from './ScheduleFrame';
@@ -43,7 +42,7 @@ export const SchedulePage = ({route, navigation}) => {
   const people = usePeople();
   const visits = useScheduledVisits();
   const shown = useShownSchedule(route.params, visits, people);
-  const {day, today, firstDay, showDay} = shown;
+  const {day, today, span, showDay} = shown;
   const showPerson = shown.filters && shown.showPerson;
   const {hours, worksOn} = useWorkingWeek();
   const {absencesOn, awayOn} = useAbsences(people, shown.personId);
@@ -52,7 +51,14 @@ export const SchedulePage = ({route, navigation}) => {
   const {changes, labelOf, markSeen} = useVisitChanges();
   const [menu, showMenu] = useVisitMenu();
   const [sheet, setSheet] = useState(null);
-  const onSheet = (name, details) => setSheet(name && {name, details});
+  const onSheet = useSteady((name, details) => setSheet(name && {name, details}));
+  const wantsCalls = route.params?.sheet === 'calls';
+  useEffect(() => {
+    if (wantsCalls) {
+      onSheet('calls');
+      navigation.setParams({sheet: undefined});
+    }
+  }, [wantsCalls, onSheet, navigation]);
 
   const open = useSteady(visit => {
     markSeen([visit.id]);
@@ -69,6 +75,12 @@ export const SchedulePage = ({route, navigation}) => {
       ? place({job: jobs.get(id)}, anyTime)
       : tray.choose(id),
   );
+  const onMonthDay = useSteady(tapped => tray.chosen ? book({day: tapped}) : showDay(tapped));
+  // A whole day is too much to move unseen.
+  const drop = async (item, target, point) =>
+    item.wholeDay
+      ? onSheet('move', {day: item.wholeDay, to: target.day})
+      : place(item, target, point);
   const board = useMemo(
     () => ({
       zone,
@@ -110,7 +122,7 @@ export const SchedulePage = ({route, navigation}) => {
 
   return (
     <BoardContext value={board}>
-      <DragProvider onDrop={place}>
+      <DragProvider onDrop={drop}>
         <ScheduleFrame
           {...{shown, tray, roomy, cramped, onSheet}}
           onBook={() => book(anyTime)}>
@@ -131,19 +143,12 @@ export const SchedulePage = ({route, navigation}) => {
             {changes.length > 0 && (
               <ChangesBanner changes={changes} markSeen={markSeen} />
             )}
-            {firstDay <= recentSince(today) && (
-              <OlderVisits
-                from={firstDay}
-                to={addDays(
-                  firstDay,
-                  6 + (shown.view === 'list' ? LISTED_DAYS : 0),
-                )}
-              />
-            )}
-            <ScheduleBody shown={shown} tray={tray} onChoose={choose} />
+            {editable && <CallsBanner onSheet={onSheet} />}
+            {span.first <= recentSince(today) && <OlderVisits from={span.first} to={span.last} />}
+            <ScheduleBody {...{shown, tray, onMonthDay}} onChoose={choose} />
           </View>
         </ScheduleFrame>
-        <DragOverlay visits={visits} onTurnWeek={shown.turnWeek} />
+        <DragOverlay visits={visits} personId={shown.personId} page={shown.view === 'month' ? 'Month' : 'Week'} onTurn={shown.turnPage} />
         {menu}
         {sheet && (
           <ScheduleSheet {...{sheet, shown, visits}} onSheet={onSheet} />

@@ -33,6 +33,7 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
       return (
         <MoveDaySheet
           {...{day, personId, visits}}
+          {...sheet.details}
           onMoved={showCalls}
           onClose={close}
         />
@@ -41,7 +42,6 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
       return (
         <CallListSheet
           move={sheet.details}
-          onShow={showCalls}
           onClose={close}
         />
       );
@@ -67,7 +67,7 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
               icon: Users,
               onPress: () => onSheet('person'),
             },
-            editable && {
+            editable && shown.view !== 'month' && {
               label: 'Move this day',
               detail: `${dayText(day)}, for rain or sickness`,
               icon: CloudRain,

@@ -1,10 +1,10 @@
-// Day, Week or List, as one control narrow enough to share a phone's line.
+// Day, Week, Month or List, as one control narrow enough to share a phone's line.
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, Touch} from '~components/kit';
 import {useLook} from '~theme';
 
-const VIEWS = {day: 'Day', week: 'Week', list: 'List'};
+const VIEWS = {day: 'Day', week: 'Week', month: 'Month', list: 'List'};
 
 export const ViewSwitch = memo(({view, onChange}) => {
   const {colors, tones} = useLook();
@@ -48,9 +48,9 @@ const styles = StyleSheet.create({
   },
   target: {paddingVertical: 4},
   face: {
-    minWidth: 48,
+    minWidth: 44,
     minHeight: 36,
-    paddingHorizontal: 10,
+    paddingHorizontal: 7,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 10,

@@ -125,15 +125,21 @@ test('another day opens on the people who have work, whichever page was showing'
   await within(screen.getByTestId('time grid')).findByLabelText(/^Boiler, /);
 });
 
-test('after a day is moved, the list remembers who has been called', async () => {
+test('after a day is moved, its call stays until it is ticked, and Text has the words', async () => {
   const serverHas = await openDay();
   await press('Schedule options');
   await press('Move this day');
   await press('Move');
   await see('Customers to call');
-  await press('Call Dana Ruiz');
-  await press('Done');
+  await press('Text Dana Ruiz');
+  expect(decodeURIComponent(Linking.openURL.mock.lastCall[0])).toMatch(
+    /^sms:\+12125550142[&?]body=Hello, .* now Wed, Mar 4, 9:00 - 10:00 AM/,
+  );
+  await press('Finish later');
+  await see('1 customer to tell of a move');
   await press('Calls');
-  await see('Called');
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await press('Done');
+  expect(screen.queryByText(/to tell of a move/)).toBeNull();
   await serverHas('Ann 03-04 09:00-10:00');
 });

@@ -10,12 +10,12 @@ export const useOverlapText = visits => {
   const {timeZone} = useBusiness();
   const jobs = useTable('jobs');
   const {clashesOff} = useWorkingWeek();
-  return visit => {
+  return (visit, among = visits) => {
     const [away] = clashesOff([visit]);
     if (away) {
       return timeOffText(away.off);
     }
-    const [other, ...rest] = overlapsWith(visit, visits);
+    const [other, ...rest] = overlapsWith(visit, among);
     const more = rest.length ? `, and ${rest.length} more` : '';
     return other
       ? `Overlaps ${briefTitle(jobs.get(other.jobId).title)}, ${timesText(other, timeZone)}${more}`

@@ -1,4 +1,4 @@
-// What happens when a visit, a job or nothing yet is put on the calendar.
+// What happens when a visit, a month's bar, a job or nothing yet is put on the calendar.
 import {useNavigation} from '@react-navigation/native';
 import {showingFailure} from '~components/kit';
 import {droppedOn} from '~domain/schedule/moves';
@@ -6,6 +6,7 @@ import {timeOfMinute} from '~domain/schedule/wallTime';
 import {moveText} from '~domain/schedule/wording';
 import {useLayout} from '~hooks/useLayout';
 import {useBusiness} from '~hooks/useRecords';
+import {useBarMove} from './month/useBarMove';
 import {useOverlapText} from './useOverlapText';
 import {useVisitWrites} from './useVisitWrites';
 
@@ -13,6 +14,7 @@ export const usePlacing = (visits, people, personId) => {
   const navigation = useNavigation();
   const {timeZone} = useBusiness();
   const {wide, height} = useLayout();
+  const planBar = useBarMove(visits, personId);
   const write = useVisitWrites();
   const overlapText = useOverlapText(visits);
 
@@ -25,8 +27,15 @@ export const usePlacing = (visits, people, personId) => {
     });
 
   // `point` is where the finger let go. The toast keeps to the other half of the screen.
-  return ({visit, job}, target, point) =>
+  return ({visit, job, bar}, target, point) =>
     showingFailure(() => {
+      const toast = {high: point ? point.y > height / 2 : wide};
+      if (bar) {
+        const {change, count, dates, warning} = planBar(bar, target);
+        const told = [`${count} moved to ${dates}`, warning];
+        // A visit that someone has moved meanwhile stays where they put it.
+        return write({change, givesWay: () => true}, told.filter(Boolean).join('. '), toast);
+      }
       if (!visit && !(job && target.to)) {
         return openForm(job, target);
       }
@@ -39,7 +48,7 @@ export const usePlacing = (visits, people, personId) => {
       return write(
         visit ? {change: [[visit, placed]]} : {add: [placed]},
         told.filter(Boolean).join('. '),
-        {high: point ? point.y > height / 2 : wide},
+        toast,
       );
     });
 };

@@ -2,15 +2,26 @@
 import {useEffect, useMemo, useState} from 'react';
 import {addDays, startOfWeek} from '~domain/calendar/calendar';
 import {piecesByDay, piecesOf} from '~domain/schedule/days';
+import {monthAround} from '~domain/schedule/month';
+import {addMonths} from '~domain/schedule/repeats';
 import {useAccount} from '~hooks/useAccount';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
 import {useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {DAY} from './form/visitValues';
+import {LISTED_DAYS} from './ListView';
 
 const dayIn = params =>
   DAY.isValidSync(params?.day) ? DAY.cast(params.day) : null;
+
+// The first and last of the days that a view may show.
+const spanOf = (view, day, weekStartsOn) => {
+  const first = startOfWeek(day, weekStartsOn);
+  return view === 'month'
+    ? monthAround(day, weekStartsOn)
+    : {first, last: addDays(first, 6 + (view === 'list' ? LISTED_DAYS : 0))};
+};
 
 export const useShownSchedule = (params, allVisits, people) => {
   const {business, memberId, can} = useAccount();
@@ -49,15 +60,17 @@ export const useShownSchedule = (params, allVisits, people) => {
         );
   }, [people, personId, week]);
 
+  // The same day a week on, or a month on in the month view.
+  const paged = way => view === 'month' ? addMonths(day, way) : addDays(day, way * 7);
+
   return {
+    span: spanOf(view, day, business.weekStartsOn),
     ...{view, today, day, firstDay, personId, visits, week, crew},
     ...{setView, setDay, setPersonId},
     chosenPerson: office && filter ? people.get(filter) : undefined,
     filters: office && people.all.length > 1,
-    turn: useSteady(way =>
-      setDay(addDays(day, view === 'day' ? way : way * 7)),
-    ),
-    turnWeek: useSteady(way => setDay(addDays(day, way * 7))),
+    turn: useSteady(way => setDay(view === 'day' ? addDays(day, way) : paged(way))),
+    turnPage: useSteady(way => setDay(paged(way))),
     showDay: useSteady(next => {
       setDay(next);
       setView('day');

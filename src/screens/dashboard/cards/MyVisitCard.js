@@ -29,6 +29,7 @@ import {useToday} from '~hooks/useNow';
 import {useRecord} from '~hooks/useRecords';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {callNumber} from '~native/links';
+import {TextButton} from '~screens/schedule/tell/TextButton';
 import {CaptureButtons, SNUG} from './CaptureButtons';
 import {STANDINGS} from './standings';
 import {useMyStop} from './useMyStop';
@@ -114,6 +115,7 @@ const Visit = ({
             onPress={() => callNumber(phoneOf(contact))}
           />
         )}
+<TextButton worded grow style={SNUG} {...{visit, contact}} />
       </Row>
       {allowed && running?.jobId !== job.id && (
         <Button

@@ -2,6 +2,7 @@
 // An `unsent` item is work that only this phone holds.
 import {isPositive} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
+import {useCallsToMake} from '~hooks/useCalls';
 import {useTables} from '~hooks/useRecords';
 import {useStuckCounts} from '~hooks/useSyncStatus';
 import {useUploadActions, useUploads} from '~hooks/useUploads';
@@ -37,6 +38,8 @@ const STALLED = [
   },
   {name: 'longShifts', one: 'shift', after: 'to review'},
 ];
+
+const CALL_LIST = ['Schedule', {sheet: 'calls'}];
 
 const detailOf = ({title, facts, said}, count, amount) =>
   count === 1
@@ -80,6 +83,7 @@ const useStalledWork = () => {
 
 export const useAttention = () => {
   const uploads = useUploadActions();
+  const calls = useCallsToMake();
   const {refused, failed} = useStuckCounts();
   // Trying again does nothing for a file that has no job or amount yet, or whose document has gone.
   const unfiled = useUploads().items.some(
@@ -105,6 +109,13 @@ export const useAttention = () => {
       fix: unfiled
         ? {label: 'Fix', place: ['Uploads']}
         : {label: 'Retry', run: uploads.retryAll},
+    },
+    calls.length > 0 && {
+      key: 'calls',
+      title: `${countOf(calls.length, 'customer')} to tell of a move`,
+      detail: calls[0].job.title,
+      opens: CALL_LIST,
+      fix: {label: 'Call', place: CALL_LIST},
     },
     ...useStalledWork(),
   ].filter(Boolean);

@@ -9,6 +9,7 @@ import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {useLook} from '~theme';
+import {useBarMove} from '../month/useBarMove';
 import {useOverlapText} from '../useOverlapText';
 import {useDrag, useDragState} from './dragContext';
 import {WeekTurner} from './WeekTurner';
@@ -18,7 +19,7 @@ const Token = ({item}) => {
   const {finger} = useDrag();
   const {width} = useLayout();
   const {colors, shadows} = useLook();
-  const job = useRecord('jobs', item.job?.id ?? item.visit?.jobId);
+  const job = useRecord('jobs', item.job?.id ?? (item.visit ?? item.bar)?.jobId);
   const place = {
     right: width - TOKEN_WIDTH / 2,
     backgroundColor: colors.primary,
@@ -28,23 +29,41 @@ const Token = ({item}) => {
   return (
     <Animated.View style={[styles.token, place]}>
       <Text variant="tag" color="onPrimary" align="center" numberOfLines={1}>
-        {job?.title ?? 'New visit'}
+        {item.wholeDay ? dayText(item.wholeDay) : (job?.title ?? 'New visit')}
       </Text>
     </Animated.View>
   );
 };
 
-const Readout = ({item, target, visits, style}) => {
+// Gives `describe(item, target)`: `where` it would land, in parts, and any `overlap`.
+const useLanding = (visits, personId) => {
   const {timeZone} = useBusiness();
   const people = usePeople();
-  const {short} = useLayout();
   const overlapText = useOverlapText(visits);
-  const landing = target && droppedOn(item.visit, target, timeZone);
-  const overlap = landing?.startAt && overlapText(landing);
-  const where = landing && [
-    landing.startAt ? whenText(landing, timeZone) : dayText(target.day),
-    landing.assigneeId && people.get(landing.assigneeId).name,
-  ];
+  const planBar = useBarMove(visits, personId);
+  return ({visit, bar, wholeDay}, target) => {
+    if (wholeDay) {
+      return {where: [`Move this day to ${dayText(target.day)}`]};
+    }
+    if (bar) {
+      const {dates, count, warning} = planBar(bar, target);
+      return {where: [dates, count], overlap: warning};
+    }
+    const landing = droppedOn(visit, target, timeZone);
+    return {
+      where: [
+        landing.startAt ? whenText(landing, timeZone) : dayText(target.day),
+        landing.assigneeId && people.get(landing.assigneeId).name,
+      ],
+      overlap: landing.startAt && overlapText(landing),
+    };
+  };
+};
+
+const Readout = ({item, target, visits, personId, style}) => {
+  const {short} = useLayout();
+  const describe = useLanding(visits, personId);
+  const {where, overlap} = target ? describe(item, target) : {};
   return (
     <Card
       role="status"
@@ -63,7 +82,7 @@ const Readout = ({item, target, visits, style}) => {
   );
 };
 
-const Overlay = ({visits, onTurnWeek}) => {
+const Overlay = ({visits, personId, page, onTurn}) => {
   const {item, target} = useDragState();
   const {wide, short} = useLayout();
   const {top, left, right} = useSafeAreaInsets();
@@ -73,7 +92,7 @@ const Overlay = ({visits, onTurnWeek}) => {
   const inOneLine = wide || short;
   const readout = (
     <Readout
-      {...{item, target, visits}}
+      {...{item, target, visits, personId}}
       style={inOneLine ? styles.between : styles.above}
     />
   );
@@ -95,9 +114,9 @@ const Overlay = ({visits, onTurnWeek}) => {
           },
         ]}>
         {!inOneLine && readout}
-        <WeekTurner way={-1} onTurn={onTurnWeek} />
+        <WeekTurner way={-1} page={page} onTurn={onTurn} />
         {inOneLine && readout}
-        <WeekTurner way={1} onTurn={onTurnWeek} />
+        <WeekTurner way={1} page={page} onTurn={onTurn} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-// Turns the week while a drag rests on it, so that Friday's visit reaches Monday in one drag.
+// Turns the `page`, a week or a month, while a drag rests on it, so that Friday's visit reaches Monday in one drag.
 import {StyleSheet, View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,7 +7,7 @@ import {useLook} from '~theme';
 import {useDropZone} from './dragContext';
 import {useRest} from './useRest';
 
-export const WeekTurner = ({way, onTurn}) => {
+export const WeekTurner = ({way, page, onTurn}) => {
   const {colors, shadows} = useLook();
   const rest = useRest(onTurn);
   const area = useDropZone({
@@ -24,7 +24,7 @@ export const WeekTurner = ({way, onTurn}) => {
       ]}>
       {way < 0 && <Icon icon={ChevronLeft} size={16} color="onAccent" />}
       <Text variant="tag" color="onAccent" maxFontSizeMultiplier={1.3}>
-        {way < 0 ? 'Week before' : 'Week after'}
+        {`${page} ${way < 0 ? 'before' : 'after'}`}
       </Text>
       {way > 0 && <Icon icon={ChevronRight} size={16} color="onAccent" />}
     </View>

@@ -1,6 +1,7 @@
 // The drag in progress. It lives outside React, so that only what subscribes to it is drawn again.
 //
-// An item is `{visit, piece}`, `{job}` from the tray, or `{place}` for an empty slot.
+// An item is `{visit, piece}`, `{job}` from the tray, `{place}` for an empty slot, or in
+// the month a job's `{bar}` or a `{wholeDay}`.
 // A zone is a view that turns a point into a target (see domain/schedule/moves.js).
 import {Animated} from 'react-native';
 

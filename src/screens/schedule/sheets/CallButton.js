@@ -4,15 +4,12 @@ import {IconButton} from '~components/kit';
 import {phoneOf} from '~domain/contacts/phoneNumbers';
 import {callNumber} from '~native/links';
 
-export const CallButton = ({customer, onCall}) =>
+export const CallButton = ({customer}) =>
   !!customer?.phoneE164 && (
     <IconButton
       variant="outline"
       icon={Phone}
       label={`Call ${customer.name}`}
-      onPress={() => {
-        onCall?.();
-        return callNumber(phoneOf(customer));
-      }}
+      onPress={() => callNumber(phoneOf(customer))}
     />
   );

@@ -12,6 +12,7 @@ import {
   Icon,
   ListRow,
   PickerField,
+  showingFailure,
   Text,
   useForm,
   useFormField,
@@ -22,6 +23,7 @@ import {clashesOf} from '~domain/schedule/overlaps';
 import {dayText, pastDayHint, timesText} from '~domain/schedule/wording';
 import {nextWorkingDay} from '~domain/schedule/workingWeek';
 import {field, recordOf} from '~domain/schemas/fields';
+import {useNoteCalls} from '~hooks/useCalls';
 import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {countOf} from '~utils/countOf';
 import {useBoard} from '../boardContext';
@@ -115,9 +117,11 @@ const ClashCount = ({movingOf, visits}) => {
   );
 };
 
-export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
+// `to` is the day that it was dragged to, if it was.
+export const MoveDaySheet = ({day, to, personId, visits, onMoved, onClose}) => {
   const {zone, today, jobs, people} = useBoard();
   const write = useVisitWrites();
+  const noteCalls = useNoteCalls();
   const restOf = useRestOf();
 
   const onDay = visitsStartingOn(visits, day, zone);
@@ -150,9 +154,10 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
       change: [...change, ...rest],
       givesWay: () => true,
     });
-    const moved = change.map(([, after]) => after);
+    await showingFailure(() => noteCalls(change));
+    const summary = `${countOf(change.length, 'visit')} moved to ${dayText(values.to)}`;
     onClose();
-    afterClosing(() => onMoved({day: values.to, moved, undo, called: []}));
+    afterClosing(() => onMoved({summary, undo}));
   };
 
   return (
@@ -162,7 +167,7 @@ export const MoveDaySheet = ({day, personId, visits, onMoved, onClose}) => {
       initialValues={{
         who: personId,
         pushesRest: true,
-        to: nextDay < today ? today : nextDay,
+        to: to ?? (nextDay < today ? today : nextDay),
         staying: onDay
           .filter(visit => isFinished(visit, jobs.get(visit.jobId)))
           .map(visit => visit.id),

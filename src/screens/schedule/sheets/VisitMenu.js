@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
@@ -23,6 +24,7 @@ import {repeatText, whenText} from '~domain/schedule/wording';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
 import {personOption} from '../personOption';
+import {TellSheet} from '../tell/TellSheet';
 import {useNoToast} from '../useNoToast';
 import {useOverlapText} from '../useOverlapText';
 import {useBooking} from '../usePlanning';
@@ -38,6 +40,7 @@ const SHEETS = {
   extend: ExtendSheet,
   handOver: HandOverSheet,
   delete: DeleteSheet,
+  tell: TellSheet,
 };
 
 const Menu = ({visit, step, details, onStep}) => {
@@ -120,6 +123,12 @@ const Menu = ({visit, step, details, onStep}) => {
           label: 'Hand to someone else',
           icon: UserRound,
           onPress: () => onStep('hand'),
+        },
+        {
+          label: 'Tell the customer',
+          detail: 'By text or email',
+          icon: MessageSquare,
+          onPress: () => onStep('tell'),
         },
         {
           label: 'Book another visit',

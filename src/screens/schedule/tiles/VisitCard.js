@@ -28,6 +28,7 @@ import {useClock} from '~hooks/useNow';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
 import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {CallButton} from '../sheets/CallButton';
+import {TextButton} from '../tell/TextButton';
 
 // Without `job`, the card leaves out what the job's own screen already shows.
 // A technician sees only their own visits, so their name is left out too.
@@ -114,7 +115,8 @@ export const VisitCard = ({
             onPress={onMenu}
           />
         )}
-        <CallButton customer={contact} />
+        {!onMenu && <TextButton visit={visit} contact={contact} />}
+<CallButton customer={contact} />
       </View>
     </Card>
   );
@@ -125,4 +127,4 @@ const BODY = {flex: 1, gap: 2, padding: 12, paddingRight: 0};
 const MARKS = {marginTop: 4};
 const NAME = {maxWidth: '100%'};
 const SHRINKING = {flexShrink: 1};
-const BUTTONS = {padding: 8, justifyContent: 'space-between'};
+const BUTTONS = {padding: 8, gap: 6, justifyContent: 'space-between'};
