@@ -13,7 +13,9 @@ const isNews = (call, visit, jobs, now) =>
 // That is the customer, unless the job's site has a contact of its own.
 export const callsToMake = (calls, {visits, jobs, sites}, now) => {
   const byContact = new Map();
-  for (const call of [...calls].sort((a, b) => a.wasAt.localeCompare(b.wasAt))) {
+  for (const call of [...calls].sort((a, b) =>
+    a.wasAt.localeCompare(b.wasAt),
+  )) {
     const visit = visits.get(call.visitId);
     if (isNews(call, visit, jobs, now)) {
       const job = jobs.get(visit.jobId);

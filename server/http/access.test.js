@@ -119,7 +119,10 @@ const ROUTES = {
   'POST /invites': {who: OFFICE, body: NEW.invites},
   'POST /invites/:id/resend': {who: OFFICE},
   'DELETE /invites/:id': {who: OFFICE},
-  'POST /jobs/:id/confirm': {who: OFFICE, body: () => ({email: 'dana@example.test'})},
+  'POST /jobs/:id/confirm': {
+    who: OFFICE,
+    body: () => ({email: 'dana@example.test'}),
+  },
   'POST /invoices/:id/send': {who: OFFICE},
   'POST /invoices/:id/void': {
     who: OFFICE,
@@ -299,7 +302,10 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
     }
 
     const aboutTheUser = / \/(me$|account)/.test(route);
-    const namesOurs = /[\da-f]{8}-[\da-f-]{27}/.test(JSON.stringify(request));
+    // A call's visit is no link, and its sample names none of ours.
+    const namesOurs =
+      route !== 'POST /calls' &&
+      /[\da-f]{8}-[\da-f-]{27}/.test(JSON.stringify(request));
     for (const [outsider, outcome] of [
       [stranger, namesOurs ? '404 not_found' : 'allowed'],
       [former, aboutTheUser ? 'allowed' : '403 removed'],

@@ -10,7 +10,10 @@ const open = (address, failure) =>
 export const callNumber = phone =>
   open(phoneAddress(phone), 'This device cannot make calls.');
 export const textNumber = (phone, words) =>
-  open(textAddress(phone, words, Platform.OS === 'ios' ? '&' : '?'), 'This device cannot send texts.');
+  open(
+    textAddress(phone, words, Platform.OS === 'ios' ? '&' : '?'),
+    'This device cannot send texts.',
+  );
 export const writeEmail = email =>
   open(mailAddress(email), 'This device has no mail app.');
 export const openSystemSettings = () => Linking.openSettings();

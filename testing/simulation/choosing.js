@@ -11,8 +11,17 @@ const RECORDS_IN_PLAY = 6;
 export const byWeight = choices =>
   choices.flatMap(([weight, choice]) => Array(weight).fill(choice));
 
-const IN_THE_FIELD = byWeight([...FIELD_WORK, ...FIELD_SITE_WORK, ...FIELD_MEETINGS]);
-const IN_THE_OFFICE = byWeight([...OFFICE_WORK, ...OFFICE_SITE_WORK, ...CALENDAR_WORK, ...OFFICE_MEETINGS]);
+const IN_THE_FIELD = byWeight([
+  ...FIELD_WORK,
+  ...FIELD_SITE_WORK,
+  ...FIELD_MEETINGS,
+]);
+const IN_THE_OFFICE = byWeight([
+  ...OFFICE_WORK,
+  ...OFFICE_SITE_WORK,
+  ...CALENDAR_WORK,
+  ...OFFICE_MEETINGS,
+]);
 
 class NothingToDo extends Error {}
 

@@ -7,7 +7,14 @@ function* confirm(books, id, {email, message}) {
   const to = recipientOf(email || true, customer);
   const {at} = books;
   books.change('jobs', id, {delivery: {to, state: 'queued', at}});
-  books.effects.push({type: 'confirmVisits', jobId: id, customerId: customer.id, to, at, message});
+  books.effects.push({
+    type: 'confirmVisits',
+    jobId: id,
+    customerId: customer.id,
+    to,
+    at,
+    message,
+  });
 }
 
 export const CONFIRM_VISITS = {

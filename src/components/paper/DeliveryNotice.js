@@ -7,7 +7,10 @@ import {Banner} from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
 import {useBusiness, useIsUnsent} from '~hooks/useRecords';
 
-const deliveryNotice = ({to, state, reason, reportedAt}, {unsent, timeZone, words}) =>
+const deliveryNotice = (
+  {to, state, reason, reportedAt},
+  {unsent, timeZone, words},
+) =>
   ({
     queued: {
       tone: 'info',

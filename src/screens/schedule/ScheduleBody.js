@@ -18,7 +18,15 @@ const Calendar = ({
     return <ListView day={day} visits={visits} onDay={setDay} onSwipe={turn} />;
   }
   if (view === 'month') {
-    return <MonthView month={`${day.slice(0, 7)}-01`} visits={visits} bars={wide && !short} onDay={onMonthDay} onSwipe={turn} />;
+    return (
+      <MonthView
+        month={`${day.slice(0, 7)}-01`}
+        visits={visits}
+        bars={wide && !short}
+        onDay={onMonthDay}
+        onSwipe={turn}
+      />
+    );
   }
   return view === 'week' ? (
     <WeekView {...{week, crew, width}} across={wide || short} onSwipe={turn} />

@@ -24,21 +24,30 @@ export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
 
   // A week or a month in seven columns has its own headings.
   const headed = (view === 'week' || view === 'month') && (wide || short);
-  const strip = !headed && (view === 'month' ? <MonthStepper day={day} onTurn={shown.turn} onPick={pickDate} /> : 
-    <WeekStrip
-      week={shown.week}
-      day={day}
-      marksDay={view !== 'week'}
-      onDay={view === 'week' ? shown.showDay : shown.setDay}
-      onMonth={pickDate}
-      onSwipe={shown.turnPage}
-    />
-  );
+  const strip =
+    !headed &&
+    (view === 'month' ? (
+      <MonthStepper day={day} onTurn={shown.turn} onPick={pickDate} />
+    ) : (
+      <WeekStrip
+        week={shown.week}
+        day={day}
+        marksDay={view !== 'week'}
+        onDay={view === 'week' ? shown.showDay : shown.setDay}
+        onMonth={pickDate}
+        onSwipe={shown.turnPage}
+      />
+    ));
   const crowded = inOneLine && strip && width < WIDTH_FOR.arrows * fontScale;
   const arrows = wide && !short && !crowded;
   const count = tray.count || undefined;
-  const toBook = width < WIDTH_FOR.toBook
-      ? {icon: Inbox, label: String(tray.count), 'aria-label': `To book ${count ?? ''}`.trim()}
+  const toBook =
+    width < WIDTH_FOR.toBook
+      ? {
+          icon: Inbox,
+          label: String(tray.count),
+          'aria-label': `To book ${count ?? ''}`.trim(),
+        }
       : {label: 'To book', count};
 
   return (

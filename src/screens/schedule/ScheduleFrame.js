@@ -38,7 +38,9 @@ const Subtitle = () => {
     useContext(HeaderContext).shown;
   const count = view === 'day' && countOf(week.get(day).length, 'visit');
   return [
-    {week: weekText(firstDay, today), month: formatDay(day, 'MMMM YYYY')}[view] ?? dayText(day, today),
+    {week: weekText(firstDay, today), month: formatDay(day, 'MMMM YYYY')}[
+      view
+    ] ?? dayText(day, today),
     chosenPerson?.shortName ?? count,
   ]
     .filter(Boolean)

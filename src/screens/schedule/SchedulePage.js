@@ -51,7 +51,9 @@ export const SchedulePage = ({route, navigation}) => {
   const {changes, labelOf, markSeen} = useVisitChanges();
   const [menu, showMenu] = useVisitMenu();
   const [sheet, setSheet] = useState(null);
-  const onSheet = useSteady((name, details) => setSheet(name && {name, details}));
+  const onSheet = useSteady((name, details) =>
+    setSheet(name && {name, details}),
+  );
   const wantsCalls = route.params?.sheet === 'calls';
   useEffect(() => {
     if (wantsCalls) {
@@ -75,7 +77,9 @@ export const SchedulePage = ({route, navigation}) => {
       ? place({job: jobs.get(id)}, anyTime)
       : tray.choose(id),
   );
-  const onMonthDay = useSteady(tapped => tray.chosen ? book({day: tapped}) : showDay(tapped));
+  const onMonthDay = useSteady(tapped =>
+    tray.chosen ? book({day: tapped}) : showDay(tapped),
+  );
   // A whole day is too much to move unseen.
   const drop = async (item, target, point) =>
     item.wholeDay
@@ -144,11 +148,18 @@ export const SchedulePage = ({route, navigation}) => {
               <ChangesBanner changes={changes} markSeen={markSeen} />
             )}
             {editable && <CallsBanner onSheet={onSheet} />}
-            {span.first <= recentSince(today) && <OlderVisits from={span.first} to={span.last} />}
+            {span.first <= recentSince(today) && (
+              <OlderVisits from={span.first} to={span.last} />
+            )}
             <ScheduleBody {...{shown, tray, onMonthDay}} onChoose={choose} />
           </View>
         </ScheduleFrame>
-        <DragOverlay visits={visits} personId={shown.personId} page={shown.view === 'month' ? 'Month' : 'Week'} onTurn={shown.turnPage} />
+        <DragOverlay
+          visits={visits}
+          personId={shown.personId}
+          page={shown.view === 'month' ? 'Month' : 'Week'}
+          onTurn={shown.turnPage}
+        />
         {menu}
         {sheet && (
           <ScheduleSheet {...{sheet, shown, visits}} onSheet={onSheet} />

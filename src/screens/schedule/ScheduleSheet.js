@@ -39,12 +39,7 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
         />
       );
     case 'calls':
-      return (
-        <CallListSheet
-          move={sheet.details}
-          onClose={close}
-        />
-      );
+      return <CallListSheet move={sheet.details} onClose={close} />;
     case 'person':
       return (
         <PickerPanel
@@ -67,12 +62,13 @@ export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
               icon: Users,
               onPress: () => onSheet('person'),
             },
-            editable && shown.view !== 'month' && {
-              label: 'Move this day',
-              detail: `${dayText(day)}, for rain or sickness`,
-              icon: CloudRain,
-              onPress: () => onSheet('move'),
-            },
+            editable &&
+              shown.view !== 'month' && {
+                label: 'Move this day',
+                detail: `${dayText(day)}, for rain or sickness`,
+                icon: CloudRain,
+                onPress: () => onSheet('move'),
+              },
             {
               label: 'Time off',
               detail: 'Holidays, sick days and closures',

@@ -1,6 +1,6 @@
 // The phone's own gestures on the schedule, against the real server.
-import {act, screen, within} from '@testing-library/react-native';
-import {Dimensions, View} from 'react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {Dimensions, Linking, View} from 'react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 import {newMember} from '../../../testing/api';
 import {newCrew, THIS_MORNING} from '../../../testing/crew';
@@ -139,6 +139,7 @@ test('after a day is moved, its call stays until it is ticked, and Text has the 
   await see('1 customer to tell of a move');
   await press('Calls');
   fireEvent.press(await screen.findByRole('checkbox'));
+  await see('Done');
   await press('Done');
   expect(screen.queryByText(/to tell of a move/)).toBeNull();
   await serverHas('Ann 03-04 09:00-10:00');

@@ -34,7 +34,11 @@ export const usePlacing = (visits, people, personId) => {
         const {change, count, dates, warning} = planBar(bar, target);
         const told = [`${count} moved to ${dates}`, warning];
         // A visit that someone has moved meanwhile stays where they put it.
-        return write({change, givesWay: () => true}, told.filter(Boolean).join('. '), toast);
+        return write(
+          {change, givesWay: () => true},
+          told.filter(Boolean).join('. '),
+          toast,
+        );
       }
       if (!visit && !(job && target.to)) {
         return openForm(job, target);

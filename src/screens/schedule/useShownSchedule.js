@@ -61,7 +61,8 @@ export const useShownSchedule = (params, allVisits, people) => {
   }, [people, personId, week]);
 
   // The same day a week on, or a month on in the month view.
-  const paged = way => view === 'month' ? addMonths(day, way) : addDays(day, way * 7);
+  const paged = way =>
+    view === 'month' ? addMonths(day, way) : addDays(day, way * 7);
 
   return {
     span: spanOf(view, day, business.weekStartsOn),
@@ -69,7 +70,9 @@ export const useShownSchedule = (params, allVisits, people) => {
     ...{setView, setDay, setPersonId},
     chosenPerson: office && filter ? people.get(filter) : undefined,
     filters: office && people.all.length > 1,
-    turn: useSteady(way => setDay(view === 'day' ? addDays(day, way) : paged(way))),
+    turn: useSteady(way =>
+      setDay(view === 'day' ? addDays(day, way) : paged(way)),
+    ),
     turnPage: useSteady(way => setDay(paged(way))),
     showDay: useSteady(next => {
       setDay(next);

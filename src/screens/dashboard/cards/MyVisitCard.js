@@ -96,9 +96,15 @@ const Visit = ({
         </Row>
         <Rule />
         <Text variant="subheading">{job.title}</Text>
-        <Fact icon={User}>{[customer?.name, site?.contactName && `ask for ${site.contactName}`].filter(Boolean).join(' · ')}</Fact>
+        <Fact icon={User}>
+          {[customer?.name, site?.contactName && `ask for ${site.contactName}`]
+            .filter(Boolean)
+            .join(' · ')}
+        </Fact>
         <Fact icon={MapPin}>{job.address}</Fact>
-        <Fact icon={KeyRound} color="text" lines={4}>{site?.crewNotes}</Fact>
+        <Fact icon={KeyRound} color="text" lines={4}>
+          {site?.crewNotes}
+        </Fact>
         <Fact icon={StickyNote} lines={4}>
           {visit?.notes || job.description}
         </Fact>
@@ -115,7 +121,7 @@ const Visit = ({
             onPress={() => callNumber(phoneOf(contact))}
           />
         )}
-<TextButton worded grow style={SNUG} {...{visit, contact}} />
+        <TextButton worded grow style={SNUG} {...{visit, contact}} />
       </Row>
       {allowed && running?.jobId !== job.id && (
         <Button

@@ -19,7 +19,10 @@ const Token = ({item}) => {
   const {finger} = useDrag();
   const {width} = useLayout();
   const {colors, shadows} = useLook();
-  const job = useRecord('jobs', item.job?.id ?? (item.visit ?? item.bar)?.jobId);
+  const job = useRecord(
+    'jobs',
+    item.job?.id ?? (item.visit ?? item.bar)?.jobId,
+  );
   const place = {
     right: width - TOKEN_WIDTH / 2,
     backgroundColor: colors.primary,

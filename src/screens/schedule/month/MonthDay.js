@@ -20,7 +20,8 @@ const roughHours = minutes =>
 const briefAbsence = (absences, away) => {
   const people = new Set(absences.map(({off}) => off.memberId ?? 'all'));
   return (
-    away ?? (people.has('all') ? 'Part day' : people.size && `${people.size} off`)
+    away ??
+    (people.has('all') ? 'Part day' : people.size && `${people.size} off`)
   );
 };
 

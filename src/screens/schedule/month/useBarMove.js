@@ -38,7 +38,9 @@ export const useBarMove = (visits, personId) => {
       warning:
         first &&
         overlapText(first, [...new Set(others)]) +
-          (rest.length ? `. ${rest.length} more ${rest.length > 1 ? 'clash' : 'clashes'}` : ''),
+          (rest.length
+            ? `. ${rest.length} more ${rest.length > 1 ? 'clash' : 'clashes'}`
+            : ''),
     };
   };
 };

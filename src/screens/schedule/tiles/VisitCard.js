@@ -116,7 +116,7 @@ export const VisitCard = ({
           />
         )}
         {!onMenu && <TextButton visit={visit} contact={contact} />}
-<CallButton customer={contact} />
+        <CallButton customer={contact} />
       </View>
     </Card>
   );
