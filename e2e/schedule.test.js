@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DAY_MS} from '../domain/calendar/calendar.js';
-import {button, input, see, seeNo} from '../testing/browser.js';
+import {button, input, SCREENS, see, seeNo} from '../testing/browser.js';
 import {browserRig} from '../testing/browserRig.js';
 import {newCrew, THIS_MORNING} from '../testing/crew.js';
 import {
@@ -20,6 +20,7 @@ import {
   tapAt,
   tile,
 } from '../testing/scheduleScreens.js';
+import {visitAt} from '../testing/visits.js';
 import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig({startAt: THIS_MORNING});
@@ -345,4 +346,48 @@ test('on an upright tablet, a visit is dragged to Thursday 09:00 across the cloc
   const finger = await hold(page, start);
   await finger.moveTo({...start, y: start.y + 64});
   assert.equal(await page.getByTestId('drag overlay').count(), 0);
+});
+
+test('in the month, a two-day job is dragged over a closure, and a day on a phone to another', async () => {
+  const {owner, ann, bob, book, serverHas} = await newCrew(rig.site);
+  const {jobId} = await book('Repipe', ann, '09:00', {day: '2026-03-04'});
+  await owner.post(
+    '/visits',
+    visitAt('2026-03-05 09:00', 60, {jobId, assigneeId: bob.member.id}),
+  );
+  await owner.patch('/business', {weekStartsOn: 'sunday'});
+  const page = await openSchedule(
+    await rig.openAs(owner, {screen: 'tabletOnSide'}),
+  );
+  const day = name =>
+    button(page.getByTestId('month'), new RegExp(`^${name},`));
+
+  await button(page, 'Time off').tap();
+  await button(page, 'Add the first').tap();
+  await button(page, /^Who/).tap();
+  await radio(page, /closed/).tap();
+  await input(page, 'First day').fill('2026-03-30');
+  await submit(page, 'Save');
+  await button(page, 'Back').tap();
+  await radio(page, 'Month').tap();
+  await day('Mon, Mar 30, 0 visits')
+    .and(button(page, /Closed$/))
+    .waitFor();
+  await day('Sat, Apr 4').waitFor();
+
+  const bar = await pointIn(tile(page, 'Repipe'));
+  const wednesday = await pointIn(day('Wed, Mar 4'));
+  await drag(page, {...bar, x: wednesday.x}, pointIn(day('Fri, Mar 27')));
+  await serverHas('Repipe', 'Ann 03-27 09:00-10:00', 'Bob 03-31 09:00-10:00');
+  const toast = await pointIn(page.getByText('2 visits moved to'));
+  assert.ok(toast.y < wednesday.y);
+
+  await page.setViewportSize(SCREENS.phone);
+  await gone(tile(page, 'Repipe').first());
+  await drag(page, pointIn(day('Fri, Mar 27')), pointIn(day('Thu, Mar 12')));
+  await button(page, 'Move').tap();
+  await button(page, 'Finish later').tap();
+  await serverHas('Repipe', 'Ann 03-12 09:00-10:00', 'Bob 03-31 09:00-10:00');
+  await day('Thu, Mar 12').tap();
+  await see(page, 'Thu, Mar 12 · 1 visit');
 });

@@ -295,6 +295,9 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
   test(`${route} is for: ${who.join(', ')}`, async () => {
     await setState('active');
     const request = await requestFor(route);
+    // A mail's note of how it went is a write too, so let those finish.
+    await site.server.mailer.stop();
+    site.server.mailer.start();
     const {counter} = await ours.owner.get('/changes');
     for (const role of TEAM.filter(each => !who.includes(each))) {
       const answer = await ours[role].send(...request);
