@@ -27,6 +27,7 @@ export const memoryFiles = adapter => {
       stored.get(name).at = Date.now();
     },
     remove: async name => stored.delete(name),
+    sortForBackup: async () => {},
     release: async () => {},
     clearSharedCopies: async () => {},
     hasRoom: async bytes => bytes < files.freeBytes,

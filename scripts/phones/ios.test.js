@@ -67,6 +67,21 @@ test('iOS: the scene starts our component behind the splash', () => {
   );
 });
 
+test('iOS: each background wake is permitted, and starts the code with no scene', () => {
+  assert.deepEqual(info.UIBackgroundModes, ['fetch', 'processing']);
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.transistorsoft.fetch',
+    ...foundInApp(/taskId: '([\w.]+)'/g),
+  ]);
+  assert.match(readText(`${APP}/AppDelegate.swift`), /initializeReactHost\(/);
+  assert.match(
+    readText(
+      'node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h',
+    ),
+    /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/,
+  );
+});
+
 test('iOS: every font is copied and registered', () => {
   assert.deepEqual(info.UIAppFonts.toSorted(), FONT_FILES);
   for (const font of FONT_FILES) {
@@ -93,6 +108,7 @@ test('iOS: the privacy manifest ships, and covers what the libraries call', () =
   const libraryManifests = [
     '@dr.pogodin/react-native-fs',
     '@react-native-async-storage/async-storage',
+    'react-native-background-fetch',
     'react-native-image-picker',
   ]
     .flatMap(name => filesUnder(`node_modules/${name}`))

@@ -35,6 +35,7 @@ export const useUpload = id =>
       awaitsWifi: upload?.awaitsWifi,
       progress: state.transfers.progress[id],
       lastError: state.transfers.lastErrors[id],
+      cutOffs: state.transfers.cutOffs[id],
       justSent: !upload && selectUploads(state).some(each => each.id === id),
     };
   }, shallowEqual);

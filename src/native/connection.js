@@ -11,8 +11,9 @@ NetInfo.configure({
 
 export const onConnectionChance = listener => {
   const stopListening = NetInfo.addEventListener(() => listener());
+  // Leaving is the last chance to send, and what ends the feed's waiting.
   const foreground = AppState.addEventListener('change', state => {
-    if (state === 'active') {
+    if (state === 'active' || state === 'background') {
       listener();
     }
   });

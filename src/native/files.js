@@ -8,16 +8,46 @@ import {diskFull} from '~utils/fileFaults';
 import {discard, uriOfPath} from './paths';
 import {clearSharedCopies} from './sharedCopies';
 
-// Not the cache folder, which the system empties when it likes.
-const FOLDER = `${disk.DocumentDirectoryPath}/job-files`;
+// Neither is the cache folder, which the system empties when it likes.
+// iCloud backs up the first, and leaves out the copies of what the server has.
+const OWN = `${disk.DocumentDirectoryPath}/job-files`;
+const COPIES = `${disk.DocumentDirectoryPath}/job-copies`;
 const SPARE_BYTES = 30 * 1024 * 1024;
 const SILENCE_MS = 30000;
 
 // iOS may take an address with no extension for a PNG.
 const EXTENSION = '.bin';
-const pathOf = name => `${FOLDER}/${name}${EXTENSION}`;
+const pathIn = (folder, name) => `${folder}/${name}${EXTENSION}`;
 
-const touch = name => disk.touch(pathOf(name), new Date());
+// Where the file is, or null.
+const pathOf = async name => {
+  for (const folder of [OWN, COPIES]) {
+    if (await disk.exists(pathIn(folder, name))) {
+      return pathIn(folder, name);
+    }
+  }
+  return null;
+};
+
+const listIn = async folder =>
+  ((await disk.exists(folder)) ? await disk.readDir(folder) : []).map(file => ({
+    name: file.name.replace(EXTENSION, ''),
+    sizeBytes: Number(file.size),
+    at: file.mtime.getTime(),
+  }));
+
+// A rename, so that the file is there whole or not at all. iOS never renames over a file.
+const moveInto = async (folder, source, name) => {
+  await disk.mkdir(folder, {NSURLIsExcludedFromBackupKey: folder === COPIES});
+  await disk.moveFile(source, pathIn(folder, name));
+};
+
+const find = async name => {
+  const path = await pathOf(name);
+  return path && uriOfPath(path);
+};
+
+const touch = async name => disk.touch(await pathOf(name), new Date());
 
 const hasRoom = async bytes =>
   (await disk.getFSInfo()).freeSpace >= bytes + SPARE_BYTES;
@@ -56,29 +86,30 @@ const read = async (source, start, length) =>
   atob(await disk.read(source, length, start, 'base64'));
 
 export const files = {
-  list: async () =>
-    ((await disk.exists(FOLDER)) ? await disk.readDir(FOLDER) : []).map(
-      file => ({
-        name: file.name.replace(EXTENSION, ''),
-        sizeBytes: Number(file.size),
-        at: file.mtime.getTime(),
-      }),
-    ),
+  list: async () => [...(await listIn(OWN)), ...(await listIn(COPIES))],
+  find,
 
-  find: async name =>
-    (await disk.exists(pathOf(name))) ? uriOfPath(pathOf(name)) : null,
-
-  // A rename, so that the file is there whole or not at all. iOS never renames over a file.
-  keep: async (source, name) => {
-    await disk.mkdir(FOLDER);
-    if (!(await disk.exists(pathOf(name)))) {
-      await disk.moveFile(source, pathOf(name));
+  keep: async (source, name, {isCopy} = {}) => {
+    if (!(await pathOf(name))) {
+      await moveInto(isCopy ? COPIES : OWN, source, name);
     }
     await touch(name);
   },
 
+  sortForBackup: async isOwn => {
+    for (const from of [OWN, COPIES]) {
+      for (const {name} of await listIn(from)) {
+        const to = isOwn(name) ? OWN : COPIES;
+        if (to !== from) {
+          await moveInto(to, pathIn(from, name), name);
+        }
+      }
+    }
+  },
+
   touch,
-  remove: name => discard(pathOf(name)),
+  remove: name =>
+    Promise.all([OWN, COPIES].map(folder => discard(pathIn(folder, name)))),
   // The system clears temporary files in the end.
   release: source => discard(source).catch(() => {}),
   clearSharedCopies,
@@ -120,7 +151,7 @@ export const files = {
 
   // React Native's own networking sends it, since Android's react-native-fs cannot stop an upload.
   formPart: async (name, mimeType) => ({
-    uri: uriOfPath(pathOf(name)),
+    uri: await find(name),
     name: 'file',
     type: mimeType || 'application/octet-stream',
   }),

@@ -40,10 +40,27 @@ const stored = async ({checksum}) => bytesAt(await files.find(checksum));
 beforeEach(() => {
   jest.clearAllMocks();
   clearCacheFolders();
-  fs.rmSync(`${disk.DocumentDirectoryPath}/job-files`, {
-    recursive: true,
-    force: true,
-  });
+  for (const folder of ['job-files', 'job-copies']) {
+    fs.rmSync(`${disk.DocumentDirectoryPath}/${folder}`, {
+      recursive: true,
+      force: true,
+    });
+  }
+});
+
+test('only unsent files are in a folder that iCloud backs up', async () => {
+  const backedUp = () =>
+    [...new Map(disk.mkdir.mock.calls)]
+      .filter(([, options]) => !options.NSURLIsExcludedFromBackupKey)
+      .flatMap(([folder]) => fs.readdirSync(folder));
+  await files.keep(cachedFile(JPEG), 'taken');
+  await files.keep(cachedFile(HEIC), 'fetched', {isCopy: true});
+  expect(backedUp()).toEqual(['taken.bin']);
+  // The first has been sent, and the second added again.
+  await files.sortForBackup(name => name === 'fetched');
+  expect(backedUp()).toEqual(['fetched.bin']);
+  expect(await stored({checksum: 'taken'})).toEqual(JPEG);
+  expect(await files.list()).toHaveLength(2);
 });
 
 test('a kept file outlives the cache folder, and is never renamed over', async () => {

@@ -108,16 +108,14 @@ export const files = {
     addresses.delete(name);
   },
 
-  // A browser makes no temporary or shared copies.
+  // A browser makes no temporary or shared copies, and no backups.
+  sortForBackup: async () => {},
   release: async () => {},
   clearSharedCopies: async () => {},
 
   // A browser does not tell its true free space, so a full disk shows in `keep`.
   hasRoom: async () => true,
-  // This asks it never to clear what is kept.
-  demandRoom: async () => {
-    navigator.storage?.persist();
-  },
+  demandRoom: async () => {},
 
   inspect: async source => ({
     sizeBytes: source.size,

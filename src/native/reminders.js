@@ -114,19 +114,21 @@ const onEvent = async ({type, detail}) => {
 
 const onTap = listener => {
   taps.listener = listener;
-  const stop = notifee.onForegroundEvent(onEvent);
-  const launch = taps.launchRead ? null : notifee.getInitialNotification();
+  // iOS reports the tap that launched the app as an event.
+  const asks = Platform.OS === 'android' && !taps.launchRead;
+  const launch = asks ? notifee.getInitialNotification() : null;
   taps.launchRead = true;
   Promise.resolve(launch).then(opened => deliver(opened?.notification));
   return () => {
     taps.listener = null;
-    stop();
   };
 };
 
-// notifee needs this before the app starts.
-export const catchReminderTapsInBackground = () =>
+// Before the app starts, since each tap is reported once, whether or not a screen is ready.
+export const catchReminderTaps = () => {
   notifee.onBackgroundEvent(onEvent);
+  notifee.onForegroundEvent(onEvent);
+};
 
 export const reminders = {
   readAccess,

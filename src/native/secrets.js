@@ -1,5 +1,6 @@
 // The sign-in tokens, in the keychain.
 import * as Keychain from 'react-native-keychain';
+import {isInBackground} from './appState';
 
 const ENTRY = {service: 'field-service.tokens'};
 
@@ -11,6 +12,10 @@ export const secrets = {
     const found = await Keychain.getGenericPassword(ENTRY).catch(error =>
       UNREADABLE.includes(error.code) ? false : Promise.reject(error),
     );
+    // A locked phone may say the same, and nobody is to be signed out in their pocket.
+    if (!found && isInBackground()) {
+      throw new Error('Your sign-in cannot be read while the phone is locked.');
+    }
     return found ? JSON.parse(found.password) : {};
   },
   write: async tokens => {

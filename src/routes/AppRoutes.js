@@ -8,6 +8,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SectionBoundary} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
+import {readLaunchLink} from '~native/launchLink';
 import {linkBase} from '~native/linkBase';
 import {useLook} from '~theme';
 import {hideToast} from '~utils/notices';
@@ -33,6 +34,7 @@ const pathsOf = routes =>
 
 const linking = {
   prefixes: linkBase.prefixes,
+  getInitialURL: readLaunchLink,
   config: {
     path: linkBase.path,
     initialRouteName: 'Tabs',

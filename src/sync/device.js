@@ -1,6 +1,6 @@
 // Everything that runs outside React, put together for one device.
 // `parts` are its abilities: {baseUrl, storage, secrets, tabs, files, isMetered,
-// onConnectionChance}.
+// onConnectionChance}, and any of the `USUAL_PARTS`.
 // Tests may also give `deviceTime`, an axios `adapter`, and `pacing` for backoff.
 import {QueryClient} from '@tanstack/react-query';
 import {toInstant} from '~domain/calendar/calendar';
@@ -20,6 +20,11 @@ import {createRescue} from './rescue/rescue';
 import {startSession} from './session';
 import {createView} from './view';
 
+const USUAL_PARTS = {
+  isInBackground: () => false,
+  askToKeepStorage: () => {},
+};
+
 const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
@@ -34,7 +39,13 @@ const createQueryClient = () =>
 
 export const openDevice = async parts => {
   const store = createAppStore();
-  const device = {deviceTime: Date.now, ...parts, store, session: null};
+  const device = {
+    deviceTime: Date.now,
+    ...USUAL_PARTS,
+    ...parts,
+    store,
+    session: null,
+  };
   const {commit, load} = createPersistence(device);
 
   const onShutOut = async (code, memberId) => {
@@ -79,6 +90,7 @@ export const openDevice = async parts => {
       await device.fileStore.clearCopies().catch(() => {});
     }
     if (memberId) {
+      device.askToKeepStorage();
       await device.cache.open(memberId);
       device.session = startSession(device, memberId);
     }

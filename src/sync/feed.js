@@ -1,4 +1,5 @@
 // Pulls the server's changes into the cache, waiting on the server between them.
+// In the background it pulls only when asked, and never waits.
 import {FIRST_SCHEMA} from '~domain/records/versions';
 import {connectionNoted} from '~redux/connection';
 import {selectWrites} from '~redux/outbox';
@@ -61,6 +62,10 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
   };
 
   const step = async () => {
+    if (device.isInBackground() && !askers.length) {
+      mayWait = false;
+      return false;
+    }
     const answered = askers;
     askers = [];
     mayWait &&= !answered.length && !needsTime();
@@ -100,6 +105,10 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
   // Asks the server now. Resolves when it has answered or failed.
   const wake = () =>
     new Promise(resolve => {
+      if (signal.aborted) {
+        resolve();
+        return;
+      }
       askers.push(resolve);
       // A request that is only waiting may be on a connection that has died.
       if (mayWait) {

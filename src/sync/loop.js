@@ -10,19 +10,35 @@ export const backoffMs = failures =>
 // `step()` gives true to go again at once, a number to go again after that many
 // milliseconds, or false to rest until woken.
 // `nudge` wakes a resting loop; `wake` also cuts a backoff short.
+// `busy()` gives a promise of its next pause, or null while it is paused.
 export const startLoop = (step, signal, {delayFor = backoffMs} = {}) => {
   let resume = null;
   let resting = false;
   let woken = false;
+  let stretch = null;
+  let endStretch;
+
+  const beginStretch = () => {
+    stretch ??= new Promise(resolve => {
+      endStretch = () => {
+        stretch = null;
+        resolve();
+      };
+    });
+  };
 
   const pause = ms =>
     new Promise(resolve => {
-      const timer = ms === undefined ? undefined : setTimeout(resolve, ms);
-      resting = ms === undefined;
-      resume = () => {
+      const goOn = () => {
+        resume = null;
         clearTimeout(timer);
+        beginStretch();
         resolve();
       };
+      const timer = ms === undefined ? undefined : setTimeout(goOn, ms);
+      resting = ms === undefined;
+      resume = goOn;
+      endStretch();
     });
 
   const wake = () => {
@@ -33,13 +49,14 @@ export const startLoop = (step, signal, {delayFor = backoffMs} = {}) => {
   const nudge = () => {
     nudged = true;
     if (resting) {
-      resume();
+      resume?.();
     }
   };
   signal.addEventListener('abort', wake);
 
   const run = async () => {
     let failures = 0;
+    beginStretch();
     while (!signal.aborted) {
       woken = nudged = resting = false;
       try {
@@ -57,7 +74,16 @@ export const startLoop = (step, signal, {delayFor = backoffMs} = {}) => {
         }
       }
     }
+    endStretch();
   };
 
-  return {wake, nudge, done: run()};
+  return {wake, nudge, busy: () => stretch, done: run()};
+};
+
+// Resolves once all are paused at the same moment, since each may give another work.
+export const whenIdle = async loops => {
+  const busyOne = () => loops.map(loop => loop.busy?.()).find(Boolean);
+  while (busyOne()) {
+    await busyOne();
+  }
 };

@@ -6,6 +6,7 @@ import {startFeed} from './feed';
 import {startFileSync} from './files/fileSync';
 import {startUploader} from './files/uploader';
 import {createKeptReports} from './keptReports';
+import {whenIdle} from './loop';
 import {createOlderRecords} from './olderRecords';
 import {startReplay} from './replay';
 import {startRescueWatch} from './rescue/watch';
@@ -60,6 +61,8 @@ export const startSession = (device, memberId) => {
       wakeSenders();
       return feed.wake();
     },
+    // Once all that can be sent just now has been.
+    whenIdle: () => whenIdle(senders),
     end: () => {
       stops.forEach(stop => stop());
       ending.abort();

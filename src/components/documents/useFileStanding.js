@@ -3,13 +3,15 @@ import {useAccount} from '~hooks/useAccount';
 import {useIsOnDevice} from '~hooks/useDocuments';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
 import {useUpload} from '~hooks/useUploads';
+import {countOf} from '~utils/countOf';
 
 const PENDING = {label: 'Pending', tone: 'warning'};
+const RETRYING = {label: 'Retrying', tone: 'warning'};
 const FAILED = {label: 'Failed', tone: 'danger'};
 const UNSAVED = {label: 'Unsaved', tone: 'danger'};
 
 const ownStanding = (
-  {failure, unfinished, progress, awaitsWifi, lastError},
+  {failure, unfinished, progress, awaitsWifi, lastError, cutOffs},
   readOnly,
 ) => {
   if (failure) {
@@ -22,15 +24,18 @@ const ownStanding = (
   if (readOnly) {
     return {pill: PENDING, phrase: 'Waiting for a subscription'};
   }
-  return {
-    pill: PENDING,
-    phrase: awaitsWifi
-      ? 'Waiting for Wi-Fi'
-      : lastError || 'Saved on this phone',
-  };
+  if (awaitsWifi) {
+    return {pill: PENDING, phrase: 'Waiting for Wi-Fi'};
+  }
+  const cut =
+    cutOffs &&
+    `Cut off ${countOf(cutOffs, 'time')} by a poor connection. It is safe on this phone.`;
+  return lastError || cut
+    ? {pill: RETRYING, phrase: lastError || cut, retrying: true}
+    : {pill: PENDING, phrase: 'Saved on this phone'};
 };
 
-// Gives `{pill, phrase, progress, onDevice}`. An uploaded file has no pill.
+// Gives `{pill, phrase, progress, retrying, onDevice}`. An uploaded file has no pill.
 export const useFileStanding = document => {
   const upload = useUpload(document.id);
   const onDevice = useIsOnDevice(document);

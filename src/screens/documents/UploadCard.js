@@ -64,7 +64,7 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
   ];
   const job = useRecord('jobs', document.jobId);
   const customer = useRecord('customers', document.customerId);
-  const {pill, phrase, progress} = useFileStanding(document);
+  const {pill, phrase, progress, retrying} = useFileStanding(document);
   const {shortMoment} = useShortDates();
   const preview = usePreview();
   const title = titleOf(document);
@@ -102,7 +102,7 @@ export const UploadCard = ({upload, onMenu, onMove}) => {
         <Text grow variant="small" color={upload.failure ? 'danger' : 'muted'}>
           {obstacle || phrase}
         </Text>
-        {!!upload.failure && !obstacle && (
+        {!!(upload.failure || retrying) && !obstacle && (
           <Remedy
             upload={upload}
             onMove={isHomeless && (() => onMove(document))}

@@ -1,5 +1,6 @@
 // The files that are still only on this device, and what to do about each.
 import {useState} from 'react';
+import {Platform} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -34,6 +35,13 @@ import {useRescue} from '~hooks/useRescue';
 import {isUnfinished, useUploads, WIFI_ONLY} from '~hooks/useUploads';
 import {JobChoice} from './JobChoice';
 import {UploadCard} from './UploadCard';
+
+const WHILE_AWAY = Platform.select({
+  web: 'Uploads run while this page is open. If you close it, they are kept and go on when you come back.',
+  ios: 'If you leave the app, uploads go on when your iPhone allows it. Swiping the app away stops them until you open it again.',
+  android:
+    'If you leave the app, uploads go on when your phone allows it. Battery saving can delay them.',
+});
 
 const WifiOnly = () => {
   const [value, setValue] = usePreference(WIFI_ONLY, false);
@@ -82,7 +90,7 @@ export const UploadsPage = () => {
       scroll={false}
       maxWidth={640}
       title="Uploads"
-      subtitle="Keep the app open until they finish"
+      subtitle="Quickest with the app open"
       footer={
         canChange('work') &&
         items.some(({unfiled}) => !unfiled) && (
@@ -106,8 +114,7 @@ export const UploadsPage = () => {
           <Card>
             <WifiOnly />
             <Text variant="small" color="muted">
-              Uploads run only while the app is open. If you close it, they are
-              kept and go on when you come back.
+              {WHILE_AWAY}
             </Text>
             <FormerFiles />
           </Card>

@@ -5,7 +5,7 @@ import notifee, {
 } from '@notifee/react-native';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState, Platform} from 'react-native';
-import {catchReminderTapsInBackground, reminders} from '~native/reminders';
+import {catchReminderTaps, reminders} from '~native/reminders';
 import {newJob, newMember, newOwner} from '../../../testing/api';
 import {freshNotificationCentre} from '../../../testing/jest/notificationCentre';
 import {
@@ -56,8 +56,13 @@ const due = (visit, dayAndTime) => `${visit.id}@2026-03-${dayAndTime}:00.000Z`;
 test('a tap opens the job: at launch, with the app open, and with it closed', async () => {
   const {technician, job} = await newCrew();
   const notification = {data: {jobId: job.id}};
-  notifee.getInitialNotification.mockResolvedValue({notification});
-  catchReminderTapsInBackground();
+  catchReminderTaps();
+  // iOS reports it a second after the code has loaded, and gives no initial notification.
+  await Platform.select({
+    ios: () => centre.tap(notifee.onForegroundEvent, notification),
+    android: () =>
+      notifee.getInitialNotification.mockResolvedValue({notification}),
+  })();
   await openAppAs(technician);
   await see('Bring a dolly');
 
@@ -70,7 +75,9 @@ test('a tap opens the job: at launch, with the app open, and with it closed', as
   await centre.tap(notifee.onBackgroundEvent, notification);
   openApp();
   await see('Bring a dolly');
-  expect(notifee.getInitialNotification).toHaveBeenCalledTimes(1);
+  expect(notifee.getInitialNotification).toHaveBeenCalledTimes(
+    Platform.select({ios: 0, android: 1}),
+  );
 });
 
 test('reminders are offered at the first visit, and follow every change', async () => {

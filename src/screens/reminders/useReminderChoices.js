@@ -4,11 +4,12 @@ import {AppState} from 'react-native';
 import {useQuery} from '@tanstack/react-query';
 import {usePreference} from '~hooks/usePreference';
 import {reminders} from '~native/reminders';
+import {REMINDER_LEAD, REMINDERS_ON} from '~utils/reminderChoices';
 
 // `on` is null until they have been asked, and `access` undefined until it is read.
 export const useReminderChoices = () => {
-  const [on, setOn] = usePreference('remindersOn', null);
-  const [leadMinutes, setLeadMinutes] = usePreference('reminderLead', 30);
+  const [on, setOn] = usePreference(...REMINDERS_ON);
+  const [leadMinutes, setLeadMinutes] = usePreference(...REMINDER_LEAD);
   const {data: access, refetch} = useQuery({
     queryKey: ['reminderAccess'],
     queryFn: reminders.readAccess,

@@ -33,14 +33,14 @@ export const createFileStore = device => {
       announce();
     });
 
-  const keep = (source, name, signal) =>
+  const keep = (source, name, {signal, isCopy} = {}) =>
     undisturbed(async () => {
       // A download that ends after sign-out must not stay.
       if (signal?.aborted) {
         throw noAnswer();
       }
       const {sizeBytes} = await files.inspect(source);
-      await files.keep(source, name);
+      await files.keep(source, name, {isCopy});
       held.set(name, {name, sizeBytes, at: deviceTime()});
       announce();
     });
@@ -58,6 +58,18 @@ export const createFileStore = device => {
         held.delete(name);
       }
       announce();
+    });
+
+  // Only unsent files belong in a backup of the phone. The server has the rest.
+  let sortedFor = null;
+  const sortForBackup = () =>
+    undisturbed(async () => {
+      const unsent = selectUnsentChecksums(store.getState());
+      const key = [held.size, ...unsent].join();
+      if (key !== sortedFor) {
+        await files.sortForBackup(name => unsent.has(checksumIn(name)));
+        sortedFor = key;
+      }
     });
 
   const clearCopies = async () => {
@@ -78,7 +90,7 @@ export const createFileStore = device => {
       if (!isRight) {
         throw noAnswer();
       }
-      await keep(source, nameOf(document, size), signal);
+      await keep(source, nameOf(document, size), {signal, isCopy: true});
     } finally {
       await files.release(source);
     }
@@ -122,6 +134,7 @@ export const createFileStore = device => {
     obtain,
     undisturbed,
     removeCopies,
+    sortForBackup,
     clearCopies,
   };
 };

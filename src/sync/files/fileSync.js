@@ -172,6 +172,11 @@ export const startFileSync = (device, {memberId, signal}) => {
       await makeRoom(wanted);
       tidied = {confirmed, uploads};
     }
+    // A phone is backed up while the app is away, and a wake's seconds are for sending.
+    if (device.isInBackground()) {
+      await fileStore.sortForBackup();
+      return false;
+    }
     return ahead.fetchNext(wanted);
   };
 

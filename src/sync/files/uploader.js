@@ -7,6 +7,12 @@ import {backoffMs, startLoop} from '../loop';
 import {troubleOf} from '../replay';
 import {asLastStood} from '../rescue/followUploads';
 import {nameOf} from './fileStore';
+import {
+  holdingAtCap,
+  isAtCap,
+  releasingFromCap,
+  tryingCapAgain,
+} from './storageCap';
 import {selectReadyUploads, selectUnsentUploads} from './uploadList';
 
 const LANES = [1, 2];
@@ -18,12 +24,15 @@ const TRIES_A_TURN = 3;
 const LASTING_FAULT = {failures: 6, delayFactor: 20};
 
 export const startUploader = (device, {memberId, filesApi, signal}) => {
-  const {store, commit, cache, tabs, files, fileStore, pacing} = device;
+  const {store, commit, cache, tabs, files, fileStore, deviceTime, pacing} =
+    device;
   const {stallMs = STALL_MS, delayFor = backoffMs} = pacing ?? {};
   // The way to stop each upload that is under way.
   const running = new Map();
   const tries = new Map();
   const stalls = new Map();
+  // For each upload on the wire, `{dueAt, giveUp}`: when it counts as stalled.
+  const watches = new Map();
 
   const ready = () =>
     store.getState().account.memberId === memberId && !signal.aborted
@@ -50,15 +59,17 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
       throw new Refusal('read_only');
     }
     const factor = stalls.get(id) ?? 1;
+    const giveUp = () => {
+      stalls.set(id, Math.min(factor + 1, MOST_STALL_FACTOR));
+      stopper.abort();
+    };
     let watchdog;
     let over = false;
     const onProgress = progress => {
       clearTimeout(watchdog);
       if (!over) {
-        watchdog = setTimeout(() => {
-          stalls.set(id, Math.min(factor + 1, MOST_STALL_FACTOR));
-          stopper.abort();
-        }, stallMs * factor);
+        watchdog = setTimeout(giveUp, stallMs * factor);
+        watches.set(id, {dueAt: deviceTime() + stallMs * factor, giveUp});
         store.dispatch(transferMoved({id, progress}));
       }
     };
@@ -70,32 +81,49 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
       });
     } finally {
       over = true;
+      watches.delete(id);
       clearTimeout(watchdog);
     }
   };
 
   const attempt = async (upload, stopper) => {
     const {id} = upload;
-    const note = fields =>
-      commit(() => uploadsChanged({memberId, ids: [id], fields}));
+    const note = (fields, forOthers) =>
+      commit(state => [
+        uploadsChanged({memberId, ids: [id], fields}),
+        state.account.memberId === memberId && forOthers(state),
+      ]);
     const {generation} = cache.get();
     const outcome = {id};
     try {
       const counter = await send(upload, stopper);
       await fileStore.touch(nameOf(upload.document));
-      await note({sent: {counter, generation}});
+      await note({sent: {counter, generation}}, releasingFromCap);
       outcome.finished = true;
     } catch (error) {
       if (!isRefusedForGood(error)) {
         tries.set(id, (tries.get(id) ?? 0) + 1);
         outcome.lastError = error.code !== 'offline' && error.message;
+        // With no signal at all, or stopped on purpose, nothing is wrong with the upload.
+        const {connection, transfers} = store.getState();
+        outcome.cutOff =
+          error.code === 'offline' &&
+          isReady(id) &&
+          (transfers.progress[id] > 0 || !connection.trouble);
         throw error;
       }
-      await note({
-        failure: troubleOf(error),
-        ...(error.lastState &&
-          asLastStood(upload, error.lastState, generation)),
-      });
+      const failure = {
+        ...troubleOf(error),
+        ...(isAtCap(error) && {at: device.now()}),
+      };
+      await note(
+        {
+          failure,
+          ...(error.lastState &&
+            asLastStood(upload, error.lastState, generation)),
+        },
+        state => isAtCap(error) && holdingAtCap(state, failure),
+      );
       // Only so that the office can see it. This device's list is what counts.
       filesApi.reportFailure(id, signal).catch(() => {});
     } finally {
@@ -173,10 +201,18 @@ export const startUploader = (device, {memberId, filesApi, signal}) => {
 
   const wake = () => {
     tries.clear();
+    // Android stops the watchdogs' timers in the background.
+    watches.forEach(({dueAt, giveUp}) => dueAt < deviceTime() && giveUp());
+    if (tryingCapAgain(store.getState(), device.now())) {
+      // With a full disk, the next wake tries again.
+      commit(state => tryingCapAgain(state, device.now())).catch(() => {});
+    }
     // Each upload asks again, and reports a failure to answer.
     noteNetwork().catch(() => {});
     lanes.forEach(lane => lane.wake());
   };
 
-  return {wake, nudge, done: Promise.all(lanes.map(lane => lane.done))};
+  const busy = () => lanes.map(lane => lane.busy()).find(Boolean);
+
+  return {wake, nudge, busy, done: Promise.all(lanes.map(lane => lane.done))};
 };

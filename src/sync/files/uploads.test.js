@@ -547,3 +547,35 @@ test('a file that a restored server lacks is sent again', async () => {
   await waitFor(async () => String(await states()) === 'uploaded');
   expect((await fetchFile(owner, id)).body).toEqual(bytes);
 });
+
+test('an upload that keeps being cut off says how often, and one with no signal does not', async () => {
+  const cutOffs = () => phone.store.getState().transfers.cutOffs;
+  hardware.link.fault = config => uploadIn(config) && 'drop';
+  const id = await take();
+  await waitFor(() => cutOffs()[id] >= 3);
+  hardware.setOnline(false);
+  await restart();
+  await phone.refresh();
+  const before = cutOffs()[id];
+  await phone.uploads.retry([id]);
+  await phone.session.whenIdle();
+  expect(cutOffs()[id]).toBe(before);
+  hardware.link.fault = () => null;
+  hardware.setOnline(true);
+  await drained();
+  expect(cutOffs()).toEqual({});
+});
+
+test('an upload that stalled while timers stood still starts again at the next wake', async () => {
+  let [tries, ahead] = [0, 0];
+  await withUploads(
+    config => (tries++ ? hardware.adapter(config) : untilAborted(config)),
+    {deviceTime: () => Date.now() + ahead},
+  );
+  await take();
+  await waitFor(() => tries);
+  ahead = 60000;
+  await phone.refresh();
+  await drained();
+  expect(await states()).toEqual(['uploaded']);
+});

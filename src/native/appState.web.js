@@ -1,0 +1,2 @@
+// A hidden tab goes on as usual.
+export const isInBackground = () => false;
