@@ -71,9 +71,10 @@ export class Books {
     return this.peek(kind, id);
   }
 
-  *where(kind, criteria) {
+  // With `aFew`, some of those that meet the criteria may be left out.
+  *where(kind, criteria, {aFew} = {}) {
     const ids = new Set();
-    for (const record of yield {kind, criteria}) {
+    for (const record of yield {kind, criteria, aFew}) {
       this.stored.set(slot(kind, record.id), record);
       ids.add(record.id);
     }

@@ -39,13 +39,13 @@ export const ruleRunner = (db, businessId, budget = NO_BUDGET) => {
     return recordsSized(db, businessId, kind, sizes);
   };
 
-  const read = async ({kind, criteria}) => {
+  const read = async ({kind, criteria, aFew}) => {
     const key = kind + JSON.stringify(criteria);
     if (!longAnswers.has(key)) {
       const rows = await rowsWhere(db, businessId, kind, criteria, {
         limit: FEW + 1,
       });
-      if (rows.length <= FEW) {
+      if (aFew || rows.length <= FEW) {
         return rows.map(row => {
           count(kind, {id: row.id, bytes: bytesOfRow(kind, row)});
           return fromRow(kind, row);

@@ -24,10 +24,13 @@ function* isMoneyOnRecord(books) {
   if (books.business.invoiceNumberLocked) {
     return true;
   }
-  for (const kind of MONEY_KINDS) {
-    const records = yield* books.where(kind, {});
-    if (records.some(record => holdsMoney(kind, record))) {
-      return true;
+  // A few records mostly settle it, and all of them may be more than a write can read.
+  for (const aFew of [true, false]) {
+    for (const kind of MONEY_KINDS) {
+      const records = yield* books.where(kind, {}, {aFew});
+      if (records.some(record => holdsMoney(kind, record))) {
+        return true;
+      }
     }
   }
   return false;
