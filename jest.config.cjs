@@ -16,6 +16,10 @@ const UNCOMPILED_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  'fontkit',
+  'dfa',
+  'unicode-[^/]*',
+  '@exodus',
 ];
 
 const BABEL = '<rootDir>/testing/jest/cachedBabel.cjs';

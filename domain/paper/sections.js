@@ -66,12 +66,30 @@ export const sums = rows => ({type: 'sums', rows: rows.filter(Boolean)});
 export const priceRows = (bill, words) =>
   sumRowsOf(bill, words).map(({label, amount}) => [label, words.money(amount)]);
 
-// `path` is an SVG path in the signature pad's box. `caption` says who signed, and when.
-export const signature = (label, {path, caption}) => ({
+// It is a `path` in the signature pad's box, or the `pictureId` of a document. `summary` is what was
+// signed for, and `caption` says who signed, and when.
+export const signature = (label, signed) => ({
   type: 'signature',
   label,
-  path,
-  caption,
+  ...signed,
 });
+
+// Each item is `{text, remark}`, with `isTicked` for a box beside it.
+export const list = (heading, items) =>
+  items.length > 0 && {type: 'list', heading, items};
+
+// Each item is `{id, text, remark}`, where `id` is a document's.
+export const photos = (heading, items) =>
+  items.length > 0 && {type: 'photos', heading, items};
+
+export const photoIdsOf = ({sections}) =>
+  sections
+    .filter(({type}) => type === 'photos')
+    .flatMap(({items}) => items.map(({id}) => id));
+
+export const pictureIdsOf = paper => [
+  ...photoIdsOf(paper),
+  ...paper.sections.map(({pictureId}) => pictureId).filter(Boolean),
+];
 
 export const note = (label, text) => text && {type: 'note', label, text};

@@ -1,163 +1,153 @@
-// Turns text into lines of a given width, choosing a font that has its letters.
-import fontkit from '@pdf-lib/fontkit';
-// fontkit shapes Indic scripts with this global, and does not bring it.
-import 'regenerator-runtime/runtime.js';
-import {PDF_FACES} from './faces.js';
+// Turns text into lines of a given width, choosing fonts that have its letters.
+import {PDF_FACES, printable} from './faces.js';
+import {loadShapersFor, openFace} from './fontFiles.js';
 
-export const STAND_IN = '?';
+// For a code that is no letter in any script.
+const STAND_IN = '□';
 
-// Ligatures would spoil searching and copying.
-const EMBEDDING = {subset: true, features: {liga: false, dlig: false}};
-const INVISIBLE = /[\p{Cc}\p{Cf}\uFE00-\uFE0F]/gu;
-const RIGHT_TO_LEFT = /[\u0590-\u065F\u066E-\u06EF\uFB1D-\uFDFF]/;
-const SHAPED = /[\u0590-\u1CFF\uFB1D-\uFEFC]/;
-// A right-to-left stretch is shaped apart from the figures beside it.
-const PIECES = new RegExp(`(${RIGHT_TO_LEFT.source}+| )`);
+const RIGHT_TO_LEFT =
+  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
+// The wide font has none of these, so it need not be opened for them.
+const BEYOND_WIDE =
+  /[\u0980-\u0E3A\u0E40-\u0E7F\u0F00-\u109F\u1200-\u139F\u1780-\u18AF\u3000-\u4DBF\u4E00-\u9FFF\uAC00-\uD7AF]/;
 
-const tidy = paragraph =>
-  paragraph
-    .replace(/\s/g, ' ')
-    .replace(INVISIBLE, '')
-    .replace(/ +/g, ' ')
-    .trim();
-
-const embed = async (document, file) => {
-  const font = await document.embedFont(file, EMBEDDING);
-  const codes = new Set(font.getCharacterSet());
-  const widths = new Map();
-  return {
-    font,
-    has: text => [...text].every(letter => codes.has(letter.codePointAt(0))),
-    widthOf: text => {
-      if (!widths.has(text)) {
-        widths.set(text, font.widthOfTextAtSize(text, 1));
-      }
-      return widths.get(text);
-    },
-  };
-};
+// A letter with its marks, and the consonants that a virama joins to it.
+const CLUSTER =
+  /[^](?:[\u094D\u09CD\u0A4D\u0ACD\u0B4D\u0C4D\u0CCD\u0D4D\u1039\u17D2\u200D]\p{L}|[\p{M}\u200C\u200D\u0E33\u0EB3])*/gu;
+const LETTERS_OR_SIGNS = /[\p{L}\p{M}\u200C\u200D]+|[^]/gu;
 
 const widthOfRuns = runs => runs.reduce((sum, run) => sum + run.width, 0);
 
-// A line that opens in a right-to-left script is read from its right end.
-// In any other line, only each stretch of such words is turned round.
-const inReadingOrder = runs => {
-  const isTurned = run => run && RIGHT_TO_LEFT.test(run.text);
-  const stretches = [];
-  runs.forEach((run, index) => {
-    const turned =
-      run.text === ' '
-        ? isTurned(runs[index - 1]) || isTurned(runs[index + 1])
-        : isTurned(run);
-    const edge =
-      turned &&
-      run.text === ' ' &&
-      !isTurned(runs[0]) &&
-      isTurned(runs[index - 1]) !== isTurned(runs[index + 1]);
-    const backwards = !!turned && !edge;
-    if (stretches.at(-1)?.backwards !== backwards) {
-      stretches.push({backwards, runs: []});
-    }
-    stretches.at(-1).runs[backwards ? 'unshift' : 'push'](run);
-  });
-  return (isTurned(runs[0]) ? stretches.reverse() : stretches).flatMap(
-    stretch => stretch.runs,
-  );
+// Cuts `text` no finer than it must for one font to have each part.
+const inOneFaceEach = (
+  text,
+  faces,
+  cuts = [LETTERS_OR_SIGNS, CLUSTER, /[^]/gu],
+) => {
+  const face = faces.find(each => each.has(text));
+  if (face) {
+    return [{face, text}];
+  }
+  if (!cuts.length) {
+    return [{face: faces.at(-1), text: STAND_IN}];
+  }
+  return text
+    .match(cuts[0])
+    .flatMap(part => inOneFaceEach(part, faces, cuts.slice(1)));
 };
 
-// Plain neighbours in one font are drawn at once, which keeps the file small.
-const joined = runs =>
-  runs.reduce((all, run) => {
-    const last = all.at(-1);
-    if (last?.font === run.font && !SHAPED.test(last.text + run.text)) {
-      last.text += run.text;
-      last.width += run.width;
-    } else {
-      all.push({...run});
-    }
-    return all;
-  }, []);
+export const createTypesetter = (sources, country) => {
+  const {fonts, pause} = sources;
+  const wordsByFaces = new Map();
 
-export const createTypesetter = async (document, readFont, {wide}) => {
-  document.registerFontkit(fontkit);
-  const faces = {};
-  for (const [weight, names] of Object.entries(PDF_FACES)) {
-    faces[weight] = [];
-    // In turn, so that the same invoice always gives the same bytes.
-    for (const name of wide ? names : names.slice(0, 1)) {
-      faces[weight].push(await embed(document, await readFont(name)));
+  // The fonts that a paragraph needs, best first.
+  const facesFor = async (paragraph, weight) => {
+    const [usual, wide] = PDF_FACES[weight];
+    const faces = [await openFace(usual, sources)];
+    const letters = [...new Set(paragraph)];
+    const lacking = () =>
+      letters.filter(letter => !faces.some(face => face.has(letter)));
+    if (!lacking().length) {
+      return faces;
     }
-  }
-  // The letters that no font has.
-  const missing = new Set();
-
-  // A name such as Nguyễn Van An would look patched if only one word changed font.
-  const withFaces = (paragraph, style) => {
-    const letters = paragraph.replace(/\P{L}/gu, '');
-    const all = faces[style.weight];
-    const whole = all.find(face => face.has(letters));
-    return {...style, faces: whole ? [whole, ...all] : all};
+    if (lacking().some(letter => !BEYOND_WIDE.test(letter))) {
+      faces.push(await openFace(wide, sources));
+    }
+    for (const name of lacking().length
+      ? await fonts.find(lacking(), country)
+      : []) {
+      faces.splice(1, 0, await openFace(`${name}.${weight}`, sources));
+    }
+    if (lacking().length) {
+      faces.push(await openFace(wide, sources));
+    }
+    // A name such as Nguyễn Van An would look patched if only one word changed font.
+    const spelling = letters.filter(letter => /\p{L}/u.test(letter)).join('');
+    const whole = faces.find(face => face.has(spelling));
+    return whole ? [whole, ...faces] : faces;
   };
 
-  const runsOf = (text, style) => {
-    const face = style.faces.find(each => each.has(text));
-    if (face) {
-      return [{text, font: face.font, width: face.widthOf(text) * style.size}];
-    }
-    const letters = [...text];
-    if (letters.length > 1) {
-      return letters.flatMap(letter => runsOf(letter, style));
-    }
-    missing.add(text);
-    return runsOf(STAND_IN, style);
-  };
-
-  const set = (text, style) =>
-    text
-      .split(PIECES)
-      .filter(Boolean)
-      .flatMap(piece => runsOf(piece, style));
-
-  const wrapParagraph = (paragraph, style, width) => {
-    const lines = [[]];
-    let used = 0;
-    const place = (runs, gap) => {
-      if (used && used + widthOfRuns([...gap, ...runs]) > width) {
-        lines.push([]);
-        used = 0;
+  // Gives `runsOf(word, isRightToLeft)`. A run is `{face, text, glyphs, isShaped, width}`, at size 1.
+  const wordSetterIn = faces => {
+    const key = faces.map(({name}) => name).join();
+    const words = wordsByFaces.get(key) ?? new Map();
+    wordsByFaces.set(key, words);
+    return (word, isRightToLeft = false) => {
+      const entry = `${Number(isRightToLeft)}${word}`;
+      if (!words.has(entry)) {
+        const runs = inOneFaceEach(word, faces).map(({face, text}) => {
+          const shape = face.shape(text, isRightToLeft);
+          const width =
+            shape.glyphs.reduce((sum, {advance}) => sum + advance, 0) / 1000;
+          return {...shape, face, text, width, isRightToLeft};
+        });
+        words.set(entry, isRightToLeft ? runs.reverse() : runs);
       }
-      const added = used ? [...gap, ...runs] : runs;
-      lines.at(-1).push(...added);
-      used += widthOfRuns(added);
+      return words.get(entry);
     };
-    const space = set(' ', style);
-    for (const word of paragraph.split(' ')) {
-      const runs = set(word, style);
-      if (widthOfRuns(runs) <= width) {
-        place(runs, space);
+  };
+
+  // Breaks at spaces, and between clusters in a word that is longer than a line.
+  const breakLines = async (paragraph, runsOf, room) => {
+    const widthOf = text => widthOfRuns(runsOf(text, RIGHT_TO_LEFT.test(text)));
+    const lines = [''];
+    let used = 0;
+    const place = (text, gap) => {
+      const width = widthOf(text);
+      const gapWidth = used && gap ? widthOf(gap) : 0;
+      if (used && used + gapWidth + width > room) {
+        lines.push(text);
+        used = width;
       } else {
-        [...word].forEach((letter, index) =>
-          place(set(letter, style), index ? [] : space),
-        );
+        lines[lines.length - 1] += used ? gap + text : text;
+        used += gapWidth + width;
       }
+    };
+    for (const word of paragraph.split(' ').filter(Boolean)) {
+      if (widthOf(word) <= room) {
+        place(word, ' ');
+      } else {
+        word.match(CLUSTER).forEach((part, at) => place(part, at ? '' : ' '));
+      }
+      await pause();
+    }
+    return lines;
+  };
+
+  const wrapParagraph = async (paragraph, style, width) => {
+    const runsOf = wordSetterIn(await facesFor(paragraph, style.weight));
+    await loadShapersFor(paragraph, pause);
+    const order =
+      RIGHT_TO_LEFT.test(paragraph) && (await import('./readingOrder.js'));
+    const direction = order && order.directionOf(paragraph);
+    const setStretch = ({text, isRightToLeft}) => {
+      const words = text.split(/( )/).filter(Boolean);
+      return (isRightToLeft ? words.reverse() : words).flatMap(word =>
+        runsOf(word, isRightToLeft),
+      );
+    };
+    const lines = [];
+    for (const text of await breakLines(
+      paragraph,
+      runsOf,
+      width / style.size,
+    )) {
+      const stretches = order ? order.stretchesOf(text, direction) : [{text}];
+      const runs = stretches.flatMap(setStretch);
+      lines.push({runs, width: widthOfRuns(runs) * style.size, style});
+      await pause();
     }
     return lines;
   };
 
   // A style is `{weight, size}`. A line is `{runs, width, style}`.
-  const wrap = (text, style, width = Infinity) =>
-    text
-      .normalize('NFC')
-      .split(/\r\n|[\r\n\u2028\u2029]/)
-      .map(tidy)
-      .flatMap(paragraph =>
-        wrapParagraph(paragraph, withFaces(paragraph, style), width),
-      )
-      .map(runs => ({
-        runs: joined(inReadingOrder(runs)),
-        width: widthOfRuns(runs),
-        style,
-      }));
+  const wrap = async (text, style, width = Infinity) => {
+    const lines = [];
+    for (const paragraph of text.split(/\r\n|[\r\n\u2028\u2029]/)) {
+      lines.push(...(await wrapParagraph(printable(paragraph), style, width)));
+    }
+    return lines;
+  };
 
-  return {wrap, missing};
+  return {wrap};
 };

@@ -129,6 +129,13 @@ const ROUTES = {
     target: at => sentInvoice(at.owner, at.job.id, 10),
   },
   'GET /invoices/:id/pdf': {who: OFFICE},
+  'GET /jobs/:id/report': {who: OFFICE},
+  'POST /jobs/:id/report/email': {
+    who: OFFICE,
+    body: () => ({email: freshEmail()}),
+  },
+  'GET /fonts': {who: OFFICE},
+  'GET /fonts/file': {who: OFFICE, query: '?name=noto-sans-thai-thai.bold'},
   'POST /quotes/:id/send': {who: OFFICE},
   'POST /quotes/:id/accept': {who: OFFICE, target: quoteToAnswer},
   'POST /quotes/:id/decline': {who: OFFICE, target: quoteToAnswer},

@@ -9,6 +9,8 @@ import {changeRoutes} from '../changes/routes.js';
 import {fileRoutes} from '../files/routes.js';
 import {startHousekeeping} from '../housekeeping.js';
 import {invoiceRoutes} from '../invoices/routes.js';
+import {jobReportRoutes} from '../jobReports/routes.js';
+import {fontRoutes} from '../paper/fontRoutes.js';
 import {quoteRoutes} from '../quotes/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
@@ -33,6 +35,8 @@ const FEATURES = [
   writeRoutes,
   changeRoutes,
   invoiceRoutes,
+  jobReportRoutes,
+  fontRoutes,
   quoteRoutes,
   reportRoutes,
   fileRoutes,

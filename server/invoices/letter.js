@@ -8,11 +8,12 @@ import {isOverdue, isUnpaid} from '../../domain/billing/invoicing.js';
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
 import {businessById, recordById} from '../db/records.js';
+import {recordsOfReport, reportToMail} from '../jobReports/paper.js';
 import {isReplaced, reportDeliveryOn} from '../paper/delivery.js';
 import {customerLetter} from '../paper/letter.js';
 import {storedInvoicePaper} from './pdf.js';
 
-const paragraphsOf = (invoice, today) => {
+const paragraphsOf = (invoice, today, hasReport) => {
   const {money, day} = localWordsOf(invoice.frozen, invoice.currency);
   const due = day(invoice.dueDate);
   const when = isOverdue(invoice, today)
@@ -23,7 +24,7 @@ const paragraphsOf = (invoice, today) => {
     : 'Paid in full. Thank you.';
   const instructions = howToPay(invoice, invoice.frozen);
   return [
-    `${invoiceTitle(invoice)} for ${invoice.frozen.job.title} is attached.`,
+    `${invoiceTitle(invoice)} for ${invoice.frozen.job.title} is attached${hasReport ? ', with a report of the work' : ''}.`,
     replacementNoteOf(invoice),
     `Total: ${money(invoice.total)}\n${standing}`,
     instructions && `How to pay:\n${instructions}`,
@@ -42,12 +43,19 @@ const compose = async (server, mail) => {
   if (!invoice || invoice.status === 'void' || isReplaced(invoice, mail)) {
     return null;
   }
+  const job =
+    details.include &&
+    (await recordById(db, businessId, 'jobs', invoice.jobId));
+  // The job may have gone to another customer since.
+  const report =
+    job?.customerId === invoice.customerId &&
+    reportToMail(server, mail, await recordsOfReport(db, job));
   const {timeZone} = await businessById(db, businessId);
   return customerLetter(server, mail, {
     parties: invoice.frozen,
     title: invoiceTitle(invoice),
-    paragraphs: paragraphsOf(invoice, dayOf(clock.now(), timeZone)),
-    papers: [await storedInvoicePaper(db, invoice)],
+    paragraphs: paragraphsOf(invoice, dayOf(clock.now(), timeZone), !!report),
+    papers: [await storedInvoicePaper(db, invoice), report].filter(Boolean),
   });
 };
 

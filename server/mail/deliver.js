@@ -18,7 +18,7 @@ const isFinal = error =>
   error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
 
 const passesByItself = error =>
-  isOutage(error) || error.code === 'rate_limited';
+  isOutage(error) || error.code === 'rate_limited' || error.isEarly;
 
 // A claim counts as a fault until the try has ended well enough to take it back.
 const claimNext = async ({db, clock}, businessId) => {

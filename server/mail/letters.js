@@ -2,6 +2,7 @@
 // to drop it; an optional `report(server, mail, outcome)` hears how delivery went.
 import {INVITE_DAYS} from '../../domain/subscription/seats.js';
 import {invoiceLetter} from '../invoices/letter.js';
+import {reportLetter} from '../jobReports/letter.js';
 import {QUOTE_LETTERS} from '../quotes/letters.js';
 import {reportDeliveryOn} from '../paper/delivery.js';
 import {confirmationLetter} from '../visits/letter.js';
@@ -19,6 +20,7 @@ const linkLetter = (screen, words) => ({
 export const LETTERS = {
   emailInvoice: invoiceLetter,
   confirmVisits: confirmationLetter,
+  emailReport: reportLetter,
   ...QUOTE_LETTERS,
   confirm: linkLetter('confirm', () => ({
     subject: 'Confirm your email address',

@@ -1,4 +1,5 @@
 // The note on a record of how its latest email went: `delivery: {to, at, state, reason}`.
+// When it reached some addresses and not others, `refused` lists those.
 import {recordById} from '../db/records.js';
 import {commit} from '../records/commit.js';
 import {ownerOf} from './letter.js';
@@ -17,24 +18,33 @@ const reasonOf = ({error, couldNotBeMade}) => {
   if (couldNotBeMade) {
     return 'The PDF could not be made. It may be too long.';
   }
+  if (error.isEarly) {
+    return error.message;
+  }
   return ['RCPT TO', 'DATA'].includes(error.command) && error.response
     ? error.response.slice(0, REASON_LENGTH)
     : 'The mail server is not available.';
 };
 
-// Gives a letter's `report`. `idKey` is where the mail's details hold the record's id.
+// Gives a letter's `report`. `idKey` is where the mail's details hold the record's id, and `field` where the record has its note.
 export const reportDeliveryOn =
-  (kind, idKey) => async (server, mail, outcome) => {
+  (kind, idKey, field = 'delivery') =>
+  async (server, mail, outcome) => {
     const {businessId, details} = mail;
     const id = details[idKey];
     // With no mail service the letter only reaches a folder, and the customer has nothing.
     const filed = outcome.state === 'sent' && !server.settings.smtpUrl;
     const state = filed ? 'filed' : outcome.state;
-    const reason = outcome.error ? reasonOf(outcome) : null;
+    const refusals = outcome.refused ?? [];
+    const error = outcome.error ?? refusals[0];
+    const reason = error ? reasonOf({...outcome, error}) : null;
+    const refused = refusals.length > 0 && {
+      refused: refusals.map(({recipient}) => recipient),
+    };
     const isNews = record =>
       record &&
-      isLatest(record, mail) &&
-      (record.delivery.state !== state || record.delivery.reason !== reason);
+      isLatest({delivery: record[field]}, mail) &&
+      (record[field].state !== state || record[field].reason !== reason);
     if (!isNews(await recordById(server.db, businessId, kind, id))) {
       return;
     }
@@ -43,7 +53,13 @@ export const reportDeliveryOn =
       const record = await run(books.find(kind, id));
       if (isNews(record)) {
         books.change(kind, id, {
-          delivery: {...record.delivery, state, reason, reportedAt: books.now},
+          [field]: {
+            ...record[field],
+            state,
+            reason,
+            ...refused,
+            reportedAt: books.now,
+          },
         });
       }
     });

@@ -152,6 +152,7 @@ test("a technician's pages follow on, and hold only their fields", async () => {
     'businessId',
     'name',
     'phoneE164',
+    'phoneExtension',
     'address',
   ]);
 });

@@ -129,6 +129,9 @@ export const files = {
   },
 
   read,
+  // All of it, as a PDF takes it.
+  whole: source => disk.readFile(source, 'base64'),
+  sourceOf: async name => pathOf(name),
 
   checksum: source => disk.hash(source, 'sha256'),
 

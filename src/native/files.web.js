@@ -123,6 +123,8 @@ export const files = {
   }),
 
   read,
+  whole: source => source.arrayBuffer(),
+  sourceOf: blobOf,
 
   // crypto.subtle is missing on an office network without HTTPS.
   checksum: async source =>

@@ -10,3 +10,13 @@ export const readPdfFont = name =>
   Platform.OS === 'ios'
     ? readFile(`${MainBundlePath}/${name}.ttf`, 'base64')
     : readFileAssets(`fonts/${name}.ttf`, 'base64');
+
+// fontkit needs a TextDecoder as it loads, and Hermes has none that reads ASCII.
+export const prepareForFonts = async () => {
+  try {
+    new global.TextDecoder('ascii').decode();
+  } catch {
+    const {TextDecoder} = await import('@exodus/bytes/encoding-lite.js');
+    global.TextDecoder = TextDecoder;
+  }
+};

@@ -13,3 +13,6 @@ const ADDRESSES = {
 
 export const readPdfFont = async name =>
   (await fetch(ADDRESSES[name])).arrayBuffer();
+
+// A browser has all that fontkit needs.
+export const prepareForFonts = async () => {};

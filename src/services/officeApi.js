@@ -17,6 +17,12 @@ export const createOfficeApi = (http, memberId) => {
     withdrawInvite: id => change('DELETE', `/invites/${id}`),
     changeRole: (id, role) => change('PATCH', `/members/${id}`, {role}),
     verifyReceipt: receipt => change('POST', '/subscription/verify', {receipt}),
+    fontsFor: letters =>
+      http.asMember(memberId, {url: '/fonts', params: {letters}}).then(jsonOf),
+    font: name =>
+      http
+        .asMember(memberId, {url: '/fonts/file', params: {name}})
+        .then(jsonOf),
     report: (params, signal) =>
       http.asMember(memberId, {url: '/reports', params, signal}).then(jsonOf),
   };

@@ -5,6 +5,7 @@ import {termsDaysOf} from '../../billing/pricing.js';
 import {addDays, dayOf} from '../../calendar/calendar.js';
 import {recipientOf} from '../../paper/mailInputs.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
+import {idsToReport} from '../jobs/report.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
 import {claimWork, freeWork} from './billedWork.js';
@@ -127,7 +128,7 @@ function* issue(books, draft, customer, {formerNumber, isDeposit}) {
 
 // Sending a sent invoice takes no number, and only emails it again if asked.
 function* send(books, id, inputs) {
-  const {email, message, formerNumber} = inputs;
+  const {email, message, report, formerNumber} = inputs;
   const invoice = yield* books.need('invoices', id);
   if (invoice.status === 'void') {
     throw new Refusal('invoice_locked', 'A void invoice cannot be sent.');
@@ -139,6 +140,9 @@ function* send(books, id, inputs) {
   }
   if (email) {
     const to = recipientOf(email, customer);
+    const include =
+      report &&
+      (yield* idsToReport(books, {id: invoice.jobId}, report, 'report'));
     // Before a restore, the server most likely sent this very email.
     const isRepeat =
       formerNumber && formerNumber === books.peek('invoices', id).number;
@@ -153,6 +157,7 @@ function* send(books, id, inputs) {
         to,
         at,
         message,
+        include,
       });
     }
   }

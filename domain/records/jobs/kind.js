@@ -1,4 +1,5 @@
 // A piece of work for a customer. What a device holds, and what a technician sees, follows it.
+import {mergeSets} from '../../edits/merges.js';
 import {JOB_STATUS_NAMES} from '../../jobs/jobStatus.js';
 import {LIMITS} from '../../limits.js';
 import {ZERO} from '../../money/money.js';
@@ -17,6 +18,7 @@ import {
   text,
 } from '../fieldTypes.js';
 import {listsMe} from '../rowRules.js';
+import {reportIds} from './report.js';
 
 export default defineKind({
   noun: 'job',
@@ -59,6 +61,12 @@ export default defineKind({
     longitude: degrees(180, {label: 'Longitude'}),
     description: longText({label: 'Description', default: ''}),
     noInvoiceNeeded: flag({label: 'Needs no invoice'}),
+    // See ../../paper/reportContents.js.
+    reportExceptions: reportIds({
+      default: [],
+      merge: mergeSets,
+      only: 'update',
+    }),
   },
   together: [{names: ['latitude', 'longitude']}],
   readOnly: {

@@ -12,6 +12,7 @@ import {
 } from '../sharedRules.js';
 import {placeFromSite} from '../sites/operations.js';
 import {CONFIRM_VISITS} from './confirming.js';
+import {emailReport} from './report.js';
 
 const moveJob = (books, job, status) => {
   if (!mayMoveJob(job.status, status)) {
@@ -152,4 +153,5 @@ export default {
   },
   delete: {run: remove},
   confirm: CONFIRM_VISITS,
+  emailReport,
 };

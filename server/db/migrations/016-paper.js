@@ -1,4 +1,4 @@
-// Logos, a customer's phone extension, and how a job's report was last emailed.
+// Logos, a customer's phone extension, and what a job's report shows and how it was last emailed.
 import {sql} from 'kysely';
 
 export const paper = async (db, {isPostgres}) => {
@@ -28,4 +28,10 @@ export const paper = async (db, {isPostgres}) => {
   ]) {
     await db.schema.alterTable(table).addColumn(column, text).execute();
   }
+  await db.schema
+    .alterTable('jobs')
+    .addColumn('reportExceptions', text, column =>
+      column.notNull().defaultTo('[]'),
+    )
+    .execute();
 };

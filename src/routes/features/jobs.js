@@ -1,4 +1,5 @@
 // The screens of the jobs feature. routeTable.js describes an entry.
+import {FontWorker} from '~components/paper/FontWorker';
 import {ReminderWorker} from '~screens/reminders/ReminderWorker';
 import {onDemand} from '../onDemand';
 
@@ -32,5 +33,6 @@ export default [
     component: onDemand(() => import('~screens/jobs/JobPin'), 'JobPin'),
     ...editing,
   },
+  {name: 'Fonts', kind: 'worker', needs: 'runJobs', component: FontWorker},
   {name: 'Reminders', kind: 'worker', component: ReminderWorker},
 ];

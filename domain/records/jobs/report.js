@@ -1,0 +1,59 @@
+// Choosing what a job's report shows, and emailing it.
+import {MAIL_INPUTS, recipientOf} from '../../paper/mailInputs.js';
+import {
+  chosenIdsOf,
+  contentsOf,
+  MOST_REPORT_CHOICES,
+  offeredFor,
+} from '../../paper/reportContents.js';
+import {idField, listField} from '../../schemas/fields.js';
+import {json} from '../fieldTypes.js';
+
+// The ids of some of a job's notes and photos.
+export const reportIds = options =>
+  json({
+    label: false,
+    schema: listField(idField().required('Give an id.'), MOST_REPORT_CHOICES),
+    since: 16,
+    ...options,
+  });
+
+// Settles what an email's report shows, so that a photo added while it waits does not slip in.
+export function* idsToReport(books, job, asked, field) {
+  const onJob = {jobId: job.id};
+  const offered = offeredFor({
+    documents: yield* books.where('documents', onJob),
+    expenses: yield* books.where('expenses', onJob),
+    wrapUps: yield* books.where('wrapUps', onJob),
+  });
+  const ids = asked ?? chosenIdsOf(job, offered);
+  contentsOf(offered, ids, field);
+  return ids;
+}
+
+function* run(books, id, {email, message, include: asked}) {
+  const job = yield* books.need('jobs', id);
+  const to = recipientOf(
+    email ?? true,
+    yield* books.need('customers', job.customerId),
+  );
+  const include = yield* idsToReport(books, job, asked, 'include');
+  const {at} = books;
+  books.change('jobs', id, {reportDelivery: {to, state: 'queued', at}});
+  books.effects.push({
+    type: 'emailReport',
+    jobId: id,
+    to,
+    at,
+    message,
+    include,
+  });
+}
+
+export const emailReport = {
+  path: '/jobs/:id/report/email',
+  since: 16,
+  inputs: {...MAIL_INPUTS, include: reportIds()},
+  run,
+  title: ({subject}) => ['Email the report of', subject],
+};
