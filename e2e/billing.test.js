@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {HOUR_MS} from '../domain/calendar/calendar.js';
-import {freshEmail, newJob, newOwner, sentInvoice} from '../testing/api.js';
+import {
+  freshEmail,
+  newJob,
+  newMember,
+  newOwner,
+  sentInvoice,
+} from '../testing/api.js';
 import {
   answer,
   fillLine,
@@ -14,8 +20,10 @@ import {
   sharedPdf,
   startInvoice,
 } from '../testing/billingScreens.js';
+import {startedJob} from '../testing/billingStory.js';
 import {
   button,
+  follow,
   input,
   installedForOffline,
   see,
@@ -25,7 +33,10 @@ import {browserRig} from '../testing/browserRig.js';
 import {openTab} from '../testing/jobScreens.js';
 import {mailsTo} from '../testing/mailbox.js';
 import {pdfText} from '../testing/pdfText.js';
+import {plainPicture} from '../testing/pictures.js';
 import {startSmtpListener} from '../testing/smtpListener.js';
+import {newDocument} from '../testing/uploads.js';
+import {waitFor} from '../testing/waitFor.js';
 
 const smtp = await startSmtpListener(() => rig.site);
 const rig = browserRig({
@@ -282,4 +293,52 @@ test('read-only keeps the filters, search and Share PDF, and nothing that edits'
     await button(page, /New invoice|Record payment|Invoice actions/).count(),
     0,
   );
+});
+
+test("a wrapped-up job's hours, receipt and part are emailed in 3 taps with no typing", async () => {
+  const owner = await newOwner(rig.site);
+  await owner.patch('/business', {chargePerHour: 95, expenseMarkupPct: 15});
+  const sam = await newMember(rig.site, owner, 'technician');
+  const email = freshEmail('dana');
+  const customer = await owner.post('/customers', {name: 'Dana Ruiz', email});
+  const {id: jobId} = await startedJob(owner, {
+    customerId: customer.id,
+    assigneeIds: [sam.member.id],
+  });
+  const valve = await owner.post('/price-items', {
+    name: 'Ball valve',
+    unitPrice: 18.5,
+  });
+  await sam.post('/time-entries', {
+    jobId,
+    startAt: '2026-03-02T14:00:00Z',
+    endAt: '2026-03-02T15:30:00Z',
+  });
+  await newDocument(
+    sam,
+    {jobId, kind: 'receipt', expense: {amount: 42.1, category: 'materials'}},
+    await plainPicture('gray'),
+  );
+  await sam.post('/parts', {
+    jobId,
+    name: valve.name,
+    priceItemId: valve.id,
+    quantity: 2,
+  });
+  await sam.post('/wrap-ups', {jobId, outcome: 'done'});
+  const page = await rig.openAs(owner);
+  await follow(page, `jobs/${jobId}`);
+
+  await page.taps();
+  await button(page, 'Complete and invoice').tap();
+  await button(page, 'Email to customer').tap();
+  await answer(page, 'Send');
+  assert.equal(await page.taps(), 3);
+  const mail = await waitFor(async () => (await mailsTo(rig.site, email))[0]);
+  assert.match(
+    pdfText(mail.attachments[0].content),
+    /Labor[^]*\$142\.50[^]*Materials[^]*\$48\.42[^]*Ball valve[^]*\$37\.00[^]*Total \$246\.72/,
+  );
+  await follow(page, `jobs/${jobId}?tab=costs`);
+  await see(page, 'Billed');
 });

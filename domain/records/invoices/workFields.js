@@ -1,11 +1,6 @@
 // The two ends of the tie between an invoice's line and the work that it bills.
 import {LIMITS} from '../../limits.js';
-import {
-  choiceField,
-  idField,
-  listField,
-  recordOf,
-} from '../../schemas/fields.js';
+import {field, idField, listField, recordOf} from '../../schemas/fields.js';
 import {link} from '../fieldTypes.js';
 import {lineSchema, linesField} from './pricedFields.js';
 
@@ -18,10 +13,19 @@ export const BILLED_ON = {
   invoiceId: link('invoices', {onDelete: 'clear', since: BILLED_WORK_SINCE}),
 };
 
+// Not a choiceField, which reads in lower case.
+const workKind = field(
+  {type: 'string', enum: WORK_KINDS},
+  {
+    fault: kind =>
+      !WORK_KINDS.includes(kind) && `Choose one of: ${WORK_KINDS.join(', ')}.`,
+  },
+);
+
 export const LINES_WITH_WORK = linesField(
   lineSchema.shape({
     work: recordOf({
-      kind: choiceField(WORK_KINDS).required('Say what kind of work it is.'),
+      kind: workKind.required('Say what kind of work it is.'),
       ids: listField(
         idField().required('Give an id.'),
         LIMITS.batchWrites,
