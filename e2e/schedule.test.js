@@ -286,7 +286,7 @@ for (const screen of ['phone', 'tabletOnSide']) {
     await button(page, 'Move').tap();
     await button(page, 'Close').tap();
     await button(page, 'Calls').tap();
-    await see(page, 'Hose bib, now Wed, Mar 4, 12:00 – 1:00 PM');
+    await see(page, 'Wed, Mar 4, 12:00 – 1:00 PM');
     await button(page, 'Finish later').tap();
     await stripDay(page, 'Wed').tap();
     await button(page, /^Hose bib, .*Unsent/).waitFor();

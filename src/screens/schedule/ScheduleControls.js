@@ -12,7 +12,7 @@ import {MonthStepper} from './month/MonthStepper';
 import {ViewSwitch} from './ViewSwitch';
 import {WeekStrip} from './WeekStrip';
 
-const WIDTH_FOR = {toBook: 390, strip: 860, arrows: 960};
+const WIDTH_FOR = {toBook: 390, strip: 880, arrows: 980};
 
 export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
   const {view, day, today} = shown;

@@ -9,6 +9,7 @@ import styled from 'styled-components/native';
 import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
 import {formatDay} from '~domain/calendar/calendar';
 import {dayText, weekText} from '~domain/schedule/wording';
+import {useLayout} from '~hooks/useLayout';
 import {steadyButton, steadyFrame} from '~hooks/useSteady';
 import {openScreen} from '~routes/navigation';
 import {paint} from '~theme';
@@ -52,6 +53,7 @@ const Actions = () => {
   const {shown, tray, roomy, cramped, onSheet, onBook} =
     useContext(HeaderContext);
   const {editable} = useBoard();
+  const TimeOffAction = useLayout().width >= 1000 ? NamedAction : Action;
   return (
     <>
       {cramped && (
@@ -79,7 +81,7 @@ const Actions = () => {
         />
       )}
       {roomy && (
-        <Action
+        <TimeOffAction
           icon={CalendarOff}
           label="Time off"
           onPress={() => openScreen('TimeOff')}

@@ -2,12 +2,14 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, Touch} from '~components/kit';
+import {useLayout} from '~hooks/useLayout';
 import {useLook} from '~theme';
 
 const VIEWS = {day: 'Day', week: 'Week', month: 'Month', list: 'List'};
 
 export const ViewSwitch = memo(({view, onChange}) => {
   const {colors, tones} = useLook();
+  const {wide} = useLayout();
   return (
     <View role="radiogroup" aria-label="View" style={styles.group}>
       <View style={[styles.track, {backgroundColor: tones.neutral.tint}]} />
@@ -22,6 +24,7 @@ export const ViewSwitch = memo(({view, onChange}) => {
           <View
             style={[
               styles.face,
+              wide && styles.roomy,
               value === view && {backgroundColor: colors.primary},
             ]}>
             <Text
@@ -46,6 +49,7 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: 10,
   },
+  roomy: {paddingHorizontal: 11},
   target: {paddingVertical: 4},
   face: {
     minWidth: 44,

@@ -121,15 +121,18 @@ const Visit = ({
             onPress={() => callNumber(phoneOf(contact))}
           />
         )}
-        <TextButton worded grow style={SNUG} {...{visit, contact}} />
       </Row>
-      {allowed && running?.jobId !== job.id && (
-        <Button
-          variant="outline"
-          label="Clock in on this job"
-          onPress={() => clockIn(job.id)}
-        />
-      )}
+      <Row wrap gap={6}>
+        <TextButton worded grow style={SNUG} {...{visit, contact}} />
+        {allowed && running?.jobId !== job.id && (
+          <Button
+            grow
+            variant="outline"
+            label="Clock in on this job"
+            onPress={() => clockIn(job.id)}
+          />
+        )}
+      </Row>
     </Card>
   );
 };

@@ -17,12 +17,16 @@ const roughHours = minutes =>
     minutes < 600 ? Math.ceil(minutes / 30) / 2 : Math.round(minutes / 60),
   );
 
-const briefAbsence = (absences, away) => {
-  const people = new Set(absences.map(({off}) => off.memberId ?? 'all'));
-  return (
-    away ??
-    (people.has('all') ? 'Part day' : people.size && `${people.size} off`)
-  );
+// "Closed", "2 off", or where there is room, "Ann off". One person's own month names nobody.
+const briefAbsence = (absences, away, {people, named, roomy}) => {
+  const ids = [...new Set(absences.map(({off}) => off.memberId))];
+  if (away || !ids.length) {
+    return away;
+  }
+  if (ids.includes(null) || !named) {
+    return 'Part day';
+  }
+  return `${ids.length === 1 && roomy ? people.get(ids[0]).shortName : ids.length} off`;
 };
 
 // With no `lanes`, it shows its load. With them, `hidden` jobs are counted in the last.
@@ -56,7 +60,12 @@ export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
       {Number(day.slice(8))}
     </Text>
   );
-  const brief = !lanes && briefAbsence(absences, away);
+  const brief = briefAbsence(absences, away, {
+    people,
+    named: showPerson,
+    roomy: lanes,
+  });
+  const reason = lanes && away && !pieces.length && absences[0].off.note;
 
   return (
     <Grip
@@ -75,7 +84,7 @@ export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
         <View style={styles.top}>
           {date}
           <Text {...LINE} style={[styles.note, styles.beside]}>
-            {off || load || ''}
+            {brief || load || ''}
           </Text>
         </View>
       ) : (
@@ -102,7 +111,12 @@ export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
           </Text>
         </>
       )}
-      {!!brief && (
+      {!!reason && (
+        <Text {...LINE} numberOfLines={2} style={[styles.note, styles.reason]}>
+          {reason}
+        </Text>
+      )}
+      {!lanes && !!brief && (
         <Text {...LINE} style={styles.note}>
           {brief}
         </Text>

@@ -1,5 +1,5 @@
 // A month: jobs as bars where there is room for `bars`, and otherwise each day's load.
-import {memo, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from '~components/kit';
 import {WEEKDAY_NAMES, weekdaysFrom} from '~domain/calendar/calendar';
@@ -23,6 +23,7 @@ import {JobBar} from './JobBar';
 import {MonthDay} from './MonthDay';
 import {DATE_HEIGHT, LANE_HEIGHT, MOST_TEXT_SCALE} from './monthStyles';
 
+const LEAST_ROW = 72;
 const LANES = {fewest: 3, most: 5};
 
 const Scroller = steadyFrame(ScrollView);
@@ -107,9 +108,9 @@ const useWeeks = (month, visits) => {
 };
 
 export const MonthView = memo(({month, visits, bars, onDay, onSwipe}) => {
-  const {editable} = useBoard();
+  const {today, editable} = useBoard();
   const {weekStartsOn} = useBusiness();
-  const {fontScale} = useLayout();
+  const {short, fontScale} = useLayout();
   const weeks = useWeeks(month, visits);
   const [height, setHeight] = useState(0);
   const lanes = bars ? lanesIn(height / weeks.length, fontScale) : undefined;
@@ -118,6 +119,14 @@ export const MonthView = memo(({month, visits, bars, onDay, onSwipe}) => {
   const {watch, hover} = useEdgeScroll(y =>
     scroller.current?.scrollTo({y, animated: false}),
   );
+  // A phone on its side shows three weeks at most, so it opens on this one.
+  const thisWeek = weeks.findIndex(cells =>
+    cells.some(({day}) => day === today),
+  );
+  const top = short && height ? Math.max(0, thisWeek) * LEAST_ROW : 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({y: top, animated: false});
+  }, [top]);
   const inView = useDropZone({hover});
   const dayAt = point =>
     partAt(weeks[Math.floor((point.y / point.height) * weeks.length)], point)
@@ -170,5 +179,10 @@ const styles = StyleSheet.create({
   grow: {flexGrow: 1},
   weekdays: {flexDirection: 'row', paddingVertical: 5},
   // Rows are equally tall, which is how a drag finds its day.
-  week: {flex: 1, minHeight: 72, flexDirection: 'row', borderBottomWidth: 1},
+  week: {
+    flex: 1,
+    minHeight: LEAST_ROW,
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+  },
 });

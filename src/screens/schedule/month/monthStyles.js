@@ -34,6 +34,7 @@ const make = ({colors, type}) =>
     today: {color: colors.onPrimary, backgroundColor: colors.primary},
     note: {...type.caption, position: 'static', color: colors.muted},
     beside: {flex: 1, paddingRight: 3, textAlign: 'right'},
+    reason: {padding: 4},
     load: {...type.tag, position: 'static', color: colors.text},
     warning: {color: colors.warning},
     more: {position: 'absolute', left: 8},

@@ -1,5 +1,6 @@
 // The customers to tell after visits were moved. Each stays until it is ticked off.
 import {useState} from 'react';
+import {View} from 'react-native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -57,9 +58,12 @@ const CallRow = ({entry: {job, calls, visits, done}}) => {
         onPress={editable ? tick : undefined}
         style={GROWING}>
         {appointments.slice(0, MOST_SHOWN).map(each => (
-          <Text key={each.id} variant="small">
-            {jobs.get(each.jobId).title}, now {whenText(each, zone, today)}
-          </Text>
+          <View key={each.id} style={APPOINTMENT}>
+            <Text variant="small" numberOfLines={1}>
+              {jobs.get(each.jobId).title}
+            </Text>
+            <Text variant="label">{whenText(each, zone, today)}</Text>
+          </View>
         ))}
         {appointments.length > MOST_SHOWN && (
           <Text variant="small">
@@ -131,4 +135,5 @@ export const CallListSheet = ({move, onClose}) => {
   );
 };
 
+const APPOINTMENT = {marginTop: 4};
 const GROWING = {flex: 1};

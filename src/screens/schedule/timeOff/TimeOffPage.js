@@ -76,7 +76,7 @@ export const TimeOffPage = () => {
   return (
     <Page
       title="Time off"
-      subtitle="And days when the business is closed"
+      subtitle="And closed days"
       scroll={false}
       maxWidth={640}
       actions={add && <HeaderButton main icon={Plus} {...add} />}>

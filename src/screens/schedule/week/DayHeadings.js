@@ -7,7 +7,7 @@ import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
 
 export const DayHeadings = ({week, inset}) => {
-  const {today, showDay, awayOn} = useBoard();
+  const {today, showDay, awayOn, worksOn} = useBoard();
   const {colors} = useLook();
   return (
     <Row gap={0} style={{paddingLeft: inset}}>
@@ -24,7 +24,11 @@ export const DayHeadings = ({week, inset}) => {
           </Text>
           <Text variant="caption" color={day === today ? 'onPrimary' : 'muted'}>
             {awayOn(day) ??
-              (pieces.length ? hoursText(hoursOf(pieces)) : 'Free')}
+              (pieces.length
+                ? hoursText(hoursOf(pieces))
+                : worksOn(day)
+                  ? 'Free'
+                  : '–')}
           </Text>
         </Touch>
       ))}
