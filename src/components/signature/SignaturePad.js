@@ -10,6 +10,7 @@ import {
 import styled from 'styled-components/native';
 import {Text} from '~components/kit';
 import {SIGNATURE_BOX} from '~domain/documents/signatures';
+import {useLayout} from '~hooks/useLayout';
 import {paint} from '~theme';
 import {SignatureInk} from './SignatureInk';
 import {penDown, penTo, pointOf} from './strokes';
@@ -20,6 +21,7 @@ const PICTURE = {
 };
 
 export const SignaturePad = ({value, onChange, invalid, ref}) => {
+  const {short} = useLayout();
   const svg = useRef(null);
   const padWidth = useRef(SIGNATURE_BOX.width);
   // The path during a stroke. It stays here, so that a move draws only the pad.
@@ -59,7 +61,7 @@ export const SignaturePad = ({value, onChange, invalid, ref}) => {
   const path = drawing ?? value;
   // On Android a sheet is outside the app's own root of gestures.
   return (
-    <GestureHandlerRootView style={CAPPED}>
+    <GestureHandlerRootView style={short ? ON_ITS_SIDE : CAPPED}>
       <GestureDetector gesture={gesture} touchAction="none">
         <View
           testID="signature-pad"
@@ -79,6 +81,8 @@ export const SignaturePad = ({value, onChange, invalid, ref}) => {
 };
 
 const CAPPED = {width: '100%', maxWidth: SIGNATURE_BOX.width};
+// The pad takes every touch, so it leaves some of the page to scroll by.
+const ON_ITS_SIDE = {width: '100%', maxWidth: 460};
 
 const Guides = styled.View`
   position: absolute;

@@ -80,6 +80,7 @@ export const JobOverview = ({job}) => {
   );
   const customer = useRecord('customers', job.customerId);
   const site = useRecord('sites', job.siteId);
+  const place = <JobPlace {...{job, site, editable}} />;
   return (
     <JobTabBody footer={!short && capture}>
       <JobSummary job={job} />
@@ -87,10 +88,10 @@ export const JobOverview = ({job}) => {
       {canChange('billing') && <QuoteStep job={job} />}
       {editable && <NextSteps job={job} />}
       {short && capture}
-      {site && <JobSite {...{job, site}} />}
+      {site ? <JobSite {...{job, site}} /> : place}
       <JobWork job={job} />
       {customer && <JobCustomer customer={customer} />}
-      <JobPlace {...{job, site, editable}} />
+      {site && place}
     </JobTabBody>
   );
 };

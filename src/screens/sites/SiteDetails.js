@@ -57,7 +57,7 @@ export const SiteDetails = ({site, address}) => {
       <Fact icon={User} color="text">
         {[contactName, contactPhone && formatPhone(contactPhone, country)]
           .filter(Boolean)
-          .join(' · ')}
+          .join('\n')}
       </Fact>
       <ContactButtons customer={contactAt(site)} />
     </>
