@@ -133,6 +133,10 @@ const expectSoundBooks = async ({owner}) => {
     expect(live.slice(1)).toEqual([]);
   }
   expect(unsoundQuoting(await listAll(owner, 'quotes'), invoices)).toEqual([]);
+  const billedWork = invoices
+    .filter(({status}) => status !== 'void')
+    .flatMap(({lines}) => lines.flatMap(({work}) => work?.ids ?? []));
+  expect(billedWork).toEqual([...new Set(billedWork)]);
   const running = entries
     .filter(({endAt}) => !endAt)
     .map(entry => entry.memberId);

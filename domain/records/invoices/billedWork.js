@@ -14,15 +14,16 @@ export function* freeWork(books, invoiceId, isKept = () => false) {
 
 const NAME_LETTERS = 60;
 
-const billedTwice = ({description}, index, where) =>
+const billedTwice = ({description}, index, where, orElse = '') =>
   fieldRefusal(
     `lines[${index}].description`,
-    `“${description.split('\n')[0].slice(0, NAME_LETTERS)}” is already on ${where}. Take this line off, so that it is not billed twice.`,
+    `“${description.split('\n')[0].slice(0, NAME_LETTERS)}” is already on ${where}. Take this line off${orElse}, so that it is not billed twice.`,
   );
 
-const nameOf = ({number, status}) =>
-  number ??
-  (status === 'draft' ? 'another draft' : 'an invoice that is waiting to send');
+const wordsFor = other =>
+  other?.status === 'draft'
+    ? ['another draft', ', or delete that draft']
+    : [other?.number ?? 'another invoice', ', or void that invoice'];
 
 // Marks the work that a draft's lines name, and frees what they no longer do.
 // Work that was deleted meanwhile is passed over: the line stays as its author saw it.
@@ -41,11 +42,7 @@ export function* claimWork(books, {id: invoiceId, jobId, lines}, {isNew}) {
       const record = yield* books.find(line.work.kind, id);
       if (record?.invoiceId && record.invoiceId !== invoiceId) {
         const other = yield* books.find('invoices', record.invoiceId);
-        throw billedTwice(
-          line,
-          index,
-          other ? nameOf(other) : 'another invoice',
-        );
+        throw billedTwice(line, index, ...wordsFor(other));
       }
       if (record) {
         books.change(line.work.kind, id, {invoiceId});

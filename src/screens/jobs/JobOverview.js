@@ -16,7 +16,6 @@ import {useRecord} from '~hooks/useRecords';
 import {canShowMap, PinMap} from '~native/PinMap';
 import {QuoteStep} from '../quotes/JobQuotes';
 import {JobSite} from '../sites/JobSite';
-import {AddressLine} from '../sites/SiteDetails';
 import {JobWork} from '../work/JobWork';
 import {WrapUpCards} from '../work/WrapUpCards';
 import {JobSummary} from './JobSummary';
@@ -42,7 +41,6 @@ const JobCustomer = ({customer}) => {
 const JobPlace = ({job, site, editable}) => {
   const {navigate} = useNavigation();
   const {customerId} = job;
-  // A site's own card has the address.
   const address = !site && job.address;
   const pin = pinOf(job);
   const link = editable && {
@@ -50,10 +48,9 @@ const JobPlace = ({job, site, editable}) => {
     onPress: () => navigate('JobPin', {id: job.id}),
   };
   return (
-    !!(pin || address || editable) && (
+    !!(pin || editable) && (
       <TitledCard title="Location" link={link}>
         {pin && canShowMap() && <PinMap pin={pin} centre={pin} height={180} />}
-        <AddressLine address={address} />
         <Fact icon={Crosshair}>
           {pin ? formatPin(pin) : editable && 'No pin on the map yet'}
         </Fact>

@@ -1,4 +1,4 @@
-// The card at the top of a job: how it stands, when it is, who goes and the quote.
+// The card at the top of a job: how it stands, where and when it is, who goes and the quote.
 import {useNavigation} from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -23,6 +23,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
 import {useIsUnsent} from '~hooks/useRecords';
+import {AddressLine} from '../sites/SiteDetails';
 import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
@@ -78,6 +79,8 @@ export const JobSummary = ({job}) => {
         <Text variant="subheading">{job.title}</Text>
       )}
       {!!job.description && <Text selectable>{job.description}</Text>}
+      {/* A site's own card has the address. */}
+      <AddressLine address={!job.siteId && job.address} />
       <Fact icon={Calendar}>
         {nextVisit?.when ?? (isOpenJob(job) && 'No visit coming up')}
       </Fact>

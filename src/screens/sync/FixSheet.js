@@ -3,6 +3,7 @@ import {
   Banner,
   FormSheet,
   showToast,
+  Text,
   TitledCard,
   ValueLine,
 } from '~components/kit';
@@ -47,8 +48,15 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
   const tables = useTables();
   const money = useMoney();
   const {key, write, step} = piece;
-  const {paths, initialValues, schema, prepare, mayStandAlone, invoice} =
-    rescue.formFor(piece);
+  const {
+    paths,
+    initialValues,
+    schema,
+    prepare,
+    mayStandAlone,
+    invoice,
+    dropped,
+  } = rescue.formFor(piece);
 
   const submit = async body => {
     // A second clock is refused because the first was counting the same hours.
@@ -82,6 +90,13 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
       onSubmit={submit}
       onClose={onClose}>
       <Banner message={write.refusal.message} />
+      {dropped?.length > 0 && (
+        <TitledCard title="These lines come off">
+          {dropped.map(({qty, description}, index) => (
+            <Text key={index}>{`${qty} × ${description}`}</Text>
+          ))}
+        </TitledCard>
+      )}
       {invoice && (
         <InvoiceAsItStands
           invoice={invoice}

@@ -6,6 +6,7 @@ import {
   replacementsOf,
 } from '~domain/billing/corrections';
 import {isUnpaid} from '~domain/billing/invoicing';
+import {linesBilledAlready} from '~domain/billing/unbilledWork';
 import {isSignature} from '~domain/documents/signatures';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
@@ -38,6 +39,10 @@ const pathsOf = ({op, body}, {fields}) => {
   );
 };
 
+// The lines of an invoice whose work was billed meanwhile. Fixing it takes them off.
+const linesToDrop = ({id, body}, tables) =>
+  linesBilledAlready(body?.lines ?? [], id, tables);
+
 // `form`, `newDraft` (for an invoice or quote sent meanwhile), or null when only Retry and Discard are left.
 export const remedyFor = ({write, step}, tables) => {
   // The server may have taken it after all, and would then pass over a correction as a repeat.
@@ -63,6 +68,10 @@ export const remedyFor = ({write, step}, tables) => {
     return /^(invoices|quotes)\.update$/.test(step.op) && record.jobId
       ? 'newDraft'
       : null;
+  }
+  const dropped = linesToDrop(step, tables);
+  if (dropped.length) {
+    return dropped.length < step.body.lines.length ? 'form' : null;
   }
   return fields?.expectedTotal || pathsOf(step, write.refusal).length
     ? 'form'
@@ -137,9 +146,13 @@ export const fixFormOf = ({write, step, original}, tables) => {
   const paths = pathsOf(step, write.refusal ?? {});
   const added = paths.filter(path => !(path in typed) && !path.includes('.'));
   const correction = correctionOf(typed, tables);
+  const dropped = linesToDrop(step, tables);
   const initialValues = {
     ...Object.fromEntries(added.map(field => [field, record?.[field] ?? null])),
     ...withoutDeadLinks(typed, fields, tables),
+    ...(dropped.length > 0 && {
+      lines: typed.lines.filter(line => !dropped.includes(line)),
+    }),
     ...(correction && {invoiceId: correction.id}),
     ...(paths.includes('email') && typed.email === true && {email: ''}),
   };
@@ -166,6 +179,7 @@ export const fixFormOf = ({write, step, original}, tables) => {
     schema,
     prepare,
     stepsFor,
+    dropped,
     mayStandAlone: mayHaveNoJob(step),
     invoice: total && record,
   };

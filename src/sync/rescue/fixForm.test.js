@@ -212,7 +212,12 @@ test("a deleted job's work moves together, and a note is never left with no job"
 });
 
 test('a signature for a deleted job can be given another job, and nothing else', async () => {
-  const signed = {kind: 'file', jobId: job.id, signedBy: 'Dana', body: 'Boiler'};
+  const signed = {
+    kind: 'file',
+    jobId: job.id,
+    signedBy: 'Dana',
+    body: 'Boiler',
+  };
   const piece = await refused([createStep('documents', signed)], () =>
     owner.delete(`/jobs/${job.id}`),
   );
@@ -222,8 +227,38 @@ test('a signature for a deleted job can be given another job, and nothing else',
 test('a job at a deleted site is saved without it, at its address', async () => {
   const {customerId} = job;
   const place = await owner.post('/sites', {customerId, address: '40 Mill Rd'});
-  const step = createStep('jobs', {customerId, title: 'Tap', address: place.address, siteId: place.id});
+  const step = createStep('jobs', {
+    customerId,
+    title: 'Tap',
+    address: place.address,
+    siteId: place.id,
+  });
   const piece = await refused([step], () => owner.delete(`/sites/${place.id}`));
   await fix(piece, phone.rescue.formFor(piece).initialValues);
-  expect(await owner.get(`/jobs/${step.id}`)).toMatchObject({address: '40 Mill Rd', siteId: null});
+  expect(await owner.get(`/jobs/${step.id}`)).toMatchObject({
+    address: '40 Mill Rd',
+    siteId: null,
+  });
+});
+
+test('hours that a colleague billed meanwhile are not billed twice, and Fix keeps the other lines', async () => {
+  const {id} = await owner.post('/time-entries', {
+    jobId: job.id,
+    ...hour('09', 14),
+  });
+  const labor = {...lineAt('95')[0], work: {kind: 'timeEntries', ids: [id]}};
+  const mine = createStep('invoices', {
+    jobId: job.id,
+    taxRatePct: 0,
+    lines: [labor, ...lineAt('20')],
+  });
+  const piece = await refused([mine], () =>
+    sentInvoice(owner, job.id, 0, {lines: [labor]}),
+  );
+  expect(piece.write.refusal.message).toMatch(/^“Work” is already on INV-0001/);
+  expect(piece.remedy).toBe('form');
+
+  const {initialValues, prepare} = phone.rescue.formFor(piece);
+  await fix(piece, prepare(initialValues));
+  expect((await owner.get(`/invoices/${mine.id}`)).total).toBe('20.00');
 });
