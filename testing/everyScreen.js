@@ -38,6 +38,7 @@ export const LINKS = {
       'customer-documents/:id',
       'invoices',
       'invoices/:id',
+      'jobs/:id/report',
       'price-list',
       'quotes',
       'quotes/:id',
@@ -93,7 +94,11 @@ export const fillBusiness = async site => {
     {jobId, kind: 'receipt', expense: {amount: 8, category: 'fuel'}},
     await plainPicture('gray'),
   );
-  const place = await owner.post('/sites', {customerId: job.customerId, address: job.address, crewNotes: 'Lockbox 4471'});
+  const place = await owner.post('/sites', {
+    customerId: job.customerId,
+    address: job.address,
+    crewNotes: 'Lockbox 4471',
+  });
   await owner.patch(`/jobs/${jobId}`, {siteId: place.id});
   await owner.post('/checklist-items', {jobId, text: 'Check the flue'});
   await ann.post('/parts', {jobId, name: 'Relief valve', quantity: 1});

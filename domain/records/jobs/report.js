@@ -6,8 +6,9 @@ import {
   MOST_REPORT_CHOICES,
   offeredFor,
 } from '../../paper/reportContents.js';
+import {fieldRefusal} from '../../refusals.js';
 import {idField, listField} from '../../schemas/fields.js';
-import {json} from '../fieldTypes.js';
+import {json, text} from '../fieldTypes.js';
 
 // The ids of some of a job's notes and photos.
 export const reportIds = options =>
@@ -31,13 +32,18 @@ export function* idsToReport(books, job, asked, field) {
   return ids;
 }
 
-function* run(books, id, {email, message, include: asked}) {
+function* run(books, id, inputs) {
+  const {email, message, expectedCustomerId} = inputs;
   const job = yield* books.need('jobs', id);
-  const to = recipientOf(
-    email ?? true,
-    yield* books.need('customers', job.customerId),
-  );
-  const include = yield* idsToReport(books, job, asked, 'include');
+  const customer = yield* books.need('customers', job.customerId);
+  if (expectedCustomerId && expectedCustomerId !== customer.id) {
+    throw fieldRefusal(
+      'expectedCustomerId',
+      `This job is now for ${customer.name}. Open its report, and email it from there.`,
+    );
+  }
+  const to = recipientOf(email ?? true, customer);
+  const include = yield* idsToReport(books, job, inputs.include, 'include');
   const {at} = books;
   books.change('jobs', id, {reportDelivery: {to, state: 'queued', at}});
   books.effects.push({
@@ -53,7 +59,11 @@ function* run(books, id, {email, message, include: asked}) {
 export const emailReport = {
   path: '/jobs/:id/report/email',
   since: 16,
-  inputs: {...MAIL_INPUTS, include: reportIds()},
+  inputs: {
+    ...MAIL_INPUTS,
+    include: reportIds(),
+    expectedCustomerId: text({label: false}),
+  },
   run,
   title: ({subject}) => ['Email the report of', subject],
 };

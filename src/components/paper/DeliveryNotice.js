@@ -1,4 +1,4 @@
-// How a sent invoice or quote is getting to its customer.
+// How a sent invoice, quote or report is getting to its customer.
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -71,14 +71,41 @@ export const DeliveryBanner = ({record, words = FOR_A_PAPER, onEmail}) => {
   );
 };
 
-export const DeliveryNotice = ({record, onEmail}) => {
-  const {number, delivery} = record;
-  return number ? (
-    <DeliveryBanner record={record} onEmail={onEmail} />
+// A mail that some of its addresses refused has not reached everyone.
+const asShown = ({refused, ...delivery}) =>
+  refused && delivery.state === 'sent'
+    ? {
+        ...delivery,
+        state: 'failed',
+        to: refused.join(', '),
+        reason: `It reached the other addresses. ${delivery.reason}`,
+      }
+    : delivery;
+
+// `id` is the record that holds the `delivery`.
+export const MailNotice = ({id, delivery, onEmail}) => {
+  const {timeZone} = useBusiness();
+  const unsent = useIsUnsent(id);
+  const shown = delivery && asShown(delivery);
+  return (
+    !!shown && (
+      <Banner
+        {...deliveryNotice(shown, {unsent, timeZone})}
+        action={
+          ['failed', 'unknown'].includes(shown.state) &&
+          onEmail && {label: 'Email again', onPress: onEmail}
+        }
+      />
+    )
+  );
+};
+
+export const DeliveryNotice = ({record: {id, number, delivery}, onEmail}) =>
+  number ? (
+    <MailNotice {...{id, delivery, onEmail}} />
   ) : (
     <Banner
       icon={CloudUpload}
       message={`It gets its number${delivery ? ` and goes to ${delivery.to}` : ''} once it reaches the server. Until then its PDF says DRAFT.`}
     />
   );
-};

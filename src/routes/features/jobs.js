@@ -33,6 +33,16 @@ export default [
     component: onDemand(() => import('~screens/jobs/JobPin'), 'JobPin'),
     ...editing,
   },
+  {
+    name: 'JobReport',
+    path: 'jobs/:id/report',
+    title: 'Job report',
+    component: onDemand(
+      () => import('~screens/jobReport/JobReportPage'),
+      'JobReportPage',
+    ),
+    needs: 'runJobs',
+  },
   {name: 'Fonts', kind: 'worker', needs: 'runJobs', component: FontWorker},
   {name: 'Reminders', kind: 'worker', component: ReminderWorker},
 ];

@@ -2,6 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import {Card, Divider, Icon, Row, Stack, Text, Touch} from '~components/kit';
+import {Logo} from '~components/paper/Logo';
 import {
   businessDetailsOf,
   customerDetailsOf,
@@ -37,6 +38,7 @@ const Block = ({label, title, detail, onPress}) => {
 // `dates` and `notes` are `[[label, text]]`. Those with no text are left out.
 export const BillPaper = ({
   label,
+  heading = label,
   addressee,
   bill,
   parties,
@@ -51,8 +53,18 @@ export const BillPaper = ({
   const {business, customer, job} = parties;
   return (
     <Card label={label} padding={16} gap={12}>
+      <Logo id={business.logoId} />
       <Stack gap={0}>
-        <Text variant="subheading">{business.name}</Text>
+        <Row align="flex-start">
+          <Text grow variant="subheading">
+            {business.name}
+          </Text>
+          {heading !== label && (
+            <Text variant="tag" color="muted">
+              {heading}
+            </Text>
+          )}
+        </Row>
         <Row align="flex-end">
           <Text grow variant="small" color="muted">
             {businessDetailsOf(parties)}

@@ -4,6 +4,7 @@ import {EmailSheet} from '~components/paper/EmailSheet';
 import {amountWordsOf} from '~domain/billing/invoiceWording';
 import {useInvoiceRecords} from '~hooks/useInvoice';
 import {useMoney} from '~hooks/useMoney';
+import {AttachReport} from '../jobReport/AttachReport';
 import {MoreToCome} from './MoreToCome';
 import {useReadSending, useSendInvoice} from './useInvoiceActions';
 
@@ -11,13 +12,14 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
   const readSending = useReadSending();
   // What is sent is what was on screen when this opened.
   const [sending, setSending] = useState(() => readSending(opened));
+  const [report, setReport] = useState();
   const {invoice, rest} = sending;
   const {customer} = useInvoiceRecords(invoice);
   const send = useSendInvoice();
   const money = useMoney();
 
   const submit = async mail => {
-    if (await send(sending, mail)) {
+    if (await send(sending, {...mail, report})) {
       onClose();
       onSent?.();
     }
@@ -34,6 +36,7 @@ export const EmailInvoiceSheet = ({invoice: opened, onClose, onSent}) => {
       }
       onSend={submit}
       onClose={onClose}>
+      <AttachReport invoice={invoice} value={report} onChange={setReport} />
       {rest && (
         <MoreToCome
           rest={rest}

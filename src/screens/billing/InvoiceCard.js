@@ -6,27 +6,28 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import {InvoicePill} from '~components/billing/InvoicePill';
 import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
 import {isUnpaid, isWaitingToSend} from '~domain/billing/invoicing';
-import {formatDay} from '~domain/calendar/calendar';
 import {useInvoiceRecords} from '~hooks/useInvoice';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useIsUnsent} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 import {latenessOf} from '~utils/invoiceLists';
 
-const datingOf = invoice => {
+const datingOf = (invoice, day) => {
   if (invoice.status === 'draft') {
     return 'Not sent yet';
   }
   return isUnpaid(invoice)
-    ? `Due ${formatDay(invoice.dueDate)}`
-    : `Issued ${formatDay(invoice.issueDate)}`;
+    ? `Due ${day(invoice.dueDate)}`
+    : `Issued ${day(invoice.issueDate)}`;
 };
 
 export const InvoiceCard = memo(
   ({record: invoice, selected, onJob, onOpen}) => {
     const {parties, payments} = useInvoiceRecords(invoice);
     const money = useMoney();
+    const {day} = useLocalWords();
     const lateness = latenessOf(invoice, useToday());
     const unsent = useIsUnsent(invoice.id);
     const {status, number, total, balance} = invoice;
@@ -64,7 +65,7 @@ export const InvoiceCard = memo(
         <Row wrap>
           <Stack style={DATING}>
             <Fact icon={CalendarClock} color={lateness ? 'danger' : 'muted'}>
-              {lateness || datingOf(invoice)}
+              {lateness || datingOf(invoice, day)}
             </Fact>
           </Stack>
           {unsent && !isWaitingToSend(invoice) && <UnsentPill />}

@@ -5,8 +5,9 @@ import {JobPickerField} from '~components/jobs/JobPickerField';
 import {Card, DateField, TextField, useForm} from '~components/kit';
 import {dueDateFault} from '~domain/billing/dates';
 import {termsDaysOf} from '~domain/billing/pricing';
-import {addDays, formatDay} from '~domain/calendar/calendar';
+import {addDays} from '~domain/calendar/calendar';
 import {isToBeInvoiced} from '~domain/jobs/jobStatus';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useToday} from '~hooks/useNow';
 import {
   useBusiness,
@@ -64,7 +65,8 @@ export const TermsFields = memo(({customer}) => {
   const {issueDate, dueDate} = useForm().values;
   const days = termsDaysOf(useBusiness(), customer);
   const today = useToday();
-  const usual = formatDay(addDays(issueDate || today, days));
+
+  const usual = useLocalWords().day(addDays(issueDate || today, days));
   return (
     <Card gap={12}>
       <DateField

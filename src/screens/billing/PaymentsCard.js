@@ -16,6 +16,7 @@ import {
 import {describePayment} from '~domain/billing/invoiceWording';
 import {inDateOrder} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
 import {useInvoiceOptions} from './useInvoiceOptions';
@@ -60,13 +61,17 @@ const PaymentRow = ({payment, showInvoice}) => {
   const money = useMoney();
   const editable = useAccount().canChange('billing');
   const unsent = useIsUnsent(payment.id);
+  const words = useLocalWords();
   const {id, invoiceId, flagged} = payment;
   const invoice = useRecord('invoices', invoiceId);
   return (
     <Stack gap={6}>
       <ListRow
         title={money(payment.amount)}
-        subtitle={[showInvoice && invoice?.number, describePayment(payment)]
+        subtitle={[
+          showInvoice && invoice?.number,
+          describePayment(payment, words),
+        ]
           .filter(Boolean)
           .join(' · ')}
         right={unsent && <UnsentPill />}

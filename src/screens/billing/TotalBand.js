@@ -4,11 +4,13 @@ import {Stack, ValueLine} from '~components/kit';
 import {sumRowsOf} from '~domain/billing/invoiceWording';
 import {voidedOf} from '~domain/billing/invoicing';
 import {isPositive, sumField} from '~domain/money/money';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
 
 export const TotalBand = ({invoice, payments = []}) => {
   const money = useMoney();
+  const words = useLocalWords(invoice.frozen);
   const {status, total, balance} = invoice;
   // A quote has no balance.
   const sent = !!balance && status !== 'draft';
@@ -19,7 +21,7 @@ export const TotalBand = ({invoice, payments = []}) => {
   return (
     <Stack gap={6} role="group" aria-label="Totals">
       <Sums gap={6}>
-        {sumRowsOf(invoice).map(({label, amount}) => (
+        {sumRowsOf(invoice, words).map(({label, amount}) => (
           <ValueLine key={label} label={label} value={money(amount)} />
         ))}
         {sent && <ValueLine label="Total" value={money(total)} />}

@@ -35,12 +35,13 @@ export const sendingOf = (invoice, {jobs, invoices}, serverSchema) => {
 export const sendStep = (
   {invoice, billed, isDeposit, serverSchema},
   email,
-  message,
+  {message, report} = {},
 ) =>
   withIfTaken(
     actionStep('invoices.send', invoice.id, {
       email,
       ...(message && {message}),
+      ...(report && {report}),
       expectedTotal: invoice.total,
     }),
     {

@@ -44,7 +44,7 @@ export const useReadSending = () => {
   return invoice => sendingOf(invoice, readTables(), cache.get().serverSchema);
 };
 
-// Gives `send(sending, {email, message, keepAddress})`, which resolves to false when the user backs out.
+// Gives `send(sending, {email, message, report, keepAddress})`, which resolves to false when the user backs out.
 export const useSendInvoice = () => {
   const readTables = useReadTables();
   const save = useSave();
@@ -93,7 +93,7 @@ export const useSendInvoice = () => {
     await save([
       keepAddress &&
         updateStep('customers', invoice.customerId, {email: mail.email}),
-      sendStep(sending, mail.email, mail.message),
+      sendStep(sending, mail.email, mail),
       ...moves,
     ]);
     return true;

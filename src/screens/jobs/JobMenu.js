@@ -1,6 +1,7 @@
 // The job's less common actions, behind one button in its header.
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -26,6 +27,11 @@ export const JobMenu = ({job, onTab, onDeleted}) => {
           label: pinOf(job) ? 'Move or clear the pin' : 'Set a map pin',
           icon: MapPin,
           onPress: () => navigate('JobPin', {id: job.id}),
+        },
+        {
+          label: 'Job report',
+          icon: FileCheck,
+          onPress: () => navigate('JobReport', {id: job.id}),
         },
         isOpenJob(job) && {
           label: 'Cancel job',

@@ -3,24 +3,25 @@ import {memo} from 'react';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
-import {formatDay} from '~domain/calendar/calendar';
 import {answerNoteOf} from '~domain/quotes/quoteWording';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent} from '~hooks/useRecords';
 import {QuotePill} from './QuotePill';
 import {useQuoteRecords} from './useQuote';
 
-const datingOf = (quote, state) =>
+const datingOf = (quote, state, day) =>
   ({
     draft: () => 'Not sent yet',
-    sent: () => `Valid until ${formatDay(quote.validUntil)}`,
-    expired: () => `Was valid until ${formatDay(quote.validUntil)}`,
-    replaced: () => `Issued ${formatDay(quote.issueDate)}`,
-  })[state]?.() ?? answerNoteOf(quote, formatDay);
+    sent: () => `Valid until ${day(quote.validUntil)}`,
+    expired: () => `Was valid until ${day(quote.validUntil)}`,
+    replaced: () => `Issued ${day(quote.issueDate)}`,
+  })[state]?.() ?? answerNoteOf(quote, day);
 
 export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
   const {parties, state} = useQuoteRecords(quote);
   const money = useMoney();
+  const {day} = useLocalWords();
   const unsent = useIsUnsent(quote.id);
   const {number, lines, total, delivery} = quote;
   const [title, detail] = onJob
@@ -47,7 +48,7 @@ export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
       </Stack>
       <Row wrap>
         <Stack style={DATING}>
-          <Fact icon={CalendarClock}>{datingOf(quote, state)}</Fact>
+          <Fact icon={CalendarClock}>{datingOf(quote, state, day)}</Fact>
         </Stack>
         {unsent && (!!number || state !== 'sent') && <UnsentPill />}
         <QuotePill {...{quote, state}} />

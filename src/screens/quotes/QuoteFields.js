@@ -9,10 +9,11 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
-import {addDays, formatDay} from '~domain/calendar/calendar';
+import {addDays} from '~domain/calendar/calendar';
 import {isPositive} from '~domain/money/money';
 import {depositOf} from '~domain/quotes/deposits';
 import {agreedOf, isAccepted, VALID_DAYS} from '~domain/quotes/standing';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {
@@ -58,7 +59,7 @@ const ChangeOrderNote = memo(({jobId}) => {
 
 const Terms = memo(({deposit}) => {
   const {validUntil} = useForm().values;
-  const usual = formatDay(addDays(useToday(), VALID_DAYS));
+  const usual = useLocalWords().day(addDays(useToday(), VALID_DAYS));
   const money = useMoney();
   return (
     <Card gap={12}>

@@ -7,9 +7,10 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import {Banner, Card, Icon, Row, Stack, Text} from '~components/kit';
 import {DeliveryNotice} from '~components/paper/DeliveryNotice';
 import {SignatureInk} from '~components/signature/SignatureInk';
-import {formatDay, formatInstant} from '~domain/calendar/calendar';
+import {formatInstant} from '~domain/calendar/calendar';
 import {answerNoteOf} from '~domain/quotes/quoteWording';
 import {isAccepted, revisionOf} from '~domain/quotes/standing';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useRecord, useRelated} from '~hooks/useRecords';
 
 const Answer = ({quote, timeZone}) => {
@@ -64,23 +65,26 @@ const RevisionNotice = ({quote}) => {
   );
 };
 
-export const QuoteNotices = ({records: {quote, state, business}, onEmail}) => (
-  <>
-    <RevisionNotice quote={quote} />
-    {state === 'expired' && (
-      <Banner
-        icon={CalendarClock}
-        message={`It was valid until ${formatDay(quote.validUntil)}. The customer can no longer accept it online, but you can accept it for them.`}
-      />
-    )}
-    {!!quote.answer && <Answer quote={quote} timeZone={business.timeZone} />}
-    {state !== 'draft' &&
-      state !== 'replaced' &&
-      // How it reached them is old news once they have answered.
-      !(quote.delivery?.at < quote.answer?.at) && (
-        <DeliveryNotice record={quote} onEmail={onEmail} />
+export const QuoteNotices = ({records: {quote, state, business}, onEmail}) => {
+  const {day} = useLocalWords();
+  return (
+    <>
+      <RevisionNotice quote={quote} />
+      {state === 'expired' && (
+        <Banner
+          icon={CalendarClock}
+          message={`It was valid until ${day(quote.validUntil)}. The customer can no longer accept it online, but you can accept it for them.`}
+        />
       )}
-  </>
-);
+      {!!quote.answer && <Answer quote={quote} timeZone={business.timeZone} />}
+      {state !== 'draft' &&
+        state !== 'replaced' &&
+        // How it reached them is old news once they have answered.
+        !(quote.delivery?.at < quote.answer?.at) && (
+          <DeliveryNotice record={quote} onEmail={onEmail} />
+        )}
+    </>
+  );
+};
 
 const SIGNATURE = {maxWidth: 280};

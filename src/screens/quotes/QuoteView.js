@@ -20,10 +20,10 @@ import {
   Row,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {formatDay} from '~domain/calendar/calendar';
 import {quotesToBill} from '~domain/quotes/invoiceStart';
 import {quoteDatesOf, quoteNotesOf} from '~domain/quotes/quoteWording';
 import {useAccount} from '~hooks/useAccount';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {useRelated} from '~hooks/useRecords';
@@ -128,6 +128,7 @@ const useStepAfterYes = (quote, job) => {
 };
 
 const HeldQuote = ({quote, onDeleted}) => {
+  const {day} = useLocalWords();
   const {navigate} = useNavigation();
   const records = useQuoteRecords(quote);
   const {parties, state, customer, job} = records;
@@ -183,7 +184,7 @@ const HeldQuote = ({quote, onDeleted}) => {
         bill={quote}
         parties={parties}
         pill={<QuotePill {...{quote, state}} />}
-        dates={quoteDatesOf(quote, formatDay)}
+        dates={quoteDatesOf(quote, day)}
         notes={quoteNotesOf(quote, {money})}
         onOpenCustomer={
           customer && (() => navigate('Customer', {id: customer.id}))

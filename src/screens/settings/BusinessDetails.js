@@ -12,6 +12,7 @@ import {
 import {formatInvoiceNumber, isWaitingToSend} from '~domain/billing/invoicing';
 import {isCurrencyFixed} from '~domain/records/business/currencyLock';
 import {schemaOf} from '~domain/records/operations';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -43,6 +44,7 @@ const InvoiceNumbering = () => {
 export const BusinessDetails = ({navigation}) => {
   const business = useBusiness();
   const today = useToday();
+  const {tax, taxNumber} = useLocalWords();
   const save = useSave();
 
   const submit = async (values, {initialValues}) => {
@@ -69,14 +71,10 @@ export const BusinessDetails = ({navigation}) => {
             <DecimalField
               percent
               name="taxRatePct"
-              label="Tax rate %"
+              label={`${tax} rate %`}
               hint="For new invoices. Existing ones keep their rate."
             />
-            <TextField
-              name="taxNumber"
-              label="Tax number"
-              autoCorrect={false}
-            />
+            <TextField name="taxNumber" label={taxNumber} autoCorrect={false} />
             <TextField
               name="paymentTermsDays"
               label="Payment terms, in days"

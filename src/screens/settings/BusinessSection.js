@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {TitledCard, ValueLine} from '~components/kit';
 import {formatInvoiceNumber} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {countOf} from '~utils/countOf';
 
@@ -13,13 +14,14 @@ export const BusinessSection = () => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
   const money = useMoney();
+  const {tax, taxNumber} = useLocalWords();
   const {paymentTermsDays} = business;
   const details = {
     Name: business.name,
     Phone: business.phone,
     Address: business.address || NOT_SET,
-    'Tax number': business.taxNumber,
-    'Tax rate': `${Number(business.taxRatePct)}%`,
+    [taxNumber]: business.taxNumber,
+    [`${tax} rate`]: `${Number(business.taxRatePct)}%`,
     'Labor cost': `${money(business.laborCostPerHour)} an hour`,
     'You charge':
       business.chargePerHour && `${money(business.chargePerHour)} an hour`,

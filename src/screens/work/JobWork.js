@@ -10,6 +10,7 @@ import {isSignature} from '~domain/documents/signatures';
 import {isOpenJob} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useRelated, useView} from '~hooks/useRecords';
+import {ReportRow} from '../jobReport/ReportRow';
 import {AddItemsSheet} from './AddItemsSheet';
 import {ChecklistCard} from './ChecklistCard';
 import {PartRows, SignatureRows} from './JobRows';
@@ -17,7 +18,9 @@ import {PartSheet} from './PartSheet';
 
 export const JobWork = ({job}) => {
   const {navigate} = useNavigation();
-  const allowed = useAccount().canChange('work');
+  const {can, canChange} = useAccount();
+  const allowed = canChange('work');
+  const isOffice = can('runJobs');
   const jobId = job.id;
   const items = useRelated('checklistItems', 'jobId', jobId);
   const hasRows = useView(
@@ -30,9 +33,18 @@ export const JobWork = ({job}) => {
   const addItems = () => setAddingItems(true);
 
   const actions = [
-    isOpenJob(job) && !items.length && {label: 'Checklist', icon: ListChecks, onPress: addItems},
+    isOpenJob(job) &&
+      !items.length && {
+        label: 'Checklist',
+        icon: ListChecks,
+        onPress: addItems,
+      },
     {label: 'Add part', icon: Package, onPress: () => setPart({jobId})},
-    {label: 'Signature', icon: Signature, onPress: () => navigate('Sign', {jobId})},
+    {
+      label: 'Signature',
+      icon: Signature,
+      onPress: () => navigate('Sign', {jobId}),
+    },
     isOpenJob(job) && {
       label: 'Wrap up',
       icon: ClipboardCheck,
@@ -43,20 +55,28 @@ export const JobWork = ({job}) => {
   return (
     <>
       {items.length > 0 && <ChecklistCard items={items} onAdd={addItems} />}
-      {(allowed || hasRows) && (
+      {(allowed || hasRows || isOffice) && (
         <TitledCard title="Work record">
           <PartRows job={job} onOpen={setPart} />
           <SignatureRows job={job} />
+          {isOffice && <ReportRow job={job} />}
           {allowed && (
             <Row wrap align="stretch">
               {actions.map(action => (
-                <Button key={action.label} variant="outline" style={HALF} {...action} />
+                <Button
+                  key={action.label}
+                  variant="outline"
+                  style={HALF}
+                  {...action}
+                />
               ))}
             </Row>
           )}
         </TitledCard>
       )}
-      {addingItems && <AddItemsSheet job={job} onClose={() => setAddingItems(false)} />}
+      {addingItems && (
+        <AddItemsSheet job={job} onClose={() => setAddingItems(false)} />
+      )}
       {part && <PartSheet opened={part} onClose={() => setPart(null)} />}
     </>
   );

@@ -1,6 +1,7 @@
 // The discount and the tax rate, over the sums that they change.
 import {memo} from 'react';
 import {Card, DecimalField, FormPart, Row, Stack} from '~components/kit';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {TotalBand} from '../TotalBand';
 import {ShareField} from './ShareField';
 
@@ -13,7 +14,7 @@ const Rates = memo(({customer}) => (
       <DecimalField
         percent
         name="taxRatePct"
-        label="Tax rate (%)"
+        label={`${useLocalWords().tax} rate (%)`}
         hint={customer?.taxExempt && 'This customer is tax exempt.'}
       />
     </Stack>
