@@ -1,11 +1,6 @@
 // The other end of pool.js: runs one task at a time.
-import os from 'node:os';
 import {Refusal} from '../../domain/refusals.js';
 
-// Requests come first when every core is busy.
-os.setPriority(
-  Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL),
-);
 // Ctrl-C reaches this process too, while the server is still finishing its requests.
 process.on('SIGINT', () => {});
 process.on('disconnect', () => process.exit());
