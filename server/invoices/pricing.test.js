@@ -172,6 +172,10 @@ test('an hour, an expense or a part is on one live invoice at a time', async () 
     const first = await draft([billing]);
     await refusedFor([billing], /already on another draft/);
     await owner.patch(`/invoices/${first.id}`, {lines: [line(1, 5)]});
+    assert.equal(await billedOn(), first.id);
+    await owner.patch(`/invoices/${first.id}`, {
+      lines: [line(1, 5, {description: 'Other'})],
+    });
     assert.equal(await billedOn(), null);
     await owner.delete(`/invoices/${(await draft([billing])).id}`);
     assert.equal(await billedOn(), null);

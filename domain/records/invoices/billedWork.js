@@ -12,6 +12,20 @@ export function* freeWork(books, invoiceId, isKept = () => false) {
   }
 }
 
+// An app or a program that knows nothing of `work` leaves it out. A line that keeps its words still bills it.
+export const keepingWork = (before, lines) => {
+  const named = new Set(lines.flatMap(({work}) => work?.ids ?? []));
+  const loose = before.filter(
+    ({work}) => work && !work.ids.some(id => named.has(id)),
+  );
+  return lines.map(line => {
+    const at = line.work
+      ? -1
+      : loose.findIndex(({description}) => description === line.description);
+    return at < 0 ? line : {...line, work: loose.splice(at, 1)[0].work};
+  });
+};
+
 const NAME_LETTERS = 60;
 
 const billedTwice = ({description}, index, where, orElse = '') =>

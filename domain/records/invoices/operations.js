@@ -8,7 +8,7 @@ import {fieldRefusal, Refusal} from '../../refusals.js';
 import {idsToReport} from '../jobs/report.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
-import {claimWork, freeWork} from './billedWork.js';
+import {claimWork, freeWork, keepingWork} from './billedWork.js';
 import {
   deductEarlier,
   demandDeductible,
@@ -93,8 +93,11 @@ function* needDraft(books, id) {
 }
 
 function* update(books, id, edits) {
-  yield* needDraft(books, id);
-  books.edit('invoices', id, edits);
+  const {lines} = yield* needDraft(books, id);
+  books.edit('invoices', id, {
+    ...edits,
+    ...(edits.lines && {lines: keepingWork(lines, edits.lines)}),
+  });
   yield* completeDraft(books, id, edits);
   if (edits.lines) {
     yield* claimWork(books, books.peek('invoices', id), {isNew: false});

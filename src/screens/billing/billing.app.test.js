@@ -207,3 +207,62 @@ test('sending a draft whose due date has passed leads to that date', async () =>
   await see(/^The due date, Mar 1, 2020, has passed/);
   expect(screen.queryByText('Email invoice')).toBeNull();
 });
+
+test('ticked work and a listed price join the quote, in the order chosen', async () => {
+  const owner = await newOwner(rig.site, {taxRatePct: 10});
+  const {id: jobId} = await newJob(owner, {quotedAmount: 100});
+  await owner.post('/price-items', {
+    name: 'Permit',
+    unitPrice: 75,
+    taxable: false,
+  });
+  for (const category of ['materials', 'fuel']) {
+    await owner.post('/expenses', {
+      jobId,
+      category,
+      amount: 20,
+      date: '2026-03-02',
+    });
+  }
+  await openAppAs(owner);
+  await follow(`invoice-editor?jobId=${jobId}`);
+  await press('Add unbilled work');
+  await press(/Fuel/, 'checkbox');
+  await press('Add 1 line, $20.00');
+  await press('Move line 1 down');
+  await press('Add a line');
+  await press('Permit, $75.00');
+  await fill('Discount', '10');
+  await press('Save draft');
+  await act(async () => {
+    const {lines, total} = await waitFor(
+      async () => (await owner.get('/invoices')).items[0],
+      'the draft',
+    );
+    expect([...lines.map(line => line.description), total]).toEqual([
+      'Materials',
+      'Water heater swap',
+      'Permit',
+      '186.30',
+    ]);
+  });
+});
+
+test('backing out of an invoice for nothing leaves no draft, and No invoice needed is at hand', async () => {
+  const owner = await newOwner(rig.site);
+  const job = await startedJob(owner);
+  await completeJob(owner, job);
+  await openAppAs(owner);
+  await press('Invoice');
+  await fill('Unit price', '0');
+  await press('Email to customer');
+  await press('Cancel');
+  await press('No invoice needed');
+  await act(() =>
+    waitFor(
+      async () => (await owner.get(`/jobs/${job.id}`)).noInvoiceNeeded,
+      'the mark',
+    ),
+  );
+  expect((await owner.get('/invoices')).items).toEqual([]);
+});
