@@ -28,3 +28,22 @@ export const pdfPages = bytes =>
       );
       return {width, height, words};
     });
+
+export const fetchPdf = async (user, path) =>
+  (await user.send('GET', path, undefined, {}, {responseType: 'arraybuffer'}))
+    .body;
+
+// `[red, green, blue]` at so many points from the first page's top left corner.
+export const colorAt = (bytes, x, y) => [
+  ...execFileSync(
+    'pdftoppm',
+    `-r 72 -l 1 -x ${x} -y ${y} -W 1 -H 1 -`.split(' '),
+    {input: bytes},
+  ).subarray(-3),
+];
+
+export const pictureCount = bytes =>
+  execFileSync('pdfimages', ['-list', '-'], {
+    input: bytes,
+    encoding: 'utf8',
+  }).match(/ image /g)?.length ?? 0;
