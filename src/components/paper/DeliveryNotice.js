@@ -53,11 +53,22 @@ const FOR_A_PAPER = {
   dropped: 'Voided before it was emailed to',
 };
 
+// A mail that some of its addresses refused has not reached everyone.
+const asShown = ({refused, ...delivery}) =>
+  refused && delivery.state === 'sent'
+    ? {
+        ...delivery,
+        state: 'failed',
+        to: refused.join(', '),
+        reason: `It reached the other addresses. ${delivery.reason}`,
+      }
+    : delivery;
+
 // How any record's last email went.
 export const DeliveryBanner = ({record, words = FOR_A_PAPER, onEmail}) => {
-  const {id, delivery} = record;
+  const delivery = record.delivery && asShown(record.delivery);
   const {timeZone} = useBusiness();
-  const unsent = useIsUnsent(id);
+  const unsent = useIsUnsent(record.id);
   return (
     !!delivery && (
       <Banner
@@ -71,38 +82,9 @@ export const DeliveryBanner = ({record, words = FOR_A_PAPER, onEmail}) => {
   );
 };
 
-// A mail that some of its addresses refused has not reached everyone.
-const asShown = ({refused, ...delivery}) =>
-  refused && delivery.state === 'sent'
-    ? {
-        ...delivery,
-        state: 'failed',
-        to: refused.join(', '),
-        reason: `It reached the other addresses. ${delivery.reason}`,
-      }
-    : delivery;
-
-// `id` is the record that holds the `delivery`.
-export const MailNotice = ({id, delivery, onEmail}) => {
-  const {timeZone} = useBusiness();
-  const unsent = useIsUnsent(id);
-  const shown = delivery && asShown(delivery);
-  return (
-    !!shown && (
-      <Banner
-        {...deliveryNotice(shown, {unsent, timeZone})}
-        action={
-          ['failed', 'unknown'].includes(shown.state) &&
-          onEmail && {label: 'Email again', onPress: onEmail}
-        }
-      />
-    )
-  );
-};
-
 export const DeliveryNotice = ({record: {id, number, delivery}, onEmail}) =>
   number ? (
-    <MailNotice {...{id, delivery, onEmail}} />
+    <DeliveryBanner record={{id, delivery}} onEmail={onEmail} />
   ) : (
     <Banner
       icon={CloudUpload}

@@ -10,7 +10,7 @@ import {
   Row,
   showingFailure,
 } from '~components/kit';
-import {MailNotice} from '~components/paper/DeliveryNotice';
+import {DeliveryBanner} from '~components/paper/DeliveryNotice';
 import {EmailSheet} from '~components/paper/EmailSheet';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {exceptionsFor, MOST_REPORT_PHOTOS} from '~domain/paper/reportContents';
@@ -118,9 +118,8 @@ const Report = ({job, customer}) => {
         onChange={choose}
         header={
           <>
-            <MailNotice
-              id={job.id}
-              delivery={job.reportDelivery}
+            <DeliveryBanner
+              record={{id: job.id, delivery: job.reportDelivery}}
               onEmail={mayWrite && startEmail}
             />
             <ReportSummary
