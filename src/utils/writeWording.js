@@ -49,6 +49,7 @@ const valueText = ({type, kind, names, places}, value, words) => {
     day: () => formatDay(value),
     instant: () => when(value),
     choice: () => names[value],
+    json: () => names && value.map(each => names[each]).join(', '),
     link: () =>
       [value]
         .flat()

@@ -15,6 +15,7 @@ export const WEEK_FIELDS = {
   }),
   workDays: json({
     label: 'Working days',
+    names: WEEKDAY_NAMES,
     schema: listField(choiceField(WEEKDAYS).required('Name a day.'), 7).min(
       1,
       SOME_DAY,
