@@ -1,5 +1,4 @@
 // What a plan will do, for a person to read before it is saved.
-import {overlappingIds, overlapsWith} from './overlaps.js';
 import {byStart} from './wallTime.js';
 
 const SHOWN = ['jobId', 'assigneeId', 'startAt', 'endAt', 'notes'];
@@ -12,24 +11,30 @@ const placedBy = ({add = [], change = []}) => [
   ...add.map((visit, index) => ({visit: {...visit, id: `new ${index}`}})),
 ];
 
-// With the visits that stay, and with each other: a pair of planned ones is named once.
+// With the visits that stay, and with each other, in one pass. A planned visit is named
+// once, and of two planned ones the later is.
 const overlapsOf = (planned, {remove = []}, visits) => {
   const away = new Set([...planned, ...remove].map(visit => visit.id));
-  const people = new Set(planned.map(visit => visit.assigneeId));
-  const all = [
-    ...planned,
-    ...visits.filter(each => people.has(each.assigneeId) && !away.has(each.id)),
-  ];
-  const ids = overlappingIds(all);
-  const overlapping = all.filter(visit => ids.has(visit.id));
+  const underWay = new Map(planned.map(visit => [visit.assigneeId, []]));
+  const staying = visits.filter(
+    each => underWay.has(each.assigneeId) && !away.has(each.id),
+  );
+  const others = new Map();
+  for (const visit of [...planned, ...staying].sort(byStart)) {
+    const running = underWay
+      .get(visit.assigneeId)
+      .filter(each => each.endAt > visit.startAt);
+    for (const earlier of running) {
+      const [named, other] = away.has(visit.id)
+        ? [visit, earlier]
+        : [earlier, visit];
+      others.set(named, others.get(named) ?? other);
+    }
+    underWay.set(visit.assigneeId, [...running, visit]);
+  }
   return planned
-    .filter(visit => ids.has(visit.id))
-    .flatMap(visit => {
-      const other = overlapsWith(visit, overlapping).find(
-        each => !away.has(each.id) || byStart(each, visit) < 0,
-      );
-      return other ? {visit, other} : [];
-    });
+    .filter(visit => others.has(visit))
+    .map(visit => ({visit, other: others.get(visit)}));
 };
 
 // `rows` has one for each time, with its `visits`: a crew shares a row. A row is `removed`,

@@ -13,6 +13,7 @@ import {
 import {dayOf, formatDay} from '~domain/calendar/calendar';
 import {peopleIn} from '~domain/schedule/wholeBooking';
 import {dayText, timesText, whenText} from '~domain/schedule/wording';
+import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness} from '~hooks/useRecords';
@@ -21,6 +22,8 @@ import {ClashBanner, useClashText} from '../banners/ClashBanner';
 
 const SHOWN_AT_FIRST = 10;
 const SHOWN_AT_A_TAP = 60;
+
+const clashCountOf = ({length}) => countOf(length, 'clash', 'clashes');
 
 // Only what differs: the day, the hours, the people.
 const formerText = (row, zone, namesOf) => {
@@ -71,7 +74,7 @@ export const PlanPreview = memo(({preview: {rows, clashes, count}}) => {
   const rest = rows.length - shown;
   const title = [
     count ? countOf(count, 'visit') : 'No visit changes',
-    clashes.length > 0 && countOf(clashes.length, 'clash', 'clashes'),
+    clashes.length > 0 && clashCountOf(clashes),
   ];
   return (
     <TitledCard title={title.filter(Boolean).join(', ')}>
@@ -96,13 +99,20 @@ export const PlanPreview = memo(({preview: {rows, clashes, count}}) => {
 // Pinned over the buttons, so that it is seen however long the list is.
 export const PlanSummary = ({preview: {rows, clashes, count}}) => {
   const {timeZone} = useBusiness();
+  // A phone on its side has room for one line.
+  const isBrief = useLayout().short && count > 1;
+  const counted = isBrief && clashes.length > 0;
   return (
     <>
-      <ClashBanner clashes={clashes} />
+      {!isBrief && <ClashBanner clashes={clashes} />}
       {count > 1 && (
-        <Text variant="label" align="center">
+        <Text
+          variant="label"
+          align="center"
+          color={counted ? 'warning' : 'text'}>
           {count} visits, the last on{' '}
           {formatDay(dayOf(rows.at(-1).startAt, timeZone), 'ddd, MMM D, YYYY')}
+          {counted && ` · ${clashCountOf(clashes)}`}
         </Text>
       )}
     </>
