@@ -1,7 +1,7 @@
 // What a plan will do, for a person to read before it is saved.
 import {byStart} from './wallTime.js';
 
-const SHOWN = ['jobId', 'assigneeId', 'startAt', 'endAt', 'notes'];
+const SHOWN = ['jobId', 'assigneeId', 'startAt', 'endAt', 'notes', 'seriesId'];
 
 // The visits that the plan places. One that it only marks is left out.
 const placedBy = ({add = [], change = []}) => [

@@ -34,8 +34,8 @@ test("the soonest coming visits get reminders, within iOS's limit of 64", () => 
   );
 });
 
-test('a visit booked within the lead time still gets a reminder, and one booked before it gets no second', () => {
-  const dueIfBooked = updatedAt =>
+test('a visit booked or first heard of within the lead time gets one shorter reminder', () => {
+  const plan = (updatedAt, now, held = []) =>
     planReminders({
       visits: [
         {
@@ -48,19 +48,20 @@ test('a visit booked within the lead time still gets a reminder, and one booked 
       ],
       jobs: new Map([['job', {id: 'job', status: 'scheduled'}]]),
       leadMinutes: 24 * 60,
-      now: '2026-03-03T13:45:00.000Z',
+      held: held.map(({id}) => id),
+      now: `2026-03-${now}:00.000Z`,
       timeZone: 'America/New_York',
-    })[0].at;
-  assert.equal(
-    dueIfBooked('2026-03-01T09:00:00.000Z'),
-    '2026-03-02T14:00:00.000Z',
-  );
-  assert.equal(
-    dueIfBooked('2026-03-02T20:00:00.000Z'),
-    '2026-03-03T13:30:00.000Z',
-  );
-  assert.equal(
-    dueIfBooked('2026-03-03T13:40:00.000Z'),
-    '2026-03-03T13:50:00.000Z',
-  );
+    });
+  // Planned when the phone hears of it, and again just before the visit.
+  const dueIf = (booked, heard) => {
+    const updatedAt = `2026-03-${booked}:00.000Z`;
+    const first = plan(updatedAt, heard);
+    assert.deepEqual(plan(updatedAt, '03T13:45', first), first);
+    return first[0].at.slice(8, 16);
+  };
+  assert.equal(dueIf('01T09:00', '01T09:00'), '02T14:00');
+  assert.equal(dueIf('02T20:00', '02T20:00'), '03T13:30');
+  assert.equal(dueIf('03T13:40', '03T13:40'), '03T13:50');
+  assert.equal(dueIf('01T09:00', '03T08:00'), '03T13:30');
+  assert.equal(dueIf('01T09:00', '03T13:35'), '03T13:50');
 });

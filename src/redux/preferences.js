@@ -2,8 +2,8 @@
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {membershipEnded, signedOut} from './account';
 
-// These hold the business's words, so they go with the cache.
-const UNTIL_SIGN_OUT = ['seenJobTitles'];
+// These go with the cache and the reminders.
+const UNTIL_SIGN_OUT = ['seenJobTitles', 'remindersHeld'];
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

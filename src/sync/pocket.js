@@ -4,8 +4,12 @@ import {planReminders} from '~domain/schedule/reminders';
 import {askForSendingWake, onLeaving, onWake} from '~native/background';
 import {reminders} from '~native/reminders';
 import {selectWrites} from '~redux/outbox';
-import {selectPreference} from '~redux/preferences';
-import {REMINDER_LEAD, REMINDERS_ON} from '~utils/reminderChoices';
+import {preferenceSet, selectPreference} from '~redux/preferences';
+import {
+  REMINDER_LEAD,
+  REMINDERS_HELD,
+  REMINDERS_ON,
+} from '~utils/reminderChoices';
 import {selectUnsentUploads} from './files/uploadList';
 import {queueOf} from './queue';
 import {openThisDevice} from './thisDevice';
@@ -28,11 +32,23 @@ const remindersOn = ({store, view, now}) => {
       visits: tables.visits.by('assigneeId', state.account.memberId),
       jobs: tables.jobs,
       leadMinutes: choice(REMINDER_LEAD),
+      held: choice(REMINDERS_HELD),
       now: now(),
       timeZone: tables.business.all[0].timeZone,
     })
   );
 };
+
+const noteHeld = ({commit}, plan) =>
+  commit(({account: {memberId}}) =>
+    memberId
+      ? preferenceSet({
+          memberId,
+          name: REMINDERS_HELD[0],
+          value: plan.map(({id}) => id),
+        })
+      : [],
+  );
 
 const catchUp = async (device, signal) => {
   let held;
@@ -41,7 +57,10 @@ const catchUp = async (device, signal) => {
     if (plan && JSON.stringify(plan) !== held) {
       held = JSON.stringify(plan);
       // A reminder that cannot be set must not hold up the sending.
-      await reminders.hold(plan, device.now).catch(() => {});
+      await reminders
+        .hold(plan, device.now)
+        .then(() => noteHeld(device, plan))
+        .catch(() => {});
     }
   };
   // Reminders never wait for the network, which may take all the time there is.

@@ -5,9 +5,11 @@ import {confirmAction, showingFailure} from '~components/kit';
 import {planReminders} from '~domain/schedule/reminders';
 import {useAccount} from '~hooks/useAccount';
 import {useNow, useReadNow} from '~hooks/useNow';
+import {usePreference} from '~hooks/usePreference';
 import {useRelated, useTable} from '~hooks/useRecords';
 import {reminders} from '~native/reminders';
 import {openScreen} from '~routes/navigation';
+import {REMINDERS_HELD} from '~utils/reminderChoices';
 import {useClearingAtSignOut} from './useClearingAtSignOut';
 import {useReminderChoices} from './useReminderChoices';
 
@@ -20,31 +22,34 @@ const OFFER = {
   cancel: 'No thanks',
 };
 
-const usePlan = leadMinutes => {
+const usePlan = (leadMinutes, held) => {
   const {memberId, business} = useAccount();
   const visits = useRelated('visits', 'assigneeId', memberId);
   const jobs = useTable('jobs');
   const now = useNow();
   const {timeZone} = business;
   return useMemo(
-    () => planReminders({visits, jobs, leadMinutes, now, timeZone}),
-    [visits, jobs, leadMinutes, now, timeZone],
+    () => planReminders({visits, jobs, leadMinutes, held, now, timeZone}),
+    [visits, jobs, leadMinutes, held, now, timeZone],
   );
 };
 
 const KeepReminders = () => {
   const now = useReadNow();
   const {on, turn, leadMinutes, access} = useReminderChoices();
-  const plan = usePlan(leadMinutes);
+  const [held, setHeld] = usePreference(...REMINDERS_HELD);
+  const plan = usePlan(leadMinutes, held);
   const offered = useRef(false);
 
   // As text, so that a change to other records does not set every alarm again.
   const wanted = JSON.stringify(on ? plan : []);
   useEffect(() => {
     if (access) {
-      showingFailure(() => reminders.hold(JSON.parse(wanted), now));
+      const planned = JSON.parse(wanted);
+      showingFailure(() => reminders.hold(planned, now));
+      setHeld(access.allowed ? planned.map(({id}) => id) : []);
     }
-  }, [wanted, access, now]);
+  }, [wanted, access, now, setHeld]);
 
   useClearingAtSignOut();
 

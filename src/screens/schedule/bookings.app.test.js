@@ -1,8 +1,9 @@
 // A series on the phone, against the real server.
-import {act} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {newCrew, THIS_MORNING} from '../../../testing/crew';
 import {
   fill,
+  fire,
   openAppAs,
   phoneRig,
   press,
@@ -23,6 +24,9 @@ test('a visit is made monthly by its weekday, and the series is handed over', as
     );
   await openAppAs(owner);
   await press('Schedule', 'tab');
+  await fire(await screen.findByTestId('calendar'), 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width: 344, height: 450}},
+  });
   await press('List', 'radio');
 
   await press(/^Change visit: Pool/);

@@ -6,6 +6,7 @@ import {planPush, workedDaysOf, workingDaysOn} from '~domain/schedule/runs';
 import {inScope, startDayOf} from '~domain/schedule/wholeBooking';
 import {pastDayHint} from '~domain/schedule/wording';
 import {recordOf} from '~domain/schemas/fields';
+import {useNoteCalls} from '~hooks/useCalls';
 import {useToday} from '~hooks/useNow';
 import {ScopeFields} from '../form/ScopeFields';
 import {DAY} from '../form/visitValues';
@@ -61,6 +62,7 @@ const DelayFields = ({startFor}) => {
 export const PutBackSheet = ({visit, booking, ...sheet}) => {
   const context = usePlanContext(visit.id);
   const {zone} = context;
+  const noteCalls = useNoteCalls();
   const today = useToday();
   const plan = useCallback(
     ({day, ...scope}) =>
@@ -86,6 +88,7 @@ export const PutBackSheet = ({visit, booking, ...sheet}) => {
       initialValues={{...opening, day: startFor(opening)}}
       {...{schema, plan}}
       submitLabel="Move"
+      onSaved={({change}) => noteCalls(change)}
       done="moved">
       <DelayFields startFor={startFor} />
       <ScopeFields
