@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import {test} from 'node:test';
 import sharp from 'sharp';
 import {addMs, DAY_MS, HOUR_MS} from '../domain/calendar/calendar.js';
@@ -93,6 +94,76 @@ test('a photo takes one tap, and pictures arrive upright, cut to size and with n
   await see(page, 'the original is kept');
   const original = (await uploaded(10)).find(each => each.title === 'Roof');
   assert.deepEqual((await fetchFile(owner, original.id)).body, heic);
+});
+
+test('a HEIC is converted on demand, dated and hidden from the start; a false picture and cleared storage are named; a receipt is found by its expense', async () => {
+  const {owner, job, page, uploaded} = await start();
+  const converterLoads = () =>
+    page.evaluate(
+      () =>
+        performance
+          .getEntriesByType('resource')
+          .filter(({name}) => name.includes('heic-to')).length,
+    );
+  const worker = await (await fetch(`${rig.site.url}/app/sw.js`)).text();
+  assert.doesNotMatch(worker, /heic-to-[\w-]+\.js/);
+  assert.equal(await converterLoads(), 0);
+
+  await button(page, 'More').tap();
+  await button(page, /^Add as Office only/).tap();
+  await tapAndChoose(page, button(page, 'Pick photos'), [
+    // Red in its top left corner, with a location, and taken on March 3.
+    {
+      name: 'Roof.heic',
+      mimeType: 'image/heic',
+      buffer: fs.readFileSync('testing/roof.heic'),
+    },
+    pictureFile(Buffer.from('Call the supplier'), 'notes.jpg'),
+  ]);
+  await see(page, 'notes.jpg is not a picture.');
+  await button(page, 'Keep as a file').tap();
+  const [notes, roof] = (await uploaded(2)).sort((a, b) =>
+    a.kind.localeCompare(b.kind),
+  );
+  assert.deepEqual(
+    [notes.kind, notes.title, roof.mimeType, roof.officeOnly, roof.takenAt],
+    ['file', 'notes.jpg', 'image/jpeg', true, '2027-03-03T15:20:00.000Z'],
+  );
+  const {body} = await fetchFile(owner, roof.id);
+  assert.equal((await sharp(body).metadata()).exif, undefined);
+  assert.ok(await hasRedCorner(body));
+  assert.equal(await converterLoads(), 1);
+  await see(page, 'Wed, Mar 3, 2027');
+
+  await owner.post('/documents', {
+    kind: 'receipt',
+    title: 'Supply house',
+    jobId: job.id,
+    expense: {amount: '1242.10', category: 'fuel'},
+  });
+  for (const query of ['fuel', '$1,242.10', '1242.1']) {
+    await input(page, 'Search documents').fill('nothing');
+    await see(page, 'No document matches.');
+    await input(page, 'Search documents').fill(query);
+    await see(page, 'Supply house');
+  }
+
+  await page.context().setOffline(true);
+  await tapAndChoose(
+    page,
+    button(page, 'Photo'),
+    pictureFile(await plainPicture('teal')),
+  );
+  await see(page, 'Offline. 1 saved on this phone.');
+  const tools = await page.context().newCDPSession(page);
+  await tools.send('Storage.clearDataForOrigin', {
+    origin: rig.site.url,
+    storageTypes: 'indexeddb',
+  });
+  await see(page, '1 unsent file must be added again.');
+  await seeNo(page, 'saved on this phone.');
+  // A write that the clearing cuts short ends in a DOMException, which has no stack.
+  page.faults = page.faults.filter(Boolean);
 });
 
 test('pictures are viewed, labelled, found, shared and deleted, and a receipt asks about its expense', async () => {

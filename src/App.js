@@ -13,6 +13,7 @@ import {
 import {DeviceProvider} from '~hooks/useDevice';
 import {hideSplash} from '~native/splash';
 import {AppRoutes} from '~routes/AppRoutes';
+import {StorageGuard} from '~screens/sync/StorageGuard';
 import {LookProvider} from '~theme';
 
 const alone = content => <PlainPage>{content}</PlainPage>;
@@ -40,7 +41,9 @@ const App = () => {
             <DeviceProvider
               fallback={alone(<LoadingState />)}
               renderFailure={renderFailure}>
-              <AppRoutes />
+              <StorageGuard>
+                <AppRoutes />
+              </StorageGuard>
             </DeviceProvider>
           </SectionBoundary>
           <NoticeOutlet />

@@ -23,6 +23,15 @@ const offlineStart = () =>
     },
     workbox: {
       globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+      // Few need the HEIC converter. It is kept from its first use.
+      globIgnores: ['**/heic-to-*.js'],
+      runtimeCaching: [
+        {
+          urlPattern: /\/assets\/heic-to-/,
+          handler: 'CacheFirst',
+          options: {cacheName: 'heic', expiration: {maxEntries: 1}},
+        },
+      ],
       maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
       navigateFallback: 'index.html',
       inlineWorkboxRuntime: true,
@@ -59,7 +68,8 @@ export default defineConfig(({mode}) => ({
     outDir: fromRoot('dist/app'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
-    chunkSizeWarningLimit: 3000,
+    chunkSizeWarningLimit: 3500,
+    license: {fileName: 'licenses.txt'},
     rolldownOptions: {
       checks: {moduleLevelDirective: false},
       moduleTypes: {'.js': 'jsx'},

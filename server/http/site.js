@@ -20,6 +20,8 @@ export const siteRoutes = async (app, {db, settings}) => {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
+        // The HEIC converter starts its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
         upgradeInsecureRequests: null,
       },
     },

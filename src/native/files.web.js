@@ -2,8 +2,9 @@
 import {sha256} from '@noble/hashes/sha2';
 import {bytesToHex} from '@noble/hashes/utils';
 import {openDB} from 'idb';
-import {HEAD_LENGTH} from '~domain/documents/files';
+import {HEAD_LENGTH, typeByHead} from '~domain/documents/files';
 import {diskFull} from '~utils/fileFaults';
+import {decodeHeic} from './heic';
 
 const SILENCE_MS = 30000;
 
@@ -38,6 +39,14 @@ const read = async (source, start, length) => {
     String.fromCharCode(byte),
   ).join('');
 };
+
+// Only Safari reads a HEIC itself.
+const decode = source =>
+  createImageBitmap(source).catch(async error =>
+    typeByHead(await read(source, 0, HEAD_LENGTH)) === 'image/heic'
+      ? decodeHeic(source)
+      : Promise.reject(error),
+  );
 
 // Gives up on silence, never on slowness.
 const download = async ({url, headers, signal}) => {
@@ -132,7 +141,7 @@ export const files = {
 
   // Decoding turns a picture upright, and a canvas writes none of its tags.
   shrink: async (source, {side, quality, format}) => {
-    const picture = await createImageBitmap(source);
+    const picture = await decode(source);
     const scale = Math.min(1, side / Math.max(picture.width, picture.height));
     const scaled = length => Math.max(1, Math.round(length * scale));
     const canvas = new OffscreenCanvas(

@@ -21,9 +21,10 @@ import {useDocumentsOf} from '~hooks/useDocuments';
 import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {useRefresh} from '~hooks/useSyncStatus';
-import {filterOptions, narrowed, rowsByDay} from './documentList';
+import {filterOptions, rowsByDay} from './documentList';
 import {DocumentCard, TileRow} from './DocumentMarks';
 import {SelectionBar} from './SelectionBar';
+import {useNarrowed} from './useNarrowed';
 import {useTileGrid} from './useTileGrid';
 
 const ROOMY_WIDTH = 640;
@@ -60,10 +61,7 @@ export const DocumentBrowser = ({jobId, customerId, footer}) => {
     () => filterOptions(documents, filter),
     [documents, filter],
   );
-  const shown = useMemo(
-    () => narrowed(documents, filter, query),
-    [documents, filter, query],
-  );
+  const shown = useNarrowed(documents, filter, query);
   const rows = useMemo(
     () => rowsByDay(shown, {columns, timeZone, today}),
     [shown, columns, timeZone, today],

@@ -21,9 +21,9 @@ import {Found} from '~components/records/Found';
 import {isPicture, titleOf} from '~domain/documents/files';
 import {useDocumentsOf} from '~hooks/useDocuments';
 import {useFileSharing} from '~hooks/useFileSharing';
-import {narrowed} from './documentList';
 import {PictureViewer} from './PictureViewer';
 import {useDocumentMenu} from './useDocumentMenu';
+import {useNarrowed} from './useNarrowed';
 
 const PlainDocument = ({document}) => {
   const navigation = useNavigation();
@@ -99,13 +99,14 @@ const PlainDocument = ({document}) => {
 export const DocumentPage = ({route: {params}}) => {
   const {id, filter, query} = params;
   const documents = useDocumentsOf(params);
+  const shown = useNarrowed(documents, filter, query);
   const pictures = useMemo(() => {
     // Labelling a picture can take it out of the filter. It keeps its place until the next swipe.
-    const matching = new Set(narrowed(documents, filter, query));
+    const matching = new Set(shown);
     return documents.filter(
       each => isPicture(each) && (matching.has(each) || each.id === id),
     );
-  }, [documents, filter, query, id]);
+  }, [documents, shown, id]);
   return (
     <Found kind="documents" id={id}>
       {document =>

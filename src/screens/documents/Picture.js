@@ -43,6 +43,7 @@ export const Picture = ({document, previous, next, whereabouts, onSwipe}) => {
   const {uri, error, retry} = useFileUri(document);
   const thumbnail = useFileUri(document, 'thumb');
   const [drawn, setDrawn] = useState(false);
+  const [undrawable, setUndrawable] = useState(null);
   return (
     <Stack grow gap={0}>
       <ZoomStage onSwipe={onSwipe}>
@@ -58,6 +59,7 @@ export const Picture = ({document, previous, next, whereabouts, onSwipe}) => {
             source={{uri}}
             resizeMethod="scale"
             onLoad={() => setDrawn(true)}
+            onError={() => setUndrawable(uri)}
             {...LAYER}
           />
         )}
@@ -69,6 +71,12 @@ export const Picture = ({document, previous, next, whereabouts, onSwipe}) => {
           />
         )}
       </ZoomStage>
+      {!!uri && undrawable === uri && (
+        <Text role="alert" variant="small" color="onViewer" style={PADDED}>
+          This picture is damaged, so it cannot be shown. It can still be
+          shared.
+        </Text>
+      )}
       {error && (
         <Row style={PADDED}>
           <Text grow role="alert" variant="small" color="onViewer">

@@ -1,7 +1,12 @@
 // Filters documents, and lays them out as the rows of a list.
 import {addDays, dayOf, formatDay} from '~domain/calendar/calendar';
 import {momentOf} from '~domain/documents/takenAt';
-import {matchesQuery, readQuery, searchTextOf} from '~domain/search/search';
+import {
+  matchesQuery,
+  readQuery,
+  searchableText,
+  searchTextOf,
+} from '~domain/search/search';
 
 const FILTERS = {
   photo: 'Photos',
@@ -26,13 +31,15 @@ export const filterOptions = (documents, chosen) => [
     .filter(({value, count}) => count || value === chosen),
 ];
 
-export const narrowed = (documents, filter = 'all', query = '') => {
+// `moreOf(document)` lists the words on its card that are not its own.
+export const narrowed = (documents, filter = 'all', query = '', moreOf) => {
   const readings = query.trim() && readQuery(query);
+  const textOf = document =>
+    `${searchTextOf('documents', document)}\n${searchableText(moreOf(document))}`;
   return documents.filter(
     document =>
       (filter === 'all' || passes(document, filter)) &&
-      (!readings ||
-        matchesQuery(readings, searchTextOf('documents', document))),
+      (!readings || matchesQuery(readings, textOf(document))),
   );
 };
 
