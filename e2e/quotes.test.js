@@ -8,7 +8,7 @@ import {
   seeTotals,
   sharedPdf,
 } from '../testing/billingScreens.js';
-import {button, follow, input, see} from '../testing/browser.js';
+import {button, follow, input, see, seeNo} from '../testing/browser.js';
 import {browserRig} from '../testing/browserRig.js';
 import {linkFor, mailsTo} from '../testing/mailbox.js';
 import {pdfText} from '../testing/pdfText.js';
@@ -101,6 +101,7 @@ test('from a quote, through a deposit and a change order, to paid, every figure 
   await fillLine(page, 1, ['Expansion tank', '1.5', '133.33']);
   await button(page, 'Customer signs now').tap();
   await sign(page);
+  await seeNo(page, 'Someone else changed this');
   await answer(page, 'Accept quote');
   await see(page, 'Signed by Dana Ruiz');
   await page.context().setOffline(false);

@@ -1,6 +1,6 @@
 // What an invoice starts with when its job has accepted quotes.
 import {takerOf, wholeOf} from '../billing/invoicedBefore.js';
-import {isBilled} from '../billing/invoicing.js';
+import {billedOf, isBilled} from '../billing/invoicing.js';
 import {isTaxable, netOf, taxedOf, totalsOf} from '../billing/pricing.js';
 import {LIMITS} from '../limits.js';
 import {
@@ -126,16 +126,20 @@ const workIn = quotes => {
 };
 
 // The fields of an invoice for the whole work, or null.
+// Earlier invoices that come to more than the quotes were for other work.
 export const invoiceFromQuotes = (quotes, invoices) => {
   const billed = quotesToBill(quotes, invoices);
-  return billed.length
-    ? {
-        ...workIn(billed),
-        taxRatePct: billed[0].taxRatePct,
-        quoteIds: billed.map(({id}) => id),
-        deductedIds: partBillsAmong(quotes, invoices).map(({id}) => id),
-      }
-    : null;
+  if (!billed.length) {
+    return null;
+  }
+  const earlier = partBillsAmong(quotes, invoices);
+  const areParts = compareAmounts(billedOf(earlier), agreedOf(billed)) <= 0;
+  return {
+    ...workIn(billed),
+    taxRatePct: billed[0].taxRatePct,
+    quoteIds: billed.map(({id}) => id),
+    deductedIds: areParts ? earlier.map(({id}) => id) : [],
+  };
 };
 
 // The fields of an invoice for a share of these quotes: a `depositPct`, or a `depositAmount` with tax.

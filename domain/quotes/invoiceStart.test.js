@@ -106,3 +106,9 @@ test('an invoice that was cut down to a deposit is taken off, with what it took 
     ['324.75', '324.75', '433.00'],
   );
 });
+
+test('extra work on a job that was billed without a quote takes nothing off', () => {
+  const extra = accepted({lines: [line('200')]});
+  const earlier = sent({lines: [line('5000')]});
+  assert.deepEqual(invoiceFromQuotes([extra], [earlier]).deductedIds, []);
+});

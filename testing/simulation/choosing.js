@@ -2,6 +2,7 @@
 import {isOffice} from '~domain/records/permissions';
 import {CALENDAR_WORK} from './calendarWork';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
+import {OFFICE_QUOTING} from './quoting';
 import {FIELD_SITE_WORK, OFFICE_SITE_WORK} from './siteWork';
 import {FIELD_WORK, OFFICE_WORK} from './work';
 
@@ -19,6 +20,7 @@ const IN_THE_FIELD = byWeight([
 const IN_THE_OFFICE = byWeight([
   ...OFFICE_WORK,
   ...OFFICE_SITE_WORK,
+  ...OFFICE_QUOTING,
   ...CALENDAR_WORK,
   ...OFFICE_MEETINGS,
 ]);

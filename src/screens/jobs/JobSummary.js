@@ -22,7 +22,7 @@ import {isPositive} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
-import {useIsUnsent} from '~hooks/useRecords';
+import {useIsUnsent, useRelated} from '~hooks/useRecords';
 import {AddressLine} from '../sites/SiteDetails';
 import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
@@ -55,6 +55,7 @@ export const JobSummary = ({job}) => {
   const {business, can, canChange} = useAccount();
   const {navigate} = useNavigation();
   const money = useMoney();
+  const hasQuotes = useRelated('quotes', 'jobId', job.id).length > 0;
   const unsent = useIsUnsent(job.id);
   const nextVisit = useNextVisit(job);
 
@@ -101,7 +102,9 @@ export const JobSummary = ({job}) => {
             value={
               isPositive(job.quotedAmount)
                 ? money(job.quotedAmount)
-                : 'No quote'
+                : hasQuotes
+                  ? 'Not agreed yet'
+                  : 'No quote'
             }
           />
         </>

@@ -66,11 +66,7 @@ const Terms = memo(({deposit}) => {
       <ShareField
         of="deposit"
         label="Deposit"
-        hint={
-          isPositive(deposit)
-            ? `${money(deposit)} with tax, before work starts.`
-            : 'Leave it empty to ask for none.'
-        }
+        hint={isPositive(deposit) ? `${money(deposit)} with tax` : undefined}
       />
       <DateField
         clearable

@@ -61,7 +61,9 @@ export const useOthersChanges = (formik, stored, saving) => {
       resetForm({values: {...base, ...stored}});
       setValues(next);
       const isShown = changed.some(name => fields.current.has(name));
-      setTookIn(was => !isOwnSave.current && (was || isShown));
+      // Read now, since React may run the update after this has been reset.
+      const isNews = !isOwnSave.current;
+      setTookIn(was => isNews && (was || isShown));
     }
     isOwnSave.current = false;
   }, [saving, stored, base, values, merge, resetForm, setValues]);

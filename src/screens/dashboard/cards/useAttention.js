@@ -26,6 +26,12 @@ const STALLED = [
     sum: 'to move or refund',
   },
   {name: 'overdue', one: 'overdue invoice', sum: 'owed'},
+  {
+    name: 'quotesToInvoice',
+    one: 'change order',
+    after: 'to be invoiced',
+    sum: 'to bill',
+  },
   {name: 'quotesToBook', one: 'accepted quote', after: 'to book'},
   {name: 'missed', one: 'visit', after: 'not started'},
   {name: 'leftOpen', one: 'started job', after: 'left open'},
