@@ -20,6 +20,7 @@ import {
   recordOf,
   textField,
 } from '../../domain/schemas/fields.js';
+import {giveWay} from '../workers/giveWay.js';
 import {demandKnownFields} from './knownFields.js';
 import {recordIdFrom} from './recordId.js';
 
@@ -41,11 +42,41 @@ export const REQUEST_FIELDS = {
   body: mixed().nullable().meta({type: 'object'}),
 };
 
-export const batchSchema = recordOf({
-  writes: listField(recordOf(REQUEST_FIELDS), LIMITS.batchWrites)
-    .required('Give a list of writes.')
-    .min(1, 'Give at least one write.'),
-});
+const batchOf = write =>
+  recordOf({
+    writes: listField(write, LIMITS.batchWrites)
+      .required('Give a list of writes.')
+      .min(1, 'Give at least one write.'),
+  });
+
+const requestSchema = recordOf(REQUEST_FIELDS);
+export const batchSchema = batchOf(requestSchema);
+const unreadBatchSchema = batchOf();
+
+const placed = (refusal, place) =>
+  Object.assign(refusal, {
+    fields: Object.fromEntries(
+      Object.entries(refusal.fields ?? {}).map(([name, message]) => [
+        name === 'body' ? place : `${place}.${name}`,
+        message,
+      ]),
+    ),
+  });
+
+// One request at a time, since reading them all at once would hold the thread too long.
+const readBatch = async input => {
+  demandKnownFields({schema: batchSchema}, input);
+  const requests = [];
+  for (const each of parseWith(unreadBatchSchema, input).writes) {
+    await giveWay();
+    try {
+      requests.push(parseWith(requestSchema, each ?? ''));
+    } catch (error) {
+      throw placed(error, `writes[${requests.length}]`);
+    }
+  }
+  return requests;
+};
 
 const readEnvelope = input => {
   const {basedOn, ...envelope} = parseWith(envelopeSchema, input);
@@ -100,9 +131,8 @@ export const matchRoute = ({method, path}, index) => {
 
 // With `goneIsDone`, a delete of what has already gone is passed over.
 export const applyBatch = async (context, input, {goneIsDone} = {}) => {
-  demandKnownFields({schema: batchSchema}, input);
   const results = [];
-  for (const [index, each] of parseWith(batchSchema, input).writes.entries()) {
+  for (const [index, each] of (await readBatch(input)).entries()) {
     const {op, id} = matchRoute(each, index);
     const {kind, verb} = OPERATIONS[op];
     try {

@@ -104,3 +104,17 @@ test(
     );
   },
 );
+
+test("a batch's malformed request is named by its place", async () => {
+  const good = {method: 'POST', path: '/customers', body: {name: 'Ann'}};
+  for (const [bad, field] of [
+    [{method: 'POST'}, 'writes[1].path'],
+    [null, 'writes[1]'],
+    ['x', 'writes[1]'],
+  ]) {
+    const {status, body} = await owner.send('POST', '/batch', {
+      writes: [good, bad],
+    });
+    assert.deepEqual([status, Object.keys(body.fields)], [422, [field]]);
+  }
+});

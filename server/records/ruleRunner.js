@@ -1,12 +1,14 @@
 // Runs a write's rules, answering their reads from the database.
 import {LIMITS} from '../../domain/limits.js';
 import {Refusal} from '../../domain/refusals.js';
+import {databaseOf} from '../db/prepared.js';
 import {fromRow, recordsSized, rowsWhere} from '../db/records.js';
 import {bytesOfRow, rowsPast} from '../db/sizes.js';
 import {giveWay} from '../workers/giveWay.js';
 
 // More records than this are weighed before they are read, and read once a write.
 const FEW = 16;
+const LONG_MS = 100;
 
 export const WRITE_BUDGET = {
   bytes: LIMITS.writeReadBytes,
@@ -15,7 +17,9 @@ export const WRITE_BUDGET = {
 const NO_BUDGET = {bytes: 2 ** 39, seconds: Infinity};
 
 export const ruleRunner = (db, businessId, budget = NO_BUDGET) => {
-  const deadline = performance.now() + budget.seconds * 1000;
+  const startedAt = performance.now();
+  // Nobody else can use SQLite during a transaction, so a rest there would help nobody.
+  const mayRest = !db.isTransaction || databaseOf(db) === 'postgres';
   const longAnswers = new Map();
   const counted = new Set();
   let bytesRead = 0;
@@ -57,10 +61,11 @@ export const ruleRunner = (db, businessId, budget = NO_BUDGET) => {
   };
 
   const pause = () => {
-    if (performance.now() > deadline) {
+    const ms = performance.now() - startedAt;
+    if (ms > budget.seconds * 1000) {
       throw new Refusal('too_much_work');
     }
-    return giveWay();
+    return giveWay({isLong: mayRest && ms > LONG_MS});
   };
 
   return async rule => {
