@@ -91,6 +91,10 @@ export const choice = (names, options) =>
 export const link = (kind, options) =>
   fieldOf('link', 'text', idField(), {kind, onDelete: 'block', ...options});
 
+// The job that a record was made on. It never moves, and is deleted with that job.
+export const ownJob = () =>
+  link('jobs', {label: 'Job', required: 'Choose a job.', only: 'create', onDelete: 'remove', filter: true});
+
 // Members are never deleted, so these need no `onDelete`.
 export const people = options =>
   fieldOf(

@@ -1,7 +1,7 @@
 // One thing to do on a job. Each is a record, so that two people can tick at once.
 import {LIMITS} from '../../limits.js';
 import {defineKind} from '../defineKind.js';
-import {flag, instant, integer, link, text} from '../fieldTypes.js';
+import {flag, instant, integer, link, ownJob, text} from '../fieldTypes.js';
 import {onMyJob} from '../rowRules.js';
 
 export default defineKind({
@@ -9,13 +9,7 @@ export default defineKind({
   since: 12,
   ability: 'work',
   fields: {
-    jobId: link('jobs', {
-      label: 'Job',
-      required: 'Choose a job.',
-      only: 'create',
-      onDelete: 'remove',
-      filter: true,
-    }),
+    jobId: ownJob(),
     text: text({
       label: 'Item',
       max: LIMITS.address,

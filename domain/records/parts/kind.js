@@ -1,6 +1,6 @@
 // Something that was used on a job. It has no price: an invoice takes that from the price list.
 import {defineKind} from '../defineKind.js';
-import {link, quantity, text} from '../fieldTypes.js';
+import {link, ownJob, quantity, text} from '../fieldTypes.js';
 import {BILLED_ON} from '../invoices/workFields.js';
 import {onMyJob} from '../rowRules.js';
 
@@ -9,13 +9,7 @@ export default defineKind({
   since: 12,
   ability: 'work',
   fields: {
-    jobId: link('jobs', {
-      label: 'Job',
-      required: 'Choose a job.',
-      only: 'create',
-      onDelete: 'remove',
-      filter: true,
-    }),
+    jobId: ownJob(),
     priceItemId: link('priceItems', {label: false, onDelete: 'clear'}),
     name: text({label: 'Part', required: 'Name the part.'}),
     quantity: quantity({label: 'Quantity', required: 'Enter a quantity.'}),

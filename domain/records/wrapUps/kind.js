@@ -1,6 +1,6 @@
 // How someone left a job: finished, or in need of another visit.
 import {defineKind} from '../defineKind.js';
-import {choice, flag, link, longText} from '../fieldTypes.js';
+import {choice, flag, link, longText, ownJob} from '../fieldTypes.js';
 import {onMyJob} from '../rowRules.js';
 
 export const OUTCOME_NAMES = {
@@ -13,13 +13,7 @@ export default defineKind({
   since: 12,
   ability: 'work',
   fields: {
-    jobId: link('jobs', {
-      label: 'Job',
-      required: 'Choose a job.',
-      only: 'create',
-      onDelete: 'remove',
-      filter: true,
-    }),
+    jobId: ownJob(),
     outcome: choice(OUTCOME_NAMES, {
       label: 'Outcome',
       required: 'Say whether the work is done.',

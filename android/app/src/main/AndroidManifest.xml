@@ -19,6 +19,10 @@
     </intent>
     <intent>
       <action android:name="android.intent.action.VIEW" />
+      <data android:scheme="sms" />
+    </intent>
+    <intent>
+      <action android:name="android.intent.action.VIEW" />
       <data android:scheme="mailto" />
     </intent>
     <intent>
