@@ -1,5 +1,6 @@
 // Chooses a simulated user's next work from what their device shows.
 import {isOffice} from '~domain/records/permissions';
+import {OFFICE_BILLED_WORK} from './billedWork';
 import {CALENDAR_WORK} from './calendarWork';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
 import {OFFICE_QUOTING} from './quoting';
@@ -20,6 +21,7 @@ const IN_THE_FIELD = byWeight([
 const IN_THE_OFFICE = byWeight([
   ...OFFICE_WORK,
   ...OFFICE_SITE_WORK,
+  ...OFFICE_BILLED_WORK,
   ...OFFICE_QUOTING,
   ...CALENDAR_WORK,
   ...OFFICE_MEETINGS,

@@ -77,7 +77,6 @@ export const JobOverview = ({job}) => {
   );
   const customer = useRecord('customers', job.customerId);
   const site = useRecord('sites', job.siteId);
-  const place = <JobPlace {...{job, site, editable}} />;
   return (
     <JobTabBody footer={!short && capture}>
       <JobSummary job={job} />
@@ -85,10 +84,10 @@ export const JobOverview = ({job}) => {
       {canChange('billing') && <QuoteStep job={job} />}
       {editable && <NextSteps job={job} />}
       {short && capture}
-      {site ? <JobSite {...{job, site}} /> : place}
+      {site && <JobSite {...{job, site}} />}
       <JobWork job={job} />
       {customer && <JobCustomer customer={customer} />}
-      {site && place}
+      <JobPlace {...{job, site, editable}} />
     </JobTabBody>
   );
 };
