@@ -7,7 +7,7 @@ import {changesSince, glanceAt} from '~domain/schedule/changes';
 import {previewOf} from '~domain/schedule/preview';
 import {planPush} from '~domain/schedule/runs';
 import {seriesToExtend} from '~domain/schedule/toBook';
-import {spanAt} from '~domain/schedule/wallTime';
+import {placeOf, spanAt} from '~domain/schedule/wallTime';
 import {bookingWith} from '~domain/schedule/wholeBooking';
 import {forServer, undoOf, visitSteps} from '~screens/schedule/visitSteps';
 import {newJob, newMember, newOwner} from '../../testing/api';
@@ -132,12 +132,7 @@ test.each([
       expect(scope).toEqual(expect.arrayContaining(going));
       const saved = form && tablesOf(device).visits.get(visit.id);
       if (saved) {
-        expect(saved.startAt).toBe(
-          // An unchanged start in the repeated hour stays on its own side of it.
-          saved.startAt === visit.startAt && !going.includes(visit)
-            ? visit.startAt
-            : spanAt(form, zone).startAt,
-        );
+        expect(placeOf(saved, zone)).toEqual(placeOf(spanAt(form, zone), zone));
       }
     }
     const shown = lines(held());
