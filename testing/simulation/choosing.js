@@ -1,6 +1,7 @@
 // Chooses a simulated user's next work from what their device shows.
 import {isOffice} from '~domain/records/permissions';
 import {OFFICE_BILLED_WORK} from './billedWork';
+import {BOOKING_WORK} from './bookings';
 import {CALENDAR_WORK} from './calendarWork';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
 import {OFFICE_QUOTING} from './quoting';
@@ -23,6 +24,7 @@ const IN_THE_OFFICE = byWeight([
   ...OFFICE_SITE_WORK,
   ...OFFICE_BILLED_WORK,
   ...OFFICE_QUOTING,
+  ...BOOKING_WORK,
   ...CALENDAR_WORK,
   ...OFFICE_MEETINGS,
 ]);
