@@ -118,7 +118,7 @@ export const fillBusiness = async site => {
       .replace(/:\w+/, () => ids[path.match(/^\w+?(?=s?\b)/)]);
   const links = [
     ...ROUTES.map(route => ({...route, link: linkTo(route.path)})),
-    {role: 'manager', link: `site-form/${place.id}`},
+    {role: 'manager', link: `site-form/${place.id}`, isForm: true},
     ...JOB_TABS.map(tab => ({
       role: tab === 'billing' ? 'manager' : 'technician',
       link: `jobs/${jobId}?tab=${tab}`,
