@@ -95,6 +95,15 @@ test('several weekdays a week, and every other week from the middle of one', () 
     days('2026-03-05', {weekdays: [0, 3], every: 2, count: 2}),
     '03-05 03-16 03-19 03-30',
   );
+  assert.equal(
+    days('2026-03-08', {
+      weekdays: [6, 0],
+      every: 2,
+      count: 2,
+      weekStartsOn: 'sunday',
+    }),
+    '03-08 03-09 03-22 03-23',
+  );
 });
 
 test('a crew over several days is a visit a person a day, without the weekend', () => {

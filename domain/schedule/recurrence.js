@@ -1,6 +1,6 @@
 // The days on which a repeat falls. rrule sees plain days only, so clock changes never reach it.
 import * as rrule from 'rrule';
-import {addDays} from '../calendar/calendar.js';
+import {addDays, WEEKDAYS} from '../calendar/calendar.js';
 import {addMonths, isService, yearAfter} from './repeats.js';
 
 // Node finds the package's exports under `default`, and bundlers at the top.
@@ -16,9 +16,21 @@ const datesUpTo = monthDay => [
   monthDay,
 ];
 
-const patternOf = ({unit, day, monthDay, nth, weekdays}) => {
+// `weekStartsOn` decides which of several weekdays share a week, when weeks are skipped.
+const patternOf = ({
+  unit,
+  day,
+  monthDay,
+  nth,
+  weekdays,
+  weekStartsOn = 'monday',
+}) => {
   if (unit === 'week') {
-    return {freq: RRule.WEEKLY, byweekday: weekdays ?? weekdayIndexOf(day)};
+    return {
+      freq: RRule.WEEKLY,
+      byweekday: weekdays ?? weekdayIndexOf(day),
+      wkst: (WEEKDAYS.indexOf(weekStartsOn) + 6) % 7,
+    };
   }
   return nth
     ? {freq: RRule.MONTHLY, byweekday: new Weekday(weekdayIndexOf(day), nth)}

@@ -302,9 +302,8 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
   test(`${route} is for: ${who.join(', ')}`, async () => {
     await setState('active');
     const request = await requestFor(route);
-    // A mail's note of how it went is a write too, so let those finish.
+    // A mail's note of how it went is a write too, so mail waits while the counter is watched.
     await site.server.mailer.stop();
-    site.server.mailer.start();
     const {counter} = await ours.owner.get('/changes');
     for (const role of TEAM.filter(each => !who.includes(each))) {
       const answer = await ours[role].send(...request);
@@ -341,6 +340,7 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
       }
     }
     assert.equal((await ours.owner.get('/changes')).counter, counter);
+    site.server.mailer.start();
 
     for (const role of who) {
       const answer = await ours[role].send(...(await requestFor(route)));

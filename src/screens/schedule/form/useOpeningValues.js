@@ -32,7 +32,7 @@ const suggestPlace = (params, crew, now, zone, {hours, findFree}) => {
 };
 
 export const useOpeningValues = (visit, params, visits) => {
-  const {timeZone} = useBusiness();
+  const {timeZone, weekStartsOn} = useBusiness();
   const job = useRecord('jobs', params.jobId);
   const {bookable} = usePeople();
   const now = useNow();
@@ -60,6 +60,7 @@ export const useOpeningValues = (visit, params, visits) => {
 
   const [values] = useState(() => ({
     ...ONCE,
+    weekStartsOn,
     forNewJob: false,
     ...ONLY_THIS,
     ...(!visit && fresh()),

@@ -78,7 +78,10 @@ export const patternOf = ({repeats, day, dayCount, weekdays, nth}) => {
 
 const paceOf = values => ({
   ...PACES[values.repeats],
-  ...(values.repeats === 'weeks' && {every: EVERY.cast(values.every)}),
+  ...(values.repeats === 'weeks' && {
+    every: EVERY.cast(values.every),
+    weekStartsOn: values.weekStartsOn,
+  }),
   ...patternOf(values),
 });
 
