@@ -21,14 +21,14 @@ test('the connection is probed at our own server, which answers 200', async () =
   expect(await reachabilityTest({status: 200})).toBe(true);
 });
 
-test('a new network and a return to the front are each a chance to send', () => {
+test('a new network, leaving the app and returning to it are each a chance to send', () => {
   const listener = jest.fn();
   onConnectionChance(listener);
   NetInfo.addEventListener.mock.lastCall[0]({isConnected: true});
   ['background', 'inactive', 'active'].forEach(
     AppState.addEventListener.mock.lastCall[1],
   );
-  expect(listener).toHaveBeenCalledTimes(2);
+  expect(listener).toHaveBeenCalledTimes(3);
 });
 
 test.each([
