@@ -21,7 +21,7 @@ export {
 export {DraftFormPage} from './forms/DraftFormPage';
 export {Field, useFormField, useSharedField} from './forms/Field';
 export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
-export {FormPage, FormSheet} from './forms/FormPage';
+export {FormPage, FormSheet, OtherSubmits} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';
 export {HeaderMenu} from './HeaderMenu';
 export {FittedFigure} from './FittedFigure';

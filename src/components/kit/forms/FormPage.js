@@ -23,6 +23,16 @@ const agreesToDiscard = (message = 'What you typed has not been saved.') =>
     danger: true,
   });
 
+// Further ways to submit a form, each with its `intent`.
+export const OtherSubmits = ({actions}) =>
+  actions.some(Boolean) && (
+    <Row wrap>
+      {actions.filter(Boolean).map(action => (
+        <SubmitButton key={action.label} grow variant="outline" {...action} />
+      ))}
+    </Row>
+  );
+
 // `besideSubmit` takes Cancel's place, which leaves Back as the way out.
 const FormActions = ({
   submitLabel,
@@ -32,24 +42,12 @@ const FormActions = ({
   besideSubmit,
   onCancel,
 }) => {
-  const extras = extraActions.filter(Boolean);
   return (
     <>
       <OthersChangesNote />
       <FormFailure />
       {summary}
-      {extras.length > 0 && (
-        <Row wrap>
-          {extras.map(action => (
-            <SubmitButton
-              key={action.label}
-              grow
-              variant="outline"
-              {...action}
-            />
-          ))}
-        </Row>
-      )}
+      <OtherSubmits actions={extraActions} />
       <Row align="stretch">
         {besideSubmit ?? (
           <Button

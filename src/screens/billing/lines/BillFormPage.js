@@ -1,7 +1,7 @@
 // The frame of an invoice's or a quote's editor. The footer has only the total and the main action.
 import {
   FormPage,
-  Row,
+  OtherSubmits,
   Stack,
   SubmitButton,
   Text,
@@ -38,16 +38,7 @@ export const BillFormPage = ({
     {form => (
       <>
         {children(form)}
-        <Row wrap>
-          {otherActions.map(action => (
-            <SubmitButton
-              key={action.label}
-              grow
-              variant="outline"
-              {...action}
-            />
-          ))}
-        </Row>
+        <OtherSubmits actions={otherActions} />
       </>
     )}
   </FormPage>
