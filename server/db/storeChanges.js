@@ -16,9 +16,10 @@ const editedColumns = ({kind, before, after}) =>
   );
 
 // Records that are deleted together, or get the same values, share a statement.
-const groupAlike = changes => {
+export const statementsFor = async changes => {
   const groups = new Map();
   for (const change of changes) {
+    await giveWay();
     const {kind, id, before, after} = change;
     const row = after && (before ? editedColumns(change) : toRow(kind, after));
     const key = kind + (before ? JSON.stringify(row) : id);
@@ -27,11 +28,11 @@ const groupAlike = changes => {
     }
     groups.get(key).ids.push(id);
   }
-  return groups.values();
+  return [...groups.values()];
 };
 
-export const storeChanges = async (tx, businessId, changes) => {
-  for (const {kind, row, isNew, ids} of groupAlike(changes)) {
+export const storeChanges = async (tx, businessId, statements) => {
+  for (const {kind, row, isNew, ids} of statements) {
     await giveWay();
     if (isNew) {
       await INSERTS[kind](tx, row);

@@ -8,7 +8,7 @@ import {describeChanges} from '../changes/describe.js';
 import {earlierWrite, logWrite} from '../changes/writeLog.js';
 import {databaseOf, prepared} from '../db/prepared.js';
 import {fromRow, selectRecords} from '../db/records.js';
-import {storeChanges} from '../db/storeChanges.js';
+import {statementsFor, storeChanges} from '../db/storeChanges.js';
 import {runEffects} from './effects.js';
 import {ruleRunner, WRITE_BUDGET} from './ruleRunner.js';
 
@@ -65,14 +65,15 @@ const decide = async (server, tx, raised, options, work) => {
   const results =
     (await work({books, tx, run, isActive: decided.isActive})) ?? [];
   await run(updateDerivedFields(books));
-  return {...decided, results};
+  return {...decided, results, statements: await statementsFor(books.changes)};
 };
 
 // Gives what to do once the transaction has committed.
-const store = async (server, tx, {books, counter, results}, options) => {
+const store = async (server, tx, decided, options) => {
+  const {books, counter, results, statements} = decided;
   const {member, key = null, request, mailWaitsFor} = options;
   const {businessId, changes, now} = books;
-  await storeChanges(tx, businessId, changes);
+  await storeChanges(tx, businessId, statements);
   const afterwards = await runEffects(server, {books, tx}, mailWaitsFor);
   await logWrite(tx, {
     businessId,
