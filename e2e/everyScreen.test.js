@@ -60,7 +60,7 @@ const scanOverlays = async (office, scan) => {
   await scan(office, 'a menu');
   await button(office, 'Close').tap();
   await follow(office, 'schedule');
-  for (const view of ['Week', 'List']) {
+  for (const view of ['Week', 'Month', 'List']) {
     await office.getByRole('radio', {name: view}).tap();
     await scan(office, `schedule by ${view}`);
   }

@@ -25,6 +25,9 @@ const SCHEMA = schemaFrom(WEEK_FIELDS);
 const optionsFrom = first =>
   weekdaysFrom(first).map(value => ({value, label: WEEKDAY_NAMES[value]}));
 
+const shortOptionsFrom = first =>
+  optionsFrom(first).map(day => ({...day, label: day.label.slice(0, 3)}));
+
 const WorkingWeekSheet = ({business, onClose}) => {
   const save = useSave();
   const [opened] = useState(() => SCHEMA.cast(business));
@@ -62,7 +65,7 @@ const WorkingWeekSheet = ({business, onClose}) => {
         multiple
         name="workDays"
         label="Working days"
-        options={optionsFrom(opened.weekStartsOn)}
+        options={shortOptionsFrom(opened.weekStartsOn)}
       />
       <TimeField name="workStartsAt" label="Work starts" />
       <TimeField name="workEndsAt" label="Work ends" />
@@ -90,9 +93,9 @@ export const WorkingWeekSection = () => {
       />
       <ValueLine
         label="Working days"
-        value={optionsFrom(business.weekStartsOn)
+        value={shortOptionsFrom(business.weekStartsOn)
           .filter(({value}) => business.workDays.includes(value))
-          .map(({label}) => label.slice(0, 3))
+          .map(({label}) => label)
           .join(', ')}
       />
       <ValueLine

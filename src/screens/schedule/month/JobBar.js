@@ -36,12 +36,13 @@ export const JobBar = ({bar, lanes}) => {
   const tagOf = person =>
     long ? person.shortName : personTag(person, people.bookable);
   const who = showPerson && crew.map(tagOf).join(long ? ', ' : ' ');
+  const title = [change, long && clash, job.title].filter(Boolean).join(': ');
   const told = [
-    job.title,
+    title,
+    who,
     long ? `${dayText(day)} to ${dayText(pieces.at(-1).day)}` : dayText(day),
     ...crew.map(person => person.name),
-    change,
-    clash,
+    !long && clash,
   ];
   const onHold = editable ? () => showMenu({id: visit.id}) : undefined;
 
@@ -67,7 +68,7 @@ export const JobBar = ({bar, lanes}) => {
         },
       ]}>
       <Text {...LINE} style={[look.title, styles.title]}>
-        {[change, long && clash, job.title].filter(Boolean).join(': ')}
+        {title}
       </Text>
       {!!who && (
         <Text {...LINE} style={[look.facts, styles.who]}>

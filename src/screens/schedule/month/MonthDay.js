@@ -42,13 +42,6 @@ export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
   const off = absencesText(absences, showPerson ? people : undefined);
   const clashes = pieces.some(piece => piece.overlaps);
   const load = booked > 0 && roughHours(booked);
-  const told = [
-    dayText(day),
-    countOf(pieces.length, 'visit'),
-    load,
-    clashes && 'with a clash',
-    off,
-  ];
   const date = (
     <Text
       {...LINE}
@@ -66,10 +59,19 @@ export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
     roomy: lanes,
   });
   const reason = lanes && away && !pieces.length && absences[0].off.note;
+  const more = hidden > 0 && `+${hidden} more`;
+  // What shows comes first and in its order, for those who control the app by voice.
+  const told = new Set([
+    dayText(day),
+    ...(lanes ? [brief || load, more, reason] : [load, brief]),
+    countOf(pieces.length, 'visit'),
+    clashes && 'with a clash',
+    off,
+  ]);
 
   return (
     <Grip
-      label={told.filter(Boolean).join(', ')}
+      label={[...told].filter(Boolean).join(', ')}
       item={pieces.length ? {wholeDay: day} : undefined}
       onPress={() => onPress(day)}
       style={[
@@ -90,9 +92,9 @@ export const MonthDay = ({cell, first, lanes, hidden, onPress}) => {
       ) : (
         date
       )}
-      {hidden > 0 && (
+      {more && (
         <Text {...LINE} style={[styles.load, styles.more, {top: lanes.last}]}>
-          +{hidden} more
+          {more}
         </Text>
       )}
       {!lanes && load && (

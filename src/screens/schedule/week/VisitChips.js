@@ -26,7 +26,7 @@ const VisitChip = ({piece, named, placed, whole}) => {
     whole && job.address,
   ].filter(Boolean);
   return (
-    <Grip {...grip([job.title, ...facts, where], styles.chip)}>
+    <Grip {...grip([job.title, where, ...facts], styles.chip)}>
       <PlainText numberOfLines={named || whole ? 1 : 2} style={look.title}>
         {job.title}
       </PlainText>
