@@ -99,7 +99,7 @@ const summaryLinesOf = quote =>
   );
 
 // A quote's lines, for an invoice that does not take its discount.
-export const linesToAddFor = quote =>
+const linesToAddFor = quote =>
   isPositive(quote.discount) ? summaryLinesOf(quote) : copiedLinesOf(quote);
 
 const wholePartsOf = quotes => {
@@ -140,6 +140,28 @@ export const invoiceFromQuotes = (quotes, invoices) => {
     quoteIds: billed.map(({id}) => id),
     deductedIds: areParts ? earlier.map(({id}) => id) : [],
   };
+};
+
+const gistOf = ({lines, discount}) =>
+  JSON.stringify([
+    discount,
+    lines.map(line => [line.description, line.lineTotal, line.taxable]),
+  ]);
+
+// The lines and discount of a priced draft that bills `listed`, once it bills `quote` too.
+// Lines that were worked on are kept, and their discount never reaches the new ones' price.
+export const withQuoteAdded = (draft, listed, quote) => {
+  const {discount, currency, taxRatePct} = draft;
+  const isAsQuoted =
+    listed.length > 0 &&
+    gistOf(draft) ===
+      gistOf(totalsOf({...workIn(listed), currency, taxRatePct}));
+  return isAsQuoted
+    ? workIn([...listed, quote])
+    : {
+        lines: [...draft.lines, ...linesToAddFor(quote)],
+        ...(isPositive(discount) && {discountAmount: discount}),
+      };
 };
 
 // The fields of an invoice for a share of these quotes: a `depositPct`, or a `depositAmount` with tax.

@@ -5,7 +5,11 @@ import {invoicedBeforeOf, ownTotalsOf} from '../billing/invoicedBefore.js';
 import {netOf, taxedOf, totalsOf} from '../billing/pricing.js';
 import {compareAmounts, multiply, payable, sumField} from '../money/money.js';
 import {depositOf} from './deposits.js';
-import {depositInvoiceFor, invoiceFromQuotes} from './invoiceStart.js';
+import {
+  depositInvoiceFor,
+  invoiceFromQuotes,
+  withQuoteAdded,
+} from './invoiceStart.js';
 
 const line = (unitPrice, taxable = true) => ({
   description: `Work at ${unitPrice}`,
@@ -111,4 +115,19 @@ test('extra work on a job that was billed without a quote takes nothing off', ()
   const extra = accepted({lines: [line('200')]});
   const earlier = sent({lines: [line('5000')]});
   assert.deepEqual(invoiceFromQuotes([extra], [earlier]).deductedIds, []);
+});
+
+test("a change order that is added to a draft does not get the draft's discount", () => {
+  const first = accepted({
+    lines: [line('1000'), line('75', false)],
+    discountPct: '10',
+  });
+  const extra = accepted({lines: [line('2000')]});
+  const asQuoted = sent(withQuoteAdded(first, [first], extra));
+  assert.equal(asQuoted.total, sumField([first, extra], 'total'));
+  const reworked = accepted({lines: [line('900')], discountPct: '10'});
+  assert.equal(
+    netOf(sent(withQuoteAdded(reworked, [first], extra))),
+    '2810.00',
+  );
 });

@@ -1,5 +1,5 @@
 // Writes a new invoice or changes a draft. Every action saves the draft first, so backing out loses nothing.
-import {memo, useMemo, useState} from 'react';
+import {memo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
@@ -14,7 +14,6 @@ import {
   useForm,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {useShowSaved} from '~components/records/useShowSaved';
 import {linkForCopyOf} from '~domain/billing/corrections';
 import {dueDateFault} from '~domain/billing/dates';
 import {billedOf} from '~domain/billing/invoicing';
@@ -22,7 +21,6 @@ import {isPositive} from '~domain/money/money';
 import {fieldRefusal} from '~domain/refusals';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
-import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {useReadTables, useRecord, useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {
@@ -36,9 +34,10 @@ import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
 import {draftValues, newInvoiceValues} from './invoiceForm';
 import {BillFormPage} from './lines/BillFormPage';
-import {billSchemaFor, createBillStep, editBillStep} from './lines/billValues';
+import {billSchemaFor} from './lines/billValues';
 import {LineFields} from './lines/LineFields';
 import {SumsFields} from './lines/SumsFields';
+import {useBillDraft, useOpenedBill} from './lines/useBillDraft';
 import {NoInvoiceNeeded} from './NoInvoiceNeeded';
 import {useInvoiceActions} from './useInvoiceActions';
 import {useSharePdf} from './useInvoicePdf';
@@ -124,7 +123,6 @@ const DraftFields = ({choosesJob, draftId}) => {
 };
 
 const DraftForm = ({draft, job, asked}) => {
-  const showInvoice = useShowSaved('invoices');
   const readTables = useReadTables();
   const save = useSave();
   const sharePdf = useSharePdf();
@@ -134,34 +132,19 @@ const DraftForm = ({draft, job, asked}) => {
   const tracksWork = useTracksWork();
   const {customerId} = useRecord('jobs', job?.id) ?? job ?? {};
   const customer = useRecord('customers', customerId);
-  const [draftId, setDraftId] = useState(draft?.id);
-  const current = useRecord('invoices', draftId);
+  const {draftId, current, stored, wasSent, saveDraft, showSaved} =
+    useBillDraft('invoices', draft, draftValues);
   const [opening] = useState(() =>
     draft
       ? draftValues(draft)
       : newInvoiceValues(job, readTables(), {...asked, tracksWork}),
   );
-  const stored = useMemo(
-    () => (current?.status === 'draft' ? draftValues(current) : undefined),
-    [current],
-  );
   const [emailing, setEmailing] = useState(null);
-  const [isLeaving, setIsLeaving] = useState(false);
-  const wasSent = !!current && !stored && !isLeaving;
 
-  const showSaved = id => {
-    setIsLeaving(true);
-    showInvoice(id);
-  };
-
-  const keepAsDraft = async values => {
-    const step = createBillStep('invoices', {
-      ...values,
-      ...linkForCopyOf(current),
-    });
-    await save(step);
+  const keepAsDraft = async (values, form) => {
+    const {id} = await saveDraft(values, form, linkForCopyOf(current));
     showToast('Kept as a new draft');
-    showInvoice(step.id);
+    showSaved(id);
   };
 
   // A new invoice for nothing, which was saved only to be sent, is not left behind as a draft.
@@ -172,21 +155,14 @@ const DraftForm = ({draft, job, asked}) => {
     readTables().invoices.get(id)?.status === 'draft' &&
     save(deleteStep('invoices', id));
 
-  const submit = async (values, {intent, initialValues, markSaved}) => {
-    // A draft that someone deleted meanwhile is saved as a new one, which corrects the same invoice.
-    const step = readTables().invoices.get(draftId)
-      ? editBillStep('invoices', draftId, initialValues, values)
-      : createBillStep('invoices', {
-          ...values,
-          correctsInvoiceId: draft?.correctsInvoiceId,
-        });
-    await save(step);
-    markSaved();
-    const id = step?.id ?? draftId;
-    setDraftId(id);
+  const submit = async (values, {intent, ...form}) => {
+    // A draft that someone deleted meanwhile still corrects the same invoice.
+    const links = {correctsInvoiceId: draft?.correctsInvoiceId};
+    const saved = await saveDraft(values, form, links);
+    const {id} = saved;
     // Sending is refused if someone else's edit has made it another total.
     const {tax, total} = invoiceOf(values);
-    const seen = {...readTables().invoices.get(id), tax, total};
+    const seen = {...saved, tax, total};
     const dateFault = dueDateFault(values, today);
     if (intent === 'draft') {
       showToast('Draft saved');
@@ -261,23 +237,17 @@ const Locked = ({id}) => {
 
 // Given only a job, it opens that job's draft if there is one, unless `another` is set.
 const Opening = ({id, jobId, another, ...asked}) => {
-  const invoice = useRecordOrFetch('invoices', id);
-  const wantedJobId = invoice.record?.jobId ?? jobId;
-  const job = useRecordOrFetch('jobs', wantedJobId);
-  const jobDraft = useRelated('invoices', 'jobId', jobId).find(
-    ({status}) => status === 'draft',
+  const {opened, awaited} = useOpenedBill(
+    'invoices',
+    {id, jobId},
+    (invoice, {invoices}) => ({
+      draft:
+        invoice ??
+        (another
+          ? null
+          : invoices.by('jobId', jobId).find(({status}) => status === 'draft')),
+    }),
   );
-  const awaited = [id && invoice, wantedJobId && job].find(
-    found => found && !found.record,
-  );
-  // Held from the first sight of them, so that later changes never close the form.
-  const [opened, setOpened] = useState(null);
-  if (!opened && !awaited) {
-    setOpened({
-      draft: invoice.record ?? (another ? null : jobDraft),
-      job: job.record,
-    });
-  }
   if (!opened) {
     return <MissingRecord title="Invoice" {...awaited} />;
   }

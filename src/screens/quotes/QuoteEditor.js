@@ -1,26 +1,19 @@
 // Writes a new quote or a revision, or changes a draft. Every action saves the draft first.
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share-2';
 import Signature from 'lucide-react-native/icons/signature';
 import {Banner, showToast} from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {useShowSaved} from '~components/records/useShowSaved';
 import {revisionOf} from '~domain/quotes/standing';
 import {expiryFault} from '~domain/records/quotes/sending';
 import {fieldRefusal} from '~domain/refusals';
 import {useToday} from '~hooks/useNow';
-import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {useBusiness, useReadTables, useRecord} from '~hooks/useRecords';
-import {useSave} from '~hooks/useSave';
 import {BillFormPage} from '~screens/billing/lines/BillFormPage';
-import {
-  billOf,
-  billSchemaFor,
-  createBillStep,
-  editBillStep,
-} from '~screens/billing/lines/billValues';
+import {billOf, billSchemaFor} from '~screens/billing/lines/billValues';
+import {useBillDraft, useOpenedBill} from '~screens/billing/lines/useBillDraft';
 import {QuoteFields} from './QuoteFields';
 import {newQuoteValues, quoteValuesOf} from './quoteForm';
 import {QuoteSheet} from './QuoteSheets';
@@ -35,49 +28,26 @@ const OTHER_ACTIONS = [
 ];
 
 const QuoteForm = ({draft, revised, job}) => {
-  const showQuote = useShowSaved('quotes');
   const readTables = useReadTables();
-  const save = useSave();
   const {share, markSent} = useQuoteActions();
   const {currency} = useBusiness();
   const today = useToday();
   const customer = useRecord('customers', job?.customerId);
-  const [draftId, setDraftId] = useState(draft?.id);
-  const current = useRecord('quotes', draftId);
+  const {draftId, current, stored, wasSent, saveDraft, showSaved} =
+    useBillDraft('quotes', draft, quoteValuesOf);
   const [opening] = useState(() =>
     draft ? quoteValuesOf(draft) : newQuoteValues({job, revised}, readTables()),
   );
-  const stored = useMemo(
-    () => (current?.status === 'draft' ? quoteValuesOf(current) : undefined),
-    [current],
-  );
   const [sheet, setSheet] = useState(null);
-  const [isLeaving, setIsLeaving] = useState(false);
-  const wasSent = !!current && !stored && !isLeaving && !sheet;
 
-  const showSaved = id => {
-    setIsLeaving(true);
-    showQuote(id);
-  };
-
-  // A draft that someone deleted meanwhile is saved as a new one. One that they sent is revised.
-  const stepFor = (values, initialValues) => {
-    const now = readTables().quotes.get(draftId);
-    const revisesQuoteId = now?.id ?? revised?.id ?? draft?.revisesQuoteId;
-    return now?.status === 'draft'
-      ? editBillStep('quotes', draftId, initialValues, values)
-      : createBillStep('quotes', {...values, revisesQuoteId});
-  };
-
-  const submit = async (values, {intent, initialValues, markSaved}) => {
-    const step = stepFor(values, initialValues);
-    await save(step);
-    markSaved();
-    const id = step?.id ?? draftId;
-    setDraftId(id);
+  const submit = async (values, {intent, ...form}) => {
+    // A draft that someone sent meanwhile is revised.
+    const revisesQuoteId = current?.id ?? revised?.id ?? draft?.revisesQuoteId;
+    const saved = await saveDraft(values, form, {revisesQuoteId});
+    const {id} = saved;
     // Sending is refused if someone else's edit has made it another total.
     const {total} = billOf(values, currency);
-    const seen = {...readTables().quotes.get(id), total};
+    const seen = {...saved, total};
     const dateFault = expiryFault(values, today);
     if (intent === 'draft') {
       showToast('Draft saved');
@@ -107,7 +77,8 @@ const QuoteForm = ({draft, revised, job}) => {
       otherActions={OTHER_ACTIONS}
       totalOf={values => billOf(values, currency).total}
       summary={
-        wasSent && (
+        wasSent &&
+        !sheet && (
           <Banner
             icon={Lock}
             message={`This was sent meanwhile${current.number ? ` as ${current.number}` : ''}. Your version will be a revision of it.`}
@@ -141,19 +112,8 @@ const startFrom = (quote, {quotes}) => {
   return draft ? {draft} : {revised: quote};
 };
 
-const Opening = ({id, jobId}) => {
-  const readTables = useReadTables();
-  const quote = useRecordOrFetch('quotes', id);
-  const wantedJobId = quote.record?.jobId ?? jobId;
-  const job = useRecordOrFetch('jobs', wantedJobId);
-  const awaited = [id && quote, wantedJobId && job].find(
-    found => found && !found.record,
-  );
-  // Held from the first sight of them, so that later changes never close the form.
-  const [opened, setOpened] = useState(null);
-  if (!opened && !awaited) {
-    setOpened({...startFrom(quote.record, readTables()), job: job.record});
-  }
+const Opening = params => {
+  const {opened, awaited} = useOpenedBill('quotes', params, startFrom);
   return opened ? (
     <QuoteForm {...opened} />
   ) : (

@@ -13,13 +13,14 @@ import {
   standingFor,
 } from '~domain/billing/invoicedBefore';
 import {
-  linesToAddFor,
   openToDeduct,
   quotesToBill,
+  withQuoteAdded,
 } from '~domain/quotes/invoiceStart';
+import {oldestFirst} from '~domain/quotes/standing';
 import {useMoney} from '~hooks/useMoney';
 import {useBusiness, useRelated, useTable} from '~hooks/useRecords';
-import {billOf, editorLine} from '~screens/billing/lines/billValues';
+import {billOf, billValuesOf} from '~screens/billing/lines/billValues';
 
 export const isFromQuotes = ({quoteIds, deductedIds}) =>
   quoteIds.length + deductedIds.length > 0;
@@ -54,13 +55,25 @@ const useJobBills = () => {
 export const LaterQuotes = () => {
   const {values, setValues} = useForm();
   const money = useMoney();
-  const add = quote =>
+  const {currency} = useBusiness();
+  const [quotes, invoices] = useJobBills();
+  const add = quote => {
+    const {quoteIds, taxRatePct} = values;
+    const typed = billOf(values, currency);
+    const lines = values.lines.map((line, at) => ({
+      ...line,
+      lineTotal: typed.lines[at].lineTotal,
+      taxable: typed.lines[at].taxable,
+    }));
+    const listed = oldestFirst(quotes).filter(({id}) => quoteIds.includes(id));
+    const joined = withQuoteAdded({...typed, lines}, listed, quote);
     setValues({
       ...values,
-      lines: [...values.lines, ...linesToAddFor(quote).map(editorLine)],
-      quoteIds: [...values.quoteIds, quote.id],
+      ...billValuesOf({...joined, taxRatePct}),
+      quoteIds: [...quoteIds, quote.id],
     });
-  return quotesToBill(...useJobBills())
+  };
+  return quotesToBill(quotes, invoices)
     .filter(({id}) => !values.quoteIds.includes(id))
     .map(quote => (
       <Banner
