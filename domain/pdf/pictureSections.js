@@ -16,7 +16,7 @@ import {
 } from './styles.js';
 import {drawHeading} from './textSections.js';
 
-const PHOTO_HEIGHT = 188;
+const PHOTO_HEIGHT = 160;
 const CAPTION_ROOM = 44;
 const SIGNATURE_FRAME = {width: 200, height: 80};
 

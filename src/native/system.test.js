@@ -8,7 +8,7 @@ import {PDF_FACES} from '~domain/pdf/faces';
 import {isMetered, onConnectionChance} from './connection';
 import {DialogLayer} from './DialogLayer';
 import {callNumber, writeEmail} from './links';
-import {readPdfFont} from './pdfFonts';
+import {prepareForFonts, readPdfFont} from './pdfFonts';
 import {secrets} from './secrets';
 
 jest.mock('react-native-config', () => ({
@@ -82,4 +82,16 @@ test("the PDF's fonts are read from where this platform bundles them", async () 
     Buffer.from(font, 'base64').toString('hex', 0, 4),
   );
   expect(heads).toEqual(Array(4).fill('00010000'));
+});
+
+test('an engine with no TextDecoder gets one that reads the names in a font', async () => {
+  const own = global.TextDecoder;
+  global.TextDecoder = undefined;
+  try {
+    await prepareForFonts();
+    const tag = Uint8Array.of(103, 108, 121, 102);
+    expect(new global.TextDecoder('ascii').decode(tag)).toBe('glyf');
+  } finally {
+    global.TextDecoder = own;
+  }
 });

@@ -4,6 +4,7 @@ import {OFFICE_BILLED_WORK} from './billedWork';
 import {BOOKING_WORK} from './bookings';
 import {CALENDAR_WORK} from './calendarWork';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
+import {PAPER_WORK} from './paperWork';
 import {OFFICE_QUOTING} from './quoting';
 import {FIELD_SITE_WORK, OFFICE_SITE_WORK} from './siteWork';
 import {FIELD_WORK, OFFICE_WORK} from './work';
@@ -25,6 +26,7 @@ const IN_THE_OFFICE = byWeight([
   ...OFFICE_BILLED_WORK,
   ...OFFICE_QUOTING,
   ...BOOKING_WORK,
+  ...PAPER_WORK,
   ...CALENDAR_WORK,
   ...OFFICE_MEETINGS,
 ]);

@@ -26,7 +26,9 @@ export const untrueMails = async world => {
   const faults = [];
   for (const phone of phones) {
     for (const {key, steps} of phone.saved.values()) {
-      const {id, body} = steps.find(step => step.body.email) ?? {};
+      const {id, body} =
+        steps.find(step => step.op === 'invoices.send' && step.body.email) ??
+        {};
       const mails = id ? await mailsTo(site, body.email) : [];
       if (!mails.length) {
         continue;

@@ -1,6 +1,10 @@
 // Shows where a paper is about to go, and asks when the customer has no address.
 import {FormSheet, SwitchField, Text, TextField} from '~components/kit';
-import {emailListField, readAddressList} from '~domain/contacts/emailLists';
+import {
+  addressesIn,
+  emailListField,
+  readAddressList,
+} from '~domain/contacts/emailLists';
 import {MAIL_INPUTS} from '~domain/paper/mailInputs';
 import {recordOf} from '~domain/schemas/fields';
 
@@ -21,6 +25,13 @@ export const EmailSheet = ({
   ...sheet
 }) => {
   const isNew = email => readAddressList(email) !== known;
+  // Several addresses do not fit in the field.
+  const hintFor = email => {
+    const addresses = addressesIn(readAddressList(email));
+    return addresses.length > 1
+      ? `To ${addresses.join(' and ')}`
+      : !known && `${name} has no email address yet.`;
+  };
   // A corrected address should replace one that bounced.
   const bounced = delivery?.state === 'failed' && delivery.to === known;
   const isOnItsWay = ['queued', 'retrying'].includes(delivery?.state);
@@ -47,7 +58,7 @@ export const EmailSheet = ({
             name="email"
             kind="email"
             label="Email address"
-            hint={known ? undefined : `${name} has no email address yet.`}
+            hint={hintFor(values.email)}
             autoFocus={!known}
             submitOnEnter
           />
