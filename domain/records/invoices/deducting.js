@@ -12,6 +12,11 @@ import {fieldRefusal, Refusal} from '../../refusals.js';
 
 const nameOf = ({number}) => number ?? 'An invoice that is waiting to send';
 
+// Imported invoices have no job, and nothing to do with each other.
+function* invoicesOnJob(books, jobId) {
+  return jobId ? yield* books.where('invoices', {jobId}) : [];
+}
+
 const takeOff = (books, draft, invoices) => {
   const invoicedBefore = invoicedBeforeOf(draft.deductedIds, invoices);
   const {tax, total} = ownTotalsOf({...draft, invoicedBefore});
@@ -50,7 +55,7 @@ export function* deductEarlier(books, priced, edits) {
 // For when an invoice has been sent or voided. A final invoice that was drafted before
 // a deposit went takes that off too.
 export function* refreshDeductions(books, {id, jobId}) {
-  const invoices = yield* books.where('invoices', {jobId});
+  const invoices = yield* invoicesOnJob(books, jobId);
   const drafts = invoices.filter(
     ({status, quoteIds, deductedIds}) =>
       status === 'draft' && quoteIds.length + deductedIds.length > 0,
@@ -91,7 +96,7 @@ export function* demandDeductible(books, draft) {
 }
 
 export function* demandNotTakenOff(books, invoice) {
-  const invoices = yield* books.where('invoices', {jobId: invoice.jobId});
+  const invoices = yield* invoicesOnJob(books, invoice.jobId);
   const taker = takerOf(invoice, invoices);
   if (taker) {
     throw new Refusal(

@@ -7,12 +7,25 @@ import {
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {predatesRestore} from '../restores.js';
 
+function* isTaken(books, number) {
+  return (yield* books.where('invoices', {number})).length > 0;
+}
+
+// An imported invoice may have a number in our own form.
+function* firstFreeFrom(books, start) {
+  let sequence = start;
+  while (yield* isTaken(books, formatInvoiceNumber(sequence))) {
+    sequence += 1;
+  }
+  return sequence;
+}
+
 // A send that a restore lost gets back the number that the customer already has.
 function* mayHaveBack(books, number) {
   return (
     number &&
     predatesRestore(books.business, books.at) &&
-    !(yield* books.where('invoices', {number})).length
+    !(yield* isTaken(books, number))
   );
 }
 
@@ -28,7 +41,7 @@ export function* takeNumber(books, formerNumber) {
   }
   const sequence = isBack
     ? sequenceOfInvoiceNumber(formerNumber)
-    : nextInvoiceNumber;
+    : yield* firstFreeFrom(books, nextInvoiceNumber);
   books.change('business', id, {
     nextInvoiceNumber: Math.max(nextInvoiceNumber, sequence + 1),
     invoiceNumberLocked: true,
