@@ -32,6 +32,10 @@ export const isUnpaid = invoice =>
 export const isBilled = invoice =>
   isUnpaid(invoice) || invoice.status === 'paid';
 
+// Its status is `paid`, since nothing is owed.
+export const isWrittenOff = invoice =>
+  invoice.status === 'paid' && isPositive(invoice.writtenOff);
+
 export const isOverdue = (invoice, today) =>
   isUnpaid(invoice) && invoice.dueDate < today;
 
@@ -55,25 +59,38 @@ export const inDateOrder = payments =>
     `${a.date}${a.createdAt}` < `${b.date}${b.createdAt}` ? -1 : 1,
   );
 
+export const leftOfPayment = ({amount, refunded = ZERO}) =>
+  subtract(amount, refunded);
+
 // How much of each payment an invoice can take, oldest first, without being overpaid.
 export const fitPayments = (payments, balance) => {
   let room = balance;
   return inDateOrder(payments)
     .map(payment => {
-      const amount =
-        compareAmounts(payment.amount, room) > 0 ? room : payment.amount;
+      const left = leftOfPayment(payment);
+      const amount = compareAmounts(left, room) > 0 ? room : left;
       room = subtract(room, amount);
       return {payment, amount};
     })
     .filter(({amount}) => isPositive(amount));
 };
 
-// The balance and status that a sent invoice's payments give it.
+// A refund reopens the balance only if the money is still owed.
+const unsettledOf = ({total, writtenOff = ZERO}, payments) =>
+  subtract(
+    total,
+    writtenOff,
+    ...payments.map(({amount, owedAgain = ZERO}) =>
+      subtract(amount, owedAgain),
+    ),
+  );
+
+// The balance and status that a sent invoice's payments and write-offs give it.
 export const standingOf = (invoice, payments) => {
   if (invoice.status === 'void') {
     return {status: 'void', balance: ZERO};
   }
-  const balance = subtract(invoice.total, sumField(payments, 'amount'));
+  const balance = unsettledOf(invoice, payments);
   if (!isPositive(balance)) {
     return {status: 'paid', balance};
   }
@@ -81,11 +98,25 @@ export const standingOf = (invoice, payments) => {
   return {status: untouched ? 'sent' : 'partially_paid', balance};
 };
 
-// What voiding took off, so that an invoice's sums come to its balance.
-export const voidedOf = (invoice, payments) =>
-  invoice.status === 'void'
-    ? subtract(invoice.total, sumField(payments, 'amount'))
-    : ZERO;
+// What comes between the payments and the balance, as `{label, amount}`, so that an invoice's
+// sums add up. What is taken off is negative.
+export const adjustmentRowsOf = (invoice, payments) =>
+  [
+    ['Returned, and owed again', sumField(payments, 'owedAgain')],
+    ['Written off', subtract(ZERO, invoice.writtenOff ?? ZERO)],
+    [
+      'Voided',
+      invoice.status === 'void'
+        ? subtract(ZERO, unsettledOf(invoice, payments))
+        : ZERO,
+    ],
+  ]
+    .filter(([, amount]) => amount !== ZERO)
+    .map(([label, amount]) => ({label, amount}));
+
+// What was refunded and is not owed again.
+export const givenBackOf = payments =>
+  subtract(sumField(payments, 'refunded'), sumField(payments, 'owedAgain'));
 
 export const formatInvoiceNumber = sequence =>
   `INV-${String(sequence).padStart(4, '0')}`;

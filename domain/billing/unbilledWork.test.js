@@ -112,6 +112,7 @@ test("a job's profit is what it received less its costs", () => {
     tax: '30.00',
     total: '330.00',
     balance: '110.00',
+    writtenOff: '0.00',
   };
   assert.deepEqual(
     jobProfitOf(
@@ -119,8 +120,15 @@ test("a job's profit is what it received less its costs", () => {
       {
         invoices: [deposit, {status: 'draft', tax: '0.00', total: '5.00'}],
         payments: [
-          {invoiceId: 'deposit', amount: '220.00', date: '2027-03-09'},
+          {
+            invoiceId: 'deposit',
+            amount: '220.00',
+            date: '2027-03-09',
+            refunded: '0.00',
+            owedAgain: '0.00',
+          },
         ],
+        refunds: [],
         expenses: [cost('42.10')],
         timeEntries: [stint(90), stint(null)],
       },
@@ -131,6 +139,7 @@ test("a job's profit is what it received less its costs", () => {
       received: '220.00',
       receivedTax: '20.00',
       unpaid: '110.00',
+      writtenOff: '0.00',
       workedMs: 90 * MINUTE_MS,
       labor: '60.00',
       expenses: '42.10',

@@ -1,18 +1,37 @@
 // One job's figures over its whole life, by the same rules as a period's report.
-import {billedOf, leftToBill, outstandingOf} from '../billing/invoicing.js';
+import {
+  billedOf,
+  givenBackOf,
+  isBilled,
+  leftToBill,
+  outstandingOf,
+} from '../billing/invoicing.js';
 import {msBetween} from '../calendar/calendar.js';
 import {isOpenJob, isToBeInvoiced} from '../jobs/jobStatus.js';
 import {subtract, sumAmounts, sumField, ZERO} from '../money/money.js';
 import {laborCostOf} from '../time/labor.js';
-import {taxRows} from './actuals.js';
-import {totalOf} from './rows.js';
+import {revenueRows, taxRows, taxWithin} from './actuals.js';
+import {ALL_TIME} from './periods.js';
+import {groupedBy, totalOf} from './rows.js';
 
-const ALL_TIME = {from: '0000-01-01', to: '9999-12-31'};
+// What was invoiced and then written off or given back, before tax.
+const forgoneOf = ({invoices, payments}) => {
+  const paymentsOn = groupedBy(payments, 'invoiceId');
+  return sumAmounts(
+    invoices.filter(isBilled).map(invoice => {
+      const amount = sumAmounts([
+        invoice.writtenOff,
+        givenBackOf(paymentsOn(invoice.id)),
+      ]);
+      return subtract(amount, taxWithin(invoice, amount));
+    }),
+  );
+};
 
 // `records` are the job's own. `expectedProfit` is before tax, once all is invoiced and paid, with no further costs.
 export const jobProfitOf = (job, records) => {
-  const {invoices, payments, expenses, timeEntries} = records;
-  const received = sumField(payments, 'amount');
+  const {invoices, expenses, timeEntries} = records;
+  const received = totalOf(revenueRows(records, ALL_TIME));
   const invoiced = billedOf(invoices);
   const labor = laborCostOf(timeEntries);
   const spent = sumField(expenses, 'amount');
@@ -26,12 +45,18 @@ export const jobProfitOf = (job, records) => {
     received,
     receivedTax: totalOf(taxRows(records, ALL_TIME)),
     unpaid: outstandingOf(invoices),
+    writtenOff: sumField(invoices.filter(isBilled), 'writtenOff'),
     workedMs: timeEntries
       .filter(({endAt}) => endAt)
       .reduce((ms, {startAt, endAt}) => ms + msBetween(startAt, endAt), 0),
     labor,
     expenses: spent,
     profit: subtract(received, labor, spent),
-    expectedProfit: subtract(sumAmounts([invoiced, toInvoice]), labor, spent),
+    expectedProfit: subtract(
+      sumAmounts([invoiced, toInvoice]),
+      forgoneOf(records),
+      labor,
+      spent,
+    ),
   };
 };

@@ -1,10 +1,10 @@
 // A period's figures, as `GET /reports` gives them.
 //
-// `records` is `{business, jobs, visits, timeEntries, expenses, invoices, payments}`,
+// `records` is `{business, jobs, visits, timeEntries, expenses, invoices, payments, refunds}`,
 // with plain arrays that may hold more than the period needs.
 import {addDays, daysBetween} from '../calendar/calendar.js';
 import {compareAmounts, subtract, sumAmounts, ZERO} from '../money/money.js';
-import {datedRows, laborRowIn, taxRows} from './actuals.js';
+import {datedRows, laborRowIn, revenueRows, taxRows} from './actuals.js';
 import {bookedRows, notYetInvoicedRows, unpaidRows} from './forward.js';
 import {heldWithin} from './periods.js';
 import {groupedBy, totalOf} from './rows.js';
@@ -18,7 +18,7 @@ const eachValue = (values, change) =>
 
 // The rows behind each of the six terms of the projected profit.
 const termRowsOf = (records, period, now) => ({
-  revenue: datedRows(records.payments, period),
+  revenue: revenueRows(records, period),
   expenses: datedRows(records.expenses, period),
   labor: records.timeEntries.flatMap(
     laborRowIn(period, records.business.timeZone),

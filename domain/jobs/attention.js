@@ -1,6 +1,6 @@
 // Work that has stalled. Each list is of rows (`{record, amount?}`), the oldest first.
 // A table has `.all` and `.by(field, value)`.
-import {leftToBill} from '../billing/invoicing.js';
+import {leftOfPayment, leftToBill} from '../billing/invoicing.js';
 import {byDay} from '../financials/rows.js';
 import {hasLiveQuote} from '../quotes/attention.js';
 import {jobsToBook} from '../schedule/toBook.js';
@@ -24,7 +24,7 @@ export const jobsToInvoice = ({jobs, invoices}) =>
 export const paymentsOnVoids = ({payments}) =>
   payments
     .by('flagged', true)
-    .map(record => ({record, day: record.date, amount: record.amount}))
+    .map(record => ({record, day: record.date, amount: leftOfPayment(record)}))
     .sort(byDay);
 
 export const waitingJobs = (jobs, visits, now) =>

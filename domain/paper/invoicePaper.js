@@ -8,7 +8,13 @@ import {
   ownTaxNoteOf,
   replacementNoteOf,
 } from '../billing/invoiceWording.js';
-import {inDateOrder, partiesOn, voidedOf} from '../billing/invoicing.js';
+import {
+  adjustmentRowsOf,
+  givenBackOf,
+  inDateOrder,
+  isWrittenOff,
+  partiesOn,
+} from '../billing/invoicing.js';
 import {isPositive} from '../money/money.js';
 import {localWordsOf} from './localWords.js';
 import {
@@ -21,21 +27,27 @@ import {
   sums,
 } from './sections.js';
 
-const stampOf = ({status, number}) =>
-  (status === 'void' && 'VOID') ||
-  (!number && 'DRAFT') ||
-  (status === 'paid' && 'PAID');
+const stampOf = invoice =>
+  (invoice.status === 'void' && 'VOID') ||
+  (!invoice.number && 'DRAFT') ||
+  (isWrittenOff(invoice) && 'WRITTEN OFF') ||
+  (invoice.status === 'paid' && 'PAID');
 
 const deductionRows = ({invoice, payments}, words) =>
   [
-    ...inDateOrder(payments).map(payment => [
-      `Paid ${describePayment(payment, words)}`,
-      payment.amount,
-    ]),
-    ['Voided', voidedOf(invoice, payments)],
-  ]
-    .filter(([, amount]) => isPositive(amount))
-    .map(([label, amount]) => [label, words.money(`-${amount}`)]);
+    ...inDateOrder(payments).map(payment => ({
+      label: `Paid ${describePayment(payment, words)}`,
+      amount: `-${payment.amount}`,
+    })),
+    ...adjustmentRowsOf(invoice, payments),
+  ].map(({label, amount}) => [label, words.money(amount)]);
+
+const refundNoteOf = ({payments}, {money}) => {
+  const amount = givenBackOf(payments);
+  return (
+    isPositive(amount) && `${money(amount)} was refunded, and is not owed.`
+  );
+};
 
 // `records` is `{invoice, payments, business, customer, job}`; the last three matter only for a draft.
 export const invoicePaper = records => {
@@ -66,6 +78,7 @@ export const invoicePaper = records => {
         ['Balance due', words.money(invoice.balance)],
       ]),
       note('This invoice', ownTaxNoteOf(invoice, words)),
+      note('Refund', refundNoteOf(records, words)),
       note('Correction', replacementNoteOf(invoice)),
       note('How to pay', howToPay(invoice, parties)),
       note('Notes', invoice.notes),

@@ -53,13 +53,15 @@ const eraseMember = (server, member) =>
       }
       const isTheirs = entry => entry.memberId === id;
       for (const invoice of await recordsWhere(tx, businessId, 'invoices')) {
-        if (invoice.log.some(isTheirs)) {
-          await run(books.find('invoices', invoice.id));
-          books.change('invoices', invoice.id, {
-            log: invoice.log.map(entry =>
-              isTheirs(entry) ? {...entry, memberName: ERASED_NAME} : entry,
-            ),
-          });
+        for (const field of ['log', 'adjustmentLog']) {
+          if (invoice[field].some(isTheirs)) {
+            await run(books.find('invoices', invoice.id));
+            books.change('invoices', invoice.id, {
+              [field]: invoice[field].map(entry =>
+                isTheirs(entry) ? {...entry, memberName: ERASED_NAME} : entry,
+              ),
+            });
+          }
         }
       }
     },
@@ -105,7 +107,13 @@ const eraseUser = (db, {id, email}) =>
     await tx
       .deleteFrom('mails')
       .where('recipient', '=', email)
-      .where('type', 'not in', ['emailInvoice', 'emailQuote', 'quoteCopy'])
+      .where('type', 'not in', [
+        'emailInvoice',
+        'emailQuote',
+        'quoteCopy',
+        'emailReceipt',
+        'emailStatement',
+      ])
       .execute();
     await tx
       .deleteFrom('throttles')

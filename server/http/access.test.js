@@ -128,6 +128,12 @@ const ROUTES = {
     who: OFFICE,
     target: at => sentInvoice(at.owner, at.job.id, 10),
   },
+  'POST /invoices/:id/write-off': {
+    who: OFFICE,
+    target: at => sentInvoice(at.owner, at.job.id, 10, {issueDate: DAY}),
+    body: () => ({date: DAY}),
+  },
+  'POST /invoices/:id/undo-write-off': {who: OFFICE},
   'GET /invoices/:id/pdf': {who: OFFICE},
   'GET /jobs/:id/report': {who: OFFICE},
   'POST /jobs/:id/report/email': {

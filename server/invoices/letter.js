@@ -4,7 +4,11 @@ import {
   invoiceTitle,
   replacementNoteOf,
 } from '../../domain/billing/invoiceWording.js';
-import {isOverdue, isUnpaid} from '../../domain/billing/invoicing.js';
+import {
+  isOverdue,
+  isUnpaid,
+  isWrittenOff,
+} from '../../domain/billing/invoicing.js';
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
 import {businessById, recordById} from '../db/records.js';
@@ -19,9 +23,12 @@ const paragraphsOf = (invoice, today, hasReport) => {
   const when = isOverdue(invoice, today)
     ? `, which was due on ${due}`
     : ` by ${due}`;
+  const settled = isWrittenOff(invoice)
+    ? 'Nothing more is due.'
+    : 'Paid in full. Thank you.';
   const standing = isUnpaid(invoice)
     ? `Balance due: ${money(invoice.balance)}${when}`
-    : 'Paid in full. Thank you.';
+    : settled;
   const instructions = howToPay(invoice, invoice.frozen);
   return [
     `${invoiceTitle(invoice)} for ${invoice.frozen.job.title} is attached${hasReport ? ', with a report of the work' : ''}.`,

@@ -37,6 +37,7 @@ const COLUMNS = {
     'balance',
   ],
   payments: ['invoiceId', 'jobId', 'date', 'amount'],
+  refunds: ['invoiceId', 'jobId', 'date', 'amount'],
 };
 
 const valuesOf = (records, field) => records.map(record => record[field]);
@@ -68,15 +69,21 @@ export const loadForReport = async (db, businessId, {from, to}) => {
     )),
   ];
   const expenses = await find('expenses', dated);
-  const paidIds = valuesOf(await find('payments', dated), 'invoiceId');
-  // An invoice's earlier payments decide how its tax is rounded.
+  const paidIds = valuesOf(
+    [...(await find('payments', dated)), ...(await find('refunds', dated))],
+    'invoiceId',
+  );
+  // An invoice's earlier payments and refunds decide how its tax is rounded.
   const payments = await among('payments', 'invoiceId', paidIds);
+  const refunds = await among('refunds', 'invoiceId', paidIds);
 
   // Every forward term belongs to a job that is not settled.
   const unsettled = await find('jobs', query => query.where('settled', '=', 0));
   const invoices = merged(
     await among('invoices', 'jobId', valuesOf(unsettled, 'id')),
     await among('invoices', 'id', paidIds),
+    // An imported invoice is owed on no job.
+    await find('invoices', query => query.where('jobId', 'is', null)),
   );
   const booked = bookedJobs({jobs: unsettled, invoices});
   const visits = await among('visits', 'jobId', valuesOf(booked, 'id'));
@@ -87,5 +94,14 @@ export const loadForReport = async (db, businessId, {from, to}) => {
     ({id, customerId, title}) => ({id, customerId, title}),
   );
   const jobs = merged(named, unsettled);
-  return {business, jobs, visits, timeEntries, expenses, invoices, payments};
+  return {
+    business,
+    jobs,
+    visits,
+    timeEntries,
+    expenses,
+    invoices,
+    payments,
+    refunds,
+  };
 };

@@ -2,7 +2,7 @@
 import {emailListField} from '../../contacts/emailLists.js';
 import {LIMITS} from '../../limits.js';
 import {defineKind} from '../defineKind.js';
-import {flag, integer, longText, text} from '../fieldTypes.js';
+import {flag, integer, json, longText, text} from '../fieldTypes.js';
 import {linkedFromMyJob} from '../rowRules.js';
 
 export default defineKind({
@@ -31,8 +31,11 @@ export default defineKind({
     taxExempt: flag({label: 'Tax exempt', since: 11}),
     archived: flag({label: 'Archived', filter: true}),
   },
-  // It is typed as part of the phone number.
-  readOnly: {phoneExtension: text({since: 16})},
+  readOnly: {
+    // It is typed as part of the phone number.
+    phoneExtension: text({since: 16}),
+    statementDelivery: json({since: 22}),
+  },
   technician: {
     rows: linkedFromMyJob('customerId'),
     fields: [

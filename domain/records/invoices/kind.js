@@ -1,6 +1,7 @@
 // A bill for a job. Sending numbers it and freezes what it says.
 import {INVOICE_STATUS_NAMES} from '../../billing/invoicing.js';
 import {LIMITS} from '../../limits.js';
+import {ZERO} from '../../money/money.js';
 import {idField, listField} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
 import {
@@ -58,12 +59,16 @@ export default defineKind({
     // See ../../billing/invoicedBefore.js.
     invoicedBefore: json({default: [], since: 17}),
     balance: money(),
+    // Each is `{date, amount, reason}`. A balance that reopens can be written off again.
+    writeOffs: json({default: [], since: 22}),
+    writtenOff: money({default: ZERO, since: 22}),
     sentAt: instant(),
     frozen: json({
       search: ({customer, job}) => [customer.name, job.title, job.address],
     }),
     delivery: json(),
     log: json({default: []}),
+    adjustmentLog: json({default: [], since: 22}),
   },
   namedBy: ['number', 'jobId', 'customerId'],
   describe: ({number, jobId}, {forJob}) =>

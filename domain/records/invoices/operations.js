@@ -23,24 +23,10 @@ import {
 } from './replacing.js';
 import {reprice} from './repricing.js';
 import {SEND_INPUTS} from './sendInputs.js';
+import {logOnInvoice, recalculate} from './standing.js';
+import {WRITE_OFF_OPERATIONS} from './writeOffs.js';
 
 const PRICED = {kind: 'invoices', parentKey: 'invoiceId'};
-
-export const logOnInvoice = (books, invoiceId, entry) => {
-  const {member, at} = books;
-  books.change('invoices', invoiceId, {
-    log: [
-      ...books.peek('invoices', invoiceId).log,
-      {...entry, memberId: member.id, memberName: member.name, at},
-    ],
-  });
-};
-
-export function* recalculate(books, invoiceId) {
-  const invoice = yield* books.need('invoices', invoiceId);
-  const payments = yield* books.where('payments', {invoiceId});
-  books.change('invoices', invoiceId, standingOf(invoice, payments));
-}
 
 // A due date that nobody chose follows the issue date by the payment terms.
 const datesOf = (books, draft, customer) => {
@@ -182,9 +168,7 @@ function* makeVoid(books, id) {
   yield* refreshDeductions(books, invoice);
   yield* freeWork(books, id);
   logOnInvoice(books, id, {event: 'voided', amount: invoice.total});
-  for (const payment of yield* books.where('payments', {invoiceId: id})) {
-    books.change('payments', payment.id, {flagged: true});
-  }
+  yield* recalculate(books, id);
 }
 
 export default {
@@ -193,4 +177,5 @@ export default {
   delete: {run: remove},
   send: {inputs: SEND_INPUTS, run: send},
   void: {run: makeVoid},
+  ...WRITE_OFF_OPERATIONS,
 };

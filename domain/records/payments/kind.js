@@ -1,7 +1,8 @@
 // Money received against an invoice.
 import {PAYMENT_METHOD_NAMES} from '../../billing/invoicing.js';
+import {ZERO} from '../../money/money.js';
 import {defineKind} from '../defineKind.js';
-import {choice, day, flag, link, money, text} from '../fieldTypes.js';
+import {choice, day, flag, json, link, money, text} from '../fieldTypes.js';
 
 export default defineKind({
   noun: 'payment',
@@ -30,7 +31,13 @@ export default defineKind({
     jobId: link('jobs', {onDelete: 'clear', filter: true}),
     recordedBy: link('members'),
     flagged: flag(),
+    // The sum of its refunds, and of those among them that are still owed.
+    refunded: money({default: ZERO, since: 22}),
+    owedAgain: money({default: ZERO, since: 22}),
+    // How its receipt was last emailed.
+    delivery: json({since: 22}),
   },
+  whyKept: () => 'This payment has a refund. Delete the refund first.',
   namedBy: ['amount', 'invoiceId'],
   describe: ({amount, invoiceId}, {find, subjectOf, ofAmount}) => {
     const invoice = find('invoices', invoiceId);

@@ -1,23 +1,37 @@
 // Recording, correcting, moving and deleting payments.
 import {mayMovePayment} from '../../billing/corrections.js';
 import {paymentDateFault} from '../../billing/dates.js';
-import {standingOf} from '../../billing/invoicing.js';
-import {dayOf} from '../../calendar/calendar.js';
+import {leftOfPayment, standingOf} from '../../billing/invoicing.js';
+import {dayOf, formatDay} from '../../calendar/calendar.js';
 import {
   compareAmounts,
   formatMoney,
-  isPayable,
   isPositive,
   subtract,
+  ZERO,
 } from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {link} from '../fieldTypes.js';
-import {logOnInvoice, recalculate} from '../invoices/operations.js';
 import {versionsOf} from '../invoices/replacing.js';
+import {
+  demandPayable,
+  logOnInvoice,
+  recalculate,
+} from '../invoices/standing.js';
 import {removeRecord} from '../links.js';
 import {titledBySubject} from '../sharedRules.js';
 
-function* settleAgainstInvoice(books, {id, invoiceId, amount}) {
+const whyTooMuch = ({writtenOff, currency}, room) => {
+  if (isPositive(writtenOff)) {
+    return `${formatMoney(writtenOff, currency)} of this invoice was written off. Undo the write-off to take this payment.`;
+  }
+  return isPositive(room)
+    ? `That is more than the balance of ${formatMoney(room, currency)}.`
+    : 'This invoice is paid in full.';
+};
+
+function* settleAgainstInvoice(books, payment) {
+  const {id, invoiceId, amount} = payment;
   const invoice = yield* books.need('invoices', invoiceId);
   if (invoice.status === 'draft' || invoice.status === 'void') {
     throw new Refusal(
@@ -28,31 +42,44 @@ function* settleAgainstInvoice(books, {id, invoiceId, amount}) {
     );
   }
   const payments = yield* books.where('payments', {invoiceId});
-  const others = payments.filter(payment => payment.id !== id);
-  const {balance} = standingOf(invoice, others);
-  if (compareAmounts(amount, balance) > 0) {
-    throw fieldRefusal(
-      'amount',
-      isPositive(balance)
-        ? `That is more than the balance of ${formatMoney(balance, invoice.currency)}.`
-        : 'This invoice is paid in full.',
-      'exceeds_balance',
-    );
+  const {balance: room} = standingOf(
+    invoice,
+    payments.map(each => (each.id === id ? {...each, amount: ZERO} : each)),
+  );
+  if (compareAmounts(amount, room) > 0) {
+    throw fieldRefusal('amount', whyTooMuch(invoice, room), 'exceeds_balance');
   }
-  // An invoice from before whole units may be owed a fraction, which must stay payable.
-  const {currency, total} = invoice;
-  if (
-    !isPayable(amount, currency) &&
-    isPayable(total, currency) &&
-    isPayable(balance, currency)
-  ) {
-    throw fieldRefusal(
-      'amount',
-      `${currency} has no cents. Enter a whole amount.`,
-    );
-  }
+  demandPayable(amount, invoice.currency, [invoice.total, room]);
   books.change('payments', id, {jobId: invoice.jobId, flagged: false});
   books.change('invoices', invoiceId, standingOf(invoice, payments));
+}
+
+// A refund stays where it was made, after its payment and within it.
+function* demandRefundsCovered(books, payment, {id: invoiceId, currency}) {
+  if (!isPositive(payment.refunded)) {
+    return;
+  }
+  const refunded = `${formatMoney(payment.refunded, currency)} of this payment was refunded`;
+  if (payment.invoiceId !== invoiceId) {
+    throw fieldRefusal(
+      'invoiceId',
+      `${refunded}, so it cannot be moved whole. Open its invoice to see what is left.`,
+    );
+  }
+  if (compareAmounts(payment.amount, payment.refunded) < 0) {
+    throw fieldRefusal(
+      'amount',
+      `${refunded}, so it cannot be less than that.`,
+    );
+  }
+  const refunds = yield* books.where('refunds', {paymentId: payment.id});
+  const earlier = refunds.find(({date}) => date < payment.date);
+  if (earlier) {
+    throw fieldRefusal(
+      'date',
+      `It was refunded on ${formatDay(earlier.date)}, so it cannot be dated later.`,
+    );
+  }
 }
 
 const checkDate = (books, {date}, earlier) => {
@@ -91,10 +118,10 @@ function* splitOff(books, part, whole) {
     );
   }
   const rest = subtract(whole.amount, part.amount);
-  if (!isPositive(rest)) {
+  if (!isPositive(rest) || compareAmounts(rest, whole.refunded) < 0) {
     throw fieldRefusal(
       'amount',
-      `Only ${formatMoney(whole.amount, source.currency)} is left of that payment. Move less, or move the payment itself.`,
+      `Only ${formatMoney(leftOfPayment(whole), source.currency)} is left of that payment. Move less, or move the payment itself.`,
     );
   }
   books.edit('payments', whole.id, {amount: rest});
@@ -116,6 +143,7 @@ function* update(books, id, body) {
   const source = yield* books.need('invoices', before.invoiceId);
   const payment = books.edit('payments', id, body);
   checkDate(books, payment, before);
+  yield* demandRefundsCovered(books, payment, source);
   const change = compareAmounts(payment.amount, before.amount);
   if (change) {
     logOnInvoice(books, source.id, {
@@ -124,11 +152,13 @@ function* update(books, id, body) {
       to: payment.amount,
     });
   }
-  // Part of what a void invoice holds may be refunded.
+  // A void invoice takes no more, but a slip in what it holds can be put right.
   const isDrawnDown = source.status === 'void' && change < 0;
   if (payment.invoiceId !== source.id) {
     yield* completeMove(books, payment, source);
-  } else if (change && !isDrawnDown) {
+  } else if (isDrawnDown) {
+    yield* recalculate(books, source.id);
+  } else if (change) {
     yield* settleAgainstInvoice(books, payment);
   }
 }

@@ -4,6 +4,7 @@ import {
   INVOICE_STATUS_NAMES,
   isOverdue,
   isWaitingToSend,
+  isWrittenOff,
 } from '~domain/billing/invoicing';
 import {useToday} from '~hooks/useNow';
 
@@ -19,6 +20,9 @@ export const InvoicePill = ({invoice}) => {
   const today = useToday();
   if (isWaitingToSend(invoice)) {
     return <Pill label="Waiting to send" tone="warning" />;
+  }
+  if (isWrittenOff(invoice)) {
+    return <Pill label="Written off" tone="neutral" />;
   }
   return isOverdue(invoice, today) ? (
     <Pill label="Overdue" tone="danger" />

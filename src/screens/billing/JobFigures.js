@@ -11,17 +11,19 @@ import {useRelated} from '~hooks/useRecords';
 export const useJobFigures = job => {
   const invoices = useRelated('invoices', 'jobId', job.id);
   const payments = useRelated('payments', 'jobId', job.id);
+  const refunds = useRelated('refunds', 'jobId', job.id);
   const expenses = useRelated('expenses', 'jobId', job.id);
   const timeEntries = useRelated('timeEntries', 'jobId', job.id);
   return useMemo(
-    () => jobProfitOf(job, {invoices, payments, expenses, timeEntries}),
-    [job, invoices, payments, expenses, timeEntries],
+    () =>
+      jobProfitOf(job, {invoices, payments, refunds, expenses, timeEntries}),
+    [job, invoices, payments, refunds, expenses, timeEntries],
   );
 };
 
 export const BillingSummary = ({job, figures}) => {
   const money = useMoney();
-  const {invoiced, toInvoice, unpaid} = figures;
+  const {invoiced, toInvoice, writtenOff, unpaid} = figures;
   return (
     <Card label="Billing summary" gap={6}>
       {isPositive(job.quotedAmount ?? 0) && (
@@ -30,6 +32,9 @@ export const BillingSummary = ({job, figures}) => {
       <ValueLine label="Invoiced, before tax" value={money(invoiced)} />
       {isPositive(toInvoice) && (
         <ValueLine label="Left to invoice" value={money(toInvoice)} />
+      )}
+      {isPositive(writtenOff) && (
+        <ValueLine label="Written off" value={money(writtenOff)} />
       )}
       <Divider />
       <ValueLine strong label="Unpaid" value={money(unpaid)} />

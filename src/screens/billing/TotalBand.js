@@ -2,8 +2,8 @@
 import styled from 'styled-components/native';
 import {Stack, ValueLine} from '~components/kit';
 import {sumRowsOf} from '~domain/billing/invoiceWording';
-import {voidedOf} from '~domain/billing/invoicing';
-import {isPositive, sumField} from '~domain/money/money';
+import {adjustmentRowsOf} from '~domain/billing/invoicing';
+import {sumField} from '~domain/money/money';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
@@ -15,9 +15,12 @@ export const TotalBand = ({invoice, payments = []}) => {
   // A quote has no balance.
   const sent = !!balance && status !== 'draft';
   const deductions = [
-    ['Payments', sumField(payments, 'amount')],
-    ['Voided', voidedOf(invoice, payments)],
-  ].filter(([, amount]) => isPositive(amount));
+    payments.length > 0 && {
+      label: 'Payments',
+      amount: `-${sumField(payments, 'amount')}`,
+    },
+    ...adjustmentRowsOf(invoice, payments),
+  ].filter(Boolean);
   return (
     <Stack gap={6} role="group" aria-label="Totals">
       <Sums gap={6}>
@@ -25,8 +28,8 @@ export const TotalBand = ({invoice, payments = []}) => {
           <ValueLine key={label} label={label} value={money(amount)} />
         ))}
         {sent && <ValueLine label="Total" value={money(total)} />}
-        {deductions.map(([label, amount]) => (
-          <ValueLine key={label} label={label} value={money(`-${amount}`)} />
+        {deductions.map(({label, amount}) => (
+          <ValueLine key={label} label={label} value={money(amount)} />
         ))}
       </Sums>
       <Band>

@@ -7,7 +7,12 @@
 //   needs          the ability that shows it, where that is not `reports`
 import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {isOverdue} from '~domain/billing/invoicing';
-import {datedRows, laborRowIn, taxRows} from '~domain/financials/actuals';
+import {
+  datedRows,
+  laborRowIn,
+  revenueRows,
+  taxRows,
+} from '~domain/financials/actuals';
 import {
   AGE_BANDS,
   ageBandOf,
@@ -91,24 +96,27 @@ const keptLaborRows = lruMemoize((today, zone) =>
   weakMapMemoize(laborRowIn(monthAround(today), zone)),
 );
 
-const dated = ({kind, ...list}, {chip, periodOf}) => ({
+const dated = ({kinds, rowsOf, ...list}, {chip, periodOf}) => ({
   ...list,
-  family: kind,
+  family: kinds[0],
   chip,
   periodOf,
-  select: summing([kind, 'today'], given =>
-    latestFirst(datedRows(given[kind].all, periodOf(given.today))),
+  select: summing([...kinds, 'today'], given =>
+    latestFirst(rowsOf(given, periodOf(given.today))),
   ),
 });
 
 const REVENUE = {
-  kind: 'payments',
+  kinds: ['payments', 'refunds'],
+  rowsOf: ({payments, refunds}, period) =>
+    revenueRows({payments: payments.all, refunds: refunds.all}, period),
   title: 'Revenue',
   noun: 'payment',
   look: paymentLook,
 };
 const EXPENSES = {
-  kind: 'expenses',
+  kinds: ['expenses'],
+  rowsOf: ({expenses}, period) => datedRows(expenses.all, period),
   title: 'Expenses',
   noun: 'expense',
   look: expenseLook,
@@ -205,11 +213,15 @@ export const FIGURE_LISTS = {
     periodOf: monthUpTo,
     look: taxLook,
     select: summing(
-      ['invoices', 'payments', 'today'],
-      ({invoices, payments, today}) =>
+      ['invoices', 'payments', 'refunds', 'today'],
+      ({invoices, payments, refunds, today}) =>
         latestFirst(
           taxRows(
-            {invoices: invoices.all, payments: payments.all},
+            {
+              invoices: invoices.all,
+              payments: payments.all,
+              refunds: refunds.all,
+            },
             monthUpTo(today),
           ),
         ),

@@ -17,14 +17,14 @@ const costedAs = (ms, hourly) =>
 const nameIn = (table, id) => table.get(id)?.name;
 const numberOf = invoice => invoice.number ?? 'Waiting to send';
 
-export const paymentLook = ({record}, {tables}) => {
+export const paymentLook = ({record, isRefund}, {tables}) => {
   const invoice = tables.invoices.get(record.invoiceId);
   return {
     title: nameIn(tables.customers, invoice?.customerId) ?? 'Payment',
     facts: [
       shortDay(record.date),
       invoice?.number,
-      PAYMENT_METHOD_NAMES[record.method],
+      isRefund ? 'Refund' : PAYMENT_METHOD_NAMES[record.method],
     ],
     alert: record.flagged && 'On a void invoice',
     opens: ['Invoice', {id: record.invoiceId}],
@@ -68,9 +68,12 @@ export const invoiceLook = ({record}, {tables, today}) => {
   };
 };
 
-export const taxLook = ({record, day}, {tables, money}) => ({
+export const taxLook = ({record, day, amount}, {tables, money}) => ({
   title: nameIn(tables.customers, record.customerId),
-  facts: [numberOf(record), `Paid ${shortDay(day)}`],
+  facts: [
+    numberOf(record),
+    `${amount.startsWith('-') ? 'Refunded' : 'Paid'} ${shortDay(day)}`,
+  ],
   workings: `${money(record.tax)} tax in a total of ${money(record.total)}`,
   opens: ['Invoice', {id: record.id}],
 });
