@@ -1,9 +1,11 @@
-// Work that has stalled. Each list is of rows (`{record, amount?}`), the oldest first.
+// Work that has stalled. Each list is of rows, the oldest first: a `record`, with the money
+// and age that urgency.js describes.
 // A table has `.all` and `.by(field, value)`.
 import {leftOfPayment, leftToBill} from '../billing/invoicing.js';
 import {byDay} from '../financials/rows.js';
 import {hasLiveQuote} from '../quotes/attention.js';
-import {jobsToBook} from '../schedule/toBook.js';
+import {dueDayOf, isService} from '../schedule/repeats.js';
+import {jobsToBook, seriesToExtend} from '../schedule/toBook.js';
 import {byStart} from '../schedule/wallTime.js';
 import {doubledAmong} from '../time/doubledTime.js';
 import {needsReview} from '../time/labor.js';
@@ -28,10 +30,14 @@ export const paymentsOnVoids = ({payments}) =>
     .sort(byDay);
 
 export const waitingJobs = (jobs, visits, now) =>
-  jobsToBook(jobs, id => visits.by('jobId', id), now).map(({job, days}) => ({
-    record: job,
-    days,
-  }));
+  jobsToBook(jobs, id => visits.by('jobId', id), now).map(
+    ({job, since, days}) => ({
+      record: job,
+      day: since,
+      stake: job.quotedAmount,
+      days,
+    }),
+  );
 
 export const leadsToBook = ({jobs, visits, now, ...given}) =>
   waitingJobs(
@@ -50,16 +56,44 @@ export const missedVisits = ({jobs, visits, timeEntries, wrapUps, now}) =>
     .filter(own => own.length && own.every(visit => visit.endAt <= now))
     .map(own => [...own].sort(byStart).pop())
     .sort(byStart)
-    .map(record => ({record}));
+    .map(record => ({
+      record,
+      day: record.endAt,
+      stake: jobs.get(record.jobId).quotedAmount,
+    }));
 
-// Worked on, with its visits over and nobody there. Only the office can complete
+// Scheduled by hand, or its visits were deleted, and never worked on.
+export const jobsWithNoVisit = ({jobs, visits, timeEntries, wrapUps, now}) =>
+  waitingJobs(
+    jobs
+      .by('status', 'scheduled')
+      .filter(
+        job =>
+          !visits.by('jobId', job.id).length &&
+          !timeEntries.by('jobId', job.id).length &&
+          !waitingWrapUp(job, {wrapUps, visits}),
+      ),
+    visits,
+    now,
+  );
+
+// The last visit of each service that has fallen due, or soon will.
+export const servicesDue = ({jobs, visits, now}) => {
+  const serviced = visits.all.filter(visit => isService(visit.repeat));
+  const own = new Set(serviced.flatMap(({jobId}) => jobs.get(jobId) ?? []));
+  return seriesToExtend([...own], id => visits.by('jobId', id), now)
+    .filter(last => isService(last.repeat))
+    .map(record => ({record, day: dueDayOf(record.repeat)}))
+    .sort(byDay);
+};
+
+// Worked on, with no visit to come and nobody there. Only the office can complete
 // a job, and until it does the job is never offered for invoicing.
 export const jobsLeftOpen = ({jobs, visits, timeEntries, wrapUps, now}) => {
   const isLeft = job => {
     const worked = timeEntries.by('jobId', job.id);
     return (
       (job.status === 'in_progress' || worked.length) &&
-      visits.by('jobId', job.id).length &&
       worked.every(entry => entry.endAt) &&
       !waitingWrapUp(job, {wrapUps, visits})
     );
@@ -86,5 +120,9 @@ export const shiftsToReview = ({members, timeEntries, now}) => {
   return [...ids]
     .map(id => timeEntries.get(id))
     .sort(byStart)
-    .map(record => ({record, overlaps: doubled.get(record.id)}));
+    .map(record => ({
+      record,
+      day: record.startAt,
+      overlaps: doubled.get(record.id),
+    }));
 };

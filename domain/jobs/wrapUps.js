@@ -1,6 +1,7 @@
 // Which wrap-ups wait for the office, and when someone is offered one.
 // A table has `.get(id)` and `.by(field, value)`.
 import {HOUR_MS, msBetween} from '../calendar/calendar.js';
+import {byDay} from '../financials/rows.js';
 import {isOpenJob, OPEN_JOB_STATUSES} from './jobStatus.js';
 
 const OFFERED_MS = 12 * HOUR_MS;
@@ -25,12 +26,17 @@ export const waitingWrapUp = (job, {wrapUps, visits}) => {
   return isWaiting ? last : undefined;
 };
 
-// Rows of `{record, wrapUp}`, where the record is the job. The longest wait is first.
+// Rows of `{record, wrapUp, day, stake}`, where the record is the job. The longest wait is first.
 export const jobsWrappedUpAs = outcome => tables =>
   OPEN_JOB_STATUSES.flatMap(status => tables.jobs.by('status', status))
     .map(record => ({record, wrapUp: waitingWrapUp(record, tables)}))
     .filter(({wrapUp}) => wrapUp?.outcome === outcome)
-    .sort((a, b) => a.wrapUp.createdAt.localeCompare(b.wrapUp.createdAt));
+    .map(row => ({
+      ...row,
+      day: row.wrapUp.createdAt,
+      stake: row.record.quotedAmount,
+    }))
+    .sort(byDay);
 
 // Of one person's `entries`, the one that they last left a job by, if nobody has wrapped that up.
 export const entryToWrapUp = (entries, {jobs, wrapUps}, now) => {

@@ -6,7 +6,7 @@ import {Divider, Row, Text, TitledCard, Touch} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {FixButton} from '../FixButton';
-import {useAttention} from './useAttention';
+import {useAttention} from '../attention/useAttention';
 
 export const AttentionCard = () => {
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export const AttentionCard = () => {
     return null;
   }
   // In one column the card must leave room for the day's schedule.
-  const kept = items.filter(item => item.unsent).length + 1;
+  const kept = items.filter(item => item.tier === 'now').length + 1;
   const folds = !wide && items.length > kept + 1;
   const link = folds && {
     label: unfolded ? 'Fewer' : `${items.length - kept} more`,
@@ -41,9 +41,7 @@ export const AttentionCard = () => {
                   {detail}
                 </Text>
               </Words>
-              {!readOnly && (
-                <FixButton fix={fix} />
-              )}
+              {!readOnly && <FixButton fix={fix} />}
             </Row>
           </Fragment>
         ))}

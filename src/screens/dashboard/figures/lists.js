@@ -31,9 +31,11 @@ import {byDay} from '~domain/financials/rows';
 import {
   jobsLeftOpen,
   jobsToInvoice,
+  jobsWithNoVisit,
   leadsToBook,
   missedVisits,
   paymentsOnVoids,
+  servicesDue,
   shiftsToReview,
   waitingJobs,
 } from '~domain/jobs/attention';
@@ -55,6 +57,7 @@ import {
   leftOpenLook,
   missedVisitLook,
   paymentLook,
+  serviceLook,
   shiftLook,
   strayPaymentLook,
   taxLook,
@@ -311,6 +314,23 @@ export const FIGURE_LISTS = {
       ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
       jobsLeftOpen,
     ),
+  },
+  noVisit: {
+    title: 'Scheduled, with no visit',
+    about: 'Nobody is booked to go',
+    noun: 'job',
+    look: unbookedJobLook,
+    select: counting(
+      ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
+      jobsWithNoVisit,
+    ),
+  },
+  servicesDue: {
+    title: 'Services due',
+    about: 'Now, or within a month',
+    noun: 'service',
+    look: serviceLook,
+    select: counting(['jobs', 'visits', 'now'], servicesDue),
   },
   longShifts: {
     title: 'Shifts to review',

@@ -166,6 +166,20 @@ export const missedVisitLook = (row, context) => ({
   fix: {label: 'Rebook', place: ['VisitForm', {id: row.record.id}]},
 });
 
+export const serviceLook = (row, context) => {
+  const {title, opens} = visitLook(row, context);
+  const {jobs, customers} = context.tables;
+  return {
+    title,
+    facts: [
+      `Due in ${formatDay(row.day, 'MMMM')}`,
+      nameIn(customers, jobs.get(row.record.jobId).customerId),
+    ],
+    opens,
+    fix: {label: 'Book', place: opens},
+  };
+};
+
 export const shiftLook = ({record, overlaps}, {tables, zone}) => ({
   title: nameIn(tables.members, record.memberId),
   facts: [

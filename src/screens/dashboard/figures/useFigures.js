@@ -1,6 +1,7 @@
 // Figures from this device's records, unsent work included.
 import {useMemo} from 'react';
 import {lruMemoize} from '@reduxjs/toolkit';
+import isSame from 'fast-deep-equal';
 import {useMoney} from '~hooks/useMoney';
 import {useNow, useToday} from '~hooks/useNow';
 import {useBusiness, useView} from '~hooks/useRecords';
@@ -18,13 +19,20 @@ export const useFigureContext = () => {
 
 // A covered screen holds older tables and can displace a selector's kept answer, so
 // each reader keeps its own.
-const useSelected = (select, context) =>
+const useSelected = (select, context, resultEqualityCheck) =>
   useView(
     useMemo(
-      () => lruMemoize(({tables}) => select(tables, context)),
-      [select, context],
+      () =>
+        lruMemoize(({tables}) => select(tables, context), {
+          resultEqualityCheck,
+        }),
+      [select, context, resultEqualityCheck],
     ),
   );
+
+// For the little that a card shows. It renders again only when that reads differently.
+export const useSummary = (select, context) =>
+  useSelected(select, context, isSame);
 
 // `{rows, total}`. A card and the list that it opens share it, so they cannot disagree.
 export const useFigure = (name, context) =>
