@@ -85,13 +85,14 @@ test("the PDF's fonts are read from where this platform bundles them", async () 
 });
 
 test('an engine with no TextDecoder gets one that reads the names in a font', async () => {
-  const own = global.TextDecoder;
-  global.TextDecoder = undefined;
+  const own = {TextDecoder, Buffer};
+  // Hermes has no Buffer either.
+  Object.assign(global, {TextDecoder: undefined, Buffer: undefined});
   try {
     await prepareForFonts();
     const tag = Uint8Array.of(103, 108, 121, 102);
     expect(new global.TextDecoder('ascii').decode(tag)).toBe('glyf');
   } finally {
-    global.TextDecoder = own;
+    Object.assign(global, own);
   }
 });
