@@ -25,7 +25,8 @@ export const drawPaper = async (paper, sources) => {
   const document = await PDFDocument.create({updateMetadata: false});
   document.setTitle(paper.title);
   document.setAuthor(name);
-  const bytesForEachPhoto = PHOTOS_BYTES / photoIdsOf(paper).length;
+  const photoCount = photoIdsOf(paper).length;
+  const bytesForEachPhoto = PHOTOS_BYTES / photoCount;
   const onLetter = LETTER_COUNTRIES.split(' ').includes(country);
   const flow = new PageFlow(
     {...sources, document, bytesForEachPhoto},
@@ -45,7 +46,8 @@ export const drawPaper = async (paper, sources) => {
   ]);
   const bytes = await document.save({
     useObjectStreams: false,
-    objectsPerTick: 10,
+    // pdf-lib copies a photo byte by byte.
+    objectsPerTick: photoCount ? 2 : 10,
   });
   return {name: paper.fileName, mimeType: 'application/pdf', bytes};
 };
