@@ -24,6 +24,14 @@ const GUARDED_USES = {
   // Cookies only in a browser, and streams only in the fetch adapter, where phones use XHR.
   'axios/dist/': ['location', 'document', 'cookieStore', 'ReadableStream'],
 
+  // prepareForFonts, in src/native/pdfFonts.js, sets it before these load.
+  'fontkit/dist/': ['TextDecoder'],
+  'restructure/': ['TextDecoder'],
+  // Tests for TextDecoder. Only its asynchronous calls, which we never make, start a worker.
+  'fflate/': ['TextDecoder', 'Worker', 'postMessage'],
+  // Tests for each, but for a Buffer that is made only when a caller asks for one.
+  '@exodus/bytes/': ['TextDecoder', 'TransformStream', 'Buffer'],
+
   // These define the global themselves.
   'react-native/src/private/webapis/dom/events/EventTarget': ['event'],
   'react-native-get-random-values/': ['crypto'],

@@ -12,7 +12,7 @@ import {
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
 import {businessById, recordById} from '../db/records.js';
-import {recordsOfReport, reportToMail} from '../jobReports/paper.js';
+import {reportToMail} from '../jobReports/paper.js';
 import {isReplaced, reportDeliveryOn} from '../paper/delivery.js';
 import {customerLetter} from '../paper/letter.js';
 import {storedInvoicePaper} from './pdf.js';
@@ -56,7 +56,7 @@ const compose = async (server, mail) => {
   // The job may have gone to another customer since.
   const report =
     job?.customerId === invoice.customerId &&
-    reportToMail(server, mail, await recordsOfReport(db, job));
+    (await reportToMail(server, mail, job)).paper;
   const {timeZone} = await businessById(db, businessId);
   return customerLetter(server, mail, {
     parties: invoice.frozen,

@@ -1,9 +1,8 @@
 // The email that carries a job's report.
-import {partiesOf} from '../../domain/billing/invoicing.js';
 import {recordById} from '../db/records.js';
 import {isReplaced, reportDeliveryOn} from '../paper/delivery.js';
 import {customerLetter} from '../paper/letter.js';
-import {recordsOfReport, reportToMail} from './paper.js';
+import {reportToMail} from './paper.js';
 
 const compose = async (server, mail) => {
   const job = await recordById(
@@ -15,12 +14,12 @@ const compose = async (server, mail) => {
   if (!job || isReplaced({delivery: job.reportDelivery}, mail)) {
     return null;
   }
-  const records = await recordsOfReport(server.db, job);
+  const {paper, parties} = await reportToMail(server, mail, job);
   return customerLetter(server, mail, {
-    parties: partiesOf(records),
+    parties,
     title: 'Job report',
     paragraphs: [`The report of our work on ${job.title} is attached.`],
-    papers: [reportToMail(server, mail, records)],
+    papers: [paper],
   });
 };
 

@@ -13,10 +13,6 @@ export const readPdfFont = name =>
 
 // fontkit needs a TextDecoder as it loads, and Hermes has none that reads ASCII.
 export const prepareForFonts = async () => {
-  try {
-    new global.TextDecoder('ascii').decode();
-  } catch {
-    const {TextDecoder} = await import('@exodus/bytes/encoding-lite.js');
-    global.TextDecoder = TextDecoder;
-  }
+  const {TextDecoder} = await import('@exodus/bytes/encoding-lite.js');
+  Object.assign(global, {TextDecoder});
 };
