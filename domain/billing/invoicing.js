@@ -45,9 +45,15 @@ export const isWaitingToSend = invoice => isBilled(invoice) && !invoice.number;
 export const outstandingOf = invoices =>
   sumField(invoices.filter(isUnpaid), 'balance');
 
-// A quote is before tax, so it is set against totals before tax.
-export const billedOf = invoices =>
+// A maintenance contract's invoices are on top of the job's quote.
+export const billsTheQuote = invoice =>
+  isBilled(invoice) && !invoice.onTopOfQuote;
+
+export const invoicedOf = invoices =>
   sumAmounts(invoices.filter(isBilled).map(netOf));
+
+// A quote is before tax, so it is set against totals before tax.
+export const billedOf = invoices => invoicedOf(invoices.filter(billsTheQuote));
 
 export const leftToBill = (job, invoices) => {
   const left = subtract(job.quotedAmount ?? ZERO, billedOf(invoices));

@@ -4,7 +4,7 @@ import Big from 'big.js';
 import {dayOf, HOUR_MS, msBetween} from '../calendar/calendar.js';
 import {isPositive, payable, sumField, ZERO} from '../money/money.js';
 import {EXPENSE_CATEGORY_NAMES} from '../records/expenses/kind.js';
-import {isBilled} from './invoicing.js';
+import {billsTheQuote} from './invoicing.js';
 import {isTaxable} from './pricing.js';
 import {itemNamed} from './priceList.js';
 
@@ -76,7 +76,7 @@ export const unbilledWorkOf = (jobId, tables, {draftId, lines = []} = {}) => {
 // Not so when a quote covers its work, or an invoice that names none may have.
 export const isBilledByWork = (job, invoices) =>
   !isPositive(job.quotedAmount ?? 0) &&
-  invoices.filter(isBilled).every(({lines}) => lines.some(line => line.work));
+  invoices.filter(billsTheQuote).every(({lines}) => lines.some(line => line.work));
 
 export const usuallyBilled = items => items.filter(item => !item.isDoubtful);
 

@@ -1,7 +1,7 @@
 // One job's figures over its whole life, by the same rules as a period's report.
 import {
-  billedOf,
   givenBackOf,
+  invoicedOf,
   isBilled,
   leftToBill,
   outstandingOf,
@@ -32,7 +32,7 @@ const forgoneOf = ({invoices, payments}) => {
 export const jobProfitOf = (job, records) => {
   const {invoices, expenses, timeEntries} = records;
   const received = totalOf(revenueRows(records, ALL_TIME));
-  const invoiced = billedOf(invoices);
+  const invoiced = invoicedOf(invoices);
   const labor = laborCostOf(timeEntries);
   const spent = sumField(expenses, 'amount');
   const toInvoice =

@@ -1,6 +1,6 @@
 // A job's states, and what is left to bill on it.
 import {lineageOf} from '../billing/corrections.js';
-import {isBilled, isUnpaid, leftToBill} from '../billing/invoicing.js';
+import {billsTheQuote, isUnpaid, leftToBill} from '../billing/invoicing.js';
 import {netOf} from '../billing/pricing.js';
 import {
   compareAmounts,
@@ -50,6 +50,7 @@ const coveredBy = draft => sumAmounts([netOf(draft), draft.discount ?? ZERO]);
 // Whether sending this draft would leave part of an unfinished job's quote for later.
 export const wouldBeDeposit = (draft, job, invoices) =>
   isOpenJob(job) &&
+  !draft.onTopOfQuote &&
   compareAmounts(coveredBy(draft), leftToBill(job, invoices)) < 0;
 
 // The one rule for every list, card and report. `invoices` are all of the job's, void ones too.
@@ -57,7 +58,7 @@ export const isToBeInvoiced = (job, invoices) => {
   if (job.status !== 'completed' || job.noInvoiceNeeded) {
     return false;
   }
-  const billed = invoices.filter(isBilled);
+  const billed = invoices.filter(billsTheQuote);
   return (
     !billed.length ||
     (isPositive(leftToBill(job, invoices)) &&

@@ -1,5 +1,5 @@
 // Quotes for the dashboard, as rows (`{record, day, amount}`), the oldest first. Amounts are with tax.
-import {isBilled, leftToBill} from '../billing/invoicing.js';
+import {billsTheQuote, leftToBill} from '../billing/invoicing.js';
 import {isWithin} from '../financials/periods.js';
 import {byDay} from '../financials/rows.js';
 import {isToBeInvoiced} from '../jobs/jobStatus.js';
@@ -41,7 +41,7 @@ export const quotesToInvoice = ({quotes, jobs, invoices}) =>
       return (
         job?.status === 'completed' &&
         !job.noInvoiceNeeded &&
-        !own.some(each => isBilled(each) && each.sentAt >= answer.at) &&
+        !own.some(each => billsTheQuote(each) && each.sentAt >= answer.at) &&
         !isToBeInvoiced(job, own) &&
         isPositive(leftToBill(job, own))
       );

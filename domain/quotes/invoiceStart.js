@@ -1,6 +1,6 @@
 // What an invoice starts with when its job has accepted quotes.
 import {takerOf, wholeOf} from '../billing/invoicedBefore.js';
-import {billedOf, isBilled} from '../billing/invoicing.js';
+import {billedOf, billsTheQuote, isBilled} from '../billing/invoicing.js';
 import {isTaxable, netOf, taxedOf, totalsOf} from '../billing/pricing.js';
 import {LIMITS} from '../limits.js';
 import {
@@ -40,7 +40,7 @@ export const openToDeduct = (quotes, invoices) => {
   const finals = invoices.filter(invoice => billsInFull(invoice, quotes));
   return invoices.filter(
     invoice =>
-      isBilled(invoice) &&
+      billsTheQuote(invoice) &&
       !finals.includes(invoice) &&
       !takerOf(invoice, finals),
   );
@@ -60,7 +60,7 @@ export const quoteOwedDeposit = (quotes, invoices) => {
   const invoiced = sumField(partBillsAmong(quotes, invoices), 'total');
   const isAnswered = ({answer}) =>
     invoices.some(
-      ({status, createdAt}) => status !== 'void' && createdAt >= answer.at,
+      ({status, createdAt, onTopOfQuote}) => status !== 'void' && !onTopOfQuote && createdAt >= answer.at,
     );
   return compareAmounts(invoiced, sumField(asking, 'deposit')) < 0
     ? asking.find(quote => !isAnswered(quote))

@@ -16,6 +16,7 @@ export {default as payments} from './payments/kind.js';
 export {default as priceItems} from './priceItems/kind.js';
 export {default as quotes} from './quotes/kind.js';
 export {default as refunds} from './refunds/kind.js';
+export {default as repeatingInvoices} from './repeatingInvoices/kind.js';
 export {default as replacedValues} from './replacedValues/kind.js';
 export {default as sites} from './sites/kind.js';
 export {default as timeEntries} from './timeEntries/kind.js';

@@ -13,6 +13,7 @@ export {default as parts} from './parts/operations.js';
 export {default as payments} from './payments/operations.js';
 export {default as quotes} from './quotes/operations.js';
 export {default as refunds} from './refunds/operations.js';
+export {default as repeatingInvoices} from './repeatingInvoices/operations.js';
 export {default as replacedValues} from './replacedValues/operations.js';
 export {default as sites} from './sites/operations.js';
 export {default as timeEntries} from './timeEntries/operations.js';

@@ -92,6 +92,7 @@ const eraseBusiness = async ({db, settings}, businessId) => {
     }
     await clearThrottle(tx, `mail ${businessId}`);
     await clearThrottle(tx, `trial mail ${businessId}`);
+    await clearThrottle(tx, `due work ${businessId}`);
     await fs.rm(pathOf({settings}, businessId), {
       recursive: true,
       force: true,
@@ -113,6 +114,8 @@ const eraseUser = (db, {id, email}) =>
         'quoteCopy',
         'emailReceipt',
         'emailStatement',
+        'remindOverdue',
+        'remindOfVisit',
       ])
       .execute();
     await tx

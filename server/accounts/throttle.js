@@ -42,6 +42,16 @@ export const throttle = async (db, now, key, rate, tries = 1) => {
   }
 };
 
+export const triesSoFar = async (db, now, key) =>
+  (
+    await db
+      .selectFrom('throttles')
+      .select('count')
+      .where('key', '=', key)
+      .where('endsAt', '>', now)
+      .executeTakeFirst()
+  )?.count ?? 0;
+
 export const clearThrottle = (db, key) =>
   db.deleteFrom('throttles').where('key', '=', key).execute();
 

@@ -119,6 +119,10 @@ const ROUTES = {
   'POST /invites': {who: OFFICE, body: NEW.invites},
   'POST /invites/:id/resend': {who: OFFICE},
   'DELETE /invites/:id': {who: OFFICE},
+  'POST /customers/:id/remind': {
+    who: OFFICE,
+    body: () => ({email: 'dana@example.test'}),
+  },
   'POST /jobs/:id/confirm': {
     who: OFFICE,
     body: () => ({email: 'dana@example.test'}),

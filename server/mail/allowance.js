@@ -2,7 +2,16 @@
 import {DAY_MS} from '../../domain/calendar/calendar.js';
 import {addressesIn} from '../../domain/contacts/emailLists.js';
 import {RATES} from '../../domain/limits.js';
-import {throttle} from '../accounts/throttle.js';
+import {throttle, triesSoFar} from '../accounts/throttle.js';
+
+const trialKey = ({id}) => `trial mail ${id}`;
+
+// Rules may use half of a trial's day, so that its people can still send their own mail.
+export const mailsToSpare = async ({db, clock, settings}, business) =>
+  business.plan === 'none'
+    ? Math.ceil(settings.trialMailsPerDay / 2) -
+      (await triesSoFar(db, clock.now(), trialKey(business)))
+    : Infinity;
 
 // Runs inside the write, so that a refusal uses none of the allowance.
 export const spendMailAllowance = async (tx, settings, books, mails) => {
@@ -20,7 +29,7 @@ export const spendMailAllowance = async (tx, settings, books, mails) => {
     await throttle(
       tx,
       now,
-      `trial mail ${business.id}`,
+      trialKey(business),
       rate,
       addresses.length,
     );

@@ -5,6 +5,7 @@ import {invoiceLetter} from '../invoices/letter.js';
 import {reportLetter} from '../jobReports/letter.js';
 import {QUOTE_LETTERS} from '../quotes/letters.js';
 import {reportDeliveryOn} from '../paper/delivery.js';
+import {inDaytime, REMINDER_LETTERS} from '../reminders/letters.js';
 import {confirmationLetter} from '../visits/letter.js';
 
 // Plain text only, so that a user's words can never be markup.
@@ -18,10 +19,11 @@ const linkLetter = (screen, words) => ({
 });
 
 export const LETTERS = {
-  emailInvoice: invoiceLetter,
+  emailInvoice: inDaytime(invoiceLetter),
   confirmVisits: confirmationLetter,
   emailReport: reportLetter,
   ...QUOTE_LETTERS,
+  ...REMINDER_LETTERS,
   confirm: linkLetter('confirm', () => ({
     subject: 'Confirm your email address',
     before: 'Open this link to confirm your address and start your free trial:',

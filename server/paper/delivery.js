@@ -1,6 +1,6 @@
 // The note on a record of how its latest email went: `delivery: {to, at, state, reason}`.
 // When it reached some addresses and not others, `refused` lists those.
-import {recordById} from '../db/records.js';
+import {recordsAmong} from '../db/records.js';
 import {commit} from '../records/commit.js';
 import {ownerOf} from './letter.js';
 
@@ -26,12 +26,12 @@ const reasonOf = ({error, couldNotBeMade}) => {
     : 'The mail server is not available.';
 };
 
-// Gives a letter's `report`. `idKey` is where the mail's details hold the record's id, and `field` where the record has its note.
+// Gives a letter's `report`. `idKey` is where the mail's details hold the record's id, or several, and `field` where the record has its note.
 export const reportDeliveryOn =
   (kind, idKey, field = 'delivery') =>
   async (server, mail, outcome) => {
     const {businessId, details} = mail;
-    const id = details[idKey];
+    const ids = [details[idKey]].flat();
     // With no mail service the letter only reaches a folder, and the customer has nothing.
     const filed = outcome.state === 'sent' && !server.settings.smtpUrl;
     const state = filed ? 'filed' : outcome.state;
@@ -45,11 +45,13 @@ export const reportDeliveryOn =
       record &&
       isLatest({delivery: record[field]}, mail) &&
       (record[field].state !== state || record[field].reason !== reason);
-    if (!isNews(await recordById(server.db, businessId, kind, id))) {
+    const records = await recordsAmong(server.db, businessId, kind, 'id', ids);
+    if (!records.some(isNews)) {
       return;
     }
     const member = await ownerOf(server.db, businessId);
     await commit(server, {member, request: 'mail'}, async ({books, run}) => {
+      for (const {id} of records) {
       const record = await run(books.find(kind, id));
       if (isNews(record)) {
         books.change(kind, id, {
@@ -62,5 +64,6 @@ export const reportDeliveryOn =
           },
         });
       }
+}
     });
   };

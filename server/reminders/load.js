@@ -57,7 +57,7 @@ export const loadForPlan = async (db, business, today) => {
 
   const visits = business.remindsOfVisits
     ? await find('visits', query =>
-        query.where('startAt', '>=', start).where('startAt', '<', end),
+        query.where('endAt', '>', start).where('startAt', '<', end),
       )
     : [];
   const invoices = business.overdueReminderDays.length

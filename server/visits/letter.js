@@ -56,7 +56,7 @@ const listOf = (appointments, parties, {currency, timeZone}) => {
 
 // Gives a letter's `compose`, for a mail whose details have a `jobId`. It tells the job's
 // appointments as they stand when it leaves, and with none left it is dropped.
-// `choose(coming, {job, mail, business})` narrows them, and `words(job)` gives `{title, opening}`.
+// `choose(coming, {job, customer, business, mail})` narrows them, and `words(job)` gives `{title, opening}`.
 export const composeVisitLetter =
   ({choose, words}) =>
   async (server, mail) => {
@@ -73,7 +73,7 @@ export const composeVisitLetter =
       recordsWhere(db, businessId, 'visits', {jobId: job.id}),
     ]);
     const coming = comingAppointments(job, visits, now);
-    const appointments = choose(coming, {job, mail, business});
+    const appointments = choose(coming, {job, customer, business, mail});
     if (!appointments.length) {
       return null;
     }

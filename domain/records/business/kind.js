@@ -1,6 +1,7 @@
 // The business's own details, numbering and subscription.
 import {zoneNamed} from '../../calendar/calendar.js';
 import {LIMITS} from '../../limits.js';
+import {RULE_FIELDS, RULE_STATE} from '../../reminders/fields.js';
 import {
   currencyField,
   decimalField,
@@ -111,6 +112,7 @@ export default defineKind({
       notEmpty: 'Choose a currency.',
     }),
     ...WEEK_FIELDS,
+    ...RULE_FIELDS,
   },
   together: [{names: ['workStartsAt', 'workEndsAt']}],
   readOnly: {
@@ -126,6 +128,7 @@ export default defineKind({
     planPeriod: text(),
     subscriptionState: text({default: 'trial'}),
     graceStartedAt: instant(),
+    ...RULE_STATE,
   },
   technician: {
     rows: everyRow,

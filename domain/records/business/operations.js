@@ -70,6 +70,9 @@ function* update(books, _id, {laborRateFrom, ...edits}) {
   const business = books.edit('business', before.id, edits);
   demandHours(business);
   books.change('business', before.id, {country: countryOfBusiness(business)});
+  if (edits.overdueReminderDays && !before.overdueReminderDays.length) {
+    books.change('business', before.id, {overdueRuleSince: books.at});
+  }
   if (edits.logoId) {
     yield* books.need('logos', edits.logoId);
     books.change('logos', edits.logoId, {wasUsed: true});

@@ -1,6 +1,7 @@
 // Someone whom the business works for.
 import {emailListField} from '../../contacts/emailLists.js';
 import {LIMITS} from '../../limits.js';
+import {LEFT_OUT} from '../../reminders/fields.js';
 import {defineKind} from '../defineKind.js';
 import {flag, integer, json, longText, text} from '../fieldTypes.js';
 import {linkedFromMyJob} from '../rowRules.js';
@@ -29,6 +30,7 @@ export default defineKind({
       since: 11,
     }),
     taxExempt: flag({label: 'Tax exempt', since: 11}),
+    ...LEFT_OUT,
     archived: flag({label: 'Archived', filter: true}),
   },
   readOnly: {

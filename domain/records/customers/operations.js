@@ -1,5 +1,6 @@
 // A customer's phone number is typed freely, and stored in one form.
 import {phoneOf, readPhone} from '../../contacts/phoneNumbers.js';
+import {REMIND} from './reminding.js';
 
 const phoneFields = (books, typed) => {
   const {number = null, extension = null} = typed
@@ -31,4 +32,5 @@ const withLostExtension = (_books, lost, before) =>
 export default {
   create: {run: create},
   update: {run: update, lostInputs: withLostExtension},
+  remind: REMIND,
 };

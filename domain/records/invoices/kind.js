@@ -2,6 +2,7 @@
 import {INVOICE_STATUS_NAMES} from '../../billing/invoicing.js';
 import {LIMITS} from '../../limits.js';
 import {ZERO} from '../../money/money.js';
+import {REMINDED, TURN_FIELDS} from '../../reminders/fields.js';
 import {idField, listField} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
 import {
@@ -67,6 +68,8 @@ export default defineKind({
       search: ({customer, job}) => [customer.name, job.title, job.address],
     }),
     delivery: json(),
+    ...REMINDED,
+    ...TURN_FIELDS,
     log: json({default: []}),
     adjustmentLog: json({default: [], since: 22}),
   },

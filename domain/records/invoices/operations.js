@@ -57,6 +57,8 @@ function* completeDraft(books, id, edits) {
   }
   if (edits.correctsInvoiceId) {
     yield* demandOnlyReplacement(books, draft);
+    const corrected = yield* books.find('invoices', edits.correctsInvoiceId);
+    books.change('invoices', id, {onTopOfQuote: !!corrected?.onTopOfQuote});
   }
   books.change('invoices', id, {
     balance: draft.total,

@@ -3,6 +3,7 @@ import {mergeSets} from '../../edits/merges.js';
 import {JOB_STATUS_NAMES} from '../../jobs/jobStatus.js';
 import {LIMITS} from '../../limits.js';
 import {ZERO} from '../../money/money.js';
+import {REMINDED} from '../../reminders/fields.js';
 import {defineKind} from '../defineKind.js';
 import {
   choice,
@@ -79,6 +80,7 @@ export default defineKind({
     touchedOn: day(),
     // How the last emailed confirmation of its visits went.
     delivery: json({since: 20}),
+    ...REMINDED,
   },
   technician: {
     rows: listsMe('assigneeIds'),
