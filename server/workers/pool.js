@@ -17,7 +17,8 @@ const pool = new Tinypool({
   filename: new URL('worker.js', import.meta.url).href,
   runtime: 'child_process',
   serialization: 'advanced',
-  execArgv: [`--max-old-space-size=${HEAP_MB}`],
+  // The second keeps a larger nursery, from NODE_OPTIONS, from raising the cap.
+  execArgv: [`--max-old-space-size=${HEAP_MB}`, '--max-semi-space-size=16'],
   env: process.env,
   minThreads: 0,
   maxThreads: WORKERS,
