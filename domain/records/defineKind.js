@@ -12,6 +12,7 @@
 //   held          which rows a device keeps: 'always'; 'withJob', and all that have
 //                 no job; or 'withJobOrRecent', and recent ones that have none
 //   dated         the field that dates it, or a `[start, end]` pair
+//   heldWhile     `{flag: value}`. A 'withJobOrRecent' row that has them all is kept at any age
 //   neededOn      `record => day`, when it keeps its job on devices longer than its date would
 //   namedBy       the fields that tell one record from another in a sentence
 //   describe      `(those fields, words) => parts` of that sentence. See wording.js

@@ -22,14 +22,18 @@ const touchedJobs = (changes, today) => {
   return days;
 };
 
-// A clock left running keeps its job on devices, or nobody could stop it. So does
-// money on a void invoice.
+// A clock left running keeps its job on devices, or nobody could stop it. So do
+// a shift to review, and money on a void invoice.
 function* isDoneWith(books, job) {
   const jobId = job.id;
   return (
     !isOpenJob(job) &&
     isSettled(job, yield* books.where('invoices', {jobId})) &&
     !(yield* books.where('timeEntries', {jobId, endAt: null})).length &&
+    !(yield* books.where('timeEntries', {
+      jobId,
+      ...KINDS.timeEntries.heldWhile,
+    })).length &&
     !(yield* books.where('payments', {jobId, flagged: true})).length
   );
 }

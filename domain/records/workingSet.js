@@ -14,8 +14,14 @@ export const lastDatedField = kind => {
   return endField ?? startField;
 };
 
-export const isRecent = (kind, record, since) =>
-  (record[lastDatedField(kind)] ?? since) >= since;
+const isWaiting = ({heldWhile}, record) =>
+  !!heldWhile &&
+  Object.entries(heldWhile).every(([field, value]) => record[field] === value);
+
+// Whether a device keeps it even without its job.
+export const isHeldAlone = (kind, record, since) =>
+  (record[lastDatedField(kind)] ?? since) >= since ||
+  isWaiting(KINDS[kind], record);
 
 // Some device may lack this job, so its next change must bring all of it.
 export const isDormant = (job, since) =>

@@ -33,10 +33,17 @@ const looseAndRecent =
     const dated = lastDatedField(kind);
     const mayBeRunning =
       dated !== 'createdAt' && !KINDS[kind].fields[dated].required;
-    return (isOffice(member) ? withNoJob(query) : query).where(eb => {
-      const recent = eb(dated, '>=', recentSince(now));
-      return mayBeRunning ? recent.or(dated, 'is', null) : recent;
-    });
+    const waiting = Object.entries(KINDS[kind].heldWhile ?? {});
+    return (isOffice(member) ? withNoJob(query) : query).where(eb =>
+      eb.or(
+        [
+          eb(dated, '>=', recentSince(now)),
+          mayBeRunning && eb(dated, 'is', null),
+          waiting.length > 0 &&
+            eb.and(waiting.map(([field, is]) => eb(field, '=', Number(is)))),
+        ].filter(Boolean),
+      ),
+    );
   };
 
 const heldJobs = async (recordSet, afterId, rest) => {

@@ -375,6 +375,37 @@ test("two tabs do not overwrite each other's queue", async () => {
   expect(await itemsOf('/customers')).toHaveLength(4);
 });
 
+test('a long shift stays on devices until it is reviewed, however old', async () => {
+  const job = await newJob(owner, {status: 'cancelled'});
+  const shifts = [];
+  for (const [jobId, day] of [
+    [job.id, '2020-01-01'],
+    [null, '2020-02-01'],
+  ]) {
+    const times = {startAt: `${day}T01:00:00Z`, endAt: `${day}T23:00:00Z`};
+    shifts.push(await owner.post('/time-entries', {jobId, ...times}));
+  }
+  const fourMonthsOn = async () => {
+    for (let hop = 0; hop < 2; hop += 1) {
+      await site.clock.advance(60 * DAY_MS);
+      await phone.refresh();
+    }
+    return tablesOf(phone).timeEntries.all;
+  };
+  await site.sql(
+    `update business set "trialEndsAt" = '2199-01-01T00:00:00.000Z'`,
+  );
+  await synced(phone);
+  expect(await fourMonthsOn()).toHaveLength(2);
+  const fresh = await track(signedInDevice(site, owner, makeHardware(site)));
+  expect(tablesOf(fresh).timeEntries.all).toHaveLength(2);
+
+  for (const {id} of shifts) {
+    await owner.patch(`/time-entries/${id}`, {reviewed: true});
+  }
+  expect(await fourMonthsOn()).toEqual([]);
+});
+
 test('an old job is evicted, fetched when asked for, and comes whole when it changes', async () => {
   const job = await newJob(owner, {status: 'cancelled'});
   const note = await owner.post('/documents', {

@@ -2,7 +2,7 @@
 import {addDays} from '~domain/calendar/calendar';
 import {JOB_PARTS, KINDS} from '~domain/records/kinds';
 import {isOffice} from '~domain/records/permissions';
-import {isJobHeld, isRecent, recentSince} from '~domain/records/workingSet';
+import {isHeldAlone, isJobHeld, recentSince} from '~domain/records/workingSet';
 import {selectWrites} from '~redux/outbox';
 import {editsOf} from './table';
 
@@ -23,12 +23,12 @@ const staleEdits = ({tables, usedOn, memberId}, since, wanted) => {
     const loose = ages
       ? tables[kind].all.filter(
           record =>
-            !tables.jobs.get(record.jobId) && !isRecent(kind, record, since),
+            !tables.jobs.get(record.jobId) && !isHeldAlone(kind, record, since),
         )
       : [];
     const underJobs = jobs
       .flatMap(job => tables[kind].by('jobId', job.id))
-      .filter(record => office || !ages || !isRecent(kind, record, since));
+      .filter(record => office || !ages || !isHeldAlone(kind, record, since));
     removed[kind] = [...loose, ...underJobs]
       .map(record => record.id)
       .filter(id => !keeps(id));

@@ -22,6 +22,7 @@ export default defineKind({
   plural: 'time entries',
   ability: 'work',
   held: 'withJobOrRecent',
+  heldWhile: {flagged: true, reviewed: false},
   dated: ['startAt', 'endAt'],
   fields: {
     jobId: link('jobs', {
