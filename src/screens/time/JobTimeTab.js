@@ -3,7 +3,16 @@ import {useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import {JobTabBody} from '~components/jobs/JobTabBody';
-import {BlankState, Button, Card, List, Row, ValueLine} from '~components/kit';
+import {
+  BlankState,
+  Button,
+  Card,
+  List,
+  Row,
+  Text,
+  ValueLine,
+} from '~components/kit';
+import {msBetween} from '~domain/calendar/calendar';
 import {laborCostOf} from '~domain/time/labor';
 import {durationText, jobSheetOf, minutesIn} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
@@ -13,6 +22,7 @@ import {usePeople} from '~hooks/usePeople';
 import {useRelated} from '~hooks/useRecords';
 import {ClockButton} from './ClockButton';
 import {TimeDayCard} from './TimeDayCard';
+import {costedAs} from './wording';
 
 export const JobTimeTab = ({job}) => {
   const navigation = useNavigation();
@@ -26,6 +36,14 @@ export const JobTimeTab = ({job}) => {
     () => jobSheetOf(entries, business.timeZone, now),
     [entries, business.timeZone, now],
   );
+
+  const wordsOf = entry => ({
+    title: people.get(entry.memberId).name,
+    detail:
+      can('reports') &&
+      entry.endAt &&
+      `${costedAs(msBetween(entry.startAt, entry.endAt), money(entry.laborRate))} = ${money(laborCostOf([entry]))}`,
+  });
 
   const footer = allowed && (
     <Row align="stretch">
@@ -46,10 +64,12 @@ export const JobTimeTab = ({job}) => {
         value={durationText(minutesIn(days))}
       />
       {can('reports') && (
-        <ValueLine
-          label="Labor cost of finished entries"
-          value={money(laborCostOf(entries))}
-        />
+        <>
+          <ValueLine label="Labor cost" value={money(laborCostOf(entries))} />
+          <Text variant="caption" color="muted">
+            Finished entries, each to the second and at its own rate.
+          </Text>
+        </>
       )}
     </Card>
   );
@@ -59,13 +79,7 @@ export const JobTimeTab = ({job}) => {
       <List
         data={days}
         header={days.length ? totals : undefined}
-        renderRow={day => (
-          <TimeDayCard
-            day={day}
-            now={now}
-            wordsOf={entry => ({title: people.get(entry.memberId).name})}
-          />
-        )}
+        renderRow={day => <TimeDayCard day={day} now={now} wordsOf={wordsOf} />}
         empty={
           <BlankState
             icon={Clock}

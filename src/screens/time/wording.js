@@ -1,6 +1,7 @@
 // How a time entry is written.
 import {formatInstant} from '~domain/calendar/calendar';
 import {startText, timesText} from '~domain/schedule/wording';
+import {exactDurationText} from '~domain/time/timesheet';
 
 export const GENERAL_TIME = 'General time';
 
@@ -19,3 +20,6 @@ export const entryTimesText = (entry, zone, {withDay} = {}) => {
 // "Boiler (9:00 AM – 4:00 PM) and 2 more"
 export const overlappedText = (entry, jobs, zone, more = 0) =>
   `${workName(entry.jobId, jobs)} (${entryTimesText(entry, zone)})${more ? ` and ${more} more` : ''}`;
+
+export const costedAs = (ms, hourly) =>
+  `${exactDurationText(ms)} at ${hourly} an hour`;

@@ -6,14 +6,11 @@ import {unticked} from '~domain/jobs/checklist';
 import {JOB_STATUS_NAMES} from '~domain/jobs/jobStatus';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {dayText, startText, whenText} from '~domain/schedule/wording';
-import {exactDurationText} from '~domain/time/timesheet';
-import {overlappedText, workName} from '~screens/time/wording';
+import {costedAs, overlappedText, workName} from '~screens/time/wording';
 import {countOf} from '~utils/countOf';
 import {shortened} from '~utils/shortened';
 
 const shortDay = day => formatDay(day, 'MMM D');
-const costedAs = (ms, hourly) =>
-  `${exactDurationText(ms)} at ${hourly} an hour`;
 const nameIn = (table, id) => table.get(id)?.name;
 const numberOf = invoice => invoice.number ?? 'Waiting to send';
 
