@@ -1,5 +1,7 @@
 // Reading records. They come from this device, unsent work included.
-import {useCallback, useSyncExternalStore} from 'react';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {lruMemoize} from '@reduxjs/toolkit';
+import isSame from 'fast-deep-equal';
 import {useDevice} from './useDevice';
 import {useShownView} from './useWhileShown';
 
@@ -8,6 +10,16 @@ export const useView = select => {
   const view = useShownView();
   return useSyncExternalStore(view.subscribe, () => select(view.get()));
 };
+
+// Something small that a steady `derive(tables)` makes. It renders again only when that differs in content.
+export const useDerived = derive =>
+  useView(
+    useMemo(
+      () =>
+        lruMemoize(({tables}) => derive(tables), {resultEqualityCheck: isSame}),
+      [derive],
+    ),
+  );
 
 // Every table, by kind. It renders again at any change; prefer the hooks below.
 export const useTables = () => useView(({tables}) => tables);

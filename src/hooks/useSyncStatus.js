@@ -73,6 +73,13 @@ export const useStuckCounts = () => ({
         item => item.failure && !item.awaitsWrite,
       ).length,
   ),
+  // Trying again does nothing for a file that has no job or amount yet, or whose document has gone.
+  unfiled: useSelector(
+    state =>
+      selectUnsentUploads(state).filter(
+        item => item.unfiled || item.failure?.code === 'not_found',
+      ).length,
+  ),
 });
 
 // Gives `refresh()`, which asks the server now and resolves when it has answered or failed.

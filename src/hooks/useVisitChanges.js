@@ -7,7 +7,7 @@ import {isOnSchedule} from '~domain/schedule/days';
 import {useAccount} from './useAccount';
 import {useNow} from './useNow';
 import {usePreference} from './usePreference';
-import {useRelated, useTable} from './useRecords';
+import {useRelated, useView} from './useRecords';
 
 const NONE = {};
 
@@ -38,7 +38,7 @@ export const useVisitChanges = () => {
   // The office makes the changes, so it gets no marks.
   const watching = !can('runJobs');
   const own = useRelated('visits', 'assigneeId', watching && memberId);
-  const jobs = useTable('jobs');
+  const jobs = useView(({tables}) => watching && tables.jobs);
   const now = useNow(watching ? MINUTE_MS : DAY_MS);
   const [seen, setSeen] = usePreference('seenVisits', null);
   const titles = useJobTitles(watching ? seen : null, jobs);

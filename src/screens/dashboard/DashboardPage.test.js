@@ -5,11 +5,12 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
-import {makeHardware, signedInDevice} from '../../../testing/device';
+import {makeHardware, signedInDevice, tablesOf} from '../../../testing/device';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {Text} from '~components/kit';
 import {DeviceProvider} from '~hooks/useDevice';
 import {LookProvider} from '~theme';
+import {createStep} from '~utils/steps';
 import {columnsOf, inOrder} from './arrangement';
 import {OFFICE_CARDS, SOLO_CARDS} from './cardCatalogue';
 import {ProfitTrend} from './cards/ProfitTrend';
@@ -33,6 +34,7 @@ describe('on a phone', () => {
   let site;
   let owner;
   let hardware;
+  let device;
   let time;
 
   beforeAll(async () => {
@@ -53,7 +55,7 @@ describe('on a phone', () => {
   const openDashboard = async (fontScale = 1) => {
     Dimensions.set({window: {...PHONE.frame, scale: 2, fontScale}});
     hardware = makeHardware(site);
-    const device = await signedInDevice(site, owner, {
+    device = await signedInDevice(site, owner, {
       ...hardware,
       pacing: {delayFor: () => 60000},
     });
@@ -90,6 +92,34 @@ describe('on a phone', () => {
     hardware.link.online = true;
     await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
     expect(await screen.findByText('2 leads not booked')).toBeTruthy();
+  });
+
+  test('a save draws only the cards that it changes', async () => {
+    await openDashboard();
+    const drawnBy = async step => {
+      Text.mockClear();
+      await act(() => device.outbox.save(step));
+      return Text.mock.calls
+        .map(([{children}]) => children)
+        .filter(text => !/^(Dashboard|Tue, Mar 9|Offline|View)/.test(text));
+    };
+    const spend = amount =>
+      createStep('expenses', {amount, category: 'fuel', date: '2027-02-01'});
+    expect(await drawnBy(createStep('customers', {name: 'Ito'}))).toEqual([]);
+    const [lead] = tablesOf(device).jobs.by('status', 'lead');
+    const other = createStep('jobs', {
+      customerId: lead.customerId,
+      title: 'Old',
+      status: 'cancelled',
+    });
+    expect(await drawnBy(other)).toEqual([]);
+    const drawn = await drawnBy(spend(12));
+    expect(drawn).toContain('$12.00');
+    expect(drawn).not.toEqual(
+      expect.arrayContaining([
+        expect.stringMatching(/jobs|invoices|schedule|profit|attention/),
+      ]),
+    );
   });
 
   test('a card that fails leaves the others standing, and can be tried again', async () => {
@@ -142,16 +172,16 @@ test('cards fill one, two or three columns, and leave none blank', () => {
       rows.map(row => row.map(card => card.key).join('+')).join(' '),
     );
   expect(dealt(OFFICE_CARDS, 1)).toEqual([
-    'start jobs+unpaid attention visit schedule month projection clock crew',
+    'start jobs+unpaid attention visit schedule month projection quotes clock crew',
   ]);
   expect(dealt(OFFICE_CARDS, 3)).toEqual([
-    'start jobs+unpaid attention',
-    'visit schedule crew',
-    'month projection clock',
+    'start jobs+unpaid attention crew',
+    'visit schedule clock',
+    'month projection quotes',
   ]);
   expect(dealt(SOLO_CARDS, 2)).toEqual([
-    'start jobs+unpaid attention month clock',
-    'visit schedule projection',
+    'start jobs+unpaid attention month quotes',
+    'visit schedule projection clock',
   ]);
   const few = inOrder(OFFICE_CARDS, [
     'attention',

@@ -10,17 +10,29 @@ import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 
 const AS_FIRST = {order: [], hidden: []};
 
-// On a phone, a running clock would otherwise be two screens down.
-const WHILE_WORKING = ['clock', 'visit'];
+// A phone's first screen is for what needs doing today, and a running clock comes before that.
+const TODAY = ['start', 'attention', 'schedule', 'visit'];
+const TODAY_ALONE = ['start', 'attention', 'visit', 'schedule'];
+const WHILE_WORKING = ['clock', 'visit', 'start', 'attention', 'schedule'];
+
+const phoneOrderOf = (running, alone) => {
+  if (running) {
+    return WHILE_WORKING;
+  }
+  return alone ? TODAY_ALONE : TODAY;
+};
 
 export const useCards = () => {
   const {memberId, can} = useAccount();
   const office = can('reports');
   const running = useRunningEntry(memberId);
   const {columns, short} = useLayout();
-  const working = (columns === 1 || short) && office && !!running;
-  const officeCards =
-    usePeople().bookable.length > 1 ? OFFICE_CARDS : SOLO_CARDS;
+  const alone = usePeople().bookable.length < 2;
+  const usualOrder =
+    office && (columns === 1 || short)
+      ? phoneOrderOf(running, alone)
+      : AS_FIRST.order;
+  const officeCards = alone ? SOLO_CARDS : OFFICE_CARDS;
   const cards = office ? officeCards : TECHNICIAN_CARDS;
   const [chosen, choose] = usePreference(
     office ? 'officeCards' : 'technicianCards',
@@ -28,10 +40,7 @@ export const useCards = () => {
   );
   return useMemo(() => {
     const {order, hidden} = chosen;
-    const all = inOrder(
-      cards,
-      working && !order.length ? WHILE_WORKING : order,
-    );
+    const all = inOrder(cards, order.length ? order : usualOrder);
     return {
       all,
       shown: all.filter(card => !hidden.includes(card.key)),
@@ -53,5 +62,5 @@ export const useCards = () => {
         }),
       reset: () => choose(AS_FIRST),
     };
-  }, [cards, working, chosen, choose]);
+  }, [cards, usualOrder, chosen, choose]);
 };

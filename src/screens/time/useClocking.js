@@ -13,7 +13,7 @@ import {CORRECTING_MS} from '~domain/time/labor';
 import {durationText, minutesOf} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useReadNow} from '~hooks/useNow';
-import {useReadTables, useRelated, useTable, useView} from '~hooks/useRecords';
+import {useReadTables, useRelated, useView} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {useStops} from '~hooks/useStops';
 import {openScreen} from '~routes/navigation';
@@ -41,13 +41,16 @@ export const useClocking = () => {
   const now = useReadNow();
   const readTables = useReadTables();
   const save = useSave();
-  const jobs = useTable('jobs');
   const visits = useRelated('visits', 'assigneeId', memberId);
   const running = useRunningEntry(memberId);
   const stops = useStops(memberId);
   const current = currentStop(stops.today, stops.now);
   const forgotten = running && likelyFinishOf(running, visits, stops.now);
+  const runningName = useView(
+    ({tables}) => running && workName(running.jobId, tables.jobs),
+  );
 
+  const nameOf = jobId => workName(jobId, readTables().jobs);
   const chooseJob = () => ask('job');
 
   // `key` is that of the write that stopped a clock.
@@ -70,7 +73,7 @@ export const useClocking = () => {
     const step = clockInStep(jobId, at);
     const key = await save(closing);
     await save(step);
-    showToast(`Clocked in: ${shortened(workName(jobId, jobs))}`, {
+    showToast(`Clocked in: ${shortened(nameOf(jobId))}`, {
       action: [
         {label: 'Change', onPress: chooseJob},
         undoAction([closing, step].filter(Boolean), key),
@@ -81,11 +84,12 @@ export const useClocking = () => {
   const finish = async closing => {
     const key = await save(closing);
     const minutes = minutesOf({...running, ...closing.body});
-    const job = jobs.get(running.jobId);
-    const wrapUp = job && isOpenJob(job) && {
-      label: 'Wrap up',
-      onPress: () => openScreen('WrapUp', {jobId: job.id}),
-    };
+    const job = readTables().jobs.get(running.jobId);
+    const wrapUp = job &&
+      isOpenJob(job) && {
+        label: 'Wrap up',
+        onPress: () => openScreen('WrapUp', {jobId: job.id}),
+      };
     showToast(`Clocked out after ${durationText(minutes)}`, {
       action: [wrapUp, undoAction([closing], key)],
     });
@@ -97,18 +101,18 @@ export const useClocking = () => {
   // A forgotten clock ends by `closing`, as its person says, and the new one starts now.
   const switchTo = (jobId, closing) => {
     const at = now();
-    const next = {jobId, name: workName(jobId, jobs)};
+    const next = {jobId, name: nameOf(jobId)};
     return forgotten && !closing
       ? afterClosing(() => ask('finish', {next}))
       : start(jobId, at, closing ?? clockOutStep(running, at));
   };
 
   const agreesToJob = jobId =>
-    jobs.get(jobId)?.status !== 'cancelled' ||
+    readTables().jobs.get(jobId)?.status !== 'cancelled' ||
     confirmAction({
       tone: 'warning',
       title: 'This job was cancelled',
-      message: `Time on ${workName(jobId, jobs)} still counts in your hours, and the job stays cancelled.`,
+      message: `Time on ${nameOf(jobId)} still counts in your hours, and the job stays cancelled.`,
       action: 'Clock in anyway',
     });
 
@@ -124,7 +128,7 @@ export const useClocking = () => {
       (await confirmAction({
         tone: 'warning',
         title: 'You are already clocked in',
-        message: `Clock out of ${workName(running.jobId, jobs)} before you clock in on ${workName(jobId, jobs)}.`,
+        message: `Clock out of ${nameOf(running.jobId)} before you clock in on ${nameOf(jobId)}.`,
         action: SWITCH,
       }));
     return agreed && switchTo(jobId);
@@ -132,7 +136,7 @@ export const useClocking = () => {
 
   const moveTo = async jobId => {
     await save(updateStep('timeEntries', running.id, {jobId}));
-    showToast(`This time now counts for ${shortened(workName(jobId, jobs))}`);
+    showToast(`This time now counts for ${shortened(nameOf(jobId))}`);
   };
 
   // Hours already worked never move to another job unasked.
@@ -145,8 +149,8 @@ export const useClocking = () => {
       msBetween(running.startAt, now()) < CORRECTING_MS
         ? 'move'
         : await askChoice({
-            title: `Change to ${workName(jobId, jobs)}`,
-            message: `You have ${durationText(minutes)} on ${workName(running.jobId, jobs)}. Switching leaves that time there.`,
+            title: `Change to ${nameOf(jobId)}`,
+            message: `You have ${durationText(minutes)} on ${nameOf(running.jobId)}. Switching leaves that time there.`,
             choices: [
               {label: SWITCH, value: 'switch'},
               {label: 'Move that time too', value: 'move', variant: 'outline'},
@@ -158,7 +162,7 @@ export const useClocking = () => {
   return {
     allowed: canChange('work'),
     running,
-    runningName: running && workName(running.jobId, jobs),
+    runningName,
     forgotten,
     stops,
     current,

@@ -3,7 +3,7 @@
 import {useCallback} from 'react';
 import {useAccount} from '~hooks/useAccount';
 import {useStuckCounts} from '~hooks/useSyncStatus';
-import {useUploadActions, useUploads} from '~hooks/useUploads';
+import {useUploadActions} from '~hooks/useUploads';
 import {countOf} from '~utils/countOf';
 import {useFigureContext, useSummary} from '../figures/useFigures';
 import {stalledWork} from './stalledWork';
@@ -18,11 +18,7 @@ const useStalledWork = () => {
 
 export const useAttention = () => {
   const uploads = useUploadActions();
-  const {refused, failed} = useStuckCounts();
-  // Trying again does nothing for a file that has no job or amount yet, or whose document has gone.
-  const unfiled = useUploads().items.some(
-    item => item.unfiled || item.failure?.code === 'not_found',
-  );
+  const {refused, failed, unfiled} = useStuckCounts();
   return [
     refused > 0 && {
       key: 'refused',

@@ -1,6 +1,7 @@
 // Everything that has stalled, each with the button that fixes it. Gone when there is nothing.
-import {Fragment, useState} from 'react';
+import {memo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
+import isSame from 'fast-deep-equal';
 import styled from 'styled-components/native';
 import {Divider, Row, Text, TitledCard, Touch} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
@@ -8,42 +9,54 @@ import {useLayout} from '~hooks/useLayout';
 import {FixButton} from '../FixButton';
 import {useAttention} from '../attention/useAttention';
 
-export const AttentionCard = () => {
+// On a phone the card must leave room for the day's schedule.
+const SHOWN_ON_PHONE = 3;
+const SHOWN_IF_WIDE = 6;
+
+const Item = memo(({title, detail, opens, fix, readOnly}) => {
   const navigation = useNavigation();
+  const {fontScale} = useLayout();
+  return (
+    <>
+      <Divider />
+      <Row wrap>
+        <Words
+          style={{flexBasis: 150 * fontScale}}
+          onPress={() => navigation.navigate(...opens)}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        </Words>
+        {!readOnly && <FixButton fix={fix} />}
+      </Row>
+    </>
+  );
+}, isSame);
+
+export const AttentionCard = () => {
   const {readOnly} = useAccount();
-  const {wide, fontScale} = useLayout();
+  const {wide} = useLayout();
   const items = useAttention();
   const [unfolded, setUnfolded] = useState(false);
   if (!items.length) {
     return null;
   }
-  // In one column the card must leave room for the day's schedule.
-  const kept = items.filter(item => item.tier === 'now').length + 1;
-  const folds = !wide && items.length > kept + 1;
-  const link = folds && {
+  const kept = Math.max(
+    wide ? SHOWN_IF_WIDE : SHOWN_ON_PHONE,
+    items.filter(item => item.tier === 'now').length + 1,
+  );
+  const link = items.length > kept && {
     label: unfolded ? 'Fewer' : `${items.length - kept} more`,
     onPress: () => setUnfolded(!unfolded),
   };
 
   return (
-    <TitledCard title="Needs attention" edge="accent" link={link}>
+    <TitledCard title="Needs attention" edge="accent" gap={6} link={link}>
       {items
-        .slice(0, folds && !unfolded ? kept : undefined)
+        .slice(0, unfolded ? undefined : kept)
         .map(({key, title, detail, opens, fix}) => (
-          <Fragment key={key}>
-            <Divider />
-            <Row wrap>
-              <Words
-                style={{flexBasis: 150 * fontScale}}
-                onPress={() => navigation.navigate(...opens)}>
-                <Text variant="strong">{title}</Text>
-                <Text variant="small" color="muted">
-                  {detail}
-                </Text>
-              </Words>
-              {!readOnly && <FixButton fix={fix} />}
-            </Row>
-          </Fragment>
+          <Item key={key} {...{title, detail, opens, fix, readOnly}} />
         ))}
     </TitledCard>
   );

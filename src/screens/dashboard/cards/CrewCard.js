@@ -19,7 +19,7 @@ import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
-import {useRelated, useTable} from '~hooks/useRecords';
+import {useRecord, useRelated, useView} from '~hooks/useRecords';
 import {workName} from '~screens/time/wording';
 
 const FOLDED_ROWS = 5;
@@ -28,12 +28,12 @@ const CrewRow = ({entry, person: {name, colorKey}}) => {
   const {id, memberId, jobId, startAt} = entry;
   const navigation = useNavigation();
   const {readOnly} = useAccount();
-  const jobs = useTable('jobs');
+  const work = useView(({tables}) => workName(jobId, tables.jobs));
   const visits = useRelated('visits', 'assigneeId', memberId);
   const now = useNow();
   const minutes = Math.max(0, Math.floor(msBetween(startAt, now) / MINUTE_MS));
   const forgotten = !!likelyFinishOf(entry, visits, now);
-  const address = jobs.get(jobId)?.address;
+  const address = useRecord('jobs', jobId)?.address;
   const worked = jobId
     ? ['Job', {id: jobId, tab: 'time'}]
     : ['TimeClock', {who: memberId}];
@@ -49,7 +49,7 @@ const CrewRow = ({entry, person: {name, colorKey}}) => {
             <Text variant="label">{durationText(minutes)}</Text>
           </Row>
           <Text variant="small" color="muted">
-            {[workName(jobId, jobs), address].filter(Boolean).join('\n')}
+            {[work, address].filter(Boolean).join('\n')}
           </Text>
           {forgotten && (
             <Text variant="label" color="warning">

@@ -70,6 +70,8 @@ const Visit = ({
     visit &&
     (dayOf(visit.startAt, zone) === today ? timesText : whenText)(visit, zone);
   const {word, color} = STANDINGS[standing] ?? {};
+  // With no clock running, the dashboard's one Clock in does it.
+  const switches = !!running && running.jobId !== job.id;
   const change = labelOf(visit?.id);
   const open = () => {
     markSeen([visit?.id]);
@@ -124,7 +126,7 @@ const Visit = ({
       </Row>
       <Row wrap gap={6}>
         <TextButton worded grow style={SNUG} {...{visit, contact}} />
-        {allowed && running?.jobId !== job.id && (
+        {allowed && switches && (
           <Button
             grow
             variant="outline"

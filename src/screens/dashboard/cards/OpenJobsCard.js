@@ -1,7 +1,7 @@
 // How many jobs are open, by status.
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import {JOB_STATUS_NAMES, OPEN_JOB_STATUSES} from '~domain/jobs/jobStatus';
-import {useTable} from '~hooks/useRecords';
+import {useDerived} from '~hooks/useRecords';
 import {useFigure, useFigureContext} from '../figures/useFigures';
 import {SplitFigure} from './SplitFigure';
 
@@ -12,13 +12,15 @@ const noteFor = (open, waiting) => {
   return open ? 'All booked' : 'None right now';
 };
 
-export const OpenJobsCard = () => {
-  const jobs = useTable('jobs');
-  const waiting = useFigure('toBook', useFigureContext()).rows.length;
-  const parts = OPEN_JOB_STATUSES.map(status => ({
+const partsOf = ({jobs}) =>
+  OPEN_JOB_STATUSES.map(status => ({
     label: JOB_STATUS_NAMES[status],
     value: jobs.by('status', status).length,
   }));
+
+export const OpenJobsCard = () => {
+  const parts = useDerived(partsOf);
+  const waiting = useFigure('toBook', useFigureContext()).count;
   const open = parts.reduce((count, part) => count + part.value, 0);
   return (
     <SplitFigure

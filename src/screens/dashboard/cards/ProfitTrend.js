@@ -10,20 +10,18 @@ import Svg, {
   Polyline,
   Stop,
 } from 'react-native-svg';
+import isSame from 'fast-deep-equal';
 import {monthAround} from '~domain/financials/periods';
 import {seriesOf} from '~domain/financials/report';
 import {useLook} from '~theme';
+import {useProjection} from '../figures/useFigures';
 
 const HEIGHT = 64;
 const INSET = 5;
 
-const Plot = memo(({termRows, today, width}) => {
+const Plot = memo(({series, today, width}) => {
   const {colors} = useLook();
   const fade = useId();
-  const series = useMemo(
-    () => seriesOf(termRows, monthAround(today)),
-    [termRows, today],
-  );
   const elapsed = Number(today.slice(8));
   const valuesOf = field =>
     series.map((point, at) => [at + 1, Number(point[field])]);
@@ -72,18 +70,23 @@ const Plot = memo(({termRows, today, width}) => {
       {dot(ahead.at(-1), colors.marker)}
     </Svg>
   );
-});
+}, isSame);
 
-export const ProfitTrend = ({termRows, today}) => {
+export const ProfitTrend = ({context}) => {
+  const {today} = context;
   // A save shows first, and the line follows.
-  const drawnRows = useDeferredValue(termRows);
+  const termRows = useDeferredValue(useProjection(context).termRows);
+  const series = useMemo(
+    () => seriesOf(termRows, monthAround(today)),
+    [termRows, today],
+  );
   const [width, setWidth] = useState(0);
   return (
     <View
       aria-hidden
       style={FRAME}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && <Plot termRows={drawnRows} today={today} width={width} />}
+      {width > 0 && <Plot series={series} today={today} width={width} />}
     </View>
   );
 };

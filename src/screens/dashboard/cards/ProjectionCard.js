@@ -6,10 +6,16 @@ import {Card, FittedFigure, Icon, Row, Text} from '~components/kit';
 import {subtract, ZERO} from '~domain/money/money';
 import {useLayout} from '~hooks/useLayout';
 import {paint} from '~theme';
-import {useFigureContext, useProjection} from '../figures/useFigures';
+import {selectProjection} from '../figures/projection';
+import {useFigureContext, useSummary} from '../figures/useFigures';
 import {ProfitTrend} from './ProfitTrend';
 
 const DIGIT_WIDTH = 14;
+
+const headlinesOf = (tables, context) => {
+  const {profit, projectedProfit} = selectProjection(tables, context);
+  return {profit, projectedProfit};
+};
 
 const Key = ({color, children}) => (
   <KeyRow gap={5}>
@@ -24,8 +30,8 @@ export const ProjectionCard = () => {
   const navigation = useNavigation();
   const {fontScale} = useLayout();
   const context = useFigureContext();
-  const {money, today} = context;
-  const {profit, projectedProfit, termRows} = useProjection(context);
+  const {money} = context;
+  const {profit, projectedProfit} = useSummary(headlinesOf, context);
   const figure = money(projectedProfit);
   const soFar = `${money(profit)} so far`;
   const toCome = `${money(subtract(projectedProfit, profit))} to come`;
@@ -52,7 +58,7 @@ export const ProjectionCard = () => {
       </Row>
       {(profit !== ZERO || projectedProfit !== ZERO) && (
         <>
-          <ProfitTrend termRows={termRows} today={today} />
+          <ProfitTrend context={context} />
           <Row spread wrap gap={2}>
             <Key color="primary">{soFar}</Key>
             <Key color="marker">{toCome}</Key>

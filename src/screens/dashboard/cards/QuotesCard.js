@@ -9,8 +9,8 @@ import {useFigure, useFigureContext} from '../figures/useFigures';
 const Figure = ({name, label}) => {
   const {navigate} = useNavigation();
   const context = useFigureContext();
-  const {rows, total} = useFigure(name, context);
-  const [value, count] = [context.money(total), countOf(rows.length, 'quote')];
+  const {count: quotes, total} = useFigure(name, context);
+  const [value, count] = [context.money(total), countOf(quotes, 'quote')];
   return (
     <Half
       label={`${label}, ${value}, ${count}`}

@@ -3,36 +3,39 @@ import {isFinished, isOnSchedule} from '~domain/schedule/days';
 import {byStart} from '~domain/schedule/wallTime';
 import {stopsToMake} from '~domain/time/attendance';
 import {useAccount} from '~hooks/useAccount';
-import {useRelated, useTable} from '~hooks/useRecords';
+import {useRecord, useView} from '~hooks/useRecords';
 import {useClocking} from '~screens/time/useClocking';
+
+const nextVisitOf = (memberId, {visits, jobs}, now) =>
+  visits
+    .by('assigneeId', memberId)
+    .filter(
+      each =>
+        each.startAt > now &&
+        isOnSchedule(each, jobs) &&
+        !isFinished(each, jobs.get(each.jobId)),
+    )
+    .sort(byStart)[0];
 
 export const useMyStop = () => {
   const {memberId, can} = useAccount();
   const clocking = useClocking();
-  const jobs = useTable('jobs');
-  const visits = useRelated('visits', 'assigneeId', memberId);
   const {today, tomorrow, now} = clocking.stops;
   const ahead = stopsToMake(today, now);
 
+  const job = useRecord('jobs', clocking.running?.jobId);
+  // The office has the schedule card for other days.
+  const later = useView(({tables}) =>
+    can('runJobs') ? undefined : nextVisitOf(memberId, tables, now),
+  );
+  const laterJob = useRecord('jobs', later?.jobId);
+
   const clockedStop = () => {
-    const job = jobs.get(clocking.running?.jobId);
-    const there = ahead.filter(stop => stop.job === job);
+    const there = ahead.filter(stop => stop.job.id === job?.id);
     return (
       job &&
       (there.find(stop => stop.standing === 'onSite') ?? there[0] ?? {job})
     );
-  };
-  // The office has the schedule card for other days.
-  const laterStop = () => {
-    const [visit] = visits
-      .filter(
-        each =>
-          each.startAt > now &&
-          isOnSchedule(each, jobs) &&
-          !isFinished(each, jobs.get(each.jobId)),
-      )
-      .sort(byStart);
-    return visit && {visit, job: jobs.get(visit.jobId)};
   };
   const next = clocking.current ?? ahead[0];
   // Today's photos must not go to the job of a clock that was left running.
@@ -40,7 +43,7 @@ export const useMyStop = () => {
     (clocking.forgotten && next) ??
     clockedStop() ??
     next ??
-    (can('runJobs') ? undefined : laterStop());
+    (later && {visit: later, job: laterJob});
   const besides = stops => stops.filter(({visit}) => visit !== stop?.visit);
   return {
     clocking,
