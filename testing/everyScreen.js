@@ -35,6 +35,8 @@ export const LINKS = {
     views: [
       'customers',
       'customers/:id',
+      'customers/:id/statement',
+      'payments/:id/receipt',
       'customer-documents/:id',
       'invoices',
       'invoices/:id',
@@ -57,6 +59,8 @@ export const LINKS = {
       'invoice-editor/:id?',
       'quote-editor/:id?',
       'invoices/:invoiceId/payment/:id?',
+      'customers/:customerId/payment',
+      'payments/:paymentId/refund/:id?',
       'business-details',
     ],
   },
@@ -81,7 +85,7 @@ export const fillBusiness = async site => {
   const date = startAt.slice(0, 10);
   const invoice = await sentInvoice(owner, jobId, 777);
   const draft = await owner.post('/invoices', {jobId, lines: invoice.lines});
-  await owner.post('/payments', {
+  const payment = await owner.post('/payments', {
     invoiceId: invoice.id,
     amount: 5,
     date,
@@ -108,6 +112,7 @@ export const fillBusiness = async site => {
     job: jobId,
     customer: job.customerId,
     invoice: invoice.id,
+    payment: payment.id,
     quote: (await sentQuote(owner, jobId)).id,
     document: document.id,
     figure: 'unpaid',

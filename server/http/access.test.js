@@ -138,6 +138,18 @@ const ROUTES = {
     body: () => ({date: DAY}),
   },
   'POST /invoices/:id/undo-write-off': {who: OFFICE},
+  'GET /customers/:id/statement': {
+    who: OFFICE,
+    query: `?from=${DAY}&to=${DAY}`,
+  },
+  'POST /customers/:id/statement/email': {
+    who: OFFICE,
+    body: () => ({email: freshEmail(), from: DAY, to: DAY}),
+  },
+  'POST /payments/:id/receipt/email': {
+    who: OFFICE,
+    body: () => ({email: freshEmail()}),
+  },
   'GET /invoices/:id/pdf': {who: OFFICE},
   'GET /jobs/:id/report': {who: OFFICE},
   'POST /jobs/:id/report/email': {

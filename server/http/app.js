@@ -15,6 +15,7 @@ import {quoteRoutes} from '../quotes/routes.js';
 import {readRoutes} from '../records/readRoutes.js';
 import {writeRoutes} from '../records/writeRoutes.js';
 import {reportRoutes} from '../reports/routes.js';
+import {statementRoutes} from '../statements/routes.js';
 import {subscriptionRoutes} from '../subscription/routes.js';
 import {teamRoutes} from '../team/routes.js';
 import {authenticate} from './caller.js';
@@ -36,6 +37,7 @@ const FEATURES = [
   changeRoutes,
   invoiceRoutes,
   jobReportRoutes,
+  statementRoutes,
   fontRoutes,
   quoteRoutes,
   reportRoutes,

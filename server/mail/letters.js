@@ -6,6 +6,7 @@ import {reportLetter} from '../jobReports/letter.js';
 import {QUOTE_LETTERS} from '../quotes/letters.js';
 import {reportDeliveryOn} from '../paper/delivery.js';
 import {inDaytime, REMINDER_LETTERS} from '../reminders/letters.js';
+import {STATEMENT_LETTERS} from '../statements/letters.js';
 import {confirmationLetter} from '../visits/letter.js';
 
 // Plain text only, so that a user's words can never be markup.
@@ -23,6 +24,7 @@ export const LETTERS = {
   confirmVisits: confirmationLetter,
   emailReport: reportLetter,
   ...QUOTE_LETTERS,
+  ...STATEMENT_LETTERS,
   ...REMINDER_LETTERS,
   confirm: linkLetter('confirm', () => ({
     subject: 'Confirm your email address',

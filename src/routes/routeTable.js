@@ -17,6 +17,7 @@ import dashboard from './features/dashboard';
 import documents from './features/documents';
 import expenses from './features/expenses';
 import jobs from './features/jobs';
+import payments from './features/payments';
 import quotes from './features/quotes';
 import reports from './features/reports';
 import schedule from './features/schedule';
@@ -30,6 +31,7 @@ import work from './features/work';
 const entries = [
   account,
   billing,
+  payments,
   quotes,
   customers,
   dashboard,

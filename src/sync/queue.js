@@ -30,7 +30,12 @@ const madeBy = ({op, id, body}) => {
 // Only the send of a draft says what was billed before it.
 const issuedIn = ({op, id, body}) => {
   const isOfSent =
-    ['invoices.void', 'quotes.accept', 'quotes.decline'].includes(op) ||
+    [
+      'invoices.void',
+      'invoices.writeOff',
+      'quotes.accept',
+      'quotes.decline',
+    ].includes(op) ||
     (op === 'invoices.send' && !body.expectedBilled);
   const {invoiceId, correctsInvoiceId, revisesQuoteId, deductedIds = []} = body;
   return [

@@ -8,6 +8,8 @@ import {createShiftCorrector} from './queuedShifts';
 const DAYS_FILLED_IN = {
   'expenses.create': 'date',
   'payments.create': 'date',
+  'refunds.create': 'date',
+  'invoices.writeOff': 'date',
   'business.update': 'laborRateFrom',
 };
 
@@ -69,8 +71,9 @@ export const checkedWrites = (writes, present, confirmed) => {
     const correction = {...shifts[index], madeAt, from, to, zone};
     const steps = given.map((step, place) => {
       const {body: timed, inDoubt} = correctShift(step, correction);
-      // The days in a write's later steps are copied from other records.
-      const body = place ? timed : withDayMoved(step.op, timed, from, to);
+      // The days in a write's later steps are copied from other records, except in one payment's parts.
+      const isCopied = place && (step.op !== given[0].op || timed.splitFromId);
+      const body = isCopied ? timed : withDayMoved(step.op, timed, from, to);
       const basis = step.basedOn && {basedOn: moves.rebased(step)};
       moves.note(step.id, step.body, body);
       const moved = {...step, ...basis, body};

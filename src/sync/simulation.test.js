@@ -110,17 +110,28 @@ const expectFilesKept = async ({owner, phones}) => {
 const cents = amount => Number(amount.replace('.', ''));
 
 const expectSoundBooks = async ({owner}) => {
-  const [invoices, payments, entries] = await Promise.all(
-    ['invoices', 'payments', 'timeEntries'].map(kind => listAll(owner, kind)),
+  const [invoices, payments, refunds, entries] = await Promise.all(
+    ['invoices', 'payments', 'refunds', 'timeEntries'].map(kind =>
+      listAll(owner, kind),
+    ),
   );
   const issued = invoices.filter(({status}) => status !== 'draft');
   expect(issued.map(({number}) => number).sort()).toEqual(
     issued.map((_, index) => formatInvoiceNumber(index + 1)),
   );
-  for (const {id, total, balance, status} of issued) {
-    const paid = payments
-      .filter(({invoiceId}) => invoiceId === id)
-      .reduce((sum, {amount}) => sum + cents(amount), 0);
+  const centsIn = rows =>
+    rows.reduce((sum, {amount}) => sum + cents(amount), 0);
+  for (const {id, amount, refunded} of payments) {
+    expect(cents(refunded)).toBe(
+      centsIn(refunds.filter(({paymentId}) => paymentId === id)),
+    );
+    expect(cents(refunded)).toBeLessThanOrEqual(cents(amount));
+  }
+  for (const {id, total, balance, status, writeOffs} of issued) {
+    const own = rows => rows.filter(({invoiceId}) => invoiceId === id);
+    const paid =
+      centsIn([...own(payments), ...writeOffs]) -
+      centsIn(own(refunds).filter(({stillOwed}) => stillOwed));
     expect(paid).toBeLessThanOrEqual(cents(total));
     expect(cents(balance)).toBe(status === 'void' ? 0 : cents(total) - paid);
   }

@@ -3,6 +3,7 @@ import {isOffice} from '~domain/records/permissions';
 import {OFFICE_BILLED_WORK} from './billedWork';
 import {BOOKING_WORK} from './bookings';
 import {CALENDAR_WORK} from './calendarWork';
+import {GETTING_PAID} from './gettingPaid';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
 import {PAPER_WORK} from './paperWork';
 import {OFFICE_QUOTING} from './quoting';
@@ -27,6 +28,7 @@ const IN_THE_OFFICE = byWeight([
   ...OFFICE_QUOTING,
   ...BOOKING_WORK,
   ...PAPER_WORK,
+  ...GETTING_PAID,
   ...CALENDAR_WORK,
   ...OFFICE_MEETINGS,
 ]);

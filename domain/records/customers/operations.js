@@ -1,5 +1,6 @@
 // A customer's phone number is typed freely, and stored in one form.
 import {phoneOf, readPhone} from '../../contacts/phoneNumbers.js';
+import {emailStatement} from './statement.js';
 import {REMIND} from './reminding.js';
 
 const phoneFields = (books, typed) => {
@@ -32,5 +33,6 @@ const withLostExtension = (_books, lost, before) =>
 export default {
   create: {run: create},
   update: {run: update, lostInputs: withLostExtension},
+  emailStatement,
   remind: REMIND,
 };

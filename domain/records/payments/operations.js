@@ -20,6 +20,7 @@ import {
 } from '../invoices/standing.js';
 import {removeRecord} from '../links.js';
 import {titledBySubject} from '../sharedRules.js';
+import {emailReceipt} from './receipt.js';
 
 const whyTooMuch = ({writtenOff, currency}, room) => {
   if (isPositive(writtenOff)) {
@@ -178,4 +179,5 @@ export default {
   },
   update: {run: update},
   delete: {run: remove},
+  emailReceipt,
 };

@@ -31,6 +31,7 @@ export const InvoiceCard = memo(
     const lateness = latenessOf(invoice, useToday());
     const unsent = useIsUnsent(invoice.id);
     const {status, number, total, balance} = invoice;
+    const held = payments.filter(({flagged}) => flagged).length;
     // On a job's own tab, a deposit is told from the rest by its first line.
     const [title, detail] = onJob
       ? [number ?? 'No number yet', invoice.lines[0].description]
@@ -77,9 +78,7 @@ export const InvoiceCard = memo(
             'The email was not delivered'}
         </Fact>
         <Fact icon={Flag} color="warning">
-          {status === 'void' &&
-            payments.length > 0 &&
-            `${countOf(payments.length, 'payment')} to move or delete`}
+          {held > 0 && `${countOf(held, 'payment')} to move or refund`}
         </Fact>
       </Card>
     );

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
@@ -28,6 +29,7 @@ import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {useTable} from '~hooks/useRecords';
+import {WriteOffSheet, WrittenOffNotice} from '~screens/payments/WriteOff';
 import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {InvoiceLog} from './InvoiceLog';
 import {InvoiceNotices} from './InvoiceNotices';
@@ -93,6 +95,12 @@ const HeldInvoice = ({invoice, onDeleted}) => {
         icon: FilePen,
         onPress: async () => edit(await correct(invoice)),
       },
+    isUnpaid(invoice) && {
+      label: 'Write off',
+      detail: 'Give up on what is left to pay',
+      icon: CircleSlash,
+      onPress: () => setSheet('writeOff'),
+    },
     billed && {
       label: 'Void',
       detail: 'Nothing will be owed on it',
@@ -142,6 +150,7 @@ const HeldInvoice = ({invoice, onDeleted}) => {
         </Row>
       }>
       <InvoiceNotices records={records} onEmail={editable && billed && email} />
+      <WrittenOffNotice invoice={invoice} />
       {status === 'void' && <PaymentsCard payments={payments} />}
       <InvoicePaper
         records={records}
@@ -151,13 +160,16 @@ const HeldInvoice = ({invoice, onDeleted}) => {
         onOpenJob={job && (() => navigation.navigate('Job', {id: job.id}))}
       />
       {status !== 'void' && <PaymentsCard payments={payments} />}
-      <InvoiceLog log={invoice.log} />
+      <InvoiceLog invoice={invoice} />
       <ActionSheet
         open={sheet === 'more'}
         title={number ?? 'This invoice'}
         actions={more}
         onClose={close}
       />
+      {sheet === 'writeOff' && (
+        <WriteOffSheet invoice={invoice} onClose={close} />
+      )}
       {sheet === 'email' && (
         <EmailInvoiceSheet invoice={invoice} onClose={close} />
       )}

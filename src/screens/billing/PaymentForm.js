@@ -2,20 +2,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   Button,
-  ChoiceField,
-  DateField,
   DecimalField,
   FormPage,
   PickerField,
-  TextField,
   showToast,
-  useForm,
 } from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {paymentDateFault} from '~domain/billing/dates';
-import {PAYMENT_METHOD_NAMES} from '~domain/billing/invoicing';
+import {isPositive} from '~domain/money/money';
 import {schemaOf} from '~domain/records/operations';
+import {useAlterations} from '~hooks/useAlterations';
 import {useLastKnown} from '~hooks/useLastKnown';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
@@ -23,14 +19,11 @@ import {useRecordOrFetch} from '~hooks/useOlderRecords';
 import {usePreference} from '~hooks/usePreference';
 import {useRecord} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
+import {PaymentDetails} from '~screens/payments/moneyFields';
+import {offerReceipt} from '~screens/payments/offerReceipt';
 import {createStep, editStep} from '~utils/steps';
 import {invoiceOptionOf, useInvoiceOptions} from './useInvoiceOptions';
 import {usePaymentActions} from './usePaymentActions';
-
-const METHODS = Object.entries(PAYMENT_METHOD_NAMES).map(([value, label]) => ({
-  value,
-  label,
-}));
 
 const valuesOf = ({invoiceId, amount, date, method, reference}) => ({
   invoiceId,
@@ -40,21 +33,6 @@ const valuesOf = ({invoiceId, amount, date, method, reference}) => ({
   reference: reference ?? '',
 });
 
-const PaymentDate = ({today}) => {
-  const {date} = useForm().values;
-  const isPostDated = date > today && !paymentDateFault(date, today);
-  return (
-    <DateField
-      name="date"
-      label="Date"
-      hint={
-        isPostDated &&
-        'This is still to come, so it counts as revenue on that day.'
-      }
-    />
-  );
-};
-
 const PaymentFields = ({invoice, payment, isGone}) => {
   const navigation = useNavigation();
   const save = useSave();
@@ -63,15 +41,24 @@ const PaymentFields = ({invoice, payment, isGone}) => {
   const others = useInvoiceOptions(invoice);
   const {remove} = usePaymentActions();
   const [lastMethod, setLastMethod] = usePreference('paymentMethod', 'cash');
+  const {agreesTo} = useAlterations();
+  // Its refunds hold it on this invoice.
+  const isLoose = payment && !isPositive(payment.refunded);
 
-  const submit = async (values, {initialValues}) => {
-    if (payment) {
-      await save(editStep('payments', payment.id, initialValues, values));
-    } else {
-      await save(createStep('payments', values));
-      setLastMethod(values.method);
+  const record = async values => {
+    const step = createStep('payments', values);
+    await save(step);
+    setLastMethod(values.method);
+    offerReceipt('Payment recorded', step);
+    navigation.goBack();
+  };
+
+  const correct = async (values, {initialValues}) => {
+    if (!(await agreesTo('payments', [payment], [{...payment, ...values}]))) {
+      return false;
     }
-    showToast(payment ? 'Payment saved' : 'Payment recorded');
+    await save(editStep('payments', payment.id, initialValues, values));
+    showToast('Payment saved');
     navigation.goBack();
   };
 
@@ -91,7 +78,7 @@ const PaymentFields = ({invoice, payment, isGone}) => {
       stored={payment && valuesOf(payment)}
       schema={schemaOf('payments.create')}
       submitLabel="Save payment"
-      onSubmit={submit}>
+      onSubmit={payment ? correct : record}>
       {isGone && <GoneBanner noun="payment" />}
       <DecimalField
         name="amount"
@@ -102,14 +89,19 @@ const PaymentFields = ({invoice, payment, isGone}) => {
           `${money(invoice.balance)} of ${money(invoice.total)} is due.`
         }
       />
-      <ChoiceField name="method" label="Paid by" options={METHODS} />
-      <PaymentDate today={today} />
-      <TextField
-        name="reference"
-        label="Reference"
-        hint="A check or transfer number, if there is one."
-      />
-      {payment && others.length > 0 && (
+      <PaymentDetails />
+      {!payment && others.length > 0 && (
+        <Button
+          variant="link"
+          label="It covers other invoices too"
+          onPress={() =>
+            navigation.replace('ReceivePayment', {
+              customerId: invoice.customerId,
+            })
+          }
+        />
+      )}
+      {isLoose && others.length > 0 && (
         <PickerField
           name="invoiceId"
           label="Invoice"
@@ -117,7 +109,7 @@ const PaymentFields = ({invoice, payment, isGone}) => {
           options={[invoiceOptionOf(invoice), ...others]}
         />
       )}
-      {payment && (
+      {isLoose && (
         <Button
           variant="dangerOutline"
           label="Delete payment"

@@ -1,7 +1,8 @@
-// Payments, with the ways to correct each one.
+// Payments and their refunds, with the ways to correct each one.
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
+import Undo from 'lucide-react-native/icons/undo-2';
 import {
   Button,
   Fact,
@@ -14,15 +15,16 @@ import {
   showToast,
 } from '~components/kit';
 import {describePayment} from '~domain/billing/invoiceWording';
-import {inDateOrder} from '~domain/billing/invoicing';
+import {inDateOrder, leftOfPayment} from '~domain/billing/invoicing';
+import {isPositive} from '~domain/money/money';
 import {useAccount} from '~hooks/useAccount';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
-import {useIsUnsent, useRecord} from '~hooks/useRecords';
+import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
 import {useInvoiceOptions} from './useInvoiceOptions';
 import {usePaymentActions} from './usePaymentActions';
 
-const FlaggedActions = ({payment, invoice}) => {
+const FlaggedActions = ({payment, invoice, onRefund}) => {
   const money = useMoney();
   const {move, remove} = usePaymentActions();
   const [picking, setPicking] = useState(false);
@@ -35,16 +37,19 @@ const FlaggedActions = ({payment, invoice}) => {
         );
   return (
     <Row>
-      <Button
-        grow
-        variant="dangerOutline"
-        label="Delete"
-        onPress={() => remove(payment)}
-      />
+      {!isPositive(payment.refunded) && (
+        <Button
+          grow
+          variant="dangerOutline"
+          label="Delete"
+          onPress={() => remove(payment)}
+        />
+      )}
+      <Button grow variant="outline" label="Refund" onPress={onRefund} />
       <Button grow label="Move" onPress={pick} />
       {picking && (
         <PickerPanel
-          title={`Move ${money(payment.amount)} to`}
+          title={`Move ${money(leftOfPayment(payment))} to`}
           options={options}
           onChange={id =>
             move(payment, options.find(({value}) => value === id).target)
@@ -56,6 +61,28 @@ const FlaggedActions = ({payment, invoice}) => {
   );
 };
 
+const RefundRow = ({refund, onPress}) => {
+  const money = useMoney();
+  const words = useLocalWords();
+  const unsent = useIsUnsent(refund.id);
+  const {amount, stillOwed, reason} = refund;
+  return (
+    <ListRow
+      icon={Undo}
+      title={`${stillOwed ? 'Returned' : 'Refunded'} ${money(amount)}`}
+      subtitle={[
+        describePayment(refund, words),
+        stillOwed && 'Owed again',
+        reason,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      right={unsent && <UnsentPill />}
+      onPress={onPress}
+    />
+  );
+};
+
 const PaymentRow = ({payment, showInvoice}) => {
   const navigation = useNavigation();
   const money = useMoney();
@@ -64,6 +91,9 @@ const PaymentRow = ({payment, showInvoice}) => {
   const words = useLocalWords();
   const {id, invoiceId, flagged} = payment;
   const invoice = useRecord('invoices', invoiceId);
+  const refunds = useRelated('refunds', 'paymentId', id);
+  const openRefund = more =>
+    navigation.navigate('RefundForm', {paymentId: id, ...more});
   return (
     <Stack gap={6}>
       <ListRow
@@ -82,11 +112,35 @@ const PaymentRow = ({payment, showInvoice}) => {
         }>
         <Fact icon={Flag} color="warning">
           {flagged &&
-            'On a void invoice. It counts as revenue until it is deleted.'}
+            'On a void invoice. It counts as revenue until it is refunded.'}
         </Fact>
       </ListRow>
-      {flagged && editable && invoice && (
-        <FlaggedActions {...{payment, invoice}} />
+      {inDateOrder(refunds).map(refund => (
+        <RefundRow
+          key={refund.id}
+          refund={refund}
+          onPress={editable ? () => openRefund({id: refund.id}) : undefined}
+        />
+      ))}
+      {flagged && editable && invoice ? (
+        <FlaggedActions {...{payment, invoice}} onRefund={() => openRefund()} />
+      ) : (
+        <Row>
+          <Button
+            grow
+            variant="outline"
+            label="Receipt"
+            onPress={() => navigation.navigate('Receipt', {id})}
+          />
+          {editable && isPositive(leftOfPayment(payment)) && (
+            <Button
+              grow
+              variant="outline"
+              label="Refund"
+              onPress={() => openRefund()}
+            />
+          )}
+        </Row>
       )}
     </Stack>
   );

@@ -2,6 +2,7 @@
 import {copiedFieldsOf} from '~domain/billing/corrections';
 import {billedOf} from '~domain/billing/invoicing';
 import {restEndedBy, wouldBeDeposit} from '~domain/jobs/jobStatus';
+import {subtract} from '~domain/money/money';
 import {schemaNeededBy} from '~domain/records/versions';
 import {actionStep, createStep, updateStep} from '~utils/steps';
 
@@ -75,6 +76,15 @@ export const moveSteps = (moves, invoiceId) =>
           splitFromId: id,
         });
   });
+
+// The payments before and after those steps.
+export const movedPayments = (moves, invoiceId) => [
+  moves.map(({payment}) => payment),
+  moves.flatMap(({payment, amount}) => [
+    {...payment, amount: subtract(payment.amount, amount)},
+    {...payment, amount, invoiceId},
+  ]),
+];
 
 // A due date that was agreed is kept, unless the copy would be born overdue.
 export const correctionStep = (invoice, today) => {

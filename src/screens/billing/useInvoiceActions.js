@@ -1,7 +1,8 @@
 // Sending, voiding and deleting an invoice, each with the question that it needs.
 import {voidsBehind} from '~domain/billing/corrections';
-import {fitPayments} from '~domain/billing/invoicing';
-import {subtract, sumField, ZERO} from '~domain/money/money';
+import {fitPayments, leftOfPayment} from '~domain/billing/invoicing';
+import {subtract, sumAmounts, sumField, ZERO} from '~domain/money/money';
+import {useAlterations} from '~hooks/useAlterations';
 import {useDevice} from '~hooks/useDevice';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
@@ -11,6 +12,7 @@ import {askChoice, confirmAction, showToast} from '~utils/notices';
 import {actionStep, deleteStep, updateStep} from '~utils/steps';
 import {
   correctionStep,
+  movedPayments,
   moveSteps,
   sendingOf,
   sendStep,
@@ -49,19 +51,20 @@ export const useSendInvoice = () => {
   const readTables = useReadTables();
   const save = useSave();
   const money = useMoney();
+  const {describe} = useAlterations();
 
   // The steps that bring a void invoice's payments across, or null to stop.
   const askAboutPayments = async draft => {
     const {invoices, payments} = readTables();
-    const voids = voidsBehind(draft, invoices.all).filter(
-      ({id}) => payments.by('invoiceId', id).length,
+    const voids = voidsBehind(draft, invoices.all).filter(({id}) =>
+      payments.by('invoiceId', id).some(({flagged}) => flagged),
     );
     const held = voids.flatMap(({id}) => payments.by('invoiceId', id));
     const moves = fitPayments(held, draft.total);
     if (!moves.length) {
       return [];
     }
-    const paid = sumField(held, 'amount');
+    const paid = sumAmounts(held.map(leftOfPayment));
     const moved = sumField(moves, 'amount');
     const over = subtract(paid, moved);
     const nameOf = ({number, customerId, frozen}) =>
@@ -72,6 +75,7 @@ export const useSendInvoice = () => {
         `${money(paid)} was paid on ${voids.map(nameOf).join(' and ')}.`,
         over !== ZERO &&
           `This invoice can take ${money(moved)}, and the other ${money(over)} stays flagged there.`,
+        describe('payments', ...movedPayments(moves, draft.id)),
       ]
         .filter(Boolean)
         .join(' '),
@@ -106,6 +110,7 @@ export const useInvoiceActions = () => {
   const readSending = useReadSending();
   const today = useToday();
   const money = useMoney();
+  const readTables = useReadTables();
 
   const markSent = async invoice => {
     const sending = readSending(invoice);
@@ -128,13 +133,15 @@ export const useInvoiceActions = () => {
     return agreed && send({...sending, isDeposit});
   };
 
-  const agreesToVoid = (invoice, action, next) =>
-    confirmAction({
+  const agreesToVoid = (invoice, action, next) => {
+    const payments = readTables().payments.by('invoiceId', invoice.id);
+    const kept = sumAmounts(payments.map(leftOfPayment));
+    return confirmAction({
       title: `Void ${invoice.number ?? 'this invoice'}?`,
       message: [
         'Nothing will be owed on it. This cannot be undone.',
-        invoice.balance !== invoice.total &&
-          `The ${money(subtract(invoice.total, invoice.balance))} already paid is kept, for you to move or delete.`,
+        kept !== ZERO &&
+          `The ${money(kept)} already paid is kept, for you to move or refund.`,
         next,
       ]
         .filter(Boolean)
@@ -142,6 +149,7 @@ export const useInvoiceActions = () => {
       action,
       danger: true,
     });
+  };
 
   const makeVoid = async invoice => {
     if (await agreesToVoid(invoice, 'Void invoice')) {

@@ -28,6 +28,7 @@ import {formatInstant} from '~domain/calendar/calendar';
 import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
+import {AccountActions} from '~screens/payments/AccountActions';
 import {termsWordsOf} from './BillingTerms';
 import {customerSections} from './customerSections';
 import {MoneyOnVoids} from './MoneyOnVoids';
@@ -66,17 +67,20 @@ const Contact = ({customer, onEdit}) => {
 };
 
 const Balance = ({customer}) => {
-  const {balance, overdue} = useBalanceOwed(customer.id);
+  const {owes, balance, overdue} = useBalanceOwed(customer.id);
   return (
-    <Row>
-      <FigureCard
-        icon={Receipt}
-        label="Outstanding balance"
-        value={balance}
-        note={overdue && `${overdue} overdue`}
-        noteColor="danger"
-      />
-    </Row>
+    <>
+      <Row>
+        <FigureCard
+          icon={Receipt}
+          label="Outstanding balance"
+          value={balance}
+          note={overdue && `${overdue} overdue`}
+          noteColor="danger"
+        />
+      </Row>
+      <AccountActions {...{customer, owes}} />
+    </>
   );
 };
 

@@ -2,7 +2,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import {Banner} from '~components/kit';
-import {sumField} from '~domain/money/money';
+import {leftOfPayment} from '~domain/billing/invoicing';
+import {sumAmounts} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useRelated} from '~hooks/useRecords';
 
@@ -18,7 +19,7 @@ export const MoneyOnVoids = ({customer}) => {
           <Banner
             key={id}
             icon={Flag}
-            message={`${money(sumField(held, 'amount'))} was paid on ${number ?? 'an invoice'}, which is void. Move it to another invoice, or delete it once refunded.`}
+            message={`${money(sumAmounts(held.map(leftOfPayment)))} was paid on ${number ?? 'an invoice'}, which is void. Move it to another invoice, or refund it.`}
             action={{
               label: 'Open',
               onPress: () => navigation.navigate('Invoice', {id}),

@@ -27,6 +27,7 @@ import {GoneBanner} from '~components/records/GoneBanner';
 import {isPicture, retitled} from '~domain/documents/files';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {schemaOf} from '~domain/records/operations';
+import {useAlterations} from '~hooks/useAlterations';
 import {useDraft} from '~hooks/useDraft';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
@@ -135,12 +136,18 @@ const DeleteExpense = ({expense, receipt, draft}) => {
   const save = useSave();
   const uploads = useUploadActions();
   const {savingNow} = useForm();
+  const {describe} = useAlterations();
   const remove = async () => {
     const agreed = await confirmAction({
       title: 'Delete this expense?',
-      message: receipt
-        ? 'Its receipt is deleted with it.'
-        : 'It comes off the costs and the reports.',
+      message: [
+        receipt
+          ? 'Its receipt is deleted with it.'
+          : 'It comes off the costs and the reports.',
+        describe('expenses', [expense], []),
+      ]
+        .join(' ')
+        .trim(),
       action: 'Delete',
       danger: true,
     });
@@ -183,6 +190,7 @@ const Editor = ({opened, isGone, params}) => {
   const receipt = useRecord('documents', expense?.documentId);
   const held = useReceiptInForm(params.receiptId);
   const draft = useExpenseDraft(opened, params, held);
+  const {agreesTo} = useAlterations();
 
   const store = async (spent, {initialValues}) => {
     const {jobId, ...spending} = spent;
@@ -224,6 +232,9 @@ const Editor = ({opened, isGone, params}) => {
   };
 
   const submit = async (spent, form) => {
+    if (expense && !(await agreesTo('expenses', [expense], [spent]))) {
+      return false;
+    }
     await store(spent, form);
     if (!expense) {
       setLastCategory(spent.category);

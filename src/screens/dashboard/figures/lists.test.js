@@ -1,8 +1,15 @@
+import {
+  isUnpaid,
+  isWrittenOff,
+  leftOfPayment,
+  outstandingOf,
+} from '~domain/billing/invoicing';
 import {addDays, addMs, dayOf, HOUR_MS} from '~domain/calendar/calendar';
 import {AGE_BANDS} from '~domain/financials/forward';
 import {lastMonthToSameDay, monthAround} from '~domain/financials/periods';
 import {reportOfTables} from '~domain/financials/report';
-import {sumAmounts, ZERO} from '~domain/money/money';
+import {formatMoney, sumAmounts, ZERO} from '~domain/money/money';
+import {statementOf} from '~domain/payments/statement';
 import {recentSince} from '~domain/records/workingSet';
 import {Refusal} from '~domain/refusals';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
@@ -14,6 +21,7 @@ import {
   synced,
   tablesOf,
 } from '../../../../testing/device';
+import {fetchPdf, pdfText} from '../../../../testing/pdfText';
 import {seededRandom} from '../../../../testing/random';
 import {startServerProcess} from '../../../../testing/serverProcess';
 import {FIGURE_LISTS} from './lists';
@@ -47,10 +55,24 @@ const randomStep = ({between, chance, pick}, tables, now) => {
   const jobId = any('jobs');
   const perhapsJob = chance(0.7) ? {jobId} : {};
   const invoiceId = any('invoices');
-  const invoice = createStep('invoices', {
+  const bill = {
     jobId,
-    lines: [{description: 'Work', qty: '1.5', unitPrice: money(900)}],
+    lines: [
+      {description: 'Work', qty: '1.5', unitPrice: money(900)},
+      {description: 'Permit', qty: '1', unitPrice: '75', taxable: false},
+    ],
+    ...pick([{}, {discountPct: '12.5'}, {discountAmount: money(70)}]),
+  };
+  const invoice = createStep('invoices', {...bill, issueDate: day()});
+  const quote = createStep('quotes', bill);
+  const payment = pick(tables.payments.all);
+  const refund = createStep('refunds', {
+    paymentId: payment?.id,
+    amount: payment && chance(0.3) ? leftOfPayment(payment) : money(20),
+    date: [day(), payment?.date].sort().pop(),
+    stillOwed: chance(0.4),
   });
+  const invoiceThat = test => pick(tables.invoices.all.filter(test))?.id;
   const pay = createStep('payments', {
     invoiceId,
     date: day(),
@@ -76,6 +98,21 @@ const randomStep = ({between, chance, pick}, tables, now) => {
     pay,
     pay,
     pay,
+    pay,
+    refund,
+    refund,
+    actionStep('invoices.writeOff', invoiceThat(isUnpaid), {date: day()}),
+    pick([
+      actionStep('invoices.undoWriteOff', invoiceThat(isWrittenOff), {}),
+      updateStep('refunds', any('refunds'), {amount: money(20), date: day()}),
+    ]),
+    [
+      quote,
+      ...['send', 'accept'].map(verb =>
+        actionStep(`quotes.${verb}`, quote.id, {}),
+      ),
+    ],
+    [invoice, actionStep('invoices.send', invoice.id, {})],
     [move('in_progress'), move('completed')],
     move(pick(['scheduled', 'in_progress', 'cancelled'])),
     deleteStep('jobs', jobId),
@@ -99,7 +136,7 @@ const randomStep = ({between, chance, pick}, tables, now) => {
       laborRateFrom: day(),
     }),
     pick(
-      ['payments', 'expenses', 'timeEntries', 'visits'].map(kind =>
+      ['payments', 'refunds', 'expenses', 'timeEntries', 'visits'].map(kind =>
         deleteStep(kind, any(kind)),
       ),
     ),
@@ -149,6 +186,65 @@ const figuresOn = phone => {
   ];
 };
 
+// There is one customer, so all that the device holds is theirs.
+const statementOn = (phone, period) => {
+  const {business, invoices, payments, refunds} = tablesOf(phone);
+  return statementOf(
+    {
+      business: business.all[0],
+      invoices: invoices.all,
+      payments: payments.all,
+      refunds: refunds.all,
+    },
+    period,
+    contextOf(phone).today,
+  );
+};
+
+const pastBefore = (phone, day) => {
+  const period = {from: addDays(day, -30), to: addDays(day, -1)};
+  const {revenue, revenueTax, profit} = reportOfTables(
+    tablesOf(phone),
+    period,
+    phone.now(),
+  );
+  const {opening, entries, balance, overdue} = statementOn(phone, period);
+  return [
+    revenue,
+    revenueTax,
+    profit,
+    opening,
+    entries.length,
+    balance,
+    overdue,
+  ];
+};
+
+// A refund or a write-off leaves the days before it alone.
+const saveKeepingThePast = async (phone, step) => {
+  const isDated =
+    ['refunds.create', 'invoices.writeOff'].includes(step.op) && step.body.date;
+  const past = () => isDated && pastBefore(phone, step.body.date);
+  const before = past();
+  await phone.outbox.save(step);
+  expect(past()).toEqual(before);
+};
+
+// The server reads the whole history, and the device only what it holds.
+const expectStatementsToAgree = async (phone, owner, customerId) => {
+  const {from, to} = heldPeriodAt(phone.now());
+  const {opening, entries, balance} = statementOn(phone, {from, to});
+  expect(balance).toBe(outstandingOf(tablesOf(phone).invoices.all));
+  expect(entries.at(-1).balance).toBe(balance);
+  const pdf = await fetchPdf(
+    owner,
+    `/customers/${customerId}/statement?from=${from}&to=${to}`,
+  );
+  const said = pdfText(pdf).replace(/\s+/g, ' ');
+  expect(said).toContain(`Opening balance ${formatMoney(opening, 'USD')}`);
+  expect(said).toContain(`Balance due ${formatMoney(balance, 'USD')}`);
+};
+
 const reportsFor = (owner, now) => {
   const today = dayOf(now, ZONE);
   return Promise.all(
@@ -174,19 +270,21 @@ const passOverRefusal = error => {
 
 test("the device's figures, with unsent work, are those that the server comes to", async () => {
   const exercised = new Set();
+  const made = new Set();
   for (let seed = 1; seed <= SEEDS; seed += 1) {
     const random = seededRandom(seed);
     // Signed up at the last moment, so that the trial covers them all.
     await site.clock.set(MOMENTS.at(-1));
     const owner = await newOwner(site);
-    await owner.post('/customers', {name: 'Dana Ruiz'});
+    const customer = await owner.post('/customers', {name: 'Dana Ruiz'});
     for (const now of MOMENTS) {
       await site.clock.set(now);
       await onOfflinePhone(owner, async (phone, hardware) => {
         expect(await reportsFor(owner, now)).toMatchObject(figuresOn(phone));
-        for (let count = 0; count < 70; count += 1) {
-          await phone.outbox
-            .save(randomStep(random, tablesOf(phone), now))
+        for (let count = 0; count < 80; count += 1) {
+          const step = randomStep(random, tablesOf(phone), now);
+          await saveKeepingThePast(phone, step)
+            .then(() => [step].flat().forEach(({op}) => made.add(op)))
             .catch(passOverRefusal);
         }
         const unsent = figuresOn(phone);
@@ -195,6 +293,7 @@ test("the device's figures, with unsent work, are those that the server comes to
         expect(queueOn(phone).refused).toEqual([]);
         expect(await reportsFor(owner, now)).toMatchObject(unsent);
         expect(figuresOn(phone)).toEqual(unsent);
+        await expectStatementsToAgree(phone, owner, customer.id);
         Object.keys(unsent[0])
           .filter(name => unsent[0][name] !== ZERO)
           .forEach(name => exercised.add(name));
@@ -203,6 +302,14 @@ test("the device's figures, with unsent work, are those that the server comes to
   }
   // The six terms, their two sums and the two figures beside them.
   expect(exercised.size).toBe(10);
+  expect([...made]).toEqual(
+    expect.arrayContaining([
+      'refunds.create',
+      'invoices.writeOff',
+      'invoices.undoWriteOff',
+      'quotes.accept',
+    ]),
+  );
 });
 
 test('a figure is worked out again only when its own tables change', async () => {

@@ -1,0 +1,175 @@
+// Records one payment from a customer, over as many of their invoices as it covers.
+import {memo, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import Receipt from 'lucide-react-native/icons/receipt';
+import {
+  BlankState,
+  DecimalField,
+  FormPage,
+  FormPart,
+  Page,
+  Row,
+  Stack,
+  Text,
+  TitledCard,
+  ValueLine,
+  useForm,
+} from '~components/kit';
+import {MissingRecord} from '~components/records/MissingRecord';
+import {outstandingOf} from '~domain/billing/invoicing';
+import {subtract, ZERO} from '~domain/money/money';
+import {unpaidOldestFirst} from '~domain/payments/spread';
+import {siteOf} from '~domain/payments/statementWording';
+import {useLocalWords} from '~hooks/useLocalWords';
+import {useMoney} from '~hooks/useMoney';
+import {useToday} from '~hooks/useNow';
+import {usePreference} from '~hooks/usePreference';
+import {useRecord, useRelated, useTable} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
+import {countOf} from '~utils/countOf';
+import {latenessOf} from '~utils/invoiceLists';
+import {PaymentDetails} from './moneyFields';
+import {offerReceipt} from './offerReceipt';
+import {
+  partsFor,
+  placedOf,
+  receivingSchema,
+  receivingSteps,
+} from './receivingRules';
+
+const TITLE = 'Receive payment';
+
+const InvoicePart = memo(({invoice, name}) => {
+  const money = useMoney();
+  const {day} = useLocalWords();
+  const lateness = latenessOf(invoice, useToday());
+  const title = invoice.number ?? 'Waiting to send';
+  return (
+    <Row gap={12} align="flex-start">
+      <Stack grow gap={0}>
+        <Text variant="strong">{`${title} · ${money(invoice.balance)}`}</Text>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {siteOf(invoice)}
+        </Text>
+        <Text variant="small" color={lateness ? 'danger' : 'muted'}>
+          {lateness || `Due ${day(invoice.dueDate)}`}
+        </Text>
+      </Stack>
+      <Stack style={PART}>
+        <DecimalField
+          name={name}
+          aria-label={`Amount for ${title}`}
+          placeholder="0"
+          places={2}
+          style={AT_THE_END}
+        />
+      </Stack>
+    </Row>
+  );
+});
+
+const Spread = ({invoices}) => {
+  const money = useMoney();
+  const {setFieldValue} = useForm();
+  return (
+    <>
+      <DecimalField
+        name="amount"
+        label="Amount"
+        places={2}
+        hint={`${money(outstandingOf(invoices))} is due on ${countOf(invoices.length, 'invoice')}.`}
+        onChange={amount => setFieldValue('parts', partsFor(invoices, amount))}
+      />
+      <PaymentDetails />
+      <TitledCard title="Goes to, oldest first" gap={12}>
+        {invoices.map((invoice, index) => (
+          <FormPart key={invoice.id} names={[`parts[${index}]`]}>
+            <InvoicePart invoice={invoice} name={`parts[${index}]`} />
+          </FormPart>
+        ))}
+      </TitledCard>
+    </>
+  );
+};
+
+const Outcome = ({invoices}) => {
+  const money = useMoney();
+  const {parts} = useForm().values;
+  const placed = placedOf(parts);
+  const left = subtract(outstandingOf(invoices), placed);
+  return (
+    <ValueLine
+      label={`${money(placed)} on ${countOf(parts.filter(Number).length, 'invoice')}`}
+      value={left === ZERO ? 'All paid' : `${money(left)} left`}
+    />
+  );
+};
+
+const ReceivingForm = ({customer, opened}) => {
+  const navigation = useNavigation();
+  const save = useSave();
+  const money = useMoney();
+  const today = useToday();
+  const table = useTable('invoices');
+  const [lastMethod, setLastMethod] = usePreference('paymentMethod', 'cash');
+  // The rows stay where they are, and their balances follow other people's work.
+  const invoices = opened.map(invoice => table.get(invoice.id) ?? invoice);
+  const owed = outstandingOf(opened);
+
+  const submit = async values => {
+    const steps = receivingSteps(values, invoices);
+    await save(steps);
+    setLastMethod(values.method);
+    offerReceipt(`${money(values.amount)} received`, steps[0]);
+    navigation.goBack();
+  };
+
+  return (
+    <FormPage
+      title={TITLE}
+      subtitle={customer.name}
+      initialValues={{
+        amount: owed,
+        parts: partsFor(opened, owed),
+        date: today,
+        method: lastMethod,
+        reference: '',
+      }}
+      schema={receivingSchema(invoices, money)}
+      summary={<Outcome invoices={invoices} />}
+      submitLabel="Save payment"
+      onSubmit={submit}>
+      <Spread invoices={invoices} />
+    </FormPage>
+  );
+};
+
+const FromCustomer = ({customer}) => {
+  const navigation = useNavigation();
+  const invoices = useRelated('invoices', 'customerId', customer.id);
+  const [opened] = useState(() => unpaidOldestFirst(invoices));
+  return opened.length ? (
+    <ReceivingForm {...{customer, opened}} />
+  ) : (
+    <Page title={TITLE} subtitle={customer.name}>
+      <BlankState
+        icon={Receipt}
+        title="Nothing is owed"
+        message="A payment goes on a sent invoice. Send one first."
+        action={{label: 'Go back', onPress: navigation.goBack}}
+      />
+    </Page>
+  );
+};
+
+export const ReceivePayment = ({route: {params}}) => {
+  const customer = useRecord('customers', params.customerId);
+  return customer ? (
+    <FromCustomer key={customer.id} customer={customer} />
+  ) : (
+    <MissingRecord title={TITLE} />
+  );
+};
+
+const PART = {width: 128};
+const AT_THE_END = {textAlign: 'right'};
