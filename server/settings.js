@@ -1,5 +1,6 @@
 // The server's settings, read from the environment.
 import path from 'node:path';
+import {storeSettingsIn} from './subscription/settings.js';
 
 const LOOPBACK = /^(127(\.\d+){3}|localhost|::1)$/;
 
@@ -48,6 +49,14 @@ const certificateIn = ({TLS_CERT, TLS_KEY}) => {
   return TLS_CERT ? {certFile: TLS_CERT, keyFile: TLS_KEY} : null;
 };
 
+// What the app tells its users about whoever runs the server.
+const serviceIn = env => ({
+  privacyUrl: addressIn(env, 'PRIVACY_URL', ['https', 'http']),
+  termsUrl: addressIn(env, 'TERMS_URL', ['https', 'http']),
+  supportEmail: env.SUPPORT_EMAIL?.trim() || null,
+  deletionDays: numberIn(env, 'DELETION_DAYS', 30, 365) || 1,
+});
+
 export const readSettings = env => {
   const host = env.HOST || '127.0.0.1';
   return {
@@ -64,6 +73,8 @@ export const readSettings = env => {
     stopSeconds: numberIn(env, 'STOP_SECONDS', 8, 3600),
     trialMailsPerDay: numberIn(env, 'TRIAL_MAILS_PER_DAY', 100, 1e6),
     storageMb: numberIn(env, 'STORAGE_MB_PER_BUSINESS', 50 * 1024, 1e9),
+    service: serviceIn(env),
+    stores: storeSettingsIn(env),
     allowLocalReceipts: /^(1|true)$/i.test(env.ALLOW_LOCAL_RECEIPTS),
     // Only someone at this computer can reach a local server.
     isLocal: LOOPBACK.test(host) && !env.PUBLIC_URL && !env.TRUST_PROXY,

@@ -1,4 +1,5 @@
 // What the operator of a deployed server must hear at start.
+import {storeWarningsFor} from './subscription/settings.js';
 
 export const warningsFor = settings => {
   const {isLocal, smtpUrl, mailFrom, publicUrl, certificate} = settings;
@@ -19,6 +20,7 @@ export const warningsFor = settings => {
       'TRUST_PROXY is not set, so the limits on sign-in and sign-up cannot tell callers apart.',
     settings.allowLocalReceipts &&
       'ALLOW_LOCAL_RECEIPTS is on, so any owner can subscribe without paying.',
+    ...storeWarningsFor(settings),
   ];
   return isLocal ? [] : warnings.filter(Boolean);
 };

@@ -18,5 +18,19 @@ export const PLAN_PERIODS = {
   yearly: {name: 'Yearly', unit: 'year'},
 };
 
+export const STORE_NAMES = {apple: 'the App Store', google: 'Google Play'};
+
+// Both stores sell the same six products.
+export const productIdOf = (plan, period) => `${plan}_${period}`;
+
+export const PRODUCTS = new Map(
+  Object.keys(PLANS).flatMap(plan =>
+    Object.keys(PLAN_PERIODS).map(period => [
+      productIdOf(plan, period),
+      {plan, period},
+    ]),
+  ),
+);
+
 export const yearlySavingOf = ({monthly, yearly}) =>
   subtract(multiply(monthly, 12), yearly);

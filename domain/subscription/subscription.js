@@ -1,4 +1,4 @@
-// Trial, grace and read-only, worked out from the time at which they are asked.
+// Trial, paid time, grace and read-only, worked out from the time at which they are asked.
 import {addMs, DAY_MS, msBetween} from '../calendar/calendar.js';
 
 export const TRIAL_DAYS = 30;
@@ -12,9 +12,11 @@ export const graceEndOf = business =>
 
 export const subscriptionStateAt = (business, now) => {
   const state = business.subscriptionState;
+  const endsAt = business.planTerm?.endsAt;
   const lapsed =
     (state === 'trial' && now >= business.trialEndsAt) ||
-    (state === 'grace' && now >= graceEndOf(business));
+    (state === 'grace' && now >= graceEndOf(business)) ||
+    (state === 'active' && !!endsAt && now >= endsAt);
   return lapsed ? 'expired' : state;
 };
 
@@ -33,11 +35,3 @@ export const isReadOnly = (business, now) =>
 
 export const daysLeftUntil = (end, now) =>
   Math.max(0, Math.ceil(msBetween(now, end) / DAY_MS));
-
-// Only a paid renewal clears the start of grace, so no other receipt lengthens it.
-export const subscriptionAfter = (business, {plan, period, state}, now) => ({
-  plan,
-  planPeriod: period,
-  subscriptionState: state,
-  graceStartedAt: state === 'active' ? null : (business.graceStartedAt ?? now),
-});

@@ -5,6 +5,7 @@ import {program} from 'commander';
 import {readSettings} from '../settings.js';
 import {addCopyCommands} from './copies.js';
 import {addDeletionCommands} from './deletionRequests.js';
+import {addGrantCommand} from './grantPlan.js';
 import {addHeldMailCommands} from './heldMail.js';
 import {serve} from './serve.js';
 
@@ -27,6 +28,7 @@ program
 addCopyCommands(program);
 addHeldMailCommands(program);
 addDeletionCommands(program);
+addGrantCommand(program);
 
 await program.parseAsync().catch(error => {
   console.error(error.message || error.code);

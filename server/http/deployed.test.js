@@ -165,6 +165,10 @@ test('a risky setting is warned of, and a wrong one is named without its secret'
     TRUST_PROXY: 'loopback',
     SMTP_URL: 'smtps://mail.example.test',
     MAIL_FROM: 'office@example.test',
+    GOOGLE_PLAY_PACKAGE: 'com.example',
+    GOOGLE_PLAY_KEY_FILE: 'key.json',
+    PRIVACY_URL: `${PUBLIC_URL}/privacy`,
+    TERMS_URL: `${PUBLIC_URL}/terms`,
   };
   assert.equal(warnings({}) + warnings(sound), '');
   assert.match(

@@ -129,6 +129,8 @@ export default defineKind({
     subscriptionState: text({default: 'trial'}),
     graceStartedAt: instant(),
     ...RULE_STATE,
+    // `{store, paidUntil, renews, endsAt}`. With no later word, read-only begins at `endsAt`.
+    planTerm: json({since: 23}),
   },
   technician: {
     rows: everyRow,
@@ -146,6 +148,7 @@ export default defineKind({
       'planPeriod',
       'subscriptionState',
       'graceStartedAt',
+      'planTerm',
       'restoredAt',
       ...Object.keys(WEEK_FIELDS),
     ],
