@@ -79,12 +79,6 @@ export const startOfWeek = (day, weekStartsOn) =>
     -((new Date(day).getUTCDay() + 7 - WEEKDAYS.indexOf(weekStartsOn)) % 7),
   );
 
-// The day on which a country's calendars start the week. Only the server's engine knows.
-export const usualWeekStart = country => {
-  const locale = new Intl.Locale('und', {region: country ?? '001'});
-  return WEEKDAYS[(locale.getWeekInfo?.() ?? locale.weekInfo).firstDay % 7];
-};
-
 // The instants that bound two days, both included. `end` is exclusive.
 export const spanOfDays = (from, to, zone) => ({
   start: startOfDay(from, zone),

@@ -14,6 +14,7 @@ import {businessById, toRow} from '../db/records.js';
 import {repeatOf} from '../http/caller.js';
 import {write} from '../http/write.js';
 import {demandKnownFields} from '../records/knownFields.js';
+import {usualWeekStart} from './weekStart.js';
 
 const alreadyMember = () =>
   new Refusal('invalid', 'You already belong to a business.');
@@ -27,7 +28,10 @@ const setUp = async ({db, clock}, request) => {
   const user = await userWith(db, 'id', request.caller.userId);
   const now = clock.now();
   const {confirmedAt} = user;
-  const business = newBusiness({id: randomUUID(), details, confirmedAt, now});
+  const business = newBusiness(
+    {id: randomUUID(), details, confirmedAt, now},
+    usualWeekStart,
+  );
   const owner = new Books({business, now}).add('members', {
     id: randomUUID(),
     userId: user.id,

@@ -1,6 +1,6 @@
 // Setting up a business and changing its details.
 import {formatInvoiceNumber} from '../../billing/invoicing.js';
-import {dayOf, startOfDay, usualWeekStart} from '../../calendar/calendar.js';
+import {dayOf, startOfDay} from '../../calendar/calendar.js';
 import {countryOfBusiness} from '../../contacts/phoneNumbers.js';
 import {fieldRefusal} from '../../refusals.js';
 import {trialEndFor} from '../../subscription/subscription.js';
@@ -20,7 +20,10 @@ const demandHours = business => {
   }
 };
 
-export const newBusiness = ({id, details, confirmedAt, now}) => {
+export const newBusiness = (
+  {id, details, confirmedAt, now},
+  usualWeekStart,
+) => {
   const business = {
     ...KINDS.business.blank,
     id,

@@ -133,6 +133,7 @@ function* send(books, id, inputs) {
     const to = recipientOf(email, customer);
     const include =
       report &&
+      invoice.jobId &&
       (yield* idsToReport(books, {id: invoice.jobId}, report, 'report'));
     // Before a restore, the server most likely sent this very email.
     const isRepeat =
