@@ -27,6 +27,7 @@ export const LIMITS = {
   writeSeconds: 20,
   fileBytes: 25 * 1024 * 1024,
   reportYears: 10,
+  reportRows: 1000,
   largeFileBytes: 2 * 1024 * 1024,
   // A small file can unpack to gigabytes. This admits a 50-megapixel camera.
   picturePixels: 52e6,

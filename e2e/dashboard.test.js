@@ -117,6 +117,29 @@ test('a profit of 600 shows in the projection, and every figure opens rows that 
   await button(page, /^Projected profit, \$1,020.10/).waitFor();
 });
 
+test("in Reports a year that has ended has no projection, and its figures open the server's rows", async () => {
+  const job = await finishedJob(owner, {title: 'Boiler'});
+  const invoice = await sentInvoice(owner, job.id, 1000, {
+    issueDate: '2026-05-01',
+  });
+  await pay(invoice, 600, '2026-05-04');
+  await spend(200, '2026-05-05', job.id);
+  await spend(30, '2026-05-06');
+  await spend(75, '2026-05-07', (await newJob(owner, {title: 'Drain'})).id);
+  const page = await rig.openAs(owner);
+  await page.goto('reports');
+  await opensRows(page, 'Unpaid invoices today, $400.00', 1, '$400.00');
+  await page.getByRole('radio', {name: 'Year'}).tap();
+  await button(page, 'Previous year').tap();
+  await opensRows(page, 'Profit, $295.00', 4, '$295.00');
+  await seeNo(page, /Project/);
+  await opensRows(page, 'Materials, $305.00', 3, '$305.00');
+  await page.getByRole('radio', {name: 'Least profit'}).tap();
+  const topOf = async name => (await button(page, name).boundingBox()).y;
+  await waitFor(async () => (await topOf(/^Drain/)) < (await topOf(/^Boiler/)));
+  await opensRows(page, /^No job/, 1, '-$30.00');
+});
+
 test('invoicing and emailing one of several jobs takes 4 taps, and a full payment 3', async () => {
   const customer = await owner.post('/customers', {
     name: 'Ito Dental',
@@ -255,7 +278,7 @@ test('the office follows the day as it goes, and what has stalled', async () => 
   await button(page, 'Save payment').tap();
   await button(page, 'Revenue, $100.00 this month').waitFor();
   await openReports();
-  await page.getByRole('group', {name: 'Revenue, $100.00'}).waitFor();
+  await button(page, /^Revenue, \$100.00, of which/).waitFor();
   await page.goBack();
   await owner.post(`/invoices/${invoice.id}/void`);
   await page.context().setOffline(false);

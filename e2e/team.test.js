@@ -93,8 +93,7 @@ test('a report follows new work, and one opened before is read offline', async (
   await spend(7, '2025-06-30');
   await spend(20, '2026-02-28');
   const page = await rig.openAs(owner, {serviceWorkers: 'allow'});
-  const seeSpent = amount =>
-    page.getByRole('group', {name: `Expenses, $${amount}.00`}).waitFor();
+  const seeSpent = amount => button(page, `Expenses, $${amount}.00`).waitFor();
 
   await openFromDrawer(page, 'Reports');
   await seeSpent(0);

@@ -16,13 +16,17 @@ const eachValue = (values, change) =>
     Object.entries(values).map(([key, value]) => [key, change(value, key)]),
   );
 
-// The rows behind each of the six terms of the projected profit.
-const termRowsOf = (records, period, now) => ({
+export const actualRowsOf = (records, period) => ({
   revenue: revenueRows(records, period),
   expenses: datedRows(records.expenses, period),
   labor: records.timeEntries.flatMap(
     laborRowIn(period, records.business.timeZone),
   ),
+});
+
+// The rows behind each of the six terms of the projected profit.
+const termRowsOf = (records, period, now) => ({
+  ...actualRowsOf(records, period),
   unpaid: unpaidRows(records.invoices),
   ...bookedRows(records, now),
 });
@@ -88,6 +92,16 @@ const jobTableOf = ({revenue, expenses, labor}, jobs) => {
   return [...lines, lineOf({id: null, customerId: null, title: 'No job'})];
 };
 
+// The largest first.
+const categoriesOf = expenses =>
+  [...new Set(expenses.map(({record}) => record.category))]
+    .sort()
+    .map(category => ({
+      category,
+      amount: totalOf(expenses.filter(row => row.record.category === category)),
+    }))
+    .sort((a, b) => compareAmounts(b.amount, a.amount));
+
 export const reportOf = (records, period, now) => {
   const termRows = termRowsOf(records, period, now);
   return {
@@ -96,15 +110,17 @@ export const reportOf = (records, period, now) => {
     ...figuresOf(termRows),
     revenueTax: totalOf(taxRows(records, period)),
     notYetInvoiced: totalOf(notYetInvoicedRows(records)),
+    categories: categoriesOf(termRows.expenses),
     series: seriesOf(termRows, period),
     jobs: jobTableOf(termRows, records.jobs),
   };
 };
 
-// The same from a device's tables, which must hold all of the period.
-export const reportOfTables = ({business, ...tables}, period, now) =>
-  reportOf(
-    {business: business.all[0], ...eachValue(tables, table => table.all)},
-    period,
-    now,
-  );
+// A device's tables, which must hold all of the period, as `records`.
+export const recordsOfTables = ({business, ...tables}) => ({
+  business: business.all[0],
+  ...eachValue(tables, table => table.all),
+});
+
+export const reportOfTables = (tables, period, now) =>
+  reportOf(recordsOfTables(tables), period, now);

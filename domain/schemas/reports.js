@@ -1,7 +1,9 @@
-// The period that a report is asked for.
+// The period that a report is asked for, and which of its rows.
 import {daysBetween} from '../calendar/calendar.js';
+import {FIGURES} from '../financials/figureRows.js';
 import {LIMITS} from '../limits.js';
-import {dayField, recordOf} from './fields.js';
+import {EXPENSE_CATEGORY_NAMES} from '../records/expenses/kind.js';
+import {choiceField, dayField, flagField, recordOf} from './fields.js';
 
 const spanRule = (message, holds) => ({
   message,
@@ -24,4 +26,11 @@ export const periodSchema = recordOf({
         days => days <= LIMITS.reportYears * 366,
       ),
     ),
+});
+
+export const reportRowsSchema = recordOf({
+  ...periodSchema.fields,
+  figure: choiceField(FIGURES).required('Choose the figure.'),
+  noJob: flagField(),
+  category: choiceField(Object.keys(EXPENSE_CATEGORY_NAMES)),
 });

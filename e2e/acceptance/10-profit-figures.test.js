@@ -32,7 +32,7 @@ test('Check 10: Profit figures', async () => {
     'Labor cost, $200.00',
     'Profit, $600.00',
   ]) {
-    await page.getByRole('group', {name}).waitFor();
+    await button(page, new RegExp(`^${name.replace('$', '\\$')}`)).waitFor();
   }
   await page.getByRole('img', {name: 'Projected profit $600.00'}).waitFor();
   await button(page, /Water heater swap.*\$600\.00/).tap();

@@ -187,6 +187,10 @@ const ROUTES = {
   'DELETE /replaced-values/:id': {who: ['technician']},
   'GET /changes': {who: TEAM},
   'GET /reports': {who: OFFICE, query: `?from=${DAY}&to=${DAY}`},
+  'GET /reports/rows': {
+    who: OFFICE,
+    query: `?from=${DAY}&to=${DAY}&figure=profit`,
+  },
   'GET /me': {who: TEAM},
   'GET /business': {who: TEAM},
   'PATCH /business': {who: OFFICE, body: () => ({name: 'Edited'})},

@@ -21,8 +21,8 @@ const COLUMNS = {
     'completedAt',
   ],
   visits: ['jobId', 'startAt', 'endAt'],
-  timeEntries: ['jobId', 'startAt', 'endAt', 'laborRate'],
-  expenses: ['jobId', 'date', 'amount'],
+  timeEntries: ['id', 'jobId', 'startAt', 'endAt', 'laborRate'],
+  expenses: ['id', 'jobId', 'date', 'category', 'amount'],
   invoices: [
     'id',
     'jobId',
@@ -37,8 +37,8 @@ const COLUMNS = {
     'total',
     'balance',
   ],
-  payments: ['invoiceId', 'jobId', 'date', 'amount'],
-  refunds: ['invoiceId', 'jobId', 'date', 'amount'],
+  payments: ['id', 'invoiceId', 'jobId', 'date', 'amount'],
+  refunds: ['id', 'invoiceId', 'jobId', 'date', 'amount'],
 };
 
 const valuesOf = (records, field) => records.map(record => record[field]);

@@ -186,3 +186,59 @@ test('a technician and a bad period are refused', async () => {
     await assert.rejects(report(owner, from, to), {status: 422, message});
   }
 });
+
+test('the rows behind each figure sum to it, refunds included', async () => {
+  const owner = await newOwner(site);
+  const job = await newJob(owner, {title: 'Boiler'});
+  const invoice = await sentInvoice(owner, job.id, 1000, {taxRatePct: 10});
+  const {id: paymentId} = await pay(owner, invoice, 1100, '2027-03-05');
+  await owner.post('/refunds', {
+    paymentId,
+    amount: 110,
+    date: '2027-03-08',
+    reason: 'Goodwill',
+  });
+  for (const [amount, category, jobId] of [
+    [200, 'materials', job.id],
+    [-20, 'materials', null],
+    [300, 'fuel', null],
+  ]) {
+    await owner.post('/expenses', {
+      amount,
+      category,
+      jobId,
+      date: '2027-03-02',
+    });
+  }
+  await work(owner, '2027-03-03T14:00:00Z', '2027-03-03T15:00:00Z');
+  const figures = await report(owner, ...MARCH);
+  const rowsOf = query =>
+    owner.get(`/reports/rows?from=${MARCH[0]}&to=${MARCH[1]}&${query}`);
+
+  assert.deepEqual(figures.categories, [
+    {category: 'fuel', amount: '300.00'},
+    {category: 'materials', amount: '180.00'},
+  ]);
+  for (const [query, total, amounts] of [
+    ['figure=revenue', figures.revenue, ['-110.00', '1100.00']],
+    ['figure=tax', figures.revenueTax, ['90.00']],
+    ['figure=labor', figures.labor, ['40.00']],
+    ['figure=expenses&category=materials', '180.00', ['-20.00', '200.00']],
+    [
+      'figure=profit&noJob=true',
+      figures.jobs.at(-1).profit,
+      ['-300.00', '-40.00', '20.00'],
+    ],
+  ]) {
+    const list = await rowsOf(query);
+    assert.equal(list.total, total, query);
+    assert.deepEqual(list.rows.map(row => row.amount).sort(), amounts, query);
+  }
+  const all = await rowsOf('figure=profit');
+  assertHas(all, {total: figures.profit, count: 6});
+  assert.deepEqual(
+    all.jobs.map(({title}) => title),
+    ['Boiler'],
+  );
+  assert.equal(all.invoices[0].number, invoice.number);
+});

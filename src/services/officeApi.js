@@ -23,6 +23,10 @@ export const createOfficeApi = (http, memberId) => {
       http
         .asMember(memberId, {url: '/fonts/file', params: {name}})
         .then(jsonOf),
+    reportRows: (params, signal) =>
+      http
+        .asMember(memberId, {url: '/reports/rows', params, signal})
+        .then(jsonOf),
     report: (params, signal) =>
       http.asMember(memberId, {url: '/reports', params, signal}).then(jsonOf),
   };

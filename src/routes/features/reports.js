@@ -13,4 +13,14 @@ export default [
     ),
     needs: 'reports',
   },
+  {
+    name: 'ReportRows',
+    path: 'report-rows',
+    title: 'Reports',
+    component: onDemand(
+      () => import('~screens/reports/ReportRowsPage'),
+      'ReportRowsPage',
+    ),
+    needs: 'reports',
+  },
 ];

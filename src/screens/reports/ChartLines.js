@@ -17,13 +17,9 @@ const shortNumber = value => {
   return `${Number((value / size).toFixed(2))}${suffix}`;
 };
 
-const ChartLines = ({report, lines, ...frame}) => {
+const ChartLines = ({report, points, lines, ...frame}) => {
   const {colors, fonts} = useLook();
   const inOneYear = report.from.slice(0, 4) === report.to.slice(0, 4);
-  const points = report.series.map(point => ({
-    date: point.date,
-    ...Object.fromEntries(lines.map(({yKey}) => [yKey, Number(point[yKey])])),
-  }));
   return (
     <LineChart
       {...frame}
@@ -33,6 +29,7 @@ const ChartLines = ({report, lines, ...frame}) => {
       curve="linear"
       legend={false}
       showDots={points.length === 1}
+      connectNulls={false}
       showHorizontalGridLines
       labelStrategy="skip"
       labelMinGap={20}

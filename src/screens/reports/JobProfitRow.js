@@ -1,9 +1,10 @@
 // The table of profit by job. Where its columns do not fit, a line's parts go under its title.
 import styled from 'styled-components/native';
-import {Card, Row, Stack, Text} from '~components/kit';
+import {Card, Chips, Row, Stack, Text} from '~components/kit';
 import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useRecord} from '~hooks/useRecords';
+import {JOB_ORDERS} from './asShown';
 import {colorOfProfit} from './ReportFigures';
 
 const PARTS = [
@@ -36,23 +37,49 @@ export const useJobTable = report => {
   };
 };
 
-export const JobProfitHeading = ({table: {inColumns, cell}}) => (
-  <Heading>
-    <Text grow role="heading" aria-level={2} variant="subheading">
-      Profit by job
-    </Text>
-    {inColumns &&
-      COLUMNS.map(([field, label]) => (
-        <Text
-          key={field}
-          variant="small"
-          color="muted"
-          align="right"
-          style={cell}>
-          {label}
+const ORDERS = Object.entries(JOB_ORDERS).map(([value, {label}]) => ({
+  value,
+  label,
+}));
+
+// With no `onOrder` there is nothing to sort.
+export const JobProfitHeading = ({
+  table: {inColumns, cell},
+  order,
+  onOrder,
+}) => (
+  <Stack gap={2}>
+    <Heading>
+      <Text role="heading" aria-level={2} variant="subheading">
+        Profit by job
+      </Text>
+    </Heading>
+    {onOrder && (
+      <Chips
+        label="Sort by"
+        options={ORDERS}
+        value={order}
+        onChange={onOrder}
+      />
+    )}
+    {inColumns && (
+      <Heading>
+        <Text grow variant="small" color="muted">
+          Job
         </Text>
-      ))}
-  </Heading>
+        {COLUMNS.map(([field, label]) => (
+          <Text
+            key={field}
+            variant="small"
+            color="muted"
+            align="right"
+            style={cell}>
+            {label}
+          </Text>
+        ))}
+      </Heading>
+    )}
+  </Stack>
 );
 
 export const JobProfitRow = ({

@@ -24,7 +24,11 @@ const OPTIONS = Object.entries(UNITS).map(([value, {label}]) => ({
   label,
 }));
 
-export const PeriodPicker = ({period, onChange}) => {
+export const PeriodPicker = ({
+  period,
+  onChange,
+  submitLabel = 'Show report',
+}) => {
   const {unit, from, to} = period;
   const today = useToday();
   const abreast = useLayout().columns > 1;
@@ -76,7 +80,7 @@ export const PeriodPicker = ({period, onChange}) => {
         title="Custom period"
         initialValues={{from, to}}
         schema={periodSchema}
-        submitLabel="Show report"
+        submitLabel={submitLabel}
         onClose={() => setEditing(false)}
         onSubmit={days => {
           onChange({unit: 'custom', ...days});

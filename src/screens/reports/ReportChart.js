@@ -1,4 +1,4 @@
-// The five figures as running totals over the period.
+// The figures as running totals over the period.
 import {lazy, memo, Suspense, useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
@@ -14,25 +14,29 @@ import {
 import {ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useLook} from '~theme';
+import {chartPointsOf, hasEnded} from './asShown';
 
 const ChartLines = lazy(() => import('./ChartLines'));
 
 const HEIGHT = 220;
 
 // Each has its own stroke, so that colour is not the only signal.
-const LINES = [
+const ACTUAL_LINES = [
   ['revenue', 'Revenue', 'success', 1.5],
   ['expenses', 'Expenses', 'danger', 2, [2, 4]],
   ['labor', 'Labor cost', 'muted', 1.5, [9, 4, 1, 4]],
   ['profit', 'Profit', 'primary', 3.5],
+];
+const ALL_LINES = [
+  ...ACTUAL_LINES,
   ['projectedProfit', 'Projected profit', 'marker', 2.5, [7, 6]],
 ];
 
-export const ReportChart = memo(({report}) => {
+export const ReportChart = memo(({report, today}) => {
   const {colors} = useLook();
   const money = useMoney();
   const [width, setWidth] = useState(0);
-  const lines = LINES.map(
+  const lines = (hasEnded(report, today) ? ACTUAL_LINES : ALL_LINES).map(
     ([yKey, label, color, strokeWidth, strokeDasharray]) => ({
       yKey,
       label,
@@ -45,7 +49,7 @@ export const ReportChart = memo(({report}) => {
   const title = `Running totals, ${report.currency}`;
 
   if (
-    report.series.every(point => LINES.every(([key]) => point[key] === ZERO))
+    report.series.every(point => lines.every(({yKey}) => point[yKey] === ZERO))
   ) {
     return (
       <TitledCard title={title}>
@@ -67,6 +71,7 @@ export const ReportChart = memo(({report}) => {
             {width > 0 && (
               <ChartLines
                 {...{report, lines, width}}
+                points={chartPointsOf(report, today)}
                 height={HEIGHT}
                 accessibilityLabel={`Line chart, ending at ${ends.join(', ')}`}
               />

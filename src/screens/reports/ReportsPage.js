@@ -1,16 +1,31 @@
 // A period's figures, their chart, and each job's profit.
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {Banner, ErrorState, List, LoadingState, Page} from '~components/kit';
+import {
+  Banner,
+  ErrorState,
+  List,
+  LoadingState,
+  Page,
+  Row,
+  Stack,
+} from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
+import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
+import {hasEnded, jobsInOrder} from './asShown';
 import {JobProfitHeading, JobProfitRow, useJobTable} from './JobProfitRow';
 import {periodAround} from './periodChoice';
 import {PeriodPicker} from './PeriodPicker';
 import {ReportChart} from './ReportChart';
-import {ReportFigures, ReportProjection} from './ReportFigures';
+import {
+  ReportCategories,
+  ReportFigures,
+  ReportProjection,
+  rowsPlace,
+} from './ReportFigures';
 import {useReport} from './useReport';
 
 const NEVER_OPENED =
@@ -37,15 +52,24 @@ const Freshness = ({report, error, refresh, countsUnsent}) => {
   );
 };
 
-const ReportBody = reading => {
-  const navigation = useNavigation();
+const ReportBody = ({order, onOrder, ...reading}) => {
+  const {navigate} = useNavigation();
   const {report, refresh} = reading;
+  const today = useToday();
+  const abreast = useLayout().columns > 1;
+  const Pair = abreast ? Row : Stack;
   const table = useJobTable(report);
-  const openerOf = id =>
-    id ? () => navigation.navigate('Job', {id}) : undefined;
+  const lines = useMemo(
+    () => jobsInOrder(report.jobs, order),
+    [report.jobs, order],
+  );
+  const openerOf = id => () =>
+    id
+      ? navigate('Job', {id})
+      : navigate(...rowsPlace(report, {figure: 'profit', noJob: 'true'}));
   return (
     <List
-      data={report.jobs}
+      data={lines}
       keyExtractor={line => String(line.jobId)}
       gap={8}
       onRefresh={refresh}
@@ -56,9 +80,17 @@ const ReportBody = reading => {
         <>
           <Freshness {...reading} />
           <ReportFigures report={report} />
-          <ReportProjection report={report} />
-          <ReportChart report={report} />
-          <JobProfitHeading table={table} />
+          <ReportChart {...{report, today}} />
+          <Pair gap={12} align="stretch">
+            {!hasEnded(report, today) && (
+              <ReportProjection report={report} grow={abreast} />
+            )}
+            <ReportCategories report={report} grow={abreast} />
+          </Pair>
+          <JobProfitHeading
+            {...{table, order}}
+            onOrder={lines.length > 2 && onOrder}
+          />
         </>
       }
       footer={
@@ -74,11 +106,11 @@ const ReportBody = reading => {
   );
 };
 
-const Report = ({period}) => {
+const Report = ({period, ...sorting}) => {
   const reading = useReport(period, {enabled: useIsFocused()});
   const {report, error, refresh} = reading;
   if (report) {
-    return <ReportBody {...reading} />;
+    return <ReportBody {...reading} {...sorting} />;
   }
   return error ? (
     <ErrorState
@@ -93,6 +125,7 @@ const Report = ({period}) => {
 export const ReportsPage = () => {
   const today = useToday();
   const [chosen, setChosen] = useState(null);
+  const [order, setOrder] = useState('best');
   const period = chosen ?? periodAround('month', today);
   return (
     <Page
@@ -101,7 +134,12 @@ export const ReportsPage = () => {
       scroll={false}
       maxWidth={1000}
       toolbar={<PeriodPicker period={period} onChange={setChosen} />}>
-      <Report key={period.from + period.to} period={period} />
+      <Report
+        key={period.from + period.to}
+        period={period}
+        order={order}
+        onOrder={setOrder}
+      />
     </Page>
   );
 };

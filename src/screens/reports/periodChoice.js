@@ -15,6 +15,14 @@ export const UNITS = {
 
 export const periodAround = (unit, day) => ({unit, ...UNITS[unit].around(day)});
 
+export const withUnit = ({from, to}) => {
+  const unit = Object.keys(UNITS).find(name => {
+    const whole = UNITS[name].around?.(from);
+    return whole?.from === from && whole.to === to;
+  });
+  return {unit: unit ?? 'custom', from, to};
+};
+
 export const nameOfPeriod = ({unit, from, to}) =>
   unit === 'custom'
     ? `${formatDay(from)} – ${formatDay(to)}`

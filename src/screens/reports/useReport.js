@@ -60,9 +60,12 @@ const useServerReport = ({from, to}, enabled) => {
   };
 };
 
+// Whether this device holds every record of the period.
+export const useIsHeld = ({from}) => from > useHeldSince();
+
 export const useReport = (period, {enabled}) => {
   const {session} = useDevice();
-  const held = period.from > useHeldSince();
+  const held = useIsHeld(period);
   const own = useOwnReport(period, held);
   const fetched = useServerReport(period, enabled && !held);
   const {report, ...rest} = held ? own : fetched;

@@ -1,22 +1,11 @@
 // How the projected profit adds up. Each term opens its rows.
-import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
-import {
-  Button,
-  Icon,
-  Page,
-  ProgressBar,
-  Stack,
-  Text,
-  TitledCard,
-  Touch,
-  ValueLine,
-} from '~components/kit';
+import {Button, Page, TitledCard, ValueLine} from '~components/kit';
 import {formatDay} from '~domain/calendar/calendar';
 import {subtract, ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {paint} from '~theme';
+import {TermLine} from './TermLine';
 import {useFigure, useFigureContext, useProjection} from './useFigures';
 
 const SO_FAR = [
@@ -56,33 +45,14 @@ const TO_COME = [
   },
 ];
 
-const Term = ({name, label, note, cost, amount, largest}) => {
-  const navigation = useNavigation();
-  const value = useMoney()(cost ? subtract(ZERO, amount) : amount);
-  return (
-    <Line
-      label={[label, value, note].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Figure', {name})}>
-      <Stack grow gap={4}>
-        <ValueLine label={label} value={value} />
-        {largest > 0 && (
-          <ProgressBar
-            label={label}
-            value={Math.abs(amount) / largest}
-            color={cost ? 'accent' : 'primary'}
-            height={6}
-          />
-        )}
-        {!!note && (
-          <Text variant="caption" color="muted">
-            {note}
-          </Text>
-        )}
-      </Stack>
-      <Icon icon={ChevronRight} size={16} color="muted" />
-    </Line>
-  );
-};
+const Term = ({name, cost, amount, ...line}) => (
+  <TermLine
+    {...line}
+    amount={cost ? subtract(ZERO, amount) : amount}
+    color={cost ? 'accent' : 'primary'}
+    place={['Figure', {name}]}
+  />
+);
 
 const Sum = ({label, amount}) => (
   <Band role="group" aria-label={label}>
@@ -152,16 +122,6 @@ export const ProjectionPage = ({navigation}) => {
     </Page>
   );
 };
-
-const Line = styled(Touch)`
-  min-height: 44px;
-  padding-top: 8px;
-  border-top-width: 1px;
-  border-top-color: ${paint('border')};
-  flex-direction: row;
-  align-items: center;
-  gap: 6px;
-`;
 
 const Band = styled.View`
   padding: 12px;
