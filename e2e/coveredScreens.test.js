@@ -21,7 +21,7 @@ test('a covered list catches up when it is back, and older records when the sign
   await seeNo(page, 'Old boiler');
 
   await page.route('**/history/**', route => route.abort());
-  await page.goto('other-expenses');
+  await page.goto('expenses?day=2020-01-01');
   await see(page, 'The server did not answer');
   await page.context().setOffline(true);
   await page.unroute('**/history/**');

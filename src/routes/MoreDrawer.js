@@ -1,4 +1,5 @@
 // The destinations that do not fit in the bar, and signing out.
+import {Fragment} from 'react';
 import {ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -8,9 +9,11 @@ import {
   Avatar,
   Divider,
   IconButton,
+  IconTile,
   ListRow,
   Overlay,
   Stack,
+  Text,
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -43,21 +46,34 @@ export const MoreDrawer = ({destinations, onOpen, onClose}) => {
             right={<IconButton icon={X} label="Close" onPress={onClose} />}
           />
           <Divider />
-          <Stack gap={2} style={ROWS}>
-            {destinations.map(({name, label, icon}) => (
-              <ListRow
-                key={name}
-                title={label}
-                icon={icon}
-                onPress={() => open(name)}
-              />
+          <Stack gap={0} style={ROWS}>
+            {destinations.map(({name, label, icon, group}, at) => (
+              <Fragment key={name}>
+                {group !== destinations[at - 1]?.group && (
+                  <Text
+                    role="heading"
+                    aria-level={2}
+                    variant="tag"
+                    color="muted"
+                    style={HEADING}>
+                    {group}
+                  </Text>
+                )}
+                <ListRow
+                  title={label}
+                  left={<IconTile icon={icon} size={TILE} />}
+                  style={SNUG}
+                  onPress={() => open(name)}
+                />
+              </Fragment>
             ))}
           </Stack>
           <Divider />
           <ListRow
             danger
             title="Sign out"
-            icon={LogOut}
+            left={<IconTile icon={LogOut} size={TILE} tone="danger" />}
+            style={SNUG}
             chevron={false}
             onPress={signOut}
           />
@@ -69,7 +85,11 @@ export const MoreDrawer = ({destinations, onOpen, onClose}) => {
 
 const BESIDE_RAIL = {alignItems: 'flex-start'};
 const ABOVE_TAB = {alignItems: 'flex-end'};
-const CONTENT = {flexGrow: 1, padding: 16, gap: 10};
+const CONTENT = {flexGrow: 1, padding: 16, paddingVertical: 12, gap: 6};
+// Small enough for every row to fit a small phone.
+const TILE = 36;
+const SNUG = {minHeight: 44};
+const HEADING = {paddingTop: 8, paddingBottom: 2};
 const ROWS = {flexGrow: 1};
 
 const Panel = styled(SafeAreaView)`

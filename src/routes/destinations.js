@@ -12,6 +12,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Tags from 'lucide-react-native/icons/tags';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import {findRoute} from './routeTable';
 
 const dashboard = {name: 'Dashboard', label: 'Dashboard', icon: LayoutGrid};
@@ -32,18 +33,23 @@ const OFFICE_BAR = [
   jobs,
   {name: 'Customers', label: 'Customers', icon: Users},
 ];
-const RAIL_OR_DRAWER = [
-  {name: 'Quotes', label: 'Quotes', icon: FileText},
-  {name: 'Invoices', label: 'Invoices', icon: Receipt},
-  timeClock,
-  {name: 'Reports', label: 'Reports', icon: ChartLine},
-];
-const DRAWER = [
-  {name: 'PriceList', label: 'Price list', icon: Tags},
-  {name: 'Team', label: 'Team', icon: HardHat},
-  {name: 'Subscription', label: 'Subscription', icon: CreditCard},
-  {name: 'Settings', label: 'Settings', icon: Settings},
-];
+
+// In the drawer's order, under its headings. A tablet has those `onRail` there instead.
+const MORE = Object.entries({
+  Money: [
+    {name: 'Quotes', label: 'Quotes', icon: FileText, onRail: true},
+    {name: 'Invoices', label: 'Invoices', icon: Receipt, onRail: true},
+    {name: 'Expenses', label: 'Expenses', icon: Wallet},
+    {name: 'PriceList', label: 'Price list', icon: Tags},
+    {name: 'Reports', label: 'Reports', icon: ChartLine, onRail: true},
+  ],
+  Business: [
+    {...timeClock, onRail: true},
+    {name: 'Team', label: 'Team', icon: HardHat},
+    {name: 'Subscription', label: 'Subscription', icon: CreditCard},
+    {name: 'Settings', label: 'Settings', icon: Settings},
+  ],
+}).flatMap(([group, list]) => list.map(each => ({...each, group})));
 
 export const destinationsFor = ({can, wide}) => {
   const open = list =>
@@ -54,7 +60,9 @@ export const destinationsFor = ({can, wide}) => {
   if (!can('runJobs')) {
     return {bar: open(TECHNICIAN_BAR), drawer: null};
   }
-  return wide
-    ? {bar: open([...OFFICE_BAR, ...RAIL_OR_DRAWER]), drawer: open(DRAWER)}
-    : {bar: open(OFFICE_BAR), drawer: open([...RAIL_OR_DRAWER, ...DRAWER])};
+  const railed = MORE.filter(({onRail}) => wide && onRail);
+  return {
+    bar: open([...OFFICE_BAR, ...railed]),
+    drawer: open(MORE.filter(each => !railed.includes(each))),
+  };
 };

@@ -13,12 +13,13 @@ export default [
     writes: true,
   },
   {
-    name: 'OtherExpenses',
-    path: 'other-expenses',
-    title: 'Other expenses',
+    name: 'Expenses',
+    path: 'expenses',
+    kind: 'tab',
+    title: 'Expenses',
     component: onDemand(
-      () => import('~screens/expenses/Costs'),
-      'OtherExpenses',
+      () => import('~screens/expenses/ExpensesPage'),
+      'ExpensesPage',
     ),
   },
 ];

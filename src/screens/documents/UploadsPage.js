@@ -154,6 +154,7 @@ export const UploadsPage = () => {
 };
 
 export const FileSettings = () => {
+  const {can} = useAccount();
   const navigation = useNavigation();
   return (
     <TitledCard title="Files and receipts">
@@ -162,11 +163,14 @@ export const FileSettings = () => {
         title="Uploads"
         onPress={() => navigation.navigate('Uploads')}
       />
-      <ListRow
-        icon={Wallet}
-        title="Expenses with no job"
-        onPress={() => navigation.navigate('OtherExpenses')}
-      />
+      {/* The office has them under More. */}
+      {!can('runJobs') && (
+        <ListRow
+          icon={Wallet}
+          title="Your expenses"
+          onPress={() => navigation.navigate('Expenses')}
+        />
+      )}
       <WifiOnly />
     </TitledCard>
   );

@@ -1,4 +1,4 @@
-// Expenses with their receipts and totals: a job's Costs tab, and those with no job.
+// Expenses with their receipts and totals: a job's Costs tab, and the list on Expenses.
 import {useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
@@ -16,20 +16,17 @@ import {
   Divider,
   IconTile,
   List,
-  Page,
   Row,
   Stack,
   Text,
   UnsentPill,
   ValueLine,
 } from '~components/kit';
-import {OlderRecords} from '~components/records/OlderRecords';
 import {sumAmounts} from '~domain/money/money';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
 import {useMoney} from '~hooks/useMoney';
-import {useOlderRecords} from '~hooks/useOlderRecords';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
 
 const totalOf = expenses => sumAmounts(expenses.map(({amount}) => amount));
@@ -47,13 +44,14 @@ const ReceiptStanding = ({receipt}) => {
   );
 };
 
-const ExpenseCard = ({expense}) => {
+const ExpenseCard = ({expense, withJob}) => {
   const navigation = useNavigation();
   const money = useMoney();
   const {canChange, memberId} = useAccount();
   const {shortDay} = useShortDates();
   const spender = useRecord('members', expense.createdBy);
   const receipt = useRecord('documents', expense.documentId);
+  const job = useRecord('jobs', withJob && expense.jobId);
   const isUnsent = useIsUnsent(expense.id);
   const category = EXPENSE_CATEGORY_NAMES[expense.category];
   const title = expense.note || category;
@@ -84,6 +82,11 @@ const ExpenseCard = ({expense}) => {
               .filter(Boolean)
               .join(' · ')}
           </Text>
+          {withJob && (
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {job?.title ?? (expense.jobId ? 'An earlier job' : 'No job')}
+            </Text>
+          )}
           {receipt && <ReceiptStanding receipt={receipt} />}
         </Stack>
         <Stack gap={2} align="flex-end">
@@ -123,11 +126,18 @@ const Totals = ({expenses}) => {
   );
 };
 
-const CostList = ({jobId, footer}) => {
+// With no `jobId` each names its job. A `partial` list has no totals, since they would be wrong.
+export const CostList = ({
+  jobId,
+  expenses: found,
+  partial,
+  emptyTitle,
+  header,
+  footer,
+}) => {
   const navigation = useNavigation();
   const {canChange} = useAccount();
   const {takeReceipt} = useCapture();
-  const found = useRelated('expenses', 'jobId', jobId);
   const expenses = useMemo(
     () =>
       [...found].sort((left, right) =>
@@ -158,35 +168,36 @@ const CostList = ({jobId, footer}) => {
       <List
         data={expenses}
         gap={10}
-        renderRow={expense => <ExpenseCard expense={expense} />}
+        renderRow={expense => (
+          <ExpenseCard expense={expense} withJob={!jobId} />
+        )}
         header={
-          expenses.length > 0 ? <Totals expenses={expenses} /> : undefined
+          <>
+            {header}
+            {expenses.length > 0 && !partial && <Totals expenses={expenses} />}
+          </>
         }
         footer={footer}
         empty={
-          <BlankState
-            icon={Wallet}
-            title="No expenses yet"
-            message={bar && 'Snap a receipt, or add an expense that has none.'}
-          />
+          partial ? null : (
+            <BlankState
+              icon={Wallet}
+              title={emptyTitle}
+              message={
+                bar && 'Snap a receipt, or add an expense that has none.'
+              }
+            />
+          )
         }
       />
     </JobTabBody>
   );
 };
 
-export const JobCostsTab = ({job}) => <CostList jobId={job.id} />;
-
-export const OtherExpenses = () => (
-  <Page
-    scroll={false}
-    title="Other expenses"
-    subtitle="Costs that belong to no job">
-    <CostList
-      jobId={null}
-      footer={
-        <OlderRecords kind="expenses" older={useOlderRecords('expenses', {})} />
-      }
-    />
-  </Page>
+export const JobCostsTab = ({job}) => (
+  <CostList
+    jobId={job.id}
+    expenses={useRelated('expenses', 'jobId', job.id)}
+    emptyTitle="No expenses yet"
+  />
 );

@@ -242,7 +242,10 @@ const Editor = ({opened, isGone, params}) => {
     showToast('Saved on this phone', {
       action: spent.jobId
         ? undefined
-        : {label: 'View', onPress: () => navigation.navigate('OtherExpenses')},
+        : {
+            label: 'View',
+            onPress: () => navigation.navigate('Expenses', {day: spent.date}),
+          },
     });
     navigation.goBack();
   };
