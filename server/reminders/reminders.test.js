@@ -283,7 +283,7 @@ test("a contract's invoices, corrected or not, are not set against the quote, un
   await owner.post(`/invoices/${id}/void`);
   await sentInvoice(owner, install.id, 40, {lines, correctsInvoiceId: id});
 
-  const report = await owner.get('/reports/financials?from=2026-01-01&to=2026-12-31');
+  const report = await owner.get('/reports?from=2026-01-01&to=2026-12-31');
   assert.equal(report.notYetInvoiced, '4000.00');
   assert.deepEqual(
     (await invoicesOn(owner, plan)).map(each => each.onTopOfQuote),
