@@ -56,8 +56,9 @@ const movableClock = startAt => {
   return clock;
 };
 
-export const startTestServer = async ({env, startAt} = {}) => {
-  const installation = await makeInstallation();
+// `joins` is the `env` of an installation that several servers share, and that outlives them.
+export const startTestServer = async ({env, startAt, joins} = {}) => {
+  const installation = joins ? {env: joins} : await makeInstallation();
   const clock = movableClock(startAt);
   const logged = [];
   const log = {
@@ -98,7 +99,7 @@ export const startTestServer = async ({env, startAt} = {}) => {
     },
     stop: async () => {
       await halt();
-      await installation.remove();
+      await installation.remove?.();
     },
   };
 };

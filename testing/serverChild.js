@@ -7,6 +7,10 @@ const calls = {
   halt: site.halt,
   resume: site.resume,
   sql: site.sql,
+  doDueWork: async () => {
+    await site.server.dueWork.look();
+    site.server.mailer.wake();
+  },
 };
 
 process.on('message', async ({name, value}) => {

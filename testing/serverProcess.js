@@ -25,6 +25,11 @@ export const startServerProcess = async (options = {}) => {
     sql: ask('sql'),
     halt: ask('halt'),
     resume: ask('resume'),
+    doDueWork: ask('doDueWork'),
+    kill: async () => {
+      child.kill('SIGKILL');
+      await once(child, 'exit');
+    },
     stop: async () => {
       child.disconnect();
       await once(child, 'exit');

@@ -44,6 +44,7 @@ export const RecordBrowser = ({
   records,
   older,
   empty,
+  header,
   tile: Tile,
   detail: Detail,
 }) => {
@@ -97,6 +98,7 @@ export const RecordBrowser = ({
             onOpen={open}
           />
         )}
+        header={header}
         empty={!older?.loading && empty}
         footer={older && <OlderRecords {...{kind, older}} />}
       />

@@ -245,7 +245,7 @@ const Opening = ({id, jobId, another, ...asked}) => {
         invoice ??
         (another
           ? null
-          : invoices.by('jobId', jobId).find(({status}) => status === 'draft')),
+          : invoices.by('jobId', jobId).find(({status, onTopOfQuote}) => status === 'draft' && !onTopOfQuote)),
     }),
   );
   if (!opened) {

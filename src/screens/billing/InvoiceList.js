@@ -5,6 +5,7 @@ import {BlankState} from '~components/kit';
 import {RecordBrowser} from '~components/records/RecordBrowser';
 import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
+import {RemindButton} from '~screens/chasing/RemindButton';
 import {INVOICE_FILTERS} from '~utils/invoiceLists';
 import {InvoiceCard} from './InvoiceCard';
 import {InvoiceView} from './InvoiceView';
@@ -52,6 +53,7 @@ export const InvoiceList = ({route, navigation}) => {
       searchesIn="Number, customer or job"
       filter={{label: 'Show', options: chips, value: shown, onChange: onShow}}
       records={invoices}
+      header={shown === 'overdue' && <RemindButton />}
       tile={InvoiceCard}
       detail={InvoiceView}
       empty={<NoInvoices {...{shown, query, onShow, onAdd}} />}

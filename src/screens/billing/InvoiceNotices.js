@@ -5,8 +5,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {Banner} from '~components/kit';
 import {DeliveryNotice} from '~components/paper/DeliveryNotice';
 import {replacementsOf} from '~domain/billing/corrections';
+import {useLocalWords} from '~hooks/useLocalWords';
 import {useToday} from '~hooks/useNow';
-import {useTable} from '~hooks/useRecords';
+import {useBusiness, useTable} from '~hooks/useRecords';
+import {reminderWordsOf} from '~screens/chasing/wording';
+import {TurnNotice} from '~screens/repeats/TurnNotice';
 import {latenessOf} from '~utils/invoiceLists';
 
 // Says what stands in a void invoice's place, or that a live one has a double.
@@ -42,6 +45,9 @@ const ReplacementNotice = ({invoice}) => {
 export const InvoiceNotices = ({records, onEmail}) => {
   const {invoice} = records;
   const lateness = latenessOf(invoice, useToday());
+  const reminded = reminderWordsOf(invoice, useBusiness(), useLocalWords().day);
+  const {navigate} = useNavigation();
+  const remind = () => navigate('Remind', {invoiceId: invoice.id});
   const {delivery} = invoice;
   const isVoid = invoice.status === 'void';
   // Nothing needs doing about a void invoice's mail.
@@ -50,11 +56,12 @@ export const InvoiceNotices = ({records, onEmail}) => {
   return (
     <>
       <ReplacementNotice invoice={invoice} />
+      <TurnNotice invoice={invoice} />
       {lateness && (
         <Banner
           icon={CalendarClock}
-          message={`Payment is ${lateness}.`}
-          action={onEmail && {label: 'Remind', onPress: onEmail}}
+          message={`Payment is ${lateness}.${reminded ? ` ${reminded}.` : ''}`}
+          action={onEmail && {label: 'Remind', onPress: remind}}
         />
       )}
       {invoice.status !== 'draft' && !moot && (

@@ -3,11 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {JobTabBody} from '~components/jobs/JobTabBody';
 import {Button, Card, SwitchRow, showingFailure} from '~components/kit';
-import {isBilled} from '~domain/billing/invoicing';
+import {billsTheQuote} from '~domain/billing/invoicing';
 import {useAccount} from '~hooks/useAccount';
 import {useRelated} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {JobQuotes} from '~screens/quotes/JobQuotes';
+import {JobRepeats} from '~screens/repeats/JobRepeats';
 import {updateStep} from '~utils/steps';
 import {InvoiceCards} from './InvoiceCards';
 import {BillingSummary, JobProfit, useJobFigures} from './JobFigures';
@@ -48,9 +49,10 @@ export const JobBillingTab = ({job}) => {
       <BillingSummary {...{job, figures}} />
       <InvoiceCards invoices={invoices} />
       <JobQuotes job={job} />
+      <JobRepeats job={job} />
       <JobProfit figures={figures} />
       <PaymentsCard showInvoice payments={payments} />
-      {editable && job.status === 'completed' && !invoices.some(isBilled) && (
+      {editable && job.status === 'completed' && !invoices.some(billsTheQuote) && (
         <Card>
           <SwitchRow
             label="No invoice needed"

@@ -1,30 +1,34 @@
-// A customer's own payment terms and tax exemption: on their form, and in words.
+// A customer's own payment terms, tax exemption and reminders: on their form, and in words.
 import {SwitchField, TextField} from '~components/kit';
 import {useBusiness} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 
-export const termsValuesOf = ({paymentTermsDays, taxExempt = false}) => ({
+export const termsValuesOf = ({paymentTermsDays, taxExempt = false, noReminders = false}) => ({
   paymentTermsDays: String(paymentTermsDays ?? ''),
   taxExempt,
+  noReminders,
 });
 
-// A new customer with the usual terms names neither, so that an older server takes them.
+// A new customer with the usual terms names none, so that an older server takes them.
 export const withoutUsualTerms = ({
   paymentTermsDays,
   taxExempt,
+  noReminders,
   ...values
 }) => ({
   ...values,
   ...(paymentTermsDays && {paymentTermsDays}),
   ...(taxExempt && {taxExempt}),
+  ...(noReminders && {noReminders}),
 });
 
 const dueWords = days => (days ? `in ${countOf(days, 'day')}` : 'on receipt');
 
-export const termsWordsOf = ({paymentTermsDays: days, taxExempt}) =>
+export const termsWordsOf = ({paymentTermsDays: days, taxExempt, noReminders}) =>
   [
     Number.isInteger(days) && `Invoices are due ${dueWords(days)}`,
     taxExempt && 'Tax exempt',
+    noReminders && 'No automatic reminders',
   ]
     .filter(Boolean)
     .join(' · ');
@@ -42,5 +46,6 @@ export const BillingTerms = () => (
       label="Tax exempt"
       hint="Their new quotes and invoices start with no tax."
     />
+    <SwitchField name="noReminders" label="No automatic reminders" hint="Of overdue invoices, or of visits." />
   </>
 );

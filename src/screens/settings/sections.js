@@ -1,5 +1,6 @@
 // The cards of Settings, top to bottom. `needs` is the ability that shows one.
 // One that is the member's `own` is grouped apart from the business's.
+import {RulesSection} from '~screens/chasing/RulesCard';
 import {ReminderSettings} from '~screens/reminders/ReminderSettings';
 import {FileSettings} from '../documents/UploadsPage';
 import {SavedLists} from '../work/SavedLists';
@@ -14,6 +15,7 @@ export const SETTINGS_SECTIONS = [
   {key: 'business', component: BusinessSection, needs: 'manageBusiness'},
   {key: 'logo', component: LogoSection, needs: 'manageBusiness'},
   {key: 'week', component: WorkingWeekSection},
+  {key: 'rules', component: RulesSection, needs: 'billing'},
   {key: 'checklists', component: SavedLists, needs: 'runJobs'},
   {key: 'reminders', component: ReminderSettings, own: true},
   {key: 'files', component: FileSettings, own: true},

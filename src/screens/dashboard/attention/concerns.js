@@ -13,6 +13,7 @@ export const CONCERNS = {
     sum: 'to move or refund',
   },
   overdue: {one: 'overdue invoice', sum: 'owed'},
+  turnsToSend: {one: 'repeating invoice', after: 'to send', sum: 'to bill'},
   quotesToInvoice: {
     one: 'change order',
     after: 'to be invoiced',

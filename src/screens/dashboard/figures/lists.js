@@ -47,6 +47,7 @@ import {
 import {jobsWrappedUpAs} from '~domain/jobs/wrapUps';
 import {byStart} from '~domain/schedule/wallTime';
 import {QUOTE_LISTS} from './quoteLists';
+import {REPEAT_LISTS} from './repeatLists';
 import {
   anotherVisitLook,
   expenseLook,
@@ -274,6 +275,7 @@ export const FIGURE_LISTS = {
     ),
   },
   ...QUOTE_LISTS,
+  ...REPEAT_LISTS,
 
   toInvoice: {
     title: 'To be invoiced',
