@@ -12,6 +12,7 @@
 //   options          extra React Navigation options
 import account from './features/account';
 import billing from './features/billing';
+import chasing from './features/chasing';
 import customers from './features/customers';
 import dashboard from './features/dashboard';
 import documents from './features/documents';
@@ -33,6 +34,7 @@ const entries = [
   billing,
   payments,
   quotes,
+  chasing,
   customers,
   dashboard,
   documents,

@@ -4,6 +4,7 @@ import {OFFICE_BILLED_WORK} from './billedWork';
 import {BOOKING_WORK} from './bookings';
 import {CALENDAR_WORK} from './calendarWork';
 import {GETTING_PAID} from './gettingPaid';
+import {CHASING_WORK} from './chasing';
 import {FIELD_MEETINGS, OFFICE_MEETINGS} from './meetings';
 import {PAPER_WORK} from './paperWork';
 import {OFFICE_QUOTING} from './quoting';
@@ -30,6 +31,7 @@ const IN_THE_OFFICE = byWeight([
   ...PAPER_WORK,
   ...GETTING_PAID,
   ...CALENDAR_WORK,
+  ...CHASING_WORK,
   ...OFFICE_MEETINGS,
 ]);
 

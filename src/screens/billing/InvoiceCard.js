@@ -11,6 +11,7 @@ import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
 import {useIsUnsent} from '~hooks/useRecords';
+import {LastReminded} from '~screens/chasing/LastReminded';
 import {countOf} from '~utils/countOf';
 import {latenessOf} from '~utils/invoiceLists';
 
@@ -72,6 +73,7 @@ export const InvoiceCard = memo(
           {unsent && !isWaitingToSend(invoice) && <UnsentPill />}
           <InvoicePill invoice={invoice} />
         </Row>
+        {!!invoice.reminder && <LastReminded invoice={invoice} />}
         <Fact icon={MailWarning} color="danger">
           {isUnpaid(invoice) &&
             invoice.delivery?.state === 'failed' &&

@@ -7,6 +7,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import {
@@ -87,6 +88,12 @@ const HeldInvoice = ({invoice, onDeleted}) => {
       onPress: async () => (await deleteDraft(invoice)) && onDeleted(),
     },
     billed && emailing,
+    billed && job && job.status !== 'cancelled' && !invoice.turn && {
+      label: 'Repeat this invoice',
+      detail: 'Monthly, quarterly or yearly',
+      icon: Repeat,
+      onPress: () => navigation.navigate('RepeatEditor', {jobId: job.id, invoiceId: id}),
+    },
     !isDraft &&
       !isReplaced &&
       job && {
