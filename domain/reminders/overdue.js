@@ -7,7 +7,7 @@ import {firstSendingDay, latestOf, restoreDayOf} from './daytime.js';
 export const QUIET_DAYS = 7;
 
 export const USUAL_MESSAGE =
-  'This is a reminder that the payment below is overdue. If you have just paid, thank you, and please ignore this email.';
+  'Our records show this as overdue. If you have just paid, thank you.';
 
 export const takesReminders = customer =>
   !!customer?.email && !customer.noReminders;

@@ -3,6 +3,7 @@ import {addDays, dayOf} from '../../calendar/calendar.js';
 import {fieldRefusal} from '../../refusals.js';
 import {latestOf} from '../../reminders/daytime.js';
 import {turnFrom} from '../../reminders/turns.js';
+import {day} from '../fieldTypes.js';
 import {reprice} from '../invoices/repricing.js';
 
 const PRICED = {kind: 'repeatingInvoices', parentKey: 'repeatingInvoiceId'};
@@ -23,8 +24,8 @@ function* complete(books, id, edits) {
   books.change(PRICED.kind, id, {nextOn: nextOnAfterSaving(repeat, today)});
 }
 
-function* create(books, id, body) {
-  books.add(PRICED.kind, {id, ...body});
+function* create(books, id, {billedOn = null, ...body}) {
+  books.add(PRICED.kind, {id, ...body, lastOn: billedOn});
   yield* complete(books, id, body);
 }
 
@@ -34,4 +35,6 @@ function* update(books, id, edits) {
   yield* complete(books, id, edits);
 }
 
-export default {create: {run: create}, update: {run: update}};
+export default {
+// `billedOn` is the day of an invoice that was written by hand, and stands for the first turn.
+create: {inputs: {billedOn: day({label: false})}, run: create}, update: {run: update}};

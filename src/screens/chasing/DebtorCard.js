@@ -21,7 +21,7 @@ const InvoiceTick = ({invoice, isOpen, isTicked, tick}) => {
   const money = useMoney();
   const box = isOpen ? Square : SquareSlash;
   return (
-    <ListRow
+<Stack gap={0}>    <ListRow
       role="checkbox"
       aria-checked={isTicked}
       aria-disabled={!isOpen}
@@ -36,9 +36,9 @@ const InvoiceTick = ({invoice, isOpen, isTicked, tick}) => {
         />
       }
       chevron={false}
-      onPress={isOpen && (() => tick([invoice], !isTicked))}>
+      onPress={isOpen && (() => tick([invoice], !isTicked))} />
       <LastReminded invoice={invoice} />
-    </ListRow>
+    </Stack>
   );
 };
 

@@ -1,5 +1,6 @@
 // Turns the rules on and off, and says first what that will send.
 import {useMemo, useState} from 'react';
+import {array, object} from 'yup';
 import {
   Banner,
   FormSheet,
@@ -10,7 +11,6 @@ import {
 } from '~components/kit';
 import {firstSendingDay} from '~domain/reminders/daytime';
 import {QUIET_DAYS} from '~domain/reminders/overdue';
-import {array, object} from 'yup';
 import {useNow, useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';

@@ -55,31 +55,31 @@ const valuesOf = repeat => ({
 });
 
 // A copy of an invoice keeps its day of the month, and never bills that day again.
+const valuesFrom = invoice => ({
+  ...valuesOf({
+    ...copiedFieldsOf(invoice),
+    lines: invoice.lines.map(({work: _work, id: _id, ...line}) => line),
+    startsOn: invoice.issueDate,
+  }),
+  billedOn: invoice.issueDate,
+});
+
 const newValues = ({jobId, invoice}, tables, today) =>
-  valuesOf(
-    invoice
-      ? {
-          ...copiedFieldsOf(invoice),
-          lines: invoice.lines.map(({work: _work, ...line}) => line),
-          startsOn: turnFrom(
-            {startsOn: invoice.issueDate, every: 'month'},
-            addDays(invoice.issueDate > today ? invoice.issueDate : today, 1),
-          ),
-        }
-      : {
-          jobId,
-          lines: [{}],
-          taxRatePct: taxRateFor(tables.jobs.get(jobId), tables),
-          startsOn: addDays(today, 1),
-        },
-  );
+  invoice
+    ? valuesFrom(invoice)
+    : valuesOf({
+        jobId,
+        lines: [{}],
+        taxRatePct: taxRateFor(tables.jobs.get(jobId), tables),
+        startsOn: addDays(today, 1),
+      });
 
 const TurnFields = ({repeat, customer}) => {
   const {values} = useForm();
   const {day} = useLocalWords();
   const today = useToday();
   const first =
-    values.startsOn && nextOnAfterSaving({...repeat, ...values}, today);
+    values.startsOn && nextOnAfterSaving({lastOn: values.billedOn, ...repeat, ...values}, today);
   const second = first && turnFrom(values, addDays(first, 1));
   const sendingHint = customer?.email
     ? `It goes to ${customer.email}.`

@@ -18,6 +18,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useIsUnsent} from '~hooks/useRecords';
 import {NoInvoiceNeeded} from '~screens/billing/NoInvoiceNeeded';
+import {LastReminded} from '~screens/chasing/LastReminded';
 import {countOf} from '~utils/countOf';
 import {FixButton} from '../FixButton';
 
@@ -26,7 +27,7 @@ const FigureRow = ({row, look, context}) => {
   const {readOnly} = useAccount();
   const {fontScale} = useLayout();
   const unsent = useIsUnsent(row.record.id);
-  const {title, facts, workings, alert, status, opens, edits, fix} = look(
+  const {title, facts, workings, alert, status, opens, edits, fix, chased} = look(
     row,
     context,
   );
@@ -69,6 +70,7 @@ const FigureRow = ({row, look, context}) => {
           {fix && !readOnly && <FixButton fix={fix} />}
         </Ending>
       </Row>
+      {!!chased?.reminder && <LastReminded invoice={chased} />}
       {fix?.mayBeWaived && !readOnly && (
         <NoInvoiceNeeded jobId={row.record.id} style={UNDER_ROW} />
       )}

@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import {BlankState, Chips, Page} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useTables} from '~hooks/useRecords';
+import {RemindButton} from '~screens/chasing/RemindButton';
 import {FigureList} from './FigureList';
 import {abilityToSee, FIGURE_LISTS} from './lists';
 import {periodText} from './periodText';
@@ -40,7 +41,7 @@ const FigureRows = ({name, list}) => {
         noun={list.noun}
         look={list.look}
         header={
-          !!list.family && (
+<>{!!list.family && (
             <Chips
               wrap
               label="Show"
@@ -48,7 +49,8 @@ const FigureRows = ({name, list}) => {
               onChange={value => navigation.setParams({name: value})}
               options={chipsBeside(list, tables, basics)}
             />
-          )
+          )}
+{list.family === 'unpaid' && <RemindButton />}</>
         }
       />
     </Page>

@@ -56,10 +56,12 @@ export const invoiceLook = ({record}, {tables, today}) => {
     title: nameIn(tables.customers, record.customerId),
     facts: [numberOf(record), `Due ${shortDay(record.dueDate)}`],
     alert: late > 0 && `${countOf(late, 'day')} overdue`,
+    chased: record,
     opens: ['Invoice', {id: record.id}],
     fix: {
       label: 'Record payment',
       short: 'Payment',
+      forMany: 'Chase',
       place: ['PaymentForm', {invoiceId: record.id}],
     },
   };
