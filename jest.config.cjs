@@ -28,6 +28,7 @@ const IN_PLAIN_NODE = [
   'src/sync/.*',
   'src/(theme|utils)/.*',
   'src/screens/billing/billingSteps',
+  'src/screens/payments/receivingRules',
   'src/screens/quotes/quoteSteps',
   'src/screens/dashboard/figures/.*',
   'src/screens/time/.*',

@@ -21,9 +21,7 @@ test('one check over four invoices takes four taps, with no signal, and gets one
   await page.goto(`customers/${customerId}`);
   await see(page, 'INV-0004');
   await page.context().setOffline(true);
-  await page.evaluate(
-    `taps = 0; addEventListener('touchstart', () => (taps += 1), true)`,
-  );
+  await page.taps();
 
   await button(page, 'Receive payment').tap();
   await page.getByRole('radio', {name: 'Check'}).tap();
@@ -31,7 +29,7 @@ test('one check over four invoices takes four taps, with no signal, and gets one
   await page.keyboard.type('1042');
   await button(page, 'Save payment').tap();
   await see(page, '$1,000.00 received');
-  assert.equal(await page.evaluate('taps'), 4);
+  assert.equal(await page.taps(), 4);
 
   await button(page, 'Email receipt').tap();
   await answer(page, 'Send');

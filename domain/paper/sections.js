@@ -27,7 +27,7 @@ export const paperOf = ({parties, heading, title, number, stamp}, sections) => {
   };
 };
 
-// Up to three `[label, value]`, side by side under the letterhead.
+// Up to four `[label, value]`, side by side under the letterhead. A stamp takes the last place.
 export const facts = pairs => ({type: 'facts', pairs: pairs.filter(Boolean)});
 
 // The customer, and the job if there is one.

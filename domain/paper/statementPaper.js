@@ -58,6 +58,7 @@ export const statementPaper = (statement, {business, customer}) => {
     facts([
       ['From', words.day(from)],
       ['To', words.day(to)],
+      ['Balance', words.money(balance)],
       isPositive(overdue) && ['Overdue', words.money(overdue)],
     ]),
     addressees(parties, 'Account of'),

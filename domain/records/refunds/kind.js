@@ -10,7 +10,7 @@ export default defineKind({
   dated: 'date',
   fields: {
     paymentId: link('payments', {
-      label: false,
+      label: 'Payment',
       required: 'Choose a payment.',
       only: 'create',
       filter: true,

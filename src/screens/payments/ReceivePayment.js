@@ -31,15 +31,19 @@ import {latenessOf} from '~utils/invoiceLists';
 import {PaymentDetails} from './moneyFields';
 import {offerReceipt} from './offerReceipt';
 import {
+  mismatchOf,
   partsFor,
   placedOf,
   receivingSchema,
   receivingSteps,
+  withAmount,
+  withPart,
 } from './receivingRules';
 
 const TITLE = 'Receive payment';
 
-const InvoicePart = memo(({invoice, name}) => {
+const InvoicePart = memo(({invoice, index}) => {
+  const {setValues} = useForm();
   const money = useMoney();
   const {day} = useLocalWords();
   const lateness = latenessOf(invoice, useToday());
@@ -57,7 +61,8 @@ const InvoicePart = memo(({invoice, name}) => {
       </Stack>
       <Stack style={PART}>
         <DecimalField
-          name={name}
+          name={`parts[${index}]`}
+          onChange={part => setValues(values => withPart(values, index, part))}
           aria-label={`Amount for ${title}`}
           placeholder="0"
           places={2}
@@ -70,7 +75,11 @@ const InvoicePart = memo(({invoice, name}) => {
 
 const Spread = ({invoices}) => {
   const money = useMoney();
-  const {setFieldValue} = useForm();
+  const {values, setValues} = useForm();
+  const spreadAgain = () =>
+    setValues(
+      withAmount({...values, arePartsTyped: false}, values.amount, invoices),
+    );
   return (
     <>
       <DecimalField
@@ -78,13 +87,18 @@ const Spread = ({invoices}) => {
         label="Amount"
         places={2}
         hint={`${money(outstandingOf(invoices))} is due on ${countOf(invoices.length, 'invoice')}.`}
-        onChange={amount => setFieldValue('parts', partsFor(invoices, amount))}
+        onChange={amount => setValues(withAmount(values, amount, invoices))}
       />
       <PaymentDetails />
-      <TitledCard title="Goes to, oldest first" gap={12}>
+      <TitledCard
+        title={values.arePartsTyped ? 'Goes to' : 'Goes to, oldest first'}
+        link={
+          values.arePartsTyped && {label: 'Oldest first', onPress: spreadAgain}
+        }
+        gap={12}>
         {invoices.map((invoice, index) => (
           <FormPart key={invoice.id} names={[`parts[${index}]`]}>
-            <InvoicePart invoice={invoice} name={`parts[${index}]`} />
+            <InvoicePart {...{invoice, index}} />
           </FormPart>
         ))}
       </TitledCard>
@@ -94,13 +108,16 @@ const Spread = ({invoices}) => {
 
 const Outcome = ({invoices}) => {
   const money = useMoney();
-  const {parts} = useForm().values;
+  const {values} = useForm();
+  const {parts} = values;
+  const mismatch = mismatchOf(values, money);
   const placed = placedOf(parts);
   const left = subtract(outstandingOf(invoices), placed);
   return (
     <ValueLine
       label={`${money(placed)} on ${countOf(parts.filter(Number).length, 'invoice')}`}
-      value={left === ZERO ? 'All paid' : `${money(left)} left`}
+      value={mismatch || (left === ZERO ? 'All paid' : `${money(left)} left`)}
+      color={mismatch ? 'danger' : 'text'}
     />
   );
 };

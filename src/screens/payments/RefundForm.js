@@ -120,7 +120,7 @@ const RefundFields = ({invoice, payment, refund, isGone}) => {
       <TextField
         name="reason"
         label="Reason"
-        hint="For your own records. The customer does not see it."
+        hint="The customer does not see this."
       />
       {refund && (
         <Button

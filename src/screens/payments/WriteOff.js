@@ -33,6 +33,7 @@ export const WriteOffSheet = ({invoice, onClose}) => {
       }),
     );
     onClose();
+    showToast(`${money(balance)} written off`);
   };
 
   return (
@@ -52,7 +53,7 @@ export const WriteOffSheet = ({invoice, onClose}) => {
       <TextField
         name="reason"
         label="Reason"
-        hint="For your own records. The customer does not see it."
+        hint="The customer does not see this."
       />
     </FormSheet>
   );

@@ -5,6 +5,7 @@ import {
   subtract,
   sumAmounts,
   sumField,
+  ZERO,
 } from '~domain/money/money';
 import {spreadOver} from '~domain/payments/spread';
 import {schemaOf} from '~domain/records/operations';
@@ -26,16 +27,40 @@ export const partsFor = (invoices, typed) =>
 export const placedOf = parts =>
   sumAmounts(parts.map(part => readAmount(part) ?? 0));
 
-const sumFault = ({amount, parts}, invoices, money) => {
+// The amount and the parts follow each other, but never over what was typed.
+export const withAmount = (values, amount, invoices) => ({
+  ...values,
+  amount,
+  isAmountTyped: true,
+  parts: values.arePartsTyped ? values.parts : partsFor(invoices, amount),
+});
+
+export const withPart = (values, index, part) => {
+  const parts = values.parts.map((each, at) => (at === index ? part : each));
+  const amount = values.isAmountTyped ? values.amount : placedOf(parts);
+  return {...values, amount, parts, arePartsTyped: true};
+};
+
+// How far the parts are from the amount, in words, or false.
+export const mismatchOf = ({amount, parts}, money) => {
+  const left = subtract(readAmount(amount) ?? 0, placedOf(parts));
+  return (
+    left !== ZERO &&
+    (isPositive(left)
+      ? `${money(left)} not placed`
+      : `${money(subtract(0, left))} too much`)
+  );
+};
+
+const sumFault = (values, invoices, money) => {
   const owed = sumField(invoices, 'balance');
-  if (compareAmounts(amount, owed) > 0) {
+  if (compareAmounts(values.amount, owed) > 0) {
     return `That is more than the ${money(owed)} that they owe.`;
   }
-  const placed = placedOf(parts);
-  const left = subtract(amount, placed);
+  const mismatch = mismatchOf(values, money);
   return (
-    compareAmounts(left, 0) !== 0 &&
-    `The invoices below take ${money(placed)}, which is ${isPositive(left) ? `${money(left)} less` : `${money(subtract(0, left))} more`}.`
+    mismatch &&
+    `The invoices below take ${money(placedOf(values.parts))}: ${mismatch}.`
   );
 };
 

@@ -10,7 +10,13 @@ import {
   tablesOf,
 } from '../../../testing/device';
 import {startServerProcess} from '../../../testing/serverProcess';
-import {partsFor, receivingSchema, receivingSteps} from './receivingRules';
+import {
+  partsFor,
+  receivingSchema,
+  receivingSteps,
+  withAmount,
+  withPart,
+} from './receivingRules';
 
 const OWED = [{balance: '100.00'}, {balance: '200.00'}, {balance: '300.00'}];
 
@@ -30,11 +36,24 @@ test('a payment fills the oldest invoices first, and its parts must come to it',
   expect(partsFor(OWED, '250.5')).toEqual(['100.00', '150.50', '']);
   expect(partsFor(OWED, 'a lot')).toEqual(['', '', '']);
   expect(faultIn('250', ['', '0', '250'])).toBe(null);
-  expect(faultIn('250', ['100', '100', ''])).toMatch(/^amount: .*50.00 less/);
+  expect(faultIn('250', ['100', '100', ''])).toMatch(
+    /^amount: .*50.00 not placed/,
+  );
   expect(faultIn('250', ['250', '', ''])).toMatch(/^parts\[0\]: Only 100.00/);
   expect(faultIn('601', partsFor(OWED, '601'))).toMatch(/more than the 600.00/);
   expect(faultIn('100', ['100', '-5', 'x'])).toMatch(/parts\[1\].*parts\[2\]/);
   expect(faultIn('', ['', '', ''])).toMatch(/^amount: Enter/);
+});
+
+test('the amount follows the parts, and the parts the amount, until each is typed', () => {
+  const opened = {amount: '600.00', parts: partsFor(OWED, '600')};
+  const skipped = withPart(opened, 1, '');
+  expect(skipped.amount).toBe('400.00');
+  expect(withAmount(skipped, '390', OWED).parts).toEqual(skipped.parts);
+  expect(withPart(withAmount(opened, '150', OWED), 0, '')).toMatchObject({
+    amount: '150',
+    parts: ['', '50.00', ''],
+  });
 });
 
 test('offline money that meets a colleague is refused whole, and kept', async () => {

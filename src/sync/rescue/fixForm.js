@@ -64,6 +64,10 @@ export const remedyFor = ({write, step}, tables) => {
   ) {
     return null;
   }
+  // Only its date can be put right. Anything else is a change to the invoice.
+  if (step.op === 'invoices.writeOff' && !fields?.date) {
+    return null;
+  }
   if (code === 'invoice_locked') {
     return /^(invoices|quotes)\.update$/.test(step.op) && record.jobId
       ? 'newDraft'
