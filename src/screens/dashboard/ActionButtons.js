@@ -10,20 +10,22 @@ import {CaptureButtons, SNUG} from './cards/CaptureButtons';
 import {useMyStop} from './cards/useMyStop';
 
 // With a visit of their own, its card has these two.
-const LooseCapture = ({visitCardShown}) => {
+export const LooseCapture = ({visitCardShown, style}) => {
+  const {canChange} = useAccount();
   const {stop} = useMyStop();
   const hasJobs = useView(({tables}) => tables.jobs.all.length > 0);
   return (
+    canChange('runJobs') &&
     hasJobs &&
     !(stop && visitCardShown) && (
-      <Row wrap style={TOGETHER}>
+      <Row wrap style={style}>
         <CaptureButtons />
       </Row>
     )
   );
 };
 
-export const ActionButtons = ({visitCardShown}) => {
+export const ActionButtons = ({visitCardShown, withCapture}) => {
   const navigation = useNavigation();
   const {canChange} = useAccount();
   // The narrowest phones fit all three only without icons.
@@ -47,7 +49,9 @@ export const ActionButtons = ({visitCardShown}) => {
           onPress={() => navigation.navigate('CustomerForm')}
         />
         <ClockButton grow style={SNUG} plain={plain} />
-        <LooseCapture visitCardShown={visitCardShown} />
+        {withCapture && (
+          <LooseCapture visitCardShown={visitCardShown} style={TOGETHER} />
+        )}
       </Row>
     )
   );

@@ -1,5 +1,5 @@
 // The cards, in one, two or three columns. One that fails leaves the others standing.
-import {memo} from 'react';
+import {Fragment, memo} from 'react';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {BlankState, Row, SectionBoundary, Stack} from '~components/kit';
 import {useLayout} from '~hooks/useLayout';
@@ -26,7 +26,18 @@ const drawRow = row =>
     </Row>
   );
 
-export const CardGrid = ({cards, onArrange}) => {
+// `between` comes after the leading cards that are about today.
+const drawColumn = (rows, between) => {
+  const later = rows.findIndex(([card]) => !card.today);
+  const at = later < 0 ? rows.length : later;
+  return [
+    ...rows.slice(0, at).map(drawRow),
+    <Fragment key="between">{between}</Fragment>,
+    ...rows.slice(at).map(drawRow),
+  ];
+};
+
+export const CardGrid = ({cards, afterToday, onArrange}) => {
   const {columns, fontScale, width} = useLayout();
   // Large text needs wider cards.
   const most = columns - Number(fontScale > 1.3);
@@ -35,7 +46,7 @@ export const CardGrid = ({cards, onArrange}) => {
     <Row gap={12} align="flex-start">
       {columnsOf(cards, most, paired).map((rows, index) => (
         <Stack key={index} grow>
-          {rows.map(drawRow)}
+          {drawColumn(rows, afterToday)}
         </Stack>
       ))}
     </Row>

@@ -8,7 +8,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {useSyncStatus} from '~hooks/useSyncStatus';
-import {ActionButtons} from './ActionButtons';
+import {ActionButtons, LooseCapture} from './ActionButtons';
 import {ArrangeSheet} from './ArrangeSheet';
 import {CardGrid} from './CardGrid';
 import {PlanBanner} from './PlanBanner';
@@ -17,15 +17,26 @@ import {useCards} from './useCards';
 // The header follows the queue. The cards must not be drawn again with it.
 const Body = memo(({onArrange}) => {
   const {shown} = useCards();
+  const visitCardShown = shown.some(card => card.key === 'visit');
+  // On a phone Photo and Receipt take a row of their own, which comes after the day's work.
+  const inOneRow = useLayout().columns > 1 || !shown.length;
   return (
     <>
       <PlanBanner />
       <SectionBoundary name="The buttons">
-        <ActionButtons
-          visitCardShown={shown.some(card => card.key === 'visit')}
-        />
+        <ActionButtons visitCardShown={visitCardShown} withCapture={inOneRow} />
       </SectionBoundary>
-      <CardGrid cards={shown} onArrange={onArrange} />
+      <CardGrid
+        cards={shown}
+        onArrange={onArrange}
+        afterToday={
+          !inOneRow && (
+            <SectionBoundary name="The buttons">
+              <LooseCapture visitCardShown={visitCardShown} />
+            </SectionBoundary>
+          )
+        }
+      />
     </>
   );
 });

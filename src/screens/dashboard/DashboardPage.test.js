@@ -175,13 +175,13 @@ test('cards fill one, two or three columns, and leave none blank', () => {
     'start jobs+unpaid attention visit schedule month projection quotes clock crew',
   ]);
   expect(dealt(OFFICE_CARDS, 3)).toEqual([
-    'start jobs+unpaid attention crew',
+    'start jobs+unpaid attention',
     'visit schedule clock',
-    'month projection quotes',
+    'month projection quotes crew',
   ]);
   expect(dealt(SOLO_CARDS, 2)).toEqual([
-    'start jobs+unpaid attention month quotes',
-    'visit schedule projection clock',
+    'start jobs+unpaid attention projection clock',
+    'visit schedule month quotes',
   ]);
   const few = inOrder(OFFICE_CARDS, [
     'attention',

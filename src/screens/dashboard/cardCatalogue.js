@@ -1,6 +1,6 @@
 // Each role's cards, in their first order. `size` is a card's usual height, which
 // balances the columns. Two `half` cards in a row share it. An `occasional` card
-// draws nothing when it has nothing to say.
+// draws nothing when it has nothing to say. Those about `today` lead on a phone.
 import {ClockCard} from '~screens/time/ClockCard';
 import {AttentionCard} from './cards/AttentionCard';
 import {CrewCard} from './cards/CrewCard';
@@ -18,21 +18,29 @@ const ATTENTION = {
   key: 'attention',
   name: 'Needs attention',
   component: AttentionCard,
+  today: true,
   occasional: true,
 };
 const CLOCK = {
   key: 'clock',
   name: 'Your clock',
   component: ClockCard,
+  today: true,
   size: 120,
 };
-const VISIT = {key: 'visit', name: 'Your visit', component: MyVisitCard};
+const VISIT = {
+  key: 'visit',
+  name: 'Your visit',
+  component: MyVisitCard,
+  today: true,
+};
 
 export const OFFICE_CARDS = [
   {
     key: 'start',
     name: 'Get started',
     component: FirstStepsCard,
+    today: true,
     size: 0,
     occasional: true,
   },
@@ -50,12 +58,13 @@ export const OFFICE_CARDS = [
     size: 170,
     half: true,
   },
-  {...ATTENTION, size: 280},
+  {...ATTENTION, size: 400},
   {...VISIT, size: 60, occasional: true},
   {
     key: 'schedule',
     name: "Today's schedule",
     component: ScheduleCard,
+    today: true,
     size: 370,
   },
   {key: 'month', name: 'This month', component: MonthCard, size: 160},

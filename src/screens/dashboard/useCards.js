@@ -11,8 +11,8 @@ import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 const AS_FIRST = {order: [], hidden: []};
 
 // A phone's first screen is for what needs doing today, and a running clock comes before that.
-const TODAY = ['start', 'attention', 'schedule', 'visit'];
-const TODAY_ALONE = ['start', 'attention', 'visit', 'schedule'];
+const TODAY = ['start', 'schedule', 'attention', 'visit'];
+const TODAY_ALONE = ['start', 'visit', 'attention', 'schedule'];
 const WHILE_WORKING = ['clock', 'visit', 'start', 'attention', 'schedule'];
 
 const phoneOrderOf = (running, alone) => {

@@ -81,7 +81,7 @@ const ReportBody = ({order, onOrder, ...reading}) => {
           <Freshness {...reading} />
           <ReportFigures report={report} />
           <ReportChart {...{report, today}} />
-          <Pair gap={12} align="stretch">
+          <Pair gap={12} align={abreast ? 'flex-start' : 'stretch'}>
             {!hasEnded(report, today) && (
               <ReportProjection report={report} grow={abreast} />
             )}
