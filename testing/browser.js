@@ -34,6 +34,8 @@ export const openPage = async (
     ...lookOf({screen, dark}),
     hasTouch: true,
     isMobile: true,
+    // Every tap would wait for its sheet to stop sliding.
+    reducedMotion: 'reduce',
     locale: 'en-US',
     timezoneId: 'America/New_York',
     // Only a test that reloads with no signal needs it: pass 'allow'.

@@ -68,7 +68,8 @@ export const DateTimeInput = ({
   };
 
   const choose = chosen => {
-    setOpen(onIos && mode === 'time');
+    // iOS reports each turn of a wheel, the month's too. Only a tap changes the day alone.
+    setOpen(onIos && (mode === 'time' || !moment(chosen).isSame(date, 'month')));
     onChange(moment(chosen).format(stored));
   };
 

@@ -1,4 +1,5 @@
-import {Modal, Platform} from 'react-native';
+import {useState} from 'react';
+import {Platform} from 'react-native';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import DateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import {
@@ -32,6 +33,7 @@ test('a day chosen late in the evening stays that day, and a redraw leaves the o
     expect(DateDialog.open).toHaveBeenCalledTimes(1);
     answer({action: 'dateSetAction', timestamp: evening.getTime()});
   } else {
+    await screen.findByRole('button', {name: 'Done'});
     fireEvent(
       screen.UNSAFE_getByType(DateTimePicker),
       'valueChange',
@@ -40,11 +42,31 @@ test('a day chosen late in the evening stays that day, and a redraw leaves the o
     );
   }
   await waitFor(() => expect(onChange).toHaveBeenLastCalledWith('2026-03-01'));
+  if (Platform.OS === 'ios') {
+    fireEvent.press(await screen.findByRole('button', {name: 'Done'}));
+  }
   await screen.findByRole('button', {name: 'Due', expanded: false});
 });
 
 if (Platform.OS === 'ios') {
-  test('the time wheels open over the form, and stay until Done', () => {
+  test('the calendar stays while its month wheel turns, and goes at a tap on a day', async () => {
+    const Due = () => {
+      const [value, onChange] = useState('2026-01-31');
+      return <DateTimeInput mode="date" label="Due" {...{value, onChange}} />;
+    };
+    const report = date =>
+      fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+    render(<Due />, {wrapper: LookProvider});
+    fireEvent.press(screen.getByRole('button', {name: 'Due'}));
+    await screen.findByRole('button', {name: 'Done'});
+    report(new Date(2026, 1, 28));
+    report(new Date(2027, 1, 28));
+    report(new Date(2027, 1, 3));
+    expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
+    expect(screen.getByText(/Feb.* 2027/)).toHaveTextContent(/\b3\b/);
+  });
+
+  test('the time wheels open over the form, and stay until Done', async () => {
     const onChange = jest.fn();
     render(
       <DateTimeInput
@@ -56,7 +78,8 @@ if (Platform.OS === 'ios') {
       {wrapper: LookProvider},
     );
     fireEvent.press(screen.getByRole('button', {name: 'Ends'}));
-    const wheels = screen.UNSAFE_getByType(Modal).findByType(DateTimePicker);
+    await screen.findByRole('button', {name: 'Done'});
+    const wheels = screen.UNSAFE_getByType(DateTimePicker);
     fireEvent(wheels, 'valueChange', {}, new Date(2001, 0, 10, 14, 30));
     expect(onChange.mock.calls).toEqual([['14:30']]);
     fireEvent.press(screen.getByRole('button', {name: 'Done'}));

@@ -1,6 +1,5 @@
 // A dialog around iOS's date picker, which has none and is wider than a field that shares a row.
 import {
-  Modal,
   Pressable,
   StyleSheet,
   Text,
@@ -8,17 +7,13 @@ import {
   View,
 } from 'react-native';
 import {useLook} from '~theme';
-
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+import {ModalLayer} from './ModalLayer';
 
 export const PickerDialog = ({onClose, children}) => {
   const {colors, type} = useLook();
   const {width, height} = useWindowDimensions();
   return (
-    <Modal
-      transparent
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={onClose}>
+    <ModalLayer onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[styles.scrim, {backgroundColor: colors.scrim}]}>
@@ -42,7 +37,7 @@ export const PickerDialog = ({onClose, children}) => {
           </Pressable>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 };
 

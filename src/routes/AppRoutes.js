@@ -76,6 +76,9 @@ const drawScreen = ({route, navigation, children}) => {
   );
 };
 
+// On iOS 26 a pan anywhere would go back, even on a map or a picture. The edge still does.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const showNothing = () => null;
 
 const Workers = () => {
@@ -111,7 +114,7 @@ export const AppRoutes = () => {
       <Root.Navigator
         // A link that was opened while signed out opens after signing in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{headerShown: false}}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={drawScreen}>
         {stage === 'ready' && <Root.Screen name="Tabs" component={MainTabs} />}
         {stackRoutesAt(stage).map(({name, component, title, options}) => (

@@ -33,6 +33,9 @@ jest.mock('@bam.tech/react-native-image-resizer', () =>
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('./standIns/fileSystem'),
 );
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  require('./standIns/Modal'),
+);
 jest.mock('react-native-keychain', () => require('./standIns/keychain'));
 jest.mock('react-native-maps', () => require('./standIns/maps'));
 

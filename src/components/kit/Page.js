@@ -1,8 +1,9 @@
 // A whole screen: header, banners, a pinned toolbar, the body, and a footer that stays above the keyboard.
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StatusBar} from 'react-native';
+import {KeyboardAvoidingView, StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {FieldScroll} from '~native/typing';
 import {paint, useLook} from '~theme';
 import {StatusBanners} from './accountStatus';
 import {Stack} from './layout';
@@ -44,13 +45,13 @@ export const Page = ({
           </Stack>
         )}
         {scroll ? (
-          <ScrollView
+          <FieldScroll
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[column, BODY]}>
             {children}
-          </ScrollView>
+          </FieldScroll>
         ) : (
           <Stack grow gap={0} style={column}>
             {children}
@@ -75,7 +76,7 @@ export const PlainPage = ({maxWidth = 440, children}) => {
   return (
     <Ground behavior="padding">
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <ScrollView
+      <FieldScroll
         keyboardShouldPersistTaps="handled"
         style={{marginTop: top}}
         contentContainerStyle={[
@@ -85,7 +86,7 @@ export const PlainPage = ({maxWidth = 440, children}) => {
         ]}>
         <NewBuildBanner />
         {children}
-      </ScrollView>
+      </FieldScroll>
     </Ground>
   );
 };

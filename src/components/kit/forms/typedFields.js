@@ -1,9 +1,10 @@
 // Fields that are typed into.
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {readTypedDecimal} from '~domain/money/typedNumbers';
+import {FieldInput, SIGNED_KEYPAD} from '~native/typing';
 import {useLook} from '~theme';
 import {IconButton} from '../Button';
 import {Field, useFormField, useInputStyles} from './Field';
@@ -34,7 +35,7 @@ const Input = ({label, hint, error, grow, accessory, style, ...input}) => {
   return (
     <Field {...{label, hint, error, grow}}>
       <View>
-        <TextInput
+        <FieldInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
@@ -145,7 +146,7 @@ export const DecimalField = ({
       error={error}
       selectTextOnFocus
       hint={typed?.reworded ? `Read as ${understood}` : hint}
-      keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
+      keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
       onChangeText={type}
       {...onEnter(moveOn)}
       onBlur={() => setLastTyped(typed && {...typed, editing: false})}

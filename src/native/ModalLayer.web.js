@@ -1,0 +1,6 @@
+// Covers the app, holds the keyboard's focus and closes on Escape.
+import {Modal} from 'react-native';
+
+export const ModalLayer = ({label, onClose, ...rest}) => (
+  <Modal transparent aria-label={label} onRequestClose={onClose} {...rest} />
+);
