@@ -142,3 +142,12 @@ test('Android: a release has no HTTP, no backup and no debug key', () => {
   assert.match(release, /signingConfigs\.release/);
   assert.doesNotMatch(release, /debug/);
 });
+
+test('Android: a release does not build without an https:// server', () => {
+  assert.match(gradle, /envConfigFiles = \[release: [^]*dotenv\.gradle/);
+  assert.match(gradle, /"preReleaseBuild".*dependsOn requireHttps/);
+  const [, pattern] = gradle.match(/apiUrl ==~ "(.+)"/);
+  const builds = address => new RegExp(`^${pattern}$`).test(address);
+  assert.ok(builds('https://jobs.example.com'));
+  assert.deepEqual(['', 'https://', 'http://localhost:3000'].filter(builds), []);
+});

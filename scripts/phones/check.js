@@ -7,6 +7,8 @@ import path from 'node:path';
 import {filesUnder, inProject, readJson, readText, ROOT} from '../project.js';
 import {isGuarded} from './guardedUses.js';
 import {missingGlobalsByFile} from './missingGlobals.js';
+import {applyPatches} from './patches.js';
+import {podFaults} from './pods.js';
 
 const PLATFORMS = ['android', 'ios'];
 const HERMESC = {
@@ -50,8 +52,10 @@ const nativeLibraries = Object.keys({...dependencies, ...devDependencies})
       .some(file => file.endsWith('.podspec')),
   );
 
+let linked;
+
 const autolink = () => {
-  const linked = JSON.parse(reactNative('config')).dependencies;
+  linked = JSON.parse(reactNative('config')).dependencies;
   for (const platform of PLATFORMS) {
     const skipped = nativeLibraries.filter(
       name => !linked[name]?.platforms[platform],
@@ -59,6 +63,18 @@ const autolink = () => {
     assert.deepEqual(skipped, [], `Not linked on ${platform}: ${skipped}`);
   }
   return `${nativeLibraries.length} libraries on both platforms`;
+};
+
+const resolvePods = () => {
+  // As the Podfile does.
+  applyPatches();
+  const podspecs = Object.values(linked)
+    .map(({platforms}) => platforms.ios?.podspecPath)
+    .filter(Boolean)
+    .map(file => [path.basename(file, '.podspec'), readText(file)]);
+  const faults = podFaults(new Map(podspecs));
+  assert.ok(faults.length === 0, faults.join('\n'));
+  return `every dependency of ${podspecs.length} pods is known`;
 };
 
 const GENERATED = {android: 'android', ios: 'build/generated/ios'};
@@ -134,7 +150,9 @@ const checkGlobals = bundle => {
   return `none missing, ${uses.length} guarded uses`;
 };
 
-step('autolinking', autolink);
+if (step('autolinking', autolink)) {
+  step('pods', resolvePods);
+}
 step('codegen', generateCode);
 for (const platform of PLATFORMS) {
   const bundle = path.join(output, `${platform}.bundle`);
