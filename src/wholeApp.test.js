@@ -1,6 +1,8 @@
 // Runs every .app.test.js, so that the app and its server are loaded once for them all.
 // To run one: npx jest wholeApp -t billing
 import fs from 'node:fs';
+// Loaded first, so that it stops the server after every file and not after the first.
+import '../testing/jest/phoneApp';
 
 const files = fs
   .readdirSync(__dirname, {recursive: true})

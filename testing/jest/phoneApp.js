@@ -53,14 +53,15 @@ export const openAppAs = async ({email}) => {
 };
 
 let site;
-let filesOpen = 0;
+
+// Outside any describe(), whose hooks are skipped with its tests.
+afterAll(() => site?.stop());
 
 // Gives a test file `rig.site`, with its clock at `startAt`. Each test starts on a
 // phone with nothing stored, and the next file on a phone as this one found it.
 export const phoneRig = ({startAt} = {}) => {
   const rig = {};
   const usualWindow = Dimensions.get('window');
-  filesOpen += 1;
   beforeAll(async () => {
     rig.site = site ??= await startServerProcess();
     await site.clock.set(startAt ?? new Date().toISOString());
@@ -70,14 +71,10 @@ export const phoneRig = ({startAt} = {}) => {
     App = require('../../src/App').default;
   }, LOADING_MS);
   beforeEach(() => require('~native/storage').storage.clear());
-  afterAll(async () => {
+  afterAll(() => {
     Dimensions.set({window: usualWindow});
     delete Config.GOOGLE_MAPS_API_KEY;
     jest.clearAllMocks();
-    filesOpen -= 1;
-    if (!filesOpen) {
-      await site.stop();
-    }
   });
   return rig;
 };
