@@ -1,0 +1,83 @@
+// A period's invoices in the import layouts of QuickBooks Online and Xero, a row a line and before tax.
+// A discount or a deposit is shared among the lines, and so is the tax, so that each total agrees.
+import Big from 'big.js';
+import {formatDay} from '../calendar/calendar.js';
+import {toAmount} from '../money/money.js';
+import {linesSoldIn} from './moneyTables.js';
+import {tableOf} from './table.js';
+
+// Both multiply the quantity by the price and round in their own way. Where that might not
+// give the line's amount, it goes as one of that amount and its words say the rest.
+const multiplyingOut = line => {
+  const {description, qty, unitPrice, net} = line;
+  const price = toAmount(unitPrice);
+  if (Big(qty).times(price).eq(net) && Big(price).eq(unitPrice)) {
+    return {...line, unitPrice: price};
+  }
+  return {
+    ...line,
+    description: Big(qty).eq(1)
+      ? description
+      : `${description} (${qty} x ${unitPrice})`,
+    qty: '1',
+    unitPrice: net,
+  };
+};
+
+const layout =
+  columnsFor =>
+  ({invoices, business: {country}}, period) => {
+    const day = field => line =>
+      formatDay(
+        line.invoice[field],
+        country === 'US' ? 'MM/DD/YYYY' : 'DD/MM/YYYY',
+      );
+    return tableOf(
+      columnsFor({day, country}),
+      linesSoldIn(invoices, period).map(multiplyingOut),
+    );
+  };
+
+export const quickBooksTable = layout(({day}) => ({
+  '*InvoiceNo': ({invoice}) => invoice.number,
+  // A colon would make a sub-customer.
+  '*Customer': ({invoice}) => invoice.frozen.customer.name.replace(/:/g, ' -'),
+  '*InvoiceDate': day('issueDate'),
+  '*DueDate': day('dueDate'),
+  Memo: ({invoice}) => invoice.frozen.job?.title,
+  'Item(Product/Service)': () => '',
+  ItemDescription: line => line.description,
+  ItemQuantity: line => line.qty,
+  ItemRate: line => line.unitPrice,
+  '*ItemAmount': line => line.net,
+  // Its import asks which of the company's codes each of these is.
+  '*ItemTaxCode': ({isTaxed, invoice}) =>
+    isTaxed ? `Tax ${invoice.taxRatePct}%` : 'No tax',
+  ItemTaxAmount: line => line.tax,
+}));
+
+// The names of the rates that a new Xero organisation has: taxed, and untaxed.
+const xeroRatesIn = (country, rate) =>
+  ({
+    AU: ['GST on Income', 'GST Free Income'],
+    NZ: [`${rate}% GST on Income`, 'No GST'],
+    GB: [`${rate}% (VAT on Income)`, 'No VAT'],
+  })[country] ?? ['Tax on Sales', 'Tax Exempt'];
+
+export const xeroTable = layout(({day, country}) => ({
+  '*ContactName': ({invoice}) => invoice.frozen.customer.name,
+  EmailAddress: ({invoice}) => invoice.frozen.customer.email?.split(/[,;]/)[0],
+  '*InvoiceNumber': ({invoice}) => invoice.number,
+  Reference: ({invoice}) => invoice.frozen.job?.title,
+  '*InvoiceDate': day('issueDate'),
+  '*DueDate': day('dueDate'),
+  '*Description': line => line.description,
+  '*Quantity': line => line.qty,
+  '*UnitAmount': line => line.unitPrice,
+  // Sales, in its standard chart of accounts.
+  '*AccountCode': () => (country === 'US' ? '400' : '200'),
+  '*TaxType': ({isTaxed, invoice}) =>
+    xeroRatesIn(country, invoice.taxRatePct)[isTaxed ? 0 : 1],
+  TaxAmount: line => line.tax,
+  Currency: ({invoice}) => invoice.currency,
+}));

@@ -1,0 +1,130 @@
+// A period's invoices, their lines, payments and expenses. No row is a total, so a column's sum is the figure.
+import {
+  INVOICE_STATUS_NAMES,
+  isWrittenOff,
+  PAYMENT_METHOD_NAMES,
+} from '../billing/invoicing.js';
+import {netOf} from '../billing/pricing.js';
+import {datedRows} from '../financials/actuals.js';
+import {byDay} from '../financials/rows.js';
+import {subtract, sumAmounts, ZERO} from '../money/money.js';
+import {EXPENSE_CATEGORY_NAMES} from '../records/expenses/kind.js';
+import {
+  issuedIn,
+  PART_COLUMNS,
+  partsOfInvoice,
+  receiptsIn,
+  salesIn,
+} from './salesTax.js';
+import {spreadLinesOf} from './spread.js';
+import {finderOf, jobColumns, sortedBy, tableOf, yesOrNo} from './table.js';
+
+const inIssueOrder = invoices =>
+  sortedBy(
+    invoices,
+    ({issueDate}) => issueDate,
+    ({number}) => number,
+  );
+
+// As the invoice itself names them.
+const INVOICE_COLUMNS = {
+  Invoice: ({invoice}) => invoice.number,
+  Customer: ({invoice}) => invoice.frozen.customer.name,
+  Job: ({invoice}) => invoice.frozen.job?.title,
+};
+
+// A void invoice keeps its row, so that no number is missing, and counts for nothing.
+const unlessVoid = columns =>
+  Object.fromEntries(
+    Object.entries(columns).map(([heading, read]) => [
+      heading,
+      row => (row.status === 'void' ? ZERO : read(row)),
+    ]),
+  );
+
+export const invoicesTable = ({invoices}, period) =>
+  tableOf(
+    {
+      ...INVOICE_COLUMNS,
+      'Issue date': row => row.issueDate,
+      'Due date': row => row.dueDate,
+      Status: row =>
+        isWrittenOff(row) ? 'Written off' : INVOICE_STATUS_NAMES[row.status],
+      'Tax rate %': row => row.taxRatePct,
+      ...unlessVoid({
+        Subtotal: row => row.subtotal,
+        Discount: row => row.discount,
+        'Invoiced before': row => sumAmounts(row.invoicedBefore.map(netOf)),
+        ...PART_COLUMNS,
+        Total: row => row.total,
+        Paid: row => subtract(row.total, row.writtenOff, row.balance),
+        'Written off': row => row.writtenOff,
+        Balance: row => row.balance,
+      }),
+      Voided: row => (row.status === 'void' ? row.total : ZERO),
+      Currency: row => row.currency,
+    },
+    inIssueOrder(issuedIn(invoices, period)).map(invoice => ({
+      ...invoice,
+      ...partsOfInvoice(invoice),
+      invoice,
+    })),
+  );
+
+// Each line that was sold in the period, with its `invoice`, `net` and `tax`.
+export const linesSoldIn = (invoices, period) =>
+  inIssueOrder(salesIn(invoices, period)).flatMap(invoice =>
+    spreadLinesOf(invoice).map(line => ({
+      ...line,
+      invoice,
+      isTaxed: line.taxable !== false && Number(invoice.taxRatePct) > 0,
+    })),
+  );
+
+export const invoiceLinesTable = ({invoices}, period) =>
+  tableOf(
+    {
+      ...INVOICE_COLUMNS,
+      'Issue date': line => line.invoice.issueDate,
+      Description: line => line.description,
+      Quantity: line => line.qty,
+      'Unit price': line => line.unitPrice,
+      'Line total': line => line.lineTotal,
+      'Discount and invoiced before': line => subtract(line.lineTotal, line.net),
+      Net: line => line.net,
+      Taxed: line => yesOrNo(line.isTaxed),
+      Tax: line => line.tax,
+      Total: line => sumAmounts([line.net, line.tax]),
+    },
+    linesSoldIn(invoices, period),
+  );
+
+export const paymentsTable = (records, period) =>
+  tableOf(
+    {
+      Date: row => row.day,
+      Type: row => (row.isRefund ? 'Refund' : 'Payment'),
+      ...INVOICE_COLUMNS,
+      Method: ({record}) => PAYMENT_METHOD_NAMES[record.method],
+      Reference: ({record}) => record.reference ?? record.reason,
+      Amount: row => row.amount,
+      'Of which tax': row => row.tax,
+    },
+    receiptsIn(records, period),
+  );
+
+export const expensesTable = (records, period) => {
+  const member = finderOf(records.members);
+  return tableOf(
+    {
+      Date: row => row.day,
+      Category: ({record}) => EXPENSE_CATEGORY_NAMES[record.category],
+      ...jobColumns(records),
+      Note: ({record}) => record.note,
+      'Entered by': ({record}) => member(record.createdBy).name,
+      Receipt: ({record}) => yesOrNo(record.documentId),
+      Amount: row => row.amount,
+    },
+    datedRows(records.expenses, period).sort(byDay),
+  );
+};
