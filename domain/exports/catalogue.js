@@ -15,16 +15,38 @@ import {salesTaxTable} from './salesTax.js';
 
 export const EXPORTS = {
   invoices: {title: 'Invoices', from: 'sales', table: invoicesTable},
-  'invoice-lines': {title: 'Invoice lines', from: 'sales', table: invoiceLinesTable},
-  payments: {title: 'Payments and refunds', from: 'receipts', table: paymentsTable},
+  'invoice-lines': {
+    title: 'Invoice lines',
+    from: 'sales',
+    table: invoiceLinesTable,
+  },
+  payments: {
+    title: 'Payments and refunds',
+    from: 'receipts',
+    table: paymentsTable,
+  },
   expenses: {title: 'Expenses', from: 'expenses', table: expensesTable},
   hours: {title: 'Hours and labor cost', from: 'time', table: hoursTable},
   payroll: {title: 'Hours for payroll', from: 'time', table: payrollTable},
   'sales-tax': {title: 'Sales tax', from: 'tax', table: salesTaxTable},
-  quickbooks: {title: 'Invoices for QuickBooks Online', from: 'sales', table: quickBooksTable},
+  quickbooks: {
+    title: 'Invoices for QuickBooks Online',
+    from: 'sales',
+    table: quickBooksTable,
+  },
   xero: {title: 'Invoices for Xero', from: 'sales', table: xeroTable},
-  customers: {title: 'Customers', from: 'customers', table: customersTable, undated: true},
-  'price-items': {title: 'Price list', from: 'prices', table: priceItemsTable, undated: true},
+  customers: {
+    title: 'Customers',
+    from: 'customers',
+    table: customersTable,
+    undated: true,
+  },
+  'price-items': {
+    title: 'Price list',
+    from: 'prices',
+    table: priceItemsTable,
+    undated: true,
+  },
   jobs: {title: 'Jobs', from: 'jobs', table: jobsTable, undated: true},
 };
 

@@ -57,7 +57,8 @@ export const jobsTable = ({jobs, customers, members, business}) => {
       Customer: job => customer(job.customerId).name,
       Address: job => job.address,
       Status: job => JOB_STATUS_NAMES[job.status],
-      'Assigned to': job => job.assigneeIds.map(id => member(id).name).join(', '),
+      'Assigned to': job =>
+        job.assigneeIds.map(id => member(id).name).join(', '),
       Created: job => day(job.createdAt),
       Completed: job => day(job.completedAt),
       Quoted: job => job.quotedAmount,

@@ -90,7 +90,8 @@ export const invoiceLinesTable = ({invoices}, period) =>
       Quantity: line => line.qty,
       'Unit price': line => line.unitPrice,
       'Line total': line => line.lineTotal,
-      'Discount and invoiced before': line => subtract(line.lineTotal, line.net),
+      'Discount and invoiced before': line =>
+        subtract(line.lineTotal, line.net),
       Net: line => line.net,
       Taxed: line => yesOrNo(line.isTaxed),
       Tax: line => line.tax,

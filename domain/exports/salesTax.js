@@ -38,7 +38,11 @@ export const salesIn = (invoices, period) =>
 // At a rate of 0 nothing is taxed.
 export const partsOfInvoice = invoice => {
   const taxable = isPositive(invoice.taxRatePct) ? ownTaxedOf(invoice) : ZERO;
-  return {taxable, untaxed: subtract(netOf(invoice), taxable), tax: invoice.tax};
+  return {
+    taxable,
+    untaxed: subtract(netOf(invoice), taxable),
+    tax: invoice.tax,
+  };
 };
 
 // The taxable part takes the rounding, so that a wholly taxed invoice never shows an untaxed cent.

@@ -20,7 +20,9 @@ export const spreadOver = (amount, weights, currency) => {
   return weights.map(weight => {
     weighed = sumAmounts([weighed, weight]);
     const before = given;
-    given = isPositive(whole) ? shareOf(amount, weighed, whole, {isWhole}) : ZERO;
+    given = isPositive(whole)
+      ? shareOf(amount, weighed, whole, {isWhole})
+      : ZERO;
     return subtract(given, before);
   });
 };

@@ -32,5 +32,8 @@ const {compare} = new Intl.Collator('en', {numeric: true});
 
 export const sortedBy = (items, ...keys) =>
   [...items].sort((a, b) =>
-    keys.reduce((order, key) => order || compare(key(a) ?? '', key(b) ?? ''), 0),
+    keys.reduce(
+      (order, key) => order || compare(key(a) ?? '', key(b) ?? ''),
+      0,
+    ),
   );

@@ -15,6 +15,7 @@ const ABILITIES = {
   manageBusiness: OFFICE,
   manageSubscription: ['owner'],
   resumeNumbering: ['owner'],
+  downloadEverything: ['owner'],
 };
 
 export const can = (member, ability) =>

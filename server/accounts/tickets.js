@@ -1,6 +1,11 @@
-// Secrets that stand for a user for one purpose: the links in mail, the token
-// with which "Check your email" waits, and the proof that a password was just set.
-import {addMs, DAY_MS, HOUR_MS} from '../../domain/calendar/calendar.js';
+// Secrets that stand for a user for one purpose: the links in mail and to a download, the
+// token with which "Check your email" waits, and the proof that a password was just set.
+import {
+  addMs,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../domain/calendar/calendar.js';
 import {PENDING_DAYS} from '../../domain/schemas/accounts.js';
 import {hashToken, newToken} from './secrets.js';
 
@@ -9,6 +14,7 @@ const LIFETIMES = {
   pending: PENDING_DAYS * DAY_MS,
   reset: HOUR_MS,
   passwordSet: HOUR_MS,
+  download: 2 * MINUTE_MS,
 };
 
 export const issueTicket = async (

@@ -8,10 +8,21 @@ import {groupedBy} from '../../domain/financials/rows.js';
 import {fetchRecords, recordsAmong, selectRecords} from '../db/records.js';
 import {pagesOf} from './pages.js';
 
-const FIELDS = ['id', 'jobId', 'customerId', 'createdAt', 'takenAt', 'kind', 'title', 'mimeType', 'storageKey'];
+const FIELDS = [
+  'id',
+  'jobId',
+  'customerId',
+  'createdAt',
+  'takenAt',
+  'kind',
+  'title',
+  'mimeType',
+  'storageKey',
+];
 
 // Its id tells two of one name apart, and finds it in the CSVs.
-const folderOf = ({id}, name) => safeFileName(name) + ` (${id.slice(0, 8)}${id.slice(-4)})`;
+const folderOf = ({id}, name) =>
+  safeFileName(name) + ` (${id.slice(0, 8)}${id.slice(-4)})`;
 
 // Yields `{folder, documents}`.
 async function* foldersOf(db, {id: businessId, timeZone}) {
@@ -21,13 +32,23 @@ async function* foldersOf(db, {id: businessId, timeZone}) {
       narrow(selectRecords(db, businessId, 'documents', FIELDS)),
     );
   const filesOf = (field, owners) =>
-    recordsAmong(db, businessId, 'documents', field, owners.map(({id}) => id), FIELDS);
+    recordsAmong(
+      db,
+      businessId,
+      'documents',
+      field,
+      owners.map(({id}) => id),
+      FIELDS,
+    );
 
   for await (const jobs of pagesOf(db, businessId, 'jobs')) {
     const filesOn = groupedBy(await filesOf('jobId', jobs), 'jobId');
     const customerIds = jobs.map(job => job.customerId);
     const customer = finderOf(
-      await recordsAmong(db, businessId, 'customers', 'id', customerIds, ['id', 'name']),
+      await recordsAmong(db, businessId, 'customers', 'id', customerIds, [
+        'id',
+        'name',
+      ]),
     );
     for (const job of jobs) {
       const name = `${dayOf(job.createdAt, timeZone)} ${customer(job.customerId).name} - ${job.title}`;

@@ -30,9 +30,14 @@ async function* csvOfKind({db, clock}, owner, kind) {
 
 async function* invoicePdfs(server, businessId, leaveOut) {
   const {db} = server;
-  const listed = await selectRecords(db, businessId, 'invoices', ['id', 'number']).execute();
+  const listed = await selectRecords(db, businessId, 'invoices', [
+    'id',
+    'number',
+  ]).execute();
   const names = distinctNames(
-    listed.map(({id, number}) => safeFileName(`${number ?? `Draft ${id}`}.pdf`)),
+    listed.map(({id, number}) =>
+      safeFileName(`${number ?? `Draft ${id}`}.pdf`),
+    ),
   );
   for (const [at, {id}] of listed.entries()) {
     const name = `Invoices/${names[at]}`;
@@ -41,7 +46,10 @@ async function* invoicePdfs(server, businessId, leaveOut) {
     try {
       if (invoice) {
         const paper = await storedInvoicePaper(db, invoice);
-        yield {name, input: (await printPaper(server, businessId, paper)).bytes};
+        yield {
+          name,
+          input: (await printPaper(server, businessId, paper)).bytes,
+        };
       }
     } catch (error) {
       if (!(error instanceof Refusal)) {
@@ -86,7 +94,7 @@ async function* documentFiles(server, businessId, leaveOut) {
 async function* entriesOf(server, owner) {
   for (const kind of KIND_NAMES) {
     const name = `Records${KINDS[kind].path}.csv`;
-    yield {name, input: csvOfKind(server, owner, kind)};
+    yield {name, input: csvOfKind(server, owner, kind), compress: true};
   }
   const leftOut = [];
   const leaveOut = (...row) => leftOut.push(row);

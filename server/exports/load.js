@@ -19,12 +19,19 @@ const sourcesOf = (db, business, {from, to}) => {
   const namesOn = async jobs => ({
     jobs,
     members: await find('members'),
-    customers: await among('customers', 'id', valuesOf(jobs, 'customerId'), ['id', 'name']),
+    customers: await among('customers', 'id', valuesOf(jobs, 'customerId'), [
+      'id',
+      'name',
+    ]),
   });
   const withNames = async (kind, records) => ({
     [kind]: records,
     ...(await namesOn(
-      await among('jobs', 'id', valuesOf(records, 'jobId'), ['id', 'title', 'customerId']),
+      await among('jobs', 'id', valuesOf(records, 'jobId'), [
+        'id',
+        'title',
+        'customerId',
+      ]),
     )),
   });
 

@@ -8,7 +8,10 @@ const BYTES = 512 * 1024;
 export async function* pagesOf(db, businessId, kind) {
   let last;
   for (;;) {
-    const next = await selectRecords(db, businessId, kind, [...sizeColumns(kind), 'createdAt'])
+    const next = await selectRecords(db, businessId, kind, [
+      ...sizeColumns(kind),
+      'createdAt',
+    ])
       .$if(!!last, query =>
         query.where(({eb, refTuple, tuple}) =>
           eb(refTuple('createdAt', 'id'), '>', tuple(last.createdAt, last.id)),

@@ -21,10 +21,12 @@ const ZIPS_AT_ONCE = 2;
 const linkQuery = recordOf({token: textField().required('Give the token.')});
 
 const asFile = (reply, type, name) =>
-  reply.type(type).header(
-    'Content-Disposition',
-    contentDisposition(name, {fallback: name.replace(/[^ -~]/g, '_')}),
-  );
+  reply
+    .type(type)
+    .header(
+      'Content-Disposition',
+      contentDisposition(name, {fallback: name.replace(/[^ -~]/g, '_')}),
+    );
 
 const csvRoutes = (app, server) => {
   for (const [name, {title, undated}] of Object.entries(EXPORTS)) {
@@ -33,14 +35,25 @@ const csvRoutes = (app, server) => {
       ability: 'reports',
       query: undated ? undefined : periodSchema.partial(),
     };
-    app.get(`/exports/${name}.csv`, {config}, async ({caller, query}, reply) => {
-      const period =
-        !undated && (query.from || query.to)
-          ? parseWith(periodSchema, query)
-          : undefined;
-      const csv = await makeCsv(server, caller.member.businessId, {name, period});
-      return asFile(reply, 'text/csv; charset=utf-8', exportFileName(name, period)).send(csv);
-    });
+    app.get(
+      `/exports/${name}.csv`,
+      {config},
+      async ({caller, query}, reply) => {
+        const period =
+          !undated && (query.from || query.to)
+            ? parseWith(periodSchema, query)
+            : undefined;
+        const csv = await makeCsv(server, caller.member.businessId, {
+          name,
+          period,
+        });
+        return asFile(
+          reply,
+          'text/csv; charset=utf-8',
+          exportFileName(name, period),
+        ).send(csv);
+      },
+    );
   }
 };
 
@@ -110,7 +123,12 @@ const zipRoutes = (app, server) => {
     {config: {summary: 'Get a short-lived link to everything.zip', ability}},
     async ({caller}) => {
       demandTurn(caller.member);
-      const token = await issueTicket(db, clock.now(), caller.userId, 'download');
+      const token = await issueTicket(
+        db,
+        clock.now(),
+        caller.userId,
+        'download',
+      );
       return {path: `/exports/download?token=${token}`};
     },
   );
@@ -129,12 +147,17 @@ export const exportRoutes = (app, server) => {
     '/reports/tax',
     {
       config: {
-        summary: "Get a period's sales tax by rate, as invoiced and as received",
+        summary:
+          "Get a period's sales tax by rate, as invoiced and as received",
         ability: 'reports',
         query: periodSchema,
       },
     },
     async ({caller, query}) =>
-      makeTaxSummary(server, caller.member.businessId, parseWith(periodSchema, query)),
+      makeTaxSummary(
+        server,
+        caller.member.businessId,
+        parseWith(periodSchema, query),
+      ),
   );
 };

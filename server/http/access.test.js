@@ -4,6 +4,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
+import {EXPORTS} from '../../domain/exports/catalogue.js';
 import {KINDS, LINKED_FROM_JOBS} from '../../domain/records/kinds.js';
 import {can} from '../../domain/records/permissions.js';
 import {
@@ -191,6 +192,15 @@ const ROUTES = {
     who: OFFICE,
     query: `?from=${DAY}&to=${DAY}&figure=profit`,
   },
+  'GET /reports/tax': {who: OFFICE, query: `?from=${DAY}&to=${DAY}`},
+  ...Object.fromEntries(
+    Object.keys(EXPORTS).map(name => [
+      `GET /exports/${name}.csv`,
+      {who: OFFICE},
+    ]),
+  ),
+  'GET /exports/everything.zip': {who: OWNER},
+  'POST /exports/link': {who: OWNER, evenReadOnly: true},
   'GET /me': {who: TEAM},
   'GET /business': {who: TEAM},
   'PATCH /business': {who: OFFICE, body: () => ({name: 'Edited'})},
@@ -265,6 +275,7 @@ const PUBLIC = [
   'POST /subscription/notifications/apple',
   'POST /subscription/notifications/google',
   ...['', '/accept', '/decline'].map(verb => `POST /customer/quote${verb}`),
+  'GET /exports/download',
   'GET /quote',
   'POST /quote',
   'GET /quote/pdf',

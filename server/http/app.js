@@ -6,6 +6,7 @@ import {LIMITS} from '../../domain/limits.js';
 import {accountRoutes} from '../accounts/routes.js';
 import {businessRoutes} from '../business/routes.js';
 import {changeRoutes} from '../changes/routes.js';
+import {exportRoutes} from '../exports/routes.js';
 import {fileRoutes} from '../files/routes.js';
 import {startHousekeeping} from '../housekeeping.js';
 import {invoiceRoutes} from '../invoices/routes.js';
@@ -41,6 +42,7 @@ const FEATURES = [
   fontRoutes,
   quoteRoutes,
   reportRoutes,
+  exportRoutes,
   fileRoutes,
   startHousekeeping,
 ];
