@@ -1,4 +1,5 @@
 // The background work of one signed-in member. It ends when they sign out.
+import {createExportsApi} from '~services/exportsApi';
 import {createFilesApi} from '~services/filesApi';
 import {createOfficeApi} from '~services/officeApi';
 import {createRecordsApi} from '~services/recordsApi';
@@ -21,6 +22,7 @@ export const startSession = (device, memberId) => {
     signal: ending.signal,
     api: createRecordsApi(http, memberId),
     filesApi: createFilesApi(device, memberId),
+    exportsApi: createExportsApi(http, memberId),
     officeApi: createOfficeApi(http, memberId),
     sentLog: createSentLog(device, memberId),
   };

@@ -23,4 +23,14 @@ export default [
     ),
     needs: 'reports',
   },
+  {
+    name: 'Exports',
+    path: 'exports',
+    title: 'Tax and exports',
+    component: onDemand(
+      () => import('~screens/exports/ExportsPage'),
+      'ExportsPage',
+    ),
+    needs: 'reports',
+  },
 ];

@@ -1,28 +1,14 @@
-// Fetches one CSV, and hands it to the share sheet or the browser's downloads.
-import {useState} from 'react';
+// One spreadsheet to take.
 import {ActivityIndicator} from 'react-native';
 import Download from 'lucide-react-native/icons/download';
 import {Icon, ListRow} from '~components/kit';
-import {exportFileName, EXPORTS} from '~domain/exports/catalogue';
-import {useDevice} from '~hooks/useDevice';
-import {shareFiles} from '~native/share';
+import {EXPORTS} from '~domain/exports/catalogue';
 import {useLook} from '~theme';
+import {useShareExport} from './useShareExport';
 
-export const ExportRow = ({name, about, period: {from, to}}) => {
-  const device = useDevice();
+export const ExportRow = ({name, about, period}) => {
   const {colors} = useLook();
-  const [busy, setBusy] = useState(false);
-
-  const share = async () => {
-    setBusy(true);
-    const bytes = await device.session.exportsApi
-      .csv(name, {from, to})
-      .finally(() => setBusy(false));
-    await shareFiles([
-      {name: exportFileName(name, {from, to}), mimeType: 'text/csv', bytes},
-    ]);
-  };
-
+  const {busy, share} = useShareExport(name, period);
   return (
     <ListRow
       title={EXPORTS[name].title}

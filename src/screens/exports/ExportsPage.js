@@ -5,7 +5,7 @@ import {Banner, Page, TitledCard} from '~components/kit';
 import {periodSchema} from '~domain/schemas/reports';
 import {useToday} from '~hooks/useNow';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
-import {periodAround, UNITS} from '../reports/periodChoice';
+import {periodAround, withUnit} from '../reports/periodChoice';
 import {PeriodPicker} from '../reports/PeriodPicker';
 import {ExportRow} from './ExportRow';
 import {SalesTaxCards} from './SalesTaxCards';
@@ -29,14 +29,10 @@ const WHOLE_LISTS = {
 };
 
 // A link may have been typed or cut short.
-const periodOfLink = ({unit, from, to} = {}, today) => {
-  if (!periodSchema.isValidSync({from, to})) {
-    return periodAround('month', today);
-  }
-  return UNITS[unit]?.around
-    ? periodAround(unit, from)
-    : {unit: 'custom', from, to};
-};
+const periodOfLink = ({from, to} = {}, today) =>
+  periodSchema.isValidSync({from, to})
+    ? withUnit({from, to})
+    : periodAround('month', today);
 
 const Freshness = () => {
   const {offline} = useSyncStatus();

@@ -16,6 +16,7 @@ import {useToday} from '~hooks/useNow';
 import {useBusiness} from '~hooks/useRecords';
 import {useQueue, useSyncStatus} from '~hooks/useSyncStatus';
 import {hasEnded, jobsInOrder} from './asShown';
+import {ExportsButton} from '../exports/ExportsButton';
 import {JobProfitHeading, JobProfitRow, useJobTable} from './JobProfitRow';
 import {periodAround} from './periodChoice';
 import {PeriodPicker} from './PeriodPicker';
@@ -133,6 +134,7 @@ export const ReportsPage = () => {
       subtitle="Revenue, costs and profit"
       scroll={false}
       maxWidth={1000}
+      actions={<ExportsButton period={period} />}
       toolbar={<PeriodPicker period={period} onChange={setChosen} />}>
       <Report
         key={period.from + period.to}
