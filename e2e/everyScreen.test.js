@@ -152,6 +152,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     for (const link of [
       'sign-in',
       'forgot',
+      'delete-account',
       'reset?token=old',
       'invite?token=old',
       'confirm?token=old',

@@ -20,6 +20,7 @@ const LAYOUT = {x: 0, y: 0, width: 360, height: 600};
 const VISITOR_LINKS = [
   'sign-up',
   'forgot',
+  'delete-account',
   'confirm?token=dead',
   'reset?token=dead',
   'invite?token=dead',

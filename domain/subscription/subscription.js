@@ -35,3 +35,7 @@ export const isReadOnly = (business, now) =>
 
 export const daysLeftUntil = (end, now) =>
   Math.max(0, Math.ceil(msBetween(now, end) / DAY_MS));
+
+// The store that will charge for the plan again, if any.
+export const renewingStoreOf = ({planTerm, subscriptionState}) =>
+  planTerm?.renews && subscriptionState !== 'expired' ? planTerm.store : null;

@@ -1,4 +1,5 @@
 // The operator's commands for requests to delete an account.
+import {addDays} from '../../domain/calendar/calendar.js';
 import {carryOutDeletion, deletionRequests} from '../accounts/deletion.js';
 import {changeUser} from '../accounts/users.js';
 import {withServer} from './withServer.js';
@@ -7,12 +8,14 @@ import {withServer} from './withServer.js';
 const standingOf = ({role, businessName}) =>
   role ? `${role} of ${JSON.stringify(businessName)}` : 'in no business';
 
-const list = async ({db}) => {
+const list = async ({db, settings}) => {
+  const {deletionDays} = settings.service;
   const lines = (await deletionRequests(db)).map(request =>
     [
       request.deletionRequestedAt.slice(0, 10),
       request.email,
       standingOf(request),
+      `due by ${addDays(request.deletionRequestedAt, deletionDays)}`,
     ].join('  '),
   );
   console.log(

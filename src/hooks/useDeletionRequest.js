@@ -1,9 +1,26 @@
 // Asks, after a warning that fits the role, for the account to be deleted.
 import {useCallback} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
+import {STORE_NAMES} from '~domain/subscription/plans';
+import {renewingStoreOf} from '~domain/subscription/subscription';
+import {countOf} from '~utils/countOf';
 import {confirmAction, showToast} from '~utils/notices';
 import {useAccount} from './useAccount';
 import {useDevice} from './useDevice';
+import {useService} from './useService';
+
+export const deletionTimeText = service => {
+  const days = service?.deletionDays;
+  return `Whoever runs this service carries it out${days ? ` within ${countOf(days, 'day')}` : ''}, and then it cannot be undone.`;
+};
+
+const ownersLossOf = business => {
+  const store = STORE_NAMES[renewingStoreOf(business)];
+  const charges = store
+    ? ` Cancel your subscription in ${store} too, or it will go on charging you.`
+    : '';
+  return `${business.name} goes with it, for the whole team: every customer, job, invoice and file.${charges}`;
+};
 
 export const useDeletionRequest = () => {
   const {account} = useDevice();
@@ -14,16 +31,17 @@ export const useDeletionRequest = () => {
       account.recheck().catch(() => {});
     }, [account]),
   );
+  const timeText = deletionTimeText(useService().data);
   const requestedAt = user?.deletionRequestedAt;
   const loss =
     member?.role === 'owner'
-      ? `${business.name} goes with it, for the whole team: every customer, job, invoice and file.`
+      ? ownersLossOf(business)
       : 'Your name and email are erased. Any hours and records that you made stay with their business.';
 
   const request = async () => {
     const agreed = await confirmAction({
       title: 'Delete your account?',
-      message: `${loss} Whoever runs this service carries it out, and then it cannot be undone. This needs a connection.`,
+      message: `${loss} ${timeText} This needs a connection.`,
       action: 'Request deletion',
       danger: true,
     });
@@ -35,5 +53,5 @@ export const useDeletionRequest = () => {
   const label = requestedAt
     ? 'Account deletion requested'
     : 'Request account deletion';
-  return {requestedAt, label, request};
+  return {requestedAt, label, timeText, request};
 };

@@ -2,16 +2,18 @@
 import {Refusal} from '~domain/refusals';
 import {useDevice} from './useDevice';
 
-// `change(call, offlineMessage)` gives the server's answer once the screens show it.
+// Gives the server's answer once the screens show it.
+export const changeOnline = async (device, call, offlineMessage) => {
+  const answer = await call(device.session.officeApi).catch(error => {
+    throw error.code === 'offline'
+      ? new Refusal('offline', offlineMessage)
+      : error;
+  });
+  await device.refresh();
+  return answer;
+};
+
 export const useOnlineChange = () => {
   const device = useDevice();
-  return async (call, offlineMessage) => {
-    const answer = await call(device.session.officeApi).catch(error => {
-      throw error.code === 'offline'
-        ? new Refusal('offline', offlineMessage)
-        : error;
-    });
-    await device.refresh();
-    return answer;
-  };
+  return (call, offlineMessage) => changeOnline(device, call, offlineMessage);
 };

@@ -16,4 +16,5 @@ export const textNumber = (phone, words) =>
   );
 export const writeEmail = email =>
   open(mailAddress(email), 'This device has no mail app.');
+export const openWebPage = url => open(url, 'This device has no browser.');
 export const openSystemSettings = () => Linking.openSettings();

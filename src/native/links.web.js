@@ -7,6 +7,9 @@ export const textNumber = async (phone, words) =>
   window.location.assign(textAddress(phone, words));
 export const writeEmail = async email =>
   window.location.assign(mailAddress(email));
+export const openWebPage = async url => {
+  window.open(url, '_blank', 'noopener');
+};
 
 export const openSystemSettings = async () => {
   throw new Error('Change this in the site settings, beside the address bar.');

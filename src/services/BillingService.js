@@ -1,58 +1,91 @@
-// What the app asks of a store: getPlans, purchase, restore and getState.
-// This is the local store, which takes no money and keeps its purchase on the device.
-import {v4 as newId} from 'uuid';
-import {PLANS, PRICE_CURRENCY} from '~domain/subscription/plans';
+// Buying a plan from a store, and having the server verify it. A `store` has:
+//   prices()                `{productId, amount, currency, text}` of each product on sale
+//   buy(productId, buyer)   the purchase, or null when the buyer cancels
+//   held(), restore()       its live purchases; the second may ask the user to sign in
+//   unfinished()            those that the server has yet to confirm
+// A purchase is `{receipt, finish}`.
+import {PLANS, PRODUCTS, productIdOf} from '~domain/subscription/plans';
+import {renewingStoreOf} from '~domain/subscription/subscription';
 
-const KEY = 'local-store';
-const CHECKOUT_MS = 600;
+const WOULD_PAY_TWICE = {
+  active:
+    'Your plan was bought with another account at this store. Change it from that account, so that you do not pay twice.',
+  grace:
+    'The store is still trying to renew your plan. Fix its payment or cancel it first, with Manage subscription.',
+};
 
 export class BillingService {
-  constructor({storage}) {
-    this.storage = storage;
+  // `verify(receipt)` gives the business as the server then has it.
+  constructor({store, verify}) {
+    this.store = store;
+    this.verify = verify;
   }
 
+  // Each plan that is on sale, with its `prices` by period.
   async getPlans() {
-    return Object.entries(PLANS).map(([plan, details]) => ({
-      plan,
-      ...details,
-      currency: PRICE_CURRENCY,
-    }));
+    const onSale = await this.store.prices();
+    if (!onSale.length) {
+      throw new Error('The store has no plans on sale for this app just now.');
+    }
+    return Object.entries(PLANS).map(([plan, {name, seats}]) => {
+      const prices = onSale
+        .map(price => ({...price, ...PRODUCTS.get(price.productId)}))
+        .filter(price => price.plan === plan)
+        .map(price => [price.period, price]);
+      return {plan, name, seats, prices: Object.fromEntries(prices)};
+    });
   }
 
-  // Gives the receipt, or null when the buyer cancels.
-  async purchase(plan, period) {
-    await new Promise(resolve => setTimeout(resolve, CHECKOUT_MS));
-    const {outcome} = await this.getState();
-    if (outcome === 'fail') {
-      throw new Error('The purchase failed, and nothing was charged.');
+  // Gives the business, or null when the buyer cancels.
+  async purchase(plan, period, business) {
+    const [current] = await this.store.held();
+    // The new plan replaces this one, so stop here if it pays for another business.
+    if (current) {
+      await this.verify(current.receipt);
+    } else if (renewingStoreOf(business) === this.store.name) {
+      throw new Error(WOULD_PAY_TWICE[business.subscriptionState]);
     }
-    if (outcome === 'cancel') {
-      return null;
-    }
-    const receipt = {store: 'local', transactionId: newId(), plan, period};
-    await this.keep({receipt});
-    return this.restore();
+    const bought = await this.store.buy(productIdOf(plan, period), {
+      businessId: business.id,
+      current,
+    });
+    return bought && this.redeem(bought);
   }
 
-  // Gives the latest purchase's receipt as it stands now, or null.
+  // Gives the business, or null if the store has no purchase.
   async restore() {
-    return (await this.getState()).receipt;
+    return this.redeemAll(await this.store.restore());
   }
 
   async getState() {
-    const {outcome = 'succeed', receipt = null} =
-      JSON.parse(await this.storage.getItem(KEY)) ?? {};
-    const state = outcome === 'grace' ? 'grace' : 'active';
-    return {outcome, receipt: receipt && {...receipt, state}};
+    return {store: this.store.name, ...(await this.store.getState?.())};
   }
 
-  // Only the local store has this: succeed, fail, cancel or grace.
-  setOutcome(outcome) {
-    return this.keep({outcome});
+  async redeemUnfinished() {
+    return this.redeemAll(await this.store.unfinished());
   }
 
-  async keep(change) {
-    const state = {...(await this.getState()), ...change};
-    await this.storage.setItem(KEY, JSON.stringify(state));
+  // The store goes on offering a purchase until it is finished, so one that fails here is not lost.
+  async redeem({receipt, finish}) {
+    const business = await this.verify(receipt);
+    await finish?.().catch(() => {});
+    return business;
+  }
+
+  // One that is refused does not hold up the others.
+  async redeemAll(purchases) {
+    let business = null;
+    let failure;
+    for (const purchase of purchases) {
+      try {
+        business = await this.redeem(purchase);
+      } catch (error) {
+        failure = error;
+      }
+    }
+    if (failure && !business) {
+      throw failure;
+    }
+    return business;
   }
 }

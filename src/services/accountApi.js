@@ -33,6 +33,7 @@ export const createAccountApi = http => {
     acceptInvite: spendingLink('/invites/accept'),
     signOut: refreshToken =>
       http.callWith(refreshToken, {method: 'POST', url: '/auth/signout'}),
+    service: () => http.callWith(null, {url: '/service'}).then(jsonOf),
     me: () => signed('GET', '/me'),
     changePassword: data =>
       signed('POST', '/auth/password', data, keyFor('password')),

@@ -177,6 +177,15 @@ export const createAccount = device => {
           error.code === 'not_found' ? {} : Promise.reject(error),
         ),
     reset,
+    // A 0.1.0 server has no links, and only the local store.
+    service: () =>
+      api
+        .service()
+        .catch(error =>
+          error.code === 'not_found'
+            ? {stores: ['local']}
+            : Promise.reject(error),
+        ),
     changePassword: api.changePassword,
     requestDeletion: () => api.requestDeletion().then(recheck),
     previewInvite: token => api.previewInvite({token}),

@@ -44,7 +44,8 @@ export const startFeed = (device, {memberId, api, signal}, onCaughtUp) => {
         counter,
         generation,
         serverSchema: schema,
-        syncedAt: now,
+        // The renewal that keeps the business writable may be on a later page.
+        syncedAt: (!afresh && page.more && cache.get().syncedAt) || now,
       };
       await cache.change(() => !signal.aborted && {edits, afresh, ...head});
     }

@@ -36,6 +36,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 jest.mock('react-native/Libraries/Modal/Modal', () =>
   require('./standIns/Modal'),
 );
+jest.mock('react-native-iap', () => require('./standIns/inAppPurchases'));
 jest.mock('react-native-keychain', () => require('./standIns/keychain'));
 jest.mock('react-native-maps', () => require('./standIns/maps'));
 

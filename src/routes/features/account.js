@@ -2,6 +2,7 @@
 import {BusinessSetup} from '~screens/account/BusinessSetup';
 import {CheckEmail} from '~screens/account/CheckEmail';
 import {ConfirmLink} from '~screens/account/ConfirmLink';
+import {DeleteAccount} from '~screens/account/DeleteAccount';
 import {ForgotPassword} from '~screens/account/ForgotPassword';
 import {InviteLink} from '~screens/account/InviteLink';
 import {Removed} from '~screens/account/Removed';
@@ -19,6 +20,7 @@ export default [
   ['ConfirmLink', 'confirm', 'Confirm your email', 'any', ConfirmLink],
   ['ResetLink', 'reset', 'New password', 'any', ResetLink],
   ['InviteLink', 'invite', 'Join a team', 'any', InviteLink],
+  ['DeleteAccount', 'delete-account', 'Delete account', 'any', DeleteAccount],
 ].map(([name, path, title, stages, component]) => ({
   name,
   path,

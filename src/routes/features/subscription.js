@@ -1,4 +1,5 @@
 // The screens of the subscription feature. routeTable.js describes an entry.
+import {PurchaseWatcher} from '~screens/subscription/PurchaseWatcher';
 import {onDemand} from '../onDemand';
 
 export default [
@@ -10,6 +11,12 @@ export default [
       () => import('~screens/subscription/SubscriptionPage'),
       'SubscriptionPage',
     ),
+    needs: 'manageSubscription',
+  },
+  {
+    name: 'PurchaseWatcher',
+    kind: 'worker',
+    component: PurchaseWatcher,
     needs: 'manageSubscription',
   },
 ];

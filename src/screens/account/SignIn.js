@@ -11,9 +11,29 @@ const ForgotLinkForTypedEmail = () => (
   <ForgotLink email={useForm().values.email} />
 );
 
-export const SignIn = ({navigation}) => {
+export const SignInForm = ({label}) => {
   const account = useAccountActions();
-  const {email = '', expired, waited} = useAccount();
+  const {email = ''} = useAccount();
+  return (
+    <Form
+      initialValues={{email, password: ''}}
+      schema={signInSchema}
+      onSubmit={account.signIn}>
+      <OwnEmailField />
+      <TextField
+        name="password"
+        label="Password"
+        kind="password"
+        submitOnEnter
+      />
+      <SendToServer label={label} />
+      <ForgotLinkForTypedEmail />
+    </Form>
+  );
+};
+
+export const SignIn = ({navigation}) => {
+  const {expired, waited} = useAccount();
   return (
     <AccountFrame
       title="Field Service"
@@ -31,20 +51,7 @@ export const SignIn = ({navigation}) => {
       {waited && (
         <Banner message="Sign in to carry on, with the password that you chose last." />
       )}
-      <Form
-        initialValues={{email, password: ''}}
-        schema={signInSchema}
-        onSubmit={account.signIn}>
-        <OwnEmailField />
-        <TextField
-          name="password"
-          label="Password"
-          kind="password"
-          submitOnEnter
-        />
-        <SendToServer label="Sign in" />
-        <ForgotLinkForTypedEmail />
-      </Form>
+      <SignInForm label="Sign in" />
     </AccountFrame>
   );
 };

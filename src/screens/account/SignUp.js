@@ -4,6 +4,7 @@ import {
   OwnEmailField,
   OwnNameField,
 } from '~components/account/accountFields';
+import {LegalLinks} from '~components/account/LegalLinks';
 import {Button, Form} from '~components/kit';
 import {signUpSchema} from '~domain/schemas/accounts';
 import {TRIAL_DAYS} from '~domain/subscription/subscription';
@@ -34,6 +35,7 @@ export const SignUp = () => {
         <NewPasswordField label="Password" />
         <SendToServer label="Sign up" note="Signing up needs a connection." />
       </Form>
+      <LegalLinks />
     </AccountFrame>
   );
 };

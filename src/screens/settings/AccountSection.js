@@ -1,9 +1,11 @@
 // The password, signing out and deletion. These work while the business is read-only.
 import {useState} from 'react';
+import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import {NewPasswordField} from '~components/account/accountFields';
+import {useLegalLinks} from '~components/account/LegalLinks';
 import {
   FormSheet,
   ListRow,
@@ -49,7 +51,8 @@ const PasswordSheet = ({onClose}) => {
 export const AccountSection = () => {
   const {timeZone} = useBusiness();
   const signOut = useSignOut();
-  const {requestedAt, label, request} = useDeletionRequest();
+  const {requestedAt, label, timeText, request} = useDeletionRequest();
+  const links = useLegalLinks();
   const [changing, setChanging] = useState(false);
   return (
     <TitledCard title="Account">
@@ -58,6 +61,14 @@ export const AccountSection = () => {
         title="Change password"
         onPress={() => setChanging(true)}
       />
+      {links.map(link => (
+        <ListRow
+          key={link.label}
+          icon={FileText}
+          title={link.label}
+          onPress={link.onPress}
+        />
+      ))}
       <ListRow
         icon={LogOut}
         title="Sign out"
@@ -70,7 +81,7 @@ export const AccountSection = () => {
         title={label}
         subtitle={
           requestedAt &&
-          `On ${formatInstant(requestedAt, timeZone, 'MMM D, YYYY')}. The account works until it is carried out. To keep it, tell whoever runs this service.`
+          `On ${formatInstant(requestedAt, timeZone, 'MMM D, YYYY')}. ${timeText} The account works until then. To keep it, tell them.`
         }
         chevron={false}
         onPress={requestedAt ? undefined : request}

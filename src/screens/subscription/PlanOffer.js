@@ -15,10 +15,17 @@ const usersText = seats => {
 };
 
 export const PlanOffer = ({offer, period, current, grow, ...button}) => {
-  const {name, seats, prices, currency} = offer;
+  const {name, seats, prices} = offer;
+  const {amount, currency, text} = prices[period];
   const {colors} = useLook();
   const money = useMoney();
-  const saving = yearlySavingOf(prices);
+  const saving =
+    prices.monthly && prices.yearly
+      ? yearlySavingOf({
+          monthly: prices.monthly.amount,
+          yearly: prices.yearly.amount,
+        })
+      : '0';
   const lip = {backgroundColor: current ? colors.accent : colors.primary};
   return (
     <Lip style={[lip, grow && GROW]}>
@@ -30,7 +37,7 @@ export const PlanOffer = ({offer, period, current, grow, ...button}) => {
           {current && <Pill label="Your plan" tone="success" />}
         </Row>
         <Text variant="display">
-          {money(prices[period], {currency})}
+          {text ?? money(amount, {currency})}
           <Text color="muted"> a&nbsp;{PLAN_PERIODS[period].unit}</Text>
         </Text>
         {period === 'yearly' && isPositive(saving) && (

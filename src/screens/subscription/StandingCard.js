@@ -1,14 +1,34 @@
 // Where the subscription stands now.
-import {Pill, Text, TitledCard} from '~components/kit';
-import {formatInstant} from '~domain/calendar/calendar';
+import {Button, Pill, Text, TitledCard} from '~components/kit';
+import {addMs, formatInstant} from '~domain/calendar/calendar';
 import {PLANS} from '~domain/subscription/plans';
 import {graceEndOf} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useSeats} from '~hooks/useTeam';
+import {openWebPage} from '~native/links';
 import {seatsText} from '../team/wording';
 
 const dayText = (instant, {timeZone}) =>
   formatInstant(instant, timeZone, 'MMM D, YYYY');
+
+const MANAGED_AT = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
+
+const termText = business => {
+  const {store, paidUntil, renews} = business.planTerm ?? {};
+  const lastDay = paidUntil && dayText(addMs(paidUntil, -1), business);
+  if (store === 'operator') {
+    return `Given by whoever runs this service${lastDay ? `, to the end of ${lastDay}` : ''}.`;
+  }
+  if (!lastDay) {
+    return 'You can change plan at any time.';
+  }
+  return renews
+    ? `Renews on ${lastDay}.`
+    : `Cancelled. Everything works until ${lastDay}.`;
+};
 
 const STATES = {
   trial: {
@@ -18,7 +38,7 @@ const STATES = {
   },
   active: {
     pill: {label: 'Active', tone: 'success'},
-    explain: () => 'You can change plan at any time.',
+    explain: termText,
   },
   grace: {
     pill: {label: 'Renewal failed', tone: 'warning'},
@@ -35,14 +55,26 @@ export const StandingCard = () => {
   const {business, subscriptionState} = useAccount();
   const {pill, explain} = STATES[subscriptionState];
   const plan = PLANS[business.plan];
+  const managedAt = MANAGED_AT[business.planTerm?.store];
   return (
     <TitledCard
-      title={plan ? `${plan.name}, ${business.planPeriod}` : 'Free trial'}
+      title={
+        plan
+          ? [plan.name, business.planPeriod].filter(Boolean).join(', ')
+          : 'Free trial'
+      }
       right={<Pill {...pill} />}>
       <Text>{explain(business)}</Text>
       <Text variant="small" color="muted">
         {seatsText(useSeats())}
       </Text>
+      {!!managedAt && (
+        <Button
+          variant="outline"
+          label="Manage subscription"
+          onPress={() => openWebPage(managedAt)}
+        />
+      )}
     </TitledCard>
   );
 };

@@ -1,45 +1,42 @@
-// Buying a plan from the store, and telling the server.
-import {useMemo} from 'react';
+// The plans on sale, and the ways to buy and restore one.
 import {useQuery} from '@tanstack/react-query';
+import {useAccount} from '~hooks/useAccount';
 import {useDevice} from '~hooks/useDevice';
-import {useOnlineChange} from '~hooks/useOnlineChange';
-import {BillingService} from '~services/BillingService';
 
-const UNREPORTED =
-  'The store has your purchase, but the server could not be reached. Tap Restore purchases when you have a connection.';
-
-export const usePlanStore = () => {
+export const usePlanStore = billing => {
   const device = useDevice();
-  const change = useOnlineChange();
-  const billing = useMemo(() => new BillingService(device), [device]);
+  const {business, subscriptionState} = useAccount();
   const {data, error, refetch} = useQuery({
-    queryKey: ['store'],
+    queryKey: ['store', billing.store.name],
     queryFn: async () => ({
       plans: await billing.getPlans(),
       ...(await billing.getState()),
     }),
   });
 
-  // Gives the business as the receipt leaves it, or null if the store gave none.
-  const redeem = async getReceipt => {
-    // Nobody should pay while the server cannot hear of it.
+  // Nobody should pay while the server cannot hear of it.
+  const whileConnected = async call => {
     await device.refresh();
     if (device.store.getState().connection.trouble) {
       throw new Error(
         'Purchases need a connection. Try again when you have one.',
       );
     }
-    const receipt = await getReceipt();
-    return receipt && change(api => api.verifyReceipt(receipt), UNREPORTED);
+    return call();
   };
 
   return {
+    name: billing.store.name,
     plans: data?.plans,
     outcome: data?.outcome,
     error,
     retry: refetch,
-    purchase: (plan, period) => redeem(() => billing.purchase(plan, period)),
-    restore: () => redeem(() => billing.restore()),
-    setOutcome: outcome => billing.setOutcome(outcome).then(() => refetch()),
+    purchase: (plan, period) =>
+      whileConnected(() =>
+        billing.purchase(plan, period, {...business, subscriptionState}),
+      ),
+    restore: () => whileConnected(() => billing.restore()),
+    setOutcome: outcome =>
+      billing.store.setOutcome(outcome).then(() => refetch()),
   };
 };
