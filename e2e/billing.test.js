@@ -207,6 +207,8 @@ test('Void and correct moves what was paid, and logs what is deleted', async () 
   await button(page, /^\$30\.00/).tap();
   await input(page, 'Amount').fill('25');
   await button(page, 'Save payment').tap();
+  await see(page, 'revenue falls by $5.00.');
+  await answer(page, 'Change it');
   await seeTotals(page, {'Balance due': '$5.00'});
   await button(page, /^\$25\.00/).tap();
   await button(page, 'Delete payment').tap();
@@ -223,6 +225,7 @@ test('Void and correct moves what was paid, and logs what is deleted', async () 
   await see(page, 'That is more than the balance of $30.00.');
   await input(page, 'Amount').fill('30');
   await button(page, 'Save payment').tap();
+  await answer(page, 'Change it');
   await invoiceReaches(owner, {number: 'INV-0002', status: 'paid'});
   await seeTotals(page, {'Balance due': '$400.00'});
 });
