@@ -48,6 +48,7 @@ export const LINKS = {
       'figures/:name',
       'projected-profit',
       'reports',
+      'exports',
       'report-rows',
       'sites/:id',
       'team',
