@@ -4,9 +4,10 @@ import {useFocusEffect} from '@react-navigation/native';
 import {STORE_NAMES} from '~domain/subscription/plans';
 import {renewingStoreOf} from '~domain/subscription/subscription';
 import {countOf} from '~utils/countOf';
-import {confirmAction, showToast} from '~utils/notices';
+import {askChoice, showToast} from '~utils/notices';
 import {useAccount} from './useAccount';
 import {useDevice} from './useDevice';
+import {useDownloadEverything} from './useDownloadEverything';
 import {useService} from './useService';
 
 export const deletionTimeText = service => {
@@ -32,6 +33,7 @@ export const useDeletionRequest = () => {
     }, [account]),
   );
   const timeText = deletionTimeText(useService().data);
+  const downloadEverything = useDownloadEverything();
   const requestedAt = user?.deletionRequestedAt;
   const loss =
     member?.role === 'owner'
@@ -39,13 +41,22 @@ export const useDeletionRequest = () => {
       : 'Your name and email are erased. Any hours and records that you made stay with their business.';
 
   const request = async () => {
-    const agreed = await confirmAction({
+    const chosen = await askChoice({
       title: 'Delete your account?',
       message: `${loss} ${timeText} This needs a connection.`,
-      action: 'Request deletion',
-      danger: true,
+      tone: 'danger',
+      choices: [
+        downloadEverything && {
+          label: 'Download everything first',
+          value: 'download',
+          variant: 'primary',
+        },
+        {label: 'Request deletion', value: 'delete', variant: 'danger'},
+      ].filter(Boolean),
     });
-    if (agreed) {
+    if (chosen === 'download') {
+      await downloadEverything();
+    } else if (chosen === 'delete') {
       await account.requestDeletion();
       showToast('Your request has been sent');
     }

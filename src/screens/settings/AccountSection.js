@@ -5,6 +5,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import {NewPasswordField} from '~components/account/accountFields';
+import {DownloadEverythingRow} from '~components/account/DownloadEverythingRow';
 import {useLegalLinks} from '~components/account/LegalLinks';
 import {
   FormSheet,
@@ -69,6 +70,7 @@ export const AccountSection = () => {
           onPress={link.onPress}
         />
       ))}
+      <DownloadEverythingRow />
       <ListRow
         icon={LogOut}
         title="Sign out"
