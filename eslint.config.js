@@ -32,6 +32,12 @@ const NOT_IN_THE_APP = [
   },
 ];
 
+const BARE_MODAL = {
+  regex: '^react-native$',
+  importNames: ['Modal'],
+  message: 'iOS refuses a second Modal. Use a Sheet or ModalLayer.',
+};
+
 const INTERFACE = ['screens', 'routes', 'components'];
 
 const appImports = (files, ...patterns) => ({
@@ -40,7 +46,7 @@ const appImports = (files, ...patterns) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      {patterns: [...NOT_IN_THE_APP, ...patterns]},
+      {patterns: [...NOT_IN_THE_APP, BARE_MODAL, ...patterns]},
     ],
   },
 });

@@ -8,6 +8,7 @@ import {
   useMemo,
   useSyncExternalStore,
 } from 'react';
+// eslint-disable-next-line no-restricted-imports
 import {Modal, Platform} from 'react-native';
 import {askForTurn, endArrival, hasTurn, retryUnlessArrived, watchTurns} from './modalTurns';
 
