@@ -1,14 +1,27 @@
 // What the business details form holds, and the step that it saves.
-import {WEEK_FIELDS} from '~domain/records/business/weekFields';
-import {KINDS} from '~domain/records/kinds';
 import {schemaOf} from '~domain/records/operations';
 import {editStep} from '~utils/steps';
 
+// The business has other settings, each with a form of its own.
+const FIELDS = [
+  'name',
+  'phone',
+  'address',
+  'taxRatePct',
+  'taxNumber',
+  'paymentTermsDays',
+  'paymentInstructions',
+  'nextInvoiceNumber',
+  'laborCostPerHour',
+  'chargePerHour',
+  'expenseMarkupPct',
+  'timeZone',
+  'currency',
+];
+
 export const businessValuesOf = business =>
   Object.fromEntries(
-    Object.keys(KINDS.business.written.update)
-      .filter(field => !WEEK_FIELDS[field])
-      .map(field => [field, String(business[field] ?? '')]),
+    FIELDS.map(field => [field, String(business[field] ?? '')]),
   );
 
 // Both are read the same way, so that 40 and 40.00 are one rate.
