@@ -6,7 +6,7 @@ import {DAYTIME} from '~domain/reminders/daytime';
 import {useAccount} from '~hooks/useAccount';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useToday} from '~hooks/useNow';
-import {PlanCard} from './PlanCard';
+import {NextUpCard} from './NextUpCard';
 import {RulesCard} from './RulesCard';
 import {usePlan} from './usePlan';
 
@@ -47,7 +47,7 @@ export const AutomaticPage = () => {
                 {nameOf(item.day)}
               </Text>
             )}
-            <PlanCard item={item} />
+            <NextUpCard item={item} />
           </Stack>
         )}
         empty={

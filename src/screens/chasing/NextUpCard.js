@@ -31,7 +31,7 @@ const LOOKS = {
   }),
 };
 
-export const PlanCard = ({item}) => {
+export const NextUpCard = ({item}) => {
   const {navigate} = useNavigation();
   const {business, canChange} = useAccount();
   const save = useSave();
