@@ -78,7 +78,9 @@ test('an unsaved note outlives a kill, for its author alone, until it is saved',
 });
 
 test("a kept correction leaves the office's changes standing, and asks about the field that both changed", async () => {
-  const spent = {amount: '450', date: '2027-01-04', category: 'fuel'};
+  // Dated today, since a change to an earlier month asks first.
+  const date = new Date().toISOString().slice(0, 10);
+  const spent = {amount: '450', date, category: 'fuel'};
   const {id} = await technician.post('/expenses', {...spent, jobId: job.id});
   await openAppAs(technician);
   await open('ExpenseForm', {id});
