@@ -5,7 +5,7 @@ import {useLayout} from '~hooks/useLayout';
 import {DRAGGED, prefersNoMotion, useNativeDriver} from '~native/motion';
 
 // Over before the tap shield lifts, so that no row moves under a second tap.
-const SLIDE_MS = 220;
+const TRAVEL_MS = 220;
 const FAR_PULL = 96;
 const FLICK = {distance: 24, speed: 0.6};
 
@@ -16,7 +16,7 @@ const closesSheet = ({dy, vy}) =>
 const slide = (drop, toValue, then) =>
   Animated.timing(drop, {
     toValue,
-    duration: prefersNoMotion() ? 0 : SLIDE_MS,
+    duration: prefersNoMotion() ? 0 : TRAVEL_MS,
     easing: Easing.out(Easing.cubic),
     useNativeDriver,
   }).start(({finished}) => finished && then?.());
