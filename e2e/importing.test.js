@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {newOwner} from '../testing/api.js';
+import {button, see} from '../testing/browser.js';
+import {browserRig} from '../testing/browserRig.js';
+import {tapAndChoose} from '../testing/documentScreens.js';
+import {csvOf, customerRows} from '../testing/imports.js';
+import {waitFor} from '../testing/waitFor.js';
+
+const rig = browserRig();
+
+// Choosing the file in the system's picker.
+const TAPS_OUTSIDE = 1;
+
+test('from sign-up, 400 customers are in and found by search in at most 6 taps', async () => {
+  const owner = await newOwner(rig.site);
+  const page = await rig.openAs(owner);
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.addEventListener('touchstart', () => (window.taps += 1), true);
+  });
+
+  await button(page, 'Import a spreadsheet').tap();
+  // As Excel on Windows saves it, which costs the one question.
+  await tapAndChoose(page, button(page, 'Choose a file'), {
+    name: 'Customers.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csvOf(customerRows(400)), 'latin1'),
+  });
+  await button(page, 'English or Western European').tap();
+  await button(page, 'Import 400 customers').tap();
+  await see(page, '400 customers imported');
+  await page.getByRole('searchbox').tap();
+  await page.keyboard.type('jose moss 398');
+  await button(page, /^José Moss 398/).waitFor();
+  assert.equal((await page.evaluate(() => window.taps)) + TAPS_OUTSIDE, 6);
+
+  await page.goto('import');
+  await button(page, 'Undo').tap();
+  await button(page, 'Undo import').tap();
+  await waitFor(async () => !(await owner.get('/customers')).items.length);
+  await see(page, /^Undone$/);
+});

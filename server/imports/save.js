@@ -1,0 +1,41 @@
+// Stores what an import adds, a part at a time, so that other writes go on between.
+import {Refusal} from '../../domain/refusals.js';
+
+const overtaken = what =>
+  new Refusal(
+    'invalid',
+    `${what} during the import, so it stopped part-way. Import the same file again to finish.`,
+  );
+
+// The plan was made from the books as they were a moment ago.
+function* addPart(books, records, currency) {
+  if (books.business.currency !== currency) {
+    throw overtaken('The currency was changed');
+  }
+  for (const [kind, record] of records) {
+    const {customerId, number} = record;
+    if (customerId && !(yield* books.find('customers', customerId))) {
+      throw overtaken('A customer was deleted');
+    }
+    if (number && (yield* books.where('invoices', {number})).length) {
+      throw overtaken(`${number} was given to a new invoice`);
+    }
+    books.add(kind, record);
+  }
+}
+
+export const savePlan = async (
+  {parts, added, records, currency},
+  {note, commitPart},
+) => {
+  let saved = 0;
+  await note({added, records});
+  for (const json of parts) {
+    const part = JSON.parse(json);
+    await commitPart(({books, run}) => run(addPart(books, part, currency)), {
+      rulesOnly: true,
+    });
+    saved += part.length;
+    await note({saved});
+  }
+};
