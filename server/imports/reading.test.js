@@ -282,7 +282,9 @@ test("QuickBooks' report of open invoices is read under its customers' headings"
 
 test('a file that cannot be read, or is past a limit, is refused with the reason', async () => {
   const {rows, fileBytes, unpackedBytes} = IMPORT_LIMITS;
-  const bomb = Buffer.from(zipSync({'xl/a.xml': new Uint8Array(9)}));
+  const bomb = Buffer.from(
+    zipSync({'xl/a.xml': new Uint8Array(9)}, {level: 0}),
+  );
   bomb.writeUInt32LE(unpackedBytes + 1, bomb.indexOf('PK\x01\x02') + 24);
   for (const [content, status, words] of [
     ['', 422, /empty/],

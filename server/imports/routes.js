@@ -1,5 +1,6 @@
 // Previewing, making, listing and undoing imports.
 import {randomUUID} from 'node:crypto';
+import {MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {
   IMPORT_KINDS,
   IMPORT_LIMITS,
@@ -26,6 +27,8 @@ import {savePlan} from './save.js';
 import {undoImport} from './undo.js';
 
 const COLUMNS_BYTES = 128 * 1024;
+// The connection is silent until the end. An upload's has as long.
+const UNDO_MS = 5 * MINUTE_MS;
 
 const planImport = workerTask(new URL('planTask.js', import.meta.url), {
   seconds: 90,
@@ -161,7 +164,8 @@ export const importRoutes = async (app, server) => {
   app.delete(
     '/imports/:id',
     route('Undo an import, apart from the records that have been used since'),
-    async ({caller, params}) => {
+    async ({caller, params, raw}) => {
+      raw.setTimeout(UNDO_MS);
       const {businessId} = caller.member;
       const id = params.id.toLowerCase();
       const row =

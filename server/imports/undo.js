@@ -77,8 +77,10 @@ export const undoImport = async ({db, clock}, row, {note, commitPart}) => {
   };
 
   for (const kind of KINDS_IN_ORDER[row.kind]) {
+    // Last first: the currency's lock looks at the first few for money, and reads them all if those have gone.
     const found = await selectRecords(db, businessId, kind, ['id'])
       .where('id', 'like', `%${ending}`)
+      .orderBy('id', 'desc')
       .execute();
     for (let start = 0; start < found.length; start += RECORDS_A_PART) {
       const ids = found.slice(start, start + RECORDS_A_PART).map(({id}) => id);
