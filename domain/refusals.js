@@ -40,6 +40,8 @@ const DETAILS = [
   'lastState',
   // What signs in once the address is confirmed.
   'pendingToken',
+  // How an imported file's columns were matched.
+  'columns',
 ];
 
 export const detailsOf = refusal =>

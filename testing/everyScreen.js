@@ -38,6 +38,7 @@ export const LINKS = {
       'customers/:id/statement',
       'payments/:id/receipt',
       'customer-documents/:id',
+      'import',
       'invoices',
       'invoices/:id',
       'jobs/:id/report',

@@ -2,16 +2,17 @@
 import {fold} from '../search/search.js';
 
 // "12 Alder Ct." and "12 alder ct" are one place.
-const keyOf = address =>
+export const placeKeyOf = address =>
   `${fold(address ?? '')
     .replace(/[\s.,;#]+/g, ' ')
     .trim()} `;
 
-export const isSamePlace = (one, other) => keyOf(one) === keyOf(other);
+export const isSamePlace = (one, other) =>
+  placeKeyOf(one) === placeKeyOf(other);
 
 // A job's address may add to its site's, as with a unit's number.
 export const isWithin = (address, site) =>
-  keyOf(address).startsWith(keyOf(site.address));
+  placeKeyOf(address).startsWith(placeKeyOf(site.address));
 
 export const siteAt = (sites, address) =>
   sites
@@ -27,13 +28,15 @@ export const placesOf = (customer, sites, jobs) => {
   const places = [...sites]
     .sort((a, b) => a.address.localeCompare(b.address, 'en', {numeric: true}))
     .map(site => ({address: site.address, site}));
-  const seen = new Set(['', ...sites.map(site => site.address)].map(keyOf));
+  const seen = new Set(
+    ['', ...sites.map(site => site.address)].map(placeKeyOf),
+  );
   const loose = jobs
     .filter(job => !job.siteId)
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
   for (const {address} of [customer, ...loose]) {
-    if (!seen.has(keyOf(address))) {
-      seen.add(keyOf(address));
+    if (!seen.has(placeKeyOf(address))) {
+      seen.add(placeKeyOf(address));
       places.push({address});
     }
   }

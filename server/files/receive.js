@@ -2,17 +2,41 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import {finished} from 'node:stream';
+import multipart from '@fastify/multipart';
 import {fileTypeFromFile} from 'file-type';
 import {MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {fileTooLarge} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
-import {fieldRefusal} from '../../domain/refusals.js';
+import {fieldRefusal, Refusal} from '../../domain/refusals.js';
+import {isReadOnly} from '../../domain/subscription/subscription.js';
+import {businessById} from '../db/records.js';
+import {demandActive} from '../http/caller.js';
 
 // Up to here an oversize upload is read to its end, so that its sender hears the 413.
 const DRAINED_BYTES = 2 * LIMITS.fileBytes;
 const SILENCE_MS = 5 * MINUTE_MS;
 // Text has no signature to go by. These two are harmless whatever they hold.
 const TEXT_TYPES = ['text/plain', 'text/csv'];
+
+// For the scope of routes that take a file.
+export const acceptUploads = async (app, limits) => {
+  // Any other body is left unread, and the handler says what was wanted.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+  await app.register(multipart, {
+    throwFileSizeLimit: false,
+    limits: {parts: 20, ...limits},
+  });
+};
+
+// Refuses before a byte is stored. The write checks again, since an upload takes time.
+export const demandMayUpload = async ({db, clock}, caller) => {
+  demandActive(caller);
+  const business = await businessById(db, caller.member.businessId);
+  if (isReadOnly(business, clock.now())) {
+    throw new Refusal('read_only');
+  }
+};
 
 const noFile = () =>
   fieldRefusal('file', 'Send one file as multipart, in a field named "file".');
@@ -38,9 +62,10 @@ const writePart = async (part, handle) => {
   return {checksum: hash.digest('hex'), sizeBytes, claimed: part.mimetype};
 };
 
-const readParts = async (request, handle) => {
+const readParts = async (request, handle, onPart) => {
   let arrived;
   for await (const part of request.parts()) {
+    onPart?.(part);
     if (part.file && (part.fieldname !== 'file' || arrived)) {
       part.file.resume();
     } else if (part.file) {
@@ -71,7 +96,8 @@ const guardConnection = ({raw}) => {
 };
 
 // `declared` is the type that the document was given. iOS replaces a part's own.
-export const receiveFile = async (request, reply, file, declared) => {
+// `onPart` is shown each part, for a form that has fields too.
+export const receiveFile = async (request, reply, file, {declared, onPart}) => {
   if (!request.isMultipart()) {
     throw noFile();
   }
@@ -82,7 +108,7 @@ export const receiveFile = async (request, reply, file, declared) => {
   guardConnection(request);
   const handle = await fs.open(file, 'wx');
   const arrived = await Promise.race([
-    readParts(request, handle),
+    readParts(request, handle, onPart),
     untilCut(request.raw),
   ])
     .catch(error => {

@@ -1,6 +1,5 @@
 // Sending and fetching a document's file.
 import fs from 'node:fs/promises';
-import multipart from '@fastify/multipart';
 import contentDisposition from 'content-disposition';
 import {fileNameOf, isPicture} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
@@ -11,14 +10,12 @@ import {
 } from '../../domain/records/documents/operations.js';
 import {Refusal} from '../../domain/refusals.js';
 import {choiceField, parseWith, recordOf} from '../../domain/schemas/fields.js';
-import {isReadOnly} from '../../domain/subscription/subscription.js';
-import {businessById, recordById} from '../db/records.js';
-import {demandActive} from '../http/caller.js';
+import {recordById} from '../db/records.js';
 import {write} from '../http/write.js';
 import {recordIdFrom} from '../records/recordId.js';
 import {needVisible} from '../records/visibility.js';
 import {lastStateFor} from './deletedDocuments.js';
-import {receiveFile} from './receive.js';
+import {acceptUploads, demandMayUpload, receiveFile} from './receive.js';
 import {demandRoomFor} from './storageUse.js';
 import {
   moveIntoStore,
@@ -31,13 +28,10 @@ import {needThumbnail} from './thumbnails.js';
 const FILE_PATH = '/documents/:id/file';
 const downloadQuery = recordOf({size: choiceField(['thumb'])});
 
-// Refuses before a byte is stored. The write checks again, since an upload takes time.
-const needUploadable = async ({db, clock, settings}, {caller, params}) => {
-  demandActive(caller);
+const needUploadable = async (server, {caller, params}) => {
+  await demandMayUpload(server, caller);
+  const {db, settings} = server;
   const {member} = caller;
-  if (isReadOnly(await businessById(db, member.businessId), clock.now())) {
-    throw new Refusal('read_only');
-  }
   const id = recordIdFrom('documents', params.id);
   const found = await recordById(db, member.businessId, 'documents', id);
   const document =
@@ -53,7 +47,9 @@ const upload = async (server, request, reply) => {
   const document = await needUploadable(server, request);
   const {businessId, id} = document;
   await withTemporaryFile(server, async file => {
-    const arrived = await receiveFile(request, reply, file, document.mimeType);
+    const arrived = await receiveFile(request, reply, file, {
+      declared: document.mimeType,
+    });
     const storageKey = storageKeyOf(document, arrived.checksum);
     await write(server, request, reply, async ({books, tx, run}) => {
       const before = await run(books.find('documents', id));
@@ -111,13 +107,7 @@ const download = async (server, {caller, params, query}, reply) => {
 };
 
 export const fileRoutes = async (app, server) => {
-  // Any other body is left unread, and the handler says what was wanted.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', (_request, _body, done) => done(null));
-  await app.register(multipart, {
-    throwFileSizeLimit: false,
-    limits: {fileSize: LIMITS.fileBytes, fieldSize: 1024, parts: 20},
-  });
+  await acceptUploads(app, {fileSize: LIMITS.fileBytes, fieldSize: 1024});
 
   app.post(
     FILE_PATH,

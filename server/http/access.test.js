@@ -17,6 +17,7 @@ import {
   sentInvoice,
   subscribe,
 } from '../../testing/api.js';
+import {importForm} from '../../testing/imports.js';
 import {
   sampleBody,
   SAMPLED_KINDS,
@@ -83,6 +84,8 @@ const TARGETS = {
   },
   members: async at => ({id: (await create(at, 'invites')).memberId}),
 };
+
+const customersFile = () => importForm('customers', 'Name\nIda Moss');
 
 const quoteToAnswer = at => sentQuote(at.owner, at.job.id);
 
@@ -165,6 +168,13 @@ const ROUTES = {
   'GET /quotes/:id/pdf': {who: OFFICE},
   'GET /documents/:id/file': {who: TEAM},
   'POST /documents/:id/file': {who: TEAM, body: () => formWith(FILE)},
+  'POST /imports/preview': {who: OFFICE, body: customersFile},
+  'POST /imports': {who: OFFICE, body: customersFile},
+  'GET /imports': {who: OFFICE},
+  'DELETE /imports/:id': {
+    who: OFFICE,
+    target: at => at.owner.post('/imports', customersFile()),
+  },
   'POST /batch': {
     who: OFFICE,
     body: at => ({

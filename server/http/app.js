@@ -9,6 +9,7 @@ import {changeRoutes} from '../changes/routes.js';
 import {exportRoutes} from '../exports/routes.js';
 import {fileRoutes} from '../files/routes.js';
 import {startHousekeeping} from '../housekeeping.js';
+import {importRoutes} from '../imports/routes.js';
 import {invoiceRoutes} from '../invoices/routes.js';
 import {jobReportRoutes} from '../jobReports/routes.js';
 import {fontRoutes} from '../paper/fontRoutes.js';
@@ -44,6 +45,7 @@ const FEATURES = [
   reportRoutes,
   exportRoutes,
   fileRoutes,
+  importRoutes,
   startHousekeeping,
 ];
 

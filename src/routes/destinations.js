@@ -5,6 +5,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -45,6 +46,7 @@ const MORE = Object.entries({
   ],
   Business: [
     {...timeClock, onRail: true},
+    {name: 'Import', label: 'Import', icon: FileUp},
     {name: 'Team', label: 'Team', icon: HardHat},
     {name: 'Subscription', label: 'Subscription', icon: CreditCard},
     {name: 'Settings', label: 'Settings', icon: Settings},

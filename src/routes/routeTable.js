@@ -17,6 +17,7 @@ import customers from './features/customers';
 import dashboard from './features/dashboard';
 import documents from './features/documents';
 import expenses from './features/expenses';
+import imports from './features/imports';
 import jobs from './features/jobs';
 import payments from './features/payments';
 import quotes from './features/quotes';
@@ -39,6 +40,7 @@ const entries = [
   dashboard,
   documents,
   expenses,
+  imports,
   jobs,
   reports,
   schedule,

@@ -1,6 +1,7 @@
 // The office's calls that only the server can answer, and that are never queued.
 import {jsonOf} from './accountApi';
 import {noAnswer} from './http';
+import {createImportsApi} from './importsApi';
 
 export const createOfficeApi = (http, memberId) => {
   const change = async (method, url, data, headers) => {
@@ -17,6 +18,7 @@ export const createOfficeApi = (http, memberId) => {
     withdrawInvite: id => change('DELETE', `/invites/${id}`),
     changeRole: (id, role) => change('PATCH', `/members/${id}`, {role}),
     verifyReceipt: receipt => change('POST', '/subscription/verify', {receipt}),
+    imports: createImportsApi(http, memberId),
     fontsFor: letters =>
       http.asMember(memberId, {url: '/fonts', params: {letters}}).then(jsonOf),
     font: name =>

@@ -2,6 +2,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button, ProgressBar, Text, TitledCard} from '~components/kit';
 import {isBilled} from '~domain/billing/invoicing';
+import {isImported} from '~domain/imports/oldInvoices';
 import {isOpenJob} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
 import {useView} from '~hooks/useRecords';
@@ -32,7 +33,8 @@ const STEPS = [
 
 // A later step that is done stands for the earlier ones.
 const stepsDone = ({tables: {business, customers, jobs, visits, invoices}}) =>
-  business.all[0]?.invoiceNumberLocked || invoices.all.some(isBilled)
+  business.all[0]?.invoiceNumberLocked ||
+  invoices.all.some(invoice => isBilled(invoice) && !isImported(invoice))
     ? STEPS.length
     : [customers, jobs, visits].findLastIndex(table => table.all.length) + 1;
 
@@ -67,6 +69,11 @@ export const FirstStepsCard = () => {
         <Button
           label={step.label}
           onPress={() => navigation.navigate(...step.place(customer, job))}
+        />
+        <Button
+          variant="outline"
+          label="Import a spreadsheet"
+          onPress={() => navigation.navigate('Import')}
         />
       </TitledCard>
     )
