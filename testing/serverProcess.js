@@ -23,6 +23,7 @@ export const startServerProcess = async (options = {}) => {
     dataDir,
     clock: {advance: ask('advance'), set: ask('set')},
     sql: ask('sql'),
+    sell: ask('sell'),
     halt: ask('halt'),
     resume: ask('resume'),
     doDueWork: ask('doDueWork'),
