@@ -22,6 +22,7 @@ export const customersTable = ({customers, sites, business}) => {
       Notes: row => row.notes,
       'Payment terms (days)': row => row.paymentTermsDays,
       'Tax exempt': row => yesOrNo(row.taxExempt),
+      'No reminders': row => yesOrNo(row.noReminders),
       Archived: row => yesOrNo(row.archived),
       'Site address': ({site}) => site.address,
       'Site contact': ({site}) => site.contactName,

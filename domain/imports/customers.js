@@ -107,6 +107,7 @@ const customerIn = (row, country, leftovers) => {
       'is not a number of days',
     ),
     taxExempt: flag('taxExempt'),
+    noReminders: flag('noReminders'),
     archived: flag('archived'),
   };
 };

@@ -42,6 +42,7 @@ const PATTERNS = {
     notes: NOTES,
     paymentTermsDays: '(?:payment )?terms(?: in)?(?: days)?',
     taxExempt: 'tax exempt',
+    noReminders: 'no reminders',
     archived: 'archived|inactive',
   }),
   'price-items': patternsOf({

@@ -47,6 +47,7 @@ export const IMPORT_KINDS = {
       notes: 'Notes',
       paymentTermsDays: 'Payment terms',
       taxExempt: 'Tax exempt',
+      noReminders: 'No reminders',
       archived: 'Archived',
     },
   },

@@ -9,6 +9,8 @@ export const HEADER_WITHIN = 30;
 const SAMPLE_LETTERS = 60;
 
 const TOTAL = /^(?:grand |sub ?)?totals?(?: for .+|\W*\d.*|\W*)$/i;
+// No total has one of these, so that row is a record named Total.
+const YES_OR_NO = /^(?:yes|no)$/i;
 // A code fence, or the time at which a report was made.
 const FOOTER = /^```|^(?:(?:accrual|cash) basis\W*)?\w+day,? .*\d:\d\d/i;
 const LIKE_DATA = /@|\d{3}|\d[.,]\d/;
@@ -103,7 +105,10 @@ const demandNeeded = (kind, columns) => {
 
 const whyNoRecord = (cells, headings) => {
   const texts = filled(cells).map(String);
-  if (TOTAL.test(texts[0]) || TOTAL.test(texts.at(-1))) {
+  if (
+    (TOTAL.test(texts[0]) || TOTAL.test(texts.at(-1))) &&
+    !texts.some(text => YES_OR_NO.test(text))
+  ) {
     return 'This is a total.';
   }
   if (texts.length === 1 && FOOTER.test(texts[0])) {
