@@ -13,7 +13,7 @@ test('a phone shares a spreadsheet, and hands the ZIP of everything to its brows
   const {id} = await newJob(owner, {title: 'Čerpadlo'});
   await sentInvoice(owner, id, '349.99', {taxRatePct: '8.25'});
   await openAppAs(owner);
-  await press('More');
+  await press('More', 'tab');
   await press('Reports');
   await press('Tax and exports');
   await see('$378.86');
