@@ -45,7 +45,7 @@ const NO =
   /^(?:n|no|false|f|0|off|non|none|non-?taxable|not taxed|exempt|nein|falsch|faux)$/i;
 
 // Null for anything else.
-export const readFlag = text =>
+export const yesOrNoIn = text =>
   YES.test(text) || (NO.test(text) ? false : null);
 
 const valuesIn = (rows, fields) =>

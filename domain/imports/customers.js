@@ -3,7 +3,7 @@ import {phoneOf} from '../contacts/phoneNumbers.js';
 import {isSamePlace} from '../jobs/places.js';
 import {LIMITS} from '../limits.js';
 import {readTypedDecimal} from '../money/typedNumbers.js';
-import {oneLine, readFlag} from './cells.js';
+import {oneLine, yesOrNoIn} from './cells.js';
 import {addressIn, contactIn, phoneIn} from './contactCells.js';
 import {Directory, nameKeyOf} from './directory.js';
 import {isNotesHeading} from './headings.js';
@@ -19,7 +19,7 @@ const textsOf = values => values.map(({text}) => text);
 const nameIn = (row, leftovers) => {
   const parts = textsOf([...row.all('firstName'), ...row.all('lastName')]);
   const person = {column: 'Contact', text: parts.join(' ')};
-  const isCompany = textsOf(row.all('isCompany')).some(readFlag);
+  const isCompany = textsOf(row.all('isCompany')).some(yesOrNoIn);
   const either = isCompany
     ? [...row.all('company'), person]
     : [person, ...row.all('company')];
@@ -73,7 +73,7 @@ const siteIn = (row, number, country, leftovers) => {
   }
   const notes = {column: 'Site notes', text: textsOf(all('notes')).join('\n')};
   return {
-    isBilling: textsOf(all('billing')).some(readFlag),
+    isBilling: textsOf(all('billing')).some(yesOrNoIn),
     fields: {
       address,
       contactName: leftovers.fit(all('contact')[0]) ?? '',
@@ -95,7 +95,7 @@ const customerIn = (row, country, leftovers) => {
   const flag = field =>
     !!leftovers.read(
       row.one(field),
-      ({text}) => readFlag(text),
+      ({text}) => yesOrNoIn(text),
       'is neither yes nor no',
     );
   return {

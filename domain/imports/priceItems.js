@@ -4,7 +4,7 @@ import {LIMITS} from '../limits.js';
 import {formatMoney, ZERO} from '../money/money.js';
 import {priceField} from '../schemas/fields.js';
 import {fold} from '../search/search.js';
-import {amountReader, oneLine, readFlag} from './cells.js';
+import {amountReader, oneLine, yesOrNoIn} from './cells.js';
 import {Leftovers, outcomesOf, SHIFTED, skipped} from './plan.js';
 
 const PLACES = 4;
@@ -60,7 +60,7 @@ export const planPriceItems = (
     }
     const taxable = leftovers.read(
       row.one('taxable'),
-      ({text}) => readFlag(text),
+      ({text}) => yesOrNoIn(text),
       'is neither yes nor no',
     );
     const item = {

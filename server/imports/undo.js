@@ -1,9 +1,10 @@
 // Takes back what an import added, apart from the records that have been used since.
+import {setTimeout as sleep} from 'node:timers/promises';
 import {idEndingOf} from '../../domain/imports/plan.js';
 import {KINDS, LINKS_TO} from '../../domain/records/kinds.js';
 import {recordsAmong, selectRecords} from '../db/records.js';
 
-const RECORDS_A_PART = 200;
+const RECORDS_A_PART = 100;
 
 // A customer's invoices go first, and their sites go or stay with them.
 const KINDS_IN_ORDER = {
@@ -84,7 +85,10 @@ export const undoImport = async ({db, clock}, row, {note, commitPart}) => {
       .execute();
     for (let start = 0; start < found.length; start += RECORDS_A_PART) {
       const ids = found.slice(start, start + RECORDS_A_PART).map(({id}) => id);
+      const startedAt = performance.now();
       await commitPart(context => undoPart(kind, ids, context));
+      // A part reads inside its transaction, so other businesses get as long again.
+      await sleep(performance.now() - startedAt);
       await note();
     }
   }
