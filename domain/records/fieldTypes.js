@@ -7,6 +7,7 @@
 //   search     true, or `value => texts`. On a link, the linked record is searched too
 //   filter     true when a list can be narrowed to one value of it
 //   merge      joins two people's changes to it. See ../edits/merges.js
+//   typedAs    `record => value`, where what is typed into it is stored in several fields
 //   byRule     true when its kind's rule decides on a change, not the later edit
 //   since      the number of the migration that added it
 //   private    true when it never leaves the server
@@ -59,7 +60,15 @@ export const percent = options =>
   fieldOf('decimal', 'decimal', percentField(), options);
 
 export const quantity = options =>
-  fieldOf('decimal', 'decimal', decimalField({max: LIMITS.quantity, zero: 'The quantity must be more than 0.'}), options);
+  fieldOf(
+    'decimal',
+    'decimal',
+    decimalField({
+      max: LIMITS.quantity,
+      zero: 'The quantity must be more than 0.',
+    }),
+    options,
+  );
 
 export const integer = ({min, max, ...options} = {}) =>
   fieldOf('text', 'integer', integerField(min, max), {
@@ -93,7 +102,13 @@ export const link = (kind, options) =>
 
 // The job that a record was made on. It never moves, and is deleted with that job.
 export const ownJob = () =>
-  link('jobs', {label: 'Job', required: 'Choose a job.', only: 'create', onDelete: 'remove', filter: true});
+  link('jobs', {
+    label: 'Job',
+    required: 'Choose a job.',
+    only: 'create',
+    onDelete: 'remove',
+    filter: true,
+  });
 
 // Members are never deleted, so these need no `onDelete`.
 export const people = options =>

@@ -589,3 +589,32 @@ describe('mail that was asked for with no signal', () => {
     ]);
   });
 });
+
+test.each([
+  ['x7', '7'],
+  ['', null],
+])(
+  'an extension changed to "%s" and replaced unseen is told of, and can be put back',
+  async (typed, phoneExtension) => {
+    const {id, updatedAt} = await owner.post('/customers', {
+      name: 'Harbor Dental',
+      phoneE164: '+1 212 555 0142 x1',
+    });
+    const path = `/customers/${id}`;
+    await manager.goOffline();
+    await owner.patch(path, {phoneE164: `+1 212 555 0142 ${typed}`, updatedAt});
+    await manager.save(
+      updateStep('customers', id, {phoneE164: '+1 212 555 0142 x204'}),
+    );
+    await manager.reconnect();
+    expect((await owner.get(path)).phoneExtension).toBe('204');
+    const notice = manager
+      .tables()
+      .replacedValues.by('recordId', id)
+      .find(({memberId}) => memberId === manager.memberId);
+    await manager.save(putBackSteps(notice, manager.tables()));
+    await manager.reconnect();
+    expect(await owner.get(path)).toMatchObject({phoneExtension});
+    expect(manager.lostOf({id})).toEqual([]);
+  },
+);

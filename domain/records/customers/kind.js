@@ -1,5 +1,6 @@
 // Someone whom the business works for.
 import {emailListField} from '../../contacts/emailLists.js';
+import {phoneOf} from '../../contacts/phoneNumbers.js';
 import {LIMITS} from '../../limits.js';
 import {LEFT_OUT} from '../../reminders/fields.js';
 import {defineKind} from '../defineKind.js';
@@ -14,7 +15,13 @@ export default defineKind({
       required: "Enter the customer's name.",
       search: true,
     }),
-    phoneE164: text({label: 'Phone', keys: 'phone', max: 40, search: true}),
+    phoneE164: text({
+      label: 'Phone',
+      keys: 'phone',
+      max: 40,
+      search: true,
+      typedAs: phoneOf,
+    }),
     email: text({
       label: 'Email',
       keys: 'email',

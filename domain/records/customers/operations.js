@@ -1,5 +1,5 @@
 // A customer's phone number is typed freely, and stored in one form.
-import {phoneOf, readPhone} from '../../contacts/phoneNumbers.js';
+import {formatPhone, readPhone} from '../../contacts/phoneNumbers.js';
 import {emailStatement} from './statement.js';
 import {REMIND} from './reminding.js';
 
@@ -22,17 +22,20 @@ function* update(books, id, body) {
     return;
   }
   const {phoneE164, phoneExtension} = phoneFields(books, body.phoneE164);
-  books.change('customers', id, {phoneExtension});
   books.edit('customers', id, {...body, phoneE164});
+  books.change('customers', id, {phoneExtension});
 }
 
-// A number that lost keeps its extension, so that putting it back rings the same desk.
-const withLostExtension = (_books, lost, before) =>
-  lost.phoneE164 === before.phoneE164 && {phoneE164: phoneOf(before)};
+// One that lost only to an extension must not read as written back, or putting it back would keep that.
+const withoutExtension = (books, lost, {id}) =>
+  lost.phoneE164 &&
+  lost.phoneE164 === books.peek('customers', id).phoneE164 && {
+    phoneE164: formatPhone(lost.phoneE164, books.business.country),
+  };
 
 export default {
   create: {run: create},
-  update: {run: update, lostInputs: withLostExtension},
+  update: {run: update, lostInputs: withoutExtension},
   emailStatement,
   remind: REMIND,
 };
