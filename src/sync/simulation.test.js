@@ -3,6 +3,7 @@
 import {replacementsOf} from '~domain/billing/corrections';
 import {formatInvoiceNumber} from '~domain/billing/invoicing';
 import {KIND_NAMES, KINDS} from '~domain/records/kinds';
+import {OPERATIONS} from '~domain/records/operations';
 import {mayRead} from '~domain/records/permissions';
 import {selectWrites} from '~redux/outbox';
 import {selectUploads} from '~redux/uploads';
@@ -84,6 +85,8 @@ const GOOD_FATES = [
   'alreadyDeleted',
 ];
 
+const operationsApplied = new Set();
+
 const expectEveryWriteAccountedFor = (world, {applied}) => {
   const fates = world.phones.flatMap(phone =>
     [...phone.saved.values()].map(write => ({
@@ -92,6 +95,9 @@ const expectEveryWriteAccountedFor = (world, {applied}) => {
     })),
   );
   world.count('saved', fates.length);
+  fates
+    .filter(({fate}) => fate === 'applied')
+    .forEach(({steps}) => steps.forEach(({op}) => operationsApplied.add(op)));
   expect(fates.filter(({fate}) => !GOOD_FATES.includes(fate))).toEqual([]);
 };
 
@@ -148,6 +154,10 @@ const expectSoundBooks = async ({owner}) => {
     .filter(({status}) => status !== 'void')
     .flatMap(({lines}) => lines.flatMap(({work}) => work?.ids ?? []));
   expect(billedWork).toEqual([...new Set(billedWork)]);
+  const turns = invoices.flatMap(({turn}) =>
+    turn ? `${turn.repeatingInvoiceId} ${turn.day}` : [],
+  );
+  expect(turns).toEqual([...new Set(turns)]);
   const running = entries
     .filter(({endAt}) => !endAt)
     .map(entry => entry.memberId);
@@ -191,3 +201,12 @@ test.each(SEEDS)(
   },
   300000,
 );
+
+// A shorter run may miss a rare one. Numbering resumes only after a restore: see serverTrouble.test.js.
+if (WRITES >= 10000) {
+  test('every operation has been applied', () => {
+    expect(
+      Object.keys(OPERATIONS).filter(op => !operationsApplied.has(op)),
+    ).toEqual(['business.resume']);
+  });
+}

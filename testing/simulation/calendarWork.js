@@ -26,7 +26,11 @@ const WRITES = [
   },
   ({some, random}) =>
     updateStep('calls', some('calls').id, {done: random.chance(0.7)}),
-  ({some}) => actionStep('jobs.confirm', some('visits').jobId, {}),
+  ({some}) => deleteStep('calls', some('calls').id),
+  ({some}) =>
+    actionStep('jobs.confirm', some('visits').jobId, {
+      email: 'visits@example.test',
+    }),
 ];
 
 export const CALENDAR_WORK = [[3, scene => scene.random.pick(WRITES)(scene)]];

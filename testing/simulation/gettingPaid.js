@@ -4,9 +4,8 @@ import {addDays} from '~domain/calendar/calendar';
 import {unpaidOldestFirst} from '~domain/payments/spread';
 import {receivingSteps} from '~screens/payments/receivingRules';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
+import {freshEmail} from '../api';
 import {money, words} from './typing';
-
-const email = 'accounts@example.test';
 
 const receive = ({some, tables, today}) => {
   const {customerId} = some('invoices', isUnpaid);
@@ -49,6 +48,15 @@ const writeOff = ({some, random}) => {
   });
 };
 
+const emailReceipt = ({some, random}) => {
+  const {id} = some('payments');
+  const receipt = actionStep('payments.emailReceipt', id, {
+    email: freshEmail('payer'),
+  });
+  const correction = updateStep('payments', id, {amount: '0.75'});
+  return random.pick([receipt, {inTurn: [receipt, correction]}]);
+};
+
 export const GETTING_PAID = [
   [1, receive],
   [2, refund],
@@ -59,16 +67,12 @@ export const GETTING_PAID = [
     ({some}) =>
       actionStep('invoices.undoWriteOff', some('invoices', isWrittenOff).id),
   ],
-  [
-    1,
-    ({some}) =>
-      actionStep('payments.emailReceipt', some('payments').id, {email}),
-  ],
+  [1, emailReceipt],
   [
     1,
     ({some, today}) =>
       actionStep('customers.emailStatement', some('customers').id, {
-        email,
+        email: 'accounts@example.test',
         from: addDays(today, -30),
         to: today,
       }),

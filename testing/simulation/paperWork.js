@@ -1,14 +1,29 @@
 // Simulated work on logos, contact details and job reports, in the form of work.js.
 import logo from '~domain/records/logos/sample';
-import {actionStep, createStep, updateStep} from '~utils/steps';
+import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
+import {words} from './typing';
 
-const changeLogo = ({tables}) => {
+const changeLogo = ({random, tables}) => {
   const made = createStep('logos', logo);
+  if (random.chance(0.5)) {
+    return made;
+  }
   return [
     made,
     updateStep('business', tables.business.all[0].id, {logoId: made.id}),
   ];
 };
+
+const tidyLogo = ({some, random}) =>
+  random.pick([
+    updateStep('logos', some('logos').id, {name: words(random)}),
+    deleteStep('logos', some('logos').id),
+  ]);
+
+const renameMember = ({some, random, me}) =>
+  updateStep('members', random.pick([me, some('members')]).id, {
+    name: words(random),
+  });
 
 const changeExtension = ({some, random}) =>
   updateStep('customers', some('customers').id, {
@@ -38,6 +53,7 @@ const emailReport = ({some}) => {
 
 export const PAPER_WORK = [
   [1, changeLogo],
+  [1, scene => scene.random.pick([tidyLogo, renameMember])(scene)],
   [1, changeExtension],
   [1, chooseForReport],
   [1, emailReport],

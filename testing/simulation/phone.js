@@ -2,18 +2,21 @@
 import {randomBytes} from 'node:crypto';
 import isSame from 'fast-deep-equal';
 import {HOUR_MS} from '~domain/calendar/calendar';
+import {KIND_NAMES} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
-import {isOffice} from '~domain/records/permissions';
+import {isOffice, mayRead} from '~domain/records/permissions';
 import {Refusal} from '~domain/refusals';
 import {selectWrites} from '~redux/outbox';
 import {openDevice} from '~sync/device';
 import {makeHardware, queueOn, signIn, tablesOf} from '../device';
 import {captureOn} from '../memoryFiles';
 import {checksumOf} from '../uploads';
+import {waitFor} from '../waitFor';
 import {chooseWork} from './choosing';
 import {takeWayOut} from './rescues';
 
 const FAULT_ODDS = 0.06;
+export const SETTLE_MS = 90000;
 
 const unlessRefusal = error => {
   if (!(error instanceof Refusal)) {
@@ -132,12 +135,16 @@ export class Phone {
 
   noteLeaks() {
     const {tables, memberId} = this.device.cache.get();
-    if (tables.members.get(memberId)?.role === 'technician') {
+    const me = tables.members.get(memberId);
+    if (me?.role === 'technician') {
       // Their own receipts are theirs, whatever the office marks.
       const isLeak = ({kind, createdBy}) =>
         kind !== 'receipt' || createdBy !== memberId;
       this.leaks.push(
         ...tables.documents.by('officeOnly', true).filter(isLeak),
+        ...KIND_NAMES.filter(kind => !mayRead(me, kind)).flatMap(
+          kind => tables[kind].all,
+        ),
       );
     }
   }
@@ -176,6 +183,15 @@ export class Phone {
       this.world.count('expiredSignIn');
       await this.signIn();
     }
+  }
+
+  stayOnlineUntil(isDone) {
+    this.hardware.setOnline(true);
+    return waitFor(
+      () => this.signInIfAsked().then(isDone),
+      String(isDone),
+      SETTLE_MS,
+    );
   }
 
   // Nothing more reaches the disk or comes from the network, whatever was under way.

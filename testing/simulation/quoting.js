@@ -8,7 +8,7 @@ import {
 import {isAccepted} from '~domain/quotes/standing';
 import {answerSteps, sendQuoteStep} from '~screens/quotes/quoteSteps';
 import {actionStep, createStep, deleteStep, updateStep} from '~utils/steps';
-import {linesFor, withStatus} from './typing';
+import {linesFor, withStatus, words} from './typing';
 
 const sentInvoice = (jobId, fields) => {
   const draft = createStep('invoices', {jobId, ...fields});
@@ -23,13 +23,21 @@ const changeDraft = ({some, random}) => {
   return random.pick([
     updateStep('quotes', draft.id, {lines: linesFor(random)}),
     sendQuoteStep(draft),
-    sendQuoteStep(draft),
+    sendQuoteStep(draft, {email: 'quotes@example.test'}),
     deleteStep('quotes', draft.id),
   ]);
 };
 
 const answer = ({some, random}) =>
-  answerSteps(some('quotes'), random.chance(0.8) ? 'accept' : 'decline');
+  answerSteps(
+    some('quotes'),
+    ...random.pick([
+      ['accept'],
+      ['accept'],
+      ['accept', {name: words(random), signature: 'M10 20L14 26'}],
+      ['decline'],
+    ]),
+  );
 
 const revise = ({some, random}) => {
   const {id, jobId} = some('quotes', withStatus('sent', 'declined'));

@@ -20,10 +20,12 @@ const editing =
   ({some, random}) =>
     updateStep(kind, some(kind).id, fieldsOf(random));
 
-const deleting = (...kinds) => ({some, random}) => {
-  const kind = random.pick(kinds);
-  return deleteStep(kind, some(kind).id);
-};
+const deleting =
+  (...kinds) =>
+  ({some, random}) => {
+    const kind = random.pick(kinds);
+    return deleteStep(kind, some(kind).id);
+  };
 
 export const FIELD_SITE_WORK = [
   [
@@ -62,9 +64,15 @@ export const OFFICE_SITE_WORK = [
     2,
     oneOf(
       editing('sites', random => ({crewNotes: words(random)})),
+      editing('sites', ({between}) => ({
+        contactPhone: `212 555 0177 x${between(1, 3)}`,
+      })),
       editing('wrapUps', () => ({dismissed: true})),
       ({random}) =>
-        createStep('checklistTemplates', {name: words(random), items: words(random)}),
+        createStep('checklistTemplates', {
+          name: words(random),
+          items: words(random),
+        }),
       editing('checklistTemplates', random => ({items: words(random)})),
       deleting('sites', 'checklistTemplates'),
     ),

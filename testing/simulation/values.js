@@ -1,6 +1,7 @@
 // Follows each value that a user saved: it stood, or was replaced by someone who had
 // seen it, or its author was told that it lost.
 import {msBetween} from '~domain/calendar/calendar';
+import {phoneOf, toE164} from '~domain/contacts/phoneNumbers';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 
@@ -12,6 +13,9 @@ const partsOf = (kind, name, record) => {
   }
   if (kind === 'visits' && name === 'endAt') {
     return [String(msBetween(record.startAt, value))];
+  }
+  if (['phoneE164', 'contactPhone'].includes(name) && value) {
+    return [toE164(phoneOf({...record, phoneE164: value}), 'US')];
   }
   if (name === 'lines') {
     return value.map(

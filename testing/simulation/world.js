@@ -3,17 +3,17 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DAY_MS, MINUTE_MS} from '~domain/calendar/calendar';
 import {selectUnsentUploads} from '~sync/files/uploadList';
+import {deleteStep} from '~utils/steps';
 import {newMember, newOwner} from '../api';
 import {queueOn, synced} from '../device';
 import {seededRandom} from '../random';
 import {waitFor} from '../waitFor';
 import {byWeight} from './choosing';
 import {startHistory} from './history';
-import {Phone} from './phone';
+import {Phone, SETTLE_MS} from './phone';
 
 const CREW = ['manager', 'manager', 'technician', 'technician', 'technician'];
 const TROUBLE_ODDS = 0.145;
-const SETTLE_MS = 90000;
 
 const TROUBLES = {
   offlineSpell: (_world, {hardware}) => hardware.setOnline(false),
@@ -25,6 +25,7 @@ const TROUBLES = {
   },
   answeredRefusal: (_world, phone) => phone.answerRefusal(),
   tokenExpiry: world => world.pass(16 * MINUTE_MS),
+  dueWork: ({site}) => site.doDueWork(),
   roleChange: async ({owner, random, phones}) => {
     const path = `/members/${random.pick(phones.slice(1)).user.member.id}`;
     const {role} = await owner.get(path);
@@ -36,9 +37,11 @@ const TROUBLES = {
   removal: async ({site, owner, random, phones}) => {
     const phone = random.pick(phones.slice(1));
     const {id, role} = phone.user.member;
-    await owner.delete(`/members/${id}`);
+    const [owners] = phones;
+    await owners.stayOnlineUntil(() => owners.device.view.get().loaded);
+    await owners.save(deleteStep('members', id));
     phone.hardware.setOnline(true);
-    await waitFor(() => phone.account.stage === 'removed');
+    await owners.stayOnlineUntil(() => phone.account.stage === 'removed');
     phone.user = await newMember(site, owner, role);
     await phone.signIn();
   },
@@ -63,6 +66,7 @@ const BY_CHANCE = byWeight([
   [4, 'fileStall'],
   [40, 'answeredRefusal'],
   [2, 'tokenExpiry'],
+  [2, 'dueWork'],
   [1, 'roleChange'],
 ]);
 
