@@ -33,12 +33,13 @@ export const useReadTables = () => {
 // A table has `.all`, `.get(id)` and `.by(field, value)`. Copy before you sort.
 export const useTable = kind => useView(({tables}) => tables[kind]);
 
+// Applying the queue again makes copies of the same records, which need not be drawn again.
 export const useRecord = (kind, id) =>
-  useView(({tables}) => tables[kind].get(id));
+  useDerived(useCallback(tables => tables[kind].get(id), [kind, id]));
 
 export const useRelated = (kind, field, value) =>
   useView(({tables}) => tables[kind].by(field, value));
 
 export const useBusiness = () => useView(({tables}) => tables.business.all[0]);
 
-export const useIsUnsent = id => useView(({unsentIds}) => unsentIds.has(id));
+export const useIsUnsent = id => useView(({isUnsent}) => isUnsent(id));

@@ -1,79 +1,27 @@
 // Keeps the stored slices on disk. A change is written first and shown second,
 // so nothing on screen is ever unsaved, and a failed write changes nothing.
 import {createPersistoid, getStoredState} from 'redux-persist';
-import {v4 as newId} from 'uuid';
-import {DEVICE_FORMAT, upgradedState} from './deviceFormat';
+import {upgradedState} from './deviceFormat';
+import {createStateStorage} from './stateStorage';
 import {reducer, STORED_NAMES, STORED_STATE_ADOPTED} from './store';
 
-// Android cannot read a row of more than 2 MB, and a save rewrites only the pieces that differ.
-const PIECE_LENGTH = 50000;
-const HEAD_KEY = 'state/head';
-
-const pieceKeys = count =>
-  Array.from({length: count}, (_, index) => `state/${index}`);
-
-// Never cuts between the two halves of an emoji, which storage would mangle.
-const cutIntoPieces = text => {
-  const pieces = [];
-  for (let start = 0; start < text.length;) {
-    let end = start + PIECE_LENGTH;
-    end += /[\ud800-\udbff]/.test(text.charAt(end - 1)) ? 1 : 0;
-    pieces.push(text.slice(start, end));
-    start = end;
-  }
-  return pieces;
-};
-
 export const createPersistence = ({store, storage, tabs}) => {
-  let onDisk = {revision: null, pieces: []};
-
-  const readPieces = async ({pieces}) => {
-    const found = await storage.getMany(pieceKeys(pieces));
-    return pieceKeys(pieces).map(key => found[key]);
-  };
-
-  // `setMany` is one transaction. Pieces past the new end are blanked in it.
-  const writePieces = async text => {
-    const pieces = cutIntoPieces(text);
-    const next = {
-      format: DEVICE_FORMAT,
-      revision: newId(),
-      pieces: pieces.length,
-    };
-    const entries = pieceKeys(Math.max(pieces.length, onDisk.pieces.length))
-      .map((key, index) => [key, pieces[index] ?? ''])
-      .filter(([, piece], index) => piece !== onDisk.pieces[index]);
-    await storage.setMany({
-      ...Object.fromEntries(entries),
-      [HEAD_KEY]: JSON.stringify(next),
-    });
-    onDisk = {revision: next.revision, pieces};
-  };
+  const disk = createStateStorage(storage);
 
   // Throws if the state cannot be read, so that it is never written over.
   const catchUp = async () => {
-    const stored = JSON.parse(await storage.getItem(HEAD_KEY));
-    if (!stored || stored.revision === onDisk.revision) {
-      return;
+    const head = await disk.newerHead();
+    if (head) {
+      const stored = await getStoredState({
+        key: 'state',
+        deserialize: false,
+        storage: {getItem: () => disk.read(head)},
+      });
+      store.dispatch({
+        type: STORED_STATE_ADOPTED,
+        payload: upgradedState(head.format, stored),
+      });
     }
-    if (stored.format > DEVICE_FORMAT) {
-      throw new Error(
-        'A newer version of the app saved this work. Update the app.',
-      );
-    }
-    const pieces = await readPieces(stored);
-    const payload = await getStoredState({
-      key: 'state',
-      storage: {getItem: async () => pieces.join('')},
-    });
-    if (!payload) {
-      throw new Error('The work saved on this device could not be read.');
-    }
-    onDisk = {revision: stored.revision, pieces};
-    store.dispatch({
-      type: STORED_STATE_ADOPTED,
-      payload: upgradedState(stored.format, payload),
-    });
   };
 
   const write = async state => {
@@ -81,7 +29,8 @@ export const createPersistence = ({store, storage, tabs}) => {
     const persistoid = createPersistoid({
       key: 'state',
       whitelist: STORED_NAMES,
-      storage: {setItem: (_key, text) => writePieces(text)},
+      serialize: false,
+      storage: {setItem: (_key, slices) => disk.write(slices)},
       // `flush` resolves even when the write failed.
       writeFailHandler: error => {
         failure = error;

@@ -1,5 +1,6 @@
 // The records that the server has confirmed: in react-query's cache, and on disk
-// in pieces, so that an edit rewrites only its piece.
+// in pieces. Changed records are first added as rows of their own, and only now and then
+// folded into their pieces, so that a page of the feed costs about its own size.
 import {v4 as newId} from 'uuid';
 import {KIND_NAMES} from '~domain/records/kinds';
 import {DEVICE_FORMAT, upgraded} from '~redux/deviceFormat';
@@ -9,6 +10,10 @@ const CONFIRMED_KEY = ['confirmed'];
 
 const PIECES_A_KIND = 32;
 const HEAD_KEY = 'cache/head';
+
+// Android cannot read a row of more than 2 MB, and all of them are read at each start.
+const RECENT = {rowLength: 500000, rows: 500, length: 2000000};
+const NOTHING_RECENT = {rows: 0, length: 0};
 
 const NOTHING_CONFIRMED = {
   tables: EMPTY_TABLES,
@@ -38,9 +43,54 @@ const serialise = (tables, kind, pieces) => {
   ]);
 };
 
+const recentKey = row => `cache/recent/${row}`;
+const recentKeys = ({rows} = NOTHING_RECENT) =>
+  Array.from({length: rows}, (_, row) => recentKey(row));
+
+// `changes` has a list of records, or of their `{id}`, for each kind.
+const withPiecesOf = (changes, pieces) => {
+  const all = {...pieces};
+  for (const [kind, records] of Object.entries(changes)) {
+    all[kind] = new Set([
+      ...(all[kind] ?? []),
+      ...records.map(({id}) => pieceOf(id)),
+    ]);
+  }
+  return all;
+};
+
+// Gives the `rows` to write and what is then `recent`, or nothing if the changes must go into their pieces.
+const asRecent = (changes, recent = NOTHING_RECENT) => {
+  if (!Object.keys(changes).length) {
+    return {rows: [], recent};
+  }
+  const text = JSON.stringify(changes);
+  const next = {rows: recent.rows + 1, length: recent.length + text.length};
+  return (
+    text.length <= RECENT.rowLength &&
+    next.rows <= RECENT.rows &&
+    next.length <= RECENT.length && {
+      rows: [[recentKey(recent.rows), text]],
+      recent: next,
+    }
+  );
+};
+
+const asPieces = (tables, piecesOf, recent) => ({
+  rows: [
+    ...KIND_NAMES.filter(piecesOf).flatMap(kind =>
+      serialise(tables, kind, [...piecesOf(kind)]),
+    ),
+    ...recentKeys(recent).map(key => [key, '']),
+  ],
+  recent: NOTHING_RECENT,
+});
+
 export const createCache = ({queryClient, storage, tabs}) => {
   // Names what is on disk, as this tab last left or found it.
   let revision = null;
+  // By kind, the pieces that the recent rows have outdated.
+  let outdated = {};
 
   // Looking it up by its key would be the main cost of every read.
   const entry = queryClient.getQueryCache().build(queryClient, {
@@ -53,7 +103,12 @@ export const createCache = ({queryClient, storage, tabs}) => {
   const readHead = async () => JSON.parse(await storage.getItem(HEAD_KEY));
 
   const read = async memberId => {
-    const {format, revision: found, ...stored} = (await readHead()) ?? {};
+    const {
+      format,
+      revision: found,
+      recent,
+      ...stored
+    } = (await readHead()) ?? {};
     if (!(format <= DEVICE_FORMAT) || stored.memberId !== memberId) {
       return NOTHING_CONFIRMED;
     }
@@ -61,13 +116,21 @@ export const createCache = ({queryClient, storage, tabs}) => {
     // A kind that is new to this app starts empty, and the feed fills it.
     const held = KIND_NAMES.filter(kind => kinds.includes(kind));
     const keysOf = kind => EVERY_PIECE.map(piece => pieceKey(kind, piece));
-    const pieces = await storage.getMany(held.flatMap(keysOf));
+    const rows = await storage.getMany([
+      ...held.flatMap(keysOf),
+      ...recentKeys(recent),
+    ]);
+    const later = recentKeys(recent).map(key => JSON.parse(rows[key]));
     const changes = Object.fromEntries(
       held.map(kind => [
         kind,
-        keysOf(kind).flatMap(key => JSON.parse(pieces[key])),
+        [
+          ...keysOf(kind).map(key => JSON.parse(rows[key])),
+          ...later.map(each => each[kind] ?? []),
+        ].flat(),
       ]),
     );
+    outdated = later.reduce((all, each) => withPiecesOf(each, all), {});
     // Otherwise the next change writes every piece.
     revision = held.length === KIND_NAMES.length ? found : null;
     return {
@@ -100,28 +163,40 @@ export const createCache = ({queryClient, storage, tabs}) => {
         ...fields,
       };
       const tables = editTables(before, edits);
+      const onDisk = await readHead();
       // After another tab has written, its pieces may be older than this cursor.
-      const everything = afresh || (await readHead())?.revision !== revision;
-      const pieces = KIND_NAMES.filter(
-        kind => everything || edits[kind],
-      ).flatMap(kind =>
-        serialise(
-          tables,
+      const everything = afresh || onDisk?.revision !== revision;
+      const changes = Object.fromEntries(
+        Object.entries(everything ? {} : edits).map(([kind, entries]) => [
           kind,
-          everything ? EVERY_PIECE : edits[kind].map(([id]) => pieceOf(id)),
-        ),
+          entries.map(([id, record]) => record ?? {id}),
+        ]),
       );
+      const touched = withPiecesOf(changes, outdated);
+      // What is taken off this device leaves its disk at once.
+      const removes = Object.values(edits).some(entries =>
+        entries.some(([, record]) => !record),
+      );
+      const {rows, recent} =
+        (!everything && !removes && asRecent(changes, onDisk.recent)) ||
+        asPieces(
+          tables,
+          kind => (everything ? EVERY_PIECE : touched[kind]),
+          onDisk?.recent,
+        );
       const next = newId();
       await storage.setMany({
-        ...Object.fromEntries(pieces),
+        ...Object.fromEntries(rows),
         [HEAD_KEY]: JSON.stringify({
           ...head,
           format: DEVICE_FORMAT,
           kinds: KIND_NAMES,
           revision: next,
+          recent,
         }),
       });
       revision = next;
+      outdated = recent.rows ? touched : {};
       publish({...head, tables});
     });
 

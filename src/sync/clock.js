@@ -6,8 +6,9 @@ import {msBetween} from '~domain/calendar/calendar';
 import {OPERATIONS} from '~domain/records/operations';
 import {CLOCK_TOLERANCE_MS} from '~domain/time/wrongClock';
 import {clockCorrected} from '~redux/clock';
-import {selectWrites, writeChanged} from '~redux/outbox';
+import {selectWrites, writesChanged} from '~redux/outbox';
 import {selectUploads, uploadsChanged} from '~redux/uploads';
+import {resuming} from '~utils/lists';
 import {checkedWrites} from './queuedTimes';
 
 const SLACK_MS = 1000;
@@ -16,8 +17,12 @@ const SLACK_MS = 1000;
 const isUnchecked = ({reading, steps}) =>
   reading && steps.every(({op}) => OPERATIONS[op]);
 
+const anyUnchecked = resuming(
+  (writes, earlier) => earlier || writes.some(isUnchecked),
+);
+
 export const hasUncheckedWrites = (state, memberId) =>
-  selectWrites(state, memberId).some(isUnchecked);
+  anyUnchecked(selectWrites(state, memberId));
 
 // For a write made `at`. A clock that agrees with what the server has just said needs no check.
 export const readingFor = (state, at, {syncedAt}) =>
@@ -44,10 +49,14 @@ const uploadsFollowing = (state, memberId, {at, steps = []}) =>
 
 const checking = (state, memberId, present, confirmed) => {
   const writes = selectWrites(state, memberId).filter(isUnchecked);
-  return checkedWrites(writes, present, confirmed).flatMap((fields, index) => [
-    writeChanged({memberId, key: writes[index].key, fields}),
-    ...uploadsFollowing(state, memberId, fields),
-  ]);
+  const checked = checkedWrites(writes, present, confirmed);
+  const changes = Object.fromEntries(
+    checked.map((fields, index) => [writes[index].key, fields]),
+  );
+  return [
+    writesChanged({memberId, changes}),
+    ...checked.flatMap(fields => uploadsFollowing(state, memberId, fields)),
+  ];
 };
 
 // The server read `serverNow` at some moment between `askedAt`, by the device's clock, and now.

@@ -1,8 +1,10 @@
 // Sorts a member's writes by where they stand.
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {OPERATIONS} from '~domain/records/operations';
 import {derivedId} from '~domain/records/sharedRules';
 import {SCHEMA_VERSION} from '~domain/records/versions';
 import {UUID_PATTERN} from '~domain/schemas/fields';
+import {appended, placesBy, resuming} from '~utils/lists';
 import {APP_OUTDATED} from '~utils/setAside';
 
 // It is not stored, so the write goes on as soon as an app that knows it opens the queue.
@@ -55,48 +57,64 @@ export const idsIn = step => [
   ...issuedIn(step),
 ];
 
-const sortQueue = writes => {
-  const sent = [];
+const NOTHING_SORTED = {sent: [], waiting: [], refused: [], missing: new Map()};
+
+// `refused` lists `{write, dependents}`: what needs a refused write waits with it.
+// `missing` has, for each record that those would make, its place in that list.
+export const queueOf = resuming((writes, earlier = NOTHING_SORTED) => {
+  const sent = earlier.sent.slice();
   const waiting = [];
-  const refused = [];
-  const missing = new Map();
+  const refused = earlier.refused.map(({write, dependents}) => ({
+    write,
+    dependents: dependents.slice(),
+  }));
+  const missing = new Map(earlier.missing);
   for (const write of writes.map(asideIfTooNew)) {
-    const cause =
-      missing.size > 0 &&
-      write.steps
-        .flatMap(idsIn)
-        .map(id => missing.get(id))
-        .find(Boolean);
+    const needed = missing.size
+      ? write.steps.flatMap(idsIn).find(id => missing.has(id))
+      : undefined;
     if (write.sent) {
       sent.push(write);
-    } else if (cause || write.refusal) {
-      const group = cause || {write, dependents: []};
-      if (cause) {
-        cause.dependents.push(write);
+    } else if (needed || write.refusal) {
+      const place = needed ? missing.get(needed) : refused.length;
+      if (needed) {
+        refused[place].dependents.push(write);
       } else {
-        refused.push(group);
+        refused.push({write, dependents: []});
       }
-      write.steps.flatMap(madeBy).forEach(id => missing.set(id, group));
+      idsMadeBy(write).forEach(id => missing.set(id, place));
     } else {
       waiting.push(write);
     }
   }
-  return {sent, waiting, refused};
-};
+  return {sent, waiting: appended(earlier.waiting, waiting), refused, missing};
+});
 
-const sorted = new WeakMap();
+// Where the writes are that name a record, as their own or in a link.
+export const placesNaming = placesBy(({steps}) => steps.flatMap(idsIn));
 
-// `refused` lists `{write, dependents}`: what needs a refused write waits with it.
-export const queueOf = writes => {
-  if (!sorted.has(writes)) {
-    sorted.set(writes, sortQueue(writes));
+// The places in the queue of the writes that name any of the records `ids`, or one that such a write makes.
+export const placesTouching = (writes, ids) => {
+  const sought = new Set(ids);
+  const found = new Set();
+  for (const id of sought) {
+    for (const place of placesNaming(writes, id)) {
+      found.add(place);
+      idsMadeBy(writes[place]).forEach(made => sought.add(made));
+    }
   }
-  return sorted.get(writes);
+  return [...found].sort((left, right) => left - right);
 };
+
+// Where the writes are that make or change a record.
+export const placesChanging = placesBy(write => [
+  ...write.steps.map(({id}) => id),
+  ...idsMadeBy(write),
+]);
 
 // The keys of the `waiting` writes that the server is too old for. Later writes of the
 // same kind, or about the same records, wait too, so that they arrive in order.
-export const keysAwaitingServer = (waiting, serverSchema) => {
+export const keysAwaitingServer = weakMapMemoize((waiting, serverSchema) => {
   const keys = new Set();
   const held = new Set();
   for (const {key, steps, schema} of serverSchema < SCHEMA_VERSION
@@ -112,7 +130,7 @@ export const keysAwaitingServer = (waiting, serverSchema) => {
     }
   }
   return keys;
-};
+});
 
 // Whether the confirmed records have caught up with a sent write.
 export const isInCache = ({sent}, confirmed) =>

@@ -7,6 +7,7 @@ import {
   selectWrites,
   writeChanged,
   writeQueued,
+  writesChanged,
   writesRemoved,
 } from '~redux/outbox';
 import {CANNOT_RUN} from '~utils/setAside';
@@ -24,11 +25,12 @@ export const troubleOf = ({code, message}) => ({
 });
 
 // Such as several visits. An expense and its receipt go together or not at all.
-// An edit that gives way, such as the mark that ends a series, depends on no delete.
+// A visit's edit that gives way, such as the mark that ends a series, depends on no delete.
+// Bringing an earlier clock back does.
 const deletesAlike = ({steps}, kind) =>
   steps.every(
     ({op, ifUnchanged}) =>
-      (ifUnchanged && OPERATIONS[op].verb === 'update') ||
+      (ifUnchanged && op === 'visits.update') ||
       (OPERATIONS[op].kind === kind) === (OPERATIONS[op].verb === 'delete'),
   );
 
@@ -68,7 +70,7 @@ export const startReplay = (
   // Otherwise its work would be missing from the screens with no word.
   const setAsideFailed = async () => {
     const {failedSteps} = view.get();
-    const failed = queue().waiting.filter(
+    const failed = (failedSteps.size ? queue().waiting : []).filter(
       ({key, sendAnyway}) => failedSteps.has(key) && !sendAnyway,
     );
     if (failed.length) {
@@ -105,30 +107,35 @@ export const startReplay = (
 
   const sendNext = async () => {
     const {generation, serverSchema} = cache.get();
+    const awaitsClock = hasUncheckedWrites(store.getState(), memberId);
+    if (!generation || awaitsClock || signal.aborted) {
+      return false;
+    }
     const {waiting} = queue();
     const held = keysAwaitingServer(waiting, serverSchema);
     const ready = waiting.filter(({key}) => !held.has(key));
-    const awaitsClock = hasUncheckedWrites(store.getState(), memberId);
-    if (!ready.length || !generation || awaitsClock || signal.aborted) {
+    if (!ready.length) {
       return false;
     }
     const results = await (serverSchema < GROUPS_SINCE
       ? sendAlone(ready[0])
       : sendGroup(ready));
-    await commit(() =>
-      results.flatMap(({key, counter, refusal}) =>
-        refusal
-          ? afterRefusal(
-              ready.find(write => write.key === key),
-              refusal,
-            )
-          : writeChanged({
-              memberId,
-              key,
-              fields: {sent: {counter, generation}},
-            }),
-      ),
+    const changes = Object.fromEntries(
+      results
+        .filter(({refusal}) => !refusal)
+        .map(({key, counter}) => [key, {sent: {counter, generation}}]),
     );
+    await commit(() => [
+      writesChanged({memberId, changes}),
+      ...results
+        .filter(({refusal}) => refusal)
+        .flatMap(({key, refusal}) =>
+          afterRefusal(
+            ready.find(write => write.key === key),
+            refusal,
+          ),
+        ),
+    ]);
     return true;
   };
 

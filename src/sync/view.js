@@ -1,17 +1,19 @@
 // What the screens show: the confirmed records with the queued writes applied.
 import {selectWrites} from '~redux/outbox';
+import {startsWith} from '~utils/lists';
 import {Overlay} from './overlay';
-import {idsMadeBy, isInCache, queueOf} from './queue';
+import {isInCache, placesChanging, queueOf} from './queue';
 import {EMPTY_TABLES} from './table';
 
 const NOT_LOADED = {
   loaded: false,
   tables: EMPTY_TABLES,
-  unsentIds: new Set(),
+  isUnsent: () => false,
   failedSteps: new Map(),
 };
 
-const startsWith = (writes, first) =>
+const hasSameSteps = (writes, first) =>
+  startsWith(writes, first) ||
   first.every((write, index) => writes[index]?.steps === write.steps);
 
 export const createView = ({store, cache}) => {
@@ -19,13 +21,11 @@ export const createView = ({store, cache}) => {
 
   const build = (confirmed, writes) => {
     const {sent, waiting} = queueOf(writes);
-    const applied = [
-      ...sent.filter(write => !isInCache(write, confirmed)),
-      ...waiting,
-    ];
+    const unconfirmed = sent.filter(write => !isInCache(write, confirmed));
+    const applied = unconfirmed.length ? unconfirmed.concat(waiting) : waiting;
     // A save only adds to the end of the queue, so only that write is applied.
     const continues =
-      last.base === confirmed.tables && startsWith(applied, last.applied);
+      last.base === confirmed.tables && hasSameSteps(applied, last.applied);
     const fresh = continues ? applied.slice(last.applied.length) : applied;
     let tables = continues ? last.view.tables : confirmed.tables;
     // By a write's key, the step whose rule failed on this device.
@@ -40,13 +40,8 @@ export const createView = ({store, cache}) => {
       }
       tables = overlay.tables;
     }
-    const unsentIds = new Set(
-      waiting.flatMap(write => [
-        ...write.steps.map(step => step.id),
-        ...idsMadeBy(write),
-      ]),
-    );
-    const view = {loaded: true, tables, unsentIds, failedSteps};
+    const isUnsent = id => placesChanging(waiting, id).length > 0;
+    const view = {loaded: true, tables, isUnsent, failedSteps};
     return {confirmed, writes, base: confirmed.tables, applied, view};
   };
 

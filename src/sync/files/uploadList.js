@@ -4,7 +4,7 @@ import {LIMITS} from '~domain/limits';
 import {selectWrites} from '~redux/outbox';
 import {selectPreference} from '~redux/preferences';
 import {selectUploads} from '~redux/uploads';
-import {idsMadeBy, queueOf} from '../queue';
+import {idsMadeBy, placesChanging, queueOf} from '../queue';
 
 export const WIFI_ONLY = 'largeUploadsOnWifiOnly';
 
@@ -17,14 +17,15 @@ export const isUnfinished = ({failure}) => failure?.code === UNFINISHED.code;
 
 export const isLarge = ({sizeBytes}) => sizeBytes > LIMITS.largeFileBytes;
 
-// The write that each unsent record waits for: `{}`, or the refused one.
-const unsentRecords = writes => {
-  const {waiting, refused} = queueOf(writes);
-  const ids = new Map(waiting.flatMap(idsMadeBy).map(id => [id, {}]));
-  for (const {write, dependents} of refused) {
-    [write, ...dependents].flatMap(idsMadeBy).forEach(id => ids.set(id, write));
-  }
-  return ids;
+// The write that an unsent record waits for: `{}`, or the refused one.
+const awaitedBy = (id, writes) => {
+  const {waiting, refused, missing} = queueOf(writes);
+  const isMade = place => idsMadeBy(waiting[place]).includes(id);
+  return missing.has(id)
+    ? refused[missing.get(id)].write
+    : placesChanging(waiting, id).some(isMade)
+      ? {}
+      : undefined;
 };
 
 // The uploads that are not sent yet, each with `awaitsWrite`, `awaitsWifi`, and
@@ -37,11 +38,10 @@ export const selectUnsentUploads = createSelector(
     state => state.transfers.inForm,
   ],
   (uploads, writes, sparing, inForm) => {
-    const unsent = uploads.length ? unsentRecords(writes) : null;
     return uploads
       .filter(({id, sent, unfiled}) => !sent && !(unfiled && id === inForm))
       .map(upload => {
-        const write = unsent.get(upload.id);
+        const write = awaitedBy(upload.id, writes);
         return {
           ...upload,
           awaitsWrite: !!write,

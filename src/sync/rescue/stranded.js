@@ -2,15 +2,16 @@
 //
 // A piece is `{key, write, step, original, upload, earlier, later}`. `key` is a refused write's,
 // or an upload's id. `step` is what the piece is about, folded from `original`, and `write`
-// holds it. `earlier` and `later` are the rest of the queue, less the edits that were folded in.
+// holds it. `earlier` and `later` are the rest of the queue, less the edits that were folded in;
+// they are as long as the queue, so they are made only when read.
 // A file's piece also has the edits that lost to a later one, as `overtaken`.
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {OPERATIONS} from '~domain/records/operations';
 import {selectWrites} from '~redux/outbox';
 import {isFault} from '~utils/setAside';
 import {createStep} from '~utils/steps';
 import {isUnfinished, selectUnsentUploads} from '../files/uploadList';
-import {idsMadeBy, queueOf} from '../queue';
+import {idsMadeBy, placesNaming, placesTouching, queueOf} from '../queue';
 import {lastSeen} from './lastSeen';
 import {verbOf, withSteps} from './queueEdits';
 
@@ -25,16 +26,32 @@ const mentionsIn = (write, others) => ({
   ),
 });
 
+// The `writes`, with the `rest` in place of those that were `folded`.
+const afterFolding = (writes, folded, rest) => {
+  const gone = new Set(folded.map(({key}) => key));
+  const left = new Map(rest.map(each => [each.key, each]));
+  return writes.flatMap(
+    each => left.get(each.key) ?? (gone.has(each.key) ? [] : each),
+  );
+};
+
 const pieceOfWrite = (writes, write, index) => {
-  const place = writes.findIndex(({key}) => key === write.key);
-  const [earlier, later] = [writes.slice(0, place), writes.slice(place + 1)];
   const original = write.steps[index];
+  const place = placesNaming(writes, original.id).find(
+    at => writes[at].key === write.key,
+  );
   // The server may have taken it after all, so it must stay as it was sent.
   const mayChange = !(write.refusal && isFault(write.refusal));
-  const {step, rest, tookIn} =
-    verbOf(original) === 'create' && mayChange
-      ? lastSeen(write, original, later)
-      : {step: original, rest: later, tookIn: []};
+  const isFolded = verbOf(original) === 'create' && mayChange;
+  const related = placesTouching(
+    writes,
+    isFolded ? idsMadeBy({steps: [original]}) : [],
+  )
+    .filter(at => at > place)
+    .map(at => writes[at]);
+  const {step, rest, tookIn} = isFolded
+    ? lastSeen(write, original, related)
+    : {step: original, rest: [], tookIn: []};
   const steps = write.steps.map(each => (each === original ? step : each));
   return {
     key: write.key,
@@ -46,8 +63,12 @@ const pieceOfWrite = (writes, write, index) => {
     },
     step,
     original,
-    earlier,
-    later: rest,
+    get earlier() {
+      return writes.slice(0, place);
+    },
+    get later() {
+      return afterFolding(writes.slice(place + 1), related, rest);
+    },
   };
 };
 
@@ -67,7 +88,10 @@ export const pieceOfFile = (writes, upload, mentions) => {
   const isItsCreate = step => step.id === id && step.op === original.op;
   const isOpen = ({sent, refusal}) =>
     !sent && (!refusal || refusal.code === 'not_found');
-  const open = writes.filter(isOpen).flatMap(each =>
+  const related = placesTouching(writes, idsMadeBy({steps: [original]}))
+    .map(place => writes[place])
+    .filter(isOpen);
+  const open = related.flatMap(each =>
     each.steps.some(isItsCreate)
       ? withSteps(
           each,
@@ -82,7 +106,6 @@ export const pieceOfFile = (writes, upload, mentions) => {
     overtaken,
   } = lastSeen(write, original, open, editedAt);
   const step = folded?.id === id ? folded : original;
-  const left = new Map(rest.map(each => [each.key, each]));
   return {
     key: id,
     write: {
@@ -96,9 +119,9 @@ export const pieceOfFile = (writes, upload, mentions) => {
     upload,
     overtaken,
     earlier: [],
-    later: writes.flatMap(each =>
-      isOpen(each) ? (left.get(each.key) ?? []) : each,
-    ),
+    get later() {
+      return afterFolding(writes, related, rest);
+    },
   };
 };
 
@@ -127,8 +150,9 @@ export const isAnswered = ({step, original, write, upload}) =>
           step.body[name] !== original.body[name],
       )));
 
-export const refusedPieces = writes =>
-  queueOf(writes).refused.map(({write}) => pieceOfRefused(writes, write));
+export const refusedPieces = weakMapMemoize(writes =>
+  queueOf(writes).refused.map(({write}) => pieceOfRefused(writes, write)),
+);
 
 // The refused writes, then the failed uploads. An edit of a failed upload's document is part of it.
 export const selectStranded = createSelector(

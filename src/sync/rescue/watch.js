@@ -7,7 +7,7 @@ import {uploadsChanged} from '~redux/uploads';
 import {isFault} from '~utils/setAside';
 import {selectUnsentUploads} from '../files/uploadList';
 import {isSeparable} from '../groups';
-import {idsIn, idsMadeBy, queueOf} from '../queue';
+import {idsIn, placesNaming, queueOf} from '../queue';
 import {followUpload} from './followUploads';
 import {withLaterValues} from './lastSeen';
 import {replacingQueue, requeued, verbOf} from './queueEdits';
@@ -26,13 +26,19 @@ const editChanges = state => {
   const writes = selectWrites(state);
   return queueOf(writes).refused.flatMap(({write}) => {
     const {key, at, refusal, editsTaken = []} = write;
-    const later = writes.filter(
-      each =>
-        each.key !== key &&
-        !each.refusal &&
-        each.at >= at &&
-        !editsTaken.includes(each.key),
+    const places = new Set(
+      write.steps.flatMap(({id}) => placesNaming(writes, id)),
     );
+    const later = [...places]
+      .sort((left, right) => left - right)
+      .map(place => writes[place])
+      .filter(
+        each =>
+          each.key !== key &&
+          !each.refusal &&
+          each.at >= at &&
+          !editsTaken.includes(each.key),
+      );
     const steps = write.steps.map(step =>
       verbOf(step) === 'update' ? withLaterValues(step, later) : step,
     );
@@ -52,9 +58,7 @@ const editChanges = state => {
 
 // In a change to several records, such as marking photos, one that is refused holds up no other.
 const freeing = state => {
-  const {refused} = queueOf(selectWrites(state));
-  const held = refused.flatMap(({write, dependents}) => [write, ...dependents]);
-  const missing = new Set(held.flatMap(idsMadeBy));
+  const {refused, missing} = queueOf(selectWrites(state));
   const isHeld = step => idsIn(step).some(id => missing.has(id));
   const mixed = refused
     .flatMap(({dependents}) => dependents)
