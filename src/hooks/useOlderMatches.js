@@ -9,7 +9,7 @@ export const useOlderMatches = (kind, filters, query) => {
   const since = useHeldSince();
   const hasOlder = useBusiness().createdAt < since;
   const reachesBack = hasOlder && !!filters;
-  const asked = useSettledValue(query);
+  const asked = useSettledValue(hasOlder ? query : '');
   const typing = asked !== query;
   const older = useOlderRecords(
     kind,

@@ -1,13 +1,17 @@
 // How syncing stands, for the header's cloud and the banners.
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import {selectWrites} from '~redux/outbox';
 import {selectUnsentUploads} from '~sync/files/uploadList';
 import {keysAwaitingServer, queueOf} from '~sync/queue';
 import {selectStranded} from '~sync/rescue/stranded';
 import {useDevice} from './useDevice';
-import {useUploads} from './useUploads';
 import {useWhileShown} from './useWhileShown';
+
+const useCacheHead = field => {
+  const {cache} = useDevice();
+  return useWhileShown(cache.subscribe, () => cache.get()[field]);
+};
 
 // `{waiting, refused}`; each of `refused` is `{write, dependents}`.
 export const useQueue = () =>
@@ -15,12 +19,8 @@ export const useQueue = () =>
 
 // The keys of the writes that wait for the server to be upgraded.
 export const useKeysAwaitingServer = () => {
-  const {cache} = useDevice();
   const {waiting} = useQueue();
-  const serverSchema = useWhileShown(
-    cache.subscribe,
-    () => cache.get().serverSchema,
-  );
+  const serverSchema = useCacheHead('serverSchema');
   return useMemo(
     () => keysAwaitingServer(waiting, serverSchema),
     [waiting, serverSchema],
@@ -44,24 +44,44 @@ const stateOf = ({refused, offered, offline, unsent, forServer}) => {
   return unsent ? 'sending' : 'synced';
 };
 
-export const useSyncStatus = () => {
-  const {cache, refresh} = useDevice();
-  const {trouble, hold, offered} = useSelector(state => state.connection);
-  const queue = useQueue();
-  const syncedAt = useWhileShown(cache.subscribe, () => cache.get().syncedAt);
+const statusIn = (state, serverSchema) => {
+  const {trouble, hold, offered} = state.connection;
+  const {waiting} = queueOf(selectWrites(state));
   // A file whose document is still queued is counted with that write.
-  const {items} = useUploads();
-  const files = items.filter(item => !item.awaitsWrite);
+  const files = selectUnsentUploads(state).filter(item => !item.awaitsWrite);
   const failedFiles = files.filter(item => item.failure).length;
   const counts = {
-    unsent: queue.waiting.length + files.length - failedFiles,
-    refused: useSelector(selectRefusedCount) + failedFiles,
-    forServer: useKeysAwaitingServer().size,
+    unsent: waiting.length + files.length - failedFiles,
+    refused: selectRefusedCount(state) + failedFiles,
+    forServer: keysAwaitingServer(waiting, serverSchema).size,
     offered,
     offline: !!trouble || hold?.code === 'offline',
   };
-  return {...counts, state: stateOf(counts), trouble, hold, syncedAt, refresh};
+  return {...counts, state: stateOf(counts), trouble, hold};
 };
+
+// What `pick(status)` gives. It renders again only when that differs.
+export const useSyncDetail = pick => {
+  const serverSchema = useCacheHead('serverSchema');
+  return useSelector(
+    state => pick(statusIn(state, serverSchema)),
+    shallowEqual,
+  );
+};
+
+// While offline, when the server last answered.
+export const useOfflineSince = () => {
+  const {cache} = useDevice();
+  const offline = useSyncDetail(status => status.offline);
+  return useWhileShown(cache.subscribe, () => offline && cache.get().syncedAt);
+};
+
+// It renders again at each save and each answer of the server; prefer `useSyncDetail`.
+export const useSyncStatus = () => ({
+  ...useSyncDetail(status => status),
+  syncedAt: useCacheHead('syncedAt'),
+  refresh: useDevice().refresh,
+});
 
 // Counts alone, so that a save that goes well renders nothing again.
 export const useStuckCounts = () => ({

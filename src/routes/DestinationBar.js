@@ -1,21 +1,22 @@
 // The floating tab bar of a phone, and the side rail of a wide or short screen.
 import {memo, useCallback, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Menu from 'lucide-react-native/icons/menu';
 import styled from 'styled-components/native';
 import {Icon, Text, Touch} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
+import {steadyFrame} from '~hooks/useSteady';
 import {paint, useLook} from '~theme';
 import {destinationsFor} from './destinations';
 import {MoreDrawer} from './MoreDrawer';
 
 const Destination = memo(({name, label, icon, active, railed, onOpen}) => {
-  const Target = railed ? RailTarget : BarTarget;
   const Marker = railed ? RailMarker : BarMarker;
   const color = active ? 'text' : 'muted';
   return (
-    <Target
+    <Touch
+      style={railed ? styles.railTarget : styles.barTarget}
       role="tab"
       label={label}
       aria-selected={active}
@@ -30,66 +31,63 @@ const Destination = memo(({name, label, icon, active, railed, onOpen}) => {
         maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
-    </Target>
+    </Touch>
+  );
+});
+
+const Frame = steadyFrame(({railed, top, bottom, left, right, children}) => {
+  const {shadows} = useLook();
+  return railed ? (
+    <Rail role="navigation" style={{paddingLeft: left}}>
+      <ScrollView
+        contentContainerStyle={{paddingTop: top + 12, paddingBottom: bottom}}>
+        <View role="tablist">{children}</View>
+      </ScrollView>
+    </Rail>
+  ) : (
+    <Dock
+      role="navigation"
+      style={{
+        paddingBottom: Math.max(bottom, 10),
+        paddingLeft: left + 10,
+        paddingRight: right + 10,
+      }}>
+      <Bar role="tablist" style={{boxShadow: shadows.floating}}>
+        {children}
+      </Bar>
+    </Dock>
   );
 });
 
 export const DestinationBar = ({state, navigation, insets}) => {
   const {can} = useAccount();
   const {wide, railed} = useLayout();
-  const {shadows} = useLook();
   const [drawerOpen, setDrawerOpen] = useState(false);
   const openDrawer = useCallback(() => setDrawerOpen(true), []);
   const {bar, drawer} = destinationsFor({can, wide});
   const current = state.routes[state.index].name;
 
-  const tabs = (
-    <>
-      {bar.map(({name, label, icon}) => (
-        <Destination
-          key={name}
-          {...{name, label, icon, railed}}
-          active={name === current}
-          onOpen={navigation.navigate}
-        />
-      ))}
-      {drawer && (
-        <Destination
-          label="More"
-          icon={Menu}
-          railed={railed}
-          active={drawer.some(({name}) => name === current)}
-          onOpen={openDrawer}
-        />
-      )}
-    </>
-  );
-
   return (
     <>
-      {railed ? (
-        <Rail role="navigation" style={{paddingLeft: insets.left}}>
-          <ScrollView
-            contentContainerStyle={{
-              paddingTop: insets.top + 12,
-              paddingBottom: insets.bottom,
-            }}>
-            <View role="tablist">{tabs}</View>
-          </ScrollView>
-        </Rail>
-      ) : (
-        <Dock
-          role="navigation"
-          style={{
-            paddingBottom: Math.max(insets.bottom, 10),
-            paddingLeft: insets.left + 10,
-            paddingRight: insets.right + 10,
-          }}>
-          <Bar role="tablist" style={{boxShadow: shadows.floating}}>
-            {tabs}
-          </Bar>
-        </Dock>
-      )}
+      <Frame railed={railed} {...insets}>
+        {bar.map(({name, label, icon}) => (
+          <Destination
+            key={name}
+            {...{name, label, icon, railed}}
+            active={name === current}
+            onOpen={navigation.navigate}
+          />
+        ))}
+        {drawer && (
+          <Destination
+            label="More"
+            icon={Menu}
+            railed={railed}
+            active={drawer.some(({name}) => name === current)}
+            onOpen={openDrawer}
+          />
+        )}
+      </Frame>
       {drawerOpen && (
         <MoreDrawer
           destinations={drawer ?? []}
@@ -101,6 +99,19 @@ export const DestinationBar = ({state, navigation, insets}) => {
   );
 };
 
+const TARGET = {alignItems: 'center', justifyContent: 'center', gap: 3};
+
+const styles = StyleSheet.create({
+  barTarget: {
+    ...TARGET,
+    minHeight: 60,
+    minWidth: 48,
+    flexGrow: 1,
+    flexShrink: 1,
+  },
+  railTarget: {...TARGET, width: 91, minHeight: 66},
+});
+
 // The bar takes its own room, so that no screen's content is ever under it.
 const Dock = styled.View`
   background-color: ${paint('page')};
@@ -111,16 +122,6 @@ const Bar = styled.View`
   flex-direction: row;
   border-radius: 20px;
   background-color: ${paint('card')};
-`;
-
-const BarTarget = styled(Touch)`
-  min-height: 60px;
-  min-width: 48px;
-  flex-grow: 1;
-  flex-shrink: 1;
-  align-items: center;
-  justify-content: center;
-  gap: 3px;
 `;
 
 const BarMarker = styled.View`
@@ -136,14 +137,6 @@ const Rail = styled.View`
   border-right-width: 1px;
   border-right-color: ${paint('border')};
   background-color: ${paint('card')};
-`;
-
-const RailTarget = styled(Touch)`
-  width: 91px;
-  min-height: 66px;
-  align-items: center;
-  justify-content: center;
-  gap: 3px;
 `;
 
 const RailMarker = styled.View`

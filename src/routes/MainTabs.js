@@ -16,7 +16,8 @@ const Tabs = createBottomTabNavigator();
 const DRAWN_AHEAD = ['Dashboard', 'Schedule', 'Jobs', 'Customers'];
 const BETWEEN_TABS_MS = 300;
 
-const useIsDrawn = name => {
+// Only this follows the focus, so that changing tab leaves the rest of each scene alone.
+const OnceDrawn = ({name, children}) => {
   const focused = useIsFocused();
   const [drawn, setDrawn] = useState(focused);
   if (focused && !drawn) {
@@ -29,16 +30,15 @@ const useIsDrawn = name => {
     );
     return () => clearTimeout(timer);
   }, [name]);
-  return drawn;
+  return drawn && children;
 };
 
 const TabScene = ({route, navigation, children}) => {
   const {railed} = useLayout();
-  const drawn = useIsDrawn(route.name);
   return (
     <InsetsWithout edge={railed ? 'left' : 'bottom'}>
       <Guarded entry={findRoute(route.name)} navigation={navigation}>
-        {drawn && children}
+        <OnceDrawn name={route.name}>{children}</OnceDrawn>
       </Guarded>
     </InsetsWithout>
   );

@@ -1,7 +1,6 @@
 // Buttons. One whose onPress returns a promise is busy until it settles, and a failure shows as a toast.
 import {useRef, useState} from 'react';
-import {ActivityIndicator} from 'react-native';
-import styled from 'styled-components/native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {steadyButton} from '~hooks/useSteady';
 import {useLook} from '~theme';
 import {showingFailure} from '~utils/notices';
@@ -63,11 +62,11 @@ export const Button = steadyButton(
     const {press, waiting, surface, ink} = useButton(variant, onPress);
     const working = Boolean(busy || waiting);
     return (
-      <Box
+      <Touch
         label={label}
         aria-busy={working}
         onPress={working ? undefined : press}
-        style={[surface, grow && growing(grow), style]}
+        style={[styles.box, surface, grow && growing(grow), style]}
         {...rest}>
         {working ? (
           <ActivityIndicator
@@ -79,14 +78,14 @@ export const Button = steadyButton(
         ) : (
           icon && <Icon icon={icon} size={18} color={ink} />
         )}
-        <Caption
+        <Text
           variant={variant === 'outline' ? 'medium' : 'strong'}
           color={ink}
           align="center"
-          style={working && !icon && FAINT}>
+          style={working && !icon ? styles.faintCaption : styles.caption}>
           {label}
-        </Caption>
-      </Box>
+        </Text>
+      </Touch>
     );
   },
 );
@@ -95,13 +94,17 @@ export const IconButton = steadyButton(
   ({icon, variant = 'link', color, onPress, style, ...rest}) => {
     const {press, surface, ink} = useButton(variant, onPress);
     return (
-      <Square
-        $round={variant === 'header'}
+      <Touch
         onPress={press}
-        style={[surface, style]}
+        style={[
+          styles.square,
+          variant === 'header' && styles.round,
+          surface,
+          style,
+        ]}
         {...rest}>
         <Icon icon={icon} color={color ?? ink} />
-      </Square>
+      </Touch>
     );
   },
 );
@@ -112,29 +115,29 @@ export const HeaderButton = ({main, ...rest}) => (
 
 // Beside the caption, a spinner would widen the button and wrap its row.
 const OVER_CAPTION = {position: 'absolute'};
-const FAINT = {opacity: 0.15};
 
-const Box = styled(Touch)`
-  min-height: 46px;
-  min-width: 44px;
-  padding: 6px 12px;
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: 6px;
-  border-width: 1px;
-  border-radius: 10px;
-`;
-
-const Caption = styled(Text)`
-  flex-shrink: 1;
-`;
-
-const Square = styled(Touch)`
-  width: 44px;
-  height: 44px;
-  align-items: center;
-  justify-content: center;
-  border-width: 1px;
-  border-radius: ${({$round}) => ($round ? 22 : 10)}px;
-`;
+const styles = StyleSheet.create({
+  box: {
+    minHeight: 46,
+    minWidth: 44,
+    paddingVertical: 6,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+  caption: {flexShrink: 1},
+  faintCaption: {flexShrink: 1, opacity: 0.15},
+  square: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+  round: {borderRadius: 22},
+});

@@ -2,6 +2,7 @@
 import {View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
+import {steadyButton} from '~hooks/useSteady';
 import {sharedStyle, useLook} from '~theme';
 import {FittedFigure} from './FittedFigure';
 import {IconTile} from './marks';
@@ -50,6 +51,15 @@ export const Card = ({
   );
 };
 
+const CornerLink = steadyButton(({label, onPress}) => (
+  <Corner label={label} onPress={() => onPress()}>
+    <Text variant="small" color="muted">
+      {label}
+    </Text>
+    <Icon icon={ChevronRight} size={14} color="muted" />
+  </Corner>
+));
+
 export const TitledCard = ({title, link, right, children, ...rest}) => (
   <Card label={title} {...rest}>
     <Row>
@@ -57,14 +67,7 @@ export const TitledCard = ({title, link, right, children, ...rest}) => (
         {title}
       </Text>
       {right}
-      {link && (
-        <CornerLink label={link.label} onPress={() => link.onPress()}>
-          <Text variant="small" color="muted">
-            {link.label}
-          </Text>
-          <Icon icon={ChevronRight} size={14} color="muted" />
-        </CornerLink>
-      )}
+      {link && <CornerLink label={link.label} onPress={link.onPress} />}
     </Row>
     {children}
   </Card>
@@ -112,7 +115,7 @@ const face = sharedStyle((gap, padding, backgroundColor, boxShadow) => ({
   borderRadius: 12,
 }));
 
-const CornerLink = styled(Touch)`
+const Corner = styled(Touch)`
   min-height: 44px;
   min-width: 44px;
   margin: -10px 0;

@@ -1,6 +1,7 @@
 // A list that draws only the rows in view, with the page's padding and gaps.
-import {useLayoutEffect, useRef} from 'react';
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {FlashList} from '@shopify/flash-list';
 import {Stack} from './layout';
 import {usePullToRefresh} from './usePullToRefresh';
@@ -8,17 +9,27 @@ import {usePullToRefresh} from './usePullToRefresh';
 const byId = item => String(item.id);
 
 // A browser reports a row's size late, and FlashList throws if the row has gone by then.
-const Cell = ({index: _index, onLayout, ...rest}) => {
-  const report = useRef(null);
-  useLayoutEffect(() => {
-    report.current = onLayout;
-    return () => {
-      report.current = null;
-    };
-  }, [onLayout]);
-  return <View {...rest} onLayout={event => report.current?.(event)} />;
-};
+const cellWith = weakMapMemoize(
+  gap =>
+    function Cell({index: _index, onLayout, style, ...rest}) {
+      const report = useRef(null);
+      useLayoutEffect(() => {
+        report.current = onLayout;
+        return () => {
+          report.current = null;
+        };
+      }, [onLayout]);
+      return (
+        <View
+          {...rest}
+          style={[style, {paddingBottom: gap}]}
+          onLayout={event => report.current?.(event)}
+        />
+      );
+    },
+);
 
+// While `renderRow` stays the same function, a row that keeps its record and place is left alone.
 export const List = ({
   renderRow,
   header,
@@ -33,12 +44,13 @@ export const List = ({
     testID="list"
     drawDistance={DRAWN_AHEAD}
     keyExtractor={byId}
-    CellRendererComponent={Cell}
+    CellRendererComponent={cellWith(gap)}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={STAY_AT_TOP}
     refreshControl={usePullToRefresh(onRefresh)}
-    renderItem={({item, index}) => (
-      <View style={{paddingBottom: gap}}>{renderRow(item, index)}</View>
+    renderItem={useCallback(
+      ({item, index}) => renderRow(item, index),
+      [renderRow],
     )}
     ListHeaderComponent={header && <Stack style={HEADER}>{header}</Stack>}
     ListFooterComponent={footer}

@@ -1,16 +1,23 @@
 // A whole screen: header, banners, a pinned toolbar, the body, and a footer that stays above the keyboard.
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {KeyboardAvoidingView, StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {FieldScroll} from '~native/typing';
-import {paint, useLook} from '~theme';
+import {paint, sharedStyle, useLook} from '~theme';
 import {StatusBanners} from './accountStatus';
 import {Stack} from './layout';
 import {NewBuildBanner} from './NewBuildBanner';
 import {PageHeader} from './PageHeader';
 import {PaneContext} from './TwoPane';
 import {usePullToRefresh} from './usePullToRefresh';
+
+const Banners = memo(({column, status}) => (
+  <>
+    <NewBuildBanner style={[column, ABOVE_BODY]} />
+    {status && <StatusBanners style={column} />}
+  </>
+));
 
 export const Page = ({
   banners = true,
@@ -20,25 +27,21 @@ export const Page = ({
   scrollRef,
   onRefresh,
   maxWidth = 840,
+  actions,
   children,
   ...header
 }) => {
   const {left, right, bottom} = useSafeAreaInsets();
   const inDetailPane = useContext(PaneContext) === 'detail';
   const refreshControl = usePullToRefresh(onRefresh);
-  const column = {
-    width: '100%',
-    maxWidth: maxWidth ?? undefined,
-    alignSelf: 'center',
-  };
+  const column = columnOf(maxWidth);
   const sides = {paddingLeft: left, paddingRight: right};
 
   return (
     <Ground behavior="padding">
-      <PageHeader {...header} />
+      <PageHeader {...header}>{actions}</PageHeader>
       <Stack grow gap={0} style={[sides, !footer && {paddingBottom: bottom}]}>
-        {!inDetailPane && <NewBuildBanner style={[column, ABOVE_BODY]} />}
-        {banners && !inDetailPane && <StatusBanners style={column} />}
+        {!inDetailPane && <Banners column={column} status={banners} />}
         {toolbar && (
           <Stack gap={8} style={[column, TOOLBAR]}>
             {toolbar}
@@ -90,6 +93,12 @@ export const PlainPage = ({maxWidth = 440, children}) => {
     </Ground>
   );
 };
+
+const columnOf = sharedStyle(maxWidth => ({
+  width: '100%',
+  maxWidth: maxWidth ?? undefined,
+  alignSelf: 'center',
+}));
 
 const BODY = {flexGrow: 1, padding: 16, paddingTop: 12, gap: 12};
 const CENTRED = {width: '100%', alignSelf: 'center', justifyContent: 'center'};

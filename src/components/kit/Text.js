@@ -18,14 +18,14 @@ export const Text = ({
   return <SteadyText {...rest} style={style ? [own, style] : own} />;
 };
 
-export const Icon = memo(({icon: Glyph, size = 20, color = 'text'}) => {
+export const Icon = memo(({icon: Glyph, size = 20, color = 'text', style}) => {
   const {colors} = useLook();
   return (
     <Glyph
       aria-hidden
       size={size}
       color={colors[color] ?? color}
-      style={FIXED}
+      style={style ? {...FIXED, ...style} : FIXED}
     />
   );
 });

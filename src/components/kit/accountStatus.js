@@ -9,7 +9,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useAccount} from '~hooks/useAccount';
-import {useSyncStatus} from '~hooks/useSyncStatus';
+import {useSyncDetail} from '~hooks/useSyncStatus';
 import {HeaderButton} from './Button';
 import {PageBanner} from './PageBanner';
 import {RefusalBanner} from './RefusalBanner';
@@ -31,7 +31,7 @@ export const SyncCloud = memo(() => {
   const navigation = useNavigation();
   const {name} = useRoute();
   const {stage} = useAccount();
-  const {state} = useSyncStatus();
+  const state = useSyncDetail(status => status.state);
   return (
     stage === 'ready' &&
     name !== 'Unsent' && (
@@ -77,7 +77,11 @@ const ReadOnlyBanner = () => {
 const ConnectionBanners = () => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
-  const {offline, unsent, offered} = useSyncStatus();
+  const {offline, unsent, offered} = useSyncDetail(status => ({
+    offline: status.offline,
+    unsent: status.offline && status.unsent,
+    offered: status.offered,
+  }));
   const asksNumber =
     business?.numberingUnconfirmed && canChange('resumeNumbering');
   const toUnsent = label => ({

@@ -1,11 +1,11 @@
 // Ways to narrow what a screen shows: chips, underlined tabs and search.
 import {useEffect, useRef, useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
-import {steadyButton} from '~hooks/useSteady';
+import {steadyButton, steadyFrame} from '~hooks/useSteady';
 import {paint, useLook} from '~theme';
 import {IconButton} from './Button';
 import {Row, Touch} from './layout';
@@ -21,17 +21,18 @@ export const Chip = steadyButton(
       ? {tint: colors.primary, text: colors.onPrimary}
       : tones[tone];
     return (
-      <ChipTarget
+      <Touch
+        style={styles.chipTarget}
         label={withCount(label, count)}
         onPress={() => onPress()}
         {...rest}>
-        <ChipFace style={{backgroundColor: tint}}>
+        <View style={[styles.chipFace, {backgroundColor: tint}]}>
           {icon && <Icon icon={icon} size={16} color={text} />}
           <Text variant="label" color={text} style={WITHIN_CHIP}>
             {withCount(label, count)}
           </Text>
-        </ChipFace>
-      </ChipTarget>
+        </View>
+      </Touch>
     );
   },
 );
@@ -156,9 +157,7 @@ export const SearchBox = ({
         style={type.body}
         {...rest}
       />
-      <SearchMark>
-        <Icon icon={Search} size={18} color="muted" />
-      </SearchMark>
+      {SEARCH_MARK}
       {!!value && (
         <ClearButton icon={X} label="Clear" onPress={() => onChange('')} />
       )}
@@ -170,30 +169,28 @@ const WITHIN_CHIP = {flexShrink: 1, minWidth: 0};
 const TABS = {paddingHorizontal: 4};
 const CHIP_GAPS = {columnGap: 8, rowGap: 0};
 
-const Sideways = styled(ScrollView).attrs({
+const Sideways = steadyFrame(styled(ScrollView).attrs({
   horizontal: true,
   showsHorizontalScrollIndicator: false,
   keyboardShouldPersistTaps: 'handled',
 })`
   flex-grow: 0;
   flex-shrink: 1;
-`;
+`);
 
-const ChipTarget = styled(Touch)`
-  min-width: 44px;
-  max-width: 300px;
-  padding: 4px 0;
-`;
-
-const ChipFace = styled.View`
-  min-height: 36px;
-  padding: 4px 12px;
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: 6px;
-  border-radius: 10px;
-`;
+const styles = StyleSheet.create({
+  chipTarget: {minWidth: 44, maxWidth: 300, paddingVertical: 4},
+  chipFace: {
+    minHeight: 36,
+    paddingVertical: 4,
+    paddingHorizontal: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: 10,
+  },
+});
 
 const TabStrip = styled.View`
   border-bottom-width: 1px;
@@ -237,6 +234,12 @@ const SearchMark = styled.View`
   left: 16px;
   pointer-events: none;
 `;
+
+const SEARCH_MARK = (
+  <SearchMark>
+    <Icon icon={Search} size={18} color="muted" />
+  </SearchMark>
+);
 
 const ClearButton = styled(IconButton)`
   position: absolute;

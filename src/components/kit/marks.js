@@ -1,5 +1,6 @@
 // Small things that label a row or a card: pills, icon tiles, avatars and progress.
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import styled from 'styled-components/native';
 import {paint, personColors, useLook} from '~theme';
@@ -8,12 +9,12 @@ import {Icon, Text} from './Text';
 export const Pill = memo(({label, tone = 'neutral', icon, style}) => {
   const {tint, text} = useLook().tones[tone];
   return (
-    <Capsule style={[{backgroundColor: tint}, style]}>
+    <View style={[styles.capsule, {backgroundColor: tint}, style]}>
       {icon && <Icon icon={icon} size={13} color={text} />}
       <Text variant="tag" color={text}>
         {label}
       </Text>
-    </Capsule>
+    </View>
   );
 });
 
@@ -25,8 +26,9 @@ export const IconTile = memo(({icon, tone, size = 44, round}) => {
   const {tones, colors} = useLook();
   const {tint, text} = tones[tone] ?? {tint: colors.tile, text: colors.text};
   return (
-    <Centred
+    <View
       style={{
+        ...CENTRED,
         width: size,
         height: size,
         borderRadius: size / (round ? 2 : 4),
@@ -37,7 +39,7 @@ export const IconTile = memo(({icon, tone, size = 44, round}) => {
         size={Math.max(16, Math.round(size * 0.45))}
         color={text}
       />
-    </Centred>
+    </View>
   );
 });
 
@@ -49,13 +51,16 @@ export const initialsOf = name => {
   return [letters[0], letters.slice(1).pop()].join('').toUpperCase();
 };
 
-export const Avatar = memo(({name, colorKey = name, size = 32}) => {
+// It is `unspoken` beside the name itself.
+export const Avatar = memo(({name, colorKey = name, size = 32, unspoken}) => {
   const {solid} = personColors(useLook(), colorKey);
   return (
-    <Centred
+    <View
       role="img"
       aria-label={name}
+      aria-hidden={unspoken}
       style={{
+        ...CENTRED,
         width: size,
         height: size,
         borderRadius: size / 2,
@@ -67,7 +72,7 @@ export const Avatar = memo(({name, colorKey = name, size = 32}) => {
         allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
-    </Centred>
+    </View>
   );
 });
 
@@ -81,7 +86,7 @@ export const ProgressBar = ({value, label, color = 'primary', height = 4}) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}>
-      <Centred
+      <View
         style={{
           height,
           width: `${percent}%`,
@@ -92,18 +97,18 @@ export const ProgressBar = ({value, label, color = 'primary', height = 4}) => {
   );
 };
 
-const Capsule = styled.View`
-  flex-direction: row;
-  align-items: center;
-  gap: 4px;
-  padding: 3px 10px;
-  border-radius: 14px;
-`;
+const styles = StyleSheet.create({
+  capsule: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 3,
+    paddingHorizontal: 10,
+    borderRadius: 14,
+  },
+});
 
-const Centred = styled.View`
-  align-items: center;
-  justify-content: center;
-`;
+const CENTRED = {alignItems: 'center', justifyContent: 'center'};
 
 const Track = styled.View`
   overflow: hidden;

@@ -1,5 +1,6 @@
 // Lines inside a card, a list or a sheet.
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import {showingFailure} from '~utils/notices';
@@ -8,32 +9,31 @@ import {IconTile} from './marks';
 import {Icon, Text} from './Text';
 
 // Draws nothing without text, so that an optional fact needs no condition.
-export const Fact = memo(({icon, color = 'muted', lines, children}) =>
+export const Fact = memo(({icon, color = 'muted', lines, grow, children}) =>
   children ? (
-    <Row align="flex-start">
-      <FactIcon>
-        <Icon icon={icon} size={15} color={color} />
-      </FactIcon>
+    <View style={[styles.fact, grow && styles.growing]}>
+      <Icon icon={icon} size={15} color={color} style={ON_FIRST_LINE} />
       <Text grow variant="small" color={color} numberOfLines={lines}>
         {children}
       </Text>
-    </Row>
+    </View>
   ) : null,
 );
 
 export const ValueLine = memo(({label, value, strong, color}) => (
   <Row spread wrap>
-    <Shrinking
+    <Text
+      style={styles.label}
       variant={strong ? 'subheading' : 'body'}
       color={strong ? 'text' : 'muted'}>
       {label}
-    </Shrinking>
-    <Shrinking
+    </Text>
+    <Text
       variant={strong ? 'subheading' : 'strong'}
       color={color}
-      style={AT_THE_END}>
+      style={styles.value}>
       {value}
-    </Shrinking>
+    </Text>
   </Row>
 ));
 
@@ -75,16 +75,14 @@ export const ListRow = ({
   );
 };
 
-const FactIcon = styled.View`
-  padding-top: 2px;
-`;
+const styles = StyleSheet.create({
+  fact: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  growing: {flex: 1, minWidth: 0},
+  label: {maxWidth: '100%', flexShrink: 1},
+  value: {maxWidth: '100%', flexShrink: 1, marginLeft: 'auto'},
+});
 
-const AT_THE_END = {marginLeft: 'auto'};
-
-const Shrinking = styled(Text)`
-  max-width: 100%;
-  flex-shrink: 1;
-`;
+const ON_FIRST_LINE = {marginTop: 2};
 
 const Line = styled.View`
   min-height: 48px;

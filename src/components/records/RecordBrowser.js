@@ -1,6 +1,16 @@
 // A tab's list of customers, jobs or invoices: search, filters, and on a wide
 // screen the chosen record beside it. The route's `id` says which that is.
-import {startTransition, useCallback, useEffect, useRef, useState} from 'react';
+import {
+  createContext,
+  createElement,
+  memo,
+  startTransition,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {
@@ -15,6 +25,7 @@ import {
 } from '~components/kit';
 import {LIMITS} from '~domain/limits';
 import {useLayout} from '~hooks/useLayout';
+import {useSteady} from '~hooks/useSteady';
 import {useRefresh} from '~hooks/useSyncStatus';
 import {OlderRecords} from './OlderRecords';
 import {RECORD_SCREENS} from './recordScreens';
@@ -31,98 +42,137 @@ const Search = ({onSearch, ...box}) => {
   );
 };
 
+// What a key in the search changes. Only the parts that read it are drawn again.
+const Found = createContext(null);
+
+const Filter = () => <Chips {...use(Found).filter} />;
+
+const Empty = () => {
+  const {older, empty} = use(Found);
+  return !older?.loading && empty;
+};
+
+const Older = () => {
+  const {kind, older} = use(Found);
+  return older && <OlderRecords {...{kind, older}} />;
+};
+
+const EMPTY = <Empty />;
+const OLDER = <Older />;
+const SteadyList = memo(List);
+
+const Rows = ({chosenId, onOpen}) => {
+  const {records, query, filter, header, older, tile} = use(Found);
+  const rows = useRef(null);
+  useEffect(() => {
+    rows.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query, filter.value]);
+  const renderRow = useCallback(
+    record =>
+      createElement(tile, {record, onOpen, selected: record.id === chosenId}),
+    [tile, chosenId, onOpen],
+  );
+  return (
+    <SteadyList
+      ref={rows}
+      gap={10}
+      data={records}
+      onRefresh={useRefresh()}
+      renderRow={renderRow}
+      header={header}
+      empty={EMPTY}
+      footer={older && OLDER}
+    />
+  );
+};
+
+const Frame = memo(
+  ({kind, subtitle, onAdd, onSearch, searchesIn, detail: Detail}) => {
+    const {list, screen, icon, add, choose} = RECORD_SCREENS[kind];
+    const {navigate, setParams} = useNavigation();
+    const {params} = useRoute();
+    const {wide, short} = useLayout();
+    const chosenId = wide && params?.id;
+    const oneLine = short && !wide;
+    const open = useCallback(
+      id => (wide ? setParams({id}) : navigate(screen, {id})),
+      [wide, screen, setParams, navigate],
+    );
+
+    const listPage = (
+      <Page
+        scroll={false}
+        title={list}
+        subtitle={subtitle}
+        actions={
+          onAdd && <HeaderButton main icon={Plus} label={add} onPress={onAdd} />
+        }
+        toolbar={
+          <Stack gap={8} style={oneLine && SIDE_BY_SIDE}>
+            <Stack style={oneLine && NARROW}>
+              <Search
+                label={`Search ${kind}`}
+                placeholder={searchesIn}
+                onSearch={onSearch}
+              />
+            </Stack>
+            <Filter />
+          </Stack>
+        }>
+        <Rows chosenId={chosenId} onOpen={open} />
+      </Page>
+    );
+
+    return (
+      <TwoPane
+        list={listPage}
+        detail={
+          chosenId && (
+            <Detail
+              key={chosenId}
+              id={chosenId}
+              onDeleted={() => setParams({id: undefined})}
+            />
+          )
+        }
+        placeholder={
+          <Page>
+            <BlankState icon={icon} message={choose} />
+          </Page>
+        }
+      />
+    );
+  },
+);
+
 // `tile` is a memoised component that gets `{record, selected, onOpen(id)}`.
 // `detail` is one that gets `{id, onDeleted}`. `filter` holds the props of Chips.
 export const RecordBrowser = ({
-  kind,
-  subtitle,
-  onAdd,
   query,
-  onSearch,
-  searchesIn,
   filter,
   records,
   older,
   empty,
   header,
-  tile: Tile,
-  detail: Detail,
+  tile,
+  onAdd,
+  ...frame
 }) => {
-  const {list, screen, icon, add, choose} = RECORD_SCREENS[kind];
-  const {navigate, setParams} = useNavigation();
-  const {params} = useRoute();
-  const refresh = useRefresh();
-  const {wide, short} = useLayout();
-  const chosenId = wide && params?.id;
-  const oneLine = short && !wide;
-  const open = useCallback(
-    id => (wide ? setParams({id}) : navigate(screen, {id})),
-    [wide, screen, setParams, navigate],
-  );
-
-  const rows = useRef(null);
-  useEffect(() => {
-    rows.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query, filter.value]);
-
-  const listPage = (
-    <Page
-      scroll={false}
-      title={list}
-      subtitle={subtitle}
-      actions={
-        onAdd && <HeaderButton main icon={Plus} label={add} onPress={onAdd} />
-      }
-      toolbar={
-        <Stack gap={8} style={oneLine && SIDE_BY_SIDE}>
-          <Stack style={oneLine && NARROW}>
-            <Search
-              label={`Search ${kind}`}
-              placeholder={searchesIn}
-              onSearch={onSearch}
-            />
-          </Stack>
-          <Chips {...filter} />
-        </Stack>
-      }>
-      <List
-        ref={rows}
-        gap={10}
-        data={records}
-        extraData={chosenId}
-        onRefresh={refresh}
-        renderRow={record => (
-          <Tile
-            record={record}
-            selected={record.id === chosenId}
-            onOpen={open}
-          />
-        )}
-        header={header}
-        empty={!older?.loading && empty}
-        footer={older && <OlderRecords {...{kind, older}} />}
-      />
-    </Page>
-  );
-
+  const add = useSteady(onAdd);
   return (
-    <TwoPane
-      list={listPage}
-      detail={
-        chosenId && (
-          <Detail
-            key={chosenId}
-            id={chosenId}
-            onDeleted={() => setParams({id: undefined})}
-          />
-        )
-      }
-      placeholder={
-        <Page>
-          <BlankState icon={icon} message={choose} />
-        </Page>
-      }
-    />
+    <Found
+      value={{
+        kind: frame.kind,
+        query,
+        filter,
+        records,
+        older,
+        empty,
+        header,
+        tile,
+      }}>
+      <Frame {...frame} onAdd={onAdd && add} />
+    </Found>
   );
 };
 

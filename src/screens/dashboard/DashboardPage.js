@@ -7,14 +7,14 @@ import {dayText, startText} from '~domain/schedule/wording';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
-import {useSyncStatus} from '~hooks/useSyncStatus';
+import {useOfflineSince, useRefresh} from '~hooks/useSyncStatus';
 import {ActionButtons, LooseCapture} from './ActionButtons';
 import {ArrangeSheet} from './ArrangeSheet';
 import {CardGrid} from './CardGrid';
 import {PlanBanner} from './PlanBanner';
 import {useCards} from './useCards';
 
-// The header follows the queue. The cards must not be drawn again with it.
+// The header follows the connection. The cards must not be drawn again with it.
 const Body = memo(({onArrange}) => {
   const {shown} = useCards();
   const visitCardShown = shown.some(card => card.key === 'visit');
@@ -48,12 +48,12 @@ const ageText = (syncedAt, today, zone) => {
 
 export const DashboardPage = () => {
   const {business} = useAccount();
-  const {offline, syncedAt, refresh} = useSyncStatus();
+  const offlineSince = useOfflineSince();
+  const refresh = useRefresh();
   const today = useToday();
   const [arranging, setArranging] = useState(false);
   const arrange = useCallback(() => setArranging(true), []);
-  const age =
-    offline && syncedAt && ageText(syncedAt, today, business.timeZone);
+  const age = offlineSince && ageText(offlineSince, today, business.timeZone);
   // With large text the line has room for only one of the two.
   const crowded = useLayout().fontScale > 1.15 && age;
 

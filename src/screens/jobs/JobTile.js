@@ -1,10 +1,11 @@
 // A job in the list.
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import {JobStatusPill} from '~components/jobs/JobStatusPill';
-import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
+import {Card, Fact, Text, UnsentPill} from '~components/kit';
 import {isPositive, ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
@@ -18,37 +19,49 @@ export const JobTile = memo(({record: job, selected, onOpen}) => {
   const money = useMoney();
 
   return (
-    <Card selected={selected} onPress={() => onOpen(job.id)}>
-      <Row align="flex-start">
+    <Card gap={4} selected={selected} onPress={() => onOpen(job.id)}>
+      <View style={styles.heading}>
         <Text grow variant="subheading" numberOfLines={2}>
           {job.title}
         </Text>
-        <JobStatusPill job={job} />
-      </Row>
-      <Stack gap={4}>
-        <Row>
-          <Stack grow>
-            <Fact icon={User} lines={1}>
-              {customer?.name}
-            </Fact>
-          </Stack>
-          {isPositive(job.quotedAmount ?? ZERO) && (
-            <Text variant="strong">{money(job.quotedAmount)}</Text>
-          )}
-        </Row>
-        <Fact icon={MapPin} lines={1}>
-          {job.address}
+        <JobStatusPill status={job.status} />
+      </View>
+      <View style={styles.line}>
+        <Fact grow icon={User} lines={1}>
+          {customer?.name}
         </Fact>
-        <Fact icon={Calendar} color="text" lines={1}>
-          {nextVisit?.when}
-        </Fact>
-        <BillingFact job={job} />
-      </Stack>
+        {isPositive(job.quotedAmount ?? ZERO) && (
+          <Text variant="strong">{money(job.quotedAmount)}</Text>
+        )}
+      </View>
+      <Fact icon={MapPin} lines={1}>
+        {job.address}
+      </Fact>
+      <Fact icon={Calendar} color="text" lines={1}>
+        {nextVisit?.when}
+      </Fact>
+      <BillingFact job={job} />
       {unsent && (
-        <Row>
+        <View style={styles.foot}>
           <UnsentPill />
-        </Row>
+        </View>
       )}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 8,
+    marginBottom: 4,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+  },
+  foot: {flexDirection: 'row', marginTop: 4},
 });

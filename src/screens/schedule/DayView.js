@@ -102,9 +102,9 @@ export const DayView = memo(({day, pieces, crew, filtered, width, onSwipe}) => {
       ) : (
         <View style={styles.corner} />
       )}
-      {shown.map(column => (
+      {shown.map((column, index) => (
         <PersonHeading
-          key={column.assigneeId}
+          key={index}
           person={column.person}
           booked={hoursOf(column.pieces)}
           away={awayWord(absencesOn(day, column.assigneeId))}

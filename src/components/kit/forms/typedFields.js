@@ -1,9 +1,10 @@
 // Fields that are typed into.
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {readTypedDecimal} from '~domain/money/typedNumbers';
+import {useSteady} from '~hooks/useSteady';
 import {FieldInput, SIGNED_KEYPAD} from '~native/typing';
 import {useLook} from '~theme';
 import {IconButton} from '../Button';
@@ -29,28 +30,44 @@ const onEnter = moveOn => ({
   onSubmitEditing: moveOn,
 });
 
-const Input = ({label, hint, error, grow, accessory, style, ...input}) => {
-  const {colors} = useLook();
-  const {boxStyle, textStyle} = useInputStyles(error);
+const InputBox = memo(
+  ({label, hint, error, grow, accessory, style, ...input}) => {
+    const {colors} = useLook();
+    const {boxStyle, textStyle} = useInputStyles(error);
+    return (
+      <Field {...{label, hint, error, grow}}>
+        <View>
+          <FieldInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={colors.muted}
+            style={[
+              boxStyle,
+              textStyle,
+              input.multiline && TALL,
+              accessory && BESIDE_ACCESSORY,
+              style,
+            ]}
+            {...input}
+          />
+          {accessory}
+        </View>
+      </Field>
+    );
+  },
+);
+
+// A key in one field leaves the form's others alone, since new handlers do not draw them again.
+const Input = ({onChangeText, onSubmitEditing, onFocus, onBlur, ...rest}) => {
+  const submit = useSteady(onSubmitEditing);
   return (
-    <Field {...{label, hint, error, grow}}>
-      <View>
-        <FieldInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={colors.muted}
-          style={[
-            boxStyle,
-            textStyle,
-            input.multiline && TALL,
-            accessory && BESIDE_ACCESSORY,
-            style,
-          ]}
-          {...input}
-        />
-        {accessory}
-      </View>
-    </Field>
+    <InputBox
+      {...rest}
+      onChangeText={useSteady(onChangeText)}
+      onSubmitEditing={onSubmitEditing && submit}
+      onFocus={useSteady(onFocus)}
+      onBlur={useSteady(onBlur)}
+    />
   );
 };
 
