@@ -69,7 +69,8 @@ test('after a restore, a correction that is sent again before its mistake still 
 
   await waitFor(async () => {
     await corrector.refresh();
-    return Object.values(queueOn(corrector)).flat().length === 0;
+    const {sent, waiting, refused} = queueOn(corrector);
+    return !sent.length && !waiting.length && !refused.length;
   }, 'the correction');
   expect((await owner.get('/payments')).items).toMatchObject([
     {amount: '41.00'},
