@@ -16,7 +16,10 @@ jest.mock('~hooks/useAccount', () => ({
 jest.mock('~hooks/usePeople', () => ({
   usePeople: () => ({get: () => ({colorKey: 0})}),
 }));
-jest.mock('~hooks/useSyncStatus', () => ({useSyncStatus: jest.fn()}));
+jest.mock('~hooks/useSyncStatus', () => {
+  const status = jest.fn();
+  return {useSyncStatus: status, useSyncDetail: pick => pick(status())};
+});
 jest.mock('~hooks/useRescue', () => ({useStranded: () => []}));
 jest.mock('~hooks/useReplacedValues', () => ({useReplacedValues: () => []}));
 jest.mock('~hooks/useWhileShown', () => ({
