@@ -129,7 +129,7 @@ const PaymentRow = ({payment, showInvoice}) => {
           <Button
             grow
             variant="outline"
-            label="Receipt"
+            label="View receipt"
             onPress={() => navigation.navigate('Receipt', {id})}
           />
           {editable && isPositive(leftOfPayment(payment)) && (
