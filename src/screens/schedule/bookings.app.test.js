@@ -45,3 +45,14 @@ test('a visit is made monthly by its weekday, and the series is handed over', as
   await press('Hand over');
   await seriesIs('Bob');
 });
+
+test('time off with nobody chosen does not close the business', async () => {
+  const {owner} = await newCrew(rig.site);
+  await openAppAs(owner);
+  await press('Schedule', 'tab');
+  await press('Schedule options');
+  await press(/^Time off/);
+  await press('Add time off');
+  await press('Save');
+  await see('Choose who is off.');
+});

@@ -17,6 +17,7 @@ import {schemaOf} from '~domain/records/operations';
 import {timeOffClashes} from '~domain/schedule/timeOff';
 import {byStart} from '~domain/schedule/wallTime';
 import {briefTitle, whenText} from '~domain/schedule/wording';
+import {textField} from '~domain/schemas/fields';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -30,7 +31,7 @@ const WHEN = KINDS.timeOff.together[0].names;
 const SCHEMA = schemaOf('timeOff.create');
 // An empty person means a closure, so the form makes that a choice of its own.
 const FORM_SCHEMA = SCHEMA.shape({
-  who: SCHEMA.fields.note.required('Choose who is off.'),
+  who: textField().required('Choose who is off.'),
 });
 
 const pick = (off, fields = Object.keys(SCHEMA.fields)) =>
