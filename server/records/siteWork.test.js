@@ -30,17 +30,30 @@ test('a job takes the address and pin of the site that it joins, and then keeps 
   const url = `/jobs/${job.id}`;
   const [mill, quarry] = [
     await owner.post('/sites', {customerId, address: '40 mill rd.'}),
-    await owner.post('/sites', {customerId, address: '7 Quarry Ln', latitude: 7, longitude: 7}),
+    await owner.post('/sites', {
+      customerId,
+      address: '7 Quarry Ln',
+      latitude: 7,
+      longitude: 7,
+    }),
   ];
   const join = async ({id}) => placeOf(await owner.patch(url, {siteId: id}));
   assert.deepEqual(await join(mill), [mill.id, '40 Mill Rd, Unit 4', 1]);
   assert.deepEqual(await join(quarry), [quarry.id, '7 Quarry Ln', 7]);
   assert.deepEqual(await join(mill), [mill.id, '40 mill rd.', null]);
 
-  const made = await owner.post('/jobs', {customerId, title: 'Tap', siteId: quarry.id});
+  const made = await owner.post('/jobs', {
+    customerId,
+    title: 'Tap',
+    siteId: quarry.id,
+  });
   await owner.patch(`/sites/${quarry.id}`, {address: '9 Quarry Ln'});
   await owner.delete(`/sites/${quarry.id}`);
-  assert.deepEqual(placeOf(await owner.get(`/jobs/${made.id}`)), [null, '7 Quarry Ln', 7]);
+  assert.deepEqual(placeOf(await owner.get(`/jobs/${made.id}`)), [
+    null,
+    '7 Quarry Ln',
+    7,
+  ]);
 });
 
 test("a site's notes reach only those with a job there, and never another customer's job", async () => {
@@ -75,7 +88,11 @@ test('ticks from two phones both count, and the earlier of two on one item is cr
   const add = text =>
     owner.post('/checklist-items', {jobId, text, updatedAt: minutesAgo(60)});
   const tick = (user, {id}, updatedAt) =>
-    user.patch(`/checklist-items/${id}`, {done: true, basedOn: {done: false}, updatedAt});
+    user.patch(`/checklist-items/${id}`, {
+      done: true,
+      basedOn: {done: false},
+      updatedAt,
+    });
   const [early, late] = [minutesAgo(30), minutesAgo(20)];
   const ticks = [
     [ann, early],
@@ -86,7 +103,9 @@ test('ticks from two phones both count, and the earlier of two on one item is cr
     for (const [user, at] of arrivals) {
       await tick(user, item, at);
     }
-    const {done, doneBy, doneAt} = await owner.get(`/checklist-items/${item.id}`);
+    const {done, doneBy, doneAt} = await owner.get(
+      `/checklist-items/${item.id}`,
+    );
     assert.deepEqual([done, doneBy, doneAt], [true, ann.member.id, early]);
   }
   assert.deepEqual((await owner.get('/replaced-values')).items, []);
@@ -113,7 +132,12 @@ test('a part outlives its price item, and a wrap-up is changed only by its autho
   ]);
   assert.deepEqual((await ann.get('/price-items?q=marked')).items, []);
   await owner.delete(`/price-items/${item.id}`);
-  const part = await ann.post('/parts', {jobId, name: item.name, priceItemId: item.id, quantity: 2});
+  const part = await ann.post('/parts', {
+    jobId,
+    name: item.name,
+    priceItemId: item.id,
+    quantity: 2,
+  });
   assert.deepEqual([part.name, part.priceItemId], ['Relief valve', null]);
 
   const {id} = await ann.post('/wrap-ups', {jobId, outcome: 'done'});
@@ -127,7 +151,12 @@ test('a part outlives its price item, and a wrap-up is changed only by its autho
 
 test('nobody can reword a signature, rename its signer or move it', async () => {
   const [job, other] = [await jobForBoth(), await jobForBoth()];
-  const signed = {jobId: job.id, kind: 'file', signedBy: 'Dana Ruiz', body: 'Boiler'};
+  const signed = {
+    jobId: job.id,
+    kind: 'file',
+    signedBy: 'Dana Ruiz',
+    body: 'Boiler',
+  };
   const {id} = await newDocument(ann, signed, Buffer.from('ink'));
   const url = `/documents/${id}`;
   for (const edit of [{body: 'Roof'}, {title: 'Paid'}, {jobId: other.id}]) {
@@ -135,4 +164,21 @@ test('nobody can reword a signature, rename its signer or move it', async () => 
   }
   const kept = await owner.patch(url, {signedBy: 'Someone else'});
   assert.deepEqual([kept.signedBy, kept.body], ['Dana Ruiz', 'Boiler']);
+});
+
+test('once a part is on an invoice, only the office changes it', async () => {
+  const {id: jobId} = await jobForBoth();
+  const {id} = await ann.post('/parts', {jobId, name: 'Trap', quantity: 1});
+  const url = `/parts/${id}`;
+  const work = {kind: 'parts', ids: [id]};
+  const draft = await owner.post('/invoices', {
+    jobId,
+    lines: [{description: 'Trap', qty: 1, unitPrice: 12, work}],
+  });
+  const refusal = {code: 'forbidden', message: /already counted 1 × Trap/};
+  await assert.rejects(ann.patch(url, {quantity: 3}), refusal);
+  await assert.rejects(ann.delete(url), refusal);
+  assert.equal((await owner.patch(url, {quantity: 2})).quantity, '2');
+  await owner.delete(`/invoices/${draft.id}`);
+  assert.equal((await ann.patch(url, {quantity: 3})).quantity, '3');
 });
