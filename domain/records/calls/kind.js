@@ -1,5 +1,6 @@
 // A call to make, because a visit was moved. See schedule/calls.js.
 // `visitId` is no link, so that a call is never refused for a visit that someone has deleted.
+// It is only ever looked up among the business's own visits.
 import {idField} from '../../schemas/fields.js';
 import {defineKind} from '../defineKind.js';
 import {flag, instant, text} from '../fieldTypes.js';

@@ -1,13 +1,18 @@
 // Noting a call to make.
 import {addMs, DAY_MS} from '../../calendar/calendar.js';
 
-const KEPT_WHEN_DONE_MS = 30 * DAY_MS;
+const KEPT_MS = 30 * DAY_MS;
 
-// Every office device holds all calls, so new ones clear out those made long ago.
+function* isSpent(books, {done, visitId}) {
+  const visit = !done && (yield* books.find('visits', visitId));
+  return !visit || visit.endAt < books.now;
+}
+
+// Every office device holds all calls, so new ones clear out those long finished with.
 function* create(books, id, body) {
-  const longAgo = addMs(books.now, -KEPT_WHEN_DONE_MS);
-  for (const call of yield* books.where('calls', {done: true})) {
-    if (call.updatedAt < longAgo) {
+  const longAgo = addMs(books.now, -KEPT_MS);
+  for (const call of yield* books.where('calls', {})) {
+    if (call.updatedAt < longAgo && (yield* isSpent(books, call))) {
       books.remove('calls', call.id);
     }
   }
