@@ -9,7 +9,13 @@ import {planPush} from '~domain/schedule/runs';
 import {seriesToExtend} from '~domain/schedule/toBook';
 import {placeOf, spanAt} from '~domain/schedule/wallTime';
 import {bookingWith} from '~domain/schedule/wholeBooking';
-import {forServer, undoOf, visitSteps} from '~screens/schedule/visitSteps';
+import {
+  emptyJobStep,
+  forServer,
+  undoOf,
+  visitSteps,
+} from '~screens/schedule/visitSteps';
+import {createStep} from '~utils/steps';
 import {newJob, newMember, newOwner} from '../../testing/api';
 import {randomBooking, randomChange} from '../../testing/bookingEdits';
 import {datesOf, planContext} from '../../testing/bookings';
@@ -252,4 +258,22 @@ test('for a server of 0.1.0, a crew’s series is booked and ended without waiti
       ),
     ].map(needed),
   ).toEqual([FIRST_SCHEMA, FIRST_SCHEMA, FIRST_SCHEMA]);
+});
+
+test('undoing the next service takes its new job away, and it can be booked again', async () => {
+  const next = createStep('jobs', {customerId: job.customerId, title: 'Next'});
+  const bookAndUndo = async meanwhile => {
+    await device.outbox.save(next);
+    const undo = await write(planned({jobId: next.id}));
+    await synced(device);
+    await meanwhile?.();
+    await device.refresh();
+    await undo();
+    await device.outbox.save(emptyJobStep(next.id, tablesOf(device)));
+    await synced(device);
+    return (await owner.get('/jobs?q=Next')).items.length;
+  };
+  expect(await bookAndUndo()).toBe(0);
+  const note = {jobId: next.id, kind: 'note', body: 'Bring the long ladder'};
+  expect(await bookAndUndo(() => owner.post('/documents', note))).toBe(1);
 });

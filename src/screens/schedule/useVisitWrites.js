@@ -6,7 +6,7 @@ import {useDevice} from '~hooks/useDevice';
 import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {countOf} from '~utils/countOf';
-import {forServer, undoOf, visitSteps} from './visitSteps';
+import {emptyJobStep, forServer, undoOf, visitSteps} from './visitSteps';
 
 const tellUndone = (missed, total) => {
   const since = 'changed or deleted since';
@@ -24,7 +24,8 @@ const tellUndone = (missed, total) => {
 };
 
 // `write({first, ...changes}, message)`: `first` are other steps, and visitSteps.js has
-// the changes. It gives the Undo, which a `message` offers in a toast.
+// the changes. It gives the Undo, which a `message` offers in a toast. `madeJobId` is a job
+// that holds nothing typed, and so goes with the Undo.
 export const useVisitWrites = () => {
   const {memberId} = useAccount();
   const save = useSave();
@@ -32,7 +33,7 @@ export const useVisitWrites = () => {
   const {cache} = useDevice();
 
   return useCallback(
-    async ({first = [], ...changes}, message, toastOptions) => {
+    async ({first = [], madeJobId, ...changes}, message, toastOptions) => {
       const then = readTables();
       const {serverSchema} = cache.get();
       const steps = forServer(visitSteps(changes, then), serverSchema);
@@ -47,6 +48,7 @@ export const useVisitWrites = () => {
           memberId,
         });
         await save(forServer(reverse.steps, serverSchema), {undoing: key});
+        await save(madeJobId && emptyJobStep(madeJobId, readTables()));
         tellUndone(reverse.missed, steps.length);
       };
       if (message && steps.length) {

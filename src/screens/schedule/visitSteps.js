@@ -1,7 +1,7 @@
 // The steps that save changes to visits, and those that undo them.
 import isSame from 'fast-deep-equal';
 import {v4 as newId} from 'uuid';
-import {KINDS} from '~domain/records/kinds';
+import {KINDS, LINKS_TO} from '~domain/records/kinds';
 import {derivedId} from '~domain/records/sharedRules';
 import {bookingKeyOf} from '~domain/schedule/wholeBooking';
 import {putBackNoticeStep} from '~utils/replacedValues';
@@ -172,3 +172,10 @@ export const undoOf = (steps, tables) => {
     missed: steps.length - undone.length,
   };
 };
+
+// After an Undo, deletes the job that was made only for its visits, unless it has anything else.
+export const emptyJobStep = (jobId, tables) =>
+  tables.jobs.get(jobId) &&
+  LINKS_TO.jobs.every(({kind, field}) => !tables[kind].by(field, jobId).length)
+    ? deleteStep('jobs', jobId, {expectedParts: 0})
+    : null;

@@ -87,7 +87,11 @@ export const ExtendSheet = ({booking, onClose}) => {
         assigneeIds: chosen,
         jobId: step?.id,
       };
-      return {first: [step], ...planExtension(going, wanted, context)};
+      return {
+        first: [step],
+        madeJobId: step?.id,
+        ...planExtension(going, wanted, context),
+      };
     },
     [going, job, service, renews, context],
   );
