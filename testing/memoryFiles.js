@@ -38,6 +38,7 @@ export const memoryFiles = adapter => {
     }),
     read: async (bytes, start, length) =>
       bytes.toString('latin1', start, start + length),
+    sourceFrom: async letters => Buffer.from(letters, 'latin1'),
     checksum: async bytes => checksumOf(bytes),
     shrink: async bytes => bytes,
     formPart: async (name, type) =>

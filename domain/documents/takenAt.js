@@ -1,41 +1,20 @@
 // When a picture was taken. Its tags say so, and resizing strips them.
 import {addMs, instantAt, toInstant} from '../calendar/calendar.js';
+import {tiffBlocksIn} from './tiff.js';
 
 // What a document is ordered and dated by.
 export const momentOf = ({takenAt, createdAt}) => takenAt ?? createdAt;
 
-// JPEG, HEIC, PNG, WebP and raw files each wrap the same TIFF block in their own way.
-// eslint-disable-next-line no-control-regex
-const TIFF_HEADS = /II\*\x00|MM\x00\*/g;
 const TAGS = {exif: 0x8769, original: 0x9003, offset: 0x9011};
-const ENTRY_BYTES = 12;
 const WALL_CLOCK = /^(\d{4}):(\d\d):(\d\d) ([01]\d|2[0-3]):([0-5]\d):([0-5]\d)/;
 const OFFSET = /^[+-](0\d|1[0-4]):[0-5]\d/;
 // A camera whose clock was never set starts at or before this year.
 const UNSET_YEAR = 2000;
 
-const clockIn = tiff => {
-  const numberAt = (start, length) => {
-    const bytes = [...tiff.slice(start, start + length)];
-    return (tiff[0] === 'I' ? bytes.reverse() : bytes).reduce(
-      (sum, byte) => sum * 256 + byte.charCodeAt(0),
-      0,
-    );
-  };
+const clockIn = ({tiff, entryFor}) => {
   // Each of our tags holds the place of its value.
-  const placeOf = (tag, folder) => {
-    const end = Math.min(
-      folder + numberAt(folder, 2) * ENTRY_BYTES,
-      tiff.length,
-    );
-    for (let entry = folder + 2; entry < end; entry += ENTRY_BYTES) {
-      if (numberAt(entry, 2) === tag) {
-        return numberAt(entry + 8, 4);
-      }
-    }
-    return tiff.length;
-  };
-  const exif = placeOf(TAGS.exif, numberAt(4, 4));
+  const placeOf = (tag, folder) => entryFor(tag, folder)?.place ?? tiff.length;
+  const exif = placeOf(TAGS.exif);
   const read = (tag, pattern) => pattern.exec(tiff.slice(placeOf(tag, exif)));
   return {
     wall: read(TAGS.original, WALL_CLOCK),
@@ -54,8 +33,8 @@ const instantOf = ({wall, offset}, timeZone) => {
 // `bytes` is part of a picture, a letter a byte. A time with no offset is read in the
 // business's zone. Gives nothing for a time that cannot be true.
 export const takenAtIn = (bytes, {timeZone, now}) => {
-  for (const {index} of bytes.matchAll(TIFF_HEADS)) {
-    const clock = clockIn(bytes.slice(index));
+  for (const block of tiffBlocksIn(bytes)) {
+    const clock = clockIn(block);
     if (clock.wall) {
       const at = instantOf(clock, timeZone);
       return at && at <= now ? at : undefined;

@@ -12,7 +12,7 @@ const EXPLANATIONS = {
 };
 
 export const UNCONVERTED =
-  'This device could not convert the picture, so the original is kept as it is, with any location in it.';
+  'This device could not convert the picture, so the original is kept, without its location. It has no preview, and is left out of the job report.';
 
 const headlineOf = ({code, what}) =>
   ({denied: `Allow the ${what} in Settings`, unavailable: 'No camera here'})[

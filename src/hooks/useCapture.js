@@ -59,7 +59,7 @@ export const useCapture = ({onJob} = {}) => {
       onJob ? undefined : again,
     );
     if (unconverted) {
-      tell('Saved as it is', [UNCONVERTED]);
+      tell('Saved unconverted', [UNCONVERTED]);
     }
   };
 
@@ -92,7 +92,7 @@ export const useCapture = ({onJob} = {}) => {
     ];
     if (remarks.length) {
       tell(
-        unsaved ? `${countOf(unsaved, 'file')} not saved` : 'Saved as it is',
+        unsaved ? `${countOf(unsaved, 'file')} not saved` : 'Saved unconverted',
         remarks,
       );
     }

@@ -129,6 +129,11 @@ export const files = {
   },
 
   read,
+  sourceFrom: async letters => {
+    const source = `${disk.CachesDirectoryPath}/${newId()}`;
+    await disk.writeFile(source, btoa(letters), 'base64');
+    return source;
+  },
   // All of it, as a PDF takes it.
   whole: source => disk.readFile(source, 'base64'),
   sourceOf: async name => pathOf(name),

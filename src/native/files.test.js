@@ -91,7 +91,7 @@ test('a picture is resized with no turn of ours, no tags and no enlarging, and l
   expect(temporaryFiles()).toEqual([]);
 });
 
-test('a HEIC becomes a JPEG, and is kept as it is where the phone cannot read it', async () => {
+test('a HEIC becomes a JPEG, and is kept without its location where the phone cannot read it', async () => {
   resizesTo(JPEG);
   expect(await prepare(HEIC)).toEqual({
     file: {
@@ -104,12 +104,15 @@ test('a HEIC becomes a JPEG, and is kept as it is where the phone cannot read it
   resize.mockRejectedValueOnce(
     new Error('Unable to load source image from path'),
   );
-  const {file, unconverted} = await prepare(HEIC);
+  const location = ' exif:GPSLatitude="42,43.7N"';
+  const withTags = tags => Buffer.concat([HEIC, Buffer.from(tags)]);
+  const {file, unconverted} = await prepare(withTags(location));
   expect([file.mimeType, unconverted, await stored(file)]).toEqual([
     'image/heic',
     true,
-    HEIC,
+    withTags(' '.repeat(location.length)),
   ]);
+  expect(temporaryFiles()).toEqual([]);
 });
 
 test('a raw picture from the library is converted, and a clear WebP stays clear', async () => {

@@ -132,6 +132,8 @@ export const files = {
   }),
 
   read,
+  sourceFrom: async letters =>
+    new Blob([Uint8Array.from(letters, letter => letter.charCodeAt(0))]),
   whole: source => source.arrayBuffer(),
   sourceOf: blobOf,
 

@@ -7,6 +7,7 @@ import {
   typeByHead,
 } from '~domain/documents/files';
 import {flawOf} from '~domain/documents/flaws';
+import {withoutLocation} from '~domain/documents/location';
 import {LIMITS} from '~domain/limits';
 import {KINDS} from '~domain/records/kinds';
 import {Refusal} from '~domain/refusals';
@@ -23,6 +24,9 @@ const QUALITY = {photo: 80, receipt: 90, thumb: 70};
 
 export const createCapture = device => {
   const {files, fileStore, outbox, cache, store, commit, now} = device;
+
+  const unlocated = async (source, sizeBytes) =>
+    files.sourceFrom(withoutLocation(await files.read(source, 0, sizeBytes)));
 
   const keepPicked = async (picked, purpose, temporary) => {
     const label = picked.name || 'That file';
@@ -50,11 +54,6 @@ export const createCapture = device => {
       resizable &&
       whole !== false &&
       (await shrink(original, LIMITS.pictureSide, QUALITY[purpose]));
-    const source = shrunk || original;
-    const {sizeBytes} = await files.inspect(source);
-    if (sizeBytes > LIMITS.fileBytes) {
-      throw fileTooLarge(label);
-    }
     const claimed = picked.mimeType ?? '';
     const unread = resizable && !shrunk;
     const flaw = flawOf({
@@ -65,6 +64,16 @@ export const createCapture = device => {
       converted: !!shrunk,
       purpose,
     });
+    const unconverted = unread && !flaw;
+    const source =
+      shrunk ||
+      (unconverted && pickedBytes <= LIMITS.fileBytes
+        ? temporary(await unlocated(original, pickedBytes))
+        : original);
+    const {sizeBytes} = await files.inspect(source);
+    if (sizeBytes > LIMITS.fileBytes) {
+      throw fileTooLarge(label);
+    }
     const file = {
       checksum: await files.checksum(source),
       sizeBytes,
@@ -80,7 +89,7 @@ export const createCapture = device => {
     }
     return {
       file,
-      unconverted: unread && !flaw,
+      unconverted,
       flaw: flaw && `${label} ${flaw}.`,
     };
   };
