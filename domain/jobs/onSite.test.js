@@ -9,7 +9,9 @@ const tableOf = all => ({by: () => all, get: () => all[0]});
 const JOB = {id: 'job', status: 'in_progress'};
 
 test('a pasted list loses its bullets, and what is still to do is not added twice', () => {
-  const texts = itemsIn('1. Drain\r\n\n- [ ] Flue \n• Test\n1.5 bar on the gauge');
+  const texts = itemsIn(
+    '1. Drain\r\n\n- [ ] Flue \n• Test\n1.5 bar on the gauge',
+  );
   const present = [
     {text: 'drain', done: false, position: 4, createdAt: '', id: 'a'},
     {text: 'Flue', done: true, position: 1, createdAt: '', id: 'b'},
@@ -52,8 +54,14 @@ test('the latest wrap-up waits until the job is finished, booked again or dismis
     [[said('done', {dismissed: true})], past],
     [[said('done')], past, undefined, {...JOB, status: 'completed'}],
     [[said('another_visit')], past, 'another_visit'],
-    [[said('another_visit')], coming],
-    [[said('another_visit'), said('done', {createdAt: at('14:00')})], past, 'done'],
+    [[said('another_visit')], coming, 'another_visit'],
+    [[said('another_visit')], {...coming, startAt: '2027-03-10T08:00:00.000Z'}],
+    [[said('another_visit')], booked],
+    [
+      [said('another_visit'), said('done', {createdAt: at('14:00')})],
+      past,
+      'done',
+    ],
   ]) {
     const tables = {wrapUps: tableOf(wrapUps), visits: tableOf([visit])};
     assert.equal(waitingWrapUp(job, tables)?.outcome, expected);

@@ -5,15 +5,20 @@ import {byDay} from '../financials/rows.js';
 import {isOpenJob, OPEN_JOB_STATUSES} from './jobStatus.js';
 
 const OFFERED_MS = 12 * HOUR_MS;
+const EARLY_MS = 8 * HOUR_MS;
 
 export const latestFirst = records =>
   [...records].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
-// Another visit is answered by one that starts later. Done work is, by one booked since.
+// Done work is answered by a visit booked since, and another visit by one that starts later.
+// One that was already booked for that day may be the visit that the crew came early for.
 const isAnswered = ({outcome, createdAt}, visits) =>
-  visits.some(
-    visit => (outcome === 'done' ? visit.createdAt : visit.startAt) > createdAt,
-  );
+  visits.some(visit => {
+    const isBookedSince = visit.createdAt > createdAt;
+    return outcome === 'done'
+      ? isBookedSince
+      : msBetween(createdAt, visit.startAt) > (isBookedSince ? 0 : EARLY_MS);
+  });
 
 // An open job's latest wrap-up, until the office has dealt with it.
 export const waitingWrapUp = (job, {wrapUps, visits}) => {
