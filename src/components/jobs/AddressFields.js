@@ -1,5 +1,6 @@
 // A job's address, with the customer's other places a tap away. The address decides its site.
 import {useMemo, useState} from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import {
   Button,
   Chips,
@@ -11,6 +12,8 @@ import {
 } from '~components/kit';
 import {isSamePlace, placesOf, siteAt} from '~domain/jobs/places';
 import {useRecord, useRelated} from '~hooks/useRecords';
+import {isNewSite} from './newJob';
+import {SiteFields} from './SiteFields';
 
 const MOST_CHIPS = 4;
 
@@ -24,7 +27,9 @@ const Places = ({places, onChoose}) => {
   }));
   const choice = {
     options,
-    value: places.findIndex(({address}) => isSamePlace(address, values.address)),
+    value: places.findIndex(({address}) =>
+      isSamePlace(address, values.address),
+    ),
     onChange: index => onChoose(places[index]),
   };
   return places.length > MOST_CHIPS ? (
@@ -47,6 +52,24 @@ const Places = ({places, onChoose}) => {
   );
 };
 
+// Folded away, so that a job that needs no site meets no more fields.
+const NewSite = () => {
+  const {values} = useForm();
+  const [isAsked, setAsked] = useState(false);
+  return isAsked || isNewSite(values) ? (
+    <SiteFields />
+  ) : (
+    !!values.address.trim() && (
+      <Button
+        variant="link"
+        icon={KeyRound}
+        label="Add a site contact or notes"
+        onPress={() => setAsked(true)}
+      />
+    )
+  );
+};
+
 export const AddressFields = () => {
   const {values, setValues, setFieldValue} = useForm();
   const customer = useRecord('customers', values.customerId);
@@ -64,26 +87,30 @@ export const AddressFields = () => {
     ({address}) => !isSamePlace(address, values.address),
   );
   return (
-    <Stack gap={4}>
-      <TextField
-        name="address"
-        label="Job address"
-        kind="name"
-        hint={
-          siteAddress && `The crew gets the contact and notes for ${siteAddress}.`
-        }
-        onChange={typed =>
-          setFieldValue('siteId', siteAt(sites, typed)?.id ?? null)
-        }
-      />
-      {isChoice && (
-        <Places
-          places={places}
-          onChoose={({address, site}) =>
-            setValues({...values, address, siteId: site?.id ?? null})
+    <>
+      <Stack gap={4}>
+        <TextField
+          name="address"
+          label="Job address"
+          kind="name"
+          hint={
+            siteAddress &&
+            `The crew gets the contact and notes for ${siteAddress}.`
+          }
+          onChange={typed =>
+            setFieldValue('siteId', siteAt(sites, typed)?.id ?? null)
           }
         />
-      )}
-    </Stack>
+        {isChoice && (
+          <Places
+            places={places}
+            onChoose={({address, site}) =>
+              setValues({...values, address, siteId: site?.id ?? null})
+            }
+          />
+        )}
+      </Stack>
+      {!values.siteId && !siteAt(sites, values.address) && <NewSite />}
+    </>
   );
 };

@@ -14,7 +14,32 @@ export const newJobValues = (customer, site) => ({
   title: '',
   address: (site ?? customer)?.address ?? '',
   siteId: site?.id ?? null,
+  contactName: '',
+  contactPhone: '',
+  crewNotes: '',
 });
+
+const siteDetailsOf = ({contactName, contactPhone, crewNotes}) => ({
+  contactName,
+  contactPhone,
+  crewNotes,
+});
+
+export const isNewSite = values =>
+  !values.siteId &&
+  Object.values(siteDetailsOf(values)).some(typed => typed?.trim());
+
+// Gives the job's `siteId`, and the `step` that makes the site when it is new.
+export const siteFrom = (values, customerId) => {
+  const step = isNewSite(values)
+    ? createStep('sites', {
+        customerId,
+        address: values.address,
+        ...siteDetailsOf(values),
+      })
+    : null;
+  return {siteId: step?.id ?? values.siteId, step};
+};
 
 // Two customers may share a name, but only when the user says so.
 const nameSchema = ({nameIsTaken, isNamesake}) =>
@@ -32,7 +57,9 @@ export const newJobSchema = values =>
       customerEmail: schemaOf('customers.create').fields.email,
     }),
     title: schemaOf('jobs.create').fields.title,
-    address: schemaOf('jobs.create').fields.address,
+    address: schemaOf(isNewSite(values) ? 'sites.create' : 'jobs.create').fields
+      .address,
+    ...(isNewSite(values) && siteDetailsOf(schemaOf('sites.create').fields)),
   });
 
 // Gives the job's `customerId`, and the `step` that makes them when they are new.
@@ -53,7 +80,14 @@ export const customerFrom = (values, business) => {
 // Gives `{jobId, steps}`. `more` holds any other fields of the job.
 export const newJobSteps = (values, business, more) => {
   const {customerId, step} = customerFrom(values, business);
-  const {title, address, siteId} = values;
-  const job = createStep('jobs', {customerId, title, address, ...(siteId && {siteId}), ...more});
-  return {jobId: job.id, steps: [step, job].filter(Boolean)};
+  const {siteId, step: siteStep} = siteFrom(values, customerId);
+  const {title, address} = values;
+  const job = createStep('jobs', {
+    customerId,
+    title,
+    address,
+    ...(siteId && {siteId}),
+    ...more,
+  });
+  return {jobId: job.id, steps: [step, siteStep, job].filter(Boolean)};
 };

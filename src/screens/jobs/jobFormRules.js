@@ -4,6 +4,7 @@ import {
   newJobSchema,
   newJobSteps,
   newJobValues,
+  siteFrom,
 } from '~components/jobs/newJob';
 import {isPositive} from '~domain/money/money';
 import {schemaOf} from '~domain/records/operations';
@@ -39,7 +40,8 @@ export const stepsToAdd = (values, business) =>
 export const stepsToEdit = (id, opened, values, business) => {
   // A job's new customer, such as its landlord, need not live where the work is.
   const {customerId, step} = customerFrom({...values, address: ''}, business);
-  const {title, address, siteId} = values;
+  const {siteId, step: siteStep} = siteFrom(values, customerId);
+  const {title, address} = values;
   const edited = {customerId, title, address, siteId, ...detailsOf(values)};
-  return [step, editStep('jobs', id, opened, edited)];
+  return [step, siteStep, editStep('jobs', id, opened, edited)];
 };

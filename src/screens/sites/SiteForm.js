@@ -2,6 +2,7 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {PinFields} from '~components/jobs/PinFields';
+import {SiteFields} from '~components/jobs/SiteFields';
 import {FormPage, TextField} from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
@@ -50,27 +51,24 @@ const Editor = ({site, customer, isGone}) => {
     <FormPage
       title={site.id ? 'Edit site' : 'New site'}
       subtitle={customer.name}
-      initialValues={{...valuesOfSite({...site, ...pin}, country), jobsFollow: true}}
+      initialValues={{
+        ...valuesOfSite({...site, ...pin}, country),
+        jobsFollow: true,
+      }}
       stored={site.id && valuesOfSite(site, country)}
       schema={siteSchema}
       onSubmit={submit}>
       {isGone && <GoneBanner noun="site" />}
-      <TextField name="address" label="Address" kind="name" autoFocus={!site.address} />
-      {!!site.id && <JobsFollow jobs={jobs.filter(job => job.siteId === site.id)} />}
       <TextField
-        name="contactName"
-        label="Contact on site"
+        name="address"
+        label="Address"
         kind="name"
-        hint="A tenant or a caretaker, if that is not the customer."
+        autoFocus={!site.address}
       />
-      <TextField name="contactPhone" label="Contact's phone" kind="phone" />
-      <TextField
-        multiline
-        name="crewNotes"
-        label="Notes for the crew"
-        placeholder="Lockbox, parking, pets, where the shutoff is"
-        hint="Everyone with a job here can read this."
-      />
+      {!!site.id && (
+        <JobsFollow jobs={jobs.filter(job => job.siteId === site.id)} />
+      )}
+      <SiteFields />
       <PinFields height={220} />
     </FormPage>
   );
