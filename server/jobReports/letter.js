@@ -11,7 +11,11 @@ const compose = async (server, mail) => {
     'jobs',
     mail.details.jobId,
   );
-  if (!job || isReplaced({delivery: job.reportDelivery}, mail)) {
+  // The job may have gone to another customer since.
+  if (
+    job?.customerId !== mail.details.customerId ||
+    isReplaced({delivery: job.reportDelivery}, mail)
+  ) {
     return null;
   }
   const {paper, parties} = await reportToMail(server, mail, job);

@@ -49,6 +49,7 @@ function* run(books, id, inputs) {
   books.effects.push({
     type: 'emailReport',
     jobId: id,
+    customerId: customer.id,
     to,
     at,
     message,

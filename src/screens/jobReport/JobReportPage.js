@@ -25,6 +25,11 @@ import {ReportSummary} from './ReportSummary';
 import {chosenWordsOf} from './reportWords';
 import {useReportContents, useReportPaper} from './useJobReport';
 
+const DELIVERY_WORDS = {
+  instead: 'Share the PDF instead.',
+  dropped: 'The job went to another customer before this was emailed to',
+};
+
 const Report = ({job, customer}) => {
   const mayWrite = useAccount().canChange('runJobs');
   const save = useSave();
@@ -120,6 +125,7 @@ const Report = ({job, customer}) => {
           <>
             <DeliveryBanner
               record={{id: job.id, delivery: job.reportDelivery}}
+              words={DELIVERY_WORDS}
               onEmail={mayWrite && startEmail}
             />
             <ReportSummary
