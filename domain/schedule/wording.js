@@ -119,7 +119,9 @@ export const daysText = (visits, zone) =>
 export const lengthText = minutes =>
   minutes < 60 ? `${minutes} min` : hoursText(minutes / 60);
 
-export const runText = ({number, total}) => `Day ${number} of ${total}`;
+// A technician holds only their own days, and the job may have more.
+export const runText = ({number, total}, seesAll) =>
+  `${seesAll ? 'Day' : 'Your day'} ${number} of ${total}`;
 
 // For a small tile: "9 AM", "9:30 AM", or "to 1 AM" for the end of a night.
 export const shortTimeText = ({continues, runsOn, from, to}) => {

@@ -30,9 +30,10 @@ import {useShownSchedule} from './useShownSchedule';
 import {useTray} from './useTray';
 
 export const SchedulePage = ({route, navigation}) => {
-  const {business, canChange} = useAccount();
+  const {business, can, canChange} = useAccount();
   const zone = business.timeZone;
   const editable = canChange('runJobs');
+  const seesAll = can('runJobs');
   const {wide, short, width} = useLayout();
   const roomy = wide && !short;
   // A small phone on its side has room for Today and To book only in its header.
@@ -98,6 +99,7 @@ export const SchedulePage = ({route, navigation}) => {
       awayOn,
       labelOf,
       editable,
+      seesAll,
       open,
       showMenu,
       book,
@@ -116,6 +118,7 @@ export const SchedulePage = ({route, navigation}) => {
       awayOn,
       labelOf,
       editable,
+      seesAll,
       open,
       showMenu,
       book,

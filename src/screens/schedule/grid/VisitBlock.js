@@ -12,7 +12,7 @@ import {MOST_TEXT_SCALE, roomIn, titleRows} from './geometry';
 const LETTERS_FOR = {times: 18, wrapping: 14, facts: 8};
 
 export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
-  const {customers, editable} = useBoard();
+  const {customers, editable, seesAll} = useBoard();
   const {job, person, look, change, times, icon, grip} = useVisitTile(piece);
   const lane = columnWidth / piece.lanes;
   const place = {
@@ -30,7 +30,7 @@ export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
     change,
     letters < LETTERS_FOR.times ? shortTimeText(piece) : times,
     clashWord(piece),
-    run && runText(run),
+    run && runText(run, seesAll),
     job.address,
     piece.visit.notes,
     customers.get(job.customerId)?.name,

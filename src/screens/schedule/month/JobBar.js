@@ -1,5 +1,7 @@
 // A job over the days of one week, with its people. A tap opens the job; a hold lifts it.
 import {StyleSheet, Text} from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {Icon} from '~components/kit';
 import {isFinished} from '~domain/schedule/days';
 import {clashWord} from '~domain/schedule/timeOff';
 import {dayText, personTag} from '~domain/schedule/wording';
@@ -36,13 +38,13 @@ export const JobBar = ({bar, lanes}) => {
   const tagOf = person =>
     long ? person.shortName : personTag(person, people.bookable);
   const who = showPerson && crew.map(tagOf).join(long ? ', ' : ' ');
-  const title = [change, long && clash, job.title].filter(Boolean).join(': ');
+  const title = [change, job.title].filter(Boolean).join(': ');
   const told = [
     title,
     who,
     long ? `${dayText(day)} to ${dayText(pieces.at(-1).day)}` : dayText(day),
     ...crew.map(person => person.name),
-    !long && clash,
+    clash,
   ];
   const onHold = editable ? () => showMenu({id: visit.id}) : undefined;
 
@@ -67,6 +69,9 @@ export const JobBar = ({bar, lanes}) => {
           right: share(6 - to),
         },
       ]}>
+      {!!clash && long && (
+        <Icon icon={TriangleAlert} size={12} color={crew[0].colors.text} />
+      )}
       <Text {...LINE} style={[look.title, styles.title]}>
         {title}
       </Text>

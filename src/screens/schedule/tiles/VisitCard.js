@@ -69,7 +69,7 @@ export const VisitCard = ({
     clash && (
       <Pill key="overlaps" label={clash} tone="warning" icon={TriangleAlert} />
     ),
-    run && <Pill key="run" label={runText(run)} />,
+    run && <Pill key="run" label={runText(run, can('runJobs'))} />,
     isRepeating(visit) && (
       <Pill key="repeat" label={repeatText(visit.repeat)} icon={Repeat} />
     ),
