@@ -2,7 +2,7 @@
 import {formatDay} from '../calendar/calendar.js';
 import {addressesIn} from '../contacts/emailLists.js';
 import {formatPhone, phoneOf} from '../contacts/phoneNumbers.js';
-import {isPositive, subtract} from '../money/money.js';
+import {compareAmounts, isPositive, subtract, ZERO} from '../money/money.js';
 import {localWordsOf} from '../paper/localWords.js';
 import {wholeOf} from './invoicedBefore.js';
 import {isUnpaid, PAYMENT_METHOD_NAMES} from './invoicing.js';
@@ -12,7 +12,7 @@ export const invoiceTitle = invoice =>
   invoice.number ? `Invoice ${invoice.number}` : 'Draft invoice';
 
 export const invoiceHeading = (invoice, words) =>
-  isPositive(invoice.tax) ? words.taxedInvoice : 'Invoice';
+  compareAmounts(invoice.tax, ZERO) !== 0 ? words.taxedInvoice : 'Invoice';
 
 export const amountWordsOf = (invoice, money) =>
   isUnpaid(invoice) ? `${money(invoice.balance)} due` : money(invoice.total);
@@ -73,18 +73,24 @@ const invoicedBeforeRows = bill =>
   bill.invoicedBefore?.length
     ? [
         {label: 'Whole price', amount: wholeOf(bill).total},
-        ...bill.invoicedBefore.map(({number, total}) => ({
-          label: ['Invoiced before', number].filter(Boolean).join(', '),
+        ...bill.invoicedBefore.map(({number, total, isPart}) => ({
+          label: [
+            'Invoiced before',
+            number && `${isPart ? 'part of ' : ''}${number}`,
+          ]
+            .filter(Boolean)
+            .join(', '),
           amount: subtract(0, total),
         })),
       ]
     : [];
 
-// A final invoice's sums show the whole job's tax, so this says its own.
+// A final invoice's sums show the whole job's tax, so this says its own. That is negative
+// where a deposit was taxed and the work turns out not to be.
 export const ownTaxNoteOf = (bill, {tax, money}) =>
   bill.invoicedBefore?.length > 0 &&
-  isPositive(wholeOf(bill).tax) &&
-  `Work ${money(netOf(bill))} · ${tax} ${money(bill.tax)}`;
+  (bill.tax !== ZERO || isPositive(wholeOf(bill).tax)) &&
+  `Work ${money(netOf(bill))} · ${tax} ${money(bill.tax)}${compareAmounts(bill.tax, ZERO) < 0 ? ', a credit for what was overcharged before' : ''}`;
 
 // The sums between the lines and the total, as `{label, amount}`. What is taken off is negative.
 export const sumRowsOf = (bill, words) =>

@@ -2,6 +2,7 @@
 // Its lines and subtotal are then the whole job's, and its tax and total are its own.
 import {subtract, sumAmounts, sumField} from '../money/money.js';
 import {replacementsOf} from './corrections.js';
+import {billsOnlyWork, billsWork, extraWorkOf} from './extraWork.js';
 import {isBilled} from './invoicing.js';
 import {netOf, percentIn, taxedOf, totalsOf} from './pricing.js';
 
@@ -20,21 +21,29 @@ export const standingFor = (ids, invoices) => [
   ),
 ];
 
+// What a final invoice takes off for an earlier one: all of it, but for extra work beside a deposit.
+export const deductionFor = invoice => {
+  const {id, number, taxRatePct, tax, total} = invoice;
+  const all = {id, number, taxRatePct, taxed: ownTaxedOf(invoice), tax, total};
+  if (!billsWork(invoice) || billsOnlyWork(invoice)) {
+    return all;
+  }
+  const extra = extraWorkOf(invoice);
+  return {
+    ...all,
+    taxed: subtract(all.taxed, taxedOf(extra)),
+    tax: subtract(tax, extra.tax),
+    total: subtract(total, extra.total),
+    isPart: true,
+  };
+};
+
 // `invoices` are the job's.
 export const invoicedBeforeOf = (deductedIds, invoices) =>
   standingFor(deductedIds, invoices)
     .filter(isBilled)
     .sort((a, b) => (a.sentAt < b.sentAt ? -1 : 1))
-    .map(invoice => {
-      const {id, number, taxRatePct, tax, total} = invoice;
-      return {id, number, taxRatePct, taxed: ownTaxedOf(invoice), tax, total};
-    });
-
-export const takerOf = ({id}, invoices) =>
-  invoices.find(
-    other =>
-      isBilled(other) && other.invoicedBefore.some(each => each.id === id),
-  );
+    .map(deductionFor);
 
 // As totalsOf, for a bill that may have `invoicedBefore`. The earlier tax is taken off as it
 // was rounded, so that the invoices sum to the whole to the cent. What was taxed at

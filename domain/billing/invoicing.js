@@ -8,6 +8,7 @@ import {
   ZERO,
 } from '../money/money.js';
 import {WORDING_EDITION} from '../paper/localWords.js';
+import {billsOnlyWork, billsWork, extraWorkOf} from './extraWork.js';
 import {netOf} from './pricing.js';
 
 export const INVOICE_STATUS_NAMES = {
@@ -55,8 +56,27 @@ export const invoicedOf = invoices =>
 // A quote is before tax, so it is set against totals before tax.
 export const billedOf = invoices => invoicedOf(invoices.filter(billsTheQuote));
 
+export const takerOf = ({id}, invoices) =>
+  invoices.find(
+    other =>
+      isBilled(other) && other.invoicedBefore?.some(each => each.id === id),
+  );
+
+// Extra work is left out, unless someone took an invoice of nothing else off the final one.
+export const quoteBilledOf = invoices =>
+  sumAmounts(
+    invoices
+      .filter(billsTheQuote)
+      .map(invoice =>
+        !billsWork(invoice) ||
+        (billsOnlyWork(invoice) && takerOf(invoice, invoices))
+          ? netOf(invoice)
+          : subtract(netOf(invoice), netOf(extraWorkOf(invoice))),
+      ),
+  );
+
 export const leftToBill = (job, invoices) => {
-  const left = subtract(job.quotedAmount ?? ZERO, billedOf(invoices));
+  const left = subtract(job.quotedAmount ?? ZERO, quoteBilledOf(invoices));
   return isPositive(left) ? left : ZERO;
 };
 

@@ -18,15 +18,15 @@ export const lineTotalOf = ({qty, unitPrice}, currency) =>
 export const percentIn = (currency, amount, percent) =>
   payable(Big(amount).times(percent).div(100), currency);
 
+export const discountShareOf = ({subtotal, discount = ZERO, currency}, part) =>
+  isPositive(discount)
+    ? payable(Big(discount).times(part).div(subtotal), currency)
+    : ZERO;
+
 // What is taxed: the taxable lines, less their share of the discount.
-export const taxedOf = ({lines, subtotal, discount = ZERO, currency}) => {
-  const taxable = sumField(lines.filter(isTaxable), 'lineTotal');
-  return isPositive(discount)
-    ? subtract(
-        taxable,
-        payable(Big(discount).times(taxable).div(subtotal), currency),
-      )
-    : taxable;
+export const taxedOf = bill => {
+  const taxable = sumField(bill.lines.filter(isTaxable), 'lineTotal');
+  return subtract(taxable, discountShareOf(bill, taxable));
 };
 
 // After the discount and before tax, as a job's quoted amount is.

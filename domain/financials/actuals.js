@@ -52,7 +52,7 @@ export const laborRowIn = ({from, to}, zone) => {
 
 // The tax within `amount` of an invoice's total.
 export const taxWithin = ({tax, total, currency}, amount) =>
-  compareAmounts(tax, 0) === 0
+  [tax, total].some(sum => compareAmounts(sum, 0) === 0)
     ? ZERO
     : shareOf(tax, amount, total, {
         isWhole: !hasCents(currency) && isPayable(tax, currency),

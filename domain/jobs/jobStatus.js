@@ -1,5 +1,6 @@
 // A job's states, and what is left to bill on it.
 import {lineageOf} from '../billing/corrections.js';
+import {extraWorkOf} from '../billing/extraWork.js';
 import {billsTheQuote, isUnpaid, leftToBill} from '../billing/invoicing.js';
 import {netOf} from '../billing/pricing.js';
 import {
@@ -45,7 +46,11 @@ const isFinalInvoice = (invoice, job, invoices) => {
 };
 
 // What a discount takes off is given away, not left for later.
-const coveredBy = draft => sumAmounts([netOf(draft), draft.discount ?? ZERO]);
+const coveredBy = draft =>
+  subtract(
+    sumAmounts([netOf(draft), draft.discount ?? ZERO]),
+    extraWorkOf(draft).subtotal,
+  );
 
 // Whether sending this draft would leave part of an unfinished job's quote for later.
 export const wouldBeDeposit = (draft, job, invoices) =>

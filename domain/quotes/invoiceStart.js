@@ -1,11 +1,19 @@
 // What an invoice starts with when its job has accepted quotes.
-import {takerOf, wholeOf} from '../billing/invoicedBefore.js';
-import {billedOf, billsTheQuote, isBilled} from '../billing/invoicing.js';
+import {billsOnlyWork, extraWorkOf} from '../billing/extraWork.js';
+import {deductionFor, wholeOf} from '../billing/invoicedBefore.js';
+import {
+  billsTheQuote,
+  givenBackOf,
+  isBilled,
+  quoteBilledOf,
+  takerOf,
+} from '../billing/invoicing.js';
 import {isTaxable, netOf, taxedOf, totalsOf} from '../billing/pricing.js';
 import {LIMITS} from '../limits.js';
 import {
   compareAmounts,
   isPositive,
+  subtract,
   sumAmounts,
   sumField,
 } from '../money/money.js';
@@ -17,7 +25,11 @@ const nameOf = ({number}) => number ?? 'the quote';
 // One that was cut down and sent as a deposit is a part bill, though it began as the whole.
 const billsInFull = (invoice, quotes) => {
   const listed = quotes.filter(({id}) => invoice.quoteIds.includes(id));
-  const isShort = compareAmounts(netOf(wholeOf(invoice)), agreedOf(listed)) < 0;
+  const covered = subtract(
+    netOf(wholeOf(invoice)),
+    netOf(extraWorkOf(invoice)),
+  );
+  const isShort = compareAmounts(covered, agreedOf(listed)) < 0;
   return (
     isBilled(invoice) && listed.length > 0 && !(invoice.isDeposit && isShort)
   );
@@ -46,21 +58,49 @@ export const openToDeduct = (quotes, invoices) => {
   );
 };
 
-// One for hours, expenses or parts is on top of the quote.
+// Such as the call-out that led to the quote.
+const cameBeforeAnyPrice = ({isDeposit, sentAt}, quotes) => {
+  const offered = quotes.filter(quote => quote.sentAt);
+  return (
+    !isDeposit &&
+    offered.length > 0 &&
+    offered.every(quote => sentAt < quote.sentAt)
+  );
+};
+
+// One for nothing but hours, expenses or parts is on top of the quote.
 export const partBillsAmong = (quotes, invoices) =>
   openToDeduct(quotes, invoices).filter(
-    ({lines}) => !lines.some(line => line.work),
+    invoice => !billsOnlyWork(invoice) && !cameBeforeAnyPrice(invoice, quotes),
   );
+
+// With tax.
+export const partBilledOf = (quotes, invoices) =>
+  sumField(partBillsAmong(quotes, invoices).map(deductionFor), 'total');
+
+// A deposit that the customer had back in full has paid for nothing, so a new invoice starts without it.
+export const withoutReturnedDeposits = (invoices, paymentsOn) =>
+  invoices.filter(invoice => {
+    const back = givenBackOf(paymentsOn(invoice.id));
+    const mayBeDeposit =
+      !invoice.quoteIds.length && !invoice.deductedIds.length;
+    return !(
+      mayBeDeposit &&
+      isPositive(back) &&
+      compareAmounts(back, invoice.total) >= 0
+    );
+  });
 
 // An accepted quote whose deposit has not been invoiced, if there is one.
 export const quoteOwedDeposit = (quotes, invoices) => {
   const asking = quotesToBill(quotes, invoices).filter(({deposit}) =>
     isPositive(deposit),
   );
-  const invoiced = sumField(partBillsAmong(quotes, invoices), 'total');
+  const invoiced = partBilledOf(quotes, invoices);
   const isAnswered = ({answer}) =>
     invoices.some(
-      ({status, createdAt, onTopOfQuote}) => status !== 'void' && !onTopOfQuote && createdAt >= answer.at,
+      ({status, createdAt, onTopOfQuote}) =>
+        status !== 'void' && !onTopOfQuote && createdAt >= answer.at,
     );
   return compareAmounts(invoiced, sumField(asking, 'deposit')) < 0
     ? asking.find(quote => !isAnswered(quote))
@@ -133,7 +173,8 @@ export const invoiceFromQuotes = (quotes, invoices) => {
     return null;
   }
   const earlier = partBillsAmong(quotes, invoices);
-  const areParts = compareAmounts(billedOf(earlier), agreedOf(billed)) <= 0;
+  const areParts =
+    compareAmounts(quoteBilledOf(earlier), agreedOf(billed)) <= 0;
   return {
     ...workIn(billed),
     taxRatePct: billed[0].taxRatePct,

@@ -41,6 +41,15 @@ const COLUMNS = {
   refunds: ['id', 'invoiceId', 'jobId', 'date', 'amount'],
 };
 
+// What is left of a quote depends on which lines are extra work.
+const LINE_COLUMNS = [
+  'lines',
+  'subtotal',
+  'discount',
+  'taxRatePct',
+  'invoicedBefore',
+];
+
 const valuesOf = (records, field) => records.map(record => record[field]);
 
 const merged = (...lists) => [
@@ -53,8 +62,11 @@ export const loadForReport = async (db, businessId, {from, to}) => {
       kind,
       narrow(selectRecords(db, businessId, kind, COLUMNS[kind])),
     );
-  const among = (kind, field, values) =>
-    recordsAmong(db, businessId, kind, field, values, COLUMNS[kind]);
+  const among = (kind, field, values, more = []) =>
+    recordsAmong(db, businessId, kind, field, values, [
+      ...COLUMNS[kind],
+      ...more,
+    ]);
   const dated = query => query.where(eb => eb.between('date', from, to));
 
   const business = await businessById(db, businessId);
@@ -81,8 +93,8 @@ export const loadForReport = async (db, businessId, {from, to}) => {
   // Every forward term belongs to a job that is not settled.
   const unsettled = await find('jobs', query => query.where('settled', '=', 0));
   const invoices = merged(
-    await among('invoices', 'jobId', valuesOf(unsettled, 'id')),
     await among('invoices', 'id', paidIds),
+    await among('invoices', 'jobId', valuesOf(unsettled, 'id'), LINE_COLUMNS),
     // An imported invoice is owed on no job.
     await find('invoices', query => query.where('jobId', 'is', null)),
   );

@@ -1,6 +1,5 @@
 // Simulated work on quotes and on the invoices that start from them, in the form of work.js.
-import {takerOf} from '~domain/billing/invoicedBefore';
-import {isBilled} from '~domain/billing/invoicing';
+import {isBilled, takerOf} from '~domain/billing/invoicing';
 import {
   depositInvoiceFor,
   invoiceFromQuotes,

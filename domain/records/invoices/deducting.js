@@ -3,8 +3,8 @@ import {
   invoicedBeforeOf,
   ownTotalsOf,
   standingFor,
-  takerOf,
 } from '../../billing/invoicedBefore.js';
+import {takerOf} from '../../billing/invoicing.js';
 import {netOf} from '../../billing/pricing.js';
 import {compareAmounts, ZERO} from '../../money/money.js';
 import {partBillsAmong} from '../../quotes/invoiceStart.js';

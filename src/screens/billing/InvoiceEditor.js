@@ -16,7 +16,7 @@ import {
 import {MissingRecord} from '~components/records/MissingRecord';
 import {linkForCopyOf} from '~domain/billing/corrections';
 import {dueDateFault} from '~domain/billing/dates';
-import {billedOf} from '~domain/billing/invoicing';
+import {billedOf, quoteBilledOf} from '~domain/billing/invoicing';
 import {isPositive} from '~domain/money/money';
 import {fieldRefusal} from '~domain/refusals';
 import {useMoney} from '~hooks/useMoney';
@@ -56,10 +56,11 @@ const SNUG = {marginVertical: -8};
 const QuoteNote = memo(({jobId}) => {
   const money = useMoney();
   const job = useRecord('jobs', jobId);
-  const billed = billedOf(useRelated('invoices', 'jobId', jobId));
+  const invoices = useRelated('invoices', 'jobId', jobId);
   const quoted =
     isPositive(job?.quotedAmount ?? 0) &&
     ` of the ${money(job.quotedAmount)} quote`;
+  const billed = quoted ? quoteBilledOf(invoices) : billedOf(invoices);
   return (
     isPositive(billed) && (
       <Banner
@@ -245,7 +246,11 @@ const Opening = ({id, jobId, another, ...asked}) => {
         invoice ??
         (another
           ? null
-          : invoices.by('jobId', jobId).find(({status, onTopOfQuote}) => status === 'draft' && !onTopOfQuote)),
+          : invoices
+              .by('jobId', jobId)
+              .find(
+                ({status, onTopOfQuote}) => status === 'draft' && !onTopOfQuote,
+              )),
     }),
   );
   if (!opened) {

@@ -1,5 +1,5 @@
 // What the invoice editor opens with.
-import {billedOf, leftToBill} from '~domain/billing/invoicing';
+import {leftToBill, quoteBilledOf} from '~domain/billing/invoicing';
 import {usualTaxRate} from '~domain/billing/pricing';
 import {
   isBilledByWork,
@@ -9,13 +9,16 @@ import {
 } from '~domain/billing/unbilledWork';
 import {isPositive} from '~domain/money/money';
 import {invoiceFromQuotes} from '~domain/quotes/invoiceStart';
-import {depositStartOn} from '~screens/quotes/depositStart';
+import {
+  depositStartOn,
+  invoicesToStartFrom,
+} from '~screens/quotes/depositStart';
 import {billValuesOf} from './lines/billValues';
 
 // The job's quote, or what is left of it after earlier invoices.
 const quoteLine = (job, invoices) => {
   const left = leftToBill(job, invoices);
-  const isRest = isPositive(left) && isPositive(billedOf(invoices));
+  const isRest = isPositive(left) && isPositive(quoteBilledOf(invoices));
   return {
     description: isRest ? `${job.title} (rest of the quote)` : job.title,
     unitPrice: isPositive(left) ? left : '',
@@ -30,7 +33,7 @@ const workStartOn = (job, tables, invoices) => {
 };
 
 const startOn = (job, tables, asked) => {
-  const invoices = tables.invoices.by('jobId', job.id);
+  const invoices = invoicesToStartFrom(job, tables);
   return (
     depositStartOn(job, tables, asked) ||
     invoiceFromQuotes(tables.quotes.by('jobId', job.id), invoices) ||

@@ -42,7 +42,7 @@ const StillOwed = ({invoice}) => {
       : 'Turn this on for a bounced check. Left off, nobody is asked for the money again.',
     !stillOwed &&
       invoice.isDeposit &&
-      'A final invoice still takes this deposit off its price, unless you void it.',
+      'A new final invoice takes this deposit off its price, unless all of it is refunded.',
   ];
   return (
     <SwitchField

@@ -8,10 +8,13 @@ import {
   useSharedField,
 } from '~components/kit';
 import {
+  deductionFor,
   invoicedBeforeOf,
   ownTotalsOf,
   standingFor,
 } from '~domain/billing/invoicedBefore';
+import {givenBackOf} from '~domain/billing/invoicing';
+import {isPositive} from '~domain/money/money';
 import {
   openToDeduct,
   quotesToBill,
@@ -84,9 +87,30 @@ export const LaterQuotes = () => {
     ));
 };
 
+const EarlierInvoice = ({invoice, ...props}) => {
+  const money = useMoney();
+  const {total, isPart} = deductionFor(invoice);
+  const back = givenBackOf(useRelated('payments', 'invoiceId', invoice.id));
+  const {description} =
+    invoice.lines.find(line => !line.work) ?? invoice.lines[0];
+  const hint = [
+    description.split('\n')[0],
+    isPart && 'Without its extra work',
+    isPositive(back) && `${money(back)} was refunded`,
+    isPositive(invoice.writtenOff) &&
+      `${money(invoice.writtenOff)} was written off`,
+  ];
+  return (
+    <SwitchRow
+      label={`Take off ${invoice.number ?? 'an invoice'}, ${money(total)}`}
+      hint={hint.filter(Boolean).join(' · ')}
+      {...props}
+    />
+  );
+};
+
 export const EarlierInvoices = () => {
   const {values, setFieldValue} = useForm();
-  const money = useMoney();
   const [quotes, invoices] = useJobBills();
   useSharedField('deductedIds', {label: 'Invoiced before'});
   const taken = standingFor(values.deductedIds, invoices);
@@ -104,10 +128,9 @@ export const EarlierInvoices = () => {
     offered.length > 0 && (
       <TitledCard title="Invoiced before" gap={4}>
         {offered.map(invoice => (
-          <SwitchRow
+          <EarlierInvoice
             key={invoice.id}
-            label={`Take off ${invoice.number ?? 'an invoice'}, ${money(invoice.total)}`}
-            hint={invoice.lines[0].description.split('\n')[0]}
+            invoice={invoice}
             value={taken.includes(invoice)}
             onChange={isOn => choose(invoice, isOn)}
           />

@@ -1,11 +1,12 @@
 // What a job's deposit invoice starts with.
-import {billedOf} from '~domain/billing/invoicing';
+import {leftToBill} from '~domain/billing/invoicing';
 import {totalsOf} from '~domain/billing/pricing';
 import {isPositive, subtract, sumField} from '~domain/money/money';
 import {
   depositInvoiceFor,
-  partBillsAmong,
+  partBilledOf,
   quotesToBill,
+  withoutReturnedDeposits,
 } from '~domain/quotes/invoiceStart';
 import {isAccepted} from '~domain/quotes/standing';
 import {taxRateFor} from './quoteForm';
@@ -21,21 +22,21 @@ const typedQuoteOn = (job, tables) => {
   return {...bill, ...totalsOf(bill)};
 };
 
+export const invoicesToStartFrom = (job, {invoices, payments}) =>
+  withoutReturnedDeposits(invoices.by('jobId', job.id), id =>
+    payments.by('invoiceId', id),
+  );
+
 // The `quotes` that a deposit is a share of, their `total`, and how much is `left` of that. Null if none is.
 export const depositRoomOn = (job, tables) => {
   const all = tables.quotes.by('jobId', job.id);
-  const invoices = tables.invoices.by('jobId', job.id);
+  const invoices = invoicesToStartFrom(job, tables);
   const quotes = all.some(isAccepted)
     ? quotesToBill(all, invoices)
     : [typedQuoteOn(job, tables)];
   const total = sumField(quotes, 'total');
-  const left = subtract(
-    total,
-    sumField(partBillsAmong(all, invoices), 'total'),
-  );
-  const hasRoom =
-    isPositive(left) &&
-    isPositive(subtract(job.quotedAmount ?? 0, billedOf(invoices)));
+  const left = subtract(total, partBilledOf(all, invoices));
+  const hasRoom = isPositive(left) && isPositive(leftToBill(job, invoices));
   return hasRoom ? {quotes, total, left} : null;
 };
 
