@@ -5,9 +5,11 @@ import {runStep} from '../../domain/records/operations.js';
 import {recordsWhere} from '../db/records.js';
 import {pathOf} from '../files/store.js';
 import {commit} from '../records/commit.js';
-import {clearThrottle} from './throttle.js';
 
 const ERASED_NAME = 'Former team member';
+
+// A business's other mail to the same address is to its customer, and stays.
+const MAIL_TO_MEMBERS = ['invite', 'quoteAnswered'];
 
 // Oldest first. `role` and `businessName` are null for someone in no business.
 export const deletionRequests = db =>
@@ -45,11 +47,13 @@ const eraseMember = (server, member) =>
         email: `${id}@deleted.invalid`,
         userId: null,
       });
-      // A name that lost to another edit is still their name.
-      for (const notice of await run(
-        books.where('replacedValues', {recordId: id}),
-      )) {
-        books.remove('replacedValues', notice.id);
+      // Why they were away is about them, and not the business's books.
+      const absences = await run(books.where('timeOff', {memberId: id}));
+      absences.forEach(each => books.change('timeOff', each.id, {note: ''}));
+      // A name or reason that lost to another edit is still theirs.
+      for (const recordId of [id, ...absences.map(each => each.id)]) {
+        const notices = await run(books.where('replacedValues', {recordId}));
+        notices.forEach(notice => books.remove('replacedValues', notice.id));
       }
       const isTheirs = entry => entry.memberId === id;
       for (const invoice of await recordsWhere(tx, businessId, 'invoices')) {
@@ -90,9 +94,10 @@ const eraseBusiness = async ({db, settings}, businessId) => {
     for (const {name} of owned) {
       await tx.deleteFrom(name).where('businessId', '=', businessId).execute();
     }
-    await clearThrottle(tx, `mail ${businessId}`);
-    await clearThrottle(tx, `trial mail ${businessId}`);
-    await clearThrottle(tx, `due work ${businessId}`);
+    await tx
+      .deleteFrom('throttles')
+      .where('key', 'like', `% ${businessId}`)
+      .execute();
     await fs.rm(pathOf({settings}, businessId), {
       recursive: true,
       force: true,
@@ -104,19 +109,12 @@ const eraseUser = (db, {id, email}) =>
   db.transaction().execute(async tx => {
     await tx.deleteFrom('sessions').where('userId', '=', id).execute();
     await tx.deleteFrom('tickets').where('userId', '=', id).execute();
-    // A business's invoice or quote to the same address is that business's own mail.
     await tx
       .deleteFrom('mails')
       .where('recipient', '=', email)
-      .where('type', 'not in', [
-        'emailInvoice',
-        'emailQuote',
-        'quoteCopy',
-        'emailReceipt',
-        'emailStatement',
-        'remindOverdue',
-        'remindOfVisit',
-      ])
+      .where(eb =>
+        eb('businessId', 'is', null).or('type', 'in', MAIL_TO_MEMBERS),
+      )
       .execute();
     await tx
       .deleteFrom('throttles')
