@@ -24,7 +24,8 @@ export const grantPlan = (server, businessId, plan, lastDay) =>
       if (paidUntil && paidUntil <= now) {
         throw new Error(`${lastDay} has passed. Nothing was changed.`);
       }
-      const terms = {plan, period: null, state: 'active', paidUntil};
+      // A 0.1.0 app prints the period of every plan, and knows only the two.
+      const terms = {plan, period: 'yearly', state: 'active', paidUntil};
       await updatePurchase(context, known, terms);
     }
     await replacePurchases(context, known, {store: 'local'});

@@ -222,6 +222,7 @@ test('the largest of several plans counts, and the end of one leaves the others'
   const today = site.clock.now().slice(0, 10);
   await grantPlan(site.server, idOf(owner), 'unlimited', addDays(today, 1));
   assert.equal(await standing(owner), 'unlimited active');
+  assert.equal((await owner.get('/business')).planPeriod, 'yearly');
   pass(3);
   await newJob(owner);
   await reviewPurchases(site.server);

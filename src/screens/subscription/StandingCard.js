@@ -30,6 +30,15 @@ const termText = business => {
     : `Cancelled. Everything works until ${lastDay}.`;
 };
 
+// Nobody is billed for a grant, so its period says nothing.
+const titleOf = ({plan, planPeriod, planTerm}) => {
+  if (!PLANS[plan]) {
+    return 'Free trial';
+  }
+  const {name} = PLANS[plan];
+  return planTerm?.store === 'operator' ? name : `${name}, ${planPeriod}`;
+};
+
 const STATES = {
   trial: {
     pill: {label: 'Trial', tone: 'info'},
@@ -54,15 +63,10 @@ const STATES = {
 export const StandingCard = () => {
   const {business, subscriptionState} = useAccount();
   const {pill, explain} = STATES[subscriptionState];
-  const plan = PLANS[business.plan];
   const managedAt = MANAGED_AT[business.planTerm?.store];
   return (
     <TitledCard
-      title={
-        plan
-          ? [plan.name, business.planPeriod].filter(Boolean).join(', ')
-          : 'Free trial'
-      }
+      title={titleOf(business)}
       right={<Pill {...pill} />}>
       <Text>{explain(business)}</Text>
       <Text variant="small" color="muted">
