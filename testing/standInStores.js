@@ -5,7 +5,7 @@ import {generateKeyPairSync, randomUUID, webcrypto} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {Extension, X509CertificateGenerator} from '@peculiar/x509';
+import {BasicConstraintsExtension, Extension, X509CertificateGenerator} from '@peculiar/x509';
 import Fastify from 'fastify';
 import {CompactSign, exportJWK, jwtVerify, SignJWT} from 'jose';
 import {DAY_MS, toInstant} from '../domain/calendar/calendar.js';
@@ -18,14 +18,15 @@ import {startTestServer} from './server.js';
 const APP_ID = 'com.example.fieldservice';
 const PUBLIC_URL = 'https://jobs.example.test';
 const ACCOUNT = 'play@example.iam.gserviceaccount.test';
-const CURVE = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
 const ASN1_NULL = Uint8Array.of(5, 0);
 
 const pemOf = key => key.export({type: 'pkcs8', format: 'pem'});
 const bearerOf = ({headers}) => headers.authorization.slice('Bearer '.length);
 
-const newCertificate = async (subject, issuer, mark) => {
-  const keys = await webcrypto.subtle.generateKey(CURVE, true, ['sign']);
+// As in Apple's chain, the signer's curve is smaller than its authorities'.
+const newCertificate = async (subject, {issuer, mark, isAuthority = true} = {}) => {
+  const curve = {name: 'ECDSA', namedCurve: isAuthority ? 'P-384' : 'P-256'};
+  const keys = await webcrypto.subtle.generateKey(curve, true, ['sign']);
   const certificate = await X509CertificateGenerator.create({
     subject,
     issuer: issuer?.certificate.subject ?? subject,
@@ -33,17 +34,16 @@ const newCertificate = async (subject, issuer, mark) => {
     notAfter: new Date('2049-01-01'),
     publicKey: keys.publicKey,
     signingKey: (issuer?.keys ?? keys).privateKey,
-    signingAlgorithm: CURVE,
-    extensions: mark ? [new Extension(mark, false, ASN1_NULL)] : [],
+    signingAlgorithm: {name: 'ECDSA', hash: 'SHA-384'},
+    extensions: [new BasicConstraintsExtension(isAuthority), ...(mark ? [new Extension(mark, false, ASN1_NULL)] : [])],
   });
   return {keys, certificate};
 };
 
-// Gives a way to sign as the App Store does. Under another root, or unmarked, it is a forger's.
-const newSigner = async (root, {isMarked = true} = {}) => {
-  const authority = await newCertificate('CN=Authority', root, AUTHORITY_MARK);
-  const mark = isMarked && SIGNER_MARK;
-  const signer = await newCertificate('CN=Signer', authority, mark);
+// Gives a way to sign as the App Store does. With another root, or an option off, it is a forger's.
+const newSigner = async (root, {isMarked = true, isAuthority = true} = {}) => {
+  const authority = await newCertificate('CN=Authority', {issuer: root, mark: AUTHORITY_MARK, isAuthority});
+  const signer = await newCertificate('CN=Signer', {issuer: authority, mark: isMarked && SIGNER_MARK, isAuthority: false});
   const x5c = [signer, authority, root].map(({certificate}) =>
     certificate.toString('base64'),
   );
@@ -104,6 +104,7 @@ const standInApple = async (app, shop) => {
     forgers: [
       await newSigner(await newCertificate('CN=Root')),
       await newSigner(root, {isMarked: false}),
+      await newSigner(root, {isAuthority: false}),
     ],
     tokenOf: (sale, signer = sign) => signer(transactionOf(sale)),
     notificationOf: async (sale, signer = sign) => ({

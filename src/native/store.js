@@ -42,13 +42,13 @@ const MESSAGES = {
 
 // Connecting again is harmless, and mends a connection that Google Play has dropped.
 const atStore =
-  work =>
+  (work, unexplained = UNFINISHED) =>
   async (...values) => {
     try {
       await initConnection();
       return await work(...values);
     } catch (cause) {
-      throw new Error(MESSAGES[cause.code] ?? UNFINISHED, {cause});
+      throw new Error(MESSAGES[cause.code] ?? unexplained, {cause});
     }
   };
 
@@ -130,14 +130,14 @@ const unlessCancelled = instead => error => {
 
 export const phoneStore = {
   name,
-  held: atStore(held),
+  held: atStore(held, UNREACHABLE),
   prices: atStore(async () =>
     (await offersOf([...PRODUCTS.keys()])).map(offer => ({
       productId: offer.id,
       amount: String(offer.price ?? 0),
       currency: offer.currency,
       text: offer.displayPrice,
-    })),
+    })), UNREACHABLE,
   ),
   buy: atStore(async (sku, buyer) => {
     const request = isApple

@@ -1,6 +1,6 @@
 // Reads what the App Store has signed: a JWS that carries its chain of certificates.
 import 'reflect-metadata';
-import {X509Certificate} from '@peculiar/x509';
+import {BasicConstraintsExtension, X509Certificate} from '@peculiar/x509';
 import {compactVerify, importX509} from 'jose';
 
 // Apple's root vouches for every developer too. Only these marks say that the store signed.
@@ -29,6 +29,7 @@ export const signedDataReader = rootBytes => {
       const isGenuine =
         signer.getExtension(SIGNER_MARK) &&
         authority.getExtension(AUTHORITY_MARK) &&
+        authority.getExtension(BasicConstraintsExtension)?.ca &&
         (await signer.verify({publicKey: authority.publicKey, date})) &&
         (await authority.verify({publicKey: root.publicKey, date}));
       return isGenuine ? data : null;
