@@ -54,12 +54,25 @@ export const useVisitsAhead = memberId => {
   );
 };
 
+const unlessGone = error => {
+  if (error.code !== 'not_found') {
+    throw error;
+  }
+};
+
 export const useTeamActions = () => {
   const change = useOnlineChange();
   const save = useSave();
+  const withdraw = ({id}) =>
+    change(api => api.withdrawInvite(id), INVITES_OFFLINE);
   return {
-    invite: (person, key) =>
-      change(api => api.invite(person, key), INVITES_OFFLINE),
+    // An invite to a `mistaken` address goes first, since it may hold the last seat.
+    invite: async (person, key, mistaken) => {
+      if (mistaken && mistaken.email !== person.email.trim().toLowerCase()) {
+        await withdraw(mistaken).catch(unlessGone);
+      }
+      return change(api => api.invite(person, key), INVITES_OFFLINE);
+    },
     resend: ({invite}) =>
       change(api => api.resendInvite(invite.id), INVITES_OFFLINE),
     changeRole: ({id}, role) =>
@@ -70,7 +83,7 @@ export const useTeamActions = () => {
         ? visits.map(visit => updateStep('visits', visit.id, {assigneeId}))
         : [];
       if (invite) {
-        await change(api => api.withdrawInvite(invite.id), INVITES_OFFLINE);
+        await withdraw(invite);
       } else {
         // Its own write, so that a refused visit cannot keep them on the team.
         await save(deleteStep('members', id));

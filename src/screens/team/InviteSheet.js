@@ -9,8 +9,17 @@ import {useTeamActions} from '~hooks/useTeam';
 import {useSeatPrompt} from './useSeatPrompt';
 import {ROLE_DETAILS, ROLE_OPTIONS} from './wording';
 
+const titleFor = person => {
+  if (!person) {
+    return 'Invite someone';
+  }
+  return person.invite ? 'Correct the address' : `Invite ${person.name} back`;
+};
+
 export const InviteSheet = ({person, onClose}) => {
-  const {email = '', name = '', role = 'technician'} = person ?? {};
+  const {email = '', role = 'technician'} = person ?? {};
+  // Someone who was invited with no name goes by their address.
+  const name = person && person.name !== email ? person.name : '';
   const {invite} = useTeamActions();
   const promptForSeat = useSeatPrompt();
   const [formId] = useState(newId);
@@ -18,7 +27,7 @@ export const InviteSheet = ({person, onClose}) => {
   const submit = async values => {
     try {
       // Retrying after a lost reply sends no second email.
-      await invite(values, derivedId(formId, JSON.stringify(values)));
+      await invite(values, derivedId(formId, JSON.stringify(values)), person?.invite);
     } catch (error) {
       if (error.code === 'seat_limit') {
         promptForSeat({onLeave: onClose});
@@ -31,7 +40,7 @@ export const InviteSheet = ({person, onClose}) => {
 
   return (
     <FormSheet
-      title={person ? `Invite ${name} back` : 'Invite someone'}
+      title={titleFor(person)}
       subtitle={`They get a link that works for ${INVITE_DAYS} days.`}
       initialValues={{email, name, role}}
       schema={inviteSchema}
@@ -44,7 +53,7 @@ export const InviteSheet = ({person, onClose}) => {
             name="email"
             kind="email"
             label="Email"
-            autoFocus={!person}
+            autoFocus={!person || !!person.invite}
           />
           <TextField name="name" kind="name" label="Name (optional)" />
           <ChoiceField

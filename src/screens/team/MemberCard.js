@@ -26,7 +26,7 @@ const inviteNote = ({delivery, expiresAt}, timeZone) =>
   ({
     queued: 'The email is on its way',
     retrying: `The email has not gone yet, and is being tried again. ${delivery?.reason}`,
-    failed: `Check the address, and invite them again. ${delivery?.reason}`,
+    failed: `Tap to correct the address or send it again. ${delivery?.reason}`,
     filed: 'This server sends no email. Ask whoever runs it for the link',
   })[delivery?.state] ??
   `The link works until ${formatInstant(expiresAt, timeZone, 'MMM D')}`;

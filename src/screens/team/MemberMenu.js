@@ -1,5 +1,6 @@
 // What can be done about one member.
 import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import {ActionSheet, confirmAction, showToast} from '~components/kit';
@@ -8,7 +9,7 @@ import {removalOf} from './RemoveSheet';
 import {useSeatPrompt} from './useSeatPrompt';
 import {ROLE_DETAILS} from './wording';
 
-export const MemberMenu = ({person, onRemove, onClose}) => {
+export const MemberMenu = ({person, onCorrect, onRemove, onClose}) => {
   const {resend, changeRole} = useTeamActions();
   const promptForSeat = useSeatPrompt();
   const role = person.role === 'manager' ? 'technician' : 'manager';
@@ -51,6 +52,7 @@ export const MemberMenu = ({person, onRemove, onClose}) => {
           icon: Mail,
           onPress: sendAgain,
         },
+        person.invite && {label: 'Correct the address', icon: Pencil, onPress: onCorrect},
         {label: `Change role to ${role}`, icon: UserCog, onPress: switchRole},
         {
           label: removalOf(person).action,

@@ -112,6 +112,7 @@ export const TeamPage = ({navigation}) => {
         <Panel
           person={person}
           onClose={() => setOpened({})}
+          onCorrect={() => setOpened({Panel: InviteSheet, person})}
           onRemove={() => setOpened({Panel: RemoveSheet, person})}
         />
       )}
