@@ -26,13 +26,20 @@ test('inviting, changing a role, and removing someone with visits', async () => 
   await fillIn(page, {Email: bob.email});
   await answer(page, 'Send invite');
   await see(page, 'Bob Diaz is already on the team.');
-  await fillIn(page, {Email: 'Cy@Example.test'});
+  await fillIn(page, {Email: 'Cy@Exampel.test'});
   await page.context().setOffline(true);
   await answer(page, 'Send invite');
   await see(page, 'Invites need a connection.');
   await page.context().setOffline(false);
   await answer(page, 'Retry');
   await see(page, '4 of 6 seats used');
+  await fromMenu(page, /cy@exampel/, 'Correct the address');
+  await fillIn(page, {Email: bob.email});
+  await answer(page, 'Send invite');
+  await see(page, 'Bob Diaz is already on the team.');
+  await fillIn(page, {Email: 'Cy@Example.test'});
+  await answer(page, 'Send invite');
+  await button(page, /cy@exampel/).waitFor({state: 'detached'});
   await fromMenu(page, /cy@example/, 'Resend invite');
   await linkFor(rig.site, 'cy@example.test', 'invite', 2);
   await fromMenu(page, /cy@example/, 'Withdraw invite');
@@ -63,7 +70,10 @@ test('a purchase fails, is cancelled, is restored and goes to grace', async () =
     await choose(page, outcome);
     await button(page, 'Choose Crew').tap();
   };
+  await page.context().setOffline(true);
   await openFromDrawer(page, 'Subscription');
+  await see(page, 'Plans need a connection');
+  await page.context().setOffline(false);
   await button(page, 'Restore purchases').tap();
   await see(page, 'no purchase to restore');
 

@@ -1,6 +1,7 @@
 // The subscription's state, and the plans where this device can buy one.
+import {useSelector} from 'react-redux';
 import {LegalLinks} from '~components/account/LegalLinks';
-import {ErrorState, LoadingState, Page} from '~components/kit';
+import {ErrorState, LoadingState, Page, Text, TitledCard} from '~components/kit';
 import {renewingStoreOf} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useService} from '~hooks/useService';
@@ -17,6 +18,12 @@ const Waiting = ({error, retry}) =>
     <LoadingState message="Loading the plans…" />
   );
 
+const NoPlansOffline = () => (
+  <TitledCard title="Plans">
+    <Text>Plans need a connection. They show here when you have one.</Text>
+  </TitledCard>
+);
+
 const StorePlans = ({billing}) => {
   const store = usePlanStore(billing);
   return store.plans ? <Offers store={store} /> : <Waiting {...store} />;
@@ -24,11 +31,13 @@ const StorePlans = ({billing}) => {
 
 const Plans = () => {
   const {business, subscriptionState} = useAccount();
-  const {data: service, error, refetch} = useService();
+  const isConnected = useSelector(state => !state.connection.trouble);
+  // Being enabled again asks again.
+  const {data: service, error, refetch} = useService({enabled: isConnected});
   const billing = useBilling(service);
   const billedBy = renewingStoreOf({...business, subscriptionState});
   if (!service) {
-    return <Waiting error={error} retry={refetch} />;
+    return isConnected ? <Waiting error={error} retry={refetch} /> : <NoPlansOffline />;
   }
   if (billedBy && billedBy !== billing?.store.name) {
     return <BilledElsewhere store={billedBy} />;
