@@ -60,7 +60,7 @@ export const resendConfirmation = (server, {email}) =>
 export const expiredLink = () =>
   fieldRefusal(
     'token',
-    'This link has expired or was replaced by a newer one.',
+    'This link has expired, has been used, or was replaced by a newer one.',
   );
 
 export const confirmEmail = async ({db, clock}, {token}) => {

@@ -4,6 +4,11 @@ import {Button, LoadingState, PlainPage} from '~components/kit';
 import {goHome} from '~routes/navigation';
 import {AccountFrame} from './AccountFrame';
 
+const titleOf = ({code}) =>
+  ['seat_limit', 'read_only'].includes(code)
+    ? 'You cannot join just yet'
+    : 'This link could not be opened';
+
 // `advice` says how to get a link that works, or `renewal` is the action that does.
 export const LinkOutcome = ({query: {error, refetch}, advice, renewal}) => {
   if (!error) {
@@ -18,9 +23,7 @@ export const LinkOutcome = ({query: {error, refetch}, advice, renewal}) => {
     <AccountFrame
       icon={CircleAlert}
       tone="danger"
-      title={
-        isDead ? 'This link no longer works' : 'This link could not be opened'
-      }
+      title={isDead ? 'This link no longer works' : titleOf(error)}
       message={[error.message, isDead && advice].filter(Boolean).join(' ')}>
       {isDead && renewal && <Button variant="main" {...renewal} />}
       {!isDead && (
