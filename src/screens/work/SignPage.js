@@ -1,9 +1,17 @@
 // The customer signs for the work. The phone is in their hands, so it shows nothing else.
 import {useRef, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {FormPage, Text, TextField, TitledCard, useForm} from '~components/kit';
+import {
+  FormPage,
+  Stack,
+  Text,
+  TextField,
+  TitledCard,
+  useForm,
+} from '~components/kit';
 import {FoundToEdit} from '~components/records/Found';
 import {SignatureField} from '~components/signature/SignatureField';
+import {useLayout} from '~hooks/useLayout';
 import {useBusiness, useReadTables} from '~hooks/useRecords';
 import {useSigning} from '~hooks/useSigning';
 import {signSchema, signValues} from './signForm';
@@ -22,7 +30,10 @@ const Summary = () => {
       onChange={() => setFieldValue('path', '')}
     />
   ) : (
-    <TitledCard title="The work" gap={4} link={{label: 'Reword', onPress: () => setEditing(true)}}>
+    <TitledCard
+      title="The work"
+      gap={4}
+      link={{label: 'Reword', onPress: () => setEditing(true)}}>
       {values.summary.split('\n').map((line, index) => (
         <Text key={index} variant={index ? 'body' : 'strong'}>
           {line}
@@ -37,6 +48,7 @@ const Signing = ({job}) => {
   const business = useBusiness();
   const readTables = useReadTables();
   const sign = useSigning();
+  const {short} = useLayout();
   const pad = useRef(null);
   const [opening] = useState(() => signValues(job, readTables()));
 
@@ -56,9 +68,19 @@ const Signing = ({job}) => {
       submitLabel="Save signature"
       discardMessage="The signature has not been saved."
       onSubmit={submit}>
-      <Summary />
-      <TextField name="signedBy" label="Name" kind="name" />
-      <SignatureField name="path" padRef={pad} hint="Once saved, it cannot be changed." />
+      <Stack style={short && SIDE_BY_SIDE}>
+        <Stack style={short && WORDS}>
+          <Summary />
+          <TextField name="signedBy" label="Name" kind="name" />
+        </Stack>
+        <Stack style={short && PAD}>
+          <SignatureField
+            name="path"
+            padRef={pad}
+            hint="Once saved, it cannot be changed."
+          />
+        </Stack>
+      </Stack>
     </FormPage>
   );
 };
@@ -70,3 +92,7 @@ export const SignPage = ({route: {params}}) => (
 );
 
 const ROOMY = {minHeight: 140};
+// People turn a phone to sign, and under the words the pad would be out of sight.
+const SIDE_BY_SIDE = {flexDirection: 'row', alignItems: 'flex-start'};
+const WORDS = {flex: 2};
+const PAD = {flex: 3};
