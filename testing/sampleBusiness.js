@@ -50,7 +50,7 @@ export const sampleBusiness = async site => {
   const invoice = await sentInvoice(owner, jobId, '349.99', {
     taxRatePct: '8.25',
   });
-  await owner.post('/payments', {
+  const payment = await owner.post('/payments', {
     invoiceId: invoice.id,
     amount: '100',
     date: DAY,
@@ -64,6 +64,7 @@ export const sampleBusiness = async site => {
     customers: customer.id,
     jobs: jobId,
     invoices: invoice.id,
+    payments: payment.id,
     members: technician.member.id,
   };
   for (const kind of SAMPLED_KINDS) {
