@@ -1,18 +1,17 @@
 // Six devices do random work against the real server, through every kind of fault.
 // SIMULATION_WRITES and SIMULATION_SEED make a longer or a different run.
-import {replacementsOf} from '~domain/billing/corrections';
-import {formatInvoiceNumber} from '~domain/billing/invoicing';
-import {KIND_NAMES, KINDS} from '~domain/records/kinds';
+import {KIND_NAMES} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 import {mayRead} from '~domain/records/permissions';
 import {selectWrites} from '~redux/outbox';
 import {selectUploads} from '~redux/uploads';
 import {queueOn, tablesOf} from '../../testing/device';
 import {startServerProcess} from '../../testing/serverProcess';
+import {expectSoundBooks, listAll} from '../../testing/simulation/books';
 import {readHistory} from '../../testing/simulation/history';
 import {untrueMails} from '../../testing/simulation/mail';
-import {unsoundQuoting} from '../../testing/simulation/quoting';
 import {rescuesGoneStale} from '../../testing/simulation/rescues';
+import {unreadableWork} from '../../testing/simulation/unreadable';
 import {valuesLostInSilence} from '../../testing/simulation/values';
 import {World} from '../../testing/simulation/world';
 import {checksumOf, fetchFile} from '../../testing/uploads';
@@ -25,33 +24,24 @@ const SEEDS = Array.from(
   (_, index) => FIRST_SEED + index,
 );
 
-const listAll = async (client, kind) => {
-  if (kind === 'business') {
-    return [await client.get('/business')];
-  }
-  const records = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await client.get(
-      `${KINDS[kind].path}?limit=200&cursor=${cursor}`,
-    );
-    records.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return records;
-};
-
 const byId = records =>
   Object.fromEntries(records.map(record => [record.id, record]));
 
 // The lists are other code than the feed, so each checks the other.
-const expectServersView = async ({device, user}) => {
+const expectServersView = async (world, {device, user}) => {
   const {member} = await user.get('/me');
-  for (const kind of KIND_NAMES) {
-    const listed = mayRead(member, kind) ? await listAll(user, kind) : [];
-    const where = `${member.role}'s ${kind}`;
-    expect({[where]: byId(tablesOf(device)[kind].all)}).toEqual({
-      [where]: byId(listed),
-    });
+  const pairs = await world.atOneMoment(async () => {
+    await device.refresh();
+    const tables = tablesOf(device);
+    const read = [];
+    for (const kind of KIND_NAMES) {
+      const listed = mayRead(member, kind) ? await listAll(user, kind) : [];
+      read.push([`${member.role}'s ${kind}`, tables[kind].all, listed]);
+    }
+    return read;
+  });
+  for (const [where, held, listed] of pairs) {
+    expect({[where]: byId(held)}).toEqual({[where]: byId(listed)});
   }
 };
 
@@ -113,57 +103,6 @@ const expectFilesKept = async ({owner, phones}) => {
   }
 };
 
-const cents = amount => Number(amount.replace('.', ''));
-
-const expectSoundBooks = async ({owner}) => {
-  const [invoices, payments, refunds, entries] = await Promise.all(
-    ['invoices', 'payments', 'refunds', 'timeEntries'].map(kind =>
-      listAll(owner, kind),
-    ),
-  );
-  const issued = invoices.filter(({status}) => status !== 'draft');
-  expect(issued.map(({number}) => number).sort()).toEqual(
-    issued.map((_, index) => formatInvoiceNumber(index + 1)),
-  );
-  const centsIn = rows =>
-    rows.reduce((sum, {amount}) => sum + cents(amount), 0);
-  for (const {id, amount, refunded} of payments) {
-    expect(cents(refunded)).toBe(
-      centsIn(refunds.filter(({paymentId}) => paymentId === id)),
-    );
-    expect(cents(refunded)).toBeLessThanOrEqual(cents(amount));
-  }
-  for (const {id, total, balance, status, writeOffs} of issued) {
-    const own = rows => rows.filter(({invoiceId}) => invoiceId === id);
-    const paid =
-      centsIn([...own(payments), ...writeOffs]) -
-      centsIn(own(refunds).filter(({stillOwed}) => stillOwed));
-    expect(paid).toBeLessThanOrEqual(cents(total));
-    expect(cents(balance)).toBe(status === 'void' ? 0 : cents(total) - paid);
-  }
-  for (const invoice of issued.filter(({status}) => status === 'void')) {
-    // A draft may wait to take the place of the one that stands.
-    const live = replacementsOf(invoice, invoices).filter(
-      ({status, correctsInvoiceId}, _index, all) =>
-        status !== 'draft' || !all.some(({id}) => id === correctsInvoiceId),
-    );
-    expect(live.slice(1)).toEqual([]);
-  }
-  expect(unsoundQuoting(await listAll(owner, 'quotes'), invoices)).toEqual([]);
-  const billedWork = invoices
-    .filter(({status}) => status !== 'void')
-    .flatMap(({lines}) => lines.flatMap(({work}) => work?.ids ?? []));
-  expect(billedWork).toEqual([...new Set(billedWork)]);
-  const turns = invoices.flatMap(({turn}) =>
-    turn ? `${turn.repeatingInvoiceId} ${turn.day}` : [],
-  );
-  expect(turns).toEqual([...new Set(turns)]);
-  const running = entries
-    .filter(({endAt}) => !endAt)
-    .map(entry => entry.memberId);
-  expect(running).toEqual([...new Set(running)]);
-};
-
 // Every dropped request makes an error, and deep stacks are slow to map.
 Error.stackTraceLimit = 5;
 
@@ -184,7 +123,7 @@ test.each(SEEDS)(
       await world.run(WRITES_A_BUSINESS);
       await world.settle();
       for (const phone of world.phones) {
-        await expectServersView(phone);
+        await expectServersView(world, phone);
       }
       const history = await readHistory(site);
       expectEveryWriteAccountedFor(world, history);
@@ -192,8 +131,9 @@ test.each(SEEDS)(
       expect(rescuesGoneStale(world, history)).toEqual([]);
       expect(world.phones.flatMap(({leaks}) => leaks)).toEqual([]);
       await expectFilesKept(world);
-      await expectSoundBooks(world);
+      expect(world.phones.flatMap(unreadableWork)).toEqual([]);
       expect(await untrueMails(world)).toEqual([]);
+      await expectSoundBooks(world);
     } finally {
       await world.close();
       await site.stop();

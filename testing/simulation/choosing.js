@@ -35,10 +35,26 @@ const IN_THE_OFFICE = byWeight([
   ...OFFICE_MEETINGS,
 ]);
 
+// A business gives half of its office's time to one of these, so that rare writes meet too.
+const FAVOURITES = [
+  [...OFFICE_BILLED_WORK, ...FIELD_SITE_WORK, ...OFFICE_MEETINGS],
+  null,
+  OFFICE_QUOTING,
+  GETTING_PAID,
+  OFFICE_SITE_WORK,
+  [...BOOKING_WORK, ...CALENDAR_WORK],
+  [...CHASING_WORK, ...PAPER_WORK],
+];
+
+export const favouriteOf = seed => {
+  const work = FAVOURITES[seed % FAVOURITES.length];
+  return work && byWeight(work);
+};
+
 class NothingToDo extends Error {}
 
 // Gives the steps of one write, or `{inTurn}` with those of several, or null when there was nothing to do it to.
-export const chooseWork = (device, random) => {
+export const chooseWork = (device, random, favourite) => {
   const {tables} = device.view.get();
   const me = tables.members.get(device.store.getState().account.memberId);
   const some = (kind, test = () => true) => {
@@ -49,7 +65,9 @@ export const chooseWork = (device, random) => {
     return random.pick(candidates.slice(-RECORDS_IN_PLAY));
   };
   const now = device.now();
-  const work = random.pick(isOffice(me) ? IN_THE_OFFICE : IN_THE_FIELD);
+  const inTheOffice =
+    favourite && random.chance(0.5) ? favourite : IN_THE_OFFICE;
+  const work = random.pick(isOffice(me) ? inTheOffice : IN_THE_FIELD);
   try {
     return work({some, random, me, tables, now, today: now.slice(0, 10)});
   } catch (error) {

@@ -36,6 +36,8 @@ export class Phone {
   queued = [];
   setAside = new Set();
   everSetAside = new Set();
+  // By key, each write as it was last refused.
+  refusals = new Map();
   // By a write's key, those behind it in the queue when it first reached the server.
   queuedBehind = new Map();
   // What a technician's device held, and should not have.
@@ -111,6 +113,9 @@ export class Phone {
     for (const write of writes) {
       const {key, steps} = write;
       const known = this.saved.get(key);
+      if (write.refusal) {
+        this.refusals.set(key, write);
+      }
       const seen = this.everSetAside.has(key)
         ? null
         : known
@@ -237,7 +242,7 @@ export class Phone {
 
   // Work may end in more work, done before the signal is back.
   async doWork() {
-    const work = chooseWork(this.device, this.random);
+    const work = chooseWork(this.device, this.random, this.world.favourite);
     const [first, ...following] = work?.inTurn ?? [work];
     if (following.length) {
       this.hardware.setOnline(false);

@@ -8,7 +8,7 @@ import {newMember, newOwner} from '../api';
 import {queueOn, synced} from '../device';
 import {seededRandom} from '../random';
 import {waitFor} from '../waitFor';
-import {byWeight} from './choosing';
+import {byWeight, favouriteOf} from './choosing';
 import {startHistory} from './history';
 import {Phone, SETTLE_MS} from './phone';
 
@@ -89,6 +89,7 @@ export class World {
   constructor(site, seed, counts) {
     Object.assign(this, {site, counts});
     this.random = seededRandom(seed);
+    this.favourite = favouriteOf(seed);
     this.weather = seededRandom(seed + 1);
   }
 
@@ -165,6 +166,15 @@ export class World {
     for (const {device} of this.phones) {
       await synced(device);
     }
+  }
+
+  // The server works by itself too, on mail and repeating invoices. What it overlaps is read again.
+  async atOneMoment(read) {
+    const counter = async () =>
+      (await this.site.sql('select counter from business'))[0].counter;
+    const before = await counter();
+    const result = await read();
+    return before === (await counter()) ? result : this.atOneMoment(read);
   }
 
   close() {
