@@ -4,7 +4,7 @@ import {
   addressListFault,
   readAddressList,
 } from '../contacts/emailLists.js';
-import {text} from '../records/fieldTypes.js';
+import {flag, text} from '../records/fieldTypes.js';
 import {fieldRefusal} from '../refusals.js';
 import {field} from '../schemas/fields.js';
 
@@ -28,4 +28,26 @@ export const recipientOf = (email, customer) => {
     throw fieldRefusal('email', `${customer.name} has no email address.`);
   }
   return to;
+};
+
+// For a step whose only work is its email.
+export const LETTER_INPUTS = {
+  ...MAIL_INPUTS,
+  // The server had taken this very step before it was restored from a backup.
+  wasEmailed: flag({label: false}),
+};
+
+// Asks for the `letter`, and notes that in the record's field `note`.
+export const queueLetter = (
+  books,
+  [kind, id, note],
+  letter,
+  {message, wasEmailed},
+) => {
+  const {at} = books;
+  const state = wasEmailed ? 'unknown' : 'queued';
+  books.change(kind, id, {[note]: {to: letter.to, state, at}});
+  if (!wasEmailed) {
+    books.effects.push({...letter, at, message});
+  }
 };

@@ -103,3 +103,20 @@ test('a customer with no address is named', async () => {
     message: /Dana Ruiz has no email address/,
   });
 });
+
+test("an address chosen for one customer does not get the next one's visits", async () => {
+  const {owner, ann, book} = crew;
+  const {jobId} = await book('Sink', ann, '17:00');
+  const path = `/jobs/${jobId}`;
+  const {customerId: expectedCustomerId} = await owner.get(path);
+  const other = await owner.post('/customers', {name: 'Femi'});
+  await owner.patch(path, {customerId: other.id});
+  await assert.rejects(
+    owner.post(`${path}/confirm`, {
+      email: 'dana@example.test',
+      expectedCustomerId,
+    }),
+    {message: /This job is now for Femi/},
+  );
+  assert.equal((await owner.get(path)).delivery, null);
+});

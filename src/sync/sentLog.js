@@ -1,6 +1,7 @@
 // A week of the writes that the server acknowledged. After the server is restored
 // from a backup, this device may hold their only copy.
 import {addDays} from '~domain/calendar/calendar';
+import {OPERATIONS} from '~domain/records/operations';
 import {connectionNoted} from '~redux/connection';
 import {DEVICE_FORMAT, upgraded} from '~redux/deviceFormat';
 import {writesBroughtBack} from '~redux/outbox';
@@ -34,14 +35,23 @@ export const checksumsInSentLogs = async ({storage, store}) => {
   );
 };
 
-// An invoice or quote that is sent again asks for the number that its customer already has.
-const withNumbers = (write, tables) => ({
+// What a step tells a restored server of its first time: the number that its customer
+// already has for an invoice or quote, or that its email has gone.
+const pastOf = ({op, id}, tables) => {
+  const {kind, verb, fields = {}} = OPERATIONS[op] ?? {};
+  const formerNumber = verb === 'send' && tables[kind].get(id)?.number;
+  return {
+    ...(formerNumber && {formerNumber}),
+    ...(fields.wasEmailed && {wasEmailed: true}),
+  };
+};
+
+const withItsPast = (write, tables) => ({
   ...write,
-  steps: write.steps.map(step => {
-    const [kind, verb] = step.op.split('.');
-    const formerNumber = verb === 'send' && tables[kind].get(step.id)?.number;
-    return formerNumber ? {...step, body: {...step.body, formerNumber}} : step;
-  }),
+  steps: write.steps.map(step => ({
+    ...step,
+    body: {...step.body, ...pastOf(step, tables)},
+  })),
 });
 
 export const createSentLog = (
@@ -63,7 +73,7 @@ export const createSentLog = (
         writes.map(({sent, ...write}) => [
           `${prefix}${sent.generation}/${now().slice(0, 10)}/${String(sent.counter).padStart(15, '0')}`,
           JSON.stringify({
-            ...withNumbers(write, tables),
+            ...withItsPast(write, tables),
             format: DEVICE_FORMAT,
           }),
         ]),

@@ -43,7 +43,7 @@ const uploaded = id =>
 
 test('after a restore a device brings back its work, its photo and its invoice number, and a queued send waits for the owner', async () => {
   const manager = await newMember(site, owner, 'manager');
-  const {id: jobId} = await newJob(owner);
+  const {id: jobId, customerId} = await newJob(owner);
   phone = await signedInDevice(site, manager, hardware);
   const bill = async email => {
     const draft = createStep('invoices', {
@@ -71,6 +71,15 @@ test('after a restore a device brings back its work, its photo and its invoice n
   await synced(phone);
   await runCommand(env, 'backup', backup);
   const lost = await bill('lost@example.test');
+  const [{id: paymentId}] = tablesOf(phone).payments.by('invoiceId', backedUp);
+  const letter = {email: 'lost@example.test'};
+  const year = {from: '2025-01-01', to: '2025-12-31'};
+  await phone.outbox.save([
+    actionStep('jobs.confirm', jobId, letter),
+    actionStep('jobs.emailReport', jobId, letter),
+    actionStep('payments.emailReceipt', paymentId, letter),
+    actionStep('customers.emailStatement', customerId, {...letter, ...year}),
+  ]);
   const bytes = Buffer.from('taken after the backup');
   const photo = await captureOn(phone, bytes, {jobId});
   await uploaded(photo);
@@ -85,7 +94,7 @@ test('after a restore a device brings back its work, its photo and its invoice n
   await waitFor(() => phone.store.getState().account.expired);
   await phone.close();
   phone = await signIn(await openDevice(hardware), manager);
-  await waitFor(() => phone.store.getState().connection.offered === 5);
+  await waitFor(() => phone.store.getState().connection.offered === 6);
   await phone.session.sentLog.sendAgain();
   await synced(phone);
   await uploaded(photo);
@@ -112,6 +121,13 @@ test('after a restore a device brings back its work, its photo and its invoice n
     'the email',
   );
   expect(await mailsTo(site, 'lost@example.test')).toEqual([]);
+  const job = await owner.get(`/jobs/${jobId}`);
+  expect([
+    job.delivery,
+    job.reportDelivery,
+    (await owner.get(`/payments/${paymentId}`)).delivery,
+    (await owner.get(`/customers/${customerId}`)).statementDelivery,
+  ]).toMatchObject(Array(4).fill({state: 'unknown'}));
 });
 
 const withFullDisk = canFillDisk ? test : test.skip;

@@ -26,11 +26,17 @@ const centsIn = rows => rows.reduce((sum, {amount}) => sum + cents(amount), 0);
 const isIssued = ({status}) => status !== 'draft';
 const expectNoRepeat = list => expect(list).toEqual([...new Set(list)]);
 
-const numbersOf = records => records.filter(isIssued).map(({number}) => number).sort();
+const numbersOf = records =>
+  records
+    .filter(isIssued)
+    .map(({number}) => number)
+    .sort();
 
 const expectNumbered = ({invoices, quotes}) => {
   const numbers = numbersOf(invoices);
-  expect(numbers).toEqual(numbers.map((_, index) => formatInvoiceNumber(index + 1)));
+  expect(numbers).toEqual(
+    numbers.map((_, index) => formatInvoiceNumber(index + 1)),
+  );
   // A quote goes with its job, and leaves a gap.
   expectNoRepeat(numbersOf(quotes));
 };

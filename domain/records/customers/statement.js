@@ -1,23 +1,24 @@
 // Emailing a customer their statement. The server makes it as the mail leaves.
-import {MAIL_INPUTS, recipientOf} from '../../paper/mailInputs.js';
+import {
+  LETTER_INPUTS,
+  queueLetter,
+  recipientOf,
+} from '../../paper/mailInputs.js';
 import {parseWith} from '../../schemas/fields.js';
 import {periodSchema} from '../../schemas/reports.js';
 import {day} from '../fieldTypes.js';
 
-function* run(books, id, {email, message, from, to: lastDay}) {
+function* run(books, id, inputs) {
+  const {email, from, to: lastDay} = inputs;
   const customer = yield* books.need('customers', id);
   const period = parseWith(periodSchema, {from, to: lastDay});
   const to = recipientOf(email ?? true, customer);
-  const {at} = books;
-  books.change('customers', id, {statementDelivery: {to, state: 'queued', at}});
-  books.effects.push({
-    type: 'emailStatement',
-    customerId: id,
-    to,
-    at,
-    message,
-    period,
-  });
+  queueLetter(
+    books,
+    ['customers', id, 'statementDelivery'],
+    {type: 'emailStatement', customerId: id, to, period},
+    inputs,
+  );
 }
 
 export const emailStatement = {
@@ -25,7 +26,7 @@ export const emailStatement = {
   since: 22,
   ability: 'billing',
   inputs: {
-    ...MAIL_INPUTS,
+    ...LETTER_INPUTS,
     from: day({label: 'First day', required: 'Choose the first day.'}),
     to: day({label: 'Last day', required: 'Choose the last day.'}),
   },

@@ -1,14 +1,18 @@
 // Choosing what a job's report shows, and emailing it.
-import {MAIL_INPUTS, recipientOf} from '../../paper/mailInputs.js';
+import {
+  LETTER_INPUTS,
+  queueLetter,
+  recipientOf,
+} from '../../paper/mailInputs.js';
 import {
   chosenIdsOf,
   contentsOf,
   MOST_REPORT_CHOICES,
   offeredFor,
 } from '../../paper/reportContents.js';
-import {fieldRefusal} from '../../refusals.js';
 import {idField, listField} from '../../schemas/fields.js';
 import {json, text} from '../fieldTypes.js';
+import {customerAsSeen} from './asSeen.js';
 
 // The ids of some of a job's notes and photos.
 export const reportIds = options =>
@@ -33,35 +37,28 @@ export function* idsToReport(books, job, asked, field) {
 }
 
 function* run(books, id, inputs) {
-  const {email, message, expectedCustomerId} = inputs;
   const job = yield* books.need('jobs', id);
-  const customer = yield* books.need('customers', job.customerId);
-  if (expectedCustomerId && expectedCustomerId !== customer.id) {
-    throw fieldRefusal(
-      'expectedCustomerId',
-      `This job is now for ${customer.name}. Open its report, and email it from there.`,
-    );
-  }
-  const to = recipientOf(email ?? true, customer);
+  const customer = yield* customerAsSeen(
+    books,
+    job,
+    inputs,
+    'Open its report, and email it from there.',
+  );
+  const to = recipientOf(inputs.email ?? true, customer);
   const include = yield* idsToReport(books, job, inputs.include, 'include');
-  const {at} = books;
-  books.change('jobs', id, {reportDelivery: {to, state: 'queued', at}});
-  books.effects.push({
-    type: 'emailReport',
-    jobId: id,
-    customerId: customer.id,
-    to,
-    at,
-    message,
-    include,
-  });
+  queueLetter(
+    books,
+    ['jobs', id, 'reportDelivery'],
+    {type: 'emailReport', jobId: id, customerId: customer.id, to, include},
+    inputs,
+  );
 }
 
 export const emailReport = {
   path: '/jobs/:id/report/email',
   since: 16,
   inputs: {
-    ...MAIL_INPUTS,
+    ...LETTER_INPUTS,
     include: reportIds(),
     expectedCustomerId: text({label: false}),
   },

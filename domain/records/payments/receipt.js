@@ -1,6 +1,10 @@
 // Emailing the receipt of a payment, with its parts on the customer's other invoices.
 import {LIMITS} from '../../limits.js';
-import {MAIL_INPUTS, recipientOf} from '../../paper/mailInputs.js';
+import {
+  LETTER_INPUTS,
+  queueLetter,
+  recipientOf,
+} from '../../paper/mailInputs.js';
 import {fieldRefusal} from '../../refusals.js';
 import {idField, listField} from '../../schemas/fields.js';
 import {json, text} from '../fieldTypes.js';
@@ -10,7 +14,8 @@ function* payerOf(books, paymentId) {
   return (yield* books.need('invoices', invoiceId)).customerId;
 }
 
-function* run(books, id, {email, message, withIds, expectedCustomerId}) {
+function* run(books, id, inputs) {
+  const {email, withIds, expectedCustomerId} = inputs;
   const paymentIds = [...new Set([id, ...(withIds ?? [])])];
   const customerId = expectedCustomerId ?? (yield* payerOf(books, id));
   for (const paymentId of paymentIds) {
@@ -25,24 +30,19 @@ function* run(books, id, {email, message, withIds, expectedCustomerId}) {
     email ?? true,
     yield* books.need('customers', customerId),
   );
-  const {at} = books;
-  books.change('payments', id, {delivery: {to, state: 'queued', at}});
-  books.effects.push({
-    type: 'emailReceipt',
-    paymentId: id,
-    paymentIds,
-    customerId,
-    to,
-    at,
-    message,
-  });
+  queueLetter(
+    books,
+    ['payments', id, 'delivery'],
+    {type: 'emailReceipt', paymentId: id, paymentIds, customerId, to},
+    inputs,
+  );
 }
 
 export const emailReceipt = {
   path: '/payments/:id/receipt/email',
   since: 22,
   inputs: {
-    ...MAIL_INPUTS,
+    ...LETTER_INPUTS,
     withIds: json({
       label: false,
       schema: listField(idField().required('Give an id.'), LIMITS.batchWrites),

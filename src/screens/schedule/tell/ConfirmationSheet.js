@@ -19,7 +19,11 @@ export const ConfirmationSheet = ({job, coming, onClose}) => {
   const send = async ({email, message, keepAddress}) => {
     await save([
       keepAddress && updateStep('customers', customer.id, {email}),
-      actionStep('jobs.confirm', job.id, {email, message}),
+      actionStep('jobs.confirm', job.id, {
+        email,
+        message,
+        expectedCustomerId: job.customerId,
+      }),
     ]);
     onClose();
     showToast(`The confirmation will go to ${email}`);
