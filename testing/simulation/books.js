@@ -55,8 +55,13 @@ const expectSoundMoney = ({invoices, payments, refunds}) => {
     const paid =
       centsIn([...own(payments), ...writeOffs]) -
       centsIn(own(refunds).filter(({stillOwed}) => stillOwed));
-    expect(paid).toBeLessThanOrEqual(cents(total));
-    expect(cents(balance)).toBe(status === 'void' ? 0 : cents(total) - paid);
+    // Correcting a refund may leave any sum on a void invoice. It is flagged until it is dealt with.
+    const isVoid = status === 'void';
+    expect(cents(balance)).toBe(isVoid ? 0 : cents(total) - paid);
+    expect(cents(balance)).toBeGreaterThanOrEqual(0);
+    for (const {flagged, amount, refunded} of own(payments)) {
+      expect(flagged).toBe(isVoid && amount !== refunded);
+    }
   }
 };
 
