@@ -5,15 +5,17 @@ import {Platform} from 'react-native';
 import {sheet} from 'react-native-iap';
 import {DAY_MS} from '~domain/calendar/calendar';
 import {subscriptionStateAsHeard} from '~domain/subscription/subscription';
-import {DeviceProvider} from '~hooks/useDevice';
 import {newOwner} from '../../../testing/api';
 import {makeHardware, signedInDevice, tablesOf} from '../../../testing/device';
+import {phoneRig} from '../../../testing/jest/phoneApp';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {waitFor} from '../../../testing/waitFor';
-import {PurchaseWatcher} from './PurchaseWatcher';
-import {billingFor} from './useBilling';
 
 const STORE = Platform.OS === 'ios' ? 'apple' : 'google';
+
+// These read the server's address as they load, so they wait for the rig.
+phoneRig();
+let DeviceProvider, PurchaseWatcher, billingFor;
 
 let site, owner, hardware, device, billing;
 const business = () => tablesOf(device).business.all[0];
@@ -28,9 +30,15 @@ const pay = async request => {
 };
 
 beforeAll(async () => {
+  ({DeviceProvider} = require('~hooks/useDevice'));
+  ({PurchaseWatcher} = require('./PurchaseWatcher'));
+  ({billingFor} = require('./useBilling'));
   site = await startServerProcess({withStores: true});
 });
-afterAll(() => site.stop());
+afterAll(() => {
+  sheet.purchases = [];
+  return site.stop();
+});
 
 beforeEach(async () => {
   sheet.purchases = [];
@@ -111,10 +119,8 @@ test('a purchase that the server missed goes by itself when the server is back',
   const open = async () => ({...device, close: () => {}});
   const watcher = createElement(PurchaseWatcher);
   const shown = render(createElement(DeviceProvider, {open}, watcher));
-  global.IS_REACT_ACT_ENVIRONMENT = false;
   hardware.setOnline(true);
   await waitFor(() => sheet.purchases[0].isAcknowledgedAndroid, 'the finish');
-  global.IS_REACT_ACT_ENVIRONMENT = true;
   expect(business().plan).toBe('crew');
   shown.unmount();
   device.queryClient.clear();
