@@ -27,7 +27,7 @@ const BABEL = '<rootDir>/testing/jest/cachedBabel.cjs';
 const IN_PLAIN_NODE = [
   'src/sync/.*',
   'src/(theme|utils)/.*',
-  'src/screens/billing/billingSteps',
+  'src/screens/billing/(billingSteps|invoiceForm)',
   'src/screens/payments/receivingRules',
   'src/screens/quotes/quoteSteps',
   'src/screens/dashboard/figures/.*',

@@ -11,7 +11,7 @@ export const REFUSALS = {
   delete_blocked: [409, 'This cannot be deleted while other records need it.'],
   numbering_unconfirmed: [
     409,
-    'The server was restored from a backup. This invoice can be sent once the owner has confirmed the next invoice number.',
+    'The server was restored from a backup. This can be sent once the owner has confirmed the next invoice number.',
   ],
   storage_full: [409, 'This business has used all of its storage for files.'],
   mail_limit: [409, 'A free trial can send no more email today.'],

@@ -76,7 +76,9 @@ export const unbilledWorkOf = (jobId, tables, {draftId, lines = []} = {}) => {
 // Not so when a quote covers its work, or an invoice that names none may have.
 export const isBilledByWork = (job, invoices) =>
   !isPositive(job.quotedAmount ?? 0) &&
-  invoices.filter(billsTheQuote).every(({lines}) => lines.some(line => line.work));
+  invoices
+    .filter(billsTheQuote)
+    .every(({lines}) => lines.some(line => line.work));
 
 export const usuallyBilled = items => items.filter(item => !item.isDoubtful);
 
@@ -127,6 +129,30 @@ export const linesForWork = items => {
     ...expenseLines(of('expenses')),
     ...of('parts').map(item => lineOf([item])),
   ];
+};
+
+// Gives `line => line`, for a draft's lines: the same one, one with the figure that its work now
+// has, or `[]` where that has gone. Words and rates that someone typed are kept.
+export const asRecordedNow = ({id: draftId, jobId}, tables) => {
+  const items = unbilledWorkOf(jobId, tables, {draftId});
+  return line => {
+    if (!line.work) {
+      return line;
+    }
+    const {kind, ids} = line.work;
+    const lines = linesForWork(
+      items.filter(({record}) => ids.includes(record.id)),
+    );
+    if (!lines.length) {
+      return [];
+    }
+    const figure = kind === 'expenses' ? 'unitPrice' : 'qty';
+    const now = lines
+      .reduce((sum, each) => sum.plus(each[figure]), Big(0))
+      .toFixed();
+    const isSame = Number(line[figure]) === Number(now);
+    return isSame ? line : {...line, [figure]: now};
+  };
 };
 
 // The lines that would bill work a second time, as a device's `tables` stand.

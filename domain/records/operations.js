@@ -9,6 +9,7 @@
 //   inputs   what it takes beyond the kind's fields
 //   title    `({subject, record, body}, words) => parts`, for Unsent work
 //   lostInputs  `(books, lost, before, body) => inputs`, to keep beside a value that lost
+//   impliedBy  `request => inputs`, for what the server can tell only from a body as it came
 //   keepsRecord  true for a delete that takes nobody's changes with it
 //   since    the number of the migration that it came with
 import {parseWith} from '../schemas/fields.js';

@@ -16,6 +16,7 @@ import {
   tryCommand,
 } from '../../testing/commands.js';
 import {linkFor, mailsTo} from '../../testing/mailbox.js';
+import {sentQuote} from '../../testing/quotes.js';
 import {
   allOf,
   everythingOf,
@@ -121,7 +122,7 @@ test('a backup made during writes restores every record and file, and signs ever
   );
 });
 
-test('after a restore no invoice number is given twice', async () => {
+test('after a restore no invoice or quote number is given twice', async () => {
   const {copy, owner} = await restored();
   const {jobId, lines} = sample.draft;
   const send = async body => {
@@ -130,6 +131,7 @@ test('after a restore no invoice number is given twice', async () => {
   };
   const waits = {status: 409, code: 'numbering_unconfirmed'};
   await assert.rejects(send(), waits);
+  await assert.rejects(sentQuote(owner, jobId), waits);
 
   const lost = {formerNumber: 'INV-0003', updatedAt: then.at, email: true};
   const again = await send(lost);
@@ -154,7 +156,8 @@ test('after a restore no invoice number is given twice', async () => {
   await assert.rejects(resume(owner, {nextInvoiceNumber: 3}), /4 or more/);
   await resume(owner, {restoredAt: then.at});
   await assert.rejects(send(), waits);
-  await resume(owner);
+  await resume(owner, {nextQuoteNumber: 'Q-0007'});
+  assert.equal((await sentQuote(owner, jobId)).number, 'Q-0007');
   assert.equal((await send()).number, 'INV-0005');
   assert.equal(
     (await send({...lost, formerNumber: 'INV-0002'})).number,

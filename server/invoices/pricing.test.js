@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {newJob, newMember, newOwner} from '../../testing/api.js';
 import {payInvoice} from '../../testing/billingStory.js';
+import {contractOn} from '../../testing/reminders.js';
 import {startTestServer} from '../../testing/server.js';
 
 let site;
@@ -125,6 +126,29 @@ test("a customer's own terms and exemption start their invoices, and stay with t
   const sam = await newMember(site, owner, 'technician');
   await owner.patch(`/jobs/${job.id}`, {assigneeIds: [sam.member.id]});
   assert.equal('taxExempt' in (await sam.get(path)), false);
+});
+
+test('a contract stops charging tax when its customer becomes exempt', async () => {
+  const {owner, job} = await open();
+  const {id} = await contractOn(owner, job, {
+    startsOn: '2027-04-01',
+    taxRatePct: 10,
+  });
+  await owner.patch(`/customers/${job.customerId}`, {taxExempt: true});
+  const {taxRatePct, total} = await owner.get(`/repeating-invoices/${id}`);
+  assert.deepEqual([taxRatePct, total], ['0', '45.00']);
+});
+
+test('an app that knows no untaxed mark leaves it on, and one that does can take it off', async () => {
+  const {owner, draft} = await open({taxRatePct: 10});
+  const permit = line(1, 75, {description: 'Permit'});
+  const marked = [line(1, 100), {...permit, ...UNTAXED}];
+  const taxAfter = async body =>
+    (await owner.patch(`/invoices/${(await draft(marked)).id}`, body)).tax;
+  const lines = [permit, line(2, 100)];
+  assert.equal(await taxAfter({lines}), '20.00');
+  assert.equal(await taxAfter({lines, basedOn: {lines: marked}}), '27.50');
+  assert.equal(await taxAfter({lines: [{...permit, taxable: true}]}), '7.50');
 });
 
 test('a currency with no cents has whole lines, tax, payments and tax received', async () => {

@@ -87,9 +87,12 @@ const readEnvelope = input => {
 };
 
 export const applyWrite = async ({books, run}, op, pathId, input) => {
-  const {kind, verb} = OPERATIONS[op];
+  const {kind, verb, impliedBy} = OPERATIONS[op];
   demandKnownFields(OPERATIONS[op], input);
-  const {body} = readStep(books.member, {op, body: input});
+  const body = {
+    ...readStep(books.member, {op, body: input}).body,
+    ...impliedBy?.(input),
+  };
   const {id: ownId, updatedAt, ...basis} = readEnvelope(input);
   let id = books.businessId;
   if (verb === 'create') {

@@ -44,11 +44,14 @@ const zoneSchema = field(
 const plainSequence = integerField(1, 999999999);
 
 // People copy the number as it is printed: INV-0042.
-export const invoiceSequenceSchema = plainSequence.transform(value =>
-  typeof value === 'string'
-    ? plainSequence.cast(value.replace(/^inv[\s-]*(?=\d)/i, ''))
-    : value,
-);
+const sequenceAfter = prefix =>
+  plainSequence.transform(value =>
+    typeof value === 'string'
+      ? plainSequence.cast(value.replace(prefix, ''))
+      : value,
+  );
+export const invoiceSequenceSchema = sequenceAfter(/^inv[\s-]*(?=\d)/i);
+export const quoteSequenceSchema = sequenceAfter(/^q[\s-]*(?=\d)/i);
 
 export default defineKind({
   noun: 'business',

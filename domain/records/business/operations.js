@@ -9,7 +9,7 @@ import {day, instant, integer, schemaFrom} from '../fieldTypes.js';
 import {resumeNumbering} from '../invoices/numbering.js';
 import {KINDS} from '../kinds.js';
 import {isCurrencyFixed} from './currencyLock.js';
-import {invoiceSequenceSchema} from './kind.js';
+import {invoiceSequenceSchema, quoteSequenceSchema} from './kind.js';
 import {hoursFault} from './weekFields.js';
 
 export const businessSetupSchema = schemaFrom(KINDS.business.written.create);
@@ -115,6 +115,11 @@ export default {
         label: 'Next invoice number',
         schema: invoiceSequenceSchema,
         required: 'Enter a number.',
+      }),
+      nextQuoteNumber: integer({
+        label: 'Next quote number',
+        schema: quoteSequenceSchema,
+        since: 17,
       }),
       restoredAt: instant({
         label: false,

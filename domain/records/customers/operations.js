@@ -1,4 +1,5 @@
 // A customer's phone number is typed freely, and stored in one form.
+import {totalsOf} from '../../billing/pricing.js';
 import {formatPhone, readPhone} from '../../contacts/phoneNumbers.js';
 import {emailStatement} from './statement.js';
 import {REMIND} from './reminding.js';
@@ -14,8 +15,19 @@ function* create(books, id, body) {
   books.add('customers', {id, ...body, ...phoneFields(books, body.phoneE164)});
 }
 
+// Their turns may be emailed with nobody looking.
+function* exemptContracts(books, customerId) {
+  for (const repeat of yield* books.where('repeatingInvoices', {customerId})) {
+    const {tax, total} = totalsOf({...repeat, taxRatePct: '0'});
+    books.change('repeatingInvoices', repeat.id, {taxRatePct: '0', tax, total});
+  }
+}
+
 function* update(books, id, body) {
   const before = yield* books.need('customers', id);
+  if (body.taxExempt && !before.taxExempt) {
+    yield* exemptContracts(books, id);
+  }
   // A record that is written back as it was read keeps its extension.
   if (body.phoneE164 === undefined || body.phoneE164 === before.phoneE164) {
     books.edit('customers', id, body);

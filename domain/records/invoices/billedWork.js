@@ -1,4 +1,5 @@
 // Keeps each hour, expense and part to one live invoice, draft or sent.
+import {isTaxable} from '../../billing/pricing.js';
 import {fieldRefusal} from '../../refusals.js';
 import {WORK_KINDS} from './workFields.js';
 
@@ -23,6 +24,22 @@ export const keepingWork = (before, lines) => {
       ? -1
       : loose.findIndex(({description}) => description === line.description);
     return at < 0 ? line : {...line, work: loose.splice(at, 1)[0].work};
+  });
+};
+
+// The same for the untaxed mark. Later apps leave it out of a taxed line too, but they send `basedOn`.
+export const knowsNoTaxMarks = ({lines, basedOn}) =>
+  !!lines && !basedOn?.lines && !lines.some(line => 'taxable' in line);
+
+export const keepingTaxMarks = (before, lines) => {
+  const loose = [...before];
+  return lines.map(line => {
+    const at = loose.findIndex(
+      ({description}) => description === line.description,
+    );
+    return at < 0 || isTaxable(loose.splice(at, 1)[0])
+      ? line
+      : {...line, taxable: false};
   });
 };
 

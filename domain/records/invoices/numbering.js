@@ -49,7 +49,11 @@ export function* takeNumber(books, formerNumber) {
   return formatInvoiceNumber(sequence);
 }
 
-export function* resumeNumbering(books, id, {nextInvoiceNumber, restoredAt}) {
+export function* resumeNumbering(
+  books,
+  id,
+  {nextInvoiceNumber, nextQuoteNumber, restoredAt},
+) {
   const business = yield* books.need('business', id);
   // An answer about an earlier restore says nothing about this one.
   if (!business.numberingUnconfirmed || restoredAt !== business.restoredAt) {
@@ -63,6 +67,8 @@ export function* resumeNumbering(books, id, {nextInvoiceNumber, restoredAt}) {
   }
   books.change('business', id, {
     nextInvoiceNumber,
+    // Quote numbers may have gaps, so one that is too low does no harm.
+    nextQuoteNumber: Math.max(business.nextQuoteNumber, nextQuoteNumber ?? 1),
     numberingUnconfirmed: false,
   });
   // Stamped, so that an older edit that a device sends again cannot undo it.

@@ -8,7 +8,13 @@ import {fieldRefusal, Refusal} from '../../refusals.js';
 import {idsToReport} from '../jobs/report.js';
 import {removeRecord} from '../links.js';
 import {demandAsSeen} from './asSeen.js';
-import {claimWork, freeWork, keepingWork} from './billedWork.js';
+import {
+  claimWork,
+  freeWork,
+  keepingTaxMarks,
+  keepingWork,
+  knowsNoTaxMarks,
+} from './billedWork.js';
 import {
   deductEarlier,
   demandDeductible,
@@ -80,8 +86,11 @@ function* needDraft(books, id) {
   return invoice;
 }
 
-function* update(books, id, edits) {
+function* update(books, id, {keepsTaxMarks, ...edits}) {
   const {lines} = yield* needDraft(books, id);
+  if (keepsTaxMarks && edits.lines) {
+    edits.lines = keepingTaxMarks(lines, edits.lines);
+  }
   books.edit('invoices', id, {
     ...edits,
     ...(edits.lines && {lines: keepingWork(lines, edits.lines)}),
@@ -176,7 +185,10 @@ function* makeVoid(books, id) {
 
 export default {
   create: {run: create},
-  update: {run: update},
+  update: {
+    run: update,
+    impliedBy: request => ({keepsTaxMarks: knowsNoTaxMarks(request)}),
+  },
   delete: {run: remove},
   send: {inputs: SEND_INPUTS, run: send},
   void: {run: makeVoid},

@@ -18,13 +18,16 @@ function* takeNumber(books, formerNumber) {
   if (!books.onServer) {
     return null;
   }
-  const {id, nextQuoteNumber} = books.business;
+  const {id, nextQuoteNumber, numberingUnconfirmed} = books.business;
   const isFree =
     formerNumber &&
     predatesRestore(books.business, books.at) &&
     !(yield* books.where('quotes', {number: formerNumber})).length;
-  const sequence =
-    (isFree && sequenceOfQuoteNumber(formerNumber)) || nextQuoteNumber;
+  const former = isFree && sequenceOfQuoteNumber(formerNumber);
+  if (numberingUnconfirmed && !former) {
+    throw new Refusal('numbering_unconfirmed');
+  }
+  const sequence = former || nextQuoteNumber;
   books.change('business', id, {
     nextQuoteNumber: Math.max(nextQuoteNumber, sequence + 1),
   });

@@ -42,6 +42,7 @@ import {NoInvoiceNeeded} from './NoInvoiceNeeded';
 import {useInvoiceActions} from './useInvoiceActions';
 import {useSharePdf} from './useInvoicePdf';
 import {AddUnbilledWork} from './work/AddUnbilledWork';
+import {ChangedWork} from './work/ChangedWork';
 import {useTracksWork} from './work/useUnbilledWork';
 
 const SCHEMA = billSchemaFor('invoices');
@@ -202,6 +203,7 @@ const DraftForm = ({draft, job, asked}) => {
       })}>
       {() => (
         <>
+          {draft && !wasSent && <ChangedWork draft={current ?? draft} />}
           <DraftFields choosesJob={!job} draftId={current?.id} />
           {emailing && (
             <EmailInvoiceSheet

@@ -11,6 +11,7 @@ import {useBusiness, useTable} from '~hooks/useRecords';
 import {reminderWordsOf} from '~screens/chasing/wording';
 import {TurnNotice} from '~screens/repeats/TurnNotice';
 import {latenessOf} from '~utils/invoiceLists';
+import {ChangedWorkNotice} from './work/ChangedWork';
 
 // Says what stands in a void invoice's place, or that a live one has a double.
 const ReplacementNotice = ({invoice}) => {
@@ -57,6 +58,7 @@ export const InvoiceNotices = ({records, onEmail}) => {
     <>
       <ReplacementNotice invoice={invoice} />
       <TurnNotice invoice={invoice} />
+      {invoice.status === 'draft' && <ChangedWorkNotice draft={invoice} />}
       {lateness && (
         <Banner
           icon={CalendarClock}

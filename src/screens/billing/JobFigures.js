@@ -1,6 +1,7 @@
 // What a job has been quoted, invoiced and paid, what it has cost, and what that leaves.
 import {useMemo} from 'react';
 import {Card, Divider, Text, TitledCard, ValueLine} from '~components/kit';
+import {quoteBilledOf} from '~domain/billing/invoicing';
 import {MINUTE_MS} from '~domain/calendar/calendar';
 import {jobProfitOf} from '~domain/financials/jobProfit';
 import {compareAmounts, isPositive, subtract, ZERO} from '~domain/money/money';
@@ -24,12 +25,16 @@ export const useJobFigures = job => {
 export const BillingSummary = ({job, figures}) => {
   const money = useMoney();
   const {invoiced, toInvoice, writtenOff, unpaid} = figures;
+  const isQuoted = isPositive(job.quotedAmount ?? 0);
+  const invoices = useRelated('invoices', 'jobId', job.id);
+  const extra = subtract(invoiced, quoteBilledOf(invoices));
   return (
     <Card label="Billing summary" gap={6}>
-      {isPositive(job.quotedAmount ?? 0) && (
-        <ValueLine label="Quoted" value={money(job.quotedAmount)} />
-      )}
+      {isQuoted && <ValueLine label="Quoted" value={money(job.quotedAmount)} />}
       <ValueLine label="Invoiced, before tax" value={money(invoiced)} />
+      {isQuoted && isPositive(extra) && (
+        <ValueLine label="Of which on top of the quote" value={money(extra)} />
+      )}
       {isPositive(toInvoice) && (
         <ValueLine label="Left to invoice" value={money(toInvoice)} />
       )}

@@ -1,3 +1,4 @@
+import {asRecordedNow} from '~domain/billing/unbilledWork';
 import {spreadLinesOf} from '~domain/exports/spread';
 import {jobProfitOf} from '~domain/financials/jobProfit';
 import {invoicePaper} from '~domain/paper/invoicePaper';
@@ -96,6 +97,27 @@ test('hours that someone takes off the final invoice count against the quote', a
   const {id} = await bill(job, [await partAt(job, 100)]);
   expect((await nextInvoice(job, {deductedIds: [id]})).total).toBe('1049.25');
   expect(await notYetInvoiced()).toBe('0.00');
+});
+
+test('a draft can be matched to work that was corrected or deleted', async () => {
+  const job = await newJob(owner);
+  const parts = [
+    await partAt(job, 10),
+    await partAt(job, 20),
+    await partAt(job, 30),
+  ];
+  const draft = await owner.post('/invoices', {
+    jobId: job.id,
+    lines: [...parts, line(5)],
+  });
+  await owner.patch(`/parts/${parts[0].work.ids[0]}`, {quantity: 2.5});
+  await owner.delete(`/parts/${parts[1].work.ids[0]}`);
+  await synced(phone);
+  const lines = draft.lines.flatMap(asRecordedNow(draft, tablesOf(phone)));
+  expect(lines).toEqual([
+    {...draft.lines[0], qty: '2.5'},
+    ...draft.lines.slice(2),
+  ]);
 });
 
 test('a call-out that was billed before the quote is not taken off it', async () => {

@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Receipt from 'lucide-react-native/icons/receipt';
+import {BilledNotice} from '~components/billing/BilledNotice';
 import {Thumbnail} from '~components/documents/Thumbnail';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {
@@ -272,6 +273,7 @@ const Editor = ({opened, isGone, params}) => {
       onDiscard={held.drop}
       onSubmit={submit}>
       {isGone && <GoneBanner noun="expense" />}
+      <BilledNotice kind="expenses" id={expense?.id} />
       {!expense && <LostJobBanner />}
       <AmountAndReceipt {...{expense, receipt, held}} draftKey={draft.key} />
       <TextField name="note" label="Supplier or note" />

@@ -20,13 +20,21 @@ export const NextNumberPrompt = () => {
   if (!business.numberingUnconfirmed || !canChange('resumeNumbering')) {
     return null;
   }
-  const {id, nextInvoiceNumber, invoiceNumberLocked, restoredAt} = business;
+  const {
+    id,
+    nextInvoiceNumber,
+    nextQuoteNumber,
+    invoiceNumberLocked,
+    restoredAt,
+  } = business;
   const known = invoiceNumberLocked
     ? `knows your invoices up to ${formatInvoiceNumber(nextInvoiceNumber - 1)}`
     : 'knows of no sent invoice';
 
-  const confirm = async body => {
-    await save(actionStep('business.resume', id, body));
+  // An older server has no quotes, and is not told of them.
+  const confirm = async ({nextQuoteNumber: typed, ...body}) => {
+    const quotes = typed > nextQuoteNumber && {nextQuoteNumber: typed};
+    await save(actionStep('business.resume', id, {...body, ...quotes}));
     showToast('Invoices can be sent again');
   };
 
@@ -34,11 +42,15 @@ export const NextNumberPrompt = () => {
     <TitledCard title="Confirm your next invoice number">
       <Text variant="small" color="muted">
         The restored server {known}. Your customers may have later ones, and no
-        number should be used twice. New invoices wait until you confirm.
+        number should be used twice. New invoices and quotes wait until you
+        confirm.
       </Text>
       <Form
-        key={nextInvoiceNumber}
-        initialValues={{nextInvoiceNumber: String(nextInvoiceNumber)}}
+        key={`${nextInvoiceNumber} ${nextQuoteNumber}`}
+        initialValues={{
+          nextInvoiceNumber: String(nextInvoiceNumber),
+          nextQuoteNumber: String(nextQuoteNumber),
+        }}
         schema={schemaOf('business.resume')}
         prepare={values => ({
           ...values,
@@ -50,6 +62,12 @@ export const NextNumberPrompt = () => {
           kind="integer"
           label="Next invoice number"
           hint="One more than the highest that anyone on your team has sent."
+          submitOnEnter
+        />
+        <TextField
+          name="nextQuoteNumber"
+          kind="integer"
+          label="Next quote number"
           submitOnEnter
         />
         <FormFailure />

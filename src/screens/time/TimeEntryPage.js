@@ -1,4 +1,5 @@
 // Adds time by hand, or corrects an entry.
+import {BilledNotice} from '~components/billing/BilledNotice';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {
   Banner,
@@ -148,6 +149,7 @@ const EntryForm = ({entry: saved, isGone, day, navigation}) => {
       {form => (
         <>
           {isGone && <GoneBanner noun="time entry" />}
+          <BilledNotice kind="timeEntries" id={entry.id} />
           {office && (
             <PickerField
               name="memberId"

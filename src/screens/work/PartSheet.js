@@ -1,5 +1,6 @@
 // Records a part that was used, or corrects one. A name from the price list links it to that item.
 import {useMemo} from 'react';
+import {BilledNotice} from '~components/billing/BilledNotice';
 import {
   Card,
   DecimalField,
@@ -29,7 +30,11 @@ const itemNamed = (items, name) =>
 const NameField = ({items, autoFocus}) => {
   const {values, setFieldValue} = useForm();
   const choices = useMemo(
-    () => sortedByName(items).map(item => ({...item, text: searchableText([item.name])})),
+    () =>
+      sortedByName(items).map(item => ({
+        ...item,
+        text: searchableText([item.name]),
+      })),
     [items],
   );
   const listed = itemNamed(items, values.name);
@@ -47,9 +52,19 @@ const NameField = ({items, autoFocus}) => {
         autoFocus={autoFocus}
       />
       {found.length > 0 && (
-        <Card label="From the price list" fill="tile" gap={0} padding={0} style={INSET}>
+        <Card
+          label="From the price list"
+          fill="tile"
+          gap={0}
+          padding={0}
+          style={INSET}>
           {found.map(({id, name}) => (
-            <ListRow key={id} title={name} chevron={false} onPress={() => setFieldValue('name', name)} />
+            <ListRow
+              key={id}
+              title={name}
+              chevron={false}
+              onPress={() => setFieldValue('name', name)}
+            />
           ))}
         </Card>
       )}
@@ -69,7 +84,9 @@ export const PartSheet = ({opened, onClose}) => {
       return createStep('parts', {jobId, ...values, priceItemId});
     }
     const edit = editStep('parts', id, before, values);
-    return edit?.body.name ? updateStep('parts', id, {...edit.body, priceItemId}) : edit;
+    return edit?.body.name
+      ? updateStep('parts', id, {...edit.body, priceItemId})
+      : edit;
   };
 
   return (
@@ -84,6 +101,7 @@ export const PartSheet = ({opened, onClose}) => {
         await save(stepFor(values, initialValues));
         onClose();
       }}>
+      <BilledNotice kind="parts" id={id} />
       <NameField items={items} autoFocus={!id} />
       <DecimalField name="quantity" label="Quantity" />
       {!!id && <DeleteButton kind="parts" id={id} onDeleted={onClose} />}
