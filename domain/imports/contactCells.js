@@ -9,6 +9,8 @@ import {
 import {LIMITS} from '../limits.js';
 import {fold} from '../search/search.js';
 import {plainDigits} from './cells.js';
+import {nameKeyOf} from './directory.js';
+import {NUMBERED_LINE} from './headings.js';
 
 const BETWEEN_PHONES =
   /:::|[;\n|]|,(?!\s*(?:ext|x))|(?<=\d{4})\s*(?:\/|\bor\b)\s*(?=[(+\d].{9})|\s(?=[a-z]{3,}:)(?!ext)/i;
@@ -110,13 +112,22 @@ export const addressIn = (textsOf, country, leftovers) => {
   return text ? leftovers.fit({column: 'Address', text}, LIMITS.address) : null;
 };
 
+// The texts of a part of an address, without an envelope's lines that only name the customer.
+export const addressTextsIn = (row, field) => {
+  const textsOf = (...fields) => fields.flatMap(row.all).map(({text}) => text);
+  const isName = text =>
+    [...textsOf('name', 'company'), textsOf('firstName', 'lastName').join(' ')]
+      .map(nameKeyOf)
+      .includes(nameKeyOf(text));
+  return row
+    .all(field)
+    .filter(({column, text}) => !(NUMBERED_LINE.test(column) && isName(text)))
+    .map(({text}) => text);
+};
+
 // The customer's own phone, email and address.
 export const contactIn = (row, country, leftovers) => ({
   ...phoneIn(row.all('phone'), country, leftovers),
   email: emailIn(row.all('email'), leftovers),
-  address: addressIn(
-    part => row.all(part).map(({text}) => text),
-    country,
-    leftovers,
-  ),
+  address: addressIn(part => addressTextsIn(row, part), country, leftovers),
 });

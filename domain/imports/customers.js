@@ -4,7 +4,7 @@ import {isSamePlace} from '../jobs/places.js';
 import {LIMITS} from '../limits.js';
 import {readTypedDecimal} from '../money/typedNumbers.js';
 import {oneLine, yesOrNoIn} from './cells.js';
-import {addressIn, contactIn, phoneIn} from './contactCells.js';
+import {addressIn, addressTextsIn, contactIn, phoneIn} from './contactCells.js';
 import {Directory, nameKeyOf} from './directory.js';
 import {isNotesHeading} from './headings.js';
 import {siteField, siteOfField} from './importKinds.js';
@@ -55,9 +55,26 @@ const pinOf = (latitude, longitude) => {
   );
 };
 
+// Google Contacts puts several addresses in the same cells, with ::: between them.
+const addressesAt = (row, number, country, leftovers) => {
+  const piecesOf = part =>
+    addressTextsIn(row, siteField(number, part)).map(text => text.split(':::'));
+  const count = Math.max(1, ...piecesOf('address').map(({length}) => length));
+  return Array.from({length: count}, (_, at) =>
+    addressIn(
+      part =>
+        piecesOf(part)
+          .map(pieces => pieces[at]?.trim())
+          .filter(Boolean),
+      country,
+      leftovers,
+    ),
+  ).filter(Boolean);
+};
+
 const siteIn = (row, number, country, leftovers) => {
   const all = part => row.all(siteField(number, part));
-  const address = addressIn(part => textsOf(all(part)), country, leftovers);
+  const [address, ...others] = addressesAt(row, number, country, leftovers);
   const place = [all('latitude')[0], all('longitude')[0]];
   const pin = address && pinOf(...place);
   if (!pin) {
@@ -72,7 +89,7 @@ const siteIn = (row, number, country, leftovers) => {
     return [];
   }
   const notes = {column: 'Site notes', text: textsOf(all('notes')).join('\n')};
-  return {
+  const site = {
     isBilling: textsOf(all('billing')).some(yesOrNoIn),
     fields: {
       address,
@@ -82,6 +99,7 @@ const siteIn = (row, number, country, leftovers) => {
       ...pin,
     },
   };
+  return [site, ...others.map(other => ({fields: {address: other}}))];
 };
 
 const customerIn = (row, country, leftovers) => {

@@ -76,7 +76,7 @@ const ADDRESS_PARTS = patternsOf({
     |formatted|extended address|po box|apt|unit|suite|direccion`,
   city: 'city|town|suburb|town city|city town',
   state:
-    'state|province|region|county|(?:state|province) (?:province|region|state)',
+    'state|st|province|region|county|(?:state|province) (?:province|region|state)',
   postcode: '(?:zip|postal|post|zip postal) ?(?:code)?',
   country: 'country(?: region)?',
 });
@@ -90,6 +90,9 @@ const SITE_DETAILS = patternsOf({
   billing: '(?:is )?billing',
 });
 
+// QuickBooks Desktop gives an address as the lines of an envelope.
+export const NUMBERED_LINE = /^(bill|ship) to \d$/i;
+
 const OWN_ADDRESS =
   /^(?:(?:customer|client|billing|bill to|bill|mailing|postal) )?(?:address )?(.+)$/;
 const SITE_ADDRESS =
@@ -99,7 +102,7 @@ const SITE_ADDRESS =
 const NOISE =
   whole(`(?:j |customer |client )?id|(?:created|updated|modified)(?: date| at| on)?|title|name prefix
   |customer type|.* (?:label|type)|email(?: \\d)? display name|file as|labels|group membership|photo|initials|gender
-  |priority|private|sensitivity|receives .*|.* notifications?(?: enabled)?|text message enabled.*|attachments|(?:open )?balance`);
+  |priority|private|sensitivity|receives .*|.* notifications?(?: enabled)?|text message enabled.*|attachments|(?:open )?balance(?: total)?|mr ms`);
 
 const firstMatch = (patterns, words) =>
   patterns.find(([, pattern]) => pattern.test(words))?.[0];
@@ -112,6 +115,13 @@ const meaningOf = (kind, words) => {
   }
   if (kind === 'customers' && words === 'crew notes') {
     return {field: siteField(1, 'notes')};
+  }
+  const [, whose] = NUMBERED_LINE.exec(words) ?? [];
+  if (whose === 'bill') {
+    return {field: 'address'};
+  }
+  if (whose && kind === 'customers') {
+    return {site: 'ship to', part: 'address'};
   }
   const own =
     firstMatch(ADDRESS_PARTS, words) ??
@@ -156,6 +166,8 @@ const SINGLE = [
   'unitPrice',
 ];
 
+const PAID_ON = whole('date paid|paid (?:date|on)|payment date');
+
 // A field for each heading, or null. Only a customer's notes are private, so only they take unknown columns.
 export const fieldsFor = (kind, headings) => {
   const meanings = meaningsOf(kind, headings);
@@ -171,6 +183,11 @@ export const fieldsFor = (kind, headings) => {
     const {field, site, part} = meaning;
     return field ?? siteField(sites.indexOf(site) + 1, part);
   });
+  // Where no column says how much was paid, the day of payment says that it all was.
+  const paidOn = headings.findIndex(heading => PAID_ON.test(wordsOf(heading)));
+  if (kind === 'invoices' && paidOn >= 0 && !fields.includes('paid')) {
+    fields[paidOn] = 'paid';
+  }
   return fields.map((field, index) =>
     SINGLE.includes(field) && fields.indexOf(field) < index ? null : field,
   );

@@ -11,7 +11,13 @@ import {
   subtract,
   ZERO,
 } from '../money/money.js';
-import {amountReader, dateReader, oneLine, plainDigits} from './cells.js';
+import {
+  amountReader,
+  dateReader,
+  oneLine,
+  plainDigits,
+  yesOrNoIn,
+} from './cells.js';
 import {contactIn} from './contactCells.js';
 import {Directory, nameKeyOf} from './directory.js';
 import {oldInvoiceOf} from './oldInvoices.js';
@@ -43,13 +49,30 @@ const faultOf = (row, {currency}) => {
   );
 };
 
+const LIKE_DATE =
+  /^\d+([-/.])\w+\1\d+|^[a-z]{3,9}\.? \d\d?,? \d{4}$|^\d\d? [a-z]{3,9} \d{2,4}$/i;
+
+// A Paid column may hold a yes, a no or a day in place of an amount. Null for an amount.
+const isMarkedPaid = ({text}) =>
+  /\d/.test(text)
+    ? LIKE_DATE.test(text) || null
+    : NOT_OWED.test(text) ||
+      (/^(?:un|not )paid$/i.test(text) ? false : yesOrNoIn(text));
+
 // Gives `{total, balance}`, or a `fault`.
 const owedOn = (row, amountOf, {hasBalances, currency}) => {
+  const marked =
+    !hasBalances && row.one('paid') ? isMarkedPaid(row.one('paid')) : null;
+  if (marked) {
+    return {fault: 'It is marked as paid.'};
+  }
   const [total, paid, stated] = AMOUNTS.map(field => {
     const amount = row.one(field) && amountOf(row.one(field));
     return amount && payable(amount, currency);
   });
-  const needed = hasBalances ? ['balance'] : ['total', 'paid'];
+  const needed = hasBalances
+    ? ['balance']
+    : ['total', ...(marked === null ? ['paid'] : [])];
   const unread = needed.map(row.one).find(value => value && !amountOf(value));
   if (unread) {
     return {fault: `${quoted(unread.text)} is not an amount.`};

@@ -10,18 +10,29 @@ import {Leftovers, outcomesOf, SHIFTED, skipped} from './plan.js';
 const PLACES = 4;
 const aPrice = priceField();
 
+// As in "$75/hr" and "4.50 each".
+const PER_UNIT = /(?<=\d) ?(?:(?:\/ ?|per )\p{L}[\p{L} .]*|each|ea\.?)$/iu;
+
 const keyOf = name => oneLine(fold(name));
 
 export const planPriceItems = (
   {rows},
   {plan, business, priceItems, answers},
 ) => {
-  const amountOf = amountReader(rows, ['unitPrice'], {
+  const withoutUnit = value => {
+    const text = value.text.replace(PER_UNIT, '');
+    return text === value.text ? value : {...value, cell: text, text};
+  };
+  const bareRows = rows.map(row => ({
+    ...row,
+    all: field => row.all(field).map(withoutUnit),
+  }));
+  const amountOf = amountReader(bareRows, ['unitPrice'], {
     ...answers,
     places: PLACES,
   });
   const priceOf = value => {
-    const amount = amountOf(value);
+    const amount = amountOf(withoutUnit(value));
     return amount && Big(amount).gte(0) && Big(amount).lte(LIMITS.amount)
       ? aPrice.cast(Big(amount).toFixed(PLACES))
       : null;
@@ -46,6 +57,9 @@ export const planPriceItems = (
       priceOf,
       'is not a price',
     );
+    if (price && PER_UNIT.test(row.one('unitPrice').text)) {
+      leftovers.keep(row.one('unitPrice'));
+    }
     const known = listed.get(keyOf(name));
     if (known) {
       const stays =

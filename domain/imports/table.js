@@ -10,10 +10,12 @@ const SAMPLE_LETTERS = 60;
 
 const TOTAL = /^(?:grand |sub ?)?totals?(?: for .+|\W*\d.*|\W*)$/i;
 // No total has one of these, so that row is a record named Total.
-const YES_OR_NO = /^(?:yes|no)$/i;
+const OF_A_RECORD = /^(?:yes|no)$|@|\d{3}\W{1,2}\d{3}-\d{4}/i;
 // A code fence, or the time at which a report was made.
 const FOOTER = /^```|^(?:(?:accrual|cash) basis\W*)?\w+day,? .*\d:\d\d/i;
 const LIKE_DATA = /@|\d{3}|\d[.,]\d/;
+const LIKE_AMOUNT = /^[$€£]|^\d{1,4}$|^[\d,]+\.\d\d?$/;
+const DEEPEST_GROUP = 4;
 
 const filled = cells => cells.filter(cell => cell !== '');
 
@@ -107,7 +109,7 @@ const whyNoRecord = (cells, headings) => {
   const texts = filled(cells).map(String);
   if (
     (TOTAL.test(texts[0]) || TOTAL.test(texts.at(-1))) &&
-    !texts.some(text => YES_OR_NO.test(text))
+    !texts.some(text => OF_A_RECORD.test(text))
   ) {
     return 'This is a total.';
   }
@@ -121,15 +123,39 @@ const whyNoRecord = (cells, headings) => {
   );
 };
 
-// QuickBooks' reports name a customer once, on a line above their invoices.
+const WITH_SUBS = ' with sub-customers';
+
+const totalledBy = ({cells}) => /^total (?:for )?(.+)/i.exec(cells[0])?.[1];
+
+// QuickBooks' reports name a customer once, above their invoices and down to their total.
+// One inside another is "Customer:Job", as in its customer list.
 const fillDownGroups = lines => {
-  let group = '';
+  const totals = new Set(lines.map(totalledBy));
+  const endOf = name => [name + WITH_SUBS, name].find(end => totals.has(end));
+  let groups = [];
   return lines.flatMap(line => {
     const [first, ...rest] = line.cells;
-    const isHeading = !filled(rest).length && !whyNoRecord(line.cells, []);
-    group = isHeading ? first : group;
-    return isHeading ? [] : {...line, cells: [first || group, ...rest]};
+    const totalled = totalledBy(line);
+    if (totalled && totalled === endOf(groups.at(-1))) {
+      groups.pop();
+    } else if (!filled(rest).length && !whyNoRecord(line.cells, [])) {
+      groups = [...groups.filter(endOf).slice(0, DEEPEST_GROUP), String(first)];
+      return [];
+    }
+    return {...line, cells: [first || groups.join(':'), ...rest]};
   });
+};
+
+// "Due" may head a date or an amount.
+const takeDueAsBalance = (fields, headings, lines) => {
+  const at = fields.indexOf('dueDate');
+  if (
+    /^due$/i.test(headings[at]) &&
+    !fields.includes('balance') &&
+    lines.some(({cells}) => LIKE_AMOUNT.test(cells[at]))
+  ) {
+    fields[at] = 'balance';
+  }
 };
 
 // Gives `{sheet, columns, rows}`. `chosen` corrects the match, by a column's name.
@@ -157,6 +183,7 @@ export const tableIn = (sheets, kind, chosen = {}) => {
     fields[0] = 'name';
     lines = fillDownGroups(lines);
   }
+  takeDueAsBalance(fields, headings, lines);
   const columns = names.map((name, index) => {
     const sample = lines.find(({cells}) => (cells[index] ?? '') !== '');
     return {
