@@ -38,21 +38,35 @@ const layout =
     );
   };
 
-export const quickBooksTable = layout(({day}) => ({
+// Its US edition has no tax codes.
+const US_TAX_COLUMNS = {
+  Taxable: ({isTaxed}) => (isTaxed ? 'Y' : 'N'),
+  TaxRate: ({invoice}) => `${invoice.taxRatePct}%`,
+};
+
+// Its import asks which of the company's codes each of these is.
+const TAX_CODE_COLUMN = {
+  '*ItemTaxCode': ({isTaxed, invoice}) =>
+    isTaxed ? `Tax ${invoice.taxRatePct}%` : 'No tax',
+};
+
+// Columns of a template that we have nothing for.
+const empty = headings =>
+  Object.fromEntries(headings.split(' ').map(heading => [heading, () => '']));
+
+export const quickBooksTable = layout(({day, country}) => ({
   '*InvoiceNo': ({invoice}) => invoice.number,
   // A colon would make a sub-customer.
   '*Customer': ({invoice}) => invoice.frozen.customer.name.replace(/:/g, ' -'),
   '*InvoiceDate': day('issueDate'),
   '*DueDate': day('dueDate'),
   Memo: ({invoice}) => invoice.frozen.job?.title,
-  'Item(Product/Service)': () => '',
+  ...empty('Item(Product/Service)'),
   ItemDescription: line => line.description,
   ItemQuantity: line => line.qty,
   ItemRate: line => line.unitPrice,
   '*ItemAmount': line => line.net,
-  // Its import asks which of the company's codes each of these is.
-  '*ItemTaxCode': ({isTaxed, invoice}) =>
-    isTaxed ? `Tax ${invoice.taxRatePct}%` : 'No tax',
+  ...(country === 'US' ? US_TAX_COLUMNS : TAX_CODE_COLUMN),
   ItemTaxAmount: line => line.tax,
 }));
 
@@ -67,17 +81,23 @@ const xeroRatesIn = (country, rate) =>
 export const xeroTable = layout(({day, country}) => ({
   '*ContactName': ({invoice}) => invoice.frozen.customer.name,
   EmailAddress: ({invoice}) => invoice.frozen.customer.email?.split(/[,;]/)[0],
+  ...empty('POAddressLine1 POAddressLine2 POAddressLine3 POAddressLine4'),
+  ...empty('POCity PORegion POPostalCode POCountry'),
   '*InvoiceNumber': ({invoice}) => invoice.number,
   Reference: ({invoice}) => invoice.frozen.job?.title,
   '*InvoiceDate': day('issueDate'),
   '*DueDate': day('dueDate'),
+  ...empty('Total InventoryItemCode'),
   '*Description': line => line.description,
   '*Quantity': line => line.qty,
   '*UnitAmount': line => line.unitPrice,
+  ...empty('Discount'),
   // Sales, in its standard chart of accounts.
   '*AccountCode': () => (country === 'US' ? '400' : '200'),
   '*TaxType': ({isTaxed, invoice}) =>
     xeroRatesIn(country, invoice.taxRatePct)[isTaxed ? 0 : 1],
   TaxAmount: line => line.tax,
+  ...empty('TrackingName1 TrackingOption1 TrackingName2 TrackingOption2'),
   Currency: ({invoice}) => invoice.currency,
+  ...empty('BrandingTheme'),
 }));

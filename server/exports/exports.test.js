@@ -228,6 +228,13 @@ test('an untaxed deposit that is taken off wholly taxed work still adds up', asy
     ['-100.00', '0.00'],
   ]);
   assert.equal(final.total, '450.00');
+  assert.deepEqual(
+    pick(await exportedRows(owner, 'quickbooks', APRIL), 'Taxable', 'TaxRate'),
+    [
+      ['Y', '10%'],
+      ['N', '10%'],
+    ],
+  );
 });
 
 test('payroll cuts a shift at midnight, counts a changed clock, and starts the week on the chosen day', async () => {
@@ -265,6 +272,7 @@ test('a spreadsheet gets accents and leading zeros, and no formula', async () =>
     '-2+3',
     '@SUM(A1)',
     '007',
+    '3/4',
     '4000123412341234',
     "'=1",
   ];
