@@ -35,10 +35,7 @@ export const bytesOf = async (file, pause) => {
   return joinBytes(parts);
 };
 
-// Adds a compressed stream to the PDF, and gives its reference.
-export const addStream = async ({document, pause}, content, entries) => {
-  const bytes =
-    typeof content === 'string' ? new TextEncoder().encode(content) : content;
+const packInParts = async (bytes, pause) => {
   const parts = [];
   const zlib = new Zlib({level: 1}, part => parts.push(part));
   for (let start = 0; start < bytes.length; start += PACKED_AT_ONCE) {
@@ -46,8 +43,22 @@ export const addStream = async ({document, pause}, content, entries) => {
     await pause();
   }
   zlib.push(new Uint8Array(0), true);
-  const {context} = document;
+  return joinBytes(parts);
+};
+
+// Adds a compressed stream to the PDF, and gives its reference.
+export const addStream = async (work, content, entries) => {
+  const {
+    document: {context},
+    pause,
+    pack = packInParts,
+  } = work;
+  const bytes =
+    typeof content === 'string' ? new TextEncoder().encode(content) : content;
   return context.register(
-    context.stream(joinBytes(parts), {...entries, Filter: 'FlateDecode'}),
+    context.stream(await pack(bytes, pause), {
+      ...entries,
+      Filter: 'FlateDecode',
+    }),
   );
 };

@@ -19,6 +19,8 @@ const SECTIONS = {columns, facts, list, note, photos, signature, sums, table};
 //   logo                          the file of the paper's logo, if it has one
 //   picture(id, {side, quality, format})  a document's picture at that size, or null
 //   pause()                       awaited often, so that other work can go on
+//   pack(bytes)                   optional: the platform's own zlib
+//   objectsPerTick                optional: how much of the file is written between pauses
 //   onPhoto()                     optional: hears of each photo that is done
 export const drawPaper = async (paper, sources) => {
   const {name, country} = paper.business;
@@ -47,7 +49,7 @@ export const drawPaper = async (paper, sources) => {
   const bytes = await document.save({
     useObjectStreams: false,
     // pdf-lib copies a photo byte by byte.
-    objectsPerTick: photoCount ? 2 : 10,
+    objectsPerTick: sources.objectsPerTick ?? (photoCount ? 2 : 10),
   });
   return {name: paper.fileName, mimeType: 'application/pdf', bytes};
 };

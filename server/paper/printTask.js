@@ -1,4 +1,5 @@
 // Draws a paper, in a worker.
+import {deflateSync} from 'node:zlib';
 import {LIMITS} from '../../domain/limits.js';
 import {drawPaper} from '../../domain/pdf/drawPaper.js';
 import {fonts} from './fontLibrary.js';
@@ -22,4 +23,6 @@ export default ({paper, logo, files}) =>
     logo,
     picture: (id, size) => files[id] && shrink(files[id], size),
     pause: () => {},
+    pack: bytes => deflateSync(bytes, {level: 1}),
+    objectsPerTick: Infinity,
   });

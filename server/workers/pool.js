@@ -17,8 +17,12 @@ const pool = new Tinypool({
   filename: new URL('worker.js', import.meta.url).href,
   runtime: 'child_process',
   serialization: 'advanced',
-  // The second keeps a larger nursery, from NODE_OPTIONS, from raising the cap.
-  execArgv: [`--max-old-space-size=${HEAP_MB}`, '--max-semi-space-size=16'],
+  // The last two have garbage collected early. A long run of tasks would otherwise pile it up.
+  execArgv: [
+    `--max-old-space-size=${HEAP_MB}`,
+    '--max-semi-space-size=4',
+    '--heap-growing-percent=50',
+  ],
   env: process.env,
   minThreads: 0,
   maxThreads: WORKERS,
