@@ -1,5 +1,6 @@
 // Reads a file and works out what importing it would do, in a worker.
 import fs from 'node:fs/promises';
+import {deflateSync} from 'node:zlib';
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {planCustomers} from '../../domain/imports/customers.js';
 import {planInvoices} from '../../domain/imports/invoices.js';
@@ -50,7 +51,7 @@ const load = async (db, businessId, loaders) => {
   return known;
 };
 
-// As JSON, so that the main thread unpacks only one at a time.
+// As packed JSON, so that the main thread unpacks only one at a time.
 const partsOf = records => {
   const parts = [];
   let texts = [];
@@ -60,7 +61,8 @@ const partsOf = records => {
     letters += texts.at(-1).length;
     const isFull = texts.length === RECORDS_A_PART || letters > LETTERS_A_PART;
     if (isFull || index === records.length - 1) {
-      parts.push(`[${texts}]`);
+      // A copy, or the packer's whole buffer would be held.
+      parts.push(Uint8Array.from(deflateSync(`[${texts}]`, {level: 1})));
       [texts, letters] = [[], 0];
     }
   });

@@ -1,4 +1,5 @@
 // Stores what an import adds, a part at a time, so that other writes go on between.
+import {inflateSync} from 'node:zlib';
 import {Refusal} from '../../domain/refusals.js';
 
 const overtaken = what =>
@@ -30,8 +31,8 @@ export const savePlan = async (
 ) => {
   let saved = 0;
   await note({added, records});
-  for (const json of parts) {
-    const part = JSON.parse(json);
+  for (const packed of parts) {
+    const part = JSON.parse(inflateSync(packed));
     await commitPart(({books, run}) => run(addPart(books, part, currency)), {
       rulesOnly: true,
     });
