@@ -46,6 +46,8 @@ const LINE_COLUMNS = [
   'lines',
   'subtotal',
   'discount',
+  'discountPct',
+  'quoteIds',
   'taxRatePct',
   'invoicedBefore',
 ];

@@ -1,3 +1,4 @@
+import {quoteBilledOf} from '~domain/billing/invoicing';
 import {asRecordedNow} from '~domain/billing/unbilledWork';
 import {spreadLinesOf} from '~domain/exports/spread';
 import {jobProfitOf} from '~domain/financials/jobProfit';
@@ -118,6 +119,15 @@ test('a draft can be matched to work that was corrected or deleted', async () =>
     {...draft.lines[0], qty: '2.5'},
     ...draft.lines.slice(2),
   ]);
+});
+
+test("a quote's discount is not shared with extra work on its invoice", async () => {
+  const job = await quoted(await newJob(owner), {discountPct: 10});
+  const lines = [line(1075), await partAt(job, 300)].map(each => ({
+    ...each,
+    qty: '1',
+  }));
+  expect(quoteBilledOf([await nextInvoice(job, {lines})])).toBe('967.50');
 });
 
 test('a call-out that was billed before the quote is not taken off it', async () => {

@@ -72,7 +72,11 @@ export const RemindPage = ({route, navigation}) => {
         <BlankState
           icon={CircleCheck}
           title="Nothing is overdue"
-          action={{label: 'Go back', variant: 'outline', onPress: navigation.goBack}}
+          action={{
+            label: 'Go back',
+            variant: 'outline',
+            onPress: navigation.goBack,
+          }}
         />
       </Page>
     );
@@ -102,7 +106,9 @@ export const RemindPage = ({route, navigation}) => {
       actions={rules}
       initialValues={{message: USUAL_MESSAGE}}
       schema={SCHEMA}
-      submitLabel={`Email ${countOf(chosen.length, 'customer')}`}
+      submitLabel={
+        chosen.length ? `Email ${countOf(chosen.length, 'customer')}` : 'Email'
+      }
       onSubmit={send}>
       <List
         data={debtors}
