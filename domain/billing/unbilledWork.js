@@ -155,14 +155,25 @@ export const asRecordedNow = ({id: draftId, jobId}, tables) => {
   };
 };
 
+// Work that has been deleted has no mark, but an invoice's line may still name it.
+export const billerOf = (workId, invoices) =>
+  invoices.find(
+    ({status, lines}) =>
+      status !== 'void' && lines.some(({work}) => work?.ids.includes(workId)),
+  );
+
 // The lines that would bill work a second time, as a device's `tables` stand.
-export const linesBilledAlready = (lines, invoiceId, tables) => {
+export const linesBilledAlready = (lines, {id: invoiceId, jobId}, tables) => {
   const seen = new Set();
+  const isOnAnother = (kind, id) => {
+    const {invoiceId: billedOn} = tables[kind].get(id) ?? {
+      invoiceId: billerOf(id, tables.invoices.by('jobId', jobId))?.id,
+    };
+    return !!billedOn && billedOn !== invoiceId;
+  };
   return lines.filter(({work}) => {
     const isTaken = work?.ids.some(
-      id =>
-        seen.has(id) ||
-        (tables[work.kind].get(id)?.invoiceId ?? invoiceId) !== invoiceId,
+      id => seen.has(id) || isOnAnother(work.kind, id),
     );
     if (!isTaken) {
       work?.ids.forEach(id => seen.add(id));

@@ -1,5 +1,6 @@
 // Keeps each hour, expense and part to one live invoice, draft or sent.
 import {isTaxable} from '../../billing/pricing.js';
+import {billerOf} from '../../billing/unbilledWork.js';
 import {fieldRefusal} from '../../refusals.js';
 import {WORK_KINDS} from './workFields.js';
 
@@ -57,9 +58,10 @@ const wordsFor = other =>
     : [other?.number ?? 'another invoice', ', or void that invoice'];
 
 // Marks the work that a draft's lines name, and frees what they no longer do.
-// Work that was deleted meanwhile is passed over: the line stays as its author saw it.
+// The line of work that was deleted meanwhile stays as its author saw it, on one invoice.
 export function* claimWork(books, {id: invoiceId, jobId, lines}, {isNew}) {
   const claimed = new Set();
+  let others;
   // One read a kind, in place of one a record.
   for (const kind of new Set(lines.flatMap(({work}) => work?.kind ?? []))) {
     yield* books.where(kind, {jobId});
@@ -77,6 +79,14 @@ export function* claimWork(books, {id: invoiceId, jobId, lines}, {isNew}) {
       }
       if (record) {
         books.change(line.work.kind, id, {invoiceId});
+        continue;
+      }
+      others ??= (yield* books.where('invoices', {jobId})).filter(
+        each => each.id !== invoiceId,
+      );
+      const biller = billerOf(id, others);
+      if (biller) {
+        throw billedTwice(line, index, ...wordsFor(biller));
       }
     }
   }

@@ -241,24 +241,32 @@ test('a job at a deleted site is saved without it, at its address', async () => 
   });
 });
 
-test('hours that a colleague billed meanwhile are not billed twice, and Fix keeps the other lines', async () => {
-  const {id} = await owner.post('/time-entries', {
-    jobId: job.id,
-    ...hour('09', 14),
-  });
-  const labor = {...lineAt('95')[0], work: {kind: 'timeEntries', ids: [id]}};
-  const mine = createStep('invoices', {
-    jobId: job.id,
-    taxRatePct: 0,
-    lines: [labor, ...lineAt('20')],
-  });
-  const piece = await refused([mine], () =>
-    sentInvoice(owner, job.id, 0, {lines: [labor]}),
-  );
-  expect(piece.write.refusal.message).toMatch(/^“Work” is already on INV-0001/);
-  expect(piece.remedy).toBe('form');
+test.each(['billed', 'billed and deleted'])(
+  'hours that a colleague %s meanwhile are not billed twice, and Fix keeps the other lines',
+  async what => {
+    const {id} = await owner.post('/time-entries', {
+      jobId: job.id,
+      ...hour('09', 14),
+    });
+    const labor = {...lineAt('95')[0], work: {kind: 'timeEntries', ids: [id]}};
+    const mine = createStep('invoices', {
+      jobId: job.id,
+      taxRatePct: 0,
+      lines: [labor, ...lineAt('20')],
+    });
+    const piece = await refused([mine], async () => {
+      await sentInvoice(owner, job.id, 0, {lines: [labor]});
+      if (what !== 'billed') {
+        await owner.delete(`/time-entries/${id}`);
+      }
+    });
+    expect(piece.write.refusal.message).toMatch(
+      /^“Work” is already on INV-0001/,
+    );
+    expect(piece.remedy).toBe('form');
 
-  const {initialValues, prepare} = phone.rescue.formFor(piece);
-  await fix(piece, prepare(initialValues));
-  expect((await owner.get(`/invoices/${mine.id}`)).total).toBe('20.00');
-});
+    const {initialValues, prepare} = phone.rescue.formFor(piece);
+    await fix(piece, prepare(initialValues));
+    expect((await owner.get(`/invoices/${mine.id}`)).total).toBe('20.00');
+  },
+);
