@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {newOwner} from '../../testing/api.js';
-import {importFile} from '../../testing/imports.js';
+import {importFile, workbookOf} from '../../testing/imports.js';
 import {allOf} from '../../testing/sampleBusiness.js';
 import {startTestServer} from '../../testing/server.js';
 
@@ -88,4 +88,15 @@ test('a price keeps its amount when a unit follows it', async () => {
     ),
     ['4.50 Price: 4.50 each', '75.00 Price: $75/hr'],
   );
+});
+
+test("a workbook's time of day is no date", async () => {
+  const List = [
+    ['Name', 'Call at'],
+    ['Ida', new Date('1899-12-30T12:30Z')],
+  ];
+  const stored = await imported('customers', workbookOf({List}));
+  assert.deepEqual(await stored('/customers', ({notes}) => notes), [
+    'Call at: 12:30',
+  ]);
 });

@@ -27,7 +27,9 @@ const unreadable = () =>
 
 const cellOf = value => {
   if (value instanceof Date) {
-    return value.toJSON()?.slice(0, 10) ?? '';
+    // A time of day alone falls on a workbook's day zero.
+    const text = new Date(Math.round(value / 1000) * 1000).toJSON() ?? '';
+    return text < '1900' ? text.slice(11, 16) : text.slice(0, 10);
   }
   return typeof value === 'number'
     ? Number(value.toPrecision(DIGITS))
