@@ -35,7 +35,8 @@ export const memoryStorage = (rows = new Map()) => {
 };
 
 // What survives a restart, and the network. `link.fault(config)` may give
-// 'drop' (the request is lost) or 'lose' (its reply is).
+// 'drop' (the request is lost) or 'lose' (its reply is). `link.overhear(config, response)`
+// is told of each good reply, lost or not.
 export const makeHardware = site => {
   const link = {online: true, metered: false, fault: () => null, requests: []};
   const chances = new Set();
@@ -54,7 +55,10 @@ export const makeHardware = site => {
     }
     link.requests.push(`${config.method.toUpperCase()} ${config.url}`);
     const outcome = real({...config, proxy: false});
-    await outcome.catch(() => {});
+    await outcome.then(
+      response => link.overhear?.(config, response),
+      () => {},
+    );
     if (fault === 'lose' || !link.online) {
       throw failure;
     }

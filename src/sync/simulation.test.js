@@ -16,7 +16,7 @@ import {valuesLostInSilence} from '../../testing/simulation/values';
 import {World} from '../../testing/simulation/world';
 import {checksumOf, fetchFile} from '../../testing/uploads';
 
-const WRITES = Number(process.env.SIMULATION_WRITES ?? 450);
+const WRITES = Number(process.env.SIMULATION_WRITES ?? 500);
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const WRITES_A_BUSINESS = Math.min(WRITES, 1000);
 const SEEDS = Array.from(

@@ -57,7 +57,10 @@ export const untrueMails = async world => {
         key,
         ...phone.queuedBehind
           .get(key)
-          .filter(each => !phone.everSetAside.has(each)),
+          .filter(
+            each =>
+              !phone.everSetAside.has(each) && !phone.turnedAway.has(each),
+          ),
       ]
         .map(each => applied.get(each))
         .filter(Boolean);

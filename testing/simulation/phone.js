@@ -40,6 +40,8 @@ export class Phone {
   refusals = new Map();
   // By a write's key, those behind it in the queue when it first reached the server.
   queuedBehind = new Map();
+  // The writes that the server has turned away, whether or not the device heard.
+  turnedAway = new Set();
   // What a technician's device held, and should not have.
   leaks = [];
   faulty = false;
@@ -53,6 +55,13 @@ export class Phone {
       this.faulty && this.filesStall && url.endsWith('/file')
         ? 'drop'
         : faultsNow() && world.count(world.weather.pick(['drop', 'lose']));
+    hardware.link.overhear = ({url}, {status, data}) => {
+      if (url === '/queue' && status === 200) {
+        JSON.parse(data)
+          .results.filter(({refusal, skipped}) => refusal || skipped)
+          .forEach(({key}) => this.turnedAway.add(key));
+      }
+    };
     const send = config => {
       const {length} = hardware.link.requests;
       const answer = hardware.adapter(config);
