@@ -50,7 +50,8 @@ export const clearCacheFolders = () =>
 
 // A phone's networking reads a `{uri, name, type}` part from the disk. Node's needs a Blob.
 export class PhoneFormData extends FormData {
-  append(field, {uri, name, type}) {
-    super.append(field, new File([bytesAt(uri)], name, {type}));
+  append(field, part) {
+    const {uri, name, type} = part;
+    super.append(field, uri ? new File([bytesAt(uri)], name, {type}) : part);
   }
 }
