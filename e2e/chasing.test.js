@@ -30,10 +30,17 @@ test('everyone overdue is reminded in 3 taps from the dashboard, with no signal'
 
   await page.context().setOffline(false);
   const totalsFor = ({email}) =>
-    waitFor(async () => {
-      const mails = await mailsTo(rig.site, email);
-      return mails.length && mails.map(({text}) => /Total overdue: (.+)/.exec(text)[1]);
-    }, 'the reminder', 30000);
+    waitFor(
+      async () => {
+        const mails = await mailsTo(rig.site, email);
+        return (
+          mails.length &&
+          mails.map(({text}) => /Total overdue: (.+)/.exec(text)[1])
+        );
+      },
+      'the reminder',
+      30000,
+    );
   assert.deepEqual(await totalsFor(dana), ['$200.00']);
   assert.deepEqual(await totalsFor(eli), ['$100.00']);
 });

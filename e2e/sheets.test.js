@@ -8,9 +8,13 @@ import {hold} from '../testing/scheduleScreens.js';
 const rig = browserRig();
 
 test('a sheet follows its handle, and a long pull closes it once what was typed may go', async () => {
-  const page = await rig.openAs(await newOwner(rig.site), {reducedMotion: 'no-preference'});
+  const page = await rig.openAs(await newOwner(rig.site), {
+    reducedMotion: 'no-preference',
+  });
   await follow(page, 'team');
-  await button(page, /^Invite/).first().tap();
+  await button(page, /^Invite/)
+    .first()
+    .tap();
   const grip = page.getByTestId('sheet-grip');
   const atRest = async () => {
     await (await grip.elementHandle()).waitForElementState('stable');

@@ -14,8 +14,10 @@ import {waitFor} from '../testing/waitFor.js';
 const rig = browserRig({startAt: THIS_MORNING});
 
 const tab = (page, name) => page.getByRole('tab', {name, exact: true}).tap();
-const checkbox = (page, name) => page.getByRole('checkbox', {name}).filter({visible: true});
-const tap = (page, name) => button(page, name).filter({visible: true}).last().tap();
+const checkbox = (page, name) =>
+  page.getByRole('checkbox', {name}).filter({visible: true});
+const tap = (page, name) =>
+  button(page, name).filter({visible: true}).last().tap();
 
 const signByFinger = async page => {
   const pad = page.getByTestId('signature-pad');
@@ -36,7 +38,11 @@ const signByFinger = async page => {
 
 const photograph = async (page, colour, label) => {
   await tab(page, 'Documents');
-  await tapAndChoose(page, button(page, 'Photo').first(), pictureFile(await plainPicture(colour)));
+  await tapAndChoose(
+    page,
+    button(page, 'Photo').first(),
+    pictureFile(await plainPicture(colour)),
+  );
   await see(page, 'Photo saved');
   await button(page, /^Photo, (?!.*Before)/).tap();
   await checkbox(page, label).tap();
@@ -49,9 +55,16 @@ test('a technician records a whole visit with no signal, and the office complete
   const {jobId} = await book('Water heater swap', ann, '09:00');
   const {customerId} = await owner.get(`/jobs/${jobId}`);
   await owner.patch(`/customers/${customerId}`, {email: 'dana@example.test'});
-  const valve = await owner.post('/price-items', {name: 'Relief valve', unitPrice: 48});
-  await owner.post('/checklist-templates', {name: 'Heater', items: 'Drain the tank\nCheck the flue'});
-  const listed = async path => (await owner.get(`${path}?jobId=${jobId}`)).items;
+  const valve = await owner.post('/price-items', {
+    name: 'Relief valve',
+    unitPrice: 48,
+  });
+  await owner.post('/checklist-templates', {
+    name: 'Heater',
+    items: 'Drain the tank\nCheck the flue',
+  });
+  const listed = async path =>
+    (await owner.get(`${path}?jobId=${jobId}`)).items;
 
   const office = await rig.openAs(owner, {screen: 'tabletOnSide'});
   await office.goto(`jobs/${jobId}`);
@@ -69,7 +82,10 @@ test('a technician records a whole visit with no signal, and the office complete
   await see(phone, 'Lockbox 4471');
   await phone.context().setOffline(true);
   await tap(phone, 'Clock in');
-  await phone.getByRole('group', {name: 'Your visit'}).getByText('Water heater swap').tap();
+  await phone
+    .getByRole('group', {name: 'Your visit'})
+    .getByText('Water heater swap')
+    .tap();
   await see(phone, '(212) 555-0177');
   await photograph(phone, 'sienna', 'Before');
   await checkbox(phone, /Drain the tank/).tap();
@@ -100,26 +116,41 @@ test('a technician records a whole visit with no signal, and the office complete
   await phone.context().setOffline(false);
   const documents = await waitFor(async () => {
     const all = await listed('/documents');
-    return all.filter(each => each.uploadState === 'uploaded').length === 3 && all;
+    return (
+      all.filter(each => each.uploadState === 'uploaded').length === 3 && all
+    );
   });
   const signature = documents.find(each => each.signedBy === 'Sam Okafor');
-  assert.match(signature.body, /Done: Drain the tank\nNot done: Check the flue/);
-  const [ink] = (await sharp((await fetchFile(owner, signature.id)).body).stats()).channels;
+  assert.match(
+    signature.body,
+    /Done: Drain the tank\nNot done: Check the flue/,
+  );
+  const [ink] = (
+    await sharp((await fetchFile(owner, signature.id)).body).stats()
+  ).channels;
   assert.ok(ink.min < 40 && ink.mean > 220, 'dark ink on white');
-  assert.deepEqual(documents.map(each => each.label).sort(), ['after', 'before', null]);
+  assert.deepEqual(documents.map(each => each.label).sort(), [
+    'after',
+    'before',
+    null,
+  ]);
   const [part] = await listed('/parts');
   assert.deepEqual([part.priceItemId, part.quantity], [valve.id, '2']);
 
   await office.goto('dashboard');
   await see(office, 'Water heater swap · Ann Lee: Lit and tested.');
   await tap(office, 'Complete and invoice');
-  await waitFor(async () => (await owner.get(`/jobs/${jobId}`)).status === 'completed');
+  await waitFor(
+    async () => (await owner.get(`/jobs/${jobId}`)).status === 'completed',
+  );
 
   await office.goto(`jobs/${jobId}`);
   await tap(office, /^Job report/);
   await tap(office, 'Email');
   await tap(office, 'Send');
-  const mail = await waitFor(async () => (await mailsTo(rig.site, 'dana@example.test'))[0]);
+  const mail = await waitFor(
+    async () => (await mailsTo(rig.site, 'dana@example.test'))[0],
+  );
   const report = pdfText(mail.attachments[0].content);
   for (const words of ['Drain the tank', 'Before', 'After', 'Sam Okafor']) {
     assert.ok(report.includes(words), words);

@@ -5,7 +5,11 @@ import {generateKeyPairSync, randomUUID, webcrypto} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {BasicConstraintsExtension, Extension, X509CertificateGenerator} from '@peculiar/x509';
+import {
+  BasicConstraintsExtension,
+  Extension,
+  X509CertificateGenerator,
+} from '@peculiar/x509';
 import Fastify from 'fastify';
 import {CompactSign, exportJWK, jwtVerify, SignJWT} from 'jose';
 import {DAY_MS, toInstant} from '../domain/calendar/calendar.js';
@@ -24,7 +28,10 @@ const pemOf = key => key.export({type: 'pkcs8', format: 'pem'});
 const bearerOf = ({headers}) => headers.authorization.slice('Bearer '.length);
 
 // As in Apple's chain, the signer's curve is smaller than its authorities'.
-const newCertificate = async (subject, {issuer, mark, isAuthority = true} = {}) => {
+const newCertificate = async (
+  subject,
+  {issuer, mark, isAuthority = true} = {},
+) => {
   const curve = {name: 'ECDSA', namedCurve: isAuthority ? 'P-384' : 'P-256'};
   const keys = await webcrypto.subtle.generateKey(curve, true, ['sign']);
   const certificate = await X509CertificateGenerator.create({
@@ -35,15 +42,26 @@ const newCertificate = async (subject, {issuer, mark, isAuthority = true} = {}) 
     publicKey: keys.publicKey,
     signingKey: (issuer?.keys ?? keys).privateKey,
     signingAlgorithm: {name: 'ECDSA', hash: 'SHA-384'},
-    extensions: [new BasicConstraintsExtension(isAuthority), ...(mark ? [new Extension(mark, false, ASN1_NULL)] : [])],
+    extensions: [
+      new BasicConstraintsExtension(isAuthority),
+      ...(mark ? [new Extension(mark, false, ASN1_NULL)] : []),
+    ],
   });
   return {keys, certificate};
 };
 
 // Gives a way to sign as the App Store does. With another root, or an option off, it is a forger's.
 const newSigner = async (root, {isMarked = true, isAuthority = true} = {}) => {
-  const authority = await newCertificate('CN=Authority', {issuer: root, mark: AUTHORITY_MARK, isAuthority});
-  const signer = await newCertificate('CN=Signer', {issuer: authority, mark: isMarked && SIGNER_MARK, isAuthority: false});
+  const authority = await newCertificate('CN=Authority', {
+    issuer: root,
+    mark: AUTHORITY_MARK,
+    isAuthority,
+  });
+  const signer = await newCertificate('CN=Signer', {
+    issuer: authority,
+    mark: isMarked && SIGNER_MARK,
+    isAuthority: false,
+  });
   const x5c = [signer, authority, root].map(({certificate}) =>
     certificate.toString('base64'),
   );

@@ -40,7 +40,10 @@ test('a customer who was just reminded is left a week, and an import a day', () 
     dayFor([unpaid('2026-01-08', {at: NOW}), unpaid('2026-03-09')]),
     '2026-03-17',
   );
-  assert.equal(dayFor([{...unpaid('2026-01-08'), createdAt: NOW}]), '2026-03-11');
+  assert.equal(
+    dayFor([{...unpaid('2026-01-08'), createdAt: NOW}]),
+    '2026-03-11',
+  );
 });
 
 test('a reminder that bounced goes again only to a new address', () => {
@@ -55,22 +58,33 @@ test('work on days in a row is announced once', () => {
     startAt: `2026-03-${day}T20:00:00.000Z`,
     endAt: `2026-03-${day}T23:00:00.000Z`,
   }));
-  const {day, about} = nextVisitReminder({business, customer, job: {}, visits}, NOW);
+  const {day, about} = nextVisitReminder(
+    {business, customer, job: {}, visits},
+    NOW,
+  );
   assert.deepEqual([day, about], ['2026-03-15', '2026-03-16']);
 });
 
 test("a turn keeps its day of the month, or takes a short month's last", () => {
   const leap = {startsOn: '2024-02-29', every: 'year', endsOn: '2028-02-29'};
   assert.deepEqual(
-    ['2024-03-01', '2027-03-01', '2028-03-01'].map(from => turnFrom(leap, from)),
+    ['2024-03-01', '2027-03-01', '2028-03-01'].map(from =>
+      turnFrom(leap, from),
+    ),
     ['2025-02-28', '2028-02-29', null],
   );
 });
 
 test('saving a contract repeats no turn, and loses none that is waiting', () => {
   const nextOn = state =>
-    nextOnAfterSaving({startsOn: '2025-01-31', every: 'month', ...state}, '2026-03-31');
+    nextOnAfterSaving(
+      {startsOn: '2025-01-31', every: 'month', ...state},
+      '2026-03-31',
+    );
   assert.equal(nextOn({}), '2026-03-31');
   assert.equal(nextOn({lastOn: '2026-03-31'}), '2026-04-30');
-  assert.equal(nextOn({lastOn: '2026-01-31', nextOn: '2026-02-28'}), '2026-02-28');
+  assert.equal(
+    nextOn({lastOn: '2026-01-31', nextOn: '2026-02-28'}),
+    '2026-02-28',
+  );
 });

@@ -149,5 +149,8 @@ test('Android: a release does not build without an https:// server', () => {
   const [, pattern] = gradle.match(/apiUrl ==~ "(.+)"/);
   const builds = address => new RegExp(`^${pattern}$`).test(address);
   assert.ok(builds('https://jobs.example.com'));
-  assert.deepEqual(['', 'https://', 'http://localhost:3000'].filter(builds), []);
+  assert.deepEqual(
+    ['', 'https://', 'http://localhost:3000'].filter(builds),
+    [],
+  );
 });

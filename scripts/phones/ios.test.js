@@ -155,7 +155,9 @@ test('iOS: React Native is prebuilt, and pods are patched before they are read',
 test('iOS: a release does not build without an https:// server', t => {
   const [{buildPhases}] = objectsOf('PBXNativeTarget');
   const {value} = buildPhases.find(({comment}) => /HTTPS/.test(comment));
-  const script = JSON.parse(objects.PBXShellScriptBuildPhase[value].shellScript);
+  const script = JSON.parse(
+    objects.PBXShellScriptBuildPhase[value].shellScript,
+  );
   const BUILD_DIR = fs.mkdtempSync(path.join(os.tmpdir(), 'xcode-'));
   t.after(() => fs.rmSync(BUILD_DIR, {recursive: true}));
   const header = 'GeneratedInfoPlistDotEnv.h';

@@ -118,7 +118,10 @@ test("an owner's business goes only with the flag, and no other business is touc
   await operate('carry-out', owner.email, '--delete-business');
   assert.deepEqual(await tablesHolding(owner.business.id), []);
   assert.deepEqual(await tablesHolding(owner.email), ['mails']);
-  assert.deepEqual([path.dirname(file), otherFile].map(fs.existsSync), [false, true]);
+  assert.deepEqual([path.dirname(file), otherFile].map(fs.existsSync), [
+    false,
+    true,
+  ]);
   assert.equal((await other.get(`/jobs/${otherJob.id}`)).id, otherJob.id);
   const oldToken = technician.accessToken;
   assert.equal((await technician.get('/me')).business, null);

@@ -24,7 +24,8 @@ import {visitAt} from '../../testing/visits.js';
 import {waitFor} from '../../testing/waitFor.js';
 
 const FIRST_DAY = '2026-01-01';
-const MONTH_ENDS = `2026-01-31 2026-02-28 2026-03-31 2026-04-30 2026-05-31 2026-06-30
+const MONTH_ENDS =
+  `2026-01-31 2026-02-28 2026-03-31 2026-04-30 2026-05-31 2026-06-30
   2026-07-31 2026-08-31 2026-09-30 2026-10-31 2026-11-30 2026-12-31 2027-01-31
   2027-02-28`.split(/\s+/);
 const monthly = day => MONTH_ENDS.map(end => end.slice(0, 8) + day);
@@ -157,7 +158,9 @@ test(
       await mailGone();
       if (day.endsWith('-28')) {
         const office = owner();
-        const {items} = await office.get(`/invoices?jobId=${late.id}&status=sent`);
+        const {items} = await office.get(
+          `/invoices?jobId=${late.id}&status=sent`,
+        );
         await pay(office, items[0], 45);
       }
     }
@@ -181,15 +184,12 @@ test(
 
     const written = days => days.map(day => formatDay(day));
     const [INVOICE, OWED] = [/Balance due: .* by (.+)/, /Total overdue: (.+)/];
-    assert.deepEqual(
-      await Promise.all(debtors.map(job => toldTo(job, OWED))),
-      [
-        ...Array(3).fill([]),
-        ['$70.00'],
-        ...Array(6).fill(['$100.00']),
-        ...Array(15).fill(['$200.00']),
-      ],
-    );
+    assert.deepEqual(await Promise.all(debtors.map(job => toldTo(job, OWED))), [
+      ...Array(3).fill([]),
+      ['$70.00'],
+      ...Array(6).fill(['$100.00']),
+      ...Array(15).fill(['$200.00']),
+    ]);
     assert.deepEqual(await toldTo(leftOut, OWED), []);
     assert.deepEqual(
       await toldTo(leftOut, INVOICE),

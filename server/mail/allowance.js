@@ -26,13 +26,7 @@ export const spendMailAllowance = async (tx, settings, books, mails) => {
       reason: `A free trial can send ${trialMailsPerDay} emails a day, and a subscription has no daily limit.`,
     };
     const addresses = mails.flatMap(({to}) => addressesIn(to));
-    await throttle(
-      tx,
-      now,
-      trialKey(business),
-      rate,
-      addresses.length,
-    );
+    await throttle(tx, now, trialKey(business), rate, addresses.length);
   }
   await throttle(
     tx,

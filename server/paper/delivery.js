@@ -52,18 +52,18 @@ export const reportDeliveryOn =
     const member = await ownerOf(server.db, businessId);
     await commit(server, {member, request: 'mail'}, async ({books, run}) => {
       for (const {id} of records) {
-      const record = await run(books.find(kind, id));
-      if (isNews(record)) {
-        books.change(kind, id, {
-          [field]: {
-            ...record[field],
-            state,
-            reason,
-            ...refused,
-            reportedAt: books.now,
-          },
-        });
+        const record = await run(books.find(kind, id));
+        if (isNews(record)) {
+          books.change(kind, id, {
+            [field]: {
+              ...record[field],
+              state,
+              reason,
+              ...refused,
+              reportedAt: books.now,
+            },
+          });
+        }
       }
-}
     });
   };

@@ -1,9 +1,5 @@
 // Sends what the rules ask for, and makes repeating invoices. Every process runs this.
-import {
-  addMs,
-  dayOf,
-  MINUTE_MS,
-} from '../../domain/calendar/calendar.js';
+import {addMs, dayOf, MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {addressesIn} from '../../domain/contacts/emailLists.js';
 import {whyRulesWait} from '../../domain/reminders/daytime.js';
 import {planOf} from '../../domain/reminders/plan.js';

@@ -8,10 +8,7 @@ import {
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
 import {whyRulesWait} from '../../domain/reminders/daytime.js';
-import {
-  takesReminders,
-  USUAL_MESSAGE,
-} from '../../domain/reminders/overdue.js';
+import {takesReminders, USUAL_MESSAGE} from '../../domain/reminders/overdue.js';
 import {businessById, recordById, recordsAmong} from '../db/records.js';
 import {storedInvoicePaper} from '../invoices/pdf.js';
 import {isReplaced, reportDeliveryOn} from '../paper/delivery.js';

@@ -26,7 +26,10 @@ export const businessesWithRules = async (db, now) => {
     .selectFrom('business')
     .select('id')
     .where(({eb, or}) =>
-      or([eb('overdueReminderDays', '!=', '[]'), eb('remindsOfVisits', '=', 1)]),
+      or([
+        eb('overdueReminderDays', '!=', '[]'),
+        eb('remindsOfVisits', '=', 1),
+      ]),
     )
     .union(
       db

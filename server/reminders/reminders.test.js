@@ -42,11 +42,15 @@ const begin = async (rules, {onTrial} = {}) => {
 
 // Until each mail has gone, or been put off.
 const mailTried = () =>
-  waitFor(async () => {
-    site.server.mailer.wake();
-    const mails = await site.sql('select "dueAt", faults from mails');
-    return mails.every(mail => mail.dueAt > site.clock.now() && !mail.faults);
-  }, 'the mail', 30000);
+  waitFor(
+    async () => {
+      site.server.mailer.wake();
+      const mails = await site.sql('select "dueAt", faults from mails');
+      return mails.every(mail => mail.dueAt > site.clock.now() && !mail.faults);
+    },
+    'the mail',
+    30000,
+  );
 
 const goTo = async (...when) => {
   site.clock.set(inNewYork(...when));

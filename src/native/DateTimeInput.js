@@ -69,7 +69,9 @@ export const DateTimeInput = ({
 
   const choose = chosen => {
     // iOS reports each turn of a wheel, the month's too. Only a tap changes the day alone.
-    setOpen(onIos && (mode === 'time' || !moment(chosen).isSame(date, 'month')));
+    setOpen(
+      onIos && (mode === 'time' || !moment(chosen).isSame(date, 'month')),
+    );
     onChange(moment(chosen).format(stored));
   };
 

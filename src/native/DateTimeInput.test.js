@@ -55,7 +55,12 @@ if (Platform.OS === 'ios') {
       return <DateTimeInput mode="date" label="Due" {...{value, onChange}} />;
     };
     const report = date =>
-      fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+      fireEvent(
+        screen.UNSAFE_getByType(DateTimePicker),
+        'valueChange',
+        {},
+        date,
+      );
     render(<Due />, {wrapper: LookProvider});
     fireEvent.press(screen.getByRole('button', {name: 'Due'}));
     await screen.findByRole('button', {name: 'Done'});

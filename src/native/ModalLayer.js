@@ -10,7 +10,13 @@ import {
 } from 'react';
 // eslint-disable-next-line no-restricted-imports
 import {Modal, Platform} from 'react-native';
-import {askForTurn, endArrival, hasTurn, retryUnlessArrived, watchTurns} from './modalTurns';
+import {
+  askForTurn,
+  endArrival,
+  hasTurn,
+  retryUnlessArrived,
+  watchTurns,
+} from './modalTurns';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 

@@ -131,13 +131,15 @@ const unlessCancelled = instead => error => {
 export const phoneStore = {
   name,
   held: atStore(held, UNREACHABLE),
-  prices: atStore(async () =>
-    (await offersOf([...PRODUCTS.keys()])).map(offer => ({
-      productId: offer.id,
-      amount: String(offer.price ?? 0),
-      currency: offer.currency,
-      text: offer.displayPrice,
-    })), UNREACHABLE,
+  prices: atStore(
+    async () =>
+      (await offersOf([...PRODUCTS.keys()])).map(offer => ({
+        productId: offer.id,
+        amount: String(offer.price ?? 0),
+        currency: offer.currency,
+        text: offer.displayPrice,
+      })),
+    UNREACHABLE,
   ),
   buy: atStore(async (sku, buyer) => {
     const request = isApple

@@ -7,11 +7,18 @@ const focusAmount = nativeHalf => {
   const ref = createRef();
   render(
     <FieldScroll testID="page">
-      <FieldInput ref={ref} selectTextOnFocus aria-label="Amount" value="80.00" />
+      <FieldInput
+        ref={ref}
+        selectTextOnFocus
+        aria-label="Amount"
+        value="80.00"
+      />
     </FieldScroll>,
   );
   Object.assign(ref.current, nativeHalf);
-  fireEvent(screen.getByTestId('page'), 'layout', {nativeEvent: {layout: {height: 600}}});
+  fireEvent(screen.getByTestId('page'), 'layout', {
+    nativeEvent: {layout: {height: 600}},
+  });
   fireEvent(screen.getByLabelText('Amount'), 'focus');
 };
 
@@ -20,7 +27,9 @@ if (Platform.OS === 'android') {
     const setSelection = jest.fn();
     focusAmount({setSelection});
     expect(setSelection.mock.calls).toEqual([[0, 5]]);
-    expect(screen.UNSAFE_getByType(TextInput).props.selectTextOnFocus).toBe(false);
+    expect(screen.UNSAFE_getByType(TextInput).props.selectTextOnFocus).toBe(
+      false,
+    );
   });
 } else {
   test('a low field scrolls into view when the keyboard shrinks the page', () => {
@@ -30,7 +39,9 @@ if (Platform.OS === 'android') {
       measureLayout: (_, measured) => measured(16, 500, 328, 48),
     });
     expect(scrollTo).not.toHaveBeenCalled();
-    fireEvent(screen.getByTestId('page'), 'layout', {nativeEvent: {layout: {height: 300}}});
+    fireEvent(screen.getByTestId('page'), 'layout', {
+      nativeEvent: {layout: {height: 300}},
+    });
     expect(scrollTo.mock.calls).toEqual([[{y: 280}]]);
   });
 }

@@ -9,7 +9,12 @@ import {day, nested, text} from '../fieldTypes.js';
 import {KINDS, readOnlyFieldsOf} from '../kinds.js';
 import {removeRecord} from '../links.js';
 import {demand} from '../permissions.js';
-import {demandAuthor, derivedId, needJobToRecordOn, titledBySubject} from '../sharedRules.js';
+import {
+  demandAuthor,
+  derivedId,
+  needJobToRecordOn,
+  titledBySubject,
+} from '../sharedRules.js';
 
 // A document on a job belongs to that job's customer.
 function* file(books, {id, jobId, customerId}) {

@@ -30,7 +30,9 @@ export const lineSchema = recordOf({
   taxable: flagField()
     .transform(value => (value === true ? undefined : value))
     .meta({since}),
-}).meta({readOnly: ['id', 'invoiceId', 'quoteId', 'repeatingInvoiceId', 'lineTotal']});
+}).meta({
+  readOnly: ['id', 'invoiceId', 'quoteId', 'repeatingInvoiceId', 'lineTotal'],
+});
 
 export const linesField = (schema = lineSchema) =>
   json({

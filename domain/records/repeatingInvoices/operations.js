@@ -36,5 +36,7 @@ function* update(books, id, edits) {
 }
 
 export default {
-// `billedOn` is the day of an invoice that was written by hand, and stands for the first turn.
-create: {inputs: {billedOn: day({label: false})}, run: create}, update: {run: update}};
+  // `billedOn` is the day of an invoice that was written by hand, and stands for the first turn.
+  create: {inputs: {billedOn: day({label: false})}, run: create},
+  update: {run: update},
+};

@@ -22,7 +22,13 @@ export const ContactButtons = ({
         />
       )}
       {!!phoneE164 && (
-        <Button grow={1} variant="outline" icon={MessageSquare} label="Text" onPress={() => textNumber(phoneE164)} />
+        <Button
+          grow={1}
+          variant="outline"
+          icon={MessageSquare}
+          label="Text"
+          onPress={() => textNumber(phoneE164)}
+        />
       )}
       {!!email && (
         <Button

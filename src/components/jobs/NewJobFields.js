@@ -124,7 +124,8 @@ export const NewJobFields = ({autoFocus, askEmail, keepsAddress}) => {
       !keepsAddress &&
       (values.siteId || ['', chosen?.address].includes(values.address));
     const address = follows ? (customer?.address ?? '') : values.address;
-    const site = customer && siteAt(sites.by('customerId', customer.id), address);
+    const site =
+      customer && siteAt(sites.by('customerId', customer.id), address);
     setValues({
       ...values,
       customerId: customer?.id ?? null,

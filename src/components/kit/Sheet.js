@@ -35,7 +35,10 @@ export const Overlay = ({label, onClose, style, children}) => {
   useShieldOnLeaving();
   const inFront = useIsInFront();
   return (
-    <ModalLayer label={label} visible={inFront} onClose={() => closeTopmost(onClose)}>
+    <ModalLayer
+      label={label}
+      visible={inFront}
+      onClose={() => closeTopmost(onClose)}>
       <SafeAreaProvider>
         <Scrim behavior="padding" style={style}>
           <Pressable
@@ -86,7 +89,9 @@ export const Sheet = ({
     </>
   );
   const body = scroll ? (
-    <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={BODY}>
+    <FieldScroll
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={BODY}>
       {children}
     </FieldScroll>
   ) : (
@@ -96,7 +101,10 @@ export const Sheet = ({
   );
   return (
     <Overlay label={title} onClose={onClose} style={wide ? CENTRED : AT_BOTTOM}>
-      <SlidingPanel fixed={wide} onClose={onClose} style={[SIZE, !scroll && TALL]}>
+      <SlidingPanel
+        fixed={wide}
+        onClose={onClose}
+        style={[SIZE, !scroll && TALL]}>
         {grip => (
           <Panel edges={wide ? [] : ['bottom', 'left', 'right']} $wide={wide}>
             {grip(heading)}

@@ -2,7 +2,13 @@ import {useState} from 'react';
 import {Modal, Platform, TextInput} from 'react-native';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {navigationRef, openScreen} from '~routes/navigation';
 import {LookProvider} from '~theme';
 import {confirmAction} from '~utils/notices';
@@ -44,7 +50,8 @@ let refusals;
 beforeEach(async () => {
   await waitFor(() => expect(appWindow.busy).toBe(false));
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  refusals = () => logged.mock.calls.filter(([text]) => /iOS refuses/.test(text));
+  refusals = () =>
+    logged.mock.calls.filter(([text]) => /iOS refuses/.test(text));
 });
 afterEach(() => console.error.mockRestore());
 

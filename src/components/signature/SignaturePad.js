@@ -35,7 +35,9 @@ export const SignaturePad = ({value, onChange, invalid, ref}) => {
 
   useImperativeHandle(ref, () => ({
     toPng: async () => {
-      const png = await new Promise(resolve => svg.current.toDataURL(resolve, PICTURE));
+      const png = await new Promise(resolve =>
+        svg.current.toDataURL(resolve, PICTURE),
+      );
       if (!png) {
         throw new Error('The signature could not be drawn. Try again.');
       }

@@ -88,12 +88,16 @@ const HeldInvoice = ({invoice, onDeleted}) => {
       onPress: async () => (await deleteDraft(invoice)) && onDeleted(),
     },
     billed && emailing,
-    billed && job && job.status !== 'cancelled' && !invoice.turn && {
-      label: 'Repeat this invoice',
-      detail: 'Monthly, quarterly or yearly',
-      icon: Repeat,
-      onPress: () => navigation.navigate('RepeatEditor', {jobId: job.id, invoiceId: id}),
-    },
+    billed &&
+      job &&
+      job.status !== 'cancelled' &&
+      !invoice.turn && {
+        label: 'Repeat this invoice',
+        detail: 'Monthly, quarterly or yearly',
+        icon: Repeat,
+        onPress: () =>
+          navigation.navigate('RepeatEditor', {jobId: job.id, invoiceId: id}),
+      },
     !isDraft &&
       !isReplaced &&
       job && {

@@ -52,16 +52,18 @@ export const JobBillingTab = ({job}) => {
       <JobRepeats job={job} />
       <JobProfit figures={figures} />
       <PaymentsCard showInvoice payments={payments} />
-      {editable && job.status === 'completed' && !invoices.some(billsTheQuote) && (
-        <Card>
-          <SwitchRow
-            label="No invoice needed"
-            hint="For warranty work or a favor."
-            value={job.noInvoiceNeeded}
-            onChange={mark}
-          />
-        </Card>
-      )}
+      {editable &&
+        job.status === 'completed' &&
+        !invoices.some(billsTheQuote) && (
+          <Card>
+            <SwitchRow
+              label="No invoice needed"
+              hint="For warranty work or a favor."
+              value={job.noInvoiceNeeded}
+              onChange={mark}
+            />
+          </Card>
+        )}
     </JobTabBody>
   );
 };

@@ -21,22 +21,25 @@ const InvoiceTick = ({invoice, isOpen, isTicked, tick}) => {
   const money = useMoney();
   const box = isOpen ? Square : SquareSlash;
   return (
-<Stack gap={0}>    <ListRow
-      role="checkbox"
-      aria-checked={isTicked}
-      aria-disabled={!isOpen}
-      title={invoice.number ?? 'Waiting to send'}
-      subtitle={latenessOf(invoice, useToday())}
-      value={money(invoice.balance)}
-      left={
-        <Icon
-          icon={isTicked ? SquareCheck : box}
-          size={24}
-          color={isTicked ? 'text' : 'muted'}
-        />
-      }
-      chevron={false}
-      onPress={isOpen && (() => tick([invoice], !isTicked))} />
+    <Stack gap={0}>
+      {' '}
+      <ListRow
+        role="checkbox"
+        aria-checked={isTicked}
+        aria-disabled={!isOpen}
+        title={invoice.number ?? 'Waiting to send'}
+        subtitle={latenessOf(invoice, useToday())}
+        value={money(invoice.balance)}
+        left={
+          <Icon
+            icon={isTicked ? SquareCheck : box}
+            size={24}
+            color={isTicked ? 'text' : 'muted'}
+          />
+        }
+        chevron={false}
+        onPress={isOpen && (() => tick([invoice], !isTicked))}
+      />
       <LastReminded invoice={invoice} />
     </Stack>
   );

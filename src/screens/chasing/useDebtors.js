@@ -34,7 +34,8 @@ export const useDebtors = invoiceId => {
         );
         const ticked = open.filter(
           invoice =>
-            ticks[invoice.id] ?? (only ? invoice.id === invoiceId : !noReminders),
+            ticks[invoice.id] ??
+            (only ? invoice.id === invoiceId : !noReminders),
         );
         return {id, customer, invoices: owedBy(id), open, ticked};
       });

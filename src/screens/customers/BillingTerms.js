@@ -3,7 +3,11 @@ import {SwitchField, TextField} from '~components/kit';
 import {useBusiness} from '~hooks/useRecords';
 import {countOf} from '~utils/countOf';
 
-export const termsValuesOf = ({paymentTermsDays, taxExempt = false, noReminders = false}) => ({
+export const termsValuesOf = ({
+  paymentTermsDays,
+  taxExempt = false,
+  noReminders = false,
+}) => ({
   paymentTermsDays: String(paymentTermsDays ?? ''),
   taxExempt,
   noReminders,
@@ -24,7 +28,11 @@ export const withoutUsualTerms = ({
 
 const dueWords = days => (days ? `in ${countOf(days, 'day')}` : 'on receipt');
 
-export const termsWordsOf = ({paymentTermsDays: days, taxExempt, noReminders}) =>
+export const termsWordsOf = ({
+  paymentTermsDays: days,
+  taxExempt,
+  noReminders,
+}) =>
   [
     Number.isInteger(days) && `Invoices are due ${dueWords(days)}`,
     taxExempt && 'Tax exempt',
@@ -46,6 +54,10 @@ export const BillingTerms = () => (
       label="Tax exempt"
       hint="Their new quotes and invoices start with no tax."
     />
-    <SwitchField name="noReminders" label="No automatic reminders" hint="Of overdue invoices, or of visits." />
+    <SwitchField
+      name="noReminders"
+      label="No automatic reminders"
+      hint="Of overdue invoices, or of visits."
+    />
   </>
 );

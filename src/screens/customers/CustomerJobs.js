@@ -13,7 +13,11 @@ export const CustomerJobs = ({customer, site}) => {
   const {navigate} = useNavigation();
   const newJob = canChange('runJobs') && {
     label: 'New job',
-    onPress: () => navigate('JobForm', {customerId: customer.id, ...(site && {siteId: site.id})}),
+    onPress: () =>
+      navigate('JobForm', {
+        customerId: customer.id,
+        ...(site && {siteId: site.id}),
+      }),
   };
   // A landlord's jobs are told apart by where they are.
   const describe = ({createdAt, address}) =>
@@ -31,7 +35,7 @@ export const CustomerJobs = ({customer, site}) => {
       link={newJob}
       customer={customer}
       keeps={site && (job => isAtSite(job, site))}
- order={sortedJobs}
+      order={sortedJobs}
       renderRow={job => (
         <ListRow
           key={job.id}

@@ -7,7 +7,14 @@ import {useCustomerHistory} from './useCustomerHistory';
 const FIRST_ROWS = 5;
 const MORE_ROWS = 25;
 
-export const HistoryCard = ({kind, customer, keeps, order, renderRow, ...card}) => {
+export const HistoryCard = ({
+  kind,
+  customer,
+  keeps,
+  order,
+  renderRow,
+  ...card
+}) => {
   const {records: all, older} = useCustomerHistory(kind, customer);
   const records = keeps ? all.filter(keeps) : all;
   const [rows, setRows] = useState(FIRST_ROWS);

@@ -107,9 +107,7 @@ export const PictureViewer = ({document, pictures}) => {
         />
         <Stack gap={4} style={[DETAILS, short && AT_SIDE]}>
           <ScrollView tabIndex={0} style={!short && FEW_LINES}>
-            {!!words && (
-              <Text color="onViewer">{words}</Text>
-            )}
+            {!!words && <Text color="onViewer">{words}</Text>}
             <Text variant="caption" color="onViewer">
               {facts.filter(Boolean).join(' · ')}
             </Text>

@@ -37,7 +37,11 @@ export const useDocumentMenu = (document, onGone) => {
         title={titleOf(document)}
         onClose={close}
         actions={[
-          !isSignature(document) && {label: 'Rename or edit', icon: Pencil, onPress: edit},
+          !isSignature(document) && {
+            label: 'Rename or edit',
+            icon: Pencil,
+            onPress: edit,
+          },
           expense && {
             label: 'Edit the expense',
             detail: summary,

@@ -20,7 +20,10 @@ test('a phone shares a spreadsheet, and hands the ZIP of everything to its brows
 
   await press(/^Invoice lines/);
   const [{url}] = await waitFor(() => Share.open.mock.lastCall);
-  const csv = Buffer.from(await disk.readFile(pathOfUri(url), 'base64'), 'base64');
+  const csv = Buffer.from(
+    await disk.readFile(pathOfUri(url), 'base64'),
+    'base64',
+  );
   expect(String(csv)).toMatch(/^\uFEFFInvoice,[^]*Čerpadlo/);
 
   Linking.openURL.mockResolvedValueOnce(true);

@@ -78,7 +78,8 @@ const AddJob = ({customerId, siteId, navigation}) => {
   const business = useBusiness();
   const customer = useRecord('customers', customerId);
   const sites = useRelated('sites', 'customerId', customerId);
-  const site = sites.find(({id}) => id === siteId) ?? siteAt(sites, customer?.address);
+  const site =
+    sites.find(({id}) => id === siteId) ?? siteAt(sites, customer?.address);
   const save = useSave();
   const {short} = useLayout();
   const showSaved = useShowSaved('jobs');
@@ -138,5 +139,9 @@ export const JobForm = ({route: {params = {}}, navigation}) =>
       {(job, isGone) => <EditJob {...{job, isGone, navigation}} />}
     </FoundToEdit>
   ) : (
-    <AddJob customerId={params.customerId} siteId={params.siteId} navigation={navigation} />
+    <AddJob
+      customerId={params.customerId}
+      siteId={params.siteId}
+      navigation={navigation}
+    />
   );

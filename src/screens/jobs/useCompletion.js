@@ -47,7 +47,9 @@ export const useCompletion = () => {
   };
 
   const invoice = job => {
-    const draft = readParts(job).invoices.find(({status}) => status === 'draft');
+    const draft = readParts(job).invoices.find(
+      ({status}) => status === 'draft',
+    );
     navigation.navigate(
       'InvoiceEditor',
       draft ? {id: draft.id} : {jobId: job.id},

@@ -26,7 +26,10 @@ export const JobRepeats = ({job}) => {
             icon={Repeat}
             title={`${EVERY_NAMES[repeat.every]} · ${money(repeat.total)}`}
             subtitle={`${repeat.lines[0].description.split('\n')[0]}\n${standingOf(repeat)}`}
-            onPress={editable && (() => navigate('RepeatEditor', {jobId: job.id, id: repeat.id}))}
+            onPress={
+              editable &&
+              (() => navigate('RepeatEditor', {jobId: job.id, id: repeat.id}))
+            }
           />
         </Card>
       ))}

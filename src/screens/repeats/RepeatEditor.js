@@ -79,7 +79,8 @@ const TurnFields = ({repeat, customer}) => {
   const {day} = useLocalWords();
   const today = useToday();
   const first =
-    values.startsOn && nextOnAfterSaving({lastOn: values.billedOn, ...repeat, ...values}, today);
+    values.startsOn &&
+    nextOnAfterSaving({lastOn: values.billedOn, ...repeat, ...values}, today);
   const second = first && turnFrom(values, addDays(first, 1));
   const sendingHint = customer?.email
     ? `It goes to ${customer.email}.`
@@ -92,7 +93,10 @@ const TurnFields = ({repeat, customer}) => {
         label="Starting on"
         hint={
           first
-            ? `Next on ${[first, second].filter(Boolean).map(on => day(on)).join(', then ')}.`
+            ? `Next on ${[first, second]
+                .filter(Boolean)
+                .map(on => day(on))
+                .join(', then ')}.`
             : 'No more invoices fall within these dates.'
         }
       />
@@ -180,11 +184,19 @@ const RepeatForm = ({id, job, opening}) => {
 // A new one needs a `jobId`, and may copy that job's sent invoice `invoiceId`.
 const Opening = ({id, jobId, invoiceId}) => {
   const today = useToday();
-  const {opened, awaited} = useOpenedBill(KIND, {id, jobId}, (repeat, tables) => ({
-    opening: repeat
-      ? valuesOf(repeat)
-      : newValues({jobId, invoice: tables.invoices.get(invoiceId)}, tables, today),
-  }));
+  const {opened, awaited} = useOpenedBill(
+    KIND,
+    {id, jobId},
+    (repeat, tables) => ({
+      opening: repeat
+        ? valuesOf(repeat)
+        : newValues(
+            {jobId, invoice: tables.invoices.get(invoiceId)},
+            tables,
+            today,
+          ),
+    }),
+  );
   return opened?.job ? (
     <RepeatForm id={id} {...opened} />
   ) : (

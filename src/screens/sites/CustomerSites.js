@@ -26,27 +26,35 @@ export const CustomerSites = ({customer}) => {
     navigate('SiteForm', {customerId: customer.id, ...(address && {address})});
 
   return (
-    <TitledCard title="Sites" link={editable && {label: 'New site', onPress: add}}>
-      {places.slice(0, rows).map(({address, site}) =>
-        site ? (
-          <ListRow
-            key={site.id}
-            title={address}
-            subtitle={detailOf(site)}
-            onPress={() => navigate('Site', {id: site.id})}
-          />
-        ) : (
-          <ListRow
-            key={address}
-            title={address}
-            subtitle={editable && 'Add a contact or notes for the crew'}
-            onPress={editable && (() => add(address))}
-          />
-        ),
-      )}
+    <TitledCard
+      title="Sites"
+      link={editable && {label: 'New site', onPress: add}}>
+      {places
+        .slice(0, rows)
+        .map(({address, site}) =>
+          site ? (
+            <ListRow
+              key={site.id}
+              title={address}
+              subtitle={detailOf(site)}
+              onPress={() => navigate('Site', {id: site.id})}
+            />
+          ) : (
+            <ListRow
+              key={address}
+              title={address}
+              subtitle={editable && 'Add a contact or notes for the crew'}
+              onPress={editable && (() => add(address))}
+            />
+          ),
+        )}
       {!places.length && <Text color="muted">No sites yet.</Text>}
       {places.length > rows && (
-        <Button variant="link" label="Show more sites" onPress={() => setRows(rows * ROWS)} />
+        <Button
+          variant="link"
+          label="Show more sites"
+          onPress={() => setRows(rows * ROWS)}
+        />
       )}
     </TitledCard>
   );

@@ -32,7 +32,12 @@ export const AddressLine = ({address}) => {
             {address}
           </Fact>
         </Stack>
-        <IconButton variant="outline" icon={Copy} label="Copy address" onPress={copy} />
+        <IconButton
+          variant="outline"
+          icon={Copy}
+          label="Copy address"
+          onPress={copy}
+        />
       </Row>
     )
   );

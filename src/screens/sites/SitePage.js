@@ -51,7 +51,12 @@ const FoundSite = ({site, customer}) => {
             title={site.address}
             actions={[
               {label: 'Edit site', icon: Pencil, onPress: edit},
-              {label: 'Delete site', icon: Trash, danger: true, onPress: remove},
+              {
+                label: 'Delete site',
+                icon: Trash,
+                danger: true,
+                onPress: remove,
+              },
             ]}
           />
         )

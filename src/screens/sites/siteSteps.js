@@ -16,20 +16,33 @@ export const siteSchema = schemaOf('sites.create')
 export const valuesOfSite = (site, country) => ({
   address: site.address ?? '',
   contactName: site.contactName ?? '',
-  contactPhone: site.contactPhone ? formatPhone(site.contactPhone, country) : '',
+  contactPhone: site.contactPhone
+    ? formatPhone(site.contactPhone, country)
+    : '',
   crewNotes: site.crewNotes ?? '',
   coordinates: coordinatesOf({latitude: null, ...site}),
 });
 
 export const demandNewPlace = (sites, {address}, ownId) => {
-  if (sites.some(each => each.id !== ownId && isSamePlace(each.address, address))) {
+  if (
+    sites.some(each => each.id !== ownId && isSamePlace(each.address, address))
+  ) {
     throw fieldRefusal('address', 'This customer already has a site there.');
   }
 };
 
 // `from` is the address that the form opened with, which may since have been tidied.
-export const stepsToAdd = (customerId, jobs, from, {coordinates, ...values}) => {
-  const site = createStep('sites', {customerId, ...values, ...pinFrom(coordinates)});
+export const stepsToAdd = (
+  customerId,
+  jobs,
+  from,
+  {coordinates, ...values},
+) => {
+  const site = createStep('sites', {
+    customerId,
+    ...values,
+    ...pinFrom(coordinates),
+  });
   const isThere = job =>
     [from, values.address].some(each => each && isSamePlace(job.address, each));
   return [
@@ -41,7 +54,12 @@ export const stepsToAdd = (customerId, jobs, from, {coordinates, ...values}) => 
 };
 
 // A job that was given an address or a pin of its own keeps it.
-export const stepsToEdit = (id, jobs, opened, {coordinates, jobsFollow, ...values}) => {
+export const stepsToEdit = (
+  id,
+  jobs,
+  opened,
+  {coordinates, jobsFollow, ...values},
+) => {
   const pin = coordinates !== opened.coordinates && pinFrom(coordinates);
   const edit = editStep('sites', id, opened, values);
   const here = jobs.filter(job => isOpenJob(job) && job.siteId === id);
@@ -49,7 +67,8 @@ export const stepsToEdit = (id, jobs, opened, {coordinates, jobsFollow, ...value
   const repinned = here.filter(
     job => pin && ['', opened.coordinates].includes(coordinatesOf(job)),
   );
-  const change = fields => job => ifUnchanged(updateStep('jobs', job.id, fields));
+  const change = fields => job =>
+    ifUnchanged(updateStep('jobs', job.id, fields));
   return [
     pin ? updateStep('sites', id, {...edit?.body, ...pin}) : edit,
     ...following.map(change({address: values.address})),

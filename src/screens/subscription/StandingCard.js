@@ -65,9 +65,7 @@ export const StandingCard = () => {
   const {pill, explain} = STATES[subscriptionState];
   const managedAt = MANAGED_AT[business.planTerm?.store];
   return (
-    <TitledCard
-      title={titleOf(business)}
-      right={<Pill {...pill} />}>
+    <TitledCard title={titleOf(business)} right={<Pill {...pill} />}>
       <Text>{explain(business)}</Text>
       <Text variant="small" color="muted">
         {seatsText(useSeats())}

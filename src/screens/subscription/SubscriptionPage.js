@@ -1,7 +1,13 @@
 // The subscription's state, and the plans where this device can buy one.
 import {useSelector} from 'react-redux';
 import {LegalLinks} from '~components/account/LegalLinks';
-import {ErrorState, LoadingState, Page, Text, TitledCard} from '~components/kit';
+import {
+  ErrorState,
+  LoadingState,
+  Page,
+  Text,
+  TitledCard,
+} from '~components/kit';
 import {renewingStoreOf} from '~domain/subscription/subscription';
 import {useAccount} from '~hooks/useAccount';
 import {useService} from '~hooks/useService';
@@ -37,7 +43,11 @@ const Plans = () => {
   const billing = useBilling(service);
   const billedBy = renewingStoreOf({...business, subscriptionState});
   if (!service) {
-    return isConnected ? <Waiting error={error} retry={refetch} /> : <NoPlansOffline />;
+    return isConnected ? (
+      <Waiting error={error} retry={refetch} />
+    ) : (
+      <NoPlansOffline />
+    );
   }
   if (billedBy && billedBy !== billing?.store.name) {
     return <BilledElsewhere store={billedBy} />;

@@ -27,7 +27,11 @@ export const InviteSheet = ({person, onClose}) => {
   const submit = async values => {
     try {
       // Retrying after a lost reply sends no second email.
-      await invite(values, derivedId(formId, JSON.stringify(values)), person?.invite);
+      await invite(
+        values,
+        derivedId(formId, JSON.stringify(values)),
+        person?.invite,
+      );
     } catch (error) {
       if (error.code === 'seat_limit') {
         promptForSeat({onLeave: onClose});

@@ -52,7 +52,11 @@ export const MemberMenu = ({person, onCorrect, onRemove, onClose}) => {
           icon: Mail,
           onPress: sendAgain,
         },
-        person.invite && {label: 'Correct the address', icon: Pencil, onPress: onCorrect},
+        person.invite && {
+          label: 'Correct the address',
+          icon: Pencil,
+          onPress: onCorrect,
+        },
         {label: `Change role to ${role}`, icon: UserCog, onPress: switchRole},
         {
           label: removalOf(person).action,

@@ -92,7 +92,7 @@ export const ClockCard = ({button = true, week = true}) => {
         />
       )}
       {allowed && <DeletedJobBanners />}
-{allowed && <WrapUpOffer />}
+      {allowed && <WrapUpOffer />}
       <Foot spread wrap gap={0}>
         {allowed && (
           <FootLink

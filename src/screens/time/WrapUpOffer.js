@@ -32,7 +32,12 @@ export const WrapUpOffer = () => {
         <Text grow variant="strong">
           How did {jobs.get(jobId).title} go?
         </Text>
-        <IconButton icon={X} label="Skip the wrap-up" style={IN_CORNER} onPress={() => pass(entry.id)} />
+        <IconButton
+          icon={X}
+          label="Skip the wrap-up"
+          style={IN_CORNER}
+          onPress={() => pass(entry.id)}
+        />
       </Row>
       <Row wrap align="stretch">
         {Object.entries(OUTCOME_NAMES).map(([outcome, label]) => (

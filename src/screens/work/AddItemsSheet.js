@@ -43,13 +43,20 @@ const ItemFields = () => {
         <Field label="From a saved list">
           <Row wrap style={CHIP_GAPS}>
             {unused.map(list => (
-              <Chip key={list.id} icon={ListChecks} label={list.name} onPress={() => take(list)} />
+              <Chip
+                key={list.id}
+                icon={ListChecks}
+                label={list.name}
+                onPress={() => take(list)}
+              />
             ))}
           </Row>
         </Field>
       )}
       <ItemsField autoFocus={!lists.length} />
-      {can('runJobs') && <SwitchField name="keepsList" label="Save as a list for other jobs" />}
+      {can('runJobs') && (
+        <SwitchField name="keepsList" label="Save as a list for other jobs" />
+      )}
       {values.keepsList && <TextField name="name" label="Name of the list" />}
     </>
   );

@@ -52,11 +52,17 @@ export const ChecklistCard = ({items, onAdd}) => {
     <TitledCard
       title="Checklist"
       right={
-        <Text variant="label" color={done === items.length ? 'success' : 'muted'}>
+        <Text
+          variant="label"
+          color={done === items.length ? 'success' : 'muted'}>
           {`${done} of ${items.length} done`}
         </Text>
       }>
-      <ProgressBar value={done / items.length} label="Items done" color="success" />
+      <ProgressBar
+        value={done / items.length}
+        label="Items done"
+        color="success"
+      />
       <Stack gap={0}>
         {inListOrder(items).map(item => (
           <Row key={item.id}>
@@ -64,14 +70,23 @@ export const ChecklistCard = ({items, onAdd}) => {
               <ChecklistRow item={item} />
             </Stack>
             {editing && mayChange(item) && (
-              <IconButton icon={Pencil} label={`Edit ${item.text}`} onPress={() => setOpened(item)} />
+              <IconButton
+                icon={Pencil}
+                label={`Edit ${item.text}`}
+                onPress={() => setOpened(item)}
+              />
             )}
           </Row>
         ))}
       </Stack>
       {allowed && (
         <Row spread wrap style={AT_FOOT}>
-          <Button variant="link" icon={Plus} label="Add items" onPress={onAdd} />
+          <Button
+            variant="link"
+            icon={Plus}
+            label="Add items"
+            onPress={onAdd}
+          />
           {items.some(mayChange) && (
             <Button
               variant="link"

@@ -20,7 +20,11 @@ export const ChecklistRow = ({item: {id, text, done, doneBy, doneAt}}) => {
       title={text}
       subtitle={done && byline(doneBy, doneAt)}
       left={
-        <Icon icon={done ? SquareCheck : Square} size={26} color={done ? 'success' : 'muted'} />
+        <Icon
+          icon={done ? SquareCheck : Square}
+          size={26}
+          color={done ? 'success' : 'muted'}
+        />
       }
       chevron={false}
       onPress={allowed && toggle}

@@ -14,5 +14,7 @@ export const DeleteButton = ({kind, id, message, onDeleted}) => {
       onDeleted();
     }
   };
-  return <Button variant="dangerOutline" label={`Delete ${noun}`} onPress={remove} />;
+  return (
+    <Button variant="dangerOutline" label={`Delete ${noun}`} onPress={remove} />
+  );
 };

@@ -26,7 +26,11 @@ const ListSheet = ({opened, onClose}) => {
       schema={savedListSchema}
       onClose={onClose}
       onSubmit={async (values, {initialValues}) => {
-        await save(id ? editStep(KIND, id, initialValues, values) : createStep(KIND, values));
+        await save(
+          id
+            ? editStep(KIND, id, initialValues, values)
+            : createStep(KIND, values),
+        );
         onClose();
       }}>
       <TextField name="name" label="Name of the list" autoFocus={!id} />

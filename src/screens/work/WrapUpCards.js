@@ -76,7 +76,8 @@ const WrapUpCard = ({job, wrapUp, left = [], waits}) => {
       </Row>
       {!!note && <Text selectable>{note}</Text>}
       <Fact icon={ListTodo} color="warning">
-        {left.length > 0 && `Not ticked: ${left.map(({text}) => text).join('; ')}`}
+        {left.length > 0 &&
+          `Not ticked: ${left.map(({text}) => text).join('; ')}`}
       </Fact>
       <Text variant="small" color="muted">
         {byline(createdBy, createdAt)}
@@ -88,7 +89,9 @@ const WrapUpCard = ({job, wrapUp, left = [], waits}) => {
 
 export const WrapUpCards = ({job}) => {
   const answers = useAccount().canChange('runJobs');
-  const [last, ...earlier] = latestFirst(useRelated('wrapUps', 'jobId', job.id));
+  const [last, ...earlier] = latestFirst(
+    useRelated('wrapUps', 'jobId', job.id),
+  );
   const items = useRelated('checklistItems', 'jobId', job.id);
   const waits = useView(({tables}) => answers && !!waitingWrapUp(job, tables));
   const [unfolded, setUnfolded] = useState(false);
@@ -97,7 +100,9 @@ export const WrapUpCards = ({job}) => {
       <>
         <WrapUpCard {...{job, waits}} wrapUp={last} left={unticked(items)} />
         {unfolded
-          ? earlier.map(wrapUp => <WrapUpCard key={wrapUp.id} {...{job, wrapUp}} />)
+          ? earlier.map(wrapUp => (
+              <WrapUpCard key={wrapUp.id} {...{job, wrapUp}} />
+            ))
           : earlier.length > 0 && (
               <Button
                 variant="link"

@@ -26,7 +26,10 @@ import {DeleteButton} from './DeleteButton';
 import {PartRows, SignatureRows} from './JobRows';
 import {PartSheet} from './PartSheet';
 
-const OUTCOMES = Object.entries(OUTCOME_NAMES).map(([value, label]) => ({value, label}));
+const OUTCOMES = Object.entries(OUTCOME_NAMES).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 const valuesOf = ({outcome = null, note = ''}) => ({outcome, note});
 
@@ -60,7 +63,12 @@ const PartsAndSignature = ({job}) => {
     <>
       <TitledCard title="Parts used">
         <PartRows job={job} onOpen={setPart} />
-        <Button variant="outline" icon={Plus} label="Add part" onPress={() => setPart({jobId})} />
+        <Button
+          variant="outline"
+          icon={Plus}
+          label="Add part"
+          onPress={() => setPart({jobId})}
+        />
       </TitledCard>
       <TitledCard title="Sign-off">
         <SignatureRows job={job} />
@@ -88,7 +96,12 @@ const Editor = ({job, isGone, id, outcome}) => {
   const submit = async (values, {initialValues}) => {
     const edited = stored ?? draft.saved;
     const step = edited
-      ? editStep('wrapUps', edited.id, stored ? initialValues : valuesOf(edited), values)
+      ? editStep(
+          'wrapUps',
+          edited.id,
+          stored ? initialValues : valuesOf(edited),
+          values,
+        )
       : createStep('wrapUps', {id: draft.recordId, jobId: job.id, ...values});
     await save(step, {alongside: draft.alongside});
     showToast('Wrap-up saved on this phone');
@@ -119,13 +132,21 @@ const Editor = ({job, isGone, id, outcome}) => {
           <PartsAndSignature job={job} />
         </>
       )}
-      {stored && <DeleteButton kind="wrapUps" id={id} onDeleted={navigation.goBack} />}
+      {stored && (
+        <DeleteButton kind="wrapUps" id={id} onDeleted={navigation.goBack} />
+      )}
     </DraftFormPage>
   );
 };
 
-export const WrapUpForm = ({route: {params: {jobId, id, outcome}}}) => (
+export const WrapUpForm = ({
+  route: {
+    params: {jobId, id, outcome},
+  },
+}) => (
   <FoundToEdit kind="jobs" id={jobId}>
-    {(job, isGone) => <Editor key={id ?? jobId} {...{job, isGone, id, outcome}} />}
+    {(job, isGone) => (
+      <Editor key={id ?? jobId} {...{job, isGone, id, outcome}} />
+    )}
   </FoundToEdit>
 );

@@ -19,7 +19,9 @@ const items = field({type: 'string'}, {fault: faultIn}).required(
   'Add at least one item.',
 );
 
-export const savedListSchema = schemaOf('checklistTemplates.create').shape({items});
+export const savedListSchema = schemaOf('checklistTemplates.create').shape({
+  items,
+});
 
 export const addItemsSchema = ({keepsList}) =>
   keepsList ? savedListSchema : recordOf({items});
@@ -31,7 +33,10 @@ export const stepsToAddItems = (jobId, present, values) => {
       createStep('checklistItems', {jobId, ...item}),
     ),
     values.keepsList
-      ? createStep('checklistTemplates', {name: values.name, items: texts.join('\n')})
+      ? createStep('checklistTemplates', {
+          name: values.name,
+          items: texts.join('\n'),
+        })
       : null,
   ];
 };

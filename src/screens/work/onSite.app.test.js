@@ -6,7 +6,13 @@ import {act, screen} from '@testing-library/react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 import {openScreen} from '~routes/navigation';
 import {newJob, newMember, newOwner} from '../../../testing/api';
-import {fire, openAppAs, phoneRig, press, see} from '../../../testing/jest/phoneApp';
+import {
+  fire,
+  openAppAs,
+  phoneRig,
+  press,
+  see,
+} from '../../../testing/jest/phoneApp';
 import {PhoneFormData} from '../../../testing/jest/phoneFiles';
 import {fetchFile} from '../../../testing/uploads';
 import {waitFor} from '../../../testing/waitFor';
@@ -30,7 +36,9 @@ const rig = phoneRig();
 test("a technician copies the address, texts the site's contact, and gets a signature", async () => {
   const owner = await newOwner(rig.site);
   const technician = await newMember(rig.site, owner, 'technician');
-  const {id, customerId} = await newJob(owner, {assigneeIds: [technician.member.id]});
+  const {id, customerId} = await newJob(owner, {
+    assigneeIds: [technician.member.id],
+  });
   const site = await owner.post('/sites', {
     customerId,
     address: '40 Mill Rd',
@@ -65,7 +73,9 @@ test("a technician copies the address, texts the site's contact, and gets a sign
   await press('Save signature');
   await see('Sign in the box.');
   await stroke({x: 20, y: 30}, {x: 400, y: -5});
-  expect(screen.UNSAFE_getAllByProps({d: 'M20 20L20 20M40 60L40 60L600 0'})).not.toEqual([]);
+  expect(
+    screen.UNSAFE_getAllByProps({d: 'M20 20L20 20M40 60L40 60L600 0'}),
+  ).not.toEqual([]);
   await press('Save signature');
   await see('Signed by Sam Okafor');
 
@@ -73,5 +83,7 @@ test("a technician copies the address, texts the site's contact, and gets a sign
     const {items} = await owner.get('/documents');
     return items[0]?.uploadState === 'uploaded' && items;
   });
-  expect((await fetchFile(owner, signature.id)).body).toEqual(Buffer.from(mockPng, 'base64'));
+  expect((await fetchFile(owner, signature.id)).body).toEqual(
+    Buffer.from(mockPng, 'base64'),
+  );
 });

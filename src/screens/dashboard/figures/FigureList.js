@@ -27,10 +27,8 @@ const FigureRow = ({row, look, context}) => {
   const {readOnly} = useAccount();
   const {fontScale} = useLayout();
   const unsent = useIsUnsent(row.record.id);
-  const {title, facts, workings, alert, status, opens, edits, fix, chased} = look(
-    row,
-    context,
-  );
+  const {title, facts, workings, alert, status, opens, edits, fix, chased} =
+    look(row, context);
   const place = (!readOnly && edits) || opens;
   const press = place && {
     as: Touch,

@@ -41,16 +41,18 @@ const FigureRows = ({name, list}) => {
         noun={list.noun}
         look={list.look}
         header={
-<>{!!list.family && (
-            <Chips
-              wrap
-              label="Show"
-              value={name}
-              onChange={value => navigation.setParams({name: value})}
-              options={chipsBeside(list, tables, basics)}
-            />
-          )}
-{list.family === 'unpaid' && <RemindButton />}</>
+          <>
+            {!!list.family && (
+              <Chips
+                wrap
+                label="Show"
+                value={name}
+                onChange={value => navigation.setParams({name: value})}
+                options={chipsBeside(list, tables, basics)}
+              />
+            )}
+            {list.family === 'unpaid' && <RemindButton />}
+          </>
         }
       />
     </Page>
