@@ -111,8 +111,12 @@ const Visit = ({
           {visit?.notes || job.description}
         </Fact>
       </Details>
+      {allowed && (
+        <Row wrap gap={6}>
+          <CaptureButtons jobId={job.id} main={!can('runJobs')} />
+        </Row>
+      )}
       <Row wrap gap={6}>
-        {allowed && <CaptureButtons jobId={job.id} main={!can('runJobs')} />}
         {!!contact?.phoneE164 && (
           <Button
             style={SNUG}
@@ -123,8 +127,6 @@ const Visit = ({
             onPress={() => callNumber(phoneOf(contact))}
           />
         )}
-      </Row>
-      <Row wrap gap={6}>
         <TextButton worded grow style={SNUG} {...{visit, contact}} />
         {allowed && switches && (
           <Button
