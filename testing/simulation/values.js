@@ -5,6 +5,8 @@ import {phoneOf, toE164} from '~domain/contacts/phoneNumbers';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
 
+const PHONES = ['phoneE164', 'contactPhone'];
+
 // The parts of a field that can stand or fall alone, as text.
 const partsOf = (kind, name, record) => {
   const value = record?.[name];
@@ -14,7 +16,7 @@ const partsOf = (kind, name, record) => {
   if (kind === 'visits' && name === 'endAt') {
     return [String(msBetween(record.startAt, value))];
   }
-  if (['phoneE164', 'contactPhone'].includes(name) && value) {
+  if (PHONES.includes(name) && value) {
     return [toE164(phoneOf({...record, phoneE164: value}), 'US')];
   }
   if (name === 'lines') {
@@ -132,8 +134,9 @@ export const valuesLostInSilence = (world, history) => {
       for (const part of parts(body).filter(each => !seen.includes(each))) {
         world.count('values edited');
         // A visit's times lose as one, even where the start that stands is the same.
+        // So does a phone number that was typed another way.
         const lostWhole =
-          kind === 'visits' &&
+          (kind === 'visits' || PHONES.includes(name)) &&
           isTold(part, write) &&
           parts(before).includes(part);
         if (parts(after).includes(part) && !lostWhole) {
