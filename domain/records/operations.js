@@ -86,7 +86,7 @@ const operationsOf = kind => {
       ...plain[verb],
       ...own[verb],
     };
-    const fields = {...written[verb], ...inputs};
+    const fields = {...written[verb], ...plain[verb]?.inputs, ...inputs};
     const schema = schemaFrom(fields);
     return [
       `${kind}.${verb}`,

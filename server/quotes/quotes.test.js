@@ -164,6 +164,21 @@ test('a link stops working with its job, and is rate limited', async () => {
   assert.deepEqual([status, /no longer opens/.test(body)], [404, true]);
 });
 
+test('a late delete of a job takes no quote that was accepted meanwhile', async () => {
+  const {job, say} = await emailedQuote(site, owner);
+  const remove = seen => owner.delete(`/jobs/${job.id}`, seen);
+  await say('/accept', {name: 'Dana'});
+  await assert.rejects(
+    remove({expectedParts: 1, expectedAccepted: 0}),
+    /accepted meanwhile/,
+  );
+  await assert.rejects(
+    remove({expectedParts: 0, expectedAccepted: 1}),
+    /had not seen/,
+  );
+  await remove({expectedParts: 1, expectedAccepted: 1});
+});
+
 const billing = async () => {
   const job = await newJob(owner);
   const quote = await mark(await sentQuote(owner, job.id), 'accept');

@@ -88,5 +88,8 @@ test('a clock left running on a finished job reaches a new device months later',
   };
   assert.equal(await isHeldLater(), true);
   await owner.patch(`/time-entries/${id}`, {endAt: hoursAgo(0)});
+  // So long a shift stays until it is reviewed.
+  assert.equal(await isHeldLater(), true);
+  await owner.patch(`/time-entries/${id}`, {reviewed: true});
   assert.equal(await isHeldLater(), false);
 });

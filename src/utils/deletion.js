@@ -14,6 +14,14 @@ export const countsOf = parts =>
 export const listOf = words =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 
-// The server refuses it if more would go than the user was told.
+// The server refuses it if more would go than the user was told, or a quote has been accepted since.
 export const deleteWithParts = (kind, id, parts) =>
-  deleteStep(kind, id, {expectedParts: Object.values(parts).flat().length});
+  deleteStep(kind, id, {
+    expectedParts: Object.values(parts).flat().length,
+    ...(kind === 'jobs' &&
+      parts.quotes?.length > 0 && {
+        expectedAccepted: parts.quotes.filter(
+          ({status}) => status === 'accepted',
+        ).length,
+      }),
+  });

@@ -2,7 +2,7 @@
 import {JOB_STATUS_NAMES, mayMoveJob} from '../../jobs/jobStatus.js';
 import {compareAmounts, formatMoney, ZERO} from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
-import {money} from '../fieldTypes.js';
+import {integer, money} from '../fieldTypes.js';
 import {removeRecord} from '../links.js';
 import {
   changesOnly,
@@ -136,6 +136,16 @@ function* remove(books, id, body) {
   if (obstacle) {
     throw new Refusal('delete_blocked', obstacle);
   }
+  const accepted = yield* books.where('quotes', {
+    jobId: id,
+    status: 'accepted',
+  });
+  if (accepted.length > (body.expectedAccepted ?? Infinity)) {
+    throw new Refusal(
+      'delete_blocked',
+      'A quote for this job was accepted meanwhile, so nothing was deleted.',
+    );
+  }
   yield* removeRecord(books, 'jobs', id, body);
 }
 
@@ -151,7 +161,17 @@ export default {
     run: update,
     title: editTitle,
   },
-  delete: {run: remove},
+  delete: {
+    // How many of its quotes the user saw as accepted.
+    inputs: {
+      expectedAccepted: integer({
+        label: false,
+        max: Number.MAX_SAFE_INTEGER,
+        since: 17,
+      }),
+    },
+    run: remove,
+  },
   confirm: CONFIRM_VISITS,
   emailReport,
 };
