@@ -2,6 +2,7 @@
 //   from     the records that it is made from. See server/exports/load.js
 //   table    `(records, period) => rows`
 //   undated  true when it holds everything, whatever the period
+//   forProgram  true when a program reads it, not a spreadsheet
 import {quickBooksTable, xeroTable} from './accountingTables.js';
 import {hoursTable, payrollTable} from './hoursTables.js';
 import {customersTable, jobsTable, priceItemsTable} from './listTables.js';
@@ -33,8 +34,14 @@ export const EXPORTS = {
     title: 'Invoices for QuickBooks Online',
     from: 'sales',
     table: quickBooksTable,
+    forProgram: true,
   },
-  xero: {title: 'Invoices for Xero', from: 'sales', table: xeroTable},
+  xero: {
+    title: 'Invoices for Xero',
+    from: 'sales',
+    table: xeroTable,
+    forProgram: true,
+  },
   customers: {
     title: 'Customers',
     from: 'customers',

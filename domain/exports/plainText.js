@@ -8,5 +8,10 @@ const NEEDS_MARK =
 
 export const markAsText = text => (NEEDS_MARK.test(text) ? `'${text}` : text);
 
+// A program would keep the apostrophe as part of the value, so its file marks only what could run.
+const FORMULA = /^(?![+-]\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+export const markFormula = text => (FORMULA.test(text) ? `'${text}` : text);
+
 export const unmarkText = text =>
   text.startsWith("'") && NEEDS_MARK.test(text) ? text.slice(1) : text;

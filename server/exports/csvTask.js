@@ -7,7 +7,7 @@ import {loadForExport} from './load.js';
 const ALWAYS = {from: '1000-01-01', to: '9000-01-01'};
 
 export default async ({name, period = ALWAYS}, {businessId, read}) => {
-  const {from, table} = EXPORTS[name];
+  const {from, table, forProgram} = EXPORTS[name];
   const records = await read(db => loadForExport(db, businessId, from, period));
-  return Buffer.from(csvOf(table(records, period)));
+  return Buffer.from(csvOf(table(records, period), {forProgram}));
 };
