@@ -50,7 +50,7 @@ test('the latest wrap-up waits until the job is finished, booked again or dismis
   const booked = {createdAt: at('13:00'), startAt: at('15:00')};
   for (const [wrapUps, visit, expected, job = JOB] of [
     [[said('done')], coming, 'done'],
-    [[said('done')], booked],
+    [[said('done')], booked, 'done'],
     [[said('done', {dismissed: true})], past],
     [[said('done')], past, undefined, {...JOB, status: 'completed'}],
     [[said('another_visit')], past, 'another_visit'],

@@ -10,14 +10,14 @@ const EARLY_MS = 8 * HOUR_MS;
 export const latestFirst = records =>
   [...records].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
-// Done work is answered by a visit booked since, and another visit by one that starts later.
+// No booking answers done work: the word may have synced late, after the office had booked.
+// Another visit is answered by one that starts later.
 // One that was already booked for that day may be the visit that the crew came early for.
 const isAnswered = ({outcome, createdAt}, visits) =>
+  outcome !== 'done' &&
   visits.some(visit => {
     const isBookedSince = visit.createdAt > createdAt;
-    return outcome === 'done'
-      ? isBookedSince
-      : msBetween(createdAt, visit.startAt) > (isBookedSince ? 0 : EARLY_MS);
+    return msBetween(createdAt, visit.startAt) > (isBookedSince ? 0 : EARLY_MS);
   });
 
 // An open job's latest wrap-up, until the office has dealt with it.
