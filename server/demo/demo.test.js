@@ -32,6 +32,13 @@ test('the sample business has some of everything, even early on a Sunday', async
   const sent = await list('/invoices?status=sent');
   assert.ok(sent.some(invoice => invoice.dueDate < today));
   assert.ok(sent.some(invoice => invoice.dueDate > today));
+  const old = sent.find(({number}) => number === 'A-1042');
+  assert.deepEqual([old.jobId, old.balance], [null, '185.00']);
+  const customers = await list('/customers?q=Walter Okafor');
+  assert.deepEqual(
+    customers.map(({id}) => id),
+    [old.customerId],
+  );
   const [final] = await list('/invoices?q=boiler replacement');
   assert.deepEqual([final.status, final.invoicedBefore.length], ['paid', 1]);
   const states = (await list('/documents')).map(each => each.uploadState);
