@@ -1,6 +1,7 @@
 // A real server in this process, on a database of its own, with a clock that a
 // test can move. TEST_DATABASE_URL puts it on PostgreSQL.
 import {randomUUID} from 'node:crypto';
+import {AsyncLocalStorage} from 'node:async_hooks';
 import diagnostics from 'node:diagnostics_channel';
 import fs from 'node:fs';
 import os from 'node:os';
@@ -106,9 +107,11 @@ export const startTestServer = async ({env, startAt, joins} = {}) => {
 
 // `alter(fastify)` gets the server's Fastify before any route is added.
 export const startServerWith = async alter => {
-  const listener = ({fastify}) => alter(fastify);
+  // Another file of this process may be starting a server too.
+  const ours = new AsyncLocalStorage();
+  const listener = ({fastify}) => ours.getStore() && alter(fastify);
   diagnostics.subscribe('fastify.initialization', listener);
-  return startTestServer().finally(() =>
-    diagnostics.unsubscribe('fastify.initialization', listener),
-  );
+  return ours
+    .run(true, startTestServer)
+    .finally(() => diagnostics.unsubscribe('fastify.initialization', listener));
 };
