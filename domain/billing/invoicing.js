@@ -8,6 +8,7 @@ import {
   ZERO,
 } from '../money/money.js';
 import {WORDING_EDITION} from '../paper/localWords.js';
+import {pick} from '../records/pick.js';
 import {billsOnlyWork, billsWork, extraWorkOf} from './extraWork.js';
 import {netOf} from './pricing.js';
 
@@ -150,9 +151,6 @@ export const formatInvoiceNumber = sequence =>
 // Null for anything but a number as formatInvoiceNumber writes it.
 export const sequenceOfInvoiceNumber = number =>
   Number(/^INV-(\d{4}|[1-9]\d{4,8})$/.exec(number)?.[1]) || null;
-
-const pick = (record, fields) =>
-  Object.fromEntries(fields.map(field => [field, record[field]]));
 
 // The details that sending freezes into an invoice.
 export const partiesOf = ({business, customer, job}) => ({

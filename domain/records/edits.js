@@ -7,10 +7,8 @@ import {takeOneSide} from '../edits/merges.js';
 import {Refusal} from '../refusals.js';
 import {editorsSince} from './editors.js';
 import {KINDS} from './kinds.js';
+import {pick} from './pick.js';
 import {asWritten} from './writtenValues.js';
-
-const pick = (record, names) =>
-  Object.fromEntries(names.map(name => [name, record[name]]));
 
 const mergeOfField =
   (name, merge) =>

@@ -2,6 +2,7 @@
 import {dayOf} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
 import {stateOf} from '../../domain/quotes/standing.js';
+import {pick} from '../../domain/records/pick.js';
 import {recordAnswer} from '../../domain/records/quotes/answers.js';
 import {ANSWER_INPUTS} from '../../domain/records/quotes/operations.js';
 import {Refusal} from '../../domain/refusals.js';
@@ -93,22 +94,31 @@ export const answerAsCustomer = async (server, link, status, given) => {
   return recordById(server.db, businessId, 'quotes', id);
 };
 
-const pick = (record, names) =>
-  Object.fromEntries(names.split(/\s+/).map(name => [name, record[name]]));
-
 // What its PDF says, and no more.
 export const customerViewOf = (quote, state) => ({
-  ...pick(
-    quote,
-    `number status issueDate validUntil currency subtotal discountPct discount
-    taxRatePct tax total depositPct deposit notes answeredOn`,
-  ),
+  ...pick(quote, [
+    'number',
+    'status',
+    'issueDate',
+    'validUntil',
+    'currency',
+    'subtotal',
+    'discountPct',
+    'discount',
+    'taxRatePct',
+    'tax',
+    'total',
+    'depositPct',
+    'deposit',
+    'notes',
+    'answeredOn',
+  ]),
   state,
-  business: pick(quote.frozen.business, 'name phone address'),
-  customer: pick(quote.frozen.customer, 'name'),
+  business: pick(quote.frozen.business, ['name', 'phone', 'address']),
+  customer: pick(quote.frozen.customer, ['name']),
   job: quote.frozen.job,
   lines: quote.lines.map(line =>
-    pick(line, 'description qty unitPrice taxable lineTotal'),
+    pick(line, ['description', 'qty', 'unitPrice', 'taxable', 'lineTotal']),
   ),
   answeredBy: quote.answer?.name ?? null,
 });

@@ -14,14 +14,9 @@ export const countsOf = parts =>
 export const listOf = words =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 
-// The server refuses it if more would go than the user was told, or a quote has been accepted since.
-export const deleteWithParts = (kind, id, parts) =>
+// The server refuses it if more would go than the user was told. `alsoSeen` is what else it checks.
+export const deleteWithParts = (kind, id, parts, alsoSeen) =>
   deleteStep(kind, id, {
     expectedParts: Object.values(parts).flat().length,
-    ...(kind === 'jobs' &&
-      parts.quotes?.length > 0 && {
-        expectedAccepted: parts.quotes.filter(
-          ({status}) => status === 'accepted',
-        ).length,
-      }),
+    ...alsoSeen,
   });

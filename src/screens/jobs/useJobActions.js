@@ -8,6 +8,12 @@ import {updateStep} from '~utils/steps';
 import {cancellingQuestion, deletingQuestion} from './jobQuestions';
 import {useCompletion} from './useCompletion';
 
+// So that a quote accepted meanwhile stops the delete. Left out with no quotes, for an older server.
+const quotesAsSeen = ({quotes}) =>
+  quotes?.length > 0 && {
+    expectedAccepted: quotes.filter(({status}) => status === 'accepted').length,
+  };
+
 export const useJobActions = job => {
   const completion = useCompletion();
   const save = useSave();
@@ -38,7 +44,14 @@ export const useJobActions = job => {
       // It asks again, since "Cancel job" is easily taken for the dialog's way out.
       cancel,
       delete: async () => {
-        await save(deleteWithParts('jobs', job.id, parts.removed));
+        await save(
+          deleteWithParts(
+            'jobs',
+            job.id,
+            parts.removed,
+            quotesAsSeen(parts.removed),
+          ),
+        );
         onDeleted();
         showToast('Job deleted');
       },

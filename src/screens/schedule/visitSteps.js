@@ -2,6 +2,7 @@
 import isSame from 'fast-deep-equal';
 import {v4 as newId} from 'uuid';
 import {KINDS, LINKS_TO} from '~domain/records/kinds';
+import {pick} from '~domain/records/pick';
 import {derivedId} from '~domain/records/sharedRules';
 import {bookingKeyOf} from '~domain/schedule/wholeBooking';
 import {putBackNoticeStep} from '~utils/replacedValues';
@@ -15,12 +16,9 @@ import {
 
 const FIELDS = Object.keys(KINDS.visits.written.create);
 
-const pick = (visit, fields = FIELDS) =>
-  Object.fromEntries(fields.map(field => [field, visit[field]]));
-
 // Both ends travel together, or two people's edits could leave a start after its end.
 const changeStep = ([before, after]) => {
-  const step = editStep('visits', before.id, before, pick(after));
+  const step = editStep('visits', before.id, before, pick(after, FIELDS));
   const times =
     (step?.body.startAt || step?.body.endAt) &&
     pick(after, ['startAt', 'endAt']);
@@ -43,7 +41,7 @@ const addSteps = (visits, tables) => {
   return visits.map(visit =>
     createStep('visits', {
       id: idFor(visit, tables),
-      ...pick(visit),
+      ...pick(visit, FIELDS),
       bookingKey: visit.bookingKey ?? fresh,
     }),
   );
@@ -115,7 +113,7 @@ const reverseOf = (step, tables) =>
     'visits.delete': () =>
       createStep('visits', {
         id: step.id,
-        ...pick(tables.then.visits.get(step.id)),
+        ...pick(tables.then.visits.get(step.id), FIELDS),
         bookingKey: bookingKeyOf(tables.then.visits.get(step.id)),
       }),
   })[step.op]();

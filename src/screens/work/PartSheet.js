@@ -9,23 +9,16 @@ import {
   TextField,
   useForm,
 } from '~components/kit';
+import {itemNamed} from '~domain/billing/priceList';
 import {schemaOf} from '~domain/records/operations';
 import {sortedByName} from '~domain/search/customerSearch';
-import {
-  fold,
-  matchesQuery,
-  readQuery,
-  searchableText,
-} from '~domain/search/search';
+import {matchesQuery, readQuery, searchableText} from '~domain/search/search';
 import {useRecord, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {createStep, editStep, updateStep} from '~utils/steps';
 import {DeleteButton} from './DeleteButton';
 
 const SUGGESTIONS = 4;
-
-const itemNamed = (items, name) =>
-  items.find(item => fold(item.name) === fold(name.trim()));
 
 const NameField = ({items, autoFocus}) => {
   const {values, setFieldValue} = useForm();

@@ -14,6 +14,7 @@ import {
 } from '~components/kit';
 import {KINDS} from '~domain/records/kinds';
 import {schemaOf} from '~domain/records/operations';
+import {pick} from '~domain/records/pick';
 import {timeOffClashes} from '~domain/schedule/timeOff';
 import {byStart} from '~domain/schedule/wallTime';
 import {briefTitle, whenText} from '~domain/schedule/wording';
@@ -29,13 +30,11 @@ import {useScheduledVisits} from '../useScheduledVisits';
 const CLOSED = {value: 'closed', label: 'Everyone: the business is closed'};
 const WHEN = KINDS.timeOff.together[0].names;
 const SCHEMA = schemaOf('timeOff.create');
+const FIELDS = Object.keys(SCHEMA.fields);
 // An empty person means a closure, so the form makes that a choice of its own.
 const FORM_SCHEMA = SCHEMA.shape({
   who: textField().required('Choose who is off.'),
 });
-
-const pick = (off, fields = Object.keys(SCHEMA.fields)) =>
-  Object.fromEntries(fields.map(field => [field, off[field]]));
 
 const prepare = ({who, partDay, fromTime, toTime, ...rest}) => ({
   ...rest,
@@ -87,7 +86,7 @@ export const TimeOffSheet = ({off, day, personId, onClose}) => {
   );
 
   const submit = async values => {
-    const body = pick(values);
+    const body = pick(values, FIELDS);
     await save([off ? changeStep(off, body) : createStep('timeOff', body)]);
     onClose();
     showToast(body.memberId ? 'Time off saved' : 'Closure saved');
@@ -95,7 +94,9 @@ export const TimeOffSheet = ({off, day, personId, onClose}) => {
   const remove = async () => {
     const key = await save({...deleteStep('timeOff', off.id), basedOn: off});
     const undo = () =>
-      save(createStep('timeOff', {id: off.id, ...pick(off)}), {undoing: key});
+      save(createStep('timeOff', {id: off.id, ...pick(off, FIELDS)}), {
+        undoing: key,
+      });
     onClose();
     showToast('Deleted', {action: {label: 'Undo', onPress: undo}});
   };
