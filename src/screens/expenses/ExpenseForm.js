@@ -1,43 +1,30 @@
 // Records or corrects an expense. With a receipt, the two are saved together.
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Receipt from 'lucide-react-native/icons/receipt';
 import {BilledNotice} from '~components/billing/BilledNotice';
-import {Thumbnail} from '~components/documents/Thumbnail';
 import {JobPickerField} from '~components/jobs/JobPickerField';
 import {
-  Button,
-  ChoiceField,
-  confirmAction,
   DateField,
-  DecimalField,
   DraftFormPage,
-  Fact,
-  Row,
   showToast,
-  Stack,
   SwitchField,
   TextField,
-  Touch,
   useForm,
 } from '~components/kit';
 import {FoundToEdit} from '~components/records/Found';
 import {GoneBanner} from '~components/records/GoneBanner';
-import {isPicture, retitled} from '~domain/documents/files';
-import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
+import {retitled} from '~domain/documents/files';
 import {schemaOf} from '~domain/records/operations';
 import {useAlterations} from '~hooks/useAlterations';
 import {useDraft} from '~hooks/useDraft';
 import {useToday} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
-import {usePreview} from '~hooks/usePreview';
 import {useReceiptInForm} from '~hooks/useReceipts';
 import {useReadTables, useRecord} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
-import {useUploadActions} from '~hooks/useUploads';
-import {createStep, deleteStep, updateStep} from '~utils/steps';
+import {createStep, updateStep} from '~utils/steps';
+import {AmountAndReceipt} from './AmountAndReceipt';
+import {DeleteExpense} from './DeleteExpense';
 import {
   expenseEditSteps,
   expenseOfValues,
@@ -45,80 +32,6 @@ import {
   withLiveJob,
 } from './expenseValues';
 import {LostJobBanner} from './LostJobBanner';
-
-const CATEGORIES = Object.entries(EXPENSE_CATEGORY_NAMES).map(
-  ([value, label]) => ({value, label}),
-);
-
-const AmountAndReceipt = ({expense, receipt, held, draftKey}) => {
-  const {values, setFieldValue} = useForm();
-  const navigation = useNavigation();
-  const preview = usePreview();
-  const attach = source =>
-    held.attach(source, {id: expense?.id, jobId: values.jobId, draftKey});
-  const shown = held.file ?? receipt;
-  const replaceable = !expense?.documentId || !!held.file;
-
-  // As a change, so that leaving asks before the photo is dropped.
-  const checksum = held.file?.checksum ?? null;
-  useEffect(() => {
-    if (checksum) {
-      setFieldValue('checksum', checksum);
-    }
-  }, [checksum, setFieldValue]);
-
-  return (
-    <>
-      <Row gap={12} align="flex-start">
-        <Stack grow>
-          <DecimalField
-            name="amount"
-            label="Amount"
-            places={2}
-            autoFocus={!expense}
-          />
-        </Stack>
-        {shown && (
-          <Touch
-            label="See the receipt"
-            onPress={() =>
-              held.file
-                ? preview({id: held.id, ...held.file})
-                : navigation.navigate('Document', {id: receipt.id})
-            }>
-            <Thumbnail
-              document={shown}
-              size={76}
-              words={!isPicture(shown) && 'Open'}
-            />
-          </Touch>
-        )}
-      </Row>
-      <ChoiceField name="category" label="Category" options={CATEGORIES} />
-      {!replaceable && !receipt && (
-        <Fact icon={Receipt}>The office has added a receipt.</Fact>
-      )}
-      {replaceable && (
-        <Row wrap>
-          <Button
-            grow
-            variant="outline"
-            icon={Camera}
-            label={shown ? 'Retake' : 'Add receipt'}
-            onPress={() => attach('camera')}
-          />
-          <Button
-            grow
-            variant="outline"
-            icon={Paperclip}
-            label="Pick a file"
-            onPress={() => attach('files')}
-          />
-        </Row>
-      )}
-    </>
-  );
-};
 
 // A slip of the month or year would hide the cost.
 const ExpenseDate = ({today}) => (
@@ -131,40 +44,6 @@ const ExpenseDate = ({today}) => (
     }
   />
 );
-
-const DeleteExpense = ({expense, receipt, draft}) => {
-  const navigation = useNavigation();
-  const save = useSave();
-  const uploads = useUploadActions();
-  const {savingNow} = useForm();
-  const {describe} = useAlterations();
-  const remove = async () => {
-    const agreed = await confirmAction({
-      title: 'Delete this expense?',
-      message: [
-        receipt
-          ? 'Its receipt is deleted with it.'
-          : 'It comes off the costs and the reports.',
-        describe('expenses', [expense], []),
-      ]
-        .join(' ')
-        .trim(),
-      action: 'Delete',
-      danger: true,
-    });
-    if (agreed) {
-      await (receipt
-        ? uploads.deleteDocuments([receipt.id], [expense.id])
-        : save(deleteStep('expenses', expense.id)));
-      draft.drop();
-      savingNow.current = true;
-      navigation.goBack();
-    }
-  };
-  return (
-    <Button variant="dangerOutline" label="Delete expense" onPress={remove} />
-  );
-};
 
 // Once there is a receipt, what is typed goes with it, to be finished or discarded together.
 const useExpenseDraft = (expense, params, held) => {

@@ -28,43 +28,26 @@ import {
   restOfMonth,
 } from '~domain/financials/periods';
 import {byDay} from '~domain/financials/rows';
-import {
-  jobsLeftOpen,
-  jobsToInvoice,
-  jobsWithNoVisit,
-  leadsToBook,
-  missedVisits,
-  paymentsOnVoids,
-  servicesDue,
-  shiftsToReview,
-  waitingJobs,
-} from '~domain/jobs/attention';
+import {waitingJobs} from '~domain/jobs/attention';
 import {
   isOpenJob,
   JOB_STATUS_NAMES,
   OPEN_JOB_STATUSES,
 } from '~domain/jobs/jobStatus';
-import {jobsWrappedUpAs} from '~domain/jobs/wrapUps';
 import {byStart} from '~domain/schedule/wallTime';
+import {ATTENTION_LISTS} from './attentionLists';
 import {QUOTE_LISTS} from './quoteLists';
 import {REPEAT_LISTS} from './repeatLists';
 import {
-  anotherVisitLook,
   expenseLook,
   invoiceLook,
   jobLook,
   laborLook,
   laborToComeLook,
-  leftOpenLook,
-  missedVisitLook,
   paymentLook,
-  serviceLook,
-  shiftLook,
-  strayPaymentLook,
   taxLook,
   unbilledJobLook,
   unbookedJobLook,
-  workDoneLook,
 } from './rowLooks';
 import {counting, from, summing, withTotal} from './selectors';
 
@@ -257,91 +240,9 @@ export const FIGURE_LISTS = {
     ),
   },
 
-  workDone: {
-    title: 'Work done',
-    about: 'Finished, says the crew',
-    noun: 'job',
-    look: workDoneLook,
-    select: counting(['jobs', 'visits', 'wrapUps'], jobsWrappedUpAs('done')),
-  },
-  anotherVisit: {
-    title: 'Needs another visit',
-    about: 'Not finished, and not booked again',
-    noun: 'job',
-    look: anotherVisitLook,
-    select: counting(
-      ['jobs', 'visits', 'wrapUps'],
-      jobsWrappedUpAs('another_visit'),
-    ),
-  },
+  ...ATTENTION_LISTS,
   ...QUOTE_LISTS,
   ...REPEAT_LISTS,
-
-  toInvoice: {
-    title: 'To be invoiced',
-    about: 'What is left of each quote',
-    noun: 'job',
-    look: unbilledJobLook,
-    select: summing(['jobs', 'invoices'], jobsToInvoice),
-  },
-  onVoids: {
-    title: 'Left on void invoices',
-    about: 'Payments to move or refund',
-    noun: 'payment',
-    look: strayPaymentLook,
-    select: summing(['payments'], paymentsOnVoids),
-  },
-  leads: {
-    title: 'Leads not booked',
-    noun: 'lead',
-    look: unbookedJobLook,
-    select: counting(['jobs', 'visits', 'quotes', 'now', 'today'], leadsToBook),
-  },
-  missed: {
-    title: 'Visits not started',
-    about: 'Past, on jobs that never started',
-    noun: 'visit',
-    look: missedVisitLook,
-    select: counting(
-      ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
-      missedVisits,
-    ),
-  },
-  leftOpen: {
-    title: 'Started, no next visit',
-    about: 'Complete each job, or book a visit',
-    noun: 'job',
-    look: leftOpenLook,
-    select: counting(
-      ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
-      jobsLeftOpen,
-    ),
-  },
-  noVisit: {
-    title: 'Scheduled, with no visit',
-    about: 'Nobody is booked to go',
-    noun: 'job',
-    look: unbookedJobLook,
-    select: counting(
-      ['jobs', 'visits', 'timeEntries', 'wrapUps', 'now'],
-      jobsWithNoVisit,
-    ),
-  },
-  servicesDue: {
-    title: 'Services due',
-    about: 'Now, or within a month',
-    noun: 'service',
-    look: serviceLook,
-    select: counting(['jobs', 'visits', 'now'], servicesDue),
-  },
-  longShifts: {
-    title: 'Shifts to review',
-    about: 'Very long, overlapping or mistimed',
-    noun: 'shift',
-    needs: 'work',
-    look: shiftLook,
-    select: counting(['members', 'timeEntries', 'now'], shiftsToReview),
-  },
 };
 
 export const abilityToSee = name => FIGURE_LISTS[name].needs ?? 'reports';
