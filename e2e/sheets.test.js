@@ -4,6 +4,7 @@ import {newOwner} from '../testing/api.js';
 import {button, follow, input, see} from '../testing/browser.js';
 import {browserRig} from '../testing/browserRig.js';
 import {hold} from '../testing/scheduleScreens.js';
+import {waitFor} from '../testing/waitFor.js';
 
 const rig = browserRig();
 
@@ -16,16 +17,30 @@ test('a sheet follows its handle, and a long pull closes it once what was typed 
     .first()
     .tap();
   const grip = page.getByTestId('sheet-grip');
-  const atRest = async () => {
-    await (await grip.elementHandle()).waitForElementState('stable');
+  // On a busy machine a slide can stand still for two frames, so wait for where it ends.
+  const atRest = async (drop = 0) => {
+    const transform = () =>
+      grip.evaluate(
+        view => view.closest('[style*=translateY]').style.transform,
+      );
+    await waitFor(
+      async () => (await transform()) === `translateY(${drop}px)`,
+      `a drop of ${drop}`,
+    );
     return grip.boundingBox();
   };
   const {y} = await atRest();
   const pull = async distance => {
     const finger = await hold(page, {x: 180, y: y + 10});
     await finger.moveTo({x: 180, y: y + 10 + distance});
-    assert.equal((await atRest()).y, y + distance);
+    assert.equal((await atRest(distance)).y, y + distance);
     await finger.release();
+  };
+  // A tap that comes straight after a pull is not taken.
+  const answer = async choice => {
+    await see(page, 'Discard your changes?');
+    await page.waitForTimeout(1000);
+    await button(page, choice).tap();
   };
 
   await pull(20);
@@ -33,12 +48,11 @@ test('a sheet follows its handle, and a long pull closes it once what was typed 
 
   await input(page, 'Email').fill('ann@example.com');
   await pull(150);
-  await see(page, 'Discard your changes?');
-  await button(page, 'Keep editing').tap();
+  await answer('Keep editing');
   assert.equal((await atRest()).y, y);
   assert.equal(await input(page, 'Email').inputValue(), 'ann@example.com');
 
   await pull(150);
-  await button(page, 'Discard').tap();
+  await answer('Discard');
   await grip.waitFor({state: 'detached'});
 });
