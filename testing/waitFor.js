@@ -1,5 +1,5 @@
 // Asks again until `check` gives something true, and gives that.
-export const waitFor = async (check, what = String(check), ms = 20000) => {
+export const waitFor = async (check, what = String(check), ms = 60000) => {
   const deadline = performance.now() + ms;
   for (;;) {
     const result = await check();

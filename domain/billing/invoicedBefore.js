@@ -3,7 +3,7 @@
 import {subtract, sumAmounts, sumField} from '../money/money.js';
 import {replacementsOf} from './corrections.js';
 import {billsOnlyWork, billsWork, extraWorkOf} from './extraWork.js';
-import {isBilled} from './invoicing.js';
+import {stillCounts} from './invoicing.js';
 import {netOf, percentIn, taxedOf, totalsOf} from './pricing.js';
 
 // What this invoice itself charges tax on.
@@ -41,7 +41,7 @@ export const deductionFor = invoice => {
 // `invoices` are the job's.
 export const invoicedBeforeOf = (deductedIds, invoices) =>
   standingFor(deductedIds, invoices)
-    .filter(isBilled)
+    .filter(stillCounts)
     .sort((a, b) => (a.sentAt < b.sentAt ? -1 : 1))
     .map(deductionFor);
 

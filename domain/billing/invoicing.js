@@ -34,6 +34,9 @@ export const isUnpaid = invoice =>
 export const isBilled = invoice =>
   isUnpaid(invoice) || invoice.status === 'paid';
 
+// Billed, and not a deposit that was returned.
+export const stillCounts = invoice => isBilled(invoice) && !invoice.returnedOn;
+
 // Its status is `paid`, since nothing is owed.
 export const isWrittenOff = invoice =>
   invoice.status === 'paid' && isPositive(invoice.writtenOff);
@@ -49,10 +52,10 @@ export const outstandingOf = invoices =>
 
 // A maintenance contract's invoices are on top of the job's quote.
 export const billsTheQuote = invoice =>
-  isBilled(invoice) && !invoice.onTopOfQuote;
+  stillCounts(invoice) && !invoice.onTopOfQuote;
 
 export const invoicedOf = invoices =>
-  sumAmounts(invoices.filter(isBilled).map(netOf));
+  sumAmounts(invoices.filter(stillCounts).map(netOf));
 
 // A quote is before tax, so it is set against totals before tax.
 export const billedOf = invoices => invoicedOf(invoices.filter(billsTheQuote));

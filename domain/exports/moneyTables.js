@@ -12,8 +12,10 @@ import {EXPENSE_CATEGORY_NAMES} from '../records/expenses/kind.js';
 import {
   issuedIn,
   PART_COLUMNS,
-  partsOfInvoice,
   receiptsIn,
+  returnedIn,
+  reversed,
+  saleOf,
   salesIn,
 } from './salesTax.js';
 import {spreadLinesOf} from './spread.js';
@@ -42,19 +44,44 @@ const unlessVoid = columns =>
     ]),
   );
 
+const invoiceRowOf = invoice => ({
+  ...invoice,
+  ...saleOf(invoice),
+  standing: isWrittenOff(invoice)
+    ? 'Written off'
+    : INVOICE_STATUS_NAMES[invoice.status],
+  deducted: sumAmounts(invoice.invoicedBefore.map(netOf)),
+});
+
+const RETURNED = 'Deposit returned';
+
+const returnRowOf = invoice => ({
+  ...reversed(invoiceRowOf(invoice), [
+    'subtotal',
+    'discount',
+    'deducted',
+    'taxable',
+    'untaxed',
+    'tax',
+    'total',
+  ]),
+  issueDate: invoice.returnedOn,
+  dueDate: null,
+  standing: RETURNED,
+});
+
 export const invoicesTable = ({invoices}, period) =>
   tableOf(
     {
       ...INVOICE_COLUMNS,
       'Issue date': row => row.issueDate,
       'Due date': row => row.dueDate,
-      Status: row =>
-        isWrittenOff(row) ? 'Written off' : INVOICE_STATUS_NAMES[row.status],
+      Status: row => row.standing,
       'Tax rate %': row => row.taxRatePct,
       ...unlessVoid({
         Subtotal: row => row.subtotal,
         Discount: row => row.discount,
-        'Invoiced before': row => sumAmounts(row.invoicedBefore.map(netOf)),
+        'Invoiced before': row => row.deducted,
         ...PART_COLUMNS,
         Total: row => row.total,
         Paid: row => subtract(row.total, row.writtenOff, row.balance),
@@ -64,28 +91,39 @@ export const invoicesTable = ({invoices}, period) =>
       Voided: row => (row.status === 'void' ? row.total : ZERO),
       Currency: row => row.currency,
     },
-    inIssueOrder(issuedIn(invoices, period)).map(invoice => ({
-      ...invoice,
-      ...partsOfInvoice(invoice),
-      invoice,
-    })),
+    inIssueOrder([
+      ...issuedIn(invoices, period).map(invoiceRowOf),
+      ...returnedIn(invoices, period).map(returnRowOf),
+    ]),
   );
+
+const linesOf = invoice =>
+  spreadLinesOf(invoice).map(line => ({
+    ...line,
+    invoice,
+    day: invoice.issueDate,
+    isTaxed: line.taxable !== false && Number(invoice.taxRatePct) > 0,
+  }));
 
 // Each line that was sold in the period, with its `invoice`, `net` and `tax`.
 export const linesSoldIn = (invoices, period) =>
-  inIssueOrder(salesIn(invoices, period)).flatMap(invoice =>
-    spreadLinesOf(invoice).map(line => ({
-      ...line,
-      invoice,
-      isTaxed: line.taxable !== false && Number(invoice.taxRatePct) > 0,
-    })),
-  );
+  inIssueOrder(salesIn(invoices, period)).flatMap(linesOf);
+
+const linesReturnedIn = (invoices, period) =>
+  inIssueOrder(returnedIn(invoices, period))
+    .flatMap(linesOf)
+    .map(line => ({
+      ...reversed(line, ['lineTotal', 'net', 'tax']),
+      qty: `-${line.qty}`,
+      day: line.invoice.returnedOn,
+      description: `${RETURNED}: ${line.description}`,
+    }));
 
 export const invoiceLinesTable = ({invoices}, period) =>
   tableOf(
     {
       ...INVOICE_COLUMNS,
-      'Issue date': line => line.invoice.issueDate,
+      'Issue date': line => line.day,
       Description: line => line.description,
       Quantity: line => line.qty,
       'Unit price': line => line.unitPrice,
@@ -97,7 +135,7 @@ export const invoiceLinesTable = ({invoices}, period) =>
       Tax: line => line.tax,
       Total: line => sumAmounts([line.net, line.tax]),
     },
-    linesSoldIn(invoices, period),
+    [...linesSoldIn(invoices, period), ...linesReturnedIn(invoices, period)],
   );
 
 export const paymentsTable = (records, period) =>

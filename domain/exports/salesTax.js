@@ -35,8 +35,22 @@ export const issuedIn = (invoices, period) =>
 export const salesIn = (invoices, period) =>
   issuedIn(invoices, period).filter(isBilled);
 
+// A returned deposit is a sale in its own period, and is taken back in its refund's.
+export const returnedIn = (invoices, period) =>
+  invoices.filter(
+    invoice =>
+      isBilled(invoice) &&
+      invoice.returnedOn &&
+      isWithin(invoice.returnedOn, period),
+  );
+
+export const reversed = (row, fields = PARTS) => ({
+  ...row,
+  ...Object.fromEntries(fields.map(name => [name, subtract(ZERO, row[name])])),
+});
+
 // At a rate of 0 nothing is taxed.
-export const partsOfInvoice = invoice => {
+const partsOfInvoice = invoice => {
   const taxable = isPositive(invoice.taxRatePct) ? ownTaxedOf(invoice) : ZERO;
   return {
     taxable,
@@ -44,6 +58,8 @@ export const partsOfInvoice = invoice => {
     tax: invoice.tax,
   };
 };
+
+export const saleOf = invoice => ({invoice, ...partsOfInvoice(invoice)});
 
 // The taxable part takes the rounding, so that a wholly taxed invoice never shows an untaxed cent.
 const partsWithin = (invoice, amount) => {
@@ -99,12 +115,10 @@ const summaryOf = parts => {
 
 // `records` is `{invoices, payments, refunds}`, and may hold more than the period needs.
 export const salesTaxOf = (records, period) => ({
-  invoiced: summaryOf(
-    salesIn(records.invoices, period).map(invoice => ({
-      invoice,
-      ...partsOfInvoice(invoice),
-    })),
-  ),
+  invoiced: summaryOf([
+    ...salesIn(records.invoices, period).map(saleOf),
+    ...returnedIn(records.invoices, period).map(each => reversed(saleOf(each))),
+  ]),
   received: summaryOf(receiptsIn(records, period)),
 });
 

@@ -5,6 +5,7 @@ import {
   isBilled,
   leftToBill,
   outstandingOf,
+  stillCounts,
 } from '../billing/invoicing.js';
 import {msBetween} from '../calendar/calendar.js';
 import {isOpenJob, isToBeInvoiced} from '../jobs/jobStatus.js';
@@ -18,7 +19,7 @@ import {groupedBy, totalOf} from './rows.js';
 const forgoneOf = ({invoices, payments}) => {
   const paymentsOn = groupedBy(payments, 'invoiceId');
   return sumAmounts(
-    invoices.filter(isBilled).map(invoice => {
+    invoices.filter(stillCounts).map(invoice => {
       const amount = sumAmounts([
         invoice.writtenOff,
         givenBackOf(paymentsOn(invoice.id)),

@@ -3,7 +3,6 @@ import {billsOnlyWork, extraWorkOf} from '../billing/extraWork.js';
 import {deductionFor, wholeOf} from '../billing/invoicedBefore.js';
 import {
   billsTheQuote,
-  givenBackOf,
   isBilled,
   quoteBilledOf,
   takerOf,
@@ -77,19 +76,6 @@ export const partBillsAmong = (quotes, invoices) =>
 // With tax.
 export const partBilledOf = (quotes, invoices) =>
   sumField(partBillsAmong(quotes, invoices).map(deductionFor), 'total');
-
-// A deposit that the customer had back in full has paid for nothing, so a new invoice starts without it.
-export const withoutReturnedDeposits = (invoices, paymentsOn) =>
-  invoices.filter(invoice => {
-    const back = givenBackOf(paymentsOn(invoice.id));
-    const mayBeDeposit =
-      !invoice.quoteIds.length && !invoice.deductedIds.length;
-    return !(
-      mayBeDeposit &&
-      isPositive(back) &&
-      compareAmounts(back, invoice.total) >= 0
-    );
-  });
 
 // An accepted quote whose deposit has not been invoiced, if there is one.
 export const quoteOwedDeposit = (quotes, invoices) => {

@@ -1,5 +1,6 @@
 // Loads the records that an export is made from.
 import {spanOfDays} from '../../domain/calendar/calendar.js';
+import {isWithin} from '../../domain/financials/periods.js';
 import {
   businessById,
   fetchRecords,
@@ -35,7 +36,15 @@ const sourcesOf = (db, business, {from, to}) => {
     )),
   });
 
-  const sales = async () => ({invoices: await dated('invoices', 'issueDate')});
+  const sales = async () => {
+    const returned = await dated('invoices', 'returnedOn');
+    return {
+      invoices: [
+        ...(await dated('invoices', 'issueDate')),
+        ...returned.filter(({issueDate}) => !isWithin(issueDate, {from, to})),
+      ],
+    };
+  };
 
   // An invoice's earlier payments and refunds decide how its tax is rounded.
   const receipts = async (known = []) => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {after, before, test} from 'node:test';
+import {after, afterEach, before, test} from 'node:test';
 import {SMTPServer} from 'smtp-server';
 import {DAY_MS, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {
@@ -42,6 +42,14 @@ const eventually = check =>
     site.server.mailer.wake();
     return check();
   });
+
+// Mail that one test leaves under way would be counted by the next.
+afterEach(() =>
+  eventually(
+    async () =>
+      !(await site.server.db.selectFrom('mails').select('id').execute()).length,
+  ),
+);
 
 const invoiceOf = async owner =>
   sentInvoice(owner, (await newJob(owner)).id, 10);
@@ -93,6 +101,7 @@ test('businesses take turns, and account mail waits for none of them', async () 
 });
 
 test('a mail that cannot be made, kills its process, or is put off for days is set aside', async () => {
+  const to = freshEmail();
   const states = [];
   let tries = 0;
   LETTERS.trial = {
@@ -100,7 +109,8 @@ test('a mail that cannot be made, kills its process, or is put off for days is s
       tries += 1;
       throw new Error('Out of paper');
     },
-    report: (_server, _mail, {state}) => states.push(state),
+    report: (_server, {recipient}, {state}) =>
+      recipient === to && states.push(state),
   };
   const {db, clock} = site.server;
   const untilSetAside = async () => {
@@ -111,7 +121,7 @@ test('a mail that cannot be made, kills its process, or is put off for days is s
     assert.match(site.logged.splice(0).join(), /set aside/);
     return [tries, states.splice(0)];
   };
-  await queue('a');
+  await queue('a', to);
   assert.deepEqual(await untilSetAside(), [
     3,
     ['retrying', 'retrying', 'failed'],

@@ -29,6 +29,7 @@ const COLUMNS = {
     'status',
     'sentAt',
     'isDeposit',
+    'returnedOn',
     'onTopOfQuote',
     'correctsInvoiceId',
     'dueDate',

@@ -52,7 +52,7 @@ export function* deductEarlier(books, priced, edits) {
   return draft;
 }
 
-// For when an invoice has been sent or voided. A final invoice that was drafted before
+// For when an invoice has been sent, voided or returned. A final invoice that was drafted before
 // a deposit went takes that off too.
 export function* refreshDeductions(books, {id, jobId}) {
   const invoices = yield* invoicesOnJob(books, jobId);

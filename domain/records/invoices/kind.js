@@ -63,6 +63,8 @@ export default defineKind({
     // Each is `{date, amount, reason}`. A balance that reopens can be written off again.
     writeOffs: json({default: [], since: 22}),
     writtenOff: money({default: ZERO, since: 22}),
+    // See returnedDeposit.js.
+    returnedOn: day({since: 22}),
     sentAt: instant(),
     frozen: json({
       search: ({customer, job}) => [customer.name, job.title, job.address],

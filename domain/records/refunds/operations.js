@@ -11,6 +11,7 @@ import {
   ZERO,
 } from '../../money/money.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
+import {followRefunds} from '../invoices/returnedDeposit.js';
 import {
   demandPayable,
   logAdjustment,
@@ -28,13 +29,15 @@ function* settle(books, {paymentId, invoiceId}) {
       'amount',
     ),
   });
-  const {balance, currency} = yield* recalculate(books, invoiceId);
+  const invoice = yield* recalculate(books, invoiceId);
+  const {balance, currency} = invoice;
   if (compareAmounts(balance, ZERO) < 0) {
     throw new Refusal(
       'exceeds_balance',
       `What this refund left owing has since been paid or written off, so the invoice would be overpaid by ${formatMoney(subtract(ZERO, balance), currency)}. Change that first.`,
     );
   }
+  yield* followRefunds(books, invoice);
 }
 
 // The amount comes off what is left now, so that two people cannot both refund the same money.

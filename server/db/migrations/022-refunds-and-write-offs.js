@@ -44,6 +44,7 @@ export const refundsAndWriteOffs = async (db, {isPostgres}) => {
     ['payments', 'delivery', text],
     ['invoices', 'writtenOff', decimal, holding('0.00')],
     ['invoices', 'writeOffs', text, holding('[]')],
+    ['invoices', 'returnedOn', text],
     ['invoices', 'adjustmentLog', text, holding('[]')],
     ['customers', 'statementDelivery', text],
   ]) {
@@ -52,4 +53,10 @@ export const refundsAndWriteOffs = async (db, {isPostgres}) => {
       .addColumn(...column)
       .execute();
   }
+  await db.schema
+    .createIndex('invoices_businessId_returnedOn')
+    .on('invoices')
+    .columns(['businessId', 'returnedOn'])
+    .where('returnedOn', 'is not', null)
+    .execute();
 };

@@ -11,7 +11,6 @@ import {isPositive} from '~domain/money/money';
 import {invoiceFromQuotes} from '~domain/quotes/invoiceStart';
 import {
   depositStartOn,
-  invoicesToStartFrom,
 } from '~screens/quotes/depositStart';
 import {billValuesOf} from './lines/billValues';
 
@@ -33,7 +32,7 @@ const workStartOn = (job, tables, invoices) => {
 };
 
 const startOn = (job, tables, asked) => {
-  const invoices = invoicesToStartFrom(job, tables);
+  const invoices = tables.invoices.by('jobId', job.id);
   return (
     depositStartOn(job, tables, asked) ||
     invoiceFromQuotes(tables.quotes.by('jobId', job.id), invoices) ||

@@ -18,7 +18,7 @@ import {useSalesTax} from './useSalesTax';
 
 const WORDS = {
   invoiced: {
-    about: 'By issue date, without void invoices.',
+    about: 'By issue date, without void invoices, and less returned deposits.',
     none: 'No invoices in this period.',
     total: 'Total invoiced',
   },

@@ -13,7 +13,7 @@ import {
   ownTotalsOf,
   standingFor,
 } from '~domain/billing/invoicedBefore';
-import {givenBackOf} from '~domain/billing/invoicing';
+import {givenBackOf, stillCounts} from '~domain/billing/invoicing';
 import {isPositive} from '~domain/money/money';
 import {
   openToDeduct,
@@ -115,7 +115,7 @@ export const EarlierInvoices = () => {
   useSharedField('deductedIds', {label: 'Invoiced before'});
   const taken = standingFor(values.deductedIds, invoices);
   const offered = [...new Set([...openToDeduct(quotes, invoices), ...taken])]
-    .filter(({status}) => status !== 'draft')
+    .filter(stillCounts)
     .sort((a, b) => (a.sentAt < b.sentAt ? -1 : 1));
   const choose = (invoice, isOn) =>
     setFieldValue(

@@ -6,7 +6,6 @@ import {
   depositInvoiceFor,
   partBilledOf,
   quotesToBill,
-  withoutReturnedDeposits,
 } from '~domain/quotes/invoiceStart';
 import {isAccepted} from '~domain/quotes/standing';
 import {taxRateFor} from './quoteForm';
@@ -22,15 +21,10 @@ const typedQuoteOn = (job, tables) => {
   return {...bill, ...totalsOf(bill)};
 };
 
-export const invoicesToStartFrom = (job, {invoices, payments}) =>
-  withoutReturnedDeposits(invoices.by('jobId', job.id), id =>
-    payments.by('invoiceId', id),
-  );
-
 // The `quotes` that a deposit is a share of, their `total`, and how much is `left` of that. Null if none is.
 export const depositRoomOn = (job, tables) => {
   const all = tables.quotes.by('jobId', job.id);
-  const invoices = invoicesToStartFrom(job, tables);
+  const invoices = tables.invoices.by('jobId', job.id);
   const quotes = all.some(isAccepted)
     ? quotesToBill(all, invoices)
     : [typedQuoteOn(job, tables)];
