@@ -68,17 +68,11 @@ export default [
   {
     ignores: ['android', 'ios', 'dist', 'data', 'shots', 'coverage'],
   },
-  ...reactNative.map(withoutGlobals),
-  {
-    files: ['**/*.js'],
-    languageOptions: {
-      parserOptions: {
-        requireConfigFile: false,
-        babelOptions: {configFile: false, parserOpts: {plugins: ['jsx']}},
-      },
-    },
-    rules: {'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off'},
-  },
+  // ESLint's own parser is quicker than Babel's, and refuses type annotations.
+  ...reactNative
+    .filter(config => !config.plugins?.['ft-flow'])
+    .map(withoutGlobals),
+  {languageOptions: {parserOptions: {ecmaFeatures: {jsx: true}}}},
   {
     rules: {
       'no-undef': 'error',
@@ -96,6 +90,15 @@ export default [
       eqeqeq: ['error', 'always', {null: 'ignore'}],
       'react/no-unstable-nested-components': ['warn', {allowAsProps: true}],
     },
+  },
+  {
+    // React's rules are the slowest, and these folders do not use it.
+    files: ['domain/**', 'server/**', 'scripts/**', 'e2e/**'],
+    rules: Object.fromEntries(
+      Object.keys(Object.assign({}, ...reactNative.map(({rules}) => rules)))
+        .filter(name => /^@?react/.test(name))
+        .map(name => [name, 'off']),
+    ),
   },
 
   {

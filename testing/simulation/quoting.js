@@ -1,5 +1,5 @@
 // Simulated work on quotes and on the invoices that start from them, in the form of work.js.
-import {isBilled, takerOf} from '~domain/billing/invoicing';
+import {stillCounts, takerOf} from '~domain/billing/invoicing';
 import {
   depositInvoiceFor,
   invoiceFromQuotes,
@@ -71,6 +71,6 @@ export const unsoundQuoting = (quotes, invoices) => [
     .filter(quote => isAccepted(quote) && quote.replacedAt)
     .map(({number}) => `${number} is both accepted and replaced`),
   ...invoices
-    .filter(each => !isBilled(each) && takerOf(each, invoices))
+    .filter(each => !stillCounts(each) && takerOf(each, invoices))
     .map(({number}) => `${number} is taken off, and does not stand`),
 ];

@@ -25,14 +25,17 @@ function* awaitsTheRest(books, {id, jobId}) {
       : isPositive(leftToBill(job, invoices)) ||
         quotesToBill(quotes, invoices).length > 0;
   return (
-    isMoreToBill && partBillsAmong(quotes, invoices).some(each => each.id === id)
+    isMoreToBill &&
+    partBillsAmong(quotes, invoices).some(each => each.id === id)
   );
 }
 
 function* demandNotBilledAgain(books, {id, jobId, sentAt}) {
   const {quotedAmount} = yield* books.need('jobs', jobId);
   const invoices = yield* books.where('invoices', {jobId});
-  const later = invoices.filter(each => each.id !== id && each.sentAt >= sentAt);
+  const later = invoices.filter(
+    each => each.id !== id && each.sentAt >= sentAt,
+  );
   if (
     isPositive(quoteBilledOf(later)) &&
     compareAmounts(quoteBilledOf(invoices), quotedAmount ?? 0) > 0
@@ -52,7 +55,8 @@ export function* followRefunds(books, invoice) {
   const refunds = yield* books.where('refunds', {invoiceId: invoice.id});
   const returnedOn = dayAllWasBack(invoice, refunds);
   const counts =
-    invoice.returnedOn || (returnedOn && (yield* awaitsTheRest(books, invoice)));
+    invoice.returnedOn ||
+    (returnedOn && (yield* awaitsTheRest(books, invoice)));
   if (counts) {
     books.change('invoices', invoice.id, {returnedOn});
     if (!returnedOn) {

@@ -9,9 +9,7 @@ import {
 } from '~domain/billing/unbilledWork';
 import {isPositive} from '~domain/money/money';
 import {invoiceFromQuotes} from '~domain/quotes/invoiceStart';
-import {
-  depositStartOn,
-} from '~screens/quotes/depositStart';
+import {depositStartOn} from '~screens/quotes/depositStart';
 import {billValuesOf} from './lines/billValues';
 
 // The job's quote, or what is left of it after earlier invoices.
