@@ -3,10 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
-import pg from 'pg';
 import {teachDeadlines} from './deadline.js';
 import {migrate} from './migrate.js';
-import {PostgresClient} from './postgresClient.js';
 import {KEPT_STATEMENTS} from './prepared.js';
 
 export const sqliteFileIn = dataDir => path.join(dataDir, 'database.sqlite');
@@ -30,9 +28,6 @@ const sqliteDialect = (dataDir, {readonly = false} = {}) => {
   return new SqliteDialect({database});
 };
 
-// Counters and counts stay far below 2^53.
-pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-
 // DATABASE_URL may give others, as in `?statement_timeout=60000`.
 const TIMEOUTS_MS = {
   statement_timeout: 30000,
@@ -40,21 +35,11 @@ const TIMEOUTS_MS = {
   idle_in_transaction_session_timeout: 60000,
 };
 
-const postgresDialect = (connectionString, log, timeouts) => {
-  const pool = new pg.Pool({
-    ...timeouts,
-    Client: PostgresClient,
-    connectionString,
-    connectionTimeoutMillis: 10000,
-    // So that a database host that has vanished is noticed.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10000,
+// The driver is loaded only where it is used.
+const postgresDialect = (...options) =>
+  new PostgresDialect({
+    pool: async () => (await import('./postgresClient.js')).openPool(...options),
   });
-  pool.on('error', error => log.error(`Database: ${error.message}`));
-  // A connection that breaks while in use fails its query; it must not end the process.
-  pool.on('connect', client => client.on('error', () => {}));
-  return new PostgresDialect({pool});
-};
 
 export const openDatabase = async (
   {dataDir, databaseUrl},

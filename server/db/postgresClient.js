@@ -1,9 +1,12 @@
-// A connection that keeps statements prepared, and spares round trips by sending
+// PostgreSQL connections that keep statements prepared, and spare round trips by sending
 // a transaction's begin and its plain inserts along with the statement after them.
 import pg from 'pg';
 import {KEPT_STATEMENTS} from './prepared.js';
 
-export class PostgresClient extends pg.Client {
+// Counters and counts stay far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+class PostgresClient extends pg.Client {
   unawaitedFailure = null;
 
   constructor(config) {
@@ -36,3 +39,19 @@ export class PostgresClient extends pg.Client {
     });
   }
 }
+
+export const openPool = (connectionString, log, timeouts) => {
+  const pool = new pg.Pool({
+    ...timeouts,
+    Client: PostgresClient,
+    connectionString,
+    connectionTimeoutMillis: 10000,
+    // So that a database host that has vanished is noticed.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10000,
+  });
+  pool.on('error', error => log.error(`Database: ${error.message}`));
+  // A connection that breaks while in use fails its query; it must not end the process.
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+};

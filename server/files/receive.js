@@ -3,7 +3,6 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs/promises';
 import {finished} from 'node:stream';
 import multipart from '@fastify/multipart';
-import {fileTypeFromFile} from 'file-type';
 import {MINUTE_MS} from '../../domain/calendar/calendar.js';
 import {fileTooLarge} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
@@ -123,6 +122,7 @@ export const receiveFile = async (request, reply, file, {declared, onPart}) => {
   if (!facts.sizeBytes) {
     throw fieldRefusal('file', 'That file is empty.');
   }
+  const {fileTypeFromFile} = await import('file-type');
   const detected = await fileTypeFromFile(file).catch(() => null);
   const plain =
     [claimed, declared].find(type => TEXT_TYPES.includes(type)) ??

@@ -1,6 +1,5 @@
 // A picture's thumbnail, made when it is first asked for.
 import fs from 'node:fs/promises';
-import sharp from 'sharp';
 import {isPicture} from '../../domain/documents/files.js';
 import {LIMITS} from '../../domain/limits.js';
 import {Refusal} from '../../domain/refusals.js';
@@ -13,13 +12,13 @@ import {
   withTemporaryFile,
 } from './store.js';
 
-sharp.cache(false);
-
 const noThumbnail = () =>
   new Refusal('not_found', 'This document has no thumbnail.');
 
-const draw = source =>
-  sharp(source, {limitInputPixels: LIMITS.picturePixels, autoOrient: true})
+const draw = async source => {
+  const {default: sharp} = await import('sharp');
+  sharp.cache(false);
+  return sharp(source, {limitInputPixels: LIMITS.picturePixels, autoOrient: true})
     .resize(LIMITS.thumbnailSide, LIMITS.thumbnailSide, {
       fit: 'inside',
       withoutEnlargement: true,
@@ -28,6 +27,7 @@ const draw = source =>
     .jpeg({quality: 75})
     .toBuffer()
     .catch(() => Promise.reject(noThumbnail()));
+};
 
 // One at a time, so that they never take every thread that reads and writes files.
 const inTurn = takingTurns({atOnce: 1});

@@ -1,7 +1,6 @@
 // Where a finished message goes: to SMTP, or to a file in the mail folder.
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import nodemailer from 'nodemailer';
 
 const SMTP_PATIENCE_MS = 30000;
 
@@ -14,17 +13,24 @@ const guardingPassword = address => {
   return url.href;
 };
 
-const smtpSender = address => {
-  const transport = nodemailer.createTransport({
+// Nodemailer is loaded with the first mail, so that the server and its commands start sooner.
+const senderThrough = options => {
+  let transport;
+  return async message => {
+    transport ??= (await import('nodemailer')).default.createTransport(options);
+    return transport.sendMail(message);
+  };
+};
+
+const smtpSender = address =>
+  senderThrough({
     url: guardingPassword(address),
     connectionTimeout: SMTP_PATIENCE_MS,
     socketTimeout: SMTP_PATIENCE_MS,
   });
-  return message => transport.sendMail(message);
-};
 
 const folderSender = ({settings, log}) => {
-  const transport = nodemailer.createTransport({
+  const write = senderThrough({
     streamTransport: true,
     buffer: true,
   });
@@ -36,7 +42,7 @@ const folderSender = ({settings, log}) => {
     const headers = message.link && {
       'X-Link': {prepared: true, value: message.link},
     };
-    const {message: bytes} = await transport.sendMail({headers, ...message});
+    const {message: bytes} = await write({headers, ...message});
     await fs.writeFile(`${file}.part`, bytes, {flush: true});
     await fs.rename(`${file}.part`, `${file}.eml`);
     // A deployed server's log must hold no link.

@@ -1,5 +1,4 @@
 // The email that tells a customer when we are coming, with a file for their calendar.
-import {createEvents} from 'ics';
 import {partiesOf} from '../../domain/billing/invoicing.js';
 import {dayOf, formatDay} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
@@ -16,7 +15,8 @@ const FIRST_SEQUENCE_AT = Date.UTC(2025, 0);
 const oneLine = text => text.replace(/\s+/g, ' ');
 
 // A later file's events have the same ids and a higher sequence, so a calendar can move them.
-const calendarFileOf = (appointments, {business, job}, {now, host}) => {
+const calendarFileOf = async (appointments, {business, job}, {now, host}) => {
+  const {createEvents} = await import('ics');
   const {error, value} = createEvents(
     appointments.slice(0, MOST_ATTACHED).map(({id, startAt, endAt}) => ({
       uid: `${id}@${host}`,
@@ -93,7 +93,7 @@ export const composeVisitLetter =
     const host = new URL(publicUrl).hostname;
     return {
       ...letter,
-      attachments: [calendarFileOf(appointments, parties, {now, host})],
+      attachments: [await calendarFileOf(appointments, parties, {now, host})],
     };
   };
 
