@@ -1,7 +1,8 @@
 // Calls a test server over HTTP, as its users would.
 import {randomUUID} from 'node:crypto';
-import axios from 'axios';
+import {sendRequest} from './http.js';
 import {linkFor} from './mailbox.js';
+import {waitFor} from './waitFor.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -13,29 +14,14 @@ export const freshEmail = (name = 'user') =>
 // the client signs in again when a test has moved the clock past its token.
 export const clientFor = (site, {accessToken, email} = {}) => {
   const client = {accessToken, email};
-  const call = async (method, url, data, headers, options) => {
-    const response = await axios({
-      method,
-      url,
-      data,
-      baseURL: site.url,
-      adapter: 'http',
-      proxy: false,
-      validateStatus: null,
-      headers: {
-        ...(data === undefined && {'Content-Type': false}),
-        ...(client.accessToken && {
-          Authorization: `Bearer ${client.accessToken}`,
-        }),
-        ...headers,
-      },
-      ...options,
-    });
-    return {
-      status: response.status,
-      body: response.data,
-      headers: response.headers,
+  const call = (method, url, data, given, options) => {
+    const headers = {
+      ...(client.accessToken && {
+        Authorization: `Bearer ${client.accessToken}`,
+      }),
+      ...given,
     };
+    return sendRequest(site.url, {method, url, data, headers}, options);
   };
   client.send = async (...request) => {
     const response = await call(...request);
@@ -72,10 +58,11 @@ export const confirmedUser = async (
   {name, email = freshEmail()} = {},
 ) => {
   const guest = clientFor(site);
-  await guest.post('/auth/signup', {email, password: PASSWORD, name});
+  const {pendingToken} = await guest.post('/auth/signup', {email, password: PASSWORD, name});
   const {token} = await linkFor(site, email, 'confirm');
   await guest.post('/auth/confirm', {token});
-  return clientFor(site, {email});
+  const {accessToken} = await guest.post('/auth/signin', {pendingToken});
+  return clientFor(site, {accessToken, email});
 };
 
 // A client with `.user`, `.member` and `.business`, for a new business's owner.
@@ -99,9 +86,18 @@ export const newOwner = async (
   return introduce(owner);
 };
 
+// The mailer notes on an invite how its mail went. That write must not land later, in a test.
+export const mailedInvite = async (office, fields) => {
+  const {id} = await office.post('/invites', fields);
+  await waitFor(
+    async () => (await office.get(`/invites/${id}`)).delivery.state !== 'queued',
+    "the invite's mail",
+  );
+};
+
 export const newMember = async (site, owner, role, name = `Sam ${role}`) => {
   const email = freshEmail(role);
-  await owner.post('/invites', {email, role});
+  await mailedInvite(owner, {email, role});
   const {token} = await linkFor(site, email, 'invite');
   const {accessToken} = await clientFor(site).post('/invites/accept', {
     token,

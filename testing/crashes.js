@@ -84,7 +84,7 @@ export const surviveKills = async (kills, options) => {
         counts.acknowledged += 1;
         return answer;
       } catch (error) {
-        if (!error.isAxiosError) {
+        if (error.status) {
           throw error;
         }
         counts.cut += 1;

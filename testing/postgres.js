@@ -9,6 +9,13 @@ import path from 'node:path';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
+// A cluster that lives for minutes needs no upkeep, and little log.
+const THROWAWAY_SETTINGS = `autovacuum = off
+  full_page_writes = off
+  wal_level = minimal
+  max_wal_senders = 0
+  wal_init_zero = off`;
+
 const findPrograms = () => {
   const debian = fs.existsSync(DEBIAN_VERSIONS)
     ? fs
@@ -74,6 +81,7 @@ export const startPostgres = async ({durable = false} = {}) => {
     unix_socket_directories = ''
     max_connections = 300
     fsync = ${durable}
+    ${durable ? '' : THROWAWAY_SETTINGS}
     `,
   );
   const resume = () => run('pg_ctl', '--log=log', '--wait', 'start');

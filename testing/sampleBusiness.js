@@ -1,6 +1,6 @@
 // A small business with a record of every kind, and all that the API shows of one.
 import {KIND_NAMES, KINDS} from '../domain/records/kinds.js';
-import {freshEmail, newJob, newMember, newOwner, sentInvoice} from './api.js';
+import {freshEmail, mailedInvite, newJob, newMember, newOwner, sentInvoice} from './api.js';
 import {sampleBody, SAMPLED_KINDS} from './kindSamples.js';
 import {checksumOf, fetchFile, newDocument} from './uploads.js';
 
@@ -9,7 +9,7 @@ const DAY = '2025-03-10';
 export const sampleBusiness = async site => {
   const owner = await newOwner(site);
   const technician = await newMember(site, owner, 'technician');
-  await owner.post('/invites', {email: freshEmail(), role: 'manager'});
+  await mailedInvite(owner, {email: freshEmail(), role: 'manager'});
   const customer = await owner.post('/customers', {
     name: 'Žofia O\'Neil "Pipes" 🔧',
     phoneE164: '(212) 555-0142',

@@ -7,28 +7,34 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {sql} from 'kysely';
-import pg from 'pg';
+import {openDatabase, sqliteFileIn} from '../server/db/open.js';
 import {readSettings} from '../server/settings.js';
 import {startServer} from '../server/start.js';
 
 export const ON_POSTGRES = !!process.env.TEST_DATABASE_URL;
 
+// For a test that would say the same on either database.
+export const ON_SQLITE_ONLY = {skip: ON_POSTGRES && 'the database plays no part'};
+
 const onCluster = async statement => {
+  const {default: pg} = await import('pg');
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 };
 
-// The settings (`env`) of an empty installation, and the way to `remove` it.
-export const makeInstallation = async ({onPostgres = ON_POSTGRES} = {}) => {
+// The settings (`env`) of an installation, empty or a `copyOf` another, and the way to `remove` it.
+export const makeInstallation = async ({onPostgres = ON_POSTGRES, copyOf} = {}) => {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'field-service-'));
   const env = {PORT: '0', DATA_DIR: dataDir, STOP_SECONDS: '1'};
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (onPostgres) {
-    await onCluster(`create database ${name}`);
+    await onCluster(`create database ${name} template ${copyOf?.name ?? 'default'}`);
     const url = new URL(process.env.TEST_DATABASE_URL);
     url.pathname = name;
     env.DATABASE_URL = url.href;
+  } else if (copyOf) {
+    fs.writeFileSync(sqliteFileIn(dataDir), copyOf.bytes);
   }
   const remove = async () => {
     fs.rmSync(dataDir, {recursive: true, force: true});
@@ -36,8 +42,26 @@ export const makeInstallation = async ({onPostgres = ON_POSTGRES} = {}) => {
       await onCluster(`drop database ${name} with (force)`);
     }
   };
-  return {env, remove};
+  return {env, name, remove};
 };
+
+const makeTemplate = async () => {
+  const {env, name, remove} = await makeInstallation();
+  await (await openDatabase(readSettings(env))).destroy();
+  if (ON_POSTGRES) {
+    process.once('beforeExit', remove);
+    return {name};
+  }
+  const bytes = fs.readFileSync(sqliteFileIn(env.DATA_DIR));
+  await remove();
+  return {bytes};
+};
+
+let template;
+
+// The migrations run once in a process, and their result is copied.
+export const migratedInstallation = async () =>
+  makeInstallation({copyOf: await (template ??= makeTemplate())});
 
 // It keeps ticking after it is set.
 const movableClock = startAt => {
@@ -59,7 +83,7 @@ const movableClock = startAt => {
 
 // `joins` is the `env` of an installation that several servers share, and that outlives them.
 export const startTestServer = async ({env, startAt, joins} = {}) => {
-  const installation = joins ? {env: joins} : await makeInstallation();
+  const installation = joins ? {env: joins} : await migratedInstallation();
   const clock = movableClock(startAt);
   const logged = [];
   const log = {
@@ -92,6 +116,12 @@ export const startTestServer = async ({env, startAt, joins} = {}) => {
       return running.app;
     },
     sql: async text => (await sql.raw(text).execute(running.server.db)).rows,
+    // No mail is under way during `work`, however long that takes.
+    withMailPaused: async work => {
+      const {mailer} = running.server;
+      await mailer.stop();
+      return work().finally(mailer.start);
+    },
     // `halt` and `resume` keep the data and the address.
     halt,
     resume: async () => {
@@ -113,5 +143,9 @@ export const startServerWith = async alter => {
   diagnostics.subscribe('fastify.initialization', listener);
   return ours
     .run(true, startTestServer)
-    .finally(() => diagnostics.unsubscribe('fastify.initialization', listener));
+    .finally(() => {
+      diagnostics.unsubscribe('fastify.initialization', listener);
+      // It would slow every promise from here on.
+      ours.disable();
+    });
 };

@@ -56,6 +56,8 @@ before(async () => {
     })),
   });
   then.busy = await newOwner(site);
+  // One pair is there however soon the backup is made.
+  await keepWriting(then.busy, () => true);
   await owner.post('/auth/forgot', {email: owner.email});
   then.reset = await linkFor(site, owner.email, 'reset');
   await site.server.mailer.stop();

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import {after, before, test} from 'node:test';
-import {promisify} from 'node:util';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
-import {tryCommand} from '../../testing/commands.js';
+import {installationOf} from '../../testing/cleanUp.js';
+import {runCommand, tryCommand} from '../../testing/commands.js';
 import {sampleBusiness} from '../../testing/sampleBusiness.js';
 import {makeInstallation, startTestServer} from '../../testing/server.js';
 import {throttle} from '../accounts/throttle.js';
@@ -17,15 +16,8 @@ before(async () => {
 });
 after(() => site.stop());
 
-const operate = async (...words) => {
-  const {dataDir, databaseUrl} = site.settings;
-  const {stdout} = await promisify(execFile)(
-    process.execPath,
-    [path.join(import.meta.dirname, 'main.js'), 'deletion-requests', ...words],
-    {env: {DATA_DIR: dataDir, DATABASE_URL: databaseUrl ?? ''}},
-  );
-  return stdout;
-};
+const operate = (...words) =>
+  runCommand(installationOf(site), 'deletion-requests', ...words);
 
 const tablesHolding = async text => {
   const holding = [];

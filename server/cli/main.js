@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 // The command line: serving, and the operator's commands.
 import fs from 'node:fs';
-import {program} from 'commander';
+import {Command} from 'commander';
 import {readSettings} from '../settings.js';
 import {addCopyCommands} from './copies.js';
 import {addDeletionCommands} from './deletionRequests.js';
@@ -13,7 +13,7 @@ const {name, version, description} = JSON.parse(
   fs.readFileSync(new URL('../../package.json', import.meta.url)),
 );
 
-program.name(name).version(version).description(description);
+const program = new Command(name).version(version).description(description);
 
 program
   .command('serve', {isDefault: true})

@@ -5,8 +5,8 @@ import {dayOf} from '../../domain/calendar/calendar.js';
 import {JOB_STATUS_NAMES} from '../../domain/jobs/jobStatus.js';
 import {QUOTE_STATUS_NAMES} from '../../domain/quotes/standing.js';
 import {clientFor} from '../../testing/api.js';
-import {launch} from '../../testing/launch.js';
-import {makeInstallation, startTestServer} from '../../testing/server.js';
+import {launch, SHORT_LIVED} from '../../testing/launch.js';
+import {makeInstallation, ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 import {BUSINESS, PASSWORD, TEAM} from './cast.js';
 import {seedDemo} from './seed.js';
 
@@ -47,10 +47,10 @@ test('the sample business has some of everything, even early on a Sunday', async
   assert.ok(Number(august.labor) > 0 && Number(august.profit) > 0);
 });
 
-test('the demo command signs people in, and leaves DATA_DIR alone', async t => {
+test('the demo command signs people in, and leaves DATA_DIR alone', ON_SQLITE_ONLY, async t => {
   const {env, remove} = await makeInstallation();
   t.after(remove);
-  const site = await launch(process.execPath, ['server/cli/main.js', 'demo'], {
+  const site = await launch(process.execPath, [...SHORT_LIVED, 'server/cli/main.js', 'demo'], {
     dataDir: env.DATA_DIR,
   });
   t.after(site.stop);

@@ -91,8 +91,10 @@ describe(
         invoices.map(({number}) => number).sort(),
         drafts.map((_, index) => formatInvoiceNumber(index + 1)),
       );
-      const logs = sites.map(site => site.output()).join('');
-      assert.equal(logs.match(/Mail for dana@/g).length, 6);
+      const logged = () =>
+        sites.flatMap(site => site.output().match(/Mail for dana@/g) ?? []).length;
+      await waitFor(() => logged() >= 6, 'the logs to arrive');
+      assert.equal(logged(), 6);
     });
 
     test('payments never pass the balance', async () => {

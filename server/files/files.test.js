@@ -14,7 +14,7 @@ import {
   hasRedCorner,
   plainPicture,
 } from '../../testing/pictures.js';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 import {
   checksumOf,
   fetchFile,
@@ -109,7 +109,7 @@ test('bytes that miss the promised checksum are refused', async () => {
   assert.equal((await sendFile(owner, document.id, picture)).status, 200);
 });
 
-test('25 MB is taken, and one byte more leaves nothing behind', async () => {
+test('25 MB is taken, and one byte more leaves nothing behind', ON_SQLITE_ONLY, async () => {
   const document = await pending();
   for (const extra of [1, 5e6]) {
     const {status, body} = await sendFile(
@@ -201,7 +201,7 @@ test('text keeps the type that its document was given, and a page does not', asy
   assert.equal(await typeFor('text/html'), 'application/octet-stream');
 });
 
-test('a thumbnail is small, upright and has no location; a huge picture gets none', async () => {
+test('a thumbnail is small, upright and has no location; a huge picture gets none', ON_SQLITE_ONLY, async () => {
   const {id} = await newDocument(owner, {}, await cameraPicture(6));
   const {body} = await fetchFile(owner, id, '?size=thumb');
   const {width, height, exif} = await sharp(body).metadata();

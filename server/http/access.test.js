@@ -330,6 +330,9 @@ const requestFor = async route => {
 
 const setState = state => subscribe(ours.owner, {plan: 'unlimited', state});
 
+const counterNow = () =>
+  site.sql(`select counter from business where id = '${ours.job.businessId}'`);
+
 const outcomeOf = ({status, body}) =>
   status < 300 ? 'allowed' : `${status} ${body.code}`;
 
@@ -354,7 +357,7 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
     const request = await requestFor(route);
     // A mail's note of how it went is a write too, so mail waits while the counter is watched.
     await site.server.mailer.stop();
-    const {counter} = await ours.owner.get('/changes');
+    const counter = await counterNow();
     for (const role of TEAM.filter(each => !who.includes(each))) {
       const answer = await ours[role].send(...request);
       assert.equal(outcomeOf(answer), '403 forbidden', role);
@@ -389,7 +392,7 @@ for (const [route, {who, evenReadOnly}] of Object.entries(ROUTES)) {
         );
       }
     }
-    assert.equal((await ours.owner.get('/changes')).counter, counter);
+    assert.deepEqual(await counterNow(), counter);
     site.server.mailer.start();
 
     for (const role of who) {

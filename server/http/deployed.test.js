@@ -21,7 +21,7 @@ import {
 } from '../../testing/cleanUp.js';
 import {serveInProcess} from '../../testing/commands.js';
 import {linkFor} from '../../testing/mailbox.js';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 import {startSmtpListener} from '../../testing/smtpListener.js';
 import {waitFor} from '../../testing/waitFor.js';
 import {readSettings} from '../settings.js';
@@ -29,7 +29,7 @@ import {warningsFor} from '../warnings.js';
 
 const PUBLIC_URL = 'https://jobs.example.test';
 
-test('it speaks HTTPS when given a certificate', async context => {
+test('it speaks HTTPS when given a certificate', ON_SQLITE_ONLY, async context => {
   const [TLS_CERT, TLS_KEY] = ['cert', 'key'].map(name =>
     path.join(temporaryFolder(), name),
   );
@@ -58,7 +58,7 @@ test('it speaks HTTPS when given a certificate', async context => {
   assert.match((await linkFor(site, email, 'confirm')).link, /^https:/);
 });
 
-test('every answer has security headers', async () => {
+test('every answer has security headers', ON_SQLITE_ONLY, async () => {
   const guest = clientFor(await stoppedAfter(startTestServer()));
   for (const url of [
     '/health',
@@ -77,7 +77,7 @@ test('every answer has security headers', async () => {
   }
 });
 
-test('it warns that it sends no mail, and logs no token, password or link', async () => {
+test('it warns that it sends no mail, and logs no token, password or link', ON_SQLITE_ONLY, async () => {
   const site = await stoppedAfter(
     serveInProcess({
       ...(await emptyInstallation()),

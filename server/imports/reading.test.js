@@ -10,7 +10,7 @@ import {
   importForm,
   workbookOf,
 } from '../../testing/imports.js';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 
 let site, owner;
 before(async () => {
@@ -280,7 +280,7 @@ test("QuickBooks' report of open invoices is read under its customers' headings"
   assert.equal(skipped, 2);
 });
 
-test('a file that cannot be read, or is past a limit, is refused with the reason', async () => {
+test('a file that cannot be read, or is past a limit, is refused with the reason', ON_SQLITE_ONLY, async () => {
   const {rows, fileBytes, unpackedBytes} = IMPORT_LIMITS;
   const bomb = Buffer.from(
     zipSync({'xl/a.xml': new Uint8Array(9)}, {level: 0}),

@@ -46,7 +46,7 @@ const start = async ({refusedWith} = {}) => {
       }, `delivery to be ${state}`),
     // Every mail that this customer will ever get.
     inbox: async () => {
-      site.clock.advance(MINUTE_MS);
+      await site.withMailPaused(async () => site.clock.advance(MINUTE_MS));
       await waitFor(
         async () => !(await site.sql('select id from mails')).length,
       );
@@ -119,7 +119,7 @@ test('emailing again replaces a mail that is still being tried', async () => {
   const {send, accept, reaches, inbox} = await start({refusedWith: 451});
   await send();
   await reaches('retrying');
-  await send();
+  await site.withMailPaused(send);
   await reaches('retrying');
   accept();
   assert.equal((await inbox()).length, 1);
@@ -130,7 +130,7 @@ test('a corrected address takes the place of one that is still being tried', asy
   await send();
   await reaches('retrying');
   const email = freshEmail('corrected');
-  await owner.post(`${path}/send`, {email});
+  await site.withMailPaused(() => owner.post(`${path}/send`, {email}));
   accept();
   assert.deepEqual(await inbox(), []);
   assert.equal((await mailsTo(site, email)).length, 1);
@@ -140,7 +140,10 @@ test('an invoice that is voided before its mail goes is not mailed', async () =>
   const {path, send, accept, reaches, inbox} = await start({refusedWith: 451});
   await send();
   await reaches('retrying');
-  await owner.post(`${path}/void`);
+  await site.withMailPaused(async () => {
+ await owner.post(`${path}/void`);
+  site.clock.advance(MINUTE_MS);
+});
   await reaches('dropped');
   accept();
   assert.deepEqual(await inbox(), []);

@@ -3,7 +3,7 @@ import {after, before, test} from 'node:test';
 import contentDisposition from 'content-disposition';
 import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
 import {pdfPages, pdfText} from '../../testing/pdfText.js';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 
 let site;
 let owner;
@@ -165,7 +165,7 @@ test('names are printed as plain text, and make safe file names', async () => {
   }
 });
 
-test('names print in every script, with pasted bullets and emoji', async () => {
+test('names print in every script, with pasted bullets and emoji', ON_SQLITE_ONLY, async () => {
   const names =
     `王小明|김민수|髙橋 さくら|𠮷田|محمد عبد الله|דנה כהן|ٹیپو|किरण श्रीवास्तव|শ্রীকান্ত|ਗੁਰਪ੍ਰੀਤ|કિર્તી|ଶ୍ରୀକାନ୍ତ|கோபால|శ్రీనివాస్|ಕೃಷ್ಣ|ശ്രീകൃഷ്ണൻ|කොළඹ|สมศักดิ์|ស្រីពៅ|အောင်မြင့်|བསྟན་འཛིན|ኃይሌ|მარიამ|ᏎᏉᏯ|🔧`.split(
       '|',
@@ -207,7 +207,7 @@ const assertCleanPages = pages => {
   }
 };
 
-test('long invoices break cleanly, with every row once and the totals once', async () => {
+test('long invoices break cleanly, with every row once and the totals once', ON_SQLITE_ONLY, async () => {
   const rows = count =>
     Array.from({length: count}, (_, index) => `row${index}`);
   const line = description => ({description, qty: 1, unitPrice: 1});
@@ -230,7 +230,7 @@ test('long invoices break cleanly, with every row once and the totals once', asy
   }
 });
 
-test('the longest names, words and amounts stay in their columns', async () => {
+test('the longest names, words and amounts stay in their columns', ON_SQLITE_ONLY, async () => {
   const user = await newOwner(site, {
     name: 'W'.repeat(200),
     phone: '+44 20 7946 0000',

@@ -12,7 +12,7 @@ import {
 import {mailsTo} from '../../testing/mailbox.js';
 import {fetchPdf, pdfText, pictureCount} from '../../testing/pdfText.js';
 import {plainPicture} from '../../testing/pictures.js';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 import {newDocument, sendFile} from '../../testing/uploads.js';
 import {waitFor} from '../../testing/waitFor.js';
 
@@ -148,9 +148,11 @@ test("an invoice's email waits for its report's photos, and takes none that came
   await waitFor(async () =>
     /still being uploaded/.test((await owner.get(path)).delivery.reason),
   );
+  await site.withMailPaused(async () => {
   await newDocument(owner, {jobId: job.id}, gray);
   await sendFile(owner, id, gray);
   site.clock.advance(MINUTE_MS);
+});
   const {attachments} = await mailTo(email);
   assert.deepEqual(
     attachments.map(({content}) => pictureCount(content)),
@@ -172,7 +174,7 @@ test('a report is not emailed once its job has gone to another customer', async 
   );
 });
 
-test('forty photos that hardly compress stay under 10 MB', async () => {
+test('forty photos that hardly compress stay under 10 MB', ON_SQLITE_ONLY, async () => {
   const noise = {type: 'gaussian', mean: 128, sigma: 70};
   const grainy = await sharp({
     create: {width: 1000, height: 750, channels: 3, background: 'gray', noise},

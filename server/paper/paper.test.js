@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import {freshEmail, newJob, newOwner, sentInvoice} from '../../testing/api.js';
 import {mailsTo} from '../../testing/mailbox.js';
 import {colorAt, fetchPdf, pdfText} from '../../testing/pdfText.js';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 import {startSmtpListener} from '../../testing/smtpListener.js';
 import {waitFor} from '../../testing/waitFor.js';
 
@@ -216,7 +216,7 @@ test('a sent invoice keeps its logo, and a damaged logo stops nothing', async ()
   });
 });
 
-test('a device is offered only the fonts that its letters need', async () => {
+test('a device is offered only the fonts that its letters need', ON_SQLITE_ONLY, async () => {
   const namesFor = async letters =>
     (await owner.get(`/fonts?${new URLSearchParams({letters})}`)).items.map(
       ({name}) => name,

@@ -23,18 +23,25 @@ before(async () => {
       TRIAL_MAILS_PER_DAY: '4',
     },
   });
+  await Promise.all([site.server.mailer.stop(), site.server.dueWork.stop()]);
 });
 after(async () => {
   await site.stop();
   await smtp.stop();
 });
 
+// The mailer and the rules run only when asked, since their timers could fire between any two steps.
+const running = async (service, work) => {
+  service.start();
+  return work().finally(service.stop);
+};
+
 // Each test has a business of its own, and starts on the same morning.
 const begin = async (rules, {onTrial} = {}) => {
   await site.sql(`update business set "subscriptionState" = 'expired'`);
   await site.sql('delete from throttles');
   site.clock.set(inNewYork('2026-03-02'));
-  const owner = await newOwner(site);
+  const owner = await running(site.server.mailer, () => newOwner(site));
   await (onTrial || subscribe(owner));
   await owner.patch('/business', rules ?? {});
   return owner;
@@ -42,19 +49,17 @@ const begin = async (rules, {onTrial} = {}) => {
 
 // Until each mail has gone, or been put off.
 const mailTried = () =>
-  waitFor(
-    async () => {
+  running(site.server.mailer, () =>
+    waitFor(async () => {
       site.server.mailer.wake();
       const mails = await site.sql('select "dueAt", faults from mails');
       return mails.every(mail => mail.dueAt > site.clock.now() && !mail.faults);
-    },
-    'the mail',
-    30000,
+    }, 'the mail'),
   );
 
 const goTo = async (...when) => {
   site.clock.set(inNewYork(...when));
-  await site.server.dueWork.look();
+  await running(site.server.dueWork, site.server.dueWork.look);
   await mailTried();
 };
 

@@ -36,9 +36,11 @@ const confirmAround = async (jobId, meanwhile, outcome) => {
   smtp.refusals.set(email, 450);
   await crew.owner.post(`/jobs/${jobId}/confirm`, {email});
   await reaches(jobId, 'retrying');
+  await site.withMailPaused(async () => {
   await meanwhile();
   smtp.refusals.delete(email);
   site.clock.advance(MINUTE_MS);
+});
   await reaches(jobId, outcome);
   return mailsTo(site, email);
 };
