@@ -1,4 +1,5 @@
 // An export is a table: a row of headings, then rows of plain values.
+import {mapById} from '../records/lists.js';
 
 // `columns` is `{heading: item => value}`.
 export const tableOf = (columns, items) => {
@@ -13,7 +14,7 @@ export const yesOrNo = flag => (flag ? 'Yes' : 'No');
 
 // Gives `id => record`, which is empty for one that is not there.
 export const finderOf = records => {
-  const byId = new Map(records.map(record => [record.id, record]));
+  const byId = mapById(records);
   return id => byId.get(id) ?? {};
 };
 

@@ -1,5 +1,6 @@
 // What the rules will do next. The server acts on this list, and the owner reads it.
 import {groupedBy} from '../financials/rows.js';
+import {mapById} from '../records/lists.js';
 import {firstSendingDay, latestOf} from './daytime.js';
 import {nextOverdueReminder} from './overdue.js';
 import {isRunning, whyHeld} from './turns.js';
@@ -14,14 +15,12 @@ export const nextTurn = ({business, customer, job, repeat}, now) => {
   return {day, heldBecause, isDraft: !repeat.sends || !!heldBecause};
 };
 
-const byId = records => new Map(records.map(record => [record.id, record]));
-
 // Takes the business and a list of each kind. Each item has a `type`, the `id` of its
 // job, repeating invoice or customer, a `day` and a `customer`. Within a day, what
 // cannot wait comes first.
 export const planOf = ({business, ...lists}, now) => {
-  const customers = byId(lists.customers);
-  const jobs = byId(lists.jobs);
+  const customers = mapById(lists.customers);
+  const jobs = mapById(lists.jobs);
   const visitsOf = groupedBy(lists.visits, 'jobId');
   const invoicesOf = groupedBy(lists.invoices, 'customerId');
   const item = (type, {id}, nextOf, records) => {

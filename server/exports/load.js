@@ -1,14 +1,13 @@
 // Loads the records that an export is made from.
 import {spanOfDays} from '../../domain/calendar/calendar.js';
 import {isWithin} from '../../domain/financials/periods.js';
+import {valuesOf} from '../../domain/records/lists.js';
 import {
   businessById,
   fetchRecords,
   recordsAmong,
   selectRecords,
 } from '../db/records.js';
-
-const valuesOf = (records, field) => records.map(record => record[field]);
 
 const sourcesOf = (db, business, {from, to}) => {
   const find = (kind, narrow = query => query) =>

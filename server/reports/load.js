@@ -2,6 +2,7 @@
 // runs on an index, so that the years around the period cost nothing.
 import {addMs, HOUR_MS, spanOfDays} from '../../domain/calendar/calendar.js';
 import {bookedJobs} from '../../domain/financials/forward.js';
+import {mapById, valuesOf} from '../../domain/records/lists.js';
 import {LONG_SHIFT_HOURS} from '../../domain/time/labor.js';
 import {
   businessById,
@@ -53,11 +54,7 @@ const LINE_COLUMNS = [
   'invoicedBefore',
 ];
 
-const valuesOf = (records, field) => records.map(record => record[field]);
-
-const merged = (...lists) => [
-  ...new Map(lists.flat().map(record => [record.id, record])).values(),
-];
+const merged = (...lists) => [...mapById(lists.flat()).values()];
 
 export const loadForReport = async (db, businessId, {from, to}) => {
   const find = (kind, narrow) =>

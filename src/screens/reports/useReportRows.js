@@ -5,11 +5,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {figureRowsOf} from '~domain/financials/figureRows';
 import {recordsOfTables} from '~domain/financials/report';
+import {mapById} from '~domain/records/lists';
 import {useDevice} from '~hooks/useDevice';
 import {useTables} from '~hooks/useRecords';
 import {useIsHeld} from './useReport';
-
-const byId = records => new Map(records.map(record => [record.id, record]));
 
 export const useReportRows = query => {
   const device = useDevice();
@@ -30,8 +29,8 @@ export const useReportRows = query => {
             ...data,
             tables: {
               ...tables,
-              invoices: byId(data.invoices),
-              jobs: byId(data.jobs),
+              invoices: mapById(data.invoices),
+              jobs: mapById(data.jobs),
             },
           },
     [held, tables, query, data],
