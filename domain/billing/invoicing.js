@@ -28,8 +28,9 @@ export const PAYMENT_METHOD_NAMES = {
   other: 'Other',
 };
 
-export const isUnpaid = invoice =>
-  invoice.status === 'sent' || invoice.status === 'partially_paid';
+export const UNPAID_STATUSES = ['sent', 'partially_paid'];
+
+export const isUnpaid = invoice => UNPAID_STATUSES.includes(invoice.status);
 
 export const isBilled = invoice =>
   isUnpaid(invoice) || invoice.status === 'paid';

@@ -6,7 +6,10 @@ import {netOf} from '../../domain/billing/pricing.js';
 import {addDays, dayOf} from '../../domain/calendar/calendar.js';
 import {compareAmounts} from '../../domain/money/money.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
-import {remind} from '../../domain/records/customers/reminding.js';
+import {
+  remind,
+  unpaidInvoicesOf,
+} from '../../domain/records/customers/reminding.js';
 import {readStep, runStep} from '../../domain/records/operations.js';
 import {derivedId} from '../../domain/records/sharedRules.js';
 import {nextOverdueReminder} from '../../domain/reminders/overdue.js';
@@ -27,7 +30,7 @@ function* jobAndCustomer(books, jobId) {
 
 function* overdue(books, customerId) {
   const customer = yield* books.find('customers', customerId);
-  const invoices = yield* books.where('invoices', {customerId});
+  const invoices = yield* unpaidInvoicesOf(books, customerId);
   if (ifDue(books, nextOverdueReminder, {customer, invoices})) {
     yield* remind(books, customerId, {});
   }

@@ -1,8 +1,5 @@
 // Loads as little as the plan for today needs.
-import {
-  INVOICE_STATUS_NAMES,
-  isUnpaid,
-} from '../../domain/billing/invoicing.js';
+import {UNPAID_STATUSES} from '../../domain/billing/invoicing.js';
 import {addDays, spanOfDays} from '../../domain/calendar/calendar.js';
 import {fetchRecords, recordsAmong, selectRecords} from '../db/records.js';
 
@@ -14,10 +11,6 @@ const COLUMNS = Object.fromEntries(
     repeatingInvoices: 'id jobId customerId nextOn sends',
     visits: 'id jobId startAt endAt updatedAt',
   }).map(([kind, names]) => [kind, names.split(' ')]),
-);
-
-const UNPAID = Object.keys(INVOICE_STATUS_NAMES).filter(status =>
-  isUnpaid({status}),
 );
 
 // The businesses with a rule on, or a turn that is due somewhere on earth.
@@ -65,7 +58,9 @@ export const loadForPlan = async (db, business, today) => {
     : [];
   const invoices = business.overdueReminderDays.length
     ? await find('invoices', query =>
-        query.where('status', 'in', UNPAID).where('dueDate', '<', today),
+        query
+          .where('status', 'in', UNPAID_STATUSES)
+          .where('dueDate', '<', today),
       )
     : [];
   const repeatingInvoices = await find('repeatingInvoices', query =>

@@ -1,5 +1,5 @@
 // Emailing a customer about what is overdue. The letter reads the invoices when it leaves.
-import {isOverdue} from '../../billing/invoicing.js';
+import {isOverdue, UNPAID_STATUSES} from '../../billing/invoicing.js';
 import {dayOf} from '../../calendar/calendar.js';
 import {LIMITS} from '../../limits.js';
 import {MAIL_INPUTS, recipientOf} from '../../paper/mailInputs.js';
@@ -9,13 +9,22 @@ import {idField, listField} from '../../schemas/fields.js';
 import {json} from '../fieldTypes.js';
 import {predatesRestore} from '../restores.js';
 
+// By status, so that a regular customer's years of paid invoices are not read.
+export function* unpaidInvoicesOf(books, customerId) {
+  const unpaid = [];
+  for (const status of UNPAID_STATUSES) {
+    unpaid.push(...(yield* books.where('invoices', {customerId, status})));
+  }
+  return unpaid;
+}
+
 // What was paid or chased meanwhile is passed over.
 export function* remind(books, id, {invoiceIds, email, message}) {
   const {at, business} = books;
   const customer = yield* books.need('customers', id);
   const to = recipientOf(email || true, customer);
   const today = dayOf(at, business.timeZone);
-  const chosen = (yield* books.where('invoices', {customerId: id})).filter(
+  const chosen = (yield* unpaidInvoicesOf(books, id)).filter(
     invoice =>
       isOverdue(invoice, today) && (invoiceIds?.includes(invoice.id) ?? true),
   );
