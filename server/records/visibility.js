@@ -36,13 +36,13 @@ const CONDITIONS = {
   equals: comparing('is not distinct from'),
   differs: comparing('is distinct from'),
   // This asks about one row's jobs at a time, so a page costs the same in any year.
+  // The `like` stays inside the subquery. Outside, PostgreSQL expects no row to match, and tests them all.
   viaMyJob: ({jobField, field}, {eb, me, kind}) => {
-    const assignees = selectRecords(eb, me.businessId, 'jobs', [
-      'assigneeIds',
+    const listsMe = sql`"assigneeIds" like ${naming(me)}`;
+    const jobs = selectRecords(eb, me.businessId, 'jobs', [
+      listsMe.as('listsMe'),
     ]).whereRef(`jobs.${jobField}`, '=', `${kind}.${field}`);
-    return jobField === 'id'
-      ? eb(assignees, 'like', naming(me))
-      : eb.exists(assignees.where('assigneeIds', 'like', naming(me)));
+    return jobField === 'id' ? jobs : eb.exists(jobs.where(listsMe));
   },
 };
 
