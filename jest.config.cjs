@@ -22,7 +22,23 @@ const UNCOMPILED_PACKAGES = [
   '@exodus',
 ];
 
-const BABEL = '<rootDir>/testing/jest/cachedBabel.cjs';
+const TRANSFORMER = '<rootDir>/testing/jest/transformer.cjs';
+
+// Reading a global in Jest's sandbox is a call into Node, so each module is handed these.
+// No module may then declare one of these names, which rules out Symbol.
+const BUSY_GLOBALS = [
+  'Object',
+  'Array',
+  'Math',
+  'JSON',
+  'String',
+  'Number',
+  'Set',
+  'WeakMap',
+  'Reflect',
+  'Error',
+  'Date',
+];
 
 const IN_PLAIN_NODE = [
   'src/sync/.*',
@@ -36,16 +52,20 @@ const IN_PLAIN_NODE = [
 
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/testing/jest'],
+  testEnvironment: '<rootDir>/testing/jest/environment.cjs',
+  sandboxInjectedGlobals: BUSY_GLOBALS,
   transform: {
     ...preset.transform,
-    '^.+\\.(js|ts|tsx)$': BABEL,
-    '\\.mjs$': BABEL,
+    '^.+\\.(js|ts|tsx)$': TRANSFORMER,
+    '\\.mjs$': TRANSFORMER,
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],
   moduleNameMapper: {
     ...preset.moduleNameMapper,
+    '^~domain/(.*)$': '<rootDir>/domain/$1',
+    '^~(.*)$': '<rootDir>/src/$1',
     // Node's HTTP adapter, so that a test can reach a real server.
     '^axios$': `${packageFolder('axios')}/dist/node/axios.cjs`,
     '^uuid$': `${packageFolder('uuid')}/dist/cjs/index.js`,
@@ -57,9 +77,13 @@ const phoneProject = platform => ({
   ...preset,
   ...shared,
   displayName: platform,
+  testEnvironmentOptions: {customExportConditions: ['require', 'react-native']},
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   setupFiles: [...preset.setupFiles, '<rootDir>/testing/jest/libraries.js'],
-  setupFilesAfterEnv: ['<rootDir>/testing/jest/patience.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/testing/jest/presetSavings.js',
+    '<rootDir>/testing/jest/patience.js',
+  ],
   testMatch: ['**/*.test.js'],
   // src/wholeApp.test.js runs each .app.test.js.
   testPathIgnorePatterns: [...IN_PLAIN_NODE, '\\.app\\.test\\.js$'],
@@ -67,13 +91,13 @@ const phoneProject = platform => ({
 
 module.exports = {
   testTimeout: 120000,
+  globalTeardown: '<rootDir>/testing/jest/idleServers.cjs',
   projects: [
     phoneProject('ios'),
     phoneProject('android'),
     {
       ...shared,
       displayName: 'node',
-      testEnvironment: 'node',
       testRegex: IN_PLAIN_NODE,
     },
   ],

@@ -89,13 +89,16 @@ test('a new user runs a job from sign-up to a paid invoice', async () => {
 
   await closeApp();
   await rig.site.halt();
-  openApp();
-  await press('Customers', 'tab');
-  await press(/Žofia Čech/);
-  expect(
-    await screen.findByRole('button', {name: /INV-0001/}),
-  ).toHaveTextContent(/\$378\.86.*Paid/);
-  await rig.site.resume();
+  try {
+    openApp();
+    await press('Customers', 'tab');
+    await press(/Žofia Čech/);
+    expect(
+      await screen.findByRole('button', {name: /INV-0001/}),
+    ).toHaveTextContent(/\$378\.86.*Paid/);
+  } finally {
+    await rig.site.resume();
+  }
 });
 
 test("a pin is placed on the map, which Android shows only with Google's key", async () => {

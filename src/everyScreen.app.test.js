@@ -11,6 +11,8 @@ import {
   phoneRig,
   press,
   see,
+  signInAs,
+  upToDate,
 } from '../testing/jest/phoneApp';
 import {phoneFaults} from '../testing/jest/phoneFaults';
 
@@ -100,7 +102,9 @@ test("an owner's screens on a phone", async () => {
 
 test("a technician's working screens on a tablet", async () => {
   Dimensions.set({window: TABLET});
-  await openAppAs(business.ann);
+  openApp();
+  await signInAs(business.ann);
+  await upToDate();
   await followEach(['jobs', 'schedule']);
   for (const view of ['Day', 'Week', 'List']) {
     await press(view, 'radio');

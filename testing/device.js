@@ -54,7 +54,7 @@ export const makeHardware = site => {
       throw failure;
     }
     link.requests.push(`${config.method.toUpperCase()} ${config.url}`);
-    const outcome = real({...config, proxy: false});
+    const outcome = real({...config, proxy: false, maxRedirects: 0});
     await outcome.then(
       response => link.overhear?.(config, response),
       () => {},

@@ -1,16 +1,35 @@
-// The other end of serverProcess.js.
-import {startTestServer} from './server.js';
+// The other end of serverProcess.js. It runs one server at a time.
+import argon2 from '@node-rs/argon2';
+import {ON_POSTGRES, startTestServer} from './server.js';
 
-const {withStores, ...options} = JSON.parse(process.argv[2]);
-const shop =
-  withStores &&
-  (await (await import('./standInStores.js')).startServerWithStores());
-const site = shop?.site ?? (await startTestServer(options));
+// Signing people up would otherwise be a third of the work. The server's own tests hash in full.
+const {hash} = argon2;
+argon2.hash = password => hash(password, {memoryCost: 8, timeCost: 1});
+
+let shop, site;
+
 const calls = {
-  ...site.clock,
-  halt: site.halt,
-  resume: site.resume,
-  sql: site.sql,
+  start: async ({withStores, ...options}) => {
+    shop =
+      withStores &&
+      (await (await import('./standInStores.js')).startServerWithStores());
+    site = shop?.site ?? (await startTestServer(options));
+    if (!ON_POSTGRES) {
+      // What is written outlives a killed process all the same.
+      await site.sql('pragma synchronous = off');
+    }
+    return {url: site.url, dataDir: site.dataDir};
+  },
+  stop: async () => {
+    const running = shop ?? site;
+    shop = site = undefined;
+    await running?.stop();
+  },
+  advance: ms => site.clock.advance(ms),
+  set: instant => site.clock.set(instant),
+  halt: () => site.halt(),
+  resume: () => site.resume(),
+  sql: text => site.sql(text),
   // Gives the token that a phone would get for the sale.
   sell: async ([store, details]) =>
     (await shop[store].receiptOf(shop[store].sell(details))).token,
@@ -23,5 +42,4 @@ const calls = {
 process.on('message', async ({name, value}) => {
   process.send({result: await calls[name](value)});
 });
-process.on('disconnect', (shop ?? site).stop);
-process.send({url: site.url, dataDir: site.dataDir});
+process.on('disconnect', calls.stop);

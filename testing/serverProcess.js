@@ -4,20 +4,30 @@ import {once} from 'node:events';
 import path from 'node:path';
 import {SHORT_LIVED} from './launch.js';
 
+// Under Jest, a process whose server has stopped waits here to run the next one.
+const idle = global.idleServerProcesses;
+
+const hold = (child, way) =>
+  [child, child.channel].forEach(each => each[way]());
+
 export const startServerProcess = async (options = {}) => {
-  const child = fork(
-    path.resolve('testing/serverChild.js'),
-    [JSON.stringify(options)],
-    {
-      execArgv: SHORT_LIVED,
-    },
-  );
-  const [{url, dataDir}] = await once(child, 'message');
-  const ask = name => async value => {
-    child.send({name, value});
-    const [{result}] = await once(child, 'message');
-    return result;
+  const child =
+    idle?.pop() ??
+    fork(path.resolve('testing/serverChild.js'), {
+      execArgv: idle ? [] : SHORT_LIVED,
+    });
+  hold(child, 'ref');
+  // One question at a time, so that each gets its own answer.
+  let last = Promise.resolve();
+  const ask = name => value => {
+    last = last.then(async () => {
+      child.send({name, value});
+      const [{result}] = await once(child, 'message');
+      return result;
+    });
+    return last;
   };
+  const {url, dataDir} = await ask('start')(options);
   return {
     url,
     dataDir,
@@ -32,8 +42,14 @@ export const startServerProcess = async (options = {}) => {
       await once(child, 'exit');
     },
     stop: async () => {
-      child.disconnect();
-      await once(child, 'exit');
+      if (idle) {
+        await ask('stop')();
+        hold(child, 'unref');
+        idle.push(child);
+      } else {
+        child.disconnect();
+        await once(child, 'exit');
+      }
     },
   };
 };

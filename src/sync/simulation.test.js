@@ -103,9 +103,6 @@ const expectFilesKept = async ({owner, phones}) => {
   }
 };
 
-// Every dropped request makes an error, and deep stacks are slow to map.
-Error.stackTraceLimit = 5;
-
 const counts = {};
 afterAll(() => {
   if (process.env.SIMULATION_WRITES) {

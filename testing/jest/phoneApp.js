@@ -1,12 +1,19 @@
 // The real App in Jest, with each library's native half replaced, against a real server.
 import {timeoutManager} from '@tanstack/react-query';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import Config from 'react-native-config';
 import {PASSWORD} from '../api';
+import {signIn} from '../device';
 import {startServerProcess} from '../serverProcess';
 
-// With nothing cached, Babel compiles the whole app first.
+// With nothing cached, the whole app is compiled first.
 const LOADING_MS = 300000;
 
 // The timers that evict old queries would keep Jest from ending.
@@ -44,13 +51,28 @@ export const openApp = () => render(<App />);
 
 export const closeApp = () => screen.unmountAsync();
 
-export const openAppAs = async ({email}) => {
-  openApp();
+export const upToDate = () =>
+  screen.findByRole('button', {name: 'Sync: up to date'});
+
+export const signInAs = async ({email}) => {
   await fill('Email', email);
   await fill('Password', PASSWORD);
   await press('Sign in');
-  await screen.findByRole('button', {name: 'Sync: up to date'});
 };
+
+// The device is shared with the screens, and stops only when `work` and they are done with it.
+const withDevice = async work => {
+  const device = await require('~sync/thisDevice').openThisDevice();
+  await work(device).finally(device.close);
+};
+
+// The device signs in first, which spares drawing the way in for every test.
+export const openAppAs = user =>
+  withDevice(async device => {
+    await signIn(device, user);
+    openApp();
+    await upToDate();
+  });
 
 let site;
 
@@ -71,6 +93,8 @@ export const phoneRig = ({startAt} = {}) => {
     App = require('../../src/App').default;
   }, LOADING_MS);
   beforeEach(() => require('~native/storage').storage.clear());
+  // Or the app's last writes could land on the next test's phone.
+  afterEach(() => withDevice(cleanupAsync));
   afterAll(() => {
     Dimensions.set({window: usualWindow});
     delete Config.GOOGLE_MAPS_API_KEY;

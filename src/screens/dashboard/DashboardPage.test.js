@@ -49,7 +49,11 @@ describe('on a phone', () => {
     });
   });
   afterAll(() => site.stop());
-  afterEach(() => jest.restoreAllMocks());
+  afterEach(async () => {
+    await screen.unmountAsync();
+    await device.close();
+    jest.restoreAllMocks();
+  });
 
   // With no signal, and a clock that moves only when the test moves it.
   const openDashboard = async (fontScale = 1) => {

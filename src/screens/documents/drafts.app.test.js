@@ -1,7 +1,7 @@
 // Forms and pages whose app is killed, or whose record goes, while they are open.
 import {act, screen} from '@testing-library/react-native';
 import {openScreen} from '~routes/navigation';
-import {newJob, newMember, newOwner, PASSWORD} from '../../../testing/api';
+import {newJob, newMember, newOwner} from '../../../testing/api';
 import {
   closeApp,
   fill,
@@ -10,10 +10,13 @@ import {
   phoneRig,
   press,
   see,
+  signInAs,
+  upToDate,
 } from '../../../testing/jest/phoneApp';
 import {waitFor} from '../../../testing/waitFor';
 
-const rig = phoneRig();
+// The expenses here are dated in this month, since a change to an earlier one asks first.
+const rig = phoneRig({startAt: '2027-01-12T17:00:00.000Z'});
 let owner, technician, job;
 
 beforeEach(async () => {
@@ -23,7 +26,6 @@ beforeEach(async () => {
 });
 
 const open = (name, params) => act(async () => openScreen(name, params));
-const upToDate = () => screen.findByRole('button', {name: 'Sync: up to date'});
 const restart = async between => {
   await closeApp();
   await between?.();
@@ -37,12 +39,10 @@ const onlyOne = async path => {
   expect(items).toHaveLength(1);
   return items[0];
 };
-const switchTo = async ({email}) => {
+const switchTo = async user => {
   await open('Settings');
   await press('Sign out');
-  await fill('Email', email);
-  await fill('Password', PASSWORD);
-  await press('Sign in');
+  await signInAs(user);
 };
 const onDisk = async () => {
   const {storage} = require('~native/storage');
@@ -78,9 +78,7 @@ test('an unsaved note outlives a kill, for its author alone, until it is saved',
 });
 
 test("a kept correction leaves the office's changes standing, and asks about the field that both changed", async () => {
-  // Dated today, since a change to an earlier month asks first.
-  const date = new Date().toISOString().slice(0, 10);
-  const spent = {amount: '450', date, category: 'fuel'};
+  const spent = {amount: '450', date: '2027-01-04', category: 'fuel'};
   const {id} = await technician.post('/expenses', {...spent, jobId: job.id});
   await openAppAs(technician);
   await open('ExpenseForm', {id});

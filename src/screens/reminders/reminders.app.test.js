@@ -15,6 +15,7 @@ import {
   phoneRig,
   press,
   see,
+  signInAs,
 } from '../../../testing/jest/phoneApp';
 
 // The phone's own clock is far from the server's throughout.
@@ -63,7 +64,8 @@ test('a tap opens the job: at launch, with the app open, and with it closed', as
     android: () =>
       notifee.getInitialNotification.mockResolvedValue({notification}),
   })();
-  await openAppAs(technician);
+  openApp();
+  await signInAs(technician);
   await see('Bring a dolly');
 
   await press('Back');

@@ -1,6 +1,5 @@
 // Rescued work comes back as its author last saw it, against a real server.
 import {randomBytes, randomUUID} from 'node:crypto';
-import {setTimeout as pause} from 'node:timers/promises';
 import {selectWrites} from '~redux/outbox';
 import {selectUploads, uploadsChanged} from '~redux/uploads';
 import {createStep, deleteStep, updateStep} from '~utils/steps';
@@ -79,9 +78,6 @@ const asTechnician = async () => {
   hardware = makeHardware(site);
   phone = await signedInDevice(site, technician, hardware);
 };
-
-// Longer than the phone's and the server's clocks can differ.
-const A_MOMENT_MS = 300;
 
 const MARKS = {caption: 'Mould', label: 'before', officeOnly: true};
 
@@ -362,11 +358,17 @@ describe('a correction with no signal, and one by the office, before the job wen
             note: 'Shell',
           }),
         ),
-      office: () =>
-        owner.patch(`/expenses/${receipt.expenseId}`, {amount: '45'}),
+      // The phone's clock is behind the server's, by as long as an answer once took.
+      office: async () => {
+        await site.clock.advance(1);
+        const {updatedAt} = await owner.patch(
+          `/expenses/${receipt.expenseId}`,
+          {amount: '45'},
+        );
+        await waitFor(() => phone.now() > updatedAt);
+      },
     };
     for (const who of order) {
-      await pause(A_MOMENT_MS);
       await edits[who]();
     }
     await loseTheJob();
