@@ -4,18 +4,36 @@ import {sql} from 'kysely';
 import {KINDS} from '../../domain/records/kinds.js';
 import {databaseOf} from './prepared.js';
 
+// Their schemas let in nothing that JSON would have to escape.
+const PLAIN_TYPES = ['link', 'instant', 'day'];
+const ID_FIELDS = ['id', 'businessId'];
+
+const formOf = (kind, field) => {
+  const {type, storage} = KINDS[kind].fields[field];
+  const isPlain = PLAIN_TYPES.includes(type) || ID_FIELDS.includes(field);
+  return storage === 'text' && isPlain ? 'plain' : storage;
+};
+
+const quoted = column => sql`'"' || ${column} || '"'`;
+
 const SPELLINGS = {
+  // `row_to_json` would look up each column's type for each row, and parse stored JSON again.
   postgres: {
-    decimal: column => sql`${column}::text`,
-    boolean: column => sql`${column} = 1`,
-    json: column => sql`${column}::json`,
-    pair: (field, value) => sql`${value} as ${sql.id(field)}`,
-    object: pairs =>
-      sql`(select row_to_json(record)::text from (select ${pairs}) record)`,
+    plain: quoted,
+    decimal: column => quoted(sql`${column}::text`),
+    boolean: column => sql`(${column} = 1)::text`,
+    json: column => column,
+    other: column => sql`to_json(${column})::text`,
+    pair: (field, value, at) => {
+      const key = `${at ? ',' : '{'}"${field}":`;
+      return sql`coalesce(${sql.lit(key)} || (${value}), ${sql.lit(`${key}null`)})`;
+    },
+    object: pairs => sql`concat(${pairs}, '}')`,
   },
   sqlite: {
     boolean: column => sql`json(iif(${column}, 'true', 'false'))`,
     json: column => sql`json(${column})`,
+    other: column => column,
     pair: (field, value) => sql`${sql.lit(field)}, ${value}`,
     object: pairs => sql`json_object(${pairs})`,
   },
@@ -23,10 +41,9 @@ const SPELLINGS = {
 
 export const recordJson = (db, kind, fields) => {
   const spell = SPELLINGS[databaseOf(db)];
-  const pairs = fields.map(field => {
-    const column = sql.ref(field);
-    const convert = spell[KINDS[kind].fields[field].storage];
-    return spell.pair(field, convert ? convert(column) : column);
+  const pairs = fields.map((field, at) => {
+    const convert = spell[formOf(kind, field)] ?? spell.other;
+    return spell.pair(field, convert(sql.ref(field)), at);
   });
   return spell.object(sql.join(pairs));
 };
