@@ -25,14 +25,27 @@ export const sortedByName = customers =>
     return Number(left > right) - Number(left < right);
   });
 
+// A list is searched again at each key, so its texts are kept in its order.
+const textsOfList = new WeakMap();
+
+const textsOf = customers => {
+  if (!textsOfList.has(customers)) {
+    textsOfList.set(
+      customers,
+      customers.map(customer => searchTextOf('customers', customer)),
+    );
+  }
+  return textsOfList.get(customers);
+};
+
+// `customers` must not be changed in place afterwards.
 export const searchCustomers = (customers, query) => {
   if (!query.trim()) {
     return customers;
   }
   const readings = readQuery(query);
-  return customers.filter(customer =>
-    matchesQuery(readings, searchTextOf('customers', customer)),
-  );
+  const texts = textsOf(customers);
+  return customers.filter((_, at) => matchesQuery(readings, texts[at]));
 };
 
 // A shorter run of digits would match the ends of strangers' numbers.

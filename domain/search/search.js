@@ -12,50 +12,76 @@ const UNACCENTED = {
   ς: 'σ',
 };
 
+const BEYOND_ASCII = /[^\0-\x7f]/;
+
 // A phone's keyboard curls quotation marks as they are typed.
-export const fold = text =>
+const simplified = text =>
   text
-    .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[łøđßæıœς]/g, letter => UNACCENTED[letter]);
 
+export const fold = text => {
+  const lower = text.toLowerCase();
+  return BEYOND_ASCII.test(lower) ? simplified(lower) : lower;
+};
+
 // A whole number outside North America, from after its country code.
 const NATIONAL_PART =
   /^\+(?:7|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|[2-9]\d\d)(\d+)$/gm;
+const MAY_BE_ABROAD = /\+[2-9]/;
+
+const joinedWords = text =>
+  text.includes("'") || text.includes('-')
+    ? text
+        .split(/\s/)
+        .filter(word => /['-]/.test(word))
+        .map(word => `\n${word.replace(/['-]/g, '')}`)
+        .join('')
+    : '';
+
+const dialledNumbers = text =>
+  MAY_BE_ABROAD.test(text)
+    ? [...text.matchAll(NATIONAL_PART)]
+        .map(([, national]) => `\n0${national}`)
+        .join('')
+    : '';
 
 // O'Neil and Mei-Ling are also found as oneil and meiling, and +44 20 as 020.
+// A first search makes this for every customer, so a step that can add nothing is skipped.
 export const searchableText = parts => {
   const text = fold(parts.filter(Boolean).join('\n'));
-  const joined = text
-    .split(/\s/)
-    .filter(word => /['-]/.test(word))
-    .map(word => word.replace(/['-]/g, ''));
-  const dialled = [...text.matchAll(NATIONAL_PART)].map(
-    ([, national]) => `0${national}`,
-  );
-  return [text, ...joined, ...dialled].join('\n');
+  return text + joinedWords(text) + dialledNumbers(text);
 };
 
 export const isSearchable = kind => KINDS[kind].searchedFields.length > 0;
 
-const searchedParts = (kind, record) =>
-  KINDS[kind].searchedFields.flatMap(name => {
-    const {search} = KINDS[kind].fields[name];
-    return record[name] && search !== true
-      ? search(record[name])
-      : record[name];
-  });
+const searchedParts = (kind, record) => {
+  const {searchedFields, fields} = KINDS[kind];
+  const parts = [];
+  for (const name of searchedFields) {
+    const value = record[name];
+    const {search} = fields[name];
+    if (value && search !== true) {
+      parts.push(...[search(value)].flat());
+    } else {
+      parts.push(value);
+    }
+  }
+  return parts;
+};
 
 const folded = new WeakMap();
 
 export const searchTextOf = (kind, record) => {
-  if (!folded.has(record)) {
-    folded.set(record, searchableText(searchedParts(kind, record)));
+  let text = folded.get(record);
+  if (text === undefined) {
+    text = searchableText(searchedParts(kind, record));
+    folded.set(record, text);
   }
-  return folded.get(record);
+  return text;
 };
 
 const NATIONAL_DIGITS = 10;
@@ -98,5 +124,17 @@ export const readQuery = query => {
     : [wordsOf(typed)];
 };
 
-export const matchesQuery = (readings, text) =>
-  readings.some(words => words.every(word => text.includes(word)));
+// It runs for each record at each key. With no compiler, counted loops cost far less than callbacks.
+export const matchesQuery = (readings, text) => {
+  for (let reading = 0; reading < readings.length; reading += 1) {
+    const words = readings[reading];
+    let found = 0;
+    while (found < words.length && text.includes(words[found])) {
+      found += 1;
+    }
+    if (found === words.length) {
+      return true;
+    }
+  }
+  return false;
+};
