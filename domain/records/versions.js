@@ -44,6 +44,9 @@ export const schemaNeededBy = steps => {
 
 // Records from an older server lack the later fields, which get their defaults.
 export const withLaterFields = (kind, records, serverSchema) => {
+  if (serverSchema >= SCHEMA_VERSION) {
+    return records;
+  }
   const later = FIELDS[kind].filter(([, {since}]) => since > serverSchema);
   const defaults = Object.fromEntries(
     later.map(([name, field]) => [name, field.default]),

@@ -3,8 +3,9 @@
 // folded into their pieces, so that a page of the feed costs about its own size.
 import {v4 as newId} from 'uuid';
 import {KIND_NAMES} from '~domain/records/kinds';
+import {FIRST_SCHEMA, withLaterFields} from '~domain/records/versions';
 import {DEVICE_FORMAT, upgraded} from '~redux/deviceFormat';
-import {editsOf, editTables, EMPTY_TABLES} from './table';
+import {editTables, EMPTY_TABLES, tableOf} from './table';
 
 const CONFIRMED_KEY = ['confirmed'];
 
@@ -121,25 +122,21 @@ export const createCache = ({queryClient, storage, tabs}) => {
       ...recentKeys(recent),
     ]);
     const later = recentKeys(recent).map(key => JSON.parse(rows[key]));
-    const changes = Object.fromEntries(
-      held.map(kind => [
-        kind,
+    const schema = head.serverSchema ?? FIRST_SCHEMA;
+    const storedTable = kind =>
+      tableOf(
         [
           ...keysOf(kind).map(key => JSON.parse(rows[key])),
           ...later.map(each => each[kind] ?? []),
-        ].flat(),
-      ]),
+        ].map(list => withLaterFields(kind, list, schema)),
+      );
+    const tables = Object.fromEntries(
+      held.map(kind => [kind, storedTable(kind)]),
     );
     outdated = later.reduce((all, each) => withPiecesOf(each, all), {});
     // Otherwise the next change writes every piece.
     revision = held.length === KIND_NAMES.length ? found : null;
-    return {
-      ...head,
-      tables: editTables(
-        EMPTY_TABLES,
-        editsOf({changes, schema: head.serverSchema}),
-      ),
-    };
+    return {...head, tables: {...EMPTY_TABLES, ...tables}};
   };
 
   // A cache that cannot be read is loaded afresh: the server has all of it.

@@ -74,6 +74,13 @@ export const EMPTY_TABLES = Object.fromEntries(
   KIND_NAMES.map(kind => [kind, new Table()]),
 );
 
+// What a start opens. It makes no pair for each record, as edits would.
+export const tableOf = lists => {
+  const rows = new Map();
+  lists.forEach(list => list.forEach(record => rows.set(record.id, record)));
+  return new Table(rows);
+};
+
 // `edits` maps a kind to its entries. Other tables stay the same objects.
 export const editTables = (tables, edits) => ({
   ...tables,
