@@ -56,7 +56,10 @@ export const embedFont = ({name, font}) => {
     const {head, hhea} = font;
     const glyphs = [...used.values()];
     const BaseFont = `SUBSET+${name}`;
-    const FontFile2 = await addStream(work, subset.encode());
+    await work.pause();
+    const file = subset.encode();
+    await work.pause();
+    const FontFile2 = await addStream(work, file);
     const FontDescriptor = add({
       Type: 'FontDescriptor',
       FontName: BaseFont,

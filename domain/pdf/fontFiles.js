@@ -107,6 +107,9 @@ export const openFace = async (name, {fonts, pause}) => {
   if (!face) {
     face = faceOf(name, create(await bytesOf(await fonts.read(name), pause)));
     await pause();
+    // fontkit reads its tables at the first letter, which is a stretch of work by itself.
+    face.has(' ');
+    await pause();
   }
   opened.delete(name);
   opened.set(name, face);

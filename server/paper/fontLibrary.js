@@ -5,14 +5,12 @@ import fs from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import {create} from 'fontkit';
-import subsetFont from 'subset-font';
 import {isBundledFont, PDF_FACES} from '../../domain/pdf/faces.js';
 import {Refusal} from '../../domain/refusals.js';
+import {slimFont} from './slimFont.js';
 
 const BUNDLED = new URL('../../src/assets/fonts/', import.meta.url);
 const WEIGHTS = {regular: 400, bold: 600};
-// A font's copyright, licence and the licence's address.
-const LEGAL_NAMES = [0, 13, 14];
 
 const VARIABLE =
   `arabic bengali devanagari ethiopic gujarati gurmukhi hebrew kannada khmer oriya
@@ -166,17 +164,10 @@ const read = async name => {
     throw new Refusal('not_found', 'There is no such font.');
   }
   const wght = WEIGHTS[weight];
-  return subsetFont(
-    await fs.readFile(slice.fileAt(wght)),
-    `${await lettersIn(slice)} \u200C\u200D\u25CC`,
-    {
-      targetFormat: 'truetype',
-      noHinting: true,
-      dropTables: ['BASE', 'JSTF', 'MATH', 'vhea', 'vmtx'],
-      preserveNameIds: LEGAL_NAMES,
-      ...(slice.isVariable && {variationAxes: {wght}}),
-    },
-  );
+  return slimFont(await fs.readFile(slice.fileAt(wght)), {
+    letters: `${await lettersIn(slice)} \u200C\u200D\u25CC`,
+    variationAxes: slice.isVariable ? {wght} : undefined,
+  });
 };
 
 export const fonts = {
