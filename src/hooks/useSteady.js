@@ -2,8 +2,8 @@
 import {
   createContext,
   memo,
+  use,
   useCallback,
-  useContext,
   useLayoutEffect,
   useRef,
 } from 'react';
@@ -25,17 +25,24 @@ export const steadyButton = Button => {
   };
 };
 
-// The same container, but new children alone do not draw it again.
-export const steadyFrame = Frame => {
+const slotFor = name => {
+  const Value = createContext(null);
+  const Slot = () => use(Value);
+  return {name, Value, standIn: <Slot />};
+};
+
+// The same container, but new children alone do not draw it again, nor do the props named in `slots`.
+// It gets a stand-in element for each, so it may place one and ask whether it is empty, but not read it.
+export const steadyFrame = (Frame, slots = []) => {
   const Remembered = memo(Frame);
-  const Children = createContext(null);
-  const Contents = () => useContext(Children);
-  const contents = <Contents />;
-  return function Steady({children, ...rest}) {
-    return (
-      <Children value={children}>
-        <Remembered {...rest}>{contents}</Remembered>
-      </Children>
+  const all = ['children', ...slots].map(slotFor);
+  return memo(function Steady(props) {
+    const standIns = Object.fromEntries(
+      all.map(({name, standIn}) => [name, props[name] && standIn]),
     );
-  };
+    return all.reduce(
+      (inside, {name, Value}) => <Value value={props[name]}>{inside}</Value>,
+      <Remembered {...props} {...standIns} />,
+    );
+  });
 };

@@ -59,13 +59,12 @@ const Frame = steadyFrame(({railed, top, bottom, left, right, children}) => {
   );
 });
 
-export const DestinationBar = ({state, navigation, insets}) => {
+export const DestinationBar = memo(({current, onOpen, ...insets}) => {
   const {can} = useAccount();
   const {wide, railed} = useLayout();
   const [drawerOpen, setDrawerOpen] = useState(false);
   const openDrawer = useCallback(() => setDrawerOpen(true), []);
   const {bar, drawer} = destinationsFor({can, wide});
-  const current = state.routes[state.index].name;
 
   return (
     <>
@@ -75,7 +74,7 @@ export const DestinationBar = ({state, navigation, insets}) => {
             key={name}
             {...{name, label, icon, railed}}
             active={name === current}
-            onOpen={navigation.navigate}
+            onOpen={onOpen}
           />
         ))}
         {drawer && (
@@ -91,13 +90,13 @@ export const DestinationBar = ({state, navigation, insets}) => {
       {drawerOpen && (
         <MoreDrawer
           destinations={drawer ?? []}
-          onOpen={navigation.navigate}
+          onOpen={onOpen}
           onClose={() => setDrawerOpen(false)}
         />
       )}
     </>
   );
-};
+});
 
 const TARGET = {alignItems: 'center', justifyContent: 'center', gap: 3};
 

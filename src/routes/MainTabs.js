@@ -1,5 +1,5 @@
 // The signed-in app's destinations, with their bar or rail.
-import {startTransition, useEffect, useState} from 'react';
+import {startTransition, useEffect, useLayoutEffect, useState} from 'react';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {InsetsWithout} from '~components/kit';
@@ -16,21 +16,27 @@ const Tabs = createBottomTabNavigator();
 const DRAWN_AHEAD = ['Dashboard', 'Schedule', 'Jobs', 'Customers'];
 const BETWEEN_TABS_MS = 300;
 
-// Only this follows the focus, so that changing tab leaves the rest of each scene alone.
-const OnceDrawn = ({name, children}) => {
+// The focus is followed only until then, so that changing tab leaves each scene alone.
+const UntilWanted = ({name, onWanted}) => {
   const focused = useIsFocused();
-  const [drawn, setDrawn] = useState(focused);
-  if (focused && !drawn) {
-    setDrawn(true);
-  }
+  useLayoutEffect(() => {
+    if (focused) {
+      onWanted(true);
+    }
+  }, [focused, onWanted]);
   useEffect(() => {
     const timer = setTimeout(
-      () => startTransition(() => setDrawn(true)),
+      () => startTransition(() => onWanted(true)),
       DRAWN_AHEAD.indexOf(name) * BETWEEN_TABS_MS,
     );
     return () => clearTimeout(timer);
-  }, [name]);
-  return drawn && children;
+  }, [name, onWanted]);
+  return null;
+};
+
+const OnceDrawn = ({name, navigation, children}) => {
+  const [drawn, setDrawn] = useState(navigation.isFocused);
+  return drawn ? children : <UntilWanted name={name} onWanted={setDrawn} />;
 };
 
 const TabScene = ({route, navigation, children}) => {
@@ -38,14 +44,22 @@ const TabScene = ({route, navigation, children}) => {
   return (
     <InsetsWithout edge={railed ? 'left' : 'bottom'}>
       <Guarded entry={findRoute(route.name)} navigation={navigation}>
-        <OnceDrawn name={route.name}>{children}</OnceDrawn>
+        <OnceDrawn name={route.name} navigation={navigation}>
+          {children}
+        </OnceDrawn>
       </Guarded>
     </InsetsWithout>
   );
 };
 
 const drawScene = props => <TabScene {...props} />;
-const drawBar = props => <DestinationBar {...props} />;
+const drawBar = ({state, navigation, insets}) => (
+  <DestinationBar
+    current={state.routes[state.index].name}
+    onOpen={navigation.navigate}
+    {...insets}
+  />
+);
 
 export const MainTabs = () => {
   const {loaded, can} = useAccount();

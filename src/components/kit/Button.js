@@ -90,28 +90,36 @@ export const Button = steadyButton(
   },
 );
 
-export const IconButton = steadyButton(
-  ({icon, variant = 'link', color, onPress, style, ...rest}) => {
-    const {press, surface, ink} = useButton(variant, onPress);
-    return (
-      <Touch
-        onPress={press}
-        style={[
-          styles.square,
-          variant === 'header' && styles.round,
-          surface,
-          style,
-        ]}
-        {...rest}>
-        <Icon icon={icon} color={color ?? ink} />
-      </Touch>
-    );
-  },
-);
+const iconButton = usual =>
+  steadyButton(
+    ({
+      icon,
+      main,
+      variant = main ? 'main' : usual,
+      color,
+      onPress,
+      style,
+      ...rest
+    }) => {
+      const {press, surface, ink} = useButton(variant, onPress);
+      return (
+        <Touch
+          onPress={press}
+          style={[
+            styles.square,
+            variant === 'header' && styles.round,
+            surface,
+            style,
+          ]}
+          {...rest}>
+          <Icon icon={icon} color={color ?? ink} />
+        </Touch>
+      );
+    },
+  );
 
-export const HeaderButton = ({main, ...rest}) => (
-  <IconButton variant={main ? 'main' : 'header'} {...rest} />
-);
+export const IconButton = iconButton('link');
+export const HeaderButton = iconButton('header');
 
 // Beside the caption, a spinner would widen the button and wrap its row.
 const OVER_CAPTION = {position: 'absolute'};

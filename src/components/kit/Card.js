@@ -1,8 +1,8 @@
 // Cards: plain, titled, and the dashboard's figure.
-import {View} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import styled from 'styled-components/native';
-import {steadyButton} from '~hooks/useSteady';
+import {useSteady} from '~hooks/useSteady';
 import {sharedStyle, useLook} from '~theme';
 import {FittedFigure} from './FittedFigure';
 import {IconTile} from './marks';
@@ -51,24 +51,30 @@ export const Card = ({
   );
 };
 
-const CornerLink = steadyButton(({label, onPress}) => (
-  <Corner label={label} onPress={() => onPress()}>
-    <Text variant="small" color="muted">
-      {label}
+const Heading = memo(({title, right, linkLabel, onLink}) => (
+  <View style={styles.heading}>
+    <Text grow role="heading" aria-level={2} variant="subheading">
+      {title}
     </Text>
-    <Icon icon={ChevronRight} size={14} color="muted" />
-  </Corner>
+    {right}
+    {!!linkLabel && (
+      <Touch label={linkLabel} onPress={() => onLink()} style={styles.link}>
+        <Text variant="small" color="muted">
+          {linkLabel}
+        </Text>
+        <Icon icon={ChevronRight} size={14} color="muted" />
+      </Touch>
+    )}
+  </View>
 ));
 
 export const TitledCard = ({title, link, right, children, ...rest}) => (
   <Card label={title} {...rest}>
-    <Row>
-      <Text grow role="heading" aria-level={2} variant="subheading">
-        {title}
-      </Text>
-      {right}
-      {link && <CornerLink label={link.label} onPress={link.onPress} />}
-    </Row>
+    <Heading
+      {...{title, right}}
+      linkLabel={link?.label}
+      onLink={useSteady(link?.onPress)}
+    />
     {children}
   </Card>
 );
@@ -93,9 +99,9 @@ export const FigureCard = ({
         {label}
       </Text>
       {icon && (
-        <CornerIcon>
+        <View style={styles.cornerIcon}>
           <IconTile icon={icon} size={28} />
-        </CornerIcon>
+        </View>
       )}
     </Row>
     <FittedFigure color={valueColor}>{value ?? '–'}</FittedFigure>
@@ -115,17 +121,21 @@ const face = sharedStyle((gap, padding, backgroundColor, boxShadow) => ({
   borderRadius: 12,
 }));
 
-const Corner = styled(Touch)`
-  min-height: 44px;
-  min-width: 44px;
-  margin: -10px 0;
-  flex-direction: row;
-  align-items: center;
-  justify-content: flex-end;
-  gap: 2px;
-`;
-
-const CornerIcon = styled.View`
-  margin: -8px -8px 2px 0;
-  align-self: flex-start;
-`;
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  link: {
+    minHeight: 44,
+    minWidth: 44,
+    marginVertical: -10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
+  cornerIcon: {
+    marginTop: -8,
+    marginRight: -8,
+    marginBottom: 2,
+    alignSelf: 'flex-start',
+  },
+});

@@ -1,5 +1,5 @@
 // A large figure that shrinks to its room, so that no amount is cut or split in two.
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useLayout} from '~hooks/useLayout';
 import {useLook} from '~theme';
@@ -14,15 +14,16 @@ export const FittedFigure = ({variant = 'title', children, ...rest}) => {
   const [room, setRoom] = useState(0);
   const needed = String(children).length * GLYPH_WIDTH * fontSize * fontScale;
   const scale = Math.min(1, room / needed) || 1;
+  const style = useMemo(
+    () => ({
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight * Math.max(scale, 1 / fontScale),
+    }),
+    [fontSize, lineHeight, scale, fontScale],
+  );
   return (
     <View onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.width)}>
-      <Text
-        variant={variant}
-        style={{
-          fontSize: fontSize * scale,
-          lineHeight: lineHeight * Math.max(scale, 1 / fontScale),
-        }}
-        {...rest}>
+      <Text variant={variant} style={style} {...rest}>
         {children}
       </Text>
     </View>

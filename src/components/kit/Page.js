@@ -3,6 +3,7 @@ import {memo, useContext} from 'react';
 import {KeyboardAvoidingView, StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {steadyFrame} from '~hooks/useSteady';
 import {FieldScroll} from '~native/typing';
 import {paint, sharedStyle, useLook} from '~theme';
 import {StatusBanners} from './accountStatus';
@@ -19,7 +20,7 @@ const Banners = memo(({column, status}) => (
   </>
 ));
 
-export const Page = ({
+const PageFrame = ({
   banners = true,
   toolbar,
   footer,
@@ -71,6 +72,8 @@ export const Page = ({
     </Ground>
   );
 };
+
+export const Page = steadyFrame(PageFrame, ['actions', 'toolbar', 'footer']);
 
 // A screen with no header, for signing in and for starting up.
 export const PlainPage = ({maxWidth = 440, children}) => {

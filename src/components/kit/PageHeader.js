@@ -1,5 +1,6 @@
 // The navy header. A phone on its side gets it in one line. `children` are its actions.
 import {useContext} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   useNavigation,
@@ -7,87 +8,97 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import styled from 'styled-components/native';
 import {useLayout} from '~hooks/useLayout';
-import {steadyFrame} from '~hooks/useSteady';
-import {paint} from '~theme';
+import {useLook} from '~theme';
 import {SyncCloud} from './accountStatus';
 import {IconButton} from './Button';
 import {Row, Stack} from './layout';
 import {Text} from './Text';
 import {PaneContext} from './TwoPane';
 
-export const PageHeader = steadyFrame(
-  ({title, subtitle, children, onBack, cloud = true}) => {
-    const navigation = useNavigation();
-    const {key} = useRoute();
-    const stacked = useNavigationState(
-      state => state.type === 'stack' && state.routes[0].key !== key,
-    );
-    const pane = useContext(PaneContext);
-    const inDetailPane = pane === 'detail';
-    const {short} = useLayout();
-    const {top, left, right} = useSafeAreaInsets();
-    const goBack = onBack ?? (stacked && !inDetailPane && navigation.goBack);
-    const Titles = short ? Row : Stack;
-    const padding = short ? 4 : 14;
+export const PageHeader = ({
+  title,
+  subtitle,
+  children,
+  onBack,
+  cloud = true,
+}) => {
+  const navigation = useNavigation();
+  const {key} = useRoute();
+  const stacked = useNavigationState(
+    state => state.type === 'stack' && state.routes[0].key !== key,
+  );
+  const pane = useContext(PaneContext);
+  const inDetailPane = pane === 'detail';
+  const {colors} = useLook();
+  const {short} = useLayout();
+  const {top, left, right} = useSafeAreaInsets();
+  const goBack = onBack ?? (stacked && !inDetailPane && navigation.goBack);
+  const Titles = short ? Row : Stack;
+  const padding = short ? 4 : 14;
 
-    return (
-      <Bar
-        $pane={pane}
-        style={{
+  return (
+    <View
+      style={[
+        styles.bar,
+        inDetailPane && styles.squareLeft,
+        pane === 'list' && styles.squareRight,
+        {
+          backgroundColor: colors.header,
           paddingTop: top + padding,
           paddingBottom: padding,
           paddingLeft: left + (goBack ? 4 : 18),
           paddingRight: right + 16,
           minHeight: top + (short ? 52 : 80),
-        }}>
-        {goBack && (
-          <BackButton
-            variant="headerPlain"
-            icon={ArrowLeft}
-            label="Back"
-            onPress={goBack}
-          />
-        )}
-        <Titles grow gap={short ? 10 : 0}>
-          <Title
-            role="heading"
-            aria-level={1}
-            variant={short || title?.length > 12 ? 'heading' : 'title'}
-            color="onHeader"
-            numberOfLines={short ? 1 : 2}
+        },
+      ]}>
+      {goBack && (
+        <IconButton
+          style={styles.back}
+          variant="headerPlain"
+          icon={ArrowLeft}
+          label="Back"
+          onPress={goBack}
+        />
+      )}
+      <Titles grow gap={short ? 10 : 0}>
+        <Text
+          style={styles.title}
+          role="heading"
+          aria-level={1}
+          variant={short || title?.length > 12 ? 'heading' : 'title'}
+          color="onHeader"
+          numberOfLines={short ? 1 : 2}
+          maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text
+            grow={short}
+            variant="small"
+            color="onHeaderMuted"
+            numberOfLines={1}
             maxFontSizeMultiplier={1.4}>
-            {title}
-          </Title>
-          {!!subtitle && (
-            <Text
-              grow={short}
-              variant="small"
-              color="onHeaderMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}>
-              {subtitle}
-            </Text>
-          )}
-        </Titles>
-        {cloud && !inDetailPane && <SyncCloud />}
-        {children}
-      </Bar>
-    );
+            {subtitle}
+          </Text>
+        )}
+      </Titles>
+      {cloud && !inDetailPane && <SyncCloud />}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderBottomLeftRadius: 18,
+    borderBottomRightRadius: 18,
   },
-);
-
-const Bar = styled(Row)`
-  border-bottom-left-radius: ${({$pane}) => ($pane === 'detail' ? 0 : 18)}px;
-  border-bottom-right-radius: ${({$pane}) => ($pane === 'list' ? 0 : 18)}px;
-  background-color: ${paint('header')};
-`;
-
-const BackButton = styled(IconButton)`
-  margin-right: -6px;
-`;
-
-const Title = styled(Text)`
-  flex-shrink: 1;
-`;
+  squareLeft: {borderBottomLeftRadius: 0},
+  squareRight: {borderBottomRightRadius: 0},
+  back: {marginRight: -6},
+  title: {flexShrink: 1},
+});

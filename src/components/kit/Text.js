@@ -3,20 +3,13 @@ import {memo} from 'react';
 import {Text as PlainText} from 'react-native';
 import {sharedStyle, useLook} from '~theme';
 
-const SteadyText = memo(PlainText);
-
-export const Text = ({
-  variant = 'body',
-  color = 'text',
-  align,
-  grow,
-  style,
-  ...rest
-}) => {
-  const {type, colors} = useLook();
-  const own = textStyle(type[variant], colors[color] ?? color, align, grow);
-  return <SteadyText {...rest} style={style ? [own, style] : own} />;
-};
+export const Text = memo(
+  ({variant = 'body', color = 'text', align, grow, style, ...rest}) => {
+    const {type, colors} = useLook();
+    const own = textStyle(type[variant], colors[color] ?? color, align, grow);
+    return <PlainText {...rest} style={style ? [own, style] : own} />;
+  },
+);
 
 export const Icon = memo(({icon: Glyph, size = 20, color = 'text', style}) => {
   const {colors} = useLook();

@@ -1,11 +1,11 @@
 // Ways to narrow what a screen shows: chips, underlined tabs and search.
 import {useEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import styled from 'styled-components/native';
-import {steadyButton, steadyFrame} from '~hooks/useSteady';
+import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {paint, useLook} from '~theme';
 import {IconButton} from './Button';
 import {Row, Touch} from './layout';
@@ -14,27 +14,30 @@ import {Icon, Text} from './Text';
 const withCount = (label, count) =>
   count === undefined ? label : `${label} ${count}`;
 
-export const Chip = steadyButton(
-  ({label, count, selected, tone = 'neutral', icon, onPress, ...rest}) => {
+// Its words are its name, so that a new count changes only the text.
+const ChipFrame = steadyFrame(
+  ({selected, tone = 'neutral', icon, value, onPress, children, ...rest}) => {
     const {colors, tones} = useLook();
     const {tint, text} = selected
       ? {tint: colors.primary, text: colors.onPrimary}
       : tones[tone];
     return (
-      <Touch
-        style={styles.chipTarget}
-        label={withCount(label, count)}
-        onPress={() => onPress()}
-        {...rest}>
+      <Touch style={styles.chipTarget} onPress={() => onPress(value)} {...rest}>
         <View style={[styles.chipFace, {backgroundColor: tint}]}>
           {icon && <Icon icon={icon} size={16} color={text} />}
           <Text variant="label" color={text} style={WITHIN_CHIP}>
-            {withCount(label, count)}
+            {children}
           </Text>
         </View>
       </Touch>
     );
   },
+);
+
+export const Chip = ({label, count, onPress, ...rest}) => (
+  <ChipFrame {...rest} onPress={useSteady(() => onPress())}>
+    {withCount(label, count)}
+  </ChipFrame>
 );
 
 // Keeps the `chosen` one of a sideways row in view, or else the row's start.
@@ -54,23 +57,27 @@ const useChosenInView = value => {
 
 export const Chips = ({options, value, onChange, label, wrap, ref}) => {
   const {scroller, chosen} = useChosenInView(value);
+  const choose = useSteady(onChange);
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wrap} style={CHIP_GAPS}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, wrap && styles.wrapping]}>
       {options.map(({value: own, ...chip}, index) => (
-        <Chip
+        <ChipFrame
           key={String(own)}
           ref={index ? (own === value ? chosen : undefined) : ref}
           role="radio"
           aria-checked={own === value}
           selected={own === value}
-          label={chip.label}
-          count={chip.count}
           icon={chip.icon}
           tone={chip.tone}
-          onPress={() => onChange(own)}
-        />
+          value={own}
+          onPress={choose}>
+          {withCount(chip.label, chip.count)}
+        </ChipFrame>
       ))}
-    </Row>
+    </View>
   );
   return wrap ? chips : <Sideways ref={scroller}>{chips}</Sideways>;
 };
@@ -143,8 +150,8 @@ export const SearchBox = ({
 }) => {
   const {colors, type} = useLook();
   return (
-    <Row gap={0}>
-      <SearchInput
+    <View style={styles.search}>
+      <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
@@ -154,20 +161,32 @@ export const SearchBox = ({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={type.body}
+        style={[
+          styles.searchInput,
+          type.body,
+          {
+            borderColor: colors.border,
+            color: colors.text,
+            backgroundColor: colors.card,
+          },
+        ]}
         {...rest}
       />
       {SEARCH_MARK}
       {!!value && (
-        <ClearButton icon={X} label="Clear" onPress={() => onChange('')} />
+        <IconButton
+          icon={X}
+          label="Clear"
+          onPress={() => onChange('')}
+          style={styles.clear}
+        />
       )}
-    </Row>
+    </View>
   );
 };
 
 const WITHIN_CHIP = {flexShrink: 1, minWidth: 0};
 const TABS = {paddingHorizontal: 4};
-const CHIP_GAPS = {columnGap: 8, rowGap: 0};
 
 const Sideways = steadyFrame(styled(ScrollView).attrs({
   horizontal: true,
@@ -179,6 +198,19 @@ const Sideways = steadyFrame(styled(ScrollView).attrs({
 `);
 
 const styles = StyleSheet.create({
+  search: {flexDirection: 'row', alignItems: 'center'},
+  searchInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: 0,
+    paddingHorizontal: 44,
+    borderWidth: 1,
+    borderRadius: 23,
+  },
+  clear: {position: 'absolute', right: 2},
+  chips: {flexDirection: 'row', alignItems: 'center', columnGap: 8},
+  wrapping: {flexWrap: 'wrap'},
   chipTarget: {minWidth: 44, maxWidth: 300, paddingVertical: 4},
   chipFace: {
     minHeight: 36,
@@ -218,17 +250,6 @@ const MoreTabs = styled(Touch)`
   background-color: ${paint('page')};
 `;
 
-const SearchInput = styled.TextInput`
-  flex: 1;
-  min-width: 0;
-  min-height: 46px;
-  padding: 0 44px;
-  border: 1px solid ${paint('border')};
-  border-radius: 23px;
-  color: ${paint('text')};
-  background-color: ${paint('card')};
-`;
-
 const SearchMark = styled.View`
   position: absolute;
   left: 16px;
@@ -240,8 +261,3 @@ const SEARCH_MARK = (
     <Icon icon={Search} size={18} color="muted" />
   </SearchMark>
 );
-
-const ClearButton = styled(IconButton)`
-  position: absolute;
-  right: 2px;
-`;

@@ -20,7 +20,14 @@ export {
 } from './forms/chosenFields';
 export {DraftFormPage} from './forms/DraftFormPage';
 export {Field, useFormField, useSharedField} from './forms/Field';
-export {Form, FormFailure, FormPart, SubmitButton, useForm} from './forms/Form';
+export {
+  Form,
+  formContents,
+  FormFailure,
+  FormPart,
+  SubmitButton,
+  useForm,
+} from './forms/Form';
 export {FormPage, FormSheet, OtherSubmits} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';
 export {HeaderMenu} from './HeaderMenu';

@@ -18,9 +18,9 @@ export const Pill = memo(({label, tone = 'neutral', icon, style}) => {
   );
 });
 
-export const UnsentPill = () => (
+export const UnsentPill = memo(() => (
   <Pill label="Unsent" tone="warning" icon={CloudUpload} />
-);
+));
 
 export const IconTile = memo(({icon, tone, size = 44, round}) => {
   const {tones, colors} = useLook();

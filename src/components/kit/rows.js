@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
+import {steadyFrame} from '~hooks/useSteady';
 import {showingFailure} from '~utils/notices';
 import {Row, Stack, Touch} from './layout';
 import {IconTile} from './marks';
@@ -20,22 +21,25 @@ export const Fact = memo(({icon, color = 'muted', lines, grow, children}) =>
   ) : null,
 );
 
-export const ValueLine = memo(({label, value, strong, color}) => (
-  <Row spread wrap>
-    <Text
-      style={styles.label}
-      variant={strong ? 'subheading' : 'body'}
-      color={strong ? 'text' : 'muted'}>
-      {label}
-    </Text>
-    <Text
-      variant={strong ? 'subheading' : 'strong'}
-      color={color}
-      style={styles.value}>
-      {value}
-    </Text>
-  </Row>
-));
+export const ValueLine = steadyFrame(
+  ({label, value, strong, color}) => (
+    <Row spread wrap>
+      <Text
+        style={styles.label}
+        variant={strong ? 'subheading' : 'body'}
+        color={strong ? 'text' : 'muted'}>
+        {label}
+      </Text>
+      <Text
+        variant={strong ? 'subheading' : 'strong'}
+        color={color}
+        style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  ),
+  ['value'],
+);
 
 export const ListRow = ({
   title,

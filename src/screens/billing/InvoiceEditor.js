@@ -201,21 +201,17 @@ const DraftForm = ({draft, job, asked}) => {
         summary: <SentMeanwhile invoice={current} />,
         onSubmit: keepAsDraft,
       })}>
-      {() => (
-        <>
-          {draft && !wasSent && <ChangedWork draft={current ?? draft} />}
-          <DraftFields choosesJob={!job} draftId={current?.id} />
-          {emailing && (
-            <EmailInvoiceSheet
-              invoice={emailing}
-              onClose={() => {
-                setEmailing(null);
-                showingFailure(() => backOut(emailing));
-              }}
-              onSent={() => showSaved(draftId)}
-            />
-          )}
-        </>
+      {draft && !wasSent && <ChangedWork draft={current ?? draft} />}
+      <DraftFields choosesJob={!job} draftId={current?.id} />
+      {emailing && (
+        <EmailInvoiceSheet
+          invoice={emailing}
+          onClose={() => {
+            setEmailing(null);
+            showingFailure(() => backOut(emailing));
+          }}
+          onSent={() => showSaved(draftId)}
+        />
       )}
     </BillFormPage>
   );

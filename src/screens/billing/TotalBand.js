@@ -1,15 +1,16 @@
 // The sums under an invoice's lines.
-import styled from 'styled-components/native';
-import {Stack, ValueLine} from '~components/kit';
+import {StyleSheet, View} from 'react-native';
+import {ValueLine} from '~components/kit';
 import {sumRowsOf} from '~domain/billing/invoiceWording';
 import {adjustmentRowsOf} from '~domain/billing/invoicing';
 import {sumField} from '~domain/money/money';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
-import {paint} from '~theme';
+import {useLook} from '~theme';
 
 export const TotalBand = ({invoice, payments = []}) => {
   const money = useMoney();
+  const backgroundColor = useLook().colors.band;
   const words = useLocalWords(invoice.frozen);
   const {status, total, balance} = invoice;
   // A quote has no balance.
@@ -22,8 +23,8 @@ export const TotalBand = ({invoice, payments = []}) => {
     ...adjustmentRowsOf(invoice, payments),
   ].filter(Boolean);
   return (
-    <Stack gap={6} role="group" aria-label="Totals">
-      <Sums gap={6}>
+    <View role="group" aria-label="Totals" style={styles.whole}>
+      <View style={styles.sums}>
         {sumRowsOf(invoice, words).map(({label, amount}) => (
           <ValueLine key={label} label={label} value={money(amount)} />
         ))}
@@ -31,24 +32,20 @@ export const TotalBand = ({invoice, payments = []}) => {
         {deductions.map(({label, amount}) => (
           <ValueLine key={label} label={label} value={money(amount)} />
         ))}
-      </Sums>
-      <Band>
+      </View>
+      <View style={[styles.band, {backgroundColor}]}>
         <ValueLine
           strong
           label={sent ? 'Balance due' : 'Total'}
           value={money(sent ? balance : total)}
         />
-      </Band>
-    </Stack>
+      </View>
+    </View>
   );
 };
 
-const Sums = styled(Stack)`
-  padding: 0 12px;
-`;
-
-const Band = styled.View`
-  padding: 12px;
-  border-radius: 10px;
-  background-color: ${paint('band')};
-`;
+const styles = StyleSheet.create({
+  whole: {gap: 6},
+  sums: {gap: 6, paddingHorizontal: 12},
+  band: {padding: 12, borderRadius: 10},
+});

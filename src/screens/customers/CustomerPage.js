@@ -1,4 +1,5 @@
 // One customer: a screen on a phone, and the right pane on a tablet.
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -35,6 +36,8 @@ import {MoneyOnVoids} from './MoneyOnVoids';
 import {useBalanceOwed} from './useBalanceOwed';
 import {useCustomerActions} from './useCustomerActions';
 
+const UNSENT = <UnsentPill />;
+
 const Contact = ({customer, onEdit}) => {
   const {country} = useBusiness();
   const unsent = useIsUnsent(customer.id);
@@ -42,7 +45,7 @@ const Contact = ({customer, onEdit}) => {
   return (
     <TitledCard
       title="Contact"
-      right={unsent && <UnsentPill />}
+      right={unsent && UNSENT}
       link={onEdit && {label: 'Edit', onPress: onEdit}}>
       <Fact icon={User} color="text">
         {name}
@@ -66,8 +69,8 @@ const Contact = ({customer, onEdit}) => {
   );
 };
 
-const Balance = ({customer}) => {
-  const {owes, balance, overdue} = useBalanceOwed(customer.id);
+const Balance = memo(({id}) => {
+  const {owes, balance, overdue} = useBalanceOwed(id);
   return (
     <>
       <Row>
@@ -79,10 +82,10 @@ const Balance = ({customer}) => {
           noteColor="danger"
         />
       </Row>
-      <AccountActions {...{customer, owes}} />
+      <AccountActions {...{id, owes}} />
     </>
   );
-};
+});
 
 const FoundCustomer = ({customer, onDeleted}) => {
   const {business, canChange} = useAccount();
@@ -130,7 +133,7 @@ const FoundCustomer = ({customer, onDeleted}) => {
         />
       )}
       <Contact customer={customer} onEdit={editable && edit} />
-      <Balance customer={customer} />
+      <Balance id={customer.id} />
       <MoneyOnVoids customer={customer} />
       {customerSections.map(({name, component: Section}) => (
         <SectionBoundary key={name} name={name}>

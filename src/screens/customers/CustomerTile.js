@@ -3,26 +3,16 @@ import {memo} from 'react';
 import {useContactLine} from '~components/customers/useContactLine';
 import {Avatar, Card, Stack, Text, UnsentPill} from '~components/kit';
 import {useIsUnsent} from '~hooks/useRecords';
+import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {useBalanceOwed} from './useBalanceOwed';
 
-export const CustomerTile = memo(({record: customer, selected, onOpen}) => {
-  const contact = useContactLine()(customer);
-  const unsent = useIsUnsent(customer.id);
-  const {owes, balance, overdue} = useBalanceOwed(customer.id);
-  const late = overdue === balance ? 'overdue' : `${overdue} overdue`;
-  const owing = owes && `Owes ${balance}${overdue ? ` · ${late}` : ''}`;
-
-  return (
-    <Card
-      selected={selected}
-      onPress={() => onOpen(customer.id)}
-      padding={12}
-      gap={12}
-      style={ACROSS}>
-      <Avatar unspoken name={customer.name} size={40} />
+const Frame = steadyFrame(
+  ({avatar, name, contact, owing, isLate, unsent, ...card}) => (
+    <Card padding={12} gap={12} style={ACROSS} {...card}>
+      {avatar}
       <Stack grow gap={0}>
         <Text variant="strong" numberOfLines={2}>
-          {customer.name}
+          {name}
         </Text>
         {!!contact && (
           <Text variant="small" color="muted" numberOfLines={1}>
@@ -30,13 +20,32 @@ export const CustomerTile = memo(({record: customer, selected, onOpen}) => {
           </Text>
         )}
         {owing && (
-          <Text variant="label" color={overdue ? 'danger' : 'text'}>
+          <Text variant="label" color={isLate ? 'danger' : 'text'}>
             {owing}
           </Text>
         )}
       </Stack>
       {unsent && <UnsentPill />}
     </Card>
+  ),
+  ['avatar', 'name', 'contact', 'owing'],
+);
+
+export const CustomerTile = memo(({record: customer, selected, onOpen}) => {
+  const {id, name} = customer;
+  const {owes, balance, overdue} = useBalanceOwed(id);
+  const late = overdue === balance ? 'overdue' : `${overdue} overdue`;
+  return (
+    <Frame
+      avatar={<Avatar unspoken name={name} size={40} />}
+      name={name}
+      contact={useContactLine()(customer)}
+      owing={owes && `Owes ${balance}${overdue ? ` · ${late}` : ''}`}
+      isLate={!!overdue}
+      unsent={useIsUnsent(id)}
+      selected={selected}
+      onPress={useSteady(() => onOpen(id))}
+    />
   );
 });
 

@@ -22,7 +22,7 @@ export const HistoryCard = ({
     <TitledCard {...card}>
       {order(records).slice(0, rows).map(renderRow)}
       {!records.length && !older?.loading && !older?.error && (
-        <Text color="muted">No {kind} yet.</Text>
+        <Text color="muted">{`No ${kind} yet.`}</Text>
       )}
       {records.length > rows ? (
         <Button

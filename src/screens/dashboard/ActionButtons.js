@@ -1,4 +1,5 @@
 // The office's everyday actions.
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {Button, Row} from '~components/kit';
@@ -10,7 +11,7 @@ import {CaptureButtons, SNUG} from './cards/CaptureButtons';
 import {useMyStop} from './cards/useMyStop';
 
 // With a visit of their own, its card has these two.
-export const LooseCapture = ({visitCardShown, style}) => {
+export const LooseCapture = memo(({visitCardShown, style}) => {
   const {canChange} = useAccount();
   const {stop} = useMyStop();
   const hasJobs = useView(({tables}) => tables.jobs.all.length > 0);
@@ -23,9 +24,9 @@ export const LooseCapture = ({visitCardShown, style}) => {
       </Row>
     )
   );
-};
+});
 
-export const ActionButtons = ({visitCardShown, withCapture}) => {
+export const ActionButtons = memo(({visitCardShown, withCapture}) => {
   const navigation = useNavigation();
   const {canChange} = useAccount();
   // The narrowest phones fit all three only without icons.
@@ -55,6 +56,6 @@ export const ActionButtons = ({visitCardShown, withCapture}) => {
       </Row>
     )
   );
-};
+});
 
 const TOGETHER = {flexGrow: 2, flexShrink: 1};

@@ -13,18 +13,18 @@ const PlacedCard = memo(({card: {name, component: Content, props}}) => (
 
 const drawCard = card => <PlacedCard key={card.key} card={card} />;
 
-const drawRow = row =>
-  row.length === 1 ? (
-    drawCard(row[0])
-  ) : (
-    <Row key={row[0].key} gap={12} align="stretch">
-      {row.map(card => (
-        <Stack key={card.key} grow>
-          {drawCard(card)}
-        </Stack>
-      ))}
-    </Row>
-  );
+const Pair = memo(({left, right}) => (
+  <Row gap={12} align="stretch">
+    {[left, right].map(card => (
+      <Stack key={card.key} grow>
+        {drawCard(card)}
+      </Stack>
+    ))}
+  </Row>
+));
+
+const drawRow = ([left, right]) =>
+  right ? <Pair key={left.key} {...{left, right}} /> : drawCard(left);
 
 // `between` comes after the leading cards that are about today.
 const drawColumn = (rows, between) => {

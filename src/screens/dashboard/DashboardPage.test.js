@@ -20,7 +20,8 @@ import {FIGURE_LISTS} from './figures/lists';
 // Every card draws text, so the texts drawn show what has rendered.
 jest.mock('../../components/kit/Text', () => {
   const real = jest.requireActual('../../components/kit/Text');
-  return {...real, Text: jest.fn(real.Text)};
+  const {createElement} = jest.requireActual('react');
+  return {...real, Text: jest.fn(props => createElement(real.Text, props))};
 });
 
 const {Navigator, Screen} = createNativeStackNavigator();

@@ -1,4 +1,5 @@
 // The days left of the trial, or of the grace after a failed renewal.
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {Banner} from '~components/kit';
@@ -29,7 +30,7 @@ const COUNTDOWNS = {
   },
 };
 
-export const PlanBanner = () => {
+export const PlanBanner = memo(() => {
   const navigation = useNavigation();
   const {business, subscriptionState, can} = useAccount();
   const countdown = COUNTDOWNS[subscriptionState];
@@ -58,4 +59,4 @@ export const PlanBanner = () => {
       />
     )
   );
-};
+});

@@ -4,7 +4,8 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {usePreference} from '~hooks/usePreference';
-import {useRunningEntry} from '~screens/time/useClocking';
+import {useView} from '~hooks/useRecords';
+import {runningEntryIn} from '~screens/time/useClocking';
 import {inOrder, moved} from './arrangement';
 import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 
@@ -25,7 +26,7 @@ const phoneOrderOf = (running, alone) => {
 export const useCards = () => {
   const {memberId, can} = useAccount();
   const office = can('reports');
-  const running = useRunningEntry(memberId);
+  const running = useView(({tables}) => !!runningEntryIn(tables, memberId));
   const {columns, short} = useLayout();
   const alone = usePeople().bookable.length < 2;
   const usualOrder =

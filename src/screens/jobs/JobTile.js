@@ -1,5 +1,5 @@
 // A job in the list.
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -9,44 +9,74 @@ import {Card, Fact, Text, UnsentPill} from '~components/kit';
 import {isPositive, ZERO} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
+import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
-export const JobTile = memo(({record: job, selected, onOpen}) => {
-  const customer = useRecord('customers', job.customerId);
-  const unsent = useIsUnsent(job.id);
-  const nextVisit = useNextVisit(job);
-  const money = useMoney();
-
-  return (
-    <Card gap={4} selected={selected} onPress={() => onOpen(job.id)}>
+// A search gives each row another job. Only the words then change, unless the row's shape does.
+const Frame = steadyFrame(
+  ({
+    title,
+    status,
+    customer,
+    quoted,
+    address,
+    when,
+    billing,
+    unsent,
+    ...card
+  }) => (
+    <Card gap={4} {...card}>
       <View style={styles.heading}>
         <Text grow variant="subheading" numberOfLines={2}>
-          {job.title}
+          {title}
         </Text>
-        <JobStatusPill status={job.status} />
+        {status}
       </View>
       <View style={styles.line}>
         <Fact grow icon={User} lines={1}>
-          {customer?.name}
+          {customer}
         </Fact>
-        {isPositive(job.quotedAmount ?? ZERO) && (
-          <Text variant="strong">{money(job.quotedAmount)}</Text>
-        )}
+        {quoted && <Text variant="strong">{quoted}</Text>}
       </View>
       <Fact icon={MapPin} lines={1}>
-        {job.address}
+        {address}
       </Fact>
       <Fact icon={Calendar} color="text" lines={1}>
-        {nextVisit?.when}
+        {when}
       </Fact>
-      <BillingFact job={job} />
+      {billing}
       {unsent && (
         <View style={styles.foot}>
           <UnsentPill />
         </View>
       )}
     </Card>
+  ),
+  ['title', 'status', 'customer', 'quoted', 'address', 'when', 'billing'],
+);
+
+export const JobTile = memo(({record: job, selected, onOpen}) => {
+  const money = useMoney();
+  const {status} = job;
+  return (
+    <Frame
+      title={job.title}
+      status={useMemo(
+        () => (
+          <JobStatusPill status={status} />
+        ),
+        [status],
+      )}
+      customer={useRecord('customers', job.customerId)?.name}
+      quoted={isPositive(job.quotedAmount ?? ZERO) && money(job.quotedAmount)}
+      address={job.address}
+      when={useNextVisit(job)?.when}
+      billing={<BillingFact job={job} />}
+      unsent={useIsUnsent(job.id)}
+      selected={selected}
+      onPress={useSteady(() => onOpen(job.id))}
+    />
   );
 });
 

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button, Row} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 
-export const AccountActions = ({customer: {id}, owes}) => {
+export const AccountActions = ({id, owes}) => {
   const {navigate} = useNavigation();
   const editable = useAccount().canChange('billing');
   return (

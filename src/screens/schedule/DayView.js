@@ -34,7 +34,7 @@ const MorePeople = steadyButton(({count, visits, onPress}) => {
           {backgroundColor: visits ? colors.primary : colors.tile},
         ]}>
         <Text variant="tag" color={ink} allowFontScaling={false}>
-          +{count}
+          {`+${count}`}
         </Text>
         <Icon icon={ChevronRight} size={12} color={ink} />
       </View>

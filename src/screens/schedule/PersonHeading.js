@@ -4,46 +4,52 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar, Text, Touch} from '~components/kit';
 import {hoursText} from '~domain/schedule/wording';
-import {steadyFrame} from '~hooks/useSteady';
+import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {useBoard} from './boardContext';
 
 const Person = steadyFrame(
-  ({person, narrow, button = Touch, style, children}) => {
-    const {showPerson} = useBoard();
-    const Frame = showPerson ? button : View;
-    const press = showPerson && {onPress: () => showPerson(person.id)};
+  ({avatar, name, hours, gone, narrow, button = Touch, style, onPress}) => {
+    const Frame = onPress ? button : View;
     return (
-      <Frame {...press} style={[styles.frame, style]}>
-        <View aria-hidden>
-          <Avatar
-            name={person.name}
-            colorKey={person.colorKey}
-            size={narrow ? 26 : 30}
-          />
-        </View>
+      <Frame {...(onPress && {onPress})} style={[styles.frame, style]}>
+        <View aria-hidden>{avatar}</View>
         <View style={styles.words}>
           <Text variant={narrow ? 'tag' : 'strong'} numberOfLines={1}>
-            {narrow ? person.shortName : person.name}
+            {name}
           </Text>
-          {children}
+          <Text
+            variant="caption"
+            color={gone ? 'danger' : 'muted'}
+            numberOfLines={1}>
+            {hours}
+          </Text>
         </View>
       </Frame>
     );
   },
+  ['avatar', 'name', 'hours'],
 );
 
-export const PersonHeading = memo(({booked, away, ...rest}) => {
-  const gone = rest.person.status === 'removed';
+export const PersonHeading = memo(({person, booked, away, narrow, ...rest}) => {
+  const {showPerson} = useBoard();
+  const show = useSteady(() => showPerson(person.id));
+  const gone = person.status === 'removed';
   const hours = [away, booked && hoursText(booked)].filter(Boolean).join(' · ');
   return (
-    <Person {...rest}>
-      <Text
-        variant="caption"
-        color={gone ? 'danger' : 'muted'}
-        numberOfLines={1}>
-        {gone ? 'Has left' : hours || 'Free'}
-      </Text>
-    </Person>
+    <Person
+      {...rest}
+      {...{gone, narrow}}
+      avatar={
+        <Avatar
+          name={person.name}
+          colorKey={person.colorKey}
+          size={narrow ? 26 : 30}
+        />
+      }
+      name={narrow ? person.shortName : person.name}
+      hours={gone ? 'Has left' : hours || 'Free'}
+      onPress={showPerson && show}
+    />
   );
 });
 

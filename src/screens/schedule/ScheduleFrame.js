@@ -10,15 +10,13 @@ import {HeaderButton, Icon, Page, Text, Touch} from '~components/kit';
 import {formatDay} from '~domain/calendar/calendar';
 import {dayText, weekText} from '~domain/schedule/wording';
 import {useLayout} from '~hooks/useLayout';
-import {steadyButton, steadyFrame} from '~hooks/useSteady';
+import {steadyButton} from '~hooks/useSteady';
 import {openScreen} from '~routes/navigation';
 import {paint} from '~theme';
 import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
 
 const HeaderContext = createContext(null);
-const SteadyPage = steadyFrame(Page);
-const Action = steadyButton(HeaderButton);
 
 const NamedAction = steadyButton(({icon, label, ...rest}) => (
   <Outlined {...rest}>
@@ -53,7 +51,7 @@ const Actions = () => {
   const {shown, tray, roomy, cramped, onSheet, onBook} =
     useContext(HeaderContext);
   const {editable} = useBoard();
-  const TimeOffAction = useLayout().width >= 1000 ? NamedAction : Action;
+  const TimeOffAction = useLayout().width >= 1000 ? NamedAction : HeaderButton;
   return (
     <>
       {cramped && (
@@ -88,14 +86,14 @@ const Actions = () => {
         />
       )}
       {!roomy && (editable || shown.filters) && (
-        <Action
+        <HeaderButton
           icon={Ellipsis}
           label="Schedule options"
           onPress={() => onSheet('options')}
         />
       )}
       {editable && (
-        <Action main icon={Plus} label="Book a visit" onPress={onBook} />
+        <HeaderButton main icon={Plus} label="Book a visit" onPress={onBook} />
       )}
     </>
   );
@@ -109,9 +107,9 @@ const HEADER = {
 
 export const ScheduleFrame = ({children, ...header}) => (
   <HeaderContext value={header}>
-    <SteadyPage {...HEADER} scroll={false} maxWidth={null}>
+    <Page {...HEADER} scroll={false} maxWidth={null}>
       {children}
-    </SteadyPage>
+    </Page>
   </HeaderContext>
 );
 

@@ -1,5 +1,6 @@
 // The member's own clock: its timer, its job and the week's hours.
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -11,6 +12,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {useNow, useToday} from '~hooks/useNow';
 import {useRelated} from '~hooks/useRecords';
+import {steadyButton, useSteady} from '~hooks/useSteady';
 import {paint} from '~theme';
 import {ClockButton} from './ClockButton';
 import {DeletedJobBanners} from './DeletedJobBanners';
@@ -18,14 +20,16 @@ import {Stopwatch} from './Stopwatch';
 import {useClocking} from './useClocking';
 import {WrapUpOffer} from './WrapUpOffer';
 
-const FootLink = ({label, icon, onPress}) => (
-  <Link label={label} onPress={onPress}>
-    <Shrinking variant="label">{label}</Shrinking>
+const FootLink = steadyButton(({label, icon, onPress}) => (
+  <Touch label={label} onPress={onPress} style={styles.link}>
+    <Text variant="label" style={styles.shrinking}>
+      {label}
+    </Text>
     <Icon icon={icon} size={14} color="muted" />
-  </Link>
-);
+  </Touch>
+));
 
-const WeekLink = () => {
+const WeekLink = memo(() => {
   const navigation = useNavigation();
   const {memberId, business} = useAccount();
   const entries = useRelated('timeEntries', 'memberId', memberId);
@@ -42,7 +46,75 @@ const WeekLink = () => {
       onPress={() => navigation.navigate('TimeClock')}
     />
   );
-};
+});
+
+// `since` is when the running clock started.
+const ClockFace = memo(
+  ({
+    since,
+    runningName,
+    nextTitle,
+    allowed,
+    forgotten,
+    button,
+    week,
+    onChooseJob,
+    onClockOut,
+  }) => {
+    const running = !!since;
+    const Lead = useLayout().fontScale > 1.3 ? Stack : Row;
+
+    return (
+      <Frame
+        label="Your clock"
+        fill={running ? 'mint' : 'card'}
+        $running={running}
+        gap={4}>
+        {running && (
+          <Text variant="small" color="success">
+            {`Clocked in · ${runningName}`}
+          </Text>
+        )}
+        <Lead gap={12}>
+          <Stack grow={Lead === Row} gap={0}>
+            {running ? (
+              <Stopwatch since={since} />
+            ) : (
+              <>
+                <Text variant="subheading">Not clocked in</Text>
+                {allowed && (
+                  <Text variant="small" color="muted">
+                    {button ? 'Starts' : 'Clock in starts'}
+                    {nextTitle ? ` on ${nextTitle}` : ' as general time'}
+                  </Text>
+                )}
+              </>
+            )}
+          </Stack>
+          {button && <ClockButton />}
+        </Lead>
+        {allowed && forgotten && (
+          <Banner
+            message="Left running? When did you finish?"
+            action={{label: 'Set time', onPress: onClockOut}}
+          />
+        )}
+        {allowed && <DeletedJobBanners />}
+        {allowed && <WrapUpOffer />}
+        <Row spread wrap gap={0} style={styles.foot}>
+          {allowed && (
+            <FootLink
+              label={running ? 'Change job' : 'Choose a job'}
+              icon={ChevronDown}
+              onPress={onChooseJob}
+            />
+          )}
+          {week && <WeekLink />}
+        </Row>
+      </Frame>
+    );
+  },
+);
 
 export const ClockCard = ({button = true, week = true}) => {
   const {
@@ -54,56 +126,15 @@ export const ClockCard = ({button = true, week = true}) => {
     chooseJob,
     clockOut,
   } = useClocking();
-  const Lead = useLayout().fontScale > 1.3 ? Stack : Row;
-
   return (
-    <Frame
-      label="Your clock"
-      fill={running ? 'mint' : 'card'}
-      $running={!!running}
-      gap={4}>
-      {running && (
-        <Text variant="small" color="success">
-          Clocked in · {runningName}
-        </Text>
-      )}
-      <Lead gap={12}>
-        <Stack grow={Lead === Row} gap={0}>
-          {running ? (
-            <Stopwatch since={running.startAt} />
-          ) : (
-            <>
-              <Text variant="subheading">Not clocked in</Text>
-              {allowed && (
-                <Text variant="small" color="muted">
-                  {button ? 'Starts' : 'Clock in starts'}
-                  {current ? ` on ${current.job.title}` : ' as general time'}
-                </Text>
-              )}
-            </>
-          )}
-        </Stack>
-        {button && <ClockButton />}
-      </Lead>
-      {allowed && forgotten && (
-        <Banner
-          message="Left running? When did you finish?"
-          action={{label: 'Set time', onPress: clockOut}}
-        />
-      )}
-      {allowed && <DeletedJobBanners />}
-      {allowed && <WrapUpOffer />}
-      <Foot spread wrap gap={0}>
-        {allowed && (
-          <FootLink
-            label={running ? 'Change job' : 'Choose a job'}
-            icon={ChevronDown}
-            onPress={chooseJob}
-          />
-        )}
-        {week && <WeekLink />}
-      </Foot>
-    </Frame>
+    <ClockFace
+      {...{allowed, runningName, button, week}}
+      since={running?.startAt}
+      nextTitle={current?.job.title}
+      forgotten={!!forgotten}
+      onChooseJob={useSteady(chooseJob)}
+      onClockOut={useSteady(clockOut)}
+    />
   );
 };
 
@@ -112,18 +143,14 @@ const Frame = styled(Card)`
   border-color: ${props => paint(props.$running ? 'mintBorder' : 'card')(props)};
 `;
 
-const Foot = styled(Row)`
-  margin-bottom: -12px;
-`;
-
-const Link = styled(Touch)`
-  min-height: 44px;
-  max-width: 100%;
-  flex-direction: row;
-  align-items: center;
-  gap: 2px;
-`;
-
-const Shrinking = styled(Text)`
-  flex-shrink: 1;
-`;
+const styles = StyleSheet.create({
+  foot: {marginBottom: -12},
+  link: {
+    minHeight: 44,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+  shrinking: {flexShrink: 1},
+});

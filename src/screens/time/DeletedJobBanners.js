@@ -1,5 +1,5 @@
 // Tells the member of time whose job was deleted while their clock ran, and lets them place it.
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useJobOptions} from '~components/jobs/useJobOptions';
 import {Banner, PickerPanel, showingFailure, showToast} from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
@@ -43,11 +43,11 @@ const DeletedJobBanner = ({entry, zone}) => {
   );
 };
 
-export const DeletedJobBanners = () => {
+export const DeletedJobBanners = memo(() => {
   const {memberId, business} = useAccount();
   return useRelated('timeEntries', 'memberId', memberId)
     .filter(entry => entry.deletedJobTitle)
     .map(entry => (
       <DeletedJobBanner key={entry.id} entry={entry} zone={business.timeZone} />
     ));
-};
+});

@@ -1,5 +1,5 @@
 // After a clock-out, asks how the job was left, until that is said or put off.
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {Button, Divider, IconButton, Row, Stack, Text} from '~components/kit';
@@ -10,7 +10,7 @@ import {useNow} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
 import {useRelated, useTable} from '~hooks/useRecords';
 
-export const WrapUpOffer = () => {
+export const WrapUpOffer = memo(() => {
   const {navigate} = useNavigation();
   const entries = useRelated('timeEntries', 'memberId', useAccount().memberId);
   const jobs = useTable('jobs');
@@ -52,7 +52,7 @@ export const WrapUpOffer = () => {
       </Row>
     </Stack>
   );
-};
+});
 
 const IN_CORNER = {marginRight: -10};
 const APART = {marginTop: 8};

@@ -29,12 +29,8 @@ const ask = (question, props) =>
 
 export const SWITCH = 'Clock out and switch';
 
-export const useRunningEntry = memberId =>
-  useView(({tables}) =>
-    tables.timeEntries
-      .by('endAt', null)
-      .find(entry => entry.memberId === memberId),
-  );
+export const runningEntryIn = ({timeEntries}, memberId) =>
+  timeEntries.by('endAt', null).find(entry => entry.memberId === memberId);
 
 export const useClocking = () => {
   const {memberId, canChange} = useAccount();
@@ -42,7 +38,7 @@ export const useClocking = () => {
   const readTables = useReadTables();
   const save = useSave();
   const visits = useRelated('visits', 'assigneeId', memberId);
-  const running = useRunningEntry(memberId);
+  const running = useView(({tables}) => runningEntryIn(tables, memberId));
   const stops = useStops(memberId);
   const current = currentStop(stops.today, stops.now);
   const forgotten = running && likelyFinishOf(running, visits, stops.now);

@@ -4,6 +4,7 @@ import {FormikProvider, getIn, useFormik} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Users from 'lucide-react-native/icons/users';
 import {ValidationError} from 'yup';
+import {useSteady} from '~hooks/useSteady';
 import {Button} from '../Button';
 import {Banner} from '../states';
 import {useShieldOnLeaving} from '../TapShield';
@@ -12,6 +13,8 @@ import {useOthersChanges} from './useOthersChanges';
 const SavingContext = createContext(null);
 // Apart from the form's: React renders every reader of a changed context, even under a nearer provider of it.
 const PartContext = createContext(null);
+// All that a submit button needs, which no key changes.
+const SubmitContext = createContext(null);
 
 // Formik's own state and helpers, with `submit(intent)` and `saving`.
 export const useForm = () => use(PartContext) ?? use(SavingContext);
@@ -33,6 +36,12 @@ const schemaProblems = (schema, body) => {
       .reverse();
   }
 };
+
+const FromForm = ({draw}) => draw(useForm());
+
+// A form's children may be a function of the form, which then runs at each change.
+export const formContents = children =>
+  typeof children === 'function' ? <FromForm draw={children} /> : children;
 
 // A form that edits a record passes `stored`: its values as the record stands now, at every
 // render. They join `initialValues`, and onSubmit's `initialValues` follow them.
@@ -147,11 +156,19 @@ export const Form = ({
     tookIn: others.tookIn,
   };
 
+  const submitLatest = useSteady(submit);
+  const submitting = useMemo(
+    () => ({submit: submitLatest, saving}),
+    [submitLatest, saving],
+  );
+
   return (
     <FormikProvider value={formik}>
       <SavingContext value={form}>
         <PartContext value={null}>
-          {typeof children === 'function' ? children(form) : children}
+          <SubmitContext value={submitting}>
+            {formContents(children)}
+          </SubmitContext>
         </PartContext>
       </SavingContext>
     </FormikProvider>
@@ -219,7 +236,7 @@ export const FormPart = ({names, children}) => {
 };
 
 export const SubmitButton = ({label = 'Save', intent, ...rest}) => {
-  const {submit, saving} = useForm();
+  const {submit, saving} = use(SubmitContext);
   return (
     <Button
       variant="main"

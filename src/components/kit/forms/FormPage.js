@@ -8,6 +8,7 @@ import {Page} from '../Page';
 import {Sheet} from '../Sheet';
 import {
   Form,
+  formContents,
   FormFailure,
   OthersChangesNote,
   SubmitButton,
@@ -69,16 +70,8 @@ const FormActions = ({
   );
 };
 
-const GuardedPage = ({
-  submitLabel,
-  extraActions,
-  summary,
-  besideSubmit,
-  onCancel,
-  discardMessage,
-  onDiscard,
-  ...page
-}) => {
+// Apart from the page, so that a key draws none of the page's frame.
+const LeavingGuard = ({discardMessage, onDiscard}) => {
   const navigation = useNavigation();
   const {dirty, savingNow} = useForm();
   useReloadGuard(dirty);
@@ -92,19 +85,35 @@ const GuardedPage = ({
       navigation.dispatch(data.action);
     }
   });
+  return null;
+};
 
+const GuardedPage = ({
+  submitLabel,
+  extraActions,
+  summary,
+  besideSubmit,
+  onCancel,
+  discardMessage,
+  onDiscard,
+  ...page
+}) => {
+  const navigation = useNavigation();
   return (
-    <Page
-      maxWidth={640}
-      cloud={false}
-      {...page}
-      footer={
-        <FormActions
-          {...{submitLabel, extraActions, summary, besideSubmit}}
-          onCancel={onCancel ?? navigation.goBack}
-        />
-      }
-    />
+    <>
+      <Page
+        maxWidth={640}
+        cloud={false}
+        {...page}
+        footer={
+          <FormActions
+            {...{submitLabel, extraActions, summary, besideSubmit}}
+            onCancel={onCancel ?? navigation.goBack}
+          />
+        }
+      />
+      <LeavingGuard {...{discardMessage, onDiscard}} />
+    </>
   );
 };
 
@@ -148,11 +157,7 @@ const FormIn = ({
   ...rest
 }) => (
   <Form {...{initialValues, stored, schema, prepare, onSubmit}}>
-    {form => (
-      <Frame {...rest}>
-        {typeof children === 'function' ? children(form) : children}
-      </Frame>
-    )}
+    <Frame {...rest}>{formContents(children)}</Frame>
   </Form>
 );
 

@@ -1,10 +1,11 @@
 // Fields whose value is chosen, not typed.
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import styled from 'styled-components/native';
 import {formatDay} from '~domain/calendar/calendar';
 import {mergeSets} from '~domain/edits/merges';
+import {useSteady} from '~hooks/useSteady';
 import {DateTimeInput} from '~native/DateTimeInput';
 import {useLook} from '~theme';
 import {Button} from '../Button';
@@ -151,15 +152,22 @@ export const SwitchRow = ({label, hint, value, onChange, ...rest}) => {
   );
 };
 
+const SwitchBox = memo(({error, ...row}) => (
+  <Field error={error}>
+    <SwitchRow {...row} />
+  </Field>
+));
+
 export const SwitchField = ({name, label, hint, onChange}) => {
   const {value, error, setValue} = useFormField(name, onChange, {
     label,
     textOf: on => (on ? 'Yes' : 'No'),
   });
   return (
-    <Field error={error}>
-      <SwitchRow label={label} hint={hint} value={value} onChange={setValue} />
-    </Field>
+    <SwitchBox
+      {...{label, hint, value, error}}
+      onChange={useSteady(setValue)}
+    />
   );
 };
 

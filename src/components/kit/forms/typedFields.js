@@ -34,24 +34,31 @@ const InputBox = memo(
   ({label, hint, error, grow, accessory, style, ...input}) => {
     const {colors} = useLook();
     const {boxStyle, textStyle} = useInputStyles(error);
+    const box = (
+      <FieldInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        style={[
+          boxStyle,
+          textStyle,
+          input.multiline && TALL,
+          accessory && BESIDE_ACCESSORY,
+          style,
+        ]}
+        {...input}
+      />
+    );
     return (
       <Field {...{label, hint, error, grow}}>
-        <View>
-          <FieldInput
-            aria-label={label}
-            aria-invalid={Boolean(error)}
-            placeholderTextColor={colors.muted}
-            style={[
-              boxStyle,
-              textStyle,
-              input.multiline && TALL,
-              accessory && BESIDE_ACCESSORY,
-              style,
-            ]}
-            {...input}
-          />
-          {accessory}
-        </View>
+        {accessory ? (
+          <View>
+            {box}
+            {accessory}
+          </View>
+        ) : (
+          box
+        )}
       </Field>
     );
   },

@@ -1,5 +1,6 @@
 // The frame of an invoice's or a quote's editor. The footer has only the total and the main action.
 import {
+  formContents,
   FormPage,
   OtherSubmits,
   Stack,
@@ -9,17 +10,18 @@ import {
 } from '~components/kit';
 import {useMoney} from '~hooks/useMoney';
 
-const RunningTotal = ({totalOf}) => {
-  const money = useMoney();
-  return (
-    <Stack gap={0} style={TOTAL}>
-      <Text variant="caption" color="muted">
-        Total
-      </Text>
-      <Text variant="subheading">{money(totalOf(useForm().values))}</Text>
-    </Stack>
-  );
-};
+const Amount = ({totalOf}) => useMoney()(totalOf(useForm().values));
+
+const RunningTotal = ({totalOf}) => (
+  <Stack gap={0} style={TOTAL}>
+    <Text variant="caption" color="muted">
+      Total
+    </Text>
+    <Text variant="subheading">
+      <Amount totalOf={totalOf} />
+    </Text>
+  </Stack>
+);
 
 // Takes FormPage's props, and `totalOf(values)`. Save draft submits with the intent 'draft'.
 // `otherActions` are `[{label, icon, intent}]`, and end the form.
@@ -35,12 +37,8 @@ export const BillFormPage = ({
     }
     besideSubmit={<RunningTotal totalOf={totalOf} />}
     {...page}>
-    {form => (
-      <>
-        {children(form)}
-        <OtherSubmits actions={otherActions} />
-      </>
-    )}
+    {formContents(children)}
+    <OtherSubmits actions={otherActions} />
   </FormPage>
 );
 

@@ -19,6 +19,8 @@ import {isTaxable, lineTotalOf} from '~domain/billing/pricing';
 import {hasCents} from '~domain/money/money';
 import {useMoney} from '~hooks/useMoney';
 import {useBusiness} from '~hooks/useRecords';
+import {useSteady} from '~hooks/useSteady';
+import {sharedStyle} from '~theme';
 import {useSaveToPriceList} from '../prices/useSaveToPriceList';
 import {figuresOf, isBlankLine} from './billValues';
 import {PriceSuggestions} from './PriceSuggestions';
@@ -38,105 +40,119 @@ const rowsFor = text =>
       ),
   );
 
-const Tools = ({line, index, edits, isTaxed, isLast}) => {
-  const saveToPriceList = useSaveToPriceList();
-  const taxable = isTaxable(line);
-  const tool = (icon, label, onPress) => (
-    <IconButton color="muted" {...{icon, label, onPress}} />
-  );
-  // Moving a row that is open only because it is unfinished must not close it.
-  const move = by => () => {
-    edits.move(index, by);
-    edits.open(line.key);
-  };
-  return (
-    <Row wrap gap={0} style={TOOLS}>
-      {isTaxed && (
-        <Button
-          role="checkbox"
-          aria-checked={taxable}
-          variant="link"
-          icon={taxable ? SquareCheck : Square}
-          label="Taxed"
-          style={TICK}
-          onPress={() => edits.setTaxable(line.key, !taxable)}
-        />
-      )}
-      <Stack grow />
-      {!!line.unitPrice &&
-        tool(BookmarkPlus, 'Save to the price list', () =>
-          saveToPriceList(line),
+// It reads the line at a tap, so that a key leaves it alone.
+const Tools = memo(
+  ({readLine, index, edits, isTaxed, isLast, taxable, isPriced, isBlank}) => {
+    const saveToPriceList = useSaveToPriceList();
+    const tool = (icon, label, onPress) => (
+      <IconButton color="muted" {...{icon, label, onPress}} />
+    );
+    // Moving a row that is open only because it is unfinished must not close it.
+    const move = by => () => {
+      const {key} = readLine();
+      edits.move(index, by);
+      edits.open(key);
+    };
+    return (
+      <Row wrap gap={0} style={TOOLS}>
+        {isTaxed && (
+          <Button
+            role="checkbox"
+            aria-checked={taxable}
+            variant="link"
+            icon={taxable ? SquareCheck : Square}
+            label="Taxed"
+            style={TICK}
+            onPress={() => edits.setTaxable(readLine().key, !taxable)}
+          />
         )}
-      {index > 0 && tool(ArrowUp, `Move line ${index + 1} up`, move(-1))}
-      {!isLast && tool(ArrowDown, `Move line ${index + 1} down`, move(1))}
-      {(index > 0 || !isLast || !isBlankLine(line)) &&
-        tool(Trash, `Remove line ${index + 1}`, () =>
-          edits.remove(line, index),
-        )}
-    </Row>
-  );
-};
-
-export const OpenLine = memo(props => {
-  const {line, index, edits, isActive, isLast, focus} = props;
-  const money = useMoney();
-  const {currency, chargePerHour} = useBusiness();
-  const [isTyped, setIsTyped] = useState(false);
-  const name = `lines[${index}]`;
-  const onFocus = () => edits.open(line.key);
-  const lacksRate = line.work?.kind === 'timeEntries' && !chargePerHour;
-  return (
-    <Stack role="group" aria-label={`Line ${index + 1}`} gap={8} style={OPEN}>
-      <TextField
-        name={`${name}.description`}
-        label="Description"
-        multiline
-        autoFocus={focus === 'description'}
-        rows={1}
-        style={[SNUG, {minHeight: 24 + 24 * rowsFor(line.description)}]}
-        onFocus={onFocus}
-        onChange={() => setIsTyped(true)}
-      />
-      {isActive && (isTyped || !line.unitPrice) && (
-        <PriceSuggestions
-          typed={isTyped ? line.description : ''}
-          onChoose={content => {
-            setIsTyped(false);
-            edits.fill(line.key, content, isLast);
-          }}
-        />
-      )}
-      <Row align="flex-start">
-        <DecimalField
-          grow
-          name={`${name}.qty`}
-          label="Quantity"
-          onFocus={onFocus}
-        />
-        <DecimalField
-          grow
-          name={`${name}.unitPrice`}
-          label="Unit price"
-          places={hasCents(currency) ? 2 : 0}
-          autoFocus={focus === 'unitPrice'}
-          onFocus={onFocus}
-        />
-        <Text variant="strong" align="right" style={TOTAL}>
-          {money(lineTotalOf(figuresOf(line), currency))}
-        </Text>
+        <Stack grow />
+        {isPriced &&
+          tool(BookmarkPlus, 'Save to the price list', () =>
+            saveToPriceList(readLine()),
+          )}
+        {index > 0 && tool(ArrowUp, `Move line ${index + 1} up`, move(-1))}
+        {!isLast && tool(ArrowDown, `Move line ${index + 1} down`, move(1))}
+        {(index > 0 || !isLast || !isBlank) &&
+          tool(Trash, `Remove line ${index + 1}`, () =>
+            edits.remove(readLine(), index),
+          )}
       </Row>
-      {lacksRate && (
-        <Text variant="small" color="muted">
-          Set your charge per hour in Settings, and it is filled in next time.
-        </Text>
-      )}
-      <Tools {...props} />
-    </Stack>
-  );
-});
+    );
+  },
+);
+
+export const OpenLine = memo(
+  ({line, index, edits, isTaxed, isActive, isLast, focus}) => {
+    const money = useMoney();
+    const {currency, chargePerHour} = useBusiness();
+    const [isTyped, setIsTyped] = useState(false);
+    const name = `lines[${index}]`;
+    const onFocus = () => edits.open(line.key);
+    const readLine = useSteady(() => line);
+    const lacksRate = line.work?.kind === 'timeEntries' && !chargePerHour;
+    return (
+      <Stack role="group" aria-label={`Line ${index + 1}`} gap={8} style={OPEN}>
+        <TextField
+          name={`${name}.description`}
+          label="Description"
+          multiline
+          autoFocus={focus === 'description'}
+          rows={1}
+          style={withRows(rowsFor(line.description))}
+          onFocus={onFocus}
+          onChange={() => setIsTyped(true)}
+        />
+        {isActive && (isTyped || !line.unitPrice) && (
+          <PriceSuggestions
+            typed={isTyped ? line.description : ''}
+            onChoose={content => {
+              setIsTyped(false);
+              edits.fill(line.key, content, isLast);
+            }}
+          />
+        )}
+        <Row align="flex-start">
+          <DecimalField
+            grow
+            name={`${name}.qty`}
+            label="Quantity"
+            onFocus={onFocus}
+          />
+          <DecimalField
+            grow
+            name={`${name}.unitPrice`}
+            label="Unit price"
+            places={hasCents(currency) ? 2 : 0}
+            autoFocus={focus === 'unitPrice'}
+            onFocus={onFocus}
+          />
+          <Text variant="strong" align="right" style={TOTAL}>
+            {money(lineTotalOf(figuresOf(line), currency))}
+          </Text>
+        </Row>
+        {lacksRate && (
+          <Text variant="small" color="muted">
+            Set your charge per hour in Settings, and it is filled in next time.
+          </Text>
+        )}
+        <Tools
+          {...{readLine, index, edits, isTaxed, isLast}}
+          taxable={isTaxable(line)}
+          isPriced={!!line.unitPrice}
+          isBlank={isBlankLine(line)}
+        />
+      </Stack>
+    );
+  },
+);
 
 const OPEN = {padding: 14, paddingBottom: 2};
-const SNUG = {paddingTop: 10, paddingBottom: 10};
+const withRows = sharedStyle(rows => ({
+  minHeight: 24 + 24 * rows,
+  paddingTop: 10,
+  paddingBottom: 10,
+}));
 const TOTAL = {minWidth: 76, maxWidth: '40%', marginTop: 37};
 const TOOLS = {marginHorizontal: -10, marginTop: -6};
 const TICK = {paddingHorizontal: 8};

@@ -1,4 +1,5 @@
 // Photo and Receipt, for a row of buttons. With no job, Photo asks for one.
+import {memo} from 'react';
 import Camera from 'lucide-react-native/icons/camera';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {Button} from '~components/kit';
@@ -7,7 +8,7 @@ import {useCapture} from '~hooks/useCapture';
 // Lets three buttons share a row on a narrow phone.
 export const SNUG = {paddingLeft: 7, paddingRight: 7};
 
-export const CaptureButtons = ({jobId, main}) => {
+export const CaptureButtons = memo(({jobId, main}) => {
   const {takePhoto, takeReceipt} = useCapture();
   return (
     <>
@@ -29,4 +30,4 @@ export const CaptureButtons = ({jobId, main}) => {
       />
     </>
   );
-};
+});

@@ -20,9 +20,35 @@ import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useRecord, useRelated, useView} from '~hooks/useRecords';
+import {steadyButton} from '~hooks/useSteady';
 import {workName} from '~screens/time/wording';
 
 const FOLDED_ROWS = 5;
+
+const CrewLine = steadyButton(
+  ({name, colorKey, time, work, forgotten, onPress}) => (
+    <>
+      <Divider />
+      <Line onPress={onPress}>
+        <Avatar name={name} colorKey={colorKey} />
+        <Stack grow gap={0}>
+          <Row spread wrap gap={0}>
+            <Name variant="strong">{name}</Name>
+            <Text variant="label">{time}</Text>
+          </Row>
+          <Text variant="small" color="muted">
+            {work}
+          </Text>
+          {forgotten && (
+            <Text variant="label" color="warning">
+              Left running?
+            </Text>
+          )}
+        </Stack>
+      </Line>
+    </>
+  ),
+);
 
 const CrewRow = ({entry, person: {name, colorKey}}) => {
   const {id, memberId, jobId, startAt} = entry;
@@ -39,26 +65,12 @@ const CrewRow = ({entry, person: {name, colorKey}}) => {
     : ['TimeClock', {who: memberId}];
   const place = forgotten && !readOnly ? ['TimeEntryForm', {id}] : worked;
   return (
-    <>
-      <Divider />
-      <Line onPress={() => navigation.navigate(...place)}>
-        <Avatar name={name} colorKey={colorKey} />
-        <Stack grow gap={0}>
-          <Row spread wrap gap={0}>
-            <Name variant="strong">{name}</Name>
-            <Text variant="label">{durationText(minutes)}</Text>
-          </Row>
-          <Text variant="small" color="muted">
-            {[work, address].filter(Boolean).join('\n')}
-          </Text>
-          {forgotten && (
-            <Text variant="label" color="warning">
-              Left running?
-            </Text>
-          )}
-        </Stack>
-      </Line>
-    </>
+    <CrewLine
+      {...{name, colorKey, forgotten}}
+      time={durationText(minutes)}
+      work={[work, address].filter(Boolean).join('\n')}
+      onPress={() => navigation.navigate(...place)}
+    />
   );
 };
 

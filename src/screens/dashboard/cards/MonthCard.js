@@ -1,5 +1,7 @@
 // This month's revenue against its expenses, with last month to the same day.
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
+import isSame from 'fast-deep-equal';
 import styled from 'styled-components/native';
 import {
   ProgressBar,
@@ -15,7 +17,7 @@ import {useMoney} from '~hooks/useMoney';
 import {periodText} from '../figures/periodText';
 import {useFigure, useFigureContext} from '../figures/useFigures';
 
-const Comparison = ({label, lists, totals, color, largest, earlier}) => {
+const Comparison = memo(({label, lists, totals, color, largest, earlier}) => {
   const navigation = useNavigation();
   const money = useMoney();
   const [now, before] = totals.map(total => money(total));
@@ -43,7 +45,7 @@ const Comparison = ({label, lists, totals, color, largest, earlier}) => {
       </Earlier>
     </Row>
   );
-};
+}, isSame);
 
 export const MonthCard = () => {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 // The current or next visit, with what is done on site one tap away.
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -27,6 +28,7 @@ import {useCapture} from '~hooks/useCapture';
 import {useJobContact} from '~hooks/useJobContact';
 import {useToday} from '~hooks/useNow';
 import {useRecord} from '~hooks/useRecords';
+import {useSteady} from '~hooks/useSteady';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {callNumber} from '~native/links';
 import {TextButton} from '~screens/schedule/tell/TextButton';
@@ -54,24 +56,18 @@ const NoVisit = () => {
   );
 };
 
-const Visit = ({
-  stop: {visit, job, standing},
-  clocking: {allowed, running, forgotten, clockIn},
-}) => {
+const Summary = memo(({visit, job, standing, forgotten}) => {
   const navigation = useNavigation();
-  const {business, can} = useAccount();
+  const {business} = useAccount();
   const {labelOf, markSeen} = useVisitChanges();
   const customer = useRecord('customers', job.customerId);
   const site = useRecord('sites', job.siteId);
-  const contact = useJobContact(job);
   const today = useToday();
   const zone = business.timeZone;
   const when =
     visit &&
     (dayOf(visit.startAt, zone) === today ? timesText : whenText)(visit, zone);
   const {word, color} = STANDINGS[standing] ?? {};
-  // With no clock running, the dashboard's one Clock in does it.
-  const switches = !!running && running.jobId !== job.id;
   const change = labelOf(visit?.id);
   const open = () => {
     markSeen([visit?.id]);
@@ -79,73 +75,91 @@ const Visit = ({
   };
 
   return (
-    <Card label="Your visit" gap={10}>
-      <Details onPress={open}>
-        <Row spread wrap>
-          <Text variant="medium">
-            {when ?? (forgotten ? 'Still clocked in' : 'Working now')}
-            {!!word && (
-              <Text variant="label" color={color}>
-                {` · ${word}`}
-              </Text>
-            )}
-          </Text>
-          {change ? (
-            <Pill label={change} tone="warning" />
-          ) : (
-            <JobStatusPill job={job} />
+    <Details onPress={open}>
+      <Row spread wrap>
+        <Text variant="medium">
+          {when ?? (forgotten ? 'Still clocked in' : 'Working now')}
+          {!!word && (
+            <Text variant="label" color={color}>
+              {` · ${word}`}
+            </Text>
           )}
-        </Row>
-        <Rule />
-        <Text variant="subheading">{job.title}</Text>
-        <Fact icon={User}>
-          {[customer?.name, site?.contactName && `ask for ${site.contactName}`]
-            .filter(Boolean)
-            .join(' · ')}
-        </Fact>
-        <Fact icon={MapPin}>{job.address}</Fact>
-        <Fact icon={KeyRound} color="text" lines={4}>
-          {site?.crewNotes}
-        </Fact>
-        <Fact icon={StickyNote} lines={4}>
-          {visit?.notes || job.description}
-        </Fact>
-      </Details>
-      {allowed && (
-        <Row wrap gap={6}>
-          <CaptureButtons jobId={job.id} main={!can('runJobs')} />
-        </Row>
-      )}
-      <Row wrap gap={6}>
-        {!!contact?.phoneE164 && (
-          <Button
-            style={SNUG}
-            grow
-            variant="outline"
-            icon={Phone}
-            label="Call"
-            onPress={() => callNumber(phoneOf(contact))}
-          />
-        )}
-        <TextButton worded grow style={SNUG} {...{visit, contact}} />
-        {allowed && switches && (
-          <Button
-            grow
-            variant="outline"
-            label="Clock in on this job"
-            onPress={() => clockIn(job.id)}
-          />
+        </Text>
+        {change ? (
+          <Pill label={change} tone="warning" />
+        ) : (
+          <JobStatusPill job={job} />
         )}
       </Row>
-    </Card>
+      <Rule />
+      <Text variant="subheading">{job.title}</Text>
+      <Fact icon={User}>
+        {[customer?.name, site?.contactName && `ask for ${site.contactName}`]
+          .filter(Boolean)
+          .join(' · ')}
+      </Fact>
+      <Fact icon={MapPin}>{job.address}</Fact>
+      <Fact icon={KeyRound} color="text" lines={4}>
+        {site?.crewNotes}
+      </Fact>
+      <Fact icon={StickyNote} lines={4}>
+        {visit?.notes || job.description}
+      </Fact>
+    </Details>
   );
-};
+});
+
+const Visit = memo(
+  ({visit, job, standing, allowed, forgotten, switches, onClockIn}) => {
+    const {can} = useAccount();
+    const contact = useJobContact(job);
+    return (
+      <Card label="Your visit" gap={10}>
+        <Summary {...{visit, job, standing, forgotten}} />
+        {allowed && (
+          <Row wrap gap={6}>
+            <CaptureButtons jobId={job.id} main={!can('runJobs')} />
+          </Row>
+        )}
+        <Row wrap gap={6}>
+          {!!contact?.phoneE164 && (
+            <Button
+              style={SNUG}
+              grow
+              variant="outline"
+              icon={Phone}
+              label="Call"
+              onPress={() => callNumber(phoneOf(contact))}
+            />
+          )}
+          <TextButton worded grow style={SNUG} {...{visit, contact}} />
+          {allowed && switches && (
+            <Button
+              grow
+              variant="outline"
+              label="Clock in on this job"
+              onPress={() => onClockIn(job.id)}
+            />
+          )}
+        </Row>
+      </Card>
+    );
+  },
+);
 
 export const MyVisitCard = () => {
   const {can} = useAccount();
   const {stop, clocking} = useMyStop();
+  const {allowed, running, forgotten} = clocking;
+  const onClockIn = useSteady(clocking.clockIn);
   return stop ? (
-    <Visit stop={stop} clocking={clocking} />
+    <Visit
+      {...stop}
+      {...{allowed, onClockIn}}
+      forgotten={!!forgotten}
+      // With no clock running, the dashboard's one Clock in does it.
+      switches={!!running && running.jobId !== stop.job.id}
+    />
   ) : (
     !can('runJobs') && <NoVisit />
   );

@@ -14,7 +14,7 @@ import isSame from 'fast-deep-equal';
 import {monthAround} from '~domain/financials/periods';
 import {seriesOf} from '~domain/financials/report';
 import {useLook} from '~theme';
-import {useProjection} from '../figures/useFigures';
+import {useFigureContext, useProjection} from '../figures/useFigures';
 
 const HEIGHT = 64;
 const INSET = 5;
@@ -72,7 +72,8 @@ const Plot = memo(({series, today, width}) => {
   );
 }, isSame);
 
-export const ProfitTrend = ({context}) => {
+const Trend = ({width}) => {
+  const context = useFigureContext();
   const {today} = context;
   // A save shows first, and the line follows.
   const termRows = useDeferredValue(useProjection(context).termRows);
@@ -80,13 +81,17 @@ export const ProfitTrend = ({context}) => {
     () => seriesOf(termRows, monthAround(today)),
     [termRows, today],
   );
+  return <Plot series={series} today={today} width={width} />;
+};
+
+export const ProfitTrend = () => {
   const [width, setWidth] = useState(0);
   return (
     <View
       aria-hidden
       style={FRAME}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && <Plot series={series} today={today} width={width} />}
+      {width > 0 && <Trend width={width} />}
     </View>
   );
 };

@@ -1,10 +1,13 @@
 // Where this month's profit is heading.
+import {memo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
 import {Card, FittedFigure, Icon, Row, Text} from '~components/kit';
 import {subtract, ZERO} from '~domain/money/money';
 import {useLayout} from '~hooks/useLayout';
+import {useMoney} from '~hooks/useMoney';
+import {steadyFrame} from '~hooks/useSteady';
 import {paint} from '~theme';
 import {selectProjection} from '../figures/projection';
 import {useFigureContext, useSummary} from '../figures/useFigures';
@@ -17,21 +20,30 @@ const headlinesOf = (tables, context) => {
   return {profit, projectedProfit};
 };
 
-const Key = ({color, children}) => (
+const Key = steadyFrame(({color, children}) => (
   <KeyRow gap={5}>
     <Dot $color={color} />
     <KeyText variant="caption" color="muted">
       {children}
     </KeyText>
   </KeyRow>
+));
+
+const TREND = <ProfitTrend />;
+
+const HOW_IT_ADDS_UP = (
+  <Row gap={2}>
+    <Text variant="small" color="muted">
+      How it adds up
+    </Text>
+    <Icon icon={ChevronRight} size={14} color="muted" />
+  </Row>
 );
 
-export const ProjectionCard = () => {
+const Projection = memo(({profit, projectedProfit}) => {
   const navigation = useNavigation();
   const {fontScale} = useLayout();
-  const context = useFigureContext();
-  const {money} = context;
-  const {profit, projectedProfit} = useSummary(headlinesOf, context);
+  const money = useMoney();
   const figure = money(projectedProfit);
   const soFar = `${money(profit)} so far`;
   const toCome = `${money(subtract(projectedProfit, profit))} to come`;
@@ -49,16 +61,11 @@ export const ProjectionCard = () => {
             {figure}
           </FittedFigure>
         </Headline>
-        <Row gap={2}>
-          <Text variant="small" color="muted">
-            How it adds up
-          </Text>
-          <Icon icon={ChevronRight} size={14} color="muted" />
-        </Row>
+        {HOW_IT_ADDS_UP}
       </Row>
       {(profit !== ZERO || projectedProfit !== ZERO) && (
         <>
-          <ProfitTrend context={context} />
+          {TREND}
           <Row spread wrap gap={2}>
             <Key color="primary">{soFar}</Key>
             <Key color="marker">{toCome}</Key>
@@ -67,7 +74,11 @@ export const ProjectionCard = () => {
       )}
     </Card>
   );
-};
+});
+
+export const ProjectionCard = () => (
+  <Projection {...useSummary(headlinesOf, useFigureContext())} />
+);
 
 const Headline = styled.View`
   flex-grow: 1;
