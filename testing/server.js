@@ -81,6 +81,17 @@ const movableClock = startAt => {
   return clock;
 };
 
+// The rules run only when a test calls `dueWork.look`. Their timer would fire in whichever test was slow.
+const startWithRulesPaused = async (...given) => {
+  const running = await startServer(...given);
+  const {look, start, stop} = running.server.dueWork;
+  await stop();
+  let last = Promise.resolve();
+  running.server.dueWork.look = () =>
+    (last = last.then(start).then(look).then(stop));
+  return running;
+};
+
 // `joins` is the `env` of an installation that several servers share, and that outlives them.
 export const startTestServer = async ({env, startAt, joins} = {}) => {
   const installation = joins ? {env: joins} : await migratedInstallation();
@@ -97,7 +108,7 @@ export const startTestServer = async ({env, startAt, joins} = {}) => {
     ...readSettings({...installation.env, ...env}),
     ...(process.env.TEST_APP_DIR && {appDir: process.env.TEST_APP_DIR}),
   };
-  let running = await startServer(settings, {clock, log});
+  let running = await startWithRulesPaused(settings, {clock, log});
   const {url} = running;
   const halt = async () => {
     await running?.stop();
@@ -126,7 +137,7 @@ export const startTestServer = async ({env, startAt, joins} = {}) => {
     halt,
     resume: async () => {
       const port = Number(new URL(url).port);
-      running = await startServer({...settings, port}, {clock, log});
+      running = await startWithRulesPaused({...settings, port}, {clock, log});
     },
     stop: async () => {
       await halt();

@@ -4,6 +4,7 @@ import {describe} from 'node:test';
 import {pathToFileURL} from 'node:url';
 // Its hook must apply to every file, not only to the first that imports it.
 import './cleanUp.js';
+import './shortCuts.js';
 
 for (const file of process.argv.slice(2)) {
   describe(file, () => import(pathToFileURL(file)));

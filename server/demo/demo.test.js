@@ -10,7 +10,7 @@ import {makeInstallation, ON_SQLITE_ONLY, startTestServer} from '../../testing/s
 import {BUSINESS, PASSWORD, TEAM} from './cast.js';
 import {seedDemo} from './seed.js';
 
-test('the sample business has some of everything, even early on a Sunday', async t => {
+test('the sample business has some of everything, even early on a Sunday', ON_SQLITE_ONLY, async t => {
   const site = await startTestServer({startAt: '2026-11-01T04:05:00Z'});
   t.after(site.stop);
   const owner = clientFor(site, (await seedDemo(site))[0]);

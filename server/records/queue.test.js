@@ -10,7 +10,7 @@ import {waitFor} from '../../testing/waitFor.js';
 
 let site, owner;
 before(async () => {
-  site = await startTestServer();
+  site = await startTestServer({startAt: '2027-03-09T15:00:00Z'});
   owner = await newOwner(site);
 });
 after(() => site.stop());

@@ -23,17 +23,18 @@ before(async () => {
       TRIAL_MAILS_PER_DAY: '4',
     },
   });
-  await Promise.all([site.server.mailer.stop(), site.server.dueWork.stop()]);
+  await site.server.mailer.stop();
 });
 after(async () => {
   await site.stop();
   await smtp.stop();
 });
 
-// The mailer and the rules run only when asked, since their timers could fire between any two steps.
-const running = async (service, work) => {
-  service.start();
-  return work().finally(service.stop);
+// Mail goes only when asked, since a retry could fall between any two steps.
+const mailing = work => {
+  const {start, stop} = site.server.mailer;
+  start();
+  return work().finally(stop);
 };
 
 // Each test has a business of its own, and starts on the same morning.
@@ -41,7 +42,7 @@ const begin = async (rules, {onTrial} = {}) => {
   await site.sql(`update business set "subscriptionState" = 'expired'`);
   await site.sql('delete from throttles');
   site.clock.set(inNewYork('2026-03-02'));
-  const owner = await running(site.server.mailer, () => newOwner(site));
+  const owner = await mailing(() => newOwner(site));
   await (onTrial || subscribe(owner));
   await owner.patch('/business', rules ?? {});
   return owner;
@@ -49,7 +50,7 @@ const begin = async (rules, {onTrial} = {}) => {
 
 // Until each mail has gone, or been put off.
 const mailTried = () =>
-  running(site.server.mailer, () =>
+  mailing(() =>
     waitFor(async () => {
       site.server.mailer.wake();
       const mails = await site.sql('select "dueAt", faults from mails');
@@ -59,7 +60,7 @@ const mailTried = () =>
 
 const goTo = async (...when) => {
   site.clock.set(inNewYork(...when));
-  await running(site.server.dueWork, site.server.dueWork.look);
+  await site.server.dueWork.look();
   await mailTried();
 };
 

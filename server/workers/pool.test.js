@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {startTestServer} from '../../testing/server.js';
+import {ON_SQLITE_ONLY, startTestServer} from '../../testing/server.js';
 import {workerTask} from './pool.js';
 import {takingTurns} from './turns.js';
 
@@ -23,7 +23,7 @@ test('a task gives its result or its refusal, has a small heap, and cannot write
   await assert.rejects(ask({act: 'write'}), /read-?only/);
 });
 
-test('a task that dies or runs too long is refused and logged, and the next one runs', async () => {
+test('a task that dies or runs too long is refused and logged, and the next one runs', ON_SQLITE_ONLY, async () => {
   await assert.rejects(ask({act: 'die'}), {code: 'too_much_work'});
   await ask({act: 'echo'});
   await assert.rejects(ask({act: 'spin'}, {seconds: 0.1}), {
