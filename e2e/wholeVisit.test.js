@@ -30,8 +30,6 @@ const signByFinger = async page => {
     const point = {x: x + 40 + step * 20, y: y + (step % 2 ? 30 : 90)};
     await touch(step ? 'touchMove' : 'touchStart', point);
   }
-  // A finger that lifts at speed starts a fling, which swallows the next tap.
-  await page.waitForTimeout(150);
   await touch('touchEnd');
   await devTools.detach();
 };

@@ -27,10 +27,18 @@ export const slotOf = (page, column, time) =>
     (minuteOfTime(time) + 5) / (24 * 60),
   );
 
-const touchDown = async (page, start) => {
+const FRAME_SECONDS = 1 / 60;
+
+// The events of a `quick` finger are dated a frame apart, however slow the machine is.
+const touchDown = async (page, start, {quick} = {}) => {
   const session = await page.context().newCDPSession(page);
+  let time = Date.now() / 1000;
   const send = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: quick ? (time += FRAME_SECONDS) : undefined,
+    });
   let at = start;
   await send('touchStart', start);
   return {
@@ -68,6 +76,11 @@ export const drag = carryAfter(hold);
 
 // A drag with no hold.
 export const pull = carryAfter(touchDown);
+
+// A drag that lifts at speed.
+export const flick = carryAfter((page, point) =>
+  touchDown(page, point, {quick: true}),
+);
 
 // `way` is 1 for onward and -1 for back.
 export const swipe = async (

@@ -3,6 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {Animated, Easing, PanResponder, View} from 'react-native';
 import {useLayout} from '~hooks/useLayout';
 import {DRAGGED, prefersNoMotion, useNativeDriver} from '~native/motion';
+import {forgetTouch} from './TapShield';
 
 // Over before the tap shield lifts, so that no row moves under a second tap.
 const TRAVEL_MS = 220;
@@ -39,6 +40,7 @@ export const SlidingPanel = ({fixed, onClose, style, children}) => {
     };
     return PanResponder.create({
       onStartShouldSetPanResponder: () => !latest.current.fixed,
+      onPanResponderGrant: forgetTouch,
       onPanResponderMove: (_, {dy}) => drop.setValue(Math.max(dy, 0)),
       onPanResponderRelease: (_, pull) =>
         closesSheet(pull)

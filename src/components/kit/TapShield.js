@@ -39,6 +39,11 @@ export const noteTouch = ({nativeEvent: {pageX, pageY}}) => {
   touched = pageX ? {left: pageX - REACH, top: pageY - REACH} : null;
 };
 
+// What a drag opens or closes has nothing to do with the tap before it.
+export const forgetTouch = () => {
+  touched = null;
+};
+
 // For what a tap makes go away.
 export const useShieldOnLeaving = () =>
   useLayoutEffect(() => coverLastTouch, []);
