@@ -112,7 +112,6 @@ const makeBundle = (platform, bundle) => {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundle}`,
-    `--sourcemap-output=${bundle}.map`,
     `--assets-dest=${bundle}.assets`,
     // Each worker would warm up a Babel of its own.
     '--max-workers=1',
@@ -120,13 +119,11 @@ const makeBundle = (platform, bundle) => {
   return megabytes(bundle);
 };
 
-// Optimising takes six times as long as compiling, and the bundles differ in few modules.
-const OPTIMISING = {android: '-O', ios: '-O0'};
-
-const compile = (platform, bundle) => {
+const compile = bundle => {
   run(inProject('node_modules/hermes-compiler/hermesc', HERMESC), [
     '-emit-binary',
-    OPTIMISING[platform],
+    // What Hermes refuses, it refuses before optimising, which takes six times as long.
+    '-O0',
     '-w',
     `-out=${bundle}.hbc`,
     bundle,
@@ -135,10 +132,7 @@ const compile = (platform, bundle) => {
 };
 
 const checkGlobals = bundle => {
-  const uses = missingGlobalsByFile(
-    readText(bundle),
-    readJson(`${bundle}.map`),
-  );
+  const uses = missingGlobalsByFile(readText(bundle));
   const unguarded = uses.filter(use => !isGuarded(use));
   assert.ok(
     unguarded.length === 0,
@@ -157,7 +151,7 @@ step('codegen', generateCode);
 for (const platform of PLATFORMS) {
   const bundle = path.join(output, `${platform}.bundle`);
   if (step(`${platform} bundle`, () => makeBundle(platform, bundle))) {
-    step(`${platform} Hermes`, () => compile(platform, bundle));
+    step(`${platform} Hermes`, () => compile(bundle));
     step(`${platform} globals`, () => checkGlobals(bundle));
   }
 }

@@ -6,7 +6,7 @@ const WINDOW_EVENTS = ['addEventListener', 'removeEventListener'];
 // By the start of the file's path inside node_modules.
 const GUARDED_USES = {
   // Each of these tests for the global first.
-  '@react-native/js-polyfills/console': ['print'],
+  polyfills: ['print'],
   '@tanstack/query-core/build/modern/focusManager': [
     ...WINDOW_EVENTS,
     'document',

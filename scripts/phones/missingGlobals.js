@@ -1,6 +1,6 @@
 // Finds what a finished bundle reads from the global scope that a phone lacks.
-import {SourceMap} from 'node:module';
-import babel from '@babel/core';
+import {analyze} from 'eslint-scope';
+import {parse, VisitorKeys} from 'espree';
 import globals from 'globals';
 import {PHONE_GLOBALS} from './phoneGlobals.js';
 
@@ -37,22 +37,13 @@ const isMissing = name =>
   (Object.hasOwn(globals.browser, name) ||
     Object.hasOwn(globals.nodeBuiltin, name));
 
-const memberRead = ({parent, node}) =>
-  parent.object === node && !parent.computed ? parent.property.name : undefined;
-
-const isOnlyTested = path => path.parent.operator === 'typeof';
-
-// The missing thing that this identifier reads, if any.
-const missingAt = path => {
-  const {name} = path.node;
-  const member = memberRead(path);
-  const binding = path.scope.getBinding(name);
-  // Metro hands `global` to each module as its first parameter.
-  if (binding && !(name === 'global' && binding.kind === 'param')) {
-    return undefined;
-  }
+// The missing thing that a read of the global `name` needs, if any.
+// `after` is the code that follows it, and `inTypeof` whether typeof comes before.
+const missingAt = ({name, after, inTypeof}) => {
+  const [, member, rest] = after.match(/^(?:\??\.([\w$]+))?(.*)/);
+  const goesOn = /^(\??\.|[[(])/.test(rest);
   if (member && (name === 'Intl' || GLOBAL_OBJECTS.includes(name))) {
-    if (isOnlyTested(path.parentPath)) {
+    if (inTypeof && !goesOn) {
       return undefined;
     }
     if (name === 'Intl') {
@@ -66,52 +57,50 @@ const missingAt = path => {
   if (name === 'crypto' && member === 'getRandomValues') {
     return undefined;
   }
-  return isMissing(name) && !isOnlyTested(path) ? name : undefined;
+  const isOnlyTested = inTypeof && !member && !goesOn;
+  return isMissing(name) && !isOnlyTested ? name : undefined;
 };
 
-// Returns [{name, line, column}], with lines counted from 0.
+// Metro hands `global` to each module as its first parameter.
+const isGlobal = ({resolved}) =>
+  !resolved ||
+  (resolved.name === 'global' && resolved.defs[0].type === 'Parameter');
+
+const LONGEST_MEMBER = 80;
+
+// Gives the names. The code is spaced as Babel prints it.
 export const missingGlobalsIn = code => {
-  const found = [];
-  const tree = babel.parseSync(code, {configFile: false, sourceType: 'script'});
-  babel.traverse(tree, {
-    ReferencedIdentifier(path) {
-      const name = missingAt(path);
-      if (name) {
-        const {line, column} = path.node.loc.start;
-        found.push({name, line: line - 1, column});
-      }
-    },
+  const {scopes} = analyze(parse(code, {ecmaVersion: 'latest', range: true}), {
+    ecmaVersion: 2022,
+    childVisitorKeys: VisitorKeys,
+    ignoreEval: true,
   });
-  return found;
+  const found = scopes
+    .flatMap(scope => scope.references)
+    .filter(reference => reference.isRead() && isGlobal(reference))
+    .map(({identifier: {name, start, end}}) =>
+      missingAt({
+        name,
+        after: code.slice(end, end + LONGEST_MEMBER),
+        inTypeof: code.endsWith('typeof ', start),
+      }),
+    );
+  return [...new Set(found.filter(Boolean))];
 };
 
+// A module that both phones share is read once.
 const scanned = new Map();
 
-// A module that both phones share is read once. Its last line has only ids, which differ.
-const missingGlobalsInBundle = bundle => {
-  let firstLine = 0;
-  return bundle.split(/^(?=__d\()/m).flatMap(code => {
-    const offset = firstLine;
-    firstLine += code.split('\n').length - 1;
-    const key = code.replace(/^\},\d+,.*$/m, '');
+// Gives [{name, file}] for a bundle whose module ids are paths.
+// A library's file is named from its package.
+export const missingGlobalsByFile = bundle =>
+  bundle.split(/^(?=__d\()/m).flatMap(code => {
+    const [ids = '', path = 'polyfills'] =
+      code.match(/^\},"(.+?)",\[.*$/m) ?? [];
+    const key = code.replace(ids, '');
     if (!scanned.has(key)) {
       scanned.set(key, missingGlobalsIn(code));
     }
-    return scanned.get(key).map(use => ({...use, line: use.line + offset}));
+    const file = path.split('node_modules/').pop();
+    return scanned.get(key).map(name => ({name, file}));
   });
-};
-
-// Returns [{name, file}], with a library's file named from its package.
-export const missingGlobalsByFile = (code, mapJson) => {
-  const map = new SourceMap(mapJson);
-  const uses = missingGlobalsInBundle(code).map(({name, line, column}) => {
-    const source = map.findEntry(line, column).originalSource ?? 'prelude';
-    return {
-      name,
-      file: source.replaceAll('\\', '/').split('node_modules/').pop(),
-    };
-  });
-  return [
-    ...new Map(uses.map(use => [`${use.file} ${use.name}`, use])).values(),
-  ];
-};

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {isGuarded} from './guardedUses.js';
-import {missingGlobalsIn} from './missingGlobals.js';
+import {missingGlobalsByFile, missingGlobalsIn} from './missingGlobals.js';
 
 const CASES = {
   'Buffer.from(text)': ['Buffer'],
@@ -15,7 +15,10 @@ const CASES = {
   'AbortSignal.timeout(5)': ['AbortSignal.timeout'],
   'new Intl.NumberFormat()': [],
   'crypto.getRandomValues(bytes)': [],
+  'typeof document.body': ['document'],
+  'globalThis?.localStorage': ['localStorage'],
   'typeof document': [],
+  'typeof window.document': [],
   '(function (document) { document.title; })': [],
   'job.document': [],
 };
@@ -23,11 +26,25 @@ const CASES = {
 for (const [code, expected] of Object.entries(CASES)) {
   test(`${code} needs ${expected[0] ?? 'nothing that a phone lacks'}`, () => {
     assert.deepEqual(
-      missingGlobalsIn(code).map(use => use.name),
+      missingGlobalsIn(code),
       expected,
     );
   });
 }
+
+test('a use is traced to its module', () => {
+  const bundle = [
+    'print();',
+    '__d(function (global) {\nBuffer; Buffer;\n},"node_modules/a/b.js",[]);',
+    '__d(function (global) {\nglobal.document;\n},"src/App.js",["x.js"]);',
+    '__r("src/App.js");',
+  ].join('\n');
+  assert.deepEqual(missingGlobalsByFile(bundle), [
+    {name: 'print', file: 'polyfills'},
+    {name: 'Buffer', file: 'a/b.js'},
+    {name: 'document', file: 'src/App.js'},
+  ]);
+});
 
 test('a guarded use excuses one name in one library', () => {
   assert.ok(isGuarded({file: 'axios/dist/esm/axios.js', name: 'document'}));

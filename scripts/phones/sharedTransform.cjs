@@ -1,5 +1,5 @@
-// Metro's transformer, but a module that never names Platform is compiled once for
-// both phones. The bundles come out byte for byte the same.
+// Metro's transformer, but a module that does not ask for its platform is compiled
+// once for both phones, and no source map is kept.
 const {hash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
@@ -8,9 +8,22 @@ const metro = require('metro-transform-worker');
 
 exports.getCacheKey = metro.getCacheKey;
 
+// Metro inlines Platform.OS and Platform.select.
+const asksForPlatform = source =>
+  /\bPlatform\b/.test(source) && /\b(OS|select)\b/.test(source);
+
+const withoutMaps = result => ({
+  ...result,
+  output: result.output.map(({type, data}) => ({
+    type,
+    data: {...data, map: [], functionMap: null},
+  })),
+});
+
 exports.transform = async (config, root, file, data, options) => {
-  const compile = () => metro.transform(config, root, file, data, options);
-  if (options.type === 'asset' || /\bPlatform\b/.test(data)) {
+  const compile = () =>
+    metro.transform(config, root, file, data, options).then(withoutMaps);
+  if (options.type === 'asset' || asksForPlatform(data)) {
     return compile();
   }
   const key = hash('sha256', `${file}\n${options.type}`);
