@@ -15,6 +15,7 @@ const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'install-'));
 const folder = label =>
   fs.mkdirSync(path.join(scratch, label), {recursive: true});
 const prebuilds = folder('prebuilds');
+const hooks = folder('hooks');
 
 const run = async (cwd, command, ...args) => {
   const env = {
@@ -22,6 +23,9 @@ const run = async (cwd, command, ...args) => {
     npm_config_prefer_offline: 'true',
     npm_config_audit: 'false',
     npm_config_better_sqlite3_local_prebuilds: prebuilds,
+    GIT_CONFIG_COUNT: '1',
+    GIT_CONFIG_KEY_0: 'core.hooksPath',
+    GIT_CONFIG_VALUE_0: hooks,
   };
   return (await promisify(execFile)(command, args, {cwd, env})).stdout;
 };
@@ -40,6 +44,28 @@ before(() => {
     'build/Release/better_sqlite3.node',
   );
 });
+
+// npm installs all 1,400 packages in its clone of a git URL. Most are lent from here as hard
+// links, but not those that the install writes to, nor the tools that it must bring itself.
+const NOT_LENT = [
+  '.bin',
+  '.package-lock.json',
+  '@bam.tech',
+  'better-sqlite3',
+  'patch-package',
+  'vite',
+];
+before(() =>
+  fs.writeFileSync(
+    path.join(hooks, 'post-checkout'),
+    `#!/bin/sh
+cp -RPl '${inProject('node_modules')}' . 2>/dev/null || rm -rf node_modules
+rm -rf ${NOT_LENT.map(each => `node_modules/${each}`).join(' ')}
+`,
+    {mode: 0o755},
+  ),
+);
+
 after(() => fs.rmSync(scratch, {recursive: true}));
 
 // A repository of the files as they are now, with nothing installed or built.
