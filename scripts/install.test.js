@@ -158,6 +158,11 @@ test('the tarball installs a command that serves the API and the app', async () 
 test('a git URL does the same', async () => {
   const prefix = folder('from-git');
   fs.writeFileSync(path.join(prefix, 'package.json'), '{}');
+  // The server's dependencies are the tarball's, which have just been resolved and unpacked.
+  const unpacked = `${scratch}/from-tarball/lib/node_modules/${name}/node_modules`;
+  if (fs.existsSync(unpacked)) {
+    fs.renameSync(unpacked, path.join(prefix, 'node_modules'));
+  }
   await run(
     prefix,
     'npm',
