@@ -62,7 +62,12 @@ test('a photo takes one tap, and pictures arrive upright, cut to size and with n
     640,
   );
 
-  const turned = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map(cameraPicture));
+  // All are too large, and an upright phone's is a camera's full size.
+  const turned = await Promise.all(
+    [1, 2, 3, 4, 5, 6, 7, 8].map(orientation =>
+      cameraPicture(orientation, orientation === 6 ? 4032 : 2200),
+    ),
+  );
   await pick(
     page,
     'Pick a file',

@@ -137,10 +137,7 @@ test('seeNo fails on a screen that has not been drawn', async () => {
   await page.setContent('<h1>Job</h1><p role="progressbar">Loading…</p>');
   await assert.rejects(seeNo(page, 'Quoted', {timeout: 200}), /Timeout/);
   await page.setContent('<h1>Job</h1><p>This part could not be shown</p>');
-  await assert.rejects(
-    seeNo(page, 'Quoted', {timeout: 200}),
-    /could not be shown/,
-  );
+  await assert.rejects(seeNo(page, 'Quoted'), /could not be shown/);
   await page.setContent('<h1>Job</h1>');
   await seeNo(page, 'Quoted');
 });

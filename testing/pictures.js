@@ -18,8 +18,8 @@ const STORED_AS = {
   8: [false, 90],
 };
 
-// 4032 × 3024 with a location. Seen upright, it is blue with a red top left corner.
-export const cameraPicture = async orientation => {
+// 4:3, with a location. Seen upright, it is blue with a red top left corner.
+export const cameraPicture = async (orientation, width = 4032) => {
   const [mirror, turn] = STORED_AS[orientation];
   const scene = await sharp(await plainPicture('red', 16, 16))
     .extend({right: 48, bottom: 48, background: 'blue'})
@@ -27,7 +27,7 @@ export const cameraPicture = async orientation => {
     .toBuffer();
   const stored = await sharp(scene).flop(mirror).rotate(turn).toBuffer();
   return sharp(stored)
-    .resize(4032, 3024, {fit: 'fill', kernel: 'nearest'})
+    .resize(width, (width * 3) / 4, {fit: 'fill', kernel: 'nearest'})
     .withMetadata({orientation})
     .withExifMerge({
       IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '40/1 42/1 46/1'},

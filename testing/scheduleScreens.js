@@ -98,6 +98,8 @@ export const scrollBy = async (page, distance) => {
   const {x, y} = await pointIn(page.getByTestId('time grid'));
   const finger = await touchDown(page, {x, y});
   await finger.moveTo({x, y: y - distance});
+  // A finger that has rested starts no fling, which would take the next touch.
+  await page.waitForTimeout(150);
   await finger.release();
 };
 
