@@ -25,6 +25,4 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', {cwd: __dirname, alias}],
   ],
-  // Jest cannot run import() as it is.
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -58,7 +58,11 @@ export const confirmedUser = async (
   {name, email = freshEmail()} = {},
 ) => {
   const guest = clientFor(site);
-  const {pendingToken} = await guest.post('/auth/signup', {email, password: PASSWORD, name});
+  const {pendingToken} = await guest.post('/auth/signup', {
+    email,
+    password: PASSWORD,
+    name,
+  });
   const {token} = await linkFor(site, email, 'confirm');
   await guest.post('/auth/confirm', {token});
   const {accessToken} = await guest.post('/auth/signin', {pendingToken});
@@ -90,7 +94,8 @@ export const newOwner = async (
 export const mailedInvite = async (office, fields) => {
   const {id} = await office.post('/invites', fields);
   await waitFor(
-    async () => (await office.get(`/invites/${id}`)).delivery.state !== 'queued',
+    async () =>
+      (await office.get(`/invites/${id}`)).delivery.state !== 'queued',
     "the invite's mail",
   );
 };

@@ -60,7 +60,10 @@ const isJsonOrBytes = data =>
 // Axios costs as much as the server's answer does, so it takes only forms,
 // redirects and requests with `options`, which are its own.
 export const sendRequest = async (baseURL, request, options) => {
-  const isPlain = !options && baseURL.startsWith('http:') && isJsonOrBytes(request.data);
+  const isPlain =
+    !options && baseURL.startsWith('http:') && isJsonOrBytes(request.data);
   const answer = isPlain && (await throughNode(baseURL, request));
-  return answer && answer.status !== 302 ? answer : throughAxios(baseURL, request, options);
+  return answer && answer.status !== 302
+    ? answer
+    : throughAxios(baseURL, request, options);
 };

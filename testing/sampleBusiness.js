@@ -1,6 +1,13 @@
 // A small business with a record of every kind, and all that the API shows of one.
 import {KIND_NAMES, KINDS} from '../domain/records/kinds.js';
-import {freshEmail, mailedInvite, newJob, newMember, newOwner, sentInvoice} from './api.js';
+import {
+  freshEmail,
+  mailedInvite,
+  newJob,
+  newMember,
+  newOwner,
+  sentInvoice,
+} from './api.js';
 import {sampleBody, SAMPLED_KINDS} from './kindSamples.js';
 import {checksumOf, fetchFile, newDocument} from './uploads.js';
 

@@ -14,7 +14,9 @@ import {startServer} from '../server/start.js';
 export const ON_POSTGRES = !!process.env.TEST_DATABASE_URL;
 
 // For a test that would say the same on either database.
-export const ON_SQLITE_ONLY = {skip: ON_POSTGRES && 'the database plays no part'};
+export const ON_SQLITE_ONLY = {
+  skip: ON_POSTGRES && 'the database plays no part',
+};
 
 const onCluster = async statement => {
   const {default: pg} = await import('pg');
@@ -24,12 +26,17 @@ const onCluster = async statement => {
 };
 
 // The settings (`env`) of an installation, empty or a `copyOf` another, and the way to `remove` it.
-export const makeInstallation = async ({onPostgres = ON_POSTGRES, copyOf} = {}) => {
+export const makeInstallation = async ({
+  onPostgres = ON_POSTGRES,
+  copyOf,
+} = {}) => {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'field-service-'));
   const env = {PORT: '0', DATA_DIR: dataDir, STOP_SECONDS: '1'};
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (onPostgres) {
-    await onCluster(`create database ${name} template ${copyOf?.name ?? 'default'}`);
+    await onCluster(
+      `create database ${name} template ${copyOf?.name ?? 'default'}`,
+    );
     const url = new URL(process.env.TEST_DATABASE_URL);
     url.pathname = name;
     env.DATABASE_URL = url.href;
@@ -152,11 +159,9 @@ export const startServerWith = async alter => {
   const ours = new AsyncLocalStorage();
   const listener = ({fastify}) => ours.getStore() && alter(fastify);
   diagnostics.subscribe('fastify.initialization', listener);
-  return ours
-    .run(true, startTestServer)
-    .finally(() => {
-      diagnostics.unsubscribe('fastify.initialization', listener);
-      // It would slow every promise from here on.
-      ours.disable();
-    });
+  return ours.run(true, startTestServer).finally(() => {
+    diagnostics.unsubscribe('fastify.initialization', listener);
+    // It would slow every promise from here on.
+    ours.disable();
+  });
 };

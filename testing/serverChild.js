@@ -1,10 +1,6 @@
 // The other end of serverProcess.js. It runs one server at a time.
-import argon2 from '@node-rs/argon2';
-import {ON_POSTGRES, startTestServer} from './server.js';
-
-// Signing people up would otherwise be a third of the work. The server's own tests hash in full.
-const {hash} = argon2;
-argon2.hash = password => hash(password, {memoryCost: 8, timeCost: 1});
+import {startTestServer} from './server.js';
+import './shortCuts.js';
 
 let shop, site;
 
@@ -14,10 +10,6 @@ const calls = {
       withStores &&
       (await (await import('./standInStores.js')).startServerWithStores());
     site = shop?.site ?? (await startTestServer(options));
-    if (!ON_POSTGRES) {
-      // What is written outlives a killed process all the same.
-      await site.sql('pragma synchronous = off');
-    }
     return {url: site.url, dataDir: site.dataDir};
   },
   stop: async () => {

@@ -25,10 +25,7 @@ const CASES = {
 
 for (const [code, expected] of Object.entries(CASES)) {
   test(`${code} needs ${expected[0] ?? 'nothing that a phone lacks'}`, () => {
-    assert.deepEqual(
-      missingGlobalsIn(code),
-      expected,
-    );
+    assert.deepEqual(missingGlobalsIn(code), expected);
   });
 }
 

@@ -39,10 +39,10 @@ export const PARTS = {
   postgres: async () => {
     const url = process.env.TEST_DATABASE_URL ?? (await startPostgres())?.url;
     return url
-      ? nodeJobs('server', 3, {TEST_DATABASE_URL: url})
+      ? nodeJobs('server', 2, {TEST_DATABASE_URL: url})
       : 'PostgreSQL is not installed, so the server was tested on SQLite only. Install it, or set TEST_DATABASE_URL.';
   },
-  server: () => nodeJobs('server', 4, ON_SQLITE),
+  server: () => nodeJobs('server', 3, ON_SQLITE),
   scripts: () => nodeJobs('scripts', 1),
   domain: () => nodeJobs('domain', 1),
 };

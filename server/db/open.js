@@ -38,7 +38,8 @@ const TIMEOUTS_MS = {
 // The driver is loaded only where it is used.
 const postgresDialect = (...options) =>
   new PostgresDialect({
-    pool: async () => (await import('./postgresClient.js')).openPool(...options),
+    pool: async () =>
+      (await import('./postgresClient.js')).openPool(...options),
   });
 
 export const openDatabase = async (

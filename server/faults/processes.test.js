@@ -92,7 +92,8 @@ describe(
         drafts.map((_, index) => formatInvoiceNumber(index + 1)),
       );
       const logged = () =>
-        sites.flatMap(site => site.output().match(/Mail for dana@/g) ?? []).length;
+        sites.flatMap(site => site.output().match(/Mail for dana@/g) ?? [])
+          .length;
       await waitFor(() => logged() >= 6, 'the logs to arrive');
       assert.equal(logged(), 6);
     });

@@ -109,28 +109,32 @@ test('bytes that miss the promised checksum are refused', async () => {
   assert.equal((await sendFile(owner, document.id, picture)).status, 200);
 });
 
-test('25 MB is taken, and one byte more leaves nothing behind', ON_SQLITE_ONLY, async () => {
-  const document = await pending();
-  for (const extra of [1, 5e6]) {
-    const {status, body} = await sendFile(
+test(
+  '25 MB is taken, and one byte more leaves nothing behind',
+  ON_SQLITE_ONLY,
+  async () => {
+    const document = await pending();
+    for (const extra of [1, 5e6]) {
+      const {status, body} = await sendFile(
+        owner,
+        document.id,
+        Buffer.alloc(LIMITS.fileBytes + extra),
+      );
+      assert.deepEqual([status, body.code], [413, 'too_large']);
+    }
+    assert.equal(
+      await statusOf(beginUpload(document, {'Content-Length': 1e10})),
+      413,
+    );
+    assert.deepEqual([...filesOf(document), ...filesIn('.incoming')], []);
+    const {body} = await sendFile(
       owner,
       document.id,
-      Buffer.alloc(LIMITS.fileBytes + extra),
+      Buffer.alloc(LIMITS.fileBytes),
     );
-    assert.deepEqual([status, body.code], [413, 'too_large']);
-  }
-  assert.equal(
-    await statusOf(beginUpload(document, {'Content-Length': 1e10})),
-    413,
-  );
-  assert.deepEqual([...filesOf(document), ...filesIn('.incoming')], []);
-  const {body} = await sendFile(
-    owner,
-    document.id,
-    Buffer.alloc(LIMITS.fileBytes),
-  );
-  assert.equal(body.sizeBytes, LIMITS.fileBytes);
-});
+    assert.equal(body.sizeBytes, LIMITS.fileBytes);
+  },
+);
 
 test('an upload that is cut, unfinished, empty or not multipart leaves nothing behind', async () => {
   const document = await pending();
@@ -201,20 +205,24 @@ test('text keeps the type that its document was given, and a page does not', asy
   assert.equal(await typeFor('text/html'), 'application/octet-stream');
 });
 
-test('a thumbnail is small, upright and has no location; a huge picture gets none', ON_SQLITE_ONLY, async () => {
-  const {id} = await newDocument(owner, {}, await cameraPicture(6));
-  const {body} = await fetchFile(owner, id, '?size=thumb');
-  const {width, height, exif} = await sharp(body).metadata();
-  assert.deepEqual([width, height, exif], [300, 400, undefined]);
-  assert.ok(await hasRedCorner(body));
-  const huge = await newDocument(
-    owner,
-    {},
-    await plainPicture('white', 7500, 7500),
-  );
-  assert.equal((await fetchFile(owner, huge.id, '?size=thumb')).status, 404);
-  assert.equal((await fetchFile(owner, huge.id)).status, 200);
-});
+test(
+  'a thumbnail is small, upright and has no location; a huge picture gets none',
+  ON_SQLITE_ONLY,
+  async () => {
+    const {id} = await newDocument(owner, {}, await cameraPicture(6));
+    const {body} = await fetchFile(owner, id, '?size=thumb');
+    const {width, height, exif} = await sharp(body).metadata();
+    assert.deepEqual([width, height, exif], [300, 400, undefined]);
+    assert.ok(await hasRedCorner(body));
+    const huge = await newDocument(
+      owner,
+      {},
+      await plainPicture('white', 7500, 7500),
+    );
+    assert.equal((await fetchFile(owner, huge.id, '?size=thumb')).status, 404);
+    assert.equal((await fetchFile(owner, huge.id)).status, 200);
+  },
+);
 
 test('deleting a document or its job removes the bytes', async () => {
   const {id: jobId} = await newJob(owner);

@@ -18,7 +18,10 @@ const noThumbnail = () =>
 const draw = async source => {
   const {default: sharp} = await import('sharp');
   sharp.cache(false);
-  return sharp(source, {limitInputPixels: LIMITS.picturePixels, autoOrient: true})
+  return sharp(source, {
+    limitInputPixels: LIMITS.picturePixels,
+    autoOrient: true,
+  })
     .resize(LIMITS.thumbnailSide, LIMITS.thumbnailSide, {
       fit: 'inside',
       withoutEnlargement: true,

@@ -29,34 +29,40 @@ import {warningsFor} from '../warnings.js';
 
 const PUBLIC_URL = 'https://jobs.example.test';
 
-test('it speaks HTTPS when given a certificate', ON_SQLITE_ONLY, async context => {
-  const [TLS_CERT, TLS_KEY] = ['cert', 'key'].map(name =>
-    path.join(temporaryFolder(), name),
-  );
-  const request =
-    'req -x509 -nodes -newkey rsa:2048 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  if (
-    spawnSync('openssl', [
-      ...request.split(' '),
-      '-out',
-      TLS_CERT,
-      '-keyout',
-      TLS_KEY,
-    ]).error
-  ) {
-    return context.skip('needs openssl');
-  }
-  const site = await stoppedAfter(startTestServer({env: {TLS_CERT, TLS_KEY}}));
-  const httpsAgent = new https.Agent({ca: fs.readFileSync(TLS_CERT)});
-  const email = freshEmail();
-  await clientFor(site).post(
-    '/auth/signup',
-    {email, password: PASSWORD},
-    {},
-    {httpsAgent},
-  );
-  assert.match((await linkFor(site, email, 'confirm')).link, /^https:/);
-});
+test(
+  'it speaks HTTPS when given a certificate',
+  ON_SQLITE_ONLY,
+  async context => {
+    const [TLS_CERT, TLS_KEY] = ['cert', 'key'].map(name =>
+      path.join(temporaryFolder(), name),
+    );
+    const request =
+      'req -x509 -nodes -newkey rsa:2048 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+    if (
+      spawnSync('openssl', [
+        ...request.split(' '),
+        '-out',
+        TLS_CERT,
+        '-keyout',
+        TLS_KEY,
+      ]).error
+    ) {
+      return context.skip('needs openssl');
+    }
+    const site = await stoppedAfter(
+      startTestServer({env: {TLS_CERT, TLS_KEY}}),
+    );
+    const httpsAgent = new https.Agent({ca: fs.readFileSync(TLS_CERT)});
+    const email = freshEmail();
+    await clientFor(site).post(
+      '/auth/signup',
+      {email, password: PASSWORD},
+      {},
+      {httpsAgent},
+    );
+    assert.match((await linkFor(site, email, 'confirm')).link, /^https:/);
+  },
+);
 
 test('every answer has security headers', ON_SQLITE_ONLY, async () => {
   const guest = clientFor(await stoppedAfter(startTestServer()));
@@ -77,43 +83,51 @@ test('every answer has security headers', ON_SQLITE_ONLY, async () => {
   }
 });
 
-test('it warns that it sends no mail, and logs no token, password or link', ON_SQLITE_ONLY, async () => {
-  const site = await stoppedAfter(
-    serveInProcess({
-      ...(await emptyInstallation()),
-      PUBLIC_URL,
-      TRUST_PROXY: 'loopback',
-    }),
-  );
-  const owner = await newOwner(site);
-  const {email} = owner;
-  const member = await newMember(site, owner, 'technician');
-  await owner.post('/auth/forgot', {email}, {'X-Forwarded-Host': 'other.test'});
-  const links = await Promise.all([
-    linkFor(site, email, 'confirm'),
-    linkFor(site, email, 'reset'),
-    linkFor(site, member.email, 'invite'),
-  ]);
-  for (const {link} of links) {
-    assert.ok(link.startsWith(`${PUBLIC_URL}/app/`));
-    await owner.send('GET', link.slice(PUBLIC_URL.length));
-  }
-  await owner.send(
-    'POST',
-    '/auth/signin',
-    Buffer.from(`{"password": "${PASSWORD}`),
-  );
-  await site.stop();
+test(
+  'it warns that it sends no mail, and logs no token, password or link',
+  ON_SQLITE_ONLY,
+  async () => {
+    const site = await stoppedAfter(
+      serveInProcess({
+        ...(await emptyInstallation()),
+        PUBLIC_URL,
+        TRUST_PROXY: 'loopback',
+      }),
+    );
+    const owner = await newOwner(site);
+    const {email} = owner;
+    const member = await newMember(site, owner, 'technician');
+    await owner.post(
+      '/auth/forgot',
+      {email},
+      {'X-Forwarded-Host': 'other.test'},
+    );
+    const links = await Promise.all([
+      linkFor(site, email, 'confirm'),
+      linkFor(site, email, 'reset'),
+      linkFor(site, member.email, 'invite'),
+    ]);
+    for (const {link} of links) {
+      assert.ok(link.startsWith(`${PUBLIC_URL}/app/`));
+      await owner.send('GET', link.slice(PUBLIC_URL.length));
+    }
+    await owner.send(
+      'POST',
+      '/auth/signin',
+      Buffer.from(`{"password": "${PASSWORD}`),
+    );
+    await site.stop();
 
-  assert.match(site.output(), /Warning: SMTP_URL is not set/);
-  for (const secret of [
-    PASSWORD,
-    owner.accessToken,
-    ...links.map(({token}) => token),
-  ]) {
-    assert.ok(!site.output().includes(secret));
-  }
-});
+    assert.match(site.output(), /Warning: SMTP_URL is not set/);
+    for (const secret of [
+      PASSWORD,
+      owner.accessToken,
+      ...links.map(({token}) => token),
+    ]) {
+      assert.ok(!site.output().includes(secret));
+    }
+  },
+);
 
 test('a link that the mail server quotes in a refusal is not logged', async () => {
   const reason = `Blocked ${PUBLIC_URL}/app/confirm?token=secret`;

@@ -280,30 +280,34 @@ test("QuickBooks' report of open invoices is read under its customers' headings"
   assert.equal(skipped, 2);
 });
 
-test('a file that cannot be read, or is past a limit, is refused with the reason', ON_SQLITE_ONLY, async () => {
-  const {rows, fileBytes, unpackedBytes} = IMPORT_LIMITS;
-  const bomb = Buffer.from(
-    zipSync({'xl/a.xml': new Uint8Array(9)}, {level: 0}),
-  );
-  bomb.writeUInt32LE(unpackedBytes + 1, bomb.indexOf('PK\x01\x02') + 24);
-  for (const [content, status, words] of [
-    ['', 422, /empty/],
-    [',,\n \n', 422, /empty/],
-    ['Name\nAl\n"Bo\nCy', 422, /row 3 is never closed/],
-    [
-      Buffer.from('d0cf11e0a1b11ae10000000000000000', 'hex'),
-      422,
-      /not a CSV or \.xlsx/,
-    ],
-    [workbookOf({A: [['Name']]}).subarray(0, 300), 422, /damaged/],
-    [`Name\n${'A\n'.repeat(rows + 1)}`, 413, /50,000 rows/],
-    [`Name${',A'.repeat(600)}`, 413, /500 columns/],
-    [Buffer.alloc(fileBytes + 1, 'A'), 413, /20 MB/],
-    [bomb, 413, /unpack to 100 MB/],
-  ]) {
-    const refusal = await refusalOf('customers', content);
-    assert.match(refusal.fields.file, words);
-    assert.equal(refusal.status, status);
-  }
-  assert.ok((await refusalOf('jobs', 'Name\nAl')).fields.kind);
-});
+test(
+  'a file that cannot be read, or is past a limit, is refused with the reason',
+  ON_SQLITE_ONLY,
+  async () => {
+    const {rows, fileBytes, unpackedBytes} = IMPORT_LIMITS;
+    const bomb = Buffer.from(
+      zipSync({'xl/a.xml': new Uint8Array(9)}, {level: 0}),
+    );
+    bomb.writeUInt32LE(unpackedBytes + 1, bomb.indexOf('PK\x01\x02') + 24);
+    for (const [content, status, words] of [
+      ['', 422, /empty/],
+      [',,\n \n', 422, /empty/],
+      ['Name\nAl\n"Bo\nCy', 422, /row 3 is never closed/],
+      [
+        Buffer.from('d0cf11e0a1b11ae10000000000000000', 'hex'),
+        422,
+        /not a CSV or \.xlsx/,
+      ],
+      [workbookOf({A: [['Name']]}).subarray(0, 300), 422, /damaged/],
+      [`Name\n${'A\n'.repeat(rows + 1)}`, 413, /50,000 rows/],
+      [`Name${',A'.repeat(600)}`, 413, /500 columns/],
+      [Buffer.alloc(fileBytes + 1, 'A'), 413, /20 MB/],
+      [bomb, 413, /unpack to 100 MB/],
+    ]) {
+      const refusal = await refusalOf('customers', content);
+      assert.match(refusal.fields.file, words);
+      assert.equal(refusal.status, status);
+    }
+    assert.ok((await refusalOf('jobs', 'Name\nAl')).fields.kind);
+  },
+);

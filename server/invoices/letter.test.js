@@ -141,9 +141,9 @@ test('an invoice that is voided before its mail goes is not mailed', async () =>
   await send();
   await reaches('retrying');
   await site.withMailPaused(async () => {
- await owner.post(`${path}/void`);
-  site.clock.advance(MINUTE_MS);
-});
+    await owner.post(`${path}/void`);
+    site.clock.advance(MINUTE_MS);
+  });
   await reaches('dropped');
   accept();
   assert.deepEqual(await inbox(), []);

@@ -165,20 +165,24 @@ test('names are printed as plain text, and make safe file names', async () => {
   }
 });
 
-test('names print in every script, with pasted bullets and emoji', ON_SQLITE_ONLY, async () => {
-  const names =
-    `王小明|김민수|髙橋 さくら|𠮷田|محمد عبد الله|דנה כהן|ٹیپو|किरण श्रीवास्तव|শ্রীকান্ত|ਗੁਰਪ੍ਰੀਤ|કિર્તી|ଶ୍ରୀକାନ୍ତ|கோபால|శ్రీనివాస్|ಕೃಷ್ಣ|ശ്രീകൃഷ്ണൻ|කොළඹ|สมศักดิ์|ស្រីពៅ|အောင်မြင့်|བསྟན་འཛིན|ኃይሌ|მარიამ|ᏎᏉᏯ|🔧`.split(
-      '|',
-    );
-  const lines = [...names, '\uF0B7\tFlue'].map(description => ({
-    description,
-    qty: 1,
-    unitPrice: 1,
-  }));
-  const text = await textOf(await invoiceFor('Li 李明', {lines}));
-  assertShows(text, 'Li 李明', '• Flue', ...names);
-  assert.doesNotMatch(text, /[?□]/);
-});
+test(
+  'names print in every script, with pasted bullets and emoji',
+  ON_SQLITE_ONLY,
+  async () => {
+    const names =
+      `王小明|김민수|髙橋 さくら|𠮷田|محمد عبد الله|דנה כהן|ٹیپو|किरण श्रीवास्तव|শ্রীকান্ত|ਗੁਰਪ੍ਰੀਤ|કિર્તી|ଶ୍ରୀକାନ୍ତ|கோபால|శ్రీనివాస్|ಕೃಷ್ಣ|ശ്രീകൃഷ്ണൻ|කොළඹ|สมศักดิ์|ស្រីពៅ|အောင်မြင့်|བསྟན་འཛིན|ኃይሌ|მარიამ|ᏎᏉᏯ|🔧`.split(
+        '|',
+      );
+    const lines = [...names, '\uF0B7\tFlue'].map(description => ({
+      description,
+      qty: 1,
+      unitPrice: 1,
+    }));
+    const text = await textOf(await invoiceFor('Li 李明', {lines}));
+    assertShows(text, 'Li 李明', '• Flue', ...names);
+    assert.doesNotMatch(text, /[?□]/);
+  },
+);
 
 const assertCleanPages = pages => {
   for (const {width, height, words} of pages) {
@@ -207,60 +211,72 @@ const assertCleanPages = pages => {
   }
 };
 
-test('long invoices break cleanly, with every row once and the totals once', ON_SQLITE_ONLY, async () => {
-  const rows = count =>
-    Array.from({length: count}, (_, index) => `row${index}`);
-  const line = description => ({description, qty: 1, unitPrice: 1});
-  // From 13 to 19 lines, the totals meet the foot of the first page.
-  const cases = [
-    [120, [line(rows(120).join('\n'))]],
-    ...[80, 13, 15, 17, 19].map(count => [count, rows(count).map(line)]),
-  ];
-  for (const [count, lines] of cases) {
-    const {body} = await download(await invoiceFor('Ann', {lines}));
-    const [text, pages] = [pdfText(body), pdfPages(body)];
-    assertCleanPages(pages);
-    assert.deepEqual(text.match(/row\d+/g), rows(count));
-    assert.deepEqual(text.match(/Subtotal|Balance due/g), [
-      'Subtotal',
-      'Balance due',
-    ]);
-    assert.doesNotMatch(text, /Subtotal[^]*\f[^]*Balance due/);
-    assertShows(text, `Page ${pages.length} of ${pages.length}`);
-  }
-});
+test(
+  'long invoices break cleanly, with every row once and the totals once',
+  ON_SQLITE_ONLY,
+  async () => {
+    const rows = count =>
+      Array.from({length: count}, (_, index) => `row${index}`);
+    const line = description => ({description, qty: 1, unitPrice: 1});
+    // From 13 to 19 lines, the totals meet the foot of the first page.
+    const cases = [
+      [120, [line(rows(120).join('\n'))]],
+      ...[80, 13, 15, 17, 19].map(count => [count, rows(count).map(line)]),
+    ];
+    for (const [count, lines] of cases) {
+      const {body} = await download(await invoiceFor('Ann', {lines}));
+      const [text, pages] = [pdfText(body), pdfPages(body)];
+      assertCleanPages(pages);
+      assert.deepEqual(text.match(/row\d+/g), rows(count));
+      assert.deepEqual(text.match(/Subtotal|Balance due/g), [
+        'Subtotal',
+        'Balance due',
+      ]);
+      assert.doesNotMatch(text, /Subtotal[^]*\f[^]*Balance due/);
+      assertShows(text, `Page ${pages.length} of ${pages.length}`);
+    }
+  },
+);
 
-test('the longest names, words and amounts stay in their columns', ON_SQLITE_ONLY, async () => {
-  const user = await newOwner(site, {
-    name: 'W'.repeat(200),
-    phone: '+44 20 7946 0000',
-    timeZone: 'Europe/London',
-    currency: 'CHF',
-  });
-  const customer = await user.post('/customers', {
-    name: 'Mmmm '.repeat(39),
-    address: 'a\n'.repeat(200),
-  });
-  const job = await newJob(user, {
-    customerId: customer.id,
-    title: 'M'.repeat(200),
-  });
-  const invoice = await sentInvoice(user, job.id, 0, {
-    notes: 'x'.repeat(2000),
-    lines: [
-      {description: 'W'.repeat(300), qty: '9999998.1234', unitPrice: '0.0001'},
-      {description: 'Tower', qty: 1, unitPrice: '9999000000.1234'},
-    ],
-  });
-  const pages = pdfPages((await download(invoice, user)).body);
-  assertCleanPages(pages);
-  assert.equal(Math.round(pages[0].width), 595, 'A4 in Britain');
-  assert.equal(
-    pdfPages((await download(await invoiceFor('Ann'))).body)[0].width,
-    612,
-    'Letter in the US',
-  );
-});
+test(
+  'the longest names, words and amounts stay in their columns',
+  ON_SQLITE_ONLY,
+  async () => {
+    const user = await newOwner(site, {
+      name: 'W'.repeat(200),
+      phone: '+44 20 7946 0000',
+      timeZone: 'Europe/London',
+      currency: 'CHF',
+    });
+    const customer = await user.post('/customers', {
+      name: 'Mmmm '.repeat(39),
+      address: 'a\n'.repeat(200),
+    });
+    const job = await newJob(user, {
+      customerId: customer.id,
+      title: 'M'.repeat(200),
+    });
+    const invoice = await sentInvoice(user, job.id, 0, {
+      notes: 'x'.repeat(2000),
+      lines: [
+        {
+          description: 'W'.repeat(300),
+          qty: '9999998.1234',
+          unitPrice: '0.0001',
+        },
+        {description: 'Tower', qty: 1, unitPrice: '9999000000.1234'},
+      ],
+    });
+    const pages = pdfPages((await download(invoice, user)).body);
+    assertCleanPages(pages);
+    assert.equal(Math.round(pages[0].width), 595, 'A4 in Britain');
+    assert.equal(
+      pdfPages((await download(await invoiceFor('Ann'))).body)[0].width,
+      612,
+      'Letter in the US',
+    );
+  },
+);
 
 test("only this business's office gets the PDF", async () => {
   const invoice = await invoiceFor('Ann');

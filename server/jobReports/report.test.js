@@ -149,10 +149,10 @@ test("an invoice's email waits for its report's photos, and takes none that came
     /still being uploaded/.test((await owner.get(path)).delivery.reason),
   );
   await site.withMailPaused(async () => {
-  await newDocument(owner, {jobId: job.id}, gray);
-  await sendFile(owner, id, gray);
-  site.clock.advance(MINUTE_MS);
-});
+    await newDocument(owner, {jobId: job.id}, gray);
+    await sendFile(owner, id, gray);
+    site.clock.advance(MINUTE_MS);
+  });
   const {attachments} = await mailTo(email);
   assert.deepEqual(
     attachments.map(({content}) => pictureCount(content)),
@@ -174,19 +174,29 @@ test('a report is not emailed once its job has gone to another customer', async 
   );
 });
 
-test('forty photos that hardly compress stay under 10 MB', ON_SQLITE_ONLY, async () => {
-  const noise = {type: 'gaussian', mean: 128, sigma: 70};
-  const grainy = await sharp({
-    create: {width: 1000, height: 750, channels: 3, background: 'gray', noise},
-  })
-    .jpeg({quality: 70})
-    .toBuffer();
-  assert.ok(grainy.length * 40 > 10e6);
-  const job = await newJob(owner);
-  for (let count = 0; count < 40; count += 1) {
-    await newDocument(owner, {jobId: job.id}, grainy);
-  }
-  const report = await reportOf(job);
-  assert.equal(pictureCount(report), 40);
-  assert.ok(report.length < 10e6, `${report.length} bytes`);
-});
+test(
+  'forty photos that hardly compress stay under 10 MB',
+  ON_SQLITE_ONLY,
+  async () => {
+    const noise = {type: 'gaussian', mean: 128, sigma: 70};
+    const grainy = await sharp({
+      create: {
+        width: 1000,
+        height: 750,
+        channels: 3,
+        background: 'gray',
+        noise,
+      },
+    })
+      .jpeg({quality: 70})
+      .toBuffer();
+    assert.ok(grainy.length * 40 > 10e6);
+    const job = await newJob(owner);
+    for (let count = 0; count < 40; count += 1) {
+      await newDocument(owner, {jobId: job.id}, grainy);
+    }
+    const report = await reportOf(job);
+    assert.equal(pictureCount(report), 40);
+    assert.ok(report.length < 10e6, `${report.length} bytes`);
+  },
+);

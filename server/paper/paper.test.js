@@ -216,15 +216,19 @@ test('a sent invoice keeps its logo, and a damaged logo stops nothing', async ()
   });
 });
 
-test('a device is offered only the fonts that its letters need', ON_SQLITE_ONLY, async () => {
-  const namesFor = async letters =>
-    (await owner.get(`/fonts?${new URLSearchParams({letters})}`)).items.map(
-      ({name}) => name,
-    );
-  assert.deepEqual(await namesFor('aÅЖ″م\uE123'), []);
-  assert.deepEqual(await namesFor('สม'), ['noto-sans-thai-thai']);
-  await assert.rejects(owner.get('/fonts/file?name=../package.json'), {
-    code: 'not_found',
-  });
-  await assert.rejects(namesFor('x'.repeat(401)), {code: 'invalid'});
-});
+test(
+  'a device is offered only the fonts that its letters need',
+  ON_SQLITE_ONLY,
+  async () => {
+    const namesFor = async letters =>
+      (await owner.get(`/fonts?${new URLSearchParams({letters})}`)).items.map(
+        ({name}) => name,
+      );
+    assert.deepEqual(await namesFor('aÅЖ″م\uE123'), []);
+    assert.deepEqual(await namesFor('สม'), ['noto-sans-thai-thai']);
+    await assert.rejects(owner.get('/fonts/file?name=../package.json'), {
+      code: 'not_found',
+    });
+    await assert.rejects(namesFor('x'.repeat(401)), {code: 'invalid'});
+  },
+);

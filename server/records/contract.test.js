@@ -10,7 +10,13 @@ import {
 } from '../../domain/records/kinds.js';
 import {OPERATIONS} from '../../domain/records/operations.js';
 import {can, isOffice} from '../../domain/records/permissions.js';
-import {clientFor, freshEmail, mailedInvite, newMember, newOwner} from '../../testing/api.js';
+import {
+  clientFor,
+  freshEmail,
+  mailedInvite,
+  newMember,
+  newOwner,
+} from '../../testing/api.js';
 import {
   emptyInstallation,
   installationOf,
@@ -271,7 +277,8 @@ const STAGES = {
   },
   'after a delete': ({kind, records}) => owner.delete(urlOf(kind, records[1])),
   'after its job went to Bob': ({ids}) =>
-    ids.jobs && owner.patch(`/jobs/${ids.jobs}`, {assigneeIds: [bob.member.id]}),
+    ids.jobs &&
+    owner.patch(`/jobs/${ids.jobs}`, {assigneeIds: [bob.member.id]}),
   'after it went to Bob': ({kind, records}) => handOver(kind, records[0], bob),
   'after deletes of what it links to': ({kind}) => assertDeletesCascade(kind),
 };
@@ -286,7 +293,10 @@ for (const [stage, act] of Object.entries(STAGES)) {
       await assertEveryoneHasTheirs(kind, stage, lives[kind].records);
     });
   }
-  test(`a first load gives each role what is declared, ${stage}`, assertFirstLoadsAreRight);
+  test(
+    `a first load gives each role what is declared, ${stage}`,
+    assertFirstLoadsAreRight,
+  );
 }
 
 for (const kind of KIND_NAMES.filter(name => !SAMPLED_KINDS.includes(name))) {

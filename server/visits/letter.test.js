@@ -37,10 +37,10 @@ const confirmAround = async (jobId, meanwhile, outcome) => {
   await crew.owner.post(`/jobs/${jobId}/confirm`, {email});
   await reaches(jobId, 'retrying');
   await site.withMailPaused(async () => {
-  await meanwhile();
-  smtp.refusals.delete(email);
-  site.clock.advance(MINUTE_MS);
-});
+    await meanwhile();
+    smtp.refusals.delete(email);
+    site.clock.advance(MINUTE_MS);
+  });
   await reaches(jobId, outcome);
   return mailsTo(site, email);
 };

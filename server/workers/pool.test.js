@@ -23,15 +23,19 @@ test('a task gives its result or its refusal, has a small heap, and cannot write
   await assert.rejects(ask({act: 'write'}), /read-?only/);
 });
 
-test('a task that dies or runs too long is refused and logged, and the next one runs', ON_SQLITE_ONLY, async () => {
-  await assert.rejects(ask({act: 'die'}), {code: 'too_much_work'});
-  await ask({act: 'echo'});
-  await assert.rejects(ask({act: 'spin'}, {seconds: 0.1}), {
-    code: 'too_much_work',
-  });
-  assert.equal(logged.length, 2);
-  assert.deepEqual(await ask({act: 'echo'}), {act: 'echo'});
-});
+test(
+  'a task that dies or runs too long is refused and logged, and the next one runs',
+  ON_SQLITE_ONLY,
+  async () => {
+    await assert.rejects(ask({act: 'die'}), {code: 'too_much_work'});
+    await ask({act: 'echo'});
+    await assert.rejects(ask({act: 'spin'}, {seconds: 0.1}), {
+      code: 'too_much_work',
+    });
+    assert.equal(logged.length, 2);
+    assert.deepEqual(await ask({act: 'echo'}), {act: 'echo'});
+  },
+);
 
 test('businesses take turns, and a line that is too long is refused', async () => {
   const inTurn = takingTurns({atOnce: 1, mostWaiting: 2});
