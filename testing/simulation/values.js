@@ -51,6 +51,9 @@ const wasTyped = ({phone, key}, {id, body}, name) =>
     name
   ] === body[name];
 
+// It only takes a wrap-up off the office's list, as deleting the wrap-up does.
+const isDismissal = (kind, name) => kind === 'wrapUps' && name === 'dismissed';
+
 // A delete counts as an edit of every field, which leaves nothing.
 const editsIn = (write, {deletes}) =>
   write.steps.flatMap(step => {
@@ -65,6 +68,7 @@ const editsIn = (write, {deletes}) =>
       : verb === 'update' && step.body;
     return Object.keys(fields || {})
       .filter(name => !isRuled(kind, name) && wasTyped(write, step, name))
+      .filter(name => !(isDelete && isDismissal(kind, name)))
       .map(name => ({...step, kind, name, isDelete}));
   });
 
