@@ -121,6 +121,33 @@ test('a deposit that is given back after the final invoice is not asked for agai
   assert.equal(invoiced.tax, '82.50');
 });
 
+test('once the final invoice is void, a deposit is left to invoice only if it was back before that', async () => {
+  for (const [date, left] of [
+    ['2026-12-20', '1075.00'],
+    [TODAY, '752.50'],
+  ]) {
+    const {owner, final, refund, sendFinal} = await paidInDecember();
+    await sendFinal();
+    const {id} = await refund({date});
+    await owner.post(`/invoices/${final.id}/void`);
+    assert.equal(await leftToInvoice(owner), left);
+    await owner.patch(`/refunds/${id}`, {reason: 'Reworded'});
+    assert.equal(await leftToInvoice(owner), left);
+  }
+});
+
+test('a deposit that was back before it was invoiced is a sale in neither month', async () => {
+  const owner = await newOwner(site);
+  const job = await startedJob(owner, {quotedAmount: 1000});
+  const deposit = await sentInvoice(owner, job.id, 300, {taxRatePct: 10});
+  const payment = await payInvoice(owner, deposit, {date: '2026-12-20'});
+  await refundOf(owner, payment, {date: '2026-12-28'});
+  for (const period of [DECEMBER, JANUARY]) {
+    const {invoiced} = await owner.get(`/reports/tax${period}`);
+    assert.equal(invoiced.tax, '0.00');
+  }
+});
+
 test('on a price typed by hand, a part that is given back is left to invoice, and the whole is not', async () => {
   for (const [billed, left] of [
     [300, '1000.00'],

@@ -28,6 +28,7 @@ import {
   numberReplacedBy,
 } from './replacing.js';
 import {reprice} from './repricing.js';
+import {followVoid} from './returnedDeposit.js';
 import {SEND_INPUTS} from './sendInputs.js';
 import {logOnInvoice, recalculate} from './standing.js';
 import {WRITE_OFF_OPERATIONS} from './writeOffs.js';
@@ -178,6 +179,7 @@ function* makeVoid(books, id) {
   yield* demandNotTakenOff(books, invoice);
   books.change('invoices', id, standingOf({status: 'void'}, []));
   yield* refreshDeductions(books, invoice);
+  yield* followVoid(books, invoice);
   yield* freeWork(books, id);
   logOnInvoice(books, id, {event: 'voided', amount: invoice.total});
   yield* recalculate(books, id);

@@ -7,13 +7,16 @@ import {partBillsAmong, quotesToBill} from '../../quotes/invoiceStart.js';
 import {Refusal} from '../../refusals.js';
 import {refreshDeductions} from './deducting.js';
 
-// The day of the last refund, if they come to the whole invoice. Otherwise null.
-const dayAllWasBack = (invoice, refunds) => {
+// The day by which its refunds came to the whole invoice, or null.
+function* dayAllWasBack(books, {id, total, issueDate}) {
+  const refunds = yield* books.where('refunds', {invoiceId: id});
   const given = refunds.filter(({stillOwed}) => !stillOwed);
-  const days = given.map(({date}) => date).sort();
-  const isAll = compareAmounts(sumField(given, 'amount'), invoice.total) >= 0;
-  return (isAll && days.at(-1)) || null;
-};
+  const isAll =
+    given.length > 0 && compareAmounts(sumField(given, 'amount'), total) >= 0;
+  return isAll
+    ? [issueDate, ...given.map(({date}) => date)].sort().pop()
+    : null;
+}
 
 function* awaitsTheRest(books, {id, jobId}) {
   const job = yield* books.need('jobs', jobId);
@@ -47,21 +50,38 @@ function* demandNotBilledAgain(books, {id, jobId, sentAt}) {
   }
 }
 
-// Call it when an invoice's refunds have changed.
-export function* followRefunds(books, invoice) {
+function* setReturned(books, invoice, returnedOn) {
+  books.change('invoices', invoice.id, {returnedOn});
+  yield* refreshDeductions(books, invoice);
+}
+
+// Call it when an invoice's refunds have changed. `givenBefore` is what had been given back.
+export function* followRefunds(books, invoice, givenBefore) {
   if (invoice.status === 'void' || !invoice.jobId) {
     return;
   }
-  const refunds = yield* books.where('refunds', {invoiceId: invoice.id});
-  const returnedOn = dayAllWasBack(invoice, refunds);
-  const counts =
+  const day = yield* dayAllWasBack(books, invoice);
+  const isNews = day && compareAmounts(givenBefore, invoice.total) < 0;
+  if (
     invoice.returnedOn ||
-    (returnedOn && (yield* awaitsTheRest(books, invoice)));
-  if (counts) {
-    books.change('invoices', invoice.id, {returnedOn});
-    if (!returnedOn) {
+    (isNews && (yield* awaitsTheRest(books, invoice)))
+  ) {
+    yield* setReturned(books, invoice, day);
+    if (!day) {
       yield* demandNotBilledAgain(books, invoice);
     }
-    yield* refreshDeductions(books, invoice);
+  }
+}
+
+// A refund may have been recorded after the voided invoice, though it was made before it.
+export function* followVoid(books, {jobId, issueDate}) {
+  const paid = jobId
+    ? yield* books.where('invoices', {jobId, status: 'paid'})
+    : [];
+  for (const invoice of paid.filter(({returnedOn}) => !returnedOn)) {
+    const day = yield* dayAllWasBack(books, invoice);
+    if (day && day < issueDate && (yield* awaitsTheRest(books, invoice))) {
+      yield* setReturned(books, invoice, day);
+    }
   }
 }

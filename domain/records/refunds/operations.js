@@ -1,6 +1,6 @@
 // Recording, correcting and deleting refunds.
 import {refundDateFault} from '../../billing/dates.js';
-import {leftOfPayment} from '../../billing/invoicing.js';
+import {givenBackOf, leftOfPayment} from '../../billing/invoicing.js';
 import {dayOf} from '../../calendar/calendar.js';
 import {
   compareAmounts,
@@ -21,6 +21,7 @@ import {titledBySubject} from '../sharedRules.js';
 
 // Brings a payment and its invoice up to date with the payment's refunds.
 function* settle(books, {paymentId, invoiceId}) {
+  const givenBefore = givenBackOf(yield* books.where('payments', {invoiceId}));
   const refunds = yield* books.where('refunds', {paymentId});
   books.change('payments', paymentId, {
     refunded: sumField(refunds, 'amount'),
@@ -37,7 +38,7 @@ function* settle(books, {paymentId, invoiceId}) {
       `What this refund left owing has since been paid or written off, so the invoice would be overpaid by ${formatMoney(subtract(ZERO, balance), currency)}. Change that first.`,
     );
   }
-  yield* followRefunds(books, invoice);
+  yield* followRefunds(books, invoice, givenBefore);
 }
 
 // The amount comes off what is left now, so that two people cannot both refund the same money.
