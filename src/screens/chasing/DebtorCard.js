@@ -22,7 +22,6 @@ const InvoiceTick = ({invoice, isOpen, isTicked, tick}) => {
   const box = isOpen ? Square : SquareSlash;
   return (
     <Stack gap={0}>
-      {' '}
       <ListRow
         role="checkbox"
         aria-checked={isTicked}

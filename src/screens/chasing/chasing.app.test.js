@@ -1,7 +1,8 @@
 import {Linking} from 'react-native';
-import {act} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {newOwner, sentInvoice} from '../../../testing/api';
 import {openAppAs, phoneRig, press, see} from '../../../testing/jest/phoneApp';
+import {phoneFaults} from '../../../testing/jest/phoneFaults';
 import {jobWithEmail} from '../../../testing/reminders';
 import {waitFor} from '../../../testing/waitFor';
 
@@ -27,4 +28,15 @@ test('an invoice is repeated from its own day, and shows in what will go next', 
   expect(await saved()).toMatchObject({nextOn: '2090-02-28', total: '45.00'});
   await open('going-next');
   await see('Monthly invoice of $45.00, as a draft');
+});
+
+test('Remind lists an overdue invoice, with nothing that a phone would refuse', async () => {
+  const owner = await newOwner(rig.site);
+  const job = await jobWithEmail(owner, 'Dana Ruiz');
+  await sentInvoice(owner, job.id, 45, {issueDate: '2025-01-31'});
+  await openAppAs(owner);
+  await open('remind');
+  await see('Email 1 customer');
+  await see('INV-0001');
+  expect(phoneFaults(screen.toJSON())).toEqual([]);
 });
