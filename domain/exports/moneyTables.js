@@ -4,7 +4,7 @@ import {
   isWrittenOff,
   PAYMENT_METHOD_NAMES,
 } from '../billing/invoicing.js';
-import {netOf} from '../billing/pricing.js';
+import {isTaxable, netOf} from '../billing/pricing.js';
 import {datedRows} from '../financials/actuals.js';
 import {byDay} from '../financials/rows.js';
 import {subtract, sumAmounts, ZERO} from '../money/money.js';
@@ -102,7 +102,7 @@ const linesOf = invoice =>
     ...line,
     invoice,
     day: invoice.issueDate,
-    isTaxed: line.taxable !== false && Number(invoice.taxRatePct) > 0,
+    isTaxed: isTaxable(line) && Number(invoice.taxRatePct) > 0,
   }));
 
 // Each line that was sold in the period, with its `invoice`, `net` and `tax`.
