@@ -4,12 +4,14 @@ import fs from 'node:fs/promises';
 import {runStep} from '../../domain/records/operations.js';
 import {recordsWhere} from '../db/records.js';
 import {pathOf} from '../files/store.js';
+import {
+  eraseBusinessMailFiles,
+  erasePersonalMailFiles,
+  MAIL_TO_MEMBERS,
+} from '../mail/folder.js';
 import {commit} from '../records/commit.js';
 
 const ERASED_NAME = 'Former team member';
-
-// A business's other mail to the same address is to its customer, and stays.
-const MAIL_TO_MEMBERS = ['invite', 'quoteAnswered'];
 
 // Oldest first. `role` and `businessName` are null for someone in no business.
 export const deletionRequests = db =>
@@ -102,10 +104,11 @@ const eraseBusiness = async ({db, settings}, businessId) => {
       recursive: true,
       force: true,
     });
+    await eraseBusinessMailFiles(settings, businessId);
   });
 };
 
-const eraseUser = (db, {id, email}) =>
+const eraseUser = ({db, settings}, {id, email}) =>
   db.transaction().execute(async tx => {
     await tx.deleteFrom('sessions').where('userId', '=', id).execute();
     await tx.deleteFrom('tickets').where('userId', '=', id).execute();
@@ -124,6 +127,7 @@ const eraseUser = (db, {id, email}) =>
         ['mail', 'resend', 'guess'].map(use => `${use} ${email}`),
       )
       .execute();
+    await erasePersonalMailFiles(settings, email);
     await tx.deleteFrom('users').where('id', '=', id).execute();
   });
 
@@ -142,5 +146,5 @@ export const carryOutDeletion = async (server, request) => {
   for (const member of memberships) {
     await eraseMember(server, member);
   }
-  await eraseUser(db, request);
+  await eraseUser(server, request);
 };

@@ -2,11 +2,19 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import {after, before, test} from 'node:test';
-import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
+import {
+  freshEmail,
+  newJob,
+  newMember,
+  newOwner,
+  sentInvoice,
+} from '../../testing/api.js';
 import {installationOf} from '../../testing/cleanUp.js';
 import {runCommand, tryCommand} from '../../testing/commands.js';
+import {mailsTo} from '../../testing/mailbox.js';
 import {sampleBusiness} from '../../testing/sampleBusiness.js';
 import {makeInstallation, startTestServer} from '../../testing/server.js';
+import {waitFor} from '../../testing/waitFor.js';
 import {throttle} from '../accounts/throttle.js';
 import {queueMail} from '../mail/queue.js';
 
@@ -119,6 +127,36 @@ test("an owner's business goes only with the flag, and no other business is touc
   assert.equal((await technician.get('/me')).business, null);
   assert.notEqual(technician.accessToken, oldToken);
   assert.match(await operate('list'), /Nobody/);
+});
+
+test('mail that is kept as files goes with its person or business', async () => {
+  const [owner, other] = [await newOwner(site), await newOwner(site)];
+  const manager = await newMember(site, owner, 'manager');
+  const customer = freshEmail('customer');
+  for (const [sender, email] of [
+    [owner, customer],
+    [other, manager.email],
+  ]) {
+    const {id} = await sentInvoice(sender, (await newJob(sender)).id, 10);
+    await sender.post(`/invoices/${id}/send`, {email});
+  }
+  const kept = () =>
+    Promise.all(
+      [manager.email, owner.email, customer, other.email].map(
+        async address => (await mailsTo(site, address)).length,
+      ),
+    );
+  await waitFor(async () => (await kept()).join() === '2,1,1,1');
+
+  // The other business's invoice to them is part of its own books.
+  await manager.post('/account/deletion-request');
+  await operate('carry-out', manager.email);
+  assert.deepEqual(await kept(), [1, 1, 1, 1]);
+  assert.match((await mailsTo(site, manager.email))[0].subject, /Invoice/);
+
+  await owner.post('/account/deletion-request');
+  await operate('carry-out', owner.email, '--delete-business');
+  assert.deepEqual(await kept(), [1, 0, 0, 1]);
 });
 
 test('a command that is pointed at no database says so, and makes none', async t => {

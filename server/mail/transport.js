@@ -1,6 +1,5 @@
 // Where a finished message goes: to SMTP, or to a file in the mail folder.
-import fs from 'node:fs/promises';
-import path from 'node:path';
+import {writeMailFile} from './folder.js';
 
 const SMTP_PATIENCE_MS = 30000;
 
@@ -34,20 +33,16 @@ const folderSender = ({settings, log}) => {
     streamTransport: true,
     buffer: true,
   });
-  const folder = path.join(settings.dataDir, 'mail');
-  return async (message, {id, createdAt, recipient}) => {
-    const file = path.join(folder, `${createdAt.replace(/\D/g, '')}-${id}`);
-    await fs.mkdir(folder, {recursive: true});
+  return async (message, mail) => {
     // The body's encoding may break the link, and these files are also read as plain text.
     const headers = message.link && {
       'X-Link': {prepared: true, value: message.link},
     };
     const {message: bytes} = await write({headers, ...message});
-    await fs.writeFile(`${file}.part`, bytes, {flush: true});
-    await fs.rename(`${file}.part`, `${file}.eml`);
+    const file = await writeMailFile(settings, mail, bytes);
     // A deployed server's log must hold no link.
-    const shown = (settings.isLocal && message.link) || `${file}.eml`;
-    log.info(`Mail for ${recipient}: ${shown}`);
+    const shown = (settings.isLocal && message.link) || file;
+    log.info(`Mail for ${mail.recipient}: ${shown}`);
   };
 };
 
