@@ -94,7 +94,10 @@ export const logPage = async (server, member, cursor, headCounter) => {
   const {db} = server;
   const until = Number(cursor.rest?.until ?? headCounter);
   const from = cursor.rest?.mark;
-  const {writes, reached} = await nextWrites(db, member, cursor.counter, until);
+  const {writes, reached} = await server.shareRead(
+    `log of ${member.businessId} from ${cursor.counter} to ${until}`,
+    () => nextWrites(db, member, cursor.counter, until),
+  );
   const touched = writes.map(write => JSON.parse(write.touched));
   const rows = touched
     .flatMap(write => write.rows)

@@ -92,7 +92,10 @@ export const changeRoutes = (app, server) => {
         const caller = await findCaller(server, request, askedAt);
         demandActive(caller);
         member = caller.member;
-        head = await headOf(db, member);
+        head = await server.shareRead(
+          `head of ${member.businessId} since ${head.counter}`,
+          () => headOf(db, member),
+        );
       }
       return sendCompressed(
         reply,

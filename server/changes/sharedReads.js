@@ -1,0 +1,16 @@
+// One write wakes every device of a business, and they all ask the same at once.
+
+// Gives `(key, read) => promise`. Whoever asks for a key while it is being read gets that answer,
+// so share only what is the same for every member, and may have been read a moment earlier.
+export const sharedReads = () => {
+  const underWay = new Map();
+  return (key, read) => {
+    if (!underWay.has(key)) {
+      underWay.set(
+        key,
+        read().finally(() => underWay.delete(key)),
+      );
+    }
+    return underWay.get(key);
+  };
+};
