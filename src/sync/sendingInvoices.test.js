@@ -1,6 +1,10 @@
 // A send goes only as its sender saw it, and leaves no part of the quote forgotten.
 import {linkForCopyOf} from '~domain/billing/corrections';
 import {
+  depositInvoiceFor,
+  invoiceFromQuotes,
+} from '~domain/quotes/invoiceStart';
+import {
   FIRST_SCHEMA,
   SCHEMA_VERSION,
   schemaNeededBy,
@@ -17,6 +21,7 @@ import {
 } from '../../testing/api';
 import {
   completeJob,
+  payInvoice,
   startedJob,
   voidAndCorrect,
 } from '../../testing/billingStory';
@@ -27,6 +32,7 @@ import {
   synced,
   tablesOf,
 } from '../../testing/device';
+import {sentQuote} from '../../testing/quotes';
 import {startServerProcess} from '../../testing/serverProcess';
 import {waitFor} from '../../testing/waitFor';
 
@@ -304,4 +310,56 @@ describe('on a completed job with a deposit', () => {
       );
     },
   );
+});
+
+describe('a deposit that is given back', () => {
+  let finalId, refund;
+  const totals = async () => [
+    tablesOf(phone).invoices.get(finalId).total,
+    (await stored(finalId)).total,
+  ];
+
+  // 30% of the quote is paid, and the rest is a draft.
+  beforeEach(async () => {
+    const {id: jobId} = await startedJob(owner);
+    const {id: quoteId} = await sentQuote(owner, jobId);
+    const quote = await owner.post(`/quotes/${quoteId}/accept`);
+    const draft = body => owner.post('/invoices', {jobId, ...body});
+    const {id} = await draft(depositInvoiceFor([quote], {depositPct: 30}));
+    const deposit = await owner.post(`/invoices/${id}/send`);
+    const {id: paymentId, amount} = await payInvoice(owner, deposit);
+    finalId = (await draft(invoiceFromQuotes([quote], [deposit]))).id;
+    refund = {paymentId, amount, date: '2027-03-09'};
+  });
+
+  test('with no signal is in the final invoice at once, as the server then sends it', async () => {
+    await whileOffline(async () => {
+      await phone.outbox.save(createStep('refunds', refund));
+      expect(await totals()).toEqual(['1075.00', '752.50']);
+      await send(finalId);
+    });
+    expect(refusals()).toEqual([]);
+    expect(await totals()).toEqual(['1075.00', '1075.00']);
+    expect((await stored(finalId)).status).toBe('sent');
+  });
+
+  test('by a colleague stops a queued send of the smaller total', async () => {
+    await whileOffline(async () => {
+      await send(finalId);
+      await owner.post('/refunds', refund);
+    });
+    expect(refusals()).toEqual([expect.stringMatching(/now \$1,075\.00/)]);
+    expect((await stored(finalId)).status).toBe('draft');
+  });
+
+  test('with no signal is kept, and its sender told, when a colleague sent the smaller total', async () => {
+    await whileOffline(async () => {
+      await phone.outbox.save(createStep('refunds', refund));
+      await send(finalId);
+      await owner.post(`/invoices/${finalId}/send`);
+    });
+    expect((await owner.get('/refunds')).items).toHaveLength(1);
+    expect(await totals()).toEqual(['752.50', '752.50']);
+    expect(refusals()).toEqual([expect.stringMatching(/\$752\.50/)]);
+  });
 });
