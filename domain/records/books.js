@@ -8,10 +8,18 @@ import {withEditor} from './editors.js';
 import {KINDS} from './kinds.js';
 import {isOffice, jobsDeciding, maySee, reachOver} from './permissions.js';
 
-// A criterion is a value to equal, or `{from}` for a lower bound.
+// A criterion is a value to equal, `{from}` for a lower bound, or `{names}` for an id
+// anywhere in a JSON field. No index serves the last, so keep it for rare cases.
+const isMet = (value, wanted) => {
+  if (wanted?.names) {
+    return JSON.stringify(value).includes(wanted.names);
+  }
+  return wanted?.from ? value >= wanted.from : value === wanted;
+};
+
 export const meets = (record, criteria) =>
   Object.entries(criteria).every(([field, wanted]) =>
-    wanted?.from ? record[field] >= wanted.from : record[field] === wanted,
+    isMet(record[field], wanted),
   );
 
 // A technician gets the same words for a record that is gone and one that is hidden.

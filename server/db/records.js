@@ -60,9 +60,18 @@ export const selectRecords = (db, businessId, kind, fields = FIELDS[kind]) =>
 export const fetchRecords = async (kind, query) =>
   (await query.execute()).map(row => fromRow(kind, row));
 
-// A criterion is a value to equal, null, or `{from}` for a lower bound.
-const operatorFor = wanted =>
-  wanted === null ? 'is' : wanted.from ? '>=' : '=';
+// A criterion as `[operator, value]`. Their forms are in domain/records/books.js.
+const testFor = (kind, field, wanted) => {
+  if (wanted === null) {
+    return ['is', null];
+  }
+  if (wanted.names) {
+    return ['like', `%${wanted.names}%`];
+  }
+  return wanted.from
+    ? ['>=', wanted.from]
+    : ['=', toColumn(kind, field, wanted)];
+};
 
 const lookUp = preparedByShape((db, {kind, tests, limit, sizesOnly}) =>
   tests
@@ -79,8 +88,9 @@ export const rowsWhere = (db, businessId, kind, criteria, options) => {
   const tests = [];
   const values = {owner: businessId};
   for (const [field, wanted] of Object.entries(criteria)) {
-    tests.push([field, operatorFor(wanted)]);
-    values[field] = wanted?.from ?? toColumn(kind, field, wanted);
+    const [operator, value] = testFor(kind, field, wanted);
+    tests.push([field, operator]);
+    values[field] = value;
   }
   return lookUp(db, {kind, tests, ...options}, values);
 };

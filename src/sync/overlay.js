@@ -9,7 +9,7 @@ import {editTables} from './table';
 // The criterion that leaves the fewest records, so that a long queue is quick to apply.
 const narrowest = (table, criteria) =>
   Object.entries(criteria)
-    .filter(([, value]) => !value?.from)
+    .filter(([, value]) => !value?.from && !value?.names)
     .map(([field, value]) => ({
       stored: table.by(field, value),
       mayMeet: record => record?.[field] === value,

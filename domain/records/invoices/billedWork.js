@@ -14,9 +14,11 @@ export function* freeWork(books, invoiceId, isKept = () => false) {
   }
 }
 
+const workIdsOn = lines => new Set(lines.flatMap(({work}) => work?.ids ?? []));
+
 // An app or a program that knows nothing of `work` leaves it out. A line that keeps its words still bills it.
 export const keepingWork = (before, lines) => {
-  const named = new Set(lines.flatMap(({work}) => work?.ids ?? []));
+  const named = workIdsOn(lines);
   const loose = before.filter(
     ({work}) => work && !work.ids.some(id => named.has(id)),
   );
@@ -59,9 +61,9 @@ const wordsFor = other =>
 
 // Marks the work that a draft's lines name, and frees what they no longer do.
 // The line of work that was deleted meanwhile stays as its author saw it, on one invoice.
-export function* claimWork(books, {id: invoiceId, jobId, lines}, {isNew}) {
+export function* claimWork(books, {id: invoiceId, jobId, lines}, linesBefore) {
   const claimed = new Set();
-  let others;
+  const had = workIdsOn(linesBefore ?? []);
   // One read a kind, in place of one a record.
   for (const kind of new Set(lines.flatMap(({work}) => work?.kind ?? []))) {
     yield* books.where(kind, {jobId});
@@ -79,18 +81,20 @@ export function* claimWork(books, {id: invoiceId, jobId, lines}, {isNew}) {
       }
       if (record) {
         books.change(line.work.kind, id, {invoiceId});
-        continue;
-      }
-      others ??= (yield* books.where('invoices', {jobId})).filter(
-        each => each.id !== invoiceId,
-      );
-      const biller = billerOf(id, others);
-      if (biller) {
-        throw billedTwice(line, index, ...wordsFor(biller));
+      } else if (!had.has(id)) {
+        // On any job, since the work or its invoice may have moved before it was deleted.
+        const naming = yield* books.where('invoices', {lines: {names: id}});
+        const biller = billerOf(
+          id,
+          naming.filter(each => each.id !== invoiceId),
+        );
+        if (biller) {
+          throw billedTwice(line, index, ...wordsFor(biller));
+        }
       }
     }
   }
-  if (!isNew) {
+  if (linesBefore) {
     yield* freeWork(books, invoiceId, id => claimed.has(id));
   }
 }

@@ -76,7 +76,7 @@ function* completeDraft(books, id, edits) {
 function* create(books, id, body) {
   books.add('invoices', {id, ...body});
   yield* completeDraft(books, id, body);
-  yield* claimWork(books, books.peek('invoices', id), {isNew: true});
+  yield* claimWork(books, books.peek('invoices', id));
 }
 
 function* needDraft(books, id) {
@@ -98,7 +98,7 @@ function* update(books, id, {keepsTaxMarks, ...edits}) {
   });
   yield* completeDraft(books, id, edits);
   if (edits.lines) {
-    yield* claimWork(books, books.peek('invoices', id), {isNew: false});
+    yield* claimWork(books, books.peek('invoices', id), lines);
   }
 }
 
