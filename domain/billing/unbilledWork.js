@@ -52,10 +52,13 @@ const ITEM_OF = {
   },
 };
 
+export const workIdsOn = lines =>
+  new Set(lines.flatMap(({work}) => work?.ids ?? []));
+
 // For an open editor: what its `lines` have is left out, and what its stored draft had is free again.
 export const unbilledWorkOf = (jobId, tables, {draftId, lines = []} = {}) => {
   const [business] = tables.business.all;
-  const taken = new Set(lines.flatMap(({work}) => work?.ids ?? []));
+  const taken = workIdsOn(lines);
   const isFree = ({id, invoiceId}) =>
     !taken.has(id) && (!invoiceId || invoiceId === draftId);
   return Object.entries(ITEM_OF).flatMap(([kind, itemOf]) =>

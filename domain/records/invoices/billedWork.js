@@ -1,6 +1,6 @@
 // Keeps each hour, expense and part to one live invoice, draft or sent.
 import {isTaxable} from '../../billing/pricing.js';
-import {billerOf} from '../../billing/unbilledWork.js';
+import {billerOf, workIdsOn} from '../../billing/unbilledWork.js';
 import {fieldRefusal} from '../../refusals.js';
 import {WORK_KINDS} from './workFields.js';
 
@@ -13,8 +13,6 @@ export function* freeWork(books, invoiceId, isKept = () => false) {
     }
   }
 }
-
-const workIdsOn = lines => new Set(lines.flatMap(({work}) => work?.ids ?? []));
 
 // An app or a program that knows nothing of `work` leaves it out. A line that keeps its words still bills it.
 export const keepingWork = (before, lines) => {
