@@ -159,18 +159,21 @@ export const asRecordedNow = ({id: draftId, jobId}, tables) => {
 };
 
 // Work that has been deleted has no mark, but an invoice's line may still name it.
-export const billerOf = (workId, invoices) =>
+// That may be on any job, since the work or the invoice may have moved before.
+export const otherBillerOf = (workId, invoiceId, invoices) =>
   invoices.find(
-    ({status, lines}) =>
-      status !== 'void' && lines.some(({work}) => work?.ids.includes(workId)),
+    ({id, status, lines}) =>
+      id !== invoiceId &&
+      status !== 'void' &&
+      lines.some(({work}) => work?.ids.includes(workId)),
   );
 
 // The lines that would bill work a second time, as a device's `tables` stand.
-export const linesBilledAlready = (lines, {id: invoiceId, jobId}, tables) => {
+export const linesBilledAlready = (lines, invoiceId, tables) => {
   const seen = new Set();
   const isOnAnother = (kind, id) => {
     const {invoiceId: billedOn} = tables[kind].get(id) ?? {
-      invoiceId: billerOf(id, tables.invoices.by('jobId', jobId))?.id,
+      invoiceId: otherBillerOf(id, invoiceId, tables.invoices.all)?.id,
     };
     return !!billedOn && billedOn !== invoiceId;
   };

@@ -1,6 +1,6 @@
 // Keeps each hour, expense and part to one live invoice, draft or sent.
 import {isTaxable} from '../../billing/pricing.js';
-import {billerOf, workIdsOn} from '../../billing/unbilledWork.js';
+import {otherBillerOf, workIdsOn} from '../../billing/unbilledWork.js';
 import {fieldRefusal} from '../../refusals.js';
 import {WORK_KINDS} from './workFields.js';
 
@@ -80,12 +80,8 @@ export function* claimWork(books, {id: invoiceId, jobId, lines}, linesBefore) {
       if (record) {
         books.change(line.work.kind, id, {invoiceId});
       } else if (!had.has(id)) {
-        // On any job, since the work or its invoice may have moved before it was deleted.
         const naming = yield* books.where('invoices', {lines: {names: id}});
-        const biller = billerOf(
-          id,
-          naming.filter(each => each.id !== invoiceId),
-        );
+        const biller = otherBillerOf(id, invoiceId, naming);
         if (biller) {
           throw billedTwice(line, index, ...wordsFor(biller));
         }

@@ -41,11 +41,7 @@ const pathsOf = ({op, body}, {fields}) => {
 
 // The lines of an invoice whose work was billed meanwhile. Fixing it takes them off.
 const linesToDrop = ({id, body}, tables) =>
-  linesBilledAlready(
-    body?.lines ?? [],
-    {id, jobId: body?.jobId ?? tables.invoices.get(id)?.jobId},
-    tables,
-  );
+  linesBilledAlready(body?.lines ?? [], id, tables);
 
 // `form`, `newDraft` (for an invoice or quote sent meanwhile), or null when only Retry and Discard are left.
 export const remedyFor = ({write, step}, tables) => {

@@ -270,3 +270,29 @@ test.each(['billed', 'billed and deleted'])(
     expect((await owner.get(`/invoices/${mine.id}`)).total).toBe('20.00');
   },
 );
+
+test("deleted work that another job's invoice bills comes off a draft made with no signal", async () => {
+  const other = await newJob(owner);
+  const {id} = await owner.post('/expenses', {
+    jobId: job.id,
+    amount: 40,
+    category: 'materials',
+    date: '2027-03-09',
+  });
+  const work = {kind: 'expenses', ids: [id]};
+  const pipe = {description: 'Pipe', qty: '1', unitPrice: '48', work};
+  const draft = createStep('invoices', {
+    jobId: job.id,
+    lines: [pipe, ...lineAt('100')],
+  });
+  const piece = await refused([draft], async () => {
+    await owner.patch(`/expenses/${id}`, {jobId: other.id});
+    await owner.post('/invoices', {jobId: other.id, lines: [pipe]});
+    await owner.delete(`/expenses/${id}`);
+  });
+  expect(piece.write.refusal.message).toMatch('already on another draft');
+  await fix(piece, {});
+  expect((await owner.get(`/invoices/${draft.id}`)).lines).toMatchObject([
+    {description: 'Work'},
+  ]);
+});
