@@ -3,6 +3,8 @@ import {KIND_NAMES} from '~domain/records/kinds';
 import {FIRST_SCHEMA, withLaterFields} from '~domain/records/versions';
 
 const NONE = Object.freeze([]);
+// Each edit copies a table's changes, so past this many they go into a new base.
+const MOST_CHANGES = 50;
 
 const areSame = (group, other) =>
   group.length === other?.length &&
@@ -11,14 +13,14 @@ const areSame = (group, other) =>
 // A group that has not changed stays the `earlier` one, so that its readers do not render again.
 const indexOf = (records, field, earlier) => {
   const index = new Map();
-  for (const record of records) {
+  records.forEach(record => {
     const group = index.get(record[field]);
     if (group) {
       group.push(record);
     } else {
       index.set(record[field], [record]);
     }
-  }
+  });
   earlier?.forEach((group, value) => {
     if (areSame(group, index.get(value))) {
       index.set(value, group);
@@ -27,29 +29,55 @@ const indexOf = (records, field, earlier) => {
   return index;
 };
 
+// Records that many tables share, so that an edit need not copy them.
+const baseOf = byId => ({byId, list: null});
+
+const listOf = (base, changes) => {
+  base.list ??= [...base.byId.values()];
+  const list = changes.size ? base.list.slice() : base.list;
+  changes.forEach((record, id) => {
+    const before = base.byId.get(id);
+    const at = before ? list.indexOf(before) : list.length;
+    list.splice(at, 1, ...(record ? [record] : []));
+  });
+  return list;
+};
+
+const folded = (base, changes) => {
+  const byId = new Map(base.byId);
+  changes.forEach((record, id) =>
+    record ? byId.set(id, record) : byId.delete(id),
+  );
+  return baseOf(byId);
+};
+
 class Table {
   indexes = new Map();
   list = null;
 
+  // `changes` has, by id, what differs from `base`: null for a record that is gone.
   // `earlier` holds the indexes of the tables that this one was made from.
-  constructor(rows = new Map(), earlier = new Map()) {
+  constructor(base, changes = new Map(), earlier = new Map()) {
+    this.base = base;
+    this.changes = changes;
     this.earlier = earlier;
-    this.rows = rows;
   }
 
   get(id) {
-    return this.rows.get(id);
+    return this.changes.has(id)
+      ? this.changes.get(id) ?? undefined
+      : this.base.byId.get(id);
   }
 
   get all() {
-    this.list ??= [...this.rows.values()];
+    this.list ??= listOf(this.base, this.changes);
     return this.list;
   }
 
   // The records whose `field` is `value`. The index is built when first used.
   by(field, value) {
     if (!this.indexes.has(field)) {
-      const index = indexOf(this.rows.values(), field, this.earlier.get(field));
+      const index = indexOf(this.all, field, this.earlier.get(field));
       this.indexes.set(field, index);
       this.earlier.delete(field);
     }
@@ -58,28 +86,24 @@ class Table {
 
   // `entries` are `[id, record]`, with null for a record that is gone.
   with(entries) {
-    const rows = new Map(this.rows);
-    for (const [id, record] of entries) {
-      if (record) {
-        rows.set(id, record);
-      } else {
-        rows.delete(id);
-      }
-    }
-    return new Table(rows, new Map([...this.earlier, ...this.indexes]));
+    const changes = new Map([...this.changes, ...entries]);
+    const earlier = new Map([...this.earlier, ...this.indexes]);
+    return changes.size > MOST_CHANGES
+      ? new Table(folded(this.base, changes), new Map(), earlier)
+      : new Table(this.base, changes, earlier);
   }
 }
 
-export const EMPTY_TABLES = Object.fromEntries(
-  KIND_NAMES.map(kind => [kind, new Table()]),
-);
-
 // What a start opens. It makes no pair for each record, as edits would.
 export const tableOf = lists => {
-  const rows = new Map();
-  lists.forEach(list => list.forEach(record => rows.set(record.id, record)));
-  return new Table(rows);
+  const byId = new Map();
+  lists.forEach(list => list.forEach(record => byId.set(record.id, record)));
+  return new Table(baseOf(byId));
 };
+
+export const EMPTY_TABLES = Object.fromEntries(
+  KIND_NAMES.map(kind => [kind, tableOf([])]),
+);
 
 // `edits` maps a kind to its entries. Other tables stay the same objects.
 export const editTables = (tables, edits) => ({
