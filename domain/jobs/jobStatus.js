@@ -64,10 +64,11 @@ export const isToBeInvoiced = (job, invoices) => {
     return false;
   }
   const billed = invoices.filter(billsTheQuote);
+  // Most finished jobs have a final invoice, and then need no arithmetic.
   return (
     !billed.length ||
-    (isPositive(leftToBill(job, invoices)) &&
-      !billed.some(invoice => isFinalInvoice(invoice, job, invoices)))
+    (!billed.some(invoice => isFinalInvoice(invoice, job, invoices)) &&
+      isPositive(leftToBill(job, invoices)))
   );
 };
 

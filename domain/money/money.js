@@ -4,9 +4,12 @@ import {currencyOfCountry} from './currencies.js';
 
 export const ZERO = '0.00';
 
+// big.js parses a plain 0 each time that it is given one.
+const BIG_ZERO = Big(0);
+
 export const toAmount = value => {
-  const rounded = Big(value).round(2, Big.roundHalfUp);
-  return rounded.eq(0) ? ZERO : rounded.toFixed(2);
+  const amount = Big(value).toFixed(2, Big.roundHalfUp);
+  return amount === '-0.00' ? ZERO : amount;
 };
 
 // Those that ISO 4217 gives no minor unit.
@@ -24,7 +27,7 @@ export const isPayable = (amount, currency) =>
   Big(amount).eq(payable(amount, currency));
 
 export const sumAmounts = amounts =>
-  toAmount(amounts.reduce((total, amount) => total.plus(amount), Big(0)));
+  toAmount(amounts.reduce((total, amount) => total.plus(amount), BIG_ZERO));
 
 export const sumField = (rows, field) =>
   sumAmounts(rows.map(row => row[field]));
@@ -39,7 +42,7 @@ export const percentOf = (amount, percent) =>
 
 export const compareAmounts = (left, right) => Big(left).cmp(right);
 
-export const isPositive = amount => Big(amount).gt(0);
+export const isPositive = amount => Big(amount).gt(BIG_ZERO);
 
 const formats = new Map();
 
