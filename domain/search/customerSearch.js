@@ -3,6 +3,7 @@ import {
   fold,
   LOCAL_NUMBER_DIGITS,
   matchesQuery,
+  narrows,
   phoneDigitsOf,
   readQuery,
   searchTextOf,
@@ -18,34 +19,49 @@ export const nameKey = customer => {
   return nameKeys.get(customer);
 };
 
-// Folded names compare as plain text, which is far quicker than a collator.
+const PLACE_DIGITS = 7;
+
+// Folded names sort as plain text, which is far quicker than a collator or any comparing function.
+// Each carries its place, which also keeps namesakes in their order.
 export const sortedByName = customers =>
-  [...customers].sort((a, b) => {
-    const [left, right] = [nameKey(a), nameKey(b)];
-    return Number(left > right) - Number(left < right);
-  });
+  customers
+    .map(
+      (customer, at) =>
+        `${nameKey(customer)}\0${String(at).padStart(PLACE_DIGITS, '0')}`,
+    )
+    .sort()
+    .map(key => customers[Number(key.slice(-PLACE_DIGITS))]);
 
-// A list is searched again at each key, so its texts are kept in its order.
-const textsOfList = new WeakMap();
+export const customerTextOf = customer => searchTextOf('customers', customer);
 
-const textsOf = customers => {
-  if (!textsOfList.has(customers)) {
-    textsOfList.set(
-      customers,
-      customers.map(customer => searchTextOf('customers', customer)),
-    );
+// For each list, `all` of it and what its `last` search found, as `{customers, texts}`.
+const searched = new WeakMap();
+
+const matchesAmong = ({customers, texts}, readings) => {
+  const found = {customers: [], texts: [], readings};
+  for (let at = 0; at < texts.length; at += 1) {
+    if (matchesQuery(readings, texts[at])) {
+      found.customers.push(customers[at]);
+      found.texts.push(texts[at]);
+    }
   }
-  return textsOfList.get(customers);
+  return found;
 };
 
-// `customers` must not be changed in place afterwards.
+// Neither `customers` nor the answer may be changed in place afterwards.
 export const searchCustomers = (customers, query) => {
   if (!query.trim()) {
     return customers;
   }
   const readings = readQuery(query);
-  const texts = textsOf(customers);
-  return customers.filter((_, at) => matchesQuery(readings, texts[at]));
+  const {all, last} = searched.get(customers) ?? {
+    all: {customers, texts: customers.map(customerTextOf)},
+  };
+  // One more letter can only drop some of the last answer.
+  const among = last && narrows(readings, last.readings) ? last : all;
+  const found = matchesAmong(among, readings);
+  searched.set(customers, {all, last: found});
+  return found.customers;
 };
 
 // A shorter run of digits would match the ends of strangers' numbers.

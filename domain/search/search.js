@@ -1,7 +1,12 @@
 // Search that ignores case, accents, punctuation and how a phone number is written.
 import {KINDS} from '../records/kinds.js';
 
-const UNACCENTED = {
+// A phone's keyboard curls quotation marks as they are typed.
+const SIMPLER = {
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
   ł: 'l',
   ø: 'o',
   đ: 'd',
@@ -14,14 +19,11 @@ const UNACCENTED = {
 
 const BEYOND_ASCII = /[^\0-\x7f]/;
 
-// A phone's keyboard curls quotation marks as they are typed.
+// Accents come apart from their letters, and are dropped.
 const simplified = text =>
   text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[łøđßæıœς]/g, letter => UNACCENTED[letter]);
+    .replace(/[\u0300-\u036f‘’“”łøđßæıœς]/g, sign => SIMPLER[sign] ?? '');
 
 export const fold = text => {
   const lower = text.toLowerCase();
@@ -138,3 +140,11 @@ export const matchesQuery = (readings, text) => {
   }
   return false;
 };
+
+// Whether only texts that match the `earlier` readings can match these.
+export const narrows = (readings, earlier) =>
+  readings.every(words =>
+    earlier.some(parts =>
+      parts.every(part => words.some(word => word.includes(part))),
+    ),
+  );

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {lookalikesOf, searchCustomers} from './customerSearch.js';
+import {lookalikesOf, searchCustomers, sortedByName} from './customerSearch.js';
 import {matchesQuery, readQuery, searchTextOf} from './search.js';
 
 const CUSTOMERS = [
@@ -38,6 +38,30 @@ test('a customer stays in the list at every keystroke of their number', () => {
   for (let length = 2; length <= typed.length; length += 1) {
     assert.ok(found(typed.slice(0, length)).includes('Dana Ruiz'), `${length}`);
   }
+});
+
+test('what was searched for before never changes an answer', () => {
+  const queries = [
+    "o'neil ferry st.",
+    'Ruiz, Dana',
+    'mei-ling',
+    '011 44 20 7946 0958',
+    '8 (916) 123-45-67',
+    '1-518-555-0110',
+  ].flatMap(typed => [...typed].map((_, at) => typed.slice(0, at + 1)));
+  for (const earlier of queries) {
+    for (const query of queries) {
+      found(earlier);
+      const afresh = namesOf(searchCustomers([...CUSTOMERS], query));
+      assert.deepEqual(found(query), afresh, `${earlier}, then ${query}`);
+    }
+  }
+});
+
+test('names sort without case or accents, a shorter one first, and namesakes keep their order', () => {
+  const names = ['Zoe', 'ann lee', 'Émile', 'Ann', 'Anna', 'ANN', 'Ann 2', 'Ed'];
+  assert.deepEqual(namesOf(sortedByName(names.map(name => ({name})))), [
+    'Ann', 'ANN', 'Ann 2', 'ann lee', 'Anna', 'Ed', 'Émile', 'Zoe']);
 });
 
 test('a zero that starts a few digits is a digit, or a dialling prefix at the start of a number', () => {

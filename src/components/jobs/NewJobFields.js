@@ -18,8 +18,8 @@ import {
   isWholePhone,
   lookalikesOf,
   searchCustomers,
-  sortedByName,
 } from '~domain/search/customerSearch';
+import {useCustomersByName} from '~hooks/useCustomersByName';
 import {useTable} from '~hooks/useRecords';
 import {AddressFields} from './AddressFields';
 
@@ -41,8 +41,7 @@ const ChosenCustomer = ({customer, onClear}) => {
 const TypedCustomer = ({onChoose, autoFocus, askEmail}) => {
   const {values, setValues, setFieldValue} = useForm();
   const {customerName, customerPhone} = values;
-  const {all} = useTable('customers');
-  const sorted = useMemo(() => sortedByName(all), [all]);
+  const sorted = useCustomersByName();
   const found = useMemo(
     () => (customerName.trim() ? searchCustomers(sorted, customerName) : []),
     [sorted, customerName],

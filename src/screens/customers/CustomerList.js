@@ -4,16 +4,15 @@ import {useNavigation} from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import {BlankState} from '~components/kit';
 import {RecordBrowser} from '~components/records/RecordBrowser';
-import {searchCustomers, sortedByName} from '~domain/search/customerSearch';
+import {searchCustomers} from '~domain/search/customerSearch';
 import {phoneDigitsOf} from '~domain/search/search';
 import {useAccount} from '~hooks/useAccount';
-import {useTable} from '~hooks/useRecords';
+import {useCustomersByName} from '~hooks/useCustomersByName';
 import {CustomerDetail} from './CustomerPage';
 import {CustomerTile} from './CustomerTile';
 
 const useCustomerGroups = query => {
-  const {all} = useTable('customers');
-  const sorted = useMemo(() => sortedByName(all), [all]);
+  const sorted = useCustomersByName();
   return useMemo(() => {
     const found = searchCustomers(sorted, query);
     return {
