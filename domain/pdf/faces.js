@@ -1,9 +1,16 @@
-// The fonts that come with the app. A weight's second has most letters that its first lacks.
+// The fonts that come with the app. A weight's second has most letters that its first lacks, and
+// its third is the everyday part of the second, which is far quicker to open.
 // The server has the rest: see server/paper/fontLibrary.js.
 export const PDF_FACES = {
-  regular: ['Poppins-Regular', 'DejaVuSans'],
-  bold: ['Poppins-SemiBold', 'DejaVuSans-Bold'],
+  regular: ['Poppins-Regular', 'DejaVuSans', 'DejaVuSans-Everyday'],
+  bold: ['Poppins-SemiBold', 'DejaVuSans-Bold', 'DejaVuSans-Bold-Everyday'],
 };
+
+// All but everyday Latin, Greek and Cyrillic, and their punctuation. After a change, run scripts/slimFonts.js.
+export const UNUSUAL =
+  /[^\0-\u024F\u02BB\u02BC\u0259\u0386\u0388-\u038A\u038C\u038E-\u03A1\u03A3-\u03CE\u0400-\u045F\u0490-\u04E9\u1EA0-\u1EF9\u2010-\u2026₫€₴₸₽№™−]/gu;
+
+export const isEveryday = text => text.search(UNUSUAL) < 0;
 
 export const isBundledFont = name =>
   Object.values(PDF_FACES).flat().includes(name);

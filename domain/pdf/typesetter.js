@@ -1,5 +1,5 @@
 // Turns text into lines of a given width, choosing fonts that have its letters.
-import {PDF_FACES, printable} from './faces.js';
+import {isEveryday, PDF_FACES, printable} from './faces.js';
 import {loadShapersFor, openFace} from './fontFiles.js';
 
 // For a code that is no letter in any script.
@@ -42,7 +42,7 @@ export const createTypesetter = (sources, country) => {
 
   // The fonts that a paragraph needs, best first.
   const facesFor = async (paragraph, weight) => {
-    const [usual, wide] = PDF_FACES[weight];
+    const [usual, widest, everyday] = PDF_FACES[weight];
     const faces = [await openFace(usual, sources)];
     const letters = [...new Set(paragraph)];
     const lacking = () =>
@@ -50,6 +50,7 @@ export const createTypesetter = (sources, country) => {
     if (!lacking().length) {
       return faces;
     }
+    const wide = isEveryday(paragraph) ? everyday : widest;
     if (lacking().some(letter => !BEYOND_WIDE.test(letter))) {
       faces.push(await openFace(wide, sources));
     }

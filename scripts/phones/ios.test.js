@@ -84,8 +84,11 @@ test('iOS: each background wake is permitted, and starts the code with no scene'
   );
 });
 
-test('iOS: every font is copied and registered', () => {
-  assert.deepEqual(info.UIAppFonts.toSorted(), FONT_FILES);
+test('iOS: every font is copied, and those of the screens are registered', () => {
+  assert.deepEqual(
+    info.UIAppFonts.toSorted(),
+    FONT_FILES.filter(font => font.startsWith('Poppins')),
+  );
   for (const font of FONT_FILES) {
     assert.ok(resources.includes(`src/assets/fonts/${font}`), font);
   }

@@ -4,12 +4,12 @@ import subsetFont from 'subset-font';
 // A font's copyright, licence and the licence's address.
 const LEGAL_NAMES = [0, 13, 14];
 
-// With no `letters`, it keeps every glyph.
-export const slimFont = (file, {letters, variationAxes} = {}) =>
+// With no `letters`, it keeps every glyph. `without` names more tables to drop.
+export const slimFont = (file, {letters, variationAxes, without = []} = {}) =>
   subsetFont(file, letters, {
     targetFormat: 'truetype',
     noHinting: true,
-    dropTables: ['BASE', 'JSTF', 'MATH', 'vhea', 'vmtx'],
+    dropTables: ['BASE', 'JSTF', 'MATH', 'vhea', 'vmtx', ...without],
     preserveNameIds: LEGAL_NAMES,
     keepAllGlyphs: !letters,
     variationAxes,

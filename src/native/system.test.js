@@ -81,7 +81,7 @@ test("the PDF's fonts are read from where this platform bundles them", async () 
   const heads = (await Promise.all(names.map(readPdfFont))).map(font =>
     Buffer.from(font, 'base64').toString('hex', 0, 4),
   );
-  expect(heads).toEqual(Array(4).fill('00010000'));
+  expect(heads).toEqual(Array(6).fill('00010000'));
 });
 
 test('an engine with no TextDecoder gets one that reads the names in a font', async () => {

@@ -1,14 +1,10 @@
 // Fetches the fonts that the business's text needs, so that its PDFs can be made with no signal.
-import {printable} from '~domain/pdf/faces';
+import {isEveryday, printable, UNUSUAL} from '~domain/pdf/faces';
 import {createPacer} from '~utils/pacer';
 import {fetchedFontsOf} from './fetchedFonts';
 
 const QUIET_MS = 3000;
 const AFTER_FAILURE_MS = 60000;
-
-// The bundled fonts have these: everyday Latin, Greek and Cyrillic, and their punctuation.
-const UNUSUAL =
-  /[^\0-\u024F\u0391-\u03A1\u03A3-\u045F\u1EA0-\u1EF9\u2010-\u2026€]/gu;
 
 // The text that a paper can show. A kind that is printed gets a line here.
 const PRINTED = {
@@ -37,7 +33,7 @@ export const startFontsAhead = (device, {quietMs = QUIET_MS} = {}) => {
   const gatherFrom = async (table, fields, pause) => {
     for (const record of table.all.filter(each => !read.has(each))) {
       const text = JSON.stringify(fields.map(field => record[field]));
-      if (text.search(UNUSUAL) >= 0) {
+      if (!isEveryday(text)) {
         printable(text)
           .match(UNUSUAL)
           ?.forEach(letter => wanted.add(letter));
