@@ -11,29 +11,43 @@ import {paint, useLook} from '~theme';
 import {destinationsFor} from './destinations';
 import {MoreDrawer} from './MoreDrawer';
 
-const Destination = memo(({name, label, icon, active, railed, onOpen}) => {
-  const Marker = railed ? RailMarker : BarMarker;
-  const color = active ? 'text' : 'muted';
-  return (
-    <Touch
-      style={railed ? styles.railTarget : styles.barTarget}
-      role="tab"
-      label={label}
-      aria-selected={active}
-      onPress={() => onOpen(name)}>
-      {active && <Marker />}
-      <Icon icon={icon} size={22} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Touch>
-  );
-});
+const Face = memo(({label, icon, color, marker: Marker}) => (
+  <>
+    {Marker && <Marker />}
+    <Icon icon={icon} size={22} color={color} />
+    <Text
+      variant="caption"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}>
+      {label}
+    </Text>
+  </>
+));
+
+// Both faces are drawn and one is shown, so that changing tab draws no icon or text again.
+const Destination = memo(({name, label, icon, active, railed, onOpen}) => (
+  <Touch
+    style={railed ? styles.railTarget : styles.barTarget}
+    role="tab"
+    label={label}
+    aria-selected={active}
+    onPress={() => onOpen(name)}>
+    <View style={[styles.face, active && styles.unseen]}>
+      <Face {...{label, icon}} color="muted" />
+    </View>
+    <View
+      aria-hidden
+      style={[styles.face, StyleSheet.absoluteFill, !active && styles.unseen]}>
+      <Face
+        {...{label, icon}}
+        color="text"
+        marker={railed ? RailMarker : BarMarker}
+      />
+    </View>
+  </Touch>
+));
 
 const Frame = steadyFrame(({railed, top, bottom, left, right, children}) => {
   const {shadows} = useLook();
@@ -98,17 +112,11 @@ export const DestinationBar = memo(({current, onOpen, ...insets}) => {
   );
 });
 
-const TARGET = {alignItems: 'center', justifyContent: 'center', gap: 3};
-
 const styles = StyleSheet.create({
-  barTarget: {
-    ...TARGET,
-    minHeight: 60,
-    minWidth: 48,
-    flexGrow: 1,
-    flexShrink: 1,
-  },
-  railTarget: {...TARGET, width: 91, minHeight: 66},
+  barTarget: {minHeight: 60, minWidth: 48, flexGrow: 1, flexShrink: 1},
+  railTarget: {width: 91, minHeight: 66},
+  face: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 3},
+  unseen: {opacity: 0},
 });
 
 // The bar takes its own room, so that no screen's content is ever under it.
