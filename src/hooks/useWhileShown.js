@@ -72,6 +72,27 @@ export const useShownView = () => {
   return (use(ScreenContext) ?? device).view;
 };
 
+// Its children hear of a changed record once the frame that shows it elsewhere is drawn,
+// so that a tap's answer does not wait for figures to be worked out again.
+export const AFrameBehind = ({children}) => {
+  const screen = use(ScreenContext);
+  const view = useShownView();
+  const behind = useMemo(
+    () => ({...screen, view: copyOf(view.get)}),
+    [screen, view],
+  );
+
+  useLayoutEffect(() => {
+    const {catchUp} = behind.view;
+    catchUp();
+    return view.subscribe(() =>
+      requestAnimationFrame(() => setTimeout(catchUp)),
+    );
+  }, [view, behind]);
+
+  return <ScreenContext value={behind}>{children}</ScreenContext>;
+};
+
 export const useWhileShown = (subscribe, read) => {
   const navigation = use(ScreenContext)?.navigation;
   const watch = useCallback(

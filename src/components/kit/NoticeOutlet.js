@@ -1,6 +1,6 @@
 // Draws the current toast and question.
 import {useCallback, useEffect, useId, useSyncExternalStore} from 'react';
-import {AccessibilityInfo, ScrollView} from 'react-native';
+import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -16,6 +16,7 @@ import {TapShield, useShieldOnLeaving, useShieldOnOpening} from './TapShield';
 import {Text} from './Text';
 
 // One that is `high` lies over the header, clear of work at the bottom of the screen.
+// Only its buttons take taps, so it never blocks what is under it.
 const Toast = ({toast}) => {
   const {message, action, tone, high} = toast;
   const {colors, shadows} = useLook();
@@ -36,16 +37,18 @@ const Toast = ({toast}) => {
   };
 
   return (
-    <ToastArea style={high ? {top: top + 8} : {bottom: bottom + 88}}>
-      <ToastBox
+    <View pointerEvents="box-none" style={[styles.toastArea, high ? {top: top + 8} : {bottom: bottom + 88}]}>
+      <View
+ pointerEvents="box-none"
         role={tone === 'danger' ? 'alert' : 'status'}
-        style={{
+        style={[styles.toast, {
+          backgroundColor: colors.card,
           boxShadow: shadows.floating,
           borderColor: colors[tone ?? 'accent'],
-        }}>
-        <ToastText>
+        }]}>
+        <View pointerEvents="none" style={styles.toastText}>
           <Text>{message}</Text>
-        </ToastText>
+        </View>
         {[action]
           .flat()
           .filter(Boolean)
@@ -57,8 +60,8 @@ const Toast = ({toast}) => {
               onPress={() => act(each)}
             />
           ))}
-      </ToastBox>
-    </ToastArea>
+      </View>
+    </View>
   );
 };
 
@@ -147,29 +150,19 @@ export const NoticeOutlet = () => {
 const WIDE = {maxWidth: 520};
 const DIALOG_CONTENT = {padding: 20, gap: 18};
 
-// Only a toast's button takes taps, so a toast never blocks what is under it.
-const ToastArea = styled.View.attrs({pointerEvents: 'box-none'})`
-  position: absolute;
-  left: 16px;
-  right: 16px;
-  align-items: center;
-`;
-
-const ToastBox = styled.View.attrs({pointerEvents: 'box-none'})`
-  width: 100%;
-  max-width: 480px;
-  flex-direction: row;
-  align-items: center;
-  border-width: 1px;
-  border-left-width: 4px;
-  border-radius: 12px;
-  background-color: ${paint('card')};
-`;
-
-const ToastText = styled.View.attrs({pointerEvents: 'none'})`
-  flex: 1;
-  padding: 14px;
-`;
+const styles = StyleSheet.create({
+  toastArea: {position: 'absolute', left: 16, right: 16, alignItems: 'center'},
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderRadius: 12,
+  },
+  toastText: {flex: 1, padding: 14},
+});
 
 const Scrim = styled.View`
   flex: 1;

@@ -10,6 +10,12 @@ import {ClockButton} from '~screens/time/ClockButton';
 import {CaptureButtons, SNUG} from './cards/CaptureButtons';
 import {useMyStop} from './cards/useMyStop';
 
+const CaptureRow = memo(({style}) => (
+  <Row wrap style={style}>
+    <CaptureButtons />
+  </Row>
+));
+
 // With a visit of their own, its card has these two.
 export const LooseCapture = memo(({visitCardShown, style}) => {
   const {canChange} = useAccount();
@@ -18,11 +24,7 @@ export const LooseCapture = memo(({visitCardShown, style}) => {
   return (
     canChange('runJobs') &&
     hasJobs &&
-    !(stop && visitCardShown) && (
-      <Row wrap style={style}>
-        <CaptureButtons />
-      </Row>
-    )
+    !(stop && visitCardShown) && <CaptureRow style={style} />
   );
 });
 

@@ -6,6 +6,9 @@ export const inOrder = (cards, order) => [
   ...cards.filter(card => !order.includes(card.key)),
 ];
 
+export const withoutHidden = (cards, {hidden}) =>
+  cards.filter(card => !hidden.includes(card.key));
+
 export const moved = (keys, index, by) => {
   const next = [...keys];
   next.splice(index + by, 0, ...next.splice(index, 1));

@@ -6,7 +6,7 @@ import {usePeople} from '~hooks/usePeople';
 import {usePreference} from '~hooks/usePreference';
 import {useView} from '~hooks/useRecords';
 import {runningEntryIn} from '~screens/time/useClocking';
-import {inOrder, moved} from './arrangement';
+import {inOrder, moved, withoutHidden} from './arrangement';
 import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 
 const AS_FIRST = {order: [], hidden: []};
@@ -23,28 +23,34 @@ const phoneOrderOf = (running, alone) => {
   return alone ? TODAY_ALONE : TODAY;
 };
 
-export const useCards = () => {
-  const {memberId, can} = useAccount();
-  const office = can('reports');
-  const running = useView(({tables}) => !!runningEntryIn(tables, memberId));
-  const {columns, short} = useLayout();
+// The role's cards, and what the member has chosen about them. A tap of the clock changes neither.
+export const useCardChoice = () => {
+  const office = useAccount().can('reports');
   const alone = usePeople().bookable.length < 2;
-  const usualOrder =
-    office && (columns === 1 || short)
-      ? phoneOrderOf(running, alone)
-      : AS_FIRST.order;
   const officeCards = alone ? SOLO_CARDS : OFFICE_CARDS;
   const cards = office ? officeCards : TECHNICIAN_CARDS;
   const [chosen, choose] = usePreference(
     office ? 'officeCards' : 'technicianCards',
     AS_FIRST,
   );
+  return {office, alone, cards, chosen, choose};
+};
+
+export const useCards = () => {
+  const {office, alone, cards, chosen, choose} = useCardChoice();
+  const {memberId} = useAccount();
+  const running = useView(({tables}) => !!runningEntryIn(tables, memberId));
+  const {columns, short} = useLayout();
+  const usualOrder =
+    office && (columns === 1 || short)
+      ? phoneOrderOf(running, alone)
+      : AS_FIRST.order;
   return useMemo(() => {
     const {order, hidden} = chosen;
     const all = inOrder(cards, order.length ? order : usualOrder);
     return {
       all,
-      shown: all.filter(card => !hidden.includes(card.key)),
+      shown: withoutHidden(all, chosen),
       move: (index, by) =>
         choose({
           hidden,

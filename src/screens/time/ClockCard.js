@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import styled from 'styled-components/native';
 import {Banner, Card, Icon, Row, Stack, Text, Touch} from '~components/kit';
 import {startOfWeek} from '~domain/calendar/calendar';
 import {durationText, minutesIn, weekSheetOf} from '~domain/time/timesheet';
@@ -13,7 +12,7 @@ import {useLayout} from '~hooks/useLayout';
 import {useNow, useToday} from '~hooks/useNow';
 import {useRelated} from '~hooks/useRecords';
 import {steadyButton, useSteady} from '~hooks/useSteady';
-import {paint} from '~theme';
+import {sharedStyle, useLook} from '~theme';
 import {ClockButton} from './ClockButton';
 import {DeletedJobBanners} from './DeletedJobBanners';
 import {Stopwatch} from './Stopwatch';
@@ -62,13 +61,14 @@ const ClockFace = memo(
     onClockOut,
   }) => {
     const running = !!since;
+    const {colors} = useLook();
     const Lead = useLayout().fontScale > 1.3 ? Stack : Row;
 
     return (
-      <Frame
+      <Card
         label="Your clock"
         fill={running ? 'mint' : 'card'}
-        $running={running}
+        style={edged(running ? colors.mintBorder : colors.card)}
         gap={4}>
         {running && (
           <Text variant="small" color="success">
@@ -111,7 +111,7 @@ const ClockFace = memo(
           )}
           {week && <WeekLink />}
         </Row>
-      </Frame>
+      </Card>
     );
   },
 );
@@ -138,10 +138,7 @@ export const ClockCard = ({button = true, week = true}) => {
   );
 };
 
-const Frame = styled(Card)`
-  border-width: 1px;
-  border-color: ${props => paint(props.$running ? 'mintBorder' : 'card')(props)};
-`;
+const edged = sharedStyle(borderColor => ({borderWidth: 1, borderColor}));
 
 const styles = StyleSheet.create({
   foot: {marginBottom: -12},

@@ -1,10 +1,10 @@
 // Tells the member of time whose job was deleted while their clock ran, and lets them place it.
-import {memo, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useJobOptions} from '~components/jobs/useJobOptions';
 import {Banner, PickerPanel, showingFailure, showToast} from '~components/kit';
 import {formatInstant} from '~domain/calendar/calendar';
 import {useAccount} from '~hooks/useAccount';
-import {useReadTables, useRelated} from '~hooks/useRecords';
+import {useDerived, useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {shortened} from '~utils/shortened';
 import {updateStep} from '~utils/steps';
@@ -45,8 +45,16 @@ const DeletedJobBanner = ({entry, zone}) => {
 
 export const DeletedJobBanners = memo(() => {
   const {memberId, business} = useAccount();
-  return useRelated('timeEntries', 'memberId', memberId)
-    .filter(entry => entry.deletedJobTitle)
+  const strays = useDerived(
+    useCallback(
+      ({timeEntries}) =>
+        timeEntries
+          .by('memberId', memberId)
+          .filter(entry => entry.deletedJobTitle),
+      [memberId],
+    ),
+  );
+  return strays
     .map(entry => (
       <DeletedJobBanner key={entry.id} entry={entry} zone={business.timeZone} />
     ));

@@ -1,4 +1,5 @@
 // What has stalled among the records, as items of Needs attention, the most urgent first.
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {mostUrgentFirst, urgencyOf} from '~domain/jobs/urgency';
 import {isPositive} from '~domain/money/money';
 import {callsToMake} from '~domain/schedule/calls';
@@ -30,6 +31,11 @@ const detailOf = ({title, facts, said}, count, amount, days) => {
   return amount ? amount + oldest : `${title} and ${count - 1} more`;
 };
 
+// A save leaves most lists as they were.
+const keptUrgency = weakMapMemoize((rows, today, zone) =>
+  urgencyOf(rows, {today, zone}),
+);
+
 // With one row, the button goes straight to its fix. With more, to their list.
 const listItem = (name, tables, context) => {
   const {one, after = '', sum, tier} = CONCERNS[name];
@@ -38,7 +44,7 @@ const listItem = (name, tables, context) => {
   if (!rows.length) {
     return [];
   }
-  const urgency = urgencyOf(rows, context);
+  const urgency = keptUrgency(rows, context.today, context.zone);
   const first = list.look(rows[0], {...context, tables});
   const opens = ['Figure', {name}];
   const label = first.fix.short ?? first.fix.label;

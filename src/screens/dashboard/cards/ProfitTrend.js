@@ -13,8 +13,10 @@ import Svg, {
 import isSame from 'fast-deep-equal';
 import {monthAround} from '~domain/financials/periods';
 import {seriesOf} from '~domain/financials/report';
+import {ZERO} from '~domain/money/money';
 import {useLook} from '~theme';
-import {useFigureContext, useProjection} from '../figures/useFigures';
+import {selectProjection} from '../figures/projection';
+import {useFigureContext, useSummary} from '../figures/useFigures';
 
 const HEIGHT = 64;
 const INSET = 5;
@@ -72,11 +74,24 @@ const Plot = memo(({series, today, width}) => {
   );
 }, isSame);
 
+// All that the line is drawn from. Most saves change none of it.
+const amountsOf = (tables, context) =>
+  Object.fromEntries(
+    Object.entries(selectProjection(tables, context).termRows).map(
+      ([term, rows]) => [
+        term,
+        rows
+          .filter(({amount}) => amount !== ZERO)
+          .map(({day, amount}) => ({day, amount})),
+      ],
+    ),
+  );
+
 const Trend = ({width}) => {
   const context = useFigureContext();
   const {today} = context;
   // A save shows first, and the line follows.
-  const termRows = useDeferredValue(useProjection(context).termRows);
+  const termRows = useDeferredValue(useSummary(amountsOf, context));
   const series = useMemo(
     () => seriesOf(termRows, monthAround(today)),
     [termRows, today],
