@@ -1,5 +1,5 @@
 // One customer: a screen on a phone, and the right pane on a tablet.
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -87,6 +87,20 @@ const Balance = memo(({id}) => {
   );
 });
 
+// The page opens on its header and contact card, and these follow.
+const Dealings = ({customer}) =>
+  useDeferredValue(true, false) && (
+    <>
+      <Balance id={customer.id} />
+      <MoneyOnVoids customer={customer} />
+      {customerSections.map(({name, component: Section}) => (
+        <SectionBoundary key={name} name={name}>
+          <Section customer={customer} />
+        </SectionBoundary>
+      ))}
+    </>
+  );
+
 const FoundCustomer = ({customer, onDeleted}) => {
   const {business, canChange} = useAccount();
   const {navigate} = useNavigation();
@@ -133,13 +147,7 @@ const FoundCustomer = ({customer, onDeleted}) => {
         />
       )}
       <Contact customer={customer} onEdit={editable && edit} />
-      <Balance id={customer.id} />
-      <MoneyOnVoids customer={customer} />
-      {customerSections.map(({name, component: Section}) => (
-        <SectionBoundary key={name} name={name}>
-          <Section customer={customer} />
-        </SectionBoundary>
-      ))}
+      <Dealings customer={customer} />
     </Page>
   );
 };
