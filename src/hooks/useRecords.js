@@ -12,12 +12,12 @@ export const useView = select => {
 };
 
 // Something small that a steady `derive(tables)` makes. It renders again only when that differs in content.
-export const useDerived = derive =>
+export const useDerived = (derive, isAlike = isSame) =>
   useView(
     useMemo(
       () =>
-        lruMemoize(({tables}) => derive(tables), {resultEqualityCheck: isSame}),
-      [derive],
+        lruMemoize(({tables}) => derive(tables), {resultEqualityCheck: isAlike}),
+      [derive, isAlike],
     ),
   );
 
@@ -33,9 +33,13 @@ export const useReadTables = () => {
 // A table has `.all`, `.get(id)` and `.by(field, value)`. Copy before you sort.
 export const useTable = kind => useView(({tables}) => tables[kind]);
 
-// Applying the queue again makes copies of the same records, which need not be drawn again.
+// The server keeps a record's stamps to itself, and no screen reads them.
+const readsTheSame = (record, other) =>
+  isSame({...record, stamps: null}, {...other, stamps: null});
+
+// Applying the queue again, and the server's answer to a save, give copies that need not be drawn again.
 export const useRecord = (kind, id) =>
-  useDerived(useCallback(tables => tables[kind].get(id), [kind, id]));
+  useDerived(useCallback(tables => tables[kind].get(id), [kind, id]), readsTheSame);
 
 export const useRelated = (kind, field, value) =>
   useView(({tables}) => tables[kind].by(field, value));

@@ -36,16 +36,15 @@ import {MoneyOnVoids} from './MoneyOnVoids';
 import {useBalanceOwed} from './useBalanceOwed';
 import {useCustomerActions} from './useCustomerActions';
 
-const UNSENT = <UnsentPill />;
+const UnsentMark = ({id}) => useIsUnsent(id) && <UnsentPill />;
 
 const Contact = ({customer, onEdit}) => {
   const {country} = useBusiness();
-  const unsent = useIsUnsent(customer.id);
   const {name, phoneE164, email, address, notes} = customer;
   return (
     <TitledCard
       title="Contact"
-      right={unsent && UNSENT}
+      right={<UnsentMark id={customer.id} />}
       link={onEdit && {label: 'Edit', onPress: onEdit}}>
       <Fact icon={User} color="text">
         {name}
