@@ -31,6 +31,9 @@ const PHONE = {
 };
 const NOW = '2027-03-09T14:24:08.000Z';
 
+const nextFrame = () =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+
 describe('on a phone', () => {
   let site;
   let owner;
@@ -104,6 +107,7 @@ describe('on a phone', () => {
     const drawnBy = async step => {
       Text.mockClear();
       await act(() => device.outbox.save(step));
+      await act(nextFrame);
       return Text.mock.calls
         .map(([{children}]) => children)
         .filter(text => !/^(Dashboard|Tue, Mar 9|Offline|View)/.test(text));
@@ -125,6 +129,17 @@ describe('on a phone', () => {
         expect.stringMatching(/jobs|invoices|schedule|profit|attention/),
       ]),
     );
+  });
+
+  test('the button answers a clock-out, and the cards follow a frame later', async () => {
+    await openDashboard();
+    const frames = jest.spyOn(global, 'requestAnimationFrame');
+    frames.mockImplementation(() => {});
+    fireEvent.press(screen.getByLabelText('Clock out'));
+    await screen.findByLabelText('Clock in');
+    expect(screen.getByText('1:24:08')).toBeTruthy();
+    frames.mock.calls.forEach(([draw]) => draw());
+    expect(await screen.findByText('Not clocked in')).toBeTruthy();
   });
 
   test('a card that fails leaves the others standing, and can be tried again', async () => {
