@@ -3,7 +3,13 @@ import {after, before, test} from 'node:test';
 import fc from 'fast-check';
 import {addMs, HOUR_MS} from '../../domain/calendar/calendar.js';
 import {JOB_PARTS, KINDS} from '../../domain/records/kinds.js';
-import {newJob, newMember, newOwner, sentInvoice} from '../../testing/api.js';
+import {
+  newJob,
+  newMember,
+  newOwner,
+  sentInvoice,
+  subscribe,
+} from '../../testing/api.js';
 import {follower} from '../../testing/follower.js';
 import {startTestServer} from '../../testing/server.js';
 
@@ -125,6 +131,46 @@ test('through random work, the feed leaves each role with exactly what its lists
     await assertInStep(device);
     assert.ok(device.held.documents.size > 0);
   }
+});
+
+test('people who share one read each get their own part of it', async context => {
+  const owner = await newOwner(site);
+  await subscribe(owner, {plan: 'unlimited'});
+  const crew = [];
+  for (let count = 0; count < 3; count += 1) {
+    crew.push(await newMember(site, owner, 'technician'));
+  }
+  const [, ann, joiner] = crew.map(({member}) => member.id);
+  const job = await newJob(owner, {assigneeIds: [ann]});
+  const addPhoto = () =>
+    owner.post('/documents', {kind: 'photo', jobId: job.id});
+  await addPhoto();
+  const devices = [...crew, owner].map(follower);
+  await Promise.all(devices.map(device => device.pull()));
+  await addPhoto();
+  await sentInvoice(owner, job.id, 100);
+  await owner.patch(`/jobs/${job.id}`, {assigneeIds: [ann, joiner]});
+
+  // As if all of them asked in the same instant.
+  const reads = {};
+  context.mock.method(
+    site.server,
+    'shareRead',
+    (key, read) => (reads[key] ??= read()),
+  );
+  for (const device of devices) {
+    await device.pull();
+    await assertInStep(device);
+  }
+  assert.deepEqual(
+    devices.map(({held}) => [held.documents.size, held.invoices.size]),
+    [
+      [0, 0],
+      [2, 0],
+      [2, 0],
+      [2, 1],
+    ],
+  );
 });
 
 test("a technician's feed holds no money, no notes and no trace of other jobs", async () => {

@@ -108,17 +108,22 @@ export const logPage = async (server, member, cursor, headCounter) => {
       ({memberIds}) => !isOffice(member) && memberIds.includes(member.id),
     );
 
-  const recordSet = new RecordSet(server, member);
   const linked = rescoped.flatMap(job => job.linked);
   const wholeJobs = [
     ...touched.flatMap(write => write.revived),
     ...rescoped.map(({jobId}) => jobId),
   ];
-  const mark = await recordSet.addInOrder(
-    {rows: [...rows, ...linked], wholeJobs},
-    from,
+  // Those of one role need the same rows, unless they gained or lost a job.
+  const reader = rescoped.length ? member.id : member.role;
+  const {recordSet, mark} = await server.shareRead(
+    `rows of ${member.businessId} for ${reader} at ${headCounter} after ${JSON.stringify(cursor)}`,
+    async () => {
+      const set = new RecordSet(server, member);
+      const wanted = {rows: [...rows, ...linked], wholeJobs};
+      return {recordSet: set, mark: await set.addInOrder(wanted, from)};
+    },
   );
-  const {changes, hidden} = await recordSet.forMember();
+  const {changes, hidden} = await recordSet.forMember(member);
 
   const sent = new Set(
     Object.entries(changes).flatMap(([kind, records]) =>

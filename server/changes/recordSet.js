@@ -137,8 +137,8 @@ export class RecordSet {
   }
 
   // `changes` is what the member may see, by kind. `hidden` is the rest.
-  async forMember() {
-    const {db, member, now} = this;
+  async forMember(member = this.member) {
+    const {db, now} = this;
     const pairs = [...this.pairs.values()];
     const reach = await reachFor(db, member, pairs);
     const changes = {};
