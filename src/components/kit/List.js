@@ -38,11 +38,12 @@ export const List = ({
   onRefresh,
   gap = 12,
   padding = 16,
+  drawsAhead = true,
   ...rest
 }) => (
   <FlashList
     testID="list"
-    drawDistance={DRAWN_AHEAD}
+    drawDistance={drawsAhead ? DRAWN_AHEAD : 0}
     keyExtractor={byId}
     CellRendererComponent={cellWith(gap)}
     keyboardShouldPersistTaps="handled"

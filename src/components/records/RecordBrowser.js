@@ -8,6 +8,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -61,12 +62,30 @@ const EMPTY = <Empty />;
 const OLDER = <Older />;
 const SteadyList = memo(List);
 
+// New results start at the top. Until they are scrolled, only the rows in view
+// are drawn, since the next key would replace the others unseen.
+const useNewResults = (query, filter) => {
+  const ref = useRef(null);
+  const results = useMemo(() => ({query, filter}), [query, filter]);
+  const [scrolled, setScrolled] = useState(results);
+  useEffect(() => {
+    ref.current?.scrollToOffset({offset: 0, animated: false});
+  }, [results]);
+  return {
+    ref,
+    drawsAhead: scrolled === results,
+    // Spare rows are drawn too, and scrolling needs only one.
+    maxItemsInRecyclePool: 1,
+    onScroll: useSteady(({nativeEvent}) => {
+      if (nativeEvent.contentOffset.y > 0) {
+        setScrolled(results);
+      }
+    }),
+  };
+};
+
 const Rows = ({chosenId, onOpen}) => {
   const {records, query, filter, header, older, tile} = use(Found);
-  const rows = useRef(null);
-  useEffect(() => {
-    rows.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query, filter.value]);
   const renderRow = useCallback(
     record =>
       createElement(tile, {record, onOpen, selected: record.id === chosenId}),
@@ -74,7 +93,7 @@ const Rows = ({chosenId, onOpen}) => {
   );
   return (
     <SteadyList
-      ref={rows}
+      {...useNewResults(query, filter.value)}
       gap={10}
       data={records}
       onRefresh={useRefresh()}

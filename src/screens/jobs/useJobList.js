@@ -12,14 +12,21 @@ export const useJobList = (status, query) => {
   const invoices = useTable('invoices');
 
   const sorted = useMemo(() => sortedJobs(jobs.all), [jobs]);
-  const groups = useMemo(() => {
-    const found = searchJobs(sorted, id => customers.get(id), query);
+  // Apart from the search, so that a key works out no job's billing again.
+  const everything = useMemo(() => {
     const invoicesOf = id => invoices.by('jobId', id);
     return JOB_FILTERS.filter(({needs = 'work'}) => can(needs)).map(filter => ({
       ...filter,
-      jobs: found.filter(job => filter.takes(job, invoicesOf)),
+      jobs: sorted.filter(job => filter.takes(job, invoicesOf)),
     }));
-  }, [sorted, customers, invoices, query, can]);
+  }, [sorted, invoices, can]);
+  const groups = useMemo(() => {
+    const found = new Set(searchJobs(sorted, id => customers.get(id), query));
+    return everything.map(group => ({
+      ...group,
+      jobs: group.jobs.filter(job => found.has(job)),
+    }));
+  }, [everything, sorted, customers, query]);
 
   // Until a filter is chosen, a search looks through every job.
   const named = value => groups.find(group => group.value === value);
