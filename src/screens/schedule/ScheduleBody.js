@@ -6,13 +6,15 @@ import {DayView} from './DayView';
 import {ListView} from './ListView';
 import {MonthView} from './month/MonthView';
 import {Tray} from './Tray';
+import {useDay} from './useChosenDay';
 import {WeekView} from './week/WeekView';
 
 const Calendar = ({
-  shown: {view, day, week, crew, chosenPerson, visits, setDay, turn},
+  shown: {view, month, week, crew, chosenPerson, visits, setDay, turn},
   width,
   onMonthDay,
 }) => {
+  const day = useDay();
   const {wide, short} = useLayout();
   if (view === 'list') {
     return <ListView day={day} visits={visits} onDay={setDay} onSwipe={turn} />;
@@ -20,7 +22,7 @@ const Calendar = ({
   if (view === 'month') {
     return (
       <MonthView
-        month={`${day.slice(0, 7)}-01`}
+        month={month}
         visits={visits}
         bars={wide && !short}
         onDay={onMonthDay}

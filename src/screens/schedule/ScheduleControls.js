@@ -15,7 +15,7 @@ import {WeekStrip} from './WeekStrip';
 const WIDTH_FOR = {toBook: 390, strip: 880, arrows: 980};
 
 export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
-  const {view, day, today} = shown;
+  const {view, month, today} = shown;
   const {editable} = useBoard();
   const {wide, short, width, fontScale} = useLayout();
   const inOneLine = short || width >= WIDTH_FOR.strip * fontScale;
@@ -27,11 +27,11 @@ export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
   const strip =
     !headed &&
     (view === 'month' ? (
-      <MonthStepper day={day} onTurn={shown.turn} onPick={pickDate} />
+      <MonthStepper month={month} onTurn={shown.turn} onPick={pickDate} />
     ) : (
       <WeekStrip
         week={shown.week}
-        day={day}
+        month={month}
         marksDay={view !== 'week'}
         onDay={view === 'week' ? shown.showDay : shown.setDay}
         onMonth={pickDate}
@@ -71,8 +71,8 @@ export const ScheduleControls = ({shown, tray, cramped, onSheet}) => {
       {!strip && (
         <Chip
           icon={Calendar}
-          label={formatDay(day, 'MMMM')}
-          aria-label={`Choose a date, ${formatDay(day, 'MMMM')}`}
+          label={formatDay(month, 'MMMM')}
+          aria-label={`Choose a date, ${formatDay(month, 'MMMM')}`}
           onPress={pickDate}
         />
       )}

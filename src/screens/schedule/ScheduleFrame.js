@@ -15,6 +15,7 @@ import {openScreen} from '~routes/navigation';
 import {paint} from '~theme';
 import {countOf} from '~utils/countOf';
 import {useBoard} from './boardContext';
+import {useDay} from './useChosenDay';
 
 const HeaderContext = createContext(null);
 
@@ -33,8 +34,9 @@ const NamedAction = steadyButton(({icon, label, ...rest}) => (
 ));
 
 const Subtitle = () => {
-  const {view, day, today, firstDay, week, chosenPerson} =
+  const {view, today, firstDay, week, chosenPerson} =
     useContext(HeaderContext).shown;
+  const day = useDay();
   const count = view === 'day' && countOf(week.get(day).length, 'visit');
   return [
     {week: weekText(firstDay, today), month: formatDay(day, 'MMMM YYYY')}[

@@ -1,13 +1,14 @@
 // The Schedule tab. Its `day` param opens it on that day, and `sheet=calls` on the calls to make.
-import {useEffect, useMemo, useState} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {Banner} from '~components/kit';
+import {startOfWeek} from '~domain/calendar/calendar';
 import {recentSince} from '~domain/records/workingSet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
-import {useTable} from '~hooks/useRecords';
+import {useBusiness, useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {useVisitChanges} from '~hooks/useVisitChanges';
 import {useWorkingWeek} from '~hooks/useWorkingWeek';
@@ -24,12 +25,13 @@ import {ScheduleFrame} from './ScheduleFrame';
 import {ScheduleSheet} from './ScheduleSheet';
 import {useVisitMenu} from './sheets/VisitMenu';
 import {useAbsences} from './timeOff/useAbsences';
+import {DayContext, useChosenDay} from './useChosenDay';
 import {usePlacing} from './usePlacing';
 import {useScheduledVisits} from './useScheduledVisits';
 import {useShownSchedule} from './useShownSchedule';
 import {useTray} from './useTray';
 
-export const SchedulePage = ({route, navigation}) => {
+const Board = memo(({wantsCalls, navigation, ...period}) => {
   const {business, can, canChange} = useAccount();
   const zone = business.timeZone;
   const editable = canChange('runJobs');
@@ -42,8 +44,8 @@ export const SchedulePage = ({route, navigation}) => {
   const customers = useTable('customers');
   const people = usePeople();
   const visits = useScheduledVisits();
-  const shown = useShownSchedule(route.params, visits, people);
-  const {day, today, span, showDay} = shown;
+  const shown = useShownSchedule(period, visits, people);
+  const {today, span, readDay, showDay} = shown;
   const showPerson = shown.filters && shown.showPerson;
   const {hours, worksOn} = useWorkingWeek();
   const {absencesOn, awayOn} = useAbsences(people, shown.personId);
@@ -55,7 +57,6 @@ export const SchedulePage = ({route, navigation}) => {
   const onSheet = useSteady((name, details) =>
     setSheet(name && {name, details}),
   );
-  const wantsCalls = route.params?.sheet === 'calls';
   useEffect(() => {
     if (wantsCalls) {
       onSheet('calls');
@@ -72,10 +73,10 @@ export const SchedulePage = ({route, navigation}) => {
     place({job: tray.chosen}, target);
   });
   // From today, the form looks ahead for the first gap.
-  const anyTime = day === today ? {} : {day};
+  const anyTime = () => (readDay() === today ? {} : {day: readDay()});
   const choose = useSteady(id =>
     id && shown.view === 'list'
-      ? place({job: jobs.get(id)}, anyTime)
+      ? place({job: jobs.get(id)}, anyTime())
       : tray.choose(id),
   );
   const onMonthDay = useSteady(tapped =>
@@ -132,7 +133,7 @@ export const SchedulePage = ({route, navigation}) => {
       <DragProvider onDrop={drop}>
         <ScheduleFrame
           {...{shown, tray, roomy, cramped, onSheet}}
-          onBook={() => book(anyTime)}>
+          onBook={() => book(anyTime())}>
           <View style={[styles.page, roomy ? styles.roomy : styles.tight]}>
             <ScheduleControls {...{shown, tray, cramped, onSheet}} />
             {shown.chosenPerson && shown.view !== 'day' && !wide && !short && (
@@ -169,6 +170,22 @@ export const SchedulePage = ({route, navigation}) => {
         )}
       </DragProvider>
     </BoardContext>
+  );
+});
+
+export const SchedulePage = ({route: {params}, navigation}) => {
+  const {day, ...choice} = useChosenDay(params);
+  const {weekStartsOn} = useBusiness();
+  return (
+    <DayContext value={day}>
+      <Board
+        {...choice}
+        firstDay={startOfWeek(day, weekStartsOn)}
+        month={`${day.slice(0, 7)}-01`}
+        wantsCalls={params?.sheet === 'calls'}
+        navigation={navigation}
+      />
+    </DayContext>
   );
 };
 

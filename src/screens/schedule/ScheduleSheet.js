@@ -10,10 +10,12 @@ import {EVERYONE, personOption} from './personOption';
 import {CallListSheet} from './sheets/CallListSheet';
 import {MonthSheet} from './sheets/MonthSheet';
 import {MoveDaySheet} from './sheets/MoveDaySheet';
+import {useDay} from './useChosenDay';
 import {useNoToast} from './useNoToast';
 
 export const ScheduleSheet = ({sheet, shown, visits, onSheet}) => {
-  const {day, personId} = shown;
+  const {personId} = shown;
+  const day = useDay();
   const {people, editable} = useBoard();
   useNoToast();
   const close = () => onSheet(null);

@@ -9,6 +9,7 @@ import {useBoard} from './boardContext';
 import {DayButton} from './DayButton';
 import {partAt, useDropZone} from './drag/dragContext';
 import {DragSurface} from './drag/DragSurface';
+import {useDay} from './useChosenDay';
 
 const MonthButton = steadyButton(({month, onPress}) => (
   <Touch
@@ -22,8 +23,25 @@ const MonthButton = steadyButton(({month, onPress}) => (
   </Touch>
 ));
 
-export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
-  const {zone, today, awayOn} = useBoard();
+const Days = ({week, marksDay, onDay}) => {
+  const {today, awayOn} = useBoard();
+  const day = useDay();
+  return [...week].map(([each, pieces], index) => (
+    <DayButton
+      named
+      key={index}
+      day={each}
+      count={pieces.length}
+      chosen={marksDay && each === day}
+      away={awayOn(each)}
+      isToday={each === today}
+      onPress={onDay}
+    />
+  ));
+};
+
+export const WeekStrip = ({week, month, marksDay, onDay, onMonth, onSwipe}) => {
+  const {zone} = useBoard();
   const area = useDropZone({
     locate: (point, {piece}) => ({
       day: startDayFor(piece, partAt([...week.keys()], point), zone),
@@ -31,24 +49,13 @@ export const WeekStrip = ({week, day, marksDay, onDay, onMonth, onSwipe}) => {
   });
   return (
     <DragSurface name="strip" onSwipe={onSwipe} style={styles.strip}>
-      <MonthButton month={`${day.slice(0, 7)}-01`} onPress={onMonth} />
+      <MonthButton month={month} onPress={onMonth} />
       <View
         ref={area}
         testID="week strip"
         collapsable={false}
         style={styles.days}>
-        {[...week].map(([each, pieces], index) => (
-          <DayButton
-            named
-            key={index}
-            day={each}
-            count={pieces.length}
-            chosen={marksDay && each === day}
-            away={awayOn(each)}
-            isToday={each === today}
-            onPress={onDay}
-          />
-        ))}
+        <Days {...{week, marksDay, onDay}} />
       </View>
     </DragSurface>
   );

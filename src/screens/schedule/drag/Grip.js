@@ -4,7 +4,8 @@ import {Pressable, StyleSheet} from 'react-native';
 import {holdsToDrag} from '~native/dragTouches';
 import {useDrag} from './dragContext';
 
-export const Grip = ({
+// Gives the props of a Pressable, for what is drawn by the dozen.
+export const useGrip = ({
   item,
   label,
   onPress,
@@ -24,18 +25,18 @@ export const Grip = ({
   };
   // A mouse starts no gesture by resting.
   const restMouse = () => drag.isHeld() || onHold();
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      delayPressIn={0}
-      onPressIn={press}
-      onPress={() => onPress()}
-      onLongPress={onHold && !holdsToDrag ? restMouse : undefined}
-      style={({pressed}) => [pressed && styles.pressed, style]}
-      {...rest}
-    />
-  );
+  return {
+    role: 'button',
+    'aria-label': label,
+    delayPressIn: 0,
+    onPressIn: press,
+    onPress: () => onPress(),
+    onLongPress: onHold && !holdsToDrag ? restMouse : undefined,
+    style: ({pressed}) => [pressed && styles.pressed, style],
+    ...rest,
+  };
 };
+
+export const Grip = props => <Pressable {...useGrip(props)} />;
 
 const styles = StyleSheet.create({pressed: {opacity: 0.65}});

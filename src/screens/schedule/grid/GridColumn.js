@@ -1,6 +1,6 @@
 // One person's day on the time grid: its empty slots and its visits.
 import {memo, useMemo, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {placeInRun, sideBySide} from '~domain/schedule/days';
 import {slotAt} from '~domain/schedule/dragging';
 import {dayText} from '~domain/schedule/wording';
@@ -8,7 +8,7 @@ import {useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {useLook} from '~theme';
 import {useBoard} from '../boardContext';
-import {Grip} from '../drag/Grip';
+import {useGrip} from '../drag/Grip';
 import {ClosedHours} from './ClosedHours';
 import {frameOf} from './geometry';
 import {VisitBlock} from './VisitBlock';
@@ -25,6 +25,14 @@ const EmptySlots = memo(({label, place, minuteHeight}) => {
     touched.current = locationY >= 0 ? slotAt(locationY / minuteHeight) : null;
     setShown(touched.current);
   };
+  const button = useGrip({
+    label,
+    item: {place},
+    onPressIn: touch,
+    onPressOut: () => setShown(null),
+    onPress: () => book({...place(), ...touched.current}),
+    style: StyleSheet.absoluteFill,
+  });
 
   return (
     <>
@@ -39,14 +47,7 @@ const EmptySlots = memo(({label, place, minuteHeight}) => {
           ]}
         />
       )}
-      <Grip
-        label={label}
-        item={{place}}
-        onPressIn={touch}
-        onPressOut={() => setShown(null)}
-        onPress={() => book({...place(), ...touched.current})}
-        style={StyleSheet.absoluteFill}
-      />
+      <Pressable {...button} />
     </>
   );
 });

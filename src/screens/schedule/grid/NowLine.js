@@ -10,7 +10,7 @@ import {GUTTER} from './geometry';
 
 const HEIGHT = 18;
 
-export const NowLine = ({columns, minuteHeight}) => {
+const Line = ({columns, minuteHeight}) => {
   const {zone, today} = useBoard();
   const minute = minuteOn(today, useNow(), zone);
   const {colors} = useLook();
@@ -48,6 +48,11 @@ export const NowLine = ({columns, minuteHeight}) => {
       </View>
     </>
   );
+};
+
+export const NowLine = props => {
+  const {today} = useBoard();
+  return props.columns.some(({day}) => day === today) && <Line {...props} />;
 };
 
 const styles = StyleSheet.create({

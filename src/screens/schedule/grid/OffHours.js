@@ -14,18 +14,10 @@ const from = pieces => `from ${shortClockText(firstStart(pieces))}`;
 const until = pieces =>
   `until ${shortClockText(Math.max(...pieces.map(piece => piece.to)))}`;
 
-const Pointer = ({pieces, when, icon, style, onShow}) =>
-  pieces.length > 0 && (
-    <Touch
-      onPress={() => onShow(firstStart(pieces))}
-      style={[styles.pointer, style]}>
-      <Pill
-        label={`${pieces.length} ${when(pieces)}`}
-        tone="info"
-        icon={icon}
-      />
-    </Touch>
-  );
+const POINTERS = {
+  top: {icon: ArrowUp, when: until},
+  bottom: {icon: ArrowDown, when: from},
+};
 
 // The grid calls `ref.current(top, bottom)` with the minutes that it has in view.
 export const OffHours = ({ref, pieces, hours, onShow}) => {
@@ -39,23 +31,24 @@ export const OffHours = ({ref, pieces, hours, onShow}) => {
     },
     [hours],
   );
-  return (
-    <>
-      <Pointer
-        pieces={pieces.filter(piece => piece.to <= before)}
-        when={until}
-        icon={ArrowUp}
-        style={styles.top}
-        onShow={onShow}
-      />
-      <Pointer
-        pieces={pieces.filter(piece => piece.from >= after)}
-        when={from}
-        icon={ArrowDown}
-        style={styles.bottom}
-        onShow={onShow}
-      />
-    </>
+  const beyond = {
+    top: pieces.filter(piece => piece.to <= before),
+    bottom: pieces.filter(piece => piece.from >= after),
+  };
+  return Object.entries(POINTERS).map(
+    ([edge, {icon, when}]) =>
+      beyond[edge].length > 0 && (
+        <Touch
+          key={edge}
+          onPress={() => onShow(firstStart(beyond[edge]))}
+          style={[styles.pointer, styles[edge]]}>
+          <Pill
+            label={`${beyond[edge].length} ${when(beyond[edge])}`}
+            tone="info"
+            icon={icon}
+          />
+        </Touch>
+      ),
   );
 };
 

@@ -22,8 +22,6 @@ import {OffHours} from './OffHours';
 const HOURS = Array.from({length: 24}, (_, hour) => shortClockText(hour * 60));
 const SIDE_EDGE = 24;
 
-const Scroller = steadyFrame(ScrollView);
-
 const Hours = memo(({height}) => {
   const borderColor = useLook().colors.border;
   return HOURS.map(hour => (
@@ -34,6 +32,38 @@ const Hours = memo(({height}) => {
     </View>
   ));
 });
+
+// All that another day leaves as it was.
+const Frame = steadyFrame(
+  ({
+    area,
+    onLayout,
+    drags,
+    onSwipe,
+    hourHeight,
+    nowLine,
+    pointers,
+    children,
+    ...scroll
+  }) => (
+    <View
+      ref={area}
+      testID="time grid"
+      collapsable={false}
+      onLayout={onLayout}
+      style={styles.fill}>
+      <ScrollView tabIndex={0} {...scroll}>
+        <DragSurface name="grid" drags={drags} onSwipe={onSwipe}>
+          <Hours height={hourHeight} />
+          <View style={styles.columns}>{children}</View>
+          {nowLine}
+        </DragSurface>
+      </ScrollView>
+      {pointers}
+    </View>
+  ),
+  ['nowLine', 'pointers'],
+);
 
 // `onSide(direction)` runs when a drag rests at the left or right edge.
 export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
@@ -113,7 +143,7 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
   const firstDay = columns[0].day;
   useEffect(() => showWork({unlessInView: true}), [firstDay, showWork]);
 
-  const measure = ({nativeEvent}) => {
+  const measure = useSteady(({nativeEvent}) => {
     const opening = !height.current;
     // A browser gives a covered screen no height.
     height.current = nativeEvent.layout.height || height.current;
@@ -121,41 +151,36 @@ export const TimeGrid = ({columns, width, onSwipe, onSide}) => {
       showWork({unlessInView: false});
     }
     offHours.current?.(...minutesInView());
-  };
+  });
 
   return (
-    <View
-      ref={area}
-      testID="time grid"
-      collapsable={false}
+    <Frame
+      ref={scroller}
+      {...watch}
+      {...{area, onSwipe}}
+      onScroll={scrolled}
       onLayout={measure}
-      style={styles.fill}>
-      <Scroller ref={scroller} tabIndex={0} {...watch} onScroll={scrolled}>
-        <DragSurface name="grid" drags={editable} onSwipe={onSwipe}>
-          <Hours height={minuteHeight * 60} />
-          <View style={styles.columns}>
-            {columns.map((column, index) => (
-              <GridColumn
-                key={index}
-                column={column}
-                minuteHeight={minuteHeight}
-                width={(width - GUTTER) / columns.length}
-              />
-            ))}
-            <Landing columns={columns} minuteHeight={minuteHeight} />
-          </View>
-          {columns.some(column => column.day === today) && (
-            <NowLine columns={columns} minuteHeight={minuteHeight} />
-          )}
-        </DragSurface>
-      </Scroller>
-      <OffHours
-        ref={offHours}
-        pieces={pieces}
-        hours={hours}
-        onShow={minute => scrollTo(Math.max(0, minute - 60) * minuteHeight)}
-      />
-    </View>
+      drags={editable}
+      hourHeight={minuteHeight * 60}
+      nowLine={<NowLine columns={columns} minuteHeight={minuteHeight} />}
+      pointers={
+        <OffHours
+          ref={offHours}
+          pieces={pieces}
+          hours={hours}
+          onShow={minute => scrollTo(Math.max(0, minute - 60) * minuteHeight)}
+        />
+      }>
+      {columns.map((column, index) => (
+        <GridColumn
+          key={index}
+          column={column}
+          minuteHeight={minuteHeight}
+          width={(width - GUTTER) / columns.length}
+        />
+      ))}
+      <Landing columns={columns} minuteHeight={minuteHeight} />
+    </Frame>
   );
 };
 

@@ -1,10 +1,10 @@
 // A visit on the time grid. It says as much as its size allows.
 import {memo} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {clashWord} from '~domain/schedule/timeOff';
 import {runText, shortTimeText} from '~domain/schedule/wording';
 import {useBoard} from '../boardContext';
-import {Grip} from '../drag/Grip';
+import {useGrip} from '../drag/Grip';
 import {TileMark} from '../tiles/TileMark';
 import {useVisitTile} from '../tiles/useVisitTile';
 import {MOST_TEXT_SCALE, roomIn, titleRows} from './geometry';
@@ -44,9 +44,12 @@ export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
       : facts.map(text => ({text, lines: 1})),
   );
 
+  const button = useGrip(
+    grip([title, ...facts], [styles.block, slim && styles.slim, place]),
+  );
+
   return (
-    <Grip
-      {...grip([title, ...facts], [styles.block, slim && styles.slim, place])}>
+    <Pressable {...button}>
       {rows.map((row, index) => (
         <Text
           key={index}
@@ -64,7 +67,7 @@ export const VisitBlock = ({piece, run, minuteHeight, columnWidth}) => {
       ))}
       {icon && <TileMark icon={icon} person={person} />}
       {editable && !piece.runsOn && <Handle style={look.handle} />}
-    </Grip>
+    </Pressable>
   );
 };
 

@@ -8,8 +8,8 @@ import {steadyButton} from '~hooks/useSteady';
 
 const Arrow = steadyButton(IconButton);
 
-export const MonthStepper = ({day, onTurn, onPick}) => {
-  const name = formatDay(day, 'MMMM YYYY');
+export const MonthStepper = ({month, onTurn, onPick}) => {
+  const name = formatDay(month, 'MMMM YYYY');
   return (
     <Row spread>
       <Arrow

@@ -1,14 +1,8 @@
 // The icon in a tile's corner.
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Icon} from '~components/kit';
 
-export const TileMark = memo(({icon, person}) => (
-  <View style={styles.corner}>
-    <Icon icon={icon} size={12} color={person.colors.text} />
-  </View>
+export const TileMark = memo(({icon: Glyph, person}) => (
+  <Glyph aria-hidden size={12} color={person.colors.text} style={CORNER} />
 ));
 
-const styles = StyleSheet.create({
-  corner: {position: 'absolute', right: 3, bottom: 7},
-});
+const CORNER = {position: 'absolute', right: 3, bottom: 7};
