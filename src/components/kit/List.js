@@ -43,7 +43,7 @@ export const List = ({
 }) => (
   <FlashList
     testID="list"
-    drawDistance={drawsAhead ? DRAWN_AHEAD : 0}
+    drawDistance={drawsAhead ? DRAWN_AHEAD : PAST_A_GAP}
     keyExtractor={byId}
     CellRendererComponent={cellWith(gap)}
     keyboardShouldPersistTaps="handled"
@@ -69,4 +69,6 @@ export const List = ({
 const STAY_AT_TOP = {disabled: true};
 // As on a phone. In a browser FlashList would draw twice as far.
 const DRAWN_AHEAD = 250;
+// Enough that some row is always cut off, so that a keyboard or screen reader scrolls on.
+const PAST_A_GAP = 8;
 const HEADER = {paddingBottom: 12};
