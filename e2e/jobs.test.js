@@ -66,6 +66,26 @@ test('case 23: search ignores case, accents and phone formats, and names stay te
   }
 });
 
+test('a search draws only the rows in view, and draws ahead once they are scrolled', async () => {
+  const owner = await newOwner(rig.site);
+  for (let number = 10; number < 40; number += 1) {
+    await owner.post('/customers', {name: `Harbor ${number}`});
+  }
+  await owner.post('/customers', {name: 'Abbot'});
+  const page = await rig.openAs(owner);
+  await openTab(page, 'Customers');
+  const row = number => button(page, new RegExp(`Harbor ${number}`));
+  await row(21).waitFor();
+  await search(page, 'harbor');
+  await row(21).waitFor({state: 'detached'});
+  await row(17).waitFor();
+  await page
+    .getByTestId('list')
+    .filter({has: row(10)})
+    .evaluate(list => list.scrollBy(0, 10));
+  await row(21).waitFor();
+});
+
 test('a job is made with its customer in one form, and a known caller is not added twice', async () => {
   const owner = await newOwner(rig.site);
   const page = await rig.openAs(owner);

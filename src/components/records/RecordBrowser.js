@@ -4,7 +4,6 @@ import {
   createContext,
   createElement,
   memo,
-  startTransition,
   use,
   useCallback,
   useEffect,
@@ -31,12 +30,12 @@ import {useRefresh} from '~hooks/useSyncStatus';
 import {OlderRecords} from './OlderRecords';
 import {RECORD_SCREENS} from './recordScreens';
 
-// The typed text stays here, so that a letter shows before the list is redrawn.
+// Not a transition: a phone's field shows the letter by itself, so that would only hold back the rows.
 const Search = ({onSearch, ...box}) => {
   const [typed, setTyped] = useState('');
   const type = text => {
     setTyped(text);
-    startTransition(() => onSearch(text.trim()));
+    onSearch(text.trim());
   };
   return (
     <SearchBox maxLength={LIMITS.name} value={typed} onChange={type} {...box} />
