@@ -39,6 +39,14 @@ export const toE164 = (typed, country, field) => {
   return withExtension(number, extension);
 };
 
+export const isSamePhone = (one, other, {country}) => {
+  const [left, right] = [one, other].map(
+    typed =>
+      typeof typed === 'string' && parsePhoneNumberFromString(typed, country),
+  );
+  return !!left && !!right && left.isEqual(right);
+};
+
 // A customer's number, to show or to dial. Null when they have none.
 export const phoneOf = ({phoneE164, phoneExtension}) =>
   withExtension(phoneE164, phoneExtension);

@@ -33,6 +33,18 @@ const unitsOf = (kind, body) => {
   return group ? [group, ...alone] : alone;
 };
 
+// Another spelling of a value that one of the `others` has is that value.
+const speltAsIn = (others, values, kind, {business}) =>
+  Object.fromEntries(
+    Object.entries(values).map(([name, value]) => {
+      const {isSameAs} = KINDS[kind].fields[name] ?? {};
+      const twin = others.find(other =>
+        isSameAs?.(other?.[name], value, business),
+      );
+      return [name, twin ? twin[name] : value];
+    }),
+  );
+
 // What stands if `preferred` wins.
 const outcomeFor = (preferred, sides, merge, schema) => {
   const merged =
@@ -53,12 +65,11 @@ export const settleEdit = (books, {kind, schema}, record, step) => {
     if (!isLate && !isBased) {
       continue;
     }
-    const sides = {
-      base: isBased ? asWritten(kind, basedOn, names) : undefined,
-      theirs: asWritten(kind, record, names),
-      mine: pick(body, names),
-    };
-    const isUnseen = !isSame(sides.base, sides.theirs);
+    const base = isBased ? asWritten(kind, basedOn, names) : undefined;
+    const theirs = asWritten(kind, record, names);
+    const mine = speltAsIn([theirs, base], pick(body, names), kind, books);
+    const sides = {base, theirs, mine};
+    const isUnseen = !isSame(base, theirs);
     if (!isLate && !isUnseen) {
       continue;
     }

@@ -8,6 +8,7 @@
 //   filter     true when a list can be narrowed to one value of it
 //   merge      joins two people's changes to it. See ../edits/merges.js
 //   typedAs    `record => value`, where what is typed into it is stored in several fields
+//   isSameAs   `(one, other, business) => boolean`, where one value has several spellings
 //   byRule     true when its kind's rule decides on a change, not the later edit
 //   since      the number of the migration that added it
 //   private    true when it never leaves the server

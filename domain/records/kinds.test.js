@@ -10,7 +10,7 @@ import {FIRST_SCHEMA, schemaNeededBy} from './versions.js';
 const KIND_KEYS = `noun plural since ability verbs technician held heldWhile dated neededOn namedBy describe
   together whyKept holdsMoney asOf single fields written publicFields searchedFields blank path`;
 const FIELD_KEYS = `type storage schema default since label required notEmpty only search
-  merge typedAs byRule hides filter private keys multiline places names kind onDelete onCleared fields`;
+  merge typedAs isSameAs byRule hides filter private keys multiline places names kind onDelete onCleared fields`;
 
 const strayKeys = (object, known) =>
   Object.keys(object).filter(key => !known.split(/\s+/).includes(key));

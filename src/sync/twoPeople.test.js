@@ -618,3 +618,28 @@ test.each([
     expect(manager.lostOf({id})).toEqual([]);
   },
 );
+
+test('one phone number in two spellings is no clash, and respelling undoes no change', async () => {
+  const {customerId} = job;
+  const {id: siteId} = await owner.post('/sites', {
+    customerId,
+    address: '40 Mill Rd',
+    contactPhone: '212 555 0100',
+  });
+  await manager.goOffline();
+  await owner.patch(`/customers/${customerId}`, {phoneE164: '2125550177 x4'});
+  await owner.patch(`/sites/${siteId}`, {contactPhone: '212 555 0188'});
+  await manager.save([
+    updateStep('customers', customerId, {phoneE164: '(212) 555-0177 ext. 4'}),
+    updateStep('sites', siteId, {contactPhone: '212.555.0100'}),
+  ]);
+  await manager.reconnect();
+  expect([customerId, siteId].flatMap(id => manager.lostOf({id}))).toEqual([]);
+  expect(await owner.get(`/customers/${customerId}`)).toMatchObject({
+    phoneE164: '+12125550177',
+    phoneExtension: '4',
+  });
+  expect((await owner.get(`/sites/${siteId}`)).contactPhone).toBe(
+    '+12125550188',
+  );
+});

@@ -1,5 +1,6 @@
 // The business's own details, numbering and subscription.
 import {zoneNamed} from '../../calendar/calendar.js';
+import {isSamePhone} from '../../contacts/phoneNumbers.js';
 import {LIMITS} from '../../limits.js';
 import {RULE_FIELDS, RULE_STATE} from '../../reminders/fields.js';
 import {
@@ -63,6 +64,7 @@ export default defineKind({
     phone: text({
       label: 'Phone',
       keys: 'phone',
+      isSameAs: isSamePhone,
       schema: phoneSchema,
       required: 'Enter the phone number of your business.',
     }),

@@ -1,6 +1,6 @@
 // Someone whom the business works for.
 import {emailListField} from '../../contacts/emailLists.js';
-import {phoneOf} from '../../contacts/phoneNumbers.js';
+import {isSamePhone, phoneOf} from '../../contacts/phoneNumbers.js';
 import {LIMITS} from '../../limits.js';
 import {LEFT_OUT} from '../../reminders/fields.js';
 import {defineKind} from '../defineKind.js';
@@ -21,6 +21,7 @@ export default defineKind({
       max: 40,
       search: true,
       typedAs: phoneOf,
+      isSameAs: isSamePhone,
     }),
     email: text({
       label: 'Email',

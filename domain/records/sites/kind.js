@@ -1,4 +1,5 @@
 // One of a customer's addresses, with what the crew needs to get in.
+import {isSamePhone} from '../../contacts/phoneNumbers.js';
 import {LIMITS} from '../../limits.js';
 import {defineKind} from '../defineKind.js';
 import {degrees, link, longText, text} from '../fieldTypes.js';
@@ -22,7 +23,12 @@ export default defineKind({
       search: true,
     }),
     contactName: text({label: 'Contact', default: '', search: true}),
-    contactPhone: text({label: 'Contact’s phone', keys: 'phone', max: 40}),
+    contactPhone: text({
+      label: 'Contact’s phone',
+      keys: 'phone',
+      max: 40,
+      isSameAs: isSamePhone,
+    }),
     crewNotes: longText({label: 'Notes for the crew', default: ''}),
     latitude: degrees(90, {label: 'Latitude'}),
     longitude: degrees(180, {label: 'Longitude'}),
