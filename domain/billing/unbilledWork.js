@@ -168,22 +168,27 @@ export const otherBillerOf = (workId, invoiceId, invoices) =>
       lines.some(({work}) => work?.ids.includes(workId)),
   );
 
-// The lines that would bill work a second time, as a device's `tables` stand.
-export const linesBilledAlready = (lines, invoiceId, tables) => {
+// A draft's lines without the work that they would bill a second time, as a device's `tables` stand.
+// `leftOff` has each `{line, rest}` that lost any: `rest` bills what is left of its work, if anything is.
+export const withoutBilledWork = (draft, tables) => {
   const seen = new Set();
   const isOnAnother = (kind, id) => {
     const {invoiceId: billedOn} = tables[kind].get(id) ?? {
-      invoiceId: otherBillerOf(id, invoiceId, tables.invoices.all)?.id,
+      invoiceId: otherBillerOf(id, draft.id, tables.invoices.all)?.id,
     };
-    return !!billedOn && billedOn !== invoiceId;
+    return !!billedOn && billedOn !== draft.id;
   };
-  return lines.filter(({work}) => {
-    const isTaken = work?.ids.some(
-      id => seen.has(id) || isOnAnother(work.kind, id),
-    );
-    if (!isTaken) {
-      work?.ids.forEach(id => seen.add(id));
+  const leftOff = [];
+  const lines = draft.lines.flatMap(line => {
+    const {kind, ids: named = []} = line.work ?? {};
+    const ids = named.filter(id => !seen.has(id) && !isOnAnother(kind, id));
+    ids.forEach(id => seen.add(id));
+    if (ids.length === named.length) {
+      return line;
     }
-    return isTaken;
+    const left = asRecordedNow(draft, tables)({...line, work: {kind, ids}});
+    leftOff.push({line, rest: [left].flat()[0]});
+    return left;
   });
+  return {lines, leftOff};
 };

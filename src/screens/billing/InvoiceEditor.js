@@ -7,6 +7,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import {
   Banner,
   BlankState,
+  confirmAction,
   FormPart,
   Page,
   showingFailure,
@@ -14,9 +15,9 @@ import {
   useForm,
 } from '~components/kit';
 import {MissingRecord} from '~components/records/MissingRecord';
-import {linkForCopyOf} from '~domain/billing/corrections';
 import {dueDateFault} from '~domain/billing/dates';
 import {billedOf, quoteBilledOf} from '~domain/billing/invoicing';
+import {keptVersionOf} from '~domain/billing/keptVersion';
 import {isPositive} from '~domain/money/money';
 import {fieldRefusal} from '~domain/refusals';
 import {useMoney} from '~hooks/useMoney';
@@ -29,12 +30,13 @@ import {
   LaterQuotes,
   useTypedInvoice,
 } from '~screens/quotes/QuotedWork';
+import {leftOffQuestion} from '~utils/leftOffWording';
 import {deleteStep} from '~utils/steps';
 import {EmailInvoiceSheet} from './EmailInvoiceSheet';
 import {JobChoice, TERMS_FIELDS, TermsFields} from './InvoiceFields';
 import {draftValues, newInvoiceValues} from './invoiceForm';
 import {BillFormPage} from './lines/BillFormPage';
-import {billSchemaFor} from './lines/billValues';
+import {billSchemaFor, isBlankLine} from './lines/billValues';
 import {LineFields} from './lines/LineFields';
 import {SumsFields} from './lines/SumsFields';
 import {useBillDraft, useOpenedBill} from './lines/useBillDraft';
@@ -144,7 +146,16 @@ const DraftForm = ({draft, job, asked}) => {
   const [emailing, setEmailing] = useState(null);
 
   const keepAsDraft = async (values, form) => {
-    const {id} = await saveDraft(values, form, linkForCopyOf(current));
+    const lines = values.lines.filter(line => !isBlankLine(line));
+    const {draft: kept, leftOff} = keptVersionOf(
+      {...values, lines},
+      current,
+      readTables(),
+    );
+    if (leftOff.length && !(await confirmAction(leftOffQuestion(leftOff)))) {
+      return;
+    }
+    const {id} = await saveDraft(kept, form);
     showToast('Kept as a new draft');
     showSaved(id);
   };

@@ -12,6 +12,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useMoney} from '~hooks/useMoney';
 import {useTables} from '~hooks/useRecords';
 import {useRescue} from '~hooks/useRescue';
+import {leftOffBullets} from '~utils/leftOffWording';
 import {useOverlapQuestion} from '~screens/time/useOverlapQuestion';
 import {wordsFor} from '~utils/writeWording';
 import {FixField} from './FixField';
@@ -55,7 +56,7 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
     prepare,
     mayStandAlone,
     invoice,
-    dropped,
+    leftOff,
   } = rescue.formFor(piece);
 
   const submit = async body => {
@@ -90,11 +91,9 @@ export const FixSheet = ({piece, onFixed, onClose}) => {
       onSubmit={submit}
       onClose={onClose}>
       <Banner message={write.refusal.message} />
-      {dropped?.length > 0 && (
+      {leftOff?.length > 0 && (
         <TitledCard title="These lines come off">
-          {dropped.map(({qty, description}, index) => (
-            <Text key={index}>{`${qty} × ${description}`}</Text>
-          ))}
+          <Text>{leftOffBullets(leftOff)}</Text>
         </TitledCard>
       )}
       {invoice && (

@@ -19,6 +19,7 @@ import {useAccount} from '~hooks/useAccount';
 import {useTables} from '~hooks/useRecords';
 import {useRescue} from '~hooks/useRescue';
 import {countOf} from '~utils/countOf';
+import {leftOffQuestion} from '~utils/leftOffWording';
 import {APP_OUTDATED} from '~utils/setAside';
 import {bulletsOf, wordsFor} from '~utils/writeWording';
 import {ShareCopyButton} from './ShareCopyButton';
@@ -60,6 +61,15 @@ export const WaitingWrite = ({write, blocks, awaitsServer}) => {
   );
 };
 
+const wholeDraftQuestion = ({op}) => ({
+  title: 'Keep your version as a new draft?',
+  message:
+    op === 'quotes.update'
+      ? 'The quote was sent before your changes arrived. Sending your draft will replace it.'
+      : 'The invoice was sent before your changes arrived, and stays as it is. Void it if your draft should replace it.',
+  action: 'Make a draft',
+});
+
 export const RefusedWrite = ({piece, wasRetried, onFix, onRetry}) => {
   const repairs = useRepairs();
   const rescue = useRescue();
@@ -82,20 +92,16 @@ export const RefusedWrite = ({piece, wasRetried, onFix, onRetry}) => {
     },
     () => repairs.skipStep(write.key),
   );
-  const keepAsDraft = ifAgreed(
-    {
-      title: 'Keep your version as a new draft?',
-      message:
-        step.op === 'quotes.update'
-          ? 'The quote was sent before your changes arrived. Sending your draft will replace it.'
-          : 'The invoice was sent before your changes arrived, and stays as it is. Void it if your draft should replace it.',
-      action: 'Make a draft',
-    },
-    async () => {
+  const keepAsDraft = async () => {
+    const {leftOff} = rescue.draftFor(piece);
+    const question = leftOff.length
+      ? leftOffQuestion(leftOff)
+      : wholeDraftQuestion(step);
+    if (await confirmAction(question)) {
       await rescue.keepAsDraft(piece.key);
       showToast('Saved as a new draft');
-    },
-  );
+    }
+  };
 
   return (
     <Card label={title} edge="danger">

@@ -1,12 +1,9 @@
 // The form that fixes a piece of stranded work, made from its step as last seen.
 // `tables` are always those that the step would meet now.
-import {
-  copiedFieldsOf,
-  linkForCopyOf,
-  replacementsOf,
-} from '~domain/billing/corrections';
+import {copiedFieldsOf, replacementsOf} from '~domain/billing/corrections';
 import {isUnpaid} from '~domain/billing/invoicing';
-import {linesBilledAlready} from '~domain/billing/unbilledWork';
+import {keptVersionOf} from '~domain/billing/keptVersion';
+import {withoutBilledWork} from '~domain/billing/unbilledWork';
 import {isSignature} from '~domain/documents/signatures';
 import {KINDS} from '~domain/records/kinds';
 import {OPERATIONS} from '~domain/records/operations';
@@ -39,9 +36,12 @@ const pathsOf = ({op, body}, {fields}) => {
   );
 };
 
-// The lines of an invoice whose work was billed meanwhile. Fixing it takes them off.
-const linesToDrop = ({id, body}, tables) =>
-  linesBilledAlready(body?.lines ?? [], id, tables);
+// Fixing an invoice takes off the work that was billed meanwhile.
+const unbilledPartOf = ({id, body}, tables) =>
+  withoutBilledWork(
+    {jobId: tables.invoices.get(id)?.jobId, lines: [], ...body, id},
+    tables,
+  );
 
 // `form`, `newDraft` (for an invoice or quote sent meanwhile), or null when only Retry and Discard are left.
 export const remedyFor = ({write, step}, tables) => {
@@ -73,26 +73,26 @@ export const remedyFor = ({write, step}, tables) => {
       ? 'newDraft'
       : null;
   }
-  const dropped = linesToDrop(step, tables);
-  if (dropped.length) {
-    return dropped.length < step.body.lines.length ? 'form' : null;
+  const {lines, leftOff} = unbilledPartOf(step, tables);
+  if (leftOff.length) {
+    return lines.length ? 'form' : null;
   }
   return fields?.expectedTotal || pathsOf(step, write.refusal).length
     ? 'form'
     : null;
 };
 
-export const newDraftSteps = ({write, step: refused}, tables) => {
+// Gives `{steps, leftOff}`.
+export const newDraftOf = ({write, step: refused}, tables) => {
   const {kind} = OPERATIONS[refused.op];
   const sent = tables[kind].get(refused.id);
-  return [
-    ...write.steps.filter(step => step.id !== refused.id),
-    createStep(kind, {
-      ...copiedFieldsOf(sent),
-      ...refused.body,
-      ...(kind === 'quotes' ? {revisesQuoteId: sent.id} : linkForCopyOf(sent)),
-    }),
-  ];
+  const version = {...copiedFieldsOf(sent), ...refused.body};
+  const {draft, leftOff} =
+    kind === 'quotes'
+      ? {draft: {...version, revisesQuoteId: sent.id}, leftOff: []}
+      : keptVersionOf(version, sent, tables);
+  const others = write.steps.filter(step => step.id !== refused.id);
+  return {steps: [...others, createStep(kind, draft)], leftOff};
 };
 
 // A link to a record that has gone is shown, and saved, as none.
@@ -150,13 +150,11 @@ export const fixFormOf = ({write, step, original}, tables) => {
   const paths = pathsOf(step, write.refusal ?? {});
   const added = paths.filter(path => !(path in typed) && !path.includes('.'));
   const correction = correctionOf(typed, tables);
-  const dropped = linesToDrop(step, tables);
+  const {lines, leftOff} = unbilledPartOf(step, tables);
   const initialValues = {
     ...Object.fromEntries(added.map(field => [field, record?.[field] ?? null])),
     ...withoutDeadLinks(typed, fields, tables),
-    ...(dropped.length > 0 && {
-      lines: typed.lines.filter(line => !dropped.includes(line)),
-    }),
+    ...(leftOff.length > 0 && {lines}),
     ...(correction && {invoiceId: correction.id}),
     ...(paths.includes('email') && typed.email === true && {email: ''}),
   };
@@ -183,7 +181,7 @@ export const fixFormOf = ({write, step, original}, tables) => {
     schema,
     prepare,
     stepsFor,
-    dropped,
+    leftOff,
     mayStandAlone: mayHaveNoJob(step),
     invoice: total && record,
   };

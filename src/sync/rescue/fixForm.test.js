@@ -142,6 +142,77 @@ test('changes to an invoice that was sent meanwhile become a new draft', async (
   ).toEqual(['draft 150.00', 'sent 100.00']);
 });
 
+describe('when the invoice that was sent meanwhile bills the same hours', () => {
+  const extra = {description: 'Valve', qty: '1', unitPrice: '30.00'};
+  const laborFor = (...entries) => ({
+    description: 'Labor',
+    qty: String(entries.length),
+    unitPrice: '95.00',
+    work: {kind: 'timeEntries', ids: entries.map(({id}) => id)},
+  });
+  let first, second, sent;
+
+  const editedTo = body =>
+    refused([updateStep('invoices', sent.id, body)], () =>
+      owner.post(`/invoices/${sent.id}/send`),
+    );
+  const kept = async ({key}) => {
+    await phone.rescue.keepAsDraft(key);
+    await synced(phone);
+    return itemsOf('/invoices?status=draft');
+  };
+
+  beforeEach(async () => {
+    const clock = from =>
+      owner.post('/time-entries', {jobId: job.id, ...hour('09', from)});
+    [first, second] = [await clock(14), await clock(16)];
+    sent = await owner.post('/invoices', {
+      jobId: job.id,
+      taxRatePct: 0,
+      discountAmount: '10',
+      lines: [laborFor(first), ...lineAt('100')],
+    });
+  });
+
+  test('the new draft has only what is not yet billed, and no second discount', async () => {
+    const piece = await editedTo({
+      lines: [laborFor(first, second), ...lineAt('100'), extra],
+    });
+    expect(phone.rescue.draftFor(piece).leftOff).toMatchObject([
+      {line: {description: 'Labor', qty: '2'}, rest: {qty: '1'}},
+      {line: {description: 'Work'}},
+    ]);
+    expect(await kept(piece)).toMatchObject([
+      {lines: [laborFor(second), extra], total: '125.00'},
+    ]);
+  });
+
+  test('with nothing left it says to void that one, and then keeps the whole', async () => {
+    const piece = await editedTo({notes: 'As agreed'});
+    await expect(kept(piece)).rejects.toThrow(/already billed.*Void INV-0001/);
+    await owner.post(`/invoices/${sent.id}/void`);
+    await synced(phone);
+    expect(await kept(piece)).toMatchObject([
+      {notes: 'As agreed', total: '185.00'},
+    ]);
+  });
+
+  test('Fix on a second invoice keeps the hours that the first one lacks', async () => {
+    const mine = createStep('invoices', {
+      jobId: job.id,
+      taxRatePct: 0,
+      lines: [laborFor(first, second)],
+    });
+    await owner.delete(`/invoices/${sent.id}`);
+    const piece = await refused([mine], () =>
+      sentInvoice(owner, job.id, 0, {lines: [laborFor(first)]}),
+    );
+    expect(piece.remedy).toBe('form');
+    await fix(piece, {});
+    expect((await owner.get(`/invoices/${mine.id}`)).total).toBe('95.00');
+  });
+});
+
 test('an edit of a deleted job cannot be fixed, and shows what was typed', async () => {
   const {write, title, remedy} = await refused(
     [updateStep('jobs', job.id, {description: 'Gate code 4471'})],

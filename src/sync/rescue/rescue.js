@@ -10,7 +10,7 @@ import {selectUploadsById} from '../files/uploadList';
 import {Overlay} from '../overlay';
 import {idsMadeBy, queueOf} from '../queue';
 import {discarding} from './discard';
-import {fixFormOf, mayHaveNoJob, newDraftSteps, remedyFor} from './fixForm';
+import {fixFormOf, mayHaveNoJob, newDraftOf, remedyFor} from './fixForm';
 import {followUpload} from './followUploads';
 import {needing, verbOf, withoutRecords} from './queueEdits';
 import {expenseAlone} from './receipts';
@@ -84,9 +84,10 @@ export const createRescue = ({store, commit, cache, view, outbox}) => {
     });
 
   // For changes to an invoice that was sent meanwhile.
+  const draftFor = piece => newDraftOf(piece, tablesMetBy(piece));
   const keepAsDraft = key =>
     onPiece(key, (piece, context) =>
-      resending(piece, newDraftSteps(piece, tablesMetBy(piece)), context),
+      resending(piece, draftFor(piece).steps, context),
     );
 
   // `keepExpense` spares a receipt's expense.
@@ -161,6 +162,7 @@ export const createRescue = ({store, commit, cache, view, outbox}) => {
     expenseOf: ({write, step}) => expenseAlone(step, write)?.body,
     obstacleTo: piece => obstacleTo(piece, contextOf(store.getState())),
     fix,
+    draftFor,
     keepAsDraft,
     othersLike,
     moveAll,
