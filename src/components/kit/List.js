@@ -70,5 +70,5 @@ const STAY_AT_TOP = {disabled: true};
 // As on a phone. In a browser FlashList would draw twice as far.
 const DRAWN_AHEAD = 250;
 // Enough that some row is always cut off, so that a keyboard or screen reader scrolls on.
-const PAST_A_GAP = 8;
+const PAST_A_GAP = 5;
 const HEADER = {paddingBottom: 12};
