@@ -7,11 +7,15 @@ import User from 'lucide-react-native/icons/user';
 import {JobStatusPill} from '~components/jobs/JobStatusPill';
 import {Card, Fact, Text, UnsentPill} from '~components/kit';
 import {isPositive, ZERO} from '~domain/money/money';
+import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
 import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
+
+// With larger text, the status would leave the title too little of a line.
+const STACKED_ABOVE_SCALE = 1.3;
 
 // A search gives each row another job. Only the words then change, unless the row's shape does.
 const Frame = steadyFrame(
@@ -24,11 +28,12 @@ const Frame = steadyFrame(
     when,
     billing,
     unsent,
+    stacked,
     ...card
   }) => (
     <Card gap={4} {...card}>
-      <View style={styles.heading}>
-        <Text grow variant="subheading" numberOfLines={2}>
+      <View style={[styles.heading, stacked && styles.stacked]}>
+        <Text grow={!stacked} variant="subheading" numberOfLines={2}>
           {title}
         </Text>
         {status}
@@ -74,6 +79,7 @@ export const JobTile = memo(({record: job, selected, onOpen}) => {
       when={useNextVisit(job)?.when}
       billing={<BillingFact job={job} />}
       unsent={useIsUnsent(job.id)}
+      stacked={useLayout().fontScale > STACKED_ABOVE_SCALE}
       selected={selected}
       onPress={useSteady(() => onOpen(job.id))}
     />
@@ -87,6 +93,7 @@ const styles = StyleSheet.create({
     gap: 8,
     marginBottom: 4,
   },
+  stacked: {flexDirection: 'column', gap: 4},
   line: {
     flexDirection: 'row',
     alignItems: 'center',
