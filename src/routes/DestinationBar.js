@@ -20,7 +20,7 @@ const Face = memo(({label, icon, color, marker: Marker}) => (
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}>
+      maxFontSizeMultiplier={1.1}>
       {label}
     </Text>
   </>

@@ -4,40 +4,45 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import {Button, Row} from '~components/kit';
 import {phoneOf} from '~domain/contacts/phoneNumbers';
+import {useTextRoom} from '~hooks/useLayout';
 import {callNumber, textNumber, writeEmail} from '~native/links';
 
 export const ContactButtons = ({
   customer: {phoneE164, phoneExtension, email},
   callVariant,
-}) =>
-  !!(phoneE164 || email) && (
-    <Row align="stretch">
-      {!!phoneE164 && (
-        <Button
-          grow={1}
-          variant={callVariant ?? 'outline'}
-          icon={Phone}
-          label="Call"
-          onPress={() => callNumber(phoneOf({phoneE164, phoneExtension}))}
-        />
-      )}
-      {!!phoneE164 && (
-        <Button
-          grow={1}
-          variant="outline"
-          icon={MessageSquare}
-          label="Text"
-          onPress={() => textNumber(phoneE164)}
-        />
-      )}
-      {!!email && (
-        <Button
-          grow={1}
-          variant="outline"
-          icon={Mail}
-          label="Email"
-          onPress={() => writeEmail(email)}
-        />
-      )}
-    </Row>
+}) => {
+  const room = useTextRoom(72);
+  return (
+    !!(phoneE164 || email) && (
+      <Row wrap align="stretch">
+        {!!phoneE164 && (
+          <Button
+            style={room}
+            variant={callVariant ?? 'outline'}
+            icon={Phone}
+            label="Call"
+            onPress={() => callNumber(phoneOf({phoneE164, phoneExtension}))}
+          />
+        )}
+        {!!phoneE164 && (
+          <Button
+            style={room}
+            variant="outline"
+            icon={MessageSquare}
+            label="Text"
+            onPress={() => textNumber(phoneE164)}
+          />
+        )}
+        {!!email && (
+          <Button
+            style={room}
+            variant="outline"
+            icon={Mail}
+            label="Email"
+            onPress={() => writeEmail(email)}
+          />
+        )}
+      </Row>
+    )
   );
+};

@@ -82,6 +82,7 @@ export const Button = steadyButton(
           variant={variant === 'outline' ? 'medium' : 'strong'}
           color={ink}
           align="center"
+          maxFontSizeMultiplier={variant === 'header' ? 1.4 : undefined}
           style={working && !icon ? styles.faintCaption : styles.caption}>
           {label}
         </Text>

@@ -2,6 +2,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTextRoom} from '~hooks/useLayout';
 import {useSteady} from '~hooks/useSteady';
 import {sharedStyle, useLook} from '~theme';
 import {FittedFigure} from './FittedFigure';
@@ -53,7 +54,11 @@ export const Card = ({
 
 const Heading = memo(({title, right, linkLabel, onLink}) => (
   <View style={styles.heading}>
-    <Text grow role="heading" aria-level={2} variant="subheading">
+    <Text
+      style={useTextRoom(90)}
+      role="heading"
+      aria-level={2}
+      variant="subheading">
       {title}
     </Text>
     {right}
@@ -122,7 +127,12 @@ const face = sharedStyle((gap, padding, backgroundColor, boxShadow) => ({
 }));
 
 const styles = StyleSheet.create({
-  heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
   link: {
     minHeight: 44,
     minWidth: 44,

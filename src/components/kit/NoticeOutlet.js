@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import styled from 'styled-components/native';
-import {useLayout} from '~hooks/useLayout';
+import {useLayout, useTextRoom} from '~hooks/useLayout';
 import {DialogLayer} from '~native/DialogLayer';
 import {paint, useLook} from '~theme';
 import {hideToast, openOutlet, readNotices, watchNotices} from '~utils/notices';
@@ -20,6 +20,7 @@ import {Text} from './Text';
 const Toast = ({toast}) => {
   const {message, action, tone, high} = toast;
   const {colors, shadows} = useLook();
+  const room = useTextRoom(130);
   const {top, bottom} = useSafeAreaInsets();
 
   useEffect(() => {
@@ -37,16 +38,21 @@ const Toast = ({toast}) => {
   };
 
   return (
-    <View pointerEvents="box-none" style={[styles.toastArea, high ? {top: top + 8} : {bottom: bottom + 88}]}>
+    <View
+      pointerEvents="box-none"
+      style={[styles.toastArea, high ? {top: top + 8} : {bottom: bottom + 88}]}>
       <View
- pointerEvents="box-none"
+        pointerEvents="box-none"
         role={tone === 'danger' ? 'alert' : 'status'}
-        style={[styles.toast, {
-          backgroundColor: colors.card,
-          boxShadow: shadows.floating,
-          borderColor: colors[tone ?? 'accent'],
-        }]}>
-        <View pointerEvents="none" style={styles.toastText}>
+        style={[
+          styles.toast,
+          {
+            backgroundColor: colors.card,
+            boxShadow: shadows.floating,
+            borderColor: colors[tone ?? 'accent'],
+          },
+        ]}>
+        <View pointerEvents="none" style={[room, styles.toastText]}>
           <Text>{message}</Text>
         </View>
         {[action]
@@ -156,12 +162,14 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderWidth: 1,
     borderLeftWidth: 4,
     borderRadius: 12,
   },
-  toastText: {flex: 1, padding: 14},
+  toastText: {padding: 14},
 });
 
 const Scrim = styled.View`

@@ -122,6 +122,7 @@ export const UnderlineTabs = ({options, value, onChange, label}) => {
                 <Text
                   variant="label"
                   align="center"
+                  maxFontSizeMultiplier={1.5}
                   color={active ? 'text' : 'muted'}>
                   {withCount(tab.label, tab.count)}
                 </Text>

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
+import {useLayout} from '~hooks/useLayout';
 import {steadyFrame} from '~hooks/useSteady';
 import {showingFailure} from '~utils/notices';
 import {Row, Stack, Touch} from './layout';
@@ -55,6 +56,8 @@ export const ListRow = ({
   ...rest
 }) => {
   const press = onPress && {as: Touch, onPress: () => showingFailure(onPress)};
+  const isValueUnder = useLayout().fontScale > 1.3;
+  const figure = value !== undefined && <Text variant="strong">{value}</Text>;
   return (
     <Line {...press} {...rest}>
       {left}
@@ -68,9 +71,10 @@ export const ListRow = ({
             {subtitle}
           </Text>
         )}
+        {isValueUnder && figure}
         {children}
       </Stack>
-      {value !== undefined && <Text variant="strong">{value}</Text>}
+      {!isValueUnder && figure}
       {right}
       {onPress && chevron && (
         <Icon icon={ChevronRight} size={18} color="muted" />

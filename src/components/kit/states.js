@@ -13,11 +13,11 @@ import {Stack, Touch} from './layout';
 import {IconTile} from './marks';
 import {Icon, Text} from './Text';
 
-// With both an action and a way to dismiss it, the action goes under the words, which need the width.
+// With large text or a way to dismiss it, the action goes under the words, which need the width.
 export const Banner = ({message, tone = 'warning', icon, action, onClose}) => {
   const {tint, text} = useLook().tones[tone];
-  const {wide, short} = useLayout();
-  const isStacked = !!onClose && !wide && !short;
+  const {wide, short, fontScale} = useLayout();
+  const isStacked = (!!onClose || fontScale > 1.3) && !wide && !short;
   const actionButton = action && (
     <StripAction
       label={action.label}

@@ -7,6 +7,7 @@ import {InvoicePill} from '~components/billing/InvoicePill';
 import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
 import {isUnpaid, isWaitingToSend} from '~domain/billing/invoicing';
 import {useInvoiceRecords} from '~hooks/useInvoice';
+import {useTextRoom} from '~hooks/useLayout';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
@@ -28,6 +29,8 @@ export const InvoiceCard = memo(
   ({record: invoice, selected, onJob, onOpen}) => {
     const {parties, payments} = useInvoiceRecords(invoice);
     const money = useMoney();
+    const titleRoom = useTextRoom(100);
+    const datingRoom = useTextRoom(130);
     const {day} = useLocalWords();
     const lateness = latenessOf(invoice, useToday());
     const unsent = useIsUnsent(invoice.id);
@@ -43,8 +46,8 @@ export const InvoiceCard = memo(
     return (
       <Card gap={6} selected={selected} onPress={() => onOpen(invoice.id)}>
         <Stack gap={0}>
-          <Row align="flex-start">
-            <Text grow variant="subheading" numberOfLines={2}>
+          <Row wrap align="flex-start" style={SNUG}>
+            <Text style={titleRoom} variant="subheading" numberOfLines={2}>
               {title}
             </Text>
             <Text
@@ -65,7 +68,7 @@ export const InvoiceCard = memo(
           </Row>
         </Stack>
         <Row wrap>
-          <Stack style={DATING}>
+          <Stack style={datingRoom}>
             <Fact icon={CalendarClock} color={lateness ? 'danger' : 'muted'}>
               {lateness || datingOf(invoice, day)}
             </Fact>
@@ -87,4 +90,4 @@ export const InvoiceCard = memo(
   },
 );
 
-const DATING = {flexGrow: 1, flexBasis: 130};
+const SNUG = {rowGap: 0};

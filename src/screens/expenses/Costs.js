@@ -26,8 +26,11 @@ import {sumAmounts} from '~domain/money/money';
 import {EXPENSE_CATEGORY_NAMES} from '~domain/records/expenses/kind';
 import {useAccount} from '~hooks/useAccount';
 import {useCapture} from '~hooks/useCapture';
+import {useTextRoom} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
+
+const AT_END = {marginLeft: 'auto'};
 
 const totalOf = expenses => sumAmounts(expenses.map(({amount}) => amount));
 const orderOf = ({date, createdAt}) => `${date}${createdAt}`;
@@ -53,6 +56,7 @@ const ExpenseCard = ({expense, withJob}) => {
   const receipt = useRecord('documents', expense.documentId);
   const job = useRecord('jobs', withJob && expense.jobId);
   const isUnsent = useIsUnsent(expense.id);
+  const room = useTextRoom(90);
   const category = EXPENSE_CATEGORY_NAMES[expense.category];
   const title = expense.note || category;
   const edit = () => navigation.navigate('ExpenseForm', {id: expense.id});
@@ -60,13 +64,13 @@ const ExpenseCard = ({expense, withJob}) => {
     receipt && (() => navigation.navigate('Document', {id: receipt.id}));
   return (
     <Card padding={12} onPress={canChange('work') ? edit : see}>
-      <Row gap={12}>
+      <Row wrap gap={12}>
         {receipt ? (
           <Thumbnail document={receipt} size={48} />
         ) : (
           <IconTile icon={Wallet} size={48} />
         )}
-        <Stack grow gap={0}>
+        <Stack gap={0} style={room}>
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
@@ -89,7 +93,7 @@ const ExpenseCard = ({expense, withJob}) => {
           )}
           {receipt && <ReceiptStanding receipt={receipt} />}
         </Stack>
-        <Stack gap={2} align="flex-end">
+        <Stack gap={2} align="flex-end" style={AT_END}>
           <Text variant="strong">{money(expense.amount)}</Text>
           <BilledPill work={expense} />
           {isUnsent && <UnsentPill />}

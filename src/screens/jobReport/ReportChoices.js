@@ -1,6 +1,7 @@
 // The notes and photos that a job's report can show, to tick.
 import Camera from 'lucide-react-native/icons/camera';
 import {BlankState, Button, List, Row, Stack, Text} from '~components/kit';
+import {useTextRoom} from '~hooks/useLayout';
 import {DocumentCard, TileRow} from '../documents/DocumentMarks';
 import {useTileGrid} from '../documents/useTileGrid';
 
@@ -9,12 +10,13 @@ const Heading = ({title, records, ids, onChange}) => {
   const others = ids.filter(id => !own.includes(id));
   const count = ids.length - others.length;
   const hasAll = count === own.length;
+  const room = useTextRoom(90);
   return (
-    <Row>
+    <Row wrap>
       <Text variant="subheading" role="heading">
         {title}
       </Text>
-      <Text grow variant="small" color="muted">
+      <Text style={room} variant="small" color="muted">
         {count} of {own.length} chosen
       </Text>
       <Button

@@ -20,6 +20,7 @@ import {outstandingOf} from '~domain/billing/invoicing';
 import {subtract, ZERO} from '~domain/money/money';
 import {unpaidOldestFirst} from '~domain/payments/spread';
 import {siteOf} from '~domain/payments/statementWording';
+import {useLayout, useTextRoom} from '~hooks/useLayout';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useToday} from '~hooks/useNow';
@@ -47,10 +48,12 @@ const InvoicePart = memo(({invoice, index}) => {
   const money = useMoney();
   const {day} = useLocalWords();
   const lateness = latenessOf(invoice, useToday());
+  const room = useTextRoom(100);
+  const {fontScale} = useLayout();
   const title = invoice.number ?? 'Waiting to send';
   return (
-    <Row gap={12} align="flex-start">
-      <Stack grow gap={0}>
+    <Row wrap gap={12} align="flex-start">
+      <Stack gap={0} style={room}>
         <Text variant="strong">{`${title} · ${money(invoice.balance)}`}</Text>
         <Text variant="small" color="muted" numberOfLines={2}>
           {siteOf(invoice)}
@@ -59,7 +62,7 @@ const InvoicePart = memo(({invoice, index}) => {
           {lateness || `Due ${day(invoice.dueDate)}`}
         </Text>
       </Stack>
-      <Stack style={PART}>
+      <Stack style={{width: PART_WIDTH * fontScale}}>
         <DecimalField
           name={`parts[${index}]`}
           onChange={part => setValues(values => withPart(values, index, part))}
@@ -188,5 +191,5 @@ export const ReceivePayment = ({route: {params}}) => {
   );
 };
 
-const PART = {width: 128};
+const PART_WIDTH = 128;
 const AT_THE_END = {textAlign: 'right'};

@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import {Card, Fact, Row, Stack, Text, UnsentPill} from '~components/kit';
 import {answerNoteOf} from '~domain/quotes/quoteWording';
+import {useTextRoom} from '~hooks/useLayout';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent} from '~hooks/useRecords';
@@ -21,6 +22,8 @@ const datingOf = (quote, state, day) =>
 export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
   const {parties, state} = useQuoteRecords(quote);
   const money = useMoney();
+  const titleRoom = useTextRoom(100);
+  const datingRoom = useTextRoom(130);
   const {day} = useLocalWords();
   const unsent = useIsUnsent(quote.id);
   const {number, lines, total, delivery} = quote;
@@ -34,8 +37,8 @@ export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
   return (
     <Card gap={6} selected={selected} onPress={() => onOpen(quote.id)}>
       <Stack gap={0}>
-        <Row align="flex-start">
-          <Text grow variant="subheading" numberOfLines={2}>
+        <Row wrap align="flex-start" style={SNUG}>
+          <Text style={titleRoom} variant="subheading" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="subheading" color={isOver ? 'muted' : 'text'}>
@@ -47,7 +50,7 @@ export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
         </Text>
       </Stack>
       <Row wrap>
-        <Stack style={DATING}>
+        <Stack style={datingRoom}>
           <Fact icon={CalendarClock}>{datingOf(quote, state, day)}</Fact>
         </Stack>
         {unsent && (!!number || state !== 'sent') && <UnsentPill />}
@@ -62,4 +65,4 @@ export const QuoteCard = memo(({record: quote, selected, onJob, onOpen}) => {
   );
 });
 
-const DATING = {flexGrow: 1, flexBasis: 130};
+const SNUG = {rowGap: 0};

@@ -9,6 +9,7 @@ import {Button, Row, TitledCard} from '~components/kit';
 import {isSignature} from '~domain/documents/signatures';
 import {isOpenJob} from '~domain/jobs/jobStatus';
 import {useAccount} from '~hooks/useAccount';
+import {useTextRoom} from '~hooks/useLayout';
 import {useRelated, useView} from '~hooks/useRecords';
 import {ReportRow} from '../jobReport/ReportRow';
 import {AddItemsSheet} from './AddItemsSheet';
@@ -30,6 +31,7 @@ export const JobWork = ({job}) => {
   );
   const [addingItems, setAddingItems] = useState(false);
   const [part, setPart] = useState(null);
+  const half = useTextRoom(130);
   const addItems = () => setAddingItems(true);
 
   const actions = [
@@ -66,7 +68,7 @@ export const JobWork = ({job}) => {
                 <Button
                   key={action.label}
                   variant="outline"
-                  style={HALF}
+                  style={half}
                   {...action}
                 />
               ))}
@@ -81,5 +83,3 @@ export const JobWork = ({job}) => {
     </>
   );
 };
-
-const HALF = {flexGrow: 1, flexBasis: 130};

@@ -17,7 +17,7 @@ const RunningTotal = ({totalOf}) => (
     <Text variant="caption" color="muted">
       Total
     </Text>
-    <Text variant="subheading">
+    <Text variant="subheading" maxFontSizeMultiplier={1.5}>
       <Amount totalOf={totalOf} />
     </Text>
   </Stack>
@@ -42,4 +42,5 @@ export const BillFormPage = ({
   </FormPage>
 );
 
-const TOTAL = {flexGrow: 1, flexShrink: 1, justifyContent: 'center'};
+// With large text the button's words wrap, and the amount stays whole.
+const TOTAL = {flexGrow: 1, maxWidth: '60%', justifyContent: 'center'};

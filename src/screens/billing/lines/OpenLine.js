@@ -17,6 +17,7 @@ import {
 } from '~components/kit';
 import {isTaxable, lineTotalOf} from '~domain/billing/pricing';
 import {hasCents} from '~domain/money/money';
+import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useBusiness} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
@@ -29,13 +30,14 @@ import {PriceSuggestions} from './PriceSuggestions';
 const ROW_LETTERS = 28;
 const MOST_ROWS = 8;
 
-const rowsFor = text =>
+const rowsFor = (text, fontScale) =>
   Math.min(
     MOST_ROWS,
     text
       .split('\n')
       .reduce(
-        (rows, {length}) => rows + (Math.ceil(length / ROW_LETTERS) || 1),
+        (rows, {length}) =>
+          rows + (Math.ceil((length * fontScale) / ROW_LETTERS) || 1),
         0,
       ),
   );
@@ -86,6 +88,8 @@ export const OpenLine = memo(
   ({line, index, edits, isTaxed, isActive, isLast, focus}) => {
     const money = useMoney();
     const {currency, chargePerHour} = useBusiness();
+    const {fontScale, wide} = useLayout();
+    const isCramped = fontScale > 1.15 && !wide;
     const [isTyped, setIsTyped] = useState(false);
     const name = `lines[${index}]`;
     const onFocus = () => edits.open(line.key);
@@ -99,7 +103,7 @@ export const OpenLine = memo(
           multiline
           autoFocus={focus === 'description'}
           rows={1}
-          style={withRows(rowsFor(line.description))}
+          style={withRows(rowsFor(line.description, fontScale) * fontScale)}
           onFocus={onFocus}
           onChange={() => setIsTyped(true)}
         />
@@ -112,7 +116,7 @@ export const OpenLine = memo(
             }}
           />
         )}
-        <Row align="flex-start">
+        <Row wrap={isCramped} align="flex-start">
           <DecimalField
             grow
             name={`${name}.qty`}
@@ -127,7 +131,10 @@ export const OpenLine = memo(
             autoFocus={focus === 'unitPrice'}
             onFocus={onFocus}
           />
-          <Text variant="strong" align="right" style={TOTAL}>
+          <Text
+            variant="strong"
+            align="right"
+            style={isCramped ? TOTAL_UNDER : TOTAL}>
             {money(lineTotalOf(figuresOf(line), currency))}
           </Text>
         </Row>
@@ -154,5 +161,6 @@ const withRows = sharedStyle(rows => ({
   paddingBottom: 10,
 }));
 const TOTAL = {minWidth: 76, maxWidth: '40%', marginTop: 37};
+const TOTAL_UNDER = {width: '100%'};
 const TOOLS = {marginHorizontal: -10, marginTop: -6};
 const TICK = {paddingHorizontal: 8};

@@ -9,12 +9,14 @@ import {
   useSharedField,
 } from '~components/kit';
 import {hasCents} from '~domain/money/money';
+import {useLayout} from '~hooks/useLayout';
 import {useBusiness} from '~hooks/useRecords';
 
 export const ShareField = ({of, label, style, ...field}) => {
   const [percent, amount] = [`${of}Pct`, `${of}Amount`];
   const {values, setFieldValue} = useForm();
   const {currency} = useBusiness();
+  const {fontScale} = useLayout();
   const [chosen, setChosen] = useState(percent);
   const name = [percent, amount].find(each => values[each]) ?? chosen;
   const isPercent = name === percent;
@@ -35,7 +37,7 @@ export const ShareField = ({of, label, style, ...field}) => {
         onChange={() => setChosen(name)}
         {...field}
       />
-      <Stack style={UNITS}>
+      <Stack style={{marginTop: 5 + LABEL_HEIGHT * fontScale}}>
         <Chips
           wrap
           label={`${label} in`}
@@ -51,4 +53,4 @@ export const ShareField = ({of, label, style, ...field}) => {
   );
 };
 
-const UNITS = {marginTop: 25};
+const LABEL_HEIGHT = 20;

@@ -1,25 +1,34 @@
 // The discount and the tax rate, over the sums that they change.
 import {memo} from 'react';
 import {Card, DecimalField, FormPart, Row, Stack} from '~components/kit';
+import {useTextRoom} from '~hooks/useLayout';
 import {useLocalWords} from '~hooks/useLocalWords';
 import {TotalBand} from '../TotalBand';
 import {ShareField} from './ShareField';
 
 const NAMES = ['discountPct', 'discountAmount', 'taxRatePct'];
 
-const Rates = memo(({customer}) => (
-  <Row wrap gap={12} align="flex-start">
-    <ShareField of="discount" label="Discount" style={DISCOUNT} />
-    <Stack style={TAX}>
-      <DecimalField
-        percent
-        name="taxRatePct"
-        label={`${useLocalWords().tax} rate (%)`}
-        hint={customer?.taxExempt && 'This customer is tax exempt.'}
+const Rates = memo(({customer}) => {
+  const discountRoom = useTextRoom(196);
+  const taxRoom = useTextRoom(88);
+  return (
+    <Row wrap gap={12} align="flex-start">
+      <ShareField
+        of="discount"
+        label="Discount"
+        style={[discountRoom, WIDER]}
       />
-    </Stack>
-  </Row>
-));
+      <Stack style={taxRoom}>
+        <DecimalField
+          percent
+          name="taxRatePct"
+          label={`${useLocalWords().tax} rate (%)`}
+          hint={customer?.taxExempt && 'This customer is tax exempt.'}
+        />
+      </Stack>
+    </Row>
+  );
+});
 
 // `bill` is from billOf.
 export const SumsFields = ({bill, customer}) => (
@@ -31,5 +40,4 @@ export const SumsFields = ({bill, customer}) => (
   </Card>
 );
 
-const DISCOUNT = {flexGrow: 2, flexBasis: 196};
-const TAX = {flexGrow: 1, flexBasis: 88};
+const WIDER = {flexGrow: 2};
