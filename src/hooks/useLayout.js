@@ -10,6 +10,7 @@ export const useLayout = () => {
     width,
     height,
     fontScale,
+    largeText: fontScale > 1.3,
     wide,
     short,
     railed: wide || short,

@@ -1,6 +1,7 @@
 // Refuses a send when what its sender saw is no longer so. Each check needs its `expected…` input.
 import {billedOf, isBilled} from '../../billing/invoicing.js';
 import {compareAmounts, formatMoney} from '../../money/money.js';
+import {withdrawnQuotesOn} from '../../quotes/invoiceStart.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 
 function* demandNoMoreBilled(books, {jobId, currency}, expectedBilled) {
@@ -21,6 +22,18 @@ function* demandNoticesAnswered(books, {id}) {
     throw fieldRefusal(
       'expectedTotal',
       'Two edits of this draft met, and one was replaced. Answer that notice first, with Put it back or Leave it.',
+    );
+  }
+}
+
+function* demandQuotesStand(books, invoice) {
+  const {jobId, quoteIds} = invoice;
+  const quotes = quoteIds.length ? yield* books.where('quotes', {jobId}) : [];
+  const [quote] = withdrawnQuotesOn(invoice, quotes);
+  if (quote) {
+    throw new Refusal(
+      'invoice_locked',
+      `${quote.number ?? 'A quote'} is no longer accepted, and this invoice bills it. It is still a draft: edit it to take that off.`,
     );
   }
 }
@@ -64,6 +77,7 @@ export function* demandAsSeen(books, invoice, customer, inputs) {
     yield* demandCorrectedIsVoid(books, invoice, !!expectedTotal);
     if (expectedTotal) {
       yield* demandNoticesAnswered(books, invoice);
+      yield* demandQuotesStand(books, invoice);
     }
   }
   if (expectedTotal && compareAmounts(expectedTotal, invoice.total) !== 0) {

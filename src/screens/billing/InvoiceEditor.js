@@ -29,6 +29,7 @@ import {
   isFromQuotes,
   LaterQuotes,
   useTypedInvoice,
+  WithdrawnQuotes,
 } from '~screens/quotes/QuotedWork';
 import {leftOffQuestion} from '~utils/leftOffWording';
 import {deleteStep} from '~utils/steps';
@@ -103,7 +104,10 @@ const DraftFields = ({choosesJob, draftId}) => {
         </FormPart>
       )}
       {isFromQuotes(values) ? (
-        <LaterQuotes />
+        <>
+          <WithdrawnQuotes />
+          <LaterQuotes />
+        </>
       ) : (
         <QuoteNote jobId={values.jobId} />
       )}

@@ -1,7 +1,8 @@
-// In the editor of an invoice that starts from quotes: what it takes off, and quotes accepted since.
+// In the editor of an invoice that starts from quotes: what it takes off, and quotes accepted or declined since.
 import {useCallback} from 'react';
 import {
   Banner,
+  showToast,
   SwitchRow,
   TitledCard,
   useForm,
@@ -18,12 +19,20 @@ import {isPositive} from '~domain/money/money';
 import {
   openToDeduct,
   quotesToBill,
+  withdrawnQuotesOn,
   withQuoteAdded,
+  withQuoteRemoved,
 } from '~domain/quotes/invoiceStart';
 import {oldestFirst} from '~domain/quotes/standing';
 import {useMoney} from '~hooks/useMoney';
 import {useBusiness, useRelated, useTable} from '~hooks/useRecords';
-import {billOf, billValuesOf} from '~screens/billing/lines/billValues';
+import {
+  billOf,
+  billValuesOf,
+  editorLine,
+  readable,
+} from '~screens/billing/lines/billValues';
+import {countOf} from '~utils/countOf';
 
 export const isFromQuotes = ({quoteIds, deductedIds}) =>
   quoteIds.length + deductedIds.length > 0;
@@ -85,6 +94,32 @@ export const LaterQuotes = () => {
         action={{label: 'Add it', onPress: () => add(quote)}}
       />
     ));
+};
+
+export const WithdrawnQuotes = () => {
+  const {values, setValues} = useForm();
+  const [quotes] = useJobBills();
+  const remove = quote => {
+    const {lines, discountAmount, quoteIds} = withQuoteRemoved(
+      {...values, discountAmount: readable(values.discountAmount)},
+      quote,
+    );
+    setValues({
+      ...values,
+      lines: lines.length ? lines : [editorLine()],
+      discountAmount: discountAmount ?? '',
+      quoteIds,
+    });
+    const count = countOf(values.lines.length - lines.length, 'line');
+    showToast(`${count} taken off. Check what is left`);
+  };
+  return withdrawnQuotesOn(values, quotes).map(quote => (
+    <Banner
+      key={quote.id}
+      message={`${quote.number ?? 'A quote'} is no longer accepted, and is still on this invoice.`}
+      action={{label: 'Take it off', onPress: () => remove(quote)}}
+    />
+  ));
 };
 
 const EarlierInvoice = ({invoice, ...props}) => {

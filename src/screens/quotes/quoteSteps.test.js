@@ -1,4 +1,4 @@
-import {invoiceFromQuotes} from '~domain/quotes/invoiceStart';
+import {invoiceFromQuotes, withQuoteRemoved} from '~domain/quotes/invoiceStart';
 import {actionStep, createStep, updateStep} from '~utils/steps';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
 import {
@@ -119,4 +119,30 @@ test('a deposit on a typed price is a share of it, while any is left', async () 
   ]);
   await sentInvoice(owner, job.id, 1000);
   expect(await startOf({depositPct: '10'})).toBeNull();
+});
+
+test('an invoice is not sent with a quote that was declined meanwhile, until that is taken off', async () => {
+  const {id: jobId} = await newJob(owner);
+  const lines = [{description: 'Expansion tank', qty: 1, unitPrice: 200}];
+  const quotes = [];
+  for (const fields of [{}, {lines, discountAmount: 20}]) {
+    const {id} = await sentQuote(owner, jobId, fields);
+    quotes.push(await owner.post(`/quotes/${id}/accept`, {}));
+  }
+  const start = invoiceFromQuotes(quotes, []);
+  const {id, total} = await owner.post('/invoices', {jobId, ...start});
+  await whileOffline(async () => {
+    await phone.outbox.save(
+      actionStep('invoices.send', id, {expectedTotal: total}),
+    );
+    await owner.post(`/quotes/${quotes[1].id}/decline`, {});
+  });
+  expect(refusals()).toEqual([
+    expect.stringMatching(/^Q-0002 is no longer accepted/),
+  ]);
+  const draft = await owner.get(`/invoices/${id}`);
+  await owner.patch(`/invoices/${id}`, withQuoteRemoved(draft, quotes[1]));
+  expect(
+    await owner.post(`/invoices/${id}/send`, {expectedTotal: '1157.50'}),
+  ).toMatchObject({number: 'INV-0001'});
 });

@@ -35,7 +35,9 @@ const InvoiceChoice = props => {
     .sort((a, b) => isOwn(b) - isOwn(a))
     .map(invoice => ({
       value: invoice.id,
-      label: invoice.number ?? 'Waiting to send',
+      label:
+        invoice.number ??
+        (invoice.status === 'draft' ? 'Draft' : 'Waiting to send'),
       detail: [
         customers.get(invoice.customerId)?.name,
         invoice.status === 'void' ? 'Void' : `${money(invoice.balance)} due`,
