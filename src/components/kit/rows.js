@@ -56,7 +56,7 @@ export const ListRow = ({
   ...rest
 }) => {
   const press = onPress && {as: Touch, onPress: () => showingFailure(onPress)};
-  const isValueUnder = useLayout().fontScale > 1.3;
+  const isValueUnder = useLayout().largeText;
   const figure = value !== undefined && <Text variant="strong">{value}</Text>;
   return (
     <Line {...press} {...rest}>

@@ -16,8 +16,8 @@ import {Icon, Text} from './Text';
 // With large text or a way to dismiss it, the action goes under the words, which need the width.
 export const Banner = ({message, tone = 'warning', icon, action, onClose}) => {
   const {tint, text} = useLook().tones[tone];
-  const {wide, short, fontScale} = useLayout();
-  const isStacked = (!!onClose || fontScale > 1.3) && !wide && !short;
+  const {wide, short, largeText} = useLayout();
+  const isStacked = (!!onClose || largeText) && !wide && !short;
   const actionButton = action && (
     <StripAction
       label={action.label}

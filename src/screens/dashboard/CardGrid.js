@@ -38,9 +38,9 @@ const drawColumn = (rows, between) => {
 };
 
 export const CardGrid = ({cards, afterToday, onArrange}) => {
-  const {columns, fontScale, width} = useLayout();
+  const {columns, fontScale, largeText, width} = useLayout();
   // Large text needs wider cards.
-  const most = columns - Number(fontScale > 1.3);
+  const most = columns - Number(largeText);
   const paired = fontScale <= 1.15 && width >= 340;
   return cards.length ? (
     <Row gap={12} align="flex-start">

@@ -31,8 +31,8 @@ export const ReportFigures = ({report}) => {
       valueColor: colorOfProfit(report.profit),
     },
   ];
-  const {columns, fontScale} = useLayout();
-  const abreast = (columns > 1 ? 4 : 2) / (fontScale > 1.3 ? 2 : 1);
+  const {columns, largeText} = useLayout();
+  const abreast = (columns > 1 ? 4 : 2) / (largeText ? 2 : 1);
   const rows = Array.from({length: figures.length / abreast}, (_, row) =>
     figures.slice(row * abreast, (row + 1) * abreast),
   );

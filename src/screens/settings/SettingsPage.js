@@ -21,9 +21,9 @@ const Group = ({title, sections, grow}) => (
 
 export const SettingsPage = () => {
   const {business, can} = useAccount();
-  const {columns, fontScale} = useLayout();
+  const {columns, largeText} = useLayout();
   const office = can('manageBusiness');
-  const abreast = office && columns > 1 && fontScale <= 1.3;
+  const abreast = office && columns > 1 && !largeText;
   const sections = SETTINGS_SECTIONS.filter(({needs = 'work'}) => can(needs));
   return (
     <Page

@@ -62,7 +62,7 @@ const ClockFace = memo(
   }) => {
     const running = !!since;
     const {colors} = useLook();
-    const Lead = useLayout().fontScale > 1.3 ? Stack : Row;
+    const Lead = useLayout().largeText ? Stack : Row;
 
     return (
       <Card
