@@ -64,8 +64,8 @@ export const PageHeader = ({
       <Titles grow gap={short ? 10 : 0}>
         <Text
           style={styles.title}
-          role="heading"
-          aria-level={1}
+          role={title ? 'heading' : undefined}
+          aria-level={title ? 1 : undefined}
           variant={short || title?.length > 12 ? 'heading' : 'title'}
           color="onHeader"
           numberOfLines={short ? 1 : 2}

@@ -14,9 +14,6 @@ import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {BillingFact} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
-// With larger text, the status would leave the title too little of a line.
-const STACKED_ABOVE_SCALE = 1.3;
-
 // A search gives each row another job. Only the words then change, unless the row's shape does.
 const Frame = steadyFrame(
   ({
@@ -79,7 +76,7 @@ export const JobTile = memo(({record: job, selected, onOpen}) => {
       when={useNextVisit(job)?.when}
       billing={<BillingFact job={job} />}
       unsent={useIsUnsent(job.id)}
-      stacked={useLayout().fontScale > STACKED_ABOVE_SCALE}
+      stacked={useLayout().largeText}
       selected={selected}
       onPress={useSteady(() => onOpen(job.id))}
     />
