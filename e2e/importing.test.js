@@ -38,6 +38,22 @@ test('from sign-up, 400 customers are in and found by search in at most 6 taps',
   await button(page, /^José Moss 398/).waitFor();
   assert.ok(taps <= 6, `${taps} taps`);
 
+  // Rows are reused as a list scrolls, and must still be read from top to bottom.
+  await page.getByRole('searchbox').fill('');
+  const rows = button(page, /Moss \d/);
+  await rows.nth(5).waitFor();
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 700);
+  const tops = () =>
+    rows.evaluateAll(all => all.map(row => row.getBoundingClientRect().top));
+  await waitFor(async () => {
+    const found = await tops();
+    return (
+      found.some(top => top < 0) &&
+      found.every((top, at) => !at || top > found[at - 1])
+    );
+  }, 'rows in reading order');
+
   await page.goto('import');
   await button(page, 'Undo').tap();
   await button(page, 'Undo import').tap();

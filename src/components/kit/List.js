@@ -1,8 +1,15 @@
 // A list that draws only the rows in view, with the page's padding and gaps.
-import {useCallback, useLayoutEffect, useRef} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {View} from 'react-native';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {FlashList} from '@shopify/flash-list';
+import {keepRowsInOrder} from '~native/rowOrder';
 import {Stack} from './layout';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -11,7 +18,10 @@ const byId = item => String(item.id);
 // A browser reports a row's size late, and FlashList throws if the row has gone by then.
 const cellWith = weakMapMemoize(
   gap =>
-    function Cell({index: _index, onLayout, style, ...rest}) {
+    function Cell({index, onLayout, style, ref, ...rest}) {
+      const row = useRef(null);
+      useImperativeHandle(ref, () => row.current, []);
+      useEffect(() => keepRowsInOrder(row.current), [index]);
       const report = useRef(null);
       useLayoutEffect(() => {
         report.current = onLayout;
@@ -22,6 +32,7 @@ const cellWith = weakMapMemoize(
       return (
         <View
           {...rest}
+          ref={row}
           style={[style, {paddingBottom: gap}]}
           onLayout={event => report.current?.(event)}
         />
