@@ -1,6 +1,6 @@
 // Refuses a send when what its sender saw is no longer so. Each check needs its `expected…` input.
 import {billedOf, isBilled} from '../../billing/invoicing.js';
-import {compareAmounts, formatMoney} from '../../money/money.js';
+import {compareAmounts, formatMoney, ZERO} from '../../money/money.js';
 import {withdrawnQuotesOn} from '../../quotes/invoiceStart.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 
@@ -11,6 +11,17 @@ function* demandNoMoreBilled(books, {jobId, currency}, expectedBilled) {
     throw fieldRefusal(
       'expectedBilled',
       `More was invoiced on this job meanwhile, ${more} in all before tax. This one is still a draft: open it to check that it is needed.`,
+    );
+  }
+}
+
+// A deposit names no quote, so the job's price tells whether its quote still stands.
+function* demandPriceHolds(books, {jobId, currency}, expectedQuoted) {
+  const quoted = (yield* books.need('jobs', jobId)).quotedAmount ?? ZERO;
+  if (compareAmounts(quoted, expectedQuoted) < 0) {
+    throw fieldRefusal(
+      'expectedQuoted',
+      `This job's price fell to ${formatMoney(quoted, currency)} meanwhile. This invoice is still a draft: open it to check that it is right.`,
     );
   }
 }
@@ -55,7 +66,7 @@ function* demandCorrectedIsVoid(books, {correctsInvoiceId: id}, isChecked) {
 
 export function* demandAsSeen(books, invoice, customer, inputs) {
   const {expectedCustomerId, expectedCurrency} = inputs;
-  const {expectedBilled, expectedTotal, formerNumber} = inputs;
+  const {expectedBilled, expectedQuoted, expectedTotal, formerNumber} = inputs;
   const total = formatMoney(invoice.total, invoice.currency);
   if (expectedCustomerId && expectedCustomerId !== customer.id) {
     throw fieldRefusal(
@@ -78,6 +89,9 @@ export function* demandAsSeen(books, invoice, customer, inputs) {
     if (expectedTotal) {
       yield* demandNoticesAnswered(books, invoice);
       yield* demandQuotesStand(books, invoice);
+    }
+    if (expectedQuoted) {
+      yield* demandPriceHolds(books, invoice, expectedQuoted);
     }
   }
   if (expectedTotal && compareAmounts(expectedTotal, invoice.total) !== 0) {

@@ -20,6 +20,8 @@ export const SEND_INPUTS = {
   expectedCurrency: text({label: false, since: 7}),
   // The subtotals of the job's other sent invoices.
   expectedBilled: money({label: false, max: Number.MAX_SAFE_INTEGER, since: 7}),
+  // The job's price, of which this invoice asks a part.
+  expectedQuoted: money({label: false, since: 7}),
   ...MAIL_INPUTS,
   // Attaches the job's report, with these notes and photos.
   report: reportIds(),

@@ -28,13 +28,14 @@ export const sendingOf = (invoice, {jobs, invoices}, serverSchema) => {
     invoice,
     serverSchema,
     billed: job ? billedOf(others) : undefined,
+    quoted: job ? job.quotedAmount : undefined,
     isDeposit: !!job && (rest?.isLarge ?? wouldBeDeposit(invoice, job, others)),
     rest: rest && {amount: rest.amount, mayCome, isToCome: rest.isLarge},
   };
 };
 
 export const sendStep = (
-  {invoice, billed, isDeposit, serverSchema},
+  {invoice, billed, quoted, isDeposit, serverSchema},
   email,
   {message, report} = {},
 ) =>
@@ -49,6 +50,7 @@ export const sendStep = (
       expectedCustomerId: invoice.customerId,
       expectedCurrency: invoice.currency,
       expectedBilled: billed,
+      ...(isDeposit && quoted && {expectedQuoted: quoted}),
       isDeposit,
     },
     serverSchema,

@@ -1,4 +1,9 @@
-import {invoiceFromQuotes, withQuoteRemoved} from '~domain/quotes/invoiceStart';
+import {
+  depositInvoiceFor,
+  invoiceFromQuotes,
+  withQuoteRemoved,
+} from '~domain/quotes/invoiceStart';
+import {SCHEMA_VERSION} from '~domain/records/versions';
 import {actionStep, createStep, updateStep} from '~utils/steps';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
 import {
@@ -10,7 +15,7 @@ import {
 } from '../../../testing/device';
 import {emailedQuote, QUOTE_LINES, sentQuote} from '../../../testing/quotes';
 import {startServerProcess} from '../../../testing/serverProcess';
-import {correctionStep} from '../billing/billingSteps';
+import {correctionStep, sendingOf, sendStep} from '../billing/billingSteps';
 import {depositStartOn} from './depositStart';
 import {answerSteps} from './quoteSteps';
 
@@ -145,4 +150,29 @@ test('an invoice is not sent with a quote that was declined meanwhile, until tha
   expect(
     await owner.post(`/invoices/${id}/send`, {expectedTotal: '1157.50'}),
   ).toMatchObject({number: 'INV-0001'});
+});
+
+test('a deposit is not sent on a quote that was declined meanwhile, until its sender has seen that', async () => {
+  const {id: jobId} = await newJob(owner);
+  const {id: quoteId} = await sentQuote(owner, jobId);
+  const quote = await owner.post(`/quotes/${quoteId}/accept`, {});
+  const deposit = depositInvoiceFor([quote], {depositPct: '30'});
+  const {id} = await owner.post('/invoices', {jobId, ...deposit});
+  const send = () => {
+    const tables = tablesOf(phone);
+    const sending = sendingOf(tables.invoices.get(id), tables, SCHEMA_VERSION);
+    return phone.outbox.save(sendStep(sending));
+  };
+  await whileOffline(async () => {
+    await send();
+    await owner.post(`/quotes/${quoteId}/decline`, {});
+  });
+  expect(refusals()).toEqual([
+    expect.stringMatching(/^This job's price fell to \$0\.00 meanwhile/),
+  ]);
+  expect((await owner.get(`/invoices/${id}`)).status).toBe('draft');
+
+  await phone.rescue.discard(phone.rescue.list()[0].key);
+  await whileOffline(send);
+  expect((await owner.get(`/invoices/${id}`)).number).toBe('INV-0001');
 });
