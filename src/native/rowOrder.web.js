@@ -14,18 +14,18 @@ for (const type of ['pointerdown', 'pointerup', 'pointercancel']) {
 const topOf = row => parseFloat(row.style.top);
 
 // A row that is moved loses the focus, so the others move around that one.
-const sortRows = list => {
-  const rows = [...list.children];
-  const sorted = [...rows].sort((one, other) => topOf(one) - topOf(other));
-  if (sorted.some((row, at) => row !== rows[at])) {
-    const focused = sorted.findIndex(row =>
-      row.contains(document.activeElement),
-    );
-    const at = Math.max(0, focused);
-    sorted[at].before(...sorted.slice(0, at));
-    sorted[at].after(...sorted.slice(at + 1));
-  }
-};
+const sortRows = ({children}) =>
+  [...children]
+    .sort((one, other) => topOf(one) - topOf(other))
+    .forEach((row, at) => {
+      while (children[at] !== row) {
+        if (row.contains(document.activeElement)) {
+          row.after(children[at]);
+        } else {
+          children[at].before(row);
+        }
+      }
+    });
 
 const sortAtRest = list => {
   clearTimeout(timers.get(list));
