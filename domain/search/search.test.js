@@ -59,9 +59,26 @@ test('what was searched for before never changes an answer', () => {
 });
 
 test('names sort without case or accents, a shorter one first, and namesakes keep their order', () => {
-  const names = ['Zoe', 'ann lee', 'Émile', 'Ann', 'Anna', 'ANN', 'Ann 2', 'Ed'];
+  const names = [
+    'Zoe',
+    'ann lee',
+    'Émile',
+    'Ann',
+    'Anna',
+    'ANN',
+    'Ann 2',
+    'Ed',
+  ];
   assert.deepEqual(namesOf(sortedByName(names.map(name => ({name})))), [
-    'Ann', 'ANN', 'Ann 2', 'ann lee', 'Anna', 'Ed', 'Émile', 'Zoe']);
+    'Ann',
+    'ANN',
+    'Ann 2',
+    'ann lee',
+    'Anna',
+    'Ed',
+    'Émile',
+    'Zoe',
+  ]);
 });
 
 test('a zero that starts a few digits is a digit, or a dialling prefix at the start of a number', () => {

@@ -16,7 +16,9 @@ export const useDerived = (derive, isAlike = isSame) =>
   useView(
     useMemo(
       () =>
-        lruMemoize(({tables}) => derive(tables), {resultEqualityCheck: isAlike}),
+        lruMemoize(({tables}) => derive(tables), {
+          resultEqualityCheck: isAlike,
+        }),
       [derive, isAlike],
     ),
   );
@@ -39,7 +41,10 @@ const readsTheSame = (record, other) =>
 
 // Applying the queue again, and the server's answer to a save, give copies that need not be drawn again.
 export const useRecord = (kind, id) =>
-  useDerived(useCallback(tables => tables[kind].get(id), [kind, id]), readsTheSame);
+  useDerived(
+    useCallback(tables => tables[kind].get(id), [kind, id]),
+    readsTheSame,
+  );
 
 export const useRelated = (kind, field, value) =>
   useView(({tables}) => tables[kind].by(field, value));

@@ -23,7 +23,8 @@ const openCache = async storage => {
 
 const put = (cache, jobs) => cache.change(() => ({...HEAD, edits: {jobs}}));
 const entryOf = (title, id = randomUUID()) => [id, {id, title}];
-const jobsIn = cache => Object.fromEntries(cache.get().tables.jobs.all.map(job => [job.id, job]));
+const jobsIn = cache =>
+  Object.fromEntries(cache.get().tables.jobs.all.map(job => [job.id, job]));
 
 test('a page of changes costs about its own size, however much is held', async () => {
   const storage = memoryStorage();

@@ -65,7 +65,7 @@ class Table {
 
   get(id) {
     return this.changes.has(id)
-      ? this.changes.get(id) ?? undefined
+      ? (this.changes.get(id) ?? undefined)
       : this.base.byId.get(id);
   }
 

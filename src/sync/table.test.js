@@ -1,6 +1,10 @@
 import {editTables, tableOf} from './table';
 
-const jobOf = (number, title) => ({id: `job ${number}`, crew: number % 3, title});
+const jobOf = (number, title) => ({
+  id: `job ${number}`,
+  crew: number % 3,
+  title,
+});
 const edited = (jobs, entries) => editTables({jobs}, {jobs: entries}).jobs;
 
 test('every table keeps its own records through a long run of edits', () => {
@@ -18,7 +22,11 @@ test('every table keeps its own records through a long run of edits', () => {
     expect(table.get(job.id)).toBe(held.get(job.id));
     history.push([table, [...held.values()]]);
   }
-  const titles = jobs => jobs.map(({id, title}) => `${id} ${title}`).sort().join();
+  const titles = jobs =>
+    jobs
+      .map(({id, title}) => `${id} ${title}`)
+      .sort()
+      .join();
   for (const [table, jobs] of history) {
     expect(titles(table.all)).toBe(titles(jobs));
     expect(titles(jobs.map(({id}) => table.get(id)))).toBe(titles(jobs));

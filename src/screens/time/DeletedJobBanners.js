@@ -54,8 +54,7 @@ export const DeletedJobBanners = memo(() => {
       [memberId],
     ),
   );
-  return strays
-    .map(entry => (
-      <DeletedJobBanner key={entry.id} entry={entry} zone={business.timeZone} />
-    ));
+  return strays.map(entry => (
+    <DeletedJobBanner key={entry.id} entry={entry} zone={business.timeZone} />
+  ));
 });
