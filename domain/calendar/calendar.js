@@ -72,6 +72,8 @@ export const weekdaysFrom = first =>
 
 export const weekdayOf = day => WEEKDAYS[new Date(day).getUTCDay()];
 
+export const firstOfMonth = day => `${day.slice(0, 7)}-01`;
+
 // `weekStartsOn` is the business's.
 export const startOfWeek = (day, weekStartsOn) =>
   addDays(

@@ -1,9 +1,7 @@
 // A period is `{from, to}`: two days in the business's zone, both included.
-import {addDays} from '../calendar/calendar.js';
+import {addDays, firstOfMonth} from '../calendar/calendar.js';
 
 export const ALL_TIME = {from: '0000-01-01', to: '9999-12-31'};
-
-const firstOfMonth = day => `${day.slice(0, 7)}-01`;
 
 export const monthAround = day => ({
   from: firstOfMonth(day),

@@ -1,4 +1,6 @@
 // Tells which lines come off an invoice because they are billed already.
+import {bulleted} from './writeWording';
+
 const NAMED = 8;
 
 const wordsOf = ({line: {qty, description}, rest}) => {
@@ -7,12 +9,10 @@ const wordsOf = ({line: {qty, description}, rest}) => {
 };
 
 export const leftOffBullets = leftOff =>
-  [
+  bulleted([
     ...leftOff.slice(0, NAMED).map(wordsOf),
     ...(leftOff.length > NAMED ? [`${leftOff.length - NAMED} more`] : []),
-  ]
-    .map(words => `• ${words}`)
-    .join('\n');
+  ]);
 
 export const leftOffQuestion = leftOff => ({
   title: 'Keep the rest as a new draft?',

@@ -162,10 +162,9 @@ export const titlesOf = (writes, tables) => [
   ...(writes.length > LISTED ? [`and ${writes.length - LISTED} more`] : []),
 ];
 
-export const bulletsOf = (writes, tables) =>
-  titlesOf(writes, tables)
-    .map(title => `• ${title}`)
-    .join('\n');
+export const bulleted = items => items.map(item => `• ${item}`).join('\n');
+
+export const bulletsOf = (writes, tables) => bulleted(titlesOf(writes, tables));
 
 // A piece of stranded work and its reason, in one sentence.
 export const refusalText = ({write, upload}, tables) => {

@@ -3,7 +3,7 @@ import {memo, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {Banner} from '~components/kit';
-import {startOfWeek} from '~domain/calendar/calendar';
+import {firstOfMonth, startOfWeek} from '~domain/calendar/calendar';
 import {recentSince} from '~domain/records/workingSet';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
@@ -181,7 +181,7 @@ export const SchedulePage = ({route: {params}, navigation}) => {
       <Board
         {...choice}
         firstDay={startOfWeek(day, weekStartsOn)}
-        month={`${day.slice(0, 7)}-01`}
+        month={firstOfMonth(day)}
         wantsCalls={params?.sheet === 'calls'}
         navigation={navigation}
       />

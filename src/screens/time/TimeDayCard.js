@@ -7,7 +7,7 @@ import {dayText} from '~domain/schedule/wording';
 import {isMistimed, LONG_SHIFT_HOURS, needsReview} from '~domain/time/labor';
 import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
-import {useLayout} from '~hooks/useLayout';
+import {useTextRoom} from '~hooks/useLayout';
 import {useIsUnsent, useTable} from '~hooks/useRecords';
 import {paint} from '~theme';
 import {useDoubledEntry} from './useDoubledEntry';
@@ -16,7 +16,7 @@ import {entryTimesText, overlappedText} from './wording';
 const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
   const navigation = useNavigation();
   const {business, canChange} = useAccount();
-  const {fontScale} = useLayout();
+  const room = useTextRoom(150);
   const unsent = useIsUnsent(entry.id);
   const jobs = useTable('jobs');
   const doubled = useDoubledEntry(entry);
@@ -31,9 +31,9 @@ const EntryLine = ({entry, minutes, partial, title, detail, now}) => {
   return (
     <Mint {...press}>
       <Row wrap align="flex-start" gap={4}>
-        <Title variant="strong" style={{flexBasis: 150 * fontScale}}>
+        <Text variant="strong" style={room}>
           {title}
-        </Title>
+        </Text>
         <Text variant="strong">{durationText(minutes)}</Text>
       </Row>
       {!!detail && <Text variant="small">{detail}</Text>}
@@ -80,12 +80,6 @@ export const TimeDayCard = ({day, wordsOf, now}) => (
     ))}
   </TitledCard>
 );
-
-const Title = styled(Text)`
-  flex-grow: 1;
-  flex-shrink: 1;
-  min-width: 0;
-`;
 
 const Mint = styled.View`
   padding: 8px 12px;

@@ -5,7 +5,7 @@ import isSame from 'fast-deep-equal';
 import styled from 'styled-components/native';
 import {Divider, Row, Text, TitledCard, Touch} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {useLayout} from '~hooks/useLayout';
+import {useLayout, useTextRoom} from '~hooks/useLayout';
 import {FixButton} from '../FixButton';
 import {useAttention} from '../attention/useAttention';
 
@@ -15,14 +15,12 @@ const SHOWN_IF_WIDE = 6;
 
 const Item = memo(({title, detail, opens, fix, readOnly}) => {
   const navigation = useNavigation();
-  const {fontScale} = useLayout();
+  const room = useTextRoom(150);
   return (
     <>
       <Divider />
       <Row wrap>
-        <Words
-          style={{flexBasis: 150 * fontScale}}
-          onPress={() => navigation.navigate(...opens)}>
+        <Words style={room} onPress={() => navigation.navigate(...opens)}>
           <Text variant="strong">{title}</Text>
           <Text variant="small" color="muted" numberOfLines={2}>
             {detail}
@@ -63,8 +61,6 @@ export const AttentionCard = () => {
 };
 
 const Words = styled(Touch)`
-  flex-grow: 1;
-  flex-shrink: 1;
   min-height: 44px;
   justify-content: center;
 `;

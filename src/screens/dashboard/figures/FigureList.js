@@ -15,7 +15,7 @@ import {
   UnsentPill,
 } from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
-import {useLayout} from '~hooks/useLayout';
+import {useTextRoom} from '~hooks/useLayout';
 import {useIsUnsent} from '~hooks/useRecords';
 import {NoInvoiceNeeded} from '~screens/billing/NoInvoiceNeeded';
 import {LastReminded} from '~screens/chasing/LastReminded';
@@ -25,7 +25,7 @@ import {FixButton} from '../FixButton';
 const FigureRow = ({row, look, context}) => {
   const navigation = useNavigation();
   const {readOnly} = useAccount();
-  const {fontScale} = useLayout();
+  const room = useTextRoom(140);
   const unsent = useIsUnsent(row.record.id);
   const {title, facts, workings, alert, status, opens, edits, fix, chased} =
     look(row, context);
@@ -37,7 +37,7 @@ const FigureRow = ({row, look, context}) => {
   return (
     <Card padding={12}>
       <Row wrap>
-        <Words {...press} style={{flexBasis: 140 * fontScale}}>
+        <Words {...press} style={room}>
           <Text variant="strong">{title}</Text>
           <Text variant="small" color="muted">
             {facts.filter(Boolean).join(' · ')}
@@ -130,8 +130,6 @@ export const FigureList = ({
 const UNDER_ROW = {alignSelf: 'flex-start', margin: -12, marginTop: -10};
 
 const Words = styled.View`
-  flex-grow: 1;
-  flex-shrink: 1;
   align-self: stretch;
   min-height: 44px;
   justify-content: center;
