@@ -66,10 +66,11 @@ export const settleEdit = (books, {kind, schema}, record, step) => {
       continue;
     }
     const base = isBased ? asWritten(kind, basedOn, names) : undefined;
-    const theirs = asWritten(kind, record, names);
+    const stored = asWritten(kind, record, names);
+    const theirs = speltAsIn([base], stored, kind, books);
     const mine = speltAsIn([theirs, base], pick(body, names), kind, books);
     const sides = {base, theirs, mine};
-    const isUnseen = !isSame(base, theirs);
+    const isUnseen = !isSame(base, stored);
     if (!isLate && !isUnseen) {
       continue;
     }

@@ -643,3 +643,18 @@ test('one phone number in two spellings is no clash, and respelling undoes no ch
     '+12125550188',
   );
 });
+
+test('a phone number that was only respelt gives way to an earlier change', async () => {
+  const {id} = await owner.patch('/business', {phone: '212-555-0100'});
+  await manager.reconnect();
+  await manager.goOffline();
+  await manager.save(updateStep('business', id, {phone: '212-555-0177'}));
+  await owner.patch('/business', {phone: '(212) 555-0100'});
+  await manager.reconnect();
+  expect((await owner.get('/business')).phone).toMatch(/0177$/);
+  expect(
+    (await owner.get('/replaced-values')).items.filter(
+      ({recordId}) => recordId === id,
+    ),
+  ).toEqual([]);
+});

@@ -1,4 +1,5 @@
 // Who to ask for at a site, and how to get in.
+import {PhoneField} from '~components/customers/PhoneField';
 import {TextField} from '~components/kit';
 
 export const SiteFields = () => (
@@ -9,7 +10,7 @@ export const SiteFields = () => (
       kind="name"
       hint="A tenant or a caretaker, if that is not the customer."
     />
-    <TextField name="contactPhone" label="Contact's phone" kind="phone" />
+    <PhoneField name="contactPhone" label="Contact's phone" />
     <TextField
       multiline
       name="crewNotes"

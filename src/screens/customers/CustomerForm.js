@@ -1,6 +1,7 @@
 // Adds or edits a customer.
 import {useMemo} from 'react';
 import {CustomerMatches} from '~components/customers/CustomerMatches';
+import {PhoneField} from '~components/customers/PhoneField';
 import {FormPage, TextField, useForm} from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
@@ -92,10 +93,9 @@ export const CustomerForm = ({route: {params = {}}, navigation}) => {
       onSubmit={id ? edit : add}>
       {!!id && !record && <GoneBanner noun="customer" />}
       <TextField name="name" label="Name" kind="name" autoFocus={!id} />
-      <TextField
+      <PhoneField
         name="phoneE164"
         label="Phone"
-        kind="phone"
         hint="For an extension, add # and its number."
       />
       {!id && (

@@ -1,5 +1,6 @@
 // Changing what invoices say about the business, and the rates behind its figures.
 import {CurrencyField, TimeZoneField} from '~components/business/regionFields';
+import {PhoneField} from '~components/customers/PhoneField';
 import {
   DateField,
   DecimalField,
@@ -64,7 +65,7 @@ export const BusinessDetails = ({navigation}) => {
         <>
           <TitledCard title="Contact" gap={12}>
             <TextField name="name" label="Business name" kind="name" />
-            <TextField name="phone" label="Phone" kind="phone" />
+            <PhoneField name="phone" label="Phone" />
             <TextField name="address" label="Address" multiline />
           </TitledCard>
           <TitledCard title="Invoices" gap={12}>

@@ -60,18 +60,16 @@ export const Form = ({
     validateOnChange: false,
     validateOnBlur: false,
   });
+  const schemaFor = values =>
+    typeof schema === 'function' ? schema(values) : schema;
   // Formik's own validation turns '' into undefined and can lag behind the values, so the schema is asked directly.
-  const check = values =>
-    schemaProblems(
-      typeof schema === 'function' ? schema(values) : schema,
-      prepare(values),
-    );
+  const check = values => schemaProblems(schemaFor(values), prepare(values));
   const controls = useRef(new Map());
   const savingNow = useRef(false);
   const [saving, setSaving] = useState(false);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
-  const others = useOthersChanges(formik, stored, saving);
+  const others = useOthersChanges(formik, stored, saving, schemaFor);
   useShieldOnLeaving();
 
   const focusFirst = paths => {

@@ -1,11 +1,14 @@
 import {Keyboard, TextInput} from 'react-native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {object} from 'yup';
+import {PhoneField} from '~components/customers/PhoneField';
 import {amountField, textField} from '~domain/schemas/fields';
 import {LookProvider} from '~theme';
 import {readNotices} from '~utils/notices';
 import {Form, FormFailure, OthersChangesNote, SubmitButton} from './Form';
 import {DecimalField, TextField} from './typedFields';
+
+jest.mock('~hooks/useRecords', () => ({useBusiness: () => ({country: 'US'})}));
 
 const schema = object({
   name: textField().required('Enter a name.'),
@@ -121,7 +124,7 @@ test('Enter moves to the next field, and puts the keyboard away after the last',
 });
 
 describe('while someone else edits the record', () => {
-  const OPENED = {name: 'Ada', amount: '10.00'};
+  const OPENED = {name: 'Ada', amount: '10.00', phone: '212-555-0100'};
   const open = () => {
     const onSubmit = jest.fn();
     const formOn = stored => (
@@ -129,6 +132,7 @@ describe('while someone else edits the record', () => {
         <Form stored={stored} schema={schema} onSubmit={onSubmit}>
           <TextField name="name" label="Name" />
           <DecimalField name="amount" label="Amount" places={2} />
+          <PhoneField name="phone" label="Phone" />
           <OthersChangesNote />
           <SubmitButton />
         </Form>
@@ -171,6 +175,24 @@ describe('while someone else edits the record', () => {
     await answer('mine');
     expect(onSubmit.mock.calls[0][0].name).toBe('Grace');
   });
+
+  test.each([
+    ['Phone', '212.555.0177', '(212) 555-0177', '212.555.0177'],
+    ['Phone', '212.555.0177', '(212) 555-0100', '212.555.0177'],
+    ['Phone', '2125550100', '(212) 555-0177', '(212) 555-0177'],
+    ['Amount', '12', '12.00', '12'],
+    ['Name', 'Grace ', 'Grace', 'Grace '],
+  ])(
+    'another spelling is not asked about: %s, typed as "%s" and saved as "%s"',
+    async (label, mine, theirs, kept) => {
+      const {onSubmit, store} = open();
+      const name = label.toLowerCase();
+      await type(label, mine);
+      store({[name]: theirs});
+      await press('Save');
+      expect(onSubmit.mock.calls).toMatchObject([[{[name]: kept}, {}]]);
+    },
+  );
 
   test('choosing theirs shows it in the form first', async () => {
     const {onSubmit, store} = open();

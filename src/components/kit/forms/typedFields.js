@@ -83,11 +83,13 @@ export const TextField = ({
   kind = 'text',
   onChange,
   submitOnEnter,
+  isSameAs,
   ...rest
 }) => {
   const {ref, value, error, setValue, moveOn} = useFormField(name, onChange, {
     label: rest.label,
     textOf: String,
+    isSameAs,
   });
   const {submit} = useForm();
   const [revealed, setRevealed] = useState(false);

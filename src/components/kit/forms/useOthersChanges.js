@@ -1,6 +1,6 @@
 // Keeps an open form in step with its record. Another person's change to a field that
 // was not touched is taken in. Where both changed one, the form asks before it saves.
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import isSame from 'fast-deep-equal';
 import {takeOneSide} from '~domain/edits/merges';
 import {askChoice} from '~utils/notices';
@@ -22,9 +22,18 @@ const ask = ({label = 'A field', textOf} = {}, theirs, mine) => {
   });
 };
 
-// `stored` has the form's values as the record stands now.
-export const useOthersChanges = (formik, stored, saving) => {
-  // By name, each field's `{label, textOf, merge}`.
+// Whether two values would be saved as one, as 12 and 12.00 are.
+const isSpeltAs = (one, other, isSameAs, schema) => {
+  const read = value =>
+    schema && typeof value === 'string'
+      ? schema.cast(value, {assert: false})
+      : value;
+  return isSame(read(one), read(other)) || !!isSameAs?.(one, other);
+};
+
+// `stored` has the form's values as the record stands now, and `schemaFor(values)` gives its schema.
+export const useOthersChanges = (formik, stored, saving, schemaFor) => {
+  // By name, each field's `{label, textOf, merge, isSameAs}`.
   const fields = useRef(new Map());
   // By name, what a field held before both changed it.
   const disputed = useRef(new Map());
@@ -33,14 +42,26 @@ export const useOthersChanges = (formik, stored, saving) => {
   const [tookIn, setTookIn] = useState(false);
   const {values, initialValues: base, resetForm, setValues} = formik;
 
-  const merge = useCallback(
-    (name, from, preferred) =>
-      (fields.current.get(name)?.merge || takeOneSide)(
-        {base: from, theirs: stored[name], mine: values[name]},
-        preferred,
-      ),
-    [stored, values],
-  );
+  const isAlike = (name, one, other) =>
+    isSpeltAs(
+      one,
+      other,
+      fields.current.get(name)?.isSameAs,
+      schemaFor(values)?.fields?.[name],
+    );
+
+  // Another spelling is no change. What is being typed is left as it is.
+  const merge = (name, from, preferred) => {
+    const [theirs, mine] = [stored[name], values[name]];
+    if (isAlike(name, from, mine)) {
+      return theirs;
+    }
+    if (isAlike(name, from, theirs) || isAlike(name, mine, theirs)) {
+      return mine;
+    }
+    const join = fields.current.get(name)?.merge || takeOneSide;
+    return join({base: from, theirs, mine}, preferred);
+  };
 
   useLayoutEffect(() => {
     if (saving) {
@@ -66,14 +87,14 @@ export const useOthersChanges = (formik, stored, saving) => {
       setTookIn(was => isNews && (was || isShown));
     }
     isOwnSave.current = false;
-  }, [saving, stored, base, values, merge, resetForm, setValues]);
+  });
 
   // Resolves to true if saving may go on. Their value is shown in the form first.
   const settle = async () => {
     let isAsTyped = true;
     for (const [name, from] of disputed.current) {
       const theirs = merge(name, from, 'theirs');
-      const choice = isSame(theirs, values[name])
+      const choice = isAlike(name, theirs, values[name])
         ? 'mine'
         : await ask(fields.current.get(name), theirs, values[name]);
       if (!choice) {

@@ -11,7 +11,7 @@ import {
   useSharedField,
 } from '~components/kit';
 import {LIMITS} from '~domain/limits';
-import {mergeLines} from './billValues';
+import {isSameLines, mergeLines} from './billValues';
 import {ClosedLine} from './ClosedLine';
 import {OpenLine} from './OpenLine';
 import {useLineEdits} from './useLineEdits';
@@ -30,6 +30,7 @@ export const LineFields = ({children}) => {
     label: 'Lines',
     textOf: linesText,
     merge: mergeLines,
+    isSameAs: isSameLines,
   });
   const faulty = new Set([...problems.keys()].map(path => path?.split('.')[0]));
   const isTaxed = Number(taxRatePct) > 0;

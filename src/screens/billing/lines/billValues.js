@@ -3,6 +3,7 @@ import isSame from 'fast-deep-equal';
 import {array, lazy, mixed} from 'yup';
 import {isTaxable, totalsOf} from '~domain/billing/pricing';
 import {mergeRows} from '~domain/edits/mergeRows';
+import {lineSchema as storedLine} from '~domain/records/invoices/pricedFields';
 import {schemaOf} from '~domain/records/operations';
 import {createStep, editStep} from '~utils/steps';
 
@@ -43,6 +44,16 @@ export const mergeLines = (sides, preferred) => {
     keys.add(key);
     return {...line, key};
   });
+};
+
+// Whether two lists of lines would be saved as one.
+export const isSameLines = (one, other) => {
+  const read = lines =>
+    lines.map(line => ({
+      ...storedLine.cast(line, {assert: false}),
+      work: line.work,
+    }));
+  return isSame(read(one), read(other));
 };
 
 // For a stored bill, or for a new one from `{lines, taxRatePct}`.
