@@ -41,8 +41,8 @@ export const memoryFiles = adapter => {
     sourceFrom: async letters => Buffer.from(letters, 'latin1'),
     checksum: async bytes => checksumOf(bytes),
     shrink: async bytes => bytes,
-    formPart: async (name, type) =>
-      new File([stored.get(name).bytes], 'file', {type}),
+    sourceOf: async name => stored.get(name).bytes,
+    formPart: (bytes, type) => new File([bytes], 'file', {type}),
     download: async request => {
       const {status, data} = await axios({
         ...request,

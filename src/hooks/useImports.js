@@ -9,7 +9,6 @@ import {useSelector} from 'react-redux';
 import {v4 as newId} from 'uuid';
 import {IMPORT_LIMITS, TOO_LARGE} from '~domain/imports/importKinds';
 import {files} from '~native/files';
-import {formPartOf} from '~native/formPart';
 import {pickFrom} from './picking';
 import {useDevice} from './useDevice';
 import {useOnlineChange} from './useOnlineChange';
@@ -45,7 +44,7 @@ export const useImportFile = () => {
 
 // `choices` are the kind, the corrected columns and the answers to the server's questions.
 const uploadOf = ({name, source}, {columns, ...choices}) => ({
-  part: formPartOf(source),
+  part: files.formPart(source),
   fields: {...choices, columns: JSON.stringify(columns), fileName: name},
 });
 

@@ -157,9 +157,11 @@ export const files = {
     return path;
   },
 
+  sourceOf: pathOf,
+
   // React Native's own networking sends it, since Android's react-native-fs cannot stop an upload.
-  formPart: async (name, mimeType) => ({
-    uri: await find(name),
+  formPart: (source, mimeType) => ({
+    uri: uriOfPath(source),
     name: 'file',
     type: mimeType || 'application/octet-stream',
   }),

@@ -72,7 +72,7 @@ test('a kept file outlives the cache folder, and is never renamed over', async (
   expect(await files.list()).toEqual([
     {name: 'one', sizeBytes: JPEG.length, at: expect.any(Number)},
   ]);
-  const {uri, type} = await files.formPart('one', '');
+  const {uri, type} = files.formPart(await files.sourceOf('one'), '');
   // Android refuses a part with no type.
   expect([bytesAt(uri), type]).toEqual([JPEG, 'application/octet-stream']);
   await files.remove('one');

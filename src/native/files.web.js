@@ -161,8 +161,9 @@ export const files = {
     return canvas.convertToBlob({type: format, quality: quality / 100});
   },
 
-  formPart: async (name, type) =>
-    new File([await blobOf(name)], 'file', {type}),
+  sourceOf: blobOf,
+
+  formPart: (source, type) => new File([source], 'file', {type}),
 
   download,
 };

@@ -16,7 +16,10 @@ export const createFilesApi = ({http, files}, memberId) => ({
     const form = new FormData();
     form.append(
       'file',
-      await files.formPart(document.checksum, document.mimeType),
+      files.formPart(
+        await files.sourceOf(document.checksum),
+        document.mimeType,
+      ),
     );
     const {data, headers} = await http.asMember(memberId, {
       method: 'POST',
