@@ -3,7 +3,7 @@ import {draftDateFault} from '../../billing/dates.js';
 import {partiesOf, standingOf} from '../../billing/invoicing.js';
 import {termsDaysOf} from '../../billing/pricing.js';
 import {addDays, dayOf} from '../../calendar/calendar.js';
-import {recipientOf} from '../../paper/mailInputs.js';
+import {queueLetter, recipientOf} from '../../paper/mailInputs.js';
 import {fieldRefusal, Refusal} from '../../refusals.js';
 import {idsToReport} from '../jobs/report.js';
 import {removeRecord} from '../links.js';
@@ -148,20 +148,12 @@ function* send(books, id, inputs) {
     // Before a restore, the server most likely sent this very email.
     const isRepeat =
       formerNumber && formerNumber === books.peek('invoices', id).number;
-    const {at} = books;
-    books.change('invoices', id, {
-      delivery: {to, state: isRepeat ? 'unknown' : 'queued', at},
-    });
-    if (!isRepeat) {
-      books.effects.push({
-        type: 'emailInvoice',
-        invoiceId: id,
-        to,
-        at,
-        message,
-        include,
-      });
-    }
+    queueLetter(
+      books,
+      ['invoices', id, 'delivery'],
+      {type: 'emailInvoice', invoiceId: id, to, include},
+      {message, wasEmailed: isRepeat},
+    );
   }
 }
 

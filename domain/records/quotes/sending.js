@@ -2,7 +2,7 @@
 import {partiesOf} from '../../billing/invoicing.js';
 import {addDays, dayOf, formatDay} from '../../calendar/calendar.js';
 import {compareAmounts, formatMoney} from '../../money/money.js';
-import {recipientOf} from '../../paper/mailInputs.js';
+import {queueLetter, recipientOf} from '../../paper/mailInputs.js';
 import {
   formatQuoteNumber,
   isAccepted,
@@ -105,8 +105,11 @@ export function* send(books, id, {email, message, formerNumber, ...seen}) {
   }
   if (email) {
     const to = recipientOf(email, customer);
-    const {at} = books;
-    books.change('quotes', id, {delivery: {to, state: 'queued', at}});
-    books.effects.push({type: 'emailQuote', quoteId: id, to, at, message});
+    queueLetter(
+      books,
+      ['quotes', id, 'delivery'],
+      {type: 'emailQuote', quoteId: id, to},
+      {message},
+    );
   }
 }
