@@ -1,5 +1,6 @@
 // Visits as the customer knows them, and the words that tell them.
 import {dayOf} from '../calendar/calendar.js';
+import {firstFew} from '../records/lists.js';
 import {byStart} from './wallTime.js';
 import {whenText} from './wording.js';
 
@@ -28,13 +29,10 @@ export const comingAppointments = (job, jobVisits, now) =>
 const MOST_IN_A_TEXT = 3;
 
 // A plain hyphen keeps a text in the basic alphabet, where it costs half as much.
-const timesIn = (appointments, zone, now) => {
-  const named = appointments
-    .slice(0, MOST_IN_A_TEXT)
-    .map(each => whenText(each, zone, dayOf(now, zone)).replace('–', '-'));
-  const more = appointments.length - named.length;
-  return `${named.join('; ')}${more ? `; and ${more} more` : ''}`;
-};
+const timesIn = (appointments, zone, now) =>
+  firstFew(appointments, MOST_IN_A_TEXT, each =>
+    whenText(each, zone, dayOf(now, zone)).replace('–', '-'),
+  ).join('; ');
 
 const NEWS = {
   booked: (work, times) => `We have you booked for ${work}: ${times}.`,

@@ -2,6 +2,7 @@
 import {partiesOf} from '../../domain/billing/invoicing.js';
 import {dayOf, formatDay} from '../../domain/calendar/calendar.js';
 import {localWordsOf} from '../../domain/paper/localWords.js';
+import {firstFew} from '../../domain/records/lists.js';
 import {comingAppointments} from '../../domain/schedule/appointments.js';
 import {timesText} from '../../domain/schedule/wording.js';
 import {businessById, recordById, recordsWhere} from '../db/records.js';
@@ -46,12 +47,10 @@ const calendarFileOf = async (appointments, {business, job}, {now, host}) => {
 
 const listOf = (appointments, parties, {currency, timeZone}) => {
   const {day} = localWordsOf(parties, currency);
-  const lines = appointments.slice(0, MOST_LISTED).map(each => {
+  return firstFew(appointments, MOST_LISTED, each => {
     const on = dayOf(each.startAt, timeZone);
     return `${formatDay(on, 'ddd')}, ${day(on)}, ${timesText(each, timeZone)}`;
-  });
-  const more = appointments.length - lines.length;
-  return [...lines, ...(more ? [`and ${more} more`] : [])].join('\n');
+  }).join('\n');
 };
 
 // Gives a letter's `compose`, for a mail whose details have a `jobId`. It tells the job's

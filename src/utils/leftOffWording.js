@@ -1,4 +1,5 @@
 // Tells which lines come off an invoice because they are billed already.
+import {firstFew} from '~domain/records/lists';
 import {bulleted} from './writeWording';
 
 const NAMED = 8;
@@ -9,10 +10,7 @@ const wordsOf = ({line: {qty, description}, rest}) => {
 };
 
 export const leftOffBullets = leftOff =>
-  bulleted([
-    ...leftOff.slice(0, NAMED).map(wordsOf),
-    ...(leftOff.length > NAMED ? [`${leftOff.length - NAMED} more`] : []),
-  ]);
+  bulleted(firstFew(leftOff, NAMED, wordsOf));
 
 export const leftOffQuestion = leftOff => ({
   title: 'Keep the rest as a new draft?',

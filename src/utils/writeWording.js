@@ -2,6 +2,7 @@
 import {getIn} from 'formik';
 import {formatDay, formatInstant} from '~domain/calendar/calendar';
 import {formatMoney} from '~domain/money/money';
+import {firstFew} from '~domain/records/lists';
 import {OPERATIONS} from '~domain/records/operations';
 import {joinParts, namingFieldsOf, wordsWith} from '~domain/records/wording';
 import {countOf} from '~utils/countOf';
@@ -156,11 +157,8 @@ export const writesAsText = (writes, heading) =>
 
 const LISTED = 5;
 
-// The first few titles, and how many more there are.
-export const titlesOf = (writes, tables) => [
-  ...writes.slice(0, LISTED).map(write => wordsFor(write, tables).title),
-  ...(writes.length > LISTED ? [`and ${writes.length - LISTED} more`] : []),
-];
+export const titlesOf = (writes, tables) =>
+  firstFew(writes, LISTED, write => wordsFor(write, tables).title);
 
 export const bulleted = items => items.map(item => `• ${item}`).join('\n');
 

@@ -1,6 +1,7 @@
 // Emails a job's `coming` appointments to its customer.
 import {showToast, Text} from '~components/kit';
 import {EmailSheet} from '~components/paper/EmailSheet';
+import {firstFew} from '~domain/records/lists';
 import {whenText} from '~domain/schedule/wording';
 import {useToday} from '~hooks/useNow';
 import {useBusiness, useRecord} from '~hooks/useRecords';
@@ -14,7 +15,6 @@ export const ConfirmationSheet = ({job, coming, onClose}) => {
   const customer = useRecord('customers', job.customerId);
   const today = useToday();
   const save = useSave();
-  const more = coming.length - MOST_SHOWN;
 
   const send = async ({email, message, keepAddress}) => {
     await save([
@@ -40,11 +40,9 @@ export const ConfirmationSheet = ({job, coming, onClose}) => {
       onSend={send}
       onClose={onClose}>
       <Text variant="medium">
-        {coming
-          .slice(0, MOST_SHOWN)
-          .map(each => whenText(each, timeZone, today))
-          .concat(more > 0 ? `and ${more} more` : [])
-          .join('\n')}
+        {firstFew(coming, MOST_SHOWN, each =>
+          whenText(each, timeZone, today),
+        ).join('\n')}
       </Text>
     </EmailSheet>
   );
