@@ -104,7 +104,7 @@ const linesOfParts = ({taxed, untaxed}, describe) =>
     },
   ].filter(({unitPrice}) => isPositive(unitPrice));
 
-const copiedLinesOf = ({lines}) =>
+export const copiedLinesOf = ({lines}) =>
   lines.map(({description, qty, unitPrice, taxable}) => ({
     description,
     qty,
@@ -112,7 +112,7 @@ const copiedLinesOf = ({lines}) =>
     ...(!taxable && {taxable}),
   }));
 
-const summaryLinesOf = quote =>
+export const summaryLinesOf = quote =>
   linesOfParts(partsOf(quote), taxable =>
     [
       `As in ${nameOf(quote)}${isPositive(quote.discount) ? ', after its discount' : ''}:`,
@@ -194,32 +194,6 @@ export const withQuoteAdded = (draft, listed, quote) => {
 // The quotes that a draft bills, and that have since been declined.
 export const withdrawnQuotesOn = ({quoteIds}, quotes) =>
   quotes.filter(quote => quoteIds.includes(quote.id) && !isAccepted(quote));
-
-// A draft's fields once it no longer bills `quote`. A line that was reworded is not recognised, and stays.
-export const withQuoteRemoved = (draft, quote) => {
-  const lines = [...draft.lines];
-  const takeOut = ({description, unitPrice}) => {
-    const named = lines.filter(
-      line => !line.work && line.description === description,
-    );
-    const found =
-      named.findLast(line => Number(line.unitPrice) === Number(unitPrice)) ??
-      named.at(-1);
-    return found && lines.splice(lines.indexOf(found), 1);
-  };
-  const cameAsSums = summaryLinesOf(quote).filter(takeOut).length > 0;
-  if (!cameAsSums) {
-    quote.lines.forEach(takeOut);
-  }
-  const discount =
-    draft.discountAmount &&
-    subtract(draft.discountAmount, cameAsSums ? 0 : quote.discount);
-  return {
-    lines,
-    discountAmount: discount && isPositive(discount) ? discount : null,
-    quoteIds: draft.quoteIds.filter(id => id !== quote.id),
-  };
-};
 
 // The fields of an invoice for a share of these quotes: a `depositPct`, or a `depositAmount` with tax.
 export const depositInvoiceFor = (quotes, share) => {

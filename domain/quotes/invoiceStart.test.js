@@ -10,6 +10,7 @@ import {
   invoiceFromQuotes,
   withQuoteAdded,
 } from './invoiceStart.js';
+import {withQuoteRemoved} from './takingOff.js';
 
 const line = (unitPrice, taxable = true) => ({
   description: `Work at ${unitPrice}`,
@@ -130,4 +131,49 @@ test("a change order that is added to a draft does not get the draft's discount"
     netOf(sent(withQuoteAdded(reworked, [first], extra))),
     '2810.00',
   );
+});
+
+test('a declined quote comes off though its lines were reworded, and takes no other line with it', () => {
+  const named = (description, ...rest) => ({...line(...rest), description});
+  const tank = named('Tank', '200');
+  const kept = accepted({lines: [named('Valve', '200'), named('Labor', '90')]});
+  const leftOf = (fields, reworded) => {
+    const quotes = [accepted(fields), kept];
+    const draft = invoiceFromQuotes(quotes, []);
+    draft.lines.push(
+      {...draft.lines.pop(), ...reworded},
+      named('My own', '35'),
+    );
+    const {fields: left, unfound} = withQuoteRemoved(draft, quotes[0], quotes);
+    return [
+      left.lines.map(each => each.description),
+      left.discountAmount,
+      unfound,
+    ];
+  };
+  const rest = ['Valve', 'Labor', 'My own'];
+  const reworded = {description: 'Steel tank', unitPrice: '200.00'};
+  assert.deepEqual(leftOf({lines: [tank], discountAmount: '20'}, reworded), [
+    rest,
+    null,
+    [],
+  ]);
+  assert.deepEqual(leftOf({lines: [named('Labor', '200')]}, reworded), [
+    rest,
+    null,
+    [],
+  ]);
+  // This discount would move the other quote's tax, so its line came as a sum.
+  assert.deepEqual(
+    leftOf(
+      {lines: [named('Permit', '50', false)], discountAmount: '5'},
+      {description: 'City permit'},
+    ),
+    [rest, null, []],
+  );
+  assert.deepEqual(leftOf({lines: [tank]}, {...reworded, unitPrice: '250'}), [
+    ['Valve', 'Labor', 'Steel tank', 'My own'],
+    null,
+    ['Tank'],
+  ]);
 });

@@ -21,9 +21,10 @@ import {
   quotesToBill,
   withdrawnQuotesOn,
   withQuoteAdded,
-  withQuoteRemoved,
 } from '~domain/quotes/invoiceStart';
 import {oldestFirst} from '~domain/quotes/standing';
+import {withQuoteRemoved} from '~domain/quotes/takingOff';
+import {firstFew} from '~domain/records/lists';
 import {useMoney} from '~hooks/useMoney';
 import {useBusiness, useRelated, useTable} from '~hooks/useRecords';
 import {
@@ -100,10 +101,12 @@ export const WithdrawnQuotes = () => {
   const {values, setValues} = useForm();
   const [quotes] = useJobBills();
   const remove = quote => {
-    const {lines, discountAmount, quoteIds} = withQuoteRemoved(
+    const {fields, unfound} = withQuoteRemoved(
       {...values, discountAmount: readable(values.discountAmount)},
       quote,
+      quotes,
     );
+    const {lines, discountAmount, quoteIds} = fields;
     setValues({
       ...values,
       lines: lines.length ? lines : [editorLine()],
@@ -111,7 +114,12 @@ export const WithdrawnQuotes = () => {
       quoteIds,
     });
     const count = countOf(values.lines.length - lines.length, 'line');
-    showToast(`${count} taken off. Check what is left`);
+    const missed = firstFew(unfound, 3, words => `“${words}”`).join(', ');
+    showToast(
+      missed
+        ? `${count} taken off. Not found: ${missed}. Remove any that you reworded`
+        : `${count} taken off. Check what is left`,
+    );
   };
   return withdrawnQuotesOn(values, quotes).map(quote => (
     <Banner

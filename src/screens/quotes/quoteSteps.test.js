@@ -1,8 +1,8 @@
 import {
   depositInvoiceFor,
   invoiceFromQuotes,
-  withQuoteRemoved,
 } from '~domain/quotes/invoiceStart';
+import {withQuoteRemoved} from '~domain/quotes/takingOff';
 import {SCHEMA_VERSION} from '~domain/records/versions';
 import {actionStep, createStep, updateStep} from '~utils/steps';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
@@ -146,7 +146,10 @@ test('an invoice is not sent with a quote that was declined meanwhile, until tha
     expect.stringMatching(/^Q-0002 is no longer accepted/),
   ]);
   const draft = await owner.get(`/invoices/${id}`);
-  await owner.patch(`/invoices/${id}`, withQuoteRemoved(draft, quotes[1]));
+  await owner.patch(
+    `/invoices/${id}`,
+    withQuoteRemoved(draft, quotes[1], quotes).fields,
+  );
   expect(
     await owner.post(`/invoices/${id}/send`, {expectedTotal: '1157.50'}),
   ).toMatchObject({number: 'INV-0001'});
