@@ -157,8 +157,6 @@ export const files = {
     return path;
   },
 
-  sourceOf: pathOf,
-
   // React Native's own networking sends it, since Android's react-native-fs cannot stop an upload.
   formPart: (source, mimeType) => ({
     uri: uriOfPath(source),

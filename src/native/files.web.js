@@ -161,8 +161,6 @@ export const files = {
     return canvas.convertToBlob({type: format, quality: quality / 100});
   },
 
-  sourceOf: blobOf,
-
   formPart: (source, type) => new File([source], 'file', {type}),
 
   download,

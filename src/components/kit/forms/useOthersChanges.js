@@ -1,6 +1,6 @@
 // Keeps an open form in step with its record. Another person's change to a field that
 // was not touched is taken in. Where both changed one, the form asks before it saves.
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import isSame from 'fast-deep-equal';
 import {takeOneSide} from '~domain/edits/merges';
 import {askChoice} from '~utils/notices';
@@ -42,26 +42,32 @@ export const useOthersChanges = (formik, stored, saving, schemaFor) => {
   const [tookIn, setTookIn] = useState(false);
   const {values, initialValues: base, resetForm, setValues} = formik;
 
-  const isAlike = (name, one, other) =>
-    isSpeltAs(
-      one,
-      other,
-      fields.current.get(name)?.isSameAs,
-      schemaFor(values)?.fields?.[name],
-    );
+  const isAlike = useCallback(
+    (name, one, other) =>
+      isSpeltAs(
+        one,
+        other,
+        fields.current.get(name)?.isSameAs,
+        schemaFor(values)?.fields?.[name],
+      ),
+    [schemaFor, values],
+  );
 
   // Another spelling is no change. What is being typed is left as it is.
-  const merge = (name, from, preferred) => {
-    const [theirs, mine] = [stored[name], values[name]];
-    if (isAlike(name, from, mine)) {
-      return theirs;
-    }
-    if (isAlike(name, from, theirs) || isAlike(name, mine, theirs)) {
-      return mine;
-    }
-    const join = fields.current.get(name)?.merge || takeOneSide;
-    return join({base: from, theirs, mine}, preferred);
-  };
+  const merge = useCallback(
+    (name, from, preferred) => {
+      const [theirs, mine] = [stored[name], values[name]];
+      if (isAlike(name, from, mine)) {
+        return theirs;
+      }
+      if (isAlike(name, from, theirs) || isAlike(name, mine, theirs)) {
+        return mine;
+      }
+      const join = fields.current.get(name)?.merge || takeOneSide;
+      return join({base: from, theirs, mine}, preferred);
+    },
+    [isAlike, stored, values],
+  );
 
   useLayoutEffect(() => {
     if (saving) {
@@ -87,7 +93,7 @@ export const useOthersChanges = (formik, stored, saving, schemaFor) => {
       setTookIn(was => isNews && (was || isShown));
     }
     isOwnSave.current = false;
-  });
+  }, [saving, stored, base, values, merge, resetForm, setValues]);
 
   // Resolves to true if saving may go on. Their value is shown in the form first.
   const settle = async () => {
