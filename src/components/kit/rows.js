@@ -1,5 +1,5 @@
 // Lines inside a card, a list or a sheet.
-import {memo} from 'react';
+import {isValidElement, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import styled from 'styled-components/native';
@@ -42,6 +42,7 @@ export const ValueLine = steadyFrame(
   ['value'],
 );
 
+// With large text, `value` goes under the words. It is a text, or an element that holds figures.
 export const ListRow = ({
   title,
   subtitle,
@@ -57,7 +58,9 @@ export const ListRow = ({
 }) => {
   const press = onPress && {as: Touch, onPress: () => showingFailure(onPress)};
   const isValueUnder = useLayout().largeText;
-  const figure = value !== undefined && <Text variant="strong">{value}</Text>;
+  const figure = isValidElement(value)
+    ? value
+    : value !== undefined && <Text variant="strong">{value}</Text>;
   return (
     <Line {...press} {...rest}>
       {left}

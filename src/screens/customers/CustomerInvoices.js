@@ -16,7 +16,8 @@ const InvoiceRow = ({invoice}) => {
   return (
     <ListRow
       title={invoice.number ?? 'No number yet'}
-      right={
+      chevron={false}
+      value={
         <Stack gap={2} align="flex-end">
           <Text variant="strong">
             {money(isUnpaid(invoice) ? invoice.balance : invoice.total)}

@@ -81,7 +81,8 @@ const Entries = ({entries, words}) => {
             subtitle={[words.day(entry.day), remark]
               .filter(Boolean)
               .join(' · ')}
-            right={
+            chevron={false}
+            value={
               <Stack gap={0} align="flex-end">
                 {entry.change !== ZERO && (
                   <Text variant="strong">{words.money(entry.change)}</Text>

@@ -1,8 +1,9 @@
 // Chooses the days that a statement covers.
-import {Chips, Field, Row, WhenInput} from '~components/kit';
+import {Chips, Field, Row, Stack, WhenInput} from '~components/kit';
 import {addDays} from '~domain/calendar/calendar';
 import {monthAround, yearAround} from '~domain/financials/periods';
 import {periodSchema} from '~domain/schemas/reports';
+import {useTextRoom} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 
 // Within what a device holds, so that it opens with no signal.
@@ -31,6 +32,7 @@ export const periodFault = period => {
 
 export const StatementPeriod = ({period, onChange}) => {
   const today = useToday();
+  const room = useTextRoom(140);
   const fault = periodFault(period);
   const chosen = OPTIONS.find(({value}) => {
     const {from, to} = USUAL_PERIODS[value](today);
@@ -44,20 +46,22 @@ export const StatementPeriod = ({period, onChange}) => {
         value={chosen?.value}
         onChange={name => onChange(USUAL_PERIODS[name](today))}
       />
-      <Row gap={12} align="flex-start">
+      <Row wrap gap={12} align="flex-start">
         {[
           ['from', 'From'],
           ['to', 'To'],
         ].map(([end, label]) => {
           const error = fault?.path === end && fault.message;
           return (
-            <Field key={end} grow {...{label, error}}>
-              <WhenInput
-                {...{label, error}}
-                value={period[end]}
-                onChange={day => onChange({...period, [end]: day})}
-              />
-            </Field>
+            <Stack key={end} style={room}>
+              <Field {...{label, error}}>
+                <WhenInput
+                  {...{label, error}}
+                  value={period[end]}
+                  onChange={day => onChange({...period, [end]: day})}
+                />
+              </Field>
+            </Stack>
           );
         })}
       </Row>

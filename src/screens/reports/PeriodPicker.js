@@ -15,7 +15,7 @@ import {
 import {addDays} from '~domain/calendar/calendar';
 import {heldWithin} from '~domain/financials/periods';
 import {periodSchema} from '~domain/schemas/reports';
-import {useLayout} from '~hooks/useLayout';
+import {useLayout, useTextRoom} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {nameOfPeriod, periodAround, UNITS} from './periodChoice';
 
@@ -32,6 +32,7 @@ export const PeriodPicker = ({
   const {unit, from, to} = period;
   const today = useToday();
   const abreast = useLayout().columns > 1;
+  const room = useTextRoom(190);
   const [editing, setEditing] = useState(false);
   const Frame = abreast ? Row : Stack;
 
@@ -50,7 +51,7 @@ export const PeriodPicker = ({
   );
 
   return (
-    <Frame gap={abreast ? 24 : 6}>
+    <Frame gap={6} {...(abreast && ABREAST)}>
       <Chips
         wrap
         label="Period"
@@ -58,7 +59,7 @@ export const PeriodPicker = ({
         value={unit}
         onChange={choose}
       />
-      <Row grow={abreast}>
+      <Row style={abreast && room}>
         {unit !== 'custom' &&
           stepButton(ChevronLeft, 'Previous', addDays(from, -1))}
         <Text grow variant="subheading" align="center">
@@ -92,3 +93,5 @@ export const PeriodPicker = ({
     </Frame>
   );
 };
+
+const ABREAST = {wrap: true, style: {columnGap: 24}};
