@@ -3,7 +3,8 @@
 import Big from 'big.js';
 import {formatDay} from '../calendar/calendar.js';
 import {toAmount} from '../money/money.js';
-import {linesSoldIn} from './moneyTables.js';
+import {linesReturnedIn, linesSoldIn} from './moneyTables.js';
+import {reversed} from './salesTax.js';
 import {tableOf} from './table.js';
 
 // Both multiply the quantity by the price and round in their own way. Where that might not
@@ -24,18 +25,37 @@ const multiplyingOut = line => {
   };
 };
 
+const sales = (invoices, period) =>
+  linesSoldIn(invoices, period).map(multiplyingOut);
+
+// A returned deposit is a credit note, since its work is invoiced again.
+const credits = (invoices, period) =>
+  linesReturnedIn(invoices, period).map(line => ({
+    ...multiplyingOut(line),
+    invoice: {
+      ...line.invoice,
+      number: `CN-${line.invoice.number}`,
+      issueDate: line.day,
+      dueDate: line.day,
+    },
+  }));
+
+const salesAndMinusCredits = (...source) => [
+  ...sales(...source),
+  ...credits(...source).map(line =>
+    reversed(line, ['unitPrice', 'net', 'tax']),
+  ),
+];
+
 const layout =
-  columnsFor =>
+  (linesIn, columnsFor) =>
   ({invoices, business: {country}}, period) => {
     const day = field => line =>
       formatDay(
         line.invoice[field],
         country === 'US' ? 'MM/DD/YYYY' : 'DD/MM/YYYY',
       );
-    return tableOf(
-      columnsFor({day, country}),
-      linesSoldIn(invoices, period).map(multiplyingOut),
-    );
+    return tableOf(columnsFor({day, country}), linesIn(invoices, period));
   };
 
 // Its US edition has no tax codes.
@@ -54,12 +74,11 @@ const TAX_CODE_COLUMN = {
 const empty = headings =>
   Object.fromEntries(headings.split(' ').map(heading => [heading, () => '']));
 
-export const quickBooksTable = layout(({day, country}) => ({
-  '*InvoiceNo': ({invoice}) => invoice.number,
-  // A colon would make a sub-customer.
-  '*Customer': ({invoice}) => invoice.frozen.customer.name.replace(/:/g, ' -'),
-  '*InvoiceDate': day('issueDate'),
-  '*DueDate': day('dueDate'),
+// A colon would make a sub-customer.
+const quickBooksName = ({invoice}) =>
+  invoice.frozen.customer.name.replace(/:/g, ' -');
+
+const quickBooksItemColumns = country => ({
   Memo: ({invoice}) => invoice.frozen.job?.title,
   ...empty('Item(Product/Service)'),
   ItemDescription: line => line.description,
@@ -68,6 +87,22 @@ export const quickBooksTable = layout(({day, country}) => ({
   '*ItemAmount': line => line.net,
   ...(country === 'US' ? US_TAX_COLUMNS : TAX_CODE_COLUMN),
   ItemTaxAmount: line => line.tax,
+});
+
+export const quickBooksTable = layout(sales, ({day, country}) => ({
+  '*InvoiceNo': ({invoice}) => invoice.number,
+  '*Customer': quickBooksName,
+  '*InvoiceDate': day('issueDate'),
+  '*DueDate': day('dueDate'),
+  ...quickBooksItemColumns(country),
+}));
+
+// It imports credit notes apart from invoices.
+export const quickBooksCreditsTable = layout(credits, ({day, country}) => ({
+  '*CreditNoteNo': ({invoice}) => invoice.number,
+  '*Customer': quickBooksName,
+  '*CreditNoteDate': day('issueDate'),
+  ...quickBooksItemColumns(country),
 }));
 
 // The names of the rates that a new Xero organisation has: taxed, and untaxed.
@@ -78,7 +113,7 @@ const xeroRatesIn = (country, rate) =>
     GB: [`${rate}% (VAT on Income)`, 'No VAT'],
   })[country] ?? ['Tax on Sales', 'Tax Exempt'];
 
-export const xeroTable = layout(({day, country}) => ({
+export const xeroTable = layout(salesAndMinusCredits, ({day, country}) => ({
   '*ContactName': ({invoice}) => invoice.frozen.customer.name,
   EmailAddress: ({invoice}) => invoice.frozen.customer.email?.split(/[,;]/)[0],
   ...empty('POAddressLine1 POAddressLine2 POAddressLine3 POAddressLine4'),

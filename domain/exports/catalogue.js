@@ -3,7 +3,11 @@
 //   table    `(records, period) => rows`
 //   undated  true when it holds everything, whatever the period
 //   forProgram  true when a program reads it, not a spreadsheet
-import {quickBooksTable, xeroTable} from './accountingTables.js';
+import {
+  quickBooksCreditsTable,
+  quickBooksTable,
+  xeroTable,
+} from './accountingTables.js';
 import {hoursTable, payrollTable} from './hoursTables.js';
 import {customersTable, jobsTable, priceItemsTable} from './listTables.js';
 import {
@@ -34,6 +38,12 @@ export const EXPORTS = {
     title: 'Invoices for QuickBooks Online',
     from: 'sales',
     table: quickBooksTable,
+    forProgram: true,
+  },
+  'quickbooks-credits': {
+    title: 'Credit notes for QuickBooks Online',
+    from: 'sales',
+    table: quickBooksCreditsTable,
     forProgram: true,
   },
   xero: {

@@ -109,15 +109,20 @@ const linesOf = invoice =>
 export const linesSoldIn = (invoices, period) =>
   inIssueOrder(salesIn(invoices, period)).flatMap(linesOf);
 
-const linesReturnedIn = (invoices, period) =>
+// The same for each deposit that was returned in it, with the figures as they were sold.
+export const linesReturnedIn = (invoices, period) =>
   inIssueOrder(returnedIn(invoices, period))
     .flatMap(linesOf)
     .map(line => ({
-      ...reversed(line, ['lineTotal', 'net', 'tax']),
-      qty: `-${line.qty}`,
+      ...line,
       day: line.invoice.returnedOn,
       description: `${RETURNED}: ${line.description}`,
     }));
+
+const takenBack = line => ({
+  ...reversed(line, ['lineTotal', 'net', 'tax']),
+  qty: `-${line.qty}`,
+});
 
 export const invoiceLinesTable = ({invoices}, period) =>
   tableOf(
@@ -135,7 +140,10 @@ export const invoiceLinesTable = ({invoices}, period) =>
       Tax: line => line.tax,
       Total: line => sumAmounts([line.net, line.tax]),
     },
-    [...linesSoldIn(invoices, period), ...linesReturnedIn(invoices, period)],
+    [
+      ...linesSoldIn(invoices, period),
+      ...linesReturnedIn(invoices, period).map(takenBack),
+    ],
   );
 
 export const paymentsTable = (records, period) =>

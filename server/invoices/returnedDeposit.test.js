@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {jobProfitOf} from '../../domain/financials/jobProfit.js';
-import {sumField} from '../../domain/money/money.js';
+import {subtract, sumAmounts, sumField} from '../../domain/money/money.js';
 import {
   depositInvoiceFor,
   invoiceFromQuotes,
@@ -93,6 +93,18 @@ test('work whose deposit was returned is invoiced and taxed once, and December s
         [total, tax],
       );
     }
+    const inFile = async (name, net, taxes) => {
+      const rows = await exportedRows(owner, name, period);
+      return sumAmounts([sumField(rows, net), sumField(rows, taxes)]);
+    };
+    // Every line here has a quantity of 1.
+    assert.equal(await inFile('xero', '*UnitAmount', 'TaxAmount'), total);
+    const [sold, credited] = await Promise.all(
+      ['quickbooks', 'quickbooks-credits'].map(name =>
+        inFile(name, '*ItemAmount', 'ItemTaxAmount'),
+      ),
+    );
+    assert.equal(subtract(sold, credited), total);
   }
   const {invoiced, expectedProfit} = jobProfitOf(
     await owner.get(`/jobs/${jobId}`),

@@ -19,6 +19,7 @@ const FOR_THE_PERIOD = {
   payroll: 'By person, day and job, with weekly totals',
   'sales-tax': 'The figures above, by rate',
   quickbooks: 'Import with amounts that exclude tax',
+  'quickbooks-credits': 'Returned deposits. Import them with the invoices',
   xero: 'Import with amounts that exclude tax',
 };
 
