@@ -6,6 +6,7 @@ import {readTypedDecimal} from '../money/typedNumbers.js';
 import {oneLine, yesOrNoIn} from './cells.js';
 import {addressIn, addressTextsIn, contactIn, phoneIn} from './contactCells.js';
 import {Directory, nameKeyOf} from './directory.js';
+import {fillEmptyDetails} from './emptyDetails.js';
 import {isNotesHeading} from './headings.js';
 import {siteField, siteOfField} from './importKinds.js';
 import {Leftovers, outcomesOf, skipped} from './plan.js';
@@ -186,8 +187,16 @@ export const planCustomers = ({columns, rows}, {plan, business, ...known}) => {
     const {customer, by} = directory.find(person) ?? {};
     const firstRow = firstRows.get(customer);
     if (customer && !firstRow) {
+      const noted = leftovers.lines.join('\n');
+      const filled = fillEmptyDetails({plan, directory}, customer, {
+        ...person,
+        notes: noted.length <= LIMITS.longText ? noted : '',
+      });
+      const details = filled
+        ? `. ${filled}`
+        : ', whose details stay as they are.';
       const more = moreSites(addSites(customer, sites));
-      const reason = `Same ${by} as ${customer.name}, whose details stay as they are.${more}`;
+      const reason = `Same ${by} as ${customer.name}${details}${more}`;
       return {outcome: 'matched', name, reason};
     }
     const notes = customer

@@ -19,6 +19,8 @@ export const nameKeyOf = name =>
 const contactsOf = ({phoneE164, email}) =>
   [phoneE164, ...addressesIn(email)].filter(Boolean);
 
+const siteKeyOf = ({customerId, address}) => customerId + placeKeyOf(address);
+
 const differ = (one, other) => !!one && !!other && one !== other;
 
 // "12 Oak St, Troy" may be "12 Oak St, Troy, NY 12180".
@@ -50,17 +52,25 @@ export class Directory {
   }
 
   enter(customer) {
+    this.file(`${nameKeyOf(customer.name)}\n`, customer);
+    this.enterDetails(customer);
+  }
+
+  enterDetails(customer) {
     const name = nameKeyOf(customer.name);
-    const place = customer.address && placeKeyOf(customer.address);
-    for (const detail of ['', ...contactsOf(customer), place ?? []].flat()) {
+    const places = customer.address ? [placeKeyOf(customer.address)] : [];
+    for (const detail of [...contactsOf(customer), ...places]) {
       this.file(`${name}\n${detail}`, customer);
     }
   }
 
+  hasSite(site) {
+    return this.sites.has(siteKeyOf(site));
+  }
+
   // False if the customer has a site there already.
-  enterSite({customerId, address}) {
-    const key = customerId + placeKeyOf(address);
-    return !this.sites.has(key) && !!this.sites.add(key);
+  enterSite(site) {
+    return !this.hasSite(site) && !!this.sites.add(siteKeyOf(site));
   }
 
   named(name) {

@@ -20,6 +20,7 @@ import {
 } from './cells.js';
 import {contactIn} from './contactCells.js';
 import {Directory, nameKeyOf} from './directory.js';
+import {fillEmptyDetails} from './emptyDetails.js';
 import {oldInvoiceOf} from './oldInvoices.js';
 import {Leftovers, outcomesOf, quoted, SHIFTED, skipped} from './plan.js';
 
@@ -186,6 +187,8 @@ export const planInvoices = ({columns, rows}, known) => {
     const whose = customer
       ? customer.name !== person.name && `Billed to ${customer.name}.`
       : 'Adds the customer too.';
+    const filled =
+      customer && fillEmptyDetails({plan, directory}, customer, person);
     if (!customer) {
       customer = plan.add('customers', {...person, notes: customerNotes});
       directory.enter(customer);
@@ -198,7 +201,7 @@ export const planInvoices = ({columns, rows}, known) => {
     return {
       outcome: 'added',
       name: label,
-      reason: [owing, whose].filter(Boolean).join(' '),
+      reason: [owing, whose, filled].filter(Boolean).join(' '),
       warnings: leftovers.warnings,
     };
   });

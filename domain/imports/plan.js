@@ -57,7 +57,8 @@ export class Leftovers {
 }
 
 export class Plan {
-  // Each is `[kind, record]`, after any that it links to.
+  // Each is `[kind, record]`, after any that it links to. With a third, `true`, the record
+  // has only an id and details for a customer who is already here.
   records = [];
 
   constructor(importId) {
@@ -72,6 +73,13 @@ export class Plan {
     const record = {id: this.newId(), ...fields};
     this.records.push([kind, record]);
     return record;
+  }
+
+  fill(customer, details) {
+    Object.assign(customer, details);
+    if (!customer.id.endsWith(this.idEnding)) {
+      this.records.push(['customers', {id: customer.id, ...details}, true]);
+    }
   }
 }
 

@@ -157,6 +157,55 @@ test('an undo names what has been used since, and leaves it and all that was the
   assert.deepEqual(await valuesOf(owner, 'imports', 'state'), ['undone']);
 });
 
+test("an import fills a customer's empty details, loses no namesake, and its undo empties them again", async () => {
+  const owner = await newOwner(site);
+  await owner.post('/customers', {name: 'John Smith'});
+  const ida = await owner.post('/customers', {
+    name: 'Ida Moss',
+    phoneE164: '518-555-0101',
+    notes: 'Dog',
+  });
+  const details = async () =>
+    (await list(owner, 'customers'))
+      .map(each =>
+        ['name', 'phoneE164', 'email', 'address', 'notes']
+          .map(name => each[name])
+          .join('|'),
+      )
+      .sort();
+  const file = `Name,Phone,Email,Address,Notes
+Al Moss,518-555-0101,al@example.test,,
+Ida Moss,,ida@example.test,3 Oak St,Cat
+John Smith,518-555-0102,,2 Ash Rd,Side gate
+John Smith,518-555-0103,,9 Bay St,`;
+  const made = await importFile(owner, 'customers', file);
+  assert.deepEqual(await details(), [
+    'Ida Moss|+15185550101|ida@example.test|3 Oak St|Dog',
+    'John Smith|+15185550102||2 Ash Rd|Side gate',
+    'John Smith|+15185550103||9 Bay St|',
+  ]);
+  assert.match(made.rows[1].reason, /Fills in their email and address\./);
+  assert.equal((await importFile(owner, 'customers', file)).records, 0);
+
+  await owner.patch(`/customers/${ida.id}`, {address: '4 Oak St'});
+  const {kept} = await owner.delete(`/imports/${made.id}`);
+  assert.deepEqual(
+    kept.map(({name}) => name),
+    ['Ida Moss'],
+  );
+  const undone = ['Ida Moss|+15185550101||4 Oak St|Dog', 'John Smith||||'];
+  assert.deepEqual(await details(), undone);
+
+  const {id} = await importFile(
+    owner,
+    'invoices',
+    'Invoice,Client,Email,Balance\n7,John Smith,js@example.test,5',
+  );
+  assert.equal((await details())[1], 'John Smith||js@example.test||');
+  await owner.delete(`/imports/${id}`);
+  assert.deepEqual(await details(), undone);
+});
+
 test('old invoices keep their numbers, dates and balances, and add only what is owed', async () => {
   const owner = await newOwner(site);
   const technician = await newMember(site, owner, 'technician');

@@ -18,7 +18,7 @@ const LETTERS_A_PART = 256 * 1024;
 const customers = select =>
   select(
     'customers',
-    'id name phoneE164 phoneExtension email address archived paymentTermsDays',
+    'id name phoneE164 phoneExtension email address notes archived paymentTermsDays',
   ).execute();
 
 const invoices = async select => {
@@ -99,6 +99,7 @@ export default async (input, {businessId, read}) => {
     }),
     added: outcomes.added,
     records,
+    importId,
     currency,
     parts: isPreview ? [] : partsOf(plan.records),
   };

@@ -3,6 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {idEndingOf} from '../../domain/imports/plan.js';
 import {KINDS, LINKS_TO} from '../../domain/records/kinds.js';
 import {recordsAmong, selectRecords} from '../db/records.js';
+import {customersFilledBy, emptyDetailsAgain} from './filledDetails.js';
 
 const RECORDS_A_PART = 100;
 
@@ -13,8 +14,10 @@ const KINDS_IN_ORDER = {
   invoices: ['invoices', 'customers'],
 };
 
+const EDITED = 'It has been edited.';
+
 const ownUseOf = ({stamps, delivery, log, status = 'sent'}) =>
-  (stamps && 'It has been edited.') ||
+  (stamps && EDITED) ||
   (delivery && 'It has been emailed.') ||
   ((status !== 'sent' || log?.length > 0) &&
     'It has been paid, voided or written off.');
@@ -77,21 +80,43 @@ export const undoImport = async ({db, clock}, row, {note, commitPart}) => {
     }
   };
 
-  for (const kind of KINDS_IN_ORDER[row.kind]) {
-    // Last first: the currency's lock looks at the first few for money, and reads them all if those have gone.
-    const found = await selectRecords(db, businessId, kind, ['id'])
-      .where('id', 'like', `%${ending}`)
-      .orderBy('id', 'desc')
-      .execute();
+  const emptyPart = async (ids, {books, run}) => {
+    for (const id of ids) {
+      await run(books.find('customers', id));
+      const customer = books.peek('customers', id);
+      if (customer && !emptyDetailsAgain(books, row.id, customer)) {
+        outcome.kept.push({
+          kind: 'customers',
+          id,
+          name: customer.name,
+          reason: EDITED,
+        });
+      }
+    }
+  };
+
+  const inParts = async (query, undo) => {
+    const found = await query.execute();
     for (let start = 0; start < found.length; start += RECORDS_A_PART) {
       const ids = found.slice(start, start + RECORDS_A_PART).map(({id}) => id);
       const startedAt = performance.now();
-      await commitPart(context => undoPart(kind, ids, context));
+      await commitPart(context => undo(ids, context));
       // A part reads inside its transaction, so other businesses get as long again.
       await sleep(performance.now() - startedAt);
       await note();
     }
+  };
+
+  for (const kind of KINDS_IN_ORDER[row.kind]) {
+    // Last first: the currency's lock looks at the first few for money, and reads them all if those have gone.
+    await inParts(
+      selectRecords(db, businessId, kind, ['id'])
+        .where('id', 'like', `%${ending}`)
+        .orderBy('id', 'desc'),
+      (ids, context) => undoPart(kind, ids, context),
+    );
   }
+  await inParts(customersFilledBy(db, businessId, row.id), emptyPart);
   await note({undoneAt: clock.now()});
   return outcome;
 };

@@ -16,7 +16,7 @@ export const ABOUT = {
   },
   invoices: {
     columns: 'A number, a customer, the dates and the balance for each.',
-    from: 'They keep their numbers, and add no revenue until they are paid. Import your customers first, so that these can be emailed.',
+    from: 'They keep their numbers, and add no revenue until they are paid. Import your customers too, so that these can be emailed.',
     screen: 'Invoices',
   },
 };
@@ -24,6 +24,6 @@ export const ABOUT = {
 export const countedAs = (kind, count) =>
   countOf(count, IMPORT_KINDS[kind].noun);
 
-// A file of customers who are all here already may still bring sites.
+// A file of customers who are all here already may still bring sites and details.
 export const additionsOf = ({kind, added, records}) =>
-  added ? countedAs(kind, added) : countOf(records, 'site');
+  added ? countedAs(kind, added) : countOf(records, 'update');

@@ -10,7 +10,7 @@ export const useUndoImport = () => {
   return async made => {
     const agreed = await confirmAction({
       title: 'Undo this import?',
-      message: `It added ${additionsOf(made)}. Any that have been used or edited since will stay, and the rest are deleted.`,
+      message: `It brought ${additionsOf(made)}. Any that have been used or edited since will stay, and the rest are deleted.`,
       action: 'Undo import',
       danger: true,
     });
