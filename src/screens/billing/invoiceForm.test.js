@@ -3,6 +3,7 @@ import {asRecordedNow} from '~domain/billing/unbilledWork';
 import {spreadLinesOf} from '~domain/exports/spread';
 import {jobProfitOf} from '~domain/financials/jobProfit';
 import {invoicePaper} from '~domain/paper/invoicePaper';
+import {editRepeatStep} from '~screens/repeats/repeatSteps';
 import {newJob, newOwner, sentInvoice} from '../../../testing/api';
 import {
   makeHardware,
@@ -11,9 +12,10 @@ import {
   tablesOf,
 } from '../../../testing/device';
 import {sentQuote} from '../../../testing/quotes';
+import {contractOn} from '../../../testing/reminders';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {openingValues} from './invoiceForm';
-import {createBillStep} from './lines/billValues';
+import {billValuesOf, createBillStep} from './lines/billValues';
 
 let site, owner, phone;
 beforeAll(async () => {
@@ -177,4 +179,19 @@ test('tax on a deposit for untaxed work is credited, even where that leaves noth
     timeEntries: [],
   };
   expect(jobProfitOf(job, records).expectedProfit).toBe('33.00');
+});
+
+test('saving a repeating invoice as it is gives it to the new customer of its job', async () => {
+  const {id: jobId} = await newJob(owner);
+  const repeat = await contractOn(owner, {id: jobId}, {startsOn: '2040-01-31'});
+  const {id: customerId} = await owner.post('/customers', {name: 'The buyer'});
+  const job = await owner.patch(`/jobs/${jobId}`, {customerId});
+  await synced(phone);
+  const values = billValuesOf(repeat);
+  await phone.outbox.save(editRepeatStep(repeat, job, values, values));
+  await synced(phone);
+  expect(await owner.get(`/repeating-invoices/${repeat.id}`)).toMatchObject({
+    customerId,
+    nextOn: '2040-01-31',
+  });
 });

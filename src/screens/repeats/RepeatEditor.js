@@ -28,13 +28,13 @@ import {
   billSchemaFor,
   billValuesOf,
   createBillStep,
-  editBillStep,
 } from '~screens/billing/lines/billValues';
 import {LineFields} from '~screens/billing/lines/LineFields';
 import {SumsFields} from '~screens/billing/lines/SumsFields';
 import {useOpenedBill} from '~screens/billing/lines/useBillDraft';
 import {taxRateFor} from '~screens/quotes/quoteForm';
 import {deleteStep} from '~utils/steps';
+import {editRepeatStep} from './repeatSteps';
 
 const KIND = 'repeatingInvoices';
 const SCHEMA = billSchemaFor(KIND);
@@ -150,7 +150,7 @@ const RepeatForm = ({id, job, opening}) => {
   const submit = async (values, {initialValues}) => {
     await save([
       id
-        ? editBillStep(KIND, id, initialValues, values)
+        ? editRepeatStep({...repeat, id}, job, initialValues, values)
         : createBillStep(KIND, values),
     ]);
     navigation.goBack();
