@@ -15,14 +15,10 @@ import {
 } from '~components/kit';
 import {IMPORT_KINDS} from '~domain/imports/importKinds';
 import {useAccount} from '~hooks/useAccount';
-import {
-  NEEDS_CONNECTION,
-  useImportFile,
-  useImportHistory,
-} from '~hooks/useImports';
 import {EarlierImports} from './EarlierImports';
 import {ImportPreview} from './ImportPreview';
 import {ABOUT} from './importWords';
+import {NEEDS_CONNECTION, useImportFile, useImportHistory} from './useImports';
 
 const KINDS = Object.entries(IMPORT_KINDS).map(([value, {label}]) => ({
   value,

@@ -20,15 +20,15 @@ import {
   TitledCard,
 } from '~components/kit';
 import {QUESTIONS} from '~domain/imports/importKinds';
-import {
-  useImportChanges,
-  useImportHistory,
-  useImportPreview,
-} from '~hooks/useImports';
 import {countOf} from '~utils/countOf';
 import {ColumnsSheet} from './ColumnsSheet';
 import {ABOUT, additionsOf} from './importWords';
 import {PreviewRows} from './PreviewRows';
+import {
+  useImportChanges,
+  useImportHistory,
+  useImportPreview,
+} from './useImports';
 import {useUndoImport} from './useUndoImport';
 
 const Progress = ({message, value}) => (

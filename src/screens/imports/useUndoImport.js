@@ -1,9 +1,9 @@
 // Gives `undo({id, kind, added, records})`, which asks first and then names what had to stay.
 import {tell} from '~hooks/picking';
-import {useImportChanges} from '~hooks/useImports';
 import {countOf} from '~utils/countOf';
 import {confirmAction, showToast} from '~utils/notices';
 import {additionsOf} from './importWords';
+import {useImportChanges} from './useImports';
 
 export const useUndoImport = () => {
   const {undo} = useImportChanges();

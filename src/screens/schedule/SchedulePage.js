@@ -11,7 +11,6 @@ import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useTable} from '~hooks/useRecords';
 import {useSteady} from '~hooks/useSteady';
 import {useVisitChanges} from '~hooks/useVisitChanges';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {CallsBanner} from './banners/CallsBanner';
 import {ChangesBanner} from './banners/ChangesBanner';
 import {OlderVisits} from './banners/OlderVisits';
@@ -30,6 +29,7 @@ import {usePlacing} from './usePlacing';
 import {useScheduledVisits} from './useScheduledVisits';
 import {useShownSchedule} from './useShownSchedule';
 import {useTray} from './useTray';
+import {useWorkingWeek} from './useWorkingWeek';
 
 const Board = memo(({wantsCalls, navigation, ...period}) => {
   const {business, can, canChange} = useAccount();

@@ -4,7 +4,7 @@ import {overlapsWith} from '~domain/schedule/overlaps';
 import {timeOffText} from '~domain/schedule/timeOff';
 import {briefTitle, timesText} from '~domain/schedule/wording';
 import {useBusiness, useTable} from '~hooks/useRecords';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
+import {useWorkingWeek} from './useWorkingWeek';
 
 export const useOverlapText = visits => {
   const {timeZone} = useBusiness();

@@ -4,8 +4,8 @@ import {derivedId} from '~domain/records/sharedRules';
 import {previewOf} from '~domain/schedule/preview';
 import {bookingWith} from '~domain/schedule/wholeBooking';
 import {useBusiness, useRelated} from '~hooks/useRecords';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {useScheduledVisits} from './useScheduledVisits';
+import {useWorkingWeek} from './useWorkingWeek';
 
 // Series are named after `origin`, so that two people who make the same one agree.
 export const usePlanContext = origin => {

@@ -1,12 +1,12 @@
 // Takes the place of the whole app once its storage has gone, since nothing can be saved.
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import {BlankState, Button, PlainPage, Text} from '~components/kit';
-import {useStorageLost} from '~hooks/useStorageLost';
 import {useQueue} from '~hooks/useSyncStatus';
 import {useUploads} from '~hooks/useUploads';
 import {newBuild} from '~native/appUpdates';
 import {countOf} from '~utils/countOf';
 import {ShareCopyButton} from './ShareCopyButton';
+import {useStorageLost} from './useStorageLost';
 
 const StorageLost = () => {
   const {waiting, refused} = useQueue();

@@ -13,8 +13,8 @@ import {FoundToEdit} from '~components/records/Found';
 import {SignatureField} from '~components/signature/SignatureField';
 import {useLayout} from '~hooks/useLayout';
 import {useBusiness, useReadTables} from '~hooks/useRecords';
-import {useSigning} from '~hooks/useSigning';
 import {signSchema, signValues} from './signForm';
+import {useSigning} from './useSigning';
 
 // A signature is for the words that were above it, so changing them clears it.
 const Summary = () => {

@@ -2,8 +2,8 @@
 import {memo} from 'react';
 import Phone from 'lucide-react-native/icons/phone';
 import {Banner} from '~components/kit';
-import {useCallsToMake} from '~hooks/useCalls';
 import {countOf} from '~utils/countOf';
+import {useCallsToMake} from '../useCalls';
 
 export const CallsBanner = memo(({onSheet}) => {
   const {length} = useCallsToMake();

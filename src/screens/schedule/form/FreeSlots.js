@@ -16,7 +16,7 @@ import {clockText, lengthText, nearDayText} from '~domain/schedule/wording';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness} from '~hooks/useRecords';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
+import {useWorkingWeek} from '../useWorkingWeek';
 import {DAY} from './visitValues';
 
 const SHOWN_AT_FIRST = 3;

@@ -5,8 +5,8 @@ import {WEEKDAYS} from '~domain/calendar/calendar';
 import {daysInARow, planVisits} from '~domain/schedule/booking';
 import {planEdit} from '~domain/schedule/bookingEdits';
 import {workingDaysOf} from '~domain/schedule/workingWeek';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {usePlanContext} from '../usePlanning';
+import {useWorkingWeek} from '../useWorkingWeek';
 
 export const useFormPlan = (visit, booking) => {
   const [fresh] = useState(() => newId());

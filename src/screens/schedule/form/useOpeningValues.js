@@ -10,7 +10,7 @@ import {integerField} from '~domain/schemas/fields';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
 import {useBusiness, useRecord} from '~hooks/useRecords';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
+import {useWorkingWeek} from '../useWorkingWeek';
 import {ONLY_THIS} from './ScopeFields';
 import {DAY, ONCE, TIME} from './visitValues';
 

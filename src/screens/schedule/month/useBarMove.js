@@ -5,10 +5,10 @@ import {daysIn} from '~domain/schedule/wholeBooking';
 import {dayText} from '~domain/schedule/wording';
 import {useToday} from '~hooks/useNow';
 import {useTable} from '~hooks/useRecords';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {countOf} from '~utils/countOf';
 import {useOverlapText} from '../useOverlapText';
 import {usePlanContext} from '../usePlanning';
+import {useWorkingWeek} from '../useWorkingWeek';
 
 export const useBarMove = (visits, personId) => {
   const table = useTable('visits');

@@ -17,7 +17,6 @@ import {
 import {formatPhone} from '~domain/contacts/phoneNumbers';
 import {appointmentsOf} from '~domain/schedule/appointments';
 import {whenText} from '~domain/schedule/wording';
-import {useCallsToMake} from '~hooks/useCalls';
 import {useJobContact} from '~hooks/useJobContact';
 import {useBusiness, useTable} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
@@ -25,6 +24,7 @@ import {textNumber} from '~native/links';
 import {updateStep} from '~utils/steps';
 import {useBoard} from '../boardContext';
 import {useTexts} from '../tell/useTexts';
+import {useCallsToMake} from '../useCalls';
 import {CallButton} from './CallButton';
 
 const MOST_SHOWN = 3;

@@ -23,14 +23,14 @@ import {clashesOf} from '~domain/schedule/overlaps';
 import {dayText, pastDayHint, timesText} from '~domain/schedule/wording';
 import {nextWorkingDay} from '~domain/schedule/workingWeek';
 import {field, recordOf} from '~domain/schemas/fields';
-import {useNoteCalls} from '~hooks/useCalls';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {countOf} from '~utils/countOf';
 import {useBoard} from '../boardContext';
 import {DAY} from '../form/visitValues';
 import {EVERYONE, personOption} from '../personOption';
+import {useNoteCalls} from '../useCalls';
 import {useOverlapText} from '../useOverlapText';
 import {useVisitWrites} from '../useVisitWrites';
+import {useWorkingWeek} from '../useWorkingWeek';
 import {PushRest, useRest, useRestOf} from './PushRest';
 
 // What each of the `moving` visits would overlap on the chosen day, by its id.

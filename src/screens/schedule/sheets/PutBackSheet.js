@@ -6,10 +6,10 @@ import {planPush, workedDaysOf, workingDaysOn} from '~domain/schedule/runs';
 import {inScope, startDayOf} from '~domain/schedule/wholeBooking';
 import {pastDayHint} from '~domain/schedule/wording';
 import {recordOf} from '~domain/schemas/fields';
-import {useNoteCalls} from '~hooks/useCalls';
 import {useToday} from '~hooks/useNow';
 import {ScopeFields} from '../form/ScopeFields';
 import {DAY} from '../form/visitValues';
+import {useNoteCalls} from '../useCalls';
 import {usePlanContext} from '../usePlanning';
 import {PlanSheet} from './PlanSheet';
 

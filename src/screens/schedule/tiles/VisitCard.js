@@ -26,9 +26,9 @@ import {useAccount} from '~hooks/useAccount';
 import {useJobContact} from '~hooks/useJobContact';
 import {useClock} from '~hooks/useNow';
 import {useIsUnsent, useRecord, useRelated} from '~hooks/useRecords';
-import {useWorkingWeek} from '~hooks/useWorkingWeek';
 import {CallButton} from '../sheets/CallButton';
 import {TextButton} from '../tell/TextButton';
+import {useWorkingWeek} from '../useWorkingWeek';
 
 // Without `job`, the card leaves out what the job's own screen already shows.
 // A technician sees only their own visits, so their name is left out too.

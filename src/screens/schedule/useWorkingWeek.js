@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {freeSlots} from '~domain/schedule/freeSlots';
 import {timeOffClashes} from '~domain/schedule/timeOff';
 import {workingDaysOf, workingHoursOf} from '~domain/schedule/workingWeek';
-import {useBusiness, useTable} from './useRecords';
+import {useBusiness, useTable} from '~hooks/useRecords';
 
 // `workingDaysFor(memberIds)` gives `isWorkingDay(day)`, and `clashesOff(visits)`
 // each `{visit, off}`. `findFree` is `freeSlots` for this business.

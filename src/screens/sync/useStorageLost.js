@@ -1,7 +1,7 @@
 // Whether the browser has cleared the app's storage under this page. Syncing then stops.
 import {useEffect, useSyncExternalStore} from 'react';
+import {useDevice} from '~hooks/useDevice';
 import {storageWatch} from '~native/storageWatch';
-import {useDevice} from './useDevice';
 
 export const useStorageLost = () => {
   const device = useDevice();

@@ -1,8 +1,8 @@
 // Gives `sign({jobId, signedBy, summary, png})`, which stores a signature and queues its upload.
+import {tell} from '~hooks/picking';
+import {useDevice} from '~hooks/useDevice';
 import {drawnPicture} from '~native/drawnPicture';
 import {showToast} from '~utils/notices';
-import {tell} from './picking';
-import {useDevice} from './useDevice';
 
 export const useSigning = () => {
   const {capture, store} = useDevice();

@@ -8,10 +8,10 @@ import {
 import {useSelector} from 'react-redux';
 import {v4 as newId} from 'uuid';
 import {IMPORT_LIMITS, TOO_LARGE} from '~domain/imports/importKinds';
+import {pickFrom} from '~hooks/picking';
+import {useDevice} from '~hooks/useDevice';
+import {useOnlineChange} from '~hooks/useOnlineChange';
 import {files} from '~native/files';
-import {pickFrom} from './picking';
-import {useDevice} from './useDevice';
-import {useOnlineChange} from './useOnlineChange';
 
 const PROGRESS_MS = 700;
 const HISTORY = {queryKey: ['imports']};

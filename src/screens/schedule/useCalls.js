@@ -1,10 +1,10 @@
 // The calls to make after visits were moved.
 import {useMemo} from 'react';
 import {callsFor, callsToMake} from '~domain/schedule/calls';
+import {useNow} from '~hooks/useNow';
+import {useReadTables, useTable} from '~hooks/useRecords';
+import {useSave} from '~hooks/useSave';
 import {createStep} from '~utils/steps';
-import {useNow} from './useNow';
-import {useReadTables, useTable} from './useRecords';
-import {useSave} from './useSave';
 
 const isOpen = call => !call.done;
 
