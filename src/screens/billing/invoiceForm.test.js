@@ -15,7 +15,7 @@ import {sentQuote} from '../../../testing/quotes';
 import {contractOn} from '../../../testing/reminders';
 import {startServerProcess} from '../../../testing/serverProcess';
 import {openingValues} from './invoiceForm';
-import {billValuesOf, createBillStep} from './lines/billValues';
+import {billValuesOf, createBillStep, isSameLines} from './lines/billValues';
 
 let site, owner, phone;
 beforeAll(async () => {
@@ -194,4 +194,14 @@ test('saving a repeating invoice as it is gives it to the new customer of its jo
     customerId,
     nextOn: '2040-01-31',
   });
+});
+
+test('lines that differ only in spelling are the same lines', () => {
+  const isSameAs = (...other) =>
+    isSameLines([line('120.00', {key: 1})], [line(...other)]);
+  expect([
+    isSameAs('120', {description: 'Work ', key: 2}),
+    isSameAs('120.5'),
+    isSameAs('120', {taxable: false}),
+  ]).toEqual([true, false, false]);
 });
