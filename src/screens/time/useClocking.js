@@ -67,7 +67,7 @@ export const useClocking = () => {
   // A switch is two writes, so that a refusal of one job's time holds up no other's.
   const start = async (jobId, at, closing) => {
     const step = clockInStep(jobId, at);
-    const key = await save(closing);
+    const key = closing && (await save(closing));
     await save(step);
     showToast(`Clocked in: ${shortened(nameOf(jobId))}`, {
       action: [
