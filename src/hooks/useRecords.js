@@ -37,6 +37,7 @@ export const useTable = kind => useView(({tables}) => tables[kind]);
 
 // The server keeps a record's stamps to itself, and no screen reads them.
 const readsTheSame = (record, other) =>
+  record === other ||
   isSame({...record, stamps: null}, {...other, stamps: null});
 
 // Applying the queue again, and the server's answer to a save, give copies that need not be drawn again.
