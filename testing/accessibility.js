@@ -3,6 +3,15 @@ import axe from 'axe-core';
 
 const SERIOUS = ['serious', 'critical'];
 
+// What these find is never serious, and they are among the slowest.
+const MILD_RULES = ['region', 'aria-allowed-role', 'landmark-one-main'];
+
+const OPTIONS = {
+  resultTypes: ['violations'],
+  selectors: false,
+  rules: Object.fromEntries(MILD_RULES.map(id => [id, {enabled: false}])),
+};
+
 const withoutLooks = html => html.replace(/ (class|style)="[^"]*"/g, '');
 
 export const accessibilityFaults = async page => {
@@ -10,7 +19,7 @@ export const accessibilityFaults = async page => {
     await page.evaluate(axe.source);
   }
   const violations = await page.evaluate(
-    "axe.run({resultTypes: ['violations'], selectors: false}).then(found => found.violations)",
+    `axe.run(${JSON.stringify(OPTIONS)}).then(found => found.violations)`,
   );
   return violations
     .filter(({impact}) => SERIOUS.includes(impact))

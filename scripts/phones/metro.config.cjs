@@ -5,8 +5,12 @@ const config = require('../../metro.config.cjs');
 module.exports = {
   ...config,
   transformerPath: require.resolve('./sharedTransform.cjs'),
-  // Renaming require in every module is one more walk, and changes no result.
-  transformer: {...config.transformer, unstable_renameRequire: false},
+  // Each spares work on every module, and changes no result.
+  transformer: {
+    ...config.transformer,
+    enableBabelRCLookup: false,
+    unstable_renameRequire: false,
+  },
   serializer: {
     ...config.serializer,
     // A fault is then traced to its file with no source map.
