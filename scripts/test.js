@@ -8,8 +8,8 @@ import {PARTS} from './testRun/parts.js';
 const SLOW_PARTS = ['phones', 'install'];
 // Several jobs would otherwise build it at once.
 const NEED_THE_BUILD = ['browser', 'scripts', 'install'];
-// Jobs also wait for disks and timers, so two more than the cores keep them busy.
-const JOBS_AT_ONCE = Math.min(os.availableParallelism() + 2, 6);
+// Jobs also wait for disks and timers, so one more than the cores keeps them busy.
+const JOBS_AT_ONCE = Math.min(os.availableParallelism() + 1, 6);
 
 const chosenParts = asked => {
   const names = Object.keys(PARTS);

@@ -7,10 +7,11 @@ import {clientFor, PASSWORD} from './api.js';
 import {launchBrowser, lookOf, openPage} from './browser.js';
 import {startTestServer} from './server.js';
 
-// No page lives long enough to repay the optimising compilers.
+// No page lives long enough to repay the optimising compilers, or more threads and processes.
 const FOR_SHORT_LIVES = [
   '--disable-gpu',
-  '--js-flags=--no-opt --no-maglev --min-semi-space-size=32',
+  '--in-process-gpu',
+  '--js-flags=--no-opt --no-maglev --min-semi-space-size=32 --single-threaded --no-flush-bytecode',
 ];
 
 let browser;

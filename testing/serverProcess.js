@@ -14,7 +14,7 @@ export const startServerProcess = async (options = {}) => {
   const child =
     idle?.pop() ??
     fork(path.resolve('testing/serverChild.js'), {
-      execArgv: idle ? [] : SHORT_LIVED,
+      execArgv: idle ? process.execArgv : SHORT_LIVED,
     });
   hold(child, 'ref');
   // One question at a time, so that each gets its own answer.

@@ -17,6 +17,18 @@ process.on('exit', () => {
 // Babel and React make much short-lived garbage, which a larger nursery collects less often.
 const NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
 
+// Tests run most code only briefly, so optimising later and collecting on one thread spares
+// about 7% of their work. The first flag is Node 20's, and later releases refuse it.
+const FOR_BRIEF_CODE = process.version.startsWith('v20.')
+  ? [
+      '--interrupt-budget=700000',
+      '--min-semi-space-size=64',
+      '--initial-old-space-size=1000',
+      '--single-threaded-gc',
+      '--no-flush-bytecode',
+    ]
+  : [];
+
 // The output is kept until the end, so that jobs do not print into each other.
 const count = async (argsFor, env, countsIn) => {
   const report = path.join(scratch, randomUUID());
@@ -49,6 +61,7 @@ export const runScript = async file => {
 export const runNodeTests = (files, env) =>
   count(
     report => [
+      ...FOR_BRIEF_CODE,
       '--test-reporter=spec',
       '--test-reporter-destination=stdout',
       '--test-reporter=tap',
@@ -71,6 +84,7 @@ export const runNodeTests = (files, env) =>
 export const runJest = (projects, env) =>
   count(
     report => [
+      ...FOR_BRIEF_CODE,
       'node_modules/jest/bin/jest.js',
       '--runInBand',
       '--json',
