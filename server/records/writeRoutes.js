@@ -9,6 +9,12 @@ import {recordShape} from './shapes.js';
 const {id, updatedAt, basedOn, ifUnchanged} = ENVELOPE;
 const ENVELOPES = {create: {id}, update: {basedOn, ifUnchanged}};
 
+// `emailReport` gives "Email report: one job", and `send` "Send one invoice".
+const summaryOf = (verb, noun) => {
+  const words = verb.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
+  return `${words[0].toUpperCase()}${words.slice(1)}${words === verb ? '' : ':'} one ${noun}`;
+};
+
 const applyRules = (...call) => write(...call, {rulesOnly: true});
 
 export const writeRoutes = (app, server) => {
@@ -16,7 +22,7 @@ export const writeRoutes = (app, server) => {
     const {kind, verb, method, path, status, ability, fields, schema} =
       operation;
     const config = {
-      summary: `${verb[0].toUpperCase()}${verb.slice(1)} one ${KINDS[kind].noun}`,
+      summary: summaryOf(verb, KINDS[kind].noun),
       body:
         Object.keys(fields).length > 0 &&
         schema.shape({updatedAt, ...ENVELOPES[verb]}),

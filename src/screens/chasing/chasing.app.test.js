@@ -3,7 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {newOwner, sentInvoice} from '../../../testing/api';
 import {openAppAs, phoneRig, press, see} from '../../../testing/jest/phoneApp';
 import {phoneFaults} from '../../../testing/jest/phoneFaults';
-import {jobWithEmail} from '../../../testing/reminders';
+import {contractOn, jobWithEmail} from '../../../testing/reminders';
 import {waitFor} from '../../../testing/waitFor';
 
 const rig = phoneRig();
@@ -28,6 +28,18 @@ test('an invoice is repeated from its own day, and shows in what will go next', 
   expect(await saved()).toMatchObject({nextOn: '2090-02-28', total: '45.00'});
   await open('going-next');
   await see('Monthly invoice of $45.00, as a draft');
+});
+
+test('an archived customer is shown as still billed until their repeating invoice ends', async () => {
+  const owner = await newOwner(rig.site);
+  const job = await jobWithEmail(owner, 'Dana Ruiz');
+  const {id} = await contractOn(owner, job, {startsOn: '2090-01-31'});
+  await owner.patch(`/customers/${job.customerId}`, {archived: true});
+  await openAppAs(owner);
+  await open(`customers/${job.customerId}`);
+  await see(/a repeating invoice still bills them/);
+  await act(() => owner.delete(`/repeating-invoices/${id}`));
+  await see('This customer is archived.');
 });
 
 test('Remind lists an overdue invoice, with nothing that a phone would refuse', async () => {

@@ -13,7 +13,6 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import User from 'lucide-react-native/icons/user';
 import {ContactButtons} from '~components/customers/ContactButtons';
 import {
-  Banner,
   Fact,
   FigureCard,
   HeaderMenu,
@@ -30,6 +29,7 @@ import {formatPhone, phoneOf} from '~domain/contacts/phoneNumbers';
 import {useAccount} from '~hooks/useAccount';
 import {useBusiness, useIsUnsent, useRecord} from '~hooks/useRecords';
 import {AccountActions} from '~screens/payments/AccountActions';
+import {ArchivedBanner} from './ArchivedBanner';
 import {termsWordsOf} from './BillingTerms';
 import {customerSections} from './customerSections';
 import {MoneyOnVoids} from './MoneyOnVoids';
@@ -138,12 +138,7 @@ const FoundCustomer = ({customer, onDeleted}) => {
         )
       }>
       {customer.archived && (
-        <Banner
-          tone="neutral"
-          icon={Archive}
-          message="This customer is archived."
-          action={editable && restore}
-        />
+        <ArchivedBanner customer={customer} action={editable && restore} />
       )}
       <Contact customer={customer} onEdit={editable && edit} />
       <Dealings customer={customer} />
