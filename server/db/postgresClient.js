@@ -22,7 +22,7 @@ class PostgresClient extends pg.Client {
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    const reply = super.query({text, values, name});
+    const reply = super.query(name ? {text, name} : text, values);
     if (unawaited) {
       reply.catch(error => {
         this.unawaitedFailure ??= error;

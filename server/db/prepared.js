@@ -16,9 +16,15 @@ const keepPrepared = (query, {unawaited = false} = {}) => {
 
 // Each kind of database spells this its own way.
 const ONE_VALUE = sql.val(0);
+const databases = new WeakMap();
 
-export const databaseOf = db =>
-  ONE_VALUE.compile(db).sql === '$1' ? 'postgres' : 'sqlite';
+export const databaseOf = db => {
+  if (!databases.has(db)) {
+    const {sql: spelling} = ONE_VALUE.compile(db);
+    databases.set(db, spelling === '$1' ? 'postgres' : 'sqlite');
+  }
+  return databases.get(db);
+};
 
 const valueOf = (name, values) => {
   if (!(name in values)) {
@@ -37,9 +43,9 @@ export const prepared = (build, options) => {
     if (!byDatabase.has(database)) {
       byDatabase.set(database, keepPrepared(build(db), options));
     }
-    const compiled = byDatabase.get(database);
-    const parameters = compiled.parameters.map(name => valueOf(name, values));
-    return (await db.executeQuery({...compiled, parameters})).rows;
+    const {sql: text, query, queryId, parameters: names} = byDatabase.get(database);
+    const parameters = names.map(name => valueOf(name, values));
+    return (await db.executeQuery({sql: text, query, queryId, parameters})).rows;
   };
 };
 

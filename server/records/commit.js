@@ -7,14 +7,15 @@ import {fieldRefusal, Refusal} from '../../domain/refusals.js';
 import {describeChanges} from '../changes/describe.js';
 import {earlierWrite, logWrite} from '../changes/writeLog.js';
 import {databaseOf, prepared} from '../db/prepared.js';
-import {fromRow, selectRecords} from '../db/records.js';
+import {recordJson} from '../db/recordJson.js';
+import {selectRecords} from '../db/records.js';
 import {statementsFor, storeChanges} from '../db/storeChanges.js';
 import {runEffects} from './effects.js';
 import {ruleRunner, WRITE_BUDGET} from './ruleRunner.js';
 
 // The member is read again, since a request's body may take minutes to arrive.
-const businessAndRole = eb => [
-  ...Object.keys(KINDS.business.fields),
+const businessAndRole = (db, eb) => [
+  recordJson(db, 'business', Object.keys(KINDS.business.fields)).as('business'),
   selectRecords(eb, 'businessId', 'members', ['role'])
     .where('id', '=', 'memberId')
     .where('status', '=', sql.lit('active'))
@@ -27,13 +28,13 @@ const raiseCounter = prepared(db =>
     .updateTable('business')
     .set({counter: sql`counter + 1`})
     .where('id', '=', 'businessId')
-    .returning(eb => ['counter', ...businessAndRole(eb)]),
+    .returning(eb => ['counter', ...businessAndRole(db, eb)]),
 );
 
 const foreseeCounter = prepared(db =>
   db
     .selectFrom('business')
-    .select(eb => [sql`counter + 1`.as('counter'), ...businessAndRole(eb)])
+    .select(eb => [sql`counter + 1`.as('counter'), ...businessAndRole(db, eb)])
     .where('id', '=', 'businessId'),
 );
 
@@ -43,14 +44,14 @@ const decide = async (server, tx, raised, options, work) => {
   if (!raised) {
     throw new Refusal('removed');
   }
-  const {activeRole, ...row} = raised;
+  const {counter, business, activeRole} = raised;
   const books = new Books({
-    business: fromRow('business', row),
+    business: Object.assign(JSON.parse(business), {counter}),
     member: {...member, role: activeRole ?? member.role},
     now: server.clock.now(),
     onServer: true,
   });
-  const decided = {books, counter: row.counter, isActive: !!activeRole};
+  const decided = {books, counter, isActive: !!activeRole};
   const earlier = await earlierWrite(tx, member, key);
   if (earlier) {
     if (earlier.request !== request) {
