@@ -1,4 +1,5 @@
 // Every route, query, worker and command is handed this one object.
+import {sessionFinder} from './accounts/sessionFinder.js';
 import {sharedReads} from './changes/sharedReads.js';
 import {createWatcher} from './changes/watcher.js';
 import {systemClock} from './clock.js';
@@ -17,6 +18,7 @@ export const openServer = async (
   const server = {settings, clock, log, db};
   // A business's writes wait for each other here, where they hold no connection.
   server.inWritingTurn = takingTurns({each: settings.databaseUrl ? 3 : 1});
+  server.findSession = sessionFinder(db);
   server.shareRead = sharedReads();
   server.watcher = createWatcher(server);
   server.mailer = createMailer(server);

@@ -12,7 +12,7 @@
 //   impliedBy  `request => inputs`, for what the server can tell only from a body as it came
 //   keepsRecord  true for a delete that takes nobody's changes with it
 //   since    the number of the migration that it came with
-import {parseWith} from '../schemas/fields.js';
+import {parseGiven} from '../schemas/fields.js';
 import {demandSeen, settleEdit} from './edits.js';
 import {integer, schemaFrom} from './fieldTypes.js';
 import {KIND_NAMES, KINDS} from './kinds.js';
@@ -108,7 +108,7 @@ export const schemaOf = op => OPERATIONS[op].schema;
 export const readStep = (member, step) => {
   const operation = OPERATIONS[step.op];
   demandWritable(member, operation, step.body);
-  return {...step, body: parseWith(operation.schema, step.body)};
+  return {...step, body: parseGiven(operation.schema, step.body)};
 };
 
 function* runEdit(books, operation, before, step) {

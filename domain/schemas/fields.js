@@ -265,3 +265,23 @@ export const parseWith = (schema, input) => {
     });
   }
 };
+
+// The same, for a plain `recordOf` whose fields do not depend on each other. Most of a
+// write's fields are absent, and yup would spend most of its time on those.
+export const parseGiven = (schema, input) => {
+  if (!isObject(input)) {
+    return parseWith(schema, input);
+  }
+  try {
+    const clean = {};
+    for (const [name, each] of Object.entries(schema.fields)) {
+      if (input[name] !== undefined || !each.spec.optional) {
+        clean[name] = each.validateSync(input[name], {disableStackTrace: true});
+      }
+    }
+    return clean;
+  } catch {
+    // It names every fault, each by its place.
+    return parseWith(schema, input);
+  }
+};

@@ -6,49 +6,24 @@ import {can, demand} from '../../domain/records/permissions.js';
 import {Refusal} from '../../domain/refusals.js';
 import {hashToken} from '../accounts/secrets.js';
 import {earlierWrite} from '../changes/writeLog.js';
-import {prepared} from '../db/prepared.js';
 
 export const bearerOf = request =>
   request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
-const sessionsWith = prepared(db =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('members', join =>
-      join
-        .onRef('members.businessId', '=', 'users.businessId')
-        .onRef('members.id', '=', 'users.memberId'),
-    )
-    .select([
-      'sessions.userId',
-      'sessions.family',
-      'members.id',
-      'members.businessId',
-      'members.name',
-      'members.role',
-      'members.status',
-    ])
-    .where('accessHash', '=', 'accessHash')
-    .where('accessExpiresAt', '>', 'now'),
-);
-
-export const findCaller = async ({db, clock}, request, now = clock.now()) => {
+export const findCaller = async (server, request, now = server.clock.now()) => {
   const token = bearerOf(request);
-  const [row] = token
-    ? await sessionsWith(db, {accessHash: hashToken(token), now})
-    : [];
-  if (!row) {
+  const session = token && (await server.findSession(hashToken(token), now));
+  if (!session) {
     throw new Refusal('unauthenticated');
   }
-  const {userId, family, ...member} = row;
+  const {userId, family, member} = session;
   // A device says whose work it holds, so that none reaches a business joined since.
-  const expectedId = request.headers['member-id'] ?? member.id;
+  const expectedId = request.headers['member-id'] ?? member?.id;
   return {
     userId,
     family,
-    member: member.id ? member : null,
-    isActive: member.status === 'active' && member.id === expectedId,
+    member,
+    isActive: member?.status === 'active' && member.id === expectedId,
   };
 };
 

@@ -16,6 +16,7 @@ import {
   instantField,
   isObject,
   listField,
+  parseGiven,
   parseWith,
   recordOf,
   textField,
@@ -79,7 +80,7 @@ const readBatch = async input => {
 };
 
 const readEnvelope = input => {
-  const {basedOn, ...envelope} = parseWith(envelopeSchema, input);
+  const {basedOn, ...envelope} = parseGiven(envelopeSchema, input);
   if (envelope.ifUnchanged && !basedOn) {
     throw fieldRefusal('basedOn', 'Give the values that must be unchanged.');
   }
