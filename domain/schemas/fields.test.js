@@ -10,6 +10,7 @@ import {
   emailField,
   instantField,
   integerField,
+  parseGiven,
   parseWith,
   recordOf,
   textField,
@@ -76,5 +77,46 @@ test('any JSON is either refused, or read into values that read the same again',
       }),
       {seed: 2},
     );
+  }
+});
+
+const soundValueOf = field =>
+  [
+    '1',
+    '2027-03-09',
+    '2027-03-09T08:00:00Z',
+    '09:30',
+    'dana@example.test',
+    '00000000-0000-4000-8000-000000000000',
+    field.meta()?.enum?.[0],
+    [],
+  ].find(value => field.isValidSync(value));
+
+test('reading only the given fields of a write gives what reading them all does', () => {
+  const values = [undefined, null, '', ' 12,5 ', 1, true, '2027-03-09', [], {}];
+  const outcomeOf = (parse, schema, body) => {
+    try {
+      return parse(schema, body);
+    } catch ({fields}) {
+      return {faults: fields};
+    }
+  };
+  for (const [op, {schema}] of Object.entries(OPERATIONS)) {
+    const names = Object.keys(schema.fields);
+    const required = Object.fromEntries(
+      names
+        .filter(name => !schema.fields[name].spec.optional)
+        .map(name => [name, soundValueOf(schema.fields[name])]),
+    );
+    const bodies = names.flatMap(name =>
+      values.map(value => ({...required, [name]: value})),
+    );
+    for (const body of [...values, ...bodies]) {
+      assert.deepEqual(
+        outcomeOf(parseGiven, schema, body),
+        outcomeOf(parseWith, schema, body),
+        `${op} ${JSON.stringify(body)}`,
+      );
+    }
   }
 });

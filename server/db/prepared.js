@@ -43,9 +43,15 @@ export const prepared = (build, options) => {
     if (!byDatabase.has(database)) {
       byDatabase.set(database, keepPrepared(build(db), options));
     }
-    const {sql: text, query, queryId, parameters: names} = byDatabase.get(database);
+    const {
+      sql: text,
+      query,
+      queryId,
+      parameters: names,
+    } = byDatabase.get(database);
     const parameters = names.map(name => valueOf(name, values));
-    return (await db.executeQuery({sql: text, query, queryId, parameters})).rows;
+    return (await db.executeQuery({sql: text, query, queryId, parameters}))
+      .rows;
   };
 };
 

@@ -55,7 +55,8 @@ export const write = async (server, request, reply, work, {rulesOnly} = {}) => {
     server,
     caller,
     {
-      ...repeat,
+      key: repeat.key,
+      request: repeat.request,
       rulesOnly,
       ability: abilityOf(request),
       evenReadOnly: request.routeOptions.config.evenReadOnly,

@@ -51,7 +51,7 @@ const decide = async (server, tx, raised, options, work) => {
     now: server.clock.now(),
     onServer: true,
   });
-  const decided = {books, counter, isActive: !!activeRole};
+  const isActive = !!activeRole;
   const earlier = await earlierWrite(tx, member, key);
   if (earlier) {
     if (earlier.request !== request) {
@@ -60,13 +60,19 @@ const decide = async (server, tx, raised, options, work) => {
         'That Idempotency-Key was used for a different request.',
       );
     }
-    return {...decided, earlier, results: JSON.parse(earlier.results)};
+    return {
+      books,
+      counter,
+      isActive,
+      earlier,
+      results: JSON.parse(earlier.results),
+    };
   }
   const run = ruleRunner(tx, member.businessId, rulesOnly && WRITE_BUDGET);
-  const results =
-    (await work({books, tx, run, isActive: decided.isActive})) ?? [];
+  const results = (await work({books, tx, run, isActive})) ?? [];
   await run(updateDerivedFields(books));
-  return {...decided, results, statements: await statementsFor(books.changes)};
+  const statements = await statementsFor(books.changes);
+  return {books, counter, isActive, results, statements};
 };
 
 // Gives what to do once the transaction has committed.
