@@ -30,17 +30,29 @@ test('an invoice is repeated from its own day, and shows in what will go next', 
   await see('Monthly invoice of $45.00, as a draft');
 });
 
-test('an archived customer is shown as still billed until their repeating invoice ends', async () => {
-  const owner = await newOwner(rig.site);
-  const job = await jobWithEmail(owner, 'Dana Ruiz');
-  const {id} = await contractOn(owner, job, {startsOn: '2090-01-31'});
-  await owner.patch(`/customers/${job.customerId}`, {archived: true});
-  await openAppAs(owner);
-  await open(`customers/${job.customerId}`);
-  await see(/a repeating invoice still bills them/);
-  await act(() => owner.delete(`/repeating-invoices/${id}`));
-  await see('This customer is archived.');
-});
+test.each([
+  [
+    'their repeating invoice is deleted',
+    (owner, _job, id) => owner.delete(`/repeating-invoices/${id}`),
+  ],
+  [
+    'its job is cancelled',
+    (owner, job) => owner.patch(`/jobs/${job.id}`, {status: 'cancelled'}),
+  ],
+])(
+  'an archived customer is shown as still billed until %s',
+  async (_name, end) => {
+    const owner = await newOwner(rig.site);
+    const job = await jobWithEmail(owner, 'Dana Ruiz');
+    const {id} = await contractOn(owner, job, {startsOn: '2090-01-31'});
+    await owner.patch(`/customers/${job.customerId}`, {archived: true});
+    await openAppAs(owner);
+    await open(`customers/${job.customerId}`);
+    await see(/a repeating invoice still bills them/);
+    await act(() => end(owner, job, id));
+    await see('This customer is archived.');
+  },
+);
 
 test('Remind lists an overdue invoice, with nothing that a phone would refuse', async () => {
   const owner = await newOwner(rig.site);

@@ -1,14 +1,14 @@
 // Archiving stops no billing, which would otherwise go on out of sight.
 import Archive from 'lucide-react-native/icons/archive';
 import {Banner} from '~components/kit';
-import {useRelated} from '~hooks/useRecords';
+import {isRunning} from '~domain/reminders/turns';
+import {useRelated, useTable} from '~hooks/useRecords';
 
 export const ArchivedBanner = ({customer, action}) => {
-  const isStillBilled = useRelated(
-    'repeatingInvoices',
-    'customerId',
-    customer.id,
-  ).some(({nextOn}) => nextOn);
+  const repeats = useTable('repeatingInvoices');
+  const isStillBilled = useRelated('jobs', 'customerId', customer.id).some(
+    job => repeats.by('jobId', job.id).some(each => isRunning(each, job)),
+  );
   return (
     <Banner
       tone={isStillBilled ? 'warning' : 'neutral'}

@@ -19,6 +19,8 @@ import {useLayout, useTextRoom} from '~hooks/useLayout';
 import {useToday} from '~hooks/useNow';
 import {nameOfPeriod, periodAround, UNITS} from './periodChoice';
 
+const ABREAST = {wrap: true, style: {columnGap: 24}};
+
 const OPTIONS = Object.entries(UNITS).map(([value, {label}]) => ({
   value,
   label,
@@ -93,5 +95,3 @@ export const PeriodPicker = ({
     </Frame>
   );
 };
-
-const ABREAST = {wrap: true, style: {columnGap: 24}};
