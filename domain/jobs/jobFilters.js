@@ -1,5 +1,5 @@
 // The ways that the list of jobs is narrowed.
-import {matchesQuery, readQuery, searchTextOf} from '../search/search.js';
+import {makeSearchText, matchesQuery, readQuery} from '../search/search.js';
 import {isOpenJob, isToBeInvoiced, JOB_STATUS_NAMES} from './jobStatus.js';
 
 const withStatus = (status, more) => ({
@@ -27,17 +27,28 @@ export const JOB_FILTERS = [
   {value: 'all', label: 'All', takes: () => true, older: {}},
 ];
 
+// Apart from the texts of every customer, whose store is slower to add to with each year.
+const searched = new WeakMap();
+
 // A job is found by its own words and by its customer's.
+const textOf = (job, customer) => {
+  let known = searched.get(job);
+  if (!known || known.customer !== customer) {
+    const theirs = customer ? makeSearchText('customers', customer) : '';
+    known = {customer, text: `${makeSearchText('jobs', job)}\n${theirs}`};
+    searched.set(job, known);
+  }
+  return known.text;
+};
+
 export const searchJobs = (jobs, customerOf, query) => {
   if (!query.trim()) {
     return jobs;
   }
   const readings = readQuery(query);
-  return jobs.filter(job => {
-    const customer = customerOf(job.customerId);
-    const theirs = customer ? searchTextOf('customers', customer) : '';
-    return matchesQuery(readings, `${searchTextOf('jobs', job)}\n${theirs}`);
-  });
+  return jobs.filter(job =>
+    matchesQuery(readings, textOf(job, customerOf(job.customerId))),
+  );
 };
 
 // Open jobs come first, and the newest of each kind on top.

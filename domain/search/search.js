@@ -60,7 +60,7 @@ export const searchableText = parts => {
 
 export const isSearchable = kind => KINDS[kind].searchedFields.length > 0;
 
-const searchedParts = (kind, record) => {
+export const makeSearchText = (kind, record) => {
   const {searchedFields, fields} = KINDS[kind];
   const parts = [];
   for (const name of searchedFields) {
@@ -72,7 +72,7 @@ const searchedParts = (kind, record) => {
       parts.push(value);
     }
   }
-  return parts;
+  return searchableText(parts);
 };
 
 const folded = new WeakMap();
@@ -80,7 +80,7 @@ const folded = new WeakMap();
 export const searchTextOf = (kind, record) => {
   let text = folded.get(record);
   if (text === undefined) {
-    text = searchableText(searchedParts(kind, record));
+    text = makeSearchText(kind, record);
     folded.set(record, text);
   }
   return text;
