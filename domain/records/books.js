@@ -52,7 +52,7 @@ export class Books {
     this.now = now;
     this.at = now;
     this.onServer = onServer;
-    this.stored.set(slot('business', business.id), business);
+    this.know('business', business.id, business);
   }
 
   get business() {
@@ -66,15 +66,15 @@ export class Books {
       : this.stored.get(key);
   }
 
-  // For an id that was just made up, so that no read is spent on it.
-  assumeNew(kind, id) {
-    this.stored.set(slot(kind, id), null);
+  // What is stored under this id, or null, so that no read is spent on it.
+  know(kind, id, record) {
+    this.stored.set(slot(kind, id), record);
   }
 
   *find(kind, id) {
     if (this.peek(kind, id) === undefined) {
       const [record] = yield {kind, criteria: {id}};
-      this.stored.set(slot(kind, id), record ?? null);
+      this.know(kind, id, record ?? null);
     }
     return this.peek(kind, id);
   }
@@ -83,7 +83,7 @@ export class Books {
   *where(kind, criteria, {aFew} = {}) {
     const ids = new Set();
     for (const record of yield {kind, criteria, aFew}) {
-      this.stored.set(slot(kind, record.id), record);
+      this.know(kind, record.id, record);
       ids.add(record.id);
     }
     for (const change of this.changed.values()) {

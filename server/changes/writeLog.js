@@ -1,17 +1,20 @@
 // The log of a business's writes. The feed reads it, and it recognises a repeated key.
 import {prepared, preparedInsert} from '../db/prepared.js';
 
-const writesWithKey = prepared(db =>
+// For a prepared statement that is given `businessId`, `memberId` and `key`.
+export const writesWithKey = db =>
   db
     .selectFrom('writes')
-    .select(['counter', 'request', 'results'])
     .where('businessId', '=', 'businessId')
     .where('memberId', '=', 'memberId')
-    .where('key', '=', 'key'),
+    .where('key', '=', 'key');
+
+const readWrite = prepared(db =>
+  writesWithKey(db).select(['counter', 'request', 'results']),
 );
 
 export const earlierWrite = async (db, {businessId, id: memberId}, key) =>
-  key && (await writesWithKey(db, {businessId, memberId, key}))[0];
+  key && (await readWrite(db, {businessId, memberId, key}))[0];
 
 export const isAnyLogged = async (db, {businessId, id: memberId}, keys) =>
   keys.length > 0 &&

@@ -1,5 +1,5 @@
 // PostgreSQL connections that keep statements prepared, and spare round trips by sending
-// a transaction's begin and its plain inserts along with the statement after them.
+// a transaction's begin and its unawaited writes along with the statement after them.
 import pg from 'pg';
 import {KEPT_STATEMENTS} from './prepared.js';
 

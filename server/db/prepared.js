@@ -34,8 +34,6 @@ const valueOf = (name, values) => {
 };
 
 // `build(db)` writes each value as its name. Gives `(db, values) => rows`.
-// An `unawaited` statement may be sent without waiting for its reply: use it
-// only in a transaction, which then fails at a later statement or at its commit.
 export const prepared = (build, options) => {
   const byDatabase = new Map();
   return async (db, values) => {
@@ -70,13 +68,18 @@ export const preparedByShape = build => {
   };
 };
 
-export const preparedInsert = (table, columns) =>
+// Sent without waiting for its reply, so it gives no rows. Use it only in a
+// transaction, which then fails at a later statement or at its commit.
+export const preparedUnawaited = build =>
   prepared(
-    db =>
-      db
-        .insertInto(table)
-        .values(Object.fromEntries(columns.map(column => [column, column])))
-        // Sets this text apart from the same insert made outside a transaction.
-        .modifyEnd(sql`/* unawaited */`),
+    // The comment sets this text apart from the same one sent outside a transaction.
+    db => build(db).modifyEnd(sql`/* unawaited */`),
     {unawaited: true},
+  );
+
+export const preparedInsert = (table, columns) =>
+  preparedUnawaited(db =>
+    db
+      .insertInto(table)
+      .values(Object.fromEntries(columns.map(column => [column, column]))),
   );

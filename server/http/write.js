@@ -42,7 +42,13 @@ export const commitAsCaller = (
   });
 
 // Gives the records to answer with.
-export const write = async (server, request, reply, work, {rulesOnly} = {}) => {
+export const write = async (
+  server,
+  request,
+  reply,
+  work,
+  {rulesOnly, likelyRead} = {},
+) => {
   const {caller} = request;
   const repeat = repeatOf(request);
   if (repeat.key?.length > LIMITS.idempotencyKey) {
@@ -58,6 +64,7 @@ export const write = async (server, request, reply, work, {rulesOnly} = {}) => {
       key: repeat.key,
       request: repeat.request,
       rulesOnly,
+      likelyRead,
       ability: abilityOf(request),
       evenReadOnly: request.routeOptions.config.evenReadOnly,
       answer: ({books, run, isActive}, results) =>

@@ -20,6 +20,7 @@ import {
   parseWith,
   recordOf,
   textField,
+  UUID_PATTERN,
 } from '../../domain/schemas/fields.js';
 import {giveWay} from '../workers/giveWay.js';
 import {demandKnownFields} from './knownFields.js';
@@ -87,6 +88,21 @@ const readEnvelope = input => {
   return {...envelope, basedOn: basedOn ?? undefined};
 };
 
+// What a write will probably read first: its own record, or one that a create links to.
+export const likelyReadOf = (op, pathId, body) => {
+  const {kind, fields} = OPERATIONS[op];
+  const named = pathId
+    ? [{kind, id: pathId}]
+    : Object.keys(fields).map(name => ({
+        kind: fields[name].kind,
+        id: body?.[name],
+      }));
+  return named.find(
+    each =>
+      each.kind && typeof each.id === 'string' && UUID_PATTERN.test(each.id),
+  );
+};
+
 export const applyWrite = async ({books, run}, op, pathId, input) => {
   const {kind, verb, impliedBy} = OPERATIONS[op];
   demandKnownFields(OPERATIONS[op], input);
@@ -99,7 +115,7 @@ export const applyWrite = async ({books, run}, op, pathId, input) => {
   if (verb === 'create') {
     id = ownId ?? randomUUID();
     if (!ownId) {
-      books.assumeNew(kind, id);
+      books.know(kind, id, null);
     }
   } else if (!KINDS[kind].single) {
     id = recordIdFrom(kind, pathId);

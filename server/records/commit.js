@@ -1,58 +1,36 @@
 // The one way that a business's records change.
 import {sql} from 'kysely';
-import {Books} from '../../domain/records/books.js';
 import {updateDerivedFields} from '../../domain/records/derivedFields.js';
-import {KINDS} from '../../domain/records/kinds.js';
-import {fieldRefusal, Refusal} from '../../domain/refusals.js';
+import {fieldRefusal} from '../../domain/refusals.js';
 import {describeChanges} from '../changes/describe.js';
 import {earlierWrite, logWrite} from '../changes/writeLog.js';
-import {databaseOf, prepared} from '../db/prepared.js';
-import {recordJson} from '../db/recordJson.js';
-import {selectRecords} from '../db/records.js';
+import {databaseOf, prepared, preparedUnawaited} from '../db/prepared.js';
 import {statementsFor, storeChanges} from '../db/storeChanges.js';
 import {runEffects} from './effects.js';
+import {openBooks} from './openBooks.js';
 import {ruleRunner, WRITE_BUDGET} from './ruleRunner.js';
 
-// The member is read again, since a request's body may take minutes to arrive.
-const businessAndRole = (db, eb) => [
-  recordJson(db, 'business', Object.keys(KINDS.business.fields)).as('business'),
-  selectRecords(eb, 'businessId', 'members', ['role'])
-    .where('id', '=', 'memberId')
-    .where('status', '=', sql.lit('active'))
-    .as('activeRole'),
-];
-
 // Raising the counter locks the row, which puts a business's writes in order.
-const raiseCounter = prepared(db =>
+const raiseCounter = preparedUnawaited(db =>
   db
     .updateTable('business')
     .set({counter: sql`counter + 1`})
-    .where('id', '=', 'businessId')
-    .returning(eb => ['counter', ...businessAndRole(db, eb)]),
-);
-
-const foreseeCounter = prepared(db =>
-  db
-    .selectFrom('business')
-    .select(eb => [sql`counter + 1`.as('counter'), ...businessAndRole(db, eb)])
     .where('id', '=', 'businessId'),
 );
 
+const readCounter = prepared(db =>
+  db.selectFrom('business').select('counter').where('id', '=', 'businessId'),
+);
+
 // Runs `work`, unless the write is a repeat. Nothing of its books is stored yet.
-const decide = async (server, tx, raised, options, work) => {
+const decide = async (server, tx, options, work) => {
   const {member, key, request, rulesOnly} = options;
-  if (!raised) {
-    throw new Refusal('removed');
-  }
-  const {counter, business, activeRole} = raised;
-  const books = new Books({
-    business: Object.assign(JSON.parse(business), {counter}),
-    member: {...member, role: activeRole ?? member.role},
-    now: server.clock.now(),
-    onServer: true,
-  });
-  const isActive = !!activeRole;
-  const earlier = await earlierWrite(tx, member, key);
+  const {books, counter, isActive, isLogged} = await openBooks(
+    server,
+    tx,
+    options,
+  );
+  const earlier = isLogged && (await earlierWrite(tx, member, key));
   if (earlier) {
     if (earlier.request !== request) {
       throw fieldRefusal(
@@ -98,25 +76,17 @@ const store = async (server, tx, decided, options) => {
 const transact = async (server, options, work) => {
   const {db} = server;
   const {member, rulesOnly, answer} = options;
-  const caller = {businessId: member.businessId, memberId: member.id};
   // A transaction on SQLite keeps out every business, so rules run ahead of it.
   // What they decide stands if the counter shows that no write came between.
   const ahead =
     rulesOnly &&
     databaseOf(db) === 'sqlite' &&
-    (await decide(
-      server,
-      db,
-      (await foreseeCounter(db, caller))[0],
-      options,
-      work,
-    ));
+    (await decide(server, db, options, work));
   return db.transaction().execute(async tx => {
-    const [raised] = await raiseCounter(tx, caller);
-    const decided =
-      ahead && ahead.counter === raised?.counter
-        ? ahead
-        : await decide(server, tx, raised, options, work);
+    await raiseCounter(tx, member);
+    const stands =
+      ahead && ahead.counter === (await readCounter(tx, member))[0]?.counter;
+    const decided = stands ? ahead : await decide(server, tx, options, work);
     const {books, isActive, earlier, results} = decided;
     const afterwards = earlier
       ? null
@@ -131,6 +101,7 @@ const transact = async (server, options, work) => {
 // `work({books, tx, run})` gives the `{kind, id}` of each record to answer with.
 //   member, key, request  who writes, and what a repeat is known by
 //   answer        turns those ids into the reply, also for a repeat
+//   likelyRead    the `{kind, id}` of a record that `work` will probably ask for
 //   mailWaitsFor  see ../mail/queue.js
 //   rulesOnly     true when `work` changes nothing but `books`. It then has a budget of
 //                 time and memory, and may be run twice

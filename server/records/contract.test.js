@@ -1,6 +1,7 @@
 // Takes every declared kind, and every role, through a record's whole life.
 // A new kind is covered once it has a sample.js.
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {
   KIND_NAMES,
@@ -34,6 +35,8 @@ import {
 } from '../../testing/kindSamples.js';
 import {allOf} from '../../testing/sampleBusiness.js';
 import {startTestServer} from '../../testing/server.js';
+import {recordsWhere} from '../db/records.js';
+import {openBooks} from './openBooks.js';
 
 let site, owner, manager, ann, bob, devices;
 
@@ -107,6 +110,18 @@ const assertNoOrphans = ({held}) => {
     for (const {[field]: id} of held[kind].values()) {
       assert.ok(!id || held[to].has(id), `${kind}.${field} leads nowhere`);
     }
+  }
+};
+
+const assertLikelyReadsAreRight = async () => {
+  const {server} = site;
+  const {member} = owner;
+  for (const kind of KIND_NAMES.filter(name => !KINDS[name].single)) {
+    const [record] = await recordsWhere(server.db, member.businessId, kind);
+    const id = record?.id ?? randomUUID();
+    const likelyRead = {kind, id};
+    const {books} = await openBooks(server, server.db, {member, likelyRead});
+    assert.deepEqual(books.peek(kind, id), record ?? null, kind);
   }
 };
 
@@ -296,6 +311,10 @@ for (const [stage, act] of Object.entries(STAGES)) {
   test(
     `a first load gives each role what is declared, ${stage}`,
     assertFirstLoadsAreRight,
+  );
+  test(
+    `a write's likely read is the record as stored, ${stage}`,
+    assertLikelyReadsAreRight,
   );
 }
 

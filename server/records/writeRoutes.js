@@ -2,7 +2,13 @@
 import {KINDS} from '../../domain/records/kinds.js';
 import {OPERATIONS} from '../../domain/records/operations.js';
 import {write} from '../http/write.js';
-import {applyBatch, applyWrite, batchSchema, ENVELOPE} from './applyWrite.js';
+import {
+  applyBatch,
+  applyWrite,
+  batchSchema,
+  ENVELOPE,
+  likelyReadOf,
+} from './applyWrite.js';
 import {queueRoute} from './queueRoute.js';
 import {recordShape} from './shapes.js';
 
@@ -14,8 +20,6 @@ const summaryOf = (verb, noun) => {
   const words = verb.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
   return `${words[0].toUpperCase()}${words.slice(1)}${words === verb ? '' : ':'} one ${noun}`;
 };
-
-const applyRules = (...call) => write(...call, {rulesOnly: true});
 
 export const writeRoutes = (app, server) => {
   for (const [op, operation] of Object.entries(OPERATIONS)) {
@@ -35,13 +39,13 @@ export const writeRoutes = (app, server) => {
       url: path,
       config,
       handler: async (request, reply) => {
-        const [record] = await applyRules(
+        const {params, body} = request;
+        const [record] = await write(
           server,
           request,
           reply,
-          async context => [
-            await applyWrite(context, op, request.params.id, request.body),
-          ],
+          async context => [await applyWrite(context, op, params.id, body)],
+          {rulesOnly: true, likelyRead: likelyReadOf(op, params.id, body)},
         );
         return reply.code(status).send(status === 204 ? undefined : record);
       },
@@ -58,8 +62,12 @@ export const writeRoutes = (app, server) => {
       },
     },
     async (request, reply) => ({
-      results: await applyRules(server, request, reply, context =>
-        applyBatch(context, request.body),
+      results: await write(
+        server,
+        request,
+        reply,
+        context => applyBatch(context, request.body),
+        {rulesOnly: true},
       ),
     }),
   );
