@@ -13,19 +13,33 @@ for (const type of ['pointerdown', 'pointerup', 'pointercancel']) {
 
 const topOf = row => parseFloat(row.style.top);
 
-// A row that is moved loses the focus, so the others move around that one.
-const sortRows = ({children}) =>
-  [...children]
-    .sort((one, other) => topOf(one) - topOf(other))
-    .forEach((row, at) => {
-      while (children[at] !== row) {
-        if (row.contains(document.activeElement)) {
-          row.after(children[at]);
-        } else {
-          children[at].before(row);
-        }
-      }
-    });
+// The most of these places that already rise, next to each other or not.
+const longestRise = places => {
+  const longest = runs =>
+    runs.reduce((best, run) => (run.length > best.length ? run : best), []);
+  const runs = [];
+  for (const place of places) {
+    runs.push([...longest(runs.filter(run => run.at(-1) < place)), place]);
+  }
+  return longest(runs);
+};
+
+// As few rows move as can. A row that is moved loses the focus, so the others move around that one.
+const sortRows = list => {
+  const rows = [...list.children];
+  const sorted = [...rows].sort((one, other) => topOf(one) - topOf(other));
+  const places = rows.map(row => sorted.indexOf(row));
+  const focused = rows.findIndex(row => row.contains(document.activeElement));
+  const isOnItsSide = (place, at) =>
+    focused < 0 || (at - focused) * (place - places[focused]) >= 0;
+  const staying = longestRise(places.filter(isOnItsSide));
+  sorted.forEach((row, place) => {
+    if (!staying.includes(place)) {
+      const next = place ? sorted[place - 1].nextSibling : list.firstChild;
+      list.insertBefore(row, next);
+    }
+  });
+};
 
 const sortAtRest = list => {
   clearTimeout(timers.get(list));
