@@ -6,7 +6,7 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {FlashList} from '@shopify/flash-list';
 import {keepRowsInOrder} from '~native/rowOrder';
@@ -57,6 +57,9 @@ export const List = ({
     drawDistance={drawsAhead ? DRAWN_AHEAD : PAST_A_GAP}
     keyExtractor={byId}
     CellRendererComponent={cellWith(gap)}
+    // FlashList animates whichever scroller it gets, and its own is animated already.
+    renderScrollComponent={ScrollView}
+    scrollEventThrottle={1}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={STAY_AT_TOP}
     refreshControl={usePullToRefresh(onRefresh)}

@@ -1,6 +1,7 @@
 // The pull-to-refresh control for a scrolling body, spinning until onRefresh settles.
 import {useState} from 'react';
 import {RefreshControl} from 'react-native';
+import {pullsToRefresh} from '~native/pulling';
 import {useLook} from '~theme';
 import {showingFailure} from '~utils/notices';
 
@@ -12,7 +13,7 @@ export const usePullToRefresh = onRefresh => {
     await showingFailure(onRefresh);
     setRefreshing(false);
   };
-  return onRefresh ? (
+  return pullsToRefresh && onRefresh ? (
     <RefreshControl
       refreshing={refreshing}
       onRefresh={refresh}
