@@ -1,9 +1,9 @@
 // Small things that label a row or a card: pills, icon tiles, avatars and progress.
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Text as PlainText, StyleSheet, View} from 'react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import styled from 'styled-components/native';
-import {paint, personColors, useLook} from '~theme';
+import {paint, personColors, sharedStyle, useLook} from '~theme';
 import {Icon, Text} from './Text';
 
 export const Pill = memo(({label, tone = 'neutral', icon, style}) => {
@@ -53,26 +53,18 @@ export const initialsOf = name => {
 
 // It is `unspoken` beside the name itself.
 export const Avatar = memo(({name, colorKey = name, size = 32, unspoken}) => {
-  const {solid} = personColors(useLook(), colorKey);
+  const look = useLook();
+  const face = size < 40 ? look.type.tag : look.type.subheading;
+  const {solid} = personColors(look, colorKey);
   return (
-    <View
+    <PlainText
       role="img"
       aria-label={name}
       aria-hidden={unspoken}
-      style={{
-        ...CENTRED,
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor: solid,
-      }}>
-      <Text
-        variant={size < 40 ? 'tag' : 'subheading'}
-        color="onPerson"
-        allowFontScaling={false}>
-        {initialsOf(name)}
-      </Text>
-    </View>
+      allowFontScaling={false}
+      style={disc(size, face, look.colors.onPerson, solid)}>
+      {initialsOf(name)}
+    </PlainText>
   );
 });
 
@@ -107,6 +99,18 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
 });
+
+const disc = sharedStyle((size, face, color, backgroundColor) => ({
+  ...face,
+  color,
+  backgroundColor,
+  flexShrink: 0,
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  paddingTop: (size - face.lineHeight) / 2,
+  textAlign: 'center',
+}));
 
 const CENTRED = {alignItems: 'center', justifyContent: 'center'};
 
