@@ -6,8 +6,20 @@ import {useIsUnsent} from '~hooks/useRecords';
 import {steadyFrame, useSteady} from '~hooks/useSteady';
 import {useBalanceOwed} from './useBalanceOwed';
 
+const Owing = ({balance, overdue}) => {
+  const late = overdue === balance ? 'overdue' : `${overdue} overdue`;
+  return (
+    <Text variant="label" color={overdue ? 'danger' : 'text'}>
+      {`Owes ${balance}${overdue ? ` · ${late}` : ''}`}
+    </Text>
+  );
+};
+
+// An empty slot would change the row's shape, and so draw its whole frame again.
+const OWES_NOTHING = <></>;
+
 const Frame = steadyFrame(
-  ({avatar, name, contact, owing, isLate, unsent, ...card}) => (
+  ({avatar, name, contact, owing, unsent, ...card}) => (
     <Card padding={12} gap={12} style={ACROSS} {...card}>
       {avatar}
       <Stack grow gap={0}>
@@ -19,11 +31,7 @@ const Frame = steadyFrame(
             {contact}
           </Text>
         )}
-        {owing && (
-          <Text variant="label" color={isLate ? 'danger' : 'text'}>
-            {owing}
-          </Text>
-        )}
+        {owing}
       </Stack>
       {unsent && <UnsentPill />}
     </Card>
@@ -34,14 +42,12 @@ const Frame = steadyFrame(
 export const CustomerTile = memo(({record: customer, selected, onOpen}) => {
   const {id, name} = customer;
   const {owes, balance, overdue} = useBalanceOwed(id);
-  const late = overdue === balance ? 'overdue' : `${overdue} overdue`;
   return (
     <Frame
       avatar={<Avatar unspoken name={name} size={40} />}
       name={name}
       contact={useContactLine()(customer)}
-      owing={owes && `Owes ${balance}${overdue ? ` · ${late}` : ''}`}
-      isLate={!!overdue}
+      owing={owes ? <Owing {...{balance, overdue}} /> : OWES_NOTHING}
       unsent={useIsUnsent(id)}
       selected={selected}
       onPress={useSteady(() => onOpen(id))}

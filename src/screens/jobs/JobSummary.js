@@ -24,7 +24,7 @@ import {useMoney} from '~hooks/useMoney';
 import {usePeople} from '~hooks/usePeople';
 import {useIsUnsent, useRelated} from '~hooks/useRecords';
 import {AddressLine} from '../sites/SiteDetails';
-import {BillingFact} from './BillingFact';
+import {BillingFact, useBillingWords} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
 // A longer title may be cut short in the header, so it is given in full here.
@@ -58,6 +58,7 @@ export const JobSummary = ({job}) => {
   const hasQuotes = useRelated('quotes', 'jobId', job.id).length > 0;
   const unsent = useIsUnsent(job.id);
   const nextVisit = useNextVisit(job);
+  const billing = useBillingWords(job);
 
   return (
     <Card label="Summary">
@@ -92,7 +93,7 @@ export const JobSummary = ({job}) => {
         {job.completedAt &&
           `Completed ${formatInstant(job.completedAt, business.timeZone, 'MMM D, YYYY')}`}
       </Fact>
-      <BillingFact job={job} />
+      <BillingFact {...billing} />
       <Crew ids={job.assigneeIds} />
       {can('billing') && (
         <>

@@ -1,5 +1,5 @@
 // A job in the list.
-import {memo, useMemo} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,7 +11,7 @@ import {useLayout} from '~hooks/useLayout';
 import {useMoney} from '~hooks/useMoney';
 import {useIsUnsent, useRecord} from '~hooks/useRecords';
 import {steadyFrame, useSteady} from '~hooks/useSteady';
-import {BillingFact} from './BillingFact';
+import {BillingFact, useBillingWords} from './BillingFact';
 import {useNextVisit} from './useNextVisit';
 
 // A search gives each row another job. Only the words then change, unless the row's shape does.
@@ -24,6 +24,7 @@ const Frame = steadyFrame(
     address,
     when,
     billing,
+    isLate,
     unsent,
     stacked,
     ...card
@@ -33,7 +34,7 @@ const Frame = steadyFrame(
         <Text grow={!stacked} variant="subheading" numberOfLines={2}>
           {title}
         </Text>
-        {status}
+        <JobStatusPill status={status} />
       </View>
       <View style={styles.line}>
         <Fact grow icon={User} lines={1}>
@@ -47,7 +48,7 @@ const Frame = steadyFrame(
       <Fact icon={Calendar} color="text" lines={1}>
         {when}
       </Fact>
-      {billing}
+      <BillingFact words={billing} isLate={isLate} />
       {unsent && (
         <View style={styles.foot}>
           <UnsentPill />
@@ -55,26 +56,22 @@ const Frame = steadyFrame(
       )}
     </Card>
   ),
-  ['title', 'status', 'customer', 'quoted', 'address', 'when', 'billing'],
+  ['title', 'customer', 'quoted', 'address', 'when', 'billing'],
 );
 
 export const JobTile = memo(({record: job, selected, onOpen}) => {
   const money = useMoney();
-  const {status} = job;
+  const billing = useBillingWords(job);
   return (
     <Frame
       title={job.title}
-      status={useMemo(
-        () => (
-          <JobStatusPill status={status} />
-        ),
-        [status],
-      )}
+      status={job.status}
       customer={useRecord('customers', job.customerId)?.name}
       quoted={isPositive(job.quotedAmount ?? ZERO) && money(job.quotedAmount)}
       address={job.address}
       when={useNextVisit(job)?.when}
-      billing={<BillingFact job={job} />}
+      billing={billing.words}
+      isLate={billing.isLate}
       unsent={useIsUnsent(job.id)}
       stacked={useLayout().largeText}
       selected={selected}
