@@ -1,16 +1,18 @@
 // Brings records from outside the working set into the tables, a page at a time.
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {MINUTE_MS} from '~domain/calendar/calendar';
 import {useDevice} from './useDevice';
 import {useRecord} from './useRecords';
+
+const keyOf = (kind, filters) => ['older', kind, filters];
 
 // `filters` are those of the kind's list in the API. The screen goes on reading
 // the tables, so it shows what it has while this loads or fails.
 export const useOlderRecords = (kind, filters, {enabled = true} = {}) => {
   const device = useDevice();
   const query = useInfiniteQuery({
-    queryKey: ['older', kind, filters],
+    queryKey: keyOf(kind, filters),
     queryFn: ({pageParam}) =>
       device.session.older.fetch(kind, {...filters, cursor: pageParam}),
     initialPageParam: undefined,
@@ -35,6 +37,15 @@ export const useOlderRecords = (kind, filters, {enabled = true} = {}) => {
     loadMore: () =>
       query.hasNextPage && !query.isFetching && query.fetchNextPage(),
     retry: query.refetch,
+  };
+};
+
+// Gives `isFetched(kind, filters)`: whether the server has answered `useOlderRecords`, as at a tap.
+export const useReadIsFetched = () => {
+  const client = useQueryClient();
+  return (kind, filters) => {
+    const query = client.getQueryState(keyOf(kind, filters));
+    return query?.status === 'success' && query.fetchStatus === 'idle';
   };
 };
 

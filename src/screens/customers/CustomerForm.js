@@ -36,11 +36,11 @@ const Lookalikes = ({onChoose}) => {
   const {name, phoneE164: phone} = values;
   const {all} = useTable('customers');
   const found = useMemo(
-    () => lookalikesOf(all, {name, phone}),
-    [all, name, phone],
+    () => !saving && lookalikesOf(all, {name, phone}),
+    [all, name, phone, saving],
   );
   return (
-    !saving && (
+    found && (
       <CustomerMatches
         title="You may have this customer already"
         customers={found}

@@ -17,7 +17,6 @@ import {
   FigureCard,
   HeaderMenu,
   Page,
-  Row,
   SectionBoundary,
   Text,
   TitledCard,
@@ -72,15 +71,14 @@ const Balance = memo(({id}) => {
   const {owes, balance, overdue} = useBalanceOwed(id);
   return (
     <>
-      <Row>
         <FigureCard
+ grow={false}
           icon={Receipt}
           label="Outstanding balance"
           value={balance}
           note={overdue && `${overdue} overdue`}
           noteColor="danger"
         />
-      </Row>
       <AccountActions {...{id, owes}} />
     </>
   );

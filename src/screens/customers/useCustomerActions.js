@@ -6,12 +6,12 @@ import {useReadTables} from '~hooks/useRecords';
 import {useSave} from '~hooks/useSave';
 import {countsOf, deleteWithParts, listOf} from '~utils/deletion';
 import {updateStep} from '~utils/steps';
-import {useCustomerHistory} from './useCustomerHistory';
+import {useReadIsUnchecked} from './useCustomerHistory';
 
-const deletingQuestion = ({name, archived}, {jobs, invoices}, parts) => {
+const HISTORY = ['jobs', 'invoices'];
+
+const deletingQuestion = ({name, archived}, {kept, unchecked, parts}) => {
   const archive = archived ? [] : [{label: 'Archive', value: 'archive'}];
-  const kept =
-    (jobs.records.length && 'jobs') || (invoices.records.length && 'invoices');
   if (kept) {
     return {
       title: 'This customer cannot be deleted',
@@ -24,9 +24,6 @@ const deletingQuestion = ({name, archived}, {jobs, invoices}, parts) => {
     };
   }
   const lost = countsOf(parts);
-  const unchecked = [jobs, invoices].some(
-    ({older}) => older?.loading || older?.error,
-  );
   return {
     title: `Delete ${name}?`,
     tone: 'danger',
@@ -48,10 +45,7 @@ const deletingQuestion = ({name, archived}, {jobs, invoices}, parts) => {
 export const useCustomerActions = (customer, onDeleted) => {
   const save = useSave();
   const readTables = useReadTables();
-  const history = {
-    jobs: useCustomerHistory('jobs', customer),
-    invoices: useCustomerHistory('invoices', customer),
-  };
+  const isUnchecked = useReadIsUnchecked(customer);
   const setArchived = archived =>
     save(updateStep('customers', customer.id, {archived}));
 
@@ -65,8 +59,15 @@ export const useCustomerActions = (customer, onDeleted) => {
   };
 
   const remove = async () => {
-    const parts = partsRemovedWith(readTables(), 'customers', customer.id);
-    const choice = await askChoice(deletingQuestion(customer, history, parts));
+    const tables = readTables();
+    const parts = partsRemovedWith(tables, 'customers', customer.id);
+    const kept = HISTORY.find(
+      kind => tables[kind].by('customerId', customer.id).length,
+    );
+    const unchecked = HISTORY.some(isUnchecked);
+    const choice = await askChoice(
+      deletingQuestion(customer, {kept, unchecked, parts}),
+    );
     if (choice === 'archive') {
       await archive();
     } else if (choice === 'delete') {
