@@ -1,7 +1,7 @@
 // A day in the week strip or the month: its number, and a dot for each of its first visits.
 // `away` is the word for a day that is closed, or taken off.
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Text, Touch} from '~components/kit';
 import {formatDay} from '~domain/calendar/calendar';
 import {useLook} from '~theme';
@@ -42,17 +42,14 @@ export const DayButton = memo(
           style={away && styles.struck}>
           {Number(day.slice(8))}
         </Text>
-        <View style={styles.dots}>
-          {[0, 1, 2].slice(0, count).map(dot => (
-            <View
-              key={dot}
-              style={[
-                styles.dot,
-                {backgroundColor: chosen ? colors.onPrimary : colors.marker},
-              ]}
-            />
-          ))}
-        </View>
+        <Text
+          aria-hidden
+          variant="strong"
+          color={chosen ? 'onPrimary' : 'marker'}
+          allowFontScaling={false}
+          style={styles.dots}>
+          {'•••'.slice(0, count)}
+        </Text>
       </Touch>
     );
   },
@@ -70,6 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: 10,
   },
   struck: {textDecorationLine: 'line-through'},
-  dots: {height: 6, flexDirection: 'row', gap: 2},
-  dot: {width: 4, height: 4, borderRadius: 2},
+  // Of its line, only the dots' own 6 take room.
+  dots: {height: 21, marginVertical: -7.5},
 });
