@@ -11,7 +11,7 @@ const PlacedCard = memo(({card: {name, component: Content, props}}) => (
   </SectionBoundary>
 ));
 
-const drawCard = card => <PlacedCard key={card.key} card={card} />;
+const drawCard = card => <PlacedCard key={card.key + (card.lifts ?? '')} card={card} />;
 
 const Pair = memo(({left, right}) => (
   <Row gap={12} align="stretch">
@@ -37,7 +37,7 @@ const drawColumn = (rows, between) => {
   ];
 };
 
-export const CardGrid = ({cards, afterToday, onArrange}) => {
+export const CardGrid = memo(({cards, afterToday, onArrange}) => {
   const {columns, fontScale, largeText, width} = useLayout();
   // Large text needs wider cards.
   const most = columns - Number(largeText);
@@ -57,4 +57,4 @@ export const CardGrid = ({cards, afterToday, onArrange}) => {
       action={{label: 'Choose cards', onPress: onArrange}}
     />
   );
-};
+});

@@ -1,26 +1,32 @@
 // The member's cards, in their own order, and the ways to change it.
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {usePreference} from '~hooks/usePreference';
-import {useView} from '~hooks/useRecords';
-import {runningEntryIn} from '~screens/time/useClocking';
 import {inOrder, moved, withoutHidden} from './arrangement';
 import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
+import {useMyStop} from './cards/useMyStop';
 
 const AS_FIRST = {order: [], hidden: []};
 
 // A phone's first screen is for what needs doing today, and a running clock comes before that.
 const TODAY = ['start', 'schedule', 'attention', 'visit'];
 const TODAY_ALONE = ['start', 'visit', 'attention', 'schedule'];
-const WHILE_WORKING = ['clock', 'visit', 'start', 'attention', 'schedule'];
 
-const phoneOrderOf = (running, alone) => {
-  if (running) {
-    return WHILE_WORKING;
+const phoneOrderOf = ({alone, working, visiting}) => {
+  const leading = visiting ? ['clock', 'visit'] : ['clock'];
+  const today = alone ? TODAY_ALONE : TODAY;
+  return working ? [...new Set([...leading, ...today])] : today;
+};
+
+// How often `isSo` has turned true.
+const useTimes = isSo => {
+  const [seen, setSeen] = useState({isSo, times: 0});
+  if (seen.isSo !== isSo) {
+    setSeen({isSo, times: seen.times + Number(isSo)});
   }
-  return alone ? TODAY_ALONE : TODAY;
+  return seen.times;
 };
 
 // The role's cards, and what the member has chosen about them. A tap of the clock changes neither.
@@ -38,16 +44,19 @@ export const useCardChoice = () => {
 
 export const useCards = () => {
   const {office, alone, cards, chosen, choose} = useCardChoice();
-  const {memberId} = useAccount();
-  const running = useView(({tables}) => !!runningEntryIn(tables, memberId));
+  const {stop, clocking} = useMyStop();
   const {columns, short} = useLayout();
-  const usualOrder =
-    office && (columns === 1 || short)
-      ? phoneOrderOf(running, alone)
-      : AS_FIRST.order;
+  const byDay = office && (columns === 1 || short) && !chosen.order.length;
+  const working = byDay && !!clocking.running;
+  const visiting = working && !!stop;
+  // React would lift the clock to the top by moving every card that it passes, so it is drawn afresh there.
+  const lifts = useTimes(working);
   return useMemo(() => {
     const {order, hidden} = chosen;
-    const all = inOrder(cards, order.length ? order : usualOrder);
+    const keys = byDay ? phoneOrderOf({alone, working, visiting}) : order;
+    const all = inOrder(cards, keys).map(card =>
+      card.key === 'clock' ? {...card, lifts} : card,
+    );
     return {
       all,
       shown: withoutHidden(all, chosen),
@@ -69,5 +78,5 @@ export const useCards = () => {
         }),
       reset: () => choose(AS_FIRST),
     };
-  }, [cards, usualOrder, chosen, choose]);
+  }, [cards, byDay, alone, working, visiting, lifts, chosen, choose]);
 };

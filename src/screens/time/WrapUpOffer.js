@@ -1,5 +1,5 @@
 // After a clock-out, asks how the job was left, until that is said or put off.
-import {memo, useMemo} from 'react';
+import {memo, useCallback} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {Button, Divider, IconButton, Row, Stack, Text} from '~components/kit';
@@ -8,35 +8,38 @@ import {OUTCOME_NAMES} from '~domain/records/wrapUps/kind';
 import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePreference} from '~hooks/usePreference';
-import {useRelated, useTable} from '~hooks/useRecords';
+import {useDerived} from '~hooks/useRecords';
+
+const offerIn = (tables, memberId, now) => {
+  const entries = tables.timeEntries.by('memberId', memberId);
+  const {id, jobId} = entryToWrapUp(entries, tables, now) ?? {};
+  return id && {id, jobId, title: tables.jobs.get(jobId).title};
+};
 
 export const WrapUpOffer = memo(() => {
   const {navigate} = useNavigation();
-  const entries = useRelated('timeEntries', 'memberId', useAccount().memberId);
-  const jobs = useTable('jobs');
-  const wrapUps = useTable('wrapUps');
+  const {memberId} = useAccount();
   const now = useNow();
   const [passedId, pass] = usePreference('wrapUpPassed', null);
-  const entry = useMemo(
-    () => entryToWrapUp(entries, {jobs, wrapUps}, now),
-    [entries, jobs, wrapUps, now],
+  const offer = useDerived(
+    useCallback(tables => offerIn(tables, memberId, now), [memberId, now]),
   );
-  if (!entry || entry.id === passedId) {
+  if (!offer || offer.id === passedId) {
     return null;
   }
-  const {jobId} = entry;
+  const {id, jobId, title} = offer;
   return (
     <Stack role="group" aria-label="Wrap up" gap={0} style={APART}>
       <Divider />
       <Row>
         <Text grow variant="strong">
-          How did {jobs.get(jobId).title} go?
+          How did {title} go?
         </Text>
         <IconButton
           icon={X}
           label="Skip the wrap-up"
           style={IN_CORNER}
-          onPress={() => pass(entry.id)}
+          onPress={() => pass(id)}
         />
       </Row>
       <Row wrap align="stretch">

@@ -29,7 +29,7 @@ const ask = (question, props) =>
 
 export const SWITCH = 'Clock out and switch';
 
-export const runningEntryIn = ({timeEntries}, memberId) =>
+const runningEntryIn = ({timeEntries}, memberId) =>
   timeEntries.by('endAt', null).find(entry => entry.memberId === memberId);
 
 export const useClocking = () => {

@@ -3,9 +3,10 @@ import {memo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import isSame from 'fast-deep-equal';
 import styled from 'styled-components/native';
-import {Divider, Row, Text, TitledCard, Touch} from '~components/kit';
+import {Row, Text, TitledCard, Touch} from '~components/kit';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout, useTextRoom} from '~hooks/useLayout';
+import {paint} from '~theme';
 import {FixButton} from '../FixButton';
 import {useAttention} from '../attention/useAttention';
 
@@ -17,9 +18,7 @@ const Item = memo(({title, detail, opens, fix, readOnly}) => {
   const navigation = useNavigation();
   const room = useTextRoom(150);
   return (
-    <>
-      <Divider />
-      <Row wrap>
+<Ruled wrap>
         <Words style={room} onPress={() => navigation.navigate(...opens)}>
           <Text variant="strong">{title}</Text>
           <Text variant="small" color="muted" numberOfLines={2}>
@@ -27,8 +26,7 @@ const Item = memo(({title, detail, opens, fix, readOnly}) => {
           </Text>
         </Words>
         {!readOnly && <FixButton fix={fix} />}
-      </Row>
-    </>
+</Ruled>
   );
 }, isSame);
 
@@ -59,6 +57,12 @@ export const AttentionCard = () => {
     </TitledCard>
   );
 };
+
+const Ruled = styled(Row)`
+  padding-top: 6px;
+  border-top-width: 1px;
+  border-top-color: ${paint('border')};
+`;
 
 const Words = styled(Touch)`
   min-height: 44px;

@@ -5,7 +5,6 @@ import styled from 'styled-components/native';
 import {
   Avatar,
   Button,
-  Divider,
   Row,
   Stack,
   Text,
@@ -19,16 +18,15 @@ import {durationText} from '~domain/time/timesheet';
 import {useAccount} from '~hooks/useAccount';
 import {useNow} from '~hooks/useNow';
 import {usePeople} from '~hooks/usePeople';
-import {useRecord, useRelated, useView} from '~hooks/useRecords';
+import {useDerived, useRecord, useRelated, useView} from '~hooks/useRecords';
 import {steadyButton} from '~hooks/useSteady';
 import {workName} from '~screens/time/wording';
+import {paint} from '~theme';
 
 const FOLDED_ROWS = 5;
 
 const CrewLine = steadyButton(
   ({name, colorKey, time, work, forgotten, onPress}) => (
-    <>
-      <Divider />
       <Line onPress={onPress}>
         <Avatar name={name} colorKey={colorKey} />
         <Stack grow gap={0}>
@@ -46,7 +44,6 @@ const CrewLine = steadyButton(
           )}
         </Stack>
       </Line>
-    </>
   ),
 );
 
@@ -74,10 +71,17 @@ const CrewRow = ({entry, person: {name, colorKey}}) => {
   );
 };
 
+// Only what a row shows, which the server's answer to a clock-in leaves as it was.
+const runningIn = ({timeEntries}) =>
+  timeEntries
+    .by('endAt', null)
+    .map(({id, memberId, jobId, startAt}) => ({id, memberId, jobId, startAt}))
+    .sort(byStart);
+
 export const CrewCard = () => {
   const navigation = useNavigation();
   const people = usePeople();
-  const running = useRelated('timeEntries', 'endAt', null);
+  const running = useDerived(runningIn);
   const [most, setMost] = useState(FOLDED_ROWS);
   return (
     <TitledCard
@@ -91,8 +95,7 @@ export const CrewCard = () => {
           Nobody is clocked in.
         </Text>
       )}
-      {[...running]
-        .sort(byStart)
+      {running
         .slice(0, most)
         .map(entry => (
           <CrewRow
@@ -113,7 +116,10 @@ export const CrewCard = () => {
 };
 
 const Line = styled(Touch)`
-  min-height: 44px;
+  min-height: 53px;
+  padding-top: 8px;
+  border-top-width: 1px;
+  border-top-color: ${paint('border')};
   flex-direction: row;
   align-items: center;
   gap: 12px;

@@ -21,6 +21,15 @@ import {useFigureContext, useSummary} from '../figures/useFigures';
 const HEIGHT = 64;
 const INSET = 5;
 
+const Fade = memo(({id, color}) => (
+  <Defs>
+    <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
+      <Stop offset={0} stopColor={color} stopOpacity={0.3} />
+      <Stop offset={1} stopColor={color} stopOpacity={0.04} />
+    </LinearGradient>
+  </Defs>
+));
+
 const Plot = memo(({series, today, width}) => {
   const {colors} = useLook();
   const fade = useId();
@@ -46,12 +55,7 @@ const Plot = memo(({series, today, width}) => {
 
   return (
     <Svg width={width} height={HEIGHT} fill="none" strokeLinejoin="round">
-      <Defs>
-        <LinearGradient id={fade} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.accent} stopOpacity={0.3} />
-          <Stop offset={1} stopColor={colors.accent} stopOpacity={0.04} />
-        </LinearGradient>
-      </Defs>
+      <Fade id={fade} color={colors.accent} />
       <Polygon
         points={drawn([...past, ...ahead, [series.length, 0]])}
         fill={`url(#${fade})`}
