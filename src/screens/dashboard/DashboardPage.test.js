@@ -11,7 +11,7 @@ import {Text} from '~components/kit';
 import {DeviceProvider} from '~hooks/useDevice';
 import {LookProvider} from '~theme';
 import {createStep} from '~utils/steps';
-import {columnsOf, inOrder} from './arrangement';
+import {columnsOf, inOrder, phoneOrderOf} from './arrangement';
 import {OFFICE_CARDS, SOLO_CARDS} from './cardCatalogue';
 import {ProfitTrend} from './cards/ProfitTrend';
 import {DashboardPage} from './DashboardPage';
@@ -184,6 +184,15 @@ describe('on a phone', () => {
     fireEvent(amount, 'layout', {nativeEvent: {layout: {width: 304}}});
     expect(amount).toHaveStyle({fontSize: expect.closeTo(16.45, 1)});
   });
+});
+
+test.each([
+  [{}, 'start schedule attention visit'],
+  [{working: true}, 'clock start schedule attention visit'],
+  [{working: true, visiting: true}, 'clock visit start schedule attention'],
+  [{working: true, alone: true}, 'clock start visit attention schedule'],
+])("with %j a phone's cards begin: %s", (state, order) => {
+  expect(phoneOrderOf(state).join(' ')).toBe(order);
 });
 
 test('cards fill one, two or three columns, and leave none blank', () => {

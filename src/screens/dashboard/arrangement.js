@@ -1,5 +1,15 @@
 // Puts cards in a user's order, and deals them into columns.
 
+// A phone's first screen is for what needs doing today, and a running clock comes before that.
+const TODAY = ['start', 'schedule', 'attention', 'visit'];
+const TODAY_ALONE = ['start', 'visit', 'attention', 'schedule'];
+
+export const phoneOrderOf = ({alone, working, visiting}) => {
+  const leading = visiting ? ['clock', 'visit'] : ['clock'];
+  const today = alone ? TODAY_ALONE : TODAY;
+  return working ? [...new Set([...leading, ...today])] : today;
+};
+
 // Cards that the saved order does not know, from a newer release or another role, go last.
 export const inOrder = (cards, order) => [
   ...order.flatMap(key => cards.find(card => card.key === key) ?? []),

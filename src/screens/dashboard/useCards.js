@@ -4,21 +4,11 @@ import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
 import {usePreference} from '~hooks/usePreference';
-import {inOrder, moved, withoutHidden} from './arrangement';
+import {inOrder, moved, phoneOrderOf, withoutHidden} from './arrangement';
 import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 import {useMyStop} from './cards/useMyStop';
 
 const AS_FIRST = {order: [], hidden: []};
-
-// A phone's first screen is for what needs doing today, and a running clock comes before that.
-const TODAY = ['start', 'schedule', 'attention', 'visit'];
-const TODAY_ALONE = ['start', 'visit', 'attention', 'schedule'];
-
-const phoneOrderOf = ({alone, working, visiting}) => {
-  const leading = visiting ? ['clock', 'visit'] : ['clock'];
-  const today = alone ? TODAY_ALONE : TODAY;
-  return working ? [...new Set([...leading, ...today])] : today;
-};
 
 // How often `isSo` has turned true.
 const useTimes = isSo => {
