@@ -27,6 +27,7 @@ export {
   FormPart,
   SubmitButton,
   useForm,
+  useIsSaving,
 } from './forms/Form';
 export {FormPage, FormSheet, OtherSubmits} from './forms/FormPage';
 export {DecimalField, TextField} from './forms/typedFields';

@@ -2,7 +2,7 @@
 import {useMemo} from 'react';
 import {CustomerMatches} from '~components/customers/CustomerMatches';
 import {PhoneField} from '~components/customers/PhoneField';
-import {FormPage, TextField, useForm} from '~components/kit';
+import {FormPage, TextField, useForm, useIsSaving} from '~components/kit';
 import {GoneBanner} from '~components/records/GoneBanner';
 import {MissingRecord} from '~components/records/MissingRecord';
 import {useShowSaved} from '~components/records/useShowSaved';
@@ -32,8 +32,8 @@ const valuesOf = (
 
 // Only a hint: two customers may share a name or a number.
 const Lookalikes = ({onChoose}) => {
-  const {values, saving} = useForm();
-  const {name, phoneE164: phone} = values;
+  const {name, phoneE164: phone} = useForm().values;
+  const saving = useIsSaving();
   const {all} = useTable('customers');
   const found = useMemo(
     () => !saving && lookalikesOf(all, {name, phone}),

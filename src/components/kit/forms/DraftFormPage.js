@@ -4,7 +4,7 @@ import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
 import isSame from 'fast-deep-equal';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import {Banner} from '../states';
-import {useForm} from './Form';
+import {useForm, useIsSaving} from './Form';
 import {FormPage} from './FormPage';
 
 // An edit keeps only its changes, so that it never undoes someone else's.
@@ -26,7 +26,8 @@ const Keeping = ({
   revive = typed => typed,
 }) => {
   const form = useForm();
-  const {values, initialValues, dirty, saving, disputed} = form;
+  const {values, initialValues, dirty, disputed} = form;
+  const saving = useIsSaving();
 
   // The form starts from what was seen then, and so finds what others have changed since.
   const bringBack = useEffectEvent(() => {

@@ -1,8 +1,10 @@
 // Formik with the app's rules for saving: one save at a time, errors at their fields, and contents kept on failure.
 import {createContext, use, useMemo, useRef, useState} from 'react';
-import {FormikProvider, getIn, useFormik} from 'formik';
+import {lruMemoize} from '@reduxjs/toolkit';
+import {getIn, useFormik} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Users from 'lucide-react-native/icons/users';
+import {shallowEqual} from 'react-redux';
 import {ValidationError} from 'yup';
 import {useSteady} from '~hooks/useSteady';
 import {Button} from '../Button';
@@ -10,14 +12,19 @@ import {Banner} from '../states';
 import {useShieldOnLeaving} from '../TapShield';
 import {useOthersChanges} from './useOthersChanges';
 
-const SavingContext = createContext(null);
+const FormContext = createContext(null);
 // Apart from the form's: React renders every reader of a changed context, even under a nearer provider of it.
 const PartContext = createContext(null);
 // All that a submit button needs, which no key changes.
 const SubmitContext = createContext(null);
 
-// Formik's own state and helpers, with `submit(intent)` and `saving`.
-export const useForm = () => use(PartContext) ?? use(SavingContext);
+// Formik's own state and helpers, with `submit(intent)`.
+export const useForm = () => use(PartContext) ?? use(FormContext);
+
+// Apart from the form's state, so that starting a save draws no field again.
+export const useIsSaving = () => use(SubmitContext).saving;
+
+const NO_PROBLEMS = new Map();
 
 // Problems go by paths such as lines[0].qty, which may also be written lines.0.qty.
 export const samePath = name => name.replace(/\.(\d+)(?=\.|$)/g, '[$1]');
@@ -37,7 +44,7 @@ const schemaProblems = (schema, body) => {
   }
 };
 
-const FromForm = ({draw}) => draw(useForm());
+const FromForm = ({draw}) => draw({...useForm(), saving: useIsSaving()});
 
 // A form's children may be a function of the form, which then runs at each change.
 export const formContents = children =>
@@ -82,6 +89,7 @@ export const Form = ({
   const save = async (values, intent) => {
     const invalid = check(values);
     if (invalid.length) {
+      setTried(true);
       focusFirst(invalid.map(([path]) => path));
       return;
     }
@@ -111,7 +119,6 @@ export const Form = ({
     const {values} = formik;
     savingNow.current = true;
     setSaving(true);
-    setTried(true);
     setFailure(null);
     try {
       await save(values, intent);
@@ -119,6 +126,7 @@ export const Form = ({
       const fields = Object.entries(error.fields ?? {}).map(
         ([path, message]) => [samePath(path), message],
       );
+      setTried(true);
       setFailure({
         message: error.message || 'This could not be saved.',
         fields,
@@ -136,40 +144,34 @@ export const Form = ({
   const refused = (failure?.fields ?? []).filter(
     ([path]) => getIn(failure.values, path) === getIn(formik.values, path),
   );
-  const problems = new Map([
-    ...refused,
-    ...(tried ? check(formik.values) : []),
-  ]);
-  const form = {
+  const problems = [...refused, ...(tried ? check(formik.values) : [])];
+  const submitLatest = useSteady(submit);
+  const [lastIfSame] = useState(() => lruMemoize(each => each, shallowEqual));
+  const form = lastIfSame({
     ...formik,
-    submit,
-    saving,
+    submit: submitLatest,
     savingNow,
     tried,
     failure,
-    problems,
+    problems: problems.length ? new Map(problems) : NO_PROBLEMS,
     controls,
     sharedFields: others.fields,
     disputed: others.disputed,
     tookIn: others.tookIn,
-  };
-
-  const submitLatest = useSteady(submit);
+  });
   const submitting = useMemo(
     () => ({submit: submitLatest, saving}),
     [submitLatest, saving],
   );
 
   return (
-    <FormikProvider value={formik}>
-      <SavingContext value={form}>
+<FormContext value={form}>
         <PartContext value={null}>
           <SubmitContext value={submitting}>
             {formContents(children)}
           </SubmitContext>
         </PartContext>
-      </SavingContext>
-    </FormikProvider>
+      </FormContext>
   );
 };
 

@@ -5,7 +5,7 @@ import {PhoneField} from '~components/customers/PhoneField';
 import {amountField, textField} from '~domain/schemas/fields';
 import {LookProvider} from '~theme';
 import {readNotices} from '~utils/notices';
-import {Form, FormFailure, OthersChangesNote, SubmitButton} from './Form';
+import {Form, FormFailure, OthersChangesNote, SubmitButton, useForm} from './Form';
 import {DecimalField, TextField} from './typedFields';
 
 jest.mock('~hooks/useRecords', () => ({useBusiness: () => ({country: 'US'})}));
@@ -102,6 +102,23 @@ test('keeps the contents of a refused save, and retries it', async () => {
     lines: [{qty: '2'}],
   });
   expect(screen.queryByText('Not saved.')).toBeNull();
+});
+
+test('draws no field again when a save starts', async () => {
+  const Field = jest.fn(() => useForm().values.name && null);
+  const onSubmit = jest.fn(() => new Promise(() => {}));
+  render(
+    <LookProvider>
+      <Form initialValues={{name: 'Ada'}} onSubmit={onSubmit}>
+        <Field />
+        <SubmitButton />
+      </Form>
+    </LookProvider>,
+  );
+  Field.mockClear();
+  await press('Save');
+  expect(onSubmit).toHaveBeenCalled();
+  expect(Field).not.toHaveBeenCalled();
 });
 
 test('saves once when Save is pressed twice', async () => {
