@@ -50,8 +50,6 @@ export default defineConfig(({mode}) => ({
     extensions: EXTENSIONS,
     alias: [
       {find: /^react-native$/, replacement: 'react-native-web'},
-      // The same icons as plain SVG, without a component for each of their strokes.
-      {find: /^lucide-react-native\//, replacement: 'lucide-react/'},
       {
         find: /^moment-timezone$/,
         replacement:
