@@ -108,6 +108,7 @@ const disc = sharedStyle((size, face, color, backgroundColor) => ({
   width: size,
   height: size,
   borderRadius: size / 2,
+  overflow: 'hidden',
   paddingTop: (size - face.lineHeight) / 2,
   textAlign: 'center',
 }));

@@ -71,14 +71,14 @@ const Balance = memo(({id}) => {
   const {owes, balance, overdue} = useBalanceOwed(id);
   return (
     <>
-        <FigureCard
- grow={false}
-          icon={Receipt}
-          label="Outstanding balance"
-          value={balance}
-          note={overdue && `${overdue} overdue`}
-          noteColor="danger"
-        />
+      <FigureCard
+        grow={false}
+        icon={Receipt}
+        label="Outstanding balance"
+        value={balance}
+        note={overdue && `${overdue} overdue`}
+        noteColor="danger"
+      />
       <AccountActions {...{id, owes}} />
     </>
   );

@@ -165,13 +165,13 @@ export const Form = ({
   );
 
   return (
-<FormContext value={form}>
-        <PartContext value={null}>
-          <SubmitContext value={submitting}>
-            {formContents(children)}
-          </SubmitContext>
-        </PartContext>
-      </FormContext>
+    <FormContext value={form}>
+      <PartContext value={null}>
+        <SubmitContext value={submitting}>
+          {formContents(children)}
+        </SubmitContext>
+      </PartContext>
+    </FormContext>
   );
 };
 

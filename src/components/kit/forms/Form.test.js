@@ -5,7 +5,13 @@ import {PhoneField} from '~components/customers/PhoneField';
 import {amountField, textField} from '~domain/schemas/fields';
 import {LookProvider} from '~theme';
 import {readNotices} from '~utils/notices';
-import {Form, FormFailure, OthersChangesNote, SubmitButton, useForm} from './Form';
+import {
+  Form,
+  FormFailure,
+  OthersChangesNote,
+  SubmitButton,
+  useForm,
+} from './Form';
 import {DecimalField, TextField} from './typedFields';
 
 jest.mock('~hooks/useRecords', () => ({useBusiness: () => ({country: 'US'})}));

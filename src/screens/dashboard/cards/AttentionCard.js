@@ -18,15 +18,15 @@ const Item = memo(({title, detail, opens, fix, readOnly}) => {
   const navigation = useNavigation();
   const room = useTextRoom(150);
   return (
-<Ruled wrap>
-        <Words style={room} onPress={() => navigation.navigate(...opens)}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {detail}
-          </Text>
-        </Words>
-        {!readOnly && <FixButton fix={fix} />}
-</Ruled>
+    <Ruled wrap>
+      <Words style={room} onPress={() => navigation.navigate(...opens)}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {detail}
+        </Text>
+      </Words>
+      {!readOnly && <FixButton fix={fix} />}
+    </Ruled>
   );
 }, isSame);
 

@@ -27,23 +27,23 @@ const FOLDED_ROWS = 5;
 
 const CrewLine = steadyButton(
   ({name, colorKey, time, work, forgotten, onPress}) => (
-      <Line onPress={onPress}>
-        <Avatar name={name} colorKey={colorKey} />
-        <Stack grow gap={0}>
-          <Row spread wrap gap={0}>
-            <Name variant="strong">{name}</Name>
-            <Text variant="label">{time}</Text>
-          </Row>
-          <Text variant="small" color="muted">
-            {work}
+    <Line onPress={onPress}>
+      <Avatar name={name} colorKey={colorKey} />
+      <Stack grow gap={0}>
+        <Row spread wrap gap={0}>
+          <Name variant="strong">{name}</Name>
+          <Text variant="label">{time}</Text>
+        </Row>
+        <Text variant="small" color="muted">
+          {work}
+        </Text>
+        {forgotten && (
+          <Text variant="label" color="warning">
+            Left running?
           </Text>
-          {forgotten && (
-            <Text variant="label" color="warning">
-              Left running?
-            </Text>
-          )}
-        </Stack>
-      </Line>
+        )}
+      </Stack>
+    </Line>
   ),
 );
 
@@ -95,15 +95,13 @@ export const CrewCard = () => {
           Nobody is clocked in.
         </Text>
       )}
-      {running
-        .slice(0, most)
-        .map(entry => (
-          <CrewRow
-            key={entry.id}
-            entry={entry}
-            person={people.get(entry.memberId)}
-          />
-        ))}
+      {running.slice(0, most).map(entry => (
+        <CrewRow
+          key={entry.id}
+          entry={entry}
+          person={people.get(entry.memberId)}
+        />
+      ))}
       {running.length > most && (
         <Button
           variant="link"
