@@ -11,9 +11,7 @@ const PlacedCard = memo(({card: {name, component: Content, props}}) => (
   </SectionBoundary>
 ));
 
-const drawCard = card => (
-  <PlacedCard key={card.key + (card.lifts ?? '')} card={card} />
-);
+const drawCard = card => <PlacedCard key={card.key} card={card} />;
 
 const Pair = memo(({left, right}) => (
   <Row gap={12} align="stretch">

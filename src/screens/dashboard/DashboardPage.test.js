@@ -142,6 +142,18 @@ describe('on a phone', () => {
     expect(await screen.findByText('Not clocked in')).toBeTruthy();
   });
 
+  test('the clock card keeps its focus and its open picker as it goes to the top', async () => {
+    await openDashboard();
+    fireEvent.press(screen.getByLabelText('Clock out'));
+    await screen.findByText('Not clocked in');
+    const before = screen.getByLabelText('Your clock');
+    await act(() =>
+      device.outbox.save(createStep('timeEntries', {startAt: NOW})),
+    );
+    await screen.findByText('Clocked in · General time');
+    expect(screen.getByLabelText('Your clock') === before).toBe(true);
+  });
+
   test('a card that fails leaves the others standing, and can be tried again', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const fault = jest.replaceProperty(FIGURE_LISTS, 'to30', null);

@@ -1,5 +1,5 @@
 // The member's cards, in their own order, and the ways to change it.
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useAccount} from '~hooks/useAccount';
 import {useLayout} from '~hooks/useLayout';
 import {usePeople} from '~hooks/usePeople';
@@ -9,15 +9,6 @@ import {OFFICE_CARDS, SOLO_CARDS, TECHNICIAN_CARDS} from './cardCatalogue';
 import {useMyStop} from './cards/useMyStop';
 
 const AS_FIRST = {order: [], hidden: []};
-
-// How often `isSo` has turned true.
-const useTimes = isSo => {
-  const [seen, setSeen] = useState({isSo, times: 0});
-  if (seen.isSo !== isSo) {
-    setSeen({isSo, times: seen.times + Number(isSo)});
-  }
-  return seen.times;
-};
 
 // The role's cards, and what the member has chosen about them. A tap of the clock changes neither.
 export const useCardChoice = () => {
@@ -39,14 +30,10 @@ export const useCards = () => {
   const byDay = office && (columns === 1 || short) && !chosen.order.length;
   const working = byDay && !!clocking.running;
   const visiting = working && !!stop;
-  // React would lift the clock to the top by moving every card that it passes, so it is drawn afresh there.
-  const lifts = useTimes(working);
   return useMemo(() => {
     const {order, hidden} = chosen;
     const keys = byDay ? phoneOrderOf({alone, working, visiting}) : order;
-    const all = inOrder(cards, keys).map(card =>
-      card.key === 'clock' ? {...card, lifts} : card,
-    );
+    const all = inOrder(cards, keys);
     return {
       all,
       shown: withoutHidden(all, chosen),
@@ -68,5 +55,5 @@ export const useCards = () => {
         }),
       reset: () => choose(AS_FIRST),
     };
-  }, [cards, byDay, alone, working, visiting, lifts, chosen, choose]);
+  }, [cards, byDay, alone, working, visiting, chosen, choose]);
 };
