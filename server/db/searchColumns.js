@@ -1,7 +1,7 @@
 // The folded text that each kind is searched by.
 import {byKind, KINDS} from '../../domain/records/kinds.js';
 import {isOffice, present} from '../../domain/records/permissions.js';
-import {isSearchable, searchTextOf} from '../../domain/search/search.js';
+import {isSearchable, makeSearchText} from '../../domain/search/search.js';
 
 // A technician must not find a record by what they may not read.
 const needsTechnicianText = kind => {
@@ -13,11 +13,11 @@ const needsTechnicianText = kind => {
 };
 
 const technicianTextOf = (kind, record) =>
-  searchTextOf(kind, present({role: 'technician'}, kind, record));
+  makeSearchText(kind, present({role: 'technician'}, kind, record));
 
 // By kind, a list of `[column, textOf(kind, record)]`.
 export const SEARCH_COLUMNS = byKind(kind => [
-  ...(isSearchable(kind) ? [['searchText', searchTextOf]] : []),
+  ...(isSearchable(kind) ? [['searchText', makeSearchText]] : []),
   ...(needsTechnicianText(kind) ? [['technicianText', technicianTextOf]] : []),
 ]);
 
